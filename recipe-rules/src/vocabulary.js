@@ -1,0 +1,36 @@
+export const COURSES = [
+  "breakfast",
+  "main",
+  "side",
+  "soup",
+  "snack",
+  "dessert",
+  "drink",
+  "condiment",
+];
+
+export const NAMED_SEASONS = ["spring", "summer", "autumn", "winter"];
+export const ANY_SEASON = "any";
+export const SEASONS = [...NAMED_SEASONS, ANY_SEASON];
+
+export const FREE_OF_FLAGS = ["nut", "dairy", "egg", "nightshade", "fodmap", "sweetener"];
+
+export const INTEGRITY_FLAGS = ["grains", "gluten", "corn", "soy", "legumes", "refinedSugar"];
+
+export const ALLERGENS = ["nut", "egg", "dairy", "coconut", "fish", "shellfish", "sesame"];
+
+export const OTHER_AISLE = "Other";
+
+/** In walking order. */
+export const AISLES = [
+  "Produce",
+  "Meat & Seafood",
+  "Eggs & Dairy",
+  "Baking",
+  "Nuts & Seeds",
+  "Oils & Vinegars",
+  "Spices",
+  "Canned & Jarred",
+  "Frozen",
+  OTHER_AISLE,
+];
