@@ -1,0 +1,107 @@
+// The one validator, run by publishing and again by the phone on every download.
+import * as v from "valibot";
+import { catalogShape, manifestShape } from "./catalogShape.js";
+import { findBannedFoods, isButterOrGhee } from "./dietRules.js";
+
+function shapeProblems(root, { issues = [] }) {
+  return issues.map((issue) => ({
+    path: [root, v.getDotPath(issue)].filter(Boolean).join("."),
+    message: issue.message,
+  }));
+}
+
+// A catalog repeats a few hundred names thousands of times.
+function createNameJudge() {
+  const verdicts = new Map();
+  return (name) => {
+    if (!verdicts.has(name)) {
+      verdicts.set(name, { banned: findBannedFoods(name), isButter: isButterOrGhee(name) });
+    }
+    return verdicts.get(name);
+  };
+}
+
+function duplicateIdProblems(records, path) {
+  const seen = new Set();
+  const problems = [];
+  records.forEach(({ id }, index) => {
+    if (seen.has(id)) {
+      problems.push({ path: `${path}.${index}.id`, message: `The id "${id}" is used twice` });
+    }
+    seen.add(id);
+  });
+  return problems;
+}
+
+function ingredientProblems({ name, dairySwap, swap }, path, claimsDairyFree, judge) {
+  const problems = [];
+  const check = (field, food, whyNoButter) => {
+    const report = (message) => problems.push({ path: `${path}.${field}`, message });
+    const { banned, isButter } = judge(food);
+    for (const { phrase, kind } of banned) report(`The diet rules out "${phrase}" (${kind})`);
+    if (isButter && whyNoButter) report(`"${food}" is dairy, ${whyNoButter}`);
+  };
+  check("name", name, claimsDairyFree ? "but the recipe claims to be dairy-free" : null);
+  const notASwap = "so it cannot be a non-dairy swap";
+  if (dairySwap) check("dairySwap", dairySwap, notASwap);
+  if (swap) check("swap.name", swap.name, notASwap);
+  return problems;
+}
+
+function recipeProblems(recipe, path, authorIds, judge) {
+  const { authorId, baseServings, servingOptions, ingredients, freeOf } = recipe;
+  const problems = [];
+  if (!authorIds.has(authorId)) {
+    problems.push({ path: `${path}.authorId`, message: `No author has the id "${authorId}"` });
+  }
+  if (!servingOptions.includes(baseServings)) {
+    problems.push({
+      path: `${path}.baseServings`,
+      message: `${baseServings} is not among the serving options (${servingOptions.join(", ")})`,
+    });
+  }
+  return problems.concat(
+    duplicateIdProblems(ingredients, `${path}.ingredients`),
+    ingredients.flatMap((ingredient, index) =>
+      ingredientProblems(ingredient, `${path}.ingredients.${index}`, freeOf.dairy, judge),
+    ),
+  );
+}
+
+function ruleProblems({ recipes, authors, resources }) {
+  const authorIds = new Set(authors.map((author) => author.id));
+  const judge = createNameJudge();
+  return [
+    ...duplicateIdProblems(recipes, "catalog.recipes"),
+    ...duplicateIdProblems(authors, "catalog.authors"),
+    ...duplicateIdProblems(resources, "catalog.resources"),
+    ...recipes.flatMap((recipe, index) =>
+      recipeProblems(recipe, `catalog.recipes.${index}`, authorIds, judge),
+    ),
+  ];
+}
+
+function countProblems({ recipes }, { recipeCount }) {
+  if (recipes.length === recipeCount) return [];
+  const message = `The manifest's count is ${recipeCount}, but the catalog holds ${recipes.length}`;
+  return [{ path: "manifest.recipeCount", message }];
+}
+
+/**
+ * Gives {problems, catalog}: the catalog without its unknown fields, or null if it has any problem.
+ * A problem is {path, message}, with a path such as "catalog.recipes.3.ingredients.0.name". The
+ * rules are judged only once the shapes are right.
+ */
+export function readCatalog(catalog, manifest) {
+  const parsed = v.safeParse(catalogShape, catalog);
+  const announced = v.safeParse(manifestShape, manifest);
+  const problems = [
+    ...shapeProblems("manifest", announced),
+    ...(parsed.success && announced.success ? countProblems(parsed.output, announced.output) : []),
+    ...(parsed.success ? ruleProblems(parsed.output) : shapeProblems("catalog", parsed)),
+  ];
+  return { problems, catalog: problems.length === 0 ? parsed.output : null };
+}
+
+/** Every problem with a catalog and its manifest, whatever they are; none when they are sound. */
+export const checkCatalog = (catalog, manifest) => readCatalog(catalog, manifest).problems;
