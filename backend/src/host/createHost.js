@@ -1,0 +1,71 @@
+import compression from "compression";
+import cors from "cors";
+import express from "express";
+import helmet from "helmet";
+import { existsSync } from "node:fs";
+import { readFile } from "node:fs/promises";
+import { STATUS_CODES } from "node:http";
+import path from "node:path";
+
+const FOREVER = { immutable: true, maxAge: "1y" };
+const PRECOMPRESSED = { br: ".br", gzip: ".gz" };
+const FILE_HEADERS = ["Content-Encoding", "Content-Type", "ETag", "Last-Modified"];
+
+const securityHeaders = helmet({
+  // The web app, on another origin, shows these pictures.
+  crossOriginResourcePolicy: { policy: "cross-origin" },
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: "'none'",
+      imgSrc: ["'self'", "data:"],
+      styleSrc: "'unsafe-inline'",
+      baseUri: "'none'",
+      formAction: "'none'",
+      frameAncestors: "'none'",
+    },
+  },
+});
+
+function refuse(response, status) {
+  FILE_HEADERS.forEach((header) => response.removeHeader(header));
+  // A cached 404 for a version that is about to be published would outlive its cause.
+  response.status(status).set("Cache-Control", "no-store").json({ error: STATUS_CODES[status] });
+}
+
+function handleError(error, _request, response, next) {
+  if (response.headersSent) return next(error);
+  const status = error.code === "ENOENT" ? 404 : (error.status ?? 500);
+  if (status >= 500) console.error(error);
+  return refuse(response, status);
+}
+
+/** The Express app that serves `publishedDir/catalog`, and nothing else. */
+export function createHost({ publishedDir }) {
+  const root = path.resolve(publishedDir, "catalog");
+
+  // Read whole: a stream could take its length from one manifest and its bytes from the next.
+  async function sendManifest(_request, response) {
+    const manifest = await readFile(path.join(root, "manifest.json"));
+    response.set("Cache-Control", "no-cache").type("json").send(manifest);
+  }
+
+  function sendPrecompressed(request, response, next) {
+    const fileIn = (encoding) => request.params[0] + PRECOMPRESSED[encoding];
+    const encoding = Object.keys(PRECOMPRESSED).find(
+      (each) => request.acceptsEncodings(each) && existsSync(path.join(root, fileIn(each))),
+    );
+    response.vary("Accept-Encoding");
+    if (!encoding) return next();
+    response.type("json").set("Content-Encoding", encoding);
+    return response.sendFile(fileIn(encoding), { root, ...FOREVER });
+  }
+
+  return express()
+    .use(securityHeaders, cors({ methods: ["GET", "HEAD"], maxAge: 86_400 }), compression())
+    .get("/catalog/manifest.json", sendManifest)
+    .get(/^\/catalog\/(v\d+\.json)$/, sendPrecompressed)
+    .use("/catalog", express.static(root, { ...FOREVER, index: false, redirect: false }))
+    .use((_request, response) => refuse(response, 404))
+    .use(handleError);
+}

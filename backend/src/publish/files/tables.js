@@ -1,0 +1,40 @@
+import path from "node:path";
+import * as v from "valibot";
+import { identifier, idFrom, readEntries, text, webAddress } from "./fields.js";
+import { readFoodTable } from "./foodTable.js";
+
+const AUTHOR_FIELDS = {
+  id: identifier,
+  name: text,
+  introduction: text,
+  site: v.optional(v.strictObject({ name: text, url: webAddress }, "Give a 'name' and a 'url'.")),
+};
+
+const RESOURCE_FIELDS = {
+  category: text,
+  name: text,
+  description: text,
+  where: text,
+  url: v.optional(webAddress),
+};
+
+function checkUnique(entries) {
+  const seen = new Set();
+  for (const { id, place } of entries) {
+    if (seen.has(id)) place.report(`'${id}' is listed twice. Keep one, or rename the other.`);
+    seen.add(id);
+  }
+}
+
+/** The foods, authors and resources: everything that is not a recipe or a picture. */
+export function readTables(contentDir, problems) {
+  const read = (name, fields) => readEntries(path.join(contentDir, name), fields, problems);
+  const foods = readFoodTable(path.join(contentDir, "foods"), problems);
+  const authors = read("authors.yaml", AUTHOR_FIELDS).filter(({ id }) => id);
+  const resources = read("resources.yaml", RESOURCE_FIELDS)
+    .filter(({ name }) => name)
+    .map((resource) => ({ ...resource, id: idFrom(resource.name) || resource.name }));
+  checkUnique(authors);
+  checkUnique(resources);
+  return { foods, authors, resources };
+}

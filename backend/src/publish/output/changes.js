@@ -1,0 +1,41 @@
+import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
+import { flagLabel } from "../recipe/flags.js";
+
+export const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+
+export const indexById = (records) => new Map(records.map((record) => [record.id, record]));
+
+/** What a household may have relied on in `before` that `after` no longer gives. */
+function lossesOf(before, after) {
+  const hadSwap = ({ id }) => before.ingredients.some((old) => old.id === id && old.swap);
+  return [
+    ...FREE_OF_FLAGS.filter((flag) => before.freeOf[flag] && !after.freeOf[flag]).map(
+      (flag) => `No longer ${flagLabel(flag)}`,
+    ),
+    ...after.allergens
+      .filter((allergen) => !before.allergens.includes(allergen))
+      .map((allergen) => `Now contains ${allergen}`),
+    ...before.servingOptions
+      .filter((size) => !after.servingOptions.includes(size))
+      .map((size) => `No longer offered for ${size}`),
+    ...(after.ingredients.some((line) => !line.swap && hadSwap(line)) ? ["Lost a swap"] : []),
+  ];
+}
+
+/** The differences between two catalogs, as `{title, names}` groups of ids. */
+export function listChanges(before, after) {
+  const groups = new Map();
+  const note = (title, id) => groups.set(title, [...(groups.get(title) ?? []), id]);
+  for (const kind of ["authors", "resources", "recipes"]) {
+    const [old, current] = [before[kind], after[kind]].map(indexById);
+    for (const [id, record] of current) {
+      if (!old.has(id)) note(`Added ${kind}`, id);
+      else if (!isSame(old.get(id), record)) {
+        note(`Changed ${kind}`, id);
+        if (kind === "recipes") lossesOf(old.get(id), record).forEach((loss) => note(loss, id));
+      }
+    }
+    for (const id of old.keys()) if (!current.has(id)) note(`Removed ${kind}`, id);
+  }
+  return [...groups].map(([title, names]) => ({ title, names }));
+}

@@ -1,0 +1,54 @@
+// Which lines of a recipe a phrase in its text stands for.
+import { foldText } from "@arrowroot/recipe-rules/foldText";
+import { createPhraseFinder, phraseKey } from "@arrowroot/recipe-rules/phrases";
+import { namesOf } from "../files/foodTable.js";
+
+const PART_OF_FOOD = /\b(juice|zest|peel|yolk|white|fat|dripping|frond|green|lea(f|ve))s?$/i;
+
+/** The words that tell a food's two lines apart: "for the glaze". */
+export const purposeOf = ({ note }) => foldText(note ?? "").match(/\bfor (the )?[\p{L}-]+/u)?.[0];
+
+/** Finds the recipe's foods in a text. Each match's value is the lines that it could mean. */
+export function createListedFinder(lines) {
+  const byKey = new Map();
+  for (const line of lines) {
+    for (const phrase of [...namesOf(line.food), ...line.food.short]) {
+      const key = phraseKey(phrase);
+      if (!byKey.has(key)) byKey.set(key, [phrase, []]);
+      const [, meant] = byKey.get(key);
+      if (!meant.includes(line)) meant.push(line);
+    }
+  }
+  return createPhraseFinder([...byKey.values()]);
+}
+
+/** The lines that yield an unlisted food as the cook works: juice from lemons, fat from bacon. */
+export function linesYielding(part, lines) {
+  if (!PART_OF_FOOD.test(part.name)) return [];
+  const whole = phraseKey(part.name.replace(PART_OF_FOOD, ""));
+  return lines.filter(
+    ({ food }) =>
+      !PART_OF_FOOD.test(food.name) &&
+      [...namesOf(food), ...food.short].some((name) => phraseKey(name) === whole),
+  );
+}
+
+function narrow(lines, ...tests) {
+  return tests.reduce((left, test) => (left.some(test) ? left.filter(test) : left), lines);
+}
+
+/** Of the lines that share a name ("pepper"), those that this mention most likely means. */
+export function likeliestLines(lines, text, { start, end }) {
+  if (lines.length === 1) return lines;
+  const words = foldText(text.slice(start, end));
+  const isSeveral = ({ food, qty, unit }) => Boolean(food.plural) && (qty > 1 || unit !== null);
+  const isBesideSalt = /\bsalt\b[^.;]*$/i.test(text.slice(0, start));
+  return narrow(
+    lines,
+    (line) => (isSeveral(line) || line.food.name.endsWith("s")) === words.endsWith("s"),
+    ({ food }) => isBesideSalt && food.aisle === "Spices",
+    ({ food }) => phraseKey(food.name) === phraseKey(words),
+    (line) => purposeOf(line) && foldText(text).includes(purposeOf(line)),
+    (line) => purposeOf(line) && purposeOf(line) === purposeOf({ note: text.slice(end) }),
+  );
+}

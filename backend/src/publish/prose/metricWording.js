@@ -1,0 +1,127 @@
+// Temperatures, lengths and vessel sizes in running text.
+import { showAmount } from "@arrowroot/recipe-rules/amounts";
+import { countIn, GRAMS_PER_OUNCE, ML_PER_CUP, tidyMetric } from "../recipe/lineAmounts.js";
+import { NUMBER, NUMBER_WORD, numberValue, RANGE_JOINER, roundTo } from "../recipe/numbers.js";
+import { unitNamed } from "../recipe/unitWords.js";
+
+const FIGURE = `(?:${NUMBER}|\\b${NUMBER_WORD}\\b)`;
+const FIGURES = new RegExp(FIGURE, "gi");
+const BY = String.raw`(?: ?[x×] ?|-? by |-by-)`;
+const SERIES = `(?<=between )${FIGURE} and ${FIGURE}|${FIGURE}(?:(?:${BY}|${RANGE_JOINER})${FIGURE}){0,2}`;
+const VESSEL = /^ (\S+ )?(ramekin|jar|glass|cup|mold|mug|dish|bottle|bowl)/i;
+
+// Ovens are set in round steps; a thermometer's reading has to stay exact.
+function celsius(fahrenheit) {
+  const step = fahrenheit >= 250 && fahrenheit % 25 === 0 ? 10 : fahrenheit >= 225 ? 5 : 1;
+  return roundTo(((fahrenheit - 32) * 5) / 9, step);
+}
+
+const centimeters = (inches) => roundTo(inches * 2.54, inches > 0.5 && inches < 4 ? 0.5 : 1);
+const times = (factor) => (value) => tidyMetric(value * factor);
+
+/** Each kind's spelling, and its `[convert, suffix]` for the values at hand. */
+const KINDS = {
+  heat: {
+    spelling: String.raw`(?:[°º˚]|deg(?:rees?|\.)?)? ?F(?:ahrenheit)?\b|℉`,
+    metric: () => [celsius, "°C"],
+  },
+  length: {
+    spelling: String.raw`inch(?:es)?\b|(?<! )["”″]|in\.(?= \p{Ll})`,
+    metric: ({ values }) =>
+      Math.min(...values) < 0.375
+        ? [(inches) => Math.round(inches * 25.4), " mm"]
+        : [centimeters, " cm"],
+  },
+  weight: {
+    spelling: String.raw`(?:ounces?|oz|pounds?|lbs?)\b`,
+    metric: ({ unit, after }) =>
+      unitNamed(unit) === "oz" && VESSEL.test(after)
+        ? [times(ML_PER_CUP / 8), " ml"]
+        : [times(countIn(unitNamed(unit), "oz") * GRAMS_PER_OUNCE), " g"],
+  },
+  quart: { spelling: String.raw`(?:quarts?|qt)\b`, metric: () => [Number, " L"] },
+  gallon: { spelling: String.raw`gallons?\b`, metric: () => [(gallons) => gallons * 4, " L"] },
+  pint: { spelling: String.raw`pints?\b`, metric: () => [times(500), " ml"] },
+  // The cups of a muffin tin, or of lettuce, are not a measure.
+  cup: {
+    spelling: String.raw`(?<=-)cup\b(?! (?:\S+ )?muffin)|(?<=(?:[¼-¾⅐-⅞]|[/.]\d+) )cups?\b|cups?(?= of\b)`,
+    metric: () => [times(ML_PER_CUP), " ml"],
+  },
+};
+
+const UNIT = Object.entries(KINDS).map(([kind, { spelling }]) => `(?<${kind}>${spelling})`);
+const MEASURE = new RegExp(
+  String.raw`(?<article>\ban? )?(?<![\d/])(?<series>${SERIES})(?<gap>[-‑– ]?)(?:${UNIT.join("|")})`,
+  "giu",
+);
+const MAY_HOLD_MEASURE = /[\d¼-¾⅐-⅞]|inch|ounce|pound|quart|gallon|pint|cup/i;
+
+const IMPLIED_FIGURES = [
+  [/\bhalf an inch\b|\ba half[- ]inch(?= (of|apart|thick|deep)\b|[.,;])/gi, "½ inch"],
+  [/\ba quarter (of an )?inch\b/gi, "¼ inch"],
+  [/\bhalf[- ](inch|pint|gallon)\b/gi, "½-$1"],
+  [/\bquarter-inch\b/gi, "¼-inch"],
+  [/\ban inch or two\b/gi, "1 to 2 inches"],
+  [/\ban inch\b/gi, "1 inch"],
+  [/\ba couple of inches\b/gi, "2 inches"],
+  [/\ba few inches\b/gi, "about 4 inches"],
+  [/\b(?<=into )inch-/gi, "1-inch-"],
+  [/(?<=\p{L} )(quart|pint|gallon)(?:-sized?)?(?= (\S+ )?jars?\b)/giu, "1-$1"],
+];
+
+function replaceMeasures(text, rewrite) {
+  if (!MAY_HOLD_MEASURE.test(text)) return text;
+  return text.replace(MEASURE, (whole, ...details) => {
+    const [offset, , groups] = details.slice(-3);
+    const kind = Object.keys(KINDS).find((each) => groups[each]);
+    const { article = "", series, gap } = groups;
+    const after = text.slice(offset + whole.length);
+    return rewrite({ whole, article, series, gap, kind, unit: groups[kind], after });
+  });
+}
+
+function metricOf({ series, kind, unit, after }) {
+  const values = series.match(FIGURES).map(numberValue);
+  const [convert, suffix] = KINDS[kind].metric({ values, unit, after });
+  const figures = series.replace(FIGURES, (figure) => convert(numberValue(figure)));
+  return figures.replace(new RegExp(BY, "gi"), " x ").replace("- ", " ") + suffix;
+}
+
+function asFraction(figure) {
+  const qty = numberValue(figure);
+  if (Number.isInteger(qty) || !Number.isInteger(qty * 8)) return figure;
+  return showAmount({ qty, unitUS: null, qtyMetric: null }, "us").text.replace(" ", "");
+}
+
+/** One spelling for each measure, however it was typed: "400 F" is "400°F", "1/2 inch" "½ inch". */
+export const usWording = (text) =>
+  replaceMeasures(text, ({ article, series, gap, kind, unit }) =>
+    kind === "heat"
+      ? `${article}${series}°F`
+      : article + series.replace(FIGURES, asFraction) + gap + unit,
+  );
+
+export function metricWording(text) {
+  if (!MAY_HOLD_MEASURE.test(text)) return text;
+  const explicit = IMPLIED_FIGURES.reduce((result, rule) => result.replace(...rule), text);
+  const converted = replaceMeasures(explicit, (measure) => {
+    const metric = metricOf(measure);
+    const startsWithVowel = /^(8|1[18](?!\d))/.test(metric);
+    return measure.article.replace(/n? /i, startsWithVowel ? "n " : " ") + metric;
+  });
+  return converted.replace(/(\d [cm]m)-(?=\p{L})/gu, "$1 ");
+}
+
+/** For text that both systems share: "about 6 oz (170 g) each". */
+export const bothWordings = (text) =>
+  replaceMeasures(usWording(text), (measure) => `${measure.whole} (${metricOf(measure)})`).replace(
+    /( \([^()]+ [cm]m\))(-\p{L}+)/gu,
+    "$2$1",
+  );
+
+/** The text with its temperatures, lengths and vessel sizes taken out. */
+export const withoutSizes = (text) =>
+  replaceMeasures(text, ({ whole, series, gap, kind, after }) => {
+    const isSize = kind === "heat" || kind === "length" || /\S/.test(gap) || VESSEL.test(after);
+    return isSize && !series.match(FIGURES).map(numberValue).includes(NaN) ? "_" : whole;
+  });

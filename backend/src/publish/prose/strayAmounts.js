@@ -1,0 +1,68 @@
+// Steps and notes read the same at every size, so a number in them must not depend on the size.
+import { NUMBER, NUMBER_WORD, RANGE_JOINER } from "../recipe/numbers.js";
+import { withoutSizes } from "./metricWording.js";
+
+const pattern = (source, flags = "i") => new RegExp(source, flags);
+
+const FIGURES = `${NUMBER}(?:${RANGE_JOINER}${NUMBER})?`;
+const MEASURE = "(?:cup|tbsp|tablespoon|tsp|teaspoon|lb|pound|oz|ounce|quart|pint)s?";
+const MANY = `(?:(?!one)${NUMBER_WORD}|(?:four|fif|six|eigh)teen|twenty(?:-\\w+)?|a dozen)`;
+const PORTIONS =
+  "(?:(?:meat)?balls|patties|portions|mounds|bars|squares|ramekins|glasses|bowls|plates|jars|molds)";
+const TIME = "(?:sec(?:ond)?|min(?:ute)?|h(?:ou)?r|day|night|week|month|year)s?";
+
+const FIXED_NUMBER = pattern(
+  String.raw`${FIGURES}[- ]?(?:(?:more |full )?(?:${TIME}|times|turns|pulses|strokes|degrees?|percent)\b|[%°])` +
+    String.raw`|(?:\bsteps? |\bday |\bpH (?:of )?|#)${FIGURES}|\d+/\d+[- ]count` +
+    // "Bake 20 minutes, turn, and bake 10 more."
+    String.raw`|${FIGURES} more(?=[.,;]| until)|\banother ${FIGURES}(?=[.,;]| until)`,
+  "gi",
+);
+const TYPED_METRIC = pattern(
+  String.raw`${NUMBER}[- ]?(?:(?:[°º˚]|degrees) ?C(?:elsius)?\b|℃|(?<=\d\d ?)C\b|(?:[cm]m|ml|k?g|grams?|lit(?:er|re)s?)\b)`,
+);
+const BARE_DEGREES = /(?<!\d)\d{2,3} ?(?:[°º˚]|degrees)/i;
+const TURNING = /\b(rotat\w+|turn\w*|angle|ris\w+|climb\w*|drop\w*)\b/i;
+const PER_PIECE = /\b(?:(?:per|each|every)\b(?! side| time)|apiece|at a time|a serving)/i;
+const CLAUSE_BREAK = /[.;:!?](?: |$)|,? (?:and|then) /i;
+
+const SCALING = [
+  pattern(String.raw`${FIGURES}(?: ?[a-z]+)?`),
+  pattern(String.raw`\b(?:${NUMBER_WORD} (?!cup(?! of|s of))${MEASURE}\b|an? ${MEASURE}(?= of\b))`),
+  pattern(String.raw`\b(?:into|among|between|make|form|shape) ${MANY} (?:\w+ )?${PORTIONS}\b`),
+];
+const COUNT_BEFORE_FOOD = pattern(String.raw`\b${MANY} (?:of the )?$`);
+
+function scalingAmountIn(clause, findFoods) {
+  const [amount] = SCALING.map((each) => clause.match(each)).find(Boolean) ?? [];
+  if (amount || !pattern(String.raw`\b${MANY}\b`).test(clause)) return amount;
+  for (const { start, end } of findFoods(clause)) {
+    const count = clause.slice(0, start).match(COUNT_BEFORE_FOOD);
+    if (count) return clause.slice(count.index, end);
+  }
+  return undefined;
+}
+
+/** Problems with measures that could not be given in both systems. */
+export function unclearMeasures(text) {
+  const [comma] = text.match(/\d+,\d+/) ?? [];
+  if (comma) return [`'${comma}' can be read two ways. Write it without the comma (1.5, 1500).`];
+  const [metric] = text.match(TYPED_METRIC) ?? [];
+  if (metric) return [`'${metric}' is metric. Write the US measure; the metric one is worked out.`];
+  const [degrees] = (BARE_DEGREES.test(text) && withoutSizes(text).match(BARE_DEGREES)) || [];
+  const isAngle = degrees && parseInt(degrees) <= 180 && TURNING.test(text);
+  return degrees && !isAngle ? [`'${degrees}' has no scale. Write it with °F.`] : [];
+}
+
+/** Problems with amounts that would be wrong at another size. `findFoods` finds listed foods. */
+export function scalingAmounts(text, findFoods) {
+  return withoutSizes(text)
+    .replace(FIXED_NUMBER, "_")
+    .split(CLAUSE_BREAK)
+    .filter((clause) => !PER_PIECE.test(clause))
+    .flatMap((clause) => scalingAmountIn(clause, findFoods) ?? [])
+    .map(
+      (amount) =>
+        `'${amount}' would be wrong at other sizes. Give a share ('half the oil'), or say 'each' or 'per serving'.`,
+    );
+}

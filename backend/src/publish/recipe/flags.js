@@ -1,0 +1,33 @@
+import { ALLERGENS, FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
+import { gramsOf } from "./lineAmounts.js";
+
+const foodsOf = (lines) => [...new Set(lines.map(({ food }) => food))];
+
+function fodmapObstacle(food, lines, serves) {
+  if (food.fodmap === Infinity) return [];
+  if (food.fodmap === 0) return [{ food, reason: food.name }];
+  const weights = lines.filter((line) => line.food === food).map(gramsOf);
+  if (weights.includes(null)) {
+    return [{ food, reason: `${food.name} (capped at ${food.fodmap} g; its weight is unknown)` }];
+  }
+  const grams = Number((weights.reduce((sum, each) => sum + each) / serves).toFixed(1));
+  if (grams <= food.fodmap) return [];
+  return [{ food, reason: `${food.name} (${grams} g a serving; the cap is ${food.fodmap} g)` }];
+}
+
+/** For each free-of flag, the `{food, reason}` pairs that deny it. None means the flag holds. */
+export function obstaclesToFlags(lines, serves) {
+  const foods = foodsOf(lines);
+  const obstaclesTo = (flag) =>
+    flag === "fodmap"
+      ? foods.flatMap((food) => fodmapObstacle(food, lines, serves))
+      : foods
+          .filter(({ classes }) => classes.includes(flag))
+          .map((food) => ({ food, reason: food.name }));
+  return Object.fromEntries(FREE_OF_FLAGS.map((flag) => [flag, obstaclesTo(flag)]));
+}
+
+export const allergensOf = (lines) =>
+  ALLERGENS.filter((allergen) => lines.some(({ food }) => food.classes.includes(allergen)));
+
+export const flagLabel = (flag) => `${flag === "fodmap" ? "FODMAP" : flag}-free`;

@@ -1,0 +1,106 @@
+// An ingredient line is `[amount [unit]] food[, note] [-> swap line]`.
+import { findBannedFoods } from "@arrowroot/recipe-rules/dietRules";
+import { isCounted } from "@arrowroot/recipe-rules/units";
+import { bannedMessage } from "../prose/checkProse.js";
+import { NUMBER, NUMBER_WORD, numberValue, RANGE_JOINER } from "./numbers.js";
+import { refusalOfUnit, unitNamed } from "./unitWords.js";
+
+const MAX_AMOUNT = 200;
+const SWAP_ARROW = / ?(?:[-–—=]+>|→) ?/;
+const AMOUNT = new RegExp(`^${NUMBER}`);
+const SIZE_WORD = /^(small|medium|large|extra[- ]large|big|jumbo) /i;
+
+const UNCLEAR_AMOUNTS = [
+  [/^\d+,\d+/, "has a comma, which can be read two ways. Write a point or a fraction (1.5, 1 ½)."],
+  [/^[1-9]\d*\.\d\d0(?!\d)/, "can be read two ways. Leave out the last zeros."],
+  [
+    new RegExp(`^(?!\\d+-(?:\\d+/|[¼-¾⅐-⅞]))${NUMBER}${RANGE_JOINER}${NUMBER}`, "i"),
+    "is a range. Give one amount, so that it can be scaled and bought.",
+  ],
+  [new RegExp(`^[-–−]${NUMBER}`), "is below zero. Give an amount above zero."],
+];
+
+class LineProblem extends Error {}
+
+function takeAmount(line) {
+  for (const [pattern, reason] of UNCLEAR_AMOUNTS) {
+    if (pattern.test(line)) throw new LineProblem(`'${line.match(pattern)[0]}' ${reason}`);
+  }
+  const [typed] = line.match(AMOUNT) ?? [];
+  if (!typed) return { qty: null, rest: line };
+
+  const qty = numberValue(typed);
+  const rest = line.slice(typed.length).trim();
+  if (Number.isNaN(qty)) {
+    throw new LineProblem(`'${typed}' is unclear. Put a space after the whole number (1 1/2).`);
+  }
+  if (qty <= 0 || qty > MAX_AMOUNT) {
+    throw new LineProblem(`'${typed}' must be above zero and at most ${MAX_AMOUNT}.`);
+  }
+  if (/^[(x×.]? ?[\d¼-¾⅐-⅞]/.test(rest)) {
+    throw new LineProblem("This line has two amounts. Give one total, such as '14 oz'.");
+  }
+  return { qty, rest };
+}
+
+/** The ways to read the words between the amount and the note, likeliest first. */
+function readingsOf(phrase, foods) {
+  const size = phrase.match(SIZE_WORD)?.[1].toLowerCase();
+  const name = phrase.replace(SIZE_WORD, "");
+  const words = name.split(" ");
+  const [first, last] = words.length > 1 ? [words[0], words.at(-1)].map(unitNamed) : [];
+  // "2 garlic cloves" is counted in cloves, but "4 whole cloves" is not.
+  const endsInUnit =
+    last && isCounted(last) && unitNamed(foods.named(name)?.name.split(" ").at(-1) ?? "") !== last;
+  return [
+    first && { size, unit: first, name: words.slice(1).join(" ").replace(/^of /i, "") },
+    endsInUnit && { size, unit: last, name: words.slice(0, -1).join(" ") },
+    { size, unit: null, name },
+    { unit: null, name: phrase },
+  ].filter(Boolean);
+}
+
+function unknownFoodMessage(name, qty, foods) {
+  if (!name || unitNamed(name)) return "This line names no food. Write it before any comma.";
+  const refusal = refusalOfUnit(name.replace(/^an? /i, ""));
+  if (refusal) return refusal;
+  if (qty === null && new RegExp(`^(an?|half|${NUMBER_WORD}) |${NUMBER}`, "i").test(name)) {
+    return "Start the line with its amount, in figures: '2 cups almond flour'.";
+  }
+  const [banned] = findBannedFoods(name);
+  // "almnd flour" holds a banned word, but is only a slip.
+  const isBanned = banned && (banned.end - banned.start === name.length || !foods.nearest(name));
+  if (isBanned) return bannedMessage({ words: name, bannedAs: banned.kind });
+  return `Unknown food '${name}'. ${foods.fixFor(name)}`;
+}
+
+function parsePart(part, foods) {
+  const { qty, rest } = takeAmount(part);
+  const [phrase, ...notes] = rest.split(/,(?!\d)|(?<!\d),/).map((each) => each.trim());
+  const readings = readingsOf(phrase, foods);
+  // Names match without their punctuation, which would lose a stray figure or a question mark.
+  const reading = readings.find(({ name }) => !/[¼-¾⅐-⅞%?]/.test(name) && foods.named(name));
+  if (!reading) throw new LineProblem(unknownFoodMessage(readings[0].name, qty, foods));
+
+  const food = foods.named(reading.name);
+  if (qty === null && (reading.unit || !notes.some(Boolean))) {
+    throw new LineProblem(`Give an amount, or a note in its place: '${food.name}, to taste'.`);
+  }
+  const note = [reading.size, ...notes].filter(Boolean).join(", ") || null;
+  return { qty, unit: reading.unit, food, note };
+}
+
+/** A typed line as `{qty, unit, food, note, place, swap?}`, or null after reporting its problem. */
+export function parseIngredientLine(typed, foods, place) {
+  const parts = typed.split(SWAP_ARROW).map((part, index) => {
+    try {
+      if (index > 1) throw new LineProblem("A line can have only one swap. Keep the best.");
+      return { ...parsePart(part, foods), place };
+    } catch (error) {
+      if (!(error instanceof LineProblem)) throw error;
+      place.report(error.message);
+      return null;
+    }
+  });
+  return parts.includes(null) ? null : { ...parts[0], swap: parts[1] };
+}

@@ -1,0 +1,49 @@
+import { idFrom } from "../files/fields.js";
+import { purposeOf } from "../prose/listedFoods.js";
+import { bothWordings } from "../prose/metricWording.js";
+import { allergensOf } from "./flags.js";
+import { parseIngredientLine } from "./ingredientLine.js";
+import { amountOf } from "./lineAmounts.js";
+
+/** The lines that could be read, each with its id. */
+export function readLines(typedLines, foods, place) {
+  const lines = typedLines
+    .map((typed, index) => parseIngredientLine(typed, foods, place.at(index)))
+    .filter(Boolean);
+  return lines.map((line) => {
+    const twins = lines.filter(({ food }) => food === line.food);
+    const position = twins.indexOf(line);
+    if (twins.slice(0, position).some((twin) => purposeOf(twin) === purposeOf(line))) {
+      line.place.report(
+        `This is a second line of ${line.food.name}. List it once with the note 'divided', or give each line a note such as 'for the glaze'.`,
+      );
+    }
+    return { ...line, id: idFrom(line.food.name) + (position > 0 ? `-${position + 1}` : "") };
+  });
+}
+
+function measuredFood(line) {
+  const { name, plural, aisle, buy, families, perishable, neverBought } = line.food;
+  const allergens = allergensOf([line]);
+  return {
+    name,
+    ...amountOf(line),
+    aisle,
+    ...(line.note && { note: bothWordings(line.note) }),
+    ...(plural && { plural }),
+    ...(buy && { buyingNote: buy }),
+    ...(allergens.length > 0 && { allergens }),
+    ...(families.length > 0 && { families }),
+    ...(perishable && { perishable }),
+    ...(neverBought && { neverBought }),
+  };
+}
+
+export const publishedIngredient = (line) => ({
+  id: line.id,
+  note: null,
+  ...measuredFood(line),
+  scalable: line.qty !== null,
+  dairySwap: line.swap?.food.name ?? null,
+  ...(line.swap && { swap: measuredFood(line.swap) }),
+});

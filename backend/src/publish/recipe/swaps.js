@@ -1,0 +1,26 @@
+import { flagLabel, obstaclesToFlags } from "./flags.js";
+
+const isDairy = ({ food }) => food.classes.includes("dairy");
+
+export const isSwappable = (lines) =>
+  lines.some(isDairy) && lines.filter(isDairy).every(({ swap }) => swap);
+
+/** The lines as they stand with the swap on. */
+export const swapLines = (lines) => lines.map(({ swap, ...line }) => ({ ...line, ...swap }));
+
+export function checkSwaps(lines, serves) {
+  const asWritten = obstaclesToFlags(lines, serves);
+  const swapped = Object.entries(obstaclesToFlags(swapLines(lines), serves));
+  for (const line of lines.filter(({ swap }) => swap)) {
+    const { food, swap, place } = line;
+    if (!isDairy(line)) place.report(`Only butter or ghee takes a swap. Remove ${food.name}'s.`);
+    if (isDairy(swap)) place.report(`The swap, ${swap.food.name}, is dairy too. Choose another.`);
+    for (const [flag, obstacles] of swapped) {
+      const obstacle = obstacles.find((each) => each.food === swap.food);
+      if (!obstacle || asWritten[flag].length > 0) continue;
+      place.report(
+        `The recipe is ${flagLabel(flag)}, but not with ${obstacle.reason}. Choose another swap.`,
+      );
+    }
+  }
+}

@@ -1,0 +1,49 @@
+import { nameAfterAmount, showAmount } from "@arrowroot/recipe-rules/amounts";
+import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
+import { flagLabel } from "../recipe/flags.js";
+
+function describeFood(food) {
+  const [us, metric] = ["us", "metric"].map((system) => showAmount(food, system).text);
+  const words = [us, metric !== us && `[${metric}]`, nameAfterAmount(food, food)];
+  return [words.filter(Boolean).join(" "), food.note].filter(Boolean).join(", ");
+}
+
+const describeIngredient = (ingredient) => [
+  `    ${describeFood(ingredient)} · ${ingredient.aisle}`,
+  ingredient.swap && `      swap: ${describeFood(ingredient.swap)}`,
+];
+
+const describeStep = ({ order, textUS, textMetric, swapTextUS, ingredientIds }) => [
+  `    ${order}. ${textUS}`,
+  textMetric !== textUS && `       metric: ${textMetric}`,
+  swapTextUS && `       swap: ${swapTextUS}`,
+  ingredientIds && `       uses: ${ingredientIds.join(", ")}`,
+];
+
+/** Everything that was read or derived from a recipe file, for its editor to look over. */
+export function describeReading({ recipe, obstacles }) {
+  const held = FREE_OF_FLAGS.filter((flag) => recipe.freeOf[flag]);
+  const lacked = FREE_OF_FLAGS.filter((flag) => !recipe.freeOf[flag]);
+  const qualities = ["freezable", "portable"].filter((quality) => recipe[quality]);
+  const reasonsAgainst = (flag) => obstacles[flag].map(({ reason }) => reason).join(", ");
+  return [
+    `${recipe.title}, by ${recipe.authorId}`,
+    `  ${recipe.description}`,
+    `  ${[...recipe.courses, ...recipe.seasons, ...qualities].join(", ")}`,
+    `  ${recipe.totalMin} minutes in all (prep ${recipe.prepMin}, cook ${recipe.cookMin})`,
+    `  Serves ${recipe.baseServings}; sizes ${recipe.servingOptions.join(", ")}`,
+    recipe.servingNote && `  ${recipe.servingNote}`,
+    `  Flags: ${held.map(flagLabel).join(", ") || "none"}`,
+    lacked.map((flag) => `  Not ${flagLabel(flag)}: ${reasonsAgainst(flag)}`),
+    `  Allergens: ${recipe.allergens.join(", ") || "none"}`,
+    recipe.cautions?.map((caution) => `  Caution: ${caution}`),
+    "  Ingredients",
+    recipe.ingredients.flatMap(describeIngredient),
+    "  Steps",
+    recipe.steps.flatMap(describeStep),
+    recipe.keeping && `  Keeping: ${recipe.keeping}`,
+  ]
+    .flat()
+    .filter(Boolean)
+    .join("\n");
+}

@@ -1,0 +1,43 @@
+import path from "node:path";
+import { countCover } from "./cover.js";
+
+export const counted = (count, noun) => `${count} ${noun}${count === 1 ? "" : "s"}`;
+
+/** One line a problem, as `file:line: message`, with paths from the folder `from`. */
+export function describeProblems(problems, from) {
+  const inOrder = problems.toSorted(
+    (a, b) => a.file.localeCompare(b.file) || (a.line ?? 0) - (b.line ?? 0),
+  );
+  const lines = inOrder.map(({ file, line, message }) => {
+    const relative = path.relative(from, file) || ".";
+    const shown = relative.length < file.length ? relative : file;
+    return `${shown}${line ? `:${line}` : ""}: ${message}`;
+  });
+  return [...lines, `${counted(problems.length, "problem")}.`].join("\n");
+}
+
+export const describeNotice = ({ title, names }) =>
+  `${title} (${names.length}): ${names.join(", ")}`;
+
+export function describeContent({ readings, foods, authors, resources }) {
+  const totals = [
+    counted(readings.length, "recipe"),
+    counted(foods.size, "food"),
+    counted(authors.length, "author"),
+    counted(resources.length, "resource"),
+  ];
+  const cover = Object.entries(countCover(readings.map(({ recipe }) => recipe)));
+  const groups = cover.map(([group, counts]) => {
+    const parts = Object.entries(counts).map(([kind, count]) => `${kind} ${count}`);
+    return `  ${group}: ${parts.join(", ")}`;
+  });
+  return [totals.join(", "), ...groups].join("\n");
+}
+
+export function describePublishing({ manifest, isNewVersion, changes, notices }) {
+  const version = `${manifest.version}, with ${counted(manifest.recipeCount, "recipe")}`;
+  return [
+    ...[...notices, ...changes].map(describeNotice),
+    isNewVersion ? `Published version ${version}.` : `Nothing changed. Still version ${version}.`,
+  ].join("\n");
+}
