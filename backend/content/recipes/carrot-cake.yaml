@@ -1,0 +1,37 @@
+title: Carrot Cake with Cashew Frosting
+author: honeycomb-bakehouse
+description: A moist, well-spiced cake full of carrot and raisins, under a thick swirl of cashew frosting made tangy with lemon.
+courses: [dessert]
+seasons: [spring, autumn]
+prep: 30
+cook: 45
+wait: 120
+serves: 12
+sizes: [6, 12, 24]
+serving: 1 slice
+freezable: true
+portable: false
+ingredients:
+  - 1 ½ cups cashews, raw
+  - 3 cups almond flour
+  - ½ cup arrowroot starch
+  - 2 tsp ground cinnamon
+  - 1 tsp ground ginger
+  - ¾ tsp baking soda
+  - ½ tsp sea salt
+  - 4 large eggs, at room temperature
+  - 1 cup coconut crystals
+  - 6 tbsp butter, melted -> 5 tbsp olive oil, mild
+  - 4 tbsp lemon juice, divided
+  - 10 oz carrots, peeled and finely grated
+  - ½ cup raisins
+  - ½ cup coconut cream, the thick part only
+  - ¼ cup maple syrup
+steps:
+  - Cover the cashews with boiling water and soak for 45 minutes. Heat the oven to 350°F and line the base and sides of a 9-inch round pan with parchment. Use a 6-inch pan for the smallest batch, or a pair of 9-inch pans for the largest.
+  - Whisk together the almond flour, arrowroot, cinnamon, ginger, baking soda and salt.
+  - In a large bowl, whisk the eggs and coconut crystals for 2 minutes, until foamy. Whisk in the butter and half the lemon juice, then fold in the dry mixture, carrots and raisins.
+  - Scrape into the pan and bake for 40 to 50 minutes, until the center springs back and a toothpick comes out clean. Cover loosely with foil after 30 minutes.
+  - While it bakes, drain the cashews and blend them with the coconut cream, maple syrup and remaining lemon juice until perfectly smooth, scraping down often. Chill for 2 hours, until spreadable.
+  - Cool the cake in its pan for 20 minutes, then on a rack until completely cold. Swirl the frosting over the top.
+keeping: Keeps 5 days, covered, in the fridge. Slices keep 2 months in the freezer, frosting and all.
