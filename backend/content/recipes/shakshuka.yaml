@@ -1,0 +1,33 @@
+title: Shakshuka
+author: arrowroot-kitchen
+description: Eggs poached in a cumin-scented sauce of tomatoes and sweet peppers, cooked down until it is thick enough to eat with a fork.
+courses: [breakfast, main]
+seasons: [any]
+prep: 7
+cook: 23
+serves: 4
+sizes: [2, 4, 6]
+serving: 2 eggs with sauce
+freezable: false
+portable: false
+cautions: [raw egg]
+ingredients:
+  - 3 tbsp olive oil
+  - 1 yellow onion, thinly sliced
+  - 2 red bell peppers, thinly sliced
+  - 1 tsp sea salt, divided
+  - 4 cloves garlic, sliced
+  - 2 tsp paprika
+  - 1 ½ tsp ground cumin
+  - ¼ tsp red pepper flakes
+  - 28 oz crushed tomatoes
+  - 8 large eggs
+  - ¼ cup cilantro, roughly chopped
+steps:
+  - Heat the olive oil in a 12-inch skillet over medium-high heat. Add the onion, bell peppers and most of the salt and cook for 8 minutes, stirring now and then, until soft and browned in spots.
+  - Add the garlic, paprika, cumin and red pepper flakes and stir for 1 minute.
+  - Pour in the tomatoes and simmer over medium heat for 7 minutes, until a spoon leaves a trail.
+  - Turn the heat to medium-low. Make a hollow for each egg and crack it in, then nudge a little sauce over its edges. Sprinkle with the remaining salt.
+  - Cover and cook for 5 to 7 minutes, until the eggs are opaque but still soft in the center. For fully cooked eggs, give them about 3 minutes more, to 160°F.
+  - Scatter with the cilantro and serve from the pan at once, as the eggs go on cooking in the sauce.
+keeping: The sauce alone keeps 4 days in the fridge. Bring it back to a simmer before adding the eggs.
