@@ -1,0 +1,27 @@
+title: Beet Kvass
+author: arrowroot-kitchen
+description: The earthy, salty-sour ferment of Ukrainian and Polish kitchens, drunk cold from a small glass. A little live sauerkraut gets it off to a quick start.
+courses: [drink]
+seasons: [autumn, winter]
+prep: 15
+cook: 0
+wait: 7320
+serves: 10
+sizes: [5, 10, 20]
+serving: ½ cup
+freezable: false
+portable: false
+ingredients:
+  - 1 lb beets, scrubbed and trimmed
+  - 1 oz fresh ginger, sliced
+  - ¼ cup sauerkraut, raw and unpasteurized, with its brine
+  - 5 tsp sea salt
+  - 5 cups water, filtered
+steps:
+  - Wash a 2-quart jar (a pair for the largest batch) in hot, soapy water and rinse well. Cut the unpeeled beets into ¾-inch chunks. Do not grate them, or they will ferment too fast and turn syrupy.
+  - Put the sauerkraut and ginger in the jar and pile the beets on top.
+  - Dissolve the salt in the water and pour it in, leaving at least 1 inch of headroom. Hold everything under the brine with a fermenting weight and put the lid on loosely, so gas can escape.
+  - Stand the jar on a plate, out of the sun, at 65°F to 72°F for about 5 days. Check daily that nothing has surfaced, and skim off any flat white film. If you see fuzzy mold, or it is slimy or smells rotten, throw it all out.
+  - It is ready when deep purple, faintly fizzy and clearly sour. A cool room may need 2 days more. If it has not soured by then, do not drink it.
+  - Strain into clean bottles and chill for 2 hours. Serve as it is, or with cold water for a milder drink.
+keeping: Keeps 1 month in the fridge. Loosen the caps once a week to let out any pressure.
