@@ -1,0 +1,31 @@
+title: Blackened Snapper with Mango Salsa
+author: weeknight-table
+description: A Louisiana-style crust of paprika, thyme and cayenne, toasted nearly black in cast iron, with cold, sweet mango to answer the heat.
+courses: [main]
+seasons: [spring, summer]
+prep: 16
+cook: 14
+serves: 4
+sizes: [2, 4, 6, 8]
+freezable: false
+portable: false
+ingredients:
+  - 2 mangoes, ripe but firm
+  - 2 scallions, thinly sliced
+  - 8 sprigs cilantro, chopped
+  - 1 lime, juiced
+  - 1 tsp sea salt, divided
+  - 4 tsp paprika
+  - 1 tsp dried thyme
+  - 1 tsp garlic powder
+  - ½ tsp black pepper
+  - ½ tsp cayenne
+  - 4 snapper fillets, skinless, about 6 oz each
+  - 3 tbsp ghee, melted, divided -> 3 tbsp avocado oil, divided
+steps:
+  - Peel the mangoes and cut the flesh into ½-inch dice. Toss with the scallions, cilantro, lime and a quarter of the salt.
+  - Mix the paprika, thyme, garlic powder, black pepper, cayenne and the rest of the salt.
+  - Pat the snapper dry and brush it with half the ghee. Sprinkle the spice mixture over both sides and press it on.
+  - Turn on the fan, as there will be smoke. Heat a 12-inch cast-iron skillet over medium-high for 3 minutes, then add the rest of the ghee.
+  - Cook the snapper, in batches if it is crowded, for 2 to 3 minutes a side, moving it only to turn it. It is ready when the crust is the darkest brown and the flesh flakes, at 145°F.
+  - Serve at once, with the mango spooned alongside so that the crust stays dry.

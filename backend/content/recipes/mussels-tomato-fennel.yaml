@@ -1,0 +1,29 @@
+title: Mussels in Tomato and Fennel Broth
+author: weeknight-table
+description: Mussels steam open over sweet fennel and tomato, and their own liquor turns the pot into a broth to finish with a spoon.
+courses: [main]
+seasons: [autumn, winter]
+prep: 12
+cook: 18
+serves: 4
+sizes: [2, 4, 6]
+freezable: false
+portable: false
+ingredients:
+  - 3 tbsp butter -> 3 tbsp olive oil
+  - 1 fennel bulb, thinly sliced, fronds saved
+  - 4 lb mussels, live, rope-grown for quick cleaning
+  - 4 cloves garlic, sliced
+  - 1 tsp fennel seeds
+  - ¼ tsp red pepper flakes
+  - 14 oz crushed tomatoes
+  - ½ cup water
+  - 1 lemon, halved
+  - sea salt, to taste
+steps:
+  - Warm the butter in an 8-quart pot over medium heat until it {foams|shimmers}. Add the fennel bulb, cover and cook for 6 minutes, stirring now and then, until soft.
+  - Meanwhile, rinse the mussels under cold water and pull off any beards. Throw out those that are cracked or stay open when tapped.
+  - Stir the garlic, fennel seeds and red pepper flakes into the pot for 1 minute. Add the tomatoes and water and simmer, uncovered, for 4 minutes.
+  - Turn the heat to high, add the mussels and cover. Steam for 5 to 7 minutes, stirring from the bottom once, until the shells gape and the meat is plump. Discard any that stay shut.
+  - Scoop the mussels into wide bowls. Sharpen the liquid in the pot with a squeeze of lemon, and taste it before adding salt, as it may need none.
+  - Ladle it over the mussels and tear the saved fronds on top.

@@ -1,0 +1,29 @@
+title: Pork Chops with Apples and Thyme
+author: weeknight-table
+description: While the chops rest, apple wedges brown in the same pan and a little broth and mustard turn the drippings into a sauce.
+courses: [main]
+seasons: [autumn, winter]
+prep: 10
+cook: 20
+serves: 4
+sizes: [2, 4, 6, 8]
+freezable: false
+portable: false
+ingredients:
+  - 4 bone-in pork chops, about ¾ inch thick
+  - 1 tsp sea salt
+  - ½ tsp black pepper
+  - 2 tbsp ghee, divided -> 2 tbsp lard, divided
+  - 2 apples, firm and tart, cored and cut into thin wedges
+  - 2 shallots, sliced
+  - 6 sprigs fresh thyme
+  - ¾ cup chicken bone broth
+  - 1 tbsp Dijon mustard
+  - 2 tsp apple cider vinegar
+steps:
+  - Pat the pork chops dry and snip through the rim of fat in a few places, so that they lie flat. Season with the salt and pepper.
+  - Heat half the ghee in a 12-inch skillet over medium-high heat until it shimmers. Sear the chops in one layer for about 4 minutes a side, until well browned and 145°F near the bone. Rest them on a warm plate.
+  - Lower the heat to medium and add the rest of the ghee with the apples, shallots and thyme. Cook for 5 to 6 minutes, turning once or twice, until the apples are golden.
+  - Pour in the broth and scrape the pan. Simmer for 3 minutes, until it has reduced by half and the apples are tender but whole.
+  - Off the heat, stir in the mustard, the vinegar and the juices from the plate. Pick out the thyme stems, return the chops and spoon the apples and sauce over them.
+keeping: Keeps 3 days in the fridge. Rewarm gently, covered, so that the chops stay juicy.

@@ -1,0 +1,34 @@
+title: Beef Keema with Spinach
+author: weeknight-table
+description: Ground beef fried with ginger and warm spices until the tomato cooks down and clings, with a heap of spinach folded through. It tastes even better the next day.
+courses: [main]
+seasons: [any]
+prep: 6
+cook: 24
+serves: 4
+sizes: [2, 4, 6, 8]
+freezable: true
+portable: true
+ingredients:
+  - 2 tbsp ghee -> 2 tbsp beef tallow
+  - 2 tsp cumin seeds
+  - 1 yellow onion, finely chopped
+  - 4 cloves garlic
+  - 1 oz fresh ginger
+  - 1 ½ lb ground beef, lean
+  - 1 ¼ tsp sea salt
+  - 1 tbsp ground coriander
+  - ½ tsp ground turmeric
+  - ½ tsp ground cardamom
+  - ½ tsp cayenne
+  - 14 oz crushed tomatoes
+  - 5 oz baby spinach
+  - 1 lime, cut into wedges
+steps:
+  - Heat the ghee in a deep 12-inch skillet over medium-high heat and let the cumin seeds crackle for 20 seconds. Add the onion and fry for 5 minutes, stirring now and then, until golden at the edges.
+  - While the onion fries, grate the garlic and ginger. Stir them in for 30 seconds.
+  - Add the beef and salt. Fry for 6 minutes, breaking the meat up finely, until its liquid has gone and it sizzles.
+  - Stir in the ground coriander, turmeric, cardamom and cayenne for 30 seconds, then the tomatoes and a splash of water.
+  - Simmer over medium heat for 8 minutes, until the sauce is thick, beads of fat show at the edge and the beef is at least 160°F.
+  - Fold in the spinach by the handful until it wilts, about 2 minutes. Serve with the lime to squeeze over.
+keeping: Keeps 4 days in the fridge, or 3 months in the freezer. Reheat with a splash of water.
