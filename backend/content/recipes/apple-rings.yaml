@@ -1,0 +1,26 @@
+title: Apple Rings with Sunflower Butter
+author: small-forks
+description: Thin rounds of apple spread with cinnamon sunflower butter, for children to decorate with torn raspberries and a snowfall of coconut.
+courses: [snack]
+seasons: [autumn]
+prep: 10
+cook: 5
+serves: 4
+sizes: [2, 4, 6, 8]
+serving: about 4 rings
+freezable: false
+portable: true
+ingredients:
+  - 2 apples, sweet and crisp
+  - 2 tsp lemon juice
+  - 4 tbsp sunflower seed butter, smooth
+  - ¼ tsp ground cinnamon
+  - ½ cup raspberries, torn into small pieces
+  - 1 tbsp shredded coconut, the fine kind
+steps:
+  - Slice the apples crosswise into ¼-inch rounds. Stamp the core and seeds out of each with a small cutter or the tip of a knife.
+  - Raw apple can choke children under four. Peel their rings and steam them for about 4 minutes, until they squash between finger and thumb, then cool them under cold water.
+  - Brush the rings with the lemon juice to keep them pale, and blot them dry so that the topping sticks.
+  - Stir the sunflower butter with the cinnamon, adding warm water by drops if it is stiff. Spread it thinly on the rings; a thick blob is hard for a child to swallow.
+  - Set out the raspberries and coconut, and let everyone top their own.
+keeping: Best on the day they are made. For a lunchbox, press the rings together in pairs, topping inward, and add an ice pack.

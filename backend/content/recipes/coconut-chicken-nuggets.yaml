@@ -1,0 +1,29 @@
+title: Coconut Chicken Nuggets
+author: small-forks
+description: Oven-baked nuggets with a toasty, faintly sweet crust. Thigh meat keeps them juicy, even cold from a lunchbox.
+courses: [main]
+seasons: [any]
+prep: 20
+cook: 18
+serves: 4
+sizes: [2, 4, 6, 8]
+serving: about 6 nuggets
+freezable: true
+portable: true
+ingredients:
+  - 3 tbsp avocado oil, divided
+  - 1 lb boneless chicken thighs, trimmed of gristle
+  - ¾ tsp sea salt
+  - ½ tsp garlic powder
+  - ½ tsp onion powder
+  - 4 tbsp arrowroot starch
+  - 2 large eggs
+  - 1 ½ cups shredded coconut, the fine kind
+steps:
+  - Heat the oven to 400°F. Line a 13x18-inch sheet pan with parchment and brush it with half the oil.
+  - Pat the chicken dry and cut it into flat 1 ½-inch pieces. Toss with the salt, garlic powder and onion powder, then with the arrowroot until every piece is dusty.
+  - Beat the eggs in a shallow bowl and put the coconut in another. Dip each piece in egg, let it drip, then press it firmly into the coconut.
+  - Space the nuggets out on the pan and drizzle with the rest of the oil.
+  - Bake for 10 minutes, turn, and bake for 6 to 8 minutes more, until golden and 165°F inside. Watch the last minutes, as coconut darkens quickly.
+  - Serve warm rather than hot. For children under four, cut the nuggets into pieces no bigger than ½ inch.
+keeping: Keeps 3 days in the fridge, or 3 months in the freezer. Reheat from frozen in a moderate oven for about 15 minutes, until hot right through. In a lunchbox, add an ice pack.

@@ -1,0 +1,28 @@
+title: Crispy Fish Sticks
+author: small-forks
+description: Mild, flaky cod in a golden crumb that really crunches. The crumb is crushed pork rinds, and children are usually glad to do the crushing.
+courses: [main]
+seasons: [any]
+prep: 17
+cook: 13
+serves: 4
+sizes: [2, 4, 6, 8]
+serving: about 4 fish sticks
+freezable: true
+portable: false
+ingredients:
+  - 3 oz pork rinds, plain
+  - 6 tbsp cassava flour, divided
+  - 1 lb cod fillets, skinless, thawed if frozen
+  - ¼ tsp sea salt
+  - 2 large eggs
+  - 4 tbsp ghee, divided -> 4 tbsp lard, divided
+  - 1 lemon, cut into wedges, seeds removed
+steps:
+  - Seal the pork rinds in a bag and crush them to fine crumbs with a rolling pin. Pick out any hard bits, then mix the crumbs on a plate with a third of the cassava flour.
+  - Pat the cod dry and cut it into sticks about 3 inches long and ¾ inch thick. Feel along each for bones and pull them out, then sprinkle with the salt.
+  - Beat the eggs in a shallow bowl. Roll the cod in the rest of the cassava flour, dip it in the egg and press it into the crumbs.
+  - Heat half the ghee in a 12-inch skillet over medium heat until a crumb sizzles. Fry half the sticks for 5 to 6 minutes, turning gently, until golden all over and 145°F inside.
+  - Drain them on a rack, wipe out the pan and fry the others in the rest of the ghee.
+  - Serve with the lemon. For children under four, break each stick into small flakes, which cools it and lets you check again for bones.
+keeping: Keeps 2 days in the fridge, or 2 months in the freezer. Reheat from frozen on a rack in a hot oven for about 15 minutes, until crisp and hot right through.

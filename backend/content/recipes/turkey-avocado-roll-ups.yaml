@@ -1,0 +1,25 @@
+title: Turkey and Avocado Roll-Ups
+author: small-forks
+description: Sliced turkey rolled around mashed avocado and fine shreds of carrot and cucumber. The avocado holds everything in place until lunchtime.
+courses: [snack]
+seasons: [any]
+prep: 12
+cook: 0
+serves: 4
+sizes: [2, 4, 6, 8]
+serving: 2 roll-ups
+freezable: false
+portable: true
+ingredients:
+  - 1 avocado, ripe
+  - 2 tsp lime juice
+  - 1 carrot, small, peeled
+  - 1 Persian cucumber
+  - 8 slices roast turkey breast, thin
+steps:
+  - Mash the avocado with the lime juice until smooth.
+  - Grate the carrot on the fine side of a grater, so that there are no hard sticks to bite. Grate the cucumber on the coarse side and squeeze it dry in a towel.
+  - Lay out the turkey and pat it dry. Spread the avocado thinly over each slice, right to the far edge, where it will seal the roll.
+  - Pile the carrot and cucumber along the near edge, roll up snugly and set seam side down.
+  - Leave the rolls whole for older children. For those under four, quarter them lengthwise and chop them small, since round slices are a choking hazard.
+keeping: Keeps 1 day in the fridge, packed tightly in a small box. In a lunchbox, add an ice pack.

@@ -1,0 +1,32 @@
+title: Zucchini Noodles with Meatballs
+author: small-forks
+description: Small, soft meatballs in a smooth tomato sauce, over zucchini cut short enough for a child's fork. Finely grated carrot keeps the meat tender and a little sweet.
+courses: [main]
+seasons: [summer, autumn]
+prep: 25
+cook: 30
+serves: 4
+sizes: [2, 4, 6, 8]
+serving: 6 meatballs with zucchini and sauce
+freezable: true
+portable: false
+ingredients:
+  - 1 lb ground beef
+  - 1 carrot, finely grated
+  - 2 tbsp arrowroot starch
+  - 1 tsp dried oregano
+  - 1 tsp onion powder
+  - 1 tsp sea salt, divided
+  - 2 tbsp olive oil, divided
+  - 2 cloves garlic, minced
+  - 24 oz tomato purée, the pourable kind sold in bottles
+  - 2 sprigs fresh basil
+  - 4 zucchini, medium
+steps:
+  - Mix the beef, carrot, arrowroot, oregano, onion powder and three quarters of the salt with your hands, just until it holds together. Roll 6 meatballs per serving, each about 1 ¼ inches across.
+  - Heat half the oil in a deep 12-inch skillet over medium heat. Brown the meatballs in one layer for about 7 minutes, turning them only once they let go of the pan.
+  - Stir the garlic into the fat for 30 seconds, then add the tomato purée, basil and the rest of the salt. Simmer on low, partly covered, for 18 minutes, until the sauce is mellow and the meatballs are at least 160°F.
+  - Meanwhile, cut the zucchini into strands with a spiralizer or julienne peeler. Snip them into 4-inch lengths and press them dry in a towel.
+  - Heat the rest of the oil in a second wide pan over medium-high heat. Toss the zucchini for 2 to 3 minutes, just until it bends, and lift it into bowls, leaving any liquid behind.
+  - Take out the basil and spoon the meatballs and sauce on top. Round foods can choke children under four, so quarter their meatballs and chop their zucchini.
+keeping: The meatballs keep in their sauce for 3 days in the fridge, or 3 months in the freezer. Cook the zucchini fresh.
