@@ -1,0 +1,32 @@
+title: Lemongrass Chicken Soup with Daikon Noodles
+author: gentle-plate
+description: Chicken thighs simmer with charred ginger, lemongrass and star anise into a clear, fragrant soup. Long strands of daikon turn silky in it and soak up the flavor.
+courses: [soup]
+seasons: [winter, spring]
+prep: 15
+cook: 70
+serves: 4
+sizes: [2, 4, 6, 8]
+freezable: true
+portable: false
+ingredients:
+  - 2 lb bone-in chicken thighs, skin on
+  - 2 oz fresh ginger, thickly sliced lengthwise
+  - 2 star anise
+  - 4 stalks lemongrass, halved and smashed
+  - 8 cups water
+  - 1 tsp sea salt
+  - 10 oz daikon, peeled
+  - 8 oz carrots, peeled
+  - 2 tbsp fish sauce
+  - 2 limes
+  - ½ cup scallion greens, thinly sliced
+  - ½ bunch cilantro, leaves picked
+steps:
+  - Lay the ginger in a dry, heavy 5-quart pot over medium heat and leave it for about 3 minutes a side, until dark in spots. Add the star anise for the last minute.
+  - Add the chicken, lemongrass, water and salt. Bring to a simmer, skim well and cook gently, partly covered, for 25 minutes, until the chicken is tender and at least 165°F.
+  - Lift out the chicken and pull off the meat with two forks. Return the skin and bones to the pot and simmer for 25 minutes more.
+  - Meanwhile, shred the meat. Cut the daikon and carrots into long strands with a spiralizer or julienne peeler.
+  - Strain the soup and return it to the pot. Simmer the daikon and carrots in it for 3 to 4 minutes, until they bend but keep a little bite, then add the chicken to heat through.
+  - Off the heat, stir in the fish sauce and the juice of half the limes. Ladle into bowls, top with the scallion greens and cilantro, and serve with the remaining lime in wedges.
+keeping: Keeps 3 days in the fridge. Freeze the strained soup and chicken for up to 3 months, and add the vegetables when you reheat it.

@@ -1,0 +1,30 @@
+title: Maple-Mustard Pork Tenderloin with Parsnips
+author: gentle-plate
+description: Tenderloin roasted under a sharp, sticky glaze, on a pan of parsnips that caramelize at the tips. The rest of the glaze becomes a one-minute pan sauce.
+courses: [main]
+seasons: [autumn, winter]
+prep: 15
+cook: 35
+wait: 5
+serves: 4
+sizes: [2, 4, 6, 8]
+freezable: false
+portable: true
+ingredients:
+  - 1 ½ lb pork tenderloin, silver skin removed
+  - 1 ½ lb parsnips, peeled
+  - 3 tbsp olive oil, divided
+  - 1 ½ tsp sea salt, divided
+  - 6 sprigs fresh thyme
+  - 3 tbsp maple syrup
+  - 3 tbsp Dijon mustard, with no onion or garlic
+  - 1 tbsp apple cider vinegar
+  - ½ tsp black pepper
+steps:
+  - Heat the oven to 425°F. Cut the parsnips into batons ¾ inch thick and toss on a rimmed baking sheet with the thyme, two-thirds of the oil and half the salt. Roast for 15 minutes.
+  - Meanwhile, whisk the maple syrup, mustard and vinegar, and set half aside for the sauce. Pat the pork dry and season it with the pepper and remaining salt.
+  - Heat the remaining oil in a 12-inch skillet over medium-high heat. Brown the pork on all sides, about 6 minutes. Keep the skillet unwashed.
+  - Turn the parsnips, lay the pork among them and brush it thickly with the glaze. Roast for 14 to 18 minutes, until the center reaches 145°F.
+  - Rest the pork on a board for 5 minutes. Leave the parsnips in the oven if they need more color.
+  - Pour the reserved glaze and a good splash of water into the skillet. Simmer for 1 minute, scraping up the browned bits, then slice the pork and spoon the sauce over it.
+keeping: Keeps 3 days in the fridge. Slice leftover pork thinly and eat it cold.

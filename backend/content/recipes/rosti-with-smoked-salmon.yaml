@@ -1,0 +1,30 @@
+title: Potato Rösti with Smoked Salmon
+author: gentle-plate
+description: One big Swiss-style rösti fried in duck fat, lacy outside and soft within. It is cut into wedges and topped with smoked salmon and lemony cucumber.
+courses: [breakfast]
+seasons: [any]
+prep: 15
+cook: 25
+serves: 4
+sizes: [2, 4, 8]
+freezable: false
+portable: false
+cautions: [raw fish]
+ingredients:
+  - 1 ½ lb russet potatoes, peeled
+  - ¾ tsp sea salt
+  - ¼ tsp black pepper
+  - 4 tbsp duck fat, divided
+  - 2 Persian cucumbers, thinly sliced
+  - 1 tbsp capers, drained
+  - 4 sprigs fresh dill, fronds picked
+  - 1 lemon, cut into wedges
+  - 8 oz smoked salmon, cold-smoked and thinly sliced
+steps:
+  - Coarsely grate the potatoes onto a clean towel and wring hard, until they stop dripping. Toss with the salt and pepper.
+  - Heat half the duck fat in a 10-inch nonstick or well-seasoned skillet over medium heat. Scatter in the potatoes and pat them lightly into a round about ¾ inch thick; use a second skillet rather than go thicker.
+  - Cover and cook for 5 minutes, then uncover and cook for 7 to 8 minutes more, until the underside is deep gold and the rösti slides when you shake the pan.
+  - Slide it onto a plate, cover with a second plate and flip. Melt the remaining duck fat, slide the rösti back in and cook uncovered for 10 to 12 minutes, until crisp below and tender in the center.
+  - Meanwhile, toss the cucumbers with the capers, dill and a good squeeze of lemon.
+  - Cut the rösti into wedges on a board. Drape with the smoked salmon, top with the cucumbers and serve with the remaining lemon.
+keeping: The plain rösti keeps 2 days in the fridge. Crisp it in a 400°F oven for 10 minutes.

@@ -1,0 +1,27 @@
+title: Sage and Fennel Breakfast Patties
+author: gentle-plate
+description: Peppery pork patties with fresh sage, toasted fennel seeds and a dark crust. A minute of kneading with cold water makes them springy and juicy.
+courses: [breakfast]
+seasons: [any]
+prep: 10
+cook: 15
+serves: 4
+sizes: [2, 4, 8, 12]
+serving: 2 patties
+freezable: true
+portable: true
+ingredients:
+  - 1 lb ground pork, cold and not too lean
+  - 1 ½ tsp fennel seeds
+  - 3 sprigs fresh sage, leaves finely chopped
+  - 1 tsp sea salt
+  - ¾ tsp black pepper
+  - ⅛ tsp ground nutmeg
+  - 2 tbsp water, very cold
+  - 2 tsp lard
+steps:
+  - Toast the fennel seeds in a dry 12-inch skillet over medium heat until fragrant, about 2 minutes. Crush them in a mortar or under a heavy pan.
+  - Put the pork in a bowl with the fennel seeds, sage, salt, pepper, nutmeg and water. Knead for 1 minute, until the mixture is tacky and clings to the bowl.
+  - With wet hands, shape 2 patties per serving, each ½ inch thick. Press a dimple into the centers so they stay flat.
+  - Melt the lard in the skillet over medium-high heat. Fry the patties, in batches if they would touch, for 3 to 4 minutes a side, until deeply browned and 160°F inside.
+keeping: Cooked patties keep 4 days in the fridge, or 2 months in the freezer between squares of parchment. Reheat from frozen in a covered skillet over medium-low heat for about 8 minutes.

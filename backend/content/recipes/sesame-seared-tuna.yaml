@@ -1,0 +1,29 @@
+title: Sesame-Seared Tuna with Cucumber Ribbons
+author: gentle-plate
+description: A crackling sesame crust around a cool, rare center, on cucumber dressed with ginger and lime. The tuna is in the pan for barely two minutes.
+courses: [main]
+seasons: [summer]
+prep: 12
+cook: 3
+serves: 4
+sizes: [2, 4, 6, 8]
+freezable: false
+portable: false
+cautions: [raw fish]
+ingredients:
+  - 1 ¼ lb tuna steaks, 1 inch thick, sold for eating raw
+  - 1 lime, juiced
+  - 1 tbsp fish sauce
+  - 1 tbsp toasted sesame oil
+  - ½ oz fresh ginger, finely grated
+  - 4 Persian cucumbers
+  - ½ tsp sea salt
+  - 4 tbsp sesame seeds, black and white if possible
+  - 2 tbsp avocado oil
+steps:
+  - Stir together the lime juice, fish sauce, sesame oil and ginger.
+  - Shave the cucumbers into ribbons with a vegetable peeler and heap them on plates.
+  - Pat the tuna dry and season it with the salt. Spread the sesame seeds on a plate and press both faces of each piece firmly into them.
+  - Heat the avocado oil in a 12-inch skillet over medium-high heat until it shimmers. Sear the tuna for 45 to 60 seconds a side, until the crust is golden and the center still raw.
+  - For young children or anyone else who avoids rare tuna, lower the heat to medium-low and cook for about 3 minutes more a side, to 145°F.
+  - Slice the tuna ½ inch thick with your sharpest knife. Lay it on the cucumbers and spoon the dressing over both.
