@@ -1,0 +1,30 @@
+title: Braised Red Cabbage with Apple
+author: slow-hearth
+description: Sweet-and-sour cabbage in the German style, cooked until glossy and soft, with apples that melt into it and a hint of clove.
+courses: [side]
+seasons: [autumn, winter]
+prep: 15
+cook: 85
+serves: 6
+sizes: [3, 6, 9, 12]
+freezable: true
+portable: false
+ingredients:
+  - 2 lb red cabbage
+  - 3 tbsp butter, divided -> 2 ½ tbsp duck fat, divided
+  - 1 red onion, thinly sliced
+  - 2 apples, tart, peeled and chopped
+  - 4 tbsp apple cider vinegar, divided
+  - 2 tbsp maple syrup
+  - ½ cup water
+  - 1 ½ tsp sea salt
+  - ⅛ tsp ground cloves
+  - 2 bay leaves
+steps:
+  - Quarter and core the cabbage and slice it ¼ inch thick.
+  - Melt two-thirds of the butter in a 5-quart Dutch oven over medium heat. When it {foams|shimmers}, add the onion and cook for 6 minutes, until soft.
+  - Add the cabbage and three-quarters of the vinegar, which keeps it from turning blue. Toss for 5 minutes, until it starts to wilt.
+  - Stir in the apples, maple syrup, water, salt, ground cloves and bay leaves. Cover and cook over low heat for 1 hour, stirring every 20 minutes and adding a splash of water if the pot is dry.
+  - When the cabbage is fully tender, uncover and cook over medium heat for 5 to 10 minutes, until the juices cling to it.
+  - Remove the bay leaves, stir in the remaining butter and sharpen to taste with the last of the vinegar.
+keeping: Even better reheated. Keeps 4 days in the fridge or 3 months in the freezer.

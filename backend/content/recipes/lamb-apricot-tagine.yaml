@@ -1,0 +1,35 @@
+title: Lamb and Apricot Tagine
+author: slow-hearth
+description: Lamb shoulder simmered with saffron, ginger and cinnamon until the onions melt into a sauce. Dried apricots give all the sweetness it needs, and fried almonds the crunch.
+courses: [main]
+seasons: [autumn, winter, spring]
+prep: 20
+cook: 150
+serves: 6
+sizes: [3, 6, 9, 12]
+freezable: true
+portable: false
+ingredients:
+  - 3 lb lamb shoulder, boneless, trimmed
+  - 2 ½ tsp sea salt
+  - 3 tbsp ghee -> 3 tbsp olive oil
+  - ½ cup slivered almonds
+  - 2 yellow onions, finely chopped
+  - 4 cloves garlic, minced
+  - 2 tsp ground ginger
+  - 2 tsp ground cumin
+  - 1 tsp ground cinnamon
+  - ¼ tsp saffron, crumbled
+  - 2 cups chicken broth, unsalted, made from bones
+  - 8 oz dried apricots
+  - 1 lemon, juiced
+  - ½ bunch cilantro, chopped
+steps:
+  - Cut the lamb into 2-inch pieces, pat dry and toss with the salt.
+  - Warm the ghee in a 5-quart Dutch oven over medium heat. Fry the almonds for about 2 minutes, until golden, and lift them out with a slotted spoon.
+  - Raise the heat a little and lightly brown the lamb in the same pot, about 6 minutes a batch. Move it to a bowl.
+  - Cook the onions over medium heat for 8 minutes, until soft. Add the garlic, ginger, cumin and cinnamon and stir for 1 minute.
+  - Return the lamb with the broth and saffron. Cover and simmer over low heat for 1 ½ hours, turning the pieces now and then, until nearly tender.
+  - Skim the surface and add the apricots. Simmer uncovered for about 30 minutes, until they are plump, the lamb cuts with a spoon and the sauce coats it.
+  - Add lemon juice by the spoonful until it balances the sweetness. Scatter with the almonds and cilantro.
+keeping: Keeps 4 days in the fridge or 3 months in the freezer. Store the almonds separately so they stay crisp.
