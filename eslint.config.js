@@ -59,7 +59,10 @@ export default defineConfig([
   { files: ["mobile/test/**"], languageOptions: { globals: globals.jest } },
   { files: ["mobile/src/**", "recipe-rules/src/**"], rules: hermesRules },
 
-  mayNotImport(["recipe-rules/src/**"], "^(?!\\.|(valibot|bignumber\\.js|fflate|base64-js)$)"),
+  mayNotImport(
+    ["recipe-rules/src/**"],
+    "^(?!\\.|(valibot|bignumber\\.js|fflate|base64-js|crc-32)$)",
+  ),
   mayNotImport(["backend/src/**"], "mobile"),
   mayNotImport(["mobile/*.js", "mobile/src/**"], "backend"),
   mayNotImport(

@@ -1,7 +1,7 @@
 // An amount is {qty, unitUS, qtyMetric, unitMetric}, as on an ingredient. Amounts are scaled and
 // summed unrounded; rounding happens once, in showAmount.
 import BigNumber from "bignumber.js";
-import { isCounted, unitFacts } from "./units.js";
+import { isCounted, placeOfUnit, unitFacts } from "./units.js";
 
 const EIGHTHS = ["", "⅛", "¼", "⅜", "½", "⅝", "¾", "⅞"];
 const EIGHTH = 0.125;
@@ -24,26 +24,55 @@ export function scaleAmount({ qty, unitUS, qtyMetric, unitMetric }, servings, ba
 }
 
 /** Sums amounts of one US unit. The sum has a metric value only if every part has a like one. */
-export function sumAmounts(amounts) {
-  const [{ qty, unitUS, qtyMetric, unitMetric }] = amounts;
-  if (amounts.length === 1) return { qty, unitUS, qtyMetric, unitMetric };
+function sumUS(amounts) {
+  const [{ unitUS, unitMetric }] = amounts;
   const hasMetric = amounts.every(
     (amount) => amount.qtyMetric !== null && amount.unitMetric === unitMetric,
   );
-  return {
-    qty: total(amounts.map((amount) => amount.qty)).toNumber(),
-    unitUS,
-    qtyMetric: hasMetric ? total(amounts.map((amount) => amount.qtyMetric)).toNumber() : null,
-    unitMetric: hasMetric ? unitMetric : null,
-  };
+  const metric = hasMetric ? sumMetric(amounts) : { qtyMetric: null, unitMetric: null };
+  return { ...metric, qty: total(amounts.map((amount) => amount.qty)).toNumber(), unitUS };
 }
 
-/** What is left of `needed` after the amounts in `had` (all of its unit), or null for nothing. */
+function sumMetric(amounts) {
+  const qtyMetric = total(amounts.map((amount) => amount.qtyMetric)).toNumber();
+  return { qty: null, unitUS: null, qtyMetric, unitMetric: amounts[0].unitMetric };
+}
+
+function sumEachUnit(amounts, unitField, sum) {
+  return [...new Set(amounts.map((amount) => amount[unitField]))]
+    .map((unit) => amounts.filter((amount) => amount[unitField] === unit))
+    .map((alike) => (alike.length === 1 ? alike[0] : sum(alike)));
+}
+
+/**
+ * The totals of one food's amounts, one for each unit that `system` shows: larger units first, a
+ * bare count last. Different units are never added or converted; "to taste" adds nothing.
+ */
+export function totalsByUnit(amounts, system) {
+  const withUS = amounts.filter(({ qty }) => qty !== null);
+  const metricOnly = amounts.filter(({ qty, qtyMetric }) => qty === null && qtyMetric !== null);
+  const totals = sumEachUnit(withUS, "unitUS", sumUS).sort(
+    (a, b) => placeOfUnit(a.unitUS) - placeOfUnit(b.unitUS),
+  );
+  const showsMetric = (amount) => system === "metric" && amount.qtyMetric !== null;
+  return [
+    ...sumEachUnit([...totals.filter(showsMetric), ...metricOnly], "unitMetric", sumMetric),
+    ...totals.filter((amount) => !showsMetric(amount)),
+  ];
+}
+
+/**
+ * Sets the amounts in `had` against `needed`, all of one unit: what is still `missing` (null for
+ * nothing), and the amounts `left` over.
+ */
 export function shortfall(needed, had) {
-  if (had.length === 0) return needed;
-  if (needed.qty === null) return null;
-  const missing = exact(needed.qty).minus(total(had.map((amount) => amount.qty)));
-  return trusted(missing).gt(0) ? scaleAmount(needed, missing.toNumber(), needed.qty) : null;
+  const field = needed.qty === null ? "qtyMetric" : "qty";
+  if (needed[field] === null) return { missing: had.length > 0 ? null : needed, left: had };
+
+  const gap = exact(needed[field]).minus(total([0, ...had.map((amount) => amount[field] ?? 0)]));
+  if (trusted(gap).isZero()) return { missing: null, left: [] };
+  const rest = scaleAmount(needed, gap.abs().toNumber(), needed[field]);
+  return gap.gt(0) ? { missing: rest, left: [] } : { missing: null, left: [rest] };
 }
 
 function fractionText(number) {

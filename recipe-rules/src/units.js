@@ -35,3 +35,6 @@ export const unitFacts = (unit) => UNITS.get(unit) ?? {};
 
 /** Whether the shop sells it in whole pieces: lemons, or bunches of something. */
 export const isCounted = (unit) => unit === null || unitFacts(unit).counted === true;
+
+/** Where a unit stands in "¼ cup + 2 tbsp + 3 lemons": in this table's order, a bare count last. */
+export const placeOfUnit = (unit) => (unit === null ? UNITS.size : [...UNITS.keys()].indexOf(unit));
