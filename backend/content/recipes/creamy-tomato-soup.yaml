@@ -21,7 +21,7 @@ ingredients:
 steps:
   - "{Melt|Warm} the butter in a 4-quart pot over medium heat. Add the onion, carrots and salt, cover and cook for 5 minutes, stirring once or twice, until soft but not brown."
   - Add the tomatoes, broth and basil and bring to a boil over high heat.
-  - Lower the heat and simmer, partly covered, for 10 minutes, until a shred of carrot squashes against the side of the pot.
+  - Lower the heat and simmer, partly covered, for 10 minutes, until a shred of carrot mashes easily against the side of the pot.
   - Off the heat, take out the basil and pour in the coconut milk. Blend with an immersion blender for a full 2 minutes, until perfectly smooth, thinning with water if you like.
   - Ladle into mugs or bowls. Stir a child's portion and try it yourself first, as thick soup holds its heat.
 keeping: Keeps 4 days in the fridge, or 3 months in the freezer. For school, bring it to a simmer and pour it into an insulated jar warmed with boiling water.
