@@ -6,8 +6,8 @@ import { ALLERGENS } from "./vocabulary.js";
 
 // A food can be named without being there: "no added sugar", "soy-free", "pea-size pieces".
 const ABSENT_BEFORE =
-  /(?:^|[\s(-])(?:no|non|without|instead of|in place of|size of)[ -](?:(?:added|the|a|small)[ -])?$/i;
-const ABSENT_AFTER = /^[ \-‐‑–](?:free(?![ -]range)|fed|sized?)\b/i;
+  /(?:^|[\s(-])(?:no|non|without|instead of|in place of)[ -](?:(?:added|the)[ -])?$/i;
+const ABSENT_AFTER = /^(?:[ \-‐‑–](?:free(?![ -]range)|fed)|-sized?)\b/i;
 const LOOK_AROUND = 24;
 
 const isAbsent = (text, { start, end }) =>

@@ -224,7 +224,7 @@
   short: [mayonnaise]
   aisle: Canned & Jarred
   classes: [egg]
-  families: [apple, avocado, citrus, egg, lemon, mustard]
+  families: [avocado, citrus, egg, lemon, mustard]
   fodmap: low
   cup: 220 g
   perishable: true

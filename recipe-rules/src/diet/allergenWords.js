@@ -33,5 +33,5 @@ export const ALLERGEN_WORDS = {
 /** Phrases that hold an allergen's word and none of the allergen. */
 export const ALLERGEN_FALSE_FRIENDS = wordList(`
   tiger nut, butter nut, monkey nut, water chestnut, chestnut mushroom, egg plant, flax egg,
-  chia egg, gelatin egg, egg replacer, vegan mayonnaise, vegan mayo, oyster mushroom,
-  lobster mushroom, oyster plant, crab apple, scallop squash`);
+  chia egg, gelatin egg, egg replacer, vegan mayonnaise, vegan mayo, egg-free mayonnaise,
+  nut-free pesto, oyster mushroom, lobster mushroom, oyster plant, crab apple, scallop squash`);

@@ -13,10 +13,9 @@ const IN_PLACE_OF_GRAIN = wordList(`
   rutabaga, daikon, kohlrabi, jicama, beet, cucumber, zucchini, courgette, squash, butternut,
   hearts of palm, kelp, konjac, shirataki, pork rind`);
 
-const IN_PLACE_OF_DAIRY = [
-  ...NUTS_AND_SEEDS,
-  ...wordList("dairy-free, non-dairy, nondairy, vegan, plant-based"),
-];
+// Any nut makes a milk, but pistachio ice cream and walnut cheese are still dairy.
+const IN_PLACE_OF_DAIRY = wordList(`
+  almond, cashew, coconut, dairy-free, non-dairy, nondairy, vegan, plant-based`);
 
 // Banana bread and sesame crackers are still wheat, so only a flour vouches for a baked food.
 const ALLOWED_FLOURS = pairs([...NUTS_AND_SEEDS, ...IN_PLACE_OF_GRAIN], ["flour"]);
@@ -29,9 +28,11 @@ export const FALSE_FRIENDS = [
   ...pairs(VOUCHES_FOR_BAKING, MADE_OF_WHEAT),
   ...pairs(IN_PLACE_OF_GRAIN, wordList("rice, couscous, noodle, spaghetti")),
   ...pairs(IN_PLACE_OF_DAIRY, MADE_OF_MILK),
+  ...pairs(NUTS_AND_SEEDS, ["milk"]),
   ...pairs(wordList("grain-free, paleo"), wordList("baking powder, granola")),
   ...pairs(wordList("honey, maple, stevia, fruit, juice, date"), ["sweetened"]),
   ...pairs(["unsweetened"], wordList("chocolate chip, chocolate chunk, dark chocolate")),
+  ...pairs(wordList("sweet cream, cultured cream, cow's milk, goat's milk"), ["butter", "ghee"]),
   ...pairs(wordList("vanilla, cacao, cocoa, coffee, espresso"), ["bean"]),
   ...wordList(`
     maple syrup, honey syrup, coconut sugar, coconut palm sugar, coconut blossom sugar,
@@ -40,17 +41,12 @@ export const FALSE_FRIENDS = [
     cheese pumpkin, sugar baby, sugar kelp, candy cane beet, creamer potato, water kefir,
     milk thistle, head cheese, coarse grain, fine grain, whole-grain mustard, wholegrain mustard,
     whole-grain dijon, grain mustard, grains of paradise`),
-  // A cook's words, met in notes and steps.
   ...pairs(wordList("against the, across the, along the, with the"), ["grain"]),
-  ...pairs(["pastry"], wordList("bag, blender, brush, cutter")),
-  ...wordList(`
-    bread knife, cheese grater, cheese cloth, milk frother, candy thermometer, sugar thermometer,
-    ice cream scoop, cream the butter, cream the ghee, cream together`),
 ];
 
 /** Phrases that hold the word butter or ghee and are neither. */
 export const NOT_BUTTER = [
-  ...pairs(IN_PLACE_OF_DAIRY, ["butter"]),
+  ...pairs([...NUTS_AND_SEEDS, ...IN_PLACE_OF_DAIRY], ["butter"]),
   ...pairs(wordList("peanut, soy, sun, cacao, cocoa, shea, apple, pear, pumpkin"), ["butter"]),
   ...pairs(["butter"], wordList("lettuce, leaf, bean, nut squash")),
   "vegan ghee",
