@@ -3,17 +3,18 @@ import { packCatalog } from "@arrowroot/recipe-rules/packing";
 import { MAX_DOWNLOAD_BYTES, MAX_STORED_BYTES } from "@arrowroot/recipe-rules/storageLimit";
 import { DEFAULT_CONTENT_DIR, DEFAULT_PUBLISHED_DIR } from "../folders.js";
 import { refuseIfAny } from "./ContentError.js";
+import { hashOf } from "./hashOf.js";
 import { authorPage } from "./output/authorPage.js";
 import { indexById, isSame, listChanges } from "./output/changes.js";
 import { publishPictures } from "./output/pictures.js";
-import { hashOf, openPublishedFolder } from "./output/publishedFolder.js";
+import { openPublishedFolder } from "./output/publishedFolder.js";
 import { readContent } from "./readContent.js";
 
 const PHONE_LIMITS = { download: MAX_DOWNLOAD_BYTES, store: MAX_STORED_BYTES };
 
-function datedRecipes(readings, pictureAddresses, previousRecipes, publishedAt) {
+function datedRecipes(recipes, pictureAddresses, previousRecipes, publishedAt) {
   const previous = indexById(previousRecipes);
-  return readings.map(({ recipe }) => {
+  return recipes.map((recipe) => {
     const old = previous.get(recipe.id);
     const picture = pictureAddresses.get(recipe.id) ?? { imageUrl: "" };
     const withDate = (updatedAt) => ({ ...recipe, ...picture, updatedAt });
@@ -66,15 +67,17 @@ export async function publishCatalog({
   limits = PHONE_LIMITS,
   onProgress = () => {},
 } = {}) {
-  const { readings, authors, resources, pictures, notices, problems } = readContent(contentDir);
-  refuseIfAny(problems);
+  const content = readContent(contentDir);
+  refuseIfAny(content.problems);
+  const { authors, resources, pictures, notices } = content;
 
   const folder = await openPublishedFolder(outDir);
   try {
     const current = await folder.readCurrent();
     const publishedAt = now.toISOString();
     const addresses = await publishPictures(pictures, folder, onProgress);
-    const recipes = datedRecipes(readings, addresses, current?.catalog.recipes ?? [], publishedAt);
+    const previousRecipes = current?.catalog.recipes ?? [];
+    const recipes = datedRecipes(content.recipes, addresses, previousRecipes, publishedAt);
     const catalog = {
       recipes,
       authors: await Promise.all(authors.map((author) => publishAuthor(author, recipes, folder))),

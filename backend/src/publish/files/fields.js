@@ -1,8 +1,9 @@
 // The kinds of field in the editor's files. Each starts from the text as typed.
 import { foldText } from "@arrowroot/recipe-rules/foldText";
 import * as v from "valibot";
+import { readSource } from "./sourceFiles.js";
 import { suggestAmong } from "./suggest.js";
-import { readYamlFile } from "./yamlFile.js";
+import { parseYaml } from "./yamlFile.js";
 
 const MAX_TEXT_LENGTH = 1000;
 const MAX_LIST_LENGTH = 100;
@@ -108,7 +109,8 @@ export function readFields({ value, place }, fields) {
 
 /** The entries of a file that is a list of records, each with its `place`. */
 export function readEntries(file, fields, problems) {
-  const read = readYamlFile(file, problems);
+  const source = readSource(file, problems);
+  const read = source && parseYaml(source, problems);
   if (!read?.value) return [];
   if (!Array.isArray(read.value)) {
     read.place.report("Expected a list, with each entry starting with '- '.");

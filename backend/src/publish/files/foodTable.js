@@ -3,13 +3,16 @@ import {
   findBannedFoods,
   isButterOrGhee,
 } from "@arrowroot/recipe-rules/dietRules";
-import { createPhraseFinder, phraseKey } from "@arrowroot/recipe-rules/phrases";
+import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { AISLES, ALLERGENS } from "@arrowroot/recipe-rules/vocabulary";
 import path from "node:path";
 import * as v from "valibot";
+import { createFoodFinder, groupByPhrase } from "../prose/foodWords.js";
 import { oneOf, readEntries, setOf, text, textLike, yesOrNo } from "./fields.js";
 import { nearestTo } from "./suggest.js";
-import { isYaml, listFiles } from "./yamlFile.js";
+import { isYaml, listFiles } from "./sourceFiles.js";
+
+const EITHER = new Intl.ListFormat("en", { type: "disjunction" });
 
 // Two decimals at most, because "1.200 g" is over a kilogram to some readers.
 const GRAMS = String.raw`(?=.*[1-9])\d+(\.\d\d?)? ?(g|grams?)`;
@@ -44,16 +47,16 @@ const FOOD_FIELDS = {
   caution: v.optional(text),
 };
 
-export const namesOf = ({ name, plural, spellings }) =>
-  [name, plural, ...spellings].filter(Boolean);
-
-function withLists({ spellings = [], short = [], classes = [], families = [], ...food }) {
-  return { ...food, spellings, short, classes, families };
+function withNames({ spellings = [], short = [], classes = [], families = [], ...food }) {
+  const names = [food.name, food.plural, ...spellings].filter(Boolean);
+  // Where coconut milk is listed, "the milk" is no banned food.
+  const ending = findBannedFoods(food.name.split(" ").at(-1)).map(({ phrase }) => phrase);
+  return { ...food, names, short: [...new Set([...short, ...ending])], classes, families };
 }
 
 function checkDiet(food) {
-  const { name, classes, place } = food;
-  for (const banned of namesOf(food).filter((each) => findBannedFoods(each).length > 0)) {
+  const { name, names, classes, place } = food;
+  for (const banned of names.filter((each) => findBannedFoods(each).length > 0)) {
     place.report(`'${banned}' names a food that the diet leaves out. Remove or rename it.`);
   }
   for (const allergen of allergensInName(name).filter((each) => !classes.includes(each))) {
@@ -67,7 +70,7 @@ function checkDiet(food) {
 function indexByName(foods) {
   const byKey = new Map();
   for (const food of foods) {
-    for (const name of namesOf(food)) {
+    for (const name of food.names) {
       const owner = byKey.get(phraseKey(name)) ?? food;
       byKey.set(phraseKey(name), owner);
       if (owner === food) continue;
@@ -84,29 +87,30 @@ export function readFoodTable(folder, problems) {
     .filter(isYaml)
     .flatMap((file) => readEntries(file, FOOD_FIELDS, problems))
     .filter((food) => food.name)
-    .map(withLists);
+    .map(withNames);
   if (foods.length === 0) problems.push({ file: folder, message: "There are no foods here." });
   foods.forEach(checkDiet);
 
   const byKey = indexByName(foods);
   const named = (name) => byKey.get(phraseKey(name));
-  const findIn = createPhraseFinder(
-    foods.flatMap((food) => namesOf(food).map((name) => [name, food])),
-  );
-
-  const shortKeys = new Set(foods.flatMap(({ short }) => short.map(phraseKey)));
-  const isShortName = (words) => shortKeys.has(phraseKey(words));
-
-  const nearest = (unknownName) => nearestTo(unknownName, foods.flatMap(namesOf));
+  const byShortName = groupByPhrase(foods, ({ short }) => short);
+  const shortFor = (words) => byShortName.get(phraseKey(words))?.[1] ?? [];
+  const findIn = createFoodFinder(foods);
+  const allNames = foods.flatMap(({ names }) => names);
+  const nearest = (unknownName) => nearestTo(unknownName, allNames);
 
   function fixFor(unknownName) {
+    const choices = shortFor(unknownName).map(({ name }) => name);
+    if (choices.length > 0) return `Did you mean ${EITHER.format(choices)}?`;
     const meant = nearest(unknownName);
     if (meant) return `Did you mean ${meant}?`;
-    const held = findIn(unknownName).at(-1)?.value;
+    const held = findIn(unknownName)
+      .flatMap(({ start, end }) => named(unknownName.slice(start, end)) ?? [])
+      .at(-1);
     return held
       ? `If it is ${held.name}, move the other words after a comma. If not, add it to the food table.`
       : "Add it to the food table.";
   }
 
-  return { size: foods.length, named, findIn, isShortName, nearest, fixFor };
+  return { all: foods, named, findIn, shortFor, nearest, fixFor };
 }

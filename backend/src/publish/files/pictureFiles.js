@@ -1,5 +1,5 @@
 import path from "node:path";
-import { listFiles } from "./yamlFile.js";
+import { listFiles } from "./sourceFiles.js";
 
 /** The picture file of each recipe id, and the files that are no recipe's picture. */
 export function matchPictures(folder, recipeIds, problems) {

@@ -1,31 +1,12 @@
-import { existsSync, readdirSync, readFileSync, statSync } from "node:fs";
-import path from "node:path";
 import { isMap, isSeq, LineCounter, parseDocument, visit } from "yaml";
 
-const MAX_FILE_BYTES = 1_000_000;
 const QUOTING_HINT = "Check the indentation, and quote text that starts with { or holds ': '.";
-const utf8 = new TextDecoder("utf-8", { fatal: true });
-
-const READ_FAILURES = {
-  ENOENT: "There is no such file.",
-  EISDIR: "This is a folder. Name the files in it.",
-  ERR_ENCODING_INVALID_ENCODED_DATA: "This file is not UTF-8 text. Save it as UTF-8.",
-};
 
 const YAML_FAILURES = {
   DUPLICATE_KEY: "This field is given twice. Keep one.",
   MULTIPLE_DOCS: "A line of --- starts a second document. Keep one to a file.",
   TAB_AS_INDENT: "This line is indented with a tab. Use spaces.",
 };
-
-export const isYaml = (file) => /\.ya?ml$/i.test(file);
-
-/** The files of a folder in name order, without hidden ones and editors' backups. */
-export function listFiles(folder) {
-  if (!existsSync(folder)) return [];
-  const names = readdirSync(folder).filter((name) => !/^\.|~$/.test(name));
-  return names.sort().map((name) => path.join(folder, name));
-}
 
 function offsetOf(node, [key, ...deeper]) {
   if (isSeq(node) && node.items[key]) return offsetOf(node.items[key], deeper);
@@ -51,23 +32,15 @@ function findSwallowedText(document, report) {
 }
 
 /**
- * Reads a file as `{value, place}`, or null when it cannot be read. Every scalar stays a string,
- * so YAML guesses no types. `place.at("steps", 2).report(message)` adds to `problems`, with the line.
+ * A source as `{value, place}`, or null when it is not YAML. Every scalar stays a string, so YAML
+ * guesses no types. `place.at("steps", 2).report(message)` adds to `problems`, with the line.
  */
-export function readYamlFile(file, problems) {
+export function parseYaml({ file, text }, problems) {
   const lineCounter = new LineCounter();
   const problemsBefore = problems.length;
   const report = (offset, message) => {
     problems.push({ file, line: Math.max(1, lineCounter.linePos(offset).line), message });
   };
-
-  let text = "";
-  try {
-    if (statSync(file).size > MAX_FILE_BYTES) report(0, "This file is over 1 MB. Split it.");
-    else text = utf8.decode(readFileSync(file));
-  } catch (error) {
-    report(0, READ_FAILURES[error.code] ?? error.message);
-  }
 
   const document = parseDocument(text, { schema: "failsafe", lineCounter, prettyErrors: false });
   // One slip makes the parser stumble over every later line, so only the first is worth reading.

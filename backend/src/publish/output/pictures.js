@@ -3,7 +3,7 @@ import { availableParallelism } from "node:os";
 import pLimit from "p-limit";
 import sharp from "sharp";
 import { refuseIfAny } from "../ContentError.js";
-import { hashOf } from "./publishedFolder.js";
+import { hashOf } from "../hashOf.js";
 
 const SIZES = {
   imageUrl: { width: 1200, quality: 80 },
@@ -33,7 +33,7 @@ async function publishPicture(id, file, folder, onWork) {
   const addresses = {};
   for (const [field, size] of Object.entries(SIZES)) {
     // Named from the source and the settings, so a finished picture is known without encoding it.
-    const name = `images/${id}-${hashOf(sourceHash + JSON.stringify(size))}.webp`;
+    const name = `images/${id}-${hashOf(sourceHash, JSON.stringify(size))}.webp`;
     addresses[field] = await folder.addOnce(name, () => {
       onWork();
       return resize(source, size);

@@ -1,6 +1,5 @@
 // Every file lands whole, by a rename, and none but the manifest is ever replaced. So whenever
 // publishing stops, the manifest names a version that is complete.
-import { createHash } from "node:crypto";
 import { existsSync } from "node:fs";
 import { mkdir, readdir, readFile } from "node:fs/promises";
 import path from "node:path";
@@ -17,8 +16,6 @@ const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 const gzip = promisify(zlib.gzip);
 const brotli = promisify(zlib.brotliCompress);
-
-export const hashOf = (content) => createHash("sha256").update(content).digest("hex").slice(0, 12);
 
 async function readJson(file) {
   try {

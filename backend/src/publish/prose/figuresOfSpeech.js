@@ -1,58 +1,76 @@
 // Cookbook prose names foods that never enter the dish: as verbs, as comparisons, as absences.
-import { createPhraseFinder } from "@arrowroot/recipe-rules/phrases";
+import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 
-const anyOf = (words) => `(?:${words.trim().split(/,\s*/).join("|")})`;
+const anyOf = (words) => `(?:${wordList(words).join("|")})`;
+const isOneOf = (words) => new RegExp(`^${anyOf(words)}$`, "i");
 
-const IDIOMS = `across the grain, against the grain, with the grain, along the grain, its grain,
-  the grain runs, butter knife, bread knife, cheese grater, potato masher, potato ricer,
-  ice cream scoop, cookie scoop, cookie cutter, cookie sheet, biscuit cutter, pizza cutter,
-  pizza wheel, pastry brush, pastry cutter, pastry blender, pastry bag, tortilla press, muffin tin,
-  muffin pan, muffin cup, cake pan, pie plate, pie dish, waffle iron, nut milk bag, apple corer,
-  melon baller, pepper mill, candy thermometer, plastic wrap`;
-
-export const findIdioms = createPhraseFinder(IDIOMS.split(/,\s*/).map((idiom) => [idiom, idiom]));
-
-const VERB = new RegExp(
-  `^${anyOf("cream, rice, squash, fish, toast, sandwich, wrap, roll, bread, juice, zest, date")}$`,
-  "i",
-);
-const OPENS_SENTENCE = /(^|[.;:!?] |\bthen |\bto )(\w+ly )?$/i;
-const OPENS_CLAUSE = /(, |\b(and|or) )(\w+ly )?$/i;
-const OBJECT_FOLLOWS = /^ (the|them|it|each|both|an?|half|out)\b/i;
+const VERB = isOneOf("bread, cream, date, fish, perch, rice, squash, squashes");
+const OPENS_SENTENCE = /(^|[.;!?] |\b(they|it|you|will|should) )(\w+ly )?$/i;
+const OPENS_CLAUSE = /(^|[.,;:!?] |\b(and|or|then|to) )(\w+ly )?$/i;
+const OBJECT_FOLLOWS = /^ (the|them|it|each|both|an?|your|half|out)\b/i;
+const ADVERB_FOLLOWS = /^ (together|until|against|between|flat|\w+ly)\b/i;
 
 const COMPARES = anyOf(`
-  (?:size|texture|consistency|thickness|color|shade|look|shape|width|smell|scent|crunch) of,
-  (?:look|feel|taste|smell|pour|flow|eat|snap|crumble|crisp|cook)(?:s|ing)? (?:\\w+ )?(?:like|of),
-  resembl(?:es?|ing), as (?!well|much|many|soon)\\w+ as, (?<!more )than`);
+  (?:size|texture|consistency|thickness|color|shade|look|shape|width|smell|scent) of,
+  (?:look|feel|taste|smell|pour|flow|eat|snap|crumble|crisp|cook)(?:s|ing)? (?:\\w+ )?like,
+  smells? (?:\\w+ly )?of, resembl(?:es?|ing), as (?!well|much|many|soon|long)\\w+ as,
+  (?<!more )than`);
 const LEAVES_OUT = anyOf(`no, not, nor, without, free of, instead of, place of, in for, none of,
   no need (?:for|of), replac(?:es?|ing), miss(?:es)?, skips?, job of, work of`);
 const MODIFIER = anyOf(`an?, the, any, usual, added, coarse, fine, small, large, thick, thin, heavy,
   soft, softly, whipped, wet, damp, dry, cooked, toasted, melted, runny, dark, pale, strong, plain,
   (?:grains?|drop|speck|trace) of`);
 const UNUSED_BEFORE = new RegExp(`\\b(?:${COMPARES}|${LEAVES_OUT})(?: ${MODIFIER})* $`, "i");
-const UNUSED_AFTER =
-  /^([- ](sized?|free|shaped|colored)|-(like|brown|gold|green|red|pink|yellow|dark|thick|soft))\b/i;
-const LIST_GAP = /^(,? (or|nor|of)|,)? $/i;
-const COLOR_BEFORE = /\b(deep|bright|pale|dark|vivid|burnt|turns?|glows?) $/i;
+const UNUSED_AFTER = /^([- ](sized?|shaped|colored)|-(free|like|brown|gold|green|red|thick))\b/i;
+const LIST_GAP = /^,? (or|nor|of) $/i;
+const LIST_GOES_ON = /^(, [\p{L} ]+?)*,? n?or /iu;
+
+const COLOR = isOneOf("chestnut, chocolate, cream, hazelnut, olive, orange, toffee");
+const SHADE_BEFORE = /\b(deep|bright|pale|vivid|burnt|turns|glows?) $/i;
+const SHADE_AFTER = /^ (color|green|brown)\b/i;
+const BY_MEANS_OF = /^ (\w+ )?(with|by)\b/i;
+
+const USUAL_KIND = anyOf(`all.purpose, self.ra?ising, (?:un)?bleached, plain, white, whole, cake,
+  regular, ordinary, normal, real, bought, heavy, light, double, single, skim(?:med)?, low.fat,
+  nonfat, evaporated, powdered, (?:cow|goat|sheep)(?:.s)?, egg, or`);
+const USUAL_KIND_BEFORE = new RegExp(
+  `\\b(?:${USUAL_KIND}|serv(?:e|ed|ing)\\b[^.;]* (?:over|with|on|alongside)) $`,
+  "i",
+);
+
+/** Whether the words between `before` and `after` are a command: "and butter the pan". */
+export const isCommand = (before, after) => OPENS_CLAUSE.test(before) && OBJECT_FOLLOWS.test(after);
+
+function isVerb(words, before, after) {
+  if (!VERB.test(words)) return false;
+  const mayBeVerb = OPENS_SENTENCE.test(before) || /es$/i.test(words);
+  return isCommand(before, after) || (mayBeVerb && ADVERB_FOLLOWS.test(after));
+}
 
 function isFigure(words, before, after) {
-  if (UNUSED_BEFORE.test(before) || UNUSED_AFTER.test(after)) return true;
-  if (/^(orange|olive|cream|chestnut|caramel)$/i.test(words)) {
-    if (COLOR_BEFORE.test(before) || /^ (color|green|brown)\b/i.test(after)) return true;
-  }
-  if (!VERB.test(words)) return false;
-  return OPENS_SENTENCE.test(before) || (OPENS_CLAUSE.test(before) && OBJECT_FOLLOWS.test(after));
+  // What does the sweetening is named beside it, and is judged on its own.
+  if (/^sweetened$/i.test(words)) return /(-|ly )$/.test(before) || BY_MEANS_OF.test(after);
+  return (
+    UNUSED_BEFORE.test(before) ||
+    UNUSED_AFTER.test(after) ||
+    (COLOR.test(words) && (SHADE_BEFORE.test(before) || SHADE_AFTER.test(after))) ||
+    isVerb(words, before, after)
+  );
 }
 
 /** The mentions, in order, that really put their food in the dish. */
 export function withoutFigures(text, mentions) {
   let lastFigure = null;
   return mentions.filter((mention) => {
-    const { start, end } = mention;
-    const continuesList = lastFigure && LIST_GAP.test(text.slice(lastFigure.end, start));
-    const figurative =
-      continuesList || isFigure(text.slice(start, end), text.slice(0, start), text.slice(end));
-    lastFigure = figurative ? mention : null;
-    return !figurative;
+    const { words, start, end } = mention;
+    const after = text.slice(end);
+    // "No flour, sugar or cream."
+    const gap = lastFigure ? text.slice(lastFigure.end, start) : "";
+    const continuesList = LIST_GAP.test(gap) || (gap === ", " && LIST_GOES_ON.test(after));
+    lastFigure = continuesList || isFigure(words, text.slice(0, start), after) ? mention : null;
+    return !lastFigure;
   });
 }
+
+/** "The flour" may be the listed almond flour, but "plain flour" or "serve over noodles" is not. */
+export const meansTheUsualKind = (text, { start }) => USUAL_KIND_BEFORE.test(text.slice(0, start));

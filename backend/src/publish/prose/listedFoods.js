@@ -1,36 +1,33 @@
 // Which lines of a recipe a phrase in its text stands for.
 import { foldText } from "@arrowroot/recipe-rules/foldText";
 import { createPhraseFinder, phraseKey } from "@arrowroot/recipe-rules/phrases";
-import { namesOf } from "../files/foodTable.js";
+import { groupByPhrase } from "./foodWords.js";
 
 const PART_OF_FOOD = /\b(juice|zest|peel|yolk|white|fat|dripping|frond|green|lea(f|ve))s?$/i;
+
+const TAP_WATER_BEFORE = /\b(of|more|under|in|with) ((hot|cold|warm|tap|ice|soapy),? )*$/i;
+
+const phrasesOf = ({ food }) => [...food.names, ...food.short];
+
+/** "A splash of water" and "the pan juices" seldom mean the water or the lemon that is listed. */
+export const isPassing = (text, { words, start }) =>
+  /^juices$/i.test(words) ||
+  (/^water$/i.test(words) && TAP_WATER_BEFORE.test(text.slice(0, start)));
 
 /** The words that tell a food's two lines apart: "for the glaze". */
 export const purposeOf = ({ note }) => foldText(note ?? "").match(/\bfor (the )?[\p{L}-]+/u)?.[0];
 
 /** Finds the recipe's foods in a text. Each match's value is the lines that it could mean. */
 export function createListedFinder(lines) {
-  const byKey = new Map();
-  for (const line of lines) {
-    for (const phrase of [...namesOf(line.food), ...line.food.short]) {
-      const key = phraseKey(phrase);
-      if (!byKey.has(key)) byKey.set(key, [phrase, []]);
-      const [, meant] = byKey.get(key);
-      if (!meant.includes(line)) meant.push(line);
-    }
-  }
-  return createPhraseFinder([...byKey.values()]);
+  return createPhraseFinder(groupByPhrase(lines, phrasesOf).values());
 }
 
 /** The lines that yield an unlisted food as the cook works: juice from lemons, fat from bacon. */
 export function linesYielding(part, lines) {
   if (!PART_OF_FOOD.test(part.name)) return [];
   const whole = phraseKey(part.name.replace(PART_OF_FOOD, ""));
-  return lines.filter(
-    ({ food }) =>
-      !PART_OF_FOOD.test(food.name) &&
-      [...namesOf(food), ...food.short].some((name) => phraseKey(name) === whole),
-  );
+  const isWhole = (line) => phrasesOf(line).some((name) => phraseKey(name) === whole);
+  return lines.filter((line) => !PART_OF_FOOD.test(line.food.name) && isWhole(line));
 }
 
 function narrow(lines, ...tests) {

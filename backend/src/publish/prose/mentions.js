@@ -1,9 +1,10 @@
 import { findBannedFoods } from "@arrowroot/recipe-rules/dietRules";
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
-import { findIdioms, withoutFigures } from "./figuresOfSpeech.js";
+import { meansTheUsualKind, withoutFigures } from "./figuresOfSpeech.js";
 import { createListedFinder, likeliestLines, linesYielding } from "./listedFoods.js";
 
-const SERVED_WITH = /\b(over|with|on|alongside) $/i;
+/** What follows the dish itself in a title. */
+export const TITLE_SIDES = / (with|over|on|in) .*/i;
 
 const lengthOf = ({ start, end }) => end - start;
 const covers = (outer, inner) => outer.start <= inner.start && inner.end <= outer.end;
@@ -18,53 +19,61 @@ function outermost(spans) {
 }
 
 /**
- * Reads the foods in one recipe's prose. `read(text)` gives:
- * - `listed`: mentions of the recipe's own lines, each with its `lines`;
- * - `foreign`: mentions of other foods, each with its `words` and its `food` or `bannedAs`;
- * - `rest`: the text with all that was recognized blanked out.
+ * Reads the foods in one recipe's prose. `read(text)` gives mentions (`{words, start, end}`):
+ * - `listed`: of the recipe's own ingredients, each with its `lines`;
+ * - `banned`: of foods that the diet rules out, each with its `kind`;
+ * - `unlisted`: of other foods, each with the classes that it `adds` to the recipe.
  */
 export function createMentionReader({ lines, hasEveryLine, title = "", foods }) {
   const findListed = createListedFinder(lines);
-  const titleKey = ` ${phraseKey(title)} `;
+  const classes = new Set(lines.flatMap(({ food }) => food.classes));
+  const [titleKey, dishKey] = [title, title.replace(TITLE_SIDES, "")].map(phraseKey);
 
-  function spansIn(text) {
+  const addedBy = (candidates) =>
+    candidates[0].classes.filter(
+      (each) => !classes.has(each) && candidates.every((food) => food.classes.includes(each)),
+    );
+
+  function meaningOf(candidates) {
+    if (candidates.length === 0 || candidates.some((food) => food.neverBought)) return {};
+    const yielding = linesYielding(candidates[0], lines);
+    const adds = addedBy(candidates);
+    return yielding.length > 0 && adds.length === 0 ? { lines: yielding } : { adds };
+  }
+
+  // A recipe may speak of what it makes: "the tortillas", "the sauerkraut". And while one of its
+  // lines cannot be read, any food of the table may be the one that the line lists.
+  const isOwnName = ({ words }) =>
+    ` ${titleKey} `.includes(` ${phraseKey(words)} `) ||
+    (!hasEveryLine && foods.shortFor(words).length > 0);
+  const isOwnFood = ({ words, adds }) =>
+    !hasEveryLine || (adds.length === 0 && ` ${dishKey}`.endsWith(` ${phraseKey(words)}`));
+
+  function read(text) {
     const spanOf = ({ start, end }, meaning) => ({
       start,
       end,
       words: text.slice(start, end),
       ...meaning,
     });
-    const tableMeaning = (food) => {
-      const yielding = linesYielding(food, lines);
-      return yielding.length > 0 ? { lines: yielding } : { food };
-    };
-    return outermost([
+    const isUsualKind = (span) => meansTheUsualKind(text, span);
+    const banned = findBannedFoods(text).map((at) => spanOf(at, { kind: at.kind }));
+    const spans = outermost([
+      ...banned.filter(isUsualKind),
       ...findListed(text).map((at) => spanOf(at, { lines: likeliestLines(at.value, text, at) })),
-      ...findIdioms(text).map((at) => spanOf(at, {})),
-      ...foods.findIn(text).map((at) => spanOf(at, tableMeaning(at.value))),
-      ...findBannedFoods(text).map((at) => spanOf(at, { bannedAs: at.kind })),
+      ...banned,
+      ...foods.findIn(text).map((at) => spanOf(at, meaningOf(at.value))),
     ]);
-  }
-
-  // While a line cannot be read, any food of the table ("the flour") may be the one it lists.
-  function isForeign({ words, food, bannedAs }) {
-    if (bannedAs) return hasEveryLine || !foods.isShortName(words);
-    return hasEveryLine && food && !food.neverBought;
-  }
-
-  function read(text) {
-    const spans = spansIn(text);
-    const isDishName = ({ words, start }) =>
-      text !== title &&
-      titleKey.includes(` ${phraseKey(words)} `) &&
-      !SERVED_WITH.test(text.slice(0, start));
-    const others = spans.filter(isForeign);
-    const blank = (rest, span) =>
-      rest.slice(0, span.start) + ".".repeat(lengthOf(span)) + rest.slice(span.end);
+    const foreign = withoutFigures(
+      text,
+      spans.filter(({ kind, adds }) => kind || adds),
+    );
     return {
       listed: spans.filter((span) => span.lines),
-      foreign: withoutFigures(text, others).filter((span) => !isDishName(span)),
-      rest: hasEveryLine ? spans.reduce(blank, text) : "",
+      banned: foreign.filter(
+        (span) => span.kind && (text === title || isUsualKind(span) || !isOwnName(span)),
+      ),
+      unlisted: foreign.filter((span) => span.adds && !isOwnFood(span)),
     };
   }
 

@@ -13,9 +13,10 @@ const TIME = "(?:sec(?:ond)?|min(?:ute)?|h(?:ou)?r|day|night|week|month|year)s?"
 
 const FIXED_NUMBER = pattern(
   String.raw`${FIGURES}[- ]?(?:(?:more |full )?(?:${TIME}|times|turns|pulses|strokes|degrees?|percent)\b|[%°])` +
-    String.raw`|(?:\bsteps? |\bday |\bpH (?:of )?|#)${FIGURES}|\d+/\d+[- ]count` +
+    String.raw`|(?:\b(?:steps?|day|aged?|pH(?: [a-z]+)?) |#)${FIGURES}|\d+/\d+[- ]count` +
+    String.raw`|\b(?:child|children|kids|babies|those|anyone) (?:under|over) \d+` +
     // "Bake 20 minutes, turn, and bake 10 more."
-    String.raw`|${FIGURES} more(?=[.,;]| until)|\banother ${FIGURES}(?=[.,;]| until)`,
+    String.raw`|(?:${FIGURES} more|\b(?:another|up to) ${FIGURES})(?=[.,;](?!\d)| until)`,
   "gi",
 );
 const TYPED_METRIC = pattern(

@@ -1,7 +1,9 @@
 // A step's text may hold `{as written|with the swap}`.
+import { isCommand } from "./figuresOfSpeech.js";
+
 const CHOICE = /\{([^{}|]*)\|([^{}|]*)\}/g;
-const TAKES_OBJECT = /^ (the|an?|each|your|it|them)\b/i;
-const OPENS_CLAUSE = /(^|[.,;] |\b(and|then|\w+ly) )$/i;
+const NAMED_TWICE = /§(,| and| with| in) (the )?§/;
+const MELTED = /\bmelt(ed)?( (the|half|of|rest|remaining))* §|§ (melts|has melted|foams)/;
 
 const choose = (typed, side) =>
   typed
@@ -19,7 +21,7 @@ const inCaseOf = (model, words) =>
 function replaceMention(text, { start, end, words, lines }) {
   const [before, after] = [text.slice(0, start), text.slice(end)];
   const names = [...new Set(lines.map(({ swap }) => swap.food.name))].join(" and ");
-  const isVerb = OPENS_CLAUSE.test(before) && TAKES_OBJECT.test(after) && !/at a time/.test(after);
+  const isVerb = isCommand(before, after) && !/^ an? \w+ at a time/.test(after);
   return before + inCaseOf(words, isVerb ? "grease" : names) + after;
 }
 
@@ -30,4 +32,17 @@ export function wordingWithSwap(typed, reader) {
   const isSwapped = ({ words, lines }) =>
     /butter|ghee/i.test(words) && lines.every(({ swap }) => swap);
   return reader.read(text).listed.filter(isSwapped).reduceRight(replaceMention, text);
+}
+
+/** Where putting the swap's name in the butter's place does not make sense. */
+export function awkwardSwaps(swapped, lines) {
+  return lines
+    .flatMap(({ swap }) => swap?.food ?? [])
+    .flatMap(({ name, liquid }) => {
+      const marked = swapped.toLowerCase().replaceAll(name.toLowerCase(), "§");
+      const [words] = marked.match(NAMED_TWICE) ?? ((liquid && marked.match(MELTED)) || []);
+      return words
+        ? `With the swap this reads '${words.replaceAll("§", name)}'. Reword it with {as written|with the swap}.`
+        : [];
+    });
 }

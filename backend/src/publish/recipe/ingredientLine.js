@@ -67,7 +67,7 @@ function unknownFoodMessage(name, qty, foods) {
   if (qty === null && new RegExp(`^(an?|half|${NUMBER_WORD}) |${NUMBER}`, "i").test(name)) {
     return "Start the line with its amount, in figures: '2 cups almond flour'.";
   }
-  const [banned] = findBannedFoods(name);
+  const [banned] = foods.shortFor(name).length > 0 ? [] : findBannedFoods(name);
   // "almnd flour" holds a banned word, but is only a slip.
   const isBanned = banned && (banned.end - banned.start === name.length || !foods.nearest(name));
   if (isBanned) return bannedMessage({ words: name, bannedAs: banned.kind });

@@ -9,7 +9,7 @@ import path from "node:path";
 import * as v from "valibot";
 import * as field from "../files/fields.js";
 import { suggestAmong } from "../files/suggest.js";
-import { readYamlFile } from "../files/yamlFile.js";
+import { parseYaml } from "../files/yamlFile.js";
 import * as prose from "../prose/checkProse.js";
 import { createMentionReader } from "../prose/mentions.js";
 import { bothWordings } from "../prose/metricWording.js";
@@ -117,8 +117,8 @@ export const recipeIdOf = (file) => field.idFrom(path.parse(file).name);
  * Reads and checks one recipe file. Gives `{recipe, obstacles}`: the record to publish, less its
  * picture and date, and what denies each flag. Gives null when too little could be read for that.
  */
-export function readRecipe(file, { foods, authors }, problems) {
-  const read = readYamlFile(file, problems);
+export function readRecipe(source, { foods, authors }, problems) {
+  const read = parseYaml(source, problems);
   if (!read) return null;
   const { place } = read;
   const typed = field.readFields(read, RECIPE_FIELDS);
@@ -141,6 +141,6 @@ export function readRecipe(file, { foods, authors }, problems) {
 
   if (!hasEveryLine || Object.keys(RECIPE_FIELDS).some((name) => !(name in typed))) return null;
   const obstacles = obstaclesToFlags(lines, typed.serves);
-  const recipe = publishedRecipe(recipeIdOf(file), typed, { lines, steps, obstacles });
+  const recipe = publishedRecipe(recipeIdOf(source.file), typed, { lines, steps, obstacles });
   return { recipe, obstacles };
 }

@@ -19,14 +19,14 @@ export function describeProblems(problems, from) {
 export const describeNotice = ({ title, names }) =>
   `${title} (${names.length}): ${names.join(", ")}`;
 
-export function describeContent({ readings, foods, authors, resources }) {
+export function describeContent({ recipes, foods, authors, resources }) {
   const totals = [
-    counted(readings.length, "recipe"),
-    counted(foods.size, "food"),
+    counted(recipes.length, "recipe"),
+    counted(foods.all.length, "food"),
     counted(authors.length, "author"),
     counted(resources.length, "resource"),
   ];
-  const cover = Object.entries(countCover(readings.map(({ recipe }) => recipe)));
+  const cover = Object.entries(countCover(recipes));
   const groups = cover.map(([group, counts]) => {
     const parts = Object.entries(counts).map(([kind, count]) => `${kind} ${count}`);
     return `  ${group}: ${parts.join(", ")}`;
