@@ -4,7 +4,7 @@ description: Browning the carrots first gives this smooth soup so much depth tha
 courses: [soup]
 seasons: [autumn, winter, spring]
 prep: 15
-cook: 35
+cook: 40
 serves: 4
 sizes: [2, 4, 6, 8]
 freezable: true
@@ -12,7 +12,7 @@ portable: true
 ingredients:
   - 2 lb carrots, peeled
   - 2 tbsp coconut oil
-  - 1 ½ tsp sea salt
+  - 2 tsp sea salt
   - 1 ½ oz fresh ginger, peeled and grated
   - 1 cup scallion greens, sliced
   - 2 tsp ground coriander

@@ -25,5 +25,5 @@ steps:
   - Whisk the coconut milk and warm water until smooth, then whisk in the maple syrup, vanilla, salt and lime zest.
   - Whisk in the chia seeds. Leave for 10 minutes and whisk again, right to the bottom, to break up any clumps.
   - Divide among 12-ounce jars, one per serving. Cover and chill for at least 4 hours, until thick enough to mound on a spoon.
-  - Peel and dice the kiwis and toss with a good squeeze of the lime juice. Spoon them on the day you eat the pudding, so they stay bright, and scatter with the pumpkin seeds.
+  - On the day you eat it, peel and dice the kiwis and toss with a good squeeze of the lime juice. Pile them into the jars and scatter with the pumpkin seeds.
 keeping: Keeps 4 days in the fridge without the topping.

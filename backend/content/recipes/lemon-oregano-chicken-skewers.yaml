@@ -14,16 +14,16 @@ portable: true
 ingredients:
   - 1 ½ lb boneless chicken thighs, skinless
   - 2 lemons, zest and juice
-  - 4 tbsp garlic-infused olive oil
+  - 6 tbsp garlic-infused olive oil
   - 1 tbsp dried oregano
   - 1 tsp ground coriander
-  - 1 tsp sea salt
+  - 1 ¼ tsp sea salt
   - ½ tsp black pepper
   - 1 English cucumber, thickly sliced
   - ½ cup Kalamata olives, pitted
 steps:
-  - Whisk the lemon zest and juice with the oil and oregano. Set a third of this dressing aside in a clean cup for serving.
-  - Cut the chicken into 1 ½-inch pieces and toss with the rest of the dressing, the coriander, salt and pepper. Cover and refrigerate for 1 to 4 hours. If your skewers are wooden, soak them meanwhile.
+  - Whisk the lemon zest and juice with the oil, oregano and salt. Set a third of this dressing aside in a clean cup for serving.
+  - Cut the chicken into 1 ½-inch pieces and toss with the rest of the dressing, the coriander and pepper. Cover and refrigerate for 1 to 4 hours. If your skewers are wooden, soak them meanwhile.
   - Heat a grill or grill pan to medium-high. Thread the chicken onto 2 skewers per serving, folding thin pieces double, and discard the marinade.
   - Grill the chicken for 10 to 12 minutes, turning every 3 minutes, until charred at the edges and 165°F in the thickest piece.
   - Spread the cucumber and olives on a platter and lay the skewers on top. Spoon the reserved dressing over them while they are hot.

@@ -4,7 +4,7 @@ description: Chicken thighs simmer with charred ginger, lemongrass and star anis
 courses: [soup]
 seasons: [winter, spring]
 prep: 15
-cook: 70
+cook: 80
 serves: 4
 sizes: [2, 4, 6, 8]
 freezable: true
@@ -25,8 +25,8 @@ ingredients:
 steps:
   - Lay the ginger in a dry, heavy 5-quart pot over medium heat and leave it for about 3 minutes a side, until dark in spots. Add the star anise for the last minute.
   - Add the chicken, lemongrass, water and salt. Bring to a simmer, skim well and cook gently, partly covered, for 25 minutes, until the chicken is tender and at least 165°F.
-  - Lift out the chicken and pull off the meat with two forks. Return the skin and bones to the pot and simmer for 25 minutes more.
-  - Meanwhile, shred the meat. Cut the daikon and carrots into long strands with a spiralizer or julienne peeler.
+  - Lift out the chicken and pull the meat into shreds with two forks. Return the skin and bones to the pot and simmer for 25 minutes more.
+  - Meanwhile, cut the daikon and carrots into long strands with a spiralizer or julienne peeler.
   - Strain the soup and return it to the pot. Simmer the daikon and carrots in it for 3 to 4 minutes, until they bend but keep a little bite, then add the chicken to heat through.
   - Off the heat, stir in the fish sauce and the juice of half the limes. Ladle into bowls, top with the scallion greens and cilantro, and serve with the remaining lime in wedges.
 keeping: Keeps 3 days in the fridge. Freeze the strained soup and chicken for up to 3 months, and add the vegetables when you reheat it.

@@ -22,9 +22,9 @@ ingredients:
   - ½ tsp black pepper
 steps:
   - Heat the oven to 425°F. Cut the parsnips into batons ¾ inch thick and toss on a rimmed baking sheet with the thyme, two-thirds of the oil and half the salt. Roast for 15 minutes.
-  - Meanwhile, whisk the maple syrup, mustard and vinegar, and set half aside for the sauce. Pat the pork dry and season it with the pepper and remaining salt.
-  - Heat the remaining oil in a 12-inch skillet over medium-high heat. Brown the pork on all sides, about 6 minutes. Keep the skillet unwashed.
+  - Meanwhile, whisk the maple syrup, mustard and vinegar, and set half of this glaze aside. Pat the pork dry and season it with the pepper and remaining salt.
+  - Heat the remaining oil in a 12-inch skillet over medium-high heat. Brown the pork on all sides, about 6 minutes. Save the skillet and its browned bits for the sauce.
   - Turn the parsnips, lay the pork among them and brush it thickly with the glaze. Roast for 14 to 18 minutes, until the center reaches 145°F.
   - Rest the pork on a board for 5 minutes. Leave the parsnips in the oven if they need more color.
-  - Pour the reserved glaze and a good splash of water into the skillet. Simmer for 1 minute, scraping up the browned bits, then slice the pork and spoon the sauce over it.
+  - Pour the reserved glaze and a good splash of water into the skillet. Simmer for 1 minute, scraping the bottom clean, then slice the pork and spoon the sauce over it.
 keeping: Keeps 3 days in the fridge. Slice leftover pork thinly and eat it cold.

@@ -1,6 +1,6 @@
 title: Pineapple and Lime Granita
 author: gentle-plate
-description: Ripe pineapple, lime and a little ginger, frozen and raked into crystals that melt on the tongue. A blender and a fork are the only tools.
+description: Ripe pineapple, lime and a little ginger, frozen and raked into crystals that melt on the tongue. It needs no churning, only a fork.
 courses: [dessert]
 seasons: [spring, summer]
 prep: 15
@@ -14,7 +14,7 @@ ingredients:
   - 1 ½ lb pineapple, very ripe, weighed after peeling and coring
   - 1 lime, zest and juice
   - ½ oz fresh ginger, peeled and sliced
-  - ½ cup water, cold
+  - ¼ cup water, cold
   - ⅛ tsp sea salt
   - 2 sprigs fresh mint, small leaves picked
 steps:

@@ -3,8 +3,8 @@ author: gentle-plate
 description: Thick loin chops with a rosemary crust, and radishes browned in the drippings until they turn mild and juicy. Lemon and mint cut through the richness.
 courses: [main]
 seasons: [spring]
-prep: 10
-cook: 20
+prep: 7
+cook: 23
 serves: 4
 sizes: [2, 4, 6, 8]
 serving: 2 chops with radishes
@@ -17,13 +17,13 @@ ingredients:
   - 1 ¼ tsp sea salt, divided
   - ½ tsp black pepper
   - 1 tbsp olive oil
-  - 10 oz radishes, halved
+  - 12 oz radishes
   - 2 oz arugula
   - 4 sprigs fresh mint, leaves torn
 steps:
-  - Rub the rosemary, lemon zest, pepper and most of the salt together with your fingers. Pat the lamb dry, coat it with the oil and press the mixture onto both sides.
+  - Rub the rosemary, pepper and most of the salt together with your fingers. Pat the lamb dry, coat it with the oil and press the mixture onto both sides.
   - Heat a 12-inch cast-iron skillet over medium-high heat. Stand the chops on their fatty edges, leaning together, for 3 minutes to crisp them.
-  - Lay the lamb flat, in batches if it is crowded, and cook for 4 to 5 minutes a side, until well browned and 145°F inside. Rest it on a warm plate.
-  - Spoon out any scorched bits and all but a thin layer of drippings. Add the radishes cut side down with the remaining salt and leave over medium heat for 4 minutes, until browned.
+  - Lower the heat to medium and lay the lamb flat, using a second skillet if it is crowded. Cook for 4 to 5 minutes a side, until well browned and 145°F inside. Meanwhile, trim and halve the radishes.
+  - Rest the lamb on a warm plate. Spoon out any dark bits and all but a film of drippings, then brown the radishes cut side down with the remaining salt for 4 minutes.
   - Add a splash of water, cover and cook for 3 minutes, until a knife just slips in. Off the heat, add the resting juices and half the lemon juice.
-  - Toss the arugula and mint through the radishes, sharpen with more lemon juice to taste and serve with the chops.
+  - Toss the arugula, mint and lemon zest through the radishes, sharpen with more lemon juice to taste and serve with the chops.

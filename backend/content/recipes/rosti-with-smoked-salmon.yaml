@@ -26,5 +26,6 @@ steps:
   - Cover and cook for 5 minutes, then uncover and cook for 7 to 8 minutes more, until the underside is deep gold and the rösti slides when you shake the pan.
   - Slide it onto a plate, cover with a second plate and flip. Melt the remaining duck fat, slide the rösti back in and cook uncovered for 10 to 12 minutes, until crisp below and tender in the center.
   - Meanwhile, toss the cucumbers with the capers, dill and a good squeeze of lemon.
-  - Cut the rösti into wedges on a board. Drape with the smoked salmon, top with the cucumbers and serve with the remaining lemon.
+  - Slide the rösti onto a board. Cold-smoked salmon is cured but not cooked, so for anyone who avoids it raw, turn their share in the hot skillet until opaque and steaming (165°F).
+  - Cut the rösti into wedges. Drape with the smoked salmon, top with the cucumbers and serve with the remaining lemon.
 keeping: The plain rösti keeps 2 days in the fridge. Crisp it in a 400°F oven for 10 minutes.

@@ -24,6 +24,6 @@ steps:
   - Stir together the lime juice, fish sauce, sesame oil and ginger.
   - Shave the cucumbers into ribbons with a vegetable peeler and heap them on plates.
   - Pat the tuna dry and season it with the salt. Spread the sesame seeds on a plate and press both faces of each piece firmly into them.
-  - Heat the avocado oil in a 12-inch skillet over medium-high heat until it shimmers. Sear the tuna for 45 to 60 seconds a side, until the crust is golden and the center still raw.
-  - For young children or anyone else who avoids rare tuna, lower the heat to medium-low and cook for about 3 minutes more a side, to 145°F.
+  - Heat the avocado oil in a 12-inch skillet over medium-high heat until it shimmers. Sear the tuna for 45 to 60 seconds a side, until the crust is golden and the center still raw, then lift it onto a board.
+  - For young children or anyone else who avoids rare tuna, return their share to the skillet over medium-low heat for about 3 minutes more a side, to 145°F.
   - Slice the tuna ½ inch thick with your sharpest knife. Lay it on the cucumbers and spoon the dressing over both.
