@@ -4,14 +4,14 @@ description: Chuck braised until it gives way to a spoon, in a dark sauce scente
 courses: [main]
 seasons: [autumn, winter]
 prep: 25
-cook: 180
+cook: 190
 serves: 6
 sizes: [3, 6, 9, 12]
 freezable: true
 portable: false
 ingredients:
   - 3 lb beef chuck
-  - 2 ½ tsp sea salt
+  - 1 tbsp sea salt, divided
   - 1 tsp black pepper
   - 2 tbsp beef tallow
   - 2 yellow onions, chopped
@@ -24,10 +24,10 @@ ingredients:
   - 1 lb rutabaga, peeled
   - 2 tbsp apple cider vinegar, divided
 steps:
-  - Heat the oven to 325°F. Cut the beef into 2-inch pieces, pat dry and season with the salt and pepper.
-  - Melt the tallow in a 7-quart Dutch oven over medium-high heat. Brown the beef well in uncrowded batches, about 8 minutes each, and move it to a bowl.
+  - Heat the oven to 325°F. Cut the beef into 2-inch pieces, pat dry and season with the pepper and two-thirds of the salt.
+  - Melt the tallow in a 7-quart Dutch oven (two pots for the largest batch) over medium-high heat. Brown the beef well in uncrowded batches, about 8 minutes each, and move it to a bowl.
   - Lower the heat to medium and soften the onions for 6 minutes. Add the garlic and tomato paste and stir for 2 minutes, until brick red.
   - Pour in the broth and half the vinegar, scraping the pot clean. Add the beef and thyme, bring to a simmer, cover and braise in the oven for 1 ¼ hours.
-  - Cut the carrots and parsnips into 1 ½-inch chunks and the rutabaga a little smaller. Stir them in, return to a simmer and braise with the lid ajar for 1 to 1 ¼ hours, until everything is tender.
+  - Cut the carrots and parsnips into 1 ½-inch chunks and the rutabaga a little smaller. Stir them in with the remaining salt, return to a simmer and braise with the lid ajar for 1 to 1 ¼ hours, until everything is tender.
   - Discard the thyme stems and skim the surface. Crush some of the parsnips into the sauce to thicken it, then stir in the remaining vinegar.
 keeping: Better the next day. Keeps 4 days in the fridge or 3 months in the freezer.

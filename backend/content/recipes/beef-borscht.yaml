@@ -14,7 +14,7 @@ ingredients:
   - 2 ½ lb beef shank, cross-cut, bone in
   - 10 cups water
   - 2 bay leaves
-  - 1 tbsp sea salt
+  - 4 tsp sea salt
   - 2 tbsp lard
   - 1 yellow onion, chopped
   - 8 oz carrots, coarsely grated

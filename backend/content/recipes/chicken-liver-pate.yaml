@@ -1,14 +1,14 @@
 title: Chicken Liver Pâté
 author: slow-hearth
-description: A smooth, rich pâté, mellowed with shallots and apple cooked until sweet. More apple, sliced cold and crisp, is what you spread it on.
+description: A smooth, rich pâté, mellowed with shallots and apple cooked until sweet. Spread it on more apple, sliced cold and crisp.
 courses: [snack]
 seasons: [autumn, winter]
 prep: 20
 cook: 18
-wait: 240
+wait: 245
 serves: 8
 sizes: [4, 8, 12, 16]
-serving: about ¼ cup with apple slices
+serving: about 5 tbsp with apple slices
 freezable: true
 portable: true
 ingredients:

@@ -23,11 +23,11 @@ ingredients:
   - 4 limes
   - 1 bunch cilantro, chopped
 steps:
-  - Heat the oven to 300°F. Cut the pork into 2-inch chunks, toss with the salt, cumin and oregano, and pack it snugly into a 9x13-inch baking dish.
+  - Heat the oven to 300°F. Cut the pork into 2-inch chunks, toss with the salt, cumin and oregano, and pack it into a 9x13-inch baking dish. It must fit snugly to stay moist, so use an 8-inch square dish for the smallest batch.
   - Squeeze the oranges over the pork and tuck in half the spent rinds. Quarter half the onions and tuck them in too, with the garlic, bay leaves and cinnamon stick.
   - Pour on the lard, cover tightly with foil and bake for 3 to 3 ¼ hours, until a fork twists easily in the meat.
   - Meanwhile, finely dice the remaining onion and rinse it in cold water. Mix with the cilantro and squeeze in half the limes.
-  - Lift the pork onto a rimmed baking sheet and break it into rough pieces. Strain the cooking liquid, then spoon enough of it over the meat, fat first, to make it glisten.
+  - Lift the pork onto a rimmed baking sheet and break it into rough pieces. Strain the cooking liquid, then spoon enough from the top over the meat to make it glisten.
   - Broil the pork 4 inches from the heat for 4 to 5 minutes, until crisp on top. Turn the pieces and broil for 4 minutes more.
   - Moisten with a little more of the liquid. Serve with the onion relish and the remaining limes, cut into wedges.
 keeping: Keep the pork in its juices for 4 days in the fridge or 3 months in the freezer. Crisp it in a hot skillet.

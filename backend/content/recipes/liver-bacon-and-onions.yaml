@@ -1,10 +1,10 @@
 title: Liver with Bacon and Slow Onions
 author: slow-hearth
-description: The onions get half an hour and the liver gets five minutes, which is the whole secret. It comes out tender and mild, under crisp bacon and a sweet-sharp sage sauce.
+description: The onions get more than half an hour and the liver only five minutes. It comes out tender and mild, under crisp bacon and a sweet-sharp sage sauce.
 courses: [main]
 seasons: [autumn, winter]
 prep: 15
-cook: 55
+cook: 60
 serves: 4
 sizes: [2, 4, 6, 8]
 freezable: false
@@ -27,5 +27,5 @@ steps:
   - Add the sage, broth and vinegar to the onions and boil for about 4 minutes, until saucy. Scrape into a bowl, cover, and wipe the skillet clean.
   - Pat the liver dry, turn it in the cassava flour and shake off the excess. Heat the ghee in the skillet over medium-high heat until it shimmers.
   - Fry the liver in uncrowded batches for 2 to 3 minutes a side. Take it out the moment it reaches 160°F, as it toughens quickly after that.
-  - Serve straight away on warm plates, with the onions spooned over and the bacon on top.
+  - Serve right away on warm plates, with the onions spooned over and the bacon on top.
 keeping: The onions can be made 3 days ahead and kept in the fridge. Fry the liver just before eating.

@@ -24,8 +24,9 @@ ingredients:
 steps:
   - Heat the oven to 425°F. Pat the chicken very dry and season it all over with the pepper and three-quarters of the salt.
   - Cut the carrots into 3-inch lengths, splitting thick ones. Toss on a large rimmed baking sheet with the shallots, half the butter and the remaining salt.
-  - Set the chicken on top, skin up, and tuck the garlic and thyme beneath it. Brush the skin with the remaining butter and add the lemon, cut side down.
-  - Roast for 45 to 50 minutes, turning the carrots once, until the skin is crisp and deep gold. The chicken is safe at 165°F, but legs are most tender at about 185°F.
+  - Set the chicken on top, skin up, and tuck the garlic and thyme beneath it. Brush the skin with the remaining butter.
+  - Roast for 25 minutes. Turn the carrots and add the lemon, cut side down.
+  - Roast for 20 to 25 minutes more, until the skin is crisp and deep gold. The chicken is safe at 165°F, but legs are most tender at about 185°F.
   - Rest the chicken on a platter with the carrots and shallots for 5 minutes.
   - Squeeze the garlic from its skins into the pan and mash it with a splash of hot water, scraping up the browned bits. Sharpen with juice from the roasted lemon and spoon it around the chicken.
 keeping: Keeps 4 days in the fridge. Reheat uncovered at 400°F for 15 to 20 minutes to crisp the skin.

@@ -4,7 +4,7 @@ description: Lamb simmered with rosemary until rich and thick, under a lid of ma
 courses: [main]
 seasons: [autumn, winter]
 prep: 25
-cook: 75
+cook: 85
 wait: 10
 serves: 6
 sizes: [3, 6, 9, 12]
@@ -20,7 +20,7 @@ ingredients:
   - 2 cups beef broth, unsalted, made from bones
   - 2 ½ tsp sea salt, divided
   - 1 tsp black pepper
-  - 2 ½ lb russet potatoes, peeled and cut into chunks
+  - 3 lb russet potatoes, peeled and cut into chunks
   - 6 tbsp butter -> 4 tbsp duck fat
   - 1 tbsp arrowroot starch
 steps:
@@ -30,5 +30,5 @@ steps:
   - Mash the potatoes with the butter and remaining salt. Beat in {a splash|a few splashes} of the saved water, until the mash spreads easily but holds a peak.
   - Mix the arrowroot with a little cold water and stir it into the lamb off the heat. Spread the filling in a 9x13-inch baking dish.
   - Spoon on the potatoes from the edges inward, sealing them to the dish, and rough up the top with a fork.
-  - Bake on a rimmed sheet for 30 minutes, until the ridges are golden and the center is 165°F. Let it settle for 10 minutes before serving.
+  - Bake on a rimmed sheet in the top third of the oven for about 30 minutes, until the ridges are golden and the center is 165°F. Let it settle for 10 minutes before serving.
 keeping: Keeps 3 days in the fridge or 3 months in the freezer. Thaw overnight in the fridge and reheat at 350°F for about 40 minutes, to 165°F.

@@ -4,7 +4,7 @@ description: Two unhurried hours leave duck legs as tender as confit, with thin,
 courses: [main]
 seasons: [autumn, winter]
 prep: 15
-cook: 135
+cook: 145
 serves: 4
 sizes: [2, 4, 6, 8]
 serving: 1 leg with vegetables
