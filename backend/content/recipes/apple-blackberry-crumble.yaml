@@ -23,7 +23,7 @@ ingredients:
   - ½ cup hazelnuts, roughly chopped
   - 12 oz blackberries
 steps:
-  - Heat the oven to 350°F. Slice the apples ¼ inch thick and toss them with the maple syrup and arrowroot in a 2-quart baking dish.
+  - Heat the oven to 350°F. Slice the apples ¼ inch thick and toss them with the maple syrup and arrowroot in a 2½-quart baking dish.
   - Cover with foil and bake for 25 minutes, until the slices start to bend.
   - Meanwhile, mix the almond flour, cassava flour, coconut crystals, cinnamon and salt. Rub in the butter until the mixture holds when squeezed, then add the hazelnuts and chill.
   - Fold the blackberries through the hot apples. Break the topping over them in clumps, large and small, without pressing it down.

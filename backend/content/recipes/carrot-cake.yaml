@@ -18,7 +18,7 @@ ingredients:
   - 2 tsp ground cinnamon
   - 1 tsp ground ginger
   - ¾ tsp baking soda
-  - ½ tsp sea salt
+  - ¾ tsp sea salt, divided
   - 4 large eggs, at room temperature
   - 1 cup coconut crystals
   - 6 tbsp butter, melted -> 5 tbsp olive oil, mild
@@ -28,10 +28,11 @@ ingredients:
   - ½ cup coconut cream, the thick part only
   - ¼ cup maple syrup
 steps:
-  - Cover the cashews with boiling water and soak for 45 minutes. Heat the oven to 350°F and line the base and sides of a 9-inch round pan with parchment. Use a 6-inch pan for the smallest batch, or a pair of 9-inch pans for the largest.
-  - Whisk together the almond flour, arrowroot, cinnamon, ginger, baking soda and salt.
+  - Cover the cashews with boiling water and soak for 45 minutes. Heat the oven to 350°F.
+  - Line the base and sides of a 9-inch round pan, at least 2 inches deep, with parchment. Use a 6-inch pan for the smallest batch, or a pair of 9-inch pans for the largest.
+  - Whisk together the almond flour, arrowroot, cinnamon, ginger, baking soda and all but a good pinch of the salt.
   - In a large bowl, whisk the eggs and coconut crystals for 2 minutes, until foamy. Whisk in the butter and half the lemon juice, then fold in the dry mixture, carrots and raisins.
   - Scrape into the pan and bake for 40 to 50 minutes, until the center springs back and a toothpick comes out clean. Cover loosely with foil after 30 minutes.
-  - While it bakes, drain the cashews and blend them with the coconut cream, maple syrup and remaining lemon juice until perfectly smooth, scraping down often. Chill for 2 hours, until spreadable.
+  - While it bakes, drain the cashews and blend them with the coconut cream, maple syrup and the remaining lemon juice and salt until perfectly smooth, scraping down often. Chill for 2 hours, until spreadable.
   - Cool the cake in its pan for 20 minutes, then on a rack until completely cold. Swirl the frosting over the top.
 keeping: Keeps 5 days, covered, in the fridge. Slices keep 2 months in the freezer, frosting and all.

@@ -4,7 +4,7 @@ description: A sharp, silky lemon layer on a press-in almond crust. Choose a pal
 courses: [dessert]
 seasons: [winter, spring]
 prep: 20
-cook: 40
+cook: 45
 wait: 180
 serves: 16
 sizes: [8, 16, 32]
@@ -28,6 +28,6 @@ steps:
   - Press it firmly into the pan with a low lip around the edge. Bake for 16 to 18 minutes, until light gold all over.
   - Meanwhile, whisk the arrowroot for the filling into the lemon juice. Gently whisk in the eggs and the honey for the filling, then strain and add the lemon zest.
   - Press any cracks in the hot crust shut with a spoon. Stir the filling and pour it on right away, so that it cannot seep underneath.
-  - Bake for 20 to 24 minutes, until the center barely trembles and reads at least 160°F.
+  - Bake for 22 to 27 minutes, until the center barely trembles and reads 175°F.
   - Cool for 1 hour, then chill for 2 hours. Lift out and cut into squares with a wet knife.
 keeping: Keeps 4 days in the fridge, or 1 month in the freezer. Thaw uncovered in the fridge.

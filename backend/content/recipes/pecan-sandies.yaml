@@ -1,6 +1,6 @@
 title: Brown Butter Pecan Sandies
 author: honeycomb-bakehouse
-description: Barely sweet cookies that crumble and melt, with toasted pecans both ground and chopped. Browned butter is their whole character, so there is no swap for it.
+description: Barely sweet cookies that crumble and melt, with toasted pecans both ground and chopped. They owe their flavor to browned butter, which no dairy-free fat can imitate.
 courses: [dessert]
 seasons: [autumn, winter]
 prep: 20

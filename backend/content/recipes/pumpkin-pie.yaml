@@ -4,7 +4,7 @@ description: Smooth maple pumpkin filling in a short cassava crust. A few minute
 courses: [dessert]
 seasons: [autumn, winter]
 prep: 30
-cook: 70
+cook: 80
 wait: 260
 serves: 8
 sizes: [8, 16, 24]
@@ -16,7 +16,7 @@ ingredients:
   - ¾ tsp sea salt, divided
   - 8 tbsp butter, cold and diced -> 7 tbsp lard, cold and diced
   - 1 large egg, beaten, for the crust
-  - 4 tbsp water, very cold
+  - 5 tbsp water, very cold
   - 15 oz pumpkin purée
   - 1 ½ tsp ground cinnamon
   - 1 tsp ground ginger
@@ -25,9 +25,10 @@ ingredients:
   - 10 tbsp maple syrup
   - 3 large eggs, for the filling
 steps:
-  - Mix the cassava flour with half the salt and rub in the butter to coarse crumbs. Stir in the egg for the crust, then the water by the spoonful, stopping when the dough presses together without cracking.
-  - Roll it ⅛ inch thick between sheets of parchment and ease it into a 9-inch pie plate, one for every 8 servings. Press any tears closed, crimp the edge and chill for 20 minutes while the oven heats to 375°F.
-  - Line the crust with parchment and pie weights and bake for 15 minutes, then uncover and bake for 5 more. Lower the oven to 325°F.
+  - Mix the cassava flour with half the salt and rub in the butter to coarse crumbs. Stir in the egg for the crust, then the water by the spoonful, stopping as soon as the dough is as pliable as clay. You may not need it all.
+  - Roll it between sheets of parchment into a 13-inch round, one for every 8 servings. Peel off the top sheet, flip the dough into a 9-inch pie plate and peel off the other.
+  - Press any tears closed, then trim and crimp the edge, saving the scraps. Chill for 20 minutes while the oven heats to 375°F.
+  - Line the crust with parchment and pie weights and bake for 18 minutes. Uncover, smear the scraps into any cracks and bake for about 8 minutes more, until the base looks dry. Lower the oven to 325°F.
   - Meanwhile, stir the pumpkin purée, cinnamon, ginger, nutmeg and remaining salt in a saucepan over medium heat for 5 minutes, until darker and glossy.
   - Off the heat, whisk in the coconut milk and maple syrup, then the eggs for the filling. Pour into the warm crust.
   - Bake for 45 to 55 minutes, until the rim is set and the center still wobbles a little and reads 175°F.
