@@ -12,14 +12,15 @@ freezable: false
 portable: true
 ingredients:
   - 3 tbsp butter -> 2 ½ tbsp olive oil
-  - 2 small leeks, pale parts thinly sliced and rinsed
+  - 2 small leeks
   - ¾ tsp sea salt, divided
   - 8 oz asparagus, thin spears, trimmed
   - 8 large eggs
   - 1 tbsp fresh tarragon, chopped
   - ¼ tsp black pepper
 steps:
-  - Heat the oven to 375°F. Warm the butter in a well-seasoned 10-inch ovenproof skillet over medium heat until it {foams|shimmers}, tilting to coat the sides. Use an 8-inch skillet for the smallest batch, a 12-inch for the largest.
+  - Start the oven heating to 375°F. Thinly slice the pale parts of the leeks, rinse out any grit and shake them dry.
+  - Warm the butter in a well-seasoned 10-inch ovenproof skillet over medium heat until it {foams|shimmers}, tilting to coat the sides. Use an 8-inch skillet for the smallest batch, a 12-inch one for the largest.
   - Add the leeks and half the salt. Cover and cook for 5 minutes, stirring once or twice, until soft but not browned.
   - Meanwhile, cut the asparagus into 1-inch lengths. Beat the eggs with the tarragon, black pepper and remaining salt.
   - Stir the asparagus into the leeks and cook uncovered for 2 minutes, until bright green.

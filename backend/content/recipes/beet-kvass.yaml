@@ -6,8 +6,8 @@ seasons: [autumn, winter]
 prep: 15
 cook: 0
 wait: 7320
-serves: 10
-sizes: [5, 10, 20]
+serves: 8
+sizes: [4, 8, 16]
 serving: ½ cup
 freezable: false
 portable: false
@@ -15,8 +15,8 @@ ingredients:
   - 1 lb beets, scrubbed and trimmed
   - 1 oz fresh ginger, sliced
   - ¼ cup sauerkraut, raw and unpasteurized, with its brine
-  - 5 tsp sea salt
-  - 5 cups water, filtered
+  - 4 tsp sea salt, fine and not iodized
+  - 4 cups water, filtered
 steps:
   - Wash a 2-quart jar (a pair for the largest batch) in hot, soapy water and rinse well. Cut the unpeeled beets into ¾-inch chunks. Do not grate them, or they will ferment too fast and turn syrupy.
   - Put the sauerkraut and ginger in the jar and pile the beets on top.

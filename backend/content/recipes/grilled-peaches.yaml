@@ -20,7 +20,7 @@ ingredients:
   - ¼ cup pistachios, chopped
   - 2 sprigs fresh mint, leaves only
 steps:
-  - Heat a gas grill or ridged grill pan to medium-high, with the grates scraped clean. Meanwhile, halve and pit the peaches, pat the cut sides dry and brush them with the ghee.
+  - Heat a ridged grill pan over medium-high heat for 5 minutes, or use an outdoor grill that is already hot. Meanwhile, halve and pit the peaches, pat the cut sides dry and brush them with the ghee.
   - Grill cut side down for 3 to 4 minutes without moving them, until they are well marked and lift off easily.
   - Turn and grill for 2 to 3 minutes more, until a knife tip slips in but they still hold their shape.
   - While they cook, stir together the honey, lemon juice, cardamom and salt.

@@ -1,10 +1,10 @@
 title: Hibiscus-Poached Pears
 author: arrowroot-kitchen
-description: Whole pears turned garnet red by tart hibiscus, with orange and warm spice. The longer they sit in the pot, the deeper the color goes.
+description: Whole pears turned garnet red by tart hibiscus, with orange and warm spice. The longer they sit in their liquid, the deeper the color goes.
 courses: [dessert]
 seasons: [autumn, winter]
 prep: 15
-cook: 50
+cook: 55
 wait: 70
 serves: 4
 sizes: [2, 4, 6, 8]
@@ -21,9 +21,9 @@ ingredients:
   - 4 pears, firm, such as Bosc
 steps:
   - Pare wide strips of zest from the orange into a saucepan that will hold the pears snugly, and squeeze in its juice. Add the water, honey, cinnamon sticks and star anise and bring to a boil.
-  - Off the heat, add the hibiscus and steep for 10 minutes. Strain, and return the liquid to the pan.
+  - Off the heat, add the hibiscus and steep for 10 minutes. Strain, then return the liquid to the pan with the cinnamon sticks and star anise.
   - Peel the pears, leaving the stems on. Scoop out the cores from below with a small spoon and trim the bases flat.
   - Lay them in the liquid under a round of parchment. Simmer gently for 20 to 30 minutes, turning them a few times, until a skewer slides easily into the thickest part.
   - Let them cool in the pan for 1 hour, turning once for an even color, then stand them in shallow bowls.
-  - Boil the liquid over high heat for about 15 minutes, until it coats a spoon. Let it cool a little and pour it over the pears.
+  - Boil the liquid over high heat for 15 to 20 minutes, until it coats a spoon. Let it cool a little and pour it over the pears.
 keeping: Keeps 4 days in the fridge. Store the pears in their poaching liquid and boil it down on the day.

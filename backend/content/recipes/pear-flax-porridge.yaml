@@ -21,7 +21,7 @@ ingredients:
   - 2 tbsp coconut flour
 steps:
   - Halve and core the pears. Coarsely grate half of the fruit and cut the rest into thin wedges.
-  - Heat the butter in a wide saucepan over medium heat until it {foams|shimmers}. Fry the wedges for 2 minutes a side, until golden at the edges, and lift them out.
+  - Heat the butter in a wide saucepan over medium heat until it {foams|shimmers}. Fry the pear wedges for 2 minutes a side, until golden at the edges, and lift them out.
   - Add the shredded coconut to the pan and stir for about 1 minute, until it begins to color.
   - Add the coconut milk, water, grated pear, cardamom and salt and bring to a simmer.
   - Whisk in the flaxseed and coconut flour and stir over low heat for 1 to 2 minutes, just until thick. Longer cooking turns it gluey.

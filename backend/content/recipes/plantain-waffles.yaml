@@ -3,7 +3,7 @@ author: arrowroot-kitchen
 description: Blender waffles with crisp ridges and a soft middle. Choose plantains that are just turning from green to yellow, as black ones make a limp waffle.
 courses: [breakfast]
 seasons: [any]
-prep: 10
+prep: 15
 cook: 20
 serves: 4
 sizes: [2, 4, 6, 8]
@@ -23,8 +23,8 @@ ingredients:
   - ¼ cup maple syrup, for serving
 steps:
   - Heat a waffle iron to medium-high and the oven to 225°F.
-  - Cut the ends off the plantains, slit the skins lengthwise and pry them off with your thumb. Slice the flesh into a blender.
-  - Add the eggs, most of the butter, the vinegar, vanilla, cinnamon and salt. Blend for a full minute, until completely smooth, then pulse in the arrowroot and baking soda.
+  - Cut the ends off the plantains, slit the skins lengthwise and pry them off with your thumb. Slice the flesh thinly.
+  - Put the eggs, most of the butter, the vinegar, vanilla, cinnamon and salt in a blender, with the plantains on top. Blend for a full minute, until completely smooth, then pulse in the arrowroot and baking soda.
   - Brush the iron with some of the remaining butter. Pour in enough batter to cover most of the grid, leaving room for it to spread.
   - Cook for 4 to 5 minutes, until the steam has nearly stopped and the waffle is well browned. Set it straight on the oven rack to stay crisp while you cook the rest.
   - Serve hot, with the maple syrup.

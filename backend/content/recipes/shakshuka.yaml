@@ -3,8 +3,8 @@ author: arrowroot-kitchen
 description: Eggs poached in a cumin-scented sauce of tomatoes and sweet peppers, cooked down until it is thick enough to eat with a fork.
 courses: [breakfast, main]
 seasons: [any]
-prep: 7
-cook: 23
+prep: 10
+cook: 25
 serves: 4
 sizes: [2, 4, 6]
 serving: 2 eggs with sauce
@@ -22,9 +22,9 @@ ingredients:
   - ¼ tsp red pepper flakes
   - 28 oz crushed tomatoes
   - 8 large eggs
-  - ¼ cup cilantro, roughly chopped
+  - ½ bunch cilantro, roughly chopped
 steps:
-  - Heat the olive oil in a 12-inch skillet over medium-high heat. Add the onion, bell peppers and most of the salt and cook for 8 minutes, stirring now and then, until soft and browned in spots.
+  - Heat the olive oil in a 12-inch skillet (two for the largest batch) over medium-high heat. Add the onion, bell peppers and most of the salt and cook for 8 minutes, stirring now and then, until soft and browned in spots.
   - Add the garlic, paprika, cumin and red pepper flakes and stir for 1 minute.
   - Pour in the tomatoes and simmer over medium heat for 7 minutes, until a spoon leaves a trail.
   - Turn the heat to medium-low. Make a hollow for each egg and crack it in, then nudge a little sauce over its edges. Sprinkle with the remaining salt.
