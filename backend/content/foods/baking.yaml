@@ -3,7 +3,7 @@
   short: [flour]
   aisle: Baking
   classes: [nut]
-  families: [almond]
+  families: [almonds]
   fodmap: 24 g
   cup: 96 g
   buy: Blanched and finely ground
@@ -12,7 +12,7 @@
   short: [meal]
   aisle: Baking
   classes: [nut]
-  families: [almond]
+  families: [almonds]
   fodmap: 24 g
   cup: 84 g
 
@@ -20,7 +20,7 @@
   short: [flour]
   aisle: Baking
   classes: [nut]
-  families: [hazelnut]
+  families: [hazelnuts]
   fodmap: 15 g
   cup: 89 g
 
@@ -144,7 +144,7 @@
   short: [extract]
   aisle: Baking
   classes: [nut]
-  families: [almond]
+  families: [almonds]
   fodmap: low
   cup: 208 g
   liquid: true

@@ -40,6 +40,7 @@
   families: [dairy]
   fodmap: low
   cup: 227 g
+  buy: Unsalted
 
 - name: ghee
   spellings: [clarified butter]
@@ -107,7 +108,7 @@
   short: [oil]
   aisle: Oils & Vinegars
   classes: [nut]
-  families: [walnut]
+  families: [walnuts]
   fodmap: low
   cup: 218 g
   liquid: true
@@ -117,7 +118,7 @@
   short: [oil]
   aisle: Oils & Vinegars
   classes: [nut]
-  families: [macadamia]
+  families: [macadamia nuts]
   fodmap: low
   cup: 218 g
   liquid: true

@@ -148,10 +148,9 @@
   spellings: [sweet cherries]
   short: [fruit]
   aisle: Produce
-  families: [cherry, stone fruit]
+  families: [cherries, stone fruit]
   fodmap: high
   cup: 154 g
-  perishable: true
 
 - name: banana
   plural: bananas
@@ -206,7 +205,6 @@
   fodmap: 140 g
   cup: 165 g
   each: 900 g
-  perishable: true
 
 - name: kiwi
   plural: kiwis
@@ -239,7 +237,7 @@
 - name: strawberries
   short: [berries, fruit]
   aisle: Produce
-  families: [berries, strawberry]
+  families: [berries, strawberries]
   fodmap: 65 g
   cup: 166 g
   each: 12 g
@@ -248,7 +246,7 @@
 - name: blueberries
   short: [berries, fruit]
   aisle: Produce
-  families: [berries, blueberry]
+  families: [berries, blueberries]
   fodmap: 40 g
   cup: 148 g
   perishable: true
@@ -256,24 +254,22 @@
 - name: raspberries
   short: [berries, fruit]
   aisle: Produce
-  families: [berries, raspberry]
+  families: [berries, raspberries]
   fodmap: 58 g
   cup: 123 g
-  perishable: true
 
 - name: blackberries
   short: [berries, fruit]
   aisle: Produce
-  families: [berries, blackberry]
+  families: [berries, blackberries]
   fodmap: high
   cup: 144 g
-  perishable: true
 
 - name: cranberries
   spellings: [fresh cranberries]
   short: [berries, fruit]
   aisle: Produce
-  families: [berries, cranberry]
+  families: [berries, cranberries]
   fodmap: 50 g
   cup: 100 g
 
@@ -307,14 +303,14 @@
 - name: raisins
   short: [fruit]
   aisle: Baking
-  families: [grape]
+  families: [grape, raisins]
   fodmap: high
   cup: 145 g
 
 - name: golden raisins
   short: [raisins, fruit]
   aisle: Baking
-  families: [grape]
+  families: [grape, raisins]
   fodmap: high
   cup: 145 g
 
@@ -348,7 +344,7 @@
 - name: dried cranberries
   short: [cranberries, fruit]
   aisle: Baking
-  families: [apple, berries, cranberry]
+  families: [apple, berries, cranberries]
   fodmap: high
   cup: 120 g
   buy: Unsweetened, or sweetened only with apple juice
@@ -356,23 +352,26 @@
 - name: frozen strawberries
   short: [strawberries, berries, fruit]
   aisle: Frozen
-  families: [berries, strawberry]
+  families: [berries, strawberries]
   fodmap: 65 g
   cup: 149 g
+  buy: Unsweetened
 
 - name: frozen blueberries
   short: [blueberries, berries, fruit]
   aisle: Frozen
-  families: [berries, blueberry]
+  families: [berries, blueberries]
   fodmap: 40 g
   cup: 155 g
+  buy: Unsweetened
 
 - name: frozen raspberries
   short: [raspberries, berries, fruit]
   aisle: Frozen
-  families: [berries, raspberry]
+  families: [berries, raspberries]
   fodmap: 58 g
   cup: 140 g
+  buy: Unsweetened
 
 - name: frozen mango
   spellings: [frozen mango chunks]
@@ -381,3 +380,4 @@
   families: [mango]
   fodmap: high
   cup: 150 g
+  buy: Unsweetened

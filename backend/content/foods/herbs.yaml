@@ -11,7 +11,7 @@
   spellings: [fresh cilantro, fresh coriander]
   short: [herbs]
   aisle: Produce
-  families: [cilantro]
+  families: [cilantro, coriander]
   fodmap: low
   cup: 40 g
   perishable: true

@@ -111,7 +111,6 @@
   fodmap: low
   cup: 140 g
   each: 28 g
-  perishable: true
   buy: "Only turkey and salt: no sugar, starch or soy"
 
 - name: duck leg
@@ -145,7 +144,6 @@
   fodmap: low
 
 - name: beef shank
-  plural: beef shanks
   short: [beef, shank, meat]
   aisle: Meat & Seafood
   families: [beef]
@@ -215,7 +213,6 @@
   fodmap: low
 
 - name: pork tenderloin
-  plural: pork tenderloins
   short: [pork, tenderloin, meat]
   aisle: Meat & Seafood
   families: [pork]
@@ -241,30 +238,28 @@
   cup: 150 g
   each: 28 g
   perishable: true
-  buy: No sugar in the cure
+  buy: No sugar, honey or maple in the cure
 
 - name: ham
   spellings: [cooked ham, sliced ham]
   aisle: Meat & Seafood
-  families: [pork]
+  families: [pork, ham]
   fodmap: low
   cup: 140 g
   each: 28 g
-  perishable: true
-  buy: No sugar or starch in the cure
+  buy: No sugar, honey, starch, onion or garlic in the cure
 
 - name: prosciutto
   short: [ham]
   aisle: Meat & Seafood
-  families: [pork]
+  families: [pork, ham]
   fodmap: low
   each: 14 g
-  perishable: true
   buy: Only pork and salt
 
 - name: pancetta
   aisle: Meat & Seafood
-  families: [garlic, pork]
+  families: [pork, black pepper, garlic]
   fodmap: high
   cup: 150 g
   buy: No sugar in the cure
@@ -274,10 +269,18 @@
   short: [sausage, meat]
   aisle: Meat & Seafood
   classes: [nightshade]
-  families: [beef, chili, garlic, mustard, pork]
+  families: [pork, beef, black pepper, chili, garlic, mustard, paprika]
   fodmap: high
   cup: 140 g
   buy: No sugar, corn syrup, milk powder or fillers
+
+- name: pork rinds
+  short: [rinds]
+  aisle: Other
+  families: [pork]
+  fodmap: low
+  cup: 32 g
+  buy: Only pork and salt, cooked in their own fat
 
 - name: ground lamb
   short: [lamb, meat]

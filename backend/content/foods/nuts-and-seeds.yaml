@@ -3,7 +3,7 @@
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]
-  families: [almond]
+  families: [almonds]
   fodmap: 12 g
   cup: 143 g
   each: 1.2 g
@@ -12,7 +12,7 @@
   short: [almonds, nuts]
   aisle: Nuts & Seeds
   classes: [nut]
-  families: [almond]
+  families: [almonds]
   fodmap: 12 g
   cup: 92 g
 
@@ -20,7 +20,7 @@
   short: [almonds, nuts]
   aisle: Nuts & Seeds
   classes: [nut]
-  families: [almond]
+  families: [almonds]
   fodmap: 12 g
   cup: 108 g
 
@@ -28,7 +28,7 @@
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]
-  families: [pecan]
+  families: [pecans]
   fodmap: 20 g
   cup: 109 g
 
@@ -36,7 +36,7 @@
   short: [pecans, nuts]
   aisle: Nuts & Seeds
   classes: [nut]
-  families: [pecan]
+  families: [pecans]
   fodmap: 20 g
   cup: 99 g
   each: 1.5 g
@@ -45,7 +45,7 @@
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]
-  families: [walnut]
+  families: [walnuts]
   fodmap: 30 g
   cup: 117 g
 
@@ -53,7 +53,7 @@
   short: [walnuts, nuts]
   aisle: Nuts & Seeds
   classes: [nut]
-  families: [walnut]
+  families: [walnuts]
   fodmap: 30 g
   cup: 100 g
   each: 2 g
@@ -63,7 +63,7 @@
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]
-  families: [cashew]
+  families: [cashews]
   fodmap: high
   cup: 137 g
   buy: Raw and unsalted
@@ -73,15 +73,16 @@
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]
-  families: [pistachio]
+  families: [pistachios]
   fodmap: high
   cup: 123 g
+  buy: Shelled and unsalted
 
 - name: hazelnuts
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]
-  families: [hazelnut]
+  families: [hazelnuts]
   fodmap: 15 g
   cup: 135 g
 
@@ -90,7 +91,7 @@
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]
-  families: [macadamia]
+  families: [macadamia nuts]
   fodmap: 40 g
   cup: 134 g
 
@@ -98,14 +99,14 @@
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]
-  families: [pine nut]
+  families: [pine nuts]
   fodmap: 14 g
   cup: 135 g
 
 - name: almond butter
   aisle: Nuts & Seeds
   classes: [nut]
-  families: [almond]
+  families: [almonds]
   fodmap: 20 g
   cup: 250 g
   buy: Only almonds and salt
@@ -113,7 +114,7 @@
 - name: cashew butter
   aisle: Nuts & Seeds
   classes: [nut]
-  families: [cashew]
+  families: [cashews]
   fodmap: high
   cup: 256 g
   buy: Only cashews and salt
@@ -122,10 +123,10 @@
   spellings: [sunflower butter]
   short: [seed butter]
   aisle: Nuts & Seeds
-  families: [sunflower]
+  families: [sunflower seeds]
   fodmap: 6 g
   cup: 256 g
-  buy: Unsweetened; for a nut allergy, made away from nuts
+  buy: Unsweetened; for a nut allergy, labeled nut-free
 
 - name: tahini
   aisle: Nuts & Seeds
@@ -133,6 +134,7 @@
   families: [sesame]
   fodmap: 30 g
   cup: 240 g
+  buy: Only sesame seeds
 
 - name: sesame seeds
   spellings: [white sesame seeds]
@@ -162,9 +164,10 @@
 - name: sunflower seeds
   short: [seeds]
   aisle: Nuts & Seeds
-  families: [sunflower]
+  families: [sunflower seeds]
   fodmap: 6 g
   cup: 140 g
+  buy: Hulled; for a nut allergy, labeled nut-free
 
 - name: pumpkin seeds
   spellings: [pepitas]
@@ -173,12 +176,13 @@
   families: [pumpkin, squash]
   fodmap: 23 g
   cup: 129 g
+  buy: Hulled; for a nut allergy, labeled nut-free
 
 - name: chia seeds
   spellings: [chia]
   short: [seeds]
   aisle: Nuts & Seeds
-  families: [chia]
+  families: [chia seeds]
   fodmap: 24 g
   cup: 165 g
 
@@ -209,6 +213,6 @@
 - name: poppy seeds
   short: [seeds]
   aisle: Nuts & Seeds
-  families: [poppy seed]
+  families: [poppy seeds]
   fodmap: 24 g
   cup: 140 g

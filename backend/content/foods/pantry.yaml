@@ -7,7 +7,7 @@
   cup: 226 g
   liquid: true
   perishable: true
-  buy: Full-fat, in a can, with no guar gum
+  buy: Full-fat, with no guar gum; one can is about 1 ¾ cups
 
 - name: coconut cream
   aisle: Canned & Jarred
@@ -33,15 +33,15 @@
   spellings: [unsweetened almond milk]
   aisle: Canned & Jarred
   classes: [nut]
-  families: [almond]
+  families: [almonds]
   fodmap: 240 g
   cup: 240 g
   liquid: true
   perishable: true
   buy: Unsweetened, with no gums or soy lecithin
 
-- name: chicken broth
-  spellings: [chicken stock, chicken bone broth]
+- name: chicken bone broth
+  spellings: [chicken broth, chicken stock]
   short: [broth, stock]
   aisle: Canned & Jarred
   families: [carrot, celery, chicken, garlic, onion]
@@ -62,8 +62,8 @@
   perishable: true
   buy: No onion, garlic, celery, sugar or tomato; homemade is surest
 
-- name: beef broth
-  spellings: [beef stock, beef bone broth]
+- name: beef bone broth
+  spellings: [beef broth, beef stock]
   short: [broth, stock]
   aisle: Canned & Jarred
   families: [beef, carrot, celery, garlic, onion]
@@ -105,7 +105,6 @@
   families: [tomato]
   fodmap: 65 g
   cup: 242 g
-  perishable: true
   buy: Only tomatoes and salt
 
 - name: canned whole tomatoes
@@ -116,7 +115,6 @@
   families: [tomato]
   fodmap: 65 g
   cup: 240 g
-  perishable: true
   buy: Only tomatoes and salt
 
 - name: canned diced tomatoes
@@ -126,7 +124,6 @@
   families: [tomato]
   fodmap: 65 g
   cup: 240 g
-  perishable: true
   buy: Only tomatoes and salt
 
 - name: tomato purée
@@ -137,7 +134,7 @@
   families: [tomato]
   fodmap: 65 g
   cup: 250 g
-  perishable: true
+  buy: Smooth and pourable, not paste; only tomatoes and salt
 
 - name: tomato paste
   short: [paste]
@@ -147,6 +144,7 @@
   fodmap: 28 g
   cup: 262 g
   perishable: true
+  buy: Only tomatoes and salt
 
 - name: sun-dried tomato
   plural: sun-dried tomatoes
@@ -178,7 +176,6 @@
   families: [pumpkin, squash]
   fodmap: 75 g
   cup: 245 g
-  perishable: true
   buy: Plain pumpkin, not pie filling
 
 - name: applesauce
@@ -205,7 +202,7 @@
   spellings: [mustard]
   short: [Dijon]
   aisle: Canned & Jarred
-  families: [mustard]
+  families: [mustard, vinegar]
   fodmap: 23 g
   cup: 250 g
   buy: No sugar, wheat, white vinegar, garlic or paprika
@@ -214,7 +211,7 @@
   spellings: [stone-ground mustard, whole-grain mustard]
   short: [mustard]
   aisle: Canned & Jarred
-  families: [mustard]
+  families: [mustard, vinegar]
   fodmap: 23 g
   cup: 250 g
   buy: No sugar, wheat, white vinegar, garlic or paprika
@@ -224,7 +221,7 @@
   short: [mayonnaise]
   aisle: Canned & Jarred
   classes: [egg]
-  families: [avocado, citrus, egg, lemon, mustard]
+  families: [avocado, citrus, egg, lemon, mustard, vinegar]
   fodmap: low
   cup: 220 g
   perishable: true
@@ -243,10 +240,11 @@
   spellings: [black olive]
   short: [olive]
   aisle: Canned & Jarred
-  families: [olive]
+  families: [olive, vinegar]
   fodmap: 60 g
   cup: 135 g
   each: 4 g
+  buy: Not marinated with garlic or chili
 
 - name: Niçoise olive
   plural: Niçoise olives
@@ -256,6 +254,7 @@
   fodmap: 60 g
   cup: 135 g
   each: 2 g
+  buy: Not marinated with garlic or chili
 
 - name: green olive
   plural: green olives
@@ -291,19 +290,17 @@
   families: [artichoke]
   fodmap: high
   cup: 168 g
-  perishable: true
+  buy: In water, not marinated
 
 - name: water chestnuts
   aisle: Canned & Jarred
   fodmap: 75 g
   cup: 140 g
-  perishable: true
 
 - name: bamboo shoots
   aisle: Canned & Jarred
   fodmap: 75 g
   cup: 131 g
-  perishable: true
 
 - name: apple cider vinegar
   spellings: [cider vinegar]
@@ -355,6 +352,7 @@
   fodmap: 5 g
   cup: 255 g
   liquid: true
+  buy: Only coconut sap and salt
 
 - name: dried porcini
   spellings: [dried porcini mushrooms, dried mushrooms]

@@ -17,7 +17,6 @@
   fodmap: low
   cup: 136 g
   each: 20 g
-  perishable: true
   buy: No sugar in the cure
 
 - name: cod fillet
@@ -62,8 +61,8 @@
 
 - name: tuna steak
   plural: tuna steaks
-  spellings: [tuna, ahi tuna]
-  short: [fish, steak]
+  spellings: [fresh tuna, ahi tuna]
+  short: [tuna, fish, steak]
   aisle: Meat & Seafood
   classes: [fish]
   families: [fish, tuna]
@@ -96,6 +95,7 @@
   fodmap: low
   cup: 150 g
   each: 20 g
+  buy: Alive and tightly shut; cook them within a day
 
 - name: clams
   spellings: [littleneck clams]

@@ -3,6 +3,7 @@
   aisle: Spices
   fodmap: low
   cup: 292 g
+  buy: Fine, not coarse or flaky
 
 - name: flaky sea salt
   spellings: [flaky salt]
@@ -47,7 +48,7 @@
   short: [peppercorns]
   aisle: Spices
   classes: [nut]
-  families: [cashew, pink peppercorn]
+  families: [cashews, pink peppercorns]
   fodmap: low
   cup: 80 g
 
@@ -55,7 +56,7 @@
   spellings: [sweet paprika]
   aisle: Spices
   classes: [nightshade]
-  families: [bell pepper, chili]
+  families: [bell pepper, chili, paprika]
   fodmap: low
   cup: 109 g
 
@@ -63,7 +64,7 @@
   short: [paprika]
   aisle: Spices
   classes: [nightshade]
-  families: [bell pepper, chili]
+  families: [bell pepper, chili, paprika]
   fodmap: low
   cup: 109 g
 
@@ -146,14 +147,14 @@
 - name: ground coriander
   spellings: [coriander]
   aisle: Spices
-  families: [cilantro, coriander]
+  families: [coriander]
   fodmap: low
   cup: 80 g
 
 - name: coriander seeds
   short: [coriander, seeds]
   aisle: Spices
-  families: [cilantro, coriander]
+  families: [coriander]
   fodmap: low
   cup: 80 g
 

@@ -39,7 +39,7 @@
   spellings: [green onion, spring onion]
   short: [scallion whites, scallion greens, greens]
   aisle: Produce
-  families: [onion]
+  families: [onion, scallion]
   fodmap: high
   cup: 100 g
   each: 15 g
@@ -49,17 +49,17 @@
   spellings: [green onion tops, scallion tops]
   short: [scallion, greens]
   aisle: Produce
-  families: [onion]
+  families: [onion, scallion]
   fodmap: 75 g
   cup: 70 g
   each: 8 g
   perishable: true
-  buy: Only the dark green tops are used
+  buy: One bunch of scallions gives about ¾ cup of dark green tops
 
 - name: leek
   plural: leeks
   aisle: Produce
-  families: [onion]
+  families: [leek, onion]
   fodmap: high
   cup: 89 g
   each: 180 g
@@ -68,7 +68,7 @@
   spellings: [leek tops, leek leaves]
   short: [leek, greens]
   aisle: Produce
-  families: [onion]
+  families: [leek, onion]
   fodmap: 54 g
   cup: 80 g
   perishable: true
@@ -111,7 +111,6 @@
   fodmap: low
   cup: 67 g
   each: 20 g
-  perishable: true
 
 - name: carrot
   plural: carrots
@@ -348,7 +347,6 @@
   fodmap: 45 g
   cup: 149 g
   each: 17 g
-  perishable: true
 
 - name: tomatillo
   plural: tomatillos
@@ -360,7 +358,6 @@
   each: 35 g
 
 - name: eggplant
-  plural: eggplants
   spellings: [aubergine]
   aisle: Produce
   classes: [nightshade]
@@ -492,7 +489,6 @@
   families: [cauliflower]
   fodmap: high
   cup: 110 g
-  perishable: true
 
 - name: Brussels sprouts
   short: [sprouts]
@@ -510,7 +506,6 @@
   fodmap: 75 g
   cup: 70 g
   each: 900 g
-  perishable: true
 
 - name: red cabbage
   spellings: [purple cabbage]
@@ -520,7 +515,6 @@
   fodmap: 75 g
   cup: 70 g
   each: 900 g
-  perishable: true
 
 - name: napa cabbage
   short: [cabbage]
@@ -535,7 +529,7 @@
   spellings: [pak choi]
   short: [greens]
   aisle: Produce
-  families: [cabbage]
+  families: [bok choy, cabbage]
   fodmap: 75 g
   cup: 70 g
   each: 600 g
@@ -543,7 +537,7 @@
 - name: baby bok choy
   short: [bok choy, greens]
   aisle: Produce
-  families: [cabbage]
+  families: [bok choy, cabbage]
   fodmap: 75 g
   cup: 70 g
   each: 100 g
@@ -556,7 +550,6 @@
   fodmap: 75 g
   cup: 25 g
   each: 225 g
-  perishable: true
 
 - name: lacinato kale
   spellings: [Tuscan kale]
@@ -566,7 +559,6 @@
   fodmap: 75 g
   cup: 25 g
   each: 225 g
-  perishable: true
 
 - name: Swiss chard
   spellings: [chard]
@@ -576,7 +568,6 @@
   fodmap: 75 g
   cup: 36 g
   each: 340 g
-  perishable: true
 
 - name: collard greens
   spellings: [collards]
@@ -586,7 +577,6 @@
   fodmap: 75 g
   cup: 36 g
   each: 340 g
-  perishable: true
 
 - name: spinach
   short: [greens]
@@ -595,7 +585,6 @@
   fodmap: low
   cup: 30 g
   each: 285 g
-  perishable: true
   buy: Full-grown leaves, sold in bunches
 
 - name: baby spinach
@@ -604,7 +593,6 @@
   families: [spinach]
   fodmap: 75 g
   cup: 30 g
-  perishable: true
 
 - name: arugula
   spellings: [baby arugula]
@@ -613,7 +601,6 @@
   families: [arugula]
   fodmap: low
   cup: 20 g
-  perishable: true
 
 - name: watercress
   short: [cress, greens]
@@ -622,7 +609,6 @@
   fodmap: 80 g
   cup: 34 g
   each: 115 g
-  perishable: true
 
 - name: butter lettuce
   spellings: [Bibb lettuce, Boston lettuce, butterhead lettuce]
@@ -632,7 +618,6 @@
   fodmap: low
   cup: 55 g
   each: 165 g
-  perishable: true
 
 - name: butter lettuce leaf
   plural: butter lettuce leaves
@@ -652,7 +637,6 @@
   fodmap: low
   cup: 47 g
   each: 600 g
-  perishable: true
 
 - name: iceberg lettuce
   short: [lettuce, iceberg]
@@ -661,7 +645,6 @@
   fodmap: low
   cup: 72 g
   each: 540 g
-  perishable: true
 
 - name: fennel bulb
   plural: fennel bulbs
@@ -689,7 +672,6 @@
   fodmap: high
   cup: 70 g
   each: 20 g
-  perishable: true
 
 - name: white mushroom
   plural: white mushrooms
@@ -700,7 +682,6 @@
   fodmap: high
   cup: 70 g
   each: 18 g
-  perishable: true
 
 - name: shiitake mushroom
   plural: shiitake mushrooms
@@ -711,7 +692,6 @@
   fodmap: high
   cup: 70 g
   each: 19 g
-  perishable: true
 
 - name: oyster mushroom
   plural: oyster mushrooms
@@ -721,4 +701,3 @@
   fodmap: 75 g
   cup: 86 g
   each: 15 g
-  perishable: true
