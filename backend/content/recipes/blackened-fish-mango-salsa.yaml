@@ -3,8 +3,8 @@ author: weeknight-table
 description: A Louisiana-style crust of paprika, thyme and cayenne, toasted nearly black in cast iron, with cold, sweet mango to answer the heat.
 courses: [main]
 seasons: [spring, summer]
-prep: 16
-cook: 14
+prep: 15
+cook: 15
 serves: 4
 sizes: [2, 4, 6, 8]
 freezable: false
@@ -23,7 +23,7 @@ ingredients:
   - 4 snapper fillets, skinless, about 6 oz each
   - 3 tbsp ghee, melted, divided -> 3 tbsp avocado oil, divided
 steps:
-  - Peel the mangoes and cut the flesh into ½-inch dice. Toss with the scallions, cilantro, lime and a quarter of the salt.
+  - Peel the mangoes and cut the flesh into ½-inch dice. Toss with the scallions, cilantro, lime juice and a quarter of the salt.
   - Mix the paprika, thyme, garlic powder, black pepper, cayenne and the rest of the salt.
   - Pat the snapper dry and brush it with half the ghee. Sprinkle the spice mixture over both sides and press it on.
   - Turn on the fan, as there will be smoke. Heat a 12-inch cast-iron skillet over medium-high for 3 minutes, then add the rest of the ghee.

@@ -3,8 +3,8 @@ author: small-forks
 description: Small, fluffy pancakes that are easy to flip and easy to hold. The blueberries are squashed first, so they cook into jammy pockets and none is left whole and round.
 courses: [breakfast]
 seasons: [summer]
-prep: 10
-cook: 17
+prep: 12
+cook: 15
 wait: 3
 serves: 4
 sizes: [2, 4, 6, 8]
@@ -26,7 +26,7 @@ ingredients:
 steps:
   - Whisk the cassava flour, coconut flour, cream of tartar, baking soda and salt in a large bowl, breaking up any lumps.
   - Add the eggs, coconut milk, maple syrup and vanilla and whisk until smooth, then whisk in half the butter.
-  - Rest the batter for 3 minutes while a griddle or 12-inch skillet heats over medium-low. It should drop easily from a spoon; if not, loosen it with a splash of water.
+  - Rest the batter for 3 minutes while you heat a large griddle, or two skillets, over medium-low. The batter should drop easily from a spoon; if not, loosen it with a splash of water.
   - Squash the blueberries lightly with a fork, since whole ones can choke a small child.
   - Brush the pan with some of the remaining butter. Spoon in 3-inch rounds of batter, a little apart, and dot them with blueberries.
   - Cook for about 3 minutes, until the edges look dry and the undersides are golden. Flip and cook for 2 minutes more, until the middles spring back. Repeat with the rest, and serve once the fruit is no longer hot.

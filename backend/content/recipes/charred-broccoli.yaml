@@ -21,6 +21,6 @@ steps:
   - Set a 12-inch cast-iron skillet over medium-high heat. While it warms, cut the broccoli into large florets and halve each through the stem to give it a flat side.
   - Add two thirds of the ghee and pack in the broccoli, flat sides down. Leave it for 4 minutes, until dark brown underneath, and meanwhile slice the garlic.
   - Sprinkle with the salt, add the water and cover at once, as it will spit. Steam for 2 minutes, until the stems are just tender, then tip onto a platter.
-  - Turn the heat to low. Add the rest of the ghee with the almonds and garlic and stir for 1 to 2 minutes, until golden.
-  - Scrape it all over the broccoli. Grate the zest of the lemon on top and finish with a good squeeze of its juice.
+  - Turn off the heat; the iron holds plenty. Add the rest of the ghee with the almonds and garlic and stir for 1 to 2 minutes, just until golden.
+  - Scrape the almonds and garlic over the broccoli at once. Grate the zest of the lemon on top and finish with a good squeeze of its juice.
 keeping: Keeps 3 days in the fridge, and is good at room temperature.

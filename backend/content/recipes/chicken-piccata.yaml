@@ -16,14 +16,14 @@ ingredients:
   - 4 tbsp cassava flour
   - 2 tbsp avocado oil, divided
   - 2 cloves garlic, minced
-  - 1 cup chicken bone broth
+  - 1 cup chicken bone broth, unsalted
   - 2 tbsp capers, drained
   - 2 lemons
   - 3 tbsp butter, cold, cubed -> 2 tbsp olive oil
   - 6 sprigs parsley
 steps:
   - Slice each chicken breast through its middle into cutlets, and pound any thick parts to just under ½ inch. Season with the salt and pepper, coat in the cassava flour and shake off the excess.
-  - Heat half the avocado oil in a 12-inch skillet over medium-high heat. Fry half the chicken for about 3 minutes a side, until golden and 165°F inside, and move it to a plate. Repeat with the rest.
+  - Heat half the avocado oil in a 12-inch skillet over medium-high heat. Fry half the chicken for about 3 minutes a side, until golden and 165°F inside, and move it to a plate. Repeat with the remaining avocado oil and chicken.
   - Lower the heat to medium and stir the garlic in the pan for 20 seconds. Add the broth and capers, scrape up the browned bits and boil for about 4 minutes, until reduced by half.
   - Meanwhile, chop the parsley. Juice half the lemons and cut the rest into wedges.
   - Add the lemon juice to the pan. Turn the chicken in the sauce for 1 minute, then lift it onto plates.

@@ -3,8 +3,8 @@ author: small-forks
 description: Mild, flaky cod in a golden crumb that really crunches. The crumb is crushed pork rinds, and children are usually glad to do the crushing.
 courses: [main]
 seasons: [any]
-prep: 17
-cook: 13
+prep: 20
+cook: 15
 serves: 4
 sizes: [2, 4, 6, 8]
 serving: about 4 fish sticks

@@ -11,14 +11,14 @@ freezable: false
 portable: false
 ingredients:
   - 5 cups chicken bone broth
-  - 1 oz fresh ginger, sliced into thin coins
+  - 1 oz fresh ginger, sliced into coins and smashed
   - 2 scallions, thinly sliced, pale and dark parts kept apart
   - ¼ tsp white pepper
   - 2 tbsp arrowroot starch
   - 4 tbsp water, cold
   - 4 large eggs
   - 1 tsp toasted sesame oil
-  - ¾ tsp sea salt, less if the broth is salted
+  - 1 ¼ tsp sea salt, less if the broth is salted
 steps:
   - Put the broth, ginger, white pepper and the pale parts of the scallions in a 3-quart saucepan. Cover and bring to a boil over high heat, about 7 minutes.
   - Meanwhile, stir the arrowroot into the water until smooth. Beat the eggs with the sesame oil in a pitcher.

@@ -3,9 +3,9 @@ author: small-forks
 description: A slice of ham makes a frilly case for soft baked egg dotted with sweet bell pepper. They can be eaten from the hand, warm at breakfast or cold at lunch.
 courses: [breakfast]
 seasons: [any]
-prep: 10
-cook: 18
-wait: 2
+prep: 12
+cook: 20
+wait: 3
 serves: 4
 sizes: [2, 4, 6, 8]
 serving: 2 egg cups
@@ -22,6 +22,6 @@ steps:
   - Heat the oven to 375°F. In a standard muffin pan, brush 2 wells per serving with the oil, right up to the rim.
   - Press a slice of ham into each well, pleating it to fit, and share the bell pepper among them.
   - Beat the eggs, water and chives in a pitcher until no streaks remain. Pour into the ham cases, stopping ¼ inch below the top of the pan. The ham seasons them enough.
-  - Bake for 16 to 18 minutes, until puffed, firm in the center and 160°F.
-  - Cool for 2 minutes, then ease them out with a spoon. For children under four, trim off any hard, crisp edges of ham and cut the rest into ½-inch pieces.
+  - Bake for 17 to 20 minutes, until puffed, firm in the center and 160°F.
+  - Cool for 3 minutes, then ease them out with a spoon. For children under four, trim off any hard, crisp edges of ham and cut the rest into ½-inch pieces.
 keeping: Keeps 3 days in the fridge, or 1 month in the freezer; thaw overnight in the fridge and blot dry. In a lunchbox, add an ice pack.

@@ -3,8 +3,8 @@ author: weeknight-table
 description: Beef pressed thin on very hot iron is nearly all crust. The patties are fried with mustard, stacked in pairs with seared onion and wrapped in cold, crunchy lettuce.
 courses: [main]
 seasons: [summer]
-prep: 11
-cook: 19
+prep: 10
+cook: 20
 serves: 4
 sizes: [2, 4, 6, 8]
 serving: 1 double burger
@@ -12,7 +12,7 @@ freezable: false
 portable: false
 ingredients:
   - 1 head iceberg lettuce
-  - 1 lb ground beef, cold, about 20% fat
+  - 1 ¼ lb ground beef, cold, about 20% fat
   - 1 tbsp beef tallow
   - 1 yellow onion, very thinly sliced
   - ¾ tsp sea salt, divided
@@ -23,7 +23,7 @@ ingredients:
 steps:
   - Core the lettuce and peel off large leaves, stacking them into a sturdy cup for each burger. Divide the beef into 2 loose balls per serving, without kneading it.
   - Melt the tallow in a 12-inch cast-iron skillet over medium-high heat. Fry the onion with a little of the salt for 5 minutes, until limp and brown at the edges, then scrape it all onto a plate.
-  - Turn the heat to high and the fan on. Set as many balls in the pan as fit 3 inches apart, and at once press them ¼ inch thick with a stiff spatula.
+  - Turn the heat to high and the fan on. Set as many balls of beef in the pan as fit 3 inches apart, and at once press them ¼ inch thick with a stiff spatula.
   - Season with some of the salt and pepper and smear with a little mustard. Leave for about 2 minutes, until the rims are lacy and dark.
-  - Scrape the patties up with all their crust, flip and cook for 1 minute more, to 160°F. Pour off the fat and repeat with the rest of the beef.
+  - Scrape the patties up with all their crust, flip and cook for 1 minute more, to 160°F. Pour off the drippings and repeat with the rest of the beef.
   - Lay tomato and pickles in each lettuce cup, then a pair of patties with onion between them. Fold the leaves over, wrap the base in parchment and eat right away.

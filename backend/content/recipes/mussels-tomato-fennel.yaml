@@ -3,8 +3,8 @@ author: weeknight-table
 description: Mussels steam open over sweet fennel and tomato, and their own liquor turns the pot into a broth to finish with a spoon.
 courses: [main]
 seasons: [autumn, winter]
-prep: 12
-cook: 18
+prep: 10
+cook: 20
 serves: 4
 sizes: [2, 4, 6]
 freezable: false
@@ -25,5 +25,5 @@ steps:
   - Meanwhile, rinse the mussels under cold water and pull off any beards. Throw out those that are cracked or stay open when tapped.
   - Stir the garlic, fennel seeds and red pepper flakes into the pot for 1 minute. Add the tomatoes and water and simmer, uncovered, for 4 minutes.
   - Turn the heat to high, add the mussels and cover. Steam for 5 to 7 minutes, stirring from the bottom once, until the shells gape and the meat is plump. Discard any that stay shut.
-  - Scoop the mussels into wide bowls. Sharpen the liquid in the pot with a squeeze of lemon, and taste it before adding salt, as it may need none.
-  - Ladle it over the mussels and tear the saved fronds on top.
+  - Scoop the mussels into wide bowls. Sharpen the broth with a squeeze of lemon, and taste it before adding salt, as it may need none.
+  - Ladle the broth over the mussels and tear the saved fronds on top.

@@ -14,10 +14,10 @@ ingredients:
   - 1 tsp sea salt
   - ½ tsp black pepper
   - 2 tbsp ghee, divided -> 2 tbsp lard, divided
-  - 2 apples, firm and tart, cored and cut into thin wedges
+  - 2 apples, firm and tart, cored and cut into ½-inch wedges
   - 2 shallots, sliced
   - 6 sprigs fresh thyme
-  - ¾ cup chicken bone broth
+  - ¾ cup chicken bone broth, unsalted
   - 1 tbsp Dijon mustard
   - 2 tsp apple cider vinegar
 steps:

@@ -3,7 +3,7 @@ author: weeknight-table
 description: Salmon roasts under a coat of mustard, garlic and lemon zest, and whatever runs off seasons the asparagus beside it.
 courses: [main]
 seasons: [spring]
-prep: 12
+prep: 15
 cook: 13
 serves: 4
 sizes: [2, 4, 6, 8]

@@ -26,6 +26,6 @@ steps:
   - Stir the garlic, vinegar, oregano, red pepper flakes and the rest of the salt in a bowl. Finely chop the parsley leaves and stir them in with the olive oil.
   - Set a 12-inch cast-iron skillet over high heat for 3 minutes, with the fan on. Add the tallow and tilt to coat the pan.
   - Sear the steak, in batches if the pieces would touch, for 2 to 3 minutes a side, until deeply browned and 145°F in the thickest part.
-  - Rest the steak on a board for 5 minutes, then slice it thinly across the long fibers. Cut along them and it will be chewy.
+  - Rest the steak on a board for 5 minutes, then slice it thinly across the grain, cutting short the long fibers that would make it chewy.
   - Spoon half the chimichurri over the slices and pass the rest at the table.
 keeping: Meat and sauce keep 3 days in the fridge, packed apart, and are good cold. The sauce sets when chilled, so take it out 15 minutes ahead.

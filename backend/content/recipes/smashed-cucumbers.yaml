@@ -19,10 +19,10 @@ ingredients:
   - 2 tsp toasted sesame oil
   - ½ tsp red pepper flakes
   - 6 sprigs cilantro
-  - 2 tsp toasted sesame seeds
+  - 2 tsp sesame seeds, toasted
 steps:
   - Trim the cucumbers and hit them along their length with a rolling pin until they split. Cut them on a slant into 1-inch pieces.
-  - Toss with the salt in a colander and leave to drain for 10 minutes.
+  - Toss the cucumbers with the salt in a colander and leave to drain for 10 minutes.
   - Meanwhile, mince the garlic and stir it in a serving bowl with the vinegar, coconut aminos, sesame oil and red pepper flakes. Roughly chop the cilantro.
   - Shake the cucumbers dry, without rinsing, and toss them in the dressing. Top with the cilantro and sesame seeds and serve while cold and crunchy.
 keeping: Best within an hour of dressing. To pack it or make it a day ahead, chill the drained cucumbers and the dressing apart.

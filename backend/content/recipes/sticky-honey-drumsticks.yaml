@@ -3,7 +3,7 @@ author: small-forks
 description: Drumsticks roasted until the meat slips from the bone, then painted with honey, orange and a little ginger. The glaze goes on late, so it turns sticky without burning.
 courses: [main]
 seasons: [any]
-prep: 10
+prep: 15
 cook: 42
 wait: 5
 serves: 4
@@ -24,7 +24,7 @@ ingredients:
 steps:
   - Heat the oven to 425°F and line a rimmed sheet pan with parchment. Pat the drumsticks dry, rub them with the oil and salt, and space them out on the pan.
   - Roast for 30 minutes, turning once, until the skin is golden.
-  - Meanwhile, simmer the honey, coconut aminos, orange, vinegar, garlic and ginger in a small saucepan over medium heat for 6 to 8 minutes, until thick enough to coat a spoon. Stay close, as it can boil over.
+  - Meanwhile, simmer the honey, coconut aminos, orange juice, vinegar, garlic and ginger in a small saucepan over medium heat for 8 to 10 minutes, until thick enough to coat a spoon. Stay close, as it can boil over.
   - Brush the drumsticks with half the glaze and roast for 6 minutes. Turn, brush with the rest and roast for 4 to 6 minutes more. They are safe at 165°F and most tender near 185°F.
   - Cool for 5 minutes, since the glaze is scalding, then roll them in the sticky juices on the pan.
   - For children under four, pull the meat off and shred it, leaving out the skin, the gristle and the needle-thin bone that lies beside the big one.

@@ -8,12 +8,12 @@ cook: 5
 wait: 180
 serves: 8
 sizes: [4, 8, 16]
-serving: about 4 stars
+serving: about 6 stars
 freezable: false
 portable: true
 ingredients:
-  - 6 tbsp water, cold
-  - 2 tbsp gelatin
+  - ½ cup water, cold
+  - 3 tbsp gelatin
   - 10 oz strawberries, ripe, hulled
   - 2 tbsp maple syrup
   - 2 tsp lemon juice

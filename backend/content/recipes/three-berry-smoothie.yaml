@@ -7,7 +7,7 @@ prep: 7
 cook: 0
 serves: 4
 sizes: [2, 4, 6]
-serving: 1 small glass
+serving: 1 glass
 freezable: true
 portable: true
 ingredients:
@@ -22,5 +22,5 @@ steps:
   - Pour the coconut milk and water into a blender. Add the bananas and vanilla and blend for 10 seconds, so that the coconut milk does not set into flecks when it gets cold.
   - Add the strawberries, blueberries and raspberries. Start on low, then blend on high for 1 minute, adding a splash more water if it stops moving.
   - Stir to check that no hard lump of fruit is left to catch in a small throat. For children who mind seeds, pour it through a sieve.
-  - Serve right away, in small glasses.
+  - Serve right away. Half a glass is plenty for a small child.
 keeping: Keeps 1 day in the fridge, or a morning in a chilled insulated bottle; shake before drinking. Leftovers freeze in pop molds for 2 months.

@@ -16,14 +16,14 @@ ingredients:
   - 2 tbsp arrowroot starch
   - 1 tsp dried oregano
   - 1 tsp onion powder
-  - 1 tsp sea salt, divided
+  - 1 ¼ tsp sea salt, divided
   - 2 tbsp olive oil, divided
   - 2 cloves garlic, minced
   - 24 oz tomato purée, the pourable kind sold in bottles
   - 2 sprigs fresh basil
   - 4 zucchini, medium
 steps:
-  - Mix the beef, carrot, arrowroot, oregano, onion powder and three quarters of the salt with your hands, just until it holds together. Roll 6 meatballs per serving, each about 1 ¼ inches across.
+  - Mix the beef, carrot, arrowroot, oregano, onion powder and half the salt with your hands, just until it holds together. Roll 6 meatballs per serving, each about 1 ¼ inches across.
   - Heat half the oil in a deep 12-inch skillet over medium heat. Brown the meatballs in one layer for about 7 minutes, turning them only once they let go of the pan.
   - Stir the garlic into the fat for 30 seconds, then add the tomato purée, basil and the rest of the salt. Simmer on low, partly covered, for 18 minutes, until the sauce is mellow and the meatballs are at least 160°F.
   - Meanwhile, cut the zucchini into strands with a spiralizer or julienne peeler. Snip them into 4-inch lengths and press them dry in a towel.
