@@ -3,7 +3,7 @@ author: arrowroot-kitchen
 description: Roasted beets soak up a shallot dressing while they are warm, then meet cold orange slices and toasted walnuts. Layering instead of tossing keeps the colors clear.
 courses: [side]
 seasons: [winter, spring]
-prep: 15
+prep: 20
 cook: 55
 wait: 20
 serves: 4

@@ -3,23 +3,23 @@ author: arrowroot-kitchen
 description: Sprouts cooked face down in the bacon pan until dark underneath and still green on top, then sharpened with a splash of cider vinegar.
 courses: [side]
 seasons: [autumn, winter]
-prep: 10
-cook: 20
+prep: 7
+cook: 23
 serves: 4
 sizes: [2, 4, 6, 8]
 freezable: false
 portable: false
 ingredients:
   - 4 slices bacon, thick-cut
-  - 1 lb Brussels sprouts, trimmed and halved
+  - 1 lb Brussels sprouts
   - ¼ tsp sea salt
   - 2 tbsp water
   - 2 shallots, thinly sliced
   - 2 tsp apple cider vinegar
   - ¼ tsp black pepper
 steps:
-  - Cut the bacon into ½-inch strips and put it in a cold 12-inch skillet. Cook over medium heat until crisp, about 8 minutes, then lift it out and leave the fat behind.
-  - Lay the sprouts cut side down in one layer, using a second pan if they do not fit, and sprinkle with the salt.
+  - Cut the bacon into ½-inch strips and put it in a cold 12-inch skillet. Cook over medium heat, stirring now and then, until crisp, about 10 minutes. Meanwhile, trim and halve the sprouts.
+  - Lift out the bacon. Lay the sprouts cut side down in its fat in one layer, using a second pan if they do not fit, and sprinkle with the salt.
   - Add the water, standing back as it spits, and cover at once. Cook without stirring for 5 minutes.
   - Uncover and tuck the shallots into the gaps. Cook until the sprouts are deep brown underneath and just tender, about 4 minutes, then toss for 2 minutes more.
   - Take the pan off the heat and stir in the vinegar, pepper and bacon.

@@ -4,7 +4,7 @@ description: Sage leaves are fried first, which flavors the whole pot and leaves
 courses: [soup]
 seasons: [autumn, winter]
 prep: 15
-cook: 40
+cook: 45
 serves: 4
 sizes: [2, 4, 6, 8]
 freezable: true
@@ -15,7 +15,7 @@ ingredients:
   - 2 tbsp butter -> 2 tbsp coconut oil
   - 4 sprigs fresh sage, leaves picked
   - 1 yellow onion, chopped
-  - 1 ¼ tsp sea salt
+  - 1 ½ tsp sea salt
   - 2 cloves garlic, sliced
   - 3 cups chicken bone broth, unsalted
   - 1 cup coconut milk

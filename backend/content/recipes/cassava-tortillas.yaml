@@ -4,7 +4,7 @@ description: Soft, freckled tortillas from four ingredients. A hot pan and a few
 courses: [side]
 seasons: [any]
 prep: 10
-cook: 18
+cook: 23
 wait: 2
 serves: 4
 sizes: [2, 4, 6, 8]

@@ -4,7 +4,7 @@ description: Spiced thighs, seared dark at the edges, finish cooking in a mild t
 courses: [main]
 seasons: [any]
 prep: 20
-cook: 40
+cook: 50
 wait: 30
 serves: 4
 sizes: [2, 4, 6, 8]
@@ -14,6 +14,7 @@ ingredients:
   - 1 tbsp paprika
   - 2 tsp ground cumin
   - ½ tsp ground cardamom
+  - ½ tsp ground cinnamon
   - ¼ tsp cayenne pepper
   - 1 ½ tsp sea salt
   - 1 ½ lb boneless chicken thighs, cut into large bites
@@ -26,7 +27,7 @@ ingredients:
   - ½ cup cashews, raw
   - 1 ½ cups water
 steps:
-  - Mix the paprika, cumin, cardamom, cayenne and salt. Toss the chicken with half of this mixture, the lemon juice and half the garlic and ginger, then chill for 30 minutes.
+  - Mix the paprika, cumin, cardamom, cinnamon, cayenne and salt. Toss the chicken with half of this mixture, the lemon juice and half the garlic and ginger, then chill for 30 minutes.
   - Heat half the ghee in a deep 12-inch skillet over medium-high heat. Sear the chicken in uncrowded batches until dark in spots, 2 to 3 minutes a side, and lift it onto a plate.
   - Lower the heat to medium and soften the onion in the same pan for 5 minutes. Stir in the remaining garlic, ginger and spice mixture for 1 minute.
   - Add the tomatoes, cashews and water and scrape the bottom of the pan clean. Cover and simmer gently until the cashews are soft, about 15 minutes.

@@ -15,10 +15,10 @@ ingredients:
   - 2 cloves garlic, minced
   - ¾ tsp sea salt
   - 1 lime, zest and juice
-  - ½ bunch cilantro, chopped
+  - ½ bunch cilantro
 steps:
   - Pat the cauliflower dry. Pulse it in a food processor, filled no more than halfway each time, until it is in ⅛-inch pieces, or grate it coarsely.
   - Heat the ghee in a 12-inch skillet over medium-high heat. Stir in the garlic for 20 seconds.
-  - Spread the cauliflower in the pan and leave it for 2 minutes. Toss and cook, uncovered, until dry and just tender, 3 to 4 minutes more.
-  - Off the heat, fold in the salt, lime zest and cilantro. Add half the juice, taste, and add more if you like it sharper.
+  - Spread the cauliflower in the pan and leave it for 2 minutes while you chop the cilantro and zest the lime. Toss and cook, uncovered, until dry and just tender, 3 to 4 minutes more.
+  - Off the heat, fold in the salt, lime zest and cilantro. Squeeze in half the lime, taste, and add more if you like it sharper.
 keeping: Keeps 3 days in the fridge. Reheat in a hot, dry skillet.

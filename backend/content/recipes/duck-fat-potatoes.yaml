@@ -4,7 +4,7 @@ description: Boiled, shaken until their edges fray and then roasted in hot duck 
 courses: [side]
 seasons: [any]
 prep: 10
-cook: 70
+cook: 75
 serves: 4
 sizes: [2, 4, 6, 8]
 freezable: false
@@ -16,7 +16,7 @@ ingredients:
   - 2 sprigs fresh rosemary, leaves chopped
   - ¼ tsp black pepper
 steps:
-  - Heat the oven to 425°F. Cut the potatoes into 2-inch chunks, put them in a pot with three-quarters of the salt and cover with cold water.
+  - Heat the oven to 425°F. Cut the potatoes into 2-inch chunks, put them in a pot with three quarters of the salt and cover with cold water.
   - Bring to a boil and simmer until the outsides are soft but the centers still resist a knife, about 8 minutes.
   - Drain and leave to steam dry for 5 minutes. Meanwhile, heat the duck fat in the oven in a metal roasting pan big enough to give every piece some room.
   - Shake the potatoes in the covered pot until their edges are rough and fuzzy. Spoon them carefully into the hot fat and turn to coat.

@@ -17,7 +17,7 @@ ingredients:
   - 1 shallot
   - 1 clove garlic
   - 1 ½ tsp sea salt
-  - 1 ½ tbsp apple cider vinegar
+  - 1 ½ tbsp sherry vinegar
   - ½ cup olive oil
 steps:
   - Finely dice a quarter of the cucumber and a quarter of the bell pepper, and chill them for the topping.

@@ -14,13 +14,13 @@ cautions: [raw egg]
 ingredients:
   - 8 tbsp butter, unsalted
   - 2 egg yolks, pasteurized
-  - 1 tbsp water
+  - 1 tbsp water, cold
   - 1 tbsp lemon juice, divided
   - ¼ tsp sea salt
   - cayenne pepper, to taste
 steps:
-  - Melt the butter over low heat and pour it into a pitcher. Bring 1 inch of tap water to a bare simmer in a saucepan.
-  - In a heatproof bowl that sits on the pan without getting wet, whisk the yolks with the measured water and half the lemon juice.
+  - Melt the butter over low heat and pour it into a pitcher. Bring 1 inch of water to a bare simmer in a saucepan.
+  - Choose a heatproof bowl that will sit on the saucepan without touching the simmering water. Whisk the yolks in it with the cold water and half the lemon juice.
   - Set the bowl over the steam and whisk until the yolks are pale, doubled and hold a trail, about 3 minutes. Lift it off whenever the edges start to set.
   - Off the heat, whisk in the warm butter, by drops at first and then in a thin stream, until the sauce is thick and glossy.
   - If it looks oily or splits, whisk it little by little into a spoonful of hot water in a clean bowl.

@@ -18,8 +18,8 @@ ingredients:
   - ¼ tsp black pepper
   - ¼ cup chives, snipped
 steps:
-  - Slice the parsnips ½ inch thick. If any are very large, quarter them first and cut out the woody core.
-  - Put them in a wide saucepan with the broth and salt and bring to a boil. Cover and simmer over medium-low heat, stirring once, until completely soft, about 15 minutes.
+  - Slice the parsnips ¼ inch thick. If any are very large, quarter them first and cut out the woody core.
+  - Put them in a wide saucepan with the broth and salt and bring to a boil. Cover and simmer over medium-low heat, stirring once, until completely soft, about 12 minutes.
   - Pour off and save the broth. Add the mustard, pepper and most of the butter, then mash well, or use an immersion blender for a smooth finish.
   - Beat in the saved broth a splash at a time until the mash drops softly from a spoon. Fold in the chives and let the last of the butter melt on top.
 keeping: Keeps 4 days in the fridge, or 2 months in the freezer. Stir well as it reheats.

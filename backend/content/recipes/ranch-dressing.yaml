@@ -3,30 +3,31 @@ author: arrowroot-kitchen
 description: Cool, tangy and flecked with three fresh herbs, blended in the jar you store it in. It pours when just made and thickens to a dip in the fridge.
 courses: [condiment]
 seasons: [spring, summer]
-prep: 10
+prep: 15
 cook: 0
-serves: 12
-sizes: [12, 24, 36]
+serves: 16
+sizes: [8, 16, 24]
 serving: 2 tbsp
 freezable: false
 portable: false
 cautions: [raw egg]
 ingredients:
-  - 1 large egg, pasteurized, at room temperature
-  - 2 tbsp apple cider vinegar, divided
-  - ¾ tsp onion powder
+  - 2 egg yolks, pasteurized, at room temperature
+  - 2 tbsp apple cider vinegar
+  - 1 tsp onion powder
   - ½ tsp garlic powder
-  - ¾ tsp sea salt
-  - ¾ cup avocado oil
+  - 1 tsp sea salt
+  - 1 cup avocado oil
+  - 1 tbsp lemon juice
   - ½ cup coconut milk, stirred smooth
   - 2 tbsp chives, finely snipped
   - 2 tbsp fresh dill, finely chopped
   - 2 tbsp parsley, finely chopped
   - ½ tsp black pepper
 steps:
-  - Crack the egg into a tall jar just wider than the head of an immersion blender. Add half the vinegar, the onion powder, garlic powder and salt.
+  - Put the yolks in a tall jar just wider than the head of an immersion blender. Add the vinegar, onion powder, garlic powder and salt.
   - Pour the oil on top and let it settle into its own layer.
-  - Hold the blender flat on the bottom and run it without moving until the lower half is thick and white, about 20 seconds. Draw it slowly upward to take in the rest of the oil.
-  - With a spoon, stir in the remaining vinegar, then the coconut milk a little at a time until the dressing pours thickly.
+  - Hold the blender flat on the bottom and run it without moving until the lower half is thick and pale, about 20 seconds. Draw it slowly upward to take in the rest of the oil.
+  - With a spoon, stir in the lemon juice, then the coconut milk a little at a time until the dressing pours thickly.
   - Stir in the chives, dill, parsley and pepper. Use right away, or cover and refrigerate.
 keeping: Keeps 4 days in the fridge. Loosen with a spoonful of water to make it pour again.

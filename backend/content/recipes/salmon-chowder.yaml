@@ -4,14 +4,14 @@ description: A Finnish-style bowl of big salmon flakes, leeks and plenty of dill
 courses: [soup]
 seasons: [winter, spring]
 prep: 15
-cook: 30
+cook: 35
 serves: 4
 sizes: [2, 4, 6, 8]
 freezable: false
 portable: false
 ingredients:
   - 1 lb salmon fillets, skinned, pin bones removed
-  - 1 ½ tsp sea salt, divided
+  - 1 ¾ tsp sea salt, divided
   - 1 lb Yukon Gold potatoes, peeled
   - 2 tbsp butter -> 2 tbsp olive oil
   - 2 leeks, white and pale green parts, sliced and rinsed

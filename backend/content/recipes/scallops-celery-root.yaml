@@ -4,7 +4,7 @@ description: Deeply crusted scallops on a smooth, faintly sweet purée, with siz
 courses: [main]
 seasons: [autumn, winter]
 prep: 15
-cook: 35
+cook: 40
 serves: 4
 sizes: [2, 4, 6, 8]
 freezable: false
@@ -12,12 +12,12 @@ portable: false
 ingredients:
   - 2 lb celery root
   - 2 cups chicken bone broth, unsalted
-  - 1 tsp sea salt, divided
+  - 1 ¼ tsp sea salt, divided
   - 1 ½ lb sea scallops, dry-packed
   - 4 tbsp butter, divided -> 3 tbsp olive oil, divided
   - 2 tbsp avocado oil
   - 2 tbsp capers, drained and patted dry
-  - 1 lemon, juiced
+  - 1 lemon, cut into wedges
   - 2 tbsp parsley, chopped
 steps:
   - Peel the celery root thickly and cut it into ¾-inch cubes. Simmer in a covered saucepan with the broth and half the salt until it crushes easily, about 20 minutes.
@@ -26,5 +26,5 @@ steps:
   - Heat the avocado oil in a 12-inch cast-iron skillet over high heat until it shimmers. Season the scallops with the rest of the salt and set them in 1 inch apart, in batches if needed.
   - Leave them untouched until deeply browned, about 2 minutes. Turn and cook until opaque and 145°F inside, about 2 minutes more, then move to a plate.
   - Wipe out the skillet and let it cool for a minute. Add the capers and the rest of the butter and cook over medium heat until {the foam turns golden brown|the capers open and crisp}, 1 to 2 minutes.
-  - Off the heat, stir in the parsley and the juice of the lemon. Set the scallops on the purée and spoon the sauce over.
+  - Off the heat, stir in the parsley and squeeze in half the lemon. Set the scallops on the purée, spoon the sauce over and serve with the other wedges.
 keeping: The purée can be made 2 days ahead and chilled. Eat the scallops right away.

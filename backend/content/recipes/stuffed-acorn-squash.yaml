@@ -4,7 +4,7 @@ description: Caramelized squash halves heaped with well-browned mushrooms, kale 
 courses: [main]
 seasons: [autumn, winter]
 prep: 20
-cook: 50
+cook: 55
 serves: 4
 sizes: [2, 4, 6, 8]
 serving: 1 squash half
@@ -23,7 +23,7 @@ ingredients:
   - ½ tsp black pepper
 steps:
   - Heat the oven to 400°F. Brush the cut sides of the squash with a quarter of the butter and sprinkle with half the salt.
-  - Roast cut side down on a lined sheet pan until the rims are browned and a knife slides in easily, 35 to 40 minutes.
+  - Roast the squash cut side down on a lined sheet pan until the rims are browned and a knife slides in easily, 35 to 40 minutes.
   - Meanwhile, stir the pecans in a dry 12-inch skillet over medium heat until fragrant, about 4 minutes, and tip them out.
   - Add the mushrooms with the rest of the butter and raise the heat to medium-high. Cook, stirring rarely, until dry and deep brown, 10 to 12 minutes.
   - Add the shallots, thyme and remaining salt and cook for 3 minutes. Stir in the kale with a splash of water until tender, about 3 minutes, then add the vinegar and pepper.

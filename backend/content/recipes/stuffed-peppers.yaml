@@ -11,7 +11,7 @@ serving: 2 halves
 freezable: true
 portable: true
 ingredients:
-  - 4 red bell peppers, halved through the stem and seeded
+  - 4 large red bell peppers, halved through the stem and seeded
   - 2 tbsp olive oil, divided
   - 1 tsp sea salt, divided
   - 1 yellow onion, finely chopped

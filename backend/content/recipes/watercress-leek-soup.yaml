@@ -3,8 +3,8 @@ author: arrowroot-kitchen
 description: Sweet leeks and a little potato give this soup its body. The watercress cooks for only a minute, so it stays peppery and vivid green.
 courses: [soup]
 seasons: [spring]
-prep: 8
-cook: 22
+prep: 10
+cook: 25
 serves: 4
 sizes: [2, 4, 6, 8]
 freezable: true
@@ -12,17 +12,17 @@ portable: false
 ingredients:
   - 3 tbsp butter -> 3 tbsp olive oil
   - 2 large leeks, white and pale green parts, sliced and rinsed
-  - 1 tsp sea salt
+  - 1 ¼ tsp sea salt
   - 8 oz russet potatoes
   - 4 cups chicken bone broth, unsalted
-  - 8 oz watercress, roughly chopped, stems included
+  - 8 oz watercress, stems included
   - 2 tsp lemon juice
   - black pepper, to taste
 steps:
   - "{Melt|Warm} the butter in a 4-quart pot over medium heat. Add the leeks and salt, cover and cook until soft but not browned, about 5 minutes."
   - Meanwhile, peel the potatoes and slice them ⅛ inch thick, so they cook quickly.
   - Add the potatoes and broth and bring to a boil over high heat. Cover and simmer until the slices fall apart, about 8 minutes.
-  - Set a few sprigs of watercress aside. Push the rest into the pot, cook for 1 minute and take it off the heat.
-  - Blend right away until very smooth, filling the blender no more than halfway and venting the lid.
+  - Set a few sprigs of watercress aside. Roughly chop the rest, push it into the pot and cook for just 1 minute.
+  - Blend the soup right away until very smooth, filling the blender no more than halfway and venting the lid.
   - Stir in the lemon juice only as you serve, since it dulls the color on standing. Top with pepper and the saved sprigs.
 keeping: Keeps 2 days in the fridge, or 2 months in the freezer. Whisk as it reheats, and do not let it boil.

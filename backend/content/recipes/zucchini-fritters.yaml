@@ -4,7 +4,7 @@ description: Lacy-edged fritters in the Greek manner, full of mint and scallion.
 courses: [snack]
 seasons: [spring, summer]
 prep: 15
-cook: 20
+cook: 25
 wait: 10
 serves: 4
 sizes: [2, 4, 6, 8]
@@ -21,12 +21,12 @@ ingredients:
   - ½ cup fresh mint, chopped
   - ¼ tsp black pepper
   - 1 lemon, zested, then cut into wedges
-  - 4 tbsp ghee -> 4 tbsp olive oil
+  - 4 tbsp ghee, divided -> 4 tbsp olive oil, divided
 steps:
   - Toss the zucchini with the salt in a colander and leave for 10 minutes. Gather it in a clean towel and wring until no more liquid comes out.
   - Beat the eggs with the almond flour and arrowroot. Stir in the zucchini, scallions, mint, pepper and the zest of the lemon.
   - Heat enough of the ghee to coat a 12-inch skillet over medium heat, until a drop of batter sizzles.
-  - Drop in heaped spoonfuls, allowing 3 per serving and working in batches, and flatten them to 3-inch rounds.
+  - Working in batches, spoon in mounds of batter, 3 per serving, and flatten them to 3-inch rounds.
   - Fry until deep golden and set in the middle (160°F), 3 to 4 minutes a side. Stir the batter and add more ghee before each batch.
   - Drain on a rack so the undersides stay crisp, and serve with the lemon wedges.
 keeping: Keeps 3 days in the fridge, or 2 months in the freezer. Reheat on a rack in a hot oven.
