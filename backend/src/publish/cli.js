@@ -25,7 +25,6 @@ function check(files, { content: contentDir }) {
     refuseIfAny(problems);
   } else {
     const content = readContent(contentDir);
-    refuseIfAny(content.problems);
     console.log(messages.describeContent(content));
     content.notices.forEach((notice) => console.log(messages.describeNotice(notice)));
   }

@@ -68,7 +68,6 @@ export async function publishCatalog({
   onProgress = () => {},
 } = {}) {
   const content = readContent(contentDir);
-  refuseIfAny(content.problems);
   const { authors, resources, pictures, notices } = content;
 
   const folder = await openPublishedFolder(outDir);

@@ -1,4 +1,6 @@
 import path from "node:path";
+import { ContentError, refuseIfAny } from "./ContentError.js";
+import { ID_PATTERN } from "./files/fields.js";
 import { matchPictures } from "./files/pictureFiles.js";
 import { openRecipeCache } from "./files/recipeCache.js";
 import { readTables } from "./files/tables.js";
@@ -9,6 +11,7 @@ import { readRecipe, recipeIdOf } from "./recipe/readRecipe.js";
 export function readRecipeFiles(contentDir, files) {
   const problems = [];
   const tables = readTables(contentDir, problems);
+  if (!tables) return { readings: [], problems };
   const readings = files
     .flatMap((file) => readSource(file, problems) ?? [])
     .flatMap((source) => readRecipe(source, tables, problems) ?? []);
@@ -20,8 +23,8 @@ function checkFileNames(files, problems) {
   const seen = new Set();
   for (const file of files) {
     const id = recipeIdOf(file);
-    if (!isYaml(file) || path.parse(file).name !== id) {
-      problems.push({ file, message: `Name this like ${id || "carrot-soup"}.yaml, or move it.` });
+    if (!isYaml(file) || !ID_PATTERN.test(path.parse(file).name)) {
+      problems.push({ file, message: "Name a recipe's file like carrot-soup.yaml, or move it." });
     } else if (seen.has(id)) {
       problems.push({ file, message: `Another file has the id '${id}'. Rename one.` });
     } else seen.add(id);
@@ -29,12 +32,13 @@ function checkFileNames(files, problems) {
 }
 
 /**
- * All the content: the tables, the `recipes` that have no problem, `pictures` (recipe id → file),
- * `problems`, and `notices`, which block nothing.
+ * All the content: the tables, `recipes`, `pictures` (recipe id → file), and `notices`, which block
+ * nothing. Throws a ContentError that holds every problem.
  */
 export function readContent(contentDir) {
   const problems = [];
   const tables = readTables(contentDir, problems);
+  if (!tables) throw new ContentError(problems);
   const folder = path.join(contentDir, "recipes");
   const files = listFiles(folder);
   if (files.length === 0) problems.push({ file: folder, message: "There are no recipes here." });
@@ -59,5 +63,6 @@ export function readContent(contentDir) {
     { title: "Not a JPEG, PNG or WebP named after a recipe, so not used", names: strays },
     ...cache.save(),
   ].filter(({ names }) => names.length > 0);
-  return { ...tables, recipes, pictures, problems, notices };
+  refuseIfAny(problems);
+  return { ...tables, recipes, pictures, notices };
 }

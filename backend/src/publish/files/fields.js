@@ -8,9 +8,10 @@ import { parseYaml } from "./yamlFile.js";
 const MAX_TEXT_LENGTH = 1000;
 const MAX_LIST_LENGTH = 100;
 
-const ID_PATTERN = /^[a-z0-9]+(-[a-z0-9]+)*$/;
+/** The ids of recipes and authors, which stand in addresses. */
+export const ID_PATTERN = /^[a-z0-9]+(-[a-z0-9]+)*$/;
 
-export const idFrom = (name) => (foldText(name).match(/[a-z0-9]+/g) ?? []).join("-");
+export const idFrom = (name) => (foldText(name).match(/[\p{L}\d]+/gu) ?? []).join("-");
 
 const tidy = (typed) =>
   typed
@@ -107,14 +108,15 @@ export function readFields({ value, place }, fields) {
   return record;
 }
 
-/** The entries of a file that is a list of records, each with its `place`. */
+/** The entries of a file that is a list of records, each with its `place`. Null if unreadable. */
 export function readEntries(file, fields, problems) {
   const source = readSource(file, problems);
   const read = source && parseYaml(source, problems);
-  if (!read?.value) return [];
+  if (!read) return null;
+  if (!read.value) return [];
   if (!Array.isArray(read.value)) {
     read.place.report("Expected a list, with each entry starting with '- '.");
-    return [];
+    return null;
   }
   return read.value.map((value, index) => {
     const place = read.place.at(index);

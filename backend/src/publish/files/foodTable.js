@@ -81,14 +81,14 @@ function indexByName(foods) {
   return byKey;
 }
 
-/** Every file of the folder as one table. */
+/** Every file of the folder as one table, or null if part of it cannot be read. */
 export function readFoodTable(folder, problems) {
-  const foods = listFiles(folder)
+  const entries = listFiles(folder)
     .filter(isYaml)
-    .flatMap((file) => readEntries(file, FOOD_FIELDS, problems))
-    .filter((food) => food.name)
-    .map(withNames);
-  if (foods.length === 0) problems.push({ file: folder, message: "There are no foods here." });
+    .flatMap((file) => readEntries(file, FOOD_FIELDS, problems));
+  if (entries.length === 0) problems.push({ file: folder, message: "There are no foods here." });
+  if (entries.length === 0 || entries.includes(null)) return null;
+  const foods = entries.filter((food) => food.name).map(withNames);
   foods.forEach(checkDiet);
 
   const byKey = indexByName(foods);

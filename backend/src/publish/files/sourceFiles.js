@@ -23,7 +23,7 @@ export function listFiles(folder) {
 export function readSource(file, problems) {
   try {
     if (statSync(file).size <= MAX_FILE_BYTES) {
-      return { file, text: utf8.decode(readFileSync(file)).replace(/\r\n?/g, "\n") };
+      return { file, text: utf8.decode(readFileSync(file)) };
     }
     problems.push({ file, message: "This file is over 1 MB. Split it." });
   } catch (error) {

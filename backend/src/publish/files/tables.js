@@ -26,15 +26,18 @@ function checkUnique(entries) {
   }
 }
 
-/** The foods, authors and resources: everything that is not a recipe or a picture. */
+/**
+ * The foods, authors and resources. Null when the foods or authors cannot be read, since every
+ * recipe would then seem wrong and bury the real problem.
+ */
 export function readTables(contentDir, problems) {
   const read = (name, fields) => readEntries(path.join(contentDir, name), fields, problems);
   const foods = readFoodTable(path.join(contentDir, "foods"), problems);
-  const authors = read("authors.yaml", AUTHOR_FIELDS).filter(({ id }) => id);
-  const resources = read("resources.yaml", RESOURCE_FIELDS)
+  const authors = read("authors.yaml", AUTHOR_FIELDS)?.filter(({ id }) => id);
+  const resources = (read("resources.yaml", RESOURCE_FIELDS) ?? [])
     .filter(({ name }) => name)
-    .map((resource) => ({ ...resource, id: idFrom(resource.name) || resource.name }));
-  checkUnique(authors);
+    .map((resource) => ({ ...resource, id: idFrom(resource.name) }));
+  checkUnique(authors ?? []);
   checkUnique(resources);
-  return { foods, authors, resources };
+  return foods && authors ? { foods, authors, resources } : null;
 }

@@ -8,6 +8,9 @@ const YAML_FAILURES = {
   TAB_AS_INDENT: "This line is indented with a tab. Use spaces.",
 };
 
+// Pasted text brings non-breaking spaces, which YAML would take for letters.
+const withPlainSpacing = (text) => text.replace(/\r\n?/g, "\n").replace(/(?! )\p{Zs}/gu, " ");
+
 function offsetOf(node, [key, ...deeper]) {
   if (isSeq(node) && node.items[key]) return offsetOf(node.items[key], deeper);
   const isWanted = (pair) => String(pair.key).toLowerCase() === String(key).toLowerCase();
@@ -42,10 +45,15 @@ export function parseYaml({ file, text }, problems) {
     problems.push({ file, line: Math.max(1, lineCounter.linePos(offset).line), message });
   };
 
-  const document = parseDocument(text, { schema: "failsafe", lineCounter, prettyErrors: false });
+  const document = parseDocument(withPlainSpacing(text), {
+    schema: "failsafe",
+    lineCounter,
+    prettyErrors: false,
+  });
   // One slip makes the parser stumble over every later line, so only the first is worth reading.
   const [error] = document.errors;
-  if (error) {
+  if (text.trimStart().startsWith("```")) report(0, "Remove the ``` lines around the text.");
+  else if (error) {
     const fallback = `This is not valid YAML (${error.message}). ${QUOTING_HINT}`;
     report(error.pos[0], YAML_FAILURES[error.code] ?? fallback);
   } else if (/[*&!#]/.test(text)) findSwallowedText(document, report);

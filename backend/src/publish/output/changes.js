@@ -26,7 +26,7 @@ function lossesOf(before, after) {
 export function listChanges(before, after) {
   const groups = new Map();
   const note = (title, id) => groups.set(title, [...(groups.get(title) ?? []), id]);
-  for (const kind of ["authors", "resources", "recipes"]) {
+  for (const kind of ["recipes", "authors", "resources"]) {
     const [old, current] = [before[kind], after[kind]].map(indexById);
     for (const [id, record] of current) {
       if (!old.has(id)) note(`Added ${kind}`, id);

@@ -15,15 +15,19 @@ const COMPARES = anyOf(`
   (?:look|feel|taste|smell|pour|flow|eat|snap|crumble|crisp|cook)(?:s|ing)? (?:\\w+ )?like,
   smells? (?:\\w+ly )?of, resembl(?:es?|ing), as (?!well|much|many|soon|long)\\w+ as,
   (?<!more )than`);
-const LEAVES_OUT = anyOf(`no, not, nor, without, free of, instead of, place of, in for, none of,
+const LEAVES_OUT =
+  anyOf(`(?<!have )no, not, nor, without, free of, instead of, place of, in for, none of,
   no need (?:for|of), replac(?:es?|ing), miss(?:es)?, skips?, job of, work of`);
 const MODIFIER = anyOf(`an?, the, any, usual, added, coarse, fine, small, large, thick, thin, heavy,
   soft, softly, whipped, wet, damp, dry, cooked, toasted, melted, runny, dark, pale, strong, plain,
   (?:grains?|drop|speck|trace) of`);
-const UNUSED_BEFORE = new RegExp(`\\b(?:${COMPARES}|${LEAVES_OUT})(?: ${MODIFIER})* $`, "i");
+const UNUSED = `(?:${COMPARES}|${LEAVES_OUT})(?: ${MODIFIER})*`;
+const UNUSED_BEFORE = new RegExp(`\\b${UNUSED} $`, "i");
 const UNUSED_AFTER = /^([- ](sized?|shaped|colored)|-(free|like|brown|gold|green|red|thick))\b/i;
-const LIST_GAP = /^,? (or|nor|of) $/i;
-const LIST_GOES_ON = /^(, [\p{L} ]+?)*,? n?or /iu;
+// "No flour, sugar or cream": what holds for the first food holds for the list.
+const ITEM = String.raw`[\w-]+(?: [\w-]+)?`;
+const UNUSED_LIST_BEFORE = new RegExp(`\\b${UNUSED} ${ITEM}(?:, ${ITEM})*(?:,|(,? n?or)) $`, "i");
+const LIST_GOES_ON = new RegExp(`^(?:, ${ITEM})*,? n?or `, "i");
 
 const COLOR = isOneOf("chestnut, chocolate, cream, hazelnut, olive, orange, toffee");
 const SHADE_BEFORE = /\b(deep|bright|pale|vivid|burnt|turns|glows?) $/i;
@@ -47,29 +51,23 @@ function isVerb(words, before, after) {
   return isCommand(before, after) || (mayBeVerb && ADVERB_FOLLOWS.test(after));
 }
 
-function isFigure(words, before, after) {
+function isInUnusedList(before, after) {
+  const [list, closingOr] = before.match(UNUSED_LIST_BEFORE) ?? [];
+  return Boolean(closingOr || (list && LIST_GOES_ON.test(after)));
+}
+
+/** Whether a mention names its food without putting it in the dish. */
+export function isFigureOfSpeech(text, { words, start, end }) {
+  const [before, after] = [text.slice(0, start), text.slice(end)];
   // What does the sweetening is named beside it, and is judged on its own.
   if (/^sweetened$/i.test(words)) return /(-|ly )$/.test(before) || BY_MEANS_OF.test(after);
   return (
     UNUSED_BEFORE.test(before) ||
     UNUSED_AFTER.test(after) ||
+    isInUnusedList(before, after) ||
     (COLOR.test(words) && (SHADE_BEFORE.test(before) || SHADE_AFTER.test(after))) ||
     isVerb(words, before, after)
   );
-}
-
-/** The mentions, in order, that really put their food in the dish. */
-export function withoutFigures(text, mentions) {
-  let lastFigure = null;
-  return mentions.filter((mention) => {
-    const { words, start, end } = mention;
-    const after = text.slice(end);
-    // "No flour, sugar or cream."
-    const gap = lastFigure ? text.slice(lastFigure.end, start) : "";
-    const continuesList = LIST_GAP.test(gap) || (gap === ", " && LIST_GOES_ON.test(after));
-    lastFigure = continuesList || isFigure(words, text.slice(0, start), after) ? mention : null;
-    return !lastFigure;
-  });
 }
 
 /** "The flour" may be the listed almond flour, but "plain flour" or "serve over noodles" is not. */

@@ -1,6 +1,6 @@
 import { findBannedFoods } from "@arrowroot/recipe-rules/dietRules";
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
-import { meansTheUsualKind, withoutFigures } from "./figuresOfSpeech.js";
+import { isFigureOfSpeech, meansTheUsualKind } from "./figuresOfSpeech.js";
 import { createListedFinder, likeliestLines, linesYielding } from "./listedFoods.js";
 
 /** What follows the dish itself in a title. */
@@ -64,9 +64,8 @@ export function createMentionReader({ lines, hasEveryLine, title = "", foods }) 
       ...banned,
       ...foods.findIn(text).map((at) => spanOf(at, meaningOf(at.value))),
     ]);
-    const foreign = withoutFigures(
-      text,
-      spans.filter(({ kind, adds }) => kind || adds),
+    const foreign = spans.filter(
+      (span) => (span.kind || span.adds) && !isFigureOfSpeech(text, span),
     );
     return {
       listed: spans.filter((span) => span.lines),

@@ -4,7 +4,7 @@ import { countIn, GRAMS_PER_OUNCE, ML_PER_CUP, tidyMetric } from "../recipe/line
 import { NUMBER, NUMBER_WORD, numberValue, RANGE_JOINER, roundTo } from "../recipe/numbers.js";
 import { unitNamed } from "../recipe/unitWords.js";
 
-const FIGURE = `(?:${NUMBER}|\\b${NUMBER_WORD}\\b)`;
+const FIGURE = `(?:(?<![\\w¼-¾⅐-⅞]|\\d )[-−]\\d+|${NUMBER}|\\b${NUMBER_WORD}\\b)`;
 const FIGURES = new RegExp(FIGURE, "gi");
 const BY = String.raw`(?: ?[x×] ?|-? by |-by-)`;
 const SERIES = `(?<=between )${FIGURE} and ${FIGURE}|${FIGURE}(?:(?:${BY}|${RANGE_JOINER})${FIGURE}){0,2}`;
@@ -18,6 +18,14 @@ function celsius(fahrenheit) {
 
 const centimeters = (inches) => roundTo(inches * 2.54, inches > 0.5 && inches < 4 ? 0.5 : 1);
 const times = (factor) => (value) => tidyMetric(value * factor);
+
+function metricWeight({ values, unit, after }) {
+  const ounces = countIn(unitNamed(unit), "oz");
+  if (ounces === 1 && VESSEL.test(after)) return [times(ML_PER_CUP / 8), " ml"];
+  const grams = times(ounces * GRAMS_PER_OUNCE);
+  const kilograms = (value) => Math.round(grams(value) / 100) / 10;
+  return grams(values[0]) < 1000 ? [grams, " g"] : [kilograms, " kg"];
+}
 
 /** Each kind's spelling, and its `[convert, suffix]` for the values at hand. */
 const KINDS = {
@@ -34,10 +42,7 @@ const KINDS = {
   },
   weight: {
     spelling: String.raw`(?:ounces?|oz|pounds?|lbs?)\b`,
-    metric: ({ unit, after }) =>
-      unitNamed(unit) === "oz" && VESSEL.test(after)
-        ? [times(ML_PER_CUP / 8), " ml"]
-        : [times(countIn(unitNamed(unit), "oz") * GRAMS_PER_OUNCE), " g"],
+    metric: metricWeight,
   },
   quart: { spelling: String.raw`(?:quarts?|qt)\b`, metric: () => [Number, " L"] },
   gallon: { spelling: String.raw`gallons?\b`, metric: () => [(gallons) => gallons * 4, " L"] },
@@ -121,7 +126,7 @@ export const bothWordings = (text) =>
 
 /** The text with its temperatures, lengths and vessel sizes taken out. */
 export const withoutSizes = (text) =>
-  replaceMeasures(text, ({ whole, series, gap, kind, after }) => {
+  replaceMeasures(text, ({ whole, gap, kind, after }) => {
     const isSize = kind === "heat" || kind === "length" || /\S/.test(gap) || VESSEL.test(after);
-    return isSize && !series.match(FIGURES).map(numberValue).includes(NaN) ? "_" : whole;
+    return isSize ? "_" : whole;
   });

@@ -1,5 +1,5 @@
 // Steps and notes read the same at every size, so a number in them must not depend on the size.
-import { NUMBER, NUMBER_WORD, RANGE_JOINER } from "../recipe/numbers.js";
+import { NUMBER, NUMBER_WORD, RANGE_JOINER, unclearFraction } from "../recipe/numbers.js";
 import { withoutSizes } from "./metricWording.js";
 
 const pattern = (source, flags = "i") => new RegExp(source, flags);
@@ -11,32 +11,36 @@ const PORTIONS =
   "(?:(?:meat)?balls|patties|portions|mounds|bars|squares|ramekins|glasses|bowls|plates|jars|molds)";
 const TIME = "(?:sec(?:ond)?|min(?:ute)?|h(?:ou)?r|day|night|week|month|year)s?";
 
-const FIXED_NUMBER = pattern(
-  String.raw`${FIGURES}[- ]?(?:(?:more |full )?(?:${TIME}|times|turns|pulses|strokes|degrees?|percent)\b|[%°])` +
-    String.raw`|(?:\b(?:steps?|day|aged?|pH(?: [a-z]+)?) |#)${FIGURES}|\d+/\d+[- ]count` +
-    String.raw`|\b(?:child|children|kids|babies|those|anyone) (?:under|over) \d+` +
-    // "Bake 20 minutes, turn, and bake 10 more."
-    String.raw`|(?:${FIGURES} more|\b(?:another|up to) ${FIGURES})(?=[.,;](?!\d)| until)`,
-  "gi",
-);
+const FIXED_NUMBERS = [
+  String.raw`${FIGURES}[- ]?(?:more |full )?(?:${TIME}|times|turns|pulses|strokes)\b`,
+  String.raw`${FIGURES}[- ]?(?:degree|percent|[%°])`,
+  String.raw`(?:\b(?:steps?|day|aged?|pH(?: [a-z]+)?) |#)${FIGURES}`,
+  String.raw`\b(?:child|children|kids|babies|those|anyone) (?:under|over) \d+`,
+  String.raw`\d+/\d+[- ]count|\d+-(?:cup|hole) (?:\S+ )?muffin`,
+  // A time whose unit was given just before: "chill for 1 hour, or up to 4."
+  String.raw`(?:${FIGURES} more|\b(?:another|up to) ${FIGURES})(?=[.,;](?!\d)| until)`,
+];
+const FIXED_NUMBER = pattern(FIXED_NUMBERS.join("|"), "gi");
 const TYPED_METRIC = pattern(
   String.raw`${NUMBER}[- ]?(?:(?:[°º˚]|degrees) ?C(?:elsius)?\b|℃|(?<=\d\d ?)C\b|(?:[cm]m|ml|k?g|grams?|lit(?:er|re)s?)\b)`,
 );
 const BARE_DEGREES = /(?<!\d)\d{2,3} ?(?:[°º˚]|degrees)/i;
 const TURNING = /\b(rotat\w+|turn\w*|angle|ris\w+|climb\w*|drop\w*)\b/i;
-const PER_PIECE = /\b(?:(?:per|each|every)\b(?! side| time)|apiece|at a time|a serving)/i;
+const PER_PIECE =
+  /\b(?:(?:per|each|every)\b(?! side| time| _| few| minute)|apiece|at a time|a serving)/i;
 const CLAUSE_BREAK = /[.;:!?](?: |$)|,? (?:and|then) /i;
 
 const SCALING = [
   pattern(String.raw`${FIGURES}(?: ?[a-z]+)?`),
-  pattern(String.raw`\b(?:${NUMBER_WORD} (?!cup(?! of|s of))${MEASURE}\b|an? ${MEASURE}(?= of\b))`),
+  pattern(String.raw`\b(?:${NUMBER_WORD} ${MEASURE}\b|an? ${MEASURE}(?= of\b))`),
   pattern(String.raw`\b(?:into|among|between|make|form|shape) ${MANY} (?:\w+ )?${PORTIONS}\b`),
 ];
+const COUNT = pattern(String.raw`\b${MANY}\b`);
 const COUNT_BEFORE_FOOD = pattern(String.raw`\b${MANY} (?:of the )?$`);
 
 function scalingAmountIn(clause, findFoods) {
   const [amount] = SCALING.map((each) => clause.match(each)).find(Boolean) ?? [];
-  if (amount || !pattern(String.raw`\b${MANY}\b`).test(clause)) return amount;
+  if (amount || !COUNT.test(clause)) return amount;
   for (const { start, end } of findFoods(clause)) {
     const count = clause.slice(0, start).match(COUNT_BEFORE_FOOD);
     if (count) return clause.slice(count.index, end);
@@ -48,6 +52,8 @@ function scalingAmountIn(clause, findFoods) {
 export function unclearMeasures(text) {
   const [comma] = text.match(/\d+,\d+/) ?? [];
   if (comma) return [`'${comma}' can be read two ways. Write it without the comma (1.5, 1500).`];
+  const [fraction] = text.match(/\b\d\d+\/[2348]\b/) ?? [];
+  if (fraction) return [unclearFraction(fraction)];
   const [metric] = text.match(TYPED_METRIC) ?? [];
   if (metric) return [`'${metric}' is metric. Write the US measure; the metric one is worked out.`];
   const [degrees] = (BARE_DEGREES.test(text) && withoutSizes(text).match(BARE_DEGREES)) || [];

@@ -2,7 +2,7 @@
 import { findBannedFoods } from "@arrowroot/recipe-rules/dietRules";
 import { isCounted } from "@arrowroot/recipe-rules/units";
 import { bannedMessage } from "../prose/checkProse.js";
-import { NUMBER, NUMBER_WORD, numberValue, RANGE_JOINER } from "./numbers.js";
+import { NUMBER, NUMBER_WORD, numberValue, RANGE_JOINER, unclearFraction } from "./numbers.js";
 import { refusalOfUnit, unitNamed } from "./unitWords.js";
 
 const MAX_AMOUNT = 200;
@@ -32,12 +32,12 @@ function takeAmount(line) {
   const qty = numberValue(typed);
   const rest = line.slice(typed.length).trim();
   if (Number.isNaN(qty)) {
-    throw new LineProblem(`'${typed}' is unclear. Put a space after the whole number (1 1/2).`);
+    throw new LineProblem(unclearFraction(typed));
   }
   if (qty <= 0 || qty > MAX_AMOUNT) {
     throw new LineProblem(`'${typed}' must be above zero and at most ${MAX_AMOUNT}.`);
   }
-  if (/^[(x×.]? ?[\d¼-¾⅐-⅞]/.test(rest)) {
+  if (/^([(x×.]?|[a-z.]+ (plus|and|\+|\()?) ?[\d¼-¾⅐-⅞]/i.test(rest)) {
     throw new LineProblem("This line has two amounts. Give one total, such as '14 oz'.");
   }
   return { qty, rest };
@@ -70,7 +70,7 @@ function unknownFoodMessage(name, qty, foods) {
   const [banned] = foods.shortFor(name).length > 0 ? [] : findBannedFoods(name);
   // "almnd flour" holds a banned word, but is only a slip.
   const isBanned = banned && (banned.end - banned.start === name.length || !foods.nearest(name));
-  if (isBanned) return bannedMessage({ words: name, bannedAs: banned.kind });
+  if (isBanned) return bannedMessage({ words: name, kind: banned.kind });
   return `Unknown food '${name}'. ${foods.fixFor(name)}`;
 }
 

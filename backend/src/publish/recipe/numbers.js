@@ -14,9 +14,12 @@ export function numberValue(typed) {
   const wordIndex = WORDS.indexOf(typed.toLowerCase());
   if (wordIndex >= 0) return wordIndex + 1;
   const spelledOut = typed.replace(/[¼-¾⅐-⅞]/, (sign) => ` ${sign.normalize("NFKD")}`);
-  if (!/[/⁄]/.test(spelledOut)) return Number(typed);
+  if (!/[/⁄]/.test(spelledOut)) return Number(typed.replace("−", "-"));
   const [denominator, numerator, whole = 0] = spelledOut.match(/\d+/g).map(Number).reverse();
   return numerator < denominator ? whole + numerator / denominator : NaN;
 }
+
+export const unclearFraction = (typed) =>
+  `'${typed}' is unclear. Put a space after the whole number (1 1/2).`;
 
 export const roundTo = (value, step) => Math.round(value / step) * step;

@@ -15,6 +15,9 @@ export function checkSwaps(lines, serves) {
     const { food, swap, place } = line;
     if (!isDairy(line)) place.report(`Only butter or ghee takes a swap. Remove ${food.name}'s.`);
     if (isDairy(swap)) place.report(`The swap, ${swap.food.name}, is dairy too. Choose another.`);
+    if ((line.qty === null) !== (swap.qty === null)) {
+      place.report("A line and its swap must both have an amount, or neither.");
+    }
     for (const [flag, obstacles] of swapped) {
       const obstacle = obstacles.find((each) => each.food === swap.food);
       if (!obstacle || asWritten[flag].length > 0) continue;

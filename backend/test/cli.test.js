@@ -1,0 +1,63 @@
+import assert from "node:assert/strict";
+import { spawnSync } from "node:child_process";
+import { test } from "node:test";
+import { CLI, createDesk, recipeText } from "./support/content.js";
+
+/** Runs the tool as npm would for an editor who is in the desk's folder. */
+const run = (desk, ...args) =>
+  spawnSync(process.execPath, [CLI, ...args, "--content", "content"], {
+    env: { ...process.env, INIT_CWD: desk.root },
+    encoding: "utf8",
+  });
+
+test("checking a file prints what was read from it, and no other recipe's problems", (t) => {
+  const desk = createDesk(t);
+  const draft = recipeText({ steps: ["Roast the carrots in the butter at 400°F."] });
+  desk.write("../My draft.yaml", draft);
+  desk.writeRecipe("stew", { prep: "soon" });
+  const { status, stdout } = run(desk, "check", "My draft.yaml");
+  assert.equal(status, 0);
+  for (const expected of [
+    "Flags: nut-free, egg-free, nightshade-free, FODMAP-free, sweetener-free",
+    "Not dairy-free: butter",
+    "Allergens: dairy",
+    "2 tbsp [28 g] butter",
+    "metric: Roast the carrots in the butter at 200°C.",
+    "swap: Roast the carrots in the coconut oil at 400°F.",
+    "uses: butter, carrot",
+  ]) {
+    assert.ok(stdout.includes(expected), expected);
+  }
+});
+
+test("checking everything prints the cover, or every problem with its file and line", (t) => {
+  const desk = createDesk(t);
+  assert.match(run(desk, "check").stdout, /^1 recipe, .*soup 1.*with a swap 1.*No problems\.\n$/s);
+
+  desk.writeRecipe("mash", { prep: "soon" });
+  desk.writeRecipe("stew", { description: "Good over rice." });
+  const { status, stderr } = run(desk, "check");
+  assert.equal(status, 1);
+  assert.match(stderr, /^content.recipes.mash\.yaml:8: .*\n.*stew\.yaml:3: .*\n2 problems\.\n$/);
+});
+
+test("publishing says what it did", (t) => {
+  const desk = createDesk(t);
+  const publish = () => run(desk, "publish", "--out", "out").stdout;
+  assert.match(
+    publish(),
+    /No picture yet \(1\): carrot-soup\nPublished version 1, with 1 recipe\./,
+  );
+  assert.match(publish(), /Nothing changed\. Still version 1/);
+  desk.writeRecipe("stew");
+  assert.match(publish(), /Added recipes \(1\): stew.*Published version 2, with 2 recipes\./s);
+});
+
+test("a wrong path gets a message, not a stack trace", (t) => {
+  const desk = createDesk(t);
+  const missing = run(desk, "check", "absent.yaml");
+  assert.equal(missing.stderr, "absent.yaml: There is no such file.\n1 problem.\n");
+  const blocked = run(desk, "publish", "--out", "content/authors.yaml");
+  assert.match(blocked.stderr, /^Stopped, with nothing published: .*\n$/);
+  assert.deepEqual([missing.status, blocked.status], [1, 1]);
+});

@@ -1,0 +1,76 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { readIngredients } from "./support/content.js";
+
+const lackedBy = ({ freeOf }) => Object.keys(freeOf).filter((flag) => !freeOf[flag]);
+
+for (const [ingredients, lacked, allergens] of [
+  [["2 carrots"], [], []],
+  [["2 tbsp ghee -> 2 tbsp coconut oil"], ["dairy"], ["dairy"]],
+  [
+    ["2 eggs", "1 cup walnuts"],
+    ["nut", "egg"],
+    ["nut", "egg"],
+  ],
+  [["1 bell pepper"], ["nightshade"], []],
+  [["1 tsp honey"], ["fodmap", "sweetener"], []],
+  [["1 cup coconut milk"], [], ["coconut"]],
+  [["1 ¼ cups coconut milk"], ["fodmap"], ["coconut"]],
+  [
+    ["¾ cup coconut milk, for the base", "½ cup coconut milk, for the top"],
+    ["fodmap"],
+    ["coconut"],
+  ],
+  [["coconut milk, for serving"], ["fodmap"], ["coconut"]],
+  [["1 zucchini"], [], []],
+  [["2 zucchini"], ["fodmap"], []],
+  [["4 oz butternut squash"], [], []],
+  [["1 butternut squash"], ["fodmap"], []],
+]) {
+  test(`${ingredients.join(" and ")}, for four, lacks [${lacked}]`, () => {
+    const { recipe, messages } = readIngredients(ingredients);
+    assert.equal(messages, "");
+    assert.deepEqual([lackedBy(recipe), recipe.allergens], [lacked, allergens]);
+  });
+}
+
+for (const [ingredients, message] of [
+  [["2 tbsp butter -> 2 tbsp almond butter"], /is nut-free, but not with almond butter/],
+  [["2 tbsp butter -> 2 tbsp almond butter", "1 cup walnuts"], /^$/],
+  [["2 tbsp butter -> 4 tbsp coconut milk"], /^$/],
+  [
+    ["2 tbsp butter -> 4 tbsp coconut milk", "1 cup coconut milk"],
+    /is FODMAP-free, but not with coconut milk \(75 g a serving; the cap is 60 g\)/,
+  ],
+  [["2 tbsp butter -> 2 tbsp ghee"], /ghee, is dairy too/],
+  [["2 tbsp olive oil -> 2 tbsp coconut oil"], /Only butter or ghee takes a swap/],
+]) {
+  test(`the swap in '${ingredients.join("; ")}' is judged`, () => {
+    assert.match(readIngredients(ingredients).messages, message);
+  });
+}
+
+test("a swap has its own amount, note and aisle", () => {
+  const { recipe } = readIngredients(["8 tbsp butter, soft -> 6 tbsp coconut oil, melted"]);
+  const [{ dairySwap, swap }] = recipe.ingredients;
+  assert.equal(dairySwap, "coconut oil");
+  assert.deepEqual(swap, {
+    name: "coconut oil",
+    qty: 6,
+    unitUS: "tbsp",
+    qtyMetric: 80,
+    unitMetric: "g",
+    aisle: "Oils & Vinegars",
+    note: "melted",
+    allergens: ["coconut"],
+    families: ["coconut"],
+  });
+});
+
+test("cautions come from the recipe and from its foods, once each", () => {
+  const lines = ["2 eggs", "1 tbsp honey, for the base", "1 tbsp honey, for the top"];
+  assert.deepEqual(readIngredients(lines, { cautions: ["raw egg"] }).recipe.cautions, [
+    "Contains raw or undercooked egg. Use pasteurized eggs.",
+    "Not for babies.",
+  ]);
+});

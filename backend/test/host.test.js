@@ -1,0 +1,142 @@
+import { checkCatalog } from "@arrowroot/recipe-rules";
+import assert from "node:assert/strict";
+import { spawn, spawnSync } from "node:child_process";
+import { once } from "node:events";
+import { writeFileSync } from "node:fs";
+import path from "node:path";
+import { test } from "node:test";
+import request from "supertest";
+import { createHost } from "../src/host/createHost.js";
+import { createDesk, picture, SERVER } from "./support/content.js";
+
+const FOREVER = "public, max-age=31536000, immutable";
+
+async function serve(t, desk) {
+  const server = createHost({ publishedDir: desk.outDir }).listen(0, "127.0.0.1");
+  t.after(() => server.close());
+  await once(server, "listening");
+  return request(server);
+}
+
+async function publishAndServe(t) {
+  const desk = createDesk(t);
+  desk.write("pictures/carrot-soup.png", await picture("red", 40, 30).png().toBuffer());
+  await desk.publish();
+  return { desk, host: await serve(t, desk) };
+}
+
+test("the manifest is checked every time, and costs no body while it is unchanged", async (t) => {
+  const { desk, host } = await publishAndServe(t);
+  const ask = () => host.get("/catalog/manifest.json").expect("Cache-Control", "no-cache");
+  const { headers } = await ask().expect(200, desk.manifest());
+  await ask().set("If-None-Match", headers.etag).expect(304);
+  desk.writeRecipe("stew");
+  await desk.publish();
+  await ask().set("If-None-Match", headers.etag).expect(200, desk.manifest());
+});
+
+test("all else is immutable, and open to a web app on another origin", async (t) => {
+  const { desk, host } = await publishAndServe(t);
+  const { recipes, authors } = desk.catalog();
+  for (const [address, type] of [
+    ["/catalog/v1.json", /^application\/json/],
+    [recipes[0].thumbnailUrl, "image/webp"],
+    [authors[0].siteUrl, /^text\/html/],
+  ]) {
+    await host
+      .get(address)
+      .expect(200)
+      .expect("Content-Type", type)
+      .expect("Cache-Control", FOREVER)
+      .expect("Access-Control-Allow-Origin", "*")
+      .expect("Cross-Origin-Resource-Policy", "cross-origin")
+      .expect("X-Content-Type-Options", "nosniff")
+      .expect("Content-Security-Policy", /default-src 'none'/);
+  }
+  await host.options("/catalog/manifest.json").expect(204);
+});
+
+test("the catalog is sent as it was compressed at publishing", async (t) => {
+  const { desk, host } = await publishAndServe(t);
+  for (const [accepted, encoding, suffix] of [
+    ["gzip, deflate, br", "br", ".br"],
+    ["gzip", "gzip", ".gz"],
+    ["gzip, br;q=0", "gzip", ".gz"],
+    ["identity", undefined, ""],
+  ]) {
+    const { headers } = await host
+      .get("/catalog/v1.json")
+      .set("Accept-Encoding", accepted)
+      .expect("Vary", /Accept-Encoding/)
+      .expect("Content-Length", String(desk.published(`/catalog/v1.json${suffix}`).length))
+      .expect(200, desk.catalog());
+    assert.equal(headers["content-encoding"], encoding);
+  }
+});
+
+test("nothing outside the catalog folder is served, and no error is cached", async (t) => {
+  const { desk, host } = await publishAndServe(t);
+  writeFileSync(path.join(desk.outDir, "notes.txt"), "private");
+  writeFileSync(path.join(desk.outDir, "catalog/.notes"), "private");
+  const refusal = (asking, status) =>
+    asking.expect(status).expect("Cache-Control", "no-store").expect("Content-Type", /json/);
+  for (const address of [
+    "/",
+    "/notes.txt",
+    "/catalog/..%2fnotes.txt",
+    "/catalog/.notes",
+    "/catalog/images",
+    "/catalog/v2.json",
+    "/catalog/%E0%A4%A",
+  ]) {
+    await refusal(host.get(address), 404).expect("Access-Control-Allow-Origin", "*");
+  }
+  await refusal(host.post("/catalog/manifest.json"), 404);
+  await refusal(host.get("/catalog/v1.json").set("Range", "bytes=999999-"), 416);
+});
+
+test("a host that started first serves the catalog once it is published", async (t) => {
+  const desk = createDesk(t);
+  const host = await serve(t, desk);
+  await host.get("/catalog/manifest.json").expect(404).expect("Cache-Control", "no-store");
+  await desk.publish();
+  await host.get("/catalog/manifest.json").expect(200);
+});
+
+test("phones that check during publishing always get a whole version", async (t) => {
+  const { desk, host } = await publishAndServe(t);
+  const lastVersion = 11;
+  async function phone() {
+    const { body: manifest } = await host.get("/catalog/manifest.json").expect(200);
+    const { body: catalog } = await host.get(`/catalog/v${manifest.version}.json`).expect(200);
+    assert.deepEqual(checkCatalog(catalog, manifest), []);
+    if (manifest.version < lastVersion && !t.signal.aborted) await phone();
+  }
+  async function editor() {
+    for (let version = 2; version <= lastVersion; version += 1) {
+      desk.writeRecipe(`stew-${version}`);
+      await desk.publish();
+    }
+  }
+  await Promise.all([editor(), phone(), phone(), phone()]);
+});
+
+test("the server takes its settings, explains a busy port, and stops cleanly", async (t) => {
+  const desk = createDesk(t);
+  await desk.publish();
+  const settings = (PORT) => ({
+    env: { ...process.env, PORT, HOST: "127.0.0.1", CATALOG_DIR: desk.outDir },
+    encoding: "utf8",
+  });
+  const server = spawn(process.execPath, [SERVER], settings("0"));
+  t.after(() => server.kill("SIGKILL"));
+  const [address] = String(await once(server.stdout, "data")).match(/http\S+/);
+  assert.deepEqual(await (await fetch(address)).json(), desk.manifest());
+
+  const failureOn = (port) => spawnSync(process.execPath, [SERVER], settings(port)).stderr;
+  assert.match(failureOn(new URL(address).port), /^The catalog host cannot listen .*EADDRINUSE/);
+  assert.match(failureOn("eighty"), /^PORT must be a number/);
+
+  server.kill("SIGTERM");
+  assert.deepEqual(await once(server, "exit"), [0, null]);
+});

@@ -1,0 +1,49 @@
+- { name: butter, aisle: Eggs & Dairy, classes: [dairy], fodmap: low, cup: 227 g }
+- { name: ghee, aisle: Eggs & Dairy, classes: [dairy], fodmap: low, cup: 205 g }
+- { name: egg, plural: eggs, aisle: Eggs & Dairy, classes: [egg], fodmap: low, whole: true }
+- { name: olive oil, short: [oil], aisle: Oils & Vinegars, fodmap: low, cup: 216 g, liquid: true }
+- name: coconut oil
+  short: [oil]
+  aisle: Oils & Vinegars
+  classes: [coconut]
+  families: [coconut]
+  fodmap: low
+  cup: 218 g
+- name: coconut milk
+  aisle: Canned & Jarred
+  classes: [coconut]
+  families: [coconut]
+  fodmap: 60 g
+  cup: 240 g
+  liquid: true
+  perishable: true
+  buy: No guar gum
+- { name: almond flour, aisle: Baking, classes: [nut], fodmap: 24 g, cup: 96 g }
+- { name: almond butter, aisle: Nuts & Seeds, classes: [nut], fodmap: low, cup: 250 g }
+- { name: walnuts, aisle: Nuts & Seeds, classes: [nut], fodmap: low, cup: 117 g }
+- name: honey
+  aisle: Baking
+  classes: [sweetener]
+  fodmap: high
+  cup: 339 g
+  caution: Not for babies.
+- { name: carrot, plural: carrots, aisle: Produce, fodmap: low }
+- { name: yellow onion, plural: yellow onions, spellings: [onion], aisle: Produce, fodmap: high }
+- { name: garlic, aisle: Produce, fodmap: high }
+- { name: zucchini, short: [noodles], aisle: Produce, fodmap: 65 g, each: 200 g }
+- { name: butternut squash, short: [squash], aisle: Produce, fodmap: 45 g }
+- name: bell pepper
+  plural: bell peppers
+  short: [pepper]
+  aisle: Produce
+  classes: [nightshade]
+  fodmap: low
+- { name: lemon, plural: lemons, short: [juice], aisle: Produce, fodmap: low }
+- { name: lemon juice, aisle: Produce, fodmap: low, cup: 244 g, liquid: true }
+- { name: orange, plural: oranges, aisle: Produce, fodmap: low }
+- { name: fresh mint, short: [mint], aisle: Produce, fodmap: low, cup: 45 g }
+- { name: dried mint, short: [mint], aisle: Spices, fodmap: low }
+- { name: sea salt, spellings: [salt], aisle: Spices, fodmap: low, cup: 292 g }
+- { name: black pepper, short: [pepper], aisle: Spices, fodmap: low }
+- { name: whole clove, plural: whole cloves, aisle: Spices, fodmap: low }
+- { name: water, aisle: Other, fodmap: low, liquid: true, neverBought: true }
