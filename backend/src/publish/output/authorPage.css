@@ -80,7 +80,7 @@ li {
 
 h3 {
   margin: 0.625rem 0.75rem 0.125rem;
-  font-size: 1rem;
+  font-size: clamp(0.875rem, 4vw, 1rem);
   line-height: 1.25;
 }
 

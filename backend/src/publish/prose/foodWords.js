@@ -5,10 +5,11 @@ import { createPhraseFinder, phraseKey } from "@arrowroot/recipe-rules/phrases";
 
 // Short names that any recipe may use for a part, a cut or a by-product: "spoon off the fat".
 const EVERYDAY_WORDS = wordList(`
-  berry, bird, bone, breast, broth, chop, clove, crystal, cutlet, extract, fat, feet, fillet,
-  floret, flower, fries, frond, fruit, greens, herb, juice, leg, meal, meat, paste, pickle, pod,
-  purée, rib, rind, seed, shank, spear, sprout, starch, steak, stock, strand, thigh, white, wing,
-  yeast, zest`).map(phraseKey);
+  berry, bird, bone, breast, chop, clove, crystal, cutlet, extract, fat, feet, fillet, floret,
+  flower, fries, frond, fruit, greens, herb, juice, leg, meal, meat, paste, pickle, pod, purée,
+  rib, rind, seed, shank, spear, sprout, starch, steak, strand, thigh, white, wing, yeast, zest`).map(
+  phraseKey,
+);
 
 const IDIOMS = wordList(`
   across the grain, against the grain, with the grain, along the grain, its grain, the grain runs,

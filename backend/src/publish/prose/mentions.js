@@ -6,6 +6,9 @@ import { createListedFinder, likeliestLines, linesYielding } from "./listedFoods
 /** What follows the dish itself in a title. */
 export const TITLE_SIDES = / (with|over|on|in) .*/i;
 
+const RAW_AISLES = ["Produce", "Meat & Seafood"];
+const BROTH = /^(broth|stock)$/i;
+
 const lengthOf = ({ start, end }) => end - start;
 const covers = (outer, inner) => outer.start <= inner.start && inner.end <= outer.end;
 
@@ -38,7 +41,7 @@ export function createMentionReader({ lines, hasEveryLine, title = "", foods }) 
     if (candidates.length === 0 || candidates.some((food) => food.neverBought)) return {};
     const yielding = linesYielding(candidates[0], lines);
     const adds = addedBy(candidates);
-    return yielding.length > 0 && adds.length === 0 ? { lines: yielding } : { adds };
+    return yielding.length > 0 && adds.length === 0 ? { lines: yielding } : { adds, candidates };
   }
 
   // A recipe may speak of what it makes: "the tortillas", "the sauerkraut". And while one of its
@@ -46,8 +49,13 @@ export function createMentionReader({ lines, hasEveryLine, title = "", foods }) 
   const isOwnName = ({ words }) =>
     ` ${titleKey} `.includes(` ${phraseKey(words)} `) ||
     (!hasEveryLine && foods.shortFor(words).length > 0);
-  const isOwnFood = ({ words, adds }) =>
-    !hasEveryLine || (adds.length === 0 && ` ${dishKey}`.endsWith(` ${phraseKey(words)}`));
+  const isTheDish = ({ words, adds, candidates }) =>
+    adds.length === 0 &&
+    !candidates.some(({ aisle }) => RAW_AISLES.includes(aisle)) &&
+    ` ${dishKey}`.endsWith(` ${phraseKey(words)}`);
+  const isOwnBroth = (span) =>
+    BROTH.test(span.words) && (isOwnName(span) || lines.some(({ food }) => food.neverBought));
+  const isOwnFood = (span) => !hasEveryLine || isTheDish(span) || isOwnBroth(span);
 
   function read(text) {
     const spanOf = ({ start, end }, meaning) => ({

@@ -47,3 +47,4 @@
 - { name: black pepper, short: [pepper], aisle: Spices, fodmap: low }
 - { name: whole clove, plural: whole cloves, aisle: Spices, fodmap: low }
 - { name: water, aisle: Other, fodmap: low, liquid: true, neverBought: true }
+- { name: beef broth, short: [broth], aisle: Canned & Jarred, fodmap: high, liquid: true }
