@@ -91,6 +91,7 @@ for (const [name, content, message] of [
   ["foods/more.yaml", food("name: yam, cup: 5 oz"), /a weight such as 160 g/],
   ["foods/more.yaml", food("name: yam, each: 1.200 g"), /not '1.200 g'/],
   ["foods/more.yaml", "- { name: yam, aisle: Other }", /'fodmap' is missing/],
+  ["foods/more.yaml", "- name: yam\n\taisle: Other\n\tfodmap: low", /not a tab/],
   ["foods/foods.yaml", "- name: [", /not valid YAML/],
   ["authors.yaml", author("") + author(""), /listed twice/],
   ["authors.yaml", author("site: { name: C, url: 'javascript:void(0)' }"), /https:\/\//],

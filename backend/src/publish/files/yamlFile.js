@@ -5,7 +5,6 @@ const QUOTING_HINT = "Check the indentation, and quote text that starts with { o
 const YAML_FAILURES = {
   DUPLICATE_KEY: "This field is given twice. Keep one.",
   MULTIPLE_DOCS: "A line of --- starts a second document. Keep one to a file.",
-  TAB_AS_INDENT: "This line is indented with a tab. Use spaces.",
 };
 
 // Pasted text brings non-breaking spaces, which YAML would take for letters.
@@ -45,14 +44,17 @@ export function parseYaml({ file, text }, problems) {
     problems.push({ file, line: Math.max(1, lineCounter.linePos(offset).line), message });
   };
 
-  const document = parseDocument(withPlainSpacing(text), {
+  const plainText = withPlainSpacing(text);
+  const document = parseDocument(plainText, {
     schema: "failsafe",
     lineCounter,
     prettyErrors: false,
   });
   // One slip makes the parser stumble over every later line, so only the first is worth reading.
   const [error] = document.errors;
+  const tabOffset = plainText.search(/^ *\t+ *\S/m);
   if (text.trimStart().startsWith("```")) report(0, "Remove the ``` lines around the text.");
+  else if (error && tabOffset >= 0) report(tabOffset, "Indent this line with spaces, not a tab.");
   else if (error) {
     const fallback = `This is not valid YAML (${error.message}). ${QUOTING_HINT}`;
     report(error.pos[0], YAML_FAILURES[error.code] ?? fallback);
