@@ -1,0 +1,76 @@
+import { mix, ramp } from "../paint/color.js";
+import { dome, ease } from "../paint/curves.js";
+import { clouds, noise } from "../paint/noise.js";
+import { line } from "../paint/paths.js";
+
+export const depicts = ["asparagus"];
+
+const STALK = [0xc3cf78, 0x7fae32, 0x5a9426, 0x457c20];
+
+function paintScale(brush, { tip, ...shape }) {
+  brush.blob(
+    { ...shape, taper: (along) => 0.8 - 0.5 * along, gloss: 0.5, translucency: 0.3 },
+    (pixel) => {
+      pixel.height = 5 * dome(pixel.radial) + pixel.along * 2;
+      pixel.color = mix(0x6fa22e, tip, pixel.along * 0.6 + 0.5);
+    },
+  );
+}
+
+export function draw(brush, { length = 470 }) {
+  const { random } = brush;
+  const path = line({
+    length: length * random.between(0.94, 1.06),
+    bow: random.within(length / 30),
+    steps: 30,
+  });
+  const radius = random.between(11, 14);
+  const levels = brush.tube(
+    {
+      path,
+      radius: (along) => radius * (1 - 0.3 * along),
+      stiffness: 60,
+      gloss: 0.7,
+      translucency: 0.35,
+    },
+    (pixel) => {
+      pixel.height = pixel.height * 1.2 + noise(pixel, 30, 3) * 0.35;
+      const char = ease(0.4, 0.9, clouds(pixel, 30, 14)) * 0.6;
+      pixel.color = mix(
+        ramp(STALK, pixel.along * 1.2 + noise(pixel, 50, 4) * 0.15),
+        0x4a3a12,
+        char,
+      );
+    },
+  );
+  for (let node = 5; node < 28; node += 4) {
+    const y = path[node].y + (node % 8 > 3 ? 1 : -1) * radius * 0.45;
+    paintScale(brush, {
+      x: path[node].x,
+      y,
+      radiusX: 11,
+      radiusY: 7,
+      level: levels[node],
+      lift: radius * 0.8,
+      tip: 0x4d4a2c,
+    });
+  }
+  const head = brush.at(path.at(-1));
+  for (let scale = 0; scale < 16; scale++) {
+    const towardTip = 1 - scale / 15;
+    const side = (scale % 3) - 1;
+    const frame = {
+      x: towardTip * 50 - 18,
+      y: side * 9 * (1 - towardTip ** 2 * 0.85),
+      angle: side * 0.3 * (1 - towardTip),
+    };
+    paintScale(head, {
+      ...frame,
+      radiusX: 13,
+      radiusY: 7.5,
+      level: levels.at(-1),
+      lift: (side ? 6 : 11) - towardTip * 2,
+      tip: 0x3d4524,
+    });
+  }
+}

@@ -1,0 +1,5 @@
+import { LEMON, paintCitrusWedge } from "../forms/citrus.js";
+
+export const depicts = ["lemon"];
+
+export const draw = (brush) => paintCitrusWedge(brush, LEMON);

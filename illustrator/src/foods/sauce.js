@@ -1,0 +1,65 @@
+import { tonesOf } from "../forms/cooking.js";
+import { mix, ramp } from "../paint/color.js";
+import { bevel, ease } from "../paint/curves.js";
+import { clouds, noise } from "../paint/noise.js";
+import { polar } from "../paint/paths.js";
+
+const TOMATO = [0x7c1c0a, 0xbd3812, 0xdd5e1c];
+
+function paintLump(brush, colors) {
+  const { random } = brush;
+  const color = ramp(colors, random.between(0.4, 1));
+  const radius = random.between(9, 20);
+  const outline = {
+    radiusX: radius * random.between(1, 1.5),
+    radiusY: radius * 0.85,
+    squareness: 3,
+    wobble: 0.14,
+  };
+  brush.blob({ ...outline, lift: -3, gloss: 0.8, translucency: 0.6 }, (pixel) => {
+    pixel.height = radius * 0.6 * bevel(pixel.inset, 11) + noise(pixel, 16) * 0.8;
+    pixel.color = mix(color, colors[1], ease(0.4, 1, pixel.radial) * 0.8 + noise(pixel, 9) * 0.3);
+  });
+}
+
+/** A thick, lumpy sauce that fills its area or, when `spooned`, lies over what is there. */
+export function draw(
+  brush,
+  {
+    area,
+    color,
+    colors = color === undefined ? TOMATO : tonesOf(color),
+    oil = 0xe8701a,
+    lumps = 110,
+    spooned = false,
+  },
+) {
+  const shape = { ...area.outline, wobble: spooned ? 0.14 : 0.012, wobbleRate: 1.5 };
+  brush.blob(
+    { ...shape, level: area.level, coat: spooned, gloss: 0.8, translucency: 0.55 },
+    (pixel) => {
+      const swell = clouds(pixel, 70);
+      const puddle = ease(-0.15, -0.65, swell);
+      const grain = noise(pixel, 5);
+      const scorch = spooned ? 0 : ease(0.84, 1, pixel.radial + swell * 0.06) * 0.55;
+      pixel.height =
+        6 + Math.max(swell, -0.35) * 6 + (noise(pixel, 13) * 0.4 + grain * 0.08) * (1 - puddle);
+      pixel.color = mix(
+        ramp(colors, 0.56 + swell * 0.25 + noise(pixel, 130) * 0.16 + grain * 0.07 - scorch),
+        oil,
+        puddle * 0.55,
+      );
+      if (!spooned) return;
+      pixel.height *= bevel(pixel.inset, 10);
+      pixel.opacity = ease(0, 7, pixel.inset);
+    },
+  );
+  const { random } = brush;
+  for (let lump = 0; lump < lumps; lump++) {
+    const { x, y } = polar(random.angle(), Math.sqrt(random.between(0, 1)) * 0.86);
+    paintLump(
+      brush.at({ x: x * shape.radiusX, y: y * shape.radiusY, angle: random.angle() }),
+      colors,
+    );
+  }
+}

@@ -1,0 +1,20 @@
+import { wallHeight } from "../forms/pottery.js";
+import { standingLevel } from "../forms/table.js";
+import { mix } from "../paint/color.js";
+import { ease } from "../paint/curves.js";
+
+const WALL = { depth: 34, lip: 8, foot: 80 };
+const FLUTES = 26;
+
+export function draw(brush, { area, color = 0xf4eee2, rim = color }) {
+  const radius = area.outline.radiusY;
+  const level = standingLevel(brush);
+  brush.blob({ radius, level, gloss: 0.7 }, (pixel) => {
+    const flute = Math.cos(pixel.bearing * FLUTES) * ease(50, 10, pixel.inset);
+    const inset = pixel.inset - 5 + 5 * flute;
+    pixel.opacity = inset;
+    pixel.height = wallHeight(inset, WALL) + 4 * flute;
+    pixel.color = mix(color, rim, ease(40, 28, inset));
+  });
+  return { radius: radius - 46, level: level + 27 };
+}

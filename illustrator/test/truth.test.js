@@ -1,0 +1,55 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { loadScene, namesOf } from "../src/scene/library.js";
+import { ingredientLinesOf, lineHolds, untruthsOf } from "./truth.js";
+
+for (const id of namesOf("scene")) {
+  test(`${id} shows only foods that its recipe holds`, async () => {
+    assert.deepEqual(await untruthsOf(await loadScene(id), await ingredientLinesOf(id)), []);
+  });
+}
+
+const MATCHES = [
+  { line: "1 cup frozen blueberries", name: "blueberry", holds: true },
+  { line: "28 oz crushed tomatoes", name: "tomato", holds: true },
+  { line: "2 bay leaves", name: "bay leaf", holds: true },
+  { line: "2 red chilies, sliced", name: "chili", holds: true },
+  { line: "12 Kalamata olives", name: "olive", holds: true },
+  { line: "2 tsp lemon juice", name: "lemon", holds: true },
+  { line: "sea salt, to taste", name: "salt", holds: true },
+  { line: "2 lb sweet potatoes", name: "sweet potato", holds: true },
+  { line: "2 lb sweet potatoes", name: "potato", holds: false },
+  { line: "2 tbsp olive oil", name: "olive", holds: false },
+  { line: "¼ cup sunflower seed butter", name: "butter", holds: false },
+  { line: "1 pineapple", name: "apple", holds: false },
+  { line: "1 cup pecans, or walnuts", name: "walnut", holds: false },
+  { line: "2 tbsp butter -> 2 tbsp coconut oil", name: "coconut oil", holds: false },
+];
+
+for (const { line, name, holds } of MATCHES) {
+  test(`"${line}" ${holds ? "holds" : "lacks"} ${name}`, () => {
+    assert.equal(lineHolds(line, name), holds);
+  });
+}
+
+test("a stray food is found in a base, in a mix and among the props", async () => {
+  const scene = {
+    layout: "bowl",
+    surface: "marble",
+    base: [{ food: "puree" }],
+    pieces: [
+      {
+        mix: [
+          { food: "dice", of: "carrot" },
+          { food: "dice", of: ["carrot", "ham"] },
+        ],
+      },
+    ],
+    props: [{ food: "walnut", of: "carrot", in: "lower" }],
+  };
+  assert.deepEqual(await untruthsOf(scene, ["1 lb carrots, peeled"]), [
+    'puree needs "of" to say what it shows',
+    "dice shows ham, which the recipe lacks",
+    "walnut shows walnut, which the recipe lacks",
+  ]);
+});
