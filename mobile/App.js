@@ -1,0 +1,16 @@
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider } from "react-redux";
+import ChosenPalette from "./src/shell/ChosenPalette";
+import Shell from "./src/shell/Shell";
+
+export default function App({ store }) {
+  return (
+    <Provider store={store}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ChosenPalette>
+          <Shell />
+        </ChosenPalette>
+      </SafeAreaProvider>
+    </Provider>
+  );
+}

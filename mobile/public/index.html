@@ -1,0 +1,51 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta
+      name="description"
+      content="Grain-free recipes, a weekly plan and a shopping list that work offline."
+    />
+    <meta name="referrer" content="no-referrer" />
+    <meta name="theme-color" content="#F8F9FA" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#0F0F0F" media="(prefers-color-scheme: dark)" />
+    <title>Arrowroot</title>
+    <link rel="manifest" href="/app.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      html {
+        color-scheme: light dark;
+      }
+      body {
+        overflow: hidden;
+        background: light-dark(#f8f9fa, #0f0f0f);
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: thin;
+      }
+      :focus-visible {
+        outline: 2px solid light-dark(#2e2e2e, #f2f2f7);
+        outline-offset: -2px;
+      }
+      :is(input, textarea, select):focus-visible {
+        outline-color: light-dark(#4f7d00, #a5d66a);
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Arrowroot needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,14 @@
+import { View } from "react-native";
+import { usePalette } from "../theme/appearance";
+import { disc } from "../theme/metrics";
+import Icon from "./Icon";
+
+/** An icon on a pale disc or, if `square`, a rounded tile. */
+export default function IconTile({ glyph, tone = "green", size = 38, square = false }) {
+  const backgroundColor = usePalette()[`${tone}Tint`];
+  return (
+    <View style={[disc(size), { backgroundColor }, square && { borderRadius: size * 0.3 }]}>
+      <Icon glyph={glyph} tone={tone} size={Math.round(size * 0.48)} />
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "../theme/metrics";
+import IconTile from "./IconTile";
+import Text from "./Text";
+
+/** Stands in for missing content. Its children are the ways forward. */
+export default function NothingHere({ glyph, message, detail, children }) {
+  return (
+    <View style={styles.block}>
+      <IconTile glyph={glyph} size={72} square />
+      <View style={styles.words}>
+        <Text type="subtitle" centered>
+          {message}
+        </Text>
+        {detail ? (
+          <Text type="detail" tone="quiet" centered>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: {
+    alignItems: "center",
+    alignSelf: "center",
+    gap: SPACE.md,
+    width: "100%",
+    maxWidth: 300,
+    paddingTop: 56,
+    paddingBottom: SPACE.lg,
+  },
+  words: { gap: SPACE.sm, alignSelf: "stretch" },
+  actions: { gap: SPACE.sm, alignSelf: "stretch", marginTop: SPACE.xs },
+});

@@ -1,0 +1,37 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { View } from "react-native";
+import { themedStyles } from "../theme/appearance";
+import { RADIUS, row, SPACE } from "../theme/metrics";
+import Icon from "./Icon";
+import Text from "./Text";
+
+/** A tinted line of warning or advice. Its children are its buttons. */
+export default function Notice({
+  message,
+  tone = "amber",
+  glyph = TriangleAlert,
+  role,
+  style,
+  children,
+}) {
+  const styles = useStyles();
+  return (
+    <View role={role} style={[styles.notice, styles[tone], style]}>
+      <View style={styles.words}>
+        <Icon glyph={glyph} size={16} tone={tone} />
+        <Text type="smallBold" tone={tone}>
+          {message}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  notice: { ...row(SPACE.xs), paddingHorizontal: SPACE.snug, borderRadius: RADIUS.control },
+  words: { ...row(SPACE.sm), flex: 1, paddingVertical: SPACE.sm + 2 },
+  amber: { backgroundColor: palette.amberTint },
+  red: { backgroundColor: palette.redTint },
+  brown: { backgroundColor: palette.brownTint },
+}));

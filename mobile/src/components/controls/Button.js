@@ -1,0 +1,36 @@
+import { themedStyles } from "../../theme/appearance";
+import { RADIUS, row, SPACE } from "../../theme/metrics";
+import Icon from "../Icon";
+import Text from "../Text";
+import Touchable from "./Touchable";
+
+const LABEL_TONES = { main: "onGreenFill", soft: "brown", plain: "text", danger: "onRedFill" };
+
+export default function Button({ label, glyph, look = "main", large = false, style, ...props }) {
+  const styles = useStyles();
+  const tone = LABEL_TONES[look];
+  return (
+    <Touchable style={[styles.button, styles[look], large && styles.large, style]} {...props}>
+      {glyph && <Icon glyph={glyph} size={large ? 24 : 18} tone={tone} />}
+      <Text type={large ? "subtitle" : "cardTitle"} tone={tone} centered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  button: {
+    ...row(SPACE.sm),
+    justifyContent: "center",
+    minHeight: 52,
+    paddingHorizontal: SPACE.snug,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.control,
+  },
+  large: { minHeight: 76, borderRadius: RADIUS.card },
+  main: { backgroundColor: palette.greenFill },
+  soft: { backgroundColor: palette.brownTint },
+  plain: { backgroundColor: palette.card, borderWidth: 1, borderColor: palette.edge },
+  danger: { backgroundColor: palette.redFill },
+}));

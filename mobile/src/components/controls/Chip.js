@@ -1,0 +1,43 @@
+import { View } from "react-native";
+import { themedStyles } from "../../theme/appearance";
+import { RADIUS, row, TOUCH_TARGET } from "../../theme/metrics";
+import Icon from "../Icon";
+import Text from "../Text";
+import Touchable from "./Touchable";
+
+/** A pill inside a full-size touch target. */
+export default function Chip({ label, spokenLabel, glyph, endGlyph, isOn, small, ...props }) {
+  const styles = useStyles();
+  const tone = isOn ? "onGreenFill" : "text";
+  return (
+    <Touchable label={spokenLabel} style={styles.target} {...props}>
+      <View style={[styles.pill, small && styles.small, isOn && styles.on]}>
+        {glyph && <Icon glyph={glyph} size={15} tone={tone} />}
+        <Text type="chip" tone={tone}>
+          {label}
+        </Text>
+        {endGlyph && <Icon glyph={endGlyph} size={14} tone={tone} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  target: {
+    minHeight: TOUCH_TARGET,
+    maxWidth: "100%",
+    justifyContent: "center",
+    borderRadius: RADIUS.pill,
+  },
+  pill: {
+    ...row(5),
+    minHeight: 38,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: palette.edge,
+    backgroundColor: palette.card,
+  },
+  small: { minHeight: 32, paddingHorizontal: 10, gap: 3 },
+  on: { backgroundColor: palette.greenFill, borderColor: palette.greenFill },
+}));

@@ -1,0 +1,21 @@
+import { themedStyles } from "../../theme/appearance";
+import { disc, TOUCH_TARGET } from "../../theme/metrics";
+import Icon from "../Icon";
+import Touchable from "./Touchable";
+
+const ICON_TONES = { card: "text", main: "onGreenFill", bare: "quiet" };
+
+export default function RoundButton({ label, glyph, look = "card", tone, ...props }) {
+  const styles = useStyles();
+  return (
+    <Touchable label={label} style={[styles.button, styles[look]]} {...props}>
+      <Icon glyph={glyph} tone={tone ?? ICON_TONES[look]} />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  button: disc(TOUCH_TARGET),
+  card: { backgroundColor: palette.card, boxShadow: palette.cardShadow },
+  main: { backgroundColor: palette.greenFill },
+}));

@@ -1,0 +1,66 @@
+import { useRef, useState } from "react";
+import { View } from "react-native";
+import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+import { themedStyles } from "../../theme/appearance";
+import { CENTERED, COVER, SPACE } from "../../theme/metrics";
+import Icon from "../Icon";
+import Text from "../Text";
+import Touchable from "./Touchable";
+
+const ACTION_WIDTH = 76;
+
+/** A row that slides left to show `actions`, each `{label, glyph, tone, onPress}`. */
+export default function SwipeRow({ actions, testID, children }) {
+  const styles = useStyles();
+  const swipeable = useRef(null);
+  // Closed, a row has no action buttons for the keyboard or a screen reader to stumble on.
+  const [isAjar, setAjar] = useState(false);
+  const close = () => swipeable.current.close();
+
+  const renderActions = () => (
+    <View style={[styles.actions, { width: ACTION_WIDTH * actions.length }]}>
+      {isAjar &&
+        actions.map(({ label, glyph, tone, onPress }) => (
+          <Touchable
+            key={label}
+            style={[styles.action, styles[tone]]}
+            onPress={() => {
+              close();
+              onPress();
+            }}
+          >
+            <Icon glyph={glyph} tone={tone} />
+            <Text type="smallBold" tone={tone} centered>
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+    </View>
+  );
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      testID={testID}
+      overshootRight={false}
+      rightThreshold={ACTION_WIDTH / 2}
+      renderRightActions={renderActions}
+      onSwipeableOpenStartDrag={() => setAjar(true)}
+      onSwipeableWillOpen={() => setAjar(true)}
+      onSwipeableClose={() => setAjar(false)}
+    >
+      {children}
+      {/* Letting go of a mouse swipe would otherwise count as a tap on the row. */}
+      {isAjar && <View style={styles.shield} />}
+    </Swipeable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  actions: { flexDirection: "row" },
+  action: { ...CENTERED, flex: 1, gap: SPACE.xs },
+  red: { backgroundColor: palette.redTint },
+  green: { backgroundColor: palette.greenTint },
+  amber: { backgroundColor: palette.amberTint },
+  shield: COVER,
+}));

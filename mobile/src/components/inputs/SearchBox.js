@@ -1,0 +1,58 @@
+import Search from "lucide-react-native/icons/search";
+import X from "lucide-react-native/icons/x";
+import { TextInput, View } from "react-native";
+import { themedStyles, usePalette } from "../../theme/appearance";
+import { SPACE, TOUCH_TARGET } from "../../theme/metrics";
+import RoundButton from "../controls/RoundButton";
+import Icon from "../Icon";
+import { inputFrame, inputText } from "./inputStyles";
+
+export default function SearchBox({ as: Input = TextInput, label, value, onChangeText, style }) {
+  const styles = useStyles();
+  const palette = usePalette();
+  return (
+    <View style={[styles.box, style]}>
+      <Input
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={palette.quiet}
+        keyboardAppearance={palette.scheme}
+        value={value}
+        onChangeText={onChangeText}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={[styles.input, value !== "" && styles.besideClear]}
+      />
+      <View style={styles.lens}>
+        <Icon glyph={Search} tone="quiet" />
+      </View>
+      {value !== "" && (
+        <View style={styles.clear}>
+          <RoundButton
+            label="Clear search"
+            glyph={X}
+            look="bare"
+            onPress={() => onChangeText("")}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  box: { justifyContent: "center" },
+  input: {
+    ...inputFrame(palette),
+    ...inputText(palette),
+    paddingLeft: 42,
+    paddingRight: SPACE.sm,
+    borderColor: palette.edge,
+  },
+  besideClear: { paddingRight: TOUCH_TARGET },
+  lens: { position: "absolute", left: 14, pointerEvents: "none" },
+  clear: { position: "absolute", right: 2 },
+}));

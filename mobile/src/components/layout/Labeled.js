@@ -1,0 +1,19 @@
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "../../theme/metrics";
+import Text from "../Text";
+
+/** A group of controls or rows under a small brown heading. */
+export default function Labeled({ label, children }) {
+  return (
+    <View role="group" aria-label={label} style={styles.group}>
+      <Text type="eyebrow" tone="brown" heading={2}>
+        {label}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: SPACE.sm },
+});

@@ -1,0 +1,34 @@
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import { StyleSheet, View } from "react-native";
+import { column, row, SPACE, TOUCH_TARGET } from "../../theme/metrics";
+import RoundButton from "../controls/RoundButton";
+import Text from "../Text";
+
+/** The head of a screen above the tabs. Its children are buttons at the right. */
+export default function TopBar({ title, onBack, style, children }) {
+  return (
+    <View style={[styles.bar, style]}>
+      <RoundButton label="Back" glyph={ArrowLeft} onPress={onBack} />
+      <View style={styles.title}>
+        {title ? (
+          <Text type="subtitle" heading={1} numberOfLines={2} centered>
+            {title}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.end}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    ...column(),
+    ...row(SPACE.sm),
+    minHeight: 68,
+    paddingVertical: SPACE.sm,
+    pointerEvents: "box-none",
+  },
+  title: { flex: 1, pointerEvents: "none" },
+  end: { minWidth: TOUCH_TARGET },
+});

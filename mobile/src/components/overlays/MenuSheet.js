@@ -1,0 +1,29 @@
+import Check from "lucide-react-native/icons/check";
+import MenuRow from "../controls/MenuRow";
+import Card from "../layout/Card";
+import { useClose } from "./overlayContext";
+import Sheet from "./Sheet";
+
+/** Closes with the item that was tapped. Items with `isChosen` true or false are one choice. */
+export default function MenuSheet({ title, subtitle, items }) {
+  const close = useClose();
+  return (
+    <Sheet title={title} subtitle={subtitle}>
+      <Card>
+        {items.map((item) => (
+          <MenuRow
+            key={item.label}
+            role={item.isChosen === undefined ? "button" : "radio"}
+            glyph={item.glyph}
+            label={item.label}
+            detail={item.detail}
+            isDestructive={item.tone === "red"}
+            checked={item.isChosen}
+            endGlyph={item.isChosen ? Check : null}
+            onPress={() => close(item)}
+          />
+        ))}
+      </Card>
+    </Sheet>
+  );
+}

@@ -1,0 +1,27 @@
+import { useEffect, useEffectEvent } from "react";
+import { BackHandler, View } from "react-native";
+import { COVER } from "../../theme/metrics";
+
+// Not a Modal: iOS drops a dialog or share sheet that opens while a Modal is leaving.
+export default function OverlayLayer({ label, onDismiss, children }) {
+  const dismiss = useEffectEvent(onDismiss);
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      dismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <View
+      role="dialog"
+      aria-label={label}
+      aria-modal
+      onAccessibilityEscape={onDismiss}
+      style={COVER}
+    >
+      {children}
+    </View>
+  );
+}

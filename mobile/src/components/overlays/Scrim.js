@@ -1,0 +1,19 @@
+import { View } from "react-native";
+import { themedStyles } from "../../theme/appearance";
+import { COVER } from "../../theme/metrics";
+
+/** The shade behind a sheet or dialog. It takes taps but never the focus. */
+export default function Scrim({ onPress }) {
+  const styles = useStyles();
+  return (
+    <View
+      style={styles.scrim}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={() => onPress()}
+    />
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: { ...COVER, backgroundColor: palette.scrim },
+}));

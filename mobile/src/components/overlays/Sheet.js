@@ -1,0 +1,134 @@
+import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import X from "lucide-react-native/icons/x";
+import { createContext, useContext, useEffect, useRef, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { themedStyles } from "../../theme/appearance";
+import { RADIUS, row, SPACE } from "../../theme/metrics";
+import { motionMs } from "../../theme/motion";
+import RoundButton from "../controls/RoundButton";
+import ActionBar from "../layout/ActionBar";
+import Text from "../Text";
+import { useClose, useExit } from "./overlayContext";
+import OverlayLayer from "./OverlayLayer";
+import Scrim from "./Scrim";
+
+const SLIDE = { duration: 180 };
+const MAX_WIDTH = 560;
+const FULL_HEIGHT = ["100%"];
+
+// The library takes its footer as a component, and a new component on each render would lose focus.
+const FooterContext = createContext(null);
+
+function Footer(props) {
+  return <BottomSheetFooter {...props}>{useContext(FooterContext)}</BottomSheetFooter>;
+}
+
+function Ground({ style }) {
+  return <View style={[style, useStyles().ground]} />;
+}
+
+function Grip() {
+  return <View style={useStyles().grip} />;
+}
+
+/**
+ * A bottom sheet, as high as its content unless `tall`. `action` stands beside the title and `footer`
+ * stays in view. With `onDismiss` the sheet cannot be pulled away, and asks that instead of closing.
+ */
+export default function Sheet({ title, subtitle, action, footer, tall, onDismiss, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const [footerHeight, setFooterHeight] = useState(81);
+  const sheet = useRef(null);
+  const close = useClose();
+  const isClosing = useExit(motionMs(SLIDE.duration));
+  const dismiss = () => (onDismiss ?? close)();
+
+  useEffect(() => {
+    if (isClosing) sheet.current?.forceClose();
+  }, [isClosing]);
+
+  const footerBar = footer ? (
+    <ActionBar onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+      {footer}
+    </ActionBar>
+  ) : null;
+
+  return (
+    <OverlayLayer label={title} onDismiss={dismiss}>
+      <GestureHandlerRootView style={[styles.stage, isClosing && styles.leaving]}>
+        <Scrim onPress={dismiss} />
+        <FooterContext value={footerBar}>
+          <BottomSheet
+            ref={sheet}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animationConfigs={SLIDE}
+            snapPoints={tall ? FULL_HEIGHT : undefined}
+            enableDynamicSizing={!tall}
+            enablePanDownToClose={!onDismiss}
+            keyboardBlurBehavior="restore"
+            topInset={insets.top + SPACE.xl}
+            onClose={() => close()}
+            backgroundComponent={Ground}
+            handleComponent={Grip}
+            footerComponent={Footer}
+            style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View
+                style={[
+                  styles.content,
+                  { paddingBottom: SPACE.md + (footer ? footerHeight : insets.bottom) },
+                ]}
+              >
+                <View style={styles.head}>
+                  <View style={styles.titles}>
+                    <Text type="section" heading={1}>
+                      {title}
+                    </Text>
+                    {subtitle ? (
+                      <Text type="small" tone="quiet">
+                        {subtitle}
+                      </Text>
+                    ) : null}
+                  </View>
+                  {action}
+                  <RoundButton label="Close" glyph={X} onPress={dismiss} />
+                </View>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </FooterContext>
+      </GestureHandlerRootView>
+    </OverlayLayer>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  stage: { flex: 1, overflow: "hidden" },
+  leaving: { pointerEvents: "box-only" },
+  ground: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: palette.page,
+    boxShadow: palette.floatShadow,
+    pointerEvents: "none",
+  },
+  grip: {
+    alignSelf: "center",
+    width: 48,
+    height: 5,
+    marginVertical: 10,
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.edge,
+  },
+  content: { gap: SPACE.snug, paddingHorizontal: SPACE.md },
+  head: row(SPACE.snug),
+  titles: { flex: 1 },
+}));

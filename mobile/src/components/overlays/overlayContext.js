@@ -1,0 +1,26 @@
+import { createContext, useContext, useEffect } from "react";
+
+export const HostContext = createContext(null);
+export const OverlayContext = createContext(null);
+
+/**
+ * Gives `present(Component, props)`, which shows a sheet or dialog and resolves, once that has gone,
+ * to what it closed with: undefined if it was dismissed.
+ */
+export const usePresent = () => useContext(HostContext).present;
+
+export const useDismissOverlays = () => useContext(HostContext).dismissAll;
+
+/** Inside a sheet or dialog, gives `close(result)`. */
+export const useClose = () => useContext(OverlayContext).close;
+
+/** For a sheet's or dialog's frame: whether it is leaving, which takes `exitMs`. */
+export function useExit(exitMs) {
+  const { isClosing, finish } = useContext(OverlayContext);
+  useEffect(() => {
+    if (!isClosing) return undefined;
+    const timer = setTimeout(finish, exitMs);
+    return () => clearTimeout(timer);
+  }, [isClosing, finish, exitMs]);
+  return isClosing;
+}

@@ -1,0 +1,9 @@
+import PencilLine from "lucide-react-native/icons/pencil-line";
+
+export const SAVE_OR_DISCARD = {
+  glyph: PencilLine,
+  title: "Save your changes?",
+  message: "What you typed has not been saved yet.",
+  yes: "Save",
+  no: "Discard",
+};

@@ -1,0 +1,6 @@
+import Repeat from "lucide-react-native/icons/repeat";
+import Badge from "../Badge";
+
+export default function DietBadge({ badge: { label, isSwap } }) {
+  return isSwap ? <Badge label={label} glyph={Repeat} tone="brown" /> : <Badge label={label} />;
+}

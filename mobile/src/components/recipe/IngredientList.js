@@ -1,0 +1,42 @@
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "../../theme/metrics";
+import Card from "../layout/Card";
+import Text from "../Text";
+
+/** `lines` as ingredientLines gives them. */
+export default function IngredientList({ label, lines }) {
+  return (
+    <Card role="list" aria-label={label}>
+      {lines.map((line) => (
+        <IngredientRow key={line.id} {...line} />
+      ))}
+    </Card>
+  );
+}
+
+function IngredientRow({ amount, name, note, swapText }) {
+  return (
+    <View role="listitem" accessible style={styles.row}>
+      <Text type="bodyBold" style={styles.amount}>
+        {`${amount} `}
+      </Text>
+      <View style={styles.food}>
+        <Text>
+          {name}
+          {note ? <Text type="detail" tone="quiet">{`, ${note}`}</Text> : null}
+        </Text>
+        {swapText && (
+          <Text type="small" tone="brown">
+            {swapText}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: SPACE.sm, paddingHorizontal: 14, paddingVertical: 10 },
+  amount: { width: "26%", flexShrink: 0 },
+  food: { flex: 1 },
+});

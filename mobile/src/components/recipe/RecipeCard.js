@@ -1,0 +1,93 @@
+import Clock from "lucide-react-native/icons/clock";
+import { View } from "react-native";
+import { dietBadges } from "../../domain/badges";
+import { durationText } from "../../domain/wording";
+import { themedStyles } from "../../theme/appearance";
+import { RADIUS, SPACE } from "../../theme/metrics";
+import Badge from "../Badge";
+import Touchable from "../controls/Touchable";
+import Wrap from "../layout/Wrap";
+import Text from "../Text";
+import DietBadge from "./DietBadge";
+import RecipePicture from "./RecipePicture";
+import StarButton from "./StarButton";
+
+const LETTERS_ON_A_LINE = 16;
+
+/** Every badge that the household asked for, and otherwise as many as fit on one line. */
+function badgesThatFit(badges) {
+  const lettersUpTo = (index) =>
+    badges.slice(0, index + 1).reduce((sum, { label }) => sum + label.length, 0);
+  return badges.filter(
+    ({ isWanted }, index) => index === 0 || isWanted || lettersUpTo(index) <= LETTERS_ON_A_LINE,
+  );
+}
+
+export default function RecipeCard({ listing, diet, matchedFood, isFavorite, onOpen, onStar }) {
+  const styles = useStyles();
+  const badges = dietBadges(listing, diet);
+  const shown = badgesThatFit(badges);
+  const time = durationText(listing.totalMin);
+  const match = matchedFood && `With ${matchedFood}`;
+  const spoken = [
+    listing.title,
+    listing.authorName,
+    match,
+    time,
+    ...badges.map(({ label }) => label),
+  ];
+
+  return (
+    <View testID="recipe-card" style={styles.slot}>
+      <Touchable label={spoken.filter(Boolean).join(", ")} onPress={onOpen} style={styles.card}>
+        <View>
+          <RecipePicture listing={listing} iconSize={32} style={styles.picture} />
+          <View style={styles.time}>
+            <Badge label={time} glyph={Clock} tone="text" />
+          </View>
+        </View>
+        <View style={styles.words}>
+          <Text type="cardTitle" tone="brown">
+            {listing.title}
+          </Text>
+          <Text type="small" tone="quiet">
+            {listing.authorName}
+          </Text>
+          {match && (
+            <Text type="smallBold" tone="green">
+              {match}
+            </Text>
+          )}
+          <Wrap tight style={styles.badges}>
+            {shown.map((badge, index) => (
+              <DietBadge key={index} badge={badge} />
+            ))}
+            {badges.length > shown.length && <Badge label={`+${badges.length - shown.length}`} />}
+          </Wrap>
+        </View>
+      </Touchable>
+      <View style={styles.star}>
+        <StarButton small label={`Favorite ${listing.title}`} isOn={isFavorite} onPress={onStar} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  slot: { flexGrow: 1, margin: SPACE.snug / 2 },
+  card: {
+    flexGrow: 1,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.card,
+    boxShadow: palette.cardShadow,
+  },
+  picture: {
+    aspectRatio: 4 / 3,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  time: { position: "absolute", left: SPACE.sm, bottom: SPACE.sm },
+  star: { position: "absolute", top: 2, right: 2 },
+  words: { flexGrow: 1, padding: 10 },
+  badges: { marginTop: "auto", paddingTop: 6, marginRight: -6 },
+}));

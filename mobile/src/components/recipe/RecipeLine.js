@@ -1,0 +1,69 @@
+import { StyleSheet, View } from "react-native";
+import { titleOf } from "../../domain/recipeChanges";
+import { disc, row, SPACE } from "../../theme/metrics";
+import Touchable from "../controls/Touchable";
+import Text from "../Text";
+import RecipePicture from "./RecipePicture";
+
+/**
+ * A recipe as a row of a list: picture, title, a quiet `detail` and the cook's own `remark`.
+ * Without a `listing` it is a removed recipe, known from `seen`. Its children are buttons.
+ */
+export default function RecipeLine({
+  listing,
+  seen,
+  eyebrow,
+  detail,
+  remark,
+  renderWarnings,
+  onPress,
+  children,
+}) {
+  const { title, was } = titleOf(listing, seen);
+  const Main = onPress ? Touchable : View;
+  return (
+    <>
+      <View style={styles.line}>
+        <Main onPress={onPress} style={styles.main}>
+          <RecipePicture listing={listing} style={styles.picture} />
+          <View style={styles.words}>
+            {eyebrow && (
+              <Text type="eyebrow" tone="green">
+                {eyebrow}
+              </Text>
+            )}
+            <Text type="cardTitle" tone={listing ? "brown" : "quiet"}>
+              {title}
+            </Text>
+            {[was, detail].filter(Boolean).map((line, index) => (
+              <Text key={index} type="small" tone="quiet">
+                {line}
+              </Text>
+            ))}
+            {remark ? (
+              <Text type="small" numberOfLines={4}>
+                {remark}
+              </Text>
+            ) : null}
+          </View>
+        </Main>
+        {children}
+      </View>
+      {listing && renderWarnings?.(styles.warnings)}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { ...row(0), paddingRight: SPACE.xs },
+  main: {
+    ...row(SPACE.snug),
+    flex: 1,
+    paddingVertical: 10,
+    paddingLeft: SPACE.snug,
+    paddingRight: SPACE.xs,
+  },
+  picture: disc(58),
+  words: { flex: 1 },
+  warnings: { marginHorizontal: SPACE.snug, marginBottom: SPACE.snug },
+});

@@ -1,0 +1,58 @@
+import { Image } from "expo-image";
+import Soup from "lucide-react-native/icons/soup";
+import { useState } from "react";
+import { View } from "react-native";
+import { themedStyles } from "../../theme/appearance";
+import { CENTERED, COVER, RADIUS } from "../../theme/metrics";
+import { motionMs } from "../../theme/motion";
+import Icon from "../Icon";
+
+const FADE_MS = 160;
+
+/**
+ * A recipe's picture in a frame of fixed size, so nothing shifts when it arrives. The `full` size
+ * fades in over the small one, which is usually cached. With neither, an empty plate shows.
+ */
+export default function RecipePicture({ listing, full = false, iconSize = 20, style }) {
+  const styles = useStyles();
+  const [failed, setFailed] = useState([]);
+  const sizes = { small: listing?.thumbnailUrl, full: full && listing?.imageUrl };
+  const layers = Object.entries(sizes).filter(([, uri]) => uri && !failed.includes(uri));
+
+  return (
+    <View style={[styles.frame, style]}>
+      {layers.length === 0 && (
+        <View testID="picture-placeholder" style={styles.plate}>
+          <Icon glyph={Soup} size={iconSize} tone="outline" />
+        </View>
+      )}
+      {layers.map(([size, uri]) => (
+        <Image
+          key={size}
+          source={uri}
+          recyclingKey={uri}
+          accessibilityLabel=""
+          cachePolicy="memory-disk"
+          transition={motionMs(FADE_MS)}
+          draggable={false}
+          onError={() => setFailed((uris) => [...uris, uri])}
+          style={styles.layer}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  frame: { ...CENTERED, overflow: "hidden", backgroundColor: palette.brownTint },
+  plate: {
+    ...CENTERED,
+    height: "66%",
+    aspectRatio: 1,
+    borderRadius: RADIUS.pill,
+    borderWidth: 3,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  layer: COVER,
+}));

@@ -1,0 +1,38 @@
+import Star from "lucide-react-native/icons/star";
+import { useState } from "react";
+import { Animated, View } from "react-native";
+import { themedStyles } from "../../theme/appearance";
+import { disc, TOUCH_TARGET } from "../../theme/metrics";
+import { useGlide } from "../../theme/motion";
+import Touchable from "../controls/Touchable";
+import Icon from "../Icon";
+
+const POP = { inputRange: [0, 0.5, 1], outputRange: [1, 1.35, 1] };
+
+export default function StarButton({ label, isOn, small = false, onPress }) {
+  const styles = useStyles();
+  // The star pops for a tap, and not when a list reuses it for another recipe.
+  const [taps, setTaps] = useState(0);
+  const scale = useGlide(taps % 2).interpolate(POP);
+
+  function press() {
+    setTaps(taps + 1);
+    onPress();
+  }
+
+  return (
+    <Touchable role="checkbox" label={label} checked={isOn} onPress={press} style={styles.target}>
+      <View style={[styles.disc, small && styles.small]}>
+        <Animated.View style={{ transform: [{ scale }] }}>
+          <Icon glyph={Star} size={small ? 18 : 21} tone={isOn ? "star" : "quiet"} filled={isOn} />
+        </Animated.View>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  target: disc(TOUCH_TARGET),
+  disc: { ...disc(TOUCH_TARGET), backgroundColor: palette.card },
+  small: disc(34),
+}));

@@ -1,0 +1,54 @@
+// A day is a local calendar day, "YYYY-MM-DD". It never passes through UTC.
+import { NAMED_SEASONS } from "@arrowroot/recipe-rules/vocabulary";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { formatISO } from "date-fns/formatISO";
+import { isExists } from "date-fns/isExists";
+import { parseISO } from "date-fns/parseISO";
+
+export const WEEKDAYS = [
+  "Sunday",
+  "Monday",
+  "Tuesday",
+  "Wednesday",
+  "Thursday",
+  "Friday",
+  "Saturday",
+];
+
+export const dayOf = (date) => formatISO(date, { representation: "date" });
+
+export const dateOf = (day) => parseISO(day);
+
+export function isDay(text) {
+  const match = /^(\d{4})-(\d\d)-(\d\d)$/.exec(text);
+  return match !== null && isExists(Number(match[1]), match[2] - 1, Number(match[3]));
+}
+
+export const daysBetween = (earlier, later) =>
+  differenceInCalendarDays(dateOf(later), dateOf(earlier));
+
+/** The seven weekdays, starting with that of `today`. */
+export function weekFrom(today) {
+  const first = dateOf(today).getDay();
+  return [...WEEKDAYS.slice(first), ...WEEKDAYS.slice(0, first)];
+}
+
+export function seasonOn(day, hemisphere) {
+  const monthsSinceSpring = dateOf(day).getMonth() + (hemisphere === "south" ? 4 : 10);
+  return NAMED_SEASONS[Math.floor(monthsSinceSpring / 3) % NAMED_SEASONS.length];
+}
+
+export const shortWeekday = (weekday) => weekday.slice(0, 3);
+
+export const monthText = (day) => format(dateOf(day), "MMMM yyyy");
+
+export const weekdayAndDateText = (day) => format(dateOf(day), "EEE, MMM d");
+
+export const fullDateText = (day) => format(dateOf(day), "EEEE, MMMM d, yyyy");
+
+/** "Jan 3", with the year when it is not that of `today`. */
+export const shortDateText = (day, today) =>
+  format(dateOf(day), day.slice(0, 4) === today.slice(0, 4) ? "MMM d" : "MMM d, yyyy");
+
+export const momentText = (isoMoment) => format(new Date(isoMoment), "MMM d, yyyy, h:mm a");

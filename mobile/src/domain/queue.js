@@ -1,0 +1,58 @@
+import { shortWeekday } from "./calendar";
+import { sortedBy } from "./collections";
+import { startsSwapped } from "./diet";
+import { isSwappable } from "./swaps";
+import { countOf } from "./wording";
+
+/** On a tie the larger size wins: leftovers are better than too little. */
+const nearestSize = ({ servingOptions }, servings) =>
+  sortedBy([...servingOptions].reverse(), (size) => Math.abs(size - servings))[0];
+
+/** A choice held to what today's catalog offers. */
+export const offeredChoice = (listing, { servings, swapped }) => ({
+  servings: nearestSize(listing, servings),
+  swapped: swapped && isSwappable(listing),
+});
+
+export const defaultChoice = (listing, diet) => ({
+  servings: listing.baseServings,
+  swapped: startsSwapped(listing, diet),
+});
+
+export function lostSizeText(listing, { servings }) {
+  if (listing.servingOptions.includes(servings)) return null;
+  const size = nearestSize(listing, servings);
+  return `Changed: no longer offered for ${servings}, so it is set to ${countOf(size, "serving")}`;
+}
+
+/** The label of the button that brings a queued choice in line with `choice`; null if it is. */
+export function queueUpdateLabel(queued, choice) {
+  if (queued.servings !== choice.servings) {
+    return `Update queue to ${countOf(choice.servings, "serving")}`;
+  }
+  if (queued.swapped === choice.swapped) return null;
+  return `Update queue ${choice.swapped ? "with" : "without"} the swap`;
+}
+
+/** How the list differs from the queued choice, given one of the recipe's rows; null if not. */
+export function listMismatch(listing, choice, listed) {
+  if (listed.servings !== choice.servings) return `List has ${countOf(listed.servings, "serving")}`;
+  if (listed.edition !== listing.edition) return "List has old ingredients";
+  if (listed.swapped === choice.swapped) return null;
+  return listed.swapped ? "List has the swap" : "List has the dairy";
+}
+
+export const daysText = (days, week) =>
+  week
+    .filter((weekday) => days.includes(weekday))
+    .map(shortWeekday)
+    .join(", ");
+
+/** In order of each entry's first day in `week`; entries without a day come last. */
+export const sortedByDay = (queue, week) =>
+  sortedBy(queue, ({ days }) => Math.min(...days.map((day) => week.indexOf(day))));
+
+export const plannedOn = (queue, weekday) => queue.filter(({ days }) => days.includes(weekday));
+
+export const emptyDays = (queue, week) =>
+  week.filter((weekday) => plannedOn(queue, weekday).length === 0);

@@ -1,0 +1,72 @@
+// A view of the list is a series of groups, `{key, title, rows}`. A row, `{key, items}`, is the
+// stored items that it stands for.
+import { foldText } from "@arrowroot/recipe-rules/foldText";
+import { OTHER_AISLE } from "@arrowroot/recipe-rules/vocabulary";
+import { listingIn } from "../catalog";
+import { groupBy, sortedBy } from "../collections";
+import { titleOf } from "../recipeChanges";
+import { foodKeyOf, isFreeText } from "./listItems";
+
+export const VIEW_LABELS = { recipe: "By Recipe", aisle: "By Aisle" };
+
+export const isRowChecked = (row) => row.items.every((item) => item.checked);
+
+const rowOf = (items) => ({ key: items[0].id, items });
+
+/** One row for each food, A–Z. Its checked and unchecked parts make separate rows. */
+function mergedRows(items, hasSunk) {
+  const mergeKey = (item) => (isFreeText(item) ? item.id : `${foodKeyOf(item)}|${hasSunk(item)}`);
+  return [...groupBy(sortedBy(items, foodKeyOf), mergeKey).values()].map(rowOf);
+}
+
+const separateRows = (items) => items.map((item) => rowOf([item]));
+
+function aisleGroups(rows, { aisleOrder }) {
+  const placeOf = (aisle) =>
+    aisleOrder.includes(aisle) ? aisleOrder.indexOf(aisle) : aisleOrder.indexOf(OTHER_AISLE) - 0.5;
+  const knownAisles = new Map(aisleOrder.map((aisle) => [aisle.toLowerCase(), aisle]));
+  const aisleOf = ({ items: [{ aisle }] }) => knownAisles.get(aisle.toLowerCase()) ?? aisle;
+  const groups = [...groupBy(rows, aisleOf)].map(([aisle, aisleRows]) => ({
+    key: `aisle ${aisle}`,
+    title: aisle,
+    rows: aisleRows,
+  }));
+  const byName = sortedBy(groups, ({ title }) => title);
+  return sortedBy(byName, ({ title }) => placeOf(title));
+}
+
+function recipeGroups(rows, { catalog }) {
+  const groups = [...groupBy(rows, ({ items }) => items[0].recipeId)].map(([recipeId, ownRows]) => {
+    if (recipeId === null) return { key: "other", title: "Other items", rows: ownRows };
+    const heading = titleOf(listingIn(catalog, recipeId), ownRows[0].items[0].seen);
+    return { key: `recipe ${recipeId}`, recipeId, ...heading, rows: ownRows };
+  });
+  return sortedBy(groups, ({ recipeId }) => recipeId === undefined);
+}
+
+/**
+ * The list as `view` shows it, with the foods kept at home in a last group. `hasSunk` says which
+ * items belong at the bottom of their group; a row just tapped waits a moment before it moves.
+ */
+export function groupList(items, { view, pantry, hasSunk = (item) => item.checked, ...layout }) {
+  const keptAtHome = new Set(pantry.map(foldText));
+  const isAtHome = (row) => keptAtHome.has(foodKeyOf(row.items[0])) && !isFreeText(row.items[0]);
+  const allRows = view === "aisle" ? mergedRows(items, hasSunk) : separateRows(items);
+
+  const toBuy = allRows.filter((row) => !isAtHome(row));
+  const groups = view === "aisle" ? aisleGroups(toBuy, layout) : recipeGroups(toBuy, layout);
+  const atHome = allRows.filter(isAtHome);
+  if (atHome.length > 0) {
+    groups.push({ key: "pantry", title: "Check your pantry", isPantry: true, rows: atHome });
+  }
+  return groups.map((group) => ({
+    ...group,
+    rows: sortedBy(group.rows, (row) => hasSunk(row.items[0])),
+  }));
+}
+
+/** How many rows are in the basket, of how many. Foods kept at home do not count. */
+export function progressOf(groups) {
+  const rows = groups.filter(({ isPantry }) => !isPantry).flatMap((group) => group.rows);
+  return { done: rows.filter(isRowChecked).length, total: rows.length };
+}

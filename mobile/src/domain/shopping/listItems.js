@@ -1,0 +1,28 @@
+import { foldText } from "@arrowroot/recipe-rules/foldText";
+import { oncePerObject } from "../collections";
+
+export const isFreeText = (item) => item.recipeId === null;
+
+/** Two items are the same food when this is the same. */
+export const foodKeyOf = oncePerObject((item) => foldText(item.name));
+
+/** An item's amount in the form that the amounts module takes. */
+export const amountOf = ({ qty, unit, qtyMetric, unitMetric }) => ({
+  qty,
+  unitUS: unit,
+  qtyMetric,
+  unitMetric,
+});
+
+export const freeTextItem = ({ id, name, aisle, addedAt }) => ({
+  id,
+  recipeId: null,
+  ingredientId: null,
+  name,
+  qty: null,
+  unit: null,
+  aisle,
+  checked: false,
+  checkedOn: null,
+  addedAt,
+});

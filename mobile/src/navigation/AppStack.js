@@ -1,0 +1,37 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import AuthorScreen from "../screens/browse/AuthorScreen";
+import CookScreen from "../screens/cook/CookScreen";
+import AboutScreen from "../screens/more/AboutScreen";
+import FavoritesScreen from "../screens/more/FavoritesScreen";
+import MyNotesScreen from "../screens/more/MyNotesScreen";
+import ResourcesScreen from "../screens/more/ResourcesScreen";
+import NoteScreen from "../screens/recipe/NoteScreen";
+import RecipeScreen from "../screens/recipe/RecipeScreen";
+import DietScreen from "../screens/settings/DietScreen";
+import PantryScreen from "../screens/settings/PantryScreen";
+import PreferencesScreen from "../screens/settings/PreferencesScreen";
+import NotFoundScreen from "../screens/shared/NotFoundScreen";
+import MainTabs from "./MainTabs";
+
+const { Navigator, Screen: Route } = createNativeStackNavigator();
+
+// getComponent, with Metro's inline requires, leaves a screen's code unread until it is opened.
+export default function AppStack() {
+  return (
+    <Navigator screenOptions={{ headerShown: false }}>
+      <Route name="Tabs" component={MainTabs} />
+      <Route name="Recipe" getComponent={() => RecipeScreen} />
+      <Route name="Note" getComponent={() => NoteScreen} options={{ title: "Notes" }} />
+      <Route name="Cook" getComponent={() => CookScreen} options={{ title: "Cooking" }} />
+      <Route name="Author" getComponent={() => AuthorScreen} />
+      <Route name="Favorites" getComponent={() => FavoritesScreen} />
+      <Route name="MyNotes" getComponent={() => MyNotesScreen} options={{ title: "My notes" }} />
+      <Route name="Resources" getComponent={() => ResourcesScreen} />
+      <Route name="Settings" getComponent={() => PreferencesScreen} />
+      <Route name="Diet" getComponent={() => DietScreen} options={{ title: "Household diet" }} />
+      <Route name="Pantry" getComponent={() => PantryScreen} />
+      <Route name="About" getComponent={() => AboutScreen} />
+      <Route name="NotFound" getComponent={() => NotFoundScreen} options={{ title: "Not found" }} />
+    </Navigator>
+  );
+}

@@ -1,0 +1,97 @@
+import BookOpen from "lucide-react-native/icons/book-open";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import History from "lucide-react-native/icons/history";
+import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
+import { View } from "react-native";
+import { useSelector } from "react-redux";
+import Touchable from "../components/controls/Touchable";
+import CountDot from "../components/CountDot";
+import Icon from "../components/Icon";
+import { useTabLift } from "../components/layout/useTabClearance";
+import Text from "../components/Text";
+import { selectQueue } from "../store/queue";
+import { selectListProgress } from "../store/shopping";
+import { themedStyles } from "../theme/appearance";
+import { CENTERED, column, FLOATING_TABS, RADIUS, SPACE } from "../theme/metrics";
+
+const GLYPHS = {
+  Browse: BookOpen,
+  Queue: CalendarDays,
+  Shopping: ShoppingBasket,
+  History,
+  More: Ellipsis,
+};
+
+const COUNTS = {
+  Queue: { noun: "queued", select: (state) => selectQueue(state).length },
+  Shopping: {
+    noun: "to buy",
+    select: (state) => selectListProgress(state).total - selectListProgress(state).done,
+  },
+};
+
+function TabButton({ route, isCurrent, navigation }) {
+  const styles = useStyles();
+  const { name } = route;
+  const count = useSelector((state) => COUNTS[name]?.select(state) ?? 0);
+  const tone = isCurrent ? "green" : "quiet";
+
+  function press() {
+    navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
+    if (!isCurrent) navigation.navigate(name);
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      label={count > 0 ? `${name}, ${count} ${COUNTS[name].noun}` : name}
+      aria-selected={isCurrent}
+      onPress={press}
+      style={styles.tab}
+    >
+      <View style={[styles.iconPill, isCurrent && styles.currentPill]}>
+        <Icon glyph={GLYPHS[name]} size={22} tone={tone} />
+        {count > 0 && <CountDot count={count} style={styles.count} />}
+      </View>
+      <Text type="badge" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {name}
+      </Text>
+    </Touchable>
+  );
+}
+
+export default function FloatingTabs({ state, navigation }) {
+  const styles = useStyles();
+  const bottom = useTabLift();
+  return (
+    <View style={[styles.dock, { bottom }]}>
+      <View role="tablist" style={styles.bar}>
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            route={route}
+            isCurrent={index === state.index}
+            navigation={navigation}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  dock: { ...column(520), position: "absolute", pointerEvents: "box-none" },
+  bar: {
+    flexDirection: "row",
+    height: FLOATING_TABS.height,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: palette.card,
+    boxShadow: palette.floatShadow,
+  },
+  tab: { ...CENTERED, flex: 1, gap: 1, borderRadius: RADIUS.sheet },
+  iconPill: { ...CENTERED, width: 48, height: 30, borderRadius: 15, backgroundColor: palette.card },
+  currentPill: { backgroundColor: palette.greenTint },
+  count: { top: -6, left: 28 },
+}));

@@ -1,0 +1,33 @@
+/** Every screen's address, for the browser and for arrowroot:// links. */
+export const linking = {
+  prefixes: ["arrowroot://"],
+  config: {
+    initialRouteName: "Tabs",
+    screens: {
+      Tabs: {
+        screens: {
+          Browse: "",
+          Queue: "queue",
+          Shopping: "shopping",
+          History: "history",
+          More: "more",
+        },
+      },
+      Recipe: "recipe/:id",
+      Note: "recipe/:id/notes",
+      Cook: {
+        path: "recipe/:id/cook",
+        parse: { servings: Number, swapped: (text) => text === "true" },
+      },
+      Author: "author/:id",
+      Favorites: "favorites",
+      MyNotes: "notes",
+      Resources: "resources",
+      Settings: "settings",
+      Diet: "settings/diet",
+      Pantry: "settings/pantry",
+      About: "about",
+      NotFound: "*",
+    },
+  },
+};

@@ -1,0 +1,24 @@
+import { useDeferredValue } from "react";
+import { useSelector } from "react-redux";
+import Page from "../../components/layout/Page";
+import { useTabClearance } from "../../components/layout/useTabClearance";
+import { selectResults } from "../../store/browse";
+import RecipeGrid from "../shared/RecipeGrid";
+import BrowseControls from "./BrowseControls";
+import NoMatches from "./NoMatches";
+
+export default function BrowseScreen() {
+  // A keystroke or a chip shows at once; the cards follow.
+  const results = useDeferredValue(useSelector(selectResults));
+  const clearance = useTabClearance();
+  return (
+    <Page>
+      <RecipeGrid
+        results={results}
+        header={<BrowseControls />}
+        whenEmpty={<NoMatches />}
+        clearance={clearance}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,67 @@
+import { COURSES } from "@arrowroot/recipe-rules/vocabulary";
+import X from "lucide-react-native/icons/x";
+import { ScrollView, StyleSheet } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import Chip from "../../components/controls/Chip";
+import { toggled } from "../../domain/collections";
+import { capitalize } from "../../domain/wording";
+import {
+  filtersChanged,
+  selectDietChips,
+  selectFilterChips,
+  selectFilters,
+} from "../../store/browse";
+import { dietChanged } from "../../store/settings";
+import { SPACE } from "../../theme/metrics";
+
+/** Each active filter as a removable chip, then the courses, which keep their places when tapped. */
+export default function QuickChips() {
+  const dispatch = useDispatch();
+  const { courses } = useSelector(selectFilters);
+  const dietChips = useSelector(selectDietChips);
+  const filterChips = useSelector(selectFilterChips).filter(({ field }) => field !== "courses");
+  const active = [
+    ...dietChips.map(({ label, change }) => ({ label, removal: dietChanged(change) })),
+    ...filterChips.map(({ label, change }) => ({ label, removal: filtersChanged(change) })),
+  ];
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      {active.map(({ label, removal }) => (
+        <Chip
+          key={label}
+          label={label}
+          spokenLabel={`Remove filter: ${label}`}
+          endGlyph={X}
+          isOn
+          onPress={() => dispatch(removal)}
+        />
+      ))}
+      {COURSES.map((course) => {
+        const isOn = courses.includes(course);
+        return (
+          <Chip
+            key={course}
+            role="checkbox"
+            label={capitalize(course)}
+            endGlyph={isOn ? X : null}
+            checked={isOn}
+            isOn={isOn}
+            onPress={() => dispatch(filtersChanged({ courses: toggled(courses, course) }))}
+          />
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -SPACE.md },
+  chips: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: 2 },
+});

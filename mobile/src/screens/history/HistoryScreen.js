@@ -1,0 +1,80 @@
+import { FlashList } from "@shopify/flash-list";
+import History from "lucide-react-native/icons/history";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSelector } from "react-redux";
+import CardSlice from "../../components/layout/CardSlice";
+import Page from "../../components/layout/Page";
+import PageTitle from "../../components/layout/PageTitle";
+import { useTabClearance } from "../../components/layout/useTabClearance";
+import NothingHere from "../../components/NothingHere";
+import Text from "../../components/Text";
+import { monthText } from "../../domain/calendar";
+import { historyRows } from "../../domain/history";
+import { countOf } from "../../domain/wording";
+import { selectHistory, selectMealsOf } from "../../store/history";
+import { SPACE, WIDTH } from "../../theme/metrics";
+import BrowseButton from "../shared/BrowseButton";
+import MealRow from "./MealRow";
+import RecipeFilter from "./RecipeFilter";
+
+// Left on, the list would hide a new entry above the top of the screen.
+const STAY_PUT = { disabled: true };
+
+const keyOfRow = ({ key }) => key;
+const typeOfRow = ({ entry }) => (entry ? "meal" : "month");
+
+const renderRow = ({ item: { monthOf, entry, isFirst, isLast } }) =>
+  entry ? (
+    <CardSlice isFirst={isFirst} isLast={isLast}>
+      <MealRow entry={entry} />
+    </CardSlice>
+  ) : (
+    <Text type="eyebrow" tone="brown" heading={2} style={styles.month}>
+      {monthText(monthOf)}
+    </Text>
+  );
+
+export default function HistoryScreen({ route, navigation }) {
+  const recipeId = route.params?.recipe;
+  const { width } = useWindowDimensions();
+  const paddingBottom = useTabClearance();
+  const paddingHorizontal = Math.max(0, width - WIDTH.readable) / 2 + SPACE.md;
+  const entries = useSelector((state) =>
+    recipeId ? selectMealsOf(state, recipeId) : selectHistory(state),
+  );
+
+  const header = (
+    <>
+      <PageTitle eyebrow={`${countOf(entries.length, "meal")} cooked`} title="Cooked History" />
+      {(Boolean(recipeId) || entries.length > 0) && (
+        <RecipeFilter recipeId={recipeId} onChange={(recipe) => navigation.setParams({ recipe })} />
+      )}
+    </>
+  );
+
+  return (
+    <Page>
+      <GestureHandlerRootView>
+        <FlashList
+          data={historyRows(entries)}
+          renderItem={renderRow}
+          keyExtractor={keyOfRow}
+          getItemType={typeOfRow}
+          maintainVisibleContentPosition={STAY_PUT}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <NothingHere glyph={History} message="Recipes you mark cooked appear here.">
+              <BrowseButton />
+            </NothingHere>
+          }
+          contentContainerStyle={{ paddingHorizontal, paddingBottom }}
+        />
+      </GestureHandlerRootView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  month: { paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+});

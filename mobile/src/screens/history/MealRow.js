@@ -1,0 +1,81 @@
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import PencilLine from "lucide-react-native/icons/pencil-line";
+import Trash from "lucide-react-native/icons/trash";
+import { View } from "react-native";
+import { useSelector } from "react-redux";
+import RoundButton from "../../components/controls/RoundButton";
+import SwipeRow from "../../components/controls/SwipeRow";
+import { usePresent } from "../../components/overlays/overlayContext";
+import { showToast } from "../../components/overlays/showToast";
+import { useMenu } from "../../components/overlays/useMenu";
+import RecipeLine from "../../components/recipe/RecipeLine";
+import { weekdayAndDateText } from "../../domain/calendar";
+import { titleOf } from "../../domain/recipeChanges";
+import { countOf } from "../../domain/wording";
+import { selectListing } from "../../store/catalog";
+import { removeMeal } from "../../store/history";
+import { queueAgain } from "../../store/queue";
+import { themedStyles } from "../../theme/appearance";
+import ChangeNotice from "../shared/ChangeNotice";
+import MealSheet from "../shared/MealSheet";
+import { useChanges } from "../shared/useChanges";
+import { useGoTo } from "../shared/useGoTo";
+
+export default function MealRow({ entry }) {
+  const styles = useStyles();
+  const goTo = useGoTo();
+  const showMenu = useMenu();
+  const present = usePresent();
+  const changes = useChanges();
+  const listing = useSelector((state) => selectListing(state, entry.recipeId));
+  const { title } = titleOf(listing, entry.seen);
+  const date = weekdayAndDateText(entry.cookedOn);
+
+  async function edit() {
+    if (await present(MealSheet, { title: "Edit entry", meal: entry })) showToast("Entry saved");
+  }
+
+  const remove = {
+    label: "Delete",
+    glyph: Trash,
+    tone: "red",
+    onPress: () => changes.remove(removeMeal(entry.id), "Entry deleted"),
+  };
+  const items = [
+    { label: "Edit date or comment", glyph: PencilLine, onPress: edit },
+    listing && {
+      label: "Queue it again",
+      glyph: CalendarPlus,
+      onPress: () => changes.save(queueAgain(listing, entry.servings), "Added to your queue"),
+    },
+    remove,
+  ];
+
+  return (
+    // The key keeps a reused row from arriving already swiped open.
+    <SwipeRow key={entry.id} testID={`swipe-${entry.id}`} actions={[remove]}>
+      <View testID="history-entry" style={styles.row}>
+        <RecipeLine
+          listing={listing}
+          seen={entry.seen}
+          detail={`${date} · ${countOf(entry.servings, "serving")}`}
+          remark={entry.comment}
+          renderWarnings={(style) => <ChangeNotice listing={listing} style={style} />}
+          onPress={() => goTo.recipe(entry.recipeId)}
+        >
+          <RoundButton
+            label={`Actions for ${title}, ${date}`}
+            glyph={EllipsisVertical}
+            look="bare"
+            onPress={() => showMenu({ title, subtitle: date, items })}
+          />
+        </RecipeLine>
+      </View>
+    </SwipeRow>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: { backgroundColor: palette.card },
+}));

@@ -1,0 +1,97 @@
+import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
+import Constants from "expo-constants";
+import ChefHat from "lucide-react-native/icons/chef-hat";
+import Info from "lucide-react-native/icons/info";
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+import Badge from "../../components/Badge";
+import BrandMark from "../../components/BrandMark";
+import Card from "../../components/layout/Card";
+import Labeled from "../../components/layout/Labeled";
+import Notice from "../../components/Notice";
+import Text from "../../components/Text";
+import { freeOfLabel, SWAP_BADGE_LABEL } from "../../domain/badges";
+import { countOf } from "../../domain/wording";
+import { selectCatalog } from "../../store/catalog";
+import { SPACE } from "../../theme/metrics";
+import ScreenRow from "../shared/ScreenRow";
+import SubPage from "../shared/SubPage";
+import * as about from "./aboutText";
+
+function Topic({ label, paragraphs, children }) {
+  return (
+    <Labeled label={label}>
+      <Card padded>
+        {paragraphs.map((paragraph) => (
+          <Text key={paragraph} type="detail">
+            {paragraph}
+          </Text>
+        ))}
+      </Card>
+      {children}
+    </Labeled>
+  );
+}
+
+function Meaning({ meaning, ...badge }) {
+  return (
+    <View style={styles.meaning}>
+      <Badge {...badge} />
+      <Text type="detail">{meaning}</Text>
+    </View>
+  );
+}
+
+export default function AboutScreen() {
+  const { authors, listings } = useSelector(selectCatalog);
+  return (
+    <SubPage title="About">
+      <View style={styles.brand}>
+        <BrandMark size={84} />
+        <Text type="title">Arrowroot</Text>
+        <Text type="small" tone="quiet">
+          Version {Constants.expoConfig.version}
+        </Text>
+      </View>
+      <Topic label="Diet principles" paragraphs={about.PRINCIPLES} />
+      <Topic label="Sweeteners" paragraphs={about.SWEETENERS} />
+      <Topic label="Dairy" paragraphs={about.DAIRY} />
+      <Labeled label="What the badges mean">
+        <Notice glyph={Info} message={about.LABELS_CAVEAT} />
+        <Card>
+          {FREE_OF_FLAGS.map((flag) => (
+            <Meaning key={flag} label={freeOfLabel(flag)} meaning={about.FREE_OF_MEANINGS[flag]} />
+          ))}
+          <Meaning label={SWAP_BADGE_LABEL} tone="brown" meaning={about.SWAP_MEANING} />
+          {Object.entries(about.KEEPING_MEANINGS).map(([label, meaning]) => (
+            <Meaning key={label} label={label} tone="brown" meaning={meaning} />
+          ))}
+        </Card>
+      </Labeled>
+      <Topic label="Contributors" paragraphs={about.PROVENANCE}>
+        <Card>
+          {authors.map(({ id, displayName }) => (
+            <ScreenRow
+              key={id}
+              screen="Author"
+              params={{ id }}
+              glyph={ChefHat}
+              label={displayName}
+              detail={countOf(listings.filter(({ authorId }) => authorId === id).length, "recipe")}
+            />
+          ))}
+        </Card>
+      </Topic>
+    </SubPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { alignItems: "center", gap: SPACE.xs },
+  meaning: {
+    alignItems: "flex-start",
+    gap: 6,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.snug,
+  },
+});

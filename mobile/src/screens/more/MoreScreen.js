@@ -1,0 +1,107 @@
+import Info from "lucide-react-native/icons/info";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import Settings from "lucide-react-native/icons/settings";
+import Star from "lucide-react-native/icons/star";
+import Store from "lucide-react-native/icons/store";
+import { ScrollView, View } from "react-native";
+import { useSelector } from "react-redux";
+import Touchable from "../../components/controls/Touchable";
+import IconTile from "../../components/IconTile";
+import Card from "../../components/layout/Card";
+import Page from "../../components/layout/Page";
+import PageTitle from "../../components/layout/PageTitle";
+import { useTabClearance } from "../../components/layout/useTabClearance";
+import Text from "../../components/Text";
+import { countOf } from "../../domain/wording";
+import { selectFavorites } from "../../store/favorites";
+import { selectNotes } from "../../store/notes";
+import { themedStyles } from "../../theme/appearance";
+import { column, RADIUS, SPACE } from "../../theme/metrics";
+import DietRow from "../settings/DietRow";
+import ScreenRow from "../shared/ScreenRow";
+import { useGoTo } from "../shared/useGoTo";
+
+function Shortcut({ screen, glyph, tone, label, count }) {
+  const styles = useStyles();
+  const goTo = useGoTo();
+  return (
+    <Touchable onPress={() => goTo.screen(screen)} style={styles.shortcut}>
+      <IconTile glyph={glyph} tone={tone} size={52} />
+      <View>
+        <Text type="subtitle">{label}</Text>
+        <Text type="small" tone="quiet">
+          {count}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export default function MoreScreen() {
+  const styles = useStyles();
+  const paddingBottom = useTabClearance();
+  const favorites = useSelector((state) => countOf(selectFavorites(state).length, "recipe"));
+  const notes = useSelector((state) => countOf(selectNotes(state).length, "note"));
+  return (
+    <Page>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+        <PageTitle eyebrow="More" title="Your kitchen" />
+        <View style={styles.sections}>
+          <View style={styles.shortcuts}>
+            <Shortcut
+              screen="Favorites"
+              glyph={Star}
+              tone="amber"
+              label="Favorites"
+              count={favorites}
+            />
+            <Shortcut
+              screen="MyNotes"
+              glyph={NotebookPen}
+              tone="green"
+              label="My notes"
+              count={notes}
+            />
+          </View>
+          <Card>
+            <DietRow />
+            <ScreenRow
+              screen="Resources"
+              glyph={Store}
+              label="Resources"
+              detail="Where to find grain-free staples"
+            />
+          </Card>
+          <Card>
+            <ScreenRow
+              screen="Settings"
+              glyph={Settings}
+              label="Settings"
+              detail="Units, appearance and backups"
+            />
+            <ScreenRow
+              screen="About"
+              glyph={Info}
+              label="About"
+              detail="Our principles, badges and kitchens"
+            />
+          </Card>
+        </View>
+      </ScrollView>
+    </Page>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  content: column(),
+  sections: { gap: SPACE.md },
+  shortcuts: { flexDirection: "row", gap: SPACE.snug },
+  shortcut: {
+    flex: 1,
+    gap: SPACE.lg,
+    padding: SPACE.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.card,
+    boxShadow: palette.cardShadow,
+  },
+}));

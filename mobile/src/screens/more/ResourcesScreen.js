@@ -1,0 +1,83 @@
+import Store from "lucide-react-native/icons/store";
+import { useState } from "react";
+import { View } from "react-native";
+import { useSelector } from "react-redux";
+import Touchable from "../../components/controls/Touchable";
+import IconTile from "../../components/IconTile";
+import Labeled from "../../components/layout/Labeled";
+import NothingHere from "../../components/NothingHere";
+import Text from "../../components/Text";
+import { groupBy } from "../../domain/collections";
+import { capitalize } from "../../domain/wording";
+import { selectCatalog } from "../../store/catalog";
+import { themedStyles } from "../../theme/appearance";
+import { RADIUS, SPACE } from "../../theme/metrics";
+import BrowseButton from "../shared/BrowseButton";
+import SubPage from "../shared/SubPage";
+import ResourceCard from "./ResourceCard";
+import { lookOfCategory } from "./resourceLooks";
+
+export default function ResourcesScreen() {
+  const styles = useStyles();
+  const { resources } = useSelector(selectCatalog);
+  const byCategory = groupBy(resources, ({ category }) => capitalize(category));
+  const categories = [...byCategory.keys()];
+  const [picked, setPicked] = useState(null);
+  const shown = byCategory.has(picked) ? picked : categories[0];
+
+  if (resources.length === 0) {
+    return (
+      <SubPage title="Resources">
+        <NothingHere glyph={Store} message="This catalog has no resources yet.">
+          <BrowseButton />
+        </NothingHere>
+      </SubPage>
+    );
+  }
+
+  return (
+    <SubPage title="Resources">
+      <View role="radiogroup" aria-label="Category" style={styles.categories}>
+        {categories.map((category) => (
+          <Touchable
+            key={category}
+            role="radio"
+            checked={category === shown}
+            onPress={() => setPicked(category)}
+            style={[styles.category, category === shown && styles.chosen]}
+          >
+            <IconTile {...lookOfCategory(category)} size={48} square />
+            <Text type="smallBold" centered>
+              {category}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      <Labeled label={shown}>
+        <View style={styles.cards}>
+          {byCategory.get(shown).map((resource) => (
+            <ResourceCard key={resource.id} resource={resource} />
+          ))}
+        </View>
+      </Labeled>
+    </SubPage>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  categories: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+  category: {
+    flexGrow: 1,
+    flexBasis: "30%",
+    alignItems: "center",
+    gap: 6,
+    paddingVertical: 10,
+    borderRadius: RADIUS.card,
+    borderWidth: 2,
+    borderColor: palette.card,
+    backgroundColor: palette.card,
+    boxShadow: palette.cardShadow,
+  },
+  chosen: { borderColor: palette.green },
+  cards: { gap: SPACE.snug },
+}));

@@ -1,0 +1,94 @@
+import X from "lucide-react-native/icons/x";
+import { useDispatch, useSelector } from "react-redux";
+import RoundButton from "../../components/controls/RoundButton";
+import Card from "../../components/layout/Card";
+import Labeled from "../../components/layout/Labeled";
+import { useClose } from "../../components/overlays/overlayContext";
+import Sheet from "../../components/overlays/Sheet";
+import RecipeLine from "../../components/recipe/RecipeLine";
+import { listingIn } from "../../domain/catalog";
+import { toggled } from "../../domain/collections";
+import { plannedOn } from "../../domain/queue";
+import { suggestMains } from "../../domain/suggestions";
+import { selectCatalog } from "../../store/catalog";
+import { selectHousehold } from "../../store/household";
+import {
+  acceptProposals,
+  queueItemEdited,
+  selectQueue,
+  selectQueuedListings,
+} from "../../store/queue";
+import { commit } from "../../store/saving";
+import { useChanges } from "../shared/useChanges";
+import NoMoreMains from "./NoMoreMains";
+import ProposalLine from "./ProposalLine";
+
+const SUGGESTIONS = 4;
+
+function Section({ label, children }) {
+  if (children.length === 0) return null;
+  return (
+    <Labeled label={label}>
+      <Card>{children}</Card>
+    </Labeled>
+  );
+}
+
+/** What is planned for one day, and what could be. Closes with the id of a recipe to open, if any. */
+export default function DaySheet({ weekday }) {
+  const dispatch = useDispatch();
+  const close = useClose();
+  const changes = useChanges();
+  const catalog = useSelector(selectCatalog);
+  const queue = useSelector(selectQueue);
+  const household = useSelector(selectHousehold);
+  const planned = useSelector(selectQueuedListings);
+  const proposals = suggestMains(household, { planned, weekday, count: SUGGESTIONS });
+
+  const recipeOf = ({ recipeId, seen }) => ({ listing: listingIn(catalog, recipeId), seen });
+  const dayToggled = ({ recipeId, days }) =>
+    queueItemEdited({ recipeId, days: toggled(days, weekday) });
+
+  function plan(thunk) {
+    close();
+    changes.save(thunk, `Planned for ${weekday}`);
+  }
+
+  return (
+    <Sheet title={weekday}>
+      <Section label="Planned">
+        {plannedOn(queue, weekday).map((item) => (
+          <RecipeLine key={item.recipeId} {...recipeOf(item)} onPress={() => close(item.recipeId)}>
+            <RoundButton
+              label={`Take ${item.seen.title} off ${weekday}`}
+              glyph={X}
+              look="bare"
+              onPress={() => dispatch(dayToggled(item))}
+            />
+          </RecipeLine>
+        ))}
+      </Section>
+      <Section label="From your queue">
+        {queue
+          .filter(({ days }) => days.length === 0)
+          .map((item) => (
+            <RecipeLine
+              key={item.recipeId}
+              {...recipeOf(item)}
+              onPress={() => plan(commit(dayToggled(item)))}
+            />
+          ))}
+      </Section>
+      <Section label="Suggestions">
+        {proposals.map((proposal) => (
+          <ProposalLine
+            key={proposal.listing.id}
+            proposal={proposal}
+            onPress={() => plan(acceptProposals([proposal]))}
+          />
+        ))}
+      </Section>
+      {proposals.length === 0 && <NoMoreMains />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,77 @@
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import X from "lucide-react-native/icons/x";
+import { useState } from "react";
+import { useSelector } from "react-redux";
+import Button from "../../components/controls/Button";
+import RoundButton from "../../components/controls/RoundButton";
+import Card from "../../components/layout/Card";
+import { useClose } from "../../components/overlays/overlayContext";
+import Sheet from "../../components/overlays/Sheet";
+import { proposeWeek, replaceProposal, skipProposal } from "../../domain/suggestions";
+import { countOf } from "../../domain/wording";
+import { selectHousehold } from "../../store/household";
+import { acceptProposals, selectQueuedListings } from "../../store/queue";
+import { useChanges } from "../shared/useChanges";
+import NoMoreMains from "./NoMoreMains";
+import ProposalLine from "./ProposalLine";
+
+export default function FillWeekSheet({ weekdays }) {
+  const close = useClose();
+  const changes = useChanges();
+  const household = useSelector(selectHousehold);
+  const planned = useSelector(selectQueuedListings);
+  const [proposals, setProposals] = useState(() => proposeWeek(household, { planned, weekdays }));
+  const [hasRunOut, setRunOut] = useState(proposals.length < weekdays.length);
+  const [passedOver, setPassedOver] = useState([]);
+
+  function replace({ weekday, listing }) {
+    const passed = [...passedOver, listing];
+    const next = replaceProposal(household, { planned, proposals, weekday, passedOver: passed });
+    setRunOut(next === null);
+    // Once every main has been passed over, they come round again.
+    setPassedOver(next ? passed : []);
+    if (next) setProposals(next);
+  }
+
+  function skip({ weekday }) {
+    if (proposals.length === 1) close();
+    else setProposals(skipProposal(household, { planned, proposals, weekday }));
+  }
+
+  const dinners = countOf(proposals.length, "dinner");
+  function accept() {
+    close();
+    changes.save(acceptProposals(proposals), `Added ${dinners} to your queue`);
+  }
+
+  return (
+    <Sheet
+      title="Fill my week"
+      subtitle="Mains that fit your household's diet"
+      footer={
+        proposals.length > 0 && <Button label={`Add ${dinners} to the queue`} onPress={accept} />
+      }
+    >
+      {hasRunOut && <NoMoreMains />}
+      <Card>
+        {proposals.map((proposal) => (
+          <ProposalLine key={proposal.weekday} eyebrow={proposal.weekday} proposal={proposal}>
+            <RoundButton
+              label={`Replace ${proposal.weekday}'s dinner`}
+              glyph={RefreshCw}
+              look="bare"
+              tone="green"
+              onPress={() => replace(proposal)}
+            />
+            <RoundButton
+              label={`Skip ${proposal.weekday}`}
+              glyph={X}
+              look="bare"
+              onPress={() => skip(proposal)}
+            />
+          </ProposalLine>
+        ))}
+      </Card>
+    </Sheet>
+  );
+}

@@ -1,0 +1,57 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
+import { StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import Animated, { useAnimatedRef } from "react-native-reanimated";
+import { useSelector } from "react-redux";
+import Button from "../../components/controls/Button";
+import Page from "../../components/layout/Page";
+import { useTabClearance } from "../../components/layout/useTabClearance";
+import NothingHere from "../../components/NothingHere";
+import { selectQueue, selectQueuedChoices } from "../../store/queue";
+import { column, SPACE } from "../../theme/metrics";
+import BrowseButton from "../shared/BrowseButton";
+import { useAddToList } from "../shared/useAddToList";
+import QueueRows from "./QueueRows";
+import QueueTitle from "./QueueTitle";
+import WeekStrip from "./WeekStrip";
+
+export default function QueueScreen() {
+  const addToList = useAddToList();
+  const scroller = useAnimatedRef();
+  const paddingBottom = useTabClearance();
+  const isEmpty = useSelector((state) => selectQueue(state).length === 0);
+  const choices = useSelector(selectQueuedChoices);
+
+  return (
+    <Page>
+      <GestureHandlerRootView>
+        <Animated.ScrollView ref={scroller} contentContainerStyle={styles.content}>
+          <QueueTitle />
+          <WeekStrip />
+          {isEmpty ? (
+            <NothingHere glyph={CalendarDays} message="Queue recipes you want to try this week.">
+              <BrowseButton />
+            </NothingHere>
+          ) : (
+            <QueueRows scroller={scroller} />
+          )}
+        </Animated.ScrollView>
+      </GestureHandlerRootView>
+      <View style={[styles.foot, { paddingBottom }]}>
+        {choices.length > 0 && (
+          <Button
+            label="Add all to shopping list"
+            glyph={ShoppingBasket}
+            onPress={() => addToList(choices)}
+          />
+        )}
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...column(), paddingBottom: SPACE.snug },
+  foot: { ...column(), paddingTop: SPACE.sm },
+});

@@ -1,0 +1,63 @@
+import Check from "lucide-react-native/icons/check";
+import Plus from "lucide-react-native/icons/plus";
+import Repeat from "lucide-react-native/icons/repeat";
+import { StyleSheet } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import Badge from "../../components/Badge";
+import Touchable from "../../components/controls/Touchable";
+import Wrap from "../../components/layout/Wrap";
+import { listMismatch } from "../../domain/queue";
+import { isSwappable } from "../../domain/swaps";
+import { queueItemEdited } from "../../store/queue";
+import { selectListedRecipes } from "../../store/shopping";
+import { TOUCH_TARGET } from "../../theme/metrics";
+import { useAddToList } from "../shared/useAddToList";
+
+/** Whether the shopping list matches a queued recipe, and its swap; both can be changed here. */
+export default function RowStatus({ listing, choice }) {
+  const dispatch = useDispatch();
+  const addToList = useAddToList();
+  const recipeId = listing.id;
+  const isListed = useSelector((state) => selectListedRecipes(state).has(recipeId));
+  const mismatch = useSelector((state) => {
+    const listed = selectListedRecipes(state).get(recipeId);
+    return listed && listMismatch(listing, choice, listed);
+  });
+
+  return (
+    <Wrap tight style={styles.badges}>
+      {isListed && !mismatch ? (
+        <Badge label="On list" glyph={Check} />
+      ) : (
+        <Touchable onPress={() => addToList([{ recipeId, choice }])} style={styles.target}>
+          {mismatch ? (
+            <Badge label={`${mismatch} · Update`} tone="amber" />
+          ) : (
+            <Badge label="Add to list" glyph={Plus} tone="quiet" />
+          )}
+        </Touchable>
+      )}
+      {isSwappable(listing) && (
+        <Touchable
+          role="switch"
+          label="Use non-dairy swap"
+          checked={choice.swapped}
+          onPress={() => dispatch(queueItemEdited({ recipeId, swapped: !choice.swapped }))}
+          style={styles.target}
+        >
+          <Badge
+            label={choice.swapped ? "Non-dairy swap" : "Swap off"}
+            glyph={Repeat}
+            tone={choice.swapped ? "brown" : "quiet"}
+          />
+        </Touchable>
+      )}
+    </Wrap>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The targets are taller than the badges drawn in them.
+  badges: { minHeight: TOUCH_TARGET, rowGap: 0, marginTop: -8, marginBottom: -10 },
+  target: { minHeight: TOUCH_TARGET, maxWidth: "100%", justifyContent: "center" },
+});

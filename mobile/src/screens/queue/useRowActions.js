@@ -1,0 +1,55 @@
+import ArrowDown from "lucide-react-native/icons/arrow-down";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Star from "lucide-react-native/icons/star";
+import Trash from "lucide-react-native/icons/trash";
+import { useDispatch, useSelector } from "react-redux";
+import { queueItemMoved, removeFromQueue, selectQueue } from "../../store/queue";
+import { useChanges } from "../shared/useChanges";
+import { useFavorite } from "../shared/useFavorite";
+import { useMarkCooked } from "../shared/useMarkCooked";
+
+/** A queue row's swipe actions, and the menu that offers them and the drag without a gesture. */
+export function useRowActions(recipeId, servings) {
+  const dispatch = useDispatch();
+  const changes = useChanges();
+  const markCooked = useMarkCooked();
+  const { isFavorite, toggleFavorite } = useFavorite(recipeId);
+  const isFirst = useSelector((state) => selectQueue(state).at(0)?.recipeId === recipeId);
+  const isLast = useSelector((state) => selectQueue(state).at(-1)?.recipeId === recipeId);
+
+  const favorite = {
+    label: isFavorite ? "Unfavorite" : "Favorite",
+    glyph: Star,
+    tone: "amber",
+    onPress: () => toggleFavorite({ confirm: true }),
+  };
+  const cooked = {
+    label: "Mark Cooked",
+    glyph: CircleCheck,
+    tone: "green",
+    onPress: () => markCooked(recipeId, servings),
+  };
+  const remove = {
+    label: "Remove",
+    glyph: Trash,
+    tone: "red",
+    onPress: () => changes.remove(removeFromQueue(recipeId), "Removed from your queue"),
+  };
+  const move = (label, glyph, by) => ({
+    label,
+    glyph,
+    onPress: () => dispatch(queueItemMoved({ recipeId, by })),
+  });
+
+  return {
+    swipeActions: [favorite, cooked, remove],
+    menuItems: [
+      cooked,
+      favorite,
+      !isFirst && move("Move up", ArrowUp, -1),
+      !isLast && move("Move down", ArrowDown, 1),
+      remove,
+    ],
+  };
+}

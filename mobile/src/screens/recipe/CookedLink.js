@@ -1,0 +1,30 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import History from "lucide-react-native/icons/history";
+import { StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+import TextButton from "../../components/controls/TextButton";
+import { cookedText } from "../../domain/history";
+import { selectMealsOf } from "../../store/history";
+import { selectToday } from "../../store/today";
+import { useGoTo } from "../shared/useGoTo";
+
+export default function CookedLink({ recipeId }) {
+  const goTo = useGoTo();
+  const today = useSelector(selectToday);
+  const meals = useSelector((state) => selectMealsOf(state, recipeId));
+  if (meals.length === 0) return null;
+  return (
+    <TextButton
+      type="smallBold"
+      label={cookedText(meals, today)}
+      glyph={History}
+      endGlyph={ChevronRight}
+      onPress={() => goTo.tab("History", { recipe: recipeId })}
+      style={styles.link}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { alignSelf: "flex-start", marginVertical: -10 },
+});

@@ -1,0 +1,53 @@
+import ChefHat from "lucide-react-native/icons/chef-hat";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import { StyleSheet } from "react-native";
+import Touchable from "../../components/controls/Touchable";
+import Icon from "../../components/Icon";
+import Card from "../../components/layout/Card";
+import Text from "../../components/Text";
+import { RADIUS, SPACE } from "../../theme/metrics";
+import { useGoTo } from "../shared/useGoTo";
+import { useMarkCooked } from "../shared/useMarkCooked";
+
+function Action({ label, glyph, onPress }) {
+  return (
+    <Touchable onPress={onPress} style={styles.action}>
+      <Icon glyph={glyph} tone="brown" />
+      <Text type="smallBold" tone="brown" centered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export default function CookingActions({ recipeId: id, choice, units }) {
+  const goTo = useGoTo();
+  const markCooked = useMarkCooked();
+  return (
+    <Card padded style={styles.card}>
+      <Action
+        label="Start cooking"
+        glyph={ChefHat}
+        onPress={() => goTo.screen("Cook", { id, ...choice, units })}
+      />
+      <Action
+        label="Mark Cooked"
+        glyph={CircleCheck}
+        onPress={() => markCooked(id, choice.servings)}
+      />
+      <Action label="Notes" glyph={NotebookPen} onPress={() => goTo.screen("Note", { id })} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", padding: 0, gap: 0 },
+  action: {
+    flex: 1,
+    alignItems: "center",
+    gap: SPACE.xs,
+    paddingVertical: 10,
+    borderRadius: RADIUS.card,
+  },
+});

@@ -1,0 +1,38 @@
+import Info from "lucide-react-native/icons/info";
+import { StyleSheet, View } from "react-native";
+import SwapSwitch from "../../components/controls/SwapSwitch";
+import Notice from "../../components/Notice";
+import IngredientList from "../../components/recipe/IngredientList";
+import Text from "../../components/Text";
+import { containsText } from "../../domain/diet";
+import { ingredientLines } from "../../domain/recipeView";
+import { isSwappable } from "../../domain/swaps";
+import { SPACE } from "../../theme/metrics";
+
+export default function Ingredients({ recipe, choice, units, onChoose }) {
+  return (
+    <View style={styles.section}>
+      <Text type="section" heading={2}>
+        Ingredients
+      </Text>
+      {isSwappable(recipe) && (
+        <SwapSwitch
+          label="Use non-dairy swap"
+          isOn={choice.swapped}
+          onChange={(swapped) => onChoose({ swapped })}
+        />
+      )}
+      <IngredientList label="Ingredients" lines={ingredientLines(recipe, choice, units)} />
+      <Text type="smallBold" tone="quiet">
+        {containsText(recipe, choice.swapped)}
+      </Text>
+      {recipe.cautions?.map((caution) => (
+        <Notice key={caution} glyph={Info} message={caution} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACE.snug },
+});

@@ -1,0 +1,38 @@
+import PencilLine from "lucide-react-native/icons/pencil-line";
+import { View } from "react-native";
+import { useSelector } from "react-redux";
+import Touchable from "../../components/controls/Touchable";
+import Icon from "../../components/Icon";
+import Text from "../../components/Text";
+import { selectNote } from "../../store/notes";
+import { themedStyles } from "../../theme/appearance";
+import { RADIUS, row, SPACE } from "../../theme/metrics";
+import { useGoTo } from "../shared/useGoTo";
+
+export default function NoteCard({ recipeId }) {
+  const styles = useStyles();
+  const goTo = useGoTo();
+  const note = useSelector((state) => selectNote(state, recipeId));
+  if (!note) return null;
+  return (
+    <Touchable onPress={() => goTo.screen("Note", { id: recipeId })} style={styles.card}>
+      <View style={styles.head}>
+        <Text type="eyebrow" tone="brown">
+          My note
+        </Text>
+        <Icon glyph={PencilLine} size={16} tone="brown" />
+      </View>
+      <Text type="detail">{note.text.trim()}</Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    gap: SPACE.xs,
+    padding: 14,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.brownTint,
+  },
+  head: { ...row(SPACE.sm), justifyContent: "space-between" },
+}));

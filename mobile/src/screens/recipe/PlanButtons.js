@@ -1,0 +1,54 @@
+import CalendarMinus from "lucide-react-native/icons/calendar-minus";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import CalendarSync from "lucide-react-native/icons/calendar-sync";
+import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
+import { StyleSheet, View } from "react-native";
+import Button from "../../components/controls/Button";
+import ActionBar from "../../components/layout/ActionBar";
+import { offeredChoice, queueUpdateLabel } from "../../domain/queue";
+import { addToQueue, removeFromQueue } from "../../store/queue";
+import { SPACE } from "../../theme/metrics";
+import { useAddToList } from "../shared/useAddToList";
+import { useChanges } from "../shared/useChanges";
+
+export default function PlanButtons({ recipe, choice, queued }) {
+  const changes = useChanges();
+  const addToList = useAddToList();
+  const updateLabel = queued && queueUpdateLabel(offeredChoice(recipe, queued), choice);
+  const enqueue = (message) => changes.save(addToQueue([{ listing: recipe, choice }]), message);
+  const dequeue = () => changes.remove(removeFromQueue(recipe.id), "Removed from your queue");
+
+  return (
+    <ActionBar>
+      {updateLabel && (
+        <Button
+          look="soft"
+          label={updateLabel}
+          glyph={CalendarSync}
+          onPress={() => enqueue("Queue updated")}
+        />
+      )}
+      <View style={styles.pair}>
+        <Button
+          look="soft"
+          label={queued ? "Remove from Queue" : "Add to Queue"}
+          glyph={queued ? CalendarMinus : CalendarPlus}
+          onPress={queued ? dequeue : () => enqueue("Added to your queue")}
+          style={styles.queue}
+        />
+        <Button
+          label="Add to Shopping List"
+          glyph={ShoppingBasket}
+          onPress={() => addToList([{ recipeId: recipe.id, choice }])}
+          style={styles.list}
+        />
+      </View>
+    </ActionBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: "row", gap: SPACE.sm },
+  queue: { flex: 3 },
+  list: { flex: 4 },
+});

@@ -1,0 +1,43 @@
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import TopBar from "../../components/layout/TopBar";
+import StarButton from "../../components/recipe/StarButton";
+import { themedStyles } from "../../theme/appearance";
+import { WIDTH } from "../../theme/metrics";
+import { useFavorite } from "../shared/useFavorite";
+import { useGoTo } from "../shared/useGoTo";
+
+/** Back and the star float on the picture; once that has scrolled away the bar shows the title. */
+export default function RecipeBar({ recipe, isSolid }) {
+  const styles = useStyles();
+  const goTo = useGoTo();
+  const { top } = useSafeAreaInsets();
+  const { isFavorite, toggleFavorite } = useFavorite(recipe.id);
+  return (
+    <View style={[styles.floating, isSolid && styles.solid]}>
+      <View style={[styles.statusBarGround, { height: top }]} />
+      <TopBar title={isSolid ? recipe.title : null} onBack={goTo.back} style={styles.bar}>
+        <StarButton label="Favorite" isOn={isFavorite} onPress={toggleFavorite} />
+      </TopBar>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  floating: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    pointerEvents: "box-none",
+  },
+  solid: {
+    backgroundColor: palette.page,
+    boxShadow: `0 1px 0 ${palette.hairline}`,
+    pointerEvents: "auto",
+  },
+  // Keeps the clock readable over a picture of any color.
+  statusBarGround: { backgroundColor: palette.page, opacity: 0.7 },
+  bar: { maxWidth: WIDTH.wide },
+}));

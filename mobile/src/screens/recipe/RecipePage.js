@@ -1,0 +1,105 @@
+import { useDeferredValue, useState } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSelector } from "react-redux";
+import Page from "../../components/layout/Page";
+import RecipePicture from "../../components/recipe/RecipePicture";
+import { defaultChoice, offeredChoice } from "../../domain/queue";
+import { selectQueueItem } from "../../store/queue";
+import { selectDiet, selectUnits } from "../../store/settings";
+import { themedStyles } from "../../theme/appearance";
+import { column, RADIUS, SPACE, WIDTH } from "../../theme/metrics";
+import Ingredients from "./Ingredients";
+import PlanButtons from "./PlanButtons";
+import RecipeBar from "./RecipeBar";
+import RecipeSummary from "./RecipeSummary";
+import SizeAndUnits from "./SizeAndUnits";
+import Steps from "./Steps";
+
+const PICTURE_RATIO = 4 / 3;
+const BAR_HEIGHT = 68;
+
+export default function RecipePage({ recipe }) {
+  const { width } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  const isWide = width >= WIDTH.tablet;
+  const layouts = { wide: useWideStyles(), narrow: useNarrowStyles() };
+  const styles = isWide ? layouts.wide : layouts.narrow;
+
+  const diet = useSelector(selectDiet);
+  const defaultUnits = useSelector(selectUnits);
+  const queued = useSelector((state) => selectQueueItem(state, recipe.id));
+  const [picked, setPicked] = useState(() => queued ?? defaultChoice(recipe, diet));
+  const [units, setUnits] = useState(defaultUnits);
+  const [isPastPicture, setPastPicture] = useState(false);
+  // On a phone the lists start below the fold, so the first frame need not wait for them.
+  const showsLists = useDeferredValue(true, isWide);
+
+  const choice = offeredChoice(recipe, picked);
+  const choose = (change) => setPicked({ ...choice, ...change });
+  const pictureEnd = isWide ? SPACE.sm : width / PICTURE_RATIO - BAR_HEIGHT - top - RADIUS.dialog;
+
+  return (
+    <Page fullBleed>
+      <RecipeBar recipe={recipe} isSolid={isPastPicture} />
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setPastPicture(nativeEvent.contentOffset.y > pictureEnd)}
+        contentContainerStyle={isWide && { paddingTop: top + BAR_HEIGHT + SPACE.sm }}
+      >
+        <View style={styles.top}>
+          <RecipePicture full listing={recipe} iconSize={64} style={styles.picture} />
+          <RecipeSummary recipe={recipe} choice={choice} units={units} style={styles.summary} />
+        </View>
+        <View style={styles.lists}>
+          <View style={styles.ingredients}>
+            <SizeAndUnits
+              recipe={recipe}
+              choice={choice}
+              units={units}
+              onChoose={choose}
+              onUnits={setUnits}
+            />
+            {showsLists && (
+              <Ingredients recipe={recipe} choice={choice} units={units} onChoose={choose} />
+            )}
+          </View>
+          {showsLists && (
+            <Steps recipe={recipe} choice={choice} units={units} style={styles.steps} />
+          )}
+        </View>
+      </ScrollView>
+      <PlanButtons recipe={recipe} choice={choice} queued={queued} />
+    </Page>
+  );
+}
+
+const useNarrowStyles = themedStyles((palette) => ({
+  picture: { aspectRatio: PICTURE_RATIO },
+  summary: {
+    marginTop: -RADIUS.dialog,
+    padding: SPACE.md,
+    borderTopLeftRadius: RADIUS.dialog,
+    borderTopRightRadius: RADIUS.dialog,
+    backgroundColor: palette.page,
+  },
+  lists: { gap: SPACE.lg, paddingHorizontal: SPACE.md, paddingBottom: SPACE.xl },
+  ingredients: { gap: SPACE.md },
+}));
+
+const useWideStyles = themedStyles(() => {
+  const twoColumns = {
+    ...column(WIDTH.wide),
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: SPACE.xl,
+  };
+  return {
+    top: twoColumns,
+    picture: { width: "45%", aspectRatio: PICTURE_RATIO, borderRadius: RADIUS.dialog },
+    summary: { flex: 1 },
+    lists: { ...twoColumns, paddingVertical: SPACE.xl },
+    ingredients: { width: "45%", gap: SPACE.md },
+    steps: { flex: 1 },
+  };
+});

@@ -1,0 +1,47 @@
+import Refrigerator from "lucide-react-native/icons/refrigerator";
+import Scale from "lucide-react-native/icons/scale";
+import { View } from "react-native";
+import MenuRow from "../../components/controls/MenuRow";
+import Card from "../../components/layout/Card";
+import Notice from "../../components/Notice";
+import Text from "../../components/Text";
+import { sizeCaveat, stepText } from "../../domain/recipeView";
+import { themedStyles } from "../../theme/appearance";
+import { disc, SPACE } from "../../theme/metrics";
+
+export default function Steps({ recipe, choice, units, style }) {
+  const styles = useStyles();
+  const caveat = sizeCaveat(recipe, choice);
+  return (
+    <View style={[styles.section, style]}>
+      <Text type="section" heading={2}>
+        Steps
+      </Text>
+      {caveat && <Notice tone="brown" glyph={Scale} message={caveat} />}
+      <View role="list" aria-label="Steps" style={styles.section}>
+        {recipe.steps.map((step, index) => (
+          <View key={index} role="listitem" accessible style={styles.step}>
+            <View style={styles.number}>
+              <Text type="cardTitle" tone="onGreenFill" maxFontSizeMultiplier={1.4}>
+                {index + 1}
+              </Text>
+            </View>
+            <Text style={styles.words}>{stepText(step, choice, units)}</Text>
+          </View>
+        ))}
+      </View>
+      {recipe.keeping && (
+        <Card>
+          <MenuRow glyph={Refrigerator} label="Keeping" detail={recipe.keeping} />
+        </Card>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  section: { gap: SPACE.md },
+  step: { flexDirection: "row", gap: SPACE.snug },
+  number: { ...disc(30), backgroundColor: palette.greenFill },
+  words: { flex: 1, paddingTop: 3 },
+}));

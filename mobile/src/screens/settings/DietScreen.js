@@ -1,0 +1,38 @@
+import { useSelector } from "react-redux";
+import Labeled from "../../components/layout/Labeled";
+import Text from "../../components/Text";
+import { fitsDiet, suitsOnlyWithSwap } from "../../domain/diet";
+import { countOf, withCommas } from "../../domain/wording";
+import { selectCatalog } from "../../store/catalog";
+import { selectDiet } from "../../store/settings";
+import AvoidChoices from "../shared/AvoidChoices";
+import DietChoices from "../shared/DietChoices";
+import SubPage from "../shared/SubPage";
+
+const countWhere = (matches) => (state) =>
+  selectCatalog(state).listings.filter((listing) => matches(listing, selectDiet(state))).length;
+
+const selectFittingCount = countWhere(fitsDiet);
+const selectSwapOnlyCount = countWhere(suitsOnlyWithSwap);
+
+export default function DietScreen() {
+  const fitting = useSelector(selectFittingCount);
+  const { listings } = useSelector(selectCatalog);
+  return (
+    <SubPage title="Household diet">
+      <Text type="detail" tone="quiet">
+        Browse and suggestions keep to this diet. Anywhere else, a recipe that conflicts with it
+        says so.
+      </Text>
+      <Labeled label="Free of">
+        <DietChoices selectExtras={selectSwapOnlyCount} />
+      </Labeled>
+      <Labeled label="Ingredients to avoid">
+        <AvoidChoices />
+      </Labeled>
+      <Text type="cardTitle" tone="green" aria-live="polite">
+        {withCommas(fitting)} of {countOf(listings.length, "recipe")} fit your household.
+      </Text>
+    </SubPage>
+  );
+}

@@ -1,0 +1,68 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import { memo, useRef } from "react";
+import { Platform, StyleSheet, useWindowDimensions } from "react-native";
+import { useSelector } from "react-redux";
+import RecipeCard from "../../components/recipe/RecipeCard";
+import { selectDiet } from "../../store/settings";
+import { SPACE, WIDTH } from "../../theme/metrics";
+import { useFavorite } from "./useFavorite";
+import { useGoTo } from "./useGoTo";
+
+const CARD_MARGIN = SPACE.snug / 2;
+const LEAST_COLUMN_WIDTH = { phone: 160, tablet: 240 };
+// Left on, the list would chase its first card down the page whenever a search is cleared.
+const STAY_PUT = { disabled: true };
+// A browser also counts the scroll that fewer results cause, and would end the typing.
+const KEYBOARD_DISMISSAL = Platform.OS === "web" ? "none" : "on-drag";
+
+const GridCard = memo(function GridCard({ listing, matchedFood }) {
+  const diet = useSelector(selectDiet);
+  const { isFavorite, toggleFavorite } = useFavorite(listing.id);
+  const goTo = useGoTo();
+  return (
+    <RecipeCard
+      listing={listing}
+      diet={diet}
+      matchedFood={matchedFood}
+      isFavorite={isFavorite}
+      onOpen={() => goTo.recipe(listing.id)}
+      onStar={toggleFavorite}
+    />
+  );
+});
+
+const renderResult = ({ item }) => <GridCard {...item} />;
+const keyOfResult = ({ listing }) => listing.id;
+
+/** Cards for `results`, each `{listing, matchedFood}`, in as many columns as fit. */
+export default function RecipeGrid({ results, header, whenEmpty, clearance }) {
+  const list = useRef(null);
+  useScrollToTop(list);
+  const { width, fontScale } = useWindowDimensions();
+  const gridWidth = Math.min(width, WIDTH.wide);
+  const columnWidth = LEAST_COLUMN_WIDTH[width < WIDTH.tablet ? "phone" : "tablet"];
+  const columns = Math.max(1, Math.floor(gridWidth / (columnWidth * Math.max(1, fontScale))));
+  const paddingHorizontal = (width - gridWidth) / 2 + SPACE.md - CARD_MARGIN;
+
+  return (
+    <FlashList
+      ref={list}
+      data={results}
+      renderItem={renderResult}
+      keyExtractor={keyOfResult}
+      numColumns={columns}
+      maintainVisibleContentPosition={STAY_PUT}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={whenEmpty}
+      contentContainerStyle={{ paddingHorizontal, paddingBottom: clearance }}
+      keyboardDismissMode={KEYBOARD_DISMISSAL}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: CARD_MARGIN },
+});

@@ -1,0 +1,4 @@
+export const UNIT_OPTIONS = [
+  ["us", "US"],
+  ["metric", "Metric"],
+];

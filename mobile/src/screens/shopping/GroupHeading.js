@@ -1,0 +1,63 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import House from "lucide-react-native/icons/house";
+import { StyleSheet, View } from "react-native";
+import Touchable from "../../components/controls/Touchable";
+import Icon from "../../components/Icon";
+import Text from "../../components/Text";
+import { row, SPACE, TOUCH_TARGET } from "../../theme/metrics";
+import { glyphOfAisle } from "./aisleGlyphs";
+import RecipeHeading from "./RecipeHeading";
+
+function Words({ glyph, title, count }) {
+  return (
+    <>
+      <Icon glyph={glyph} size={17} tone="brown" />
+      <Text type="eyebrow" tone="brown" heading={2} style={styles.title}>
+        {title}
+      </Text>
+      <Text type="smallBold" tone="quiet">
+        {count}
+      </Text>
+    </>
+  );
+}
+
+export default function GroupHeading({
+  title,
+  was,
+  recipeId,
+  isPantry,
+  left,
+  isOpen,
+  onOpenChange,
+}) {
+  if (recipeId) return <RecipeHeading recipeId={recipeId} title={title} was={was} />;
+  if (isPantry) {
+    return (
+      <Touchable
+        aria-expanded={isOpen}
+        onPress={() => onOpenChange(!isOpen)}
+        style={styles.heading}
+      >
+        <Words glyph={House} title={title} count={left > 0 ? `${left} to check` : "Done"} />
+        <Icon glyph={isOpen ? ChevronUp : ChevronDown} size={18} tone="quiet" />
+      </Touchable>
+    );
+  }
+  return (
+    <View style={styles.heading}>
+      <Words glyph={glyphOfAisle(title)} title={title} count={left > 0 ? `${left} left` : "Done"} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    ...row(SPACE.sm),
+    minHeight: TOUCH_TARGET,
+    paddingTop: SPACE.sm,
+    paddingHorizontal: 2,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,78 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import ListChecks from "lucide-react-native/icons/list-checks";
+import Mail from "lucide-react-native/icons/mail";
+import Share from "lucide-react-native/icons/share";
+import Trash from "lucide-react-native/icons/trash";
+import { useSelector, useStore } from "react-redux";
+import RoundButton from "../../components/controls/RoundButton";
+import Dialog from "../../components/overlays/Dialog";
+import { usePresent } from "../../components/overlays/overlayContext";
+import { showToast } from "../../components/overlays/showToast";
+import { useMenu } from "../../components/overlays/useMenu";
+import { listAsText, mailtoLink } from "../../domain/shopping/mail";
+import { openLink } from "../../services/links";
+import { selectShoppingView, selectUnits } from "../../store/settings";
+import { removeListItems, selectListGroups, selectListItems } from "../../store/shopping";
+import { offerFile } from "../shared/handOff";
+import { useChanges } from "../shared/useChanges";
+
+const CLEAR_ALL = {
+  glyph: Trash,
+  title: "Clear the whole list?",
+  message: "Every item goes, checked or not. Your queue stays as it is.",
+  yes: "Clear all",
+  no: "Cancel",
+  isDestructive: true,
+};
+
+const isChecked = (item) => item.checked;
+
+export default function ListMenu() {
+  const store = useStore();
+  const showMenu = useMenu();
+  const present = usePresent();
+  const changes = useChanges();
+  const isEmpty = useSelector((state) => selectListItems(state).length === 0);
+  if (isEmpty) return null;
+
+  function listText() {
+    const state = store.getState();
+    return listAsText(selectListGroups(state), {
+      view: selectShoppingView(state),
+      units: selectUnits(state),
+    });
+  }
+
+  const share = () => offerFile({ name: "shopping-list.txt", text: listText() });
+
+  async function mail() {
+    if (!(await openLink(mailtoLink(listText())))) share();
+  }
+
+  function clearChecked() {
+    if (selectListItems(store.getState()).some(isChecked)) {
+      changes.remove(removeListItems(isChecked), "Checked items cleared");
+    } else {
+      showToast("Nothing is checked yet");
+    }
+  }
+
+  async function clearAll() {
+    const everything = removeListItems(() => true);
+    if (await present(Dialog, CLEAR_ALL)) changes.remove(everything, "List cleared");
+  }
+
+  const items = [
+    { label: "E-mail", glyph: Mail, onPress: mail },
+    { label: "Share", glyph: Share, onPress: share },
+    { label: "Clear checked", glyph: ListChecks, onPress: clearChecked },
+    { label: "Clear all", glyph: Trash, tone: "red", onPress: clearAll },
+  ];
+  return (
+    <RoundButton
+      label="List menu"
+      glyph={Ellipsis}
+      onPress={() => showMenu({ title: "Shopping list", items })}
+    />
+  );
+}

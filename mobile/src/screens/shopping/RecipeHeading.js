@@ -1,0 +1,60 @@
+import BookOpen from "lucide-react-native/icons/book-open";
+import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import Trash from "lucide-react-native/icons/trash";
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+import RoundButton from "../../components/controls/RoundButton";
+import { useMenu } from "../../components/overlays/useMenu";
+import RecipePicture from "../../components/recipe/RecipePicture";
+import Text from "../../components/Text";
+import { selectListing } from "../../store/catalog";
+import { ofRecipe } from "../../store/recordList";
+import { removeListItems } from "../../store/shopping";
+import { disc, row, SPACE } from "../../theme/metrics";
+import { useChanges } from "../shared/useChanges";
+import { useGoTo } from "../shared/useGoTo";
+
+export default function RecipeHeading({ recipeId, title, was }) {
+  const goTo = useGoTo();
+  const showMenu = useMenu();
+  const changes = useChanges();
+  const listing = useSelector((state) => selectListing(state, recipeId));
+  const items = [
+    { label: "Open recipe", glyph: BookOpen, onPress: () => goTo.recipe(recipeId) },
+    {
+      label: "Remove recipe from list",
+      glyph: Trash,
+      tone: "red",
+      onPress: () =>
+        changes.remove(removeListItems(ofRecipe(recipeId)), "Recipe removed from your list"),
+    },
+  ];
+
+  return (
+    <View style={styles.heading}>
+      <RecipePicture listing={listing} iconSize={10} style={styles.picture} />
+      <View style={styles.words}>
+        <Text type="cardTitle" tone="brown" heading={2}>
+          {title}
+        </Text>
+        {was && (
+          <Text type="small" tone="quiet">
+            {was}
+          </Text>
+        )}
+      </View>
+      <RoundButton
+        label={`Actions for ${title}`}
+        glyph={EllipsisVertical}
+        look="bare"
+        onPress={() => showMenu({ title, subtitle: was, items })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { ...row(SPACE.sm), paddingTop: SPACE.snug, paddingBottom: 2 },
+  picture: disc(32),
+  words: { flex: 1 },
+});

@@ -1,0 +1,63 @@
+import { useState } from "react";
+import { FlatList, StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+import { useTabClearance } from "../../components/layout/useTabClearance";
+import { groupList, isRowChecked } from "../../domain/shopping/groups";
+import { selectListItems, selectListLayout } from "../../store/shopping";
+import { column } from "../../theme/metrics";
+import ChangedRecipes from "./ChangedRecipes";
+import GroupHeading from "./GroupHeading";
+import ListRow from "./ListRow";
+import { useSinkingChecks } from "./useSinkingChecks";
+
+function linesOf({ key, rows, ...group }, isPantryOpen) {
+  const left = rows.filter((row) => !isRowChecked(row)).length;
+  const shown = group.isPantry && !isPantryOpen ? [] : rows;
+  return [
+    { key, heading: { ...group, left } },
+    ...shown.map(({ key, items }, index) => ({
+      key,
+      row: {
+        items,
+        namesRecipes: group.recipeId === undefined,
+        isAtHome: group.isPantry,
+        isFirst: index === 0,
+        isLast: index === rows.length - 1,
+      },
+    })),
+  ];
+}
+
+export default function ShoppingList({ whenEmpty }) {
+  const paddingBottom = useTabClearance();
+  const items = useSelector(selectListItems);
+  const layout = useSelector(selectListLayout);
+  const { setChecked, hasSunk } = useSinkingChecks();
+  const [isPantryOpen, setPantryOpen] = useState(false);
+  const lines = groupList(items, { ...layout, hasSunk }).flatMap((group) =>
+    linesOf(group, isPantryOpen),
+  );
+
+  const renderLine = ({ item: { heading, row } }) =>
+    heading ? (
+      <GroupHeading {...heading} isOpen={isPantryOpen} onOpenChange={setPantryOpen} />
+    ) : (
+      <ListRow {...row} onCheck={setChecked} />
+    );
+
+  return (
+    <FlatList
+      data={lines}
+      renderItem={renderLine}
+      initialNumToRender={12}
+      windowSize={7}
+      ListHeaderComponent={ChangedRecipes}
+      ListEmptyComponent={whenEmpty}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: column(),
+});

@@ -1,0 +1,40 @@
+import { useEffect, useState } from "react";
+import { LayoutAnimation } from "react-native";
+import { useDispatch } from "react-redux";
+import { tapLightly } from "../../services/haptics";
+import { checkItems } from "../../store/shopping";
+import { motionMs } from "../../theme/motion";
+
+const PAUSE_MS = 900;
+const SINK_MS = 220;
+
+/**
+ * A tap is stored at once, but rows hold their places until the tapping pauses, so that nothing
+ * slides under the thumb and a wrong tap can be taken back where it was made.
+ */
+export function useSinkingChecks() {
+  const dispatch = useDispatch();
+  // By item id, whether it was checked before the taps.
+  const [held, setHeld] = useState(null);
+
+  useEffect(() => {
+    if (held === null) return undefined;
+    const timer = setTimeout(() => {
+      LayoutAnimation.configureNext({
+        duration: motionMs(SINK_MS),
+        update: { type: "easeInEaseOut" },
+      });
+      setHeld(null);
+    }, PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [held]);
+
+  function setChecked(items, checked) {
+    tapLightly();
+    const places = Object.fromEntries(items.map((item) => [item.id, item.checked]));
+    setHeld((earlier) => ({ ...places, ...earlier }));
+    dispatch(checkItems(Object.keys(places), checked));
+  }
+
+  return { setChecked, hasSunk: (item) => held?.[item.id] ?? item.checked };
+}

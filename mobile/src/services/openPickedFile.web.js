@@ -1,0 +1,1 @@
+export const openPickedFile = (asset) => asset.file;

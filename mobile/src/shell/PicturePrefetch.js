@@ -1,0 +1,38 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { Image } from "expo-image";
+import { useEffect, useRef } from "react";
+import { useSelector } from "react-redux";
+import { listingIn } from "../domain/catalog";
+import { selectCatalog } from "../store/catalog";
+import { selectFavorites } from "../store/favorites";
+import { selectQueue } from "../store/queue";
+
+// The pictures on screen go first.
+const HEAD_START_MS = 1000;
+
+const selectWantedPictures = createSelector(
+  [selectQueue, selectFavorites, selectCatalog],
+  (queue, favorites, catalog) =>
+    [...queue, ...favorites]
+      .map(({ recipeId }) => listingIn(catalog, recipeId))
+      .flatMap((listing) => [listing?.thumbnailUrl, listing?.imageUrl])
+      .filter(Boolean),
+);
+
+/** Fetches the pictures of queued and favorite recipes ahead, so that they show offline. */
+export default function PicturePrefetch() {
+  const urls = useSelector(selectWantedPictures);
+  const requested = useRef(new Set());
+
+  useEffect(() => {
+    async function fetchOnce(url) {
+      if (requested.current.has(url)) return;
+      requested.current.add(url);
+      if (!(await Image.prefetch(url, "disk"))) requested.current.delete(url);
+    }
+    const timer = setTimeout(() => urls.forEach(fetchOnce), HEAD_START_MS);
+    return () => clearTimeout(timer);
+  }, [urls]);
+
+  return null;
+}

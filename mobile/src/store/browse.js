@@ -1,0 +1,67 @@
+import { createSelector, createSlice } from "@reduxjs/toolkit";
+import { countActive, dietChips, filterChips } from "../domain/filterChips";
+import {
+  countSwapExtras,
+  findRecipes,
+  helpfulRemovals,
+  NO_FILTERS,
+  orderListings,
+} from "../domain/filters";
+import { selectCatalog } from "./catalog";
+import { selectFavoriteIds } from "./favorites";
+import { selectDiet, selectSeason } from "./settings";
+
+// Not stored: only the household's diet, which is a setting, outlasts a restart.
+export const browseSlice = createSlice({
+  name: "browse",
+  initialState: { query: "", order: "season", filters: NO_FILTERS },
+  reducers: {
+    queryTyped(browse, { payload }) {
+      browse.query = payload;
+    },
+    orderChosen(browse, { payload }) {
+      browse.order = payload;
+    },
+    filtersChanged(browse, { payload }) {
+      Object.assign(browse.filters, payload);
+    },
+  },
+});
+
+export const { queryTyped, orderChosen, filtersChanged } = browseSlice.actions;
+
+export const selectQuery = (state) => state.browse.query;
+export const selectOrder = (state) => state.browse.order;
+export const selectFilters = (state) => state.browse.filters;
+
+const selectOrderedListings = createSelector(
+  [(state) => selectCatalog(state).listings, selectOrder, selectSeason],
+  orderListings,
+);
+
+const selectCriteria = createSelector(
+  [
+    selectQuery,
+    selectFilters,
+    selectDiet,
+    // Tapping a star must not rebuild the results unless they depend on it.
+    (state) => (selectFilters(state).favoritesOnly ? selectFavoriteIds(state) : null),
+  ],
+  (query, filters, diet, favoriteIds) => ({ query, filters, diet, favoriteIds }),
+);
+
+const fromCriteria = (derive) => createSelector([selectOrderedListings, selectCriteria], derive);
+
+export const selectResults = fromCriteria(findRecipes);
+export const selectSwapExtras = fromCriteria(countSwapExtras);
+export const selectHelpfulRemovals = fromCriteria(helpfulRemovals);
+
+export const selectDietChips = createSelector([selectDiet], dietChips);
+
+export const selectFilterChips = createSelector(
+  [selectFilters, (state) => selectCatalog(state).authors],
+  filterChips,
+);
+
+export const selectActiveCount = (state) =>
+  countActive([...selectDietChips(state), ...selectFilterChips(state)]);

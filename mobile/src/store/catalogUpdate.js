@@ -1,0 +1,51 @@
+import { readCatalog } from "@arrowroot/recipe-rules";
+import { manifestShape } from "@arrowroot/recipe-rules/catalogShape";
+import * as v from "valibot";
+import { CatalogFailure, isCheckDue } from "../domain/catalogUpdates";
+import { catalogApplied, checkEnded, checkStarted, selectCatalog, selectCheck } from "./catalog";
+import { storeCatalog } from "./persistence/storedCatalog";
+import { selectSettings, settingsChanged } from "./settings";
+
+const applyNewerCatalog = () => async (dispatch, getState, services) => {
+  const manifest = await services.api.fetchManifest();
+  if (!v.is(manifestShape, manifest)) throw new CatalogFailure("malformed");
+  if (manifest.version <= (selectCatalog(getState())?.meta.version ?? 0)) return "current";
+
+  const download = await services.api.fetchCatalog(manifest.version);
+  const { problems, catalog } = readCatalog(download, manifest);
+  if (problems.length > 0) throw new CatalogFailure("invalid", { cause: problems });
+  dispatch(catalogApplied({ catalog: await storeCatalog(services, catalog, manifest) }));
+  return "updated";
+};
+
+/**
+ * Looks for a newer catalog if a check is due or the cook `asked` for one. Resolves to "updated",
+ * "current", "failed" or "skipped".
+ */
+export const checkForUpdates =
+  ({ asked = false } = {}) =>
+  async (dispatch, getState, { now, isKnownOffline }) => {
+    const state = getState();
+    const isNeeded = asked || selectCatalog(state) === null;
+    if (selectCheck(state) === "running") return "skipped";
+    if (!isNeeded && !isCheckDue(selectSettings(state).lastCheckedAt, now())) return "skipped";
+
+    dispatch(checkStarted());
+    // A needed check goes ahead regardless: the host may be on this very machine.
+    const isOffline = await isKnownOffline();
+    if (isOffline && !isNeeded) {
+      dispatch(checkEnded({ failure: null }));
+      return "skipped";
+    }
+    try {
+      const outcome = await dispatch(applyNewerCatalog());
+      dispatch(checkEnded({ failure: null }));
+      return outcome;
+    } catch (error) {
+      dispatch(checkEnded({ failure: isOffline ? "offline" : (error.kind ?? "invalid") }));
+      return "failed";
+    } finally {
+      // Noted only now, so that a check cut short by closing the app is tried again.
+      dispatch(settingsChanged({ lastCheckedAt: now().toISOString() }));
+    }
+  };

@@ -1,0 +1,102 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { weekFrom } from "../domain/calendar";
+import { listingIn } from "../domain/catalog";
+import { moved, sortedBy, unique } from "../domain/collections";
+import { defaultChoice, offeredChoice, sortedByDay } from "../domain/queue";
+import { seenOf } from "../domain/recipeChanges";
+import { selectCatalog } from "./catalog";
+import { changeWhere, createRecordList, ofRecipe } from "./recordList";
+import { commit, removeRecords } from "./saving";
+import { selectDiet } from "./settings";
+import { selectToday } from "./today";
+
+/** A recipe that is queued already keeps its place and its days. */
+function enqueue(queue, item) {
+  const queued = queue.find(ofRecipe(item.recipeId));
+  if (!queued) return [...queue, item];
+  const { servings, swapped } = item;
+  const days = unique([...queued.days, ...item.days]);
+  return changeWhere(queue, ofRecipe(item.recipeId), { servings, swapped, days });
+}
+
+const numbered = (queue) =>
+  queue.every(({ position }, index) => position === index)
+    ? queue
+    : queue.map((item, position) => (item.position === position ? item : { ...item, position }));
+
+export const queueSlice = createRecordList(
+  "queue",
+  {
+    recipesQueued: (queue, items) => items.reduce(enqueue, queue),
+    queueItemEdited: (queue, change) => changeWhere(queue, ofRecipe(change.recipeId), change),
+    queueReordered: (queue, recipeIds) =>
+      sortedBy(queue, ({ recipeId }) =>
+        recipeIds.includes(recipeId) ? recipeIds.indexOf(recipeId) : Infinity,
+      ),
+    queueItemMoved: (queue, { recipeId, by }) => {
+      const from = queue.findIndex(ofRecipe(recipeId));
+      return from < 0 ? queue : moved(queue, from, Math.max(0, from + by));
+    },
+    queueSortedByDay: sortedByDay,
+  },
+  numbered,
+);
+
+export const { queueItemEdited, queueItemMoved, queueReordered, queueSortedByDay } =
+  queueSlice.actions;
+
+export const selectQueue = (state) => state.queue;
+export const selectQueueItem = (state, recipeId) => state.queue.find(ofRecipe(recipeId));
+export const selectWeek = createSelector([selectToday], weekFrom);
+
+/** The listings of the queued recipes that the catalog still has. */
+export const selectQueuedListings = createSelector([selectQueue, selectCatalog], (queue, catalog) =>
+  queue.map(({ recipeId }) => listingIn(catalog, recipeId)).filter(Boolean),
+);
+
+/** `{recipeId, choice}` for each of those. */
+export const selectQueuedChoices = createSelector(
+  [selectQueuedListings, selectQueue],
+  (listings, queue) =>
+    listings.map((listing) => ({
+      recipeId: listing.id,
+      choice: offeredChoice(listing, queue.find(ofRecipe(listing.id))),
+    })),
+);
+
+/** Queues each `{listing, choice, days}`, or updates its entry. */
+export const addToQueue =
+  (additions) =>
+  (dispatch, getState, { now, newId }) => {
+    const items = additions.map(({ listing, choice, days = [] }) => ({
+      id: newId(),
+      recipeId: listing.id,
+      seen: seenOf(listing),
+      ...choice,
+      days,
+      addedAt: now().toISOString(),
+    }));
+    return dispatch(commit(queueSlice.actions.recipesQueued(items)));
+  };
+
+/** Queues each `{listing, weekday}` at its own size, with the swap if the household needs it. */
+export const acceptProposals = (proposals) => (dispatch, getState) => {
+  const diet = selectDiet(getState());
+  const additions = proposals.map(({ listing, weekday }) => ({
+    listing,
+    choice: defaultChoice(listing, diet),
+    days: [weekday],
+  }));
+  return dispatch(addToQueue(additions));
+};
+
+export const queueAgain = (listing, servings) => (dispatch, getState) => {
+  const usual =
+    selectQueueItem(getState(), listing.id) ?? defaultChoice(listing, selectDiet(getState()));
+  const choice = offeredChoice(listing, { ...usual, servings });
+  return dispatch(addToQueue([{ listing, choice }]));
+};
+
+export const removeFromQueue = (recipeId) => removeRecords("queue", ofRecipe(recipeId));
+
+export const clearQueue = () => removeRecords("queue", () => true);

@@ -1,0 +1,48 @@
+import { foldText } from "@arrowroot/recipe-rules/foldText";
+import { createSelector, createSlice, isAnyOf } from "@reduxjs/toolkit";
+import { seasonOn } from "../domain/calendar";
+import { toggled } from "../domain/collections";
+import { DEFAULT_SETTINGS } from "../domain/records";
+import { catalogApplied } from "./catalog";
+import { recordsReplaced, storageLoaded } from "./events";
+import { selectToday } from "./today";
+
+export const settingsSlice = createSlice({
+  name: "settings",
+  initialState: DEFAULT_SETTINGS,
+  reducers: {
+    settingsChanged(settings, { payload }) {
+      Object.assign(settings, payload);
+    },
+    dietChanged(settings, { payload }) {
+      Object.assign(settings.diet, payload);
+    },
+    pantryToggled(settings, { payload: name }) {
+      const kept = settings.pantry.find((each) => foldText(each) === foldText(name));
+      settings.pantry = toggled(settings.pantry, kept ?? name);
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(catalogApplied, (settings, { payload }) => {
+        settings.catalogVersion = payload.catalog.meta.version;
+      })
+      .addMatcher(
+        isAnyOf(storageLoaded, recordsReplaced),
+        (settings, { payload }) => payload.records.settings ?? settings,
+      ),
+});
+
+export const { settingsChanged, dietChanged } = settingsSlice.actions;
+
+export const selectSettings = (state) => state.settings;
+export const selectUnits = (state) => state.settings.units;
+export const selectAppearance = (state) => state.settings.appearance;
+export const selectDiet = (state) => state.settings.diet;
+export const selectPantry = (state) => state.settings.pantry;
+export const selectAisleOrder = (state) => state.settings.aisleOrder;
+export const selectShoppingView = (state) => state.settings.shoppingView;
+export const selectSeason = createSelector(
+  [selectToday, (state) => state.settings.hemisphere],
+  seasonOn,
+);

@@ -1,0 +1,27 @@
+import { useEffect, useRef, useState } from "react";
+import { AccessibilityInfo, Animated } from "react-native";
+
+const GLIDE_MS = 160;
+
+let isMotionReduced = false;
+const noteMotionSetting = (isReduced) => {
+  isMotionReduced = isReduced;
+};
+AccessibilityInfo.isReduceMotionEnabled().then(noteMotionSetting);
+AccessibilityInfo.addEventListener("reduceMotionChanged", noteMotionSetting);
+
+/** A duration, or none for someone who has asked for less motion. */
+export const motionMs = (milliseconds) => (isMotionReduced ? 0 : milliseconds);
+
+/** An animated number that glides to `target` whenever that changes. */
+export function useGlide(target) {
+  const [value] = useState(() => new Animated.Value(target));
+  const lastTarget = useRef(target);
+  useEffect(() => {
+    if (lastTarget.current === target) return;
+    lastTarget.current = target;
+    const timing = { toValue: target, duration: motionMs(GLIDE_MS), useNativeDriver: false };
+    Animated.timing(value, timing).start();
+  }, [value, target]);
+  return value;
+}
