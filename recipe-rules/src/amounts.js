@@ -5,6 +5,7 @@ import { isCounted, placeOfUnit, unitFacts } from "./units.js";
 
 const EIGHTHS = ["", "⅛", "¼", "⅜", "½", "⅝", "¾", "⅞"];
 const EIGHTH = 0.125;
+const PINCH = "a pinch";
 // JSON cannot hold a third. Cutting the stray digits off lets thirds add up to wholes and ties.
 const TRUSTED_DECIMALS = 9;
 
@@ -75,7 +76,8 @@ export function shortfall(needed, had) {
   return gap.gt(0) ? { missing: rest, left: [] } : { missing: null, left: [rest] };
 }
 
-function fractionText(number) {
+/** A whole number of eighths as a cook writes it: "1 ½". */
+export function fractionText(number) {
   const whole = Math.floor(number);
   return [whole, EIGHTHS[(number - whole) / EIGHTH]].filter(Boolean).join(" ");
 }
@@ -86,8 +88,8 @@ function measureText(number, unit) {
 }
 
 function equivalentText(number, unit) {
-  const isQuarters = ({ per }) => Number.isInteger((number * 4) / per);
-  const tidier = unitFacts(unit).tidier?.find((each) => number >= each.from && isQuarters(each));
+  const fits = ({ per, from, step }) => number >= from && number % (per * step) === 0;
+  const tidier = unitFacts(unit).tidier?.find(fits);
   return tidier ? ` (${measureText(number / tidier.per, tidier.unit)})` : "";
 }
 
@@ -96,7 +98,7 @@ function showMeasure(value, unit) {
   const isTiny = trusted(value).lt(metric ? 0.5 : EIGHTH);
   if (smaller && (metric || isTiny)) return showMeasure(value.times(smaller.per), smaller.unit);
   if (isTiny) {
-    const text = unit === "tsp" ? "a pinch" : `less than ${measureText(metric ? 1 : EIGHTH, unit)}`;
+    const text = unit === "tsp" ? PINCH : `less than ${measureText(metric ? 1 : EIGHTH, unit)}`;
     return { text, qty: null, unit };
   }
   const metricStep = trusted(value).lt(100) ? 1 : 5;
@@ -114,7 +116,8 @@ export function showAmount({ qty, unitUS, qtyMetric, unitMetric }, system) {
   }
   if (qty === null) return { text: "", qty: null, unit: null };
   const shown = showMeasure(exact(qty), unitUS);
-  return system === "metric" && unitUS !== null ? { ...shown, text: `${shown.text} (US)` } : shown;
+  const isUSMeasure = !isCounted(unitUS) && shown.text !== PINCH;
+  return system === "metric" && isUSMeasure ? { ...shown, text: `${shown.text} (US)` } : shown;
 }
 
 /** The food's name as it follows the amount: "1 onion", "1 ½ onions", "1 lb carrots". */

@@ -1,11 +1,13 @@
 // The published catalog. Every `optional` field may be absent, and unknown fields are ignored, so
 // an old install still takes a newer catalog.
 import * as v from "valibot";
+import { standardUnit } from "./units.js";
 import { COURSES, FREE_OF_FLAGS, INTEGRITY_FLAGS, SEASONS } from "./vocabulary.js";
 
 const text = v.pipe(v.string(), v.regex(/\S/, "Must not be empty"));
 const wholeNumber = (least) => v.pipe(v.number(), v.safeInteger(), v.minValue(least));
 const quantity = v.nullable(v.pipe(v.number(), v.finite(), v.gtValue(0)));
+const unit = v.nullable(v.pipe(text, v.transform(standardUnit)));
 const moment = v.pipe(
   v.string(),
   v.check((value) => !Number.isNaN(Date.parse(value)), "Must be an ISO date and time"),
@@ -16,9 +18,9 @@ const optional = v.nullish;
 const measuredFood = {
   name: text,
   qty: quantity,
-  unitUS: v.nullable(text),
+  unitUS: unit,
   qtyMetric: quantity,
-  unitMetric: v.nullable(text),
+  unitMetric: unit,
   aisle: text,
   plural: optional(text),
   buyingNote: optional(text),

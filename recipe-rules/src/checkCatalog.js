@@ -88,8 +88,8 @@ function countProblems({ recipes }, { recipeCount }) {
 }
 
 /**
- * Gives {problems, catalog}: the catalog without its unknown fields, or null if it has any problem.
- * A problem is {path, message}, with a path such as "catalog.recipes.3.ingredients.0.name". The
+ * Gives {problems, catalog}: the catalog with standard units and no unknown fields, or null if it
+ * has any problem. A problem is {path, message}, with a path such as "catalog.recipes.3.title". The
  * rules are judged only once the shapes are right.
  */
 export function readCatalog(catalog, manifest) {

@@ -17,11 +17,19 @@ const STEM_RULES = [
   [/(.[^s])s$/, "$1"],
 ];
 
-function stemOf(word) {
+function workOutStem(word) {
   const folded = word === "&" ? "and" : foldText(word);
   if (IRREGULAR_STEMS.has(folded)) return IRREGULAR_STEMS.get(folded);
   const rule = STEM_RULES.find(([ending]) => ending.test(folded));
   return rule ? folded.replace(...rule) : folded;
+}
+
+// A catalog repeats a few thousand words a great many times.
+const knownStems = new Map();
+
+function stemOf(word) {
+  if (!knownStems.has(word)) knownStems.set(word, workOutStem(word));
+  return knownStems.get(word);
 }
 
 function wordsOf(text) {

@@ -1,24 +1,34 @@
 /**
  * `plural`: the spelling from 2 up; abbreviations have none.
+ * `spellings`: other ways to write it, each of which may also take an s.
  * `smaller`: the unit to step down to, and how many of it make one of this.
- * `tidier`: the unit of an exact equivalent, offered from `from` of this unit up.
+ * `tidier`: the unit of an equivalent, offered from `from` of this unit up, in whole `step`s.
  */
 export const UNITS = new Map(
   Object.entries({
-    cup: { plural: "cups", smaller: { unit: "tbsp", per: 16 } },
-    tbsp: { smaller: { unit: "tsp", per: 3 }, tidier: [{ unit: "cup", per: 16, from: 12 }] },
+    cup: { plural: "cups", spellings: ["c"], smaller: { unit: "tbsp", per: 16 } },
+    tbsp: {
+      spellings: ["tablespoon", "tbs", "tbl", "tblsp"],
+      smaller: { unit: "tsp", per: 3 },
+      tidier: [{ unit: "cup", per: 16, from: 12, step: 0.25 }],
+    },
     tsp: {
+      spellings: ["teaspoon"],
       tidier: [
-        { unit: "cup", per: 48, from: 12 },
-        { unit: "tbsp", per: 3, from: 6 },
+        { unit: "cup", per: 48, from: 12, step: 0.25 },
+        { unit: "tbsp", per: 3, from: 6, step: 0.25 },
       ],
     },
-    lb: { smaller: { unit: "oz", per: 16 } },
-    oz: { tidier: [{ unit: "lb", per: 16, from: 16 }] },
-    g: { metric: true },
-    ml: { metric: true },
-    kg: { metric: true, smaller: { unit: "g", per: 1000 } },
-    l: { metric: true, smaller: { unit: "ml", per: 1000 } },
+    lb: { spellings: ["pound"], smaller: { unit: "oz", per: 16 } },
+    oz: { spellings: ["ounce"], tidier: [{ unit: "lb", per: 16, from: 16, step: 1 }] },
+    g: { metric: true, spellings: ["gram", "gramme"] },
+    ml: { metric: true, spellings: ["milliliter", "millilitre"] },
+    kg: {
+      metric: true,
+      spellings: ["kilo", "kilogram", "kilogramme"],
+      smaller: { unit: "g", per: 1000 },
+    },
+    l: { metric: true, spellings: ["liter", "litre"], smaller: { unit: "ml", per: 1000 } },
     bunch: { plural: "bunches", counted: true },
     can: { plural: "cans", counted: true },
     clove: { plural: "cloves", counted: true },
@@ -29,6 +39,16 @@ export const UNITS = new Map(
     stalk: { plural: "stalks", counted: true },
   }),
 );
+
+const UNIT_BY_SPELLING = new Map(
+  [...UNITS].flatMap(([unit, { plural = `${unit}s`, spellings = [] }]) =>
+    [unit, plural, ...spellings.flatMap((word) => [word, `${word}s`])].map((word) => [word, unit]),
+  ),
+);
+
+/** This table's name for a unit ("Tbsp.", "grams"), or the spelling as it is if the table lacks it. */
+export const standardUnit = (spelling) =>
+  UNIT_BY_SPELLING.get(spelling.trim().toLowerCase().replace(/\.$/, "")) ?? spelling;
 
 /** A unit this table lacks is shown as the catalog spells it. */
 export const unitFacts = (unit) => UNITS.get(unit) ?? {};

@@ -129,6 +129,21 @@ describe("readCatalog", () => {
     assert.deepEqual(readCatalog(...changed({ ...known, ...unknown })), { problems: [], catalog });
   });
 
+  for (const [field, spelling, unit] of [
+    ["unitUS", "cups", "cup"],
+    ["unitUS", "Tbsp.", "tbsp"],
+    ["unitUS", "Pounds ", "lb"],
+    ["unitUS", "bunches", "bunch"],
+    ["unitUS", "Dash", "Dash"],
+    ["unitMetric", "mL", "ml"],
+    ["unitMetric", "grams", "g"],
+  ]) {
+    it(`reads the unit "${spelling}" as "${unit}"`, () => {
+      const { catalog } = readCatalog(...changed({ [`${BUTTER}.${field}`]: spelling }));
+      assert.equal(catalog.recipes[1].ingredients[1][field], unit);
+    });
+  }
+
   it("gives either a catalog or problems, whatever value stands anywhere", () => {
     const anyPath = fc.constantFrom(...pathsIn(plainCatalog()));
     const anyValue = fc.anything({

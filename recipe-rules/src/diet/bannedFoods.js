@@ -24,6 +24,7 @@ const GLUTEN_FOODS = wordList(`
   matzah, matzoh, crouton, crostini, breadstick, melba toast, rusk, saltine, pretzel, biscuit,
   biscotti, shortbread, gingerbread, gingersnap, ladyfinger, oreo, wafer, filo, phyllo, shortcrust,
   pie shell, cake mix, pancake mix, stuffing mix, bisquick, sponge cake, tempura,
+  on toast, with toast, over toast, of toast, french toast, on a roll,
   beer, ale, lager, stout, pilsner, worcestershire`);
 
 const OTHER_GRAINS = [
