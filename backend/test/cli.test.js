@@ -12,13 +12,14 @@ const run = (desk, ...args) =>
 
 test("checking a file prints what was read from it, and no other recipe's problems", (t) => {
   const desk = createDesk(t);
-  const draft = recipeText({ steps: ["Roast the carrots in the butter at 400°F."] });
+  const draft = recipeText({ wait: 60, steps: ["Roast the carrots in the butter at 400°F."] });
   desk.write("../My draft.yaml", draft);
   desk.writeRecipe("stew", { prep: "soon" });
   const { status, stdout } = run(desk, "check", "My draft.yaml");
   assert.equal(status, 0);
   for (const expected of [
     "Flags: nut-free, egg-free, nightshade-free, FODMAP-free, sweetener-free",
+    "90 minutes in all (prep 10, cook 20, wait 60)",
     "Not dairy-free: butter",
     "Allergens: dairy",
     "2 tbsp [28 g] butter",

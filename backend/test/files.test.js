@@ -32,6 +32,19 @@ test("waiting counts in the total, and the other facts are worded for the app", 
   );
 });
 
+for (const [course, serving, note] of [
+  ["soup", "about 1 cup", "about 1 cup (240 ml)"],
+  ["drink", "½ cup, over ice", "½ cup (120 ml), over ice"],
+  ["condiment", "2 tbsp", "2 tbsp (30 ml)"],
+  ["breakfast", "about 2 oz", "about 2 oz (55 g)"],
+  ["breakfast", "2 carrot cups", "2 carrot cups"],
+]) {
+  test(`a serving of '${serving}' reads '${note}'`, () => {
+    const { recipe, messages } = read({ courses: [course], serving });
+    assert.deepEqual([messages, recipe.servingNote], ["", `1 serving = ${note}`]);
+  });
+}
+
 for (const [text, words, message] of [
   [recipeText({ prep: "10-15" }), "prep", /whole minutes, such as 90, not '10-15'/],
   [recipeText({ cook: "1,5" }), "cook", /not '1,5'/],
@@ -47,6 +60,12 @@ for (const [text, words, message] of [
   [recipeText({ description: "x".repeat(1001) }), "description", /over 1000 characters/],
   [recipeText({ description: undefined }), "title", /'description' is missing/],
   [recipeText({ keepng: "A day." }), "keepng", /Did you mean keeping\?/],
+  [recipeText({ courses: "side", serving: "½ cup" }), "serving", /Give oz, tbsp or a count/],
+  [recipeText({ withhold: "fodmap" }), "withhold", /with its reason/],
+  [recipeText({ withhold: ["fodmap"] }), "withhold", /each with its reason/],
+  [recipeText({ withhold: { fodmap: "" } }), "fodmap", /This is empty/],
+  [recipeText({ withhold: { dairy: "Why not." } }), "dairy", /Choose from: nightshade, fodmap/],
+  [`${TEXT}    - Serve.\n`, "Serve.", /Line this item's - up/],
   [`${TEXT}prep: 5\n`, "prep: 5", /given twice/],
   [`${TEXT}Prep: 5\n`, "prep", /given twice/],
   [`${TEXT}  - Taste: it should be mild.\n`, "Taste", /Put it in quotes/],
@@ -115,25 +134,3 @@ for (const [name, content, message] of [
     );
   });
 }
-
-test("a recipe that passed before is judged again when a table changes", (t) => {
-  const desk = createDesk(t);
-  const isFodmapFree = () => readContent(desk.contentDir).recipes[0].freeOf.fodmap;
-  desk.writeRecipe("carrot-soup", { ingredients: ["2 yams"], steps: ["Boil the yams."] });
-  desk.write("foods/more.yaml", food("name: yam"));
-  assert.deepEqual([isFodmapFree(), isFodmapFree()], [true, true]);
-  desk.write("foods/more.yaml", food("name: yam").replace("low", "high"));
-  assert.equal(isFodmapFree(), false);
-  desk.write("authors.yaml", author("").replace("corner", "other"));
-  assert.throws(isFodmapFree, /Unknown author/);
-  assert.throws(isFodmapFree, /Unknown author/);
-});
-
-test("a damaged or unwritable cache changes no result", (t) => {
-  const desk = createDesk(t);
-  desk.write(".cache/recipes.json", "[[");
-  assert.deepEqual(readContent(desk.contentDir).recipes, [read().recipe]);
-  desk.remove(".cache");
-  desk.write(".cache", "");
-  assert.deepEqual(readContent(desk.contentDir).recipes, [read().recipe]);
-});

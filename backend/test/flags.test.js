@@ -50,6 +50,18 @@ for (const [ingredients, message] of [
   });
 }
 
+test("an editor can withhold a flag, and its reason is shown", () => {
+  const withhold = { FODMAP: "They are fermented." };
+  const { recipe, obstacles, messages } = readIngredients(["2 carrots"], { withhold });
+  assert.deepEqual([messages, lackedBy(recipe)], ["", ["fodmap"]]);
+  assert.deepEqual(obstacles.fodmap, [{ reason: "withheld (They are fermented.)" }]);
+});
+
+test("a swap cannot break a flag that is withheld", () => {
+  const lines = ["2 tbsp butter -> 4 tbsp coconut milk", "1 cup coconut milk"];
+  assert.equal(readIngredients(lines, { withhold: { fodmap: "It is reduced." } }).messages, "");
+});
+
 test("a swap has its own amount, note and aisle", () => {
   const { recipe } = readIngredients(["8 tbsp butter, soft -> 6 tbsp coconut oil, melted"]);
   const [{ dairySwap, swap }] = recipe.ingredients;

@@ -1,4 +1,5 @@
 - name: almonds
+  plural: almonds
   spellings: [whole almonds, raw almonds]
   short: [nuts]
   aisle: Nuts & Seeds

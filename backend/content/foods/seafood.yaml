@@ -50,6 +50,7 @@
   each: 170 g
 
 - name: whole trout
+  plural: whole trout
   spellings: [trout, rainbow trout]
   short: [fish]
   aisle: Meat & Seafood
@@ -70,6 +71,7 @@
   each: 170 g
 
 - name: shrimp
+  plural: shrimp
   spellings: [prawn]
   aisle: Meat & Seafood
   classes: [shellfish]

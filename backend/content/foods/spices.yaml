@@ -242,6 +242,7 @@
   cup: 90 g
 
 - name: star anise
+  plural: star anise
   short: [anise]
   aisle: Spices
   families: [anise]

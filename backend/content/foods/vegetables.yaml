@@ -181,6 +181,7 @@
   perishable: true
 
 - name: daikon
+  plural: daikon
   spellings: [daikon radish]
   short: [radish, noodles, daikon noodles]
   aisle: Produce
@@ -232,6 +233,7 @@
   each: 45 g
 
 - name: butternut squash
+  plural: butternut squash
   short: [squash, butternut]
   aisle: Produce
   families: [squash]
@@ -240,6 +242,7 @@
   each: 1100 g
 
 - name: acorn squash
+  plural: acorn squash
   short: [squash]
   aisle: Produce
   families: [squash]
@@ -248,6 +251,7 @@
   each: 680 g
 
 - name: delicata squash
+  plural: delicata squash
   short: [squash, delicata]
   aisle: Produce
   families: [squash]
@@ -256,6 +260,7 @@
   each: 450 g
 
 - name: kabocha squash
+  plural: kabocha squash
   spellings: [kabocha]
   short: [squash]
   aisle: Produce
@@ -265,6 +270,7 @@
   each: 1200 g
 
 - name: spaghetti squash
+  plural: spaghetti squash
   short: [squash, strands, noodles]
   aisle: Produce
   families: [squash]
@@ -273,6 +279,7 @@
   each: 1400 g
 
 - name: zucchini
+  plural: zucchini
   spellings: [courgette]
   short: [noodles, zucchini noodles]
   aisle: Produce
@@ -282,6 +289,7 @@
   each: 200 g
 
 - name: yellow squash
+  plural: yellow squash
   spellings: [summer squash]
   short: [squash]
   aisle: Produce
@@ -535,6 +543,7 @@
   each: 600 g
 
 - name: baby bok choy
+  plural: baby bok choy
   short: [bok choy, greens]
   aisle: Produce
   families: [bok choy, cabbage]

@@ -7,7 +7,7 @@ prep: 10
 cook: 0
 serves: 16
 sizes: [8, 16, 24, 32]
-serving: 1 generous tbsp
+serving: about 1 tbsp
 freezable: false
 portable: false
 cautions: [raw egg]

@@ -6,13 +6,13 @@ seasons: [autumn, winter]
 prep: 40
 cook: 0
 wait: 30240
-# Flags see only the raw cabbage, whose FODMAP cap is far above sauerkraut's.
-# A much smaller serving would wrongly earn the FODMAP-free flag.
 serves: 10
 sizes: [5, 10, 20]
-serving: about ½ cup, drained
+serving: about 2½ oz, drained
 freezable: false
 portable: true
+withhold:
+  fodmap: Fermenting makes mannitol, which the cap for raw cabbage does not allow for.
 ingredients:
   - 2 lb green cabbage, weighed after coring, with an outer leaf saved
   - 4 tsp sea salt, fine and not iodized

@@ -8,7 +8,7 @@ cook: 18
 wait: 245
 serves: 8
 sizes: [4, 8, 12, 16]
-serving: about 5 tbsp with apple slices
+serving: about 2½ oz with apple slices
 freezable: true
 portable: true
 ingredients:

@@ -8,7 +8,7 @@ cook: 35
 wait: 40
 serves: 10
 sizes: [5, 10, 20]
-serving: about ½ cup
+serving: about 2 oz
 freezable: true
 portable: true
 ingredients:

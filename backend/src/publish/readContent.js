@@ -2,20 +2,20 @@ import path from "node:path";
 import { ContentError, refuseIfAny } from "./ContentError.js";
 import { ID_PATTERN } from "./files/fields.js";
 import { matchPictures } from "./files/pictureFiles.js";
-import { openRecipeCache } from "./files/recipeCache.js";
 import { readTables } from "./files/tables.js";
 import { isYaml, listFiles, readSource } from "./files/sourceFiles.js";
 import { readRecipe, recipeIdOf } from "./recipe/readRecipe.js";
+
+const readRecipes = (files, tables, problems) =>
+  files
+    .flatMap((file) => readSource(file, problems) ?? [])
+    .flatMap((source) => readRecipe(source, tables, problems) ?? []);
 
 /** What is read from the given recipe files, and their problems and the tables'. */
 export function readRecipeFiles(contentDir, files) {
   const problems = [];
   const tables = readTables(contentDir, problems);
-  if (!tables) return { readings: [], problems };
-  const readings = files
-    .flatMap((file) => readSource(file, problems) ?? [])
-    .flatMap((source) => readRecipe(source, tables, problems) ?? []);
-  return { readings, problems };
+  return { readings: tables ? readRecipes(files, tables, problems) : [], problems };
 }
 
 /** A file's name is its recipe's id, which households' records point to, so it is never guessed. */
@@ -44,24 +44,13 @@ export function readContent(contentDir) {
   if (files.length === 0) problems.push({ file: folder, message: "There are no recipes here." });
   checkFileNames(files, problems);
 
-  const cache = openRecipeCache(contentDir, tables);
-  const soundRecipe = (source) =>
-    cache.recall(recipeIdOf(source.file), source.text, () => {
-      const problemsBefore = problems.length;
-      const reading = readRecipe(source, tables, problems);
-      return problems.length === problemsBefore ? reading.recipe : null;
-    });
-  const recipes = files
-    .filter(isYaml)
-    .flatMap((file) => readSource(file, problems) ?? [])
-    .flatMap((source) => soundRecipe(source) ?? []);
-
-  const ids = files.filter(isYaml).map(recipeIdOf);
+  const recipeFiles = files.filter(isYaml);
+  const recipes = readRecipes(recipeFiles, tables, problems).map(({ recipe }) => recipe);
+  const ids = recipeFiles.map(recipeIdOf);
   const { pictures, strays } = matchPictures(path.join(contentDir, "pictures"), ids, problems);
   const notices = [
     { title: "No picture yet", names: ids.filter((id) => !pictures.has(id)) },
     { title: "Not a JPEG, PNG or WebP named after a recipe, so not used", names: strays },
-    ...cache.save(),
   ].filter(({ names }) => names.length > 0);
   refuseIfAny(problems);
   return { ...tables, recipes, pictures, notices };

@@ -13,6 +13,8 @@ export const ID_PATTERN = /^[a-z0-9]+(-[a-z0-9]+)*$/;
 
 export const idFrom = (name) => (foldText(name).match(/[\p{L}\d]+/gu) ?? []).join("-");
 
+const isRecord = (value) => typeof value === "object" && value !== null && !Array.isArray(value);
+
 const tidy = (typed) =>
   typed
     .normalize("NFC")
@@ -76,12 +78,18 @@ export const setOf = (item) =>
     v.transform((items) => [...new Set(items)]),
   );
 
+/** Some of the choices, each with a reason. */
+export function reasonsFor(choices) {
+  const wanted = `Give each with its reason, on an indented line: '${choices[0]}: …'.`;
+  return v.pipe(v.custom(isRecord, wanted), v.record(oneOf(choices), text));
+}
+
 export const atLeast = (count, list) => v.pipe(list, v.minLength(count, `Give ${count} or more.`));
 
 /** Reads each field on its own, so one bad field (left undefined) hides no other problem. */
 export function readFields({ value, place }, fields) {
   const names = Object.keys(fields);
-  if (typeof value !== "object" || value === null || Array.isArray(value)) {
+  if (!isRecord(value)) {
     place.report(`Expected fields here, starting with '${names[0]}: …'.`);
     return {};
   }

@@ -18,8 +18,8 @@ function offsetOf(node, [key, ...deeper]) {
   return node?.range?.[0] ?? 0;
 }
 
-/** Text that YAML would silently cut short or read as one of its own marks. */
-function findSwallowedText(document, report) {
+/** Text that YAML would silently cut short, run together, or read as one of its own marks. */
+function findSwallowedText(document, text, report) {
   visit(document, {
     Alias: (_, node) => report(node.range[0], "Put text that starts with * in quotes."),
     Scalar(_, node) {
@@ -28,6 +28,10 @@ function findSwallowedText(document, report) {
       }
       if (node.type === "PLAIN" && /^\d/.test(node.comment ?? "")) {
         report(node.range[0], "A # starts a comment and cuts this text short. Put it in quotes.");
+      }
+      const swallowedItem = text.slice(node.range[0], node.range[1]).search(/(?<=\n) +- /);
+      if (node.type === "PLAIN" && swallowedItem >= 0) {
+        report(node.range[0] + swallowedItem, "Line this item's - up with the one above it.");
       }
     },
   });
@@ -58,7 +62,7 @@ export function parseYaml({ file, text }, problems) {
   else if (error) {
     const fallback = `This is not valid YAML (${error.message}). ${QUOTING_HINT}`;
     report(error.pos[0], YAML_FAILURES[error.code] ?? fallback);
-  } else if (/[*&!#]/.test(text)) findSwallowedText(document, report);
+  } else findSwallowedText(document, plainText, report);
   if (problems.length > problemsBefore) return null;
 
   const placeAt = (keys) => ({

@@ -1,7 +1,8 @@
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { TITLE_SIDES } from "./mentions.js";
-import { scalingAmounts, unclearMeasures } from "./strayAmounts.js";
+import { scalingAmounts } from "./strayAmounts.js";
+import { unclearMeasures } from "./unclearMeasures.js";
 
 // Things that a recipe can make without their usual grain, milk or sugar.
 const DISH_FORMS = wordList(`
@@ -44,7 +45,8 @@ export const descriptionProblems = (text, reader) => [
   ...unclearMeasures(text),
 ];
 
-export const keepingProblems = (text, reader) => [
+/** For how a dish is served or kept, which may name other foods but none that changes a flag. */
+export const adviceProblems = (text, reader) => [
   ...foodProblems(reader.read(text), changesFlags),
   ...unclearMeasures(text),
 ];

@@ -6,9 +6,10 @@ const isOneOf = (words) => new RegExp(`^${anyOf(words)}$`, "i");
 
 const VERB = isOneOf("bread, cream, date, fish, perch, rice, squash, squashes");
 const OPENS_SENTENCE = /(^|[.;!?] |\b(they|it|you|will|should) )(\w+ly )?$/i;
-const OPENS_CLAUSE = /(^|[.,;:!?] |\b(and|or|then|to) )(\w+ly )?$/i;
+export const OPENS_CLAUSE = /(^|[.,;:!?] |\b(and|or|then|to) )(\w+ly )?$/i;
 const OBJECT_FOLLOWS = /^ (the|them|it|each|both|an?|your|half|out)\b/i;
-const ADVERB_FOLLOWS = /^ (together|until|against|between|flat|\w+ly)\b/i;
+const ADVERB_FOLLOWS =
+  /^ (together|until|against|between|flat|with (a fork|the back|your (hand|palm|finger)s?)|\w+ly)\b/i;
 
 const COMPARES = anyOf(`
   (?:size|texture|consistency|thickness|color|shade|look|shape|width|smell|scent) of,
@@ -17,7 +18,7 @@ const COMPARES = anyOf(`
   (?<!more )than`);
 const LEAVES_OUT =
   anyOf(`(?<!have )no, not, nor, without, free of, instead of, place of, in for, none of,
-  no need (?:for|of), replac(?:es?|ing), miss(?:es)?, skips?, job of, work of`);
+  no need (?:for|of), replac(?:es?|ing), miss(?:es)?, (?<!(?:not|n.t|never) )skips?, job of, work of`);
 const MODIFIER = anyOf(`an?, the, any, usual, added, coarse, fine, small, large, thick, thin, heavy,
   soft, softly, whipped, wet, damp, dry, cooked, toasted, melted, runny, dark, pale, strong, plain,
   (?:grains?|drop|speck|trace) of`);

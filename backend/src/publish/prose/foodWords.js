@@ -17,6 +17,9 @@ const IDIOMS = wordList(`
   biscuit cutter, pastry brush, pastry cutter, pastry blender, pastry bag, tortilla press,
   fish spatula, nut milk bag, apple corer, melon baller, pepper mill, candy thermometer`);
 
+// The table has no entry for these, but a step that adds one costs the recipe a flag.
+const NIGHTSHADE_SAUCES = wordList("harissa, hot sauce, ketchup, marinara, sriracha, tabasco");
+
 /** Entries for a phrase finder, by key: each phrase with all the items that go by it. */
 export function groupByPhrase(items, phrasesOf) {
   const entries = new Map();
@@ -35,7 +38,8 @@ export function groupByPhrase(items, phrasesOf) {
  * a bare `{classes}` for an allergen that the table does not have ("top with lobster").
  */
 export function createFoodFinder(foods) {
-  const allergens = Object.entries(ALLERGEN_WORDS).flatMap(([allergen, phrases]) =>
+  const wordsByClass = { ...ALLERGEN_WORDS, nightshade: NIGHTSHADE_SAUCES };
+  const allergens = Object.entries(wordsByClass).flatMap(([allergen, phrases]) =>
     phrases.map((name) => [name, [{ name, classes: [allergen] }]]),
   );
   const tellingShorts = ({ short }) =>

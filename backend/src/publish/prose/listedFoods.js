@@ -1,18 +1,30 @@
 // Which lines of a recipe a phrase in its text stands for.
 import { foldText } from "@arrowroot/recipe-rules/foldText";
 import { createPhraseFinder, phraseKey } from "@arrowroot/recipe-rules/phrases";
+import { isFigureOfSpeech, OPENS_CLAUSE } from "./figuresOfSpeech.js";
 import { groupByPhrase } from "./foodWords.js";
 
 const PART_OF_FOOD = /\b(juice|zest|peel|yolk|white|fat|dripping|frond|green|lea(f|ve))s?$/i;
 
-const TAP_WATER_BEFORE = /\b(of|more|under|in|with) ((hot|cold|warm|tap|ice|soapy),? )*$/i;
+const BY_PRODUCT_BEFORE =
+  /\b(its|their|own|pan|(off|skim|trim|discard|(scoop|scrape) out)( (the|any|all|most|some|of|excess|extra))*) $/i;
+
+/** Words that seldom mean a listed food, each with what stands before it when it does not. */
+const PASSING = [
+  [/^water$/i, /\b(of|more|under|in|with) ((hot|cold|warm|tap|ice|soapy),? )*$/i],
+  [/^juices$/i, /$/],
+  [/^(fat|juice|seeds)$/i, BY_PRODUCT_BEFORE],
+  [/^(chop|seed)$/i, OPENS_CLAUSE],
+];
 
 const phrasesOf = ({ food }) => [...food.names, ...food.short];
 
-/** "A splash of water" and "the pan juices" seldom mean the water or the lemon that is listed. */
-export const isPassing = (text, { words, start }) =>
-  /^juices$/i.test(words) ||
-  (/^water$/i.test(words) && TAP_WATER_BEFORE.test(text.slice(0, start)));
+/** Whether a mention only sounds like a listed food: "a splash of water", "pour off the fat". */
+export const isPassing = (text, mention) =>
+  isFigureOfSpeech(text, mention) ||
+  PASSING.some(
+    ([words, before]) => words.test(mention.words) && before.test(text.slice(0, mention.start)),
+  );
 
 /** The words that tell a food's two lines apart: "for the glaze". */
 export const purposeOf = ({ note }) => foldText(note ?? "").match(/\bfor (the )?[\p{L}-]+/u)?.[0];

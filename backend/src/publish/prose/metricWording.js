@@ -1,10 +1,13 @@
 // Temperatures, lengths and vessel sizes in running text.
-import { showAmount } from "@arrowroot/recipe-rules/amounts";
+import { fractionText } from "@arrowroot/recipe-rules/amounts";
 import { countIn, GRAMS_PER_OUNCE, ML_PER_CUP, tidyMetric } from "../recipe/lineAmounts.js";
 import { NUMBER, NUMBER_WORD, numberValue, RANGE_JOINER, roundTo } from "../recipe/numbers.js";
 import { unitNamed } from "../recipe/unitWords.js";
 
-const FIGURE = `(?:(?<![\\w¼-¾⅐-⅞]|\\d )[-−]\\d+|${NUMBER}|\\b${NUMBER_WORD}\\b)`;
+const BELOW_ZERO = String.raw`(?<![\w¼-¾⅐-⅞]|\d )[-−]\d+`;
+// In "press each one to ½ inch", "one" is a pronoun and starts no range.
+const PRONOUN = String.raw`one (?:to|or|by) ${NUMBER}|(?<=\b(?:each|every|this|that|first|last|next|other) )one (?:to|by)\b`;
+const FIGURE = String.raw`(?:${BELOW_ZERO}|${NUMBER}|\b(?!${PRONOUN})${NUMBER_WORD}\b)`;
 const FIGURES = new RegExp(FIGURE, "gi");
 const BY = String.raw`(?: ?[x×] ?|-? by |-by-)`;
 const SERIES = `(?<=between )${FIGURE} and ${FIGURE}|${FIGURE}(?:(?:${BY}|${RANGE_JOINER})${FIGURE}){0,2}`;
@@ -12,11 +15,12 @@ const VESSEL = /^ (\S+ )?(ramekin|jar|glass|cup|mold|mug|dish|bottle|bowl)/i;
 
 // Ovens are set in round steps; a thermometer's reading has to stay exact.
 function celsius(fahrenheit) {
-  const step = fahrenheit >= 250 && fahrenheit % 25 === 0 ? 10 : fahrenheit >= 225 ? 5 : 1;
+  const step = fahrenheit >= 225 && fahrenheit % 25 === 0 ? 10 : 1;
   return roundTo(((fahrenheit - 32) * 5) / 9, step);
 }
 
-const centimeters = (inches) => roundTo(inches * 2.54, inches > 0.5 && inches < 4 ? 0.5 : 1);
+const millimeters = (inches) => roundTo(inches * 25.4, inches < 1 ? 1 : 5);
+const centimeters = (inches) => roundTo(inches * 2.54, inches < 4 ? 0.5 : 1);
 const times = (factor) => (value) => tidyMetric(value * factor);
 
 function metricWeight({ values, unit, after }) {
@@ -36,9 +40,7 @@ const KINDS = {
   length: {
     spelling: String.raw`inch(?:es)?\b|(?<! )["”″]|in\.(?= \p{Ll})`,
     metric: ({ values }) =>
-      Math.min(...values) < 0.375
-        ? [(inches) => Math.round(inches * 25.4), " mm"]
-        : [centimeters, " cm"],
+      Math.min(...values) < 0.75 ? [millimeters, " mm"] : [centimeters, " cm"],
   },
   weight: {
     spelling: String.raw`(?:ounces?|oz|pounds?|lbs?)\b`,
@@ -62,7 +64,10 @@ const MEASURE = new RegExp(
 const MAY_HOLD_MEASURE = /[\d¼-¾⅐-⅞]|inch|ounce|pound|quart|gallon|pint|cup/i;
 
 const IMPLIED_FIGURES = [
-  [/\bhalf an inch\b|\ba half[- ]inch(?= (of|apart|thick|deep)\b|[.,;])/gi, "½ inch"],
+  [
+    /\bhalf an inch\b|\ba half[- ]inch(?= (of|from|apart|thick|deep|long|wide)\b|[.,;])/gi,
+    "½ inch",
+  ],
   [/\ba quarter (of an )?inch\b/gi, "¼ inch"],
   [/\bhalf[- ](inch|pint|gallon)\b/gi, "½-$1"],
   [/\bquarter-inch\b/gi, "¼-inch"],
@@ -95,7 +100,7 @@ function metricOf({ series, kind, unit, after }) {
 function asFraction(figure) {
   const qty = numberValue(figure);
   if (Number.isInteger(qty) || !Number.isInteger(qty * 8)) return figure;
-  return showAmount({ qty, unitUS: null, qtyMetric: null }, "us").text.replace(" ", "");
+  return fractionText(qty).replace(" ", "");
 }
 
 /** One spelling for each measure, however it was typed: "400 F" is "400°F", "1/2 inch" "½ inch". */

@@ -1,5 +1,5 @@
 // Steps and notes read the same at every size, so a number in them must not depend on the size.
-import { NUMBER, NUMBER_WORD, RANGE_JOINER, unclearFraction } from "../recipe/numbers.js";
+import { NUMBER, NUMBER_WORD, RANGE_JOINER } from "../recipe/numbers.js";
 import { withoutSizes } from "./metricWording.js";
 
 const pattern = (source, flags = "i") => new RegExp(source, flags);
@@ -14,25 +14,22 @@ const TIME = "(?:sec(?:ond)?|min(?:ute)?|h(?:ou)?r|day|night|week|month|year)s?"
 const FIXED_NUMBERS = [
   String.raw`${FIGURES}[- ]?(?:more |full )?(?:${TIME}|times|turns|pulses|strokes)\b`,
   String.raw`${FIGURES}[- ]?(?:degree|percent|[%°])`,
-  String.raw`(?:\b(?:steps?|day|aged?|pH(?: [a-z]+)?) |#)${FIGURES}`,
-  String.raw`\b(?:child|children|kids|babies|those|anyone) (?:under|over) \d+`,
+  String.raw`(?:\b(?:steps?|day|aged?|pH(?: [a-z]+){0,4}) |#)${FIGURES}`,
+  String.raw`\b(?:(?:child|children|kids|toddlers|babies|those|anyone) (?:under|over)|(?:young|old)er than) \d+`,
   String.raw`\d+/\d+[- ]count|\d+-(?:cup|hole) (?:\S+ )?muffin`,
   // A time whose unit was given just before: "chill for 1 hour, or up to 4."
-  String.raw`(?:${FIGURES} more|\b(?:another|up to) ${FIGURES})(?=[.,;](?!\d)| until)`,
+  String.raw`(?:${FIGURES} more|\b(?:another|up to) ${FIGURES})(?=[.,;](?!\d)| (?:until|if|for|in)\b)(?<=\b${TIME}\b.*)`,
 ];
 const FIXED_NUMBER = pattern(FIXED_NUMBERS.join("|"), "gi");
-const TYPED_METRIC = pattern(
-  String.raw`${NUMBER}[- ]?(?:(?:[°º˚]|degrees) ?C(?:elsius)?\b|℃|(?<=\d\d ?)C\b|(?:[cm]m|ml|k?g|grams?|lit(?:er|re)s?)\b)`,
-);
-const BARE_DEGREES = /(?<!\d)\d{2,3} ?(?:[°º˚]|degrees)/i;
-const TURNING = /\b(rotat\w+|turn\w*|angle|ris\w+|climb\w*|drop\w*)\b/i;
 const PER_PIECE =
   /\b(?:(?:per|each|every)\b(?! side| time| _| few| minute)|apiece|at a time|a serving)/i;
-const CLAUSE_BREAK = /[.;:!?](?: |$)|,? (?:and|then) /i;
+const CLAUSE_BREAK = /[.;:!?](?: |$)|,? (?:and|then) |, (?=\w+ing\b)/i;
 
 const SCALING = [
   pattern(String.raw`${FIGURES}(?: ?[a-z]+)?`),
-  pattern(String.raw`\b(?:${NUMBER_WORD} ${MEASURE}\b|an? ${MEASURE}(?= of\b))`),
+  pattern(
+    String.raw`\b(?:(?:${NUMBER_WORD}|a couple of) ${MEASURE}\b|an? ${MEASURE}(?= (?:of|water)\b))`,
+  ),
   pattern(String.raw`\b(?:into|among|between|make|form|shape) ${MANY} (?:\w+ )?${PORTIONS}\b`),
 ];
 const COUNT = pattern(String.raw`\b${MANY}\b`);
@@ -46,19 +43,6 @@ function scalingAmountIn(clause, findFoods) {
     if (count) return clause.slice(count.index, end);
   }
   return undefined;
-}
-
-/** Problems with measures that could not be given in both systems. */
-export function unclearMeasures(text) {
-  const [comma] = text.match(/\d+,\d+/) ?? [];
-  if (comma) return [`'${comma}' can be read two ways. Write it without the comma (1.5, 1500).`];
-  const [fraction] = text.match(/\b\d\d+\/[2348]\b/) ?? [];
-  if (fraction) return [unclearFraction(fraction)];
-  const [metric] = text.match(TYPED_METRIC) ?? [];
-  if (metric) return [`'${metric}' is metric. Write the US measure; the metric one is worked out.`];
-  const [degrees] = (BARE_DEGREES.test(text) && withoutSizes(text).match(BARE_DEGREES)) || [];
-  const isAngle = degrees && parseInt(degrees) <= 180 && TURNING.test(text);
-  return degrees && !isAngle ? [`'${degrees}' has no scale. Write it with °F.`] : [];
 }
 
 /** Problems with amounts that would be wrong at another size. `findFoods` finds listed foods. */

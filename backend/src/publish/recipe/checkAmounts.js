@@ -22,12 +22,17 @@ function faultAt(size, serves, amount, food) {
   return `${size} servings need ${needed}, which would show as ${shown.text}, over 5% off. Use a smaller unit (⅓ cup is about 5 tbsp), or change the amount or the sizes.`;
 }
 
-/** Checks that a line has a metric value and shows truly at every offered size. */
+/** Checks that a line has its unit and a metric value, and shows truly at every offered size. */
 export function checkAmounts(line, { serves, sizes = [] }) {
   const { food, place } = line;
   const amount = amountOf(line);
   if (amount.unitUS !== null && amount.qtyMetric === null) {
     place.report(`The food table has no cup weight for ${food.name}. Add 'cup: … g', or use oz.`);
+  }
+  if (amount.qty !== null && amount.unitUS === null && !food.plural) {
+    place.report(
+      `Give a unit for ${food.name}. If it is counted, give it a 'plural' in the food table.`,
+    );
   }
   if (amount.qty === null || !serves) return;
   const fault = sizes.map((size) => faultAt(size, serves, amount, food)).find(Boolean);

@@ -1,6 +1,9 @@
 import { ALLERGENS, FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
 import { gramsOf } from "./lineAmounts.js";
 
+/** An allergen belongs in the food table, so that the flag, "Contains" and the swap agree. */
+export const WITHHOLDABLE_FLAGS = FREE_OF_FLAGS.filter((flag) => !ALLERGENS.includes(flag));
+
 const foodsOf = (lines) => [...new Set(lines.map(({ food }) => food))];
 
 function fodmapObstacle(food, lines, serves) {
@@ -15,8 +18,8 @@ function fodmapObstacle(food, lines, serves) {
   return [{ food, reason: `${food.name} (${grams} g a serving; the cap is ${food.fodmap} g)` }];
 }
 
-/** For each free-of flag, the `{food, reason}` pairs that deny it. None means the flag holds. */
-export function obstaclesToFlags(lines, serves) {
+/** For each free-of flag, the `{food?, reason}` pairs that deny it. None means the flag holds. */
+export function obstaclesToFlags(lines, { serves, withhold = {} }) {
   const foods = foodsOf(lines);
   const obstaclesTo = (flag) =>
     flag === "fodmap"
@@ -24,7 +27,10 @@ export function obstaclesToFlags(lines, serves) {
       : foods
           .filter(({ classes }) => classes.includes(flag))
           .map((food) => ({ food, reason: food.name }));
-  return Object.fromEntries(FREE_OF_FLAGS.map((flag) => [flag, obstaclesTo(flag)]));
+  const withheld = (flag) => (withhold[flag] ? [{ reason: `withheld (${withhold[flag]})` }] : []);
+  return Object.fromEntries(
+    FREE_OF_FLAGS.map((flag) => [flag, [...obstaclesTo(flag), ...withheld(flag)]]),
+  );
 }
 
 export const allergensOf = (lines) =>

@@ -1,8 +1,9 @@
 // An ingredient line is `[amount [unit]] food[, note] [-> swap line]`.
 import { findBannedFoods } from "@arrowroot/recipe-rules/dietRules";
 import { isCounted } from "@arrowroot/recipe-rules/units";
+import { firstRefusal } from "../firstRefusal.js";
 import { bannedMessage } from "../prose/checkProse.js";
-import { NUMBER, NUMBER_WORD, numberValue, RANGE_JOINER, unclearFraction } from "./numbers.js";
+import { NUMBER, NUMBER_WORD, numberValue, RANGE_JOINER, UNCLEAR_FRACTION } from "./numbers.js";
 import { refusalOfUnit, unitNamed } from "./unitWords.js";
 
 const MAX_AMOUNT = 200;
@@ -11,7 +12,10 @@ const AMOUNT = new RegExp(`^${NUMBER}`);
 const SIZE_WORD = /^(small|medium|large|extra[- ]large|big|jumbo) /i;
 
 const UNCLEAR_AMOUNTS = [
-  [/^\d+,\d+/, "has a comma, which can be read two ways. Write a point or a fraction (1.5, 1 ½)."],
+  [
+    /^\d+, ?\d+/,
+    "has a comma, which can be read two ways. Write a point or a fraction (1.5, 1 ½).",
+  ],
   [/^[1-9]\d*\.\d\d0(?!\d)/, "can be read two ways. Leave out the last zeros."],
   [
     new RegExp(`^(?!\\d+-(?:\\d+/|[¼-¾⅐-⅞]))${NUMBER}${RANGE_JOINER}${NUMBER}`, "i"),
@@ -23,17 +27,14 @@ const UNCLEAR_AMOUNTS = [
 class LineProblem extends Error {}
 
 function takeAmount(line) {
-  for (const [pattern, reason] of UNCLEAR_AMOUNTS) {
-    if (pattern.test(line)) throw new LineProblem(`'${line.match(pattern)[0]}' ${reason}`);
-  }
+  const refusal = firstRefusal(UNCLEAR_AMOUNTS, line);
+  if (refusal) throw new LineProblem(refusal);
   const [typed] = line.match(AMOUNT) ?? [];
   if (!typed) return { qty: null, rest: line };
 
   const qty = numberValue(typed);
   const rest = line.slice(typed.length).trim();
-  if (Number.isNaN(qty)) {
-    throw new LineProblem(unclearFraction(typed));
-  }
+  if (Number.isNaN(qty)) throw new LineProblem(`'${typed}' ${UNCLEAR_FRACTION}`);
   if (qty <= 0 || qty > MAX_AMOUNT) {
     throw new LineProblem(`'${typed}' must be above zero and at most ${MAX_AMOUNT}.`);
   }

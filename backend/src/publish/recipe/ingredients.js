@@ -22,6 +22,8 @@ export function readLines(typedLines, foods, place) {
   });
 }
 
+const leavesNoneOver = ({ qty, unit }) => ["bunch", "head"].includes(unit) && Number.isInteger(qty);
+
 function measuredFood(line) {
   const { name, plural, aisle, buy, families, perishable, neverBought } = line.food;
   const allergens = allergensOf([line]);
@@ -34,7 +36,7 @@ function measuredFood(line) {
     ...(buy && { buyingNote: buy }),
     ...(allergens.length > 0 && { allergens }),
     ...(families.length > 0 && { families }),
-    ...(perishable && { perishable }),
+    ...(perishable && !leavesNoneOver(line) && { perishable }),
     ...(neverBought && { neverBought }),
   };
 }

@@ -4,6 +4,13 @@ import { roundTo } from "./numbers.js";
 export const GRAMS_PER_OUNCE = 28.3495;
 export const ML_PER_CUP = 240;
 
+// All multiples of 5, so that a doubled amount shows as exactly double.
+const METRIC_STEPS = [
+  { from: 50, step: 5 },
+  { from: 250, step: 10 },
+  { from: 775, step: 50 },
+];
+
 const LIGHT_AISLES = ["Spices", "Produce"];
 const LIGHT_GRAMS_PER_CUP = 200;
 
@@ -17,6 +24,8 @@ export function countIn(unit, small) {
 
 const cupsOf = ({ qty, unit }) => (qty * countIn(unit, "tsp")) / countIn("cup", "tsp");
 
+export const millilitersOf = (line) => tidyMetric(cupsOf(line) * ML_PER_CUP);
+
 /** The line's weight in grams, or null when the food table cannot tell. */
 export function gramsOf(line) {
   const { qty, unit, food } = line;
@@ -27,8 +36,11 @@ export function gramsOf(line) {
   return food.cup ? cupsOf(line) * food.cup : null;
 }
 
-/** Multiples of 5 from 50 up, so that a doubled amount shows as exactly double. */
-export const tidyMetric = (value) => Math.max(1, roundTo(value, value < 50 ? 1 : 5));
+/** Grams or milliliters, the rounder the larger: 28, 115, 450, 1800. */
+export function tidyMetric(value) {
+  const { step } = METRIC_STEPS.findLast(({ from }) => value >= from) ?? { step: 1 };
+  return Math.max(1, roundTo(value, step));
+}
 
 // Decided by the food, never by the amount, so that its tablespoons always add up on the list.
 const isSpooned = ({ aisle, liquid, cup = 0 }) =>
@@ -38,7 +50,7 @@ function metricOf(line) {
   const { qty, unit, food } = line;
   if (unit === null) return [null, null];
   if (unit === "tsp" || isCounted(unit) || (unit === "tbsp" && isSpooned(food))) return [qty, unit];
-  if (food.liquid && countIn(unit, "tsp")) return [tidyMetric(cupsOf(line) * ML_PER_CUP), "ml"];
+  if (food.liquid && countIn(unit, "tsp")) return [millilitersOf(line), "ml"];
   const grams = gramsOf(line);
   return grams === null ? [null, null] : [tidyMetric(grams), "g"];
 }

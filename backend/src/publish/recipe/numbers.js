@@ -19,7 +19,6 @@ export function numberValue(typed) {
   return numerator < denominator ? whole + numerator / denominator : NaN;
 }
 
-export const unclearFraction = (typed) =>
-  `'${typed}' is unclear. Put a space after the whole number (1 1/2).`;
+export const UNCLEAR_FRACTION = "is unclear. Put a space after the whole number (1 1/2).";
 
 export const roundTo = (value, step) => Math.round(value / step) * step;

@@ -14,8 +14,9 @@ import * as prose from "../prose/checkProse.js";
 import { createMentionReader } from "../prose/mentions.js";
 import { bothWordings } from "../prose/metricWording.js";
 import { checkAmounts } from "./checkAmounts.js";
-import { allergensOf, obstaclesToFlags } from "./flags.js";
+import { allergensOf, obstaclesToFlags, WITHHOLDABLE_FLAGS } from "./flags.js";
 import { publishedIngredient, readLines } from "./ingredients.js";
+import { checkServing, servingNoteOf } from "./servingNote.js";
 import { readSteps } from "./steps.js";
 import { checkSwaps, isSwappable, swapLines } from "./swaps.js";
 
@@ -43,6 +44,7 @@ const RECIPE_FIELDS = {
   freezable: field.yesOrNo,
   portable: field.yesOrNo,
   cautions: v.optional(field.setOf(field.oneOf(Object.keys(CAUTIONS)))),
+  withhold: v.optional(field.reasonsFor(WITHHOLDABLE_FLAGS)),
   ingredients: field.atLeast(1, field.linesOf(field.text)),
   steps: field.atLeast(1, field.linesOf(field.text)),
   keeping: v.optional(field.text),
@@ -72,8 +74,8 @@ function checkProse(typed, { reader, swapReader }, place) {
   };
   check(typed.title, prose.titleProblems, reader, place.at("title"));
   check(typed.description, prose.descriptionProblems, reader, place.at("description"));
-  check(typed.serving, prose.descriptionProblems, reader, place.at("serving"));
-  check(typed.keeping, prose.keepingProblems, reader, place.at("keeping"));
+  check(typed.serving, prose.adviceProblems, reader, place.at("serving"));
+  check(typed.keeping, prose.adviceProblems, reader, place.at("keeping"));
   for (const line of reader.lines) {
     check(line.note, prose.noteProblems, reader, line.place);
     check(line.swap?.note, prose.noteProblems, swapReader ?? reader, line.place);
@@ -98,7 +100,7 @@ function publishedRecipe(id, typed, { lines, steps, obstacles }) {
     totalMin: prep + cook + wait,
     servingOptions: typed.sizes.toSorted((a, b) => a - b),
     baseServings: typed.serves,
-    ...(serving && { servingNote: `1 serving = ${bothWordings(serving)}` }),
+    ...(serving && { servingNote: servingNoteOf(serving) }),
     freeOf: Object.fromEntries(FREE_OF_FLAGS.map((flag) => [flag, obstacles[flag].length === 0])),
     contains: Object.fromEntries(INTEGRITY_FLAGS.map((flag) => [flag, false])),
     allergens: allergensOf(lines),
@@ -123,11 +125,12 @@ export function readRecipe(source, { foods, authors }, problems) {
   const { place } = read;
   const typed = field.readFields(read, RECIPE_FIELDS);
   checkFacts(typed, authors, place);
+  checkServing(typed, place.at("serving"));
 
   const lines = readLines(typed.ingredients ?? [], foods, place.at("ingredients"));
   const swaps = lines.flatMap(({ swap }) => swap ?? []);
   [...lines, ...swaps].forEach((line) => checkAmounts(line, typed));
-  if (typed.serves) checkSwaps(lines, typed.serves);
+  if (typed.serves) checkSwaps(lines, typed);
 
   const hasEveryLine = lines.length === typed.ingredients?.length;
   const readerOf = (listed) =>
@@ -140,7 +143,7 @@ export function readRecipe(source, { foods, authors }, problems) {
   const steps = typed.steps && readSteps(typed.steps, readers, place.at("steps"));
 
   if (!hasEveryLine || Object.keys(RECIPE_FIELDS).some((name) => !(name in typed))) return null;
-  const obstacles = obstaclesToFlags(lines, typed.serves);
+  const obstacles = obstaclesToFlags(lines, typed);
   const recipe = publishedRecipe(recipeIdOf(source.file), typed, { lines, steps, obstacles });
   return { recipe, obstacles };
 }

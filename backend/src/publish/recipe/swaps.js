@@ -8,9 +8,9 @@ export const isSwappable = (lines) =>
 /** The lines as they stand with the swap on. */
 export const swapLines = (lines) => lines.map(({ swap, ...line }) => ({ ...line, ...swap }));
 
-export function checkSwaps(lines, serves) {
-  const asWritten = obstaclesToFlags(lines, serves);
-  const swapped = Object.entries(obstaclesToFlags(swapLines(lines), serves));
+export function checkSwaps(lines, facts) {
+  const asWritten = obstaclesToFlags(lines, facts);
+  const swapped = Object.entries(obstaclesToFlags(swapLines(lines), facts));
   for (const line of lines.filter(({ swap }) => swap)) {
     const { food, swap, place } = line;
     if (!isDairy(line)) place.report(`Only butter or ghee takes a swap. Remove ${food.name}'s.`);

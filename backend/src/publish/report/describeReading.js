@@ -20,6 +20,11 @@ const describeStep = ({ order, textUS, textMetric, swapTextUS, ingredientIds }) 
   ingredientIds && `       uses: ${ingredientIds.join(", ")}`,
 ];
 
+function describeTimes({ totalMin, prepMin, cookMin }) {
+  const waitMin = totalMin - prepMin - cookMin;
+  return `  ${totalMin} minutes in all (prep ${prepMin}, cook ${cookMin}, wait ${waitMin})`;
+}
+
 /** Everything that was read or derived from a recipe file, for its editor to look over. */
 export function describeReading({ recipe, obstacles }) {
   const held = FREE_OF_FLAGS.filter((flag) => recipe.freeOf[flag]);
@@ -30,7 +35,7 @@ export function describeReading({ recipe, obstacles }) {
     `${recipe.title}, by ${recipe.authorId}`,
     `  ${recipe.description}`,
     `  ${[...recipe.courses, ...recipe.seasons, ...qualities].join(", ")}`,
-    `  ${recipe.totalMin} minutes in all (prep ${recipe.prepMin}, cook ${recipe.cookMin})`,
+    describeTimes(recipe),
     `  Serves ${recipe.baseServings}; sizes ${recipe.servingOptions.join(", ")}`,
     recipe.servingNote && `  ${recipe.servingNote}`,
     `  Flags: ${held.map(flagLabel).join(", ") || "none"}`,

@@ -2,6 +2,7 @@
 - { name: ghee, aisle: Eggs & Dairy, classes: [dairy], fodmap: low, cup: 205 g }
 - { name: egg, plural: eggs, aisle: Eggs & Dairy, classes: [egg], fodmap: low, whole: true }
 - { name: olive oil, short: [oil], aisle: Oils & Vinegars, fodmap: low, cup: 216 g, liquid: true }
+- { name: lard, short: [fat], aisle: Oils & Vinegars, fodmap: low, cup: 205 g }
 - name: coconut oil
   short: [oil]
   aisle: Oils & Vinegars
@@ -21,6 +22,7 @@
 - { name: almond flour, aisle: Baking, classes: [nut], fodmap: 24 g, cup: 96 g }
 - { name: almond butter, aisle: Nuts & Seeds, classes: [nut], fodmap: low, cup: 250 g }
 - { name: walnuts, aisle: Nuts & Seeds, classes: [nut], fodmap: low, cup: 117 g }
+- { name: chia seeds, short: [seeds], aisle: Nuts & Seeds, fodmap: low, cup: 170 g }
 - name: honey
   aisle: Baking
   classes: [sweetener]
@@ -30,8 +32,12 @@
 - { name: carrot, plural: carrots, aisle: Produce, fodmap: low }
 - { name: yellow onion, plural: yellow onions, spellings: [onion], aisle: Produce, fodmap: high }
 - { name: garlic, aisle: Produce, fodmap: high }
-- { name: zucchini, short: [noodles], aisle: Produce, fodmap: 65 g, each: 200 g }
-- { name: butternut squash, short: [squash], aisle: Produce, fodmap: 45 g }
+- { name: zucchini, plural: zucchini, short: [noodles], aisle: Produce, fodmap: 65 g, each: 200 g }
+- name: butternut squash
+  plural: butternut squash
+  short: [squash]
+  aisle: Produce
+  fodmap: 45 g
 - name: bell pepper
   plural: bell peppers
   short: [pepper]
@@ -41,7 +47,7 @@
 - { name: lemon, plural: lemons, short: [juice], aisle: Produce, fodmap: low }
 - { name: lemon juice, aisle: Produce, fodmap: low, cup: 244 g, liquid: true }
 - { name: orange, plural: oranges, aisle: Produce, fodmap: low }
-- { name: fresh mint, short: [mint], aisle: Produce, fodmap: low, cup: 45 g }
+- { name: fresh mint, short: [mint], aisle: Produce, fodmap: low, cup: 45 g, perishable: true }
 - { name: dried mint, short: [mint], aisle: Spices, fodmap: low }
 - { name: sea salt, spellings: [salt], aisle: Spices, fodmap: low, cup: 292 g }
 - { name: black pepper, short: [pepper], aisle: Spices, fodmap: low }
