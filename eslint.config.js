@@ -53,8 +53,13 @@ export default defineConfig([
   {
     files: ["mobile/**/*.js"],
     extends: [expo],
-    // The plugin's resolver cannot read package exports; the bundler checks these paths.
-    rules: { "import/no-unresolved": ["error", { ignore: ["^[^.]"] }] },
+    settings: { "import/ignore": ["node_modules", "\\.png$"] },
+    rules: {
+      "import/named": "error",
+      "import/default": "error",
+      // The plugin's resolver cannot read package exports; the bundler checks these paths.
+      "import/no-unresolved": ["error", { ignore: ["^[^.]"] }],
+    },
   },
   { files: ["mobile/test/**"], languageOptions: { globals: globals.jest } },
   { files: ["mobile/src/**", "recipe-rules/src/**"], rules: hermesRules },

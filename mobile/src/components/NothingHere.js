@@ -33,6 +33,6 @@ const styles = StyleSheet.create({
     paddingTop: 56,
     paddingBottom: SPACE.lg,
   },
-  words: { gap: SPACE.sm, alignSelf: "stretch" },
+  words: { gap: SPACE.sm, maxWidth: 230 },
   actions: { gap: SPACE.sm, alignSelf: "stretch", marginTop: SPACE.xs },
 });

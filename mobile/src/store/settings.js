@@ -33,7 +33,7 @@ export const settingsSlice = createSlice({
       ),
 });
 
-export const { settingsChanged, dietChanged } = settingsSlice.actions;
+export const { settingsChanged, dietChanged, pantryToggled } = settingsSlice.actions;
 
 export const selectSettings = (state) => state.settings;
 export const selectUnits = (state) => state.settings.units;

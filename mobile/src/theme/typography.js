@@ -18,6 +18,7 @@ export const TYPE = {
   title: face(heavy, 28, 34),
   recipeTitle: face(heavy, 26, 31),
   cookingStep: face(semibold, 25, 34),
+  cookingLine: face(regular, 20, 26),
   section: face(heavy, 20, 26),
   subtitle: face(bold, 18, 23),
   body: face(regular, 16, 23),

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
 import { createContext, useContext, useEffect, useRef, useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { Platform, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../theme/appearance";
@@ -17,6 +17,10 @@ import Scrim from "./Scrim";
 const SLIDE = { duration: 180 };
 const MAX_WIDTH = 560;
 const FULL_HEIGHT = ["100%"];
+
+// A browser scrolls even a hidden overflow to reach the focus, and would shove a sheet that is still
+// sliding in out of place. A detached sheet has no such overflow, and ours is clipped instead.
+const IS_BROWSER = Platform.OS === "web";
 
 // The library takes its footer as a component, and a new component on each render would lose focus.
 const FooterContext = createContext(null);
@@ -70,9 +74,11 @@ export default function Sheet({ title, subtitle, action, footer, tall, onDismiss
             animationConfigs={SLIDE}
             snapPoints={tall ? FULL_HEIGHT : undefined}
             enableDynamicSizing={!tall}
+            detached={IS_BROWSER}
+            enableOverDrag={false}
             enablePanDownToClose={!onDismiss}
             keyboardBlurBehavior="restore"
-            topInset={insets.top + SPACE.xl}
+            topInset={insets.top + SPACE.lg}
             onClose={() => close()}
             backgroundComponent={Ground}
             handleComponent={Grip}
@@ -111,7 +117,7 @@ export default function Sheet({ title, subtitle, action, footer, tall, onDismiss
 }
 
 const useStyles = themedStyles((palette) => ({
-  stage: { flex: 1, overflow: "hidden" },
+  stage: { flex: 1, overflow: IS_BROWSER ? "clip" : "hidden" },
   leaving: { pointerEvents: "box-only" },
   ground: {
     borderTopLeftRadius: RADIUS.sheet,

@@ -18,7 +18,7 @@ function QuietToast({ text1: message, props: { action }, isVisible, hide }) {
   return (
     <View role="status" style={styles.stage}>
       {isVisible && (
-        <View style={styles.toast}>
+        <View style={[styles.toast, !action && styles.untouchable]}>
           <View style={styles.message}>
             <Text type="chip" tone="onToast" numberOfLines={3}>
               {message}
@@ -48,13 +48,15 @@ export default function Toasts({ clearance }) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  stage: { ...column(480), pointerEvents: "box-none" },
+  stage: { ...column(480), alignItems: "center", pointerEvents: "box-none" },
   toast: {
-    ...row(SPACE.snug),
+    ...row(SPACE.lg),
+    maxWidth: "100%",
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.card,
     backgroundColor: palette.toast,
     boxShadow: palette.floatShadow,
   },
-  message: { flex: 1, paddingVertical: 14 },
+  untouchable: { pointerEvents: "none" },
+  message: { flexShrink: 1, paddingVertical: SPACE.snug },
 }));

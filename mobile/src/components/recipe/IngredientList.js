@@ -4,24 +4,24 @@ import Card from "../layout/Card";
 import Text from "../Text";
 
 /** `lines` as ingredientLines gives them. */
-export default function IngredientList({ label, lines }) {
+export default function IngredientList({ label, lines, large = false }) {
   return (
     <Card role="list" aria-label={label}>
       {lines.map((line) => (
-        <IngredientRow key={line.id} {...line} />
+        <IngredientRow key={line.id} {...line} large={large} />
       ))}
     </Card>
   );
 }
 
-function IngredientRow({ amount, name, note, swapText }) {
+function IngredientRow({ amount, name, note, swapText, large }) {
   return (
     <View role="listitem" accessible style={styles.row}>
-      <Text type="bodyBold" style={styles.amount}>
+      <Text type={large ? "section" : "bodyBold"} style={styles.amount}>
         {`${amount} `}
       </Text>
       <View style={styles.food}>
-        <Text>
+        <Text type={large ? "cookingLine" : "body"}>
           {name}
           {note ? <Text type="detail" tone="quiet">{`, ${note}`}</Text> : null}
         </Text>
@@ -37,6 +37,6 @@ function IngredientRow({ amount, name, note, swapText }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: SPACE.sm, paddingHorizontal: 14, paddingVertical: 10 },
-  amount: { width: "26%", flexShrink: 0 },
+  amount: { width: "28%", flexShrink: 0 },
   food: { flex: 1 },
 });

@@ -12,7 +12,7 @@ import DietBadge from "./DietBadge";
 import RecipePicture from "./RecipePicture";
 import StarButton from "./StarButton";
 
-const LETTERS_ON_A_LINE = 16;
+const LETTERS_ON_A_LINE = 18;
 
 /** Every badge that the household asked for, and otherwise as many as fit on one line. */
 function badgesThatFit(badges) {
@@ -62,7 +62,9 @@ export default function RecipeCard({ listing, diet, matchedFood, isFavorite, onO
             {shown.map((badge, index) => (
               <DietBadge key={index} badge={badge} />
             ))}
-            {badges.length > shown.length && <Badge label={`+${badges.length - shown.length}`} />}
+            {badges.length > shown.length && (
+              <Text type="badge" tone="green">{`+${badges.length - shown.length}`}</Text>
+            )}
           </Wrap>
         </View>
       </Touchable>

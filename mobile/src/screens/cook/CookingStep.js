@@ -21,7 +21,7 @@ export default function CookingStep({ recipe, choice, units, index }) {
       </Labeled>
       {lines.length > 0 && (
         <Labeled label={`In this step · ${countOf(choice.servings, "serving")}`}>
-          <IngredientList label="Ingredients in this step" lines={lines} />
+          <IngredientList label="Ingredients in this step" lines={lines} large />
         </Labeled>
       )}
       {caveat && <Notice tone="brown" glyph={Scale} message={caveat} />}

@@ -72,6 +72,7 @@ const useStyles = themedStyles((palette) => ({
     alignItems: "center",
     gap: 6,
     paddingVertical: 10,
+    paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.card,
     borderWidth: 2,
     borderColor: palette.card,

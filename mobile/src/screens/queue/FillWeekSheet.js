@@ -55,7 +55,7 @@ export default function FillWeekSheet({ weekdays }) {
       {hasRunOut && <NoMoreMains />}
       <Card>
         {proposals.map((proposal) => (
-          <ProposalLine key={proposal.weekday} eyebrow={proposal.weekday} proposal={proposal}>
+          <ProposalLine key={proposal.weekday} namesDay proposal={proposal}>
             <RoundButton
               label={`Replace ${proposal.weekday}'s dinner`}
               glyph={RefreshCw}

@@ -57,7 +57,12 @@ export default function RowStatus({ listing, choice }) {
 }
 
 const styles = StyleSheet.create({
+  badges: { marginTop: 3 },
   // The targets are taller than the badges drawn in them.
-  badges: { minHeight: TOUCH_TARGET, rowGap: 0, marginTop: -8, marginBottom: -10 },
-  target: { minHeight: TOUCH_TARGET, maxWidth: "100%", justifyContent: "center" },
+  target: {
+    minHeight: TOUCH_TARGET,
+    marginVertical: -11,
+    maxWidth: "100%",
+    justifyContent: "center",
+  },
 });

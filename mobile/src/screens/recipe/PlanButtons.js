@@ -1,4 +1,3 @@
-import CalendarMinus from "lucide-react-native/icons/calendar-minus";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import CalendarSync from "lucide-react-native/icons/calendar-sync";
 import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
@@ -32,15 +31,15 @@ export default function PlanButtons({ recipe, choice, queued }) {
         <Button
           look="soft"
           label={queued ? "Remove from Queue" : "Add to Queue"}
-          glyph={queued ? CalendarMinus : CalendarPlus}
+          glyph={queued ? null : CalendarPlus}
           onPress={queued ? dequeue : () => enqueue("Added to your queue")}
-          style={styles.queue}
+          style={styles.half}
         />
         <Button
           label="Add to Shopping List"
           glyph={ShoppingBasket}
           onPress={() => addToList([{ recipeId: recipe.id, choice }])}
-          style={styles.list}
+          style={styles.half}
         />
       </View>
     </ActionBar>
@@ -49,6 +48,5 @@ export default function PlanButtons({ recipe, choice, queued }) {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: "row", gap: SPACE.sm },
-  queue: { flex: 3 },
-  list: { flex: 4 },
+  half: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.sm },
 });

@@ -7,16 +7,16 @@ import { WIDTH } from "../../theme/metrics";
 import { useFavorite } from "../shared/useFavorite";
 import { useGoTo } from "../shared/useGoTo";
 
-/** Back and the star float on the picture; once that has scrolled away the bar shows the title. */
-export default function RecipeBar({ recipe, isSolid }) {
+/** Its `look` follows the scroll: "floating" on the picture, then "solid", then "titled". */
+export default function RecipeBar({ recipe, look }) {
   const styles = useStyles();
   const goTo = useGoTo();
   const { top } = useSafeAreaInsets();
   const { isFavorite, toggleFavorite } = useFavorite(recipe.id);
   return (
-    <View style={[styles.floating, isSolid && styles.solid]}>
+    <View style={[styles.floating, look !== "floating" && styles.solid]}>
       <View style={[styles.statusBarGround, { height: top }]} />
-      <TopBar title={isSolid ? recipe.title : null} onBack={goTo.back} style={styles.bar}>
+      <TopBar title={look === "titled" ? recipe.title : null} onBack={goTo.back} style={styles.bar}>
         <StarButton label="Favorite" isOn={isFavorite} onPress={toggleFavorite} />
       </TopBar>
     </View>

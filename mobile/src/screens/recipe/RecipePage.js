@@ -18,6 +18,7 @@ import Steps from "./Steps";
 
 const PICTURE_RATIO = 4 / 3;
 const BAR_HEIGHT = 68;
+const TITLE_HEIGHT = 64;
 
 export default function RecipePage({ recipe }) {
   const { width } = useWindowDimensions();
@@ -31,7 +32,7 @@ export default function RecipePage({ recipe }) {
   const queued = useSelector((state) => selectQueueItem(state, recipe.id));
   const [picked, setPicked] = useState(() => queued ?? defaultChoice(recipe, diet));
   const [units, setUnits] = useState(defaultUnits);
-  const [isPastPicture, setPastPicture] = useState(false);
+  const [barLook, setBarLook] = useState("floating");
   // On a phone the lists start below the fold, so the first frame need not wait for them.
   const showsLists = useDeferredValue(true, isWide);
 
@@ -39,12 +40,19 @@ export default function RecipePage({ recipe }) {
   const choose = (change) => setPicked({ ...choice, ...change });
   const pictureEnd = isWide ? SPACE.sm : width / PICTURE_RATIO - BAR_HEIGHT - top - RADIUS.dialog;
 
+  function followScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+    // A browser reports the top of the page for a screen that another has covered.
+    if (layoutMeasurement.height === 0) return;
+    if (contentOffset.y > pictureEnd + TITLE_HEIGHT) setBarLook("titled");
+    else setBarLook(contentOffset.y > pictureEnd ? "solid" : "floating");
+  }
+
   return (
     <Page fullBleed>
-      <RecipeBar recipe={recipe} isSolid={isPastPicture} />
+      <RecipeBar recipe={recipe} look={barLook} />
       <ScrollView
         scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) => setPastPicture(nativeEvent.contentOffset.y > pictureEnd)}
+        onScroll={followScroll}
         contentContainerStyle={isWide && { paddingTop: top + BAR_HEIGHT + SPACE.sm }}
       >
         <View style={styles.top}>

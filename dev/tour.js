@@ -1,0 +1,192 @@
+// A walk through every screen, sheet and dialog. Each part starts from a fresh install and calls
+// `stop(name)` wherever there is something new to see.
+
+const SOUP = "Butternut Squash Soup with Sage";
+
+async function start({ page, app, stop }) {
+  await page.route("**/catalog/manifest.json", (route) => route.abort(), { times: 1 });
+  await app.open();
+  await stop("first-launch");
+  await app.press("Retry");
+  await app.button("Filters").waitFor();
+  await stop("browse");
+  for (const tab of ["Queue", "Shopping", "History"]) {
+    await app.tab(tab);
+    await stop(`${tab.toLowerCase()}-empty`);
+  }
+  for (const path of ["favorites", "notes", "nowhere"]) {
+    await app.open(`/${path}`);
+    await stop(`${path}-empty`);
+  }
+}
+
+async function finding({ page, app, stop }) {
+  await app.open();
+  await app.press("Filters");
+  await app.checkbox("Nut-free").click();
+  await app.checkbox("Dairy-free").click();
+  await page.getByRole("switch").click();
+  await stop("filters");
+  await app.press("Avoid an ingredient");
+  await page.getByRole("searchbox", { name: "Search all ingredients" }).fill("coco");
+  await app.checkbox(/^Coconut Covers/).click();
+  await stop("avoid");
+  await app.choose("Done");
+  await app.choose(/^Show /);
+  await app.search("lemon");
+  await stop("results");
+  await app.press(/^Order/);
+  await stop("order");
+  await app.choose("Quickest first", "radio");
+  await app.search("lamb");
+  await app.checkbox("Breakfast").click();
+  await stop("no-results");
+  await app.open("/author/slow-hearth");
+  await stop("author");
+  await app.open("/recipe/banana-walnut-loaf");
+  await stop("conflict");
+  await app.open("/settings/diet");
+  await stop("diet");
+}
+
+async function recipe({ page, app, stop }) {
+  await app.open();
+  await app.openRecipe(SOUP);
+  await app.checkbox("Favorite").click();
+  await stop("recipe");
+  await app.radio("8 servings").click();
+  await page.getByRole("switch").click();
+  await page.getByText(/^Contains/).scrollIntoViewIfNeeded();
+  await stop("ingredients");
+  await page.getByText("Keeping").scrollIntoViewIfNeeded();
+  await stop("steps");
+  await app.press("Notes");
+  await app
+    .textbox("Your note")
+    .fill("Roast the squash first. The children like it without the seeds.");
+  await stop("note");
+  await app.press("Back");
+  await stop("save-or-discard");
+  await app.choose("Save");
+  await app.press("Add to Queue");
+  await app.radio("4 servings").click();
+  await stop("queued");
+  await app.open("/favorites");
+  await stop("favorites");
+  await app.open("/notes");
+  await stop("notes");
+}
+
+async function cooking({ page, app, stop }) {
+  await app.open("/recipe/butternut-squash-soup");
+  await app.press("Add to Queue");
+  await app.press("Start cooking");
+  await app.press("Next step");
+  await stop("cook-mode");
+  await app.press("All ingredients");
+  await stop("cook-ingredients");
+  await app.choose("Close");
+  while (await app.button("Next step").isVisible()) await app.press("Next step");
+  await app.press("Mark Cooked");
+  await app.textbox("Comment (optional)").fill("Froze half.");
+  await stop("mark-cooked");
+  await app.choose("Save");
+  await app.button("Yes").waitFor();
+  await stop("remove-from-queue");
+  await app.choose("Yes");
+  for (const [id, day] of [
+    ["blueberry-pancakes", "2026-12-27"],
+    ["beef-and-root-stew", "2026-12-19"],
+  ]) {
+    await app.open(`/recipe/${id}`);
+    await app.press("Mark Cooked");
+    await app.textbox("Date").fill(day);
+    await app.choose("Save");
+  }
+  await app.open("/history");
+  await stop("history");
+  await app.press(/^Filter by recipe/);
+  await stop("history-filter");
+  await app.choose(/^Blueberry/);
+  await app.press(/^Actions for/);
+  await stop("history-menu");
+  await app.choose("Edit date or comment");
+  await app.textbox("Date").fill("2999-01-01");
+  await app.press("Save");
+  await stop("future-date");
+}
+
+async function planning({ page, app, stop }) {
+  await app.open("/queue");
+  await app.press(/^Today/);
+  await stop("day");
+  await app.choose("Close");
+  await app.press("Fill my week");
+  await stop("fill-week");
+  await app.press("Skip Saturday");
+  await app.choose(/^Add \d dinners/);
+  await app.press("Add all to shopping list");
+  await app.button(/^Size/).first().click();
+  await stop("size");
+  await app.choose(await page.getByRole("radio").last().innerText(), "radio");
+  await page.getByText(/to your list/).waitFor({ state: "hidden" });
+  await stop("queue");
+  await app.button(/^Days/).first().click();
+  await stop("days");
+  await app.choose("Done");
+  await app
+    .button(/^Actions for/)
+    .nth(1)
+    .click();
+  await stop("queue-row-menu");
+}
+
+async function shopping({ page, app, stop }) {
+  for (const id of ["butternut-squash-soup", "sheet-pan-salmon", "roast-chicken-with-carrots"]) {
+    await app.open(`/recipe/${id}`);
+    await app.press("Add to Shopping List");
+  }
+  await app.open("/shopping");
+  await app
+    .checkbox(/asparagus(?!.*·)/)
+    .first()
+    .click();
+  await stop("shopping");
+  await app.press("Actions for sea salt");
+  await stop("list-row-menu");
+  await app.choose("I keep this at home");
+  await app.press(/^Check your pantry/i);
+  await app.checkbox(/sea salt/).scrollIntoViewIfNeeded();
+  await stop("pantry-group");
+  await app.radio("By Recipe").click();
+  await stop("by-recipe");
+  await app.press("Add an item");
+  await app.textbox("Item").fill("Parchment paper");
+  await stop("add-item");
+  await app.choose("Add to list");
+  await app.press("List menu");
+  await stop("list-menu");
+  await app.choose("Clear all");
+  await app.button("Cancel").waitFor();
+  await stop("clear-all");
+  await app.open("/settings/pantry");
+  await stop("pantry");
+}
+
+async function more({ page, app, stop }) {
+  for (const path of ["more", "resources", "about", "settings"]) {
+    await app.open(`/${path}`);
+    await stop(path);
+  }
+  await page.route("**/catalog/manifest.json", (route) => route.abort());
+  await app.press("Check for updates");
+  await page.getByText("Update failed").waitFor();
+  await stop("update-failed");
+  await app.press("Delete my data");
+  await stop("delete-data");
+}
+
+export const TOUR = { start, finding, recipe, cooking, planning, shopping, more };
+
+/** Long enough for a sheet to slide in and pictures to fade in. */
+export const SETTLE_MS = 600;
