@@ -1,0 +1,83 @@
+import { mix, ramp } from "../paint/color.js";
+import { bevel, dome, ease, TURN } from "../paint/curves.js";
+import { clouds, noise } from "../paint/noise.js";
+import { line } from "../paint/paths.js";
+
+export const depicts = ["turkey breast"];
+export const defaults = { vary: 0.03, of: ["avocado", "carrot", "cucumber"] };
+
+const TURKEY = [0xfce4d4, 0xf2c8b0, 0xdca488];
+const ROASTED_EDGE = 0xa85c1c;
+const AVOCADO = [0x6c9c2c, 0xa4c444, 0xd0dc74];
+const SHREDS = [0xf47c14, 0xfa9a2c, 0xf0701a, 0x3c8a2c, 0xcfe6a0];
+
+function paintOpenEnd(brush, level) {
+  const { random } = brush;
+  brush.blob(
+    {
+      radiusX: 56,
+      radiusY: 65,
+      wobble: 0.03,
+      level,
+      lift: 44,
+      replace: true,
+      gloss: 0.5,
+      translucency: 0.8,
+    },
+    (pixel) => {
+      const coil = Math.cos(pixel.radial * 2.1 * TURN + pixel.bearing);
+      const turkey = Math.max(
+        ease(0.45, 0.7, coil) * ease(0.25, 0.35, pixel.radial),
+        ease(0.82, 0.86, pixel.radial),
+      );
+      pixel.height = 6 * bevel(pixel.inset, 4) + turkey * 3 - pixel.along * 10;
+      pixel.color = mix(ramp(AVOCADO, 0.45 + clouds(pixel, 16) * 0.4), TURKEY[0], turkey);
+    },
+  );
+  for (let shred = 0; shred < 18; shred++) {
+    const color = SHREDS[shred % SHREDS.length];
+    const side = random.within(1);
+    const path = line({ length: random.between(24, 50), bow: random.within(6), steps: 6 });
+    brush.tube(
+      {
+        x: 16,
+        y: side * 24,
+        angle: side * 0.6,
+        path,
+        radius: 4,
+        level,
+        lift: 54 + shred * 0.5,
+        translucency: 0.8,
+      },
+      (pixel) => {
+        pixel.color = color;
+      },
+    );
+  }
+}
+
+/** A roll whose right end tips up to show the coil of filling. */
+export function draw(brush) {
+  const level = brush.blob(
+    { radiusX: 150, radiusY: 63, corner: 14, rough: 3, gloss: 0.5, translucency: 0.7 },
+    (pixel) => {
+      const fromSeam = pixel.y - 34 + 60 * (pixel.along + 0.2) ** 2 + noise(pixel, 40) * 4;
+      const roasting = Math.max(
+        ease(-30, -6, fromSeam) * ease(1, -1, fromSeam),
+        ease(-0.8, -1, pixel.along),
+      );
+      const grain = noise(pixel, 7, 34);
+      pixel.height =
+        8 +
+        46 * dome(pixel.across * 0.97) * bevel(pixel.inset, 9) +
+        ease(1, -1, fromSeam) * 4 +
+        grain * 0.3;
+      const meat = ramp(
+        TURKEY,
+        0.42 + clouds(pixel, 50) * 0.3 + grain * 0.14 + ease(0.5, 1, Math.abs(pixel.across)) * 0.2,
+      );
+      pixel.color = mix(meat, ROASTED_EDGE, roasting * (0.85 + noise(pixel, 5) * 0.25));
+    },
+  );
+  paintOpenEnd(brush.at({ x: 138 }), level);
+}
