@@ -7,7 +7,7 @@
   cup: 226 g
   liquid: true
   perishable: true
-  buy: Full-fat, with no guar gum; one can is about 1 ¾ cups
+  buy: Full-fat, with no guar gum; a can holds 1¾ cups
 
 - name: coconut cream
   aisle: Canned & Jarred
