@@ -3,7 +3,7 @@ import { fileURLToPath } from "node:url";
 import express from "express";
 import { createHost } from "../backend/src/host/createHost.js";
 
-const WEB_BUILD =
+export const WEB_BUILD =
   process.env.WEB_BUILD_DIR ?? fileURLToPath(new URL("../mobile/dist", import.meta.url));
 
 /**

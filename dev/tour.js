@@ -77,7 +77,7 @@ async function recipe({ page, app, stop }) {
   await stop("notes");
 }
 
-async function cooking({ page, app, stop }) {
+async function cooking({ app, stop }) {
   await app.open("/recipe/butternut-squash-soup");
   await app.press("Add to Queue");
   await app.press("Start cooking");
@@ -141,7 +141,7 @@ async function planning({ page, app, stop }) {
   await stop("queue-row-menu");
 }
 
-async function shopping({ page, app, stop }) {
+async function shopping({ app, stop }) {
   for (const id of ["butternut-squash-soup", "sheet-pan-salmon", "roast-chicken-with-carrots"]) {
     await app.open(`/recipe/${id}`);
     await app.press("Add to Shopping List");

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { SPACE } from "../theme/metrics";
 import IconTile from "./IconTile";
 import Text from "./Text";
@@ -9,7 +9,7 @@ export default function NothingHere({ glyph, message, detail, children }) {
     <View style={styles.block}>
       <IconTile glyph={glyph} size={72} square />
       <View style={styles.words}>
-        <Text type="subtitle" centered>
+        <Text type="subtitle" centered textBreakStrategy="balanced" style={styles.balanced}>
           {message}
         </Text>
         {detail ? (
@@ -29,10 +29,11 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     gap: SPACE.md,
     width: "100%",
-    maxWidth: 300,
+    maxWidth: 288,
     paddingTop: 56,
     paddingBottom: SPACE.lg,
   },
-  words: { gap: SPACE.sm, maxWidth: 230 },
+  words: { gap: SPACE.sm, alignSelf: "stretch" },
+  balanced: Platform.select({ web: { textWrap: "balance" }, default: {} }),
   actions: { gap: SPACE.sm, alignSelf: "stretch", marginTop: SPACE.xs },
 });

@@ -8,7 +8,7 @@ export const ICON_STROKE = 2.3;
 
 export const FLOATING_TABS = { height: 66, lift: 12 };
 
-export const WIDTH = { readable: 680, wide: 1120, tablet: 720 };
+export const WIDTH = { cramped: 360, readable: 680, wide: 1120, tablet: 720 };
 
 /** A centered column with the page's gutters. */
 export const column = (maxWidth = WIDTH.readable) => ({

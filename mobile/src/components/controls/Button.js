@@ -1,6 +1,7 @@
 import { themedStyles } from "../../theme/appearance";
 import { RADIUS, row, SPACE } from "../../theme/metrics";
 import Icon from "../Icon";
+import { useRoom } from "../layout/useRoom";
 import Text from "../Text";
 import Touchable from "./Touchable";
 
@@ -8,10 +9,11 @@ const LABEL_TONES = { main: "onGreenFill", soft: "brown", plain: "text", danger:
 
 export default function Button({ label, glyph, look = "main", large = false, style, ...props }) {
   const styles = useStyles();
+  const { isCramped } = useRoom();
   const tone = LABEL_TONES[look];
   return (
     <Touchable style={[styles.button, styles[look], large && styles.large, style]} {...props}>
-      {glyph && <Icon glyph={glyph} size={large ? 24 : 18} tone={tone} />}
+      {glyph && !isCramped && <Icon glyph={glyph} size={large ? 24 : 18} tone={tone} />}
       <Text type={large ? "subtitle" : "cardTitle"} tone={tone} centered>
         {label}
       </Text>

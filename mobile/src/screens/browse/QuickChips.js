@@ -3,6 +3,8 @@ import X from "lucide-react-native/icons/x";
 import { ScrollView, StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import Chip from "../../components/controls/Chip";
+import { useRoom } from "../../components/layout/useRoom";
+import Wrap from "../../components/layout/Wrap";
 import { toggled } from "../../domain/collections";
 import { capitalize } from "../../domain/wording";
 import {
@@ -14,9 +16,24 @@ import {
 import { dietChanged } from "../../store/settings";
 import { SPACE } from "../../theme/metrics";
 
+function Strip({ children }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 /** Each active filter as a removable chip, then the courses, which keep their places when tapped. */
 export default function QuickChips() {
   const dispatch = useDispatch();
+  const Row = useRoom().isWide ? Wrap : Strip;
   const { courses } = useSelector(selectFilters);
   const dietChips = useSelector(selectDietChips);
   const filterChips = useSelector(selectFilterChips).filter(({ field }) => field !== "courses");
@@ -26,13 +43,7 @@ export default function QuickChips() {
   ];
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
+    <Row>
       {active.map(({ label, removal }) => (
         <Chip
           key={label}
@@ -57,7 +68,7 @@ export default function QuickChips() {
           />
         );
       })}
-    </ScrollView>
+    </Row>
   );
 }
 

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   progress: column(),
   fill: { flex: 1 },
   step: { ...column(), gap: SPACE.lg, paddingVertical: SPACE.lg },
-  pair: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
-  back: { flexGrow: 1 },
-  forward: { flexGrow: 6 },
+  pair: { flexDirection: "row", gap: SPACE.sm },
+  back: { flex: 2 },
+  forward: { flex: 3 },
 });

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import History from "lucide-react-native/icons/history";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -8,6 +7,7 @@ import Page from "../../components/layout/Page";
 import PageTitle from "../../components/layout/PageTitle";
 import { useTabClearance } from "../../components/layout/useTabClearance";
 import NothingHere from "../../components/NothingHere";
+import RecycledList from "../../components/RecycledList";
 import Text from "../../components/Text";
 import { monthText } from "../../domain/calendar";
 import { historyRows } from "../../domain/history";
@@ -17,9 +17,6 @@ import { SPACE, WIDTH } from "../../theme/metrics";
 import BrowseButton from "../shared/BrowseButton";
 import MealRow from "./MealRow";
 import RecipeFilter from "./RecipeFilter";
-
-// Left on, the list would hide a new entry above the top of the screen.
-const STAY_PUT = { disabled: true };
 
 const keyOfRow = ({ key }) => key;
 const typeOfRow = ({ entry }) => (entry ? "meal" : "month");
@@ -56,12 +53,11 @@ export default function HistoryScreen({ route, navigation }) {
   return (
     <Page>
       <GestureHandlerRootView>
-        <FlashList
+        <RecycledList
           data={historyRows(entries)}
           renderItem={renderRow}
           keyExtractor={keyOfRow}
           getItemType={typeOfRow}
-          maintainVisibleContentPosition={STAY_PUT}
           ListHeaderComponent={header}
           ListEmptyComponent={
             <NothingHere glyph={History} message="Recipes you mark cooked appear here.">

@@ -1,10 +1,12 @@
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
+import { View } from "react-native";
 import { useSelector } from "react-redux";
 import Button from "../../components/controls/Button";
 import RoundButton from "../../components/controls/RoundButton";
 import Card from "../../components/layout/Card";
+import { useRoom } from "../../components/layout/useRoom";
 import { useClose } from "../../components/overlays/overlayContext";
 import Sheet from "../../components/overlays/Sheet";
 import { proposeWeek, replaceProposal, skipProposal } from "../../domain/suggestions";
@@ -17,6 +19,7 @@ import ProposalLine from "./ProposalLine";
 
 export default function FillWeekSheet({ weekdays }) {
   const close = useClose();
+  const { isCramped } = useRoom();
   const changes = useChanges();
   const household = useSelector(selectHousehold);
   const planned = useSelector(selectQueuedListings);
@@ -56,19 +59,21 @@ export default function FillWeekSheet({ weekdays }) {
       <Card>
         {proposals.map((proposal) => (
           <ProposalLine key={proposal.weekday} namesDay proposal={proposal}>
-            <RoundButton
-              label={`Replace ${proposal.weekday}'s dinner`}
-              glyph={RefreshCw}
-              look="bare"
-              tone="green"
-              onPress={() => replace(proposal)}
-            />
-            <RoundButton
-              label={`Skip ${proposal.weekday}`}
-              glyph={X}
-              look="bare"
-              onPress={() => skip(proposal)}
-            />
+            <View style={{ flexDirection: isCramped ? "column" : "row" }}>
+              <RoundButton
+                label={`Replace ${proposal.weekday}'s dinner`}
+                glyph={RefreshCw}
+                look="bare"
+                tone="green"
+                onPress={() => replace(proposal)}
+              />
+              <RoundButton
+                label={`Skip ${proposal.weekday}`}
+                glyph={X}
+                look="bare"
+                onPress={() => skip(proposal)}
+              />
+            </View>
           </ProposalLine>
         ))}
       </Card>

@@ -7,6 +7,7 @@ import RoundButton from "../../components/controls/RoundButton";
 import SwipeRow from "../../components/controls/SwipeRow";
 import Touchable from "../../components/controls/Touchable";
 import Icon from "../../components/Icon";
+import { useRoom } from "../../components/layout/useRoom";
 import { useMenu } from "../../components/overlays/useMenu";
 import RecipePicture from "../../components/recipe/RecipePicture";
 import Text from "../../components/Text";
@@ -26,6 +27,7 @@ const PADDING = 10;
 export default function QueueRow({ item }) {
   const styles = useStyles();
   const goTo = useGoTo();
+  const { isCramped } = useRoom();
   const showMenu = useMenu();
   const listing = useSelector((state) => selectListing(state, item.recipeId));
   const choice = listing ? offeredChoice(listing, item) : item;
@@ -39,7 +41,12 @@ export default function QueueRow({ item }) {
         <View style={styles.card}>
           <View style={styles.main}>
             {/* The title beside it is the same link, so keyboards and screen readers skip this one. */}
-            <Touchable aria-hidden tabIndex={-1} onPress={open} style={styles.pictureSlot}>
+            <Touchable
+              aria-hidden
+              tabIndex={-1}
+              onPress={open}
+              style={[styles.pictureSlot, isCramped && styles.smallPicture]}
+            >
               <RecipePicture listing={listing} style={styles.picture} />
             </Touchable>
             <View style={styles.details}>
@@ -84,6 +91,7 @@ const useStyles = themedStyles((palette) => ({
   card: { backgroundColor: palette.card },
   main: { flexDirection: "row", alignItems: "flex-start" },
   pictureSlot: { width: "24%", maxWidth: 96, margin: PADDING },
+  smallPicture: { width: 52 },
   picture: { aspectRatio: 1, borderRadius: RADIUS.control },
   details: { flex: 1, paddingBottom: PADDING, marginRight: -SPACE.xs },
   title: {

@@ -1,4 +1,5 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import Chip from "../../components/controls/Chip";
 import Wrap from "../../components/layout/Wrap";
@@ -27,7 +28,7 @@ export default function RowChoices({ listing, choice, days }) {
   }
 
   return (
-    <Wrap tight>
+    <Wrap tight style={styles.chips}>
       <Chip
         small
         label={daysLabel}
@@ -45,3 +46,7 @@ export default function RowChoices({ listing, choice, days }) {
     </Wrap>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0 },
+});

@@ -3,6 +3,7 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
 import Page from "../../components/layout/Page";
+import { useRoom } from "../../components/layout/useRoom";
 import RecipePicture from "../../components/recipe/RecipePicture";
 import { defaultChoice, offeredChoice } from "../../domain/queue";
 import { selectQueueItem } from "../../store/queue";
@@ -23,7 +24,7 @@ const TITLE_HEIGHT = 64;
 export default function RecipePage({ recipe }) {
   const { width } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
-  const isWide = width >= WIDTH.tablet;
+  const { isWide } = useRoom();
   const layouts = { wide: useWideStyles(), narrow: useNarrowStyles() };
   const styles = isWide ? layouts.wide : layouts.narrow;
 

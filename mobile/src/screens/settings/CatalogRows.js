@@ -28,6 +28,7 @@ export default function CatalogRows() {
   return (
     <Card>
       <MenuRow
+        testID="catalog-version"
         glyph={BookOpen}
         label={`Catalog version ${meta.version}`}
         detail={lastCheckedAt ? `Last checked ${momentText(lastCheckedAt)}` : "Not checked yet"}

@@ -1,9 +1,9 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { memo, useRef } from "react";
 import { Platform, StyleSheet, useWindowDimensions } from "react-native";
 import { useSelector } from "react-redux";
 import RecipeCard from "../../components/recipe/RecipeCard";
+import RecycledList from "../../components/RecycledList";
 import { selectDiet } from "../../store/settings";
 import { SPACE, WIDTH } from "../../theme/metrics";
 import { useFavorite } from "./useFavorite";
@@ -11,8 +11,6 @@ import { useGoTo } from "./useGoTo";
 
 const CARD_MARGIN = SPACE.snug / 2;
 const LEAST_COLUMN_WIDTH = { phone: 160, tablet: 240 };
-// Left on, the list would chase its first card down the page whenever a search is cleared.
-const STAY_PUT = { disabled: true };
 // A browser also counts the scroll that fewer results cause, and would end the typing.
 const KEYBOARD_DISMISSAL = Platform.OS === "web" ? "none" : "on-drag";
 
@@ -46,13 +44,12 @@ export default function RecipeGrid({ results, header, whenEmpty, clearance }) {
   const paddingHorizontal = (width - gridWidth) / 2 + SPACE.md - CARD_MARGIN;
 
   return (
-    <FlashList
+    <RecycledList
       ref={list}
       data={results}
       renderItem={renderResult}
       keyExtractor={keyOfResult}
       numColumns={columns}
-      maintainVisibleContentPosition={STAY_PUT}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={whenEmpty}

@@ -31,6 +31,7 @@ function ListRow({ items, namesRecipes, isAtHome, isFirst, isLast, onCheck }) {
   return (
     <CardSlice isFirst={isFirst} isLast={isLast} style={styles.slice}>
       <Touchable
+        testID="list-row"
         role="checkbox"
         checked={isChecked}
         onPress={() => onCheck(items, !isChecked)}
