@@ -1,0 +1,3 @@
+export { draw } from "./dill.js";
+
+export const depicts = ["fennel"];
