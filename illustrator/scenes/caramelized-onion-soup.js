@@ -1,0 +1,25 @@
+const broth = { food: "broth", of: "beef broth", color: 0x702c0a, fat: 0xdc9428 };
+const onions = { food: "melted-slice", of: "yellow onion", colors: [0x4c1a06, 0xac5812, 0xf0b040] };
+
+export default {
+  layout: "two-bowls",
+  surface: { name: "slate", color: 0x38424c },
+  vessel: { name: "dutch-oven", color: 0xf0e4c8, handleTurn: 42 },
+  base: [broth],
+  pieces: [
+    { ...onions, only: 0, count: 110, spread: 0.95 },
+    { ...onions, only: 1, count: 70, spread: 0.88, size: 0.8 },
+    { ...broth, depth: 5 },
+  ],
+  garnish: [
+    { food: "oil-drop", of: "butter", count: 16, size: 1.4 },
+    { food: "thyme", turn: -35, size: 1.45 },
+    { food: "chopped-herb", of: "thyme", count: 26, size: 0.8 },
+    { food: "black-pepper", count: 60 },
+  ],
+  props: [
+    { prop: "napkin", color: 0xb03a30, pattern: "gingham" },
+    { food: "unpeeled-onion", in: "side", turn: -35, size: 1.35, nudge: { x: -90, y: -20 } },
+    { food: "thyme", in: "upper", turn: -15, size: 1.2, nudge: { x: 160 } },
+  ],
+};
