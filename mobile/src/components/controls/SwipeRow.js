@@ -1,5 +1,5 @@
-import { useRef, useState } from "react";
-import { View } from "react-native";
+import { useEffect, useRef, useState } from "react";
+import { Platform, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { themedStyles } from "../../theme/appearance";
 import { CENTERED, COVER, SPACE } from "../../theme/metrics";
@@ -9,12 +9,26 @@ import Touchable from "./Touchable";
 
 const ACTION_WIDTH = 76;
 
+/** A browser ends a mouse swipe with a click on whatever it began on. Gives the ref to guard. */
+function useClickGuard(isOn) {
+  const view = useRef(null);
+  useEffect(() => {
+    if (Platform.OS !== "web" || !isOn) return undefined;
+    const element = view.current;
+    const swallow = (event) => event.stopPropagation();
+    element.addEventListener("click", swallow, { capture: true });
+    return () => element.removeEventListener("click", swallow, { capture: true });
+  }, [isOn]);
+  return view;
+}
+
 /** A row that slides left to show `actions`, each `{label, glyph, tone, onPress}`. */
 export default function SwipeRow({ actions, testID, children }) {
   const styles = useStyles();
   const swipeable = useRef(null);
   // Closed, a row has no action buttons for the keyboard or a screen reader to stumble on.
   const [isAjar, setAjar] = useState(false);
+  const content = useClickGuard(isAjar);
   const close = () => swipeable.current.close();
 
   const renderActions = () => (
@@ -49,8 +63,8 @@ export default function SwipeRow({ actions, testID, children }) {
       onSwipeableWillOpen={() => setAjar(true)}
       onSwipeableClose={() => setAjar(false)}
     >
-      {children}
-      {/* Letting go of a mouse swipe would otherwise count as a tap on the row. */}
+      <View ref={content}>{children}</View>
+      {/* A tap on an open row only closes it. */}
       {isAjar && <View style={styles.shield} />}
     </Swipeable>
   );

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Platform } from "react-native";
 import Dialog from "../../components/overlays/Dialog";
 import { usePresent } from "../../components/overlays/overlayContext";
@@ -16,6 +16,23 @@ function useUnloadWarning(isOn) {
 }
 
 /**
+ * Gives a function that brings back the screen's address. The navigator undoes a refused Back
+ * itself, but not one that went to a page from before the last reload.
+ */
+function useAddressKeeper(isOn) {
+  const own = useRef(null);
+  useEffect(() => {
+    if (Platform.OS !== "web" || !isOn) return;
+    own.current = { state: window.history.state, href: window.location.href };
+  }, [isOn]);
+
+  return () => {
+    if (own.current === null || own.current.href === window.location.href) return;
+    window.history.pushState(own.current.state, "", own.current.href);
+  };
+}
+
+/**
  * Asks Discard or Save on every way out of a screen while `hasChanges`. `save` resolves to whether
  * it worked. Gives `leaveFreely(go)`, which lifts the guard and then calls `go`, once.
  */
@@ -26,11 +43,13 @@ export function useLeaveGuard(hasChanges, save) {
   const isGuarded = hasChanges && exit === null;
   const leaveFreely = (go) => setExit((earlier) => earlier ?? { go });
 
+  const restoreAddress = useAddressKeeper(isGuarded);
   useUnloadWarning(isGuarded);
   usePreventRemove(isGuarded, async ({ data }) => {
     const wantsToSave = await present(Dialog, SAVE_OR_DISCARD);
     const mayLeave = wantsToSave ? await save() : wantsToSave === false;
     if (mayLeave) leaveFreely(() => navigation.dispatch(data.action));
+    else restoreAddress();
   });
   useEffect(() => {
     exit?.go();
