@@ -3,15 +3,22 @@ import { defaultChoice, offeredChoice } from "../../domain/queue";
 import { selectRecipe } from "../../store/catalog";
 import { selectDiet, selectUnits } from "../../store/settings";
 import RemovedRecipe from "../recipe/RemovedRecipe";
+import { UNIT_OPTIONS } from "../shared/unitOptions";
 import CookingSteps from "./CookingSteps";
 
 export default function CookScreen({ route }) {
-  const { id, units, ...picked } = route.params;
+  const { id, units, servings, swapped } = route.params;
   const diet = useSelector(selectDiet);
   const defaultUnits = useSelector(selectUnits);
   const recipe = useSelector((state) => selectRecipe(state, id));
   if (!recipe) return <RemovedRecipe recipeId={id} />;
 
-  const choice = offeredChoice(recipe, { ...defaultChoice(recipe, diet), ...picked });
-  return <CookingSteps recipe={recipe} choice={choice} units={units ?? defaultUnits} />;
+  // These come from the address, so any of them may be missing or nonsense.
+  const usual = defaultChoice(recipe, diet);
+  const choice = offeredChoice(recipe, {
+    servings: servings > 0 ? servings : usual.servings,
+    swapped: swapped ?? usual.swapped,
+  });
+  const knowsUnits = UNIT_OPTIONS.some(([value]) => value === units);
+  return <CookingSteps recipe={recipe} choice={choice} units={knowsUnits ? units : defaultUnits} />;
 }
