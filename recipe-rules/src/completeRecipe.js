@@ -1,8 +1,12 @@
 // Fills in what a catalog with only the required fields leaves out, so that the app has one shape
 // of recipe to deal with.
+import { NOT_BUTTER } from "./diet/falseFriends.js";
 import { allergensInName, isButterOrGhee } from "./dietRules.js";
 import { createPhraseFinder } from "./phrases.js";
 import { OTHER_AISLE } from "./vocabulary.js";
+
+const TAP_WATER = /^((boiling|hot|warm|lukewarm|cool|cold|iced?|filtered|tap)[ -])*water$/i;
+const BUTTER_AS_A_VERB = /\bButter(?= (the|an?) )/g;
 
 /** A swap given only by name stands in at the same amount. */
 function swapOf(ingredient, aisleOf) {
@@ -22,10 +26,13 @@ function mentionFinder(ingredients) {
   const dairyWords = ingredients
     .filter(({ name }) => isButterOrGhee(name))
     .flatMap((line) => (line.name.match(/butter|ghee/gi) ?? []).map((word) => [word, line]));
-  return createPhraseFinder([...dairyWords, ...names]);
+  const falseFriends = dairyWords.length > 0 ? NOT_BUTTER.map((phrase) => [phrase, null]) : [];
+  const find = createPhraseFinder([...falseFriends, ...dairyWords, ...names]);
+  return (text) => find(text).filter(({ value }) => value !== null);
 }
 
-function swapWording(text, findMentions) {
+function swapWording(asWritten, findMentions) {
+  const text = asWritten.replace(BUTTER_AS_A_VERB, "Grease");
   return findMentions(text)
     .filter(({ value }) => value.swap)
     .reduceRight(
@@ -42,9 +49,13 @@ function completeSteps(steps, ingredients) {
   if (!needsIds && !needsSwap) return ordered;
 
   const findMentions = mentionFinder(ingredients);
+  function idsIn(text) {
+    const names = findMentions(text).map(({ value }) => value.name);
+    return ingredients.filter(({ name }) => names.includes(name)).map(({ id }) => id);
+  }
   return ordered.map((step) => ({
     ...step,
-    ...(needsIds && { ingredientIds: findMentions(step.textUS).map(({ value }) => value.id) }),
+    ...(needsIds && { ingredientIds: idsIn(step.textUS) }),
     ...(needsSwap && {
       swapTextUS: swapWording(step.textUS, findMentions),
       swapTextMetric: swapWording(step.textMetric, findMentions),
@@ -56,7 +67,8 @@ function completeSteps(steps, ingredients) {
 export function completeRecipe(recipe, aisleOf) {
   const ingredients = recipe.ingredients.map((ingredient) => {
     const swap = swapOf(ingredient, aisleOf);
-    return { ...withAllergens(ingredient), swap: swap && withAllergens(swap) };
+    const neverBought = ingredient.neverBought ?? (TAP_WATER.test(ingredient.name) || undefined);
+    return { ...withAllergens(ingredient), neverBought, swap: swap && withAllergens(swap) };
   });
   return {
     ...recipe,

@@ -1,0 +1,125 @@
+import fc from "fast-check";
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { packCatalog, unpackCatalog, unpackRecipe } from "../src/packing.js";
+import { fitsInStorage } from "../src/storageLimit.js";
+import { plainCatalog, swapFor } from "./fixtures/plainCatalog.js";
+import { forAll } from "./forAll.js";
+
+const { catalog, manifest } = plainCatalog();
+const [mash] = catalog.recipes;
+const [carrot, butter] = mash.ingredients;
+
+function throughStorage(recipes) {
+  const unpacked = unpackCatalog(packCatalog({ ...catalog, recipes }, manifest));
+  return unpacked.listings.map((listing) => unpackRecipe(unpacked, listing));
+}
+
+const stored = (fields) => throughStorage([{ ...mash, ...fields }])[0];
+const stepSaying = (text, order = 1) => ({ order, textUS: text, textMetric: text });
+
+/** `actual` may have more fields than `expected`, at any depth. */
+function assertHolds(actual, expected, path = "") {
+  if (expected === null || typeof expected !== "object")
+    return assert.equal(actual, expected, path);
+  if (Array.isArray(expected)) assert.equal(actual.length, expected.length, path);
+  for (const key of Object.keys(expected))
+    assertHolds(actual[key], expected[key], `${path}.${key}`);
+}
+
+test("every field that the app shows comes back", () => {
+  const facts = {
+    plural: "carrots",
+    buyingNote: "Small ones",
+    allergens: ["sesame"],
+    families: ["roots"],
+    perishable: true,
+    neverBought: false,
+    note: "peeled",
+  };
+  const recipe = {
+    ...mash,
+    title: "Purée 🥕 جزر",
+    description: "Smooth.",
+    servingNote: "1 serving = 1 cup",
+    keeping: "Three days.",
+    allergens: ["dairy"],
+    cautions: ["Hot."],
+    thumbnailUrl: "/small.webp",
+    ingredients: [{ ...butter, ...facts, qty: 1 / 3, swap: { ...swapFor("lard"), ...facts } }],
+    steps: [
+      { ...stepSaying("A"), swapTextUS: "B", swapTextMetric: "C", ingredientIds: ["butter"] },
+    ],
+  };
+  const onlyChecked = ["contains", "updatedAt", "dairySwap"];
+  const shown = JSON.stringify(recipe, (key, value) =>
+    onlyChecked.includes(key) ? undefined : value,
+  );
+  assertHolds(stored(recipe), JSON.parse(shown));
+
+  const { authors, resources } = catalog;
+  const unpacked = unpackCatalog(packCatalog(catalog, manifest));
+  assertHolds(unpacked, { meta: manifest, authors, resources });
+});
+
+test("recipes come A–Z, each with its own amounts, across pages", () => {
+  const recipes = Array.from({ length: 100 }, (_, index) => ({
+    ...mash,
+    title: `${index % 2 ? "É" : "e"}clair ${100 + index}`,
+    ingredients: [{ ...carrot, name: `food ${index % 7}`, qty: index + 1 }],
+  }));
+  const summary = ({ title, ingredients: [{ name, qty }] }) => [title, name, qty];
+  assert.deepEqual(throughStorage([...recipes].reverse()).map(summary), recipes.map(summary));
+});
+
+test("a stored catalog that is cut or changed anywhere is refused", () => {
+  const text = packCatalog(catalog, manifest);
+  forAll([fc.nat(text.length - 1)], (place) => {
+    const other = text[place] === "7" ? "8" : "7";
+    assert.throws(() => unpackCatalog(text.slice(0, place)));
+    assert.throws(() => unpackCatalog(text.slice(0, place) + other + text.slice(place + 1)));
+  });
+});
+
+test("a recipe's edition changes with its ingredients, and with nothing else", () => {
+  assert.equal(stored({ title: "Renamed" }).edition, stored().edition);
+  assert.notEqual(
+    stored({ ingredients: [carrot, { ...butter, qty: 2 }] }).edition,
+    stored().edition,
+  );
+});
+
+test("a swap given by name gets the same amount, its allergens, and its aisle if known", () => {
+  const oil = { ...carrot, name: "coconut oil", aisle: "Oils & Vinegars" };
+  const swap = { name: "coconut oil", qty: 1, unitUS: "tbsp", allergens: ["coconut"] };
+  assertHolds(stored().ingredients[1].swap, { ...swap, aisle: "Other" });
+  assert.equal(stored({ ingredients: [oil, butter] }).ingredients[1].swap.aisle, oil.aisle);
+});
+
+for (const [written, swapped] of [
+  ["Melt the unsalted butter.", "Melt the coconut oil."],
+  ["Add butter, then more butter.", "Add coconut oil, then more coconut oil."],
+  ["Butter a dish.", "Grease a dish."],
+  ["Serve on butter lettuce with nut butter.", "Serve on butter lettuce with nut butter."],
+]) {
+  test(`with the swap, "${written}" reads "${swapped}"`, () => {
+    const ingredients = [{ ...butter, name: "unsalted butter" }];
+    const [step] = stored({ ingredients, steps: [stepSaying(written)] }).steps;
+    assertHolds(step, { textUS: written, swapTextUS: swapped, swapTextMetric: swapped });
+  });
+}
+
+test("steps come in order, each with every line of the foods that it names", () => {
+  const { steps } = stored({
+    ingredients: [carrot, butter, { ...carrot, id: "garnish" }],
+    steps: [stepSaying("Add the butter.", 2), stepSaying("Boil the carrots.", 1)],
+  });
+  assertHolds(steps, [{ ingredientIds: ["carrot", "garnish"] }, { ingredientIds: ["butter"] }]);
+});
+
+test("the limit of 1.8 MB counts bytes, not characters", () => {
+  for (const [letter, most] of Object.entries({ a: 1_800_000, 汤: 600_000, "🥕": 450_000 })) {
+    assert.equal(fitsInStorage(letter.repeat(most)), true);
+    assert.equal(fitsInStorage(letter.repeat(most + 1)), false);
+  }
+});
