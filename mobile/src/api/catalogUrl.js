@@ -5,8 +5,9 @@ const DEVELOPMENT_PORT = process.env.EXPO_PUBLIC_CATALOG_PORT ?? 4000;
 
 /** In development the catalog host runs on the machine that serves the bundle. */
 function developmentUrl() {
-  const { hostname } =
-    Platform.OS === "web" ? window.location : new URL(`http://${Constants.expoConfig.hostUri}`);
+  // A debug build made with Xcode or Gradle is not told which machine that is.
+  const { hostUri = "localhost" } = Constants.expoConfig;
+  const { hostname } = Platform.OS === "web" ? window.location : new URL(`http://${hostUri}`);
   return `http://${hostname}:${DEVELOPMENT_PORT}`;
 }
 

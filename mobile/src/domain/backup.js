@@ -1,5 +1,5 @@
 import { fitsInStorage } from "@arrowroot/recipe-rules/storageLimit";
-import { dayOf } from "./calendar";
+import { dayOf, isMoment } from "./calendar";
 import { KIND_LABELS, RECORD_KINDS, RECORDS_FORMAT, siftRecords } from "./records";
 import { isNewerFormat, parseJson, toStoredText } from "./storedValue";
 import { countOf, listOf } from "./wording";
@@ -41,7 +41,7 @@ export async function readBackup({ size, readText }) {
   if (isNewerFormat(backup.format)) {
     return { problem: "This backup is from a newer Arrowroot. Update the app, then try again." };
   }
-  if (backup.format !== RECORDS_FORMAT || Number.isNaN(Date.parse(backup.createdAt))) {
+  if (backup.format !== RECORDS_FORMAT || !isMoment(backup.createdAt)) {
     return { problem: "This backup is damaged: its format or date can't be read." };
   }
   return { ...readRecords(backup.data), createdAt: backup.createdAt };

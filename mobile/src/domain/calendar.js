@@ -25,6 +25,12 @@ export function isDay(text) {
   return match !== null && isExists(Number(match[1]), match[2] - 1, Number(match[3]));
 }
 
+/** Only the ISO form, which every JavaScript engine reads alike. */
+export const isMoment = (value) =>
+  typeof value === "string" &&
+  /^\d{4}-\d\d-\d\d[T ]/.test(value) &&
+  !Number.isNaN(Date.parse(value));
+
 export const daysBetween = (earlier, later) =>
   differenceInCalendarDays(dateOf(later), dateOf(earlier));
 

@@ -5,7 +5,9 @@ import { oncePerObject } from "./collections";
 export function webAddress(address, catalogUrl) {
   const trimmed = address?.trim();
   if (!trimmed) return null;
-  if (/^https?:\/\//i.test(trimmed)) return trimmed;
+  const [scheme] = /^https?:\/\//i.exec(trimmed) ?? [];
+  // Android finds a browser only for a scheme in lower case.
+  if (scheme) return scheme.toLowerCase() + trimmed.slice(scheme.length);
   const namesSchemeOrHost = /^([^/?#]*:|[/\\]{2})/.test(trimmed);
   return namesSchemeOrHost ? null : `${catalogUrl}/${trimmed.replace(/^\//, "")}`;
 }

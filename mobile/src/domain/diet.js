@@ -1,37 +1,31 @@
 // A diet is {freeOf: flags, includeSwaps, avoid: names of foods or food families}.
 import { foldText } from "@arrowroot/recipe-rules/foldText";
 import { ALLERGENS } from "@arrowroot/recipe-rules/vocabulary";
+import { avoidableNames, FLAGGED_ALLERGENS, isAvoided } from "./avoiding";
 import { groupBy, oncePerObject, sortedBy, unique } from "./collections";
 import { foodsOf, isSwappable } from "./swaps";
 import { listOf } from "./wording";
 
 export const NO_DIET = { freeOf: [], includeSwaps: false, avoid: [] };
 
-// Nuts, egg and dairy have free-of flags. The other allergens are avoided like any food.
-const FLAGGED_ALLERGENS = ["nut", "egg", "dairy"];
-
 export const freeOfWord = (flag) => `${flag === "fodmap" ? "FODMAP" : flag}-free`;
 
-/** Every name under which a household may be avoiding this food. */
-const avoidableNames = oncePerObject(({ name, families, allergens }) =>
-  unique([
-    name.toLowerCase(),
-    ...(families ?? []).map((family) => family.toLowerCase()),
-    ...(allergens ?? []).filter((allergen) => !FLAGGED_ALLERGENS.includes(allergen)),
-  ]),
-);
+const swapBrings = ({ foods }, allergen) =>
+  foods.some(({ swap }) => swap?.allergens?.includes(allergen));
 
-const isAvoided = (food, { avoid }) => avoid.some((name) => avoidableNames(food).includes(name));
-
-/** A swap that the household avoids is no swap for them. */
+/** A swap that the household cannot eat is no swap for them. */
 export const hasUsableSwap = (listing, diet) =>
-  isSwappable(listing) && !listing.foods.some(({ swap }) => swap && isAvoided(swap, diet));
+  isSwappable(listing) &&
+  !diet.freeOf.some((flag) => swapBrings(listing, flag)) &&
+  !listing.foods.some(({ swap }) => swap && isAvoided(swap, diet));
 
 export const startsSwapped = (listing, diet) =>
   diet.freeOf.includes("dairy") && hasUsableSwap(listing, diet);
 
-const lacksFlag = (listing, flag, swapped) =>
-  !listing.freeOf[flag] && !(swapped && flag === "dairy");
+function lacksFlag(listing, flag, swapped) {
+  if (!swapped || !isSwappable(listing)) return !listing.freeOf[flag];
+  return swapBrings(listing, flag) || (flag !== "dairy" && !listing.freeOf[flag]);
+}
 
 const suits = (listing, diet, swapped) =>
   !diet.freeOf.some((flag) => lacksFlag(listing, flag, swapped)) &&
@@ -69,7 +63,7 @@ export function containsText(listing, swapped) {
     ...(listing.allergens ?? []),
     ...inFoods(foodsOf(listing, swapped)),
   ]);
-  if (swapped) present.delete("dairy");
+  if (swapped && !lacksFlag(listing, "dairy", swapped)) present.delete("dairy");
 
   const word = (allergen) => (allergen === "nut" ? "tree nuts" : allergen);
   if (present.size === 0) return `Contains no ${listOf(ALLERGENS.map(word), "or")}`;

@@ -10,7 +10,7 @@ const nearestSize = ({ servingOptions }, servings) =>
 
 /** A choice held to what today's catalog offers. */
 export const offeredChoice = (listing, { servings, swapped }) => ({
-  servings: nearestSize(listing, servings),
+  servings: nearestSize(listing, servings || listing.baseServings),
   swapped: swapped && isSwappable(listing),
 });
 
@@ -56,3 +56,14 @@ export const plannedOn = (queue, weekday) => queue.filter(({ days }) => days.inc
 
 export const emptyDays = (queue, week) =>
   week.filter((weekday) => plannedOn(queue, weekday).length === 0);
+
+/** The entries of `recipeIds` in that order, then any others. */
+export const inOrderOf = (queue, recipeIds) =>
+  sortedBy(queue, ({ recipeId }) =>
+    recipeIds.includes(recipeId) ? recipeIds.indexOf(recipeId) : Infinity,
+  );
+
+export const numbered = (queue) =>
+  queue.every(({ position }, index) => position === index)
+    ? queue
+    : queue.map((item, position) => (item.position === position ? item : { ...item, position }));

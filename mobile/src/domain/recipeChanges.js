@@ -19,6 +19,12 @@ export const seenOf = oncePerObject((listing) => ({
   ),
 }));
 
+/** A record that is renewed relies on today's claims too, and still misses those it has lost. */
+export function seenAgain(earlier, seen) {
+  const claims = unique([...earlier.claims, ...seen.claims]);
+  return claims.length === earlier.claims.length ? earlier : { ...earlier, claims };
+}
+
 const stillHolds = (claim, listing) =>
   seenOf(listing).claims.includes(claim) || (claim === SWAP_CLAIM && listing.freeOf.dairy);
 

@@ -1,7 +1,7 @@
 // The shapes of the user's records, as they are stored and backed up.
-import { AISLES, FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
+import { AISLES, FREE_OF_FLAGS, OTHER_AISLE } from "@arrowroot/recipe-rules/vocabulary";
 import * as v from "valibot";
-import { isDay, WEEKDAYS } from "./calendar";
+import { isDay, isMoment, WEEKDAYS } from "./calendar";
 import { NO_DIET } from "./diet";
 import { CLAIMS } from "./recipeChanges";
 
@@ -21,7 +21,7 @@ export const DEFAULT_SETTINGS = {
 
 const text = v.string();
 const maybeText = v.nullable(text);
-const moment = v.custom((value) => typeof value === "string" && !Number.isNaN(Date.parse(value)));
+const moment = v.custom(isMoment);
 const day = v.custom((value) => typeof value === "string" && isDay(value));
 const servings = v.custom((value) => Number.isInteger(value) && value > 0);
 const quantity = v.nullable(v.pipe(v.number(), v.finite(), v.gtValue(0)));
@@ -93,7 +93,7 @@ export const RECORD_LISTS = {
   },
 };
 
-const SETTING_SHAPES = {
+const settingsShape = v.object({
   units: v.picklist(["us", "metric"]),
   appearance: v.picklist(["system", "light", "dark"]),
   hemisphere: v.picklist(["north", "south"]),
@@ -103,11 +103,11 @@ const SETTING_SHAPES = {
     avoid: v.array(text),
   }),
   pantry: v.array(text),
-  aisleOrder: v.array(text),
+  aisleOrder: v.pipe(v.array(text), v.includes(OTHER_AISLE)),
   shoppingView: v.picklist(["aisle", "recipe"]),
   catalogVersion: v.number(),
   lastCheckedAt: v.nullable(moment),
-};
+});
 
 /** Every kind of record, and what the cook calls it. */
 export const KIND_LABELS = {
@@ -121,16 +121,26 @@ export const KIND_LABELS = {
 
 export const RECORD_KINDS = Object.keys(KIND_LABELS);
 
+export const changedKinds = (before, after) =>
+  RECORD_KINDS.filter((kind) => before[kind] !== after[kind]);
+
 export const emptyValueOf = (kind) => (kind === "settings" ? DEFAULT_SETTINGS : []);
 
-function siftSettings(data) {
-  const fields = Object.keys(SETTING_SHAPES);
-  const sound = fields.filter((field) => v.is(SETTING_SHAPES[field], data?.[field]));
-  return {
-    value: { ...DEFAULT_SETTINGS, ...Object.fromEntries(sound.map((each) => [each, data[each]])) },
-    isWhole: sound.length === fields.length,
-  };
+/** The value without its unsound items, and with `fallback`'s in place of its unsound fields. */
+function salvage(shape, value, fallback) {
+  if (shape.entries) {
+    const fieldOf = ([name, field]) => [name, salvage(field, value?.[name], fallback[name])];
+    return Object.fromEntries(Object.entries(shape.entries).map(fieldOf));
+  }
+  const isList = shape.item && Array.isArray(value);
+  const sound = isList ? value.filter((item) => v.is(shape.item, item)) : value;
+  return v.is(shape, sound) ? sound : fallback;
 }
+
+const siftSettings = (data) => ({
+  value: salvage(settingsShape, data, DEFAULT_SETTINGS),
+  isWhole: v.is(settingsShape, data),
+});
 
 function siftList({ key, shape }, data) {
   if (!Array.isArray(data)) return { value: [], isWhole: false };

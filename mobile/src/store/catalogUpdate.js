@@ -18,21 +18,12 @@ const applyNewerCatalog = () => async (dispatch, getState, services) => {
   return "updated";
 };
 
-/**
- * Looks for a newer catalog if a check is due or the cook `asked` for one. Resolves to "updated",
- * "current", "failed" or "skipped".
- */
-export const checkForUpdates =
-  ({ asked = false } = {}) =>
+const runCheck =
+  (isNeeded) =>
   async (dispatch, getState, { now, isKnownOffline }) => {
-    const state = getState();
-    const isNeeded = asked || selectCatalog(state) === null;
-    if (selectCheck(state) === "running") return "skipped";
-    if (!isNeeded && !isCheckDue(selectSettings(state).lastCheckedAt, now())) return "skipped";
-
     dispatch(checkStarted());
+    const isOffline = await isKnownOffline().catch(() => false);
     // A needed check goes ahead regardless: the host may be on this very machine.
-    const isOffline = await isKnownOffline();
     if (isOffline && !isNeeded) {
       dispatch(checkEnded({ failure: null }));
       return "skipped";
@@ -48,4 +39,21 @@ export const checkForUpdates =
       // Noted only now, so that a check cut short by closing the app is tried again.
       dispatch(settingsChanged({ lastCheckedAt: now().toISOString() }));
     }
+  };
+
+/**
+ * Looks for a newer catalog if a check is due or the cook `asked` for one, or joins the check that
+ * is running. Resolves to "updated", "current", "failed" or "skipped".
+ */
+export const checkForUpdates =
+  ({ asked = false } = {}) =>
+  async (dispatch, getState, services) => {
+    const state = getState();
+    if (selectCheck(state) !== "running") {
+      const isNeeded = asked || selectCatalog(state) === null;
+      const isDue = isCheckDue(selectSettings(state).lastCheckedAt, services.now());
+      if (!isNeeded && !isDue) return "skipped";
+      services.latestCheck = dispatch(runCheck(isNeeded));
+    }
+    return services.latestCheck;
   };

@@ -1,9 +1,9 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { weekFrom } from "../domain/calendar";
 import { listingIn } from "../domain/catalog";
-import { moved, sortedBy, unique } from "../domain/collections";
-import { defaultChoice, offeredChoice, sortedByDay } from "../domain/queue";
-import { seenOf } from "../domain/recipeChanges";
+import { moved, unique } from "../domain/collections";
+import { defaultChoice, inOrderOf, numbered, offeredChoice, sortedByDay } from "../domain/queue";
+import { seenAgain, seenOf } from "../domain/recipeChanges";
 import { selectCatalog } from "./catalog";
 import { changeWhere, createRecordList, ofRecipe } from "./recordList";
 import { commit, removeRecords } from "./saving";
@@ -16,23 +16,16 @@ function enqueue(queue, item) {
   if (!queued) return [...queue, item];
   const { servings, swapped } = item;
   const days = unique([...queued.days, ...item.days]);
-  return changeWhere(queue, ofRecipe(item.recipeId), { servings, swapped, days });
+  const seen = seenAgain(queued.seen, item.seen);
+  return changeWhere(queue, ofRecipe(item.recipeId), { servings, swapped, days, seen });
 }
-
-const numbered = (queue) =>
-  queue.every(({ position }, index) => position === index)
-    ? queue
-    : queue.map((item, position) => (item.position === position ? item : { ...item, position }));
 
 export const queueSlice = createRecordList(
   "queue",
   {
     recipesQueued: (queue, items) => items.reduce(enqueue, queue),
     queueItemEdited: (queue, change) => changeWhere(queue, ofRecipe(change.recipeId), change),
-    queueReordered: (queue, recipeIds) =>
-      sortedBy(queue, ({ recipeId }) =>
-        recipeIds.includes(recipeId) ? recipeIds.indexOf(recipeId) : Infinity,
-      ),
+    queueReordered: inOrderOf,
     queueItemMoved: (queue, { recipeId, by }) => {
       const from = queue.findIndex(ofRecipe(recipeId));
       return from < 0 ? queue : moved(queue, from, Math.max(0, from + by));

@@ -24,13 +24,13 @@ export const settingsSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(catalogApplied, (settings, { payload }) => {
-        settings.catalogVersion = payload.catalog.meta.version;
-      })
       .addMatcher(
         isAnyOf(storageLoaded, recordsReplaced),
         (settings, { payload }) => payload.records.settings ?? settings,
-      ),
+      )
+      .addMatcher(isAnyOf(storageLoaded, catalogApplied), (settings, { payload }) => {
+        settings.catalogVersion = payload.catalog?.meta.version ?? 0;
+      }),
 });
 
 export const { settingsChanged, dietChanged, pantryToggled } = settingsSlice.actions;

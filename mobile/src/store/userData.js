@@ -28,10 +28,7 @@ export const exportSetAside =
 /** Resolves to whether it is all gone from storage, set-aside values included. */
 export const deleteMyData =
   () =>
-  async (dispatch, getState, { keeper }) => {
-    const saved = await dispatch(commit(dataDeleted()));
-    return keeper.discardUnread(Object.keys(RECORD_LISTS)).then(
-      () => saved,
-      () => false,
-    );
+  (dispatch, getState, { keeper }) => {
+    keeper.discardUnreadOnSave(Object.keys(RECORD_LISTS));
+    return dispatch(commit(dataDeleted()));
   };

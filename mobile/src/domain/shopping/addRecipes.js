@@ -1,6 +1,6 @@
 import { shortfall } from "@arrowroot/recipe-rules/amounts";
-import { groupBy } from "../collections";
-import { seenOf } from "../recipeChanges";
+import { groupBy, sortedBy } from "../collections";
+import { seenAgain, seenOf } from "../recipeChanges";
 import { ingredientsFor } from "../recipeView";
 import { countOf, listOf } from "../wording";
 import { amountOf, foodKeyOf } from "./listItems";
@@ -9,15 +9,22 @@ export const isEarlierCheck = (item, today) => item.checked && item.checkedOn < 
 
 /** The lines that the `checked` rows do not cover, each cut down to what is still needed. */
 function stillNeeded(lines, checked) {
-  const keyOf = (food, unit) => `${foodKeyOf(food)}|${unit}`;
-  const basket = groupBy(checked, (item) => keyOf(item, item.unit));
+  // A line with no amount, such as "lemon, to serve", is covered only by its own check.
+  const keyOf = (food, { id, qty, unitUS, unitMetric }) =>
+    [foodKeyOf(food), unitUS, qty === null && (unitMetric ?? id)].join("|");
+  const basket = groupBy(checked, (item) =>
+    keyOf(item, { ...amountOf(item), id: item.ingredientId }),
+  );
   const spare = new Map([...basket].map(([key, items]) => [key, items.map(amountOf)]));
-  return lines.flatMap((line) => {
-    const key = keyOf(line, line.unitUS);
+  const hasOwnCheck = (line) => checked.some(({ ingredientId }) => ingredientId === line.id);
+  const needs = new Map();
+  for (const line of sortedBy(lines, (each) => !hasOwnCheck(each))) {
+    const key = keyOf(line, line);
     const { missing, left } = shortfall(line, spare.get(key) ?? []);
     spare.set(key, left);
-    return missing ? [{ ...line, ...missing }] : [];
-  });
+    if (missing) needs.set(line, { ...line, ...missing });
+  }
+  return lines.flatMap((line) => needs.get(line) ?? []);
 }
 
 const contentOf = (line) => ({
@@ -43,9 +50,11 @@ const withFields = (item, fields) =>
 
 function rowsFor({ recipe, choice }, oldRows, { buyAgain, today, addedAt, newId }) {
   const source = { servings: choice.servings, swapped: choice.swapped, edition: recipe.edition };
+  const renewed = (item, fields) =>
+    withFields(item, { ...source, seen: seenAgain(item.seen, seenOf(recipe)), ...fields });
   const checked = oldRows
     .filter((item) => item.checked && !(buyAgain && isEarlierCheck(item, today)))
-    .map((item) => withFields(item, { ...source, checkedOn: today }));
+    .map((item) => renewed(item, { checkedOn: today }));
   const newRow = () => ({
     id: newId(),
     recipeId: recipe.id,
@@ -58,7 +67,7 @@ function rowsFor({ recipe, choice }, oldRows, { buyAgain, today, addedAt, newId 
   const lines = ingredientsFor(recipe, choice).filter((line) => !line.neverBought);
   const unchecked = stillNeeded(lines, checked).map((line) => {
     const old = oldRows.find((item) => !item.checked && item.ingredientId === line.id);
-    return withFields(old ?? newRow(), { ...source, ...contentOf(line) });
+    return renewed(old ?? newRow(), contentOf(line));
   });
   return [...unchecked, ...checked];
 }

@@ -26,3 +26,12 @@ export const freeTextItem = ({ id, name, aisle, addedAt }) => ({
   checkedOn: null,
   addedAt,
 });
+
+/** Tells whether an item's recipe line got a new row between the lists `before` and `after`. */
+export function relistedSince(before, after) {
+  const lineOf = ({ recipeId, ingredientId }) => `${recipeId}|${ingredientId}`;
+  const known = new Set(before.map(({ id }) => id));
+  const newRows = after.filter(({ id, ingredientId }) => ingredientId && !known.has(id));
+  const lines = new Set(newRows.map(lineOf));
+  return (item) => lines.has(lineOf(item));
+}

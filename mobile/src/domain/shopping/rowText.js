@@ -12,12 +12,25 @@ import { amountOf, isFreeText } from "./listItems";
 
 const distinct = (items, field) => unique(items.map((item) => item[field]).filter(Boolean));
 
+const sumText = (totals, units) => totals.map((total) => showAmount(total, units).text).join(" + ");
+
 function unmeasuredText(items, hasAmount) {
   const unmeasured = items.filter(({ qty, qtyMetric }) => qty === null && qtyMetric === null);
   if (unmeasured.length === 0) return "";
   const notes = listOf(distinct(unmeasured, "note"));
   if (hasAmount) return `, plus ${notes || "extra"}`;
   return notes && `, ${notes}`;
+}
+
+/** What covers a row that ends in a fractional count: " (buy 2)", " (buy 1 lb + 2)". */
+function buyText(totals, units) {
+  const count = totals.at(-1);
+  const qty = count && piecesToBuy(count);
+  if (!qty) return "";
+  // "½ can" needs only "1", but "200 ml" needs "1 can".
+  const unitUS = showAmount(count, units).unit === count.unitUS ? null : count.unitUS;
+  const wholes = [...totals.slice(0, -1), { qty, unitUS, qtyMetric: null }];
+  return ` (buy ${sumText(wholes, units)})`;
 }
 
 /** What a row reads: its `amount` ("¼ cup + 2 tbsp"), the `name` after it, and `notes` for the shop. */
@@ -27,15 +40,14 @@ export function rowText({ items }, units) {
 
   const totals = totalsByUnit(items.map(amountOf), units);
   const last = totals.at(-1) ?? amountOf(first);
-  const pieces = piecesToBuy(last);
   const replaced = distinct(items, "insteadOf");
   const isAllSwap = items.every(({ insteadOf }) => insteadOf);
   const swapNote = `${isAllSwap ? "Instead" : "Partly instead"} of ${listOf(replaced)}`;
   return {
-    amount: totals.map((total) => showAmount(total, units).text).join(" + "),
+    amount: sumText(totals, units),
     name:
       nameAfterAmount(first, last) +
-      (pieces ? ` (buy ${pieces})` : "") +
+      buyText(totals, units) +
       unmeasuredText(items, totals.length > 0),
     notes: [...(replaced.length > 0 ? [swapNote] : []), ...distinct(items, "buyingNote")],
   };

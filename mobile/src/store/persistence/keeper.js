@@ -1,5 +1,5 @@
 import { mergeRecords } from "../../domain/mergeRecords";
-import { RECORD_KINDS } from "../../domain/records";
+import { changedKinds, RECORD_KINDS } from "../../domain/records";
 import { recordsReplaced } from "../events";
 import { saveEnded, selectIsLoaded, selectSaveFailure, troubleFound } from "../storageHealth";
 import { createShelf } from "./shelf";
@@ -9,6 +9,7 @@ import { OverLimitError } from "./slot";
 function createKindKeeper(kind, { dispatch, getState }, services) {
   const shelf = createShelf(kind, services);
   let stored = { value: getState()[kind], trouble: null, needsWriting: false };
+  let mustDiscardUnread = false;
   let lastJob = Promise.resolve();
 
   const isStored = () => getState()[kind] === stored.value && !stored.needsWriting;
@@ -35,6 +36,10 @@ function createKindKeeper(kind, { dispatch, getState }, services) {
   }
 
   async function write() {
+    if (mustDiscardUnread) {
+      await shelf.discardUnread();
+      mustDiscardUnread = false;
+    }
     // Another tab may have written without our hearing of it yet.
     if (!isStored() && services.storage.watch) await takeInOutsideChanges();
     if (isStored()) return;
@@ -53,7 +58,9 @@ function createKindKeeper(kind, { dispatch, getState }, services) {
     shelf,
     read,
     refresh: () => inTurn(takeInOutsideChanges),
-    discardUnread: () => inTurn(shelf.discardUnread),
+    discardUnreadOnSave() {
+      mustDiscardUnread = true;
+    },
     save: () => inTurn(write).then(() => null, failureOf),
   };
 }
@@ -63,19 +70,19 @@ export function createKeeper(store, services) {
   const keepers = RECORD_KINDS.map((kind) => createKindKeeper(kind, store, services));
   const keeperOf = (kind) => keepers[RECORD_KINDS.indexOf(kind)];
 
-  /** Resolves to whether everything is now stored. */
-  async function save() {
+  /** Writes whatever is not yet stored, and resolves to whether these `kinds` now are. */
+  async function save(kinds = RECORD_KINDS) {
     if (!selectIsLoaded(store.getState())) return false;
     const failures = await Promise.all(keepers.map((keeper) => keeper.save()));
     const failure = failures.find(Boolean) ?? null;
     if (failure || selectSaveFailure(store.getState())) store.dispatch(saveEnded({ failure }));
-    return failure === null;
+    return !failures.some((each) => kinds.includes(each?.kind));
   }
 
   let previous = store.getState();
   store.subscribe(() => {
     const state = store.getState();
-    const hasChanged = RECORD_KINDS.some((kind) => state[kind] !== previous[kind]);
+    const hasChanged = changedKinds(previous, state).length > 0;
     previous = state;
     if (hasChanged) save();
   });
@@ -93,6 +100,7 @@ export function createKeeper(store, services) {
 
     readSetAside: (kind) => keeperOf(kind).shelf.readSetAside(),
 
-    discardUnread: (kinds) => Promise.all(kinds.map((kind) => keeperOf(kind).discardUnread())),
+    /** Has the next save that succeeds remove what could not be read of these kinds. */
+    discardUnreadOnSave: (kinds) => kinds.forEach((kind) => keeperOf(kind).discardUnreadOnSave()),
   };
 }

@@ -39,13 +39,16 @@ export function createShelf(kind, services) {
       if (!meanwhile.isLocked()) await meanwhile.clear();
     },
 
-    /** The damaged values that were set aside, as they were found. */
-    readSetAside: async () =>
-      Promise.all((await setAsideKeys()).map((each) => services.storage.read(each))),
+    /** The damaged values, as they were found, even if there was no room to set them aside. */
+    async readSetAside() {
+      const copies = (await setAsideKeys()).map((each) => services.storage.read(each));
+      const waiting = [main, meanwhile].flatMap((slot) => slot.textToSetAside() ?? []);
+      return Promise.all([...copies, ...waiting]);
+    },
 
     /** Removes what the app holds of this kind but cannot show. */
     async discardUnread() {
-      for (const slot of [main, meanwhile]) if (slot.trouble) await slot.clear();
+      for (const slot of [main, meanwhile]) if (slot.trouble) await slot.discard();
       for (const each of await setAsideKeys()) await services.storage.remove(each);
     },
   };

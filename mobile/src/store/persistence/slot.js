@@ -14,7 +14,7 @@ export function createSlot(key, kind, { storage, newId }) {
   let textSetAside = null;
 
   async function setAsideIfDamaged() {
-    if (slot.trouble !== "damaged" || textSetAside === text) return;
+    if (slot.textToSetAside() === null) return;
     await storage.write(`${key}.set-aside.${newId()}`, text);
     textSetAside = text;
   }
@@ -32,6 +32,8 @@ export function createSlot(key, kind, { storage, newId }) {
     isLocked: () => slot.trouble === "unreadable" || slot.trouble === "newer",
 
     isEmpty: () => text === null,
+
+    textToSetAside: () => (slot.trouble === "damaged" && textSetAside !== text ? text : null),
 
     async read() {
       const found = await storage.read(key).catch(() => undefined);
@@ -51,8 +53,13 @@ export function createSlot(key, kind, { storage, newId }) {
     },
 
     async clear() {
-      if (slot.isEmpty()) return;
       await setAsideIfDamaged();
+      await slot.discard();
+    },
+
+    /** Keeps no copy, so it works on a full disk. */
+    async discard() {
+      if (slot.isEmpty()) return;
       await storage.remove(key);
       hold(null, { value: emptyValueOf(kind) });
     },
