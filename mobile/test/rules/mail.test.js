@@ -1,0 +1,67 @@
+import fc from "fast-check";
+import { mailtoLink } from "../../src/domain/shopping/mail";
+import { line } from "../fixtures/foods";
+import { BUTTER } from "../fixtures/recipes";
+import { launchApp, launchWithList } from "../support/device";
+import { forAll } from "../support/forAll";
+
+const fieldsOfLink = (body) => [...new URL(mailtoLink(body)).searchParams];
+
+async function mailWithItem(name) {
+  const app = await launchApp();
+  await app.type(name);
+  return app.mail();
+}
+
+test.each([
+  [
+    "aisle",
+    "us",
+    [
+      ["Shopping list, by aisle"],
+      ["Meat & Seafood", "[ ] 4 oz bacon — No sugar in the cure", "[x] 1 lb beef"],
+      ["Oils & Vinegars", "[ ] 1 ½ tbsp coconut oil — Instead of butter"],
+      ["Other", "[ ] foil"],
+    ],
+  ],
+  [
+    "recipe",
+    "metric",
+    [
+      ["Shopping list, by recipe"],
+      ["dish 1", "[ ] 21 g coconut oil — Instead of butter", "[x] 450 g beef"],
+      ["dish 2", "[ ] 4 oz (US) bacon — No sugar in the cure"],
+      ["Other items", "[ ] foil"],
+    ],
+  ],
+])("the text follows the %s view and %s units, with CRLF line ends", async (view, units, parts) => {
+  const app = await launchWithList(
+    [line("beef", "1 lb", "450 g"), BUTTER],
+    [line("bacon", "4 oz")],
+  );
+  await app.list("dish 1", { swapped: true });
+  await app.type("foil");
+  await app.tapRow("beef");
+  await app.set({ units });
+  expect(app.mail(view)).toBe(parts.map((lines) => `${lines.join("\r\n")}\r\n`).join("\r\n"));
+});
+
+test.each([
+  ["&bcc=someone@example.com", "&bcc=someone@example.com"],
+  ["<script>alert(1)</script>", "<script>alert(1)</script>"],
+  ["50% off %0A #1 + more?", "50% off %0A #1 + more?"],
+  ["🥕 جزر גזר", "🥕 جزر גזר"],
+  ["one\ntwo\rthree\r\nfour", "one\r\ntwo\r\nthree\r\nfour"],
+  ["half an emoji \ud83e", "half an emoji \ufffd"],
+])("%j stays text in the composer", async (typed, sent) => {
+  expect(fieldsOfLink(await mailWithItem(typed))).toEqual([
+    ["subject", "Shopping list"],
+    ["body", expect.stringContaining(`[ ] ${sent}\r\n`)],
+  ]);
+});
+
+test("the link carries any text whole, however long", () =>
+  forAll([fc.string({ unit: "binary", minLength: 1 })], (text) => {
+    const body = text.repeat(500);
+    expect(fieldsOfLink(body)[1]).toEqual(["body", body]);
+  }));

@@ -1,0 +1,108 @@
+import { webAddress } from "../../src/domain/catalog";
+import { ingredientLines, sizeCaveat, stepText } from "../../src/domain/recipeView";
+import { durationText } from "../../src/domain/wording";
+import { CATALOG_URL, opened, plain } from "../fixtures/catalogs";
+import { line } from "../fixtures/foods";
+import { BUTTER, recipe, SOUP } from "../fixtures/recipes";
+import { readIngredients } from "../support/readIngredients";
+
+const AS_WRITTEN = { servings: 4, swapped: false };
+const SWAPPED = { servings: 4, swapped: true };
+
+test.each([
+  [4, "us", ["2 lb butternut squash", "1 cup broth", "2 tbsp butter", "2 cups water", "salt"]],
+  [6, "us", ["3 lb butternut squash", "1 ½ cup broth", "3 tbsp butter", "3 cups water", "salt"]],
+  [8, "us", ["4 lb butternut squash", "2 cups broth", "4 tbsp butter", "4 cups water", "salt"]],
+  [8, "metric", ["1800 g butternut squash", "480 ml broth", "56 g butter", "960 ml water", "salt"]],
+])("the soup for %i in %s units", (servings, units, lines) => {
+  expect(readIngredients(SOUP, { servings, units })).toEqual(lines);
+});
+
+test("an amount that does not scale stays, and one with no metric value is marked", () => {
+  const dish = recipe("dish", [{ ...BUTTER, scalable: false }, line("honey", "1 tbsp")]);
+  expect(readIngredients(dish, { servings: 8, units: "metric", swapped: true })).toEqual([
+    "21 g coconut oil",
+    "2 tbsp (US) honey",
+  ]);
+});
+
+describe("a swap", () => {
+  const butterLine = (dish, choice) => ingredientLines(opened(dish), choice, "us")[2];
+
+  test("shows under its ingredient, at its own scaled amount", () => {
+    expect(butterLine(SOUP, { ...AS_WRITTEN, servings: 8 })).toMatchObject({
+      amount: "4 tbsp",
+      name: "butter",
+      swapText: "Non-dairy swap: 3 tbsp coconut oil",
+    });
+  });
+
+  test("becomes the ingredient when it is switched on", () => {
+    expect(butterLine(SOUP, SWAPPED)).toMatchObject({
+      amount: "1 ½ tbsp",
+      name: "coconut oil",
+      swapText: "Non-dairy swap for 2 tbsp butter",
+    });
+  });
+
+  test("given only by name stands in at the same amount", () => {
+    expect(butterLine(plain(SOUP), SWAPPED)).toMatchObject({
+      amount: "2 tbsp",
+      name: "coconut oil",
+    });
+  });
+
+  test("changes the butter in the steps, and not the butternut", () => {
+    expect(opened(SOUP).steps.map((step) => stepText(step, SWAPPED, "metric"))).toEqual([
+      "Roast the butternut squash at 200°C.",
+      "Blend with the broth, water and coconut oil.",
+    ]);
+  });
+
+  test.each([
+    [AS_WRITTEN, "us", "Brown at 350°F."],
+    [AS_WRITTEN, "metric", "Brown at 180°C."],
+    [SWAPPED, "us", "Melt at 350°F."],
+    [SWAPPED, "metric", "Melt at 180°C."],
+  ])("uses the author's own wording: %j, %s", (choice, units, text) => {
+    const step = {
+      order: 1,
+      textUS: "Brown at 350°F.",
+      textMetric: "Brown at 180°C.",
+      swapTextUS: "Melt at 350°F.",
+      swapTextMetric: "Melt at 180°C.",
+    };
+    expect(stepText(opened({ ...SOUP, steps: [step] }).steps[0], choice, units)).toBe(text);
+  });
+});
+
+test("away from the base size, a line says which size the times and pan are for", () => {
+  expect(sizeCaveat(SOUP, { servings: 4 })).toBeNull();
+  expect(sizeCaveat(SOUP, { servings: 8 })).toMatch(/are for 4 servings\. Use a larger pan/);
+  expect(sizeCaveat(SOUP, { servings: 2 })).toMatch(/are for 4 servings\. Use a smaller pan/);
+});
+
+test.each([
+  [0, "0 min"],
+  [90, "90 min"],
+  [120, "2 h"],
+  [160, "2 h 40 min"],
+  [10_110, "7 days"],
+])("%i minutes read %s", (minutes, text) => {
+  expect(durationText(minutes)).toBe(text);
+});
+
+test.each([
+  ["/catalog/a.webp", `${CATALOG_URL}/catalog/a.webp`],
+  ["catalog/a.webp", `${CATALOG_URL}/catalog/a.webp`],
+  ["https://other.test/a", "https://other.test/a"],
+  [" http://other.test ", "http://other.test"],
+  ["Https://other.test/A", "https://other.test/A"],
+  ["javascript:alert(1)", null],
+  ["tel:5550100", null],
+  ["//other.test/a", null],
+  ["", null],
+  [null, null],
+])("the catalog's address %j opens as %j", (address, opensAs) => {
+  expect(webAddress(address, CATALOG_URL)).toBe(opensAs);
+});

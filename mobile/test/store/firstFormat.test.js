@@ -1,0 +1,60 @@
+// The files in fixtures/format1 are what release 1.0 left on phones. Never regenerate them: a later
+// format gets a folder of its own, and these must still open.
+import { readBackup } from "../../src/domain/backup";
+import { ingredientLines, stepText } from "../../src/domain/recipeView";
+import { selectCatalog, selectRecipe } from "../../src/store/catalog";
+import { selectTroubles } from "../../src/store/storageHealth";
+import { exportSetAside, restoreBackup } from "../../src/store/userData";
+import backup from "../fixtures/format1/backup.json";
+import stored from "../fixtures/format1/storage.json";
+import { createDevice, launchApp } from "../support/device";
+
+function expectTheHousehold(app) {
+  expect(app.records()).toMatchObject({
+    favorites: [{ recipeId: "stew" }, { recipeId: "curry", seen: { title: "Bay Shrimp Curry" } }],
+    notes: [{ recipeId: "soup", text: "More ginger 🥕\nLess salt" }],
+    queue: [
+      { recipeId: "soup", servings: 6, swapped: true, days: ["Monday", "Tuesday"] },
+      { recipeId: "stew", servings: 4, swapped: false, days: [] },
+    ],
+    history: [{ recipeId: "salmon", cookedOn: "2026-12-31", servings: 2, comment: "Quick" }],
+    settings: {
+      units: "metric",
+      appearance: "dark",
+      hemisphere: "south",
+      diet: { freeOf: ["nut", "dairy"], includeSwaps: true, avoid: ["shellfish"] },
+      shoppingView: "recipe",
+    },
+  });
+  expect(app.sections()).toEqual([
+    ["Other", "foil"],
+    ["Canned & Jarred", "✓ 360 ml broth"],
+    ["Oils & Vinegars", "32 g coconut oil [Instead of butter]"],
+    ["Produce", "1350 g butternut squash"],
+    ["Check your pantry", "salt, to taste"],
+  ]);
+}
+
+test("storage in the first format opens with no network", async () => {
+  const device = createDevice({ stored });
+  device.goOffline();
+  const app = await device.launch();
+  expect(app.select(selectTroubles)).toEqual({});
+  expectTheHousehold(app);
+  expect((await app.dispatch(exportSetAside("notes"))).text).toBe("{half a note");
+
+  const soup = app.select(selectRecipe, "soup");
+  const choice = { servings: 8, swapped: true };
+  expect(app.select(selectCatalog).meta).toMatchObject({ version: 2, recipeCount: 5 });
+  expect(ingredientLines(soup, choice, "us")[2]).toMatchObject({ amount: "3 tbsp" });
+  expect(stepText(soup.steps[1], choice, "us")).toBe(
+    "Blend with the broth, water and coconut oil.",
+  );
+});
+
+test("a backup in the first format restores", async () => {
+  const app = await launchApp();
+  const { records } = await readBackup({ size: 1, readText: async () => JSON.stringify(backup) });
+  await app.dispatch(restoreBackup(records));
+  expectTheHousehold(await app.device.launch());
+});

@@ -1,0 +1,113 @@
+import fc from "fast-check";
+import { RECORD_KINDS } from "../../src/domain/records";
+import { selectCatalog } from "../../src/store/catalog";
+import { removeFavorite } from "../../src/store/favorites";
+import { removeMeal } from "../../src/store/history";
+import { queueItemMoved, removeFromQueue } from "../../src/store/queue";
+import { commit } from "../../src/store/saving";
+import { selectTroubles } from "../../src/store/storageHealth";
+import { removeListItems } from "../../src/store/shopping";
+import { deleteMyData } from "../../src/store/userData";
+import { RECIPES } from "../fixtures/recipes";
+import { comeToRest, createDevice, launchApp } from "../support/device";
+import { forAll } from "../support/forAll";
+
+const ACTIONS = {
+  favorite: (app, id) => app.favorite(id),
+  unfavorite: (app, id) => app.dispatch(removeFavorite(id)),
+  note: (app, id, size) => app.note(id, `Good for ${size} 🥕`),
+  eraseNote: (app, id) => app.note(id, ""),
+  queue: (app, id, servings) => app.queue(id, { servings, days: ["Monday"] }),
+  moveUp: (app, recipeId) => app.dispatch(commit(queueItemMoved({ recipeId, by: -1 }))),
+  dequeue: (app, id) => app.dispatch(removeFromQueue(id)),
+  cook: (app, id, servings) => app.markCooked(id, { servings }),
+  deleteMeal: (app) => app.dispatch(removeMeal(app.records().history[0]?.id)),
+  list: (app, id, servings) => app.list(id, { servings, swapped: id === "soup" }),
+  addAll: (app) => app.addAll(),
+  type: (app, id) => app.type(`Bowls for the ${id}`),
+  check: (app) => app.rows().length > 0 && app.tapRow(""),
+  clearChecked: (app) => app.dispatch(removeListItems(({ checked }) => checked)),
+  diet: (app, id) => app.setDiet({ avoid: [id] }),
+  deleteMyData: (app) => app.dispatch(deleteMyData()),
+};
+
+const anyActions = fc.array(
+  fc.tuple(
+    fc.constantFrom(...Object.keys(ACTIONS)),
+    fc.constantFrom("soup", "stew", "salmon"),
+    fc.constantFrom(2, 4, 6, 8),
+  ),
+  { minLength: 15, maxLength: 25 },
+);
+
+const KILLED = Symbol("killed");
+const unlessKilled = (app, work) => Promise.race([work, app.storage.stopped.then(() => KILLED)]);
+
+let stored;
+beforeAll(async () => {
+  stored = Object.fromEntries((await launchApp()).device.disk.values);
+});
+
+/** Runs the actions until write `stopAt`, then reloads. Gives whether that write was reached. */
+async function expectNothingLost(actions, stopAt) {
+  const app = await createDevice({ stored }).launch({ stopAt });
+  let acknowledged = app.records();
+  let wasKilled = false;
+  for (const [name, ...details] of actions) {
+    wasKilled = (await unlessKilled(app, ACTIONS[name](app, ...details))) === KILLED;
+    if (wasKilled) break;
+    acknowledged = app.records();
+  }
+
+  const reloaded = await app.device.launch();
+  expect(reloaded.select(selectTroubles)).toEqual({});
+  for (const kind of RECORD_KINDS) {
+    // The action that was cut short may or may not have reached the disk.
+    expect([acknowledged[kind], app.records()[kind]]).toContainEqual(reloaded.records()[kind]);
+  }
+  return wasKilled;
+}
+
+test("killed at any write of any actions, the app finds every acknowledged change", async () => {
+  let kills = 0;
+  async function killAtEveryWrite(actions) {
+    for (let stopAt = 1; await expectNothingLost(actions, stopAt); stopAt += 1) kills += 1;
+  }
+  await forAll([anyActions], killAtEveryWrite, 20);
+  expect(kills).toBeGreaterThan(200);
+});
+
+test("actions fired without waiting are stored in order", () =>
+  forAll([anyActions], async (actions) => {
+    const app = await createDevice({ stored }).launch();
+    for (const [name, id, size] of actions) {
+      ACTIONS[name](app, id, size);
+      for (let turn = 2; turn < size; turn += 1) await null;
+    }
+    await comeToRest();
+    expect((await app.device.launch()).records()).toEqual(app.records());
+  }));
+
+test.each([
+  [1, 1],
+  [2, 2],
+])("killed at write %i of an update, it holds all of version %i", async (stopAt, version) => {
+  const app = await createDevice({ stored }).launch({ stopAt });
+  app.device.api.publish(RECIPES.slice(1));
+  app.update();
+  await app.storage.stopped;
+
+  app.device.goOffline();
+  const { meta, listings } = (await app.device.launch()).select(selectCatalog);
+  expect(meta).toMatchObject({ version, recipeCount: listings.length });
+});
+
+test.each([1, 2])(
+  "killed at write %i of setting a value aside, it still has it",
+  async (stopAt) => {
+    const device = createDevice({ stored: { ...stored, "arrowroot.notes": "{half a note" } });
+    await device.launch({ stopAt });
+    await device.launch();
+    expect([...device.disk.values.values()]).toContain("{half a note");
+  },
+);

@@ -1,0 +1,102 @@
+import { selectCatalog } from "../../src/store/catalog";
+import { queueReordered, removeFromQueue } from "../../src/store/queue";
+import { commit } from "../../src/store/saving";
+import { deleteMyData } from "../../src/store/userData";
+import { SOUP } from "../fixtures/recipes";
+import { recipeIdsOf } from "../support/cook";
+import { comeToRest, createDevice } from "../support/device";
+
+let device, first, second;
+
+async function letTabsHear() {
+  await comeToRest();
+  await device.disk.tellTabs();
+  await comeToRest();
+}
+
+/** The records, once both tabs and a third that opens afterward agree on them. */
+async function agreedRecords() {
+  await letTabsHear();
+  const records = (await device.launch({ isTab: true })).records();
+  expect(first.records()).toEqual(records);
+  expect(second.records()).toEqual(records);
+  return records;
+}
+
+beforeEach(async () => {
+  device = createDevice();
+  first = await device.launch({ isTab: true });
+  for (const id of ["soup", "stew", "curry"]) await first.queue(id);
+  await first.setDiet({ freeOf: ["fodmap"] });
+  second = await device.launch({ isTab: true });
+});
+
+test("a tab shows what the other stored, and writes nothing back", async () => {
+  await first.useEverywhere("salmon");
+  device.disk.writes = [];
+  expect((await agreedRecords()).notes).toHaveLength(1);
+  expect(device.disk.writes).toEqual([]);
+});
+
+test("a tab takes the catalog that the other downloaded", async () => {
+  device.api.publish([SOUP]);
+  await first.update();
+  await agreedRecords();
+  expect(second.select(selectCatalog).meta.version).toBe(2);
+});
+
+describe("before either has heard of the other's change", () => {
+  test("records added in both are all kept", async () => {
+    await first.useEverywhere("salmon");
+    await second.useEverywhere("saute");
+    const { settings, ...lists } = await agreedRecords();
+    for (const records of Object.values(lists)) {
+      expect(recipeIdsOf(records)).toEqual(expect.arrayContaining(["salmon", "saute"]));
+    }
+  });
+
+  test("settings and restrictions changed in both are all kept", async () => {
+    await first.set({ units: "metric" });
+    await first.setDiet({ freeOf: ["fodmap", "nut"] });
+    await second.setDiet({ freeOf: ["egg"], avoid: ["fish"] });
+    expect((await agreedRecords()).settings).toMatchObject({
+      units: "metric",
+      diet: { freeOf: ["nut", "egg"], avoid: ["fish"] },
+    });
+  });
+
+  test("two notes on one recipe are both kept", async () => {
+    await first.note("soup", "More ginger.");
+    await second.note("soup", "Less salt.");
+    expect((await agreedRecords()).notes).toMatchObject([{ text: "More ginger.\n\nLess salt." }]);
+  });
+
+  test("a new order in one and a new size in the other are both kept", async () => {
+    await first.queue("stew", { servings: 8 });
+    await second.dispatch(commit(queueReordered(["curry", "soup", "stew"])));
+    expect((await agreedRecords()).queue).toMatchObject([
+      { recipeId: "curry", position: 0 },
+      { recipeId: "soup", position: 1 },
+      { recipeId: "stew", position: 2, servings: 8 },
+    ]);
+  });
+
+  test("what each removed stays removed", async () => {
+    await first.dispatch(removeFromQueue("curry"));
+    await second.dispatch(removeFromQueue("soup"));
+    expect((await agreedRecords()).queue).toMatchObject([{ recipeId: "stew", position: 0 }]);
+  });
+
+  test("Add all in both lists each recipe once", async () => {
+    await first.addAll();
+    await second.addAll();
+    await agreedRecords();
+    expect(first.rows()).toContain("1 lb lamb");
+  });
+
+  test("deleted data does not come back with the other tab's next change", async () => {
+    await first.dispatch(deleteMyData());
+    await second.queue("salmon");
+    expect(recipeIdsOf((await agreedRecords()).queue)).toEqual(["salmon"]);
+  });
+});

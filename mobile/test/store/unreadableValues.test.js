@@ -1,0 +1,131 @@
+import { RECORD_KINDS } from "../../src/domain/records";
+import { launch } from "../../src/store/launch";
+import { settingsChanged } from "../../src/store/settings";
+import { selectTroubles } from "../../src/store/storageHealth";
+import { exportSetAside } from "../../src/store/userData";
+import { recipeIdsOf } from "../support/cook";
+import { comeToRest, launchApp } from "../support/device";
+
+let device, disk, before;
+
+beforeEach(async () => {
+  const app = await launchApp();
+  await app.useEverywhere("soup");
+  await app.useEverywhere("stew");
+  await app.setDiet({ freeOf: ["nut"] });
+  ({ device } = app);
+  ({ disk } = device);
+  before = app.records();
+  disk.writes = [];
+});
+
+function rewrite(kind, change) {
+  const stored = JSON.parse(disk.values.get(`arrowroot.${kind}`));
+  change(stored);
+  disk.values.set(`arrowroot.${kind}`, JSON.stringify(stored));
+  return JSON.stringify(stored);
+}
+
+const setAside = async (app, kind) => (await app.dispatch(exportSetAside(kind))).text;
+
+/** Launches, and checks that only this kind of record is in trouble. */
+async function launchWithTrouble(kind, trouble) {
+  const app = await device.launch();
+  expect(app.select(selectTroubles)).toEqual({ [kind]: trouble });
+  expect(app.records()).toEqual({ ...before, [kind]: expect.anything() });
+  return app;
+}
+
+/** Runs `act` while one kind cannot be read, and gives the next launch, when it can. */
+async function afterUnreadableSpell(kind, act) {
+  disk.unreadable.add(`arrowroot.${kind}`);
+  await act(await launchWithTrouble(kind, "unreadable"));
+  expect(disk.writes).not.toContain(`arrowroot.${kind}`);
+  disk.unreadable.clear();
+  await device.launch();
+  return device.launch();
+}
+
+test("a launch writes nothing, and nothing is written before loading ends", async () => {
+  const app = device.start();
+  app.dispatch(settingsChanged({ units: "metric" }));
+  await comeToRest();
+  await app.dispatch(launch());
+  await comeToRest();
+  expect(disk.writes).toEqual([]);
+  expect(app.records()).toEqual(before);
+});
+
+describe.each(RECORD_KINDS)("%s", (kind) => {
+  test.each(['{"format":1,"data":[{"reci', "", "null", "[]", '{"format":1,"data":7}'])(
+    "stored as %j is set aside, and the other keys load",
+    async (text) => {
+      disk.values.set(`arrowroot.${kind}`, text);
+      const app = await launchWithTrouble(kind, "damaged");
+      expect(await setAside(app, kind)).toBe(text);
+      expect((await device.launch()).select(selectTroubles)).toEqual({});
+      expect([...disk.values.values()]).toContain(text);
+    },
+  );
+
+  test("in a newer format is left exactly as it is", async () => {
+    const text = rewrite(kind, (stored) => (stored.format = 2));
+    const app = await launchWithTrouble(kind, "newer");
+    await app.useEverywhere("curry");
+    await app.set({ units: "metric" });
+    expect(disk.values.get(`arrowroot.${kind}`)).toBe(text);
+    expect((await device.launch()).records()).toEqual(app.records());
+  });
+});
+
+describe.each(RECORD_KINDS.filter((kind) => kind !== "settings"))("among the %s", (kind) => {
+  test("one bad record is set aside, and the good ones load", async () => {
+    const text = rewrite(kind, ({ data }) => data.splice(1, 0, { ...data[0], recipeId: 7 }, null));
+    const app = await launchWithTrouble(kind, "damaged");
+    expect(app.records()).toEqual(before);
+    expect(await setAside(app, kind)).toBe(text);
+  });
+
+  test("what is added while the key cannot be read joins the rest once it can", async () => {
+    const app = await afterUnreadableSpell(kind, (cook) => cook.useEverywhere("curry"));
+    expect([...new Set(recipeIdsOf(app.records()[kind]))]).toEqual(["soup", "stew", "curry"]);
+    expect(app.records().queue.map(({ position }) => position)).toEqual([0, 1, 2]);
+    expect(disk.values.size).toBe(RECORD_KINDS.length + 1);
+  });
+});
+
+describe("while a key cannot be read", () => {
+  test("a new note on a recipe does not cost the one that could not be seen", async () => {
+    const app = await afterUnreadableSpell("notes", (cook) => cook.note("soup", "More ginger."));
+    expect(app.records().notes[0].text).toBe("Less salt.\n\nMore ginger.");
+  });
+
+  test("a new restriction does not cost the one that could not be seen", async () => {
+    const app = await afterUnreadableSpell("settings", (cook) => cook.setDiet({ freeOf: ["egg"] }));
+    expect(app.records().settings.diet.freeOf).toEqual(["nut", "egg"]);
+  });
+
+  test("listing a recipe again does not double it", async () => {
+    const app = await afterUnreadableSpell("shopping", (cook) => cook.list("stew"));
+    expect(app.rows()).toContain("1 lb lamb");
+  });
+});
+
+test.each([
+  ["an unknown unit system", (settings) => (settings.units = "imperial")],
+  ["an unknown restriction", (settings) => settings.diet.freeOf.push("lectin")],
+  ["a broken part of the diet", (settings) => (settings.diet.avoid = null)],
+  ["no aisles", (settings) => (settings.aisleOrder = [])],
+])("%s in the settings does not cost the nut-free diet", async (_, spoil) => {
+  rewrite("settings", ({ data }) => spoil(data));
+  expect((await launchWithTrouble("settings", "damaged")).records()).toEqual(before);
+});
+
+test("with no room to set a value aside, it stays where it is and can be exported", async () => {
+  disk.values.set("arrowroot.notes", "{half a note");
+  disk.fillUp();
+  const app = await launchWithTrouble("notes", "damaged");
+  expect(await app.note("soup", "New")).toEqual({ saved: false });
+  expect(disk.values.get("arrowroot.notes")).toBe("{half a note");
+  expect(await setAside(app, "notes")).toBe("{half a note");
+});

@@ -1,0 +1,85 @@
+import { RECORD_KINDS } from "../../src/domain/records";
+import { groupList, isRowChecked } from "../../src/domain/shopping/groups";
+import { listAsText } from "../../src/domain/shopping/mail";
+import { rowText } from "../../src/domain/shopping/rowText";
+import { selectListing } from "../../src/store/catalog";
+import { checkForUpdates } from "../../src/store/catalogUpdate";
+import { addFavorite } from "../../src/store/favorites";
+import { saveMeal } from "../../src/store/history";
+import { saveNote } from "../../src/store/notes";
+import { addToQueue, selectQueuedChoices } from "../../src/store/queue";
+import { selectSeen } from "../../src/store/recipeChanges";
+import { commit } from "../../src/store/saving";
+import { dietChanged, selectUnits, settingsChanged } from "../../src/store/settings";
+import { addFreeTextItem, addToList, checkItems, selectListLayout } from "../../src/store/shopping";
+import { readToday } from "../../src/store/today";
+
+const USUAL = { servings: 4, swapped: false };
+
+export const recipeIdsOf = (records) => records.map(({ recipeId }) => recipeId);
+
+/** What a cook does and reads, without the screens. Each action resolves once it is stored. */
+export function createCook({ dispatch, getState }) {
+  const select = (selector, ...rest) => selector(getState(), ...rest);
+  const about = (recipeId) => ({ recipeId, seen: select(selectSeen, recipeId) });
+  const groups = (view) => groupList(getState().shopping, { ...select(selectListLayout), view });
+
+  function readRow(row) {
+    const { amount, name, notes } = rowText(row, select(selectUnits));
+    const words = [isRowChecked(row) && "✓", amount, name, ...notes.map((note) => `[${note}]`)];
+    return words.filter(Boolean).join(" ");
+  }
+
+  function submitMeal(meal) {
+    const { problems, saving } = dispatch(saveMeal(meal));
+    return problems ?? saving;
+  }
+
+  const cook = {
+    dispatch,
+    select,
+    groups,
+    records: () => Object.fromEntries(RECORD_KINDS.map((kind) => [kind, getState()[kind]])),
+
+    favorite: (recipeId) => dispatch(addFavorite(recipeId)),
+    note: (recipeId, text) => dispatch(saveNote({ ...about(recipeId), text })),
+    queue(recipeId, { days, ...choice } = {}) {
+      const listing = select(selectListing, recipeId);
+      return dispatch(addToQueue([{ listing, choice: { ...USUAL, ...choice }, days }]));
+    },
+    markCooked(recipeId, fields) {
+      const cookedOn = dispatch(readToday());
+      return submitMeal({ ...about(recipeId), cookedOn, servings: 4, comment: "", ...fields });
+    },
+    editMeal: (fields) => submitMeal({ ...getState().history[0], ...fields }),
+    list: (recipeId, choice, options) =>
+      dispatch(addToList([{ recipeId, choice: { ...USUAL, ...choice } }], options)),
+    addAll: (options) => dispatch(addToList(select(selectQueuedChoices), options)),
+    type: (name, aisle = "Other") => dispatch(addFreeTextItem({ name, aisle })),
+    /** Taps the first row that holds `words`. */
+    tapRow(words, view = "aisle") {
+      const rows = groups(view).flatMap((group) => group.rows);
+      const row = rows.find((each) => readRow(each).includes(words));
+      const ids = row.items.map(({ id }) => id);
+      return dispatch(checkItems(ids, !isRowChecked(row)));
+    },
+    set: (settings) => dispatch(commit(settingsChanged(settings))),
+    setDiet: (diet) => dispatch(commit(dietChanged(diet))),
+    update: () => dispatch(checkForUpdates({ asked: true })),
+    /** Makes a record of every kind about one recipe. */
+    async useEverywhere(recipeId) {
+      await cook.favorite(recipeId);
+      await cook.note(recipeId, "Less salt.");
+      await cook.queue(recipeId);
+      await cook.markCooked(recipeId);
+      await cook.list(recipeId);
+    },
+
+    rows: (view = "aisle") => groups(view).flatMap((group) => group.rows.map(readRow)),
+    /** `[title, ...rows]` for each group. */
+    sections: (view = "aisle") =>
+      groups(view).map(({ title, rows }) => [title, ...rows.map(readRow)]),
+    mail: (view = "aisle") => listAsText(groups(view), { view, units: select(selectUnits) }),
+  };
+  return cook;
+}

@@ -1,0 +1,38 @@
+import { CatalogFailure } from "../../src/domain/catalogUpdates";
+import { release } from "../fixtures/catalogs";
+
+const failWith = (kind) => () => Promise.reject(new CatalogFailure(kind));
+
+/** How each fault changes the manifest or the catalog on its way. */
+const FAULTS = {
+  stale: { manifest: (manifest) => ({ ...manifest, version: 1 }) },
+  corrupt: { catalog: failWith("malformed") },
+  timeout: { manifest: failWith("timeout") },
+  500: { manifest: failWith("server") },
+  unreachable: { manifest: failWith("unreachable") },
+  silent: { manifest: () => new Promise(() => {}) },
+};
+
+/** Stands in for the catalog host. Set `fault` to a key of FAULTS, or to a fault of that form. */
+export function createFakeCatalogApi(recipes) {
+  let published = release(recipes);
+
+  async function answer(file) {
+    api.requests.push(file);
+    const body = JSON.parse(JSON.stringify(published[file]));
+    const spoil = (FAULTS[api.fault] ?? api.fault)?.[file];
+    return spoil ? spoil(body) : body;
+  }
+
+  const api = {
+    fault: null,
+    requests: [],
+    publish(nextRecipes) {
+      published = release(nextRecipes, published.manifest.version + 1);
+    },
+    fetchManifest: () => answer("manifest"),
+    fetchCatalog: (version) =>
+      version === published.manifest.version ? answer("catalog") : failWith("server")(),
+  };
+  return api;
+}
