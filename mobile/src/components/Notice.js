@@ -4,6 +4,7 @@ import { themedStyles } from "../theme/appearance";
 import { RADIUS, row, SPACE } from "../theme/metrics";
 import Icon from "./Icon";
 import Text from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 
 /** A tinted line of warning or advice. Its children are its buttons. */
 export default function Notice({
@@ -15,6 +16,7 @@ export default function Notice({
   children,
 }) {
   const styles = useStyles();
+  useAnnouncement(role && message);
   return (
     <View role={role} style={[styles.notice, styles[tone], style]}>
       <View style={styles.words}>

@@ -11,6 +11,7 @@ import DietScreen from "../screens/settings/DietScreen";
 import PantryScreen from "../screens/settings/PantryScreen";
 import PreferencesScreen from "../screens/settings/PreferencesScreen";
 import NotFoundScreen from "../screens/shared/NotFoundScreen";
+import { screenLayout, STACK_PRESENTATION } from "./coveredScreens";
 import MainTabs from "./MainTabs";
 
 const { Navigator, Screen: Route } = createNativeStackNavigator();
@@ -18,7 +19,10 @@ const { Navigator, Screen: Route } = createNativeStackNavigator();
 // getComponent, with Metro's inline requires, leaves a screen's code unread until it is opened.
 export default function AppStack() {
   return (
-    <Navigator screenOptions={{ headerShown: false }}>
+    <Navigator
+      screenLayout={screenLayout}
+      screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }}
+    >
       <Route name="Tabs" component={MainTabs} />
       <Route name="Recipe" getComponent={() => RecipeScreen} />
       <Route name="Note" getComponent={() => NoteScreen} options={{ title: "Notes" }} />

@@ -3,7 +3,7 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import History from "lucide-react-native/icons/history";
 import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useSelector } from "react-redux";
 import Touchable from "../components/controls/Touchable";
 import CountDot from "../components/CountDot";
@@ -22,6 +22,9 @@ const GLYPHS = {
   History,
   More: Ellipsis,
 };
+
+// VoiceOver has no word for a tab, and would read one as plain text.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 const COUNTS = {
   Queue: { noun: "queued", select: (state) => selectQueue(state).length },
@@ -44,7 +47,7 @@ function TabButton({ route, isCurrent, navigation }) {
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       label={count > 0 ? `${name}, ${count} ${COUNTS[name].noun}` : name}
       aria-selected={isCurrent}
       onPress={press}

@@ -1,4 +1,4 @@
-import { createSelector, createSlice } from "@reduxjs/toolkit";
+import { createSelector, createSlice, lruMemoize } from "@reduxjs/toolkit";
 import { countActive, dietChips, filterChips } from "../domain/filterChips";
 import {
   countSwapExtras,
@@ -48,6 +48,8 @@ const selectCriteria = createSelector(
     (state) => (selectFilters(state).favoritesOnly ? selectFavoriteIds(state) : null),
   ],
   (query, filters, diet, favoriteIds) => ({ query, filters, diet, favoriteIds }),
+  // The default would keep the results of every search ever typed.
+  { memoize: lruMemoize },
 );
 
 const fromCriteria = (derive) => createSelector([selectOrderedListings, selectCriteria], derive);

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../theme/metrics";
 import Text from "../Text";
+import { useAnnouncement } from "../useAnnouncement";
 
 /** An input's label and counter above it, and its problem below. */
 export default function InputFrame({ label, counter, problem, style, children }) {
+  useAnnouncement(problem);
   return (
     <View style={[styles.frame, style]}>
       <View style={styles.head}>

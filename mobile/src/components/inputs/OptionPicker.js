@@ -7,6 +7,8 @@ import Icon from "../Icon";
 import InputFrame from "./InputFrame";
 import { inputFrame, inputText } from "./inputStyles";
 
+const NAME_PROP = Platform.OS === "web" ? "aria-label" : "accessibilityLabel";
+
 /** The system's picker: a wheel on iOS, a dialog on Android, a drop-down list in a browser. */
 export default function OptionPicker({ label, options, value, onChange }) {
   const styles = useStyles();
@@ -15,7 +17,7 @@ export default function OptionPicker({ label, options, value, onChange }) {
     <InputFrame label={label}>
       <View style={styles.frame}>
         <Picker
-          aria-label={label}
+          {...{ [NAME_PROP]: label }}
           prompt={label}
           selectedValue={value}
           onValueChange={(option) => onChange(option)}

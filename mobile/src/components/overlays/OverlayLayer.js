@@ -17,7 +17,7 @@ export default function OverlayLayer({ label, onDismiss, children }) {
     <View
       role="dialog"
       aria-label={label}
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={onDismiss}
       style={COVER}
     >

@@ -1,5 +1,6 @@
 import { useSelector } from "react-redux";
-import { defaultChoice, offeredChoice } from "../../domain/queue";
+import { startsSwapped } from "../../domain/diet";
+import { offeredChoice } from "../../domain/queue";
 import { selectRecipe } from "../../store/catalog";
 import { selectDiet, selectUnits } from "../../store/settings";
 import RemovedRecipe from "../recipe/RemovedRecipe";
@@ -14,10 +15,9 @@ export default function CookScreen({ route }) {
   if (!recipe) return <RemovedRecipe recipeId={id} />;
 
   // These come from the address, so any of them may be missing or nonsense.
-  const usual = defaultChoice(recipe, diet);
   const choice = offeredChoice(recipe, {
-    servings: servings > 0 ? servings : usual.servings,
-    swapped: swapped ?? usual.swapped,
+    servings,
+    swapped: swapped ?? startsSwapped(recipe, diet),
   });
   const knowsUnits = UNIT_OPTIONS.some(([value]) => value === units);
   return <CookingSteps recipe={recipe} choice={choice} units={knowsUnits ? units : defaultUnits} />;

@@ -1,15 +1,17 @@
 import { useState } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDispatch, useSelector } from "react-redux";
 import Chip from "../../components/controls/Chip";
 import TextBox from "../../components/inputs/TextBox";
+import AboveKeyboard from "../../components/layout/AboveKeyboard";
 import Page from "../../components/layout/Page";
 import TopBar from "../../components/layout/TopBar";
 import { showToast } from "../../components/overlays/showToast";
 import Text from "../../components/Text";
 import { TEXT_LIMITS } from "../../domain/textLimits";
 import { saveNote, selectNote } from "../../store/notes";
+import { selectSaveFailure } from "../../store/storageHealth";
 import { column, SPACE } from "../../theme/metrics";
 import { useGoTo } from "../shared/useGoTo";
 import { useLeaveGuard } from "./useLeaveGuard";
@@ -22,19 +24,26 @@ export default function NoteEditor({ recipeId, seen }) {
   const { bottom } = useSafeAreaInsets();
   const savedText = useSelector((state) => selectNote(state, recipeId)?.text ?? "");
   const [typed, setTyped] = useState(null);
-  const [refusedText, setRefusedText] = useState(null);
+  const [openedWith] = useState(savedText);
+  const isUnstored =
+    useSelector((state) => selectSaveFailure(state) !== null) && savedText !== openedWith;
   const text = typed ?? savedText;
 
   async function save() {
     const { saved, undo } = await dispatch(saveNote({ recipeId, seen, text }));
-    if (!saved) setRefusedText(text);
-    else if (!undo) showToast("Note saved");
+    if (!saved) return false;
+    if (!undo) showToast("Note saved");
     else if (savedText) showToast("Note deleted", { label: "Undo", onPress: () => dispatch(undo) });
-    return saved;
+    return true;
   }
 
-  const hasUnsavedText = text.trim() !== savedText.trim() || text === refusedText;
-  const leaveFreely = useLeaveGuard(hasUnsavedText, save);
+  /** A note that failed to save is still waiting in the store, and must be taken back. */
+  function discard() {
+    if (isUnstored) dispatch(saveNote({ recipeId, seen, text: openedWith }));
+  }
+
+  const hasUnsavedText = text.trim() !== savedText.trim() || isUnstored;
+  const leaveFreely = useLeaveGuard(hasUnsavedText, { save, discard });
 
   async function saveAndLeave() {
     if (await save()) leaveFreely(goTo.back);
@@ -45,7 +54,7 @@ export default function NoteEditor({ recipeId, seen }) {
       <TopBar title="Notes" onBack={goTo.back}>
         <Chip label="Save" isOn onPress={saveAndLeave} />
       </TopBar>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <AboveKeyboard>
         <View style={[styles.form, { paddingBottom: bottom + SPACE.md }]}>
           <Text type="subtitle" tone="brown" numberOfLines={2} style={styles.title}>
             {seen.title}
@@ -57,18 +66,17 @@ export default function NoteEditor({ recipeId, seen }) {
             fills
             autoFocus
             limit={TEXT_LIMITS.note}
-            problem={text === refusedText ? SAVE_FAILED : null}
+            problem={isUnstored ? SAVE_FAILED : null}
             value={text}
             onChangeText={setTyped}
           />
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   form: { ...column(), flex: 1, gap: SPACE.sm },
   title: { flexShrink: 0 },
 });

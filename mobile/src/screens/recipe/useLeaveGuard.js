@@ -36,7 +36,7 @@ function useAddressKeeper(isOn) {
  * Asks Discard or Save on every way out of a screen while `hasChanges`. `save` resolves to whether
  * it worked. Gives `leaveFreely(go)`, which lifts the guard and then calls `go`, once.
  */
-export function useLeaveGuard(hasChanges, save) {
+export function useLeaveGuard(hasChanges, { save, discard }) {
   const navigation = useNavigation();
   const present = usePresent();
   const [exit, setExit] = useState(null);
@@ -47,6 +47,7 @@ export function useLeaveGuard(hasChanges, save) {
   useUnloadWarning(isGuarded);
   usePreventRemove(isGuarded, async ({ data }) => {
     const wantsToSave = await present(Dialog, SAVE_OR_DISCARD);
+    if (wantsToSave === false) discard();
     const mayLeave = wantsToSave ? await save() : wantsToSave === false;
     if (mayLeave) leaveFreely(() => navigation.dispatch(data.action));
     else restoreAddress();
