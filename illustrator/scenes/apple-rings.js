@@ -12,19 +12,7 @@ const toppedRing = ({ x, y, skin }) => {
   return [
     { food: "apple-ring", of: "sunflower seed butter", zone, skin, size: 1.18 },
     { food: "torn-raspberry", zone, place: "ring", count: 5, from: x * 100 + y * 50, jitter: 7, size: 1.4 },
-    {
-      food: "shred",
-      of: "shredded coconut",
-      zone,
-      place: "arc",
-      from: 0,
-      to: 360,
-      band: 0.25,
-      count: 55,
-      color: 0xffffff,
-      length: 15,
-      width: 4,
-    },
+    { food: "crumb", of: "shredded coconut", zone, place: "arc", from: 0, to: 360, band: 0.25, count: 170, color: 0xffffff, radius: 1.7 },
   ];
 };
 

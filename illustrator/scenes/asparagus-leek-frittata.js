@@ -5,7 +5,6 @@ export default {
   pieces: [
     { mix: [{ food: "baked-leek" }, { food: "baked-asparagus" }], place: "heap", count: 46, spread: 1.14 },
     { food: "asparagus", length: 70, size: 1.35, place: "ring", count: 6, from: 42, spread: 0.85, jitter: 20 },
-    { prop: "wedge-cuts", turn: 12 },
   ],
   garnish: [
     { food: "chopped-herb", of: "tarragon", count: 60 },

@@ -11,7 +11,7 @@ export default {
       spread: 1.02,
       mix: [
         { food: "baton", of: "beets", color: 0x8c0828, length: 78, width: 17, share: 4 },
-        { food: "melted-slice", of: "green cabbage", colors: [0x901028, 0xb42840, 0xcc4854], crinkle: 1, size: 0.7 },
+        { food: "melted-slice", of: "green cabbage", colors: [0x901028, 0xb42840, 0xcc4854], width: 34, size: 0.7 },
         { food: "baton", of: "carrot", color: 0xe8541c, length: 60, width: 12 },
       ],
     },

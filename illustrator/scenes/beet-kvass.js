@@ -4,7 +4,7 @@ const fizz = { food: "ring", of: "water", color: 0xdc6c94, radius: 4, thickness:
 export default {
   layout: "upright",
   surface: { name: "wall", color: 0xe8c878, horizon: 540 },
-  vessel: { name: "bottle", cork: true, nudge: { x: -70, y: 5 } },
+  vessel: { name: "bottle", nudge: { x: -70, y: 5 } },
   base: [kvass, { vessel: "glass", in: "side", short: true, fill: 0.86, nudge: { x: -160, y: 20 } }, { ...kvass, in: "side" }],
   pieces: [fizz, { ...fizz, in: "side" }],
   props: [

@@ -1,5 +1,5 @@
-const broth = { food: "broth", of: "beef broth", color: 0x702c0a, fat: 0xdc9428 };
-const onions = { food: "melted-slice", of: "yellow onion", colors: [0x4c1a06, 0xac5812, 0xf0b040] };
+const broth = { food: "broth", of: "beef broth", color: 0x7c340a, fat: 0xdc9428 };
+const onions = { food: "melted-slice", of: "yellow onion", colors: [0x4c1a06, 0xc87420, 0xfcd078], width: 26, radius: 64, size: 1.05 };
 
 export default {
   layout: "two-bowls",
@@ -7,12 +7,11 @@ export default {
   vessel: { name: "dutch-oven", color: 0xf0e4c8, handleTurn: 42 },
   base: [broth],
   pieces: [
-    { ...onions, only: 0, count: 110, spread: 0.95 },
-    { ...onions, only: 1, count: 70, spread: 0.88, size: 0.8 },
-    { ...broth, depth: 5 },
+    { ...onions, only: 0, count: 120, spread: 0.93, evenness: 14 },
+    { ...onions, only: 1, count: 80, spread: 0.94, size: 0.88, evenness: 14 },
+    { ...broth, depth: 15 },
   ],
   garnish: [
-    { food: "oil-drop", of: "butter", count: 16, size: 1.4 },
     { food: "thyme", turn: -35, size: 1.45 },
     { food: "chopped-herb", of: "thyme", count: 26, size: 0.8 },
     { food: "black-pepper", count: 60 },

@@ -15,9 +15,5 @@ export default {
     },
     { food: "griddled-tortilla", folded: true, at: [{ x: 0.36, y: 0.62, turn: -32 }], size: 1.08 },
   ],
-  props: [
-    { prop: "napkin", color: 0xf6eedc, accent: 0x1f8a80 },
-    { vessel: "pinch-bowl", color: 0x34302e },
-    { food: "salt-flake", in: "side", count: 260, size: 1.7, spread: 0.8 },
-  ],
+  props: [{ prop: "napkin", color: 0xf6eedc, accent: 0x1f8a80 }],
 };

@@ -15,7 +15,7 @@ const strips = [
 export default {
   layout: { name: "skillet", mirror: true, crop: { x: 620, zoom: 1.1 } },
   surface: { name: "tiles", color: 0x58b0b8 },
-  base: [{ mix: strips, place: "heap", count: 84, spread: 1.08 }],
+  base: [{ mix: strips, place: "heap", count: 84, spread: 0.98 }],
   pieces: [
     { mix: strips, place: "heap", count: 24 },
     { food: "blistered-pepper-strip", count: 6, spread: 0.8 },

@@ -6,7 +6,7 @@ const spread = [
 export default {
   layout: { name: "board", crop: { x: 590, zoom: 1.14 } },
   surface: { name: "linen", color: 0x8498b0 },
-  vessel: { wood: "walnut" },
+  vessel: { wood: "charred" },
   base: [
     { vessel: "ramekin", as: "ramekin", zone: { x: -0.3, height: 1.06 } },
     { food: "liver-pate", in: "ramekin" },
@@ -23,10 +23,14 @@ export default {
     },
   ],
   garnish: [
-    { food: "dollop", of: "chicken livers", color: 0xbc8c64, size: 0.8, at: spread },
-    { food: "thyme", size: 0.42, turn: -30, at: spread },
+    { food: "liver-pate", smear: true, turn: 12, at: spread },
+    { food: "thyme", size: 0.55, turn: -10, at: spread },
     { food: "thyme", in: "ramekin", size: 1.25, at: { x: -0.4, y: -0.42, turn: -42 } },
     { food: "black-pepper", in: "ramekin", count: 60, size: 1.4 },
   ],
-  props: [{ prop: "knife", wood: "oak", nudge: { y: -20 } }],
+  props: [
+    { prop: "knife", wood: "oak", in: "ramekin", at: { x: -0.3, y: 0.72, turn: 52 } },
+    { food: "unpeeled-onion", in: "upper", size: 0.66, turn: -10, nudge: { x: -30, y: 16 } },
+    { food: "garlic-clove", in: "lower", count: 2, nudge: { x: -60, y: -20 } },
+  ],
 };

@@ -5,7 +5,6 @@ export default {
   base: [{ food: "carnitas", place: "heap", count: 38, spread: 1.1, size: 1.2 }],
   pieces: [{ food: "carnitas", place: "heap", count: 15, spread: 0.95, size: 1.35 }],
   garnish: [
-    { food: "dice", of: "white onions", color: 0xfaf6ec, count: 38, size: 0.5, spread: 0.7, evenness: 2 },
     { food: "chopped-herb", of: "cilantro", count: 60, size: 1.3, spread: 0.8 },
     { food: "cilantro", count: 6, size: 1.6, spread: 0.7 },
     {

@@ -4,7 +4,7 @@ export default {
   vessel: { name: "open-jar", color: 0x6c4434 },
   base: [{ food: "whipped-swirl", of: ["cocoa powder", "avocados"], color: 0x603420 }],
   garnish: [
-    { food: "crumb", of: "cacao nibs", color: 0x9c6840, radius: 7, place: "arc", from: -70, to: 160, count: 30 },
+    { food: "crumb", of: "cacao nibs", color: 0x341a10, radius: 7, place: "arc", from: -70, to: 160, count: 30 },
     {
       food: "raspberry",
       at: [

@@ -19,7 +19,7 @@ export default {
     },
   ],
   garnish: [
-    { food: "pistachio", chopped: true, count: 46, size: 1.1, evenness: 2 },
+    { food: "pistachio", count: 46, size: 1.1, evenness: 2 },
     {
       food: "mint",
       at: [

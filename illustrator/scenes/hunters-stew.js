@@ -1,6 +1,6 @@
 const cabbage = [
-  { food: "melted-slice", of: "sauerkraut", colors: [0x9a5418, 0xdca448, 0xf6dc94], crinkle: 1, size: 0.52, share: 2 },
-  { food: "melted-slice", of: "green cabbage", colors: [0x8a4414, 0xc88c30, 0xd8c46c], crinkle: 1, size: 0.8 },
+  { food: "melted-slice", of: "sauerkraut", colors: [0x948438, 0xc8c06c, 0xece8b0], width: 20, size: 0.7, share: 2 },
+  { food: "melted-slice", of: "green cabbage", colors: [0x787828, 0xb0b050, 0xdce098], layers: 2, width: 22, size: 0.75 },
 ];
 const pork = {
   food: "simmered-meat",
@@ -18,9 +18,9 @@ export default {
   layout: { name: "pot", crop: { zoom: 1.16 } },
   surface: { name: "linen", color: 0xd9cdb8 },
   vessel: { color: 0x2c5a38, handleTurn: 14 },
-  base: [{ food: "sauce", of: "sauerkraut", color: 0x9a5620, lumps: 0 }],
+  base: [{ food: "broth", of: "sauerkraut", color: 0x9a5620 }],
   pieces: [
-    { count: 620, spread: 1.05, mix: cabbage },
+    { count: 420, spread: 1.03, mix: cabbage },
     { ...pork, count: 7, spread: 1.1 },
     { ...pork, count: 3, spread: 0.42 },
     {

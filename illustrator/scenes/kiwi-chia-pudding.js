@@ -4,14 +4,10 @@ export default {
   vessel: { name: "jar", short: true, size: 1.03, nudge: { x: 25, y: -10 } },
   base: [{ food: "liquid", of: "kiwis", color: 0x70a820 }],
   pieces: [
-    { food: "kiwi", diced: true, count: 34, zone: { y: -0.65, height: 0.45 }, size: 1.35 },
+    { food: "kiwi", diced: true, count: 60, zone: { y: -0.8, width: 1.1, height: 0.56 }, size: 1.1 },
     { food: "pudding", of: ["coconut milk", "chia seeds"], color: 0xf2ead8, share: 0.68, seeds: 0x2c2824 },
   ],
-  garnish: [
-    { food: "kiwi", diced: true, zone: "mouth", place: "heap", count: 14, nudge: { y: -30 }, size: 1.35 },
-    { food: "kiwi", diced: true, zone: "mouth", place: "heap", count: 5, spread: 0.6, nudge: { y: -78 }, size: 1.35 },
-    { food: "pumpkin-seed", zone: "mouth", count: 6, nudge: { y: -36 }, spread: 0.65, size: 1.2 },
-  ],
+  garnish: [{ food: "pumpkin-seed", zone: "mouth", count: 5, spread: 0.6 }],
   props: [
     {
       food: "kiwi",

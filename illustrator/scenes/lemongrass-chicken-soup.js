@@ -34,7 +34,15 @@ export default {
     { food: "cilantro", zone: "center", spread: 0.5, count: 5, size: 1.7, nudge: { x: -30, y: -60 } },
   ],
   props: [
-    { prop: "chopsticks", wood: "ash", nudge: { y: -80 } },
+    {
+      food: "parsnip",
+      of: "daikon",
+      colors: [0xd0ccb4, 0xf0f0e4, 0xfcfcf6],
+      in: "cutlery",
+      turn: 88,
+      size: 1.25,
+      nudge: { x: -16, y: -50 },
+    },
     {
       food: "lemongrass",
       in: "upper",

@@ -20,8 +20,8 @@ export default {
       food: "bacon",
       size: 1.25,
       at: [
-        { x: 0.36, y: -0.08, turn: 62 },
-        { x: 0.6, y: 0.04, turn: 98 },
+        { x: 0.33, y: -0.06, turn: 84 },
+        { x: 0.66, y: 0.04, turn: 92 },
       ],
     },
   ],

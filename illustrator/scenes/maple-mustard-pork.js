@@ -1,13 +1,13 @@
 const parsnips = { food: "roasted-parsnip", place: "row", count: 7, size: 1.12, jitter: 36 };
-const above = { x: -0.04, y: -0.7, width: 0.9 };
-const below = { x: 0.04, y: 0.68, width: 0.9 };
+const above = { x: -0.04, y: -0.62, width: 0.8 };
+const below = { x: 0.04, y: 0.6, width: 0.8 };
 
 export default {
-  layout: { name: "sheet-pan", crop: { zoom: 1.04 } },
-  surface: { name: "plaster", color: 0xc8923a },
-  vessel: { color: 0x3e4650 },
+  layout: { name: "sheet-pan", crop: { zoom: 1 } },
+  surface: { name: "planks", wood: "whitewashed" },
+  vessel: { name: "baking-dish", color: 0x2c5c48, rim: 0xf1ebde, corner: 110 },
   base: [
-    { food: "pool", of: ["maple syrup", "mustard"], color: 0xd8962c, zone: { x: 0.34, y: -0.02, width: 0.68, height: 0.46, turn: -6 } },
+    { food: "pool", of: ["maple syrup", "mustard"], color: 0xd8962c, zone: { x: 0.3, y: -0.04, width: 0.62, height: 0.46, turn: -6 } },
   ],
   pieces: [
     ...[above, below].flatMap((zone) => [

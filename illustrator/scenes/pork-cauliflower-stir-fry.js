@@ -14,10 +14,7 @@ export default {
       spread: 1.05,
     },
   ],
-  garnish: [
-    { food: "crumb", of: "cauliflower", color: 0xf2dca4, radius: 7.5, count: 240, spread: 1.1 },
-    { food: "scallion-ring", count: 32, size: 1.2 },
-  ],
+  garnish: [{ food: "scallion-ring", count: 32, size: 1.2 }],
   props: [
     { food: "cauliflower-floret", in: "cutlery", size: 1.15, turn: -70, nudge: { y: 90 } },
     { vessel: "pinch-bowl", nudge: { x: -30, y: 20 } },

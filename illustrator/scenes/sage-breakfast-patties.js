@@ -1,37 +1,34 @@
+const patty = { food: "sausage-patty", size: 1.14 };
+
 export default {
-  layout: { name: "plate", crop: { x: 650, zoom: 1.14 } },
-  surface: { name: "planks", wood: "oak" },
-  vessel: { color: 0xdceaf0, rim: 0x2c4c80 },
+  layout: { name: "skillet", crop: { x: 600, zoom: 1.1 } },
+  surface: { name: "planks", color: 0xa8c8d8 },
   pieces: [
     {
-      food: "sausage-patty",
-      size: 1.26,
+      ...patty,
       at: [
-        { x: 0.5, y: -0.36, turn: 230 },
-        { x: -0.04, y: -0.58, turn: 195 },
-        { x: -0.54, y: -0.22, turn: 140 },
-        { x: -0.46, y: 0.38, turn: 80 },
-        { x: 0.1, y: 0.5, turn: 15 },
+        { x: -0.02, y: -0.66, turn: 4 },
+        { x: -0.56, y: -0.24, turn: -10 },
+        { x: 0.55, y: -0.26, turn: 10 },
+        { x: -0.4, y: 0.4, turn: -4 },
+      ],
+    },
+    {
+      ...patty,
+      cut: true,
+      at: [
+        { x: 0.46, y: 0.32, turn: -6 },
+        { x: 0.22, y: 0.69, turn: -18 },
       ],
     },
   ],
   garnish: [
-    { food: "seed", of: "fennel seeds", color: 0xc0b060, length: 17, width: 6, count: 40, evenness: 2 },
-    {
-      food: "sage-leaf",
-      place: "fan",
-      count: 4,
-      from: -250,
-      to: -70,
-      zone: { x: 0.52, y: 0.2, width: 0.25, height: 0.25 },
-      size: 1.7,
-      jitter: 8,
-    },
-    { food: "sage-leaf", size: 1.2, at: [{ x: -0.5, y: -0.3, turn: -50 }] },
+    { food: "sage-leaf", place: "fan", count: 3, from: -190, to: -10, spread: 0.16, size: 1.3, jitter: 8 },
     { food: "black-pepper", count: 120 },
   ],
   props: [
     { prop: "napkin", color: 0xe8b830, pattern: "gingham" },
     { prop: "fork", metal: "steel" },
+    { food: "sage-leaf", in: "lower", count: 2, size: 1.3, nudge: { x: 40, y: -40 } },
   ],
 };

@@ -31,7 +31,7 @@ export default {
         { x: 0.68, y: 0.3, turn: -35 },
       ],
     },
-    { food: "shred", of: "lemon", color: 0xfad428, length: 24, width: 5, count: 36, zone: { ...fish, height: 0.7 } },
+    { food: "chopped-herb", of: "lemon", colors: [0xfad428, 0xfce460], size: 0.55, count: 110, zone: { ...fish, height: 0.7 } },
     { food: "chopped-herb", of: "dill", count: 70, size: 0.7, zone: fish },
     { food: "black-pepper", count: 300 },
   ],

@@ -6,7 +6,7 @@ export default {
     { food: "pool", of: "oranges", color: 0xe8a030, spread: 0.92 },
     {
       mix: [
-        { food: "chunk", of: "turnips", color: 0xf8ecc8, browning: 0.55, size: 1.15 },
+        { food: "chunk", of: "turnips", color: 0xf0c870, browning: 0.35, size: 1.15 },
         { food: "chunk", of: "carrots", color: 0xf07414, width: 58, size: 1.15 },
       ],
       place: "heap",

@@ -4,11 +4,11 @@ export default {
   vessel: { color: 0x2c5644 },
   base: [{ food: "squash-strands" }],
   pieces: [
-    { food: "sauce", of: "crushed tomatoes", spooned: true, spread: 0.56, lumps: 30 },
+    { food: "sauce", of: "crushed tomatoes", spooned: true, spread: 0.6, lumps: 30 },
     {
       mix: [
-        { food: "ground-meat", of: "ground beef", color: 0xa8441c, share: 6 },
-        { food: "ground-meat", of: "ground beef", color: 0x8c3c1a, share: 3 },
+        { food: "ground-meat", of: "ground beef", color: 0xa45424, share: 6 },
+        { food: "ground-meat", of: "ground beef", color: 0x88441c, share: 3 },
         { food: "chunk", of: "crushed tomatoes", color: 0xcc3814, size: 0.42, browning: 0, share: 3 },
       ],
       place: "heap",

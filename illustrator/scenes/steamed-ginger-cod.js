@@ -12,7 +12,7 @@ export default {
       count: 24,
       mix: [
         { food: "shred", of: "scallion greens", color: 0x48a02c, length: 150, width: 9, curl: 0.3, share: 2 },
-        { food: "baton", of: "fresh ginger", color: 0xf0bc3c, length: 120, width: 10 },
+        { food: "baton", of: "fresh ginger", color: 0xdcc078, length: 110, width: 6 },
       ],
     })),
     { food: "cilantro", place: "ring", count: 6, from: -58, spread: 1.35, size: 1.7, jitter: 14 },

@@ -2,7 +2,7 @@ export default {
   layout: { name: "bowl", crop: { x: 640, zoom: 1.12 }, mirror: true },
   surface: { name: "planks", color: 0xeab4b0 },
   vessel: { color: 0xfaf6ee },
-  base: [{ food: "arugula", place: "heap", count: 110, spread: 1.08, size: 1.15 }],
+  base: [{ food: "arugula", place: "heap", count: 110, spread: 0.98, size: 1.15 }],
   pieces: [
     { mix: [{ food: "strawberry-slice", size: 1.25, share: 2 }, { food: "radish-slice" }], count: 22, spread: 0.92, evenness: 16 },
     { food: "arugula", count: 4, spread: 0.7, size: 0.85 },

@@ -4,10 +4,9 @@ export default {
   vessel: { color: 0xf6c232, rim: 0xe8a418, corner: 110 },
   base: [{ vessel: "paper-cup", place: "grid", count: 6, columns: 3, spread: 0.96, jitter: 6 }],
   pieces: [{ food: "cocoa-bite", size: 1.12 }],
-  garnish: [{ food: "crumb", of: "sunflower seed", color: 0xecd09c, radius: 2.6, vary: 0.5, count: 110, spread: 0.9, evenness: 1 }],
   props: [
     { vessel: "pinch-bowl", color: 0x3a78a8, nudge: { x: -20, y: 60 } },
-    { food: "seed", of: "sunflower seed", in: "side", color: 0xdcbc84, length: 34, width: 17, place: "heap", count: 60 },
+    { food: "powder-heap", of: "cocoa powder", in: "side", color: 0x70401f },
     {
       food: "medjool-date",
       in: "cutlery",
@@ -17,6 +16,5 @@ export default {
         { x: -0.8, y: 1.3, turn: -40 },
       ],
     },
-    { food: "seed", of: "sunflower seed", in: "lower", color: 0xc8a468, length: 34, width: 17, count: 7 },
   ],
 };

@@ -10,7 +10,7 @@ export default {
         { ...SWEET_POTATO, share: 2 },
         { food: "curly-kale", breadth: 0.3, size: 0.92 },
         { food: "bacon", length: 92, width: 46 },
-        { food: "shred", of: "red onion", color: 0xd8a0a8, edge: 0x842c58, length: 44, width: 24 },
+        { food: "dice", of: "red onion", color: 0xb8688c, skin: 0x70204c, browning: 0.2, size: 0.72 },
       ],
       count: 80,
       spread: 1.02,

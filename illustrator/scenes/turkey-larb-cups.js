@@ -1,19 +1,19 @@
 const cups = [
-  { x: -0.64, y: 0.02, turn: -105 },
-  { x: 0.64, y: -0.02, turn: -70 },
+  { x: -0.66, y: 0.02, turn: -105 },
+  { x: 0.66, y: -0.02, turn: -70 },
   { x: 0, y: 0, turn: 92 },
 ];
-const fillings = cups.map((cup) => ({ ...cup, width: 0.42, height: 0.42 }));
+const fillings = cups.map((cup) => ({ ...cup, width: 0.38, height: 0.38 }));
 
 export default {
   layout: { name: "platter", crop: { zoom: 1.16 } },
   surface: { name: "linen", color: 0xe8a888 },
   vessel: { color: 0x2c2a30, rim: 0x8c6c48 },
-  base: [{ food: "lettuce-cup", size: 1.38, at: cups }],
+  base: [{ food: "lettuce-cup", size: 1.2, at: cups }],
   pieces: fillings.map((zone) => ({
     food: "ground-meat",
     of: "ground turkey",
-    color: 0xdcb074,
+    color: 0xc89c58,
     place: "heap",
     count: 64,
     size: 1.15,

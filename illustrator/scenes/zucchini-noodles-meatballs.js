@@ -2,10 +2,10 @@ export default {
   layout: { name: "plate", crop: "close", mirror: true },
   surface: "plaster",
   vessel: { color: 0x34495e, rim: 0xa8906c },
-  base: [{ food: "zucchini-noodles" }, { food: "sauce", of: "tomato purée", spooned: true, spread: 0.52, lumps: 70 }],
+  base: [{ food: "zucchini-noodles" }, { food: "sauce", of: "tomato purée", spooned: true, spread: 0.58, lumps: 0 }],
   pieces: [
-    { food: "meatball", sauced: true, place: "ring", count: 5, spread: 0.78, size: 1.22, jitter: 12 },
-    { food: "meatball", sauced: true, size: 1.22 },
+    { food: "meatball", place: "ring", count: 5, spread: 0.78, size: 1.22, jitter: 12 },
+    { food: "meatball", size: 1.22 },
   ],
   garnish: [
     { food: "basil", at: { x: 0.26, y: -0.22, turn: 23 }, size: 0.9 },

@@ -1,16 +1,23 @@
+import { shadeWood, WOODS } from "../forms/materials.js";
 import { grillMarks, SEARED_WHITE_MEAT, shadeSeared } from "../forms/meat.js";
 import { bevel, dome, ease } from "../paint/curves.js";
 import { clouds, noise } from "../paint/noise.js";
-import { draw as drawSkewer } from "../props/skewer.js";
+import { line } from "../paint/paths.js";
 
 export const depicts = ["chicken thigh", "chicken breast"];
 
 const PIECES = 6;
 const PITCH = 86;
 
+function paintStick(brush) {
+  const radius = (along) => 1 + 4.5 * ease(1, 0.93, along);
+  const path = line({ length: 760, steps: 40 });
+  brush.tube({ path, radius, stiffness: 200, lift: 5 }, (pixel) => shadeWood(pixel, WOODS.oak));
+}
+
 export function draw(brush) {
   const { random } = brush;
-  drawSkewer(brush.at({ x: -36 }), { length: 760 });
+  paintStick(brush.at({ x: -36 }));
   for (let piece = 0; piece < PIECES; piece++) {
     const frame = {
       x: (piece - (PIECES - 1) / 2) * PITCH,

@@ -8,17 +8,10 @@ export const defaults = { vary: 0.14 };
 /** A rough-cut piece of a root or, with `fiber` near 1, of meat. */
 export function draw(
   brush,
-  {
-    color,
-    length = 84,
-    width = 68,
-    thickness = width * 0.42,
-    browning = 0.3,
-    fiber = 0.2,
-    gloss = 0.75,
-  },
+  { color, length = 84, width = 68, browning = 0.3, fiber = 0.2, gloss = 0.75 },
 ) {
   const { random } = brush;
+  const thickness = width * 0.42;
   const colors = tonesOf(color);
   const slant = random.within(0.22);
   const outline = {

@@ -1,43 +1,42 @@
-import { ramp } from "../paint/color.js";
-import { distance, dome } from "../paint/curves.js";
-import { clouds, noiseAt } from "../paint/noise.js";
-import { sunflower } from "../paint/paths.js";
+import { mix, ramp } from "../paint/color.js";
+import { bevel, ease } from "../paint/curves.js";
+import { cells, clouds, noise } from "../paint/noise.js";
 
 export const depicts = ["shredded coconut"];
-export const defaults = { vary: 0.1 };
+export const defaults = { vary: 0.08, of: "chicken thighs" };
 
 const TOASTED = [0xfff6dc, 0xf8d88a, 0xe6a440, 0xbc6a1e, 0x844012];
+const CHICKEN = [0xd0a870, 0xf0dab0, 0xfcf0d4];
 
-/** A golden nugget, shaggy with shreds of coconut. */
-export function draw(brush) {
-  const { random } = brush;
-  const outline = { radiusX: random.between(76, 92), radiusY: 58 };
-  const thicknessAt = (radial) => 12 + 26 * dome(radial * radial);
-  const level = brush.blob(
-    { ...outline, squareness: 2.6, wobble: 0.12, gloss: 0.4, translucency: 0.6 },
+function shadeCoating(pixel) {
+  const { fromCenter, shade } = cells(pixel, 7, 5, noise(pixel, 9) * 0.6);
+  const toast = 0.58 + clouds(pixel, 44) * 0.2 + ease(16, 0, pixel.inset) * 0.18;
+  pixel.height += clouds(pixel, 30) * 2.5 - fromCenter * 1.3;
+  pixel.color = ramp(TOASTED, toast - ease(0.6, 1, shade) * ease(0.6, 0.3, fromCenter) * 0.5);
+}
+
+function paintTornFace(brush, level) {
+  const outline = { radiusX: 42, radiusY: 58, corner: 40, rough: 4, roughScale: 24 };
+  brush.blob(
+    { ...outline, level, lift: 30, replace: true, gloss: 0.6, translucency: 0.7 },
     (pixel) => {
-      pixel.height = thicknessAt(pixel.radial) + clouds(pixel, 12);
-      pixel.color = ramp(TOASTED, 0.56 + clouds(pixel, 44) * 0.24 + pixel.radial ** 4 * 0.2);
+      const meat = ease(7, 10, pixel.inset);
+      const fiber = noise(pixel, 34, 13) + noise(pixel, 20, 4) * 0.3;
+      pixel.height = 8 * bevel(pixel.inset, 8) - pixel.along * 6 + fiber * meat * 1.8;
+      if (meat < 1) shadeCoating(pixel);
+      pixel.color = mix(pixel.color, ramp(CHICKEN, 0.62 + fiber * 0.36), meat);
     },
   );
-  const seed = random.between(0, 99);
-  for (const { x, y } of sunflower(300, 1.06)) {
-    const color = ramp(
-      TOASTED,
-      0.3 + (x * x + y * y) * 0.2 + noiseAt(x + seed, y) * 0.3 + random.within(0.3),
-    );
-    const frame = {
-      x: x * outline.radiusX + random.within(5),
-      y: y * outline.radiusY + random.within(5),
-      angle: random.angle(),
-    };
-    const lift = thicknessAt(distance(x, y) * 0.94);
-    brush.blob(
-      { ...frame, radiusX: random.between(4, 8), radiusY: 2, level, lift, translucency: 0.9 },
-      (pixel) => {
-        pixel.height = 1.5 + dome(pixel.radial) + pixel.along;
-        pixel.color = color;
-      },
-    );
-  }
+}
+
+/** A nugget in a crust of fine coconut or, when `broken`, half of one with its meat to the right. */
+export function draw(brush, { broken = false }) {
+  const radiusX = broken ? 54 : brush.random.between(72, 88);
+  const outline = { radiusX, radiusY: 56, corner: 44, rough: broken ? 5 : 10, roughScale: 64 };
+  const level = brush.blob({ ...outline, rest: 0.9, gloss: 0.4, translucency: 0.6 }, (pixel) => {
+    pixel.height = 8 + 24 * bevel(pixel.inset, 26);
+    pixel.opacity = pixel.inset - 2 + noise(pixel, 5) * 2;
+    shadeCoating(pixel);
+  });
+  if (broken) paintTornFace(brush.at({ x: 34 }), level);
 }

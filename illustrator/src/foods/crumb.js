@@ -3,7 +3,7 @@ import { ramp } from "../paint/color.js";
 import { dome } from "../paint/curves.js";
 import { noise } from "../paint/noise.js";
 
-/** A crumb, a bit of chopped nut or, by the thousand, cauliflower rice. */
+/** A crumb, or a fine bit of something chopped. */
 export function draw(
   brush,
   { color = 0xdcac64, radius = 2 + brush.random.between(0, 1) ** 3 * 7 },

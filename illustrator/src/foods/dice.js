@@ -6,7 +6,7 @@ import { noise } from "../paint/noise.js";
 export const defaults = { vary: 0.18 };
 
 /** A clean-cut cube, with `skin` of another color along one side. */
-export function draw(brush, { color, skin, browning = 0, gloss = 0.7 }) {
+export function draw(brush, { color, skin, browning = 0 }) {
   const { random } = brush;
   const own = ramp(tonesOf(color), random.between(0.3, 0.8));
   const lean = random.within(5);
@@ -18,7 +18,7 @@ export function draw(brush, { color, skin, browning = 0, gloss = 0.7 }) {
       wobble: 0.06,
       rest: 0.6,
       lift: -3,
-      gloss,
+      gloss: 0.7,
       translucency: 0.7,
     },
     (pixel) => {

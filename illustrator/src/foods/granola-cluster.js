@@ -1,4 +1,5 @@
 import { BAKED_GOLD, paintShard, studs } from "../forms/baking.js";
+import { craggy } from "../forms/cooking.js";
 import { ramp } from "../paint/color.js";
 import { bevel } from "../paint/curves.js";
 import { cells } from "../paint/noise.js";
@@ -9,8 +10,7 @@ export const defaults = { vary: 0.25, of: ["pecan", "almond", "pumpkin seed"] };
 
 /** Chopped nuts and seeds, baked together in syrup. */
 export function draw(brush) {
-  const outline = { radiusX: 58, radiusY: 46, wobble: 0.22, wobbleRate: 1.5, ragged: 0.04 };
-  brush.blob({ ...outline, rest: 0.7, gloss: 0.55, translucency: 0.6 }, (pixel) => {
+  brush.blob({ ...craggy(47), rest: 0.7, gloss: 0.55, translucency: 0.6 }, (pixel) => {
     const { fromCenter, shade } = cells(pixel, 13);
     pixel.height = 8 + 16 * bevel(pixel.inset, 18) - fromCenter * 5;
     pixel.color = ramp(BAKED_GOLD, 0.34 + shade * 0.34 + fromCenter * 0.16);

@@ -1,30 +1,24 @@
-import { brown, tonesOf } from "../forms/cooking.js";
+import { studs } from "../forms/baking.js";
+import { brown, craggy, tonesOf } from "../forms/cooking.js";
 import { ramp } from "../paint/color.js";
-import { dome, ease } from "../paint/curves.js";
-import { cells, noise } from "../paint/noise.js";
+import { bevel, ease } from "../paint/curves.js";
+import { noise } from "../paint/noise.js";
 
 export const defaults = { vary: 0.3 };
 
-/** One browned crumble; a pan takes two or three hundred. */
-export function draw(brush, { color = 0x8e5028 }) {
+/** One browned crumble of a few morsels; a pan takes two or three hundred. */
+export function draw(brush, { color }) {
+  const { random } = brush;
   const colors = tonesOf(color);
-  const tone = brush.random.between(0.35, 0.8);
-  brush.blob(
-    {
-      radiusX: 23,
-      radiusY: 18,
-      wobble: 0.2,
-      wobbleRate: 1.4,
-      rest: 0.5,
-      lift: -3,
-      gloss: 0.6,
-      translucency: 0.35,
-    },
-    (pixel) => {
-      const { fromCenter, shade } = cells(pixel, 12);
-      pixel.height = 5 + 13 * dome(pixel.radial) - fromCenter * fromCenter * 5;
-      pixel.color = ramp(colors, tone + (shade - 0.5) * 0.4 - fromCenter * 0.2);
-      brown(pixel, ease(0.2, 0.9, noise(pixel, 26)) * 0.6);
-    },
-  );
+  const level = brush.levelUnder({ radius: 20, rest: 0.5 });
+  for (const morsel of studs(brush, { count: 4, radiusX: 18, radiusY: 13 })) {
+    const tone = random.between(0.3, 0.85);
+    const outline = craggy(random.between(8, 12));
+    morsel.blob({ ...outline, level, gloss: 0.5, translucency: 0.35 }, (pixel) => {
+      const grain = noise(pixel, 5);
+      pixel.height = 3 + 9 * bevel(pixel.inset, 9) + grain * 0.8;
+      pixel.color = ramp(colors, tone + grain * 0.18);
+      brown(pixel, ease(0, 0.8, noise(pixel, 18)) * 0.7);
+    });
+  }
 }

@@ -7,7 +7,7 @@ import { draw as drawLettuceCup } from "./lettuce-cup.js";
 import { draw as drawSoftenedOnion } from "./softened-onion.js";
 
 export const depicts = ["ground beef"];
-export const defaults = { of: ["lettuce", "tomato", "pickles", "onion", "mustard"] };
+export const defaults = { of: ["lettuce", "tomato", "pickles", "onion"] };
 
 const ICEBERG = [0xf0f8d4, 0xc4e484, 0x8cca4a, 0x58a630];
 
@@ -27,14 +27,17 @@ function paintPatty(brush) {
 }
 
 function paintTomato(brush) {
-  brush.blob({ radiusX: 128, radiusY: 84, rest: 0.95, gloss: 0.95, translucency: 0.8 }, (pixel) => {
-    pixel.height = 2 + 12 * bevel(pixel.inset, 14);
-    pixel.color = mix(
-      0xd42414,
-      0xf45c3c,
-      ease(14, 18, pixel.inset) * (0.8 + noise(pixel, 12) * 0.2),
-    );
-  });
+  brush.blob(
+    { radiusX: 128, radiusY: 84, rest: 1, lift: 10, gloss: 0.95, translucency: 0.8 },
+    (pixel) => {
+      pixel.height = 2 + 12 * bevel(pixel.inset, 14);
+      pixel.color = mix(
+        0xd42414,
+        0xf45c3c,
+        ease(14, 18, pixel.inset) * (0.8 + noise(pixel, 12) * 0.2),
+      );
+    },
+  );
 }
 
 function paintPickle(brush) {
@@ -48,24 +51,6 @@ function paintPickle(brush) {
         0xeee6a8,
         seed,
       );
-    },
-  );
-}
-
-function paintMustard(brush) {
-  brush.blob(
-    {
-      radiusX: 214,
-      radiusY: 120,
-      wobble: 0.09,
-      wobbleRate: 3,
-      coat: true,
-      gloss: 0.8,
-      translucency: 0.7,
-    },
-    (pixel) => {
-      pixel.height = 4 * bevel(pixel.inset, 6);
-      pixel.color = 0xc8982c;
     },
   );
 }
@@ -117,7 +102,6 @@ export function draw(brush) {
   for (const x of [-170, 170, -50, 50])
     paintPickle(brush.at({ x, y: 152 - (x * x) / 640, angle: -x / 400 }));
   paintPatty(brush.at({ y: 20, angle: 0.02 }));
-  paintMustard(brush.at({ y: -28 }));
   for (const spot of arc({ radiusX: 180, radiusY: 104, from: 0.2, to: 2.94, steps: 13 })) {
     drawSoftenedOnion(
       brush.at({ x: spot.x, y: spot.y - 40, angle: random.within(0.7) - spot.x / 300, size: 0.85 }),

@@ -1,35 +1,37 @@
 import { mix, ramp } from "../paint/color.js";
-import { bearingOf, bell, distance, ease } from "../paint/curves.js";
-import { cells, clouds, noise, noiseAt } from "../paint/noise.js";
+import { bevel, ease, fraction } from "../paint/curves.js";
+import { clouds, noise } from "../paint/noise.js";
 
 export const depicts = ["chicken liver"];
 export const defaults = { of: "butter" };
 
-const PATE = [0x845434, 0xb07c54, 0xd0a278];
-const BUTTER = [0xecb844, 0xf8d878, 0xfdeeb4];
+const PATE = [0x946c4c, 0xc49c78, 0xe0c4a0];
+const BUTTER = [0xe8bc58, 0xf6dc88, 0xfcf0c0];
+const SMEAR = { radiusX: 70, radiusY: 28, corner: 26, rough: 9, roughScale: 36, rest: 1 };
 
-/** Fills its area under a seal of butter, half of which a knife has swept away. */
-export function draw(brush, { area }) {
-  brush.blob({ ...area.outline, level: area.level, lift: -10, translucency: 0.7 }, (pixel) => {
-    const fromKnife = distance(pixel.along - 0.42, pixel.across - 0.4);
-    const seal = ease(0.93, 0.945, fromKnife + cells(pixel, 60).shade * 0.08);
-    const sweep = Math.abs(
-      Math.sin(
-        fromKnife * 9 +
-          bearingOf(pixel.along - 0.42, pixel.across - 0.4) / 2 +
-          noise(pixel, 150) * 0.7,
-      ),
+/** Matte and grainy, in the straight strokes of a knife: gloss or a swirl would make it chocolate. */
+function shadePate(pixel) {
+  const stroke = fraction((pixel.y + noise(pixel, 220) * 26 + noise(pixel, 16) * 2) / 84);
+  const ridge = stroke ** 3 * ease(1, 0.88, stroke);
+  const grain = noise(pixel, 4);
+  const pit = ease(0.5, 0.8, noise(pixel, 13, 7));
+  pixel.height += ridge * 12 + noise(pixel, 70, 8) * 0.6 + grain * 0.14 - pit * 0.5;
+  pixel.color = ramp(PATE, 0.5 + ridge * 0.3 + clouds(pixel, 40) * 0.14 + grain * 0.1 - pit * 0.2);
+}
+
+/** Fills its area under a seal of butter, partly cut away, or is one `smear` from a knife. */
+export function draw(brush, { area, smear = false }) {
+  const shape = smear ? SMEAR : { ...area.outline, angle: -0.6, level: area.level, lift: -10 };
+  brush.blob({ ...shape, translucency: 0.6 }, (pixel) => {
+    pixel.height = 2 + 6 * bevel(pixel.inset, 10);
+    shadePate(pixel);
+    if (smear) return;
+    const seal = Math.max(
+      ease(-0.2, -0.215, pixel.across + clouds(pixel, 90) * 0.1),
+      ease(18, 15, pixel.inset + noise(pixel, 70) * 10),
     );
-    const drag = noiseAt(fromKnife * 46, pixel.seed);
-    pixel.height =
-      (12 - sweep * 10 * ease(0, 0.15, fromKnife) + drag * 0.3) * (1 - seal) +
-      seal * (19 + noise(pixel, 90) * 0.8);
-    const pate = ramp(PATE, 0.7 - sweep * 0.25 + drag * 0.06 + noise(pixel, 3) * 0.06);
-    pixel.color = mix(
-      pate,
-      ramp(BUTTER, 0.45 + clouds(pixel, 90) * 0.25 + bell(seal - 0.5, 0.4) * 0.5),
-      seal,
-    );
-    pixel.gloss = 0.5;
+    pixel.height += (20 - pixel.height) * seal;
+    pixel.color = mix(pixel.color, ramp(BUTTER, 0.5 + clouds(pixel, 90) * 0.25), seal);
+    pixel.gloss = 0.1 + seal * 0.6;
   });
 }

@@ -2,13 +2,14 @@ import { ramp } from "../paint/color.js";
 import { bell, bevel, dome, ease } from "../paint/curves.js";
 import { cells, clouds, noise } from "../paint/noise.js";
 
+const PANCAKES = 4;
 const GRIDDLED = [0xffe8b8, 0xf6c474, 0xdc923e, 0xb06226];
 
 /** A stack that leans toward the top of the picture, so that each edge shows. */
-export function draw(brush, { pancakes = 4 }) {
+export function draw(brush) {
   const { random } = brush;
   const level = brush.levelAt();
-  for (let fromTop = pancakes - 1; fromTop >= 0; fromTop--) {
+  for (let fromTop = PANCAKES - 1; fromTop >= 0; fromTop--) {
     const frame = {
       x: fromTop * 9 + random.within(10),
       y: fromTop * 31,
@@ -20,7 +21,7 @@ export function draw(brush, { pancakes = 4 }) {
         ...frame,
         ...outline,
         level,
-        lift: 23 * (pancakes - 1 - fromTop),
+        lift: 23 * (PANCAKES - 1 - fromTop),
         gloss: 0.2,
         translucency: 0.45,
       },

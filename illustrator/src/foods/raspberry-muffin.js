@@ -41,6 +41,6 @@ export function draw(brush) {
     const spot = { x: x + random.within(18), y: y + random.within(16) };
     const berry = top.at({ ...spot, size: random.between(0.75, 1) });
     paintStain(berry, { radius: 44, color: 0xa8244c });
-    drawRaspberry(berry, {});
+    drawRaspberry(berry);
   }
 }

@@ -4,9 +4,10 @@ import { sunflower } from "../paint/paths.js";
 
 export const depicts = ["raspberry"];
 
+const DRUPELET = [0xee3a58, 0xb80f36];
 const RADIUS = 27;
 
-export function draw(brush, { colors = [0xee3a58, 0xb80f36] }) {
+export function draw(brush) {
   const level = brush.levelUnder({ radius: RADIUS });
   for (const point of sunflower(45)) {
     // Drupelets crowd toward the outline, as they do on a ball seen from above.
@@ -24,7 +25,7 @@ export function draw(brush, { colors = [0xee3a58, 0xb80f36] }) {
       },
       (pixel) => {
         pixel.height = 6 * dome(pixel.radial);
-        pixel.color = ramp(colors, pixel.radial ** 2);
+        pixel.color = ramp(DRUPELET, pixel.radial ** 2);
       },
     );
   }

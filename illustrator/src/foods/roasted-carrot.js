@@ -1,3 +1,4 @@
+import { paintRootTops } from "../forms/root-tops.js";
 import { mix, ramp } from "../paint/color.js";
 import { ease } from "../paint/curves.js";
 import { clouds, noise, noiseAt } from "../paint/noise.js";
@@ -29,14 +30,13 @@ export function draw(brush, { browning = 0.6 }) {
       );
     },
   );
-  for (const angle of [-0.25, 0, 0.25]) {
-    brush
-      .at({ ...path[0], angle })
-      .tube(
-        { x: -36, path: line({ length: 28, bow: 2, steps: 4 }), radius: 4, level, lift: 9 },
-        (pixel) => {
-          pixel.color = mix(0x55701e, 0xa3a83c, pixel.along);
-        },
-      );
-  }
+  paintRootTops(brush.at(path[0]), {
+    angles: [-0.25, 0, 0.25],
+    colors: [0x55701e, 0xa3a83c],
+    x: -36,
+    path: line({ length: 28, bow: 2, steps: 4 }),
+    radius: 4,
+    level,
+    lift: 9,
+  });
 }

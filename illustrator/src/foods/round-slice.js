@@ -1,4 +1,3 @@
-import { brownEdges } from "../forms/cooking.js";
 import { deepen, lighten, mix } from "../paint/color.js";
 import { bevel, ease } from "../paint/curves.js";
 import { noiseAt } from "../paint/noise.js";
@@ -8,14 +7,7 @@ export const defaults = { vary: 0.12 };
 /** A coin cut across a carrot, cucumber, sausage or the like. */
 export function draw(
   brush,
-  {
-    color,
-    core = lighten(color, 0.2),
-    skin = deepen(color, 0.5),
-    thickness = 9,
-    rest = 0.9,
-    browning = 0,
-  },
+  { color, core = lighten(color, 0.2), skin = deepen(color, 0.5), thickness = 9, rest = 0.9 },
 ) {
   brush.blob(
     {
@@ -34,7 +26,6 @@ export function draw(
         skin,
         ease(0.85, 0.92, pixel.radial),
       );
-      brownEdges(pixel, browning);
     },
   );
 }

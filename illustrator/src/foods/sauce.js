@@ -36,7 +36,13 @@ export function draw(
 ) {
   const shape = { ...area.outline, wobble: spooned ? 0.14 : 0.012, wobbleRate: 1.5 };
   brush.blob(
-    { ...shape, level: area.level, coat: spooned, gloss: 0.8, translucency: 0.55 },
+    {
+      ...shape,
+      level: spooned ? undefined : area.level,
+      replace: spooned,
+      gloss: 0.8,
+      translucency: 0.55,
+    },
     (pixel) => {
       const swell = clouds(pixel, 70);
       const puddle = ease(-0.15, -0.65, swell);
@@ -49,9 +55,7 @@ export function draw(
         oil,
         puddle * 0.55,
       );
-      if (!spooned) return;
-      pixel.height *= bevel(pixel.inset, 10);
-      pixel.opacity = ease(0, 7, pixel.inset);
+      if (spooned) pixel.height *= bevel(pixel.inset, 10);
     },
   );
   const { random } = brush;

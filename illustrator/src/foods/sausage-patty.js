@@ -1,23 +1,35 @@
 import { shadeMince } from "../forms/meat.js";
+import { paintSlab } from "../forms/slab.js";
 import { mix } from "../paint/color.js";
-import { bell, bevel, ease } from "../paint/curves.js";
-import { clouds, noise } from "../paint/noise.js";
+import { bell, bevel, distance, ease } from "../paint/curves.js";
+import { clouds, noise, noiseAt } from "../paint/noise.js";
 
 export const depicts = ["ground pork"];
-export const defaults = { vary: 0.04 };
+export const defaults = { vary: 0.04, of: "sage" };
 
-const FRIED = [0xdca86c, 0xc48444, 0x965020, 0x5a2a10, 0x34160a];
+const FRIED = [0xe8d0b0, 0xcc9c68, 0xb06c2c, 0x743612, 0x40200c];
+const RADIUS = 112;
 
-/** Dark on its face and pale on its side, with a dimple and flecks of sage. Its left edge is raised, to overlap. */
-export function draw(brush) {
-  brush.blob(
-    { radiusX: 116, radiusY: 111, wobble: 0.03, wobbleRate: 1.5, ragged: 0.012, rest: 0.4 },
-    (pixel) => {
-      const dimple = bell(pixel.radial, 0.3);
-      const face = ease(1, 0.7, pixel.radial + noise(pixel, 30) * 0.07);
-      pixel.height = 22 + 24 * bevel(pixel.inset, 20) - pixel.along * 18 - dimple * 5;
-      shadeMince(pixel, FRIED, 0.34 + face * (0.3 + clouds(pixel, 80) * 0.18) - dimple * 0.2);
-      pixel.color = mix(pixel.color, 0x55642a, ease(0.66, 0.76, noise(pixel, 19, 12)) * 0.85);
+function shadeSausage(pixel, sear) {
+  shadeMince(pixel, FRIED, sear);
+  pixel.color = mix(pixel.color, 0x5c6c28, ease(0.66, 0.76, noise(pixel, 15, 10)) * 0.85);
+}
+
+/** A thick patty, seared on its face and flecked with sage. One that is `cut` shows its pale inside. */
+export function draw(brush, { cut = false }) {
+  const seed = brush.random.between(0, 99);
+  const fromEdge = (x, y) => RADIUS - distance(x, y / 0.8) + noiseAt(x / 34 + seed, y / 34) * 3;
+  const insetAt = cut ? (x, y) => Math.min(fromEdge(x, y), -y) : fromEdge;
+  paintSlab(
+    brush,
+    { insetAt, reach: RADIUS + 8, depth: cut ? 56 : 40 },
+    {
+      top(pixel) {
+        pixel.height += 5 * bevel(pixel.inset, 12);
+        shadeSausage(pixel, 0.6 + ease(0, 16, pixel.inset) * (0.12 + clouds(pixel, 70) * 0.18));
+      },
+      side: (pixel, share) =>
+        shadeSausage(pixel, 0.56 - bell(share - 0.5, 0.42) * (cut ? 0.56 : 0.2)),
     },
   );
 }

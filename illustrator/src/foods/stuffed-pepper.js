@@ -55,7 +55,7 @@ export function draw(brush) {
       }),
     );
   for (const spot of overFilling(84, 1))
-    drawGroundMeat(spot.at({ size: 0.95 }), { color: random.pick([0x8e4a24, 0xa4562a, 0xa8441e]) });
+    drawGroundMeat(spot.at({ size: 0.95 }), { color: random.pick([0x8e4a24, 0xa4602e, 0x9a5022]) });
   overFilling(8, 0.9).forEach((spot, index) => {
     if (index % 2) paintRaisin(spot);
     else paintRing(spot, { radius: 19, thickness: 11, color: 0x7c9426, inner: 0xc4c860 });

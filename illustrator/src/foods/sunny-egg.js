@@ -4,17 +4,18 @@ import { clouds } from "../paint/noise.js";
 
 export const depicts = ["egg"];
 
-/** An egg set in a sauce or fried; `edge` is the color that its white fades into. */
-export function draw(brush, { edge = 0xe0702a }) {
+const WHITES = [0xfffaee, 0xfbd9a0, 0xe0702a];
+
+/** An egg whose white fades into the tomato sauce that it set in. */
+export function draw(brush) {
   const { random } = brush;
-  const whites = [0xfffaee, 0xfbd9a0, edge];
   const white = { radiusX: 98, radiusY: 88, angle: random.angle(), wobble: 0.1, wobbleRate: 0.62 };
   const level = brush.blob(
     { ...white, rest: 0.96, lift: 1, gloss: 0.75, translucency: 0.7 },
     (pixel) => {
       pixel.height =
         4 * bevel(pixel.inset, 16) + 5 * ease(0.8, 0.3, pixel.radial) + clouds(pixel, 50) * 1.6;
-      pixel.color = ramp(whites, ease(0.62, 1.05, pixel.radial + clouds(pixel, 48) * 0.2));
+      pixel.color = ramp(WHITES, ease(0.62, 1.05, pixel.radial + clouds(pixel, 48) * 0.2));
       pixel.opacity = ease(1, 0.9, pixel.radial + clouds(pixel, 40) * 0.07);
     },
   );

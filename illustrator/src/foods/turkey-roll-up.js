@@ -6,8 +6,8 @@ import { line } from "../paint/paths.js";
 export const depicts = ["turkey breast"];
 export const defaults = { vary: 0.03, of: ["avocado", "carrot", "cucumber"] };
 
-const TURKEY = [0xfce4d4, 0xf2c8b0, 0xdca488];
-const ROASTED_EDGE = 0xa85c1c;
+const TURKEY = [0xf6ecd8, 0xe2cca8, 0xc4a074];
+const ROASTED_EDGE = 0x9c5418;
 const AVOCADO = [0x6c9c2c, 0xa4c444, 0xd0dc74];
 const SHREDS = [0xf47c14, 0xfa9a2c, 0xf0701a, 0x3c8a2c, 0xcfe6a0];
 
@@ -32,6 +32,7 @@ function paintOpenEnd(brush, level) {
       );
       pixel.height = 6 * bevel(pixel.inset, 4) + turkey * 3 - pixel.along * 10;
       pixel.color = mix(ramp(AVOCADO, 0.45 + clouds(pixel, 16) * 0.4), TURKEY[0], turkey);
+      pixel.color = mix(pixel.color, ROASTED_EDGE, ease(0.9, 0.96, pixel.radial));
     },
   );
   for (let shred = 0; shred < 18; shred++) {
@@ -40,7 +41,7 @@ function paintOpenEnd(brush, level) {
     const path = line({ length: random.between(24, 50), bow: random.within(6), steps: 6 });
     brush.tube(
       {
-        x: 16,
+        x: 8,
         y: side * 24,
         angle: side * 0.6,
         path,
@@ -59,25 +60,25 @@ function paintOpenEnd(brush, level) {
 /** A roll whose right end tips up to show the coil of filling. */
 export function draw(brush) {
   const level = brush.blob(
-    { radiusX: 150, radiusY: 63, corner: 14, rough: 3, gloss: 0.5, translucency: 0.7 },
+    { radiusX: 84, radiusY: 63, corner: 26, rough: 3, gloss: 0.25, translucency: 0.3 },
     (pixel) => {
-      const fromSeam = pixel.y - 34 + 60 * (pixel.along + 0.2) ** 2 + noise(pixel, 40) * 4;
+      const fromSeam = pixel.y - 34 + 26 * (pixel.along + 0.2) ** 2 + noise(pixel, 40) * 4;
       const roasting = Math.max(
-        ease(-30, -6, fromSeam) * ease(1, -1, fromSeam),
-        ease(-0.8, -1, pixel.along),
+        ease(-58, -10, fromSeam + clouds(pixel, 22) * 14) * ease(1, -1, fromSeam),
+        ease(-0.65, -1, pixel.along),
       );
       const grain = noise(pixel, 7, 34);
       pixel.height =
         8 +
         46 * dome(pixel.across * 0.97) * bevel(pixel.inset, 9) +
         ease(1, -1, fromSeam) * 4 +
-        grain * 0.3;
+        grain * 0.6;
       const meat = ramp(
         TURKEY,
         0.42 + clouds(pixel, 50) * 0.3 + grain * 0.14 + ease(0.5, 1, Math.abs(pixel.across)) * 0.2,
       );
-      pixel.color = mix(meat, ROASTED_EDGE, roasting * (0.85 + noise(pixel, 5) * 0.25));
+      pixel.color = mix(meat, ROASTED_EDGE, roasting * (0.85 + clouds(pixel, 12) * 0.2));
     },
   );
-  paintOpenEnd(brush.at({ x: 138 }), level);
+  paintOpenEnd(brush.at({ x: 66 }), level);
 }

@@ -2,7 +2,7 @@ import { mix, ramp } from "../paint/color.js";
 import { bell, dome, ease } from "../paint/curves.js";
 import { clouds, noiseAt } from "../paint/noise.js";
 
-export const depicts = ["yellow onion"];
+export const depicts = ["yellow onion", "shallot"];
 
 const SKIN = [0xa0521a, 0xd88e38, 0xf2c474];
 

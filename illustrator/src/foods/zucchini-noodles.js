@@ -5,6 +5,7 @@ import { polar, trace } from "../paint/paths.js";
 
 export const depicts = ["zucchini"];
 
+const STRANDS = 170;
 const FLESH = [0xdde59a, 0xcbdc7c, 0xe9ebb0, 0xb7d165];
 
 function paintNoodle(brush, { radius, facing }) {
@@ -29,14 +30,14 @@ function paintNoodle(brush, { radius, facing }) {
 }
 
 /** A nest that fills its area. */
-export function draw(brush, { area, strands = 170 }) {
+export function draw(brush, { area }) {
   const { random } = brush;
   const nestRadius = area.outline.radiusY;
-  for (let strand = 0; strand < strands; strand++) {
+  for (let strand = 0; strand < STRANDS; strand++) {
     const outward = random.angle();
     const center = polar(
       outward,
-      nestRadius * random.between(0.15, 0.5) * (1.1 - (0.5 * strand) / strands),
+      nestRadius * random.between(0.15, 0.5) * (1.1 - (0.5 * strand) / STRANDS),
     );
     paintNoodle(brush.at(center), {
       radius: nestRadius * random.between(0.25, 0.52),

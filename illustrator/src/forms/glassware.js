@@ -1,5 +1,5 @@
 import { Brush } from "../paint/brush.js";
-import { deepen, lighten, mix, ramp, tint, WHITE } from "../paint/color.js";
+import { deepen, mix, ramp, tint, WHITE } from "../paint/color.js";
 import { bell, dome, ease } from "../paint/curves.js";
 import { arc } from "../paint/paths.js";
 
@@ -42,7 +42,7 @@ export const uprightBrush = (brush, area) =>
   brush.at({ size: area.outline.radiusY / NOMINAL_RADIUS });
 
 /** Paints the shadow and far wall of a glass, and returns its inside. */
-export function paintGlassBack(brush, profile, glaze) {
+export function paintGlassBack(brush, profile) {
   const glass = { ...profile, frame: brush.frame };
   const foot = glass.radiusAt(glass.bottom);
   brush.blob(
@@ -61,7 +61,7 @@ export function paintGlassBack(brush, profile, glaze) {
   );
   coatGlass(brush, glass, (pixel, { side }) => {
     pixel.height = (GLASS_LEVEL - pixel.floor) / glass.frame.size + 3 * dome(side);
-    pixel.color = glaze ?? mix(pixel.under, 0xdde8e6, 0.3 + 0.3 * side * side);
+    pixel.color = mix(pixel.under, 0xdde8e6, 0.3 + 0.3 * side * side);
   });
 
   const y = (glass.fillLine + glass.bottom) / 2 + 12;
@@ -88,34 +88,25 @@ function highlightAt({ side, belowRim, aboveBase }) {
   return streaks * ease(20, 70, belowRim) * ease(30, 190, aboveBase);
 }
 
-/** Paints the near wall over the contents: clear, or opaque when given a `glaze`. */
-export function paintGlassFront(brush, profile, glaze) {
+/** Paints the near wall over the contents. */
+export function paintGlassFront(brush, profile) {
   const glass = { ...profile, frame: brush.frame };
   coatGlass(brush, glass, (pixel, place) => {
     const { side, aboveBase, fromWall, belowRim } = place;
-    const isHidden = glaze !== undefined && belowRim > 0;
     // Pressing the contents flat keeps them from casting shadows outside the glass.
-    pixel.height =
-      ((GLASS_LEVEL + 3 * dome(side) - pixel.floor) / glass.frame.size) * (isHidden ? 1 : 0.6);
+    pixel.height = ((GLASS_LEVEL + 3 * dome(side) - pixel.floor) / glass.frame.size) * 0.6;
     if (belowRim <= 0) return;
     const wall =
       ease(10, 6, fromWall) * 0.6 +
       ease(27, 22, aboveBase) *
         (0.7 + 0.16 * Math.cos(aboveBase / 4) - 0.25 * bell(side - 0.2, 0.45));
-    const body = deepen(
-      isHidden ? glaze : pixel.under,
-      ease(-0.3, 1, side) * 0.38 + side ** 4 * 0.2,
-    );
-    pixel.color = mix(
-      isHidden ? body : mix(body, GLASS_TINT, wall),
-      WHITE,
-      highlightAt(place) * (isHidden ? 0.5 : 1),
-    );
+    const body = deepen(pixel.under, ease(-0.3, 1, side) * 0.38 + side ** 4 * 0.2);
+    pixel.color = mix(mix(body, GLASS_TINT, wall), WHITE, highlightAt(place));
   });
   const radiusX = glass.radiusAt(glass.top) - 2;
   const path = arc({ radiusX, radiusY: radiusX * TILT, steps: 90 });
-  brush.tube({ y: glass.top, path, radius: glaze === undefined ? 3.6 : 7, gloss: 1 }, (pixel) => {
-    pixel.color = glaze === undefined ? GLASS_TINT : lighten(glaze, 0.35);
+  brush.tube({ y: glass.top, path, radius: 3.6, gloss: 1 }, (pixel) => {
+    pixel.color = GLASS_TINT;
   });
 }
 

@@ -1,7 +1,7 @@
 // A color is a number, 0xRRGGBB, so mixing allocates nothing.
 
 export const WHITE = 0xffffff;
-export const BLACK = 0x000000;
+const BLACK = 0x000000;
 
 export function mix(from, to, share) {
   const weight = (share * 256 + 0.5) | 0;

@@ -4,7 +4,7 @@ import { line } from "../paint/paths.js";
 
 export const defaults = { in: "cutlery" };
 
-export function draw(brush, { wood = "oak" }) {
+export function draw(brush) {
   const level = brush.levelUnder({ radiusX: 35, radiusY: 210, rest: 1 }) + 3;
   const head = brush.at({ y: -140, angle: TURN / 4 });
   head.tube(
@@ -15,7 +15,7 @@ export function draw(brush, { wood = "oak" }) {
       level,
       lift: 6,
     },
-    (pixel) => shadeWood(pixel, WOODS[wood]),
+    (pixel) => shadeWood(pixel, WOODS.oak),
   );
   const ridge = (along) => ease(-0.6, 0.2, Math.cos(along * 16));
   head.blob(
@@ -29,7 +29,7 @@ export function draw(brush, { wood = "oak" }) {
     },
     (pixel) => {
       pixel.height = (20 + 9 * ridge(pixel.along)) * dome(pixel.radial);
-      shadeWood(pixel, WOODS[wood]);
+      shadeWood(pixel, WOODS.oak);
     },
   );
 }

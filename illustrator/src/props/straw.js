@@ -4,7 +4,7 @@ import { line } from "../paint/paths.js";
 
 export const defaults = { zone: "mouth", at: { x: 0.32 } };
 
-export function draw(brush, { color = 0x7cb83a }) {
+export function draw(brush) {
   brush
     .at({ angle: -1.2 })
     .tube(
@@ -13,7 +13,7 @@ export function draw(brush, { color = 0x7cb83a }) {
         pixel.height *= 0.6;
         pixel.color = mix(
           0xfffaf0,
-          color,
+          0x7cb83a,
           ease(-0.1, 0.1, Math.sin((pixel.x + pixel.y * 1.2) / 8)),
         );
       },

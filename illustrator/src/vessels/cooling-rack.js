@@ -7,7 +7,7 @@ const PITCH = 46;
 
 const fromWire = (position) => Math.abs(fraction(position / PITCH) - 0.5) * PITCH;
 
-export function draw(brush, { area, metal = "steel" }) {
+export function draw(brush, { area }) {
   const outline = { ...area.outline, corner: 36 };
   const level = standingLevel(brush) + 2;
   brush.blob({ ...outline, level, gloss: 0.9 }, (pixel) => {
@@ -17,7 +17,7 @@ export function draw(brush, { area, metal = "steel" }) {
         : Math.min(fromWire(pixel.x), fromWire(pixel.y)) / 3;
     pixel.opacity = (1 - offCenter) * 4;
     pixel.height = 4 * dome(offCenter);
-    pixel.color = ramp(METALS[metal], 0.6 - offCenter * 0.35);
+    pixel.color = ramp(METALS.steel, 0.6 - offCenter * 0.35);
   });
   // Pieces would otherwise settle on the table, between the wires.
   return { ...shrink(outline, 24), level: level + 4, support: level + 4 };

@@ -1,15 +1,11 @@
-import { paintDish, paintPan } from "../forms/pottery.js";
+import { CREAM_GLAZE, paintDish, paintPan } from "../forms/pottery.js";
 import { standingLevel, towardHandle } from "../forms/table.js";
-import { mix } from "../paint/color.js";
-import { bevel, dome, ease } from "../paint/curves.js";
+import { bevel, dome } from "../paint/curves.js";
 
 const WALL = { depth: 56, lip: 9, foot: 40 };
 
 /** A cup from above, on a saucer when given that `saucer`'s color. */
-export function draw(
-  brush,
-  { area, color = 0xf6f1e7, lining = 0xf6f1e7, saucer, handleTurn = 35 },
-) {
+export function draw(brush, { area, saucer, handleTurn = 35 }) {
   if (saucer !== undefined)
     paintDish(brush, { area, color: saucer, rim: saucer, depth: 16, flat: 0.7 });
   const radius = area.outline.radiusY * (saucer === undefined ? 0.88 : 0.74);
@@ -24,11 +20,11 @@ export function draw(
     { ...handle, level, lift: 34, gloss: 0.7 },
     (pixel) => {
       pixel.height = 14 * bevel(pixel.inset, 16) + 8 * dome(pixel.along);
-      pixel.color = color;
+      pixel.color = CREAM_GLAZE.color;
     },
   );
   paintPan(brush, { radius, level, wall: WALL }, (pixel) => {
-    pixel.color = mix(lining, color, ease(15, 11, pixel.inset));
+    pixel.color = CREAM_GLAZE.color;
   });
   return { radius: radius - 26, level: level + 42 };
 }

@@ -1,16 +1,9 @@
-import {
-  paintCap,
-  paintGlassBack,
-  paintGlassFront,
-  TILT,
-  uprightBrush,
-} from "../forms/glassware.js";
-import { METALS } from "../forms/materials.js";
+import { paintGlassBack, paintGlassFront, TILT, uprightBrush } from "../forms/glassware.js";
 import { lighten } from "../paint/color.js";
 import { ease } from "../paint/curves.js";
 import { arc } from "../paint/paths.js";
 
-// A preserving jar from the side: tall or `short`, open or with a `lid` of a metal.
+// An open preserving jar from the side, tall or `short`.
 
 const NECK_RADIUS = 146;
 
@@ -42,11 +35,4 @@ export function drawFront(brush, options) {
       },
     );
   }
-  if (options.lid)
-    paintCap(upright, {
-      y: profile.top - 6,
-      radius: NECK_RADIUS + 8,
-      depth: 48,
-      colors: METALS[options.lid],
-    });
 }

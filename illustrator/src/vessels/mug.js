@@ -3,7 +3,7 @@ import { mix } from "../paint/color.js";
 import { ease } from "../paint/curves.js";
 import { arc } from "../paint/paths.js";
 
-// A mug from the side: clear glass, or glazed in a `color`.
+// A glass mug from the side.
 
 const PROFILE = {
   top: -110,
@@ -14,7 +14,7 @@ const PROFILE = {
 
 export const defaults = { size: 1.1, nudge: { y: -40 } };
 
-export function draw(brush, { area, color }) {
+export function draw(brush, { area }) {
   const upright = uprightBrush(brush, area);
   const path = arc({ radiusX: 92, radiusY: 88, from: -1.75, to: 1.95 });
   // The handles of a pair point away from each other.
@@ -22,10 +22,9 @@ export function draw(brush, { area, color }) {
   const handle = path.map(({ x, y }) => ({ x: side * (160 + x), y: y + 40 }));
   upright.tube({ path: handle, radius: 19, level: GLASS_LEVEL, gloss: 0.9 }, (pixel) => {
     pixel.height *= 0.6;
-    pixel.color = color ?? mix(pixel.under, 0xeef4f3, 0.4 + 0.5 * pixel.radial ** 2);
+    pixel.color = mix(pixel.under, 0xeef4f3, 0.4 + 0.5 * pixel.radial ** 2);
   });
-  return paintGlassBack(upright, PROFILE, color);
+  return paintGlassBack(upright, PROFILE);
 }
 
-export const drawFront = (brush, { area, color }) =>
-  paintGlassFront(uprightBrush(brush, area), PROFILE, color);
+export const drawFront = (brush, { area }) => paintGlassFront(uprightBrush(brush, area), PROFILE);

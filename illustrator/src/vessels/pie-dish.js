@@ -1,12 +1,12 @@
 import { wallHeight } from "../forms/pottery.js";
 import { standingLevel } from "../forms/table.js";
-import { mix } from "../paint/color.js";
 import { ease } from "../paint/curves.js";
 
 const WALL = { depth: 34, lip: 8, foot: 80 };
+const GLAZE = 0xf4eee2;
 const FLUTES = 26;
 
-export function draw(brush, { area, color = 0xf4eee2, rim = color }) {
+export function draw(brush, { area }) {
   const radius = area.outline.radiusY;
   const level = standingLevel(brush);
   brush.blob({ radius, level, gloss: 0.7 }, (pixel) => {
@@ -14,7 +14,7 @@ export function draw(brush, { area, color = 0xf4eee2, rim = color }) {
     const inset = pixel.inset - 5 + 5 * flute;
     pixel.opacity = inset;
     pixel.height = wallHeight(inset, WALL) + 4 * flute;
-    pixel.color = mix(color, rim, ease(40, 28, inset));
+    pixel.color = GLAZE;
   });
   return { radius: radius - 46, level: level + 27 };
 }

@@ -6,10 +6,12 @@ import { bevel, dome, ease } from "../paint/curves.js";
 import { cells, noiseAt } from "../paint/noise.js";
 import { line } from "../paint/paths.js";
 
-export function draw(brush, { area, handleTurn = 24, wood = "oak" }) {
+const HANDLE_TURN = 24;
+
+export function draw(brush, { area }) {
   const radius = area.outline.radiusY;
   const level = standingLevel(brush);
-  const turned = towardHandle(brush, area, handleTurn);
+  const turned = towardHandle(brush, area, HANDLE_TURN);
   turned.tube(
     { x: radius + 45, path: line({ length: 70 }), radius: 27, level, lift: 40 },
     shadeIron,
@@ -18,7 +20,7 @@ export function draw(brush, { area, handleTurn = 24, wood = "oak" }) {
     { x: radius + 230, radiusX: 165, radiusY: 38, corner: 20, level, lift: 44, gloss: 0.4 },
     (pixel) => {
       pixel.height = 30 * dome(pixel.across) * bevel(pixel.inset, 6);
-      shadeWood(pixel, WOODS[wood]);
+      shadeWood(pixel, WOODS.oak);
     },
   );
   paintLoopHandle(turned, { x: -radius - 8, level: level + 50, thickness: 16 }, shadeIron);
