@@ -1,0 +1,158 @@
+import { execFileSync } from "node:child_process";
+import { cp, readFile, writeFile } from "node:fs/promises";
+import path from "node:path";
+import { expect } from "@playwright/test";
+import { WEB_BUILD } from "../dev/serveRelease.js";
+import { CHICKEN, SOUP } from "./support/recipes.js";
+import { dropConnection, editRecipe } from "./support/site.js";
+import { FAILED_REQUEST, test } from "./support/test.js";
+
+const WORKER_SCRIPT = path.join(import.meta.dirname, "../mobile/scripts/writeServiceWorker.js");
+
+const untilInstalled = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
+
+/** The paths of the pictures that have been drawn on the screen. */
+const picturesOn = (app) =>
+  app.screen
+    .locator("img")
+    .evaluateAll((images) =>
+      images.filter((image) => image.naturalWidth > 0).map(({ src }) => new URL(src).pathname),
+    );
+
+const expectPictures = (app, paths) =>
+  expect.poll(() => picturesOn(app)).toEqual(expect.arrayContaining(paths));
+
+async function untilKept(page, paths) {
+  const isKept = async (path) => Boolean(await caches.match(path, { ignoreVary: true }));
+  for (const path of paths) await expect.poll(() => page.evaluate(isKept, path), path).toBe(true);
+}
+
+/** Also empties the HTTP cache, which a browser may do at any time. */
+async function goOffline({ page, site }) {
+  site.answer("/", dropConnection);
+  await page.context().setOffline(true);
+  const session = await page.context().newCDPSession(page);
+  await session.send("Network.clearBrowserCache");
+}
+
+test.use({ serviceWorkers: "allow", expectedErrors: FAILED_REQUEST });
+
+test("one visit is enough to open offline, with the pictures it showed", async ({
+  app,
+  page,
+  site,
+}) => {
+  // On a first visit, pictures can arrive before the service worker does.
+  const heldWorker = new Promise((resolve) =>
+    site.answer("/service-worker.js", (_, next) => resolve(next)),
+  );
+  const { imageUrl, thumbnailUrl } = site.recipe(SOUP);
+  await app.visit(SOUP);
+  await expectPictures(app, [imageUrl, thumbnailUrl]);
+  (await heldWorker)();
+  site.recover();
+  await untilInstalled(page);
+  await untilKept(page, [imageUrl, thumbnailUrl]);
+
+  await goOffline({ page, site });
+  await app.restartNextDay();
+  await expectPictures(app, [imageUrl, thumbnailUrl]);
+  await app.recordEverything(SOUP);
+  await app.open("/shopping");
+  await app.listRow("4 tbsp butter").click();
+  await app.sees(/^1 of \d+ in the basket$/);
+  await expect(app.updateBanner).toBeHidden();
+});
+
+test("the pictures of favorite and queued recipes are fetched ahead", async ({
+  app,
+  page,
+  site,
+}) => {
+  const paths = [SOUP, CHICKEN].map((recipe) => site.recipe(recipe).imageUrl);
+  await site.release((catalog) => (catalog.recipes = [SOUP, CHICKEN].map(site.recipe)));
+  await app.open();
+  await app.checkbox(`Favorite ${SOUP.title}`).click();
+  await app.tab("Queue");
+  await app.fromMenu(/^Today/, new RegExp(CHICKEN.title));
+  await untilInstalled(page);
+  await untilKept(page, paths);
+
+  await goOffline({ page, site });
+  for (const recipe of [SOUP, CHICKEN]) {
+    await app.visit(recipe);
+    await expectPictures(app, [site.recipe(recipe).imageUrl]);
+  }
+});
+
+test("offline, a recipe shows its card's picture in place of the full one", async ({
+  app,
+  page,
+  site,
+}) => {
+  const { thumbnailUrl } = site.recipe(SOUP);
+  await app.open();
+  await untilInstalled(page);
+  await app.search(SOUP.title);
+  await untilKept(page, [thumbnailUrl]);
+
+  await goOffline({ page, site });
+  await app.visit(SOUP);
+  await expect.poll(() => picturesOn(app)).toEqual([thumbnailUrl]);
+});
+
+test("the app is installable, and asks to keep its storage", async ({ app, page, context }) => {
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () => (window.askedToPersist = true);
+  });
+  await app.open();
+  await untilInstalled(page);
+  expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
+
+  const session = await context.newCDPSession(page);
+  const { installabilityErrors } = await session.send("Page.getInstallabilityErrors");
+  // Each test runs in a private window, where nothing can be installed.
+  expect(installabilityErrors.filter(({ errorId }) => errorId !== "in-incognito")).toEqual([]);
+});
+
+test("a new release of the app is picked up, and keeps the records", async ({
+  app,
+  page,
+  site,
+}) => {
+  await app.visit(SOUP);
+  await app.writeNote("More sage.");
+  await untilInstalled(page);
+
+  const root = path.join(site.publishedDir, "next-release");
+  const index = path.join(root, "index.html");
+  await cp(WEB_BUILD, root, { recursive: true });
+  await writeFile(index, (await readFile(index, "utf8")).replace("<body", '<body id="next"'));
+  execFileSync(process.execPath, [WORKER_SCRIPT, root]);
+  for (const file of ["/index.html", "/service-worker.js"]) {
+    site.answer(file, (response) => response.sendFile(file, { root }));
+  }
+
+  await page.addInitScript(() => {
+    navigator.serviceWorker.oncontrollerchange = () => (window.hasNewWorker = true);
+  });
+  await app.restart();
+  await page.waitForFunction(() => window.hasNewWorker);
+  await app.restart();
+  await expect(page.locator("body")).toHaveId("next");
+  await app.sees("More sage.");
+});
+
+test("the offline cache never hides a new catalog", async ({ app, page, site }) => {
+  await app.visit(SOUP);
+  await untilInstalled(page);
+  for (const title of ["Golden Soup", "Amber Soup"]) {
+    await site.release(editRecipe(SOUP, (soup) => (soup.title = title)));
+    await app.restartNextDay();
+    await expect(app.heading(title)).toBeVisible();
+  }
+
+  const [author] = site.catalog.authors;
+  await page.goto(site.url + author.siteUrl);
+  await expect(app.heading(author.displayName)).toBeVisible();
+});

@@ -1,0 +1,47 @@
+import { SETTLE_MS } from "../../dev/tour.js";
+
+const STEPS = 12;
+const STEP_MS = 25;
+const HOLD_MS = 300;
+
+async function finger(page) {
+  const session = await page.context().newCDPSession(page);
+  const send = (type, ...touchPoints) =>
+    session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  return {
+    down: (point) => send("touchStart", point),
+    move: (point) => send("touchMove", point),
+    up: () => send("touchEnd"),
+  };
+}
+
+function mouse(page) {
+  const move = ({ x, y }) => page.mouse.move(x, y);
+  return {
+    down: (point) => move(point).then(() => page.mouse.down()),
+    move,
+    up: () => page.mouse.up(),
+  };
+}
+
+export const POINTERS = { touch: finger, mouse };
+
+/** Drags from the middle of `target` by `right` and `down`, at a person's pace. */
+export async function drag(target, pointerName, { right = 0, down = 0 }) {
+  const page = target.page();
+  const pointer = await POINTERS[pointerName](page);
+  await page.waitForTimeout(SETTLE_MS);
+  await target.hover({ trial: true });
+  const { x, y, width, height } = await target.boundingBox();
+  const pointAt = (part) => ({ x: x + width / 2 + right * part, y: y + height / 2 + down * part });
+
+  await pointer.down(pointAt(0));
+  for (let step = 1; step <= STEPS; step += 1) {
+    await page.waitForTimeout(STEP_MS);
+    await pointer.move(pointAt(step / STEPS));
+  }
+  await page.waitForTimeout(HOLD_MS);
+  await pointer.up();
+}
+
+export const swipeLeft = (row, pointerName) => drag(row, pointerName, { right: -150 });

@@ -1,0 +1,49 @@
+import { test as base, expect } from "@playwright/test";
+import { driveApp } from "./app.js";
+import { startSite } from "./site.js";
+
+const PLAYWRIGHTS_OWN = /Service Worker registration blocked by Playwright/;
+
+/** What Chromium itself logs when a request fails. */
+export const FAILED_REQUEST = /^Failed to load resource/;
+
+function recordOpenedLinks() {
+  window.openedLinks = [];
+  window.open = (address) => window.openedLinks.push(address);
+}
+
+export const test = base.extend({
+  /** The browser's clock runs on from here: a Wednesday morning in winter. */
+  startTime: ["2027-01-13T10:00:00-05:00", { option: true }],
+
+  /** A pattern for the console errors that a test brings about on purpose. */
+  expectedErrors: [null, { option: true }],
+
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from here.
+  async site({}, use) {
+    const site = await startSite();
+    await use(site);
+    await site.close();
+  },
+
+  /** Fails the test on a request to a third party, or on anything unexpected in the console. */
+  async context({ context, site, startTime, expectedErrors }, use) {
+    const complaints = [];
+    context.on("request", (request) => {
+      const { origin, protocol, href } = new URL(request.url());
+      if (origin !== site.url && protocol !== "data:") complaints.push(`Request to ${href}`);
+    });
+    context.on("weberror", (failure) => complaints.push(`Uncaught ${failure.error()}`));
+    context.on("console", (message) => {
+      const text = message.text();
+      const isExpected = PLAYWRIGHTS_OWN.test(text) || expectedErrors?.test(text);
+      if (["error", "warning"].includes(message.type()) && !isExpected) complaints.push(text);
+    });
+    await context.clock.install({ time: startTime });
+    await context.addInitScript(recordOpenedLinks);
+    await use(context);
+    expect(complaints).toEqual([]);
+  },
+
+  app: ({ page, site }, use) => use(driveApp(page, site.url)),
+});
