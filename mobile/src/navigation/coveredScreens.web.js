@@ -2,6 +2,7 @@
 // place, and the tabs would leave theirs within reach of the Tab key. Here a covered screen keeps
 // its layout but is neither drawn nor focusable.
 import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
 import { View } from "react-native";
 import { themedStyles } from "../theme/appearance";
 
@@ -9,7 +10,24 @@ export const STACK_PRESENTATION = "transparentModal";
 
 function Scene({ children }) {
   const styles = useStyles();
-  return <View style={[styles.scene, !useIsFocused() && styles.covered]}>{children}</View>;
+  const isOnTop = useIsFocused();
+  const keyboardFocus = useRef(null);
+
+  useEffect(() => {
+    // Coming back, the keyboard carries on from the control that led away.
+    if (isOnTop && document.activeElement === document.body)
+      keyboardFocus.current?.focus({ preventScroll: true });
+  }, [isOnTop]);
+
+  function noteFocus({ target }) {
+    keyboardFocus.current = target.matches("button:focus-visible") ? target : null;
+  }
+
+  return (
+    <View onFocus={noteFocus} style={[styles.scene, !isOnTop && styles.covered]}>
+      {children}
+    </View>
+  );
 }
 
 export const screenLayout = ({ children }) => <Scene>{children}</Scene>;

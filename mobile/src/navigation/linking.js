@@ -1,6 +1,10 @@
+import { getStateFromPath } from "@react-navigation/native";
+
 /** Every screen's address, for the browser and for arrowroot:// links. */
 export const linking = {
   prefixes: ["arrowroot://"],
+  // A browser would take "//queue" for the name of another host.
+  getStateFromPath: (path, config) => getStateFromPath(path.replace(/^\/+/, "/"), config),
   config: {
     initialRouteName: "Tabs",
     screens: {
