@@ -24,6 +24,11 @@ for (const [path, message] of [
   });
 }
 
+test("a doubled slash leads to the same screen", async ({ app }) => {
+  await app.open("//queue");
+  await app.sees("Queue recipes you want to try this week.");
+});
+
 test("cook mode falls back to the recipe's own size when its address is nonsense", async ({
   app,
 }) => {

@@ -110,3 +110,31 @@ test("a checked row keeps the focus as it sinks", async ({ app, page }) => {
   await page.keyboard.press("Space");
   await expect(squash).not.toBeChecked();
 });
+
+test("Tab goes through the cards in reading order, also past the first screens", async ({
+  app,
+  page,
+}) => {
+  const order = [];
+  await app.open();
+  await app.press(/^Order/);
+  await app.choose("A–Z", "radio");
+  await tabTo(app.button(/^Order/));
+  for (let cards = 0; cards < 24; cards += 1) {
+    await page.keyboard.press("Tab");
+    await page.keyboard.press("Tab");
+    const star = page.locator(":focus");
+    await expect(star).toHaveAccessibleName(/^Favorite /);
+    await expect(star).toBeInViewport();
+    order.push(await star.getAttribute("aria-label"));
+  }
+  expect(order).toEqual([...new Set(order)].sort((a, b) => a.localeCompare(b)));
+});
+
+test("Back from a recipe returns the focus to its card", async ({ app }) => {
+  const card = app.cards.getByRole("button").nth(1);
+  await app.open();
+  await card.press("Enter");
+  await reachAndPress(app.button("Back"));
+  await expect(card).toBeFocused();
+});
