@@ -63,6 +63,19 @@ export default defineConfig([
   },
   { files: ["mobile/test/**"], languageOptions: { globals: globals.jest } },
   { files: ["mobile/src/**", "recipe-rules/src/**"], rules: hermesRules },
+  {
+    files: ["mobile/src/{domain,store}/**", "recipe-rules/src/**"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        ...[
+          "NewExpression[callee.name=Date][arguments.length=0]",
+          "MemberExpression[object.name=Date][property.name=now]",
+          "CallExpression[callee.name=fetch]",
+        ].map((selector) => ({ selector, message: "The clock and the network are handed in." })),
+      ],
+    },
+  },
 
   mayNotImport(
     ["recipe-rules/src/**"],

@@ -18,6 +18,7 @@ const store = createStore({
   isKnownOffline,
   now: () => new Date(),
   newId,
+  giveWay: () => new Promise((resolve) => setTimeout(resolve)),
 });
 
 SplashScreen.preventAutoHideAsync();

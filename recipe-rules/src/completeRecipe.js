@@ -9,16 +9,19 @@ const TAP_WATER = /^((boiling|hot|warm|lukewarm|cool|cold|iced?|filtered|tap)[ -
 const BUTTER_AS_A_VERB = /\bButter(?= (the|an?) )/g;
 
 /** A swap given only by name stands in at the same amount. */
-function swapOf(ingredient, aisleOf) {
+function swapOf(ingredient, aisles) {
   const { swap, dairySwap: name, qty, unitUS, qtyMetric, unitMetric, note } = ingredient;
   if (swap || !name) return swap;
-  return { name, qty, unitUS, qtyMetric, unitMetric, note, aisle: aisleOf(name) ?? OTHER_AISLE };
+  return { name, qty, unitUS, qtyMetric, unitMetric, note, aisle: aisles.get(name) ?? OTHER_AISLE };
 }
 
-const withAllergens = (food) => ({
-  ...food,
-  allergens: food.allergens ?? allergensInName(food.name),
-});
+/** A flag that the recipe's own ingredients contradict is not to be trusted. */
+function credibleFlags(freeOf, ingredients) {
+  const isListed = (flag) => ingredients.some(({ allergens }) => allergens.includes(flag));
+  return Object.fromEntries(
+    Object.entries(freeOf).map(([flag, isFree]) => [flag, isFree && !isListed(flag)]),
+  );
+}
 
 function mentionFinder(ingredients) {
   const names = ingredients.map((ingredient) => [ingredient.name, ingredient]);
@@ -63,17 +66,31 @@ function completeSteps(steps, ingredients) {
   }));
 }
 
-/** `aisleOf(name)` gives the aisle of a food that the catalog lists elsewhere. */
-export function completeRecipe(recipe, aisleOf) {
-  const ingredients = recipe.ingredients.map((ingredient) => {
-    const swap = swapOf(ingredient, aisleOf);
-    const neverBought = ingredient.neverBought ?? (TAP_WATER.test(ingredient.name) || undefined);
-    return { ...withAllergens(ingredient), neverBought, swap: swap && withAllergens(swap) };
-  });
-  return {
-    ...recipe,
-    servingOptions: [...new Set(recipe.servingOptions)].sort((a, b) => a - b),
-    ingredients,
-    steps: completeSteps(recipe.steps, ingredients),
+/** Gives the function that completes any one of a catalog's `recipes`. */
+export function recipeCompleter(recipes) {
+  const aisles = new Map(
+    recipes.flatMap((recipe) => recipe.ingredients.map(({ name, aisle }) => [name, aisle])),
+  );
+  const allergensByName = new Map();
+
+  function withAllergens(food) {
+    if (food.allergens) return food;
+    if (!allergensByName.has(food.name)) allergensByName.set(food.name, allergensInName(food.name));
+    return { ...food, allergens: allergensByName.get(food.name) };
+  }
+
+  return (recipe) => {
+    const ingredients = recipe.ingredients.map((ingredient) => {
+      const swap = swapOf(ingredient, aisles);
+      const neverBought = ingredient.neverBought ?? (TAP_WATER.test(ingredient.name) || undefined);
+      return { ...withAllergens(ingredient), neverBought, swap: swap && withAllergens(swap) };
+    });
+    return {
+      ...recipe,
+      servingOptions: [...new Set(recipe.servingOptions)].sort((a, b) => a - b),
+      freeOf: credibleFlags(recipe.freeOf, ingredients),
+      ingredients,
+      steps: completeSteps(recipe.steps, ingredients),
+    };
   };
 }

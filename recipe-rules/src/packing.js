@@ -4,11 +4,11 @@
 import base64 from "base64-js";
 import crc32 from "crc-32";
 import { deflateSync, inflateSync, strFromU8, strToU8 } from "fflate";
-import { completeRecipe } from "./completeRecipe.js";
+import { recipeCompleter } from "./completeRecipe.js";
 import { foldText } from "./foldText.js";
 
 const FORMAT = 1;
-const RECIPES_PER_PAGE = 32;
+const RECIPES_PER_PAGE = 8;
 
 const FOOD_FIELDS = [
   "name",
@@ -65,36 +65,41 @@ function pageEntry(recipe) {
   return { ...pick(recipe, PAGE_FIELDS), lines, steps: recipe.steps };
 }
 
-function completeInTitleOrder(recipes) {
-  const aisles = new Map(
-    recipes.flatMap((recipe) => recipe.ingredients.map(({ name, aisle }) => [name, aisle])),
-  );
-  return recipes
+const inTitleOrder = (recipes) =>
+  recipes
     .map((recipe) => ({ recipe, key: foldText(recipe.title) }))
     .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
-    .map(({ recipe }) => completeRecipe(recipe, (name) => aisles.get(name)));
+    .map(({ recipe }) => recipe);
+
+const listingEntry = (recipe, positionOf) => ({
+  ...pick(recipe, LISTING_FIELDS),
+  foods: recipe.ingredients.map(positionOf),
+  // Tells a shopping list that it was made from other ingredients than today's.
+  edition: crc32.str(JSON.stringify(recipe.ingredients)),
+});
+
+/** Yields after each page, so that a phone can answer taps meanwhile, and last of all the result. */
+export function* packInSteps({ recipes, authors, resources }, manifest) {
+  const ordered = inTitleOrder(recipes);
+  const complete = recipeCompleter(recipes);
+  const { foods, positionOf } = createFoodTable();
+  const listings = [];
+  const pages = [];
+  for (let first = 0; first < ordered.length; first += RECIPES_PER_PAGE) {
+    const completed = ordered.slice(first, first + RECIPES_PER_PAGE).map(complete);
+    listings.push(...completed.map((recipe) => listingEntry(recipe, positionOf)));
+    pages.push(squeeze(completed.map(pageEntry)));
+    yield;
+  }
+
+  const index = squeeze({ authors, resources, foods, listings });
+  const meta = pick(manifest, ["version", "publishedAt", "recipeCount"]);
+  const checksum = checksumOf([JSON.stringify(meta), index, ...pages]);
+  yield JSON.stringify({ format: FORMAT, meta, checksum, index, pages });
 }
 
 /** The string that a phone stores for a catalog that passed checkCatalog. */
-export function packCatalog({ recipes, authors, resources }, manifest) {
-  const completed = completeInTitleOrder(recipes);
-  const { foods, positionOf } = createFoodTable();
-  const listings = completed.map((recipe) => ({
-    ...pick(recipe, LISTING_FIELDS),
-    foods: recipe.ingredients.map(positionOf),
-    // Tells a shopping list that it was made from other ingredients than today's.
-    edition: crc32.str(JSON.stringify(recipe.ingredients)),
-  }));
-
-  const index = squeeze({ authors, resources, foods, listings });
-  const pages = [];
-  for (let first = 0; first < completed.length; first += RECIPES_PER_PAGE) {
-    pages.push(squeeze(completed.slice(first, first + RECIPES_PER_PAGE).map(pageEntry)));
-  }
-  const meta = pick(manifest, ["version", "publishedAt", "recipeCount"]);
-  const checksum = checksumOf([JSON.stringify(meta), index, ...pages]);
-  return JSON.stringify({ format: FORMAT, meta, checksum, index, pages });
-}
+export const packCatalog = (catalog, manifest) => [...packInSteps(catalog, manifest)].at(-1);
 
 /** `{meta, authors, resources, foods, listings, pages}`, listings A–Z. Throws if damaged. */
 export function unpackCatalog(text) {

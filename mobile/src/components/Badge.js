@@ -4,26 +4,31 @@ import { RADIUS, row, SPACE } from "../theme/metrics";
 import Icon from "./Icon";
 import Text from "./Text";
 
-export default function Badge({ label, glyph, tone = "green" }) {
+export default function Badge({ label, glyph, tone = "green", style }) {
   const styles = useStyles();
+  const pill = [styles.badge, styles[tone], style];
+  const words = (
+    <Text type="badge" tone={tone} style={!glyph && pill}>
+      {label}
+    </Text>
+  );
+  if (!glyph) return words;
   return (
-    <View style={[styles.badge, styles[tone]]}>
-      {glyph && <Icon glyph={glyph} size={12} tone={tone} />}
-      <Text type="badge" tone={tone}>
-        {label}
-      </Text>
+    <View style={[pill, styles.withGlyph]}>
+      <Icon glyph={glyph} size={12} tone={tone} />
+      {words}
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   badge: {
-    ...row(SPACE.xs),
     maxWidth: "100%",
     paddingHorizontal: 7,
     paddingVertical: 3,
     borderRadius: RADIUS.control,
   },
+  withGlyph: row(SPACE.xs),
   green: { backgroundColor: palette.greenTint },
   brown: { backgroundColor: palette.brownTint },
   amber: { backgroundColor: palette.amberTint },

@@ -31,7 +31,7 @@ export const isMoment = (value) =>
   /^\d{4}-\d\d-\d\d[T ]/.test(value) &&
   !Number.isNaN(Date.parse(value));
 
-export const daysBetween = (earlier, later) =>
+export const daysApart = (earlier, later) =>
   differenceInCalendarDays(dateOf(later), dateOf(earlier));
 
 /** The seven weekdays, starting with that of `today`. */

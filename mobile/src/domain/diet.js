@@ -8,6 +8,9 @@ import { listOf } from "./wording";
 
 export const NO_DIET = { freeOf: [], includeSwaps: false, avoid: [] };
 
+export const isLooserThan = (diet, earlier) =>
+  ["freeOf", "avoid"].some((field) => earlier[field].some((each) => !diet[field].includes(each)));
+
 export const freeOfWord = (flag) => `${flag === "fodmap" ? "FODMAP" : flag}-free`;
 
 const swapBrings = ({ foods }, allergen) =>
@@ -72,7 +75,7 @@ export function containsText(listing, swapped) {
 }
 
 /** What a household can pick to avoid, A–Z, each with the catalog's foods that it covers. */
-export const avoidChoices = oncePerObject((foods) => {
+const avoidChoices = oncePerObject((foods) => {
   const pairs = foods
     .flatMap((food) => (food.swap ? [food, food.swap] : [food]))
     .filter((food) => !food.neverBought)

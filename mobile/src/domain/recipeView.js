@@ -47,3 +47,12 @@ export function sizeCaveat({ baseServings }, { servings }) {
 
 export const courseAndSeasonText = ({ courses, seasons }) =>
   `${courses.join(", ")} · ${seasons.includes(ANY_SEASON) ? "any season" : seasons.join(", ")}`;
+
+/** One step's lines. An amount that several steps share says so, lest it all go in at once. */
+export function stepLines(recipe, step, choice, units) {
+  const stepsUsing = (id) =>
+    recipe.steps.filter(({ ingredientIds }) => ingredientIds?.includes(id));
+  return ingredientLines(recipe, choice, units)
+    .filter(({ id }) => stepsUsing(id).includes(step))
+    .map((line) => ({ ...line, isTotal: line.amount !== "" && stepsUsing(line.id).length > 1 }));
+}

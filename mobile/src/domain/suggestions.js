@@ -1,7 +1,7 @@
 // Proposes dinners. A household is {listings, diet, season, today, lastCooked, favoriteIds}, where
 // `lastCooked` maps a recipe id to the day it was last cooked.
-import { daysBetween } from "./calendar";
-import { oncePerObject, sortedBy, unique } from "./collections";
+import { daysApart } from "./calendar";
+import { groupBy, oncePerObject, sortedBy, unique } from "./collections";
 import { fitsDiet } from "./diet";
 import { isInSeason } from "./filters";
 
@@ -23,6 +23,11 @@ const WEIGHTS = {
   favorite: 1,
   peakSeason: 1,
 };
+
+const isMain = ({ courses }) => courses.includes("main");
+
+export const dinnersAmong = (listings, { diet }) =>
+  listings.filter((listing) => isMain(listing) && fitsDiet(listing, diet));
 
 /** What the dinner is built on, such as "beef" or "fish". */
 const centerpieceOf = oncePerObject(({ foods }) => {
@@ -49,21 +54,28 @@ function whim(recipeId, today) {
   return (hash >>> 0) / 2 ** 31;
 }
 
-function traitsOf(listing, household, { centerpieces, perishables, weekday }) {
+function ownTraits(listing, household) {
   const lastCooked = household.lastCooked.get(listing.id);
   return {
-    cookedLately: Boolean(lastCooked) && daysBetween(lastCooked, household.today) <= LATELY_DAYS,
+    cookedLately: Boolean(lastCooked) && daysApart(lastCooked, household.today) <= LATELY_DAYS,
     outOfSeason: !isInSeason(listing, household.season),
-    sameCenterpiece: centerpieces.filter((each) => each === centerpieceOf(listing)).length,
-    slowOnAWeeknight: listing.totalMin > WEEKNIGHT_MINUTES && !WEEKEND.includes(weekday),
-    sharesPerishable: perishablesOf(listing).some((name) => perishables.has(name)),
     favorite: household.favoriteIds.has(listing.id),
     peakSeason: listing.seasons.includes(household.season),
   };
 }
 
-function reasonFor(listing, household, plan) {
-  const traits = traitsOf(listing, household, plan);
+const traitsBeside = (listing, { centerpieces, perishables, weekday }) => ({
+  sameCenterpiece: centerpieces.get(centerpieceOf(listing))?.length ?? 0,
+  slowOnAWeeknight: listing.totalMin > WEEKNIGHT_MINUTES && !WEEKEND.includes(weekday),
+  sharesPerishable: perishablesOf(listing).some((name) => perishables.has(name)),
+});
+
+const weigh = (traits) =>
+  Object.keys(traits).reduce((sum, trait) => sum + WEIGHTS[trait] * traits[trait], 0);
+
+export function reasonFor(listing, household, plan) {
+  const traits = { ...ownTraits(listing, household), ...traitsBeside(listing, plan) };
+  if (plan.listings.includes(listing)) return "Already in your queue";
   if (traits.cookedLately) return "Cooked lately, but fits your diet";
   if (traits.outOfSeason) return "Out of season, but fits your diet";
   if (traits.sharesPerishable) {
@@ -77,68 +89,30 @@ function reasonFor(listing, household, plan) {
 
 /** A bunch that two dinners already share has no rest. */
 function leftoverPerishables(planned) {
-  const used = planned.flatMap(perishablesOf);
+  const used = unique(planned).flatMap(perishablesOf);
   return new Set(used.filter((name) => used.indexOf(name) === used.lastIndexOf(name)));
 }
 
-const planBeside = (planned, weekday) => ({
-  centerpieces: planned.filter(({ courses }) => courses.includes("main")).map(centerpieceOf),
+export const planBeside = (planned, weekday) => ({
+  listings: planned,
+  centerpieces: groupBy(planned.filter(isMain), centerpieceOf),
   perishables: leftoverPerishables(planned),
   weekday,
 });
 
-const candidatesOf = oncePerObject(({ listings, diet, today }) =>
-  listings
-    .filter((listing) => listing.courses.includes("main") && fitsDiet(listing, diet))
-    .map((listing) => ({ listing, luck: whim(listing.id, today) })),
+const candidatesOf = oncePerObject((household) =>
+  dinnersAmong(household.listings, household).map((listing) => ({
+    listing,
+    merit: weigh(ownTraits(listing, household)) + whim(listing.id, household.today),
+  })),
 );
 
 /** The best `count` mains for `weekday` beside the `planned` listings, as `{listing, reason}`. */
 export function suggestMains(household, { planned, weekday, passedOver = [], count }) {
   const plan = planBeside(planned, weekday);
-  function scoreOf({ listing, luck }) {
-    const traits = traitsOf(listing, household, plan);
-    return Object.keys(WEIGHTS).reduce((sum, trait) => sum + WEIGHTS[trait] * traits[trait], luck);
-  }
   const takenIds = new Set([...planned, ...passedOver].map(({ id }) => id));
   const open = candidatesOf(household).filter(({ listing }) => !takenIds.has(listing.id));
-  return sortedBy(open, (candidate) => -scoreOf(candidate))
+  return sortedBy(open, ({ listing, merit }) => -merit - weigh(traitsBeside(listing, plan)))
     .slice(0, count)
     .map(({ listing }) => ({ weekday, listing, reason: reasonFor(listing, household, plan) }));
-}
-
-const listingsOf = (proposals) => proposals.map(({ listing }) => listing);
-
-/** One `{weekday, listing, reason}` for each of `weekdays`, or fewer if the mains run out. */
-export function proposeWeek(household, { planned, weekdays }) {
-  const proposals = [];
-  for (const weekday of weekdays) {
-    const beside = [...planned, ...listingsOf(proposals)];
-    proposals.push(...suggestMains(household, { planned: beside, weekday, count: 1 }));
-  }
-  return proposals;
-}
-
-/** A dinner that leaves the week may have been another one's reason. */
-const withFreshReasons = (household, planned, proposals) =>
-  proposals.map((proposal, index) => {
-    const plan = planBeside(
-      [...planned, ...listingsOf(proposals.slice(0, index))],
-      proposal.weekday,
-    );
-    return { ...proposal, reason: reasonFor(proposal.listing, household, plan) };
-  });
-
-const otherDays = (proposals, weekday) => proposals.filter((each) => each.weekday !== weekday);
-
-export const skipProposal = (household, { planned, proposals, weekday }) =>
-  withFreshReasons(household, planned, otherDays(proposals, weekday));
-
-/** The proposals with another dinner on `weekday`, or null if there is no other. */
-export function replaceProposal(household, { planned, proposals, weekday, passedOver }) {
-  const beside = [...planned, ...listingsOf(otherDays(proposals, weekday))];
-  const [next] = suggestMains(household, { planned: beside, weekday, passedOver, count: 1 });
-  if (!next) return null;
-  const week = proposals.map((proposal) => (proposal.weekday === weekday ? next : proposal));
-  return withFreshReasons(household, planned, week);
 }

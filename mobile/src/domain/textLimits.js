@@ -10,3 +10,6 @@ export function lengthProblem(text, limit) {
   const excess = lengthOf(text) - limit;
   return excess > 0 ? `Too long by ${countOf(excess, "character")}. Shorten it to save.` : null;
 }
+
+export const itemNameProblem = (text) =>
+  text.trim() === "" ? "Type what you need to buy." : lengthProblem(text, TEXT_LIMITS.itemName);

@@ -11,10 +11,15 @@ import DietScreen from "../screens/settings/DietScreen";
 import PantryScreen from "../screens/settings/PantryScreen";
 import PreferencesScreen from "../screens/settings/PreferencesScreen";
 import NotFoundScreen from "../screens/shared/NotFoundScreen";
-import { screenLayout, STACK_PRESENTATION } from "./coveredScreens";
 import MainTabs from "./MainTabs";
+import Scene, { STACK_PRESENTATION } from "./Scene";
 
 const { Navigator, Screen: Route } = createNativeStackNavigator();
+
+const screenLayout = ({ children }) => <Scene>{children}</Scene>;
+
+// A link to another recipe must not inherit this one's typing or step.
+const onePerRecipe = ({ params }) => params.id;
 
 // getComponent, with Metro's inline requires, leaves a screen's code unread until it is opened.
 export default function AppStack() {
@@ -25,8 +30,18 @@ export default function AppStack() {
     >
       <Route name="Tabs" component={MainTabs} />
       <Route name="Recipe" getComponent={() => RecipeScreen} />
-      <Route name="Note" getComponent={() => NoteScreen} options={{ title: "Notes" }} />
-      <Route name="Cook" getComponent={() => CookScreen} options={{ title: "Cooking" }} />
+      <Route
+        name="Note"
+        getId={onePerRecipe}
+        getComponent={() => NoteScreen}
+        options={{ title: "Notes" }}
+      />
+      <Route
+        name="Cook"
+        getId={onePerRecipe}
+        getComponent={() => CookScreen}
+        options={{ title: "Cooking", gestureEnabled: false }}
+      />
       <Route name="Author" getComponent={() => AuthorScreen} />
       <Route name="Favorites" getComponent={() => FavoritesScreen} />
       <Route name="MyNotes" getComponent={() => MyNotesScreen} options={{ title: "My notes" }} />

@@ -11,7 +11,7 @@ import Icon from "../components/Icon";
 import { useTabLift } from "../components/layout/useTabClearance";
 import Text from "../components/Text";
 import { selectQueue } from "../store/queue";
-import { selectListProgress } from "../store/shopping";
+import { selectCountToBuy } from "../store/shopping";
 import { themedStyles } from "../theme/appearance";
 import { CENTERED, column, FLOATING_TABS, RADIUS, SPACE } from "../theme/metrics";
 
@@ -30,7 +30,7 @@ const COUNTS = {
   Queue: { noun: "queued", select: (state) => selectQueue(state).length },
   Shopping: {
     noun: "to buy",
-    select: (state) => selectListProgress(state).total - selectListProgress(state).done,
+    select: selectCountToBuy,
   },
 };
 

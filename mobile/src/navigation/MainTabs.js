@@ -4,10 +4,18 @@ import HistoryScreen from "../screens/history/HistoryScreen";
 import MoreScreen from "../screens/more/MoreScreen";
 import QueueScreen from "../screens/queue/QueueScreen";
 import ShoppingScreen from "../screens/shopping/ShoppingScreen";
-import { screenLayout } from "./coveredScreens";
 import FloatingTabs from "./FloatingTabs";
+import TabScene from "./TabScene";
 
 const { Navigator, Screen: Tab } = createBottomTabNavigator();
+
+const TABS = {
+  Browse: () => <BrowseScreen />,
+  Queue: () => <QueueScreen />,
+  Shopping: () => <ShoppingScreen />,
+  History: () => <HistoryScreen />,
+  More: () => <MoreScreen />,
+};
 
 const renderTabs = (props) => <FloatingTabs {...props} />;
 
@@ -15,15 +23,14 @@ export default function MainTabs() {
   return (
     <Navigator
       tabBar={renderTabs}
-      screenLayout={screenLayout}
       backBehavior="history"
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, lazy: false }}
     >
-      <Tab name="Browse" getComponent={() => BrowseScreen} />
-      <Tab name="Queue" getComponent={() => QueueScreen} />
-      <Tab name="Shopping" getComponent={() => ShoppingScreen} />
-      <Tab name="History" getComponent={() => HistoryScreen} />
-      <Tab name="More" getComponent={() => MoreScreen} />
+      {Object.entries(TABS).map(([name, renderScreen], place) => (
+        <Tab key={name} name={name}>
+          {() => <TabScene place={place}>{renderScreen}</TabScene>}
+        </Tab>
+      ))}
     </Navigator>
   );
 }

@@ -1,7 +1,8 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { Image } from "expo-image";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useSelector } from "react-redux";
+import { useOnForeground } from "../components/useOnForeground";
 import { listingIn } from "../domain/catalog";
 import { selectCatalog } from "../store/catalog";
 import { selectFavorites } from "../store/favorites";
@@ -23,6 +24,8 @@ const selectWantedPictures = createSelector(
 export default function PicturePrefetch() {
   const urls = useSelector(selectWantedPictures);
   const requested = useRef(new Set());
+  const [returns, setReturns] = useState(0);
+  useOnForeground(() => setReturns(returns + 1));
 
   useEffect(() => {
     async function fetchOnce(url) {
@@ -32,7 +35,7 @@ export default function PicturePrefetch() {
     }
     const timer = setTimeout(() => urls.forEach(fetchOnce), HEAD_START_MS);
     return () => clearTimeout(timer);
-  }, [urls]);
+  }, [urls, returns]);
 
   return null;
 }

@@ -24,7 +24,7 @@ const reducer = combineSlices(
   todaySlice,
 );
 
-/** `outside` is all that the store needs of the world: api, catalogUrl, storage, isKnownOffline, now, newId. */
+/** `outside` is all that the store needs of the world, as index.js lists it. */
 export function createStore(outside) {
   const services = { ...outside };
   const store = configureStore({

@@ -1,9 +1,12 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { selectCatalog } from "./catalog";
+import { selectCatalog, selectListing } from "./catalog";
 import { selectFavoriteIds } from "./favorites";
-import { selectHistoryByRecipe } from "./history";
+import { selectHistory, selectHistoryByRecipe } from "./history";
+import { selectQueue } from "./queue";
 import { selectDiet, selectSeason } from "./settings";
 import { selectToday } from "./today";
+
+const FIRST_GUESS_SERVINGS = 4;
 
 /** All that suggestions take into account. */
 export const selectHousehold = createSelector(
@@ -17,3 +20,10 @@ export const selectHousehold = createSelector(
     lastCooked: new Map([...history].map(([recipeId, [latest]]) => [recipeId, latest.cookedOn])),
   }),
 );
+
+/** The size of the last main that was queued or, failing that, cooked. */
+export function selectUsualServings(state) {
+  const isOfMain = ({ recipeId }) => selectListing(state, recipeId)?.courses.includes("main");
+  const latest = selectQueue(state).findLast(isOfMain) ?? selectHistory(state).find(isOfMain);
+  return latest?.servings ?? FIRST_GUESS_SERVINGS;
+}

@@ -47,7 +47,12 @@ export const selectQueuedListings = createSelector([selectQueue, selectCatalog],
   queue.map(({ recipeId }) => listingIn(catalog, recipeId)).filter(Boolean),
 );
 
-/** `{recipeId, choice}` for each of those. */
+export const selectListingsWithoutDay = createSelector(
+  [selectQueuedListings, selectQueue],
+  (listings, queue) => listings.filter(({ id }) => queue.find(ofRecipe(id)).days.length === 0),
+);
+
+/** `{recipeId, choice}` for each queued listing. */
 export const selectQueuedChoices = createSelector(
   [selectQueuedListings, selectQueue],
   (listings, queue) =>
@@ -72,14 +77,14 @@ export const addToQueue =
     return dispatch(commit(queueSlice.actions.recipesQueued(items)));
   };
 
-/** Queues each `{listing, weekday}` at its own size, with the swap if the household needs it. */
-export const acceptProposals = (proposals) => (dispatch, getState) => {
-  const diet = selectDiet(getState());
-  const additions = proposals.map(({ listing, weekday }) => ({
-    listing,
-    choice: defaultChoice(listing, diet),
-    days: [weekday],
-  }));
+/** Plans each `{listing, weekday}`. A recipe new to the queue takes the size nearest `servings`. */
+export const acceptProposals = (proposals, servings) => (dispatch, getState) => {
+  const state = getState();
+  const additions = proposals.map(({ listing, weekday }) => {
+    const fresh = { ...defaultChoice(listing, selectDiet(state)), servings };
+    const choice = offeredChoice(listing, selectQueueItem(state, listing.id) ?? fresh);
+    return { listing, choice, days: [weekday] };
+  });
   return dispatch(addToQueue(additions));
 };
 
@@ -88,6 +93,11 @@ export const queueAgain = (listing, servings) => (dispatch, getState) => {
     selectQueueItem(getState(), listing.id) ?? defaultChoice(listing, selectDiet(getState()));
   const choice = offeredChoice(listing, { ...usual, servings });
   return dispatch(addToQueue([{ listing, choice }]));
+};
+
+export const acceptOfferedSize = (listing) => (dispatch, getState) => {
+  const { servings } = offeredChoice(listing, selectQueueItem(getState(), listing.id));
+  dispatch(queueItemEdited({ recipeId: listing.id, servings }));
 };
 
 export const removeFromQueue = (recipeId) => removeRecords("queue", ofRecipe(recipeId));

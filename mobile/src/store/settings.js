@@ -1,10 +1,11 @@
 import { foldText } from "@arrowroot/recipe-rules/foldText";
 import { createSelector, createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { seasonOn } from "../domain/calendar";
-import { toggled } from "../domain/collections";
+import { toggled, unique } from "../domain/collections";
 import { DEFAULT_SETTINGS } from "../domain/records";
 import { catalogApplied } from "./catalog";
 import { recordsReplaced, storageLoaded } from "./events";
+import { commit } from "./saving";
 import { selectToday } from "./today";
 
 export const settingsSlice = createSlice({
@@ -16,6 +17,12 @@ export const settingsSlice = createSlice({
     },
     dietChanged(settings, { payload }) {
       Object.assign(settings.diet, payload);
+    },
+    // Only adds, so that it cannot take away a restriction chosen since.
+    dietRestored({ diet }, { payload: earlier }) {
+      diet.freeOf = unique([...earlier.freeOf, ...diet.freeOf]);
+      diet.avoid = unique([...earlier.avoid, ...diet.avoid]);
+      diet.includeSwaps ||= earlier.includeSwaps;
     },
     pantryToggled(settings, { payload: name }) {
       const kept = settings.pantry.find((each) => foldText(each) === foldText(name));
@@ -33,7 +40,7 @@ export const settingsSlice = createSlice({
       }),
 });
 
-export const { settingsChanged, dietChanged, pantryToggled } = settingsSlice.actions;
+export const { settingsChanged, dietChanged, dietRestored, pantryToggled } = settingsSlice.actions;
 
 export const selectSettings = (state) => state.settings;
 export const selectUnits = (state) => state.settings.units;
@@ -46,3 +53,14 @@ export const selectSeason = createSelector(
   [selectToday, (state) => state.settings.hemisphere],
   seasonOn,
 );
+
+/** Takes something out of the diet. Resolves to `{saved, undo}`. */
+export const loosenDiet = (change) => async (dispatch, getState) => {
+  const undo = commit(dietRestored(selectDiet(getState())));
+  return { saved: await dispatch(commit(dietChanged(change))), undo };
+};
+
+export const stopKeepingAtHome = (name) => async (dispatch) => {
+  const toggle = commit(pantryToggled(name));
+  return { saved: await dispatch(toggle), undo: toggle };
+};

@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { addRecipes, isEarlierCheck } from "../domain/shopping/addRecipes";
-import { groupList, progressOf } from "../domain/shopping/groups";
+import { countToBuy, doneWithIn, groupList, progressOf } from "../domain/shopping/groups";
 import { freeTextItem } from "../domain/shopping/listItems";
 import { selectCatalog, selectRecipe } from "./catalog";
 import { changeWhere, createRecordList } from "./recordList";
@@ -12,11 +12,15 @@ const withIdIn = (ids) => (item) => ids.includes(item.id);
 
 export const shoppingSlice = createRecordList("shopping", {
   recipesListed: (_, { items }) => items,
+  listingUndone: (items, { recipeIds, before }) => {
+    const wasListed = ({ recipeId }) => recipeIds.includes(recipeId);
+    return [...before.filter(wasListed), ...items.filter((item) => !wasListed(item))];
+  },
   itemTyped: (items, item) => [...items, item],
   itemsEdited: (items, { ids, change }) => changeWhere(items, withIdIn(ids), change),
 });
 
-const { recipesListed, itemTyped, itemsEdited } = shoppingSlice.actions;
+const { recipesListed, listingUndone, itemTyped, itemsEdited } = shoppingSlice.actions;
 
 export const selectListItems = (state) => state.shopping;
 
@@ -28,6 +32,8 @@ export const selectListLayout = createSelector(
 export const selectListGroups = createSelector([selectListItems, selectListLayout], groupList);
 
 export const selectListProgress = createSelector([selectListGroups], progressOf);
+
+export const selectCountToBuy = createSelector([selectListItems, selectPantry], countToBuy);
 
 /** A Map from recipe id to one of its items, which says at what size it is on the list. */
 export const selectListedRecipes = createSelector(
@@ -42,7 +48,7 @@ export const hasEarlierChecks = (recipeIds) => (dispatch, getState) => {
   );
 };
 
-/** Lists each `{recipeId, choice}`. Resolves to `{saved, tally}`. */
+/** Lists each `{recipeId, choice}`. Resolves to `{saved, tally, undo}`. */
 export const addToList =
   (wanted, { buyAgain = true } = {}) =>
   async (dispatch, getState, { now, newId }) => {
@@ -50,8 +56,12 @@ export const addToList =
       .map(({ recipeId, choice }) => ({ recipe: selectRecipe(getState(), recipeId), choice }))
       .filter(({ recipe }) => recipe);
     const context = { buyAgain, today: dispatch(readToday()), addedAt: now().toISOString(), newId };
-    const { items, tally } = addRecipes(selectListItems(getState()), additions, context);
-    return { saved: await dispatch(commit(recipesListed({ items }))), tally };
+    const before = selectListItems(getState());
+    const { items, tally } = addRecipes(before, additions, context);
+    const undo = commit(
+      listingUndone({ recipeIds: wanted.map(({ recipeId }) => recipeId), before }),
+    );
+    return { saved: await dispatch(commit(recipesListed({ items }))), tally, undo };
   };
 
 export const addFreeTextItem =
@@ -70,3 +80,6 @@ export const checkItems = (ids, checked) => (dispatch) => {
 };
 
 export const removeListItems = (matches) => removeRecords("shopping", matches);
+
+export const clearChecked = () => (dispatch, getState) =>
+  dispatch(removeListItems(doneWithIn(selectListItems(getState()), selectPantry(getState()))));

@@ -4,6 +4,8 @@ export const RADIUS = { control: 12, card: 16, dialog: 24, sheet: 32, pill: 999 
 
 export const TOUCH_TARGET = 44;
 
+export const TOP_BAR_HEIGHT = 68;
+
 export const ICON_STROKE = 2.3;
 
 export const FLOATING_TABS = { height: 66, lift: 12 };

@@ -2,7 +2,7 @@ import { FREE_OF_FLAGS, SEASONS } from "@arrowroot/recipe-rules/vocabulary";
 import fc from "fast-check";
 import { WEEKDAYS } from "../../src/domain/calendar";
 import { NO_DIET } from "../../src/domain/diet";
-import { proposeWeek, replaceProposal, skipProposal } from "../../src/domain/suggestions";
+import { proposeWeek, replaceProposal, skipProposal } from "../../src/domain/weekProposal";
 import { selectHousehold } from "../../src/store/household";
 import { acceptProposals } from "../../src/store/queue";
 import { catalogOf, plain } from "../fixtures/catalogs";

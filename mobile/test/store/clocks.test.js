@@ -1,4 +1,4 @@
-import { daysBetween, fullDateText } from "../../src/domain/calendar";
+import { daysApart, fullDateText } from "../../src/domain/calendar";
 import { resume } from "../../src/store/launch";
 import { selectWeek } from "../../src/store/queue";
 import { hasEarlierChecks } from "../../src/store/shopping";
@@ -32,8 +32,8 @@ test.each([
 
 test("a day of 23 or 25 hours is one day", () => {
   travelTo(LOS_ANGELES);
-  expect(daysBetween("2027-03-14", "2027-03-15")).toBe(1);
-  expect(daysBetween("2027-11-07", "2027-11-08")).toBe(1);
+  expect(daysApart("2027-03-14", "2027-03-15")).toBe(1);
+  expect(daysApart("2027-11-07", "2027-11-08")).toBe(1);
 });
 
 test("the 24 hours between checks are real hours on a daylight-saving day", async () => {

@@ -42,6 +42,7 @@ export function createDevice({ recipes, stored, time } = {}) {
         storage,
         isKnownOffline: () => device.isKnownOffline(),
         now: device.clock.now,
+        giveWay: () => Promise.resolve(),
         newId: () => `id-${(lastId += 1)}`,
       });
       return { ...createCook(store), store, storage, device };

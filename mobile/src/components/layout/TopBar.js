@@ -1,6 +1,6 @@
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import { StyleSheet, View } from "react-native";
-import { column, row, SPACE, TOUCH_TARGET } from "../../theme/metrics";
+import { column, row, SPACE, TOP_BAR_HEIGHT, TOUCH_TARGET } from "../../theme/metrics";
 import RoundButton from "../controls/RoundButton";
 import Text from "../Text";
 
@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
   bar: {
     ...column(),
     ...row(SPACE.sm),
-    minHeight: 68,
+    minHeight: TOP_BAR_HEIGHT,
     paddingVertical: SPACE.sm,
     pointerEvents: "box-none",
   },

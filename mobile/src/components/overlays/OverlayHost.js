@@ -5,6 +5,7 @@ import { HostContext, OverlayContext } from "./overlayContext";
 function createOverlayStack(onChange) {
   let overlays = [];
   let lastKey = 0;
+  const heldOpen = new Set();
 
   function show(next) {
     overlays = next;
@@ -23,8 +24,12 @@ function createOverlayStack(onChange) {
       resolve(overlays.find(isThis)?.result);
       show(overlays.filter((overlay) => !isThis(overlay)));
     }
+    function setHeldOpen(isHeld) {
+      if (isHeld) heldOpen.add(key);
+      else heldOpen.delete(key);
+    }
     Keyboard.dismiss();
-    show([...overlays, { key, Component, props, isClosing: false, close, finish }]);
+    show([...overlays, { key, Component, props, isClosing: false, close, finish, setHeldOpen }]);
   }
 
   return {
@@ -32,7 +37,8 @@ function createOverlayStack(onChange) {
       const isDoubleTap = overlays.at(-1)?.Component === Component;
       return new Promise((resolve) => (isDoubleTap ? resolve() : open(Component, props, resolve)));
     },
-    dismissAll: () => overlays.forEach((overlay) => overlay.close()),
+    dismissAll: () =>
+      overlays.filter(({ key }) => !heldOpen.has(key)).forEach(({ close }) => close()),
   };
 }
 

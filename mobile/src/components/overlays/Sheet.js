@@ -3,6 +3,7 @@ import X from "lucide-react-native/icons/x";
 import { createContext, useContext, useEffect, useRef, useState } from "react";
 import { Platform, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../theme/appearance";
 import { RADIUS, row, SPACE } from "../../theme/metrics";
@@ -14,7 +15,7 @@ import { useClose, useExit } from "./overlayContext";
 import OverlayLayer from "./OverlayLayer";
 import Scrim from "./Scrim";
 
-const SLIDE = { duration: 180 };
+const SLIDE = { duration: 180, easing: Easing.out(Easing.cubic) };
 const MAX_WIDTH = 560;
 const FULL_HEIGHT = ["100%"];
 
@@ -41,19 +42,34 @@ function Grip() {
  * A bottom sheet, as high as its content unless `tall`. `action` stands beside the title and `footer`
  * stays in view. With `onDismiss` the sheet cannot be pulled away, and asks that instead of closing.
  */
-export default function Sheet({ title, subtitle, action, footer, tall, onDismiss, children }) {
+export default function Sheet({
+  title,
+  subtitle,
+  action,
+  footer,
+  tall,
+  onOpened,
+  onDismiss,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(81);
   const sheet = useRef(null);
+  const hasOpened = useRef(false);
   const close = useClose();
-  const isClosing = useExit(motionMs(SLIDE.duration));
+  const isClosing = useExit(motionMs(SLIDE.duration), { holdsTyping: Boolean(onDismiss) });
   const dismiss = () => (onDismiss ?? close)();
 
   useEffect(() => {
     if (isClosing) sheet.current?.forceClose();
   }, [isClosing]);
+
+  function noteRest(index) {
+    if (index === 0 && !hasOpened.current && !isClosing) onOpened?.();
+    hasOpened.current = true;
+  }
 
   const footerBar = footer ? (
     <ActionBar onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
@@ -79,6 +95,7 @@ export default function Sheet({ title, subtitle, action, footer, tall, onDismiss
             enablePanDownToClose={!onDismiss}
             keyboardBlurBehavior="restore"
             topInset={insets.top + SPACE.lg}
+            onChange={noteRest}
             onClose={() => close()}
             backgroundComponent={Ground}
             handleComponent={Grip}

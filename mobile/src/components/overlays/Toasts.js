@@ -2,47 +2,42 @@ import { View } from "react-native";
 import Toast from "react-native-toast-message";
 import { themedStyles } from "../../theme/appearance";
 import { column, RADIUS, row, SPACE } from "../../theme/metrics";
-import { motionMs } from "../../theme/motion";
 import TextButton from "../controls/TextButton";
 import Text from "../Text";
 
-const SLIDE_MS = 180;
-
-function QuietToast({ text1: message, props: { action }, isVisible, hide }) {
+function QuietToast({ text1: message, props: { onUndo }, isVisible, hide, clearance }) {
   const styles = useStyles();
-  function act() {
+  function undo() {
     hide();
-    action.onPress();
+    onUndo();
   }
 
   return (
-    <View role="status" style={styles.stage}>
+    <View role="status" style={[styles.stage, { paddingBottom: clearance }]}>
       {isVisible && (
-        <View style={[styles.toast, !action && styles.untouchable]}>
+        <View style={[styles.toast, !onUndo && styles.untouchable]}>
           <View style={styles.message}>
             <Text type="chip" tone="onToast" numberOfLines={3}>
               {message}
             </Text>
           </View>
-          {action && <TextButton label={action.label} tone="toastAction" onPress={act} />}
+          {onUndo && <TextButton label="Undo" tone="toastAction" onPress={undo} />}
         </View>
       )}
     </View>
   );
 }
 
-const TOAST_TYPES = { quiet: (toast) => <QuietToast {...toast} /> };
-
 /** Where toasts appear: `clearance` above the foot of the screen, so they cover no main button. */
 export default function Toasts({ clearance }) {
   return (
     <Toast
-      config={TOAST_TYPES}
+      config={{ quiet: (toast) => <QuietToast {...toast} clearance={clearance} /> }}
       type="quiet"
       position="bottom"
-      bottomOffset={clearance}
+      // This offset is fixed when a toast appears, and would not follow to the next screen.
+      bottomOffset={0}
       swipeable={false}
-      animationConfig={{ type: "timing", duration: motionMs(SLIDE_MS) }}
     />
   );
 }

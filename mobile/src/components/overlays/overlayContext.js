@@ -14,9 +14,13 @@ export const useDismissOverlays = () => useContext(HostContext).dismissAll;
 /** Inside a sheet or dialog, gives `close(result)`. */
 export const useClose = () => useContext(OverlayContext).close;
 
-/** For a sheet's or dialog's frame: whether it is leaving, which takes `exitMs`. */
-export function useExit(exitMs) {
-  const { isClosing, finish } = useContext(OverlayContext);
+/**
+ * For a sheet's or dialog's frame: whether it is leaving, which takes `exitMs`. It leaves with the
+ * screen behind it, unless it `holdsTyping`.
+ */
+export function useExit(exitMs, { holdsTyping = false } = {}) {
+  const { isClosing, finish, setHeldOpen } = useContext(OverlayContext);
+  useEffect(() => setHeldOpen(holdsTyping), [setHeldOpen, holdsTyping]);
   useEffect(() => {
     if (!isClosing) return undefined;
     const timer = setTimeout(finish, exitMs);

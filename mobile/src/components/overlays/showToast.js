@@ -1,12 +1,19 @@
 import { AccessibilityInfo } from "react-native";
 import Toast from "react-native-toast-message";
+import { motionMs } from "../../theme/motion";
 
+const SLIDE_MS = 180;
 const READING_MS = 3000;
 const DECIDING_MS = 7000;
 
-/** A quiet confirmation, with an optional `{label, onPress}` such as Undo. */
-export function showToast(message, action) {
-  const visibilityTime = action ? DECIDING_MS : READING_MS;
-  Toast.show({ type: "quiet", text1: message, props: { action }, visibilityTime });
+/** A quiet confirmation. Given `onUndo`, it offers Undo and stays longer. */
+export function showToast(message, onUndo) {
+  Toast.show({
+    type: "quiet",
+    text1: message,
+    props: { onUndo },
+    visibilityTime: onUndo ? DECIDING_MS : READING_MS,
+    animationConfig: { type: "timing", duration: motionMs(SLIDE_MS) },
+  });
   AccessibilityInfo.announceForAccessibility(message);
 }

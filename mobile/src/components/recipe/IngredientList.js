@@ -14,11 +14,16 @@ export default function IngredientList({ label, lines, large = false }) {
   );
 }
 
-function IngredientRow({ amount, name, note, swapText, large }) {
+function IngredientRow({ amount, name, note, swapText, isTotal, large }) {
   return (
     <View role="listitem" accessible style={styles.row}>
       <Text type={large ? "section" : "bodyBold"} style={styles.amount}>
         {`${amount} `}
+        {isTotal && (
+          <Text type="smallBold" tone="brown">
+            {"\nin all"}
+          </Text>
+        )}
       </Text>
       <View style={styles.food}>
         <Text type={large ? "cookingLine" : "body"}>

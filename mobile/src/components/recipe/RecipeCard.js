@@ -40,12 +40,9 @@ export default function RecipeCard({ listing, diet, matchedFood, isFavorite, onO
   return (
     <View testID="recipe-card" style={styles.slot}>
       <Touchable label={spoken.filter(Boolean).join(", ")} onPress={onOpen} style={styles.card}>
-        <View>
-          <RecipePicture listing={listing} iconSize={32} style={styles.picture} />
-          <View style={styles.time}>
-            <Badge label={time} glyph={Clock} tone="text" />
-          </View>
-        </View>
+        <RecipePicture listing={listing} iconSize={32} style={styles.picture}>
+          <Badge label={time} glyph={Clock} tone="text" style={styles.time} />
+        </RecipePicture>
         <View style={styles.words}>
           <Text type="cardTitle" tone="brown">
             {listing.title}
@@ -68,9 +65,13 @@ export default function RecipeCard({ listing, diet, matchedFood, isFavorite, onO
           </Wrap>
         </View>
       </Touchable>
-      <View style={styles.star}>
-        <StarButton small label={`Favorite ${listing.title}`} isOn={isFavorite} onPress={onStar} />
-      </View>
+      <StarButton
+        small
+        label={`Favorite ${listing.title}`}
+        isOn={isFavorite}
+        onPress={onStar}
+        style={styles.star}
+      />
     </View>
   );
 }

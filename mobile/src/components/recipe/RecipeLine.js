@@ -9,48 +9,36 @@ import RecipePicture from "./RecipePicture";
  * A recipe as a row of a list: picture, title, a quiet `detail` and the cook's own `remark`.
  * Without a `listing` it is a removed recipe, known from `seen`. Its children are buttons.
  */
-export default function RecipeLine({
-  listing,
-  seen,
-  eyebrow,
-  detail,
-  remark,
-  renderWarnings,
-  onPress,
-  children,
-}) {
+export default function RecipeLine({ listing, seen, eyebrow, detail, remark, onPress, children }) {
   const { title, was } = titleOf(listing, seen);
   const Main = onPress ? Touchable : View;
   return (
-    <>
-      <View style={styles.line}>
-        <Main onPress={onPress} style={styles.main}>
-          <RecipePicture listing={listing} style={styles.picture} />
-          <View style={styles.words}>
-            {eyebrow && (
-              <Text type="eyebrow" tone="green">
-                {eyebrow}
-              </Text>
-            )}
-            <Text type="cardTitle" tone={listing ? "brown" : "quiet"}>
-              {title}
+    <View style={styles.line}>
+      <Main onPress={onPress} style={styles.main}>
+        <RecipePicture listing={listing} style={styles.picture} />
+        <View style={styles.words}>
+          {eyebrow && (
+            <Text type="eyebrow" tone="green">
+              {eyebrow}
             </Text>
-            {[was, detail].filter(Boolean).map((line, index) => (
-              <Text key={index} type="small" tone="quiet">
-                {line}
-              </Text>
-            ))}
-            {remark ? (
-              <Text type="small" numberOfLines={4}>
-                {remark}
-              </Text>
-            ) : null}
-          </View>
-        </Main>
-        {children}
-      </View>
-      {listing && renderWarnings?.(styles.warnings)}
-    </>
+          )}
+          <Text type="cardTitle" tone={listing ? "brown" : "quiet"}>
+            {title}
+          </Text>
+          {[was, detail].filter(Boolean).map((line, index) => (
+            <Text key={index} type="small" tone="quiet">
+              {line}
+            </Text>
+          ))}
+          {remark ? (
+            <Text type="small" numberOfLines={4}>
+              {remark}
+            </Text>
+          ) : null}
+        </View>
+      </Main>
+      {children}
+    </View>
   );
 }
 
@@ -65,5 +53,4 @@ const styles = StyleSheet.create({
   },
   picture: disc(58),
   words: { flex: 1 },
-  warnings: { marginHorizontal: SPACE.snug, marginBottom: SPACE.snug },
 });

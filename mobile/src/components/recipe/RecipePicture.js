@@ -6,6 +6,7 @@ import { themedStyles } from "../../theme/appearance";
 import { CENTERED, COVER, RADIUS } from "../../theme/metrics";
 import { motionMs } from "../../theme/motion";
 import Icon from "../Icon";
+import { useOnForeground } from "../useOnForeground";
 
 const FADE_MS = 160;
 
@@ -13,9 +14,10 @@ const FADE_MS = 160;
  * A recipe's picture in a frame of fixed size, so nothing shifts when it arrives. The `full` size
  * fades in over the small one, which is usually cached. With neither, an empty plate shows.
  */
-export default function RecipePicture({ listing, full = false, iconSize = 20, style }) {
+export default function RecipePicture({ listing, full = false, iconSize = 20, style, children }) {
   const styles = useStyles();
   const [failed, setFailed] = useState([]);
+  useOnForeground(() => setFailed([]), failed.length > 0);
   const sizes = { small: listing?.thumbnailUrl, full: full && listing?.imageUrl };
   const layers = Object.entries(sizes).filter(([, uri]) => uri && !failed.includes(uri));
 
@@ -39,6 +41,7 @@ export default function RecipePicture({ listing, full = false, iconSize = 20, st
           style={styles.layer}
         />
       ))}
+      {children}
     </View>
   );
 }

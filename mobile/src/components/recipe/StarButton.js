@@ -1,15 +1,15 @@
 import Star from "lucide-react-native/icons/star";
 import { useState } from "react";
-import { Animated, View } from "react-native";
+import { Animated } from "react-native";
 import { themedStyles } from "../../theme/appearance";
 import { disc, TOUCH_TARGET } from "../../theme/metrics";
 import { useGlide } from "../../theme/motion";
 import Touchable from "../controls/Touchable";
 import Icon from "../Icon";
 
-const POP = { inputRange: [0, 0.5, 1], outputRange: [1, 1.35, 1] };
+const POP = { inputRange: [0, 0.5, 1], outputRange: [1, 1.25, 1] };
 
-export default function StarButton({ label, isOn, small = false, onPress }) {
+export default function StarButton({ label, isOn, small = false, onPress, style }) {
   const styles = useStyles();
   // The star pops for a tap, and not when a list reuses it for another recipe.
   const [taps, setTaps] = useState(0);
@@ -21,12 +21,16 @@ export default function StarButton({ label, isOn, small = false, onPress }) {
   }
 
   return (
-    <Touchable role="checkbox" label={label} checked={isOn} onPress={press} style={styles.target}>
-      <View style={[styles.disc, small && styles.small]}>
-        <Animated.View style={{ transform: [{ scale }] }}>
-          <Icon glyph={Star} size={small ? 18 : 21} tone={isOn ? "star" : "quiet"} filled={isOn} />
-        </Animated.View>
-      </View>
+    <Touchable
+      role="checkbox"
+      label={label}
+      checked={isOn}
+      onPress={press}
+      style={[styles.target, style]}
+    >
+      <Animated.View style={[styles.disc, small && styles.small, { transform: [{ scale }] }]}>
+        <Icon glyph={Star} size={small ? 18 : 21} tone={isOn ? "star" : "quiet"} filled={isOn} />
+      </Animated.View>
     </Touchable>
   );
 }

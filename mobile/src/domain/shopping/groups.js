@@ -11,6 +11,11 @@ export const VIEW_LABELS = { recipe: "By Recipe", aisle: "By Aisle" };
 
 export const isRowChecked = (row) => row.items.every((item) => item.checked);
 
+function keptAtHomeIn(pantry) {
+  const foods = new Set(pantry.map(foldText));
+  return (item) => foods.has(foodKeyOf(item)) && !isFreeText(item);
+}
+
 const rowOf = (items) => ({ key: items[0].id, items });
 
 /** One row for each food, A–Z. Its checked and unchecked parts make separate rows. */
@@ -49,8 +54,8 @@ function recipeGroups(rows, { catalog }) {
  * items belong at the bottom of their group; a row just tapped waits a moment before it moves.
  */
 export function groupList(items, { view, pantry, hasSunk = (item) => item.checked, ...layout }) {
-  const keptAtHome = new Set(pantry.map(foldText));
-  const isAtHome = (row) => keptAtHome.has(foodKeyOf(row.items[0])) && !isFreeText(row.items[0]);
+  const isKept = keptAtHomeIn(pantry);
+  const isAtHome = (row) => isKept(row.items[0]);
   const allRows = view === "aisle" ? mergedRows(items, hasSunk) : separateRows(items);
 
   const toBuy = allRows.filter((row) => !isAtHome(row));
@@ -69,4 +74,23 @@ export function groupList(items, { view, pantry, hasSunk = (item) => item.checke
 export function progressOf(groups) {
   const rows = groups.filter(({ isPantry }) => !isPantry).flatMap((group) => group.rows);
   return { done: rows.filter(isRowChecked).length, total: rows.length };
+}
+
+/** How many different things are left to buy, whichever view is showing. */
+export function countToBuy(items, pantry) {
+  const isKept = keptAtHomeIn(pantry);
+  const open = items.filter((item) => !item.checked && !isKept(item));
+  return new Set(open.map((item) => (isFreeText(item) ? item.id : foodKeyOf(item)))).size;
+}
+
+/**
+ * Tells whether an item is done with: checked, or kept at home for a recipe whose shopping is done.
+ * Nobody checks those off, and they would pile up week after week.
+ */
+export function doneWithIn(items, pantry) {
+  const isKept = keptAtHomeIn(pantry);
+  const byRecipe = groupBy(items, ({ recipeId }) => recipeId);
+  const isShopped = (own) =>
+    own.some((item) => item.checked) && own.every((item) => item.checked || isKept(item));
+  return (item) => item.checked || (isKept(item) && isShopped(byRecipe.get(item.recipeId)));
 }

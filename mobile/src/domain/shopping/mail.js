@@ -1,7 +1,7 @@
 import { isRowChecked, VIEW_LABELS } from "./groups";
 import { rowText } from "./rowText";
 
-export const MAIL_SUBJECT = "Shopping list";
+const MAIL_SUBJECT = "Shopping list";
 
 // Half of an emoji, left by an edit, makes encodeURIComponent throw.
 const LONE_SURROGATES = /\p{Surrogate}/gu;

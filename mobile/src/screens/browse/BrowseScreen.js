@@ -1,4 +1,3 @@
-import { useDeferredValue } from "react";
 import { useSelector } from "react-redux";
 import Page from "../../components/layout/Page";
 import { useTabClearance } from "../../components/layout/useTabClearance";
@@ -8,8 +7,7 @@ import BrowseControls from "./BrowseControls";
 import NoMatches from "./NoMatches";
 
 export default function BrowseScreen() {
-  // A keystroke or a chip shows at once; the cards follow.
-  const results = useDeferredValue(useSelector(selectResults));
+  const results = useSelector(selectResults);
   const clearance = useTabClearance();
   return (
     <Page>

@@ -13,8 +13,8 @@ import {
   selectFilterChips,
   selectFilters,
 } from "../../store/browse";
-import { dietChanged } from "../../store/settings";
 import { SPACE } from "../../theme/metrics";
+import { useDietRemoval } from "../shared/useDietRemoval";
 
 function Strip({ children }) {
   return (
@@ -33,25 +33,29 @@ function Strip({ children }) {
 /** Each active filter as a removable chip, then the courses, which keep their places when tapped. */
 export default function QuickChips() {
   const dispatch = useDispatch();
+  const removeFromDiet = useDietRemoval();
   const Row = useRoom().isWide ? Wrap : Strip;
   const { courses } = useSelector(selectFilters);
   const dietChips = useSelector(selectDietChips);
   const filterChips = useSelector(selectFilterChips).filter(({ field }) => field !== "courses");
   const active = [
-    ...dietChips.map(({ label, change }) => ({ label, removal: dietChanged(change) })),
-    ...filterChips.map(({ label, change }) => ({ label, removal: filtersChanged(change) })),
+    ...dietChips.map((chip) => ({ ...chip, remove: () => removeFromDiet(chip) })),
+    ...filterChips.map((chip) => ({
+      ...chip,
+      remove: () => dispatch(filtersChanged(chip.change)),
+    })),
   ];
 
   return (
     <Row>
-      {active.map(({ label, removal }) => (
+      {active.map(({ label, remove }) => (
         <Chip
           key={label}
           label={label}
           spokenLabel={`Remove filter: ${label}`}
           endGlyph={X}
           isOn
-          onPress={() => dispatch(removal)}
+          onPress={remove}
         />
       ))}
       {COURSES.map((course) => {

@@ -3,27 +3,30 @@ import Labeled from "../../components/layout/Labeled";
 import Notice from "../../components/Notice";
 import IngredientList from "../../components/recipe/IngredientList";
 import Text from "../../components/Text";
-import { ingredientLines, sizeCaveat, stepText } from "../../domain/recipeView";
+import { useAnnouncement } from "../../components/useAnnouncement";
+import { sizeCaveat, stepLines, stepText } from "../../domain/recipeView";
 import { countOf } from "../../domain/wording";
+import NoteCard from "../recipe/NoteCard";
 import RecipeWarnings from "../shared/RecipeWarnings";
 
 export default function CookingStep({ recipe, choice, units, index }) {
   const step = recipe.steps[index];
-  const lines = ingredientLines(recipe, choice, units).filter(({ id }) =>
-    step.ingredientIds?.includes(id),
-  );
+  const lines = stepLines(recipe, step, choice, units);
+  const words = stepText(step, choice, units);
+  useAnnouncement(words);
   const caveat = index === 0 && sizeCaveat(recipe, choice);
   return (
     <>
       {index === 0 && <RecipeWarnings listing={recipe} swapped={choice.swapped} />}
       <Labeled label={`Step ${index + 1} of ${recipe.steps.length}`}>
-        <Text type="cookingStep">{stepText(step, choice, units)}</Text>
+        <Text type="cookingStep">{words}</Text>
       </Labeled>
       {lines.length > 0 && (
         <Labeled label={`In this step · ${countOf(choice.servings, "serving")}`}>
           <IngredientList label="Ingredients in this step" lines={lines} large />
         </Labeled>
       )}
+      {index === 0 && <NoteCard recipeId={recipe.id} />}
       {caveat && <Notice tone="brown" glyph={Scale} message={caveat} />}
     </>
   );

@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
 import History from "lucide-react-native/icons/history";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -32,8 +33,9 @@ const renderRow = ({ item: { monthOf, entry, isFirst, isLast } }) =>
     </Text>
   );
 
-export default function HistoryScreen({ route, navigation }) {
-  const recipeId = route.params?.recipe;
+export default function HistoryScreen() {
+  const navigation = useNavigation();
+  const recipeId = useRoute().params?.recipe;
   const { width } = useWindowDimensions();
   const paddingBottom = useTabClearance();
   const paddingHorizontal = Math.max(0, width - WIDTH.readable) / 2 + SPACE.md;

@@ -9,7 +9,6 @@ import SwipeRow from "../../components/controls/SwipeRow";
 import { usePresent } from "../../components/overlays/overlayContext";
 import { showToast } from "../../components/overlays/showToast";
 import { useMenu } from "../../components/overlays/useMenu";
-import RecipeLine from "../../components/recipe/RecipeLine";
 import { weekdayAndDateText } from "../../domain/calendar";
 import { titleOf } from "../../domain/recipeChanges";
 import { countOf } from "../../domain/wording";
@@ -17,10 +16,10 @@ import { selectListing } from "../../store/catalog";
 import { removeMeal } from "../../store/history";
 import { queueAgain } from "../../store/queue";
 import { themedStyles } from "../../theme/appearance";
-import ChangeNotice from "../shared/ChangeNotice";
 import MealSheet from "../shared/MealSheet";
 import { useChanges } from "../shared/useChanges";
 import { useGoTo } from "../shared/useGoTo";
+import WarnedRecipeLine from "../shared/WarnedRecipeLine";
 
 export default function MealRow({ entry }) {
   const styles = useStyles();
@@ -56,12 +55,11 @@ export default function MealRow({ entry }) {
     // The key keeps a reused row from arriving already swiped open.
     <SwipeRow key={entry.id} testID={`swipe-${entry.id}`} actions={[remove]}>
       <View testID="history-entry" style={styles.row}>
-        <RecipeLine
+        <WarnedRecipeLine
           listing={listing}
           seen={entry.seen}
           detail={`${date} · ${countOf(entry.servings, "serving")}`}
           remark={entry.comment}
-          renderWarnings={(style) => <ChangeNotice listing={listing} style={style} />}
           onPress={() => goTo.recipe(entry.recipeId)}
         >
           <RoundButton
@@ -70,7 +68,7 @@ export default function MealRow({ entry }) {
             look="bare"
             onPress={() => showMenu({ title, subtitle: date, items })}
           />
-        </RecipeLine>
+        </WarnedRecipeLine>
       </View>
     </SwipeRow>
   );

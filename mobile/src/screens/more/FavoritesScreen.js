@@ -2,7 +2,6 @@ import Star from "lucide-react-native/icons/star";
 import { useSelector } from "react-redux";
 import Card from "../../components/layout/Card";
 import NothingHere from "../../components/NothingHere";
-import RecipeLine from "../../components/recipe/RecipeLine";
 import StarButton from "../../components/recipe/StarButton";
 import { SWAP_BADGE_LABEL } from "../../domain/badges";
 import { startsSwapped } from "../../domain/diet";
@@ -11,31 +10,28 @@ import { selectListing } from "../../store/catalog";
 import { selectFavorites } from "../../store/favorites";
 import { selectDiet } from "../../store/settings";
 import BrowseButton from "../shared/BrowseButton";
-import RecipeWarnings from "../shared/RecipeWarnings";
 import SubPage from "../shared/SubPage";
 import { useFavorite } from "../shared/useFavorite";
 import { useGoTo } from "../shared/useGoTo";
+import WarnedRecipeLine from "../shared/WarnedRecipeLine";
 
 function FavoriteCard({ recipeId, seen }) {
   const goTo = useGoTo();
   const { toggleFavorite } = useFavorite(recipeId);
   const listing = useSelector((state) => selectListing(state, recipeId));
   const diet = useSelector(selectDiet);
-  const swapped = Boolean(listing) && diet.includeSwaps && startsSwapped(listing, diet);
+  const swapped = Boolean(listing) && startsSwapped(listing, diet);
   return (
     <Card>
-      <RecipeLine
+      <WarnedRecipeLine
         listing={listing}
         seen={seen}
         detail={listing && `${listing.authorName} · ${durationText(listing.totalMin)}`}
         remark={swapped ? SWAP_BADGE_LABEL : null}
-        renderWarnings={(style) => (
-          <RecipeWarnings listing={listing} swapped={swapped} style={style} />
-        )}
         onPress={() => goTo.recipe(recipeId)}
       >
         <StarButton label={`Favorite ${(listing ?? seen).title}`} isOn onPress={toggleFavorite} />
-      </RecipeLine>
+      </WarnedRecipeLine>
     </Card>
   );
 }

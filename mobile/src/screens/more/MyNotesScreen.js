@@ -4,25 +4,23 @@ import { useSelector } from "react-redux";
 import RoundButton from "../../components/controls/RoundButton";
 import Card from "../../components/layout/Card";
 import NothingHere from "../../components/NothingHere";
-import RecipeLine from "../../components/recipe/RecipeLine";
 import { sortedBy } from "../../domain/collections";
 import { selectListing } from "../../store/catalog";
 import { selectNotes } from "../../store/notes";
 import BrowseButton from "../shared/BrowseButton";
-import ChangeNotice from "../shared/ChangeNotice";
 import SubPage from "../shared/SubPage";
 import { useGoTo } from "../shared/useGoTo";
+import WarnedRecipeLine from "../shared/WarnedRecipeLine";
 
 function NoteSummary({ recipeId, seen, text }) {
   const goTo = useGoTo();
   const listing = useSelector((state) => selectListing(state, recipeId));
   return (
     <Card>
-      <RecipeLine
+      <WarnedRecipeLine
         listing={listing}
         seen={seen}
         remark={text.trim()}
-        renderWarnings={(style) => <ChangeNotice listing={listing} style={style} />}
         onPress={() => goTo.recipe(recipeId)}
       >
         <RoundButton
@@ -31,7 +29,7 @@ function NoteSummary({ recipeId, seen, text }) {
           look="bare"
           onPress={() => goTo.screen("Note", { id: recipeId })}
         />
-      </RecipeLine>
+      </WarnedRecipeLine>
     </Card>
   );
 }

@@ -5,13 +5,13 @@ import Card from "../../components/layout/Card";
 import Labeled from "../../components/layout/Labeled";
 import { useClose } from "../../components/overlays/overlayContext";
 import Sheet from "../../components/overlays/Sheet";
-import RecipeLine from "../../components/recipe/RecipeLine";
 import { listingIn } from "../../domain/catalog";
 import { toggled } from "../../domain/collections";
 import { plannedOn } from "../../domain/queue";
 import { suggestMains } from "../../domain/suggestions";
+import { listOf } from "../../domain/wording";
 import { selectCatalog } from "../../store/catalog";
-import { selectHousehold } from "../../store/household";
+import { selectHousehold, selectUsualServings } from "../../store/household";
 import {
   acceptProposals,
   queueItemEdited,
@@ -20,6 +20,7 @@ import {
 } from "../../store/queue";
 import { commit } from "../../store/saving";
 import { useChanges } from "../shared/useChanges";
+import WarnedRecipeLine from "../shared/WarnedRecipeLine";
 import NoMoreMains from "./NoMoreMains";
 import ProposalLine from "./ProposalLine";
 
@@ -43,6 +44,7 @@ export default function DaySheet({ weekday }) {
   const queue = useSelector(selectQueue);
   const household = useSelector(selectHousehold);
   const planned = useSelector(selectQueuedListings);
+  const servings = useSelector(selectUsualServings);
   const proposals = suggestMains(household, { planned, weekday, count: SUGGESTIONS });
 
   const recipeOf = ({ recipeId, seen }) => ({ listing: listingIn(catalog, recipeId), seen });
@@ -54,41 +56,49 @@ export default function DaySheet({ weekday }) {
     changes.save(thunk, `Planned for ${weekday}`);
   }
 
+  const offer = (item) => (
+    <WarnedRecipeLine
+      key={item.recipeId}
+      {...recipeOf(item)}
+      detail={listOf(item.days)}
+      onPress={() => plan(commit(dayToggled(item)))}
+    />
+  );
+
   return (
     <Sheet title={weekday}>
       <Section label="Planned">
         {plannedOn(queue, weekday).map((item) => (
-          <RecipeLine key={item.recipeId} {...recipeOf(item)} onPress={() => close(item.recipeId)}>
+          <WarnedRecipeLine
+            key={item.recipeId}
+            {...recipeOf(item)}
+            onPress={() => close(item.recipeId)}
+          >
             <RoundButton
               label={`Take ${item.seen.title} off ${weekday}`}
               glyph={X}
               look="bare"
               onPress={() => dispatch(dayToggled(item))}
             />
-          </RecipeLine>
+          </WarnedRecipeLine>
         ))}
       </Section>
       <Section label="From your queue">
-        {queue
-          .filter(({ days }) => days.length === 0)
-          .map((item) => (
-            <RecipeLine
-              key={item.recipeId}
-              {...recipeOf(item)}
-              onPress={() => plan(commit(dayToggled(item)))}
-            />
-          ))}
+        {queue.filter(({ days }) => days.length === 0).map(offer)}
       </Section>
       <Section label="Suggestions">
         {proposals.map((proposal) => (
           <ProposalLine
             key={proposal.listing.id}
             proposal={proposal}
-            onPress={() => plan(acceptProposals([proposal]))}
+            onPress={() => plan(acceptProposals([proposal], servings))}
           />
         ))}
       </Section>
       {proposals.length === 0 && <NoMoreMains />}
+      <Section label="Leftovers">
+        {queue.filter(({ days }) => days.length > 0 && !days.includes(weekday)).map(offer)}
+      </Section>
     </Sheet>
   );
 }

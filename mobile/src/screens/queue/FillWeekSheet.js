@@ -9,13 +9,17 @@ import Card from "../../components/layout/Card";
 import { useRoom } from "../../components/layout/useRoom";
 import { useClose } from "../../components/overlays/overlayContext";
 import Sheet from "../../components/overlays/Sheet";
-import { proposeWeek, replaceProposal, skipProposal } from "../../domain/suggestions";
+import { unique } from "../../domain/collections";
+import { proposeWeek, replaceProposal, skipProposal } from "../../domain/weekProposal";
 import { countOf } from "../../domain/wording";
-import { selectHousehold } from "../../store/household";
-import { acceptProposals, selectQueuedListings } from "../../store/queue";
+import { selectHousehold, selectUsualServings } from "../../store/household";
+import { acceptProposals, selectListingsWithoutDay, selectQueuedListings } from "../../store/queue";
+import ServingSegments from "../shared/ServingSegments";
 import { useChanges } from "../shared/useChanges";
 import NoMoreMains from "./NoMoreMains";
 import ProposalLine from "./ProposalLine";
+
+const COMMON_SIZES = [2, 4, 6, 8];
 
 export default function FillWeekSheet({ weekdays }) {
   const close = useClose();
@@ -23,7 +27,13 @@ export default function FillWeekSheet({ weekdays }) {
   const changes = useChanges();
   const household = useSelector(selectHousehold);
   const planned = useSelector(selectQueuedListings);
-  const [proposals, setProposals] = useState(() => proposeWeek(household, { planned, weekdays }));
+  const waiting = useSelector(selectListingsWithoutDay);
+  const usualServings = useSelector(selectUsualServings);
+  const [servings, setServings] = useState(usualServings);
+  const sizes = unique([...COMMON_SIZES, usualServings]).sort((a, b) => a - b);
+  const [proposals, setProposals] = useState(() =>
+    proposeWeek(household, { planned, waiting, weekdays }),
+  );
   const [hasRunOut, setRunOut] = useState(proposals.length < weekdays.length);
   const [passedOver, setPassedOver] = useState([]);
 
@@ -44,7 +54,7 @@ export default function FillWeekSheet({ weekdays }) {
   const dinners = countOf(proposals.length, "dinner");
   function accept() {
     close();
-    changes.save(acceptProposals(proposals), `Added ${dinners} to your queue`);
+    changes.save(acceptProposals(proposals, servings), `Added ${dinners} to your queue`);
   }
 
   return (
@@ -55,6 +65,7 @@ export default function FillWeekSheet({ weekdays }) {
         proposals.length > 0 && <Button label={`Add ${dinners} to the queue`} onPress={accept} />
       }
     >
+      <ServingSegments sizes={sizes} value={servings} onChange={setServings} />
       {hasRunOut && <NoMoreMains />}
       <Card>
         {proposals.map((proposal) => (

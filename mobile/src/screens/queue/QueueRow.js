@@ -78,7 +78,12 @@ export default function QueueRow({ item }) {
             </View>
           </View>
           {listing && (
-            <RecipeWarnings listing={listing} swapped={choice.swapped} style={styles.warnings} />
+            <RecipeWarnings
+              withSize
+              listing={listing}
+              swapped={choice.swapped}
+              style={styles.warnings}
+            />
           )}
         </View>
       </SwipeRow>

@@ -1,4 +1,5 @@
 import { startTransition, useEffect, useState } from "react";
+import { useWindowDimensions } from "react-native";
 import Sortable from "react-native-sortables";
 import { useDispatch, useSelector } from "react-redux";
 import { tapLightly } from "../../services/haptics";
@@ -7,12 +8,13 @@ import { SPACE } from "../../theme/metrics";
 import QueueRow from "./QueueRow";
 
 const ROWS_AT_A_TIME = 4;
+const LEAST_ROW_HEIGHT = 100;
 const PAUSE_BETWEEN_MS = 100;
 
 const keyOfItem = ({ recipeId }) => recipeId;
 const renderItem = ({ item }) => <QueueRow item={item} />;
 
-/** Dragging needs every row mounted, so a long queue mounts one screenful at a time. */
+/** Dragging needs every row mounted, so a long queue mounts a few at a time. */
 function useMountedCount(total) {
   const [count, setCount] = useState(ROWS_AT_A_TIME);
   useEffect(() => {
@@ -24,10 +26,11 @@ function useMountedCount(total) {
   return count;
 }
 
-export default function QueueRows({ scroller }) {
+export default function QueueRows({ scroller, hasScrolled }) {
   const dispatch = useDispatch();
   const queue = useSelector(selectQueue);
-  const count = useMountedCount(queue.length);
+  const screenful = Math.floor(useWindowDimensions().height / LEAST_ROW_HEIGHT);
+  const count = useMountedCount(Math.min(queue.length, hasScrolled ? Infinity : screenful));
   return (
     <Sortable.Grid
       data={queue.slice(0, count)}

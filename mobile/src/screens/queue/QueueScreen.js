@@ -1,5 +1,6 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
@@ -19,6 +20,7 @@ import WeekStrip from "./WeekStrip";
 export default function QueueScreen() {
   const addToList = useAddToList();
   const scroller = useAnimatedRef();
+  const [hasScrolled, setScrolled] = useState(false);
   const paddingBottom = useTabClearance();
   const isEmpty = useSelector((state) => selectQueue(state).length === 0);
   const choices = useSelector(selectQueuedChoices);
@@ -26,7 +28,11 @@ export default function QueueScreen() {
   return (
     <Page>
       <GestureHandlerRootView>
-        <Animated.ScrollView ref={scroller} contentContainerStyle={styles.content}>
+        <Animated.ScrollView
+          ref={scroller}
+          onScroll={() => setScrolled(true)}
+          contentContainerStyle={styles.content}
+        >
           <QueueTitle />
           <WeekStrip />
           {isEmpty ? (
@@ -34,7 +40,7 @@ export default function QueueScreen() {
               <BrowseButton />
             </NothingHere>
           ) : (
-            <QueueRows scroller={scroller} />
+            <QueueRows scroller={scroller} hasScrolled={hasScrolled} />
           )}
         </Animated.ScrollView>
       </GestureHandlerRootView>

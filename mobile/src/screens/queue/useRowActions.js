@@ -4,15 +4,15 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import Star from "lucide-react-native/icons/star";
 import Trash from "lucide-react-native/icons/trash";
 import { useDispatch, useSelector } from "react-redux";
-import { queueItemMoved, removeFromQueue, selectQueue } from "../../store/queue";
-import { useChanges } from "../shared/useChanges";
+import { queueItemMoved, selectQueue } from "../../store/queue";
+import { useDequeue } from "../shared/useDequeue";
 import { useFavorite } from "../shared/useFavorite";
 import { useMarkCooked } from "../shared/useMarkCooked";
 
 /** A queue row's swipe actions, and the menu that offers them and the drag without a gesture. */
 export function useRowActions(recipeId, servings) {
   const dispatch = useDispatch();
-  const changes = useChanges();
+  const dequeue = useDequeue();
   const markCooked = useMarkCooked();
   const { isFavorite, toggleFavorite } = useFavorite(recipeId);
   const isFirst = useSelector((state) => selectQueue(state).at(0)?.recipeId === recipeId);
@@ -34,7 +34,7 @@ export function useRowActions(recipeId, servings) {
     label: "Remove",
     glyph: Trash,
     tone: "red",
-    onPress: () => changes.remove(removeFromQueue(recipeId), "Removed from your queue"),
+    onPress: () => dequeue(recipeId),
   };
   const move = (label, glyph, by) => ({
     label,

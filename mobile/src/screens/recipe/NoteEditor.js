@@ -33,7 +33,7 @@ export default function NoteEditor({ recipeId, seen }) {
     const { saved, undo } = await dispatch(saveNote({ recipeId, seen, text }));
     if (!saved) return false;
     if (!undo) showToast("Note saved");
-    else if (savedText) showToast("Note deleted", { label: "Undo", onPress: () => dispatch(undo) });
+    else if (savedText) showToast("Note deleted", () => dispatch(undo));
     return true;
   }
 

@@ -5,17 +5,18 @@ import { StyleSheet, View } from "react-native";
 import Button from "../../components/controls/Button";
 import ActionBar from "../../components/layout/ActionBar";
 import { offeredChoice, queueUpdateLabel } from "../../domain/queue";
-import { addToQueue, removeFromQueue } from "../../store/queue";
+import { addToQueue } from "../../store/queue";
 import { SPACE } from "../../theme/metrics";
 import { useAddToList } from "../shared/useAddToList";
 import { useChanges } from "../shared/useChanges";
+import { useDequeue } from "../shared/useDequeue";
 
 export default function PlanButtons({ recipe, choice, queued }) {
   const changes = useChanges();
   const addToList = useAddToList();
   const updateLabel = queued && queueUpdateLabel(offeredChoice(recipe, queued), choice);
   const enqueue = (message) => changes.save(addToQueue([{ listing: recipe, choice }]), message);
-  const dequeue = () => changes.remove(removeFromQueue(recipe.id), "Removed from your queue");
+  const dequeue = useDequeue();
 
   return (
     <ActionBar>
@@ -32,7 +33,7 @@ export default function PlanButtons({ recipe, choice, queued }) {
           look="soft"
           label={queued ? "Remove from Queue" : "Add to Queue"}
           glyph={queued ? null : CalendarPlus}
-          onPress={queued ? dequeue : () => enqueue("Added to your queue")}
+          onPress={queued ? () => dequeue(recipe.id) : () => enqueue("Added to your queue")}
           style={styles.half}
         />
         <Button

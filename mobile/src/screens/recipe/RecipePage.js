@@ -9,7 +9,7 @@ import { defaultChoice, offeredChoice } from "../../domain/queue";
 import { selectQueueItem } from "../../store/queue";
 import { selectDiet, selectUnits } from "../../store/settings";
 import { themedStyles } from "../../theme/appearance";
-import { column, RADIUS, SPACE, WIDTH } from "../../theme/metrics";
+import { column, RADIUS, SPACE, TOP_BAR_HEIGHT, WIDTH } from "../../theme/metrics";
 import Ingredients from "./Ingredients";
 import PlanButtons from "./PlanButtons";
 import RecipeBar from "./RecipeBar";
@@ -18,7 +18,6 @@ import SizeAndUnits from "./SizeAndUnits";
 import Steps from "./Steps";
 
 const PICTURE_RATIO = 4 / 3;
-const BAR_HEIGHT = 68;
 const TITLE_HEIGHT = 64;
 
 export default function RecipePage({ recipe }) {
@@ -39,11 +38,11 @@ export default function RecipePage({ recipe }) {
 
   const choice = offeredChoice(recipe, picked);
   const choose = (change) => setPicked({ ...choice, ...change });
-  const pictureEnd = isWide ? SPACE.sm : width / PICTURE_RATIO - BAR_HEIGHT - top - RADIUS.dialog;
+  const pictureEnd = isWide
+    ? SPACE.sm
+    : width / PICTURE_RATIO - TOP_BAR_HEIGHT - top - RADIUS.dialog;
 
-  function followScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
-    // A browser reports the top of the page for a screen that another has covered.
-    if (layoutMeasurement.height === 0) return;
+  function followScroll({ nativeEvent: { contentOffset } }) {
     if (contentOffset.y > pictureEnd + TITLE_HEIGHT) setBarLook("titled");
     else setBarLook(contentOffset.y > pictureEnd ? "solid" : "floating");
   }
@@ -54,7 +53,7 @@ export default function RecipePage({ recipe }) {
       <ScrollView
         scrollEventThrottle={32}
         onScroll={followScroll}
-        contentContainerStyle={isWide && { paddingTop: top + BAR_HEIGHT + SPACE.sm }}
+        contentContainerStyle={isWide && { paddingTop: top + TOP_BAR_HEIGHT + SPACE.sm }}
       >
         <View style={styles.top}>
           <RecipePicture full listing={recipe} iconSize={64} style={styles.picture} />

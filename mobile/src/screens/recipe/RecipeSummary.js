@@ -42,7 +42,7 @@ export default function RecipeSummary({ recipe, choice, units, style }) {
           </Text>
         </Touchable>
       </View>
-      <RecipeWarnings listing={recipe} swapped={choice.swapped} />
+      <RecipeWarnings withSize listing={recipe} swapped={choice.swapped} />
       {recipe.description && <Text type="detail">{recipe.description}</Text>}
       <Times recipe={recipe} />
       <Wrap tight>

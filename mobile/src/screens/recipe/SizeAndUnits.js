@@ -2,26 +2,24 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Segments from "../../components/controls/Segments";
 import InputFrame from "../../components/inputs/InputFrame";
 import Text from "../../components/Text";
-import { countOf } from "../../domain/wording";
 import { SPACE, TOUCH_TARGET } from "../../theme/metrics";
+import ServingSegments from "../shared/ServingSegments";
 import { UNIT_OPTIONS } from "../shared/unitOptions";
 
 const UNITS_WIDTH = 132;
 
 export default function SizeAndUnits({ recipe, choice, units, onChoose, onUnits }) {
   const textScale = Math.max(1, useWindowDimensions().fontScale);
-  const sizes = recipe.servingOptions.map((size) => [size, size, countOf(size, "serving")]);
+  const sizes = recipe.servingOptions;
   const sized = (width) => ({ width: width * textScale, maxWidth: "100%" });
   return (
     <View style={styles.controls}>
-      <InputFrame label="Servings" style={sized(sizes.length * TOUCH_TARGET)}>
-        <Segments
-          label="Servings"
-          options={sizes}
-          value={choice.servings}
-          onChange={(servings) => onChoose({ servings })}
-        />
-      </InputFrame>
+      <ServingSegments
+        sizes={sizes}
+        value={choice.servings}
+        onChange={(servings) => onChoose({ servings })}
+        style={sized(sizes.length * TOUCH_TARGET)}
+      />
       <InputFrame label="Units" style={sized(UNITS_WIDTH)}>
         <Segments label="Units" options={UNIT_OPTIONS} value={units} onChange={onUnits} />
       </InputFrame>

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import MenuRow from "../../components/controls/MenuRow";
 import Card from "../../components/layout/Card";
+import { useAnnouncement } from "../../components/useAnnouncement";
 import { momentText } from "../../domain/calendar";
 import { FAILURE_CAUSES } from "../../domain/catalogUpdates";
 import { countOf } from "../../domain/wording";
@@ -24,6 +25,8 @@ export default function CatalogRows() {
     updated: `Updated to version ${meta.version}, with ${countOf(meta.recipeCount, "recipe")}.`,
     failed: FAILURE_CAUSES[failure],
   };
+  const result = isChecking ? "Checking…" : results[outcome];
+  useAnnouncement(result);
 
   return (
     <Card>
@@ -37,7 +40,7 @@ export default function CatalogRows() {
         aria-live="polite"
         glyph={RefreshCw}
         label="Check for updates"
-        detail={isChecking ? "Checking…" : results[outcome]}
+        detail={result}
         onPress={async () => setOutcome(await dispatch(checkForUpdates({ asked: true })))}
       />
     </Card>

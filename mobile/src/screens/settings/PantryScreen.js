@@ -12,22 +12,16 @@ import Wrap from "../../components/layout/Wrap";
 import Text from "../../components/Text";
 import { moved } from "../../domain/collections";
 import { capitalize } from "../../domain/wording";
-import { commit } from "../../store/saving";
 import {
-  pantryToggled,
   selectAisleOrder,
   selectPantry,
   settingsChanged,
+  stopKeepingAtHome,
 } from "../../store/settings";
 import { row, SPACE } from "../../theme/metrics";
 import SubPage from "../shared/SubPage";
 import { useChanges } from "../shared/useChanges";
 import { glyphOfAisle } from "../shopping/aisleGlyphs";
-
-const stopKeeping = (name) => async (dispatch) => {
-  const toggle = commit(pantryToggled(name));
-  return { saved: await dispatch(toggle), undo: toggle };
-};
 
 export default function PantryScreen() {
   const dispatch = useDispatch();
@@ -51,7 +45,7 @@ export default function PantryScreen() {
               spokenLabel={`Stop keeping ${name} at home`}
               endGlyph={X}
               isOn
-              onPress={() => changes.remove(stopKeeping(name), `Removed ${name}`)}
+              onPress={() => changes.remove(stopKeepingAtHome(name), `Removed ${name}`)}
             />
           ))}
         </Wrap>

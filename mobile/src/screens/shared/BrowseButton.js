@@ -2,13 +2,13 @@ import BookOpen from "lucide-react-native/icons/book-open";
 import Button from "../../components/controls/Button";
 import { useGoTo } from "./useGoTo";
 
-export default function BrowseButton({ look }) {
+export default function BrowseButton() {
   const goTo = useGoTo();
   return (
     <Button
       label="Browse recipes"
       glyph={BookOpen}
-      look={look}
+
       onPress={() => goTo.tab("Browse")}
     />
   );

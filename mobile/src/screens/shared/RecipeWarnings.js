@@ -1,39 +1,59 @@
 import { StyleSheet, View } from "react-native";
-import { useDispatch, useSelector } from "react-redux";
+import { shallowEqual, useDispatch, useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
 import Notice from "../../components/Notice";
-import { dietWarning } from "../../domain/diet";
-import { lostSizeText, offeredChoice } from "../../domain/queue";
-import { queueItemEdited, selectQueueItem } from "../../store/queue";
-import { selectChangeText } from "../../store/recipeChanges";
+import { dietWarning, startsSwapped } from "../../domain/diet";
+import { lostSizeText } from "../../domain/queue";
+import { acceptOfferedSize, selectQueueItem } from "../../store/queue";
+import { acknowledgeChange, selectChangeText } from "../../store/recipeChanges";
 import { selectDiet } from "../../store/settings";
 import { SPACE } from "../../theme/metrics";
-import ChangeNotice from "./ChangeNotice";
 
-/** Where a recipe conflicts with the household's diet, and what an update took from it. */
-export default function RecipeWarnings({ listing, swapped = false, style }) {
+function selectWarnings(state, listing, swapped) {
+  const diet = selectDiet(state);
+  const queued = selectQueueItem(state, listing.id);
+  return {
+    conflict: dietWarning(
+      listing,
+      diet,
+      swapped ?? queued?.swapped ?? startsSwapped(listing, diet),
+    ),
+    change: selectChangeText(state, listing.id),
+    lostSize: queued && lostSizeText(listing, queued),
+  };
+}
+
+/**
+ * Where a recipe conflicts with the household's diet, and what an update took from it. Without
+ * `swapped` it is judged as it would open. `withSize` is for where its queued size shows.
+ */
+export default function RecipeWarnings({ listing, swapped, named, withSize, style }) {
   const dispatch = useDispatch();
-  const diet = useSelector(selectDiet);
-  const queued = useSelector((state) => selectQueueItem(state, listing.id));
-  const hasChanged = useSelector((state) => selectChangeText(state, listing.id) !== null);
-  const conflict = dietWarning(listing, diet, swapped);
-  const lostSize = queued && lostSizeText(listing, queued);
-  if (!conflict && !hasChanged && !lostSize) return null;
-
-  function acceptNewSize() {
-    const { servings } = offeredChoice(listing, queued);
-    dispatch(queueItemEdited({ recipeId: listing.id, servings }));
-  }
+  const warnings = useSelector((state) => selectWarnings(state, listing, swapped), shallowEqual);
+  const notices = [
+    { message: warnings.conflict, tone: "red" },
+    { message: warnings.change, acknowledge: acknowledgeChange },
+    { message: withSize && warnings.lostSize, acknowledge: acceptOfferedSize },
+  ].filter(({ message }) => message);
+  if (notices.length === 0) return null;
 
   return (
     <View style={[styles.warnings, style]}>
-      {conflict && <Notice tone="red" message={conflict} />}
-      <ChangeNotice listing={listing} />
-      {lostSize && (
-        <Notice message={lostSize}>
-          <TextButton label="Got it" tone="amber" onPress={acceptNewSize} />
+      {notices.map(({ message, tone, acknowledge }) => (
+        <Notice
+          key={message}
+          tone={tone}
+          message={named ? `${listing.title}\n${message}` : message}
+        >
+          {acknowledge && (
+            <TextButton
+              label="Got it"
+              tone="amber"
+              onPress={() => dispatch(acknowledge(listing))}
+            />
+          )}
         </Notice>
-      )}
+      ))}
     </View>
   );
 }

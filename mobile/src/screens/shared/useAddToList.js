@@ -23,7 +23,8 @@ export function useAddToList() {
     const mustAsk = dispatch(hasEarlierChecks(wanted.map(({ recipeId }) => recipeId)));
     const buyAgain = mustAsk ? await present(Dialog, BUY_AGAIN) : true;
     if (buyAgain === undefined) return;
-    const { saved, tally } = await dispatch(addToList(wanted, { buyAgain }));
-    if (saved) showToast(tallyText(tally));
+    const { saved, tally, undo } = await dispatch(addToList(wanted, { buyAgain }));
+    const isSweeping = tally.added + tally.updated > 1;
+    if (saved) showToast(tallyText(tally), isSweeping && (() => dispatch(undo)));
   };
 }

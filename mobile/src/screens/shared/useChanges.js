@@ -13,8 +13,7 @@ export function useChanges() {
     },
     async remove(thunk, message) {
       const { saved, undo } = await dispatch(thunk);
-      const undoAction = { label: "Undo", onPress: () => dispatch(undo) };
-      showToast(saved ? message : "Not saved yet", undoAction);
+      showToast(saved ? message : "Not saved yet", () => dispatch(undo));
     },
   };
 }

@@ -3,17 +3,17 @@ import { useStore } from "react-redux";
 import Dialog from "../../components/overlays/Dialog";
 import { usePresent } from "../../components/overlays/overlayContext";
 import { showToast } from "../../components/overlays/showToast";
-import { removeFromQueue, selectQueueItem } from "../../store/queue";
+import { selectQueueItem } from "../../store/queue";
 import { selectSeen } from "../../store/recipeChanges";
 import { readToday } from "../../store/today";
 import MealSheet from "./MealSheet";
-import { useChanges } from "./useChanges";
+import { useDequeue } from "./useDequeue";
 
 /** Gives `markCooked(recipeId, servings)`, which resolves to whether a meal was recorded. */
 export function useMarkCooked() {
   const store = useStore();
   const present = usePresent();
-  const changes = useChanges();
+  const dequeue = useDequeue();
 
   async function wantsRemoval(recipeId, { title }) {
     if (!selectQueueItem(store.getState(), recipeId)) return false;
@@ -33,7 +33,7 @@ export function useMarkCooked() {
     if (!(await present(MealSheet, { title: "Mark Cooked", meal }))) return false;
 
     if (await wantsRemoval(recipeId, seen)) {
-      changes.remove(removeFromQueue(recipeId), "Removed from your queue");
+      dequeue(recipeId);
     } else {
       showToast("Saved to History");
     }

@@ -5,7 +5,7 @@ import OptionPicker from "../../components/inputs/OptionPicker";
 import SheetInput from "../../components/inputs/SheetInput";
 import TextBox from "../../components/inputs/TextBox";
 import FormSheet from "../../components/overlays/FormSheet";
-import { lengthProblem, TEXT_LIMITS } from "../../domain/textLimits";
+import { itemNameProblem, TEXT_LIMITS } from "../../domain/textLimits";
 import { selectAisleOrder } from "../../store/settings";
 import { addFreeTextItem, editFreeTextItem } from "../../store/shopping";
 import { useChanges } from "../shared/useChanges";
@@ -16,6 +16,7 @@ const NEW_ITEM = { name: "", aisle: OTHER_AISLE };
 export default function ItemSheet({ item = NEW_ITEM }) {
   const changes = useChanges();
   const form = useRef(null);
+  const field = useRef(null);
   const aisles = useSelector(selectAisleOrder);
   const [text, setText] = useState(item.name);
   const [aisle, setAisle] = useState(item.aisle);
@@ -25,7 +26,7 @@ export default function ItemSheet({ item = NEW_ITEM }) {
 
   function save() {
     setTried(true);
-    if (name === "" || lengthProblem(text, TEXT_LIMITS.itemName)) return undefined;
+    if (itemNameProblem(text)) return undefined;
     return isNew
       ? changes.save(addFreeTextItem({ name, aisle }), `Added ${name}`)
       : changes.save(editFreeTextItem(item.id, { name, aisle }), "Item saved");
@@ -37,15 +38,17 @@ export default function ItemSheet({ item = NEW_ITEM }) {
       title={isNew ? "Add an item" : "Edit item"}
       saveLabel={isNew ? "Add to list" : "Save"}
       hasTypedText={name !== item.name}
+      onOpened={() => field.current?.focus()}
       onSave={save}
     >
       <TextBox
+        ref={field}
         as={SheetInput}
         label="Item"
         placeholder="2 rolls of parchment paper"
         enterKeyHint="done"
         limit={TEXT_LIMITS.itemName}
-        problem={wasTried && name === "" ? "Type what you need to buy." : null}
+        problem={wasTried ? itemNameProblem(text) : null}
         value={text}
         onChangeText={setText}
         onSubmitEditing={() => form.current.save()}

@@ -12,7 +12,12 @@ import { useMenu } from "../../components/overlays/useMenu";
 import { listAsText, mailtoLink } from "../../domain/shopping/mail";
 import { openLink } from "../../services/links";
 import { selectShoppingView, selectUnits } from "../../store/settings";
-import { removeListItems, selectListGroups, selectListItems } from "../../store/shopping";
+import {
+  clearChecked,
+  removeListItems,
+  selectListGroups,
+  selectListItems,
+} from "../../store/shopping";
 import { offerFile } from "../shared/handOff";
 import { useChanges } from "../shared/useChanges";
 
@@ -49,9 +54,9 @@ export default function ListMenu() {
     if (!(await openLink(mailtoLink(listText())))) share();
   }
 
-  function clearChecked() {
+  function clearBasket() {
     if (selectListItems(store.getState()).some(isChecked)) {
-      changes.remove(removeListItems(isChecked), "Checked items cleared");
+      changes.remove(clearChecked(), "Checked items cleared");
     } else {
       showToast("Nothing is checked yet");
     }
@@ -65,7 +70,7 @@ export default function ListMenu() {
   const items = [
     { label: "E-mail", glyph: Mail, onPress: mail },
     { label: "Share", glyph: Share, onPress: share },
-    { label: "Clear checked", glyph: ListChecks, onPress: clearChecked },
+    { label: "Clear checked", glyph: ListChecks, onPress: clearBasket },
     { label: "Clear all", glyph: Trash, tone: "red", onPress: clearAll },
   ];
   return (

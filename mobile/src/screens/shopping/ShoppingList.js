@@ -1,14 +1,17 @@
 import { useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
+import Animated, { LinearTransition } from "react-native-reanimated";
 import { useSelector } from "react-redux";
 import { useTabClearance } from "../../components/layout/useTabClearance";
 import { groupList, isRowChecked } from "../../domain/shopping/groups";
 import { selectListItems, selectListLayout } from "../../store/shopping";
 import { column } from "../../theme/metrics";
-import ChangedRecipes from "./ChangedRecipes";
 import GroupHeading from "./GroupHeading";
 import ListRow from "./ListRow";
+import ListWarnings from "./ListWarnings";
 import { useSinkingChecks } from "./useSinkingChecks";
+
+const SINKING = LinearTransition.duration(220);
 
 function linesOf({ key, rows, ...group }, isPantryOpen) {
   const left = rows.filter((row) => !isRowChecked(row)).length;
@@ -46,12 +49,13 @@ export default function ShoppingList({ whenEmpty }) {
     );
 
   return (
-    <FlatList
+    <Animated.FlatList
       data={lines}
       renderItem={renderLine}
       initialNumToRender={12}
-      windowSize={7}
-      ListHeaderComponent={ChangedRecipes}
+      windowSize={5}
+      itemLayoutAnimation={SINKING}
+      ListHeaderComponent={ListWarnings}
       ListEmptyComponent={whenEmpty}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     />

@@ -1,12 +1,9 @@
 import { useEffect, useState } from "react";
-import { LayoutAnimation } from "react-native";
 import { useDispatch } from "react-redux";
 import { tapLightly } from "../../services/haptics";
 import { checkItems } from "../../store/shopping";
-import { motionMs } from "../../theme/motion";
 
 const PAUSE_MS = 900;
-const SINK_MS = 220;
 
 /**
  * A tap is stored at once, but rows hold their places until the tapping pauses, so that nothing
@@ -19,13 +16,7 @@ export function useSinkingChecks() {
 
   useEffect(() => {
     if (held === null) return undefined;
-    const timer = setTimeout(() => {
-      LayoutAnimation.configureNext({
-        duration: motionMs(SINK_MS),
-        update: { type: "easeInEaseOut" },
-      });
-      setHeld(null);
-    }, PAUSE_MS);
+    const timer = setTimeout(() => setHeld(null), PAUSE_MS);
     return () => clearTimeout(timer);
   }, [held]);
 

@@ -5,6 +5,7 @@ import BrandMark from "../../components/BrandMark";
 import Button from "../../components/controls/Button";
 import Page from "../../components/layout/Page";
 import Text from "../../components/Text";
+import { useAnnouncement } from "../../components/useAnnouncement";
 import { FAILURE_CAUSES } from "../../domain/catalogUpdates";
 import { selectCheck, selectFailure } from "../../store/catalog";
 import { checkForUpdates } from "../../store/catalogUpdate";
@@ -16,6 +17,7 @@ export default function FirstLaunchScreen() {
   const palette = usePalette();
   const hasFailed = useSelector((state) => selectCheck(state) === "failed");
   const failure = useSelector(selectFailure);
+  useAnnouncement(hasFailed && FAILURE_CAUSES[failure]);
 
   return (
     <Page>

@@ -1,4 +1,4 @@
-import { packCatalog } from "@arrowroot/recipe-rules/packing";
+import { packInSteps } from "@arrowroot/recipe-rules/packing";
 import { fitsInStorage } from "@arrowroot/recipe-rules/storageLimit";
 import { openCatalog } from "../../domain/catalog";
 import { CatalogFailure } from "../../domain/catalogUpdates";
@@ -16,8 +16,9 @@ export async function loadCatalog({ storage, catalogUrl }) {
 }
 
 /** One write to one key, so the phone holds either the old catalog or the new one. */
-export async function storeCatalog({ storage, catalogUrl }, catalog, manifest) {
-  const text = packCatalog(catalog, manifest);
+export async function storeCatalog({ storage, catalogUrl, giveWay }, catalog, manifest) {
+  let text;
+  for (text of packInSteps(catalog, manifest)) await giveWay();
   if (!fitsInStorage(text)) throw new CatalogFailure("oversized");
   const opened = openCatalog(text, catalogUrl);
   try {

@@ -8,7 +8,7 @@ import { themedStyles } from "../theme/appearance";
 
 export const STACK_PRESENTATION = "transparentModal";
 
-function Scene({ children }) {
+export default function Scene({ children }) {
   const styles = useStyles();
   const isOnTop = useIsFocused();
   const keyboardFocus = useRef(null);
@@ -29,8 +29,6 @@ function Scene({ children }) {
     </View>
   );
 }
-
-export const screenLayout = ({ children }) => <Scene>{children}</Scene>;
 
 const useStyles = themedStyles((palette) => ({
   scene: { flex: 1, contain: "strict", backgroundColor: palette.page },

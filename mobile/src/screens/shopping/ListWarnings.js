@@ -1,0 +1,23 @@
+import { StyleSheet } from "react-native";
+import { shallowEqual, useSelector } from "react-redux";
+import { selectListing } from "../../store/catalog";
+import { selectListedRecipes } from "../../store/shopping";
+import { SPACE } from "../../theme/metrics";
+import RecipeWarnings from "../shared/RecipeWarnings";
+
+function ListedRecipeWarnings({ recipeId }) {
+  const listing = useSelector((state) => selectListing(state, recipeId));
+  const swapped = useSelector((state) => selectListedRecipes(state).get(recipeId)?.swapped);
+  return (
+    listing && <RecipeWarnings named listing={listing} swapped={swapped} style={styles.warnings} />
+  );
+}
+
+export default function ListWarnings() {
+  const recipeIds = useSelector((state) => [...selectListedRecipes(state).keys()], shallowEqual);
+  return recipeIds.map((recipeId) => <ListedRecipeWarnings key={recipeId} recipeId={recipeId} />);
+}
+
+const styles = StyleSheet.create({
+  warnings: { marginTop: SPACE.sm },
+});
