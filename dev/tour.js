@@ -141,7 +141,7 @@ async function planning({ page, app, stop }) {
   await stop("queue-row-menu");
 }
 
-async function shopping({ app, stop }) {
+async function shopping({ page, app, stop }) {
   for (const id of ["butternut-squash-soup", "sheet-pan-salmon", "roast-chicken-with-carrots"]) {
     await app.open(`/recipe/${id}`);
     await app.press("Add to Shopping List");
@@ -171,6 +171,10 @@ async function shopping({ app, stop }) {
   await stop("clear-all");
   await app.open("/settings/pantry");
   await stop("pantry");
+  await page.clock.setSystemTime("2099-01-01");
+  await app.open("/recipe/sheet-pan-salmon");
+  await app.press("Add to Shopping List");
+  await stop("buy-again");
 }
 
 async function more({ page, app, stop }) {
@@ -182,6 +186,20 @@ async function more({ page, app, stop }) {
   await app.press("Check for updates");
   await page.getByText("Update failed").waitFor();
   await stop("update-failed");
+  const [backup] = await Promise.all([page.waitForEvent("download"), app.press(/^Back up/)]);
+  for (const [name, file, answer] of [
+    ["restore", await backup.path(), "Cancel"],
+    ["restore-refused", import.meta.filename, "OK"],
+  ]) {
+    const [chooser] = await Promise.all([
+      page.waitForEvent("filechooser"),
+      app.press("Restore from a backup"),
+    ]);
+    await chooser.setFiles(file);
+    await app.button(answer).waitFor();
+    await stop(name);
+    await app.choose(answer);
+  }
   await app.press("Delete my data");
   await stop("delete-data");
 }

@@ -107,3 +107,29 @@ test("the credit opens the author's page, and the author is a filter", async ({ 
   await expect(app.cards.filter({ hasNotText: author.displayName })).toHaveCount(0);
   expect(new Set(await app.everyCard(own.length))).toEqual(new Set(onTheirPage));
 });
+
+test("an allergy never leaves the diet without a way back", async ({ app }) => {
+  await app.open();
+  await app.setFilters("Nut-free");
+  await app.press("Remove filter: Nut-free");
+  await app.sees("“Nut-free” is no longer in your household's diet");
+  await app.press("Undo");
+
+  await app.press("Filters, 1 active");
+  await app.press("Clear");
+  await app.overlay().getByRole("checkbox", { name: "Dessert" }).click();
+  await app.choose(/^Show /);
+  await app.sees("Your household's diet was cleared too");
+  await app.press("Undo");
+  await expect(app.button("Remove filter: Nut-free")).toBeVisible();
+  await expect(app.checkbox("Dessert")).toBeChecked();
+});
+
+test("a list made before the diet was set warns of the conflict", async ({ app }) => {
+  await app.open();
+  await app.shopFor(LOAF);
+  await app.tab("Browse");
+  await app.setFilters("Nut-free");
+  await app.tab("Shopping");
+  await app.sees(`${LOAF.title} Not nut-free.`);
+});

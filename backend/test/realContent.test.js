@@ -1,4 +1,5 @@
 import { scaleAmount, showAmount } from "@arrowroot/recipe-rules/amounts";
+import { packCatalog, unpackCatalog } from "@arrowroot/recipe-rules/packing";
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DEFAULT_CONTENT_DIR } from "../src/folders.js";
@@ -86,5 +87,18 @@ test("no amount shows as zero, at any size, in either system", () => {
 test("no metric step keeps a US temperature or length", () => {
   for (const { textMetric, swapTextMetric = "" } of recipes.flatMap(({ steps }) => steps)) {
     assert.doesNotMatch(`${textMetric} ${swapTextMetric}`, /°F|\binch|\bquarts?\b|[{|}]/);
+  }
+});
+
+test("a phone, judging by the names, finds no allergen that the food table lacks", () => {
+  const { listings } = unpackCatalog(packCatalog({ recipes, authors, resources }, {}));
+  for (const { id, foods, freeOf } of listings) {
+    const recipe = recipes.find((each) => each.id === id);
+    assert.deepEqual(
+      new Set(foods.flatMap((food) => food.allergens)),
+      new Set(recipe.allergens),
+      id,
+    );
+    assert.deepEqual(freeOf, recipe.freeOf, id);
   }
 });

@@ -123,3 +123,11 @@ test("the limit of 1.8 MB counts bytes, not characters", () => {
     assert.equal(fitsInStorage(letter.repeat(most + 1)), false);
   }
 });
+
+test("a flag that an ingredient contradicts is dropped", () => {
+  const { freeOf } = stored({
+    freeOf: { ...mash.freeOf, nut: true, egg: true },
+    ingredients: [{ ...carrot, name: "chopped walnuts" }],
+  });
+  assert.deepEqual([freeOf.nut, freeOf.egg], [false, true]);
+});

@@ -5,6 +5,7 @@ import {
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import { useState } from "react";
+import { useRoom } from "../components/layout/useRoom";
 import { useTabClearance } from "../components/layout/useTabClearance";
 import { useDismissOverlays } from "../components/overlays/overlayContext";
 import Toasts from "../components/overlays/Toasts";
@@ -14,7 +15,8 @@ import { linking } from "./linking";
 
 const HOME = { routes: [{ name: "Tabs" }] };
 
-// How far a screen's own buttons reach above where the tab bar would end.
+// How far a screen's own buttons reach above where the tab bar would end. Large text multiplies
+// that twice over, since their labels both grow and wrap.
 const BUTTON_REACH = { Queue: 62, Recipe: 64, Cook: 28 };
 
 const DOCUMENT_TITLE = {
@@ -33,6 +35,7 @@ export default function AppNavigation({ startsAtHome }) {
   const container = useNavigationContainerRef();
   const dismissOverlays = useDismissOverlays();
   const tabClearance = useTabClearance();
+  const { textScale } = useRoom();
   const [buttonReach, setButtonReach] = useState(0);
 
   function followRoute() {
@@ -54,7 +57,7 @@ export default function AppNavigation({ startsAtHome }) {
       >
         <AppStack />
       </NavigationContainer>
-      <Toasts clearance={tabClearance + buttonReach} />
+      <Toasts clearance={tabClearance + buttonReach * Math.min(textScale, 2) ** 2} />
     </>
   );
 }

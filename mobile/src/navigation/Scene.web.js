@@ -32,5 +32,5 @@ export default function Scene({ children }) {
 
 const useStyles = themedStyles((palette) => ({
   scene: { flex: 1, contain: "strict", backgroundColor: palette.page },
-  covered: { contentVisibility: "hidden" },
+  covered: { visibility: "hidden" },
 }));

@@ -1,5 +1,10 @@
 import { tallyText } from "../../src/domain/shopping/addRecipes";
-import { hasEarlierChecks, removeListItems } from "../../src/store/shopping";
+import {
+  clearChecked,
+  hasEarlierChecks,
+  removeListItems,
+  selectCountToBuy,
+} from "../../src/store/shopping";
 import { line, toTaste } from "../fixtures/foods";
 import { BUTTER } from "../fixtures/recipes";
 import { launchApp, launchWithList } from "../support/device";
@@ -99,3 +104,31 @@ describe("Undo", () => {
     expect(app.rows()).toEqual(["2 tbsp butter", "2 eggs", "foil", "twine"]);
   });
 });
+
+test("Undo takes back an adding, and leaves what was typed since", async () => {
+  const app = await launchWithList([EGGS]);
+  const { undo } = await app.list("dish 1", { servings: 8 });
+  await app.type("foil");
+  await app.dispatch(undo);
+  expect(app.rows("recipe")).toEqual(["2 eggs", "foil"]);
+});
+
+test("Clear checked takes a recipe's pantry rows once its shopping is done", async () => {
+  const app = await launchWithList([EGGS, toTaste("salt")], [BUTTER, toTaste("salt")]);
+  await app.set({ pantry: ["salt"] });
+  await app.tapRow("eggs");
+  await app.dispatch(clearChecked());
+  expect(app.sections("recipe")).toEqual([
+    ["dish 2", "2 tbsp butter"],
+    ["Check your pantry", "salt, to taste"],
+  ]);
+});
+
+test.each(["aisle", "recipe"])(
+  "the tab counts each food once in the %s view",
+  async (shoppingView) => {
+    const app = await launchWithList([EGGS, BUTTER, toTaste("salt")], [BUTTER]);
+    await app.set({ shoppingView, pantry: ["salt"] });
+    expect(app.select(selectCountToBuy)).toBe(2);
+  },
+);

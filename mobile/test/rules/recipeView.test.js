@@ -1,5 +1,5 @@
 import { webAddress } from "../../src/domain/catalog";
-import { ingredientLines, sizeCaveat, stepText } from "../../src/domain/recipeView";
+import { ingredientLines, sizeCaveat, stepLines, stepText } from "../../src/domain/recipeView";
 import { durationText } from "../../src/domain/wording";
 import { CATALOG_URL, opened, plain } from "../fixtures/catalogs";
 import { line } from "../fixtures/foods";
@@ -105,4 +105,15 @@ test.each([
   [null, null],
 ])("the catalog's address %j opens as %j", (address, opensAs) => {
   expect(webAddress(address, CATALOG_URL)).toBe(opensAs);
+});
+
+test("cook mode marks an amount that several steps share as a total", () => {
+  const steps = ["Melt half the butter with the honey.", "Add the rest of the butter."].map(
+    (text, order) => ({ order, textUS: text, textMetric: text }),
+  );
+  const dish = opened(recipe("dish", [BUTTER, line("honey", "1 tbsp")], { steps }));
+  expect(stepLines(dish, dish.steps[0], AS_WRITTEN, "us")).toMatchObject([
+    { name: "butter", isTotal: true },
+    { name: "honey", isTotal: false },
+  ]);
 });

@@ -3,7 +3,8 @@ import fc from "fast-check";
 import { WEEKDAYS } from "../../src/domain/calendar";
 import { NO_DIET } from "../../src/domain/diet";
 import { proposeWeek, replaceProposal, skipProposal } from "../../src/domain/weekProposal";
-import { selectHousehold } from "../../src/store/household";
+import { selectListing } from "../../src/store/catalog";
+import { selectHousehold, selectUsualServings } from "../../src/store/household";
 import { acceptProposals } from "../../src/store/queue";
 import { catalogOf, plain } from "../fixtures/catalogs";
 import { line, withSwap } from "../fixtures/foods";
@@ -125,4 +126,25 @@ test("a proposed week never breaks the diet, all the way to its shopping list", 
     }
   });
   expect(dinners).toBeGreaterThan(100);
+});
+
+test("queued mains without a day are proposed first, if they fit the diet", () => {
+  const recipes = [main("a", ["salmon"]), main("b", ["lamb"]), main("c", ["egg"])];
+  const household = householdWith(recipes, { diet: { ...NO_DIET, freeOf: ["egg"] } });
+  const waiting = household.listings.slice(1);
+  const proposals = proposeWeek(household, { planned: waiting, waiting, weekdays: WEEKDAYS });
+  expect(idsOf(proposals)).toEqual(["b", "a"]);
+  expect(proposals[0].reason).toBe("Already in your queue");
+});
+
+test("an accepted week takes the household's size, except where one was chosen", async () => {
+  const app = await launchApp();
+  await app.queue("stew", { servings: 2 });
+  const proposals = ["stew", "salmon"].map((id, index) => ({
+    listing: app.select(selectListing, id),
+    weekday: WEEKDAYS[index],
+  }));
+  await app.dispatch(acceptProposals(proposals, 6));
+  expect(app.records().queue.map(({ servings }) => servings)).toEqual([2, 6]);
+  expect(app.select(selectUsualServings)).toBe(6);
 });

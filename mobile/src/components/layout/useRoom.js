@@ -4,6 +4,7 @@ import { WIDTH } from "../../theme/metrics";
 /** Large text leaves a screen as little room as a small phone does. */
 export function useRoom() {
   const { width, fontScale } = useWindowDimensions();
-  const room = width / Math.max(1, fontScale);
-  return { isCramped: room < WIDTH.cramped, isWide: room >= WIDTH.tablet };
+  const textScale = Math.max(1, fontScale);
+  const room = width / textScale;
+  return { width, textScale, isCramped: room < WIDTH.cramped, isWide: room >= WIDTH.tablet };
 }

@@ -10,6 +10,7 @@ import IconTile from "../../components/IconTile";
 import Card from "../../components/layout/Card";
 import Page from "../../components/layout/Page";
 import PageTitle from "../../components/layout/PageTitle";
+import { useRoom } from "../../components/layout/useRoom";
 import { useTabClearance } from "../../components/layout/useTabClearance";
 import Text from "../../components/Text";
 import { countOf } from "../../domain/wording";
@@ -21,11 +22,14 @@ import DietRow from "../settings/DietRow";
 import ScreenRow from "../shared/ScreenRow";
 import { useGoTo } from "../shared/useGoTo";
 
+const SHORTCUT_WIDTH = 120;
+
 function Shortcut({ screen, glyph, tone, label, count }) {
   const styles = useStyles();
   const goTo = useGoTo();
+  const flexBasis = SHORTCUT_WIDTH * useRoom().textScale;
   return (
-    <Touchable onPress={() => goTo.screen(screen)} style={styles.shortcut}>
+    <Touchable onPress={() => goTo.screen(screen)} style={[styles.shortcut, { flexBasis }]}>
       <IconTile glyph={glyph} tone={tone} size={52} />
       <View>
         <Text type="subtitle">{label}</Text>
@@ -95,9 +99,10 @@ export default function MoreScreen() {
 const useStyles = themedStyles((palette) => ({
   content: column(),
   sections: { gap: SPACE.md },
-  shortcuts: { flexDirection: "row", gap: SPACE.snug },
+  shortcuts: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.snug },
   shortcut: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     gap: SPACE.lg,
     padding: SPACE.md,
     borderRadius: RADIUS.card,

@@ -5,6 +5,7 @@ import { useSelector } from "react-redux";
 import Touchable from "../../components/controls/Touchable";
 import IconTile from "../../components/IconTile";
 import Labeled from "../../components/layout/Labeled";
+import { useRoom } from "../../components/layout/useRoom";
 import NothingHere from "../../components/NothingHere";
 import Text from "../../components/Text";
 import { groupBy } from "../../domain/collections";
@@ -17,8 +18,11 @@ import SubPage from "../shared/SubPage";
 import ResourceCard from "./ResourceCard";
 import { lookOfCategory } from "./resourceLooks";
 
+const TILE_WIDTH = 90;
+
 export default function ResourcesScreen() {
   const styles = useStyles();
+  const flexBasis = TILE_WIDTH * useRoom().textScale;
   const { resources } = useSelector(selectCatalog);
   const byCategory = groupBy(resources, ({ category }) => capitalize(category));
   const categories = [...byCategory.keys()];
@@ -44,7 +48,7 @@ export default function ResourcesScreen() {
             role="radio"
             checked={category === shown}
             onPress={() => setPicked(category)}
-            style={[styles.category, category === shown && styles.chosen]}
+            style={[styles.category, { flexBasis }, category === shown && styles.chosen]}
           >
             <IconTile {...lookOfCategory(category)} size={48} square />
             <Text type="smallBold" centered>
@@ -68,7 +72,6 @@ const useStyles = themedStyles((palette) => ({
   categories: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
   category: {
     flexGrow: 1,
-    flexBasis: "30%",
     alignItems: "center",
     gap: 6,
     paddingVertical: 10,

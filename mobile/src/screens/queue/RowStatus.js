@@ -10,11 +10,11 @@ import { listMismatch } from "../../domain/queue";
 import { isSwappable } from "../../domain/swaps";
 import { queueItemEdited } from "../../store/queue";
 import { selectListedRecipes } from "../../store/shopping";
-import { SPACE, TOUCH_TARGET } from "../../theme/metrics";
+import { SPACE } from "../../theme/metrics";
 import { useAddToList } from "../shared/useAddToList";
 
 // How far a target reaches above and below the badge drawn in it.
-const OVERHANG = 11;
+const OVERHANG = 11.5;
 
 /** Whether the shopping list matches a queued recipe, and its swap; both can be changed here. */
 export default function RowStatus({ listing, choice }) {
@@ -62,9 +62,8 @@ export default function RowStatus({ listing, choice }) {
 const styles = StyleSheet.create({
   badges: { marginTop: 3, rowGap: OVERHANG + SPACE.xs },
   target: {
-    minHeight: TOUCH_TARGET,
+    paddingVertical: OVERHANG,
     marginVertical: -OVERHANG,
     maxWidth: "100%",
-    justifyContent: "center",
   },
 });

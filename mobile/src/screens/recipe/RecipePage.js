@@ -1,5 +1,5 @@
 import { useDeferredValue, useState } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
 import Page from "../../components/layout/Page";
@@ -21,9 +21,8 @@ const PICTURE_RATIO = 4 / 3;
 const TITLE_HEIGHT = 64;
 
 export default function RecipePage({ recipe }) {
-  const { width } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
-  const { isWide } = useRoom();
+  const { width, isWide } = useRoom();
   const layouts = { wide: useWideStyles(), narrow: useNarrowStyles() };
   const styles = isWide ? layouts.wide : layouts.narrow;
 

@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Segments from "../../components/controls/Segments";
 import InputFrame from "../../components/inputs/InputFrame";
+import { useRoom } from "../../components/layout/useRoom";
 import Text from "../../components/Text";
 import { SPACE, TOUCH_TARGET } from "../../theme/metrics";
 import ServingSegments from "../shared/ServingSegments";
@@ -9,7 +10,7 @@ import { UNIT_OPTIONS } from "../shared/unitOptions";
 const UNITS_WIDTH = 132;
 
 export default function SizeAndUnits({ recipe, choice, units, onChoose, onUnits }) {
-  const textScale = Math.max(1, useWindowDimensions().fontScale);
+  const { textScale } = useRoom();
   const sizes = recipe.servingOptions;
   const sized = (width) => ({ width: width * textScale, maxWidth: "100%" });
   return (

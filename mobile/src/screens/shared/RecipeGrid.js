@@ -1,7 +1,8 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { memo, useRef } from "react";
-import { Platform, StyleSheet, useWindowDimensions } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
+import { useRoom } from "../../components/layout/useRoom";
 import RecipeCard from "../../components/recipe/RecipeCard";
 import RecycledList from "../../components/RecycledList";
 import { selectDiet } from "../../store/settings";
@@ -37,10 +38,10 @@ const keyOfResult = ({ listing }) => listing.id;
 export default function RecipeGrid({ results, header, whenEmpty, clearance }) {
   const list = useRef(null);
   useScrollToTop(list);
-  const { width, fontScale } = useWindowDimensions();
+  const { width, textScale, isWide } = useRoom();
   const gridWidth = Math.min(width, WIDTH.wide);
-  const columnWidth = LEAST_COLUMN_WIDTH[width < WIDTH.tablet ? "phone" : "tablet"];
-  const columns = Math.max(1, Math.floor(gridWidth / (columnWidth * Math.max(1, fontScale))));
+  const columnWidth = LEAST_COLUMN_WIDTH[isWide ? "tablet" : "phone"];
+  const columns = Math.max(1, Math.floor(gridWidth / (columnWidth * textScale)));
   const paddingHorizontal = (width - gridWidth) / 2 + SPACE.md - CARD_MARGIN;
 
   return (

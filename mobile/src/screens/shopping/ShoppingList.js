@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useDeferredValue, useState } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { LinearTransition } from "react-native-reanimated";
 import { useSelector } from "react-redux";
@@ -31,9 +32,16 @@ function linesOf({ key, rows, ...group }, isPantryOpen) {
   ];
 }
 
+/** While another screen is adding to the list, this one catches up in the background. */
+function useListItems() {
+  const items = useSelector(selectListItems);
+  const unhurried = useDeferredValue(items);
+  return useIsFocused() ? items : unhurried;
+}
+
 export default function ShoppingList({ whenEmpty }) {
   const paddingBottom = useTabClearance();
-  const items = useSelector(selectListItems);
+  const items = useListItems();
   const layout = useSelector(selectListLayout);
   const { setChecked, hasSunk } = useSinkingChecks();
   const [isPantryOpen, setPantryOpen] = useState(false);
@@ -53,7 +61,7 @@ export default function ShoppingList({ whenEmpty }) {
       data={lines}
       renderItem={renderLine}
       initialNumToRender={12}
-      windowSize={5}
+      windowSize={11}
       itemLayoutAnimation={SINKING}
       ListHeaderComponent={ListWarnings}
       ListEmptyComponent={whenEmpty}
