@@ -14,6 +14,9 @@ import { useSinkingChecks } from "./useSinkingChecks";
 
 const SINKING = LinearTransition.duration(220);
 
+// A week's list is drawn whole, so that a flick never outruns it. A longer one would slow each check.
+const screenfulsDrawn = (lines) => (lines.length > 80 ? 4 : 11);
+
 function linesOf({ key, rows, ...group }, isPantryOpen) {
   const left = rows.filter((row) => !isRowChecked(row)).length;
   const shown = group.isPantry && !isPantryOpen ? [] : rows;
@@ -61,7 +64,7 @@ export default function ShoppingList({ whenEmpty }) {
       data={lines}
       renderItem={renderLine}
       initialNumToRender={12}
-      windowSize={11}
+      windowSize={screenfulsDrawn(lines)}
       itemLayoutAnimation={SINKING}
       ListHeaderComponent={ListWarnings}
       ListEmptyComponent={whenEmpty}
