@@ -1,12 +1,17 @@
-import { View } from "react-native";
+import { Animated, View } from "react-native";
 import Toast from "react-native-toast-message";
 import { themedStyles } from "../../theme/appearance";
 import { column, RADIUS, row, SPACE } from "../../theme/metrics";
+import { useGlide } from "../../theme/motion";
 import TextButton from "../controls/TextButton";
 import Text from "../Text";
 
+// Sliding in, a toast would pass over the buttons below it and catch a tap. It fades in instead.
+const NO_SLIDE = { type: "timing", duration: 0 };
+
 function QuietToast({ text1: message, props: { onUndo }, isVisible, hide, clearance }) {
   const styles = useStyles();
+  const opacity = useGlide(isVisible ? 1 : 0);
   function undo() {
     hide();
     onUndo();
@@ -15,14 +20,14 @@ function QuietToast({ text1: message, props: { onUndo }, isVisible, hide, cleara
   return (
     <View role="status" style={[styles.stage, { paddingBottom: clearance }]}>
       {isVisible && (
-        <View style={[styles.toast, !onUndo && styles.untouchable]}>
+        <Animated.View style={[styles.toast, !onUndo && styles.untouchable, { opacity }]}>
           <View style={styles.message}>
             <Text type="chip" tone="onToast" numberOfLines={3}>
               {message}
             </Text>
           </View>
           {onUndo && <TextButton label="Undo" tone="toastAction" onPress={undo} />}
-        </View>
+        </Animated.View>
       )}
     </View>
   );
@@ -38,6 +43,7 @@ export default function Toasts({ clearance }) {
       // This offset is fixed when a toast appears, and would not follow to the next screen.
       bottomOffset={0}
       swipeable={false}
+      animationConfig={NO_SLIDE}
     />
   );
 }
