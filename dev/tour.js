@@ -151,6 +151,12 @@ async function shopping({ page, app, stop }) {
     .checkbox(/asparagus(?!.*·)/)
     .first()
     .click();
+  // A checked row sinks after a pause, and overlaps the others on its way.
+  await page
+    .getByRole("checkbox")
+    .first()
+    .filter({ hasNotText: /lb asparagus/ })
+    .waitFor();
   await stop("shopping");
   await app.press("Actions for sea salt");
   await stop("list-row-menu");

@@ -32,3 +32,9 @@ test("Add an item opens ready for typing", async ({ app }) => {
   await app.press("Add an item");
   await expect(app.textbox("Item")).toBeFocused();
 });
+
+test("a question about deleting starts on Cancel", async ({ app }) => {
+  await app.open("/settings");
+  await app.press("Delete my data");
+  await expect(app.button("Cancel")).toBeFocused();
+});

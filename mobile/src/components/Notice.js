@@ -7,18 +7,11 @@ import Text from "./Text";
 import { useAnnouncement } from "./useAnnouncement";
 
 /** A tinted line of warning or advice. Its children are its buttons. */
-export default function Notice({
-  message,
-  tone = "amber",
-  glyph = TriangleAlert,
-  role,
-  style,
-  children,
-}) {
+export default function Notice({ message, tone = "amber", glyph = TriangleAlert, role, children }) {
   const styles = useStyles();
   useAnnouncement(role && message);
   return (
-    <View role={role} style={[styles.notice, styles[tone], style]}>
+    <View role={role} style={[styles.notice, styles[tone]]}>
       <View style={styles.words}>
         <Icon glyph={glyph} size={16} tone={tone} />
         <Text type="smallBold" tone={tone}>

@@ -2,6 +2,7 @@ import { createSelector } from "@reduxjs/toolkit";
 import { weekFrom } from "../domain/calendar";
 import { listingIn } from "../domain/catalog";
 import { moved, unique } from "../domain/collections";
+import { startsSwapped } from "../domain/diet";
 import { defaultChoice, inOrderOf, numbered, offeredChoice, sortedByDay } from "../domain/queue";
 import { seenAgain, seenOf } from "../domain/recipeChanges";
 import { selectCatalog } from "./catalog";
@@ -81,8 +82,11 @@ export const addToQueue =
 export const acceptProposals = (proposals, servings) => (dispatch, getState) => {
   const state = getState();
   const additions = proposals.map(({ listing, weekday }) => {
-    const fresh = { ...defaultChoice(listing, selectDiet(state)), servings };
-    const choice = offeredChoice(listing, selectQueueItem(state, listing.id) ?? fresh);
+    const queued = selectQueueItem(state, listing.id);
+    const choice = offeredChoice(listing, {
+      servings: queued?.servings ?? servings,
+      swapped: queued?.swapped || startsSwapped(listing, selectDiet(state)),
+    });
     return { listing, choice, days: [weekday] };
   });
   return dispatch(addToQueue(additions));

@@ -148,3 +148,12 @@ test("an accepted week takes the household's size, except where one was chosen",
   expect(app.records().queue.map(({ servings }) => servings)).toEqual([2, 6]);
   expect(app.select(selectUsualServings)).toBe(6);
 });
+
+test("a queued main that is proposed with its swap is planned with it", async () => {
+  const app = await launchApp();
+  await app.queue("saute");
+  await app.setDiet({ freeOf: ["dairy"], includeSwaps: true });
+  const listing = app.select(selectListing, "saute");
+  await app.dispatch(acceptProposals([{ listing, weekday: "Monday" }], 4));
+  expect(app.records().queue).toMatchObject([{ swapped: true, days: ["Monday"] }]);
+});

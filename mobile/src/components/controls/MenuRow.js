@@ -6,15 +6,7 @@ import Text from "../Text";
 import Touchable from "./Touchable";
 
 /** A row of a menu or of Settings. Without `onPress` it only informs. */
-export default function MenuRow({
-  glyph,
-  label,
-  detail,
-  value,
-  endGlyph,
-  isDestructive,
-  ...props
-}) {
+export default function MenuRow({ glyph, label, detail, endGlyph, isDestructive, ...props }) {
   const Row = props.onPress ? Touchable : View;
   return (
     <Row style={styles.row} {...props}>
@@ -29,11 +21,6 @@ export default function MenuRow({
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text type="label" tone="quiet">
-          {value}
-        </Text>
-      ) : null}
       {endGlyph && <Icon glyph={endGlyph} size={18} tone={props.checked ? "green" : "quiet"} />}
     </Row>
   );

@@ -8,11 +8,17 @@ import { useClose, useExit } from "./overlayContext";
 import OverlayLayer from "./OverlayLayer";
 import Scrim from "./Scrim";
 
-/** A question. Closes with true for `yes`, the default, and false for `no`, if there is one. */
+/** A question. Closes with true for `yes`, and false for `no`, if there is one. */
 export default function Dialog({ glyph, title, message, yes, no, isDestructive = false }) {
   const styles = useStyles();
   const close = useClose();
   useExit(0);
+
+  // The first answer takes the focus, so it is never one that destroys. Yes is drawn at the right.
+  const refusal = { answer: false, label: no, look: "plain" };
+  const answers = isDestructive
+    ? [refusal, { answer: true, label: yes, look: "danger" }]
+    : [{ answer: true, label: yes }, refusal];
 
   return (
     <OverlayLayer label={title} onDismiss={() => close()}>
@@ -26,17 +32,17 @@ export default function Dialog({ glyph, title, message, yes, no, isDestructive =
           <Text type="detail" tone="quiet" centered>
             {message}
           </Text>
-          {/* The default comes first, so that it takes the focus, and is drawn at the right. */}
-          <View style={styles.buttons}>
-            <Button
-              label={yes}
-              look={isDestructive ? "danger" : "main"}
-              style={styles.button}
-              onPress={() => close(true)}
-            />
-            {no && (
-              <Button label={no} look="plain" style={styles.button} onPress={() => close(false)} />
-            )}
+          <View style={[styles.buttons, !isDestructive && styles.mirrored]}>
+            {answers
+              .filter(({ label }) => label)
+              .map(({ answer, ...button }) => (
+                <Button
+                  key={button.label}
+                  {...button}
+                  style={styles.button}
+                  onPress={() => close(answer)}
+                />
+              ))}
           </View>
         </ScrollView>
       </View>
@@ -56,12 +62,13 @@ const useStyles = themedStyles((palette) => ({
   },
   content: { alignItems: "center", gap: SPACE.snug, padding: SPACE.lg },
   buttons: {
-    flexDirection: "row-reverse",
+    flexDirection: "row",
     flexWrap: "wrap",
     alignSelf: "stretch",
     gap: SPACE.sm,
     marginTop: SPACE.sm,
   },
+  mirrored: { flexDirection: "row-reverse" },
   button: {
     flexGrow: 1,
     minWidth: 112,

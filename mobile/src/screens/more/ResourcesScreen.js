@@ -22,7 +22,7 @@ const TILE_WIDTH = 90;
 
 export default function ResourcesScreen() {
   const styles = useStyles();
-  const flexBasis = TILE_WIDTH * useRoom().textScale;
+  const minWidth = TILE_WIDTH * useRoom().textScale;
   const { resources } = useSelector(selectCatalog);
   const byCategory = groupBy(resources, ({ category }) => capitalize(category));
   const categories = [...byCategory.keys()];
@@ -48,7 +48,7 @@ export default function ResourcesScreen() {
             role="radio"
             checked={category === shown}
             onPress={() => setPicked(category)}
-            style={[styles.category, { flexBasis }, category === shown && styles.chosen]}
+            style={[styles.category, { minWidth }, category === shown && styles.chosen]}
           >
             <IconTile {...lookOfCategory(category)} size={48} square />
             <Text type="smallBold" centered>
@@ -72,6 +72,7 @@ const useStyles = themedStyles((palette) => ({
   categories: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
   category: {
     flexGrow: 1,
+    flexBasis: "30%",
     alignItems: "center",
     gap: 6,
     paddingVertical: 10,
