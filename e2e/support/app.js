@@ -4,13 +4,13 @@ import { drive } from "../../dev/driver.js";
 
 const RECORD_KINDS = ["favorites", "notes", "queue", "history", "shopping"];
 
-/** Names the cards that are drawn, then scrolls past them, or from the end back to the top. */
+/** Names the cards that are drawn, then scrolls on, or from the end back to the top. */
 function readAndScrollOn(cards) {
   let list = cards[0];
   while (getComputedStyle(list).overflowY !== "auto") list = list.parentElement;
   const isAtEnd = list.scrollTop + list.clientHeight >= list.scrollHeight - 1;
-  const reach = Math.max(...cards.map((card) => card.getBoundingClientRect().top));
-  list.scrollTop = isAtEnd ? 0 : list.scrollTop + reach;
+  // Half a screen, so that a row which is late to draw is still there at the next look.
+  list.scrollTop = isAtEnd ? 0 : list.scrollTop + list.clientHeight / 2;
   return { drawn: cards.map(({ ariaLabel }) => ariaLabel), isAtEnd };
 }
 
