@@ -17,7 +17,17 @@ export const FREE_OF_FLAGS = ["nut", "dairy", "egg", "nightshade", "fodmap", "sw
 
 export const INTEGRITY_FLAGS = ["grains", "gluten", "corn", "soy", "legumes", "refinedSugar"];
 
-export const ALLERGENS = ["nut", "egg", "dairy", "coconut", "fish", "shellfish", "sesame"];
+export const ALLERGENS = [
+  "nut",
+  "egg",
+  "dairy",
+  "coconut",
+  "fish",
+  "shellfish",
+  "sesame",
+  "mustard",
+  "celery",
+];
 
 export const OTHER_AISLE = "Other";
 

@@ -105,6 +105,8 @@ describe("allergensInName", () => {
     [["fish"], ["fish sauce", "anchovies", "smoked salmon"]],
     [["shellfish"], ["king prawns", "sea scallops", "crayfish", "oyster sauce"]],
     [["sesame"], ["tahini", "toasted sesame oil", "za’atar"]],
+    [["mustard"], ["Dijon", "mustard seeds", "dry mustard", "mustard greens"]],
+    [["celery"], ["celery stalks", "celeriac", "celery root", "celery seed"]],
     [["nut", "sesame"], ["dukkah"]],
     [["dairy", "coconut"], ["coconut oil or ghee"]],
     [[], ["nutmeg", "eggplant", "butternut squash", "water chestnuts", "oyster mushrooms"]],

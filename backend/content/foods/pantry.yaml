@@ -202,6 +202,7 @@
   spellings: [mustard]
   short: [Dijon]
   aisle: Canned & Jarred
+  classes: [mustard]
   families: [mustard, vinegar]
   fodmap: 23 g
   cup: 250 g
@@ -211,6 +212,7 @@
   spellings: [stone-ground mustard, whole-grain mustard]
   short: [mustard]
   aisle: Canned & Jarred
+  classes: [mustard]
   families: [mustard, vinegar]
   fodmap: 23 g
   cup: 250 g

@@ -267,6 +267,7 @@
 - name: celery seeds
   short: [seeds]
   aisle: Spices
+  classes: [celery]
   families: [celery]
   fodmap: low
   cup: 104 g
@@ -275,6 +276,7 @@
   spellings: [yellow mustard seeds]
   short: [seeds]
   aisle: Spices
+  classes: [mustard]
   families: [mustard]
   fodmap: low
   cup: 176 g
@@ -283,6 +285,7 @@
   spellings: [dry mustard, ground mustard]
   short: [mustard]
   aisle: Spices
+  classes: [mustard]
   families: [mustard]
   fodmap: low
   cup: 100 g

@@ -131,6 +131,7 @@
 - name: celery
   short: [celery stalk, celery rib]
   aisle: Produce
+  classes: [celery]
   families: [celery]
   fodmap: 10 g
   cup: 101 g
@@ -140,6 +141,7 @@
 - name: celery root
   spellings: [celeriac]
   aisle: Produce
+  classes: [celery]
   families: [celery]
   fodmap: 75 g
   cup: 156 g

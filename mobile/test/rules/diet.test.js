@@ -24,7 +24,11 @@ describe.each([
     [CURRY, false, "Contains: coconut, shellfish"],
     [SALMON, false, "Contains: dairy, fish"],
     [SALMON, true, "Contains: dairy, fish"],
-    [STEW, false, "Contains no tree nuts, egg, dairy, coconut, fish, shellfish or sesame"],
+    [
+      STEW,
+      false,
+      "Contains no tree nuts, egg, dairy, coconut, fish, shellfish, sesame, mustard or celery",
+    ],
   ])("the Contains line names every allergen (%#)", (dish, swapped, text) => {
     expect(containsText(open(dish), swapped)).toBe(text);
   });

@@ -28,6 +28,8 @@ export const ALLERGEN_WORDS = {
   sesame: wordList(`
     sesame, tahini, tahina, benne, gingelly, gomasio, gomashio, halva, halvah, za'atar, dukkah,
     hummus`),
+  mustard: wordList("mustard, dijon, mostarda, piccalilli, kasundi, remoulade"),
+  celery: wordList("celery, celeriac, mirepoix, soffritto, old bay"),
 };
 
 /** Phrases that hold an allergen's word and none of the allergen. */
