@@ -3,6 +3,7 @@ author: honeycomb-bakehouse
 description: Soft apples stained purple with blackberries, under a craggy hazelnut topping. The fruit gets a head start, so it is tender by the time the top is golden.
 courses: [dessert]
 seasons: [summer, autumn]
+tags: apple crisp, cobbler, fruit pudding, baking, British, comfort food, Sunday lunch, autumn, fall, vegetarian
 prep: 20
 cook: 55
 wait: 15

@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: A pale, very crunchy slaw in a lemon and mustard dressing, sharp enough to cut through anything rich.
 courses: [side]
 seasons: [autumn, winter]
+tags: coleslaw, salad, raw vegetables, no cook, barbecue, BBQ, picnic, potluck, vegetarian, vegan
 prep: 15
 cook: 0
 serves: 4

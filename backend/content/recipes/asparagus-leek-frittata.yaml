@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Sweet, soft leeks and just-tender asparagus in eggs flecked with tarragon. It is as good cold from a lunchbox as warm from the pan.
 courses: [breakfast, main]
 seasons: [spring]
+tags: baked omelette, crustless quiche, egg bake, Italian, meatless, veggie, brunch, lunchbox, picnic, Easter, spring, one pan, vegetarian
 prep: 8
 cook: 20
 wait: 2

@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Crisp and salty outside, soft as caramel within, with a smoky, orange-scented almond where the pit used to be.
 courses: [snack]
 seasons: [autumn, winter]
+tags: devils on horseback, stuffed dates, appetizer, starter, canapés, tapas, nibbles, finger food, party, Christmas, holiday
 prep: 15
 cook: 22
 wait: 5

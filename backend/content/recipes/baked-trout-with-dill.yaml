@@ -3,6 +3,7 @@ author: gentle-plate
 description: Trout stays moist baked on the bone, with lemon and dill inside and golden potatoes underneath. A spoonful of caper dressing finishes both.
 courses: [main]
 seasons: [spring, summer]
+tags: whole fish, roasted fish, seafood, sheet pan, traybake, one pan, oven, pescatarian
 prep: 15
 cook: 40
 serves: 4

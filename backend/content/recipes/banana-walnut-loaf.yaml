@@ -3,6 +3,7 @@ author: honeycomb-bakehouse
 description: A tender loaf that slices cleanly and toasts well. Most of its sweetness comes from the bananas, so wait until their skins are more brown than yellow.
 courses: [breakfast, snack]
 seasons: [any]
+tags: banana bread, banana cake, banana nut bread, baking, afternoon tea, morning tea, brunch, make ahead, vegetarian
 prep: 15
 cook: 60
 wait: 90

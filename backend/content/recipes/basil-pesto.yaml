@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Well-toasted pine nuts and a spoonful of capers give this pesto its savory depth. The oil goes in last, by hand, which keeps it from turning bitter.
 courses: [condiment]
 seasons: [summer]
+tags: green pesto, pasta sauce, spread, dip, herbs, Italian, summer, vegetarian, vegan
 prep: 8
 cook: 4
 wait: 3

@@ -3,6 +3,7 @@ author: slow-hearth
 description: Chuck braised until it gives way to a spoon, in a dark sauce scented with thyme. The roots go in late, so each keeps its shape and its own taste.
 courses: [main]
 seasons: [autumn, winter]
+tags: casserole, braised beef, hotpot, root vegetables, slow cooked, one pot, Dutch oven, comfort food, batch cooking, make ahead, family, winter
 prep: 25
 cook: 190
 serves: 6

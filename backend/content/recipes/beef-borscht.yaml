@@ -3,6 +3,7 @@ author: slow-hearth
 description: A Ukrainian-style borscht, thick with beets and cabbage and enriched by the marrow of the shank. Stewing the beets separately with vinegar keeps it a deep ruby.
 courses: [soup]
 seasons: [autumn, winter]
+tags: borsch, borshch, Ukrainian, Eastern European, slow cooked, batch cooking, make ahead, winter
 prep: 25
 cook: 190
 wait: 15

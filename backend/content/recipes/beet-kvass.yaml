@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: The earthy, salty-sour ferment of Ukrainian and Polish kitchens, drunk cold from a small glass. A little live sauerkraut gets it off to a quick start.
 courses: [drink]
 seasons: [autumn, winter]
+tags: fermented, probiotic, tonic, Ukrainian, Polish, Eastern European, vegetarian, vegan
 prep: 15
 cook: 0
 wait: 7320

@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Roasted beets soak up a shallot dressing while they are warm, then meet cold orange slices and toasted walnuts. Layering instead of tossing keeps the colors clear.
 courses: [side]
 seasons: [winter, spring]
+tags: roasted beets, winter salad, citrus, vegetables, starter, appetizer, lunch, make ahead, Christmas, vegetarian, vegan
 prep: 20
 cook: 55
 wait: 20

@@ -3,6 +3,7 @@ author: slow-hearth
 description: Sweet-and-sour cabbage in the German style, cooked until glossy and soft, with apples that melt into it and a hint of clove.
 courses: [side]
 seasons: [autumn, winter]
+tags: Rotkohl, sweet and sour cabbage, spiced, vegetables, German, slow cooked, Christmas, holiday, make ahead, winter, vegetarian
 prep: 15
 cook: 85
 serves: 6

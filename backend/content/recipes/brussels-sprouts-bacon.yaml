@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Sprouts cooked face down in the bacon pan until dark underneath and still green on top, then sharpened with a splash of cider vinegar.
 courses: [side]
 seasons: [autumn, winter]
+tags: crispy sprouts, pan fried, pan roasted, green vegetables, skillet, Christmas, Thanksgiving, holiday
 prep: 7
 cook: 23
 serves: 4

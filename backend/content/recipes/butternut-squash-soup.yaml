@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Sage leaves are fried first, which flavors the whole pot and leaves a crisp topping to share with the pumpkin seeds. Coconut milk makes the soup velvety.
 courses: [soup]
 seasons: [autumn, winter]
+tags: like pumpkin soup, creamy, vegetable soup, lunch, starter, Thanksgiving, make ahead, autumn, fall
 prep: 15
 cook: 45
 serves: 4

@@ -3,6 +3,7 @@ author: slow-hearth
 description: A potful of onions cooked down to mahogany, loosened with beef bone broth and finished with thyme sizzled in brown butter. That toasted flavor is the point, so there is no swap for it.
 courses: [soup]
 seasons: [autumn, winter]
+tags: French onion soup, caramelised, slow cooked, starter, comfort food, winter
 prep: 20
 cook: 110
 serves: 4

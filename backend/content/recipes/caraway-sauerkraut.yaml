@@ -3,6 +3,7 @@ author: slow-hearth
 description: Cabbage, salt and three weeks in a cool corner make a sauerkraut that is crunchy, cleanly sour and fragrant with caraway. Weigh the cabbage, because the salt has to match it.
 courses: [condiment]
 seasons: [autumn, winter]
+tags: fermented cabbage, pickled cabbage, probiotic, German, homemade, vegetarian, vegan
 prep: 40
 cook: 0
 wait: 30240

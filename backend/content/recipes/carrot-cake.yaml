@@ -3,6 +3,7 @@ author: honeycomb-bakehouse
 description: A moist, well-spiced cake full of carrot and raisins, under a thick swirl of cashew frosting made tangy with lemon.
 courses: [dessert]
 seasons: [spring, autumn]
+tags: birthday cake, spice cake, icing, baking, celebration, party, afternoon tea, Easter, vegetarian
 prep: 30
 cook: 45
 wait: 120

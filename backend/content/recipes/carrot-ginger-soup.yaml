@@ -3,6 +3,7 @@ author: gentle-plate
 description: Browning the carrots first gives this smooth soup so much depth that water is all it needs. Ginger goes in twice, early for warmth and at the end for bite.
 courses: [soup]
 seasons: [autumn, winter, spring]
+tags: vegetable soup, creamy, meatless, veggie, lunch, starter, one pot, make ahead, winter, vegetarian, vegan
 prep: 15
 cook: 40
 serves: 4

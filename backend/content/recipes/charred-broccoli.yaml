@@ -3,6 +3,7 @@ author: weeknight-table
 description: Broccoli left alone in a hot skillet turns dark and sweet on one side and stays green on the other. Toasted almonds, garlic and lemon catch in the florets.
 courses: [side]
 seasons: [autumn, winter, spring]
+tags: pan roasted, pan fried, sautéed, green vegetables, skillet, easy, vegetarian
 prep: 5
 cook: 10
 serves: 4

@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Dark cherries baked in a thin almond batter that puffs at the rim and stays soft in the middle. It is at its best barely warm.
 courses: [dessert]
 seasons: [spring, summer]
+tags: clafouti, baked custard, batter pudding, fruit, baking, French, summer, vegetarian
 prep: 20
 cook: 40
 wait: 20

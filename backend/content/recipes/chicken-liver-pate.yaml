@@ -3,6 +3,7 @@ author: slow-hearth
 description: A smooth, rich pâté, mellowed with shallots and apple cooked until sweet. Spread it on more apple, sliced cold and crisp.
 courses: [snack]
 seasons: [autumn, winter]
+tags: parfait, spread, dip, offal, organ meat, French, appetizer, starter, party, Christmas, make ahead
 prep: 20
 cook: 18
 wait: 245

@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Spiced thighs, seared dark at the edges, finish cooking in a mild tomato sauce that gets its silkiness from blended cashews.
 courses: [main]
 seasons: [any]
+tags: like butter chicken, murgh makhani, tikka masala, mild curry, creamy, Indian, takeout, takeaway, family
 prep: 20
 cook: 50
 wait: 30

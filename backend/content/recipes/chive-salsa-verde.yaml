@@ -3,6 +3,7 @@ author: gentle-plate
 description: The Italian green sauce, salty and sharp, with a whole bunch of chives for its savory edge. Chopping by hand keeps it loose and bright.
 courses: [condiment]
 seasons: [spring, summer]
+tags: green sauce, herb sauce, dressing, Italian, no cook
 prep: 15
 cook: 0
 serves: 8

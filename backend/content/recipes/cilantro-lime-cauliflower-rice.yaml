@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: A wide, hot pan and no lid keep this light and separate. The lime and cilantro go in off the heat, so they stay sharp and green.
 courses: [side]
 seasons: [any]
+tags: cauli rice, riced, burrito bowl, vegetables, Mexican, low carb, easy, vegetarian
 prep: 8
 cook: 7
 serves: 4

@@ -3,6 +3,7 @@ author: slow-hearth
 description: Pork shoulder cooked slowly in lard with orange and cinnamon, then broiled until the edges crackle. Raw onion, cilantro and lime keep it lively.
 courses: [main]
 seasons: [any]
+tags: pulled pork, shredded pork, roast pork, taco filling, Mexican, slow cooked, crowd, party, batch cooking, make ahead
 prep: 20
 cook: 205
 serves: 8

@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Dark, satiny and thick enough to eat as soon as it is made. Stirring the cocoa into hot coconut milk rounds out its flavor and hides the avocado.
 courses: [dessert]
 seasons: [any]
+tags: chocolate mousse, chocolate pudding, chocolate pots, no bake, sweet treat, Valentine's Day, easy, vegetarian, vegan
 prep: 12
 cook: 2
 serves: 4

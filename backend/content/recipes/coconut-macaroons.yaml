@@ -3,6 +3,7 @@ author: honeycomb-bakehouse
 description: Toasted outside, moist and chewy within. Warming the mixture first lets the coconut drink up the honey, so nothing puddles in the oven.
 courses: [dessert]
 seasons: [spring, winter]
+tags: cookies, biscuits, baking, flourless, sweet treat, Passover, Christmas, gift, vegetarian
 prep: 15
 cook: 25
 wait: 40

@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Vanilla-scented coconut milk, set only just enough to tremble on the spoon and served in the glass under juicy, lime-sharpened strawberries.
 courses: [dessert]
 seasons: [spring, summer]
+tags: pannacotta, pudding, Italian, no bake, dinner party, make ahead, summer
 prep: 15
 cook: 5
 wait: 260

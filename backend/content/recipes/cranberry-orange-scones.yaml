@@ -3,6 +3,7 @@ author: honeycomb-bakehouse
 description: Crumbly-edged almond scones scented with orange, with fresh cranberries that burst and soften as they bake.
 courses: [breakfast]
 seasons: [autumn, winter]
+tags: baking, pastry, afternoon tea, morning tea, brunch, Christmas, holiday, vegetarian
 prep: 20
 cook: 24
 wait: 30

@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: The filling is beaten smooth with mustard, vinegar and oil right in the bowl. Steaming the eggs helps the shells slip off cleanly.
 courses: [snack]
 seasons: [spring, summer]
+tags: devilled eggs, stuffed eggs, hard boiled eggs, appetizer, starter, canapés, finger food, party, picnic, potluck, Easter, vegetarian
 prep: 15
 cook: 15
 wait: 10

@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Boiled, shaken until their edges fray and then roasted in hot duck fat, these have a thick, crackling crust and a fluffy middle.
 courses: [side]
 seasons: [any]
+tags: roasties, roasted potatoes, crispy, spuds, Sunday roast, Christmas, Thanksgiving, holiday
 prep: 10
 cook: 75
 serves: 4

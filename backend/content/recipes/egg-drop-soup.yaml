@@ -3,6 +3,7 @@ author: weeknight-table
 description: Silky ribbons of egg in gingery bone broth. A little arrowroot thickens the soup just enough to keep them afloat.
 courses: [soup]
 seasons: [winter, spring]
+tags: egg flower soup, Chinese, Asian, takeout, takeaway, light lunch, starter, easy
 prep: 5
 cook: 10
 serves: 4

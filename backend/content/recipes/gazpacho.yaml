@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: The smooth Andalusian kind, blended with enough olive oil to turn it creamy and orange. Make it when tomatoes are at their ripest, and serve it very cold.
 courses: [soup]
 seasons: [summer]
+tags: cold soup, chilled soup, raw vegetables, Spanish, no cook, meatless, starter, lunch, make ahead, summer, vegetarian, vegan
 prep: 20
 cook: 0
 wait: 210

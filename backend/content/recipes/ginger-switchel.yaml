@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: The old haymakers' cooler, tart and peppery with just enough maple. Blending the ginger raw draws out its heat with no steeping or cooling.
 courses: [drink]
 seasons: [spring, summer]
+tags: lemonade, ginger ale, ginger beer, haymaker's punch, mocktail, tonic, cold drink, summer, vegetarian, vegan
 prep: 10
 cook: 0
 serves: 4

@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: A mellow, gingery mug for a cold evening. The turmeric is warmed in a little fat first, which takes away its raw, dusty edge.
 courses: [drink]
 seasons: [autumn, winter]
+tags: turmeric latte, turmeric tea, haldi doodh, hot drink, warm drink, bedtime, vegetarian
 prep: 4
 cook: 9
 serves: 2

@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Warm, char-striped peaches with cardamom honey pooling in their hollows. Choose freestone fruit that gives only slightly when pressed.
 courses: [dessert]
 seasons: [summer]
+tags: griddled, stone fruit, barbecue, BBQ, cookout, summer, easy, vegetarian
 prep: 8
 cook: 7
 serves: 4

@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Whole pears turned garnet red by tart hibiscus, with orange and warm spice. The longer they sit in their liquid, the deeper the color goes.
 courses: [dessert]
 seasons: [autumn, winter]
+tags: poached fruit, spiced, dinner party, Christmas, holiday, make ahead, autumn, fall, vegetarian
 prep: 15
 cook: 55
 wait: 70

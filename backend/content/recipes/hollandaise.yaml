@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Warm, airy and sharp with lemon, whisked over steam in the classic way. Butter is the whole flavor of this sauce, so it has no swap.
 courses: [condiment]
 seasons: [spring]
+tags: hollandaise sauce, eggs Benedict, French, brunch, vegetarian
 prep: 5
 cook: 10
 serves: 4

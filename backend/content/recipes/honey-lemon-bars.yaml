@@ -3,6 +3,7 @@ author: honeycomb-bakehouse
 description: A sharp, silky lemon layer on a press-in almond crust. Choose a pale, mild honey so that the lemon comes first.
 courses: [dessert]
 seasons: [winter, spring]
+tags: lemon squares, lemon slice, lemon tart, lemon curd, citrus, traybake, baking, sweet treat, afternoon tea, make ahead, vegetarian
 prep: 20
 cook: 45
 wait: 180

@@ -3,6 +3,7 @@ author: slow-hearth
 description: Polish bigos, with sauerkraut and fresh cabbage cooked down around pork, bacon, dried mushrooms and prunes. It is smoky, sour and a little sweet, and thick enough to eat with a fork.
 courses: [main]
 seasons: [autumn, winter]
+tags: bigos, casserole, braised, Polish, Eastern European, slow cooked, one pot, Dutch oven, comfort food, batch cooking, make ahead, winter
 prep: 25
 cook: 165
 serves: 6

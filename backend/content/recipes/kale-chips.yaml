@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Thin, salty and shatteringly crisp, with sesame caught in every curl. Dry leaves and a low oven keep them from turning bitter.
 courses: [snack]
 seasons: [any]
+tags: kale crisps, crispy kale, vegetable chips, oven baked, roasted, nibbles, savory, savoury, healthy, vegetarian, vegan
 prep: 12
 cook: 20
 wait: 3

@@ -3,6 +3,7 @@ author: gentle-plate
 description: A light coconut and lime pudding that sets in the fridge, under a heap of tart kiwi. Stir it together after dinner and breakfast is waiting.
 courses: [breakfast]
 seasons: [winter, spring]
+tags: overnight oats, chia pots, breakfast jars, fruit, no cook, make ahead, meal prep, healthy, vegetarian, vegan
 prep: 10
 cook: 0
 wait: 250

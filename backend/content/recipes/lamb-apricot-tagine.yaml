@@ -3,6 +3,7 @@ author: slow-hearth
 description: Lamb shoulder simmered with saffron, ginger and cinnamon until the onions melt into a sauce. Dried apricots give all the sweetness it needs, and fried almonds the crunch.
 courses: [main]
 seasons: [autumn, winter, spring]
+tags: lamb stew, casserole, tajine, braised, Moroccan, North African, slow cooked, one pot, dinner party, make ahead, winter
 prep: 20
 cook: 150
 serves: 6

@@ -3,6 +3,7 @@ author: gentle-plate
 description: Souvlaki-style thighs with charred edges, dressed again with lemon and oregano as they come off the grill. Cucumber and olives underneath catch the juices.
 courses: [main]
 seasons: [spring, summer]
+tags: souvlaki, kebabs, kabobs, grilled chicken, marinated, Greek, Mediterranean, barbecue, BBQ, cookout, summer
 prep: 20
 cook: 12
 wait: 60

@@ -3,6 +3,7 @@ author: slow-hearth
 description: The onions get more than half an hour and the liver only five minutes. It comes out tender and mild, under crisp bacon and a sweet-sharp sage sauce.
 courses: [main]
 seasons: [autumn, winter]
+tags: calves' liver, offal, organ meat, gravy, pan fried, British
 prep: 15
 cook: 60
 serves: 4

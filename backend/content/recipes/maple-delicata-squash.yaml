@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Scalloped half-moons that need no peeling, glazed late so the maple turns sticky without scorching. Cold, tart pomegranate goes over at the table.
 courses: [side]
 seasons: [autumn, winter]
+tags: like roast pumpkin, winter squash, roasted vegetables, glazed, sheet pan, Thanksgiving, Christmas, holiday, autumn, fall, vegetarian
 prep: 15
 cook: 30
 serves: 4

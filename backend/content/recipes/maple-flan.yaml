@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Cool, silky little flans that turn out under their own sauce of dark, boiled-down maple syrup. Make them the day before if you can.
 courses: [dessert]
 seasons: [spring, autumn]
+tags: crème caramel, baked custard, caramel pudding, dinner party, make ahead, vegetarian
 prep: 15
 cook: 50
 wait: 415

@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Big, salty-sweet clusters of pecans, almonds and coconut. Pressing it flat and leaving it alone while it cools is what makes them hold.
 courses: [breakfast, snack]
 seasons: [any]
+tags: cereal, muesli, nut clusters, trail mix, make ahead, meal prep, gift, vegetarian
 prep: 10
 cook: 35
 wait: 40

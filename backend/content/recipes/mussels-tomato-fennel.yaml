@@ -3,6 +3,7 @@ author: weeknight-table
 description: Mussels steam open over sweet fennel and tomato, and their own liquor turns the pot into a broth to finish with a spoon.
 courses: [main]
 seasons: [autumn, winter]
+tags: steamed mussels, moules, seafood stew, shellfish, Mediterranean, one pot, pescatarian, romantic
 prep: 10
 cook: 20
 serves: 4

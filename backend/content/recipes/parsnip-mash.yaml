@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: The parsnips simmer in a little broth that is then mashed back in, so none of their flavor goes down the drain. Mustard and chives balance the sweetness.
 courses: [side]
 seasons: [winter, spring]
+tags: mashed parsnips, parsnip purée, root vegetables, comfort food, Sunday roast, Thanksgiving, Christmas, winter
 prep: 10
 cook: 20
 serves: 4

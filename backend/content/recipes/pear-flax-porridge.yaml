@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: A warm, creamy bowl of toasted coconut and cardamom. All its sweetness comes from ripe pear, some grated in and some browned for the top.
 courses: [breakfast]
 seasons: [autumn, winter]
+tags: oatmeal, noatmeal, oats, hot cereal, warm breakfast, winter, vegetarian
 prep: 5
 cook: 10
 serves: 2

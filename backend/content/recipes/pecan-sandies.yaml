@@ -3,6 +3,7 @@ author: honeycomb-bakehouse
 description: Barely sweet cookies that crumble and melt, with toasted pecans both ground and chopped. They owe their flavor to browned butter, which no dairy-free fat can imitate.
 courses: [dessert]
 seasons: [autumn, winter]
+tags: shortbread, cookies, biscuits, baking, sweet treat, Christmas, holiday, afternoon tea, gift, vegetarian
 prep: 20
 cook: 30
 wait: 60

@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Crunchy, bright pink rings in the Yucatán style, with orange to round off the vinegar and oregano to scent the jar.
 courses: [condiment]
 seasons: [any]
+tags: quick pickle, pink onions, relish, taco topping, Mexican, make ahead, vegetarian, vegan
 prep: 10
 cook: 5
 wait: 60

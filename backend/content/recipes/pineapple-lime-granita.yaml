@@ -3,6 +3,7 @@ author: gentle-plate
 description: Ripe pineapple, lime and a little ginger, frozen and raked into crystals that melt on the tongue. It needs no churning, only a fork.
 courses: [dessert]
 seasons: [spring, summer]
+tags: sorbet, shaved ice, Italian ice, slushie, frozen dessert, tropical fruit, no cook, summer, vegetarian, vegan
 prep: 15
 cook: 0
 wait: 210

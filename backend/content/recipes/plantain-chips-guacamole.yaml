@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Oven-baked chips sturdy enough to scoop a chunky guacamole. Choose hard, fully green plantains, since yellow ones bake up sweet and chewy.
 courses: [snack]
 seasons: [any]
+tags: tortilla chips, crisps, avocado dip, Mexican, baked, appetizer, starter, nibbles, party, game day, vegetarian, vegan
 prep: 20
 cook: 25
 wait: 10

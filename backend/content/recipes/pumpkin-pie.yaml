@@ -3,6 +3,7 @@ author: honeycomb-bakehouse
 description: Smooth maple pumpkin filling in a short cassava crust. A few minutes in a saucepan deepens the pumpkin and wakes up the spices.
 courses: [dessert]
 seasons: [autumn, winter]
+tags: pumpkin tart, pumpkin spice, pastry, pie crust, baking, American, Thanksgiving, Halloween, Christmas, holiday, make ahead, autumn, fall, vegetarian
 prep: 30
 cook: 80
 wait: 260

@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: The eggplant and zucchini are browned on their own before they meet the tomatoes, so each keeps its shape and flavor. It is even better the next day.
 courses: [side]
 seasons: [summer]
+tags: vegetable stew, French, Provençal, Mediterranean, meatless, veggie, one pot, batch cooking, make ahead, summer, vegetarian, vegan
 prep: 20
 cook: 60
 wait: 10

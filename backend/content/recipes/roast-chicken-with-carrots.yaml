@@ -3,6 +3,7 @@ author: slow-hearth
 description: Whole legs roast on top of carrots and shallots, so the skin crisps while the vegetables turn sweet in the drippings. Soft garlic and lemon make the pan juices a sauce.
 courses: [main]
 seasons: [any]
+tags: roasted chicken, oven baked chicken, vegetables, sheet pan, traybake, one pan, Sunday roast, Sunday lunch, comfort food, family, easy
 prep: 15
 cook: 50
 wait: 5

@@ -3,6 +3,7 @@ author: honeycomb-bakehouse
 description: A thin cassava flatbread, crisp underneath and a little chewy, with olives pressed into its dimples. The dough is spread with a spoon and needs no rising.
 courses: [side]
 seasons: [any]
+tags: focaccia, bread, pizza bianca, baking, Italian, Mediterranean, picnic, vegetarian
 prep: 15
 cook: 27
 wait: 10

@@ -3,6 +3,7 @@ author: gentle-plate
 description: One big Swiss-style rösti fried in duck fat, lacy outside and soft within. It is cut into wedges and topped with smoked salmon and lemony cucumber.
 courses: [breakfast]
 seasons: [any]
+tags: hash browns, hashbrowns, potato pancake, potato cake, latkes, lox, fish, Swiss, brunch, weekend
 prep: 15
 cook: 25
 serves: 4

@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Tuna, eggs, olives and anchovies on one big platter, with radishes for crunch. The potatoes are dressed while hot, so they take up the lemon and mustard.
 courses: [main]
 seasons: [spring, summer]
+tags: tuna salad, fish, French, Mediterranean, pescatarian, packed lunch, picnic, summer
 prep: 20
 cook: 25
 serves: 4

@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: A Finnish-style bowl of big salmon flakes, leeks and plenty of dill. Crushing some of the potatoes is all the thickening it needs.
 courses: [soup]
 seasons: [winter, spring]
+tags: fish soup, fish stew, seafood chowder, lohikeitto, creamy, Finnish, Scandinavian, one pot, lunch, comfort food
 prep: 15
 cook: 35
 serves: 4

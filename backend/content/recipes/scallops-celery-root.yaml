@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Deeply crusted scallops on a smooth, faintly sweet purée, with sizzled capers and lemon spooned over. Make the purée first, since the scallops take only minutes.
 courses: [main]
 seasons: [autumn, winter]
+tags: seafood, shellfish, pan seared, pan fried, dinner party, romantic, Valentine's Day, special occasion
 prep: 15
 cook: 40
 serves: 4

@@ -3,6 +3,7 @@ author: honeycomb-bakehouse
 description: Thin, toasty crackers with a loud snap. Soaked chia and flax hold them together, so there is no dough to make.
 courses: [snack]
 seasons: [any]
+tags: seeded crackers, crispbread, savory, savoury biscuits, baking, nibbles, lunchbox, make ahead, vegetarian, vegan
 prep: 10
 cook: 60
 wait: 50

@@ -3,6 +3,7 @@ author: gentle-plate
 description: A crackling sesame crust around a cool, rare center, on cucumber dressed with ginger and lime. The tuna is in the pan for barely two minutes.
 courses: [main]
 seasons: [summer]
+tags: ahi, tataki, sesame crusted, fish, seafood, Japanese, Asian, pescatarian, romantic, summer
 prep: 12
 cook: 3
 serves: 4

@@ -3,6 +3,7 @@ author: gentle-plate
 description: Sigeumchi namul is spinach barely blanched, squeezed and dressed by hand with sesame. An armful of leaves becomes a few cool, savory mounds.
 courses: [side]
 seasons: [spring, autumn]
+tags: sigeumchi namul, banchan, spinach salad, wilted greens, vegetables, Asian
 prep: 6
 cook: 9
 serves: 4

@@ -3,6 +3,7 @@ author: slow-hearth
 description: Two unhurried hours leave duck legs as tender as confit, with thin, crisp skin. Turnips and carrots roast in the drippings and finish in a glaze of orange juice.
 courses: [main]
 seasons: [autumn, winter]
+tags: duck confit, duck à l'orange, crispy duck, roasted, slow cooked, French, one pan, Sunday roast, dinner party, Christmas, holiday
 prep: 15
 cook: 145
 serves: 4

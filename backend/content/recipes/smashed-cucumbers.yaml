@@ -3,6 +3,7 @@ author: weeknight-table
 description: Smashing cucumbers, as Chinese cooks do, leaves ragged edges that hold a garlic and sesame dressing far better than neat slices.
 courses: [side]
 seasons: [summer]
+tags: smacked cucumbers, pai huang gua, raw vegetables, Chinese, Asian, no cook, summer, easy, vegetarian, vegan
 prep: 5
 cook: 0
 wait: 10

@@ -3,6 +3,7 @@ author: gentle-plate
 description: A pale, tender omelet flecked green with chives and folded around spinach seasoned with nutmeg and lemon zest.
 courses: [breakfast]
 seasons: [spring]
+tags: omelette, French, meatless, veggie, brunch, light lunch, easy, vegetarian
 prep: 5
 cook: 8
 serves: 2

@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: The softest strawberries are crushed into the dressing, which turns pink and needs no sweetening. Peppery leaves and toasted pumpkin seeds do the rest.
 courses: [side]
 seasons: [spring, summer]
+tags: green salad, vinaigrette, starter, light lunch, spring, summer, easy, vegetarian, vegan
 prep: 10
 cook: 3
 serves: 4

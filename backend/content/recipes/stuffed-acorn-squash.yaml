@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Caramelized squash halves heaped with well-browned mushrooms, kale and toasted pecans. It is a meatless main with enough presence for a holiday table.
 courses: [main]
 seasons: [autumn, winter]
+tags: like stuffed pumpkin, roasted, baked, stuffing, vegetables, meatless, veggie, Thanksgiving, Christmas, holiday, autumn, fall, vegetarian
 prep: 20
 cook: 55
 serves: 4

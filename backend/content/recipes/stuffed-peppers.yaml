@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Cuban-style beef, salty with olives and sweet with raisins, baked in pepper halves. The peppers get a head start in the oven, so they are properly tender.
 courses: [main]
 seasons: [summer, autumn]
+tags: baked peppers, Cuban, Latin American, family, meal prep, make ahead
 prep: 15
 cook: 45
 serves: 4

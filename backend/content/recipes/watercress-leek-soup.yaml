@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Sweet leeks and a little potato give this soup its body. The watercress cooks for only a minute, so it stays peppery and vivid green.
 courses: [soup]
 seasons: [spring]
+tags: green soup, vegetable soup, British, starter, light lunch, spring
 prep: 10
 cook: 25
 serves: 4

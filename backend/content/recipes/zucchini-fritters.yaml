@@ -3,6 +3,7 @@ author: arrowroot-kitchen
 description: Lacy-edged fritters in the Greek manner, full of mint and scallion. The harder you wring the zucchini, the crisper they fry.
 courses: [snack]
 seasons: [spring, summer]
+tags: vegetable fritters, veggie patties, savory pancakes, kolokithokeftedes, Greek, Mediterranean, meze, meatless, appetizer, starter, lunchbox, vegetarian
 prep: 15
 cook: 25
 wait: 10

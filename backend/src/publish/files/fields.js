@@ -29,6 +29,12 @@ export const text = v.pipe(
   v.maxLength(MAX_TEXT_LENGTH, `This is over ${MAX_TEXT_LENGTH} characters. Shorten it.`),
 );
 
+export const shortText = (most) =>
+  v.pipe(
+    text,
+    v.maxLength(most, ({ input }) => `'${input}' is over ${most} characters. Shorten it.`),
+  );
+
 export const textLike = (pattern, wanted) =>
   v.pipe(
     text,
@@ -52,6 +58,11 @@ export const yesOrNo = v.pipe(
 export const webAddress = v.pipe(
   textLike(/^https?:\/\/\S+$/i, "an address that starts with https://"),
   v.url("This is not a web address."),
+);
+
+export const color = v.pipe(
+  textLike(/^#?[\da-f]{6}$/i, "six hex digits, such as e4572e"),
+  v.transform((typed) => `#${typed.slice(-6).toLowerCase()}`),
 );
 
 export function oneOf(choices) {

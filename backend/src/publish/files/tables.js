@@ -1,12 +1,16 @@
 import path from "node:path";
 import * as v from "valibot";
-import { identifier, idFrom, readEntries, text, webAddress } from "./fields.js";
+import { createTagFoodFinder } from "../recipe/tags.js";
+import { color, identifier, idFrom, readEntries, shortText, text, webAddress } from "./fields.js";
 import { readFoodTable } from "./foodTable.js";
 
 const AUTHOR_FIELDS = {
   id: identifier,
   name: text,
   introduction: text,
+  tagline: v.optional(shortText(24)),
+  color: v.optional(color),
+  signature: v.optional(identifier),
   site: v.optional(v.strictObject({ name: text, url: webAddress }, "Give a 'name' and a 'url'.")),
 };
 
@@ -39,5 +43,6 @@ export function readTables(contentDir, problems) {
     .map((resource) => ({ ...resource, id: idFrom(resource.name) }));
   checkUnique(authors ?? []);
   checkUnique(resources);
-  return foods && authors ? { foods, authors, resources } : null;
+  if (!foods || !authors) return null;
+  return { foods, authors, resources, findFoodsInTag: createTagFoodFinder(foods.all) };
 }

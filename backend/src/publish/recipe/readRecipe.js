@@ -19,6 +19,7 @@ import { publishedIngredient, readLines } from "./ingredients.js";
 import { checkServing, servingNoteOf } from "./servingNote.js";
 import { readSteps } from "./steps.js";
 import { checkSwaps, isSwappable, swapLines } from "./swaps.js";
+import { checkTags, publishedTags } from "./tags.js";
 
 const AT_RISK = "young children, older adults, and anyone pregnant or with a weak immune system";
 const CAUTIONS = {
@@ -35,6 +36,7 @@ const RECIPE_FIELDS = {
   description: field.text,
   courses: field.atLeast(1, field.setOf(field.oneOf(COURSES))),
   seasons: field.atLeast(1, field.setOf(field.oneOf(SEASONS))),
+  tags: v.optional(field.setOf(field.shortText(40))),
   prep: minutes,
   cook: minutes,
   wait: v.optional(minutes),
@@ -95,6 +97,7 @@ function publishedRecipe(id, typed, { lines, steps, obstacles }) {
     description: bothWordings(typed.description),
     courses: typed.courses,
     seasons: SEASONS.filter((season) => typed.seasons.includes(season)),
+    tags: publishedTags(typed, prep + cook + wait),
     prepMin: prep,
     cookMin: cook,
     totalMin: prep + cook + wait,
@@ -119,7 +122,7 @@ export const recipeIdOf = (file) => field.idFrom(path.parse(file).name);
  * Reads and checks one recipe file. Gives `{recipe, obstacles}`: the record to publish, less its
  * picture and date, and what denies each flag. Gives null when too little could be read for that.
  */
-export function readRecipe(source, { foods, authors }, problems) {
+export function readRecipe(source, { foods, authors, findFoodsInTag }, problems) {
   const read = parseYaml(source, problems);
   if (!read) return null;
   const { place } = read;
@@ -140,6 +143,7 @@ export function readRecipe(source, { foods, authors }, problems) {
     swapReader: isSwappable(lines) || !hasEveryLine ? readerOf(swapLines(lines)) : null,
   };
   checkProse(typed, readers, place);
+  if (hasEveryLine) checkTags(typed, lines, findFoodsInTag, place.at("tags"));
   const steps = typed.steps && readSteps(typed.steps, readers, place.at("steps"));
 
   if (!hasEveryLine || Object.keys(RECIPE_FIELDS).some((name) => !(name in typed))) return null;

@@ -35,6 +35,7 @@ export function describeReading({ recipe, obstacles }) {
     `${recipe.title}, by ${recipe.authorId}`,
     `  ${recipe.description}`,
     `  ${[...recipe.courses, ...recipe.seasons, ...qualities].join(", ")}`,
+    `  Tags: ${recipe.tags.join(", ") || "none"}`,
     describeTimes(recipe),
     `  Serves ${recipe.baseServings}; sizes ${recipe.servingOptions.join(", ")}`,
     recipe.servingNote && `  ${recipe.servingNote}`,
