@@ -5,6 +5,7 @@ import { DEFAULT_CONTENT_DIR, DEFAULT_PUBLISHED_DIR } from "../folders.js";
 import { refuseIfAny } from "./ContentError.js";
 import { hashOf } from "./hashOf.js";
 import { authorPage } from "./output/authorPage.js";
+import { authorPicture } from "./output/authorPicture.js";
 import { indexById, isSame, listChanges } from "./output/changes.js";
 import { publishPictures } from "./output/pictures.js";
 import { openPublishedFolder } from "./output/publishedFolder.js";
@@ -23,10 +24,11 @@ function datedRecipes(recipes, pictureAddresses, previousRecipes, publishedAt) {
 }
 
 async function publishAuthor(author, recipes, folder) {
-  const { id, name, introduction, site } = author;
+  const { id, name, introduction, tagline, color, site } = author;
+  const own = recipes.filter(({ authorId }) => authorId === id);
+  const imageUrl = authorPicture(author, own);
   const publishPage = () => {
-    const own = recipes.filter(({ authorId }) => authorId === id);
-    const page = authorPage(author, own);
+    const page = authorPage({ ...author, imageUrl }, own);
     return folder.addOnce(`authors/${id}-${hashOf(page)}.html`, () => page);
   };
   return {
@@ -35,6 +37,9 @@ async function publishAuthor(author, recipes, folder) {
     siteName: site?.name ?? name,
     siteUrl: site?.url ?? (await publishPage()),
     introduction,
+    tagline,
+    color,
+    imageUrl,
   };
 }
 

@@ -4,6 +4,7 @@ import { ID_PATTERN } from "./files/fields.js";
 import { matchPictures } from "./files/pictureFiles.js";
 import { readTables } from "./files/tables.js";
 import { isYaml, listFiles, readSource } from "./files/sourceFiles.js";
+import { lostSignatures } from "./output/authorPicture.js";
 import { readRecipe, recipeIdOf } from "./recipe/readRecipe.js";
 
 const readRecipes = (files, tables, problems) =>
@@ -51,6 +52,7 @@ export function readContent(contentDir) {
   const notices = [
     { title: "No picture yet", names: ids.filter((id) => !pictures.has(id)) },
     { title: "Not a JPEG, PNG or WebP named after a recipe, so not used", names: strays },
+    lostSignatures(tables.authors, recipes),
   ].filter(({ names }) => names.length > 0);
   refuseIfAny(problems);
   return { ...tables, recipes, pictures, notices };

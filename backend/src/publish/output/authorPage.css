@@ -47,8 +47,30 @@ header {
   font-weight: 700;
 }
 
+.kitchen {
+  display: flex;
+  gap: 1rem;
+  align-items: center;
+  margin: 0.5rem 0;
+}
+
+.kitchen img {
+  flex: none;
+  width: 4.5rem;
+  height: 4.5rem;
+  padding: 3px;
+  border: 3px solid var(--kitchen, var(--green));
+  border-radius: 50%;
+  object-fit: cover;
+}
+
+.kitchen p {
+  color: var(--quiet);
+  font-weight: 600;
+}
+
 h1 {
-  font-size: 2.25rem;
+  font-size: clamp(1.5rem, 7vw, 2.25rem);
   line-height: 1.15;
 }
 

@@ -12,7 +12,7 @@ function recipeCard({ title, courses, thumbnailUrl }) {
 }
 
 /** The page of a contributor who has no site: an introduction and the recipes. */
-export function authorPage({ name, introduction }, recipes) {
+export function authorPage({ name, introduction, tagline, color, imageUrl }, recipes) {
   const byTitle = recipes.toSorted((a, b) => a.title.localeCompare(b.title, "en"));
   return `<!doctype html>
 <html lang="en">
@@ -25,9 +25,15 @@ export function authorPage({ name, introduction }, recipes) {
 <style>${STYLE}</style>
 </head>
 <body>
-<header>
+<header${color ? ` style="--kitchen: ${escapeHtml(color)}"` : ""}>
 <p class="brand">Arrowroot</p>
+<div class="kitchen">
+${imageUrl ? `<img src="${escapeHtml(imageUrl)}" alt="">` : ""}
+<hgroup>
 <h1 dir="auto">${escapeHtml(name)}</h1>
+${tagline ? `<p dir="auto">${escapeHtml(tagline)}</p>` : ""}
+</hgroup>
+</div>
 <p dir="auto">${escapeHtml(introduction)}</p>
 </header>
 <main>
