@@ -99,17 +99,18 @@ test("all of a file's problems are reported at once, and none that only follows 
   );
 });
 
-const food = (fields) => `- { aisle: Other, fodmap: low, ${fields} }`;
+const food = (fields, classes = "none") =>
+  `- { aisle: Other, fodmap: low, classes: ${classes}, ${fields} }`;
 const author = (fields) => `- { id: corner-kitchen, name: A, introduction: B, ${fields} }\n`;
 
 for (const [name, content, message] of [
   ["foods/more.yaml", food("name: oat milk"), /the diet leaves out/],
   ["foods/more.yaml", food("name: pecans"), /belongs to the class nut/],
-  ["foods/more.yaml", food("name: kaymak, classes: dairy"), /only dairy allowed/],
+  ["foods/more.yaml", food("name: kaymak", "dairy"), /only dairy allowed/],
   ["foods/more.yaml", food("name: Onions"), /'Onions' already means yellow onion/],
   ["foods/more.yaml", food("name: yam, cup: 5 oz"), /a weight such as 160 g/],
   ["foods/more.yaml", food("name: yam, each: 1.200 g"), /not '1.200 g'/],
-  ["foods/more.yaml", "- { name: yam, aisle: Other }", /'fodmap' is missing/],
+  ["foods/more.yaml", "- { name: yam, aisle: Other, classes: none }", /'fodmap' is missing/],
   ["foods/more.yaml", "- name: yam\n\taisle: Other\n\tfodmap: low", /not a tab/],
   ["foods/foods.yaml", "- name: [", /not valid YAML/],
   ["authors.yaml", author("") + author(""), /listed twice/],

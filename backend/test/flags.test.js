@@ -67,6 +67,7 @@ test("a swap has its own amount, note and aisle", () => {
   const [{ dairySwap, swap }] = recipe.ingredients;
   assert.equal(dairySwap, "coconut oil");
   assert.deepEqual(swap, {
+    foodId: "coconut-oil",
     name: "coconut oil",
     qty: 6,
     unitUS: "tbsp",

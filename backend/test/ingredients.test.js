@@ -129,6 +129,7 @@ for (const [line, sizes, message] of [
 test("an ingredient carries its food's facts, and leaves out those that it lacks", () => {
   assert.deepEqual(ingredientOf("1 cup coconut milk, stirred"), {
     id: "coconut-milk",
+    foodId: "coconut-milk",
     name: "coconut milk",
     qty: 1,
     unitUS: "cup",

@@ -1,5 +1,7 @@
 - name: almond flour
+  id: almond-flour
   spellings: [blanched almond flour]
+  otherNames: [ground almonds, almond meal]
   short: [flour]
   aisle: Baking
   classes: [nut]
@@ -9,6 +11,8 @@
   buy: Blanched and finely ground
 
 - name: almond meal
+  id: almond-meal
+  otherNames: [ground almonds, almond flour]
   short: [meal]
   aisle: Baking
   classes: [nut]
@@ -17,6 +21,8 @@
   cup: 84 g
 
 - name: hazelnut flour
+  id: hazelnut-flour
+  otherNames: [ground hazelnuts, hazelnut meal]
   short: [flour]
   aisle: Baking
   classes: [nut]
@@ -25,6 +31,7 @@
   cup: 89 g
 
 - name: coconut flour
+  id: coconut-flour
   short: [flour]
   aisle: Baking
   classes: [coconut]
@@ -33,29 +40,41 @@
   cup: 128 g
 
 - name: cassava flour
+  id: cassava-flour
+  otherNames: [manioc flour, yuca flour]
   short: [flour, cassava]
   aisle: Baking
+  classes: none
   families: [cassava]
   fodmap: 50 g
   cup: 140 g
   buy: Not tapioca starch, which bakes differently
 
 - name: tapioca starch
+  id: tapioca-starch
   spellings: [tapioca flour]
+  otherNames: [cassava starch]
   short: [starch, tapioca]
   aisle: Baking
+  classes: none
   families: [cassava]
   fodmap: low
   cup: 113 g
 
 - name: arrowroot starch
+  id: arrowroot-starch
   spellings: [arrowroot, arrowroot powder, arrowroot flour]
+  otherNames: [ground arrowroot]
   short: [starch]
   aisle: Baking
+  classes: none
+  families: [arrowroot]
   fodmap: low
   cup: 128 g
 
 - name: potato starch
+  id: potato-starch
+  otherNames: [potato flour]
   short: [starch]
   aisle: Baking
   classes: [nightshade]
@@ -64,67 +83,93 @@
   cup: 152 g
 
 - name: baking soda
+  id: baking-soda
   spellings: [bicarbonate of soda]
+  otherNames: [bicarb, bicarb soda, sodium bicarbonate]
   short: [soda]
   aisle: Baking
+  classes: none
   fodmap: low
   cup: 221 g
 
 - name: cream of tartar
+  id: cream-of-tartar
   aisle: Baking
+  classes: none
   fodmap: low
   cup: 144 g
 
 - name: gelatin
+  id: gelatin
   spellings: [gelatin powder, powdered gelatin, unflavored gelatin]
+  otherNames: [gelatine]
   aisle: Baking
-  families: [beef, pork]
+  classes: none
+  families: [gelatin]
+  hides: [beef, pork]
   fodmap: low
   cup: 112 g
   buy: Unflavored powder
 
 - name: psyllium husk
+  id: psyllium-husk
   spellings: [psyllium]
+  otherNames: [ispaghula husk]
   aisle: Baking
+  classes: none
+  families: [psyllium]
   fodmap: low
   cup: 80 g
 
 - name: cocoa powder
+  id: cocoa-powder
   spellings: [unsweetened cocoa powder, cocoa, cacao powder]
+  otherNames: [cacao]
   aisle: Baking
+  classes: none
   families: [cocoa]
   fodmap: 8 g
   cup: 86 g
   buy: Unsweetened, with no milk powder
 
 - name: cacao nibs
+  id: cacao-nibs
   spellings: [cocoa nibs]
   short: [nibs]
   aisle: Baking
+  classes: none
   families: [cocoa]
   fodmap: 8 g
   cup: 120 g
   buy: Unsweetened
 
 - name: cacao butter
+  id: cacao-butter
   spellings: [cocoa butter]
   aisle: Baking
+  classes: none
   families: [cocoa]
   fodmap: low
   cup: 218 g
 
 - name: unsweetened chocolate
+  id: unsweetened-chocolate
+  otherNames: [baking chocolate, cocoa mass]
   short: [chocolate]
   aisle: Baking
+  classes: none
   families: [cocoa]
   fodmap: 15 g
   cup: 132 g
   buy: 100% cacao, with no milk or soy lecithin
 
 - name: vanilla extract
+  id: vanilla-extract
   spellings: [pure vanilla extract]
+  otherNames: [vanilla essence]
   short: [vanilla]
   aisle: Baking
+  classes: none
   families: [vanilla]
   fodmap: low
   cup: 208 g
@@ -132,15 +177,19 @@
   buy: No sugar or corn syrup
 
 - name: vanilla bean
+  id: vanilla-bean
   plural: vanilla beans
   spellings: [vanilla pod]
   short: [vanilla]
   aisle: Baking
+  classes: none
   families: [vanilla]
   fodmap: low
   each: 4 g
 
 - name: almond extract
+  id: almond-extract
+  otherNames: [almond essence]
   short: [extract]
   aisle: Baking
   classes: [nut]
@@ -150,7 +199,9 @@
   liquid: true
 
 - name: shredded coconut
+  id: shredded-coconut
   spellings: [unsweetened shredded coconut, desiccated coconut]
+  otherNames: [grated coconut]
   short: [coconut]
   aisle: Baking
   classes: [coconut]
@@ -160,7 +211,9 @@
   buy: Unsweetened
 
 - name: coconut flakes
+  id: coconut-flakes
   spellings: [unsweetened coconut flakes]
+  otherNames: [flaked coconut, coconut chips]
   short: [coconut]
   aisle: Baking
   classes: [coconut]
@@ -170,7 +223,9 @@
   buy: Unsweetened
 
 - name: coconut butter
+  id: coconut-butter
   spellings: [creamed coconut]
+  otherNames: [coconut manna]
   aisle: Baking
   classes: [coconut]
   families: [coconut]
@@ -178,7 +233,9 @@
   cup: 256 g
 
 - name: honey
+  id: honey
   spellings: [raw honey]
+  otherNames: [runny honey, clear honey]
   aisle: Baking
   classes: [sweetener]
   families: [honey]
@@ -187,6 +244,7 @@
   caution: Honey is not safe for children under 12 months.
 
 - name: maple syrup
+  id: maple-syrup
   spellings: [pure maple syrup]
   short: [maple, syrup]
   aisle: Baking
@@ -198,7 +256,9 @@
   buy: Pure maple, not pancake syrup
 
 - name: coconut crystals
+  id: coconut-crystals
   spellings: [coconut sugar]
+  otherNames: [coconut palm sugar, coconut blossom sugar]
   short: [crystals]
   aisle: Baking
   classes: [sweetener, coconut]
@@ -207,6 +267,8 @@
   cup: 155 g
 
 - name: coconut nectar
+  id: coconut-nectar
+  otherNames: [coconut blossom nectar, coconut blossom syrup]
   short: [nectar]
   aisle: Baking
   classes: [sweetener, coconut]
@@ -215,6 +277,7 @@
   cup: 330 g
 
 - name: stevia
+  id: stevia
   spellings: [stevia powder]
   aisle: Baking
   classes: [sweetener]
@@ -224,6 +287,8 @@
   buy: Pure stevia, with no dextrose, inulin or erythritol
 
 - name: liquid stevia
+  id: liquid-stevia
+  otherNames: [stevia drops]
   short: [stevia]
   aisle: Baking
   classes: [sweetener]

@@ -1,6 +1,8 @@
 - name: egg
+  id: egg
   plural: eggs
   spellings: [whole egg]
+  otherNames: [hen's egg]
   short: [yolk, egg yolk, egg white]
   aisle: Eggs & Dairy
   classes: [egg]
@@ -11,6 +13,7 @@
   whole: true
 
 - name: egg yolk
+  id: egg-yolk
   plural: egg yolks
   spellings: [yolk]
   short: [egg]
@@ -23,6 +26,7 @@
   whole: true
 
 - name: egg white
+  id: egg-white
   plural: egg whites
   short: [egg, whites]
   aisle: Eggs & Dairy
@@ -34,6 +38,7 @@
   whole: true
 
 - name: butter
+  id: butter
   spellings: [unsalted butter]
   aisle: Eggs & Dairy
   classes: [dairy]
@@ -43,6 +48,7 @@
   buy: Unsalted
 
 - name: ghee
+  id: ghee
   spellings: [clarified butter]
   aisle: Eggs & Dairy
   classes: [dairy]
@@ -51,18 +57,23 @@
   cup: 205 g
 
 - name: olive oil
+  id: olive-oil
   spellings: [extra-virgin olive oil]
+  otherNames: [EVOO]
   short: [oil]
   aisle: Oils & Vinegars
+  classes: none
   families: [olive]
   fodmap: low
   cup: 216 g
   liquid: true
 
 - name: garlic-infused olive oil
+  id: garlic-infused-olive-oil
   spellings: [garlic-infused oil, garlic oil]
   short: [oil, olive oil]
   aisle: Oils & Vinegars
+  classes: none
   families: [garlic, olive]
   fodmap: low
   cup: 216 g
@@ -70,14 +81,17 @@
   buy: Clear oil, with no pieces of garlic in it
 
 - name: avocado oil
+  id: avocado-oil
   short: [oil]
   aisle: Oils & Vinegars
+  classes: none
   families: [avocado]
   fodmap: low
   cup: 218 g
   liquid: true
 
 - name: coconut oil
+  id: coconut-oil
   spellings: [virgin coconut oil]
   short: [oil]
   aisle: Oils & Vinegars
@@ -87,6 +101,8 @@
   cup: 218 g
 
 - name: refined coconut oil
+  id: refined-coconut-oil
+  otherNames: [odourless coconut oil]
   short: [oil, coconut oil]
   aisle: Oils & Vinegars
   classes: [coconut]
@@ -95,6 +111,7 @@
   cup: 218 g
 
 - name: toasted sesame oil
+  id: toasted-sesame-oil
   spellings: [sesame oil]
   short: [oil]
   aisle: Oils & Vinegars
@@ -105,6 +122,7 @@
   liquid: true
 
 - name: walnut oil
+  id: walnut-oil
   short: [oil]
   aisle: Oils & Vinegars
   classes: [nut]
@@ -114,6 +132,7 @@
   liquid: true
 
 - name: macadamia oil
+  id: macadamia-oil
   spellings: [macadamia nut oil]
   short: [oil]
   aisle: Oils & Vinegars
@@ -124,48 +143,65 @@
   liquid: true
 
 - name: lard
+  id: lard
+  otherNames: [pork fat, pork dripping]
   short: [fat]
   aisle: Oils & Vinegars
+  classes: none
   families: [pork]
   fodmap: low
   cup: 205 g
   buy: Not hydrogenated
 
 - name: bacon fat
+  id: bacon-fat
   spellings: [bacon drippings]
+  otherNames: [bacon grease]
   short: [fat]
   aisle: Oils & Vinegars
+  classes: none
   families: [pork]
   fodmap: low
   cup: 205 g
   buy: Save it from bacon with no sugar in the cure
 
 - name: beef tallow
+  id: beef-tallow
   spellings: [tallow]
+  otherNames: [dripping, beef dripping, beef fat]
   short: [fat]
   aisle: Oils & Vinegars
+  classes: none
   families: [beef]
   fodmap: low
   cup: 205 g
 
 - name: duck fat
+  id: duck-fat
   short: [fat]
   aisle: Oils & Vinegars
+  classes: none
   families: [duck]
   fodmap: low
   cup: 205 g
 
 - name: chicken fat
+  id: chicken-fat
+  otherNames: [schmaltz]
   short: [fat]
   aisle: Oils & Vinegars
+  classes: none
   families: [chicken]
   fodmap: low
   cup: 205 g
   buy: Rendered without onion
 
 - name: palm shortening
+  id: palm-shortening
+  otherNames: [palm fat]
   short: [shortening, fat]
   aisle: Oils & Vinegars
+  classes: none
   families: [palm]
   fodmap: low
   cup: 192 g

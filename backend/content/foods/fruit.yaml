@@ -1,16 +1,20 @@
 - name: lemon
+  id: lemon
   plural: lemons
   short: [lemon juice, lemon zest, juice, zest, lemon wedge]
   aisle: Produce
+  classes: none
   families: [citrus, lemon]
   fodmap: low
   cup: 212 g
   each: 85 g
 
 - name: lemon juice
+  id: lemon-juice
   spellings: [fresh lemon juice]
   short: [lemon, juice]
   aisle: Produce
+  classes: none
   families: [citrus, lemon]
   fodmap: low
   cup: 244 g
@@ -18,26 +22,32 @@
   buy: One lemon gives about 3 tbsp
 
 - name: lemon zest
+  id: lemon-zest
   short: [lemon, zest]
   aisle: Produce
+  classes: none
   families: [citrus, lemon]
   fodmap: low
   cup: 96 g
   buy: One lemon gives about 1 tbsp
 
 - name: lime
+  id: lime
   plural: limes
   short: [lime juice, lime zest, juice, zest, lime wedge]
   aisle: Produce
+  classes: none
   families: [citrus, lime]
   fodmap: low
   cup: 200 g
   each: 65 g
 
 - name: lime juice
+  id: lime-juice
   spellings: [fresh lime juice]
   short: [lime, juice]
   aisle: Produce
+  classes: none
   families: [citrus, lime]
   fodmap: low
   cup: 242 g
@@ -45,27 +55,33 @@
   buy: One lime gives about 2 tbsp
 
 - name: lime zest
+  id: lime-zest
   short: [lime, zest]
   aisle: Produce
+  classes: none
   families: [citrus, lime]
   fodmap: low
   cup: 96 g
   buy: One lime gives about 2 tsp
 
 - name: orange
+  id: orange
   plural: oranges
   spellings: [navel orange]
   short: [orange juice, orange zest, juice, zest]
   aisle: Produce
+  classes: none
   families: [citrus, orange]
   fodmap: 130 g
   cup: 180 g
   each: 140 g
 
 - name: orange juice
+  id: orange-juice
   spellings: [fresh orange juice]
   short: [orange, juice]
   aisle: Produce
+  classes: none
   families: [citrus, orange]
   fodmap: 72 g
   cup: 248 g
@@ -73,161 +89,205 @@
   buy: One orange gives about 5 tbsp
 
 - name: orange zest
+  id: orange-zest
   short: [orange, zest]
   aisle: Produce
+  classes: none
   families: [citrus, orange]
   fodmap: low
   cup: 96 g
   buy: One orange gives about 1 tbsp
 
 - name: grapefruit
+  id: grapefruit
   plural: grapefruits
   short: [juice]
   aisle: Produce
+  classes: none
   families: [citrus, grapefruit]
   fodmap: 80 g
   cup: 230 g
   each: 250 g
 
 - name: apple
+  id: apple
   plural: apples
   short: [fruit]
   aisle: Produce
+  classes: none
   families: [apple]
   fodmap: high
   cup: 125 g
   each: 180 g
 
 - name: Granny Smith apple
+  id: granny-smith-apple
   plural: Granny Smith apples
   spellings: [green apple]
+  otherNames: [cooking apple]
   short: [apple, fruit]
   aisle: Produce
+  classes: none
   families: [apple]
   fodmap: high
   cup: 125 g
   each: 180 g
 
 - name: pear
+  id: pear
   plural: pears
   short: [fruit]
   aisle: Produce
+  classes: none
   families: [pear]
   fodmap: high
   cup: 140 g
   each: 180 g
 
 - name: Bosc pear
+  id: bosc-pear
   plural: Bosc pears
+  otherNames: [Beurre Bosc pear]
   short: [pear, fruit]
   aisle: Produce
+  classes: none
   families: [pear]
   fodmap: high
   cup: 140 g
   each: 180 g
 
 - name: peach
+  id: peach
   plural: peaches
   short: [fruit]
   aisle: Produce
+  classes: none
   families: [peach, stone fruit]
   fodmap: high
   cup: 154 g
   each: 150 g
 
 - name: plum
+  id: plum
   plural: plums
   short: [fruit]
   aisle: Produce
+  classes: none
   families: [plum, stone fruit]
   fodmap: high
   cup: 165 g
   each: 65 g
 
 - name: cherries
+  id: cherries
   spellings: [sweet cherries]
   short: [fruit]
   aisle: Produce
+  classes: none
   families: [cherries, stone fruit]
   fodmap: high
   cup: 154 g
 
 - name: banana
+  id: banana
   plural: bananas
   short: [fruit]
   aisle: Produce
+  classes: none
   families: [banana]
   fodmap: 35 g
   cup: 225 g
   each: 118 g
 
 - name: green plantain
+  id: green-plantain
   plural: green plantains
   spellings: [plantain]
+  otherNames: [cooking banana]
   short: [plantain]
   aisle: Produce
+  classes: none
   families: [banana, plantain]
   fodmap: 150 g
   cup: 148 g
   each: 180 g
 
 - name: yellow plantain
+  id: yellow-plantain
   plural: yellow plantains
   spellings: [ripe plantain]
+  otherNames: [cooking banana]
   short: [plantain]
   aisle: Produce
+  classes: none
   families: [banana, plantain]
   fodmap: 35 g
   cup: 148 g
   each: 180 g
 
 - name: avocado
+  id: avocado
   plural: avocados
+  otherNames: [avo]
   aisle: Produce
+  classes: none
   families: [avocado]
   fodmap: 30 g
   cup: 150 g
   each: 140 g
 
 - name: mango
+  id: mango
   plural: mangoes
   short: [fruit]
   aisle: Produce
+  classes: none
   families: [mango]
   fodmap: high
   cup: 165 g
   each: 250 g
 
 - name: pineapple
+  id: pineapple
   short: [fruit]
   aisle: Produce
+  classes: none
   families: [pineapple]
   fodmap: 140 g
   cup: 165 g
   each: 900 g
 
 - name: kiwi
+  id: kiwi
   plural: kiwis
   spellings: [kiwifruit, kiwi fruit]
+  otherNames: [Chinese gooseberry]
   short: [fruit]
   aisle: Produce
+  classes: none
   families: [kiwi]
   fodmap: 150 g
   cup: 180 g
   each: 70 g
 
 - name: watermelon
+  id: watermelon
   spellings: [seedless watermelon]
+  otherNames: [melon]
   short: [melon, fruit]
   aisle: Produce
+  classes: none
   families: [melon]
   fodmap: high
   cup: 152 g
   perishable: true
 
 - name: cantaloupe
+  id: cantaloupe
+  otherNames: [rockmelon, melon]
   short: [melon, fruit]
   aisle: Produce
+  classes: none
   families: [melon]
   fodmap: 120 g
   cup: 160 g
@@ -235,8 +295,10 @@
   perishable: true
 
 - name: strawberries
+  id: strawberries
   short: [berries, fruit]
   aisle: Produce
+  classes: none
   families: [berries, strawberries]
   fodmap: 65 g
   cup: 166 g
@@ -244,139 +306,178 @@
   perishable: true
 
 - name: blueberries
+  id: blueberries
   short: [berries, fruit]
   aisle: Produce
+  classes: none
   families: [berries, blueberries]
   fodmap: 40 g
   cup: 148 g
   perishable: true
 
 - name: raspberries
+  id: raspberries
   short: [berries, fruit]
   aisle: Produce
+  classes: none
   families: [berries, raspberries]
   fodmap: 58 g
   cup: 123 g
 
 - name: blackberries
+  id: blackberries
+  otherNames: [brambles]
   short: [berries, fruit]
   aisle: Produce
+  classes: none
   families: [berries, blackberries]
   fodmap: high
   cup: 144 g
 
 - name: cranberries
+  id: cranberries
   spellings: [fresh cranberries]
   short: [berries, fruit]
   aisle: Produce
+  classes: none
   families: [berries, cranberries]
   fodmap: 50 g
   cup: 100 g
 
 - name: pomegranate seeds
+  id: pomegranate-seeds
   spellings: [pomegranate arils]
   short: [pomegranate, seeds, arils]
   aisle: Produce
+  classes: none
   families: [pomegranate]
   fodmap: 45 g
   cup: 174 g
   perishable: true
 
 - name: rhubarb
+  id: rhubarb
   short: [fruit]
   aisle: Produce
+  classes: none
   families: [rhubarb]
   fodmap: 150 g
   cup: 122 g
   each: 50 g
 
 - name: Medjool date
+  id: medjool-date
   plural: Medjool dates
   spellings: [date]
   short: [date]
   aisle: Produce
-  families: [date]
+  classes: none
+  families: [date, dried fruit]
   fodmap: high
   cup: 147 g
   each: 24 g
 
 - name: raisins
+  id: raisins
+  otherNames: [dried grapes]
   short: [fruit]
   aisle: Baking
-  families: [grape, raisins]
+  classes: none
+  families: [grape, raisins, dried fruit]
   fodmap: high
   cup: 145 g
 
 - name: golden raisins
+  id: golden-raisins
+  otherNames: [sultanas]
   short: [raisins, fruit]
   aisle: Baking
-  families: [grape, raisins]
+  classes: none
+  families: [grape, raisins, dried fruit]
   fodmap: high
   cup: 145 g
 
 - name: dried apricot
+  id: dried-apricot
   plural: dried apricots
   short: [apricot, fruit]
   aisle: Baking
-  families: [apricot, stone fruit]
+  classes: none
+  families: [apricot, stone fruit, dried fruit]
   fodmap: high
   cup: 130 g
   each: 8 g
 
 - name: prune
+  id: prune
   plural: prunes
+  otherNames: [dried plum]
   short: [fruit]
   aisle: Baking
-  families: [plum, stone fruit]
+  classes: none
+  families: [plum, stone fruit, dried fruit]
   fodmap: high
   cup: 174 g
   each: 10 g
 
 - name: dried fig
+  id: dried-fig
   plural: dried figs
   short: [fig, fruit]
   aisle: Baking
-  families: [fig]
+  classes: none
+  families: [fig, dried fruit]
   fodmap: high
   cup: 149 g
   each: 10 g
 
 - name: dried cranberries
+  id: dried-cranberries
   short: [cranberries, fruit]
   aisle: Baking
-  families: [apple, berries, cranberries]
+  classes: none
+  families: [berries, cranberries, dried fruit]
+  hides: [apple]
   fodmap: high
   cup: 120 g
   buy: Unsweetened, or sweetened only with apple juice
 
 - name: frozen strawberries
+  id: frozen-strawberries
   short: [strawberries, berries, fruit]
   aisle: Frozen
+  classes: none
   families: [berries, strawberries]
   fodmap: 65 g
   cup: 149 g
   buy: Unsweetened
 
 - name: frozen blueberries
+  id: frozen-blueberries
   short: [blueberries, berries, fruit]
   aisle: Frozen
+  classes: none
   families: [berries, blueberries]
   fodmap: 40 g
   cup: 155 g
   buy: Unsweetened
 
 - name: frozen raspberries
+  id: frozen-raspberries
   short: [raspberries, berries, fruit]
   aisle: Frozen
+  classes: none
   families: [berries, raspberries]
   fodmap: 58 g
   cup: 140 g
   buy: Unsweetened
 
 - name: frozen mango
+  id: frozen-mango
   spellings: [frozen mango chunks]
   short: [mango, fruit]
   aisle: Frozen
+  classes: none
   families: [mango]
   fodmap: high
   cup: 150 g

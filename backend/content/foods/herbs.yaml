@@ -1,181 +1,236 @@
 - name: parsley
+  id: parsley
   spellings: [fresh parsley, flat-leaf parsley, Italian parsley]
+  otherNames: [continental parsley]
   short: [herbs]
   aisle: Produce
+  classes: none
   families: [parsley]
   fodmap: low
   cup: 60 g
   perishable: true
 
 - name: cilantro
+  id: cilantro
   spellings: [fresh cilantro, fresh coriander]
+  otherNames: [coriander, coriander leaves]
   short: [herbs]
   aisle: Produce
+  classes: none
   families: [cilantro, coriander]
   fodmap: low
   cup: 40 g
   perishable: true
 
 - name: fresh basil
+  id: fresh-basil
+  otherNames: [sweet basil]
   short: [basil, herbs]
   aisle: Produce
+  classes: none
   families: [basil]
   fodmap: low
   cup: 24 g
   perishable: true
 
 - name: Thai basil
+  id: thai-basil
   short: [basil, herbs]
   aisle: Produce
+  classes: none
   families: [basil]
   fodmap: low
   cup: 24 g
   perishable: true
 
 - name: fresh mint
+  id: fresh-mint
+  otherNames: [spearmint, garden mint]
   short: [mint, herbs]
   aisle: Produce
+  classes: none
   families: [mint]
   fodmap: low
   cup: 30 g
   perishable: true
 
 - name: fresh dill
+  id: fresh-dill
+  otherNames: [dill weed]
   short: [dill, herbs]
   aisle: Produce
+  classes: none
   families: [dill]
   fodmap: low
   cup: 40 g
   perishable: true
 
 - name: chives
+  id: chives
   spellings: [fresh chives]
   short: [herbs]
   aisle: Produce
+  classes: none
   families: [chives, onion]
   fodmap: low
   cup: 48 g
   perishable: true
 
 - name: fresh thyme
+  id: fresh-thyme
   short: [thyme, herbs]
   aisle: Produce
+  classes: none
   families: [thyme]
   fodmap: low
   cup: 38 g
   perishable: true
 
 - name: fresh rosemary
+  id: fresh-rosemary
   short: [rosemary, herbs]
   aisle: Produce
+  classes: none
   families: [rosemary]
   fodmap: low
   cup: 27 g
   perishable: true
 
 - name: fresh sage
+  id: fresh-sage
   short: [sage, sage leaves, herbs]
   aisle: Produce
+  classes: none
   families: [sage]
   fodmap: low
   cup: 32 g
   perishable: true
 
 - name: fresh sage leaf
+  id: fresh-sage-leaf
   plural: fresh sage leaves
   short: [sage, sage leaves, herbs]
   aisle: Produce
+  classes: none
   families: [sage]
   fodmap: low
   cup: 32 g
   perishable: true
 
 - name: fresh oregano
+  id: fresh-oregano
   short: [oregano, herbs]
   aisle: Produce
+  classes: none
   families: [oregano]
   fodmap: low
   cup: 40 g
   perishable: true
 
 - name: fresh tarragon
+  id: fresh-tarragon
   short: [tarragon, herbs]
   aisle: Produce
+  classes: none
   families: [tarragon]
   fodmap: low
   cup: 40 g
   perishable: true
 
 - name: makrut lime leaf
+  id: makrut-lime-leaf
   plural: makrut lime leaves
   spellings: [lime leaf]
+  otherNames: [kaffir lime leaf, Thai lime leaf]
   aisle: Produce
+  classes: none
   families: [citrus, lime]
   fodmap: low
   cup: 24 g
   perishable: true
 
 - name: bay leaf
+  id: bay-leaf
   plural: bay leaves
   spellings: [dried bay leaf]
+  otherNames: [laurel leaf]
   short: [bay]
   aisle: Spices
+  classes: none
+  families: [bay]
   fodmap: low
   cup: 29 g
 
 - name: dried thyme
+  id: dried-thyme
   short: [thyme, herbs]
   aisle: Spices
+  classes: none
   families: [thyme]
   fodmap: low
   cup: 43 g
 
 - name: dried oregano
+  id: dried-oregano
   short: [oregano, herbs]
   aisle: Spices
+  classes: none
   families: [oregano]
   fodmap: low
   cup: 48 g
 
 - name: dried rosemary
+  id: dried-rosemary
   short: [rosemary, herbs]
   aisle: Spices
+  classes: none
   families: [rosemary]
   fodmap: low
   cup: 53 g
 
 - name: dried sage
+  id: dried-sage
   spellings: [rubbed sage]
   short: [sage, herbs]
   aisle: Spices
+  classes: none
   families: [sage]
   fodmap: low
   cup: 32 g
 
 - name: dried dill
+  id: dried-dill
+  otherNames: [dill weed]
   short: [dill, herbs]
   aisle: Spices
+  classes: none
   families: [dill]
   fodmap: low
   cup: 50 g
 
 - name: dried basil
+  id: dried-basil
   short: [basil, herbs]
   aisle: Spices
+  classes: none
   families: [basil]
   fodmap: low
   cup: 34 g
 
 - name: dried mint
+  id: dried-mint
   short: [mint, herbs]
   aisle: Spices
+  classes: none
   families: [mint]
   fodmap: low
   cup: 26 g
 
 - name: dried marjoram
+  id: dried-marjoram
   short: [marjoram, herbs]
   aisle: Spices
+  classes: none
   families: [oregano]
   fodmap: low
   cup: 27 g

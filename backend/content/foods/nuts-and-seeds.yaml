@@ -1,4 +1,5 @@
 - name: almonds
+  id: almonds
   plural: almonds
   spellings: [whole almonds, raw almonds]
   short: [nuts]
@@ -10,6 +11,8 @@
   each: 1.2 g
 
 - name: sliced almonds
+  id: sliced-almonds
+  otherNames: [flaked almonds]
   short: [almonds, nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -18,6 +21,7 @@
   cup: 92 g
 
 - name: slivered almonds
+  id: slivered-almonds
   short: [almonds, nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -26,6 +30,8 @@
   cup: 108 g
 
 - name: pecans
+  id: pecans
+  otherNames: [pecan nuts]
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -34,6 +40,8 @@
   cup: 109 g
 
 - name: pecan halves
+  id: pecan-halves
+  otherNames: [pecan nuts]
   short: [pecans, nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -43,6 +51,7 @@
   each: 1.5 g
 
 - name: walnuts
+  id: walnuts
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -51,6 +60,7 @@
   cup: 117 g
 
 - name: walnut halves
+  id: walnut-halves
   short: [walnuts, nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -60,7 +70,9 @@
   each: 2 g
 
 - name: cashews
+  id: cashews
   spellings: [raw cashews]
+  otherNames: [cashew nuts]
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -70,7 +82,9 @@
   buy: Raw and unsalted
 
 - name: pistachios
+  id: pistachios
   spellings: [shelled pistachios]
+  otherNames: [pistachio nuts]
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -80,6 +94,8 @@
   buy: Shelled and unsalted
 
 - name: hazelnuts
+  id: hazelnuts
+  otherNames: [filberts, cobnuts]
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -88,6 +104,7 @@
   cup: 135 g
 
 - name: macadamia nuts
+  id: macadamia-nuts
   spellings: [macadamias]
   short: [nuts]
   aisle: Nuts & Seeds
@@ -97,6 +114,8 @@
   cup: 134 g
 
 - name: pine nuts
+  id: pine-nuts
+  otherNames: [pine kernels, pignoli]
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -105,6 +124,8 @@
   cup: 135 g
 
 - name: almond butter
+  id: almond-butter
+  otherNames: [nut butter]
   aisle: Nuts & Seeds
   classes: [nut]
   families: [almonds]
@@ -113,6 +134,8 @@
   buy: Only almonds and salt
 
 - name: cashew butter
+  id: cashew-butter
+  otherNames: [nut butter]
   aisle: Nuts & Seeds
   classes: [nut]
   families: [cashews]
@@ -121,15 +144,20 @@
   buy: Only cashews and salt
 
 - name: sunflower seed butter
+  id: sunflower-seed-butter
   spellings: [sunflower butter]
+  otherNames: [seed butter, sunbutter]
   short: [seed butter]
   aisle: Nuts & Seeds
+  classes: none
   families: [sunflower seeds]
   fodmap: 6 g
   cup: 256 g
   buy: Unsweetened; for a nut allergy, labeled nut-free
 
 - name: tahini
+  id: tahini
+  otherNames: [sesame paste, tahina]
   aisle: Nuts & Seeds
   classes: [sesame]
   families: [sesame]
@@ -138,6 +166,7 @@
   buy: Only sesame seeds
 
 - name: sesame seeds
+  id: sesame-seeds
   spellings: [white sesame seeds]
   short: [sesame, seeds]
   aisle: Nuts & Seeds
@@ -147,6 +176,7 @@
   cup: 144 g
 
 - name: toasted sesame seeds
+  id: toasted-sesame-seeds
   short: [sesame, sesame seeds, seeds]
   aisle: Nuts & Seeds
   classes: [sesame]
@@ -155,6 +185,7 @@
   cup: 144 g
 
 - name: black sesame seeds
+  id: black-sesame-seeds
   short: [sesame, sesame seeds, seeds]
   aisle: Nuts & Seeds
   classes: [sesame]
@@ -163,57 +194,75 @@
   cup: 144 g
 
 - name: sunflower seeds
+  id: sunflower-seeds
+  otherNames: [sunflower kernels]
   short: [seeds]
   aisle: Nuts & Seeds
+  classes: none
   families: [sunflower seeds]
   fodmap: 6 g
   cup: 140 g
   buy: Hulled; for a nut allergy, labeled nut-free
 
 - name: pumpkin seeds
+  id: pumpkin-seeds
   spellings: [pepitas]
   short: [seeds]
   aisle: Nuts & Seeds
-  families: [pumpkin, squash]
+  classes: none
+  families: [pumpkin, squash, pumpkin seeds]
   fodmap: 23 g
   cup: 129 g
   buy: Hulled; for a nut allergy, labeled nut-free
 
 - name: chia seeds
+  id: chia-seeds
   spellings: [chia]
   short: [seeds]
   aisle: Nuts & Seeds
+  classes: none
   families: [chia seeds]
   fodmap: 24 g
   cup: 165 g
 
 - name: ground flaxseed
+  id: ground-flaxseed
   spellings: [flaxseed meal, ground flax]
+  otherNames: [linseed, ground linseed, linseed meal, flax meal]
   short: [flax, flaxseed]
   aisle: Nuts & Seeds
+  classes: none
   families: [flax]
   fodmap: 15 g
   cup: 112 g
 
 - name: flaxseeds
+  id: flaxseeds
   spellings: [whole flaxseeds, flax seeds]
+  otherNames: [linseeds]
   short: [flax, seeds]
   aisle: Nuts & Seeds
+  classes: none
   families: [flax]
   fodmap: 15 g
   cup: 168 g
 
 - name: hemp hearts
+  id: hemp-hearts
   spellings: [hemp seeds]
+  otherNames: [hulled hemp seeds]
   short: [hemp, seeds]
   aisle: Nuts & Seeds
+  classes: none
   families: [hemp]
   fodmap: 20 g
   cup: 160 g
 
 - name: poppy seeds
+  id: poppy-seeds
   short: [seeds]
   aisle: Nuts & Seeds
+  classes: none
   families: [poppy seeds]
   fodmap: 24 g
   cup: 140 g

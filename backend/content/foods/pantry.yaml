@@ -1,5 +1,7 @@
 - name: coconut milk
+  id: coconut-milk
   spellings: [full-fat coconut milk, canned coconut milk]
+  otherNames: [tinned coconut milk]
   aisle: Canned & Jarred
   classes: [coconut]
   families: [coconut]
@@ -10,6 +12,7 @@
   buy: Full-fat, with no guar gum; a can holds 1¾ cups
 
 - name: coconut cream
+  id: coconut-cream
   aisle: Canned & Jarred
   classes: [coconut]
   families: [coconut]
@@ -20,6 +23,7 @@
   buy: Unsweetened, with no guar gum
 
 - name: coconut water
+  id: coconut-water
   aisle: Canned & Jarred
   classes: [coconut]
   families: [coconut]
@@ -30,6 +34,7 @@
   buy: Unsweetened
 
 - name: almond milk
+  id: almond-milk
   spellings: [unsweetened almond milk]
   aisle: Canned & Jarred
   classes: [nut]
@@ -41,10 +46,14 @@
   buy: Unsweetened, with no gums or soy lecithin
 
 - name: chicken bone broth
+  id: chicken-bone-broth
   spellings: [chicken broth, chicken stock]
+  otherNames: [stock]
   short: [broth, stock]
   aisle: Canned & Jarred
-  families: [carrot, celery, chicken, garlic, onion]
+  classes: [celery]
+  families: [chicken]
+  hides: [carrot, celery, garlic, onion]
   fodmap: high
   cup: 240 g
   liquid: true
@@ -52,10 +61,14 @@
   buy: No sugar, wheat, yeast extract or tomato
 
 - name: onion-free chicken broth
+  id: onion-free-chicken-broth
   spellings: [low-FODMAP chicken broth, plain chicken broth]
+  otherNames: [stock, chicken stock]
   short: [broth, stock, chicken broth]
   aisle: Canned & Jarred
-  families: [carrot, chicken]
+  classes: none
+  families: [chicken]
+  hides: [carrot]
   fodmap: low
   cup: 240 g
   liquid: true
@@ -63,10 +76,14 @@
   buy: No onion, garlic, celery, sugar or tomato; homemade is surest
 
 - name: beef bone broth
+  id: beef-bone-broth
   spellings: [beef broth, beef stock]
+  otherNames: [stock]
   short: [broth, stock]
   aisle: Canned & Jarred
-  families: [beef, carrot, celery, garlic, onion]
+  classes: [celery]
+  families: [beef]
+  hides: [carrot, celery, garlic, onion]
   fodmap: high
   cup: 240 g
   liquid: true
@@ -74,11 +91,13 @@
   buy: No sugar, wheat, yeast extract or tomato
 
 - name: vegetable broth
+  id: vegetable-broth
   spellings: [vegetable stock]
+  otherNames: [stock, veggie stock]
   short: [broth, stock]
   aisle: Canned & Jarred
-  classes: [nightshade]
-  families: [carrot, celery, garlic, mushroom, onion, tomato]
+  classes: [nightshade, celery]
+  hides: [carrot, celery, garlic, mushroom, onion, tomato]
   fodmap: high
   cup: 240 g
   liquid: true
@@ -86,11 +105,13 @@
   buy: No sugar, soy or yeast extract
 
 - name: fish stock
+  id: fish-stock
   spellings: [fish broth]
   short: [broth, stock]
   aisle: Canned & Jarred
-  classes: [fish]
-  families: [carrot, celery, fish, garlic, onion]
+  classes: [fish, celery]
+  families: [fish]
+  hides: [carrot, celery, garlic, onion]
   fodmap: high
   cup: 240 g
   liquid: true
@@ -98,7 +119,9 @@
   buy: No shellfish, sugar, wheat or tomato
 
 - name: crushed tomatoes
+  id: crushed-tomatoes
   spellings: [canned crushed tomatoes]
+  otherNames: [canned tomatoes, tinned tomatoes, chopped tomatoes]
   short: [tomatoes]
   aisle: Canned & Jarred
   classes: [nightshade]
@@ -108,7 +131,9 @@
   buy: Only tomatoes and salt
 
 - name: canned whole tomatoes
+  id: canned-whole-tomatoes
   spellings: [whole peeled tomatoes, canned tomatoes]
+  otherNames: [tinned tomatoes, tinned plum tomatoes]
   short: [tomatoes]
   aisle: Canned & Jarred
   classes: [nightshade]
@@ -118,6 +143,8 @@
   buy: Only tomatoes and salt
 
 - name: canned diced tomatoes
+  id: canned-diced-tomatoes
+  otherNames: [tinned tomatoes, chopped tomatoes]
   short: [tomatoes]
   aisle: Canned & Jarred
   classes: [nightshade]
@@ -127,7 +154,9 @@
   buy: Only tomatoes and salt
 
 - name: tomato purée
+  id: tomato-puree
   spellings: [passata]
+  otherNames: [sieved tomatoes, strained tomatoes]
   short: [tomatoes, purée]
   aisle: Canned & Jarred
   classes: [nightshade]
@@ -137,6 +166,8 @@
   buy: Smooth and pourable, not paste; only tomatoes and salt
 
 - name: tomato paste
+  id: tomato-paste
+  otherNames: [tomato purée, tomato concentrate]
   short: [paste]
   aisle: Canned & Jarred
   classes: [nightshade]
@@ -147,6 +178,7 @@
   buy: Only tomatoes and salt
 
 - name: sun-dried tomato
+  id: sun-dried-tomato
   plural: sun-dried tomatoes
   short: [tomatoes]
   aisle: Canned & Jarred
@@ -158,7 +190,9 @@
   buy: Dry, or in olive oil
 
 - name: roasted red pepper
+  id: roasted-red-pepper
   plural: roasted red peppers
+  otherNames: [roasted capsicum, capsicum, pimiento]
   short: [pepper, red pepper]
   aisle: Canned & Jarred
   classes: [nightshade]
@@ -170,17 +204,23 @@
   buy: No sugar or white vinegar
 
 - name: pumpkin purée
+  id: pumpkin-puree
   spellings: [canned pumpkin]
+  otherNames: [tinned pumpkin, mashed pumpkin]
   short: [pumpkin, purée]
   aisle: Canned & Jarred
+  classes: none
   families: [pumpkin, squash]
   fodmap: 75 g
   cup: 245 g
   buy: Plain pumpkin, not pie filling
 
 - name: applesauce
+  id: applesauce
   spellings: [unsweetened applesauce]
+  otherNames: [apple sauce, apple purée]
   aisle: Canned & Jarred
+  classes: none
   families: [apple]
   fodmap: high
   cup: 244 g
@@ -188,9 +228,11 @@
   buy: Unsweetened
 
 - name: apple juice
+  id: apple-juice
   spellings: [apple cider]
   short: [juice, cider]
   aisle: Canned & Jarred
+  classes: none
   families: [apple]
   fodmap: high
   cup: 248 g
@@ -199,59 +241,76 @@
   buy: Unsweetened
 
 - name: Dijon mustard
+  id: dijon-mustard
   spellings: [mustard]
+  otherNames: [French mustard]
   short: [Dijon]
   aisle: Canned & Jarred
   classes: [mustard]
-  families: [mustard, vinegar]
+  families: [mustard]
+  hides: [vinegar]
   fodmap: 23 g
   cup: 250 g
   buy: No sugar, wheat, white vinegar, garlic or paprika
 
 - name: coarse mustard
+  id: coarse-mustard
   spellings: [stone-ground mustard, whole-grain mustard]
+  otherNames: [wholegrain mustard, seeded mustard]
   short: [mustard]
   aisle: Canned & Jarred
   classes: [mustard]
-  families: [mustard, vinegar]
+  families: [mustard]
+  hides: [vinegar]
   fodmap: 23 g
   cup: 250 g
   buy: No sugar, wheat, white vinegar, garlic or paprika
 
 - name: homemade mayonnaise
+  id: homemade-mayonnaise
   spellings: [avocado oil mayonnaise]
+  otherNames: [mayo]
   short: [mayonnaise]
   aisle: Canned & Jarred
-  classes: [egg]
-  families: [avocado, citrus, egg, lemon, mustard, vinegar]
+  classes: [egg, mustard]
+  hides: [avocado, citrus, egg, lemon, mustard, vinegar]
   fodmap: low
   cup: 220 g
   perishable: true
+  recipe: avocado-oil-mayonnaise
   buy: "Make our Avocado Oil Mayonnaise: most jars hold soy or sugar"
   caution: Homemade mayonnaise holds raw egg, so make it with pasteurized eggs.
 
 - name: capers
+  id: capers
   aisle: Canned & Jarred
+  classes: none
   families: [capers]
   fodmap: low
   cup: 138 g
   buy: In salt or plain brine
 
 - name: Kalamata olive
+  id: kalamata-olive
   plural: Kalamata olives
   spellings: [black olive]
   short: [olive]
   aisle: Canned & Jarred
-  families: [olive, vinegar]
+  classes: none
+  families: [olive]
+  hides: [vinegar]
   fodmap: 60 g
   cup: 135 g
   each: 4 g
   buy: Not marinated with garlic or chili
 
 - name: Niçoise olive
+  id: nicoise-olive
   plural: Niçoise olives
+  otherNames: [black olive]
   short: [olive]
   aisle: Canned & Jarred
+  classes: none
   families: [olive]
   fodmap: 60 g
   cup: 135 g
@@ -259,9 +318,11 @@
   buy: Not marinated with garlic or chili
 
 - name: green olive
+  id: green-olive
   plural: green olives
   short: [olive]
   aisle: Canned & Jarred
+  classes: none
   families: [olive]
   fodmap: 60 g
   cup: 135 g
@@ -269,77 +330,104 @@
   buy: Unstuffed, in plain brine
 
 - name: sauerkraut
+  id: sauerkraut
+  otherNames: [kraut, fermented cabbage]
   short: [kraut]
   aisle: Canned & Jarred
+  classes: none
   families: [cabbage]
   fodmap: 20 g
   cup: 142 g
   buy: "From the fridge case: only cabbage and salt"
 
 - name: dill pickle
+  id: dill-pickle
   plural: dill pickles
+  otherNames: [gherkin, pickled cucumber]
   short: [pickle]
   aisle: Canned & Jarred
-  families: [cucumber, dill, garlic, mustard]
+  classes: [mustard]
+  families: [cucumber, dill]
+  hides: [garlic, mustard]
   fodmap: high
   cup: 155 g
   each: 65 g
   buy: Fermented in brine, with no sugar, vinegar or chili
 
 - name: artichoke hearts
+  id: artichoke-hearts
+  otherNames: [globe artichokes]
   short: [artichoke]
   aisle: Canned & Jarred
+  classes: none
   families: [artichoke]
   fodmap: high
   cup: 168 g
   buy: In water, not marinated
 
 - name: water chestnuts
+  id: water-chestnuts
   aisle: Canned & Jarred
+  classes: none
+  families: [water chestnuts]
   fodmap: 75 g
   cup: 140 g
 
 - name: bamboo shoots
+  id: bamboo-shoots
   aisle: Canned & Jarred
+  classes: none
+  families: [bamboo]
   fodmap: 75 g
   cup: 131 g
 
 - name: apple cider vinegar
+  id: apple-cider-vinegar
   spellings: [cider vinegar]
+  otherNames: [ACV]
   short: [vinegar]
   aisle: Oils & Vinegars
+  classes: none
   families: [apple, vinegar]
   fodmap: 42 g
   cup: 239 g
   liquid: true
 
 - name: red wine vinegar
+  id: red-wine-vinegar
   short: [vinegar]
   aisle: Oils & Vinegars
+  classes: none
   families: [grape, vinegar]
   fodmap: 42 g
   cup: 239 g
   liquid: true
 
 - name: white wine vinegar
+  id: white-wine-vinegar
   short: [vinegar]
   aisle: Oils & Vinegars
+  classes: none
   families: [grape, vinegar]
   fodmap: 42 g
   cup: 239 g
   liquid: true
 
 - name: sherry vinegar
+  id: sherry-vinegar
   short: [vinegar]
   aisle: Oils & Vinegars
+  classes: none
   families: [grape, vinegar]
   fodmap: 21 g
   cup: 239 g
   liquid: true
 
 - name: balsamic vinegar
+  id: balsamic-vinegar
   short: [vinegar, balsamic]
   aisle: Oils & Vinegars
+  classes: none
   families: [grape, vinegar]
   fodmap: 21 g
   cup: 255 g
@@ -347,6 +435,8 @@
   buy: No caramel or added sugar
 
 - name: coconut aminos
+  id: coconut-aminos
+  otherNames: [coconut amino sauce]
   short: [aminos]
   aisle: Oils & Vinegars
   classes: [sweetener, coconut]
@@ -357,16 +447,22 @@
   buy: Only coconut sap and salt
 
 - name: dried porcini
+  id: dried-porcini
   spellings: [dried porcini mushrooms, dried mushrooms]
+  otherNames: [ceps, mushrooms]
   short: [porcini, mushrooms]
   aisle: Other
+  classes: none
   families: [mushroom]
   fodmap: high
   cup: 30 g
 
 - name: nori
+  id: nori
+  otherNames: [seaweed, laver]
   short: [seaweed]
   aisle: Other
+  classes: none
   families: [seaweed]
   fodmap: low
   cup: 20 g
@@ -374,39 +470,52 @@
   buy: Plain, with no oil or seasoning
 
 - name: nutritional yeast
+  id: nutritional-yeast
+  otherNames: [nooch, yeast flakes, savoury yeast flakes]
   short: [yeast]
   aisle: Other
+  classes: none
   families: [yeast]
   fodmap: 16 g
   cup: 60 g
 
 - name: dried hibiscus
+  id: dried-hibiscus
   spellings: [dried hibiscus flowers, hibiscus flowers]
+  otherNames: [flor de Jamaica, rosella]
   short: [hibiscus, flowers]
   aisle: Other
+  classes: none
   families: [hibiscus]
   fodmap: high
   cup: 40 g
   buy: Also sold as flor de Jamaica
 
 - name: water
+  id: water
   spellings: [filtered water]
   aisle: Other
+  classes: none
   fodmap: low
   cup: 237 g
   liquid: true
   neverBought: true
 
 - name: ice
+  id: ice
   spellings: [ice cubes]
   aisle: Other
+  classes: none
   fodmap: low
   cup: 140 g
   neverBought: true
 
 - name: sparkling water
+  id: sparkling-water
+  otherNames: [soda water, fizzy water, seltzer, club soda]
   short: [water]
   aisle: Other
+  classes: none
   fodmap: low
   cup: 237 g
   liquid: true

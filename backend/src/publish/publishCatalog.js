@@ -3,6 +3,7 @@ import { packCatalog } from "@arrowroot/recipe-rules/packing";
 import { MAX_DOWNLOAD_BYTES, MAX_STORED_BYTES } from "@arrowroot/recipe-rules/storageLimit";
 import { DEFAULT_CONTENT_DIR, DEFAULT_PUBLISHED_DIR } from "../folders.js";
 import { refuseIfAny } from "./ContentError.js";
+import { publishedFoods, renamingProblems } from "./foods/publishedFoods.js";
 import { hashOf } from "./hashOf.js";
 import { authorPage } from "./output/authorPage.js";
 import { authorPicture } from "./output/authorPicture.js";
@@ -78,6 +79,7 @@ export async function publishCatalog({
   const folder = await openPublishedFolder(outDir);
   try {
     const current = await folder.readCurrent();
+    refuseIfAny(renamingProblems(content.foods, current?.catalog.foods));
     const publishedAt = now.toISOString();
     const addresses = await publishPictures(pictures, folder, onProgress);
     const previousRecipes = current?.catalog.recipes ?? [];
@@ -86,6 +88,7 @@ export async function publishCatalog({
       recipes,
       authors: await Promise.all(authors.map((author) => publishAuthor(author, recipes, folder))),
       resources: resources.map(publishedResource),
+      foods: publishedFoods(content.foods),
     };
     if (current && isSame(current.catalog, catalog)) {
       return { manifest: current.manifest, isNewVersion: false, changes: [], notices };

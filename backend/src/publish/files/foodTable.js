@@ -1,84 +1,34 @@
-import {
-  allergensInName,
-  findBannedFoods,
-  isButterOrGhee,
-} from "@arrowroot/recipe-rules/dietRules";
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
-import { AISLES, ALLERGENS } from "@arrowroot/recipe-rules/vocabulary";
 import path from "node:path";
-import * as v from "valibot";
+import { checkFood } from "../foods/checkFood.js";
+import { withAllFamilies } from "../foods/families.js";
+import { completeEntry, FOOD_FIELDS } from "../foods/foodEntry.js";
 import { createFoodFinder, groupByPhrase } from "../prose/foodWords.js";
-import { oneOf, readEntries, setOf, text, textLike, yesOrNo } from "./fields.js";
+import { readEntries } from "./fields.js";
 import { nearestTo } from "./suggest.js";
 import { isYaml, listFiles } from "./sourceFiles.js";
 
 const EITHER = new Intl.ListFormat("en", { type: "disjunction" });
 
-// Two decimals at most, because "1.200 g" is over a kilogram to some readers.
-const GRAMS = String.raw`(?=.*[1-9])\d+(\.\d\d?)? ?(g|grams?)`;
+const whereIs = ({ name, place }) => `${name} (in ${path.basename(place.file)})`;
 
-const weight = v.pipe(
-  textLike(new RegExp(`^${GRAMS}$`, "i"), "a weight such as 160 g"),
-  v.transform(parseFloat),
-);
-
-/** The grams a serving may hold and stay low-FODMAP. */
-const fodmapCap = v.pipe(
-  textLike(new RegExp(`^(high|low|${GRAMS})$`, "i"), "high, low or a cap such as 45 g"),
-  v.transform((typed) => ({ high: 0, low: Infinity })[typed.toLowerCase()] ?? parseFloat(typed)),
-);
-
-const FOOD_FIELDS = {
-  name: text,
-  plural: v.optional(text),
-  spellings: v.optional(setOf(text)),
-  short: v.optional(setOf(text)),
-  aisle: oneOf(AISLES),
-  classes: v.optional(setOf(oneOf([...ALLERGENS, "nightshade", "sweetener"]))),
-  families: v.optional(setOf(v.pipe(text, v.toLowerCase()))),
-  fodmap: fodmapCap,
-  cup: v.optional(weight),
-  liquid: v.optional(yesOrNo),
-  each: v.optional(weight),
-  whole: v.optional(yesOrNo),
-  perishable: v.optional(yesOrNo),
-  neverBought: v.optional(yesOrNo),
-  buy: v.optional(text),
-  caution: v.optional(text),
-};
-
-function withNames({ spellings = [], short = [], classes = [], families = [], ...food }) {
-  const names = [food.name, food.plural, ...spellings].filter(Boolean);
-  // Where coconut milk is listed, "the milk" is no banned food.
-  const ending = findBannedFoods(food.name.split(" ").at(-1)).map(({ phrase }) => phrase);
-  return { ...food, names, short: [...new Set([...short, ...ending])], classes, families };
-}
-
-function checkDiet(food) {
-  const { name, names, classes, place } = food;
-  for (const banned of names.filter((each) => findBannedFoods(each).length > 0)) {
-    place.report(`'${banned}' names a food that the diet leaves out. Remove or rename it.`);
-  }
-  for (const allergen of allergensInName(name).filter((each) => !classes.includes(each))) {
-    place.report(`By its name, ${name} belongs to the class ${allergen}. Add it to 'classes'.`);
-  }
-  if (classes.includes("dairy") && !isButterOrGhee(name)) {
-    place.report(`The only dairy allowed is butter or ghee. Remove ${name}.`);
-  }
-}
-
-function indexByName(foods) {
+/** The foods by each of their names and by id. Of two that claim one, the later is reported. */
+function indexFoods(foods) {
   const byKey = new Map();
+  const byId = new Map();
   for (const food of foods) {
-    for (const name of food.names) {
-      const owner = byKey.get(phraseKey(name)) ?? food;
-      byKey.set(phraseKey(name), owner);
-      if (owner === food) continue;
-      const where = path.basename(owner.place.file);
-      food.place.report(`'${name}' already means ${owner.name} (in ${where}). Keep one of them.`);
+    const taken = food.names.find((name) => byKey.has(phraseKey(name)));
+    if (taken) {
+      const owner = whereIs(byKey.get(phraseKey(taken)));
+      food.place.report(`'${taken}' already means ${owner}. Keep one of them.`);
+    } else if (byId.has(food.id)) {
+      const owner = whereIs(byId.get(food.id));
+      food.place.report(`The id '${food.id}' belongs to ${owner}. Give the newer food another.`);
     }
+    for (const key of food.names.map(phraseKey)) byKey.set(key, byKey.get(key) ?? food);
+    byId.set(food.id, byId.get(food.id) ?? food);
   }
-  return byKey;
+  return { byKey, byId };
 }
 
 /** Every file of the folder as one table, or null if part of it cannot be read. */
@@ -88,10 +38,11 @@ export function readFoodTable(folder, problems) {
     .flatMap((file) => readEntries(file, FOOD_FIELDS, problems));
   if (entries.length === 0) problems.push({ file: folder, message: "There are no foods here." });
   if (entries.length === 0 || entries.includes(null)) return null;
-  const foods = entries.filter((food) => food.name).map(withNames);
-  foods.forEach(checkDiet);
+  const foods = withAllFamilies(entries.filter((food) => food.name).map(completeEntry));
+  foods.forEach(checkFood);
 
-  const byKey = indexByName(foods);
+  const { byKey, byId } = indexFoods(foods);
+  const withId = (id) => byId.get(id);
   const named = (name) => byKey.get(phraseKey(name));
   const byShortName = groupByPhrase(foods, ({ short }) => short);
   const shortFor = (words) => byShortName.get(phraseKey(words))?.[1] ?? [];
@@ -112,5 +63,5 @@ export function readFoodTable(folder, problems) {
       : "Add it to the food table.";
   }
 
-  return { all: foods, named, findIn, shortFor, nearest, fixFor };
+  return { all: foods, named, withId, findIn, shortFor, nearest, fixFor };
 }

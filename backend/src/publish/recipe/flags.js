@@ -33,6 +33,14 @@ export function obstaclesToFlags(lines, { serves, withhold = {} }) {
   );
 }
 
+/** For each flag that a recipe lacks, the ids of the foods to blame. A withheld flag may have none. */
+export const flagCausesOf = (obstacles) =>
+  Object.fromEntries(
+    Object.entries(obstacles)
+      .filter(([, found]) => found.length > 0)
+      .map(([flag, found]) => [flag, found.flatMap(({ food }) => food?.id ?? [])]),
+  );
+
 export const allergensOf = (lines) =>
   ALLERGENS.filter((allergen) => lines.some(({ food }) => food.classes.includes(allergen)));
 

@@ -1,4 +1,3 @@
-import { idFrom } from "../files/fields.js";
 import { purposeOf } from "../prose/listedFoods.js";
 import { bothWordings } from "../prose/metricWording.js";
 import { allergensOf } from "./flags.js";
@@ -18,16 +17,17 @@ export function readLines(typedLines, foods, place) {
         `This is a second line of ${line.food.name}. List it once with the note 'divided', or give each line a note such as 'for the glaze'.`,
       );
     }
-    return { ...line, id: idFrom(line.food.name) + (position > 0 ? `-${position + 1}` : "") };
+    return { ...line, id: line.food.id + (position > 0 ? `-${position + 1}` : "") };
   });
 }
 
 const leavesNoneOver = ({ qty, unit }) => ["bunch", "head"].includes(unit) && Number.isInteger(qty);
 
-function measuredFood(line) {
-  const { name, plural, aisle, buy, families, perishable, neverBought } = line.food;
+export function measuredFood(line) {
+  const { id, name, plural, aisle, buy, families, perishable, neverBought } = line.food;
   const allergens = allergensOf([line]);
   return {
+    foodId: id,
     name,
     ...amountOf(line),
     aisle,

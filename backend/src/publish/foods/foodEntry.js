@@ -1,0 +1,80 @@
+// One entry of the food table: its fields, and what follows from them.
+import { findBannedFoods } from "@arrowroot/recipe-rules/dietRules";
+import { foodIdOf } from "@arrowroot/recipe-rules/foodId";
+import { AISLES, ALLERGENS } from "@arrowroot/recipe-rules/vocabulary";
+import * as v from "valibot";
+import { identifier, oneOf, setOf, text, textLike, yesOrNo } from "../files/fields.js";
+
+/**
+ * @typedef {object} TableFood An entry's fields (see docs/food-table.md), of which these are filled in:
+ * @property {string} id Outlasts a rename, so households' records point to it.
+ * @property {boolean} isIdWritten False when the id only follows from the name.
+ * @property {string[]} names What an ingredient line may call it: name, plural and spellings.
+ * @property {string[]} classes Its allergens, and "nightshade" or "sweetener".
+ * @property {string[]} families All that a household may avoid it as, hidden and wider ones too.
+ * @property {string[]} hides Those of its families that are only inside it.
+ * @property {number} fodmap The grams that a serving may hold: 0 if high, Infinity if low.
+ */
+
+const NO_CLASS = "none";
+
+// Two decimals at most, because "1.200 g" is over a kilogram to some readers.
+const GRAMS = String.raw`(?=.*[1-9])\d+(\.\d\d?)? ?(g|grams?)`;
+
+const weight = v.pipe(
+  textLike(new RegExp(`^${GRAMS}$`, "i"), "a weight such as 160 g"),
+  v.transform(parseFloat),
+);
+
+const fodmapCap = v.pipe(
+  textLike(new RegExp(`^(high|low|${GRAMS})$`, "i"), "high, low or a cap such as 45 g"),
+  v.transform((typed) => ({ high: 0, low: Infinity })[typed.toLowerCase()] ?? parseFloat(typed)),
+);
+
+const familyNames = setOf(v.pipe(text, v.toLowerCase()));
+
+export const FOOD_CLASSES = [...ALLERGENS, "nightshade", "sweetener"];
+
+export const FOOD_FIELDS = {
+  name: text,
+  id: v.optional(identifier),
+  plural: v.optional(text),
+  spellings: v.optional(setOf(text)),
+  otherNames: v.optional(setOf(text)),
+  short: v.optional(setOf(text)),
+  aisle: oneOf(AISLES),
+  // Required, but by checkFood, which can say what to write.
+  classes: v.optional(setOf(oneOf([...FOOD_CLASSES, NO_CLASS]))),
+  families: v.optional(familyNames),
+  hides: v.optional(familyNames),
+  fodmap: fodmapCap,
+  cup: v.optional(weight),
+  liquid: v.optional(yesOrNo),
+  each: v.optional(weight),
+  whole: v.optional(yesOrNo),
+  perishable: v.optional(yesOrNo),
+  neverBought: v.optional(yesOrNo),
+  recipe: v.optional(identifier),
+  buy: v.optional(text),
+  caution: v.optional(text),
+};
+
+/** The entry with nothing left undefined that has a default. Its families are still as typed. */
+export function completeEntry(entry) {
+  const { spellings = [], otherNames = [], short = [], classes = [], ...food } = entry;
+  // Where coconut milk is listed, "the milk" is no banned food.
+  const ending = findBannedFoods(food.name.split(" ").at(-1)).map(({ phrase }) => phrase);
+  return {
+    ...food,
+    id: food.id ?? foodIdOf(food.name),
+    isIdWritten: food.id !== undefined,
+    names: [food.name, food.plural, ...spellings].filter(Boolean),
+    otherNames,
+    short: [...new Set([...short, ...ending])],
+    classes: classes.filter((each) => each !== NO_CLASS),
+    // A field that was refused is absent from the entry, and has had its message.
+    omitsClasses: "classes" in entry && entry.classes === undefined,
+    families: food.families ?? [],
+    hides: food.hides ?? [],
+  };
+}

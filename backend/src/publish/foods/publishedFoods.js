@@ -1,0 +1,51 @@
+// The food table as the catalog holds it.
+import { phraseKey } from "@arrowroot/recipe-rules/phrases";
+import { ALLERGENS } from "@arrowroot/recipe-rules/vocabulary";
+
+const isFilled = ([, value]) => Boolean(value) && value.length !== 0;
+
+function otherNamesOf({ name, names, otherNames }) {
+  const byKey = new Map([...names, ...otherNames].map((each) => [phraseKey(each), each]));
+  byKey.delete(phraseKey(name));
+  return [...byKey.values()];
+}
+
+function publishedFood(food) {
+  const fields = {
+    id: food.id,
+    name: food.name,
+    plural: food.plural,
+    otherNames: otherNamesOf(food),
+    aisle: food.aisle,
+    families: food.families,
+    allergens: ALLERGENS.filter((allergen) => food.classes.includes(allergen)),
+    classes: food.classes.filter((each) => !ALLERGENS.includes(each)),
+    hides: food.hides,
+    buyingNote: food.buy,
+    perishable: food.perishable,
+    neverBought: food.neverBought,
+    gramsPerCup: food.cup,
+    gramsEach: food.each,
+  };
+  return Object.fromEntries(Object.entries(fields).filter(isFilled));
+}
+
+/** In order of id, so that moving an entry between files makes no new version. */
+export const publishedFoods = (foods) =>
+  foods.all.map(publishedFood).sort((a, b) => (a.id < b.id ? -1 : 1));
+
+/**
+ * An entry with no written id takes a new one when it is renamed, and households that avoid it
+ * would silently stop doing so. So when a published id goes, each new food must state its own.
+ */
+export function renamingProblems(foods, previousFoods = []) {
+  const gone = previousFoods.filter(({ id }) => !foods.withId(id));
+  if (gone.length === 0) return [];
+  const choices = gone.map(({ id, name }) => `'id: ${id}' if it was ${name}`).join(", ");
+  return foods.all
+    .filter(({ id, isIdWritten }) => !isIdWritten && !previousFoods.some((old) => old.id === id))
+    .map(({ id, name, place }) => ({
+      file: place.file,
+      message: `Is ${name} a renamed food? Add ${choices}, or 'id: ${id}' if it is new.`,
+    }));
+}

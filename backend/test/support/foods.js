@@ -1,0 +1,22 @@
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { stringify } from "yaml";
+import { DEFAULT_CONTENT_DIR } from "../../src/folders.js";
+import { readFoodTable } from "../../src/publish/files/foodTable.js";
+
+export const realFoods = readFoodTable(path.join(DEFAULT_CONTENT_DIR, "foods"), []);
+
+/** The text of a food file. Each entry gains an aisle and a rating if it has none. */
+export const foodsText = (...entries) =>
+  stringify(entries.map((entry) => ({ aisle: "Other", fodmap: "low", ...entry })));
+
+/** Reads a table of only these entries. */
+export function readFoods(...entries) {
+  const folder = mkdtempSync(path.join(tmpdir(), "arrowroot-"));
+  writeFileSync(path.join(folder, "foods.yaml"), foodsText(...entries));
+  const problems = [];
+  const foods = readFoodTable(folder, problems);
+  rmSync(folder, { recursive: true });
+  return { foods, messages: problems.map(({ message }) => message).join("\n") };
+}
