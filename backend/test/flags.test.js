@@ -50,6 +50,15 @@ for (const [ingredients, message] of [
   });
 }
 
+test("each flag that a recipe lacks names the foods behind it", () => {
+  const lines = ["1 onion", "1 tsp honey", "2 carrots", "1 cup walnuts"];
+  assert.deepEqual(readIngredients(lines).recipe.flagCauses, {
+    nut: ["walnuts"],
+    fodmap: ["yellow-onion", "honey"],
+    sweetener: ["honey"],
+  });
+});
+
 test("an editor can withhold a flag, and its reason is shown", () => {
   const withhold = { FODMAP: "They are fermented." };
   const { recipe, obstacles, messages } = readIngredients(["2 carrots"], { withhold });

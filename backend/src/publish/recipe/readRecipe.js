@@ -14,7 +14,7 @@ import * as prose from "../prose/checkProse.js";
 import { createMentionReader } from "../prose/mentions.js";
 import { bothWordings } from "../prose/metricWording.js";
 import { checkAmounts } from "./checkAmounts.js";
-import { allergensOf, obstaclesToFlags, WITHHOLDABLE_FLAGS } from "./flags.js";
+import { allergensOf, flagCausesOf, obstaclesToFlags, WITHHOLDABLE_FLAGS } from "./flags.js";
 import { publishedIngredient, readLines } from "./ingredients.js";
 import { checkServing, servingNoteOf } from "./servingNote.js";
 import { readSteps } from "./steps.js";
@@ -105,6 +105,7 @@ function publishedRecipe(id, typed, { lines, steps, obstacles }) {
     baseServings: typed.serves,
     ...(serving && { servingNote: servingNoteOf(serving) }),
     freeOf: Object.fromEntries(FREE_OF_FLAGS.map((flag) => [flag, obstacles[flag].length === 0])),
+    flagCauses: flagCausesOf(obstacles),
     contains: Object.fromEntries(INTEGRITY_FLAGS.map((flag) => [flag, false])),
     allergens: allergensOf(lines),
     ...(cautions.size > 0 && { cautions: [...cautions] }),
