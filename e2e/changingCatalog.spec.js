@@ -122,7 +122,7 @@ test("a lost swap brings the butter back, and says so", async ({ app, site }) =>
   );
   await expect(app.ingredient(/^4 tbsp butter$/)).toBeVisible();
   await expect(app.swapSwitch).toBeHidden();
-  await app.sees("Contains: dairy, coconut");
+  await app.sees("Contains: dairy, coconut, celery");
 });
 
 test("a note being typed outlives its recipe", async ({ app, page, site }) => {

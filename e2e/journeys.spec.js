@@ -70,10 +70,10 @@ test("one swapped and one unswapped recipe reach the e-mail as chosen", async ({
   await app.open();
   await app.onRecipe(SOUP, async () => {
     await app.sees("Non-dairy swap: 2 tbsp coconut oil");
-    await app.sees("Contains: dairy, coconut");
+    await app.sees("Contains: dairy, coconut, celery");
     await app.swapSwitch.click();
     await expect(app.ingredient(/^2 tbsp coconut oil/)).toBeVisible();
-    await app.sees("Contains: coconut");
+    await app.sees("Contains: coconut, celery");
     await expect(app.steps).toContainText(["coconut oil"]);
     await expect(app.steps.filter({ hasText: /\bbutter\b/ })).toHaveCount(0);
     await app.press("Add to Queue");

@@ -104,7 +104,7 @@
   id: chicken-liver
   plural: chicken livers
   otherNames: [offal]
-  short: [liver]
+  short: [liver, meat]
   aisle: Meat & Seafood
   classes: none
   families: [chicken, organ meat]
@@ -248,7 +248,7 @@
 - name: beef liver
   id: beef-liver
   otherNames: [ox liver, offal]
-  short: [liver]
+  short: [liver, meat]
   aisle: Meat & Seafood
   classes: none
   families: [beef, organ meat]
@@ -258,7 +258,7 @@
   id: calfs-liver
   spellings: [veal liver]
   otherNames: [calves' liver, offal]
-  short: [liver]
+  short: [liver, meat]
   aisle: Meat & Seafood
   classes: none
   families: [beef, organ meat]
