@@ -3,6 +3,7 @@ import { fractionText } from "@arrowroot/recipe-rules/amounts";
 import { countIn, GRAMS_PER_OUNCE, ML_PER_CUP, tidyMetric } from "../recipe/lineAmounts.js";
 import { NUMBER, NUMBER_WORD, numberValue, RANGE_JOINER, roundTo } from "../recipe/numbers.js";
 import { unitNamed } from "../recipe/unitWords.js";
+import { celsius, dialCelsius, fanCelsius, isOvenSetting } from "./temperatures.js";
 
 const BELOW_ZERO = String.raw`(?<![\w¼-¾⅐-⅞]|\d )[-−]\d+`;
 // In "press each one to ½ inch", "one" is a pronoun and starts no range.
@@ -13,14 +14,10 @@ const BY = String.raw`(?: ?[x×] ?|-? by |-by-)`;
 const SERIES = `(?<=between )${FIGURE} and ${FIGURE}|${FIGURE}(?:(?:${BY}|${RANGE_JOINER})${FIGURE}){0,2}`;
 const VESSEL = /^ (\S+ )?(ramekin|jar|glass|cup|mold|mug|dish|bottle|bowl)/i;
 
-// Ovens are set in round steps; a thermometer's reading has to stay exact.
-function celsius(fahrenheit) {
-  const step = fahrenheit >= 225 && fahrenheit % 25 === 0 ? 10 : 1;
-  return roundTo(((fahrenheit - 32) * 5) / 9, step);
-}
-
-const millimeters = (inches) => roundTo(inches * 25.4, inches < 1 ? 1 : 5);
-const centimeters = (inches) => roundTo(inches * 2.54, inches < 4 ? 0.5 : 1);
+// Knife work is judged by eye, and metric cookbooks give ¼ inch as 5 mm and ½ inch as 1 cm.
+const millimeters = (inches) =>
+  inches <= 0.5 ? Math.ceil(inches * 20) : roundTo(inches * 25.4, inches < 4 ? 5 : 10);
+const centimeters = (inches) => millimeters(inches) / 10;
 const times = (factor) => (value) => tidyMetric(value * factor);
 
 function metricWeight({ values, unit, after }) {
@@ -40,7 +37,7 @@ const KINDS = {
   length: {
     spelling: String.raw`inch(?:es)?\b|(?<! )["”″]|in\.(?= \p{Ll})`,
     metric: ({ values }) =>
-      Math.min(...values) < 0.75 ? [millimeters, " mm"] : [centimeters, " cm"],
+      Math.min(...values) < 0.5 ? [millimeters, " mm"] : [centimeters, " cm"],
   },
   weight: {
     spelling: String.raw`(?:ounces?|oz|pounds?|lbs?)\b`,
@@ -85,16 +82,26 @@ function replaceMeasures(text, rewrite) {
     const [offset, , groups] = details.slice(-3);
     const kind = Object.keys(KINDS).find((each) => groups[each]);
     const { article = "", series, gap } = groups;
-    const after = text.slice(offset + whole.length);
-    return rewrite({ whole, article, series, gap, kind, unit: groups[kind], after });
+    const [before, after] = [text.slice(0, offset), text.slice(offset + whole.length)];
+    return rewrite({ whole, article, series, gap, kind, unit: groups[kind], before, after });
   });
 }
 
-function metricOf({ series, kind, unit, after }) {
-  const values = series.match(FIGURES).map(numberValue);
-  const [convert, suffix] = KINDS[kind].metric({ values, unit, after });
+function convertSeries(series, convert, suffix) {
   const figures = series.replace(FIGURES, (figure) => convert(numberValue(figure)));
   return figures.replace(new RegExp(BY, "gi"), " x ").replace("- ", " ") + suffix;
+}
+
+/** The measure as `{metric, fan?}`. Only an oven has a `fan` figure. */
+function metricOf({ series, kind, unit, before, after }) {
+  const values = series.match(FIGURES).map(numberValue);
+  if (kind === "heat" && isOvenSetting(values[0], before, after)) {
+    return {
+      metric: convertSeries(series, dialCelsius, "°C"),
+      fan: convertSeries(series, fanCelsius, "°C fan"),
+    };
+  }
+  return { metric: convertSeries(series, ...KINDS[kind].metric({ values, unit, after })) };
 }
 
 function asFraction(figure) {
@@ -115,19 +122,22 @@ export function metricWording(text) {
   if (!MAY_HOLD_MEASURE.test(text)) return text;
   const explicit = IMPLIED_FIGURES.reduce((result, rule) => result.replace(...rule), text);
   const converted = replaceMeasures(explicit, (measure) => {
-    const metric = metricOf(measure);
+    const { metric, fan } = metricOf(measure);
     const startsWithVowel = /^(8|1[18](?!\d))/.test(metric);
-    return measure.article.replace(/n? /i, startsWithVowel ? "n " : " ") + metric;
+    const article = measure.article.replace(/n? /i, startsWithVowel ? "n " : " ");
+    return article + metric + (fan ? ` (${fan})` : "");
   });
   return converted.replace(/(\d [cm]m)-(?=\p{L})/gu, "$1 ");
 }
 
+function inBothSystems(measure) {
+  const { metric, fan } = metricOf(measure);
+  return `${measure.whole} (${fan ? `${metric}, ${fan}` : metric})`;
+}
+
 /** For text that both systems share: "about 6 oz (170 g) each". */
 export const bothWordings = (text) =>
-  replaceMeasures(usWording(text), (measure) => `${measure.whole} (${metricOf(measure)})`).replace(
-    /( \([^()]+ [cm]m\))(-\p{L}+)/gu,
-    "$2$1",
-  );
+  replaceMeasures(usWording(text), inBothSystems).replace(/( \([^()]+ [cm]m\))(-\p{L}+)/gu, "$2$1");
 
 /** The text with its temperatures, lengths and vessel sizes taken out. */
 export const withoutSizes = (text) =>

@@ -1,0 +1,46 @@
+// What a temperature in a recipe is for, and how a metric cook would write it.
+import { roundTo } from "../recipe/numbers.js";
+
+const FAN_IS_LOWER_BY = 20;
+// Food never reads this high inside, so from here up a figure is a setting, hot fat or syrup.
+const LOWEST_SETTING_F = 225;
+const DONENESS_F = { from: 100, to: 190 };
+
+const OVEN = String.raw`(?<!Dutch )\boven\b`;
+const SETS_OVEN = new RegExp(`${OVEN}( \\w+){0,2} (to|at)( about| between)? $`, "i");
+const USES_OVEN = new RegExp(
+  `${OVEN}|\\b(p?reheat|bak(e|ing)|roast(ing)?|braise|(minutes|hours?) at)\\b`,
+  "i",
+);
+const NAMES_FAN = /\b(convection|fan[- ](oven|forced|assisted))\b/i;
+const CLAUSE_BREAK = /[,;] |\b(?:and|then|while) /i;
+const MEASURES_SOMETHING_ELSE =
+  /\b(until|reads?|reach(es)?|registers?|thermometer|boil|fry(er)?|grill|griddle|smoker)\b|\b(oil|fat|lard|tallow|ghee|shortening|syrup)\b.* to( about)? $/i;
+
+/** Whether the temperature between the texts `before` and `after` is a conventional oven's. */
+export function isOvenSetting(fahrenheit, before, after) {
+  const opening = before.split(/[.!?] /).at(-1);
+  const sentence = opening + after.split(/[.!?] /)[0];
+  const clause = opening.split(CLAUSE_BREAK).at(-1);
+  if (NAMES_FAN.test(sentence)) return false;
+  if (/^ oven\b/i.test(after)) return true;
+  if (MEASURES_SOMETHING_ELSE.test(clause) || /^ (inside|in the center)/.test(after)) return false;
+  if (SETS_OVEN.test(clause) && !/\bin the oven\b/i.test(clause)) return true;
+  return fahrenheit >= LOWEST_SETTING_F && USES_OVEN.test(sentence);
+}
+
+const exactCelsius = (fahrenheit) => ((fahrenheit - 32) * 5) / 9;
+
+export const dialCelsius = (fahrenheit) => roundTo(exactCelsius(fahrenheit), 10);
+
+export const fanCelsius = (fahrenheit) => dialCelsius(fahrenheit) - FAN_IS_LOWER_BY;
+
+/** A round figure where one is a degree away. Doneness is a matter of safety, so it only goes up. */
+export function celsius(fahrenheit) {
+  if (fahrenheit >= LOWEST_SETTING_F && fahrenheit % 25 === 0) return dialCelsius(fahrenheit);
+  const isDoneness = fahrenheit >= DONENESS_F.from && fahrenheit <= DONENESS_F.to;
+  const round = isDoneness ? Math.ceil : Math.round;
+  const degrees = round(exactCelsius(fahrenheit));
+  const fives = round(degrees / 5) * 5;
+  return Math.abs(fives - degrees) <= 1 ? fives : degrees;
+}
