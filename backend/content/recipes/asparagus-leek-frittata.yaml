@@ -9,6 +9,7 @@ cook: 20
 wait: 2
 serves: 4
 sizes: [2, 4, 6]
+pansForEverySize: true
 freezable: false
 portable: true
 ingredients:

@@ -8,6 +8,7 @@ prep: 15
 cook: 40
 serves: 4
 sizes: [2, 4, 6, 8]
+pansForEverySize: true
 serving: 1 small trout with potatoes
 freezable: false
 portable: false
@@ -21,7 +22,7 @@ ingredients:
   - 1 bunch fresh dill
   - 2 tbsp capers, drained and chopped
 steps:
-  - Heat the oven to 425°F. Toss the potatoes with a third of the oil and half the salt on a 13x18-inch rimmed baking sheet. Roast cut side down for 20 to 22 minutes, until almost tender.
+  - Heat the oven to 425°F. Toss the potatoes with a third of the oil and half the salt on a 13x18-inch rimmed baking sheet, or on two for the bigger batches. Roast cut side down for 20 to 22 minutes, until almost tender.
   - Meanwhile, thinly slice half the lemons and juice the rest. Chop the dill fronds and keep the stems.
   - Pat the trout dry and slash each side three times. Rub with half the remaining oil, season inside and out with the pepper and remaining salt, and fill with the lemon slices and dill stems.
   - Turn the potatoes and lay the trout over them, with space between. Bake for 15 to 18 minutes, until the flesh by the backbone is opaque and 145°F.

@@ -9,6 +9,7 @@ cook: 60
 wait: 90
 serves: 10
 sizes: [10, 20, 30]
+pansForEverySize: true
 serving: 1 thick slice
 freezable: true
 portable: true

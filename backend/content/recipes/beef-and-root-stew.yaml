@@ -8,6 +8,7 @@ prep: 25
 cook: 190
 serves: 6
 sizes: [3, 6, 9, 12]
+pansForEverySize: true
 freezable: true
 portable: false
 ingredients:
@@ -26,7 +27,7 @@ ingredients:
   - 2 tbsp apple cider vinegar, divided
 steps:
   - Heat the oven to 325°F. Cut the beef into 2-inch pieces, pat dry and season with the pepper and two-thirds of the salt.
-  - Melt the tallow in a 7-quart Dutch oven (two pots for the largest batch) over medium-high heat. Brown the beef well in uncrowded batches, about 8 minutes each, and move it to a bowl.
+  - Melt the tallow in a 7-quart Dutch oven (a 4-quart one for the smallest batch, two pots for the largest) over medium-high heat. Brown the beef well in uncrowded batches, about 8 minutes each, and move it to a bowl.
   - Lower the heat to medium and soften the onions for 6 minutes. Add the garlic and tomato paste and stir for 2 minutes, until brick red.
   - Pour in the broth and half the vinegar, scraping the pot clean. Add the beef and thyme, bring to a simmer, cover and braise in the oven for 1 ¼ hours.
   - Cut the carrots and parsnips into 1 ½-inch chunks and the rutabaga a little smaller. Stir them in with the remaining salt, return to a simmer and braise with the lid ajar for 1 to 1 ¼ hours, until everything is tender.

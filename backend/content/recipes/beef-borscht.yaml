@@ -9,6 +9,7 @@ cook: 190
 wait: 15
 serves: 6
 sizes: [3, 6, 9, 12]
+pansForEverySize: true
 freezable: true
 portable: true
 ingredients:
@@ -26,7 +27,7 @@ ingredients:
   - 4 cloves garlic, crushed
   - 1 bunch fresh dill, chopped
 steps:
-  - Put the beef and water in a 7-quart pot, bring to a simmer and skim well. Add the bay leaves and salt and cook gently, partly covered, for 2 ½ hours, until the meat leaves the bone.
+  - Put the beef and water in a 7-quart pot (a 4-quart pot for the smallest batch, two large pots for the bigger ones), bring to a simmer and skim well. Add the bay leaves and salt and cook gently, partly covered, for 2 ½ hours, until the meat leaves the bone.
   - Toward the end of that time, melt the lard in a 12-inch skillet over medium heat. Cook the onion and carrots for 8 minutes, until soft and golden.
   - Stir in the beets, tomato paste, two-thirds of the vinegar and a ladleful from the pot. Cover and stew over low heat for 20 minutes, until tender.
   - Lift out the beef and discard the bay leaves. Add the cabbage to the pot and simmer for 15 minutes while you shred the meat and chop the marrow.

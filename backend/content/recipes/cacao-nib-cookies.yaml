@@ -9,6 +9,7 @@ cook: 24
 wait: 55
 serves: 10
 sizes: [10, 20, 30]
+pansForEverySize: true
 serving: 2 cookies
 freezable: true
 portable: true

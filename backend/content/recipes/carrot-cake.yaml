@@ -9,6 +9,7 @@ cook: 45
 wait: 120
 serves: 12
 sizes: [6, 12, 24]
+pansForEverySize: true
 serving: 1 slice
 freezable: true
 portable: false

@@ -9,6 +9,7 @@ cook: 40
 wait: 20
 serves: 6
 sizes: [3, 6, 9, 12]
+pansForEverySize: true
 freezable: false
 portable: false
 ingredients:

@@ -8,6 +8,7 @@ prep: 20
 cook: 205
 serves: 8
 sizes: [4, 8, 12]
+pansForEverySize: true
 freezable: true
 portable: true
 ingredients:
@@ -24,7 +25,7 @@ ingredients:
   - 4 limes
   - 1 bunch cilantro, chopped
 steps:
-  - Heat the oven to 300°F. Cut the pork into 2-inch chunks, toss with the salt, cumin and oregano, and pack it into a 9x13-inch baking dish. It must fit snugly to stay moist, so use an 8-inch square dish for the smallest batch.
+  - Heat the oven to 300°F. Cut the pork into 2-inch chunks, toss with the salt, cumin and oregano, and pack it into a 9x13-inch baking dish. It must fit snugly to stay moist, so use an 8-inch square dish for the smallest batch, and one of each for the largest.
   - Squeeze the oranges over the pork and tuck in half the spent rinds. Quarter half the onions and tuck them in too, with the garlic, bay leaves and cinnamon stick.
   - Pour on the lard, cover tightly with foil and bake for 3 to 3 ¼ hours, until a fork twists easily in the meat.
   - Meanwhile, finely dice the remaining onion and rinse it in cold water. Mix with the cilantro and squeeze in half the limes.

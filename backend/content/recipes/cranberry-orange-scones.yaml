@@ -9,6 +9,7 @@ cook: 24
 wait: 30
 serves: 8
 sizes: [8, 16, 24]
+pansForEverySize: true
 serving: 1 scone
 freezable: true
 portable: true

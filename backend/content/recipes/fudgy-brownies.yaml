@@ -9,6 +9,7 @@ cook: 30
 wait: 90
 serves: 16
 sizes: [8, 16, 32]
+pansForEverySize: true
 serving: 1 brownie
 freezable: true
 portable: true

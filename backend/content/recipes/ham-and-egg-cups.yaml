@@ -9,6 +9,7 @@ cook: 20
 wait: 3
 serves: 4
 sizes: [2, 4, 6, 8]
+pansForEverySize: true
 serving: 2 egg cups
 freezable: true
 portable: true

@@ -9,6 +9,7 @@ cook: 45
 wait: 180
 serves: 16
 sizes: [8, 16, 32]
+pansForEverySize: true
 serving: 1 bar
 freezable: true
 portable: false

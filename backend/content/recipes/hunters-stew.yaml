@@ -8,6 +8,7 @@ prep: 25
 cook: 165
 serves: 6
 sizes: [3, 6, 9, 12]
+pansForEverySize: true
 freezable: true
 portable: false
 ingredients:
@@ -26,7 +27,7 @@ ingredients:
   - sea salt, to taste
 steps:
   - Cover the porcini with the boiling water and leave them to soak while you brown the meat. Cut the pork into 1 ½-inch pieces and pat it dry.
-  - Fry the bacon in a 7-quart Dutch oven over medium heat until golden, about 8 minutes, and lift it out. Brown the pork in the drippings over medium-high heat, about 7 minutes a batch, and lift that out too.
+  - Fry the bacon in a 7-quart Dutch oven (a 4-quart one for the smallest batch, two pots for the largest) over medium heat until golden, about 8 minutes, and lift it out. Brown the pork in the drippings over medium-high heat, about 7 minutes a batch, and lift that out too.
   - Lower the heat to medium and cook the onions for 6 minutes. Add the cabbage and stir for 5 minutes, until it collapses.
   - Lift out and chop the porcini. Add them to the pot with their soaking liquid, holding back the gritty last spoonful.
   - Stir in the pork, bacon, sauerkraut, bay leaves, caraway, allspice and pepper. Cover and simmer over low heat for 1 ½ hours, stirring now and then and adding a splash of water if it sticks.

@@ -9,6 +9,7 @@ cook: 50
 wait: 415
 serves: 6
 sizes: [3, 6, 12]
+pansForEverySize: true
 serving: 1 flan
 freezable: false
 portable: false

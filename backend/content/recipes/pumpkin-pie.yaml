@@ -9,6 +9,7 @@ cook: 80
 wait: 260
 serves: 8
 sizes: [8, 16, 24]
+pansForEverySize: true
 serving: 1 slice
 freezable: false
 portable: false

@@ -9,6 +9,7 @@ cook: 25
 wait: 30
 serves: 12
 sizes: [6, 12, 18, 24]
+pansForEverySize: true
 serving: 1 muffin
 freezable: true
 portable: true

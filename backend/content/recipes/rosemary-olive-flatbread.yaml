@@ -9,6 +9,7 @@ cook: 27
 wait: 10
 serves: 6
 sizes: [3, 6, 12]
+pansForEverySize: true
 freezable: true
 portable: true
 ingredients:

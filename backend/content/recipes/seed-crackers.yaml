@@ -9,6 +9,7 @@ cook: 60
 wait: 50
 serves: 8
 sizes: [4, 8, 16]
+pansForEverySize: true
 serving: about 6 crackers
 freezable: true
 portable: true

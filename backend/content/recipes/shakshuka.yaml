@@ -8,6 +8,7 @@ prep: 10
 cook: 25
 serves: 4
 sizes: [2, 4, 6]
+pansForEverySize: true
 serving: 2 eggs with sauce
 freezable: false
 portable: false
@@ -25,7 +26,7 @@ ingredients:
   - 8 large eggs
   - ½ bunch cilantro, roughly chopped
 steps:
-  - Heat the olive oil in a 12-inch skillet (two for the largest batch) over medium-high heat. Add the onion, bell peppers and most of the salt and cook for 8 minutes, stirring now and then, until soft and browned in spots.
+  - Heat the olive oil in a 12-inch skillet (an 8-inch one for the smallest batch, one of each for the largest) over medium-high heat. Add the onion, bell peppers and most of the salt and cook for 8 minutes, stirring now and then, until soft and browned in spots.
   - Add the garlic, paprika, cumin and red pepper flakes and stir for 1 minute.
   - Pour in the tomatoes and simmer over medium heat for 7 minutes, until a spoon leaves a trail.
   - Turn the heat to medium-low. Make a hollow for each egg and crack it in, then nudge a little sauce over its edges. Sprinkle with the remaining salt.

@@ -8,6 +8,7 @@ prep: 5
 cook: 8
 serves: 2
 sizes: [1, 2, 3, 4]
+pansForEverySize: true
 serving: 1 omelet
 freezable: false
 portable: false
