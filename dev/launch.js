@@ -1,8 +1,8 @@
-// npm run dev, after publishing: the catalog host in this process, and Expo in the terminal.
+// npm run dev, after publishing a draft: its host in this process, and Expo in the terminal.
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { createRequire } from "node:module";
-import { DEFAULT_PUBLISHED_DIR } from "../backend/src/folders.js";
+import { DRAFTS_DIR } from "../backend/src/folders.js";
 import { createHost } from "../backend/src/host/createHost.js";
 
 const catalogPort = process.env.PORT ?? "4000";
@@ -10,7 +10,7 @@ const appPort = process.env.APP_PORT ?? "8081";
 const mobile = new URL("../mobile/", import.meta.url);
 
 try {
-  await once(createHost({ publishedDir: DEFAULT_PUBLISHED_DIR }).listen(catalogPort), "listening");
+  await once(createHost({ publishedDir: DRAFTS_DIR }).listen(catalogPort), "listening");
 } catch (error) {
   console.error(
     `The catalog host cannot use port ${catalogPort} (${error.code}). Set PORT to another.`,

@@ -4,7 +4,8 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 import { chromium } from "@playwright/test";
 import sharp from "sharp";
-import { DEFAULT_PUBLISHED_DIR } from "../backend/src/folders.js";
+import { DRAFTS_DIR } from "../backend/src/folders.js";
+import { publishCatalog } from "../backend/src/publish/publishCatalog.js";
 import { CHROMIUM, PHONE } from "./chromium.js";
 import { drive } from "./driver.js";
 import { serveRelease } from "./serveRelease.js";
@@ -28,7 +29,8 @@ const sideBySide = (pictures, across) =>
   sharp(pictures, { join: { across, shim: 16 * values.scale, background: "#DFE3DA" } });
 
 await mkdir(folder, { recursive: true });
-const server = await serveRelease({ publishedDir: DEFAULT_PUBLISHED_DIR });
+await publishCatalog({ isDraft: true });
+const server = await serveRelease({ publishedDir: DRAFTS_DIR });
 const browser = await chromium.launch(CHROMIUM);
 const pictures = new Map();
 

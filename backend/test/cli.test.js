@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { spawnSync } from "node:child_process";
 import { test } from "node:test";
-import { CLI, createDesk, recipeText } from "./support/content.js";
+import { CLI, createDesk, picture, recipeText } from "./support/content.js";
 
 /** Runs the tool as npm would for an editor who is in the desk's folder. */
 const run = (desk, ...args) =>
@@ -47,11 +47,27 @@ test("publishing says what it did", (t) => {
   const publish = () => run(desk, "publish", "--out", "out").stdout;
   assert.match(
     publish(),
-    /No picture yet \(1\): carrot-soup\nPublished version 1, with 1 recipe\./,
+    /No picture yet \(1\): carrot-soup\nPublished version \d{16}, with 1 recipe\./,
   );
-  assert.match(publish(), /Nothing changed\. Still version 1/);
+  assert.match(publish(), /Nothing changed\. Still version \d{16}/);
   desk.writeRecipe("stew");
-  assert.match(publish(), /Added recipes \(1\): stew.*Published version 2, with 2 recipes\./s);
+  assert.match(publish(), /Added recipes \(1\): stew.*Published version \d{16}, with 2 recipes\./s);
+});
+
+test("checking names a picture that is too small, along with the other problems", async (t) => {
+  const desk = createDesk(t);
+  desk.write("pictures/carrot-soup.jpg", await picture("red", 40, 30).jpeg().toBuffer());
+  desk.writeRecipe("mash", { prep: "soon" });
+  const { status, stderr } = run(desk, "check");
+  assert.equal(status, 1);
+  assert.match(stderr, /carrot-soup\.jpg: This picture is 40×30 .*\n.*mash\.yaml.*\n2 problems/);
+});
+
+test("a refused removal names the option that allows it", (t) => {
+  const desk = createDesk(t);
+  desk.write("resources.yaml", "[]");
+  const [option] = run(desk, "publish", "--out", "out").stderr.match(/--[\w-]+/);
+  assert.match(run(desk, "publish", "--out", "out", option).stdout, /Published version/);
 });
 
 test("a wrong path gets a message, not a stack trace", (t) => {

@@ -52,14 +52,38 @@ test("a picture is made once, and a new one gets a new address", async (t) => {
 
 test("a cut-off picture is named, and the last version stays", async (t) => {
   const desk = createDesk(t);
-  await desk.publish();
+  const { manifest } = await desk.publish();
   for (const format of ["jpeg", "webp"]) {
     const whole = await picture("red", 1200, 900).toFormat(format).toBuffer();
     desk.write(`pictures/carrot-soup.${format}`, whole.subarray(0, whole.length / 2));
     await assert.rejects(desk.publish(), /carrot-soup\.\w+: This picture cannot be read/);
     desk.remove("pictures");
   }
-  assert.equal(desk.manifest().version, 1);
+  assert.deepEqual(desk.manifest(), manifest);
+});
+
+test("an empty file or a folder in a picture's place is named", async (t) => {
+  const desk = createDesk(t);
+  desk.writeRecipe("stew");
+  desk.write("pictures/carrot-soup.png", "");
+  desk.write("pictures/stew.png/inside.png", "");
+  await assert.rejects(desk.publish(), /soup\.png: .* is empty.*stew\.png: .* cannot be read/s);
+});
+
+test("a photograph is refused if it is too small once upright", async (t) => {
+  const desk = createDesk(t);
+  const publishAt = (width, height, orientation) =>
+    publishPicture(
+      desk,
+      "carrot-soup.jpg",
+      picture("red", width, height).withMetadata({ orientation }).jpeg(),
+    );
+  await assert.rejects(publishAt(40, 30), /carrot-soup\.jpg: This picture is 40×30 pixels/);
+  await assert.rejects(publishAt(1199, 900), /at least 1200 wide and 600 high/);
+  await assert.rejects(publishAt(4000, 599), /is 4000×599/);
+  await assert.rejects(publishAt(1200, 900, 6), /is 900×1200/);
+  assert.ok((await publishAt(1200, 600)).isNewVersion);
+  assert.ok((await publishAt(900, 1200, 6)).isNewVersion);
 });
 
 test("a misnamed picture gets a notice, and two for one recipe are refused", async (t) => {

@@ -44,9 +44,9 @@ export async function startSite() {
 
     /** Releases the published catalog as the next version, after `edit` and with no checks. */
     async release(edit = () => {}, manifestFields = {}) {
-      const next = structuredClone(catalog);
-      edit(next);
       const version = (site.version += 1);
+      const next = { ...structuredClone(catalog), version };
+      edit(next);
       await write(`v${version}`, next);
       const recipeCount = next.recipes.length;
       await write("manifest", { ...manifest, version, recipeCount, ...manifestFields });

@@ -7,7 +7,10 @@ import { readFile } from "node:fs/promises";
 import { STATUS_CODES } from "node:http";
 import path from "node:path";
 
-const FOREVER = { immutable: true, maxAge: "1y" };
+const FOREVER = "public, max-age=31536000, immutable";
+// A file that is named after its version, or after a hash of its content.
+const NEVER_CHANGES = /^v\d+\.json(\.gz|\.br)?$|-[0-9a-f]{12}\.\w+$/;
+const STALL_MS = 30_000;
 const PRECOMPRESSED = { br: ".br", gzip: ".gz" };
 const FILE_HEADERS = ["Content-Encoding", "Content-Type", "ETag", "Last-Modified"];
 
@@ -27,6 +30,11 @@ const securityHeaders = helmet({
   },
 });
 
+/** Goes by the file that was found, since many spellings of an address lead to the same one. */
+function setCaching(response, file) {
+  response.set("Cache-Control", NEVER_CHANGES.test(path.basename(file)) ? FOREVER : "no-cache");
+}
+
 function refuse(response, status) {
   FILE_HEADERS.forEach((header) => response.removeHeader(header));
   // A cached 404 for a version that is about to be published would outlive its cause.
@@ -41,8 +49,14 @@ function handleError(error, _request, response, next) {
 }
 
 /** The Express app that serves `publishedDir/catalog`, and nothing else. */
-export function createHost({ publishedDir }) {
+export function createHost({ publishedDir, stallMs = STALL_MS }) {
   const root = path.resolve(publishedDir, "catalog");
+
+  // Node starts this time again whenever bytes move, so a slow reader is kept.
+  function dropIfStalled(request, _response, next) {
+    request.setTimeout(stallMs);
+    next();
+  }
 
   // Read whole: a stream could take its length from one manifest and its bytes from the next.
   async function sendManifest(_request, response) {
@@ -58,14 +72,18 @@ export function createHost({ publishedDir }) {
     response.vary("Accept-Encoding");
     if (!encoding) return next();
     response.type("json").set("Content-Encoding", encoding);
-    return response.sendFile(fileIn(encoding), { root, ...FOREVER });
+    return response.sendFile(fileIn(encoding), { root, headers: { "Cache-Control": FOREVER } });
   }
 
   return express()
+    .use(dropIfStalled)
     .use(securityHeaders, cors({ methods: ["GET", "HEAD"], maxAge: 86_400 }), compression())
     .get("/catalog/manifest.json", sendManifest)
     .get(/^\/catalog\/(v\d+\.json)$/, sendPrecompressed)
-    .use("/catalog", express.static(root, { ...FOREVER, index: false, redirect: false }))
+    .use(
+      "/catalog",
+      express.static(root, { setHeaders: setCaching, index: false, redirect: false }),
+    )
     .use((_request, response) => refuse(response, 404))
     .use(handleError);
 }

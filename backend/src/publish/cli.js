@@ -2,11 +2,14 @@ import { Option, program } from "commander";
 import path from "node:path";
 import { DEFAULT_CONTENT_DIR, DEFAULT_PUBLISHED_DIR } from "../folders.js";
 import { ContentError, refuseIfAny } from "./ContentError.js";
-import { readContent, readRecipeFiles } from "./readContent.js";
+import { checkPictures } from "./output/pictures.js";
+import { PublishError } from "./PublishError.js";
+import { gatherContent, readRecipeFiles } from "./readContent.js";
 import { describeReading } from "./report/describeReading.js";
 import * as messages from "./report/messages.js";
 
 const PROGRESS_INTERVAL_MS = 1000;
+const NO_ROOM_CODES = ["ENOSPC", "EDQUOT", "EFBIG"];
 
 // npm runs a script from the project's root, and keeps the editor's own folder in INIT_CWD.
 const typedFrom = process.env.INIT_CWD ?? process.cwd();
@@ -17,22 +20,28 @@ const folderOption = (flags, description, folder) =>
     .argParser(resolveTyped)
     .default(folder, path.relative(typedFrom, folder));
 const contentOption = folderOption("--content <dir>", "the editor's files", DEFAULT_CONTENT_DIR);
+const liveOption = new Option(
+  "--live <origin>",
+  "follow on from the catalog that is online there",
+).env("LIVE_CATALOG_URL");
 
-function check(files, { content: contentDir }) {
+async function check(files, { content: contentDir }) {
   if (files.length > 0) {
     const { readings, problems } = readRecipeFiles(contentDir, files.map(resolveTyped));
     readings.forEach((reading) => console.log(`${describeReading(reading)}\n`));
     refuseIfAny(problems);
   } else {
-    const content = readContent(contentDir);
+    const problems = [];
+    const content = gatherContent(contentDir, problems);
+    refuseIfAny([...problems, ...(await checkPictures(content?.pictures ?? []))]);
     console.log(messages.describeContent(content));
     content.notices.forEach((notice) => console.log(messages.describeNotice(notice)));
   }
   console.log("No problems.");
 }
 
-async function publish({ content: contentDir, out: outDir }) {
-  // Loaded here, so that a check does not wait for the picture library.
+async function publish({ content: contentDir, out: outDir, live: liveUrl, ...options }) {
+  // Loaded here, so that a check does not wait for what only publishing needs.
   const { publishCatalog } = await import("./publishCatalog.js");
   let shownAt = 0;
   const onProgress = ({ done, total }) => {
@@ -40,8 +49,18 @@ async function publish({ content: contentDir, out: outDir }) {
     shownAt = Date.now();
     console.log(`Preparing pictures: ${done} of ${total} done`);
   };
-  const result = await publishCatalog({ contentDir, outDir, onProgress });
-  console.log(messages.describePublishing(result));
+  const result = await publishCatalog({ contentDir, outDir, liveUrl, onProgress, ...options });
+  console.log(messages.describePublishing(result, options));
+}
+
+/** What to tell the editor. A fault in this program is thrown on, to keep its stack trace. */
+function describeFailure(error) {
+  if (error instanceof ContentError) return messages.describeProblems(error.problems, typedFrom);
+  if (!(error instanceof PublishError) && !error.syscall) throw error;
+  const cause = NO_ROOM_CODES.includes(error.code)
+    ? `The disk has no room left (${error.code}). Free some space, and publish again.`
+    : error.message;
+  return `Stopped, with nothing published: ${cause}`;
 }
 
 program.name("catalog").description("Checks and publishes Arrowroot's recipe catalog.");
@@ -56,17 +75,18 @@ program
   .description("check the content and, if it changed, write the next version")
   .addOption(contentOption)
   .addOption(folderOption("--out <dir>", "where to write catalog/", DEFAULT_PUBLISHED_DIR))
+  .addOption(liveOption)
+  .option("--allow-removals", "publish although many recipes or resources are gone")
   .action(publish);
+program
+  .command("draft")
+  .description("publish for development only, apart from the releases and numbered below them")
+  .addOption(contentOption)
+  .action((options) => publish({ ...options, isDraft: true }));
 
 try {
   await program.parseAsync();
 } catch (error) {
   process.exitCode = 1;
-  if (error instanceof ContentError) {
-    console.error(messages.describeProblems(error.problems, typedFrom));
-  } else if (error.code === "ELOCKED") {
-    console.error("Someone else is publishing to this folder. Try again when they are done.");
-  } else if (error.syscall) {
-    console.error(`Stopped, with nothing published: ${error.message}`);
-  } else throw error;
+  console.error(describeFailure(error));
 }

@@ -1,7 +1,7 @@
 import path from "node:path";
-import { ContentError, refuseIfAny } from "./ContentError.js";
+import { refuseIfAny } from "./ContentError.js";
 import { ID_PATTERN } from "./files/fields.js";
-import { matchPictures } from "./files/pictureFiles.js";
+import { isPicture, matchPictures } from "./files/pictureFiles.js";
 import { readTables } from "./files/tables.js";
 import { isYaml, listFiles, readSource } from "./files/sourceFiles.js";
 import { lostSignatures } from "./output/authorPicture.js";
@@ -33,13 +33,12 @@ function checkFileNames(files, problems) {
 }
 
 /**
- * All the content: the tables, `recipes`, `pictures` (recipe id → file), and `notices`, which block
- * nothing. Throws a ContentError that holds every problem.
+ * What can be read of the content: the tables, `recipes`, `pictures` (recipe id → file),
+ * `orphanedPictures`, and `notices`, which block nothing. Null if the tables cannot be read.
  */
-export function readContent(contentDir) {
-  const problems = [];
+export function gatherContent(contentDir, problems) {
   const tables = readTables(contentDir, problems);
-  if (!tables) throw new ContentError(problems);
+  if (!tables) return null;
   const folder = path.join(contentDir, "recipes");
   const files = listFiles(folder);
   if (files.length === 0) problems.push({ file: folder, message: "There are no recipes here." });
@@ -54,6 +53,13 @@ export function readContent(contentDir) {
     { title: "Not a JPEG, PNG or WebP named after a recipe, so not used", names: strays },
     lostSignatures(tables.authors, recipes),
   ].filter(({ names }) => names.length > 0);
+  return { ...tables, recipes, pictures, orphanedPictures: strays.filter(isPicture), notices };
+}
+
+/** All the content, or a ContentError that holds every problem. */
+export function readContent(contentDir) {
+  const problems = [];
+  const content = gatherContent(contentDir, problems);
   refuseIfAny(problems);
-  return { ...tables, recipes, pictures, notices };
+  return content;
 }

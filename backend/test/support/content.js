@@ -12,6 +12,8 @@ const fromHere = (relative) => fileURLToPath(new URL(relative, import.meta.url))
 
 export const CLI = fromHere("../../src/publish/cli.js");
 export const SERVER = fromHere("../../src/host/server.js");
+export const MONDAY = new Date("2027-03-01T09:00:00Z");
+export const TUESDAY = new Date("2027-03-02T09:00:00Z");
 export const tables = readTables(fromHere("tables"), []);
 
 const SOUP = {
@@ -59,6 +61,7 @@ export function createDesk(t) {
   const outDir = path.join(root, "out");
   const published = (address) => readFileSync(path.join(outDir, address));
   const manifest = () => JSON.parse(published("/catalog/manifest.json"));
+  const catalogAddress = () => `/catalog/v${manifest().version}.json`;
 
   function write(name, content) {
     mkdirSync(path.dirname(path.join(contentDir, name)), { recursive: true });
@@ -75,9 +78,10 @@ export function createDesk(t) {
     write,
     writeRecipe,
     remove: (name) => rmSync(path.join(contentDir, name), { recursive: true }),
-    publish: (options) => publishCatalog({ contentDir, outDir, ...options }),
+    publish: (options) => publishCatalog({ contentDir, outDir, now: MONDAY, ...options }),
     published,
     manifest,
-    catalog: () => JSON.parse(published(`/catalog/v${manifest().version}.json`)),
+    catalogAddress,
+    catalog: () => JSON.parse(published(catalogAddress())),
   };
 }

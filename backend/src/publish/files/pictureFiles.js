@@ -1,14 +1,16 @@
 import path from "node:path";
 import { listFiles } from "./sourceFiles.js";
 
+export const isPicture = (file) => /\.(webp|jpe?g|png)$/i.test(file);
+
 /** The picture file of each recipe id, and the files that are no recipe's picture. */
 export function matchPictures(folder, recipeIds, problems) {
   const ids = new Set(recipeIds);
   const pictures = new Map();
   const strays = [];
   for (const file of listFiles(folder)) {
-    const { name: id, ext } = path.parse(file.toLowerCase());
-    if (!ids.has(id) || !/^\.(webp|jpe?g|png)$/.test(ext)) strays.push(path.basename(file));
+    const { name: id } = path.parse(file.toLowerCase());
+    if (!ids.has(id) || !isPicture(file)) strays.push(path.basename(file));
     else if (!pictures.has(id)) pictures.set(id, file);
     else {
       const other = path.basename(pictures.get(id));

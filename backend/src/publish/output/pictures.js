@@ -1,7 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { availableParallelism } from "node:os";
 import pLimit from "p-limit";
-import sharp from "sharp";
 import { refuseIfAny } from "../ContentError.js";
 import { hashOf } from "../hashOf.js";
 
@@ -9,26 +8,43 @@ const SIZES = {
   imageUrl: { width: 1200, quality: 80 },
   thumbnailUrl: { width: 510, quality: 75 },
 };
+const SMALLEST = { width: SIZES.imageUrl.width, height: 600 };
 
-class UnreadablePicture extends Error {}
+class UnfitPicture extends Error {}
+
+function refuseAsUnreadable(error) {
+  const [cause] = error.message.split("\n");
+  throw new UnfitPicture(`This picture cannot be read (${cause}). Export it again.`);
+}
+
+/** Opens a file or its bytes upright, and refuses a picture that the app would have to enlarge. */
+async function open(source) {
+  // Loaded here, so that a publish with no new picture does not wait for it.
+  const { default: sharp } = await import("sharp");
+  if (source.length === 0) throw new UnfitPicture("This picture is empty. Export it again.");
+  const picture = sharp(source, { autoOrient: true });
+  const metadata = await picture.metadata().catch(refuseAsUnreadable);
+  const { width, height } = metadata.autoOrient;
+  if (width < SMALLEST.width || height < SMALLEST.height) {
+    throw new UnfitPicture(
+      `This picture is ${width}×${height} pixels. Use one at least ${SMALLEST.width} wide and ${SMALLEST.height} high.`,
+    );
+  }
+  return { picture, metadata };
+}
 
 const isReadyAt = (wantedWidth, { format, width, pages = 1, exif, icc, xmp }) =>
   format === "webp" && width === wantedWidth && pages === 1 && !exif && !icc && !xmp;
 
-/** Upright, at most `width` wide, and without metadata, which may tell where a photo was taken. */
+/** Upright, `width` wide, and without metadata, which may tell where a photo was taken. */
 async function resize(source, { width, quality }) {
-  try {
-    const picture = sharp(source, { autoOrient: true });
-    if (isReadyAt(width, await picture.metadata())) return source;
-    return await picture.resize({ width, withoutEnlargement: true }).webp({ quality }).toBuffer();
-  } catch (error) {
-    const [cause] = error.message.split("\n");
-    throw new UnreadablePicture(`This picture cannot be read (${cause}). Export it again.`);
-  }
+  const { picture, metadata } = await open(source);
+  if (isReadyAt(width, metadata)) return source;
+  return picture.resize({ width }).webp({ quality }).toBuffer().catch(refuseAsUnreadable);
 }
 
 async function publishPicture(id, file, folder, onWork) {
-  const source = await readFile(file);
+  const source = await readFile(file).catch(refuseAsUnreadable);
   const sourceHash = hashOf(source);
   const addresses = {};
   for (const [field, size] of Object.entries(SIZES)) {
@@ -42,21 +58,32 @@ async function publishPicture(id, file, folder, onWork) {
   return addresses;
 }
 
-/** Writes both sizes of each picture. Gives a map of recipe id → `{imageUrl, thumbnailUrl}`. */
-export async function publishPictures(pictures, folder, onProgress) {
+/** Runs `work(id, file)` on a few pictures at a time, and gives the problems of the unfit ones. */
+async function problemsFrom(pictures, work) {
   const limit = pLimit(availableParallelism());
-  const addresses = new Map();
   const problems = [];
-  const onWork = () => onProgress({ done: addresses.size, total: pictures.size });
-  const publish = async ([id, file]) => {
+  const attempt = async ([id, file]) => {
     try {
-      addresses.set(id, await publishPicture(id, file, folder, onWork));
+      await work(id, file);
     } catch (error) {
-      if (!(error instanceof UnreadablePicture)) throw error;
+      if (!(error instanceof UnfitPicture)) throw error;
       problems.push({ file, message: error.message });
     }
   };
-  await Promise.all([...pictures].map((picture) => limit(publish, picture)));
-  refuseIfAny(problems);
+  const attempts = [...pictures].map((picture) => limit(attempt, picture));
+  await Promise.all(attempts).finally(limit.clearQueue);
+  return problems;
+}
+
+/** The problems that the pictures' headers show, which is far quicker than decoding them. */
+export const checkPictures = (pictures) => problemsFrom(pictures, (_id, file) => open(file));
+
+/** Writes both sizes of each picture. Gives a map of recipe id → `{imageUrl, thumbnailUrl}`. */
+export async function publishPictures(pictures, folder, onProgress) {
+  const addresses = new Map();
+  const onWork = () => onProgress({ done: addresses.size, total: pictures.size });
+  const publish = async (id, file) =>
+    addresses.set(id, await publishPicture(id, file, folder, onWork));
+  refuseIfAny(await problemsFrom(pictures, publish));
   return addresses;
 }

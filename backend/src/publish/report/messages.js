@@ -34,10 +34,11 @@ export function describeContent({ recipes, foods, authors, resources }) {
   return [totals.join(", "), ...groups].join("\n");
 }
 
-export function describePublishing({ manifest, isNewVersion, changes, notices }) {
-  const version = `${manifest.version}, with ${counted(manifest.recipeCount, "recipe")}`;
+export function describePublishing({ manifest, isNewVersion, changes, notices }, { isDraft }) {
+  const kind = isDraft ? "draft" : "version";
+  const version = `${kind} ${manifest.version}, with ${counted(manifest.recipeCount, "recipe")}`;
   return [
     ...[...notices, ...changes].map(describeNotice),
-    isNewVersion ? `Published version ${version}.` : `Nothing changed. Still version ${version}.`,
+    isNewVersion ? `Published ${version}.` : `Nothing changed. Still ${version}.`,
   ].join("\n");
 }
