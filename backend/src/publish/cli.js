@@ -84,6 +84,9 @@ program
   .addOption(contentOption)
   .action((options) => publish({ ...options, isDraft: true }));
 
+// The lock library would let this signal end the run, where a limit on file size needs a message.
+process.on("SIGXFSZ", () => {});
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -23,6 +23,3 @@ fs.promises.rename = (...args) => {
   return rename(...args);
 };
 syncBuiltinESMExports();
-
-// Makes a limit on file size act as a full disk does: a short write, then an error, and no signal.
-process.on("SIGXFSZ", () => {});
