@@ -24,7 +24,7 @@ test("checking a file prints what was read from it, and no other recipe's proble
     "Allergens: dairy",
     "2 tbsp [28 g] butter",
     "metric: Roast the carrots in the butter at 200°C (180°C fan).",
-    "swap: Roast the carrots in the coconut oil at 400°F.",
+    "coconut-oil: Roast the carrots in the coconut oil at 400°F.",
     "uses: butter, carrot",
   ]) {
     assert.ok(stdout.includes(expected), expected);

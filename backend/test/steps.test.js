@@ -2,55 +2,6 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { read } from "./support/content.js";
 
-const withButter = (step, swap = "coconut oil") =>
-  read({
-    ingredients: [`2 tbsp butter -> 2 tbsp ${swap}`, "1 tbsp almond butter", "1 tbsp olive oil"],
-    steps: [step, "Set out the butter; the almond butter; the olive oil."],
-  });
-
-for (const [typed, swapped, written = typed] of [
-  ["Melt half the butter.", "Melt half the coconut oil."],
-  ["Butter helps here.", "Coconut oil helps here."],
-  ["Butter a dish and butter the lid.", "Grease a dish and grease the lid."],
-  ["Fill the buttered dish.", "Fill the greased dish."],
-  ["Beat the butter into the almond butter.", "Beat the coconut oil into the almond butter."],
-  ["Heat it until it {foams|shimmers}.", "Heat it until it shimmers.", "Heat it until it foams."],
-  ["Warm it {and let it brown|}.", "Warm it.", "Warm it and let it brown."],
-  ["Loosen with a butter knife.", undefined],
-]) {
-  test(`with the swap, '${typed}' is '${swapped ?? "unchanged"}'`, () => {
-    const { recipe, messages } = withButter(typed);
-    assert.equal(messages, "");
-    assert.deepEqual([recipe.steps[0].textUS, recipe.steps[0].swapTextUS], [written, swapped]);
-  });
-}
-
-test("one text gives all four wordings", () => {
-  assert.deepEqual(withButter("Melt the butter at 350°F.").recipe.steps[0], {
-    order: 1,
-    textUS: "Melt the butter at 350°F.",
-    textMetric: "Melt the butter at 180°C.",
-    swapTextUS: "Melt the coconut oil at 350°F.",
-    swapTextMetric: "Melt the coconut oil at 180°C.",
-    ingredientIds: ["butter"],
-  });
-});
-
-test("a swapped wording that makes no sense is refused", () => {
-  const messagesOf = (step) => withButter(step, "olive oil").messages;
-  assert.match(messagesOf("Melt the butter."), /reads 'melt the olive oil'/);
-  assert.match(messagesOf("Heat the butter and olive oil."), /reads 'olive oil and olive oil'/);
-  assert.equal(messagesOf("{Melt|Warm} the butter."), "");
-});
-
-test("a choice needs a swap on every dairy line", () => {
-  const { messages } = read({
-    ingredients: ["1 tbsp butter -> 1 tbsp olive oil", "1 tbsp ghee"],
-    steps: ["Heat the butter and ghee until they {foam|shimmer}."],
-  });
-  assert.match(messages, /needs a swap on every butter or ghee line/);
-});
-
 function idsByStep(ingredients, steps) {
   const { recipe, messages } = read({ ingredients, steps });
   assert.equal(messages, "");

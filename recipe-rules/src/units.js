@@ -32,6 +32,7 @@ export const UNITS = new Map(
     bunch: { plural: "bunches", counted: true },
     can: { plural: "cans", counted: true },
     clove: { plural: "cloves", counted: true },
+    drop: { plural: "drops", counted: true },
     head: { plural: "heads", counted: true },
     sheet: { plural: "sheets", counted: true },
     slice: { plural: "slices", counted: true },

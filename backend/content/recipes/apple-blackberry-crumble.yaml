@@ -11,6 +11,9 @@ serves: 8
 sizes: [4, 8, 12]
 freezable: true
 portable: false
+sweetener:
+  maple syrup: body
+  coconut crystals: crumb
 ingredients:
   - 2 lb apples, tart, peeled and cored
   - 3 tbsp maple syrup
@@ -20,7 +23,7 @@ ingredients:
   - 6 tbsp coconut crystals
   - 1 tsp ground cinnamon
   - ¼ tsp sea salt
-  - 5 tbsp butter, cold and diced -> 4 tbsp coconut oil, solid
+  - 5 tbsp butter, cold and diced -> 4 tbsp coconut oil, solid -> 4 tbsp palm shortening, cold -> 4 tbsp ghee, chilled until firm
   - ½ cup hazelnuts, roughly chopped
   - 12 oz blackberries
 steps:

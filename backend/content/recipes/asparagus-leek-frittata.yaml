@@ -13,7 +13,7 @@ pansForEverySize: true
 freezable: false
 portable: true
 ingredients:
-  - 3 tbsp butter -> 2 ½ tbsp olive oil
+  - 3 tbsp butter -> 2 ½ tbsp olive oil -> 2 ½ tbsp avocado oil -> 2 ½ tbsp ghee
   - 2 small leeks
   - ¾ tsp sea salt, divided
   - 8 oz asparagus, thin spears, trimmed

@@ -13,6 +13,7 @@ pansForEverySize: true
 serving: 1 thick slice
 freezable: true
 portable: true
+sweetener: crumb
 ingredients:
   - 2 ½ cups almond flour
   - ½ cup tapioca starch
@@ -22,7 +23,7 @@ ingredients:
   - ½ tsp sea salt
   - 1 ¼ lb bananas, very ripe, weighed in their skins
   - 3 large eggs, at room temperature
-  - 4 tbsp butter, melted -> 3 tbsp coconut oil, melted
+  - 4 tbsp butter, melted -> 3 tbsp coconut oil, melted -> 3 tbsp avocado oil -> 3 tbsp olive oil, mild -> 3 tbsp ghee, melted
   - 3 tbsp maple syrup
   - 1 tbsp apple cider vinegar
   - ¾ cup walnuts, chopped

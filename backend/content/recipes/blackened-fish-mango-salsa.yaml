@@ -22,7 +22,7 @@ ingredients:
   - ½ tsp black pepper
   - ½ tsp cayenne
   - 4 snapper fillets, skinless, about 6 oz each
-  - 3 tbsp ghee, melted, divided -> 3 tbsp avocado oil, divided
+  - 3 tbsp ghee, melted, divided -> 3 tbsp avocado oil, divided -> 3 tbsp refined coconut oil, melted, divided
 steps:
   - Peel the mangoes and cut the flesh into ½-inch dice. Toss with the scallions, cilantro, lime juice and a quarter of the salt.
   - Mix the paprika, thyme, garlic powder, black pepper, cayenne and the rest of the salt.

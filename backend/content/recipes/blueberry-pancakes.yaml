@@ -12,6 +12,7 @@ sizes: [2, 4, 6, 8]
 serving: about 4 small pancakes
 freezable: true
 portable: true
+sweetener: taste
 ingredients:
   - ¾ cup cassava flour, spooned and leveled
   - 4 tbsp coconut flour
@@ -22,7 +23,7 @@ ingredients:
   - ¾ cup coconut milk, well stirred
   - 2 tbsp maple syrup
   - 1 tsp vanilla extract
-  - 3 tbsp butter, melted, divided -> 2 tbsp coconut oil, melted, divided
+  - 3 tbsp butter, melted, divided -> 2 tbsp coconut oil, melted, divided -> 2 tbsp avocado oil, divided -> 2 tbsp ghee, melted, divided
   - 1 cup blueberries
 steps:
   - Whisk the cassava flour, coconut flour, cream of tartar, baking soda and salt in a large bowl, breaking up any lumps.

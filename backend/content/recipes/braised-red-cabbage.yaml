@@ -10,9 +10,10 @@ serves: 6
 sizes: [3, 6, 9, 12]
 freezable: true
 portable: false
+sweetener: taste
 ingredients:
   - 2 lb red cabbage
-  - 3 tbsp butter, divided -> 2 ½ tbsp duck fat, divided
+  - 3 tbsp butter, divided -> 2 ½ tbsp olive oil, divided -> 2 ½ tbsp duck fat, divided -> 2 ½ tbsp ghee, divided
   - 1 red onion, thinly sliced
   - 2 apples, tart, peeled and chopped
   - 4 tbsp apple cider vinegar, divided
@@ -23,7 +24,7 @@ ingredients:
   - 2 bay leaves
 steps:
   - Quarter and core the cabbage and slice it ¼ inch thick.
-  - Melt two-thirds of the butter in a 5-quart Dutch oven over medium heat. When it {foams|shimmers}, add the onion and cook for 6 minutes, until soft.
+  - "{Melt|liquid=Warm} two-thirds of the butter in a 5-quart Dutch oven over medium heat. When it {foams|shimmers}, add the onion and cook for 6 minutes, until soft."
   - Add the cabbage and three-quarters of the vinegar, which keeps it from turning blue. Toss for 5 minutes, until it starts to wilt.
   - Stir in the apples, maple syrup, water, salt, ground cloves and bay leaves. Cover and cook over low heat for 1 hour, stirring every 20 minutes and adding a splash of water if the pot is dry.
   - When the cabbage is fully tender, uncover and cook over medium heat for 5 to 10 minutes, until the juices cling to it.

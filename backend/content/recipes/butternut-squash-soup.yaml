@@ -13,7 +13,7 @@ portable: false
 ingredients:
   - 2 ½ lb butternut squash
   - ¼ cup pumpkin seeds
-  - 2 tbsp butter -> 2 tbsp coconut oil
+  - 2 tbsp butter -> 2 tbsp coconut oil -> 2 tbsp olive oil -> 2 tbsp ghee
   - 4 sprigs fresh sage, leaves picked
   - 1 yellow onion, chopped
   - 1 ½ tsp sea salt

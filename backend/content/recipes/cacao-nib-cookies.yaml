@@ -13,8 +13,9 @@ pansForEverySize: true
 serving: 2 cookies
 freezable: true
 portable: true
+sweetener: crumb
 ingredients:
-  - 6 tbsp butter, melted and cooled -> 5 tbsp coconut oil, melted and cooled
+  - 6 tbsp butter, melted and cooled -> 5 tbsp coconut oil, melted and cooled -> 5 tbsp palm shortening, melted and cooled -> 5 tbsp ghee, melted and cooled
   - ¾ cup coconut crystals
   - 1 large egg, at room temperature
   - 2 tsp vanilla extract

@@ -13,6 +13,9 @@ pansForEverySize: true
 serving: 1 slice
 freezable: true
 portable: false
+sweetener:
+  coconut crystals: crumb
+  maple syrup: texture
 ingredients:
   - 1 ½ cups cashews, raw
   - 3 cups almond flour
@@ -23,7 +26,7 @@ ingredients:
   - ¾ tsp sea salt, divided
   - 4 large eggs, at room temperature
   - 1 cup coconut crystals
-  - 6 tbsp butter, melted -> 5 tbsp olive oil, mild
+  - 6 tbsp butter, melted -> 5 tbsp olive oil, mild -> 5 tbsp avocado oil -> 5 tbsp coconut oil, melted -> 5 tbsp ghee, melted
   - 4 tbsp lemon juice, divided
   - 10 oz carrots, peeled and finely grated
   - ½ cup raisins

@@ -12,7 +12,7 @@ freezable: false
 portable: true
 ingredients:
   - 1 lb broccoli, crowns, well dried
-  - 3 tbsp ghee, divided -> 3 tbsp avocado oil, divided
+  - 3 tbsp ghee, divided -> 3 tbsp avocado oil, divided -> 3 tbsp olive oil, divided
   - ½ tsp sea salt
   - 3 tbsp water
   - 2 cloves garlic

@@ -12,8 +12,9 @@ sizes: [3, 6, 9, 12]
 pansForEverySize: true
 freezable: false
 portable: false
+sweetener: body
 ingredients:
-  - 2 tbsp butter, melted, divided -> 1 ½ tbsp coconut oil, melted, divided
+  - 2 tbsp butter, melted, divided -> 1 ½ tbsp coconut oil, melted, divided -> 1 ½ tbsp avocado oil, divided -> 1 ½ tbsp ghee, melted, divided
   - 1 lb cherries, sweet, pitted
   - 4 large eggs, at room temperature
   - 1 cup coconut milk

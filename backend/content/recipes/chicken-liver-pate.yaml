@@ -14,7 +14,7 @@ freezable: true
 portable: true
 ingredients:
   - 1 lb chicken livers
-  - 12 tbsp butter, soft, divided -> 9 tbsp duck fat, cold, divided
+  - 12 tbsp butter, soft, divided -> 9 tbsp duck fat, cold, divided -> 9 tbsp chicken fat, cold, divided -> 9 tbsp lard, soft, divided -> 9 tbsp ghee, soft, divided
   - 2 shallots, finely chopped
   - 4 apples, small and crisp
   - 2 cloves garlic, minced

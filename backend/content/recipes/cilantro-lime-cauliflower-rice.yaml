@@ -12,7 +12,7 @@ freezable: false
 portable: true
 ingredients:
   - 1 head cauliflower, small, cut into chunks
-  - 2 tbsp ghee -> 2 tbsp coconut oil
+  - 2 tbsp ghee -> 2 tbsp avocado oil -> 2 tbsp olive oil -> 2 tbsp coconut oil -> 2 tbsp butter
   - 2 cloves garlic, minced
   - ¾ tsp sea salt
   - 1 lime, zest and juice

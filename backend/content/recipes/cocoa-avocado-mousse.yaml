@@ -10,6 +10,7 @@ serves: 4
 sizes: [2, 4, 6, 8]
 freezable: false
 portable: false
+sweetener: texture
 ingredients:
   - ½ cup coconut milk
   - ½ cup cocoa powder

@@ -12,6 +12,7 @@ sizes: [4, 8, 16, 24]
 serving: 2 macaroons
 freezable: true
 portable: true
+sweetener: binder
 ingredients:
   - 2 large egg whites
   - 5 tbsp honey

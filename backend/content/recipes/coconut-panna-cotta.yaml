@@ -11,6 +11,9 @@ serves: 4
 sizes: [2, 4, 6, 8]
 freezable: false
 portable: false
+sweetener:
+  honey for the panna cotta: taste
+  honey for the topping: body
 ingredients:
   - 2 cups coconut milk, well stirred
   - 1 ½ tsp gelatin

@@ -13,6 +13,9 @@ pansForEverySize: true
 serving: 1 scone
 freezable: true
 portable: true
+sweetener:
+  honey: crumb
+  coconut crystals: topping
 ingredients:
   - 2 ½ cups almond flour
   - ½ cup arrowroot starch
@@ -21,7 +24,7 @@ ingredients:
   - ½ tsp baking soda
   - ½ tsp sea salt
   - 1 orange, zest and a little juice
-  - 5 tbsp butter, cold and diced -> 4 tbsp coconut oil, solid
+  - 5 tbsp butter, cold and diced -> 4 tbsp coconut oil, solid -> 4 tbsp palm shortening, cold -> 4 tbsp ghee, chilled until firm
   - 4 oz cranberries, fresh or frozen, halved
   - 1 large egg, cold
   - ¼ cup honey

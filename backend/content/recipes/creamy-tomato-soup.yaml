@@ -11,7 +11,7 @@ sizes: [2, 4, 6, 8]
 freezable: true
 portable: true
 ingredients:
-  - 3 tbsp butter -> 2 tbsp olive oil
+  - 3 tbsp butter -> 2 tbsp olive oil -> 2 tbsp coconut oil -> 2 tbsp ghee
   - 1 yellow onion, thinly sliced
   - 2 carrots, coarsely grated
   - ½ tsp sea salt
@@ -20,7 +20,7 @@ ingredients:
   - 2 sprigs fresh basil
   - ½ cup coconut milk
 steps:
-  - "{Melt|Warm} the butter in a 4-quart pot over medium heat. Add the onion, carrots and salt, cover and cook for 5 minutes, stirring once or twice, until soft but not brown."
+  - "{Melt|liquid=Warm} the butter in a 4-quart pot over medium heat. Add the onion, carrots and salt, cover and cook for 5 minutes, stirring once or twice, until soft but not brown."
   - Add the tomatoes, broth and basil and bring to a boil over high heat.
   - Lower the heat and simmer, partly covered, for 10 minutes, until a shred of carrot mashes easily against the side of the pot.
   - Off the heat, take out the basil and pour in the coconut milk. Blend with an immersion blender for a full 2 minutes, until perfectly smooth, thinning with water if you like.

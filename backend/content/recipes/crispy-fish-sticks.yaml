@@ -17,7 +17,7 @@ ingredients:
   - 1 lb cod fillets, skinless, thawed if frozen
   - ¼ tsp sea salt
   - 2 large eggs
-  - 4 tbsp ghee, divided -> 4 tbsp lard, divided
+  - 4 tbsp ghee, divided -> 4 tbsp lard, divided -> 4 tbsp avocado oil, divided -> 4 tbsp beef tallow, divided
   - 1 lemon, cut into wedges, seeds removed
 steps:
   - Seal the pork rinds in a bag and crush them to fine crumbs with a rolling pin. Pick out any hard bits, then mix the crumbs on a plate with a third of the cassava flour.

@@ -13,8 +13,9 @@ pansForEverySize: true
 serving: 1 brownie
 freezable: true
 portable: true
+sweetener: crumb
 ingredients:
-  - 10 tbsp butter -> 8 tbsp coconut oil
+  - 10 tbsp butter -> 8 tbsp coconut oil -> 8 tbsp palm shortening -> 7 tbsp avocado oil -> 8 tbsp ghee
   - 1 ¼ cups coconut crystals
   - ¼ cup maple syrup
   - 1 cup cocoa powder
@@ -24,7 +25,7 @@ ingredients:
   - 5 tbsp cassava flour
 steps:
   - Heat the oven to 325°F and line an 8-inch square pan with parchment. The smallest batch fits an 8x4-inch loaf pan, the largest a 9x13-inch pan.
-  - Melt the butter in a saucepan over low heat. Add the coconut crystals and maple syrup and stir for 2 minutes, until hot but not bubbling.
+  - "{Melt|liquid=Warm} the butter in a saucepan over low heat. Add the coconut crystals and maple syrup and stir for 2 minutes, until hot but not bubbling."
   - Off the heat, stir in the cocoa powder and salt. It will look gritty. Let it cool for 5 minutes, until just warm.
   - Beat in the eggs one at a time, then the vanilla. Beat hard for a full minute more, until the batter is thick and glossy with no greasy rim.
   - Stir in the cassava flour until no streaks remain, and spread the batter into the corners of the pan.

@@ -14,7 +14,7 @@ ingredients:
   - 1 ½ lb shrimp, extra-large, bought peeled and deveined, thawed if frozen
   - ½ tsp sea salt
   - 5 oz arugula
-  - 5 tbsp butter -> 4 tbsp olive oil
+  - 5 tbsp butter -> 4 tbsp olive oil -> 4 tbsp avocado oil -> 4 tbsp ghee
   - 6 cloves garlic, thinly sliced
   - ¼ tsp red pepper flakes
   - ½ tsp smoked paprika

@@ -11,6 +11,7 @@ sizes: [2, 4, 6, 8]
 serving: 1 tall glass
 freezable: false
 portable: true
+sweetener: taste
 ingredients:
   - 1 ½ oz fresh ginger, scrubbed
   - 4 cups water, cold

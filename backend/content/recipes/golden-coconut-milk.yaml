@@ -11,8 +11,9 @@ sizes: [1, 2, 4, 6]
 serving: 1 mug
 freezable: false
 portable: false
+sweetener: taste
 ingredients:
-  - 2 tsp ghee -> 2 tsp coconut oil
+  - 2 tsp ghee -> 2 tsp coconut oil -> 2 tsp avocado oil -> 2 tsp butter
   - 2 tsp fresh ginger, grated
   - 1 tsp ground turmeric
   - ¼ tsp ground cardamom
@@ -21,7 +22,7 @@ ingredients:
   - 1 ¼ cups water
   - 1 tbsp honey
 steps:
-  - Melt the ghee in a small saucepan over medium-low heat. Add the ginger, turmeric, cardamom and black pepper and stir for 1 minute, until fragrant and deep orange.
+  - "{Melt|liquid=Warm} the ghee in a small saucepan over medium-low heat. Add the ginger, turmeric, cardamom and black pepper and stir for 1 minute, until fragrant and deep orange."
   - Whisk in the coconut milk and water and raise the heat until bubbles gather at the edge.
   - Turn the heat to low and keep it just below a simmer for 5 minutes.
   - Off the heat, add the honey and whisk hard until frothy, with no fat floating on top.

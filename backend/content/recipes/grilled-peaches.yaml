@@ -11,9 +11,10 @@ sizes: [2, 4, 6, 8]
 serving: 2 peach halves
 freezable: false
 portable: false
+sweetener: topping
 ingredients:
   - 4 peaches, ripe but firm
-  - 1 tbsp ghee, melted -> 1 tbsp olive oil
+  - 1 tbsp ghee, melted -> 1 tbsp olive oil -> 1 tbsp avocado oil -> 1 tbsp coconut oil, melted -> 1 tbsp butter, melted
   - 2 tbsp honey
   - 2 tsp lemon juice
   - ¼ tsp ground cardamom

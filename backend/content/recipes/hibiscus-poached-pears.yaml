@@ -12,6 +12,7 @@ sizes: [2, 4, 6, 8]
 serving: 1 pear
 freezable: false
 portable: false
+sweetener: body
 ingredients:
   - 1 orange
   - 4 cups water

@@ -1,6 +1,6 @@
 title: Hollandaise
 author: arrowroot-kitchen
-description: Warm, airy and sharp with lemon, whisked over steam in the classic way. Butter is the whole flavor of this sauce, so it has no swap.
+description: Warm, airy and sharp with lemon, whisked over steam in the classic way. Butter is the whole flavor of this sauce, so it has no dairy-free swap.
 courses: [condiment]
 seasons: [spring]
 tags: hollandaise sauce, eggs Benedict, French, brunch, vegetarian
@@ -13,7 +13,7 @@ freezable: false
 portable: false
 cautions: [raw egg]
 ingredients:
-  - 8 tbsp butter, unsalted
+  - 8 tbsp butter, unsalted -> 7 tbsp ghee
   - 2 egg yolks, pasteurized
   - 1 tbsp water, cold
   - 1 tbsp lemon juice, divided

@@ -13,11 +13,14 @@ pansForEverySize: true
 serving: 1 bar
 freezable: true
 portable: false
+sweetener:
+  honey for the crust: binder
+  honey for the filling: texture
 ingredients:
   - 2 cups almond flour
   - ¼ cup arrowroot starch, for the crust
   - ¼ tsp sea salt
-  - 4 tbsp butter, melted -> 3 tbsp coconut oil, melted
+  - 4 tbsp butter, melted -> 3 tbsp palm shortening, melted -> 3 tbsp coconut oil, melted -> 3 tbsp ghee, melted
   - 2 tbsp honey, for the crust
   - 2 tbsp arrowroot starch, for the filling
   - ¾ cup lemon juice, freshly squeezed

@@ -11,6 +11,7 @@ sizes: [2, 4, 6, 8]
 serving: 1 mug
 freezable: false
 portable: false
+sweetener: taste
 ingredients:
   - 6 tbsp cocoa powder
   - 2 tsp arrowroot starch

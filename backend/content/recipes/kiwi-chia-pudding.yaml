@@ -12,6 +12,7 @@ sizes: [2, 4, 6, 8]
 serving: 1 jar
 freezable: false
 portable: true
+sweetener: taste
 ingredients:
   - 1 cup coconut milk, full-fat, well stirred
   - 1 ¼ cups water, warm

@@ -13,7 +13,7 @@ portable: false
 ingredients:
   - 3 lb lamb shoulder, boneless, trimmed
   - 2 ½ tsp sea salt
-  - 3 tbsp ghee -> 3 tbsp olive oil
+  - 3 tbsp ghee -> 3 tbsp olive oil -> 3 tbsp avocado oil
   - ½ cup slivered almonds
   - 2 yellow onions, finely chopped
   - 4 cloves garlic, minced

@@ -10,9 +10,10 @@ serves: 4
 sizes: [2, 4, 6, 8]
 freezable: false
 portable: true
+sweetener: glaze
 ingredients:
   - 2 lb delicata squash
-  - 2 tbsp ghee, melted -> 2 tbsp olive oil
+  - 2 tbsp ghee, melted -> 2 tbsp olive oil -> 2 tbsp avocado oil -> 2 tbsp coconut oil, melted -> 2 tbsp butter, melted
   - ¾ tsp sea salt
   - 2 tbsp maple syrup
   - 2 tsp apple cider vinegar

@@ -13,6 +13,9 @@ pansForEverySize: true
 serving: 1 flan
 freezable: false
 portable: false
+sweetener:
+  maple syrup for the sauce: caramel
+  maple syrup for the flans: body
 ingredients:
   - ½ cup maple syrup, dark, for the sauce
   - 2 ¼ cups coconut milk

@@ -11,6 +11,7 @@ serves: 4
 sizes: [2, 4, 6, 8]
 freezable: false
 portable: true
+sweetener: glaze
 ingredients:
   - 1 ½ lb pork tenderloin, silver skin removed
   - 1 ½ lb parsnips, peeled

@@ -11,7 +11,7 @@ sizes: [2, 4, 6]
 freezable: false
 portable: false
 ingredients:
-  - 3 tbsp butter -> 3 tbsp olive oil
+  - 3 tbsp butter -> 3 tbsp olive oil -> 3 tbsp avocado oil -> 2 ½ tbsp ghee
   - 1 fennel bulb, thinly sliced, fronds saved
   - 4 lb mussels, live, rope-grown for quick cleaning
   - 4 cloves garlic, sliced

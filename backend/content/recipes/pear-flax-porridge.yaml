@@ -12,7 +12,7 @@ freezable: false
 portable: false
 ingredients:
   - 2 small pears, ripe
-  - 1 tbsp butter -> 2 tsp coconut oil
+  - 1 tbsp butter -> 2 tsp coconut oil -> 2 tsp avocado oil -> 2 tsp ghee
   - ½ cup shredded coconut, fine
   - ½ cup coconut milk
   - ¾ cup water

@@ -12,6 +12,9 @@ sizes: [6, 12, 24]
 serving: 2 cookies
 freezable: true
 portable: true
+sweetener:
+  coconut crystals: crumb
+  maple syrup: binder
 ingredients:
   - 1 cup pecans, chopped
   - 8 tbsp butter

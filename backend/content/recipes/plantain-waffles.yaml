@@ -11,10 +11,11 @@ sizes: [2, 4, 6, 8]
 serving: 1 large waffle
 freezable: true
 portable: false
+sweetener: topping
 ingredients:
   - 1 ½ lb green plantains, just starting to yellow, weighed in their skins
   - 4 large eggs, at room temperature
-  - 5 tbsp butter, melted -> 4 tbsp coconut oil, melted
+  - 5 tbsp butter, melted -> 4 tbsp avocado oil -> 4 tbsp coconut oil, melted -> 4 tbsp ghee, melted
   - 2 tsp apple cider vinegar
   - 1 tsp vanilla extract
   - ½ tsp ground cinnamon

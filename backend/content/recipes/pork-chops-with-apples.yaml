@@ -14,7 +14,7 @@ ingredients:
   - 4 bone-in pork chops, about ¾ inch thick
   - 1 tsp sea salt
   - ½ tsp black pepper
-  - 2 tbsp ghee, divided -> 2 tbsp lard, divided
+  - 2 tbsp ghee, divided -> 2 tbsp lard, divided -> 2 tbsp avocado oil, divided -> 2 tbsp duck fat, divided
   - 2 apples, firm and tart, cored and cut into ½-inch wedges
   - 2 shallots, sliced
   - 6 sprigs fresh thyme

@@ -13,10 +13,11 @@ pansForEverySize: true
 serving: 1 slice
 freezable: false
 portable: false
+sweetener: body
 ingredients:
   - 1 ¼ cups cassava flour
   - ¾ tsp sea salt, divided
-  - 8 tbsp butter, cold and diced -> 7 tbsp lard, cold and diced
+  - 8 tbsp butter, cold and diced -> 7 tbsp palm shortening, cold -> 7 tbsp lard, cold and diced -> 7 tbsp ghee, chilled until firm
   - 1 large egg, beaten, for the crust
   - 5 tbsp water, very cold
   - 15 oz pumpkin purée

@@ -13,10 +13,11 @@ pansForEverySize: true
 serving: 1 muffin
 freezable: true
 portable: true
+sweetener: crumb
 ingredients:
   - 6 large eggs, at room temperature
   - ½ cup maple syrup
-  - 6 tbsp butter, melted -> 5 tbsp coconut oil, melted
+  - 6 tbsp butter, melted -> 5 tbsp coconut oil, melted -> 5 tbsp avocado oil -> 5 tbsp olive oil, mild -> 5 tbsp ghee, melted
   - ¼ cup coconut milk
   - 1 lemon, zest and juice
   - 2 tsp vanilla extract

@@ -14,7 +14,7 @@ freezable: false
 portable: false
 ingredients:
   - 4 whole chicken legs, skin on
-  - 2 tbsp butter, melted -> 2 tbsp duck fat, melted
+  - 2 tbsp butter, melted -> 2 tbsp duck fat, melted -> 2 tbsp olive oil -> 2 tbsp avocado oil -> 2 tbsp ghee, melted
   - 1 ½ lb carrots, peeled
   - 4 shallots, peeled and halved
   - 6 cloves garlic, unpeeled

@@ -12,11 +12,12 @@ sizes: [6, 12, 18, 24]
 serving: 1 small handful
 freezable: true
 portable: true
+sweetener: glaze
 ingredients:
   - 1 cup almonds, raw
   - 1 cup pecans, raw
   - 1 cup cashews, raw
-  - 2 tbsp butter, melted -> 1 ½ tbsp olive oil
+  - 2 tbsp butter, melted -> 1 ½ tbsp olive oil -> 1 ½ tbsp avocado oil -> 1 ½ tbsp ghee, melted
   - 1 tbsp maple syrup
   - 2 tbsp fresh rosemary, finely chopped
   - ¾ tsp sea salt

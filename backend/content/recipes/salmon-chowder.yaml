@@ -14,7 +14,7 @@ ingredients:
   - 1 lb salmon fillets, skinned, pin bones removed
   - 1 ¾ tsp sea salt, divided
   - 1 lb Yukon Gold potatoes, peeled
-  - 2 tbsp butter -> 2 tbsp olive oil
+  - 2 tbsp butter -> 2 tbsp olive oil -> 2 tbsp coconut oil -> 2 tbsp ghee
   - 2 leeks, white and pale green parts, sliced and rinsed
   - 2 carrots, thinly sliced
   - 3 cups chicken bone broth, unsalted

@@ -15,7 +15,7 @@ ingredients:
   - 2 cups chicken bone broth, unsalted
   - 1 ¼ tsp sea salt, divided
   - 1 ½ lb sea scallops, dry-packed
-  - 4 tbsp butter, divided -> 3 tbsp olive oil, divided
+  - 4 tbsp butter, divided -> 3 tbsp olive oil, divided -> 3 tbsp duck fat, divided -> 3 tbsp ghee, divided
   - 2 tbsp avocado oil
   - 2 tbsp capers, drained and patted dry
   - 1 lemon, cut into wedges

@@ -13,7 +13,7 @@ portable: false
 ingredients:
   - 4 large eggs
   - ½ tsp sea salt, divided
-  - 2 tbsp ghee, divided -> 2 tbsp duck fat, divided
+  - 2 tbsp ghee, divided -> 2 tbsp olive oil, divided -> 2 tbsp avocado oil, divided -> 2 tbsp duck fat, divided -> 2 tbsp butter, divided
   - 8 oz cremini mushrooms, sliced
   - 2 sprigs fresh thyme, leaves only
   - 1 tbsp chives, snipped
@@ -22,5 +22,5 @@ steps:
   - Beat the eggs with half the salt until no streaks remain, and set them aside.
   - Heat half the ghee in a 10-inch nonstick or well-seasoned skillet over medium-high heat. Add the mushrooms and leave them for 3 minutes to brown, then stir and cook for 3 minutes more, until the pan is dry.
   - Toss with the thyme and remaining salt and tip into a warm bowl. Wipe the skillet and let it cool off the heat for a minute.
-  - Melt the remaining ghee over low heat and pour in the eggs. They should not sizzle. Sweep a spatula slowly through them for about 3 minutes, until they form soft, glossy folds with no liquid left (160°F).
+  - Warm the remaining ghee over low heat and pour in the eggs. They should not sizzle. Sweep a spatula slowly through them for about 3 minutes, until they form soft, glossy folds with no liquid left (160°F).
   - Slide onto plates right away. Spoon the mushrooms over and finish with the chives and black pepper.

@@ -17,7 +17,7 @@ ingredients:
   - 4 salmon fillets, about 6 oz each
   - ¼ tsp black pepper
   - 1 lemon
-  - 2 tbsp butter, melted -> 2 tbsp olive oil
+  - 2 tbsp butter, melted -> 2 tbsp olive oil -> 2 tbsp ghee, melted
   - 2 tsp Dijon mustard
   - 2 cloves garlic, finely grated
   - 4 sprigs fresh dill, chopped

@@ -23,7 +23,7 @@ ingredients:
   - 2 ½ tsp sea salt, divided
   - 1 tsp black pepper
   - 3 lb russet potatoes, peeled and cut into chunks
-  - 6 tbsp butter -> 4 tbsp duck fat
+  - 6 tbsp butter -> 4 tbsp duck fat -> 4 tbsp olive oil, mild -> 4 tbsp beef tallow -> 5 tbsp ghee
   - 1 tbsp arrowroot starch
 steps:
   - Brown the lamb in a deep 12-inch skillet over medium-high heat, breaking it up, about 12 minutes. Spoon off most of the drippings, add the onions and carrots and cook for 8 minutes.

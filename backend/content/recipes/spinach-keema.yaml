@@ -11,7 +11,7 @@ sizes: [2, 4, 6, 8]
 freezable: true
 portable: true
 ingredients:
-  - 2 tbsp ghee -> 2 tbsp beef tallow
+  - 2 tbsp ghee -> 2 tbsp beef tallow -> 2 tbsp avocado oil -> 2 tbsp coconut oil
   - 2 tsp cumin seeds
   - 1 yellow onion, finely chopped
   - 4 cloves garlic

@@ -12,6 +12,7 @@ sizes: [2, 4, 6, 8]
 serving: 2 drumsticks
 freezable: true
 portable: true
+sweetener: glaze
 ingredients:
   - 8 chicken drumsticks
   - 1 tbsp avocado oil

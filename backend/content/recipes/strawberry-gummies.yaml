@@ -12,6 +12,7 @@ sizes: [4, 8, 16]
 serving: about 6 stars
 freezable: false
 portable: true
+sweetener: taste
 ingredients:
   - ½ cup water, cold
   - 3 tbsp gelatin

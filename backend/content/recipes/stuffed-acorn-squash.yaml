@@ -13,7 +13,7 @@ freezable: false
 portable: false
 ingredients:
   - 2 acorn squash, halved through the stem and seeded
-  - 4 tbsp butter, melted, divided -> 4 tbsp olive oil, divided
+  - 4 tbsp butter, melted, divided -> 4 tbsp olive oil, divided -> 4 tbsp avocado oil, divided -> 4 tbsp ghee, melted, divided
   - 1 ¼ tsp sea salt, divided
   - 1 cup pecans, roughly chopped
   - 1 lb cremini mushrooms, chopped

@@ -12,6 +12,7 @@ sizes: [8, 16, 32]
 serving: 2 tbsp
 freezable: true
 portable: true
+sweetener: body
 ingredients:
   - 1 tbsp olive oil
   - 1 small yellow onion, chopped

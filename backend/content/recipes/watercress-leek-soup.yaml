@@ -11,7 +11,7 @@ sizes: [2, 4, 6, 8]
 freezable: true
 portable: false
 ingredients:
-  - 3 tbsp butter -> 3 tbsp olive oil
+  - 3 tbsp butter -> 3 tbsp olive oil -> 3 tbsp avocado oil -> 2 ½ tbsp ghee
   - 2 large leeks, white and pale green parts, sliced and rinsed
   - 1 ¼ tsp sea salt
   - 8 oz russet potatoes
@@ -20,7 +20,7 @@ ingredients:
   - 2 tsp lemon juice
   - black pepper, to taste
 steps:
-  - "{Melt|Warm} the butter in a 4-quart pot over medium heat. Add the leeks and salt, cover and cook until soft but not browned, about 5 minutes."
+  - "{Melt|liquid=Warm} the butter in a 4-quart pot over medium heat. Add the leeks and salt, cover and cook until soft but not browned, about 5 minutes."
   - Meanwhile, peel the potatoes and slice them ⅛ inch thick, so they cook quickly.
   - Add the potatoes and broth and bring to a boil over high heat. Cover and simmer until the slices fall apart, about 8 minutes.
   - Set a few sprigs of watercress aside. Roughly chop the rest, push it into the pot and cook for just 1 minute.

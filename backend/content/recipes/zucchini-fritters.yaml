@@ -22,7 +22,7 @@ ingredients:
   - ½ cup fresh mint, chopped
   - ¼ tsp black pepper
   - 1 lemon, zested, then cut into wedges
-  - 4 tbsp ghee, divided -> 4 tbsp olive oil, divided
+  - 4 tbsp ghee, divided -> 4 tbsp olive oil, divided -> 4 tbsp avocado oil, divided
 steps:
   - Toss the zucchini with the salt in a colander and leave for 10 minutes. Gather it in a clean towel and wring until no more liquid comes out.
   - Beat the eggs with the almond flour and arrowroot. Stir in the zucchini, scallions, mint, pepper and the zest of the lemon.

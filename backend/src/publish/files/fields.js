@@ -95,6 +95,10 @@ export function reasonsFor(choices) {
   return v.pipe(v.custom(isRecord, wanted), v.record(oneOf(choices), text));
 }
 
+/** One of the choices for the whole, or one for each named part on an indented line. */
+export const oneOrEachOf = (choices) =>
+  v.lazy((typed) => (isRecord(typed) ? v.record(text, oneOf(choices)) : oneOf(choices)));
+
 export const atLeast = (count, list) => v.pipe(list, v.minLength(count, `Give ${count} or more.`));
 
 /** Reads each field on its own, so one bad field (left undefined) hides no other problem. */

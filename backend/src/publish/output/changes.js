@@ -1,3 +1,4 @@
+import { foodIdOf } from "@arrowroot/recipe-rules/foodId";
 import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
 import { flagLabel } from "../recipe/flags.js";
 
@@ -5,9 +6,14 @@ export const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 export const indexById = (records) => new Map(records.map((record) => [record.id, record]));
 
+const fatsOn = ({ swap, swaps = [swap], otherDairy } = {}) =>
+  [...swaps, otherDairy].filter(Boolean).map(({ foodId, name }) => foodId ?? foodIdOf(name));
+
 /** What a household may have relied on in `before` that `after` no longer gives. */
 function lossesOf(before, after) {
-  const hadSwap = ({ id }) => before.ingredients.some((old) => old.id === id && old.swap);
+  const oldLines = indexById(before.ingredients);
+  const lostFat = (line) =>
+    fatsOn(oldLines.get(line.id)).some((fat) => !fatsOn(line).includes(fat));
   return [
     ...FREE_OF_FLAGS.filter((flag) => before.freeOf[flag] && !after.freeOf[flag]).map(
       (flag) => `No longer ${flagLabel(flag)}`,
@@ -18,7 +24,7 @@ function lossesOf(before, after) {
     ...before.servingOptions
       .filter((size) => !after.servingOptions.includes(size))
       .map((size) => `No longer offered for ${size}`),
-    ...(after.ingredients.some((line) => !line.swap && hadSwap(line)) ? ["Lost a swap"] : []),
+    ...(after.ingredients.some(lostFat) ? ["Lost a swap"] : []),
   ];
 }
 

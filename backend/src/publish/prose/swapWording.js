@@ -1,48 +1,46 @@
-// A step's text may hold `{as written|with the swap}`.
+// How a step reads with another fat in the place of its butter or ghee.
+import { chooseWording } from "./choices.js";
 import { isCommand } from "./figuresOfSpeech.js";
 
-const CHOICE = /\{([^{}|]*)\|([^{}|]*)\}/g;
+// In these, § stands for the fat's name.
 const NAMED_TWICE = /§(,| and| with| in) (the )?§/;
-const MELTED = /\bmelt(ed)?( (the|half|of|rest|remaining))* §|§ (melts|has melted|foams)/;
-
-const choose = (typed, side) =>
-  typed
-    .replace(CHOICE, side)
-    .replace(/ +(?=[ .,;]|$)/g, "")
-    .trim();
-
-export const hasBrokenChoice = (typed) => /[{|}]/.test(typed.replace(CHOICE, ""));
-
-export const wordingAsWritten = (typed) => choose(typed, "$1");
+const SHARE = String.raw`(the|a|half|of|rest|last|most|remaining|([a-z]+[- ])?(third|quarter)s?)`;
+const MELTS = new RegExp(String.raw`\bmelt(ed)?( ${SHARE})* §|§ (melts?|has melted|foams)\b`);
+const WRONG_CUES = { ghee: /§[^.]* foams/, butter: /§[^.]* shimmers/ };
 
 const inCaseOf = (model, words) =>
   /^\p{Lu}/u.test(model) ? words[0].toUpperCase() + words.slice(1) : words;
 
-function replaceMention(text, { start, end, words, lines }) {
+function replaceMention(text, { start, end, words, lines }, replacements) {
   const [before, after] = [text.slice(0, start), text.slice(end)];
-  const names = [...new Set(lines.map(({ swap }) => swap.food.name))].join(" and ");
+  const names = [...new Set(lines.map((line) => replacements.get(line).food.name))].join(" and ");
   const isVerb = isCommand(before, after) && !/^ an? \w+ at a time/.test(after);
   return before + inCaseOf(words, isVerb ? "grease" : names) + after;
 }
 
-/** The step with the swap on. `reader` reads the recipe as written. */
-export function wordingWithSwap(typed, reader) {
-  const text = choose(typed, "$2").replace(/\bbuttered\b/gi, (word) => inCaseOf(word, "greased"));
+/** The step as it reads with `fat`. `reader` reads the recipe as written. */
+export function wordingWithFat(typed, reader, fat) {
+  const { replacements } = fat;
+  const text = chooseWording(typed, fat).replace(/\bbuttered\b/gi, (word) =>
+    inCaseOf(word, "greased"),
+  );
   if (!/butter|ghee/i.test(text)) return text;
-  const isSwapped = ({ words, lines }) =>
-    /butter|ghee/i.test(words) && lines.every(({ swap }) => swap);
-  return reader.read(text).listed.filter(isSwapped).reduceRight(replaceMention, text);
+  const isReplaced = ({ words, lines }) =>
+    /butter|ghee/i.test(words) && lines.every((line) => replacements.has(line));
+  return reader
+    .read(text)
+    .listed.filter(isReplaced)
+    .reduceRight((result, mention) => replaceMention(result, mention, replacements), text);
 }
 
-/** Where putting the swap's name in the butter's place does not make sense. */
-export function awkwardSwaps(swapped, lines) {
-  return lines
-    .flatMap(({ swap }) => swap?.food ?? [])
-    .flatMap(({ name, liquid }) => {
-      const marked = swapped.toLowerCase().replaceAll(name.toLowerCase(), "§");
-      const [words] = marked.match(NAMED_TWICE) ?? ((liquid && marked.match(MELTED)) || []);
-      return words
-        ? `With the swap this reads '${words.replaceAll("§", name)}'. Reword it with {as written|with the swap}.`
-        : [];
-    });
+/** Where the fat's name makes no sense in the written one's place: "melt the olive oil". */
+export function awkwardWordings(text, { replacements }) {
+  return [...replacements.values()].flatMap(({ food: { id, name, liquid } }) => {
+    const marked = text.toLowerCase().replaceAll(name.toLowerCase(), "§");
+    const faults = [NAMED_TWICE, liquid && MELTS, WRONG_CUES[id]].filter(Boolean);
+    const [words] = faults.flatMap((fault) => marked.match(fault)?.[0] ?? []);
+    return words
+      ? `With ${name} this reads '${words.replaceAll("§", name)}'. Reword it with {as written|${name}=another wording}.`
+      : [];
+  });
 }

@@ -1,4 +1,4 @@
-// An ingredient line is `[amount [unit]] food[, note] [-> swap line]`.
+// An ingredient line is `[amount [unit]] food[, note] [-> another such line]...`.
 import { findBannedFoods } from "@arrowroot/recipe-rules/dietRules";
 import { isCounted } from "@arrowroot/recipe-rules/units";
 import { firstRefusal } from "../firstRefusal.js";
@@ -91,11 +91,10 @@ function parsePart(part, foods) {
   return { qty, unit: reading.unit, food, note };
 }
 
-/** A typed line as `{qty, unit, food, note, place, swap?}`, or null after reporting its problem. */
+/** A typed line as `{qty, unit, food, note, place, alternatives}`, or null after reporting why. */
 export function parseIngredientLine(typed, foods, place) {
-  const parts = typed.split(SWAP_ARROW).map((part, index) => {
+  const parts = typed.split(SWAP_ARROW).map((part) => {
     try {
-      if (index > 1) throw new LineProblem("A line can have only one swap. Keep the best.");
       return { ...parsePart(part, foods), place };
     } catch (error) {
       if (!(error instanceof LineProblem)) throw error;
@@ -103,5 +102,5 @@ export function parseIngredientLine(typed, foods, place) {
       return null;
     }
   });
-  return parts.includes(null) ? null : { ...parts[0], swap: parts[1] };
+  return parts.includes(null) ? null : { ...parts[0], alternatives: parts.slice(1) };
 }

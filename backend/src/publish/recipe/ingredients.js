@@ -3,6 +3,7 @@ import { bothWordings } from "../prose/metricWording.js";
 import { allergensOf } from "./flags.js";
 import { parseIngredientLine } from "./ingredientLine.js";
 import { amountOf } from "./lineAmounts.js";
+import { otherDairyOf, swapsOf } from "./swaps.js";
 
 /** The lines that could be read, each with its id. */
 export function readLines(typedLines, foods, place) {
@@ -41,11 +42,28 @@ export function measuredFood(line) {
   };
 }
 
+/** `dairySwap` and `swap` repeat the first swap for apps that know only one. */
+function publishedFats(line) {
+  const swaps = swapsOf(line).map(measuredFood);
+  const otherDairy = otherDairyOf(line);
+  return {
+    dairySwap: swaps[0]?.name ?? null,
+    ...(swaps.length > 0 && { swap: swaps[0], swaps }),
+    ...(otherDairy && { otherDairy: measuredFood(otherDairy) }),
+  };
+}
+
+const publishedStandIn = ({ loses, ...standIn }) => ({
+  ...measuredFood(standIn),
+  ...(loses.length > 0 && { loses }),
+});
+
 export const publishedIngredient = (line) => ({
   id: line.id,
   note: null,
   ...measuredFood(line),
   scalable: line.qty !== null,
-  dairySwap: line.swap?.food.name ?? null,
-  ...(line.swap && { swap: measuredFood(line.swap) }),
+  ...publishedFats(line),
+  ...(line.standIns.length > 0 && { standIns: line.standIns.map(publishedStandIn) }),
+  ...(line.standInNote && { standInNote: line.standInNote }),
 });

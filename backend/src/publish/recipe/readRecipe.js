@@ -17,8 +17,11 @@ import { checkAmounts } from "./checkAmounts.js";
 import { allergensOf, flagCausesOf, obstaclesToFlags, WITHHOLDABLE_FLAGS } from "./flags.js";
 import { publishedIngredient, readLines } from "./ingredients.js";
 import { checkServing, servingNoteOf } from "./servingNote.js";
+import { withStandIns } from "./standIns.js";
 import { readSteps } from "./steps.js";
-import { checkSwaps, isSwappable, swapLines } from "./swaps.js";
+import { checkSwaps, fatsOf } from "./swaps.js";
+import { checkSweetener } from "./sweetenerField.js";
+import { ROLES } from "./sweeteners.js";
 import { checkTags, publishedTags } from "./tags.js";
 
 const AT_RISK = "young children, older adults, and anyone pregnant or with a weak immune system";
@@ -46,6 +49,7 @@ const RECIPE_FIELDS = {
   serving: v.optional(field.text),
   freezable: field.yesOrNo,
   portable: field.yesOrNo,
+  sweetener: v.optional(field.oneOrEachOf(Object.keys(ROLES))),
   cautions: v.optional(field.setOf(field.oneOf(Object.keys(CAUTIONS)))),
   withhold: v.optional(field.reasonsFor(WITHHOLDABLE_FLAGS)),
   ingredients: field.atLeast(1, field.linesOf(field.text)),
@@ -69,7 +73,7 @@ function checkFacts({ author, seasons, serves, sizes, freezable, keeping }, auth
   }
 }
 
-function checkProse(typed, { reader, swapReader }, place) {
+function checkProse(typed, { reader, fats }, place) {
   const check = (text, findProblems, textReader, textPlace) => {
     if (!text) return;
     if (/\{.*\|.*\}/.test(text)) textPlace.report("{…|…} works only in steps. Choose one wording.");
@@ -81,7 +85,10 @@ function checkProse(typed, { reader, swapReader }, place) {
   check(typed.keeping, prose.adviceProblems, reader, place.at("keeping"));
   for (const line of reader.lines) {
     check(line.note, prose.noteProblems, reader, line.place);
-    check(line.swap?.note, prose.noteProblems, swapReader ?? reader, line.place);
+    for (const { food, note } of line.alternatives) {
+      const fatReader = fats.find((fat) => fat.food === food)?.reader ?? reader;
+      check(note, prose.noteProblems, fatReader, line.place);
+    }
   }
 }
 
@@ -134,8 +141,9 @@ export function readRecipe(source, { foods, authors, findFoodsInTag }, problems)
   checkServing(typed, place.at("serving"));
 
   const lines = readLines(typed.ingredients ?? [], foods, place.at("ingredients"));
-  const swaps = lines.flatMap(({ swap }) => swap ?? []);
-  [...lines, ...swaps].forEach((line) => checkAmounts(line, typed));
+  lines
+    .flatMap((line) => [line, ...line.alternatives])
+    .forEach((line) => checkAmounts(line, typed));
   if (typed.serves) checkSwaps(lines, typed);
 
   const hasEveryLine = lines.length === typed.ingredients?.length;
@@ -143,14 +151,20 @@ export function readRecipe(source, { foods, authors, findFoodsInTag }, problems)
     createMentionReader({ lines: listed, hasEveryLine, title: typed.title, foods });
   const readers = {
     reader: readerOf(lines),
-    swapReader: isSwappable(lines) || !hasEveryLine ? readerOf(swapLines(lines)) : null,
+    fats: fatsOf(lines).map((fat) => ({ ...fat, reader: readerOf(fat.lines) })),
+    hasEveryLine,
   };
   checkProse(typed, readers, place);
   if (hasEveryLine) checkTags(typed, lines, findFoodsInTag, place.at("tags"));
+  if (hasEveryLine) checkSweetener(typed, lines, place.at("sweetener"));
   const steps = typed.steps && readSteps(typed.steps, readers, place.at("steps"));
 
   if (!hasEveryLine || Object.keys(RECIPE_FIELDS).some((name) => !(name in typed))) return null;
   const obstacles = obstaclesToFlags(lines, typed);
-  const recipe = publishedRecipe(recipeIdOf(source.file), typed, { lines, steps, obstacles });
+  const recipe = publishedRecipe(recipeIdOf(source.file), typed, {
+    lines: withStandIns(lines, typed, foods),
+    steps,
+    obstacles,
+  });
   return { recipe, obstacles };
 }

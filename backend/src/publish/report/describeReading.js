@@ -8,15 +8,23 @@ function describeFood(food) {
   return [words.filter(Boolean).join(" "), food.note].filter(Boolean).join(", ");
 }
 
+function describeStandIn(standIn) {
+  const losses = standIn.loses?.map((flag) => ` · not ${flagLabel(flag)}`) ?? [];
+  return `      or: ${describeFood({ ...standIn, note: null })}${losses.join("")}`;
+}
+
 const describeIngredient = (ingredient) => [
   `    ${describeFood(ingredient)} · ${ingredient.aisle}`,
-  ingredient.swap && `      swap: ${describeFood(ingredient.swap)}`,
+  ...(ingredient.swaps ?? []).map((swap) => `      swap: ${describeFood(swap)}`),
+  ingredient.otherDairy && `      or: ${describeFood(ingredient.otherDairy)}`,
+  ...(ingredient.standIns ?? []).map(describeStandIn),
+  ingredient.standInNote && `      ${ingredient.standInNote}`,
 ];
 
-const describeStep = ({ order, textUS, textMetric, swapTextUS, ingredientIds }) => [
+const describeStep = ({ order, textUS, textMetric, fatTexts = {}, ingredientIds }) => [
   `    ${order}. ${textUS}`,
   textMetric !== textUS && `       metric: ${textMetric}`,
-  swapTextUS && `       swap: ${swapTextUS}`,
+  ...Object.entries(fatTexts).map(([id, wording]) => `       ${id}: ${wording.textUS}`),
   ingredientIds && `       uses: ${ingredientIds.join(", ")}`,
 ];
 
