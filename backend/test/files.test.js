@@ -28,7 +28,7 @@ test("waiting counts in the total, and the other facts are worded for the app", 
   const { recipe } = read({ wait: 60, serving: "2 ladles", keeping: "Reheat at 350°F." });
   assert.deepEqual(
     [recipe.totalMin, recipe.servingNote, recipe.keeping],
-    [90, "1 serving = 2 ladles", "Reheat at 350°F (180°C)."],
+    [90, "1 serving = 2 ladles", "Reheat at 350°F (180°C, 160°C fan)."],
   );
 });
 
