@@ -6,7 +6,7 @@ import { DEFAULT_CONTENT_DIR } from "../src/folders.js";
 import { hashOf } from "../src/publish/hashOf.js";
 import { readContent } from "../src/publish/readContent.js";
 
-const COPIES = 10;
+const RECIPE_COUNT = 1000;
 const MOST_OF_THE_LIMIT = 0.8;
 const PROSE = /^(title|description|servingNote|keeping|note|(swapT|t)ext(US|Metric))$/;
 const ALPHABET = "abcdefghijklmnopqrstuvwxyz";
@@ -30,9 +30,9 @@ function copyOf(recipe, copy) {
   };
 }
 
-test("ten times the catalog fits on a phone with room to spare", (context) => {
+test("a thousand recipes fit on a phone with room to spare", (context) => {
   const { recipes, authors, resources } = readContent(DEFAULT_CONTENT_DIR);
-  const copies = Array.from({ length: COPIES }, (_, copy) =>
+  const copies = Array.from({ length: Math.ceil(RECIPE_COUNT / recipes.length) }, (_, copy) =>
     recipes.map((recipe) => copyOf(recipe, copy)),
   ).flat();
   const catalog = { recipes: copies, authors, resources };
