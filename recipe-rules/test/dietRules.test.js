@@ -47,7 +47,33 @@ describe("findBannedFoods", () => {
     ]);
   });
 
+  it("passes foods that only borrow a banned word", () => {
+    assertAllAre("allowed", [
+      "pomegranate molasses",
+      "pepper corns",
+      "whole black pepper-corns",
+      "everything bagel seasoning",
+      "Everything but the Bagel seasoning",
+      "gingerbread spice",
+      "bread soda",
+      "pea eggplants",
+      "medium-grain sea salt",
+      "wafer-thin ham",
+    ]);
+  });
+
+  it("passes a name that a recipe of our own could bear", () => {
+    assertAllAre("allowed", ["barbecue sauce", "chia jam", "ranch", "palm shortening", "cookies"]);
+  });
+
   for (const [text, verdict] of [
+    ["sub rolls", "gluten"],
+    ["Crisco", "soy"],
+    ["instant pudding", "refined-sugar"],
+    ["pomegranate, molasses", "refined-sugar"],
+    ["pepper, corn", "corn"],
+    ["red pepper corn relish", "corn"],
+    ["everything bagel", "gluten"],
     ["gluten-free flour", "gluten"],
     ["sugar-free yogurt", "dairy"],
     ["no-boil lasagna", "gluten"],

@@ -9,7 +9,8 @@ export const ALLERGEN_WORDS = {
     ...TREE_NUTS,
     ...wordList(`
       pinenut, pinon, pignoli, cobnut, candlenut, beechnut, pink peppercorn, pink pepper, marzipan,
-      frangipane, praline, nougat, gianduja, nutella, amaretto, amaretti, pesto, romesco, dukkah`),
+      frangipane, praline, nougat, gianduja, nutella, amaretto, amaretti, pesto, romesco, dukkah,
+      pine kernel, marcona, nougatine, torrone, turron, dacquoise`),
   ],
   egg: wordList(`
     egg, yolk, albumen, eggnog, meringue, mayonnaise, mayo, aioli, hollandaise, bearnaise`),
@@ -20,11 +21,13 @@ export const ALLERGEN_WORDS = {
     herring, kipper, lox, gravlax, mackerel, mahi, milkfish, monkfish, mullet, perch, pike,
     pilchard, plaice, pollock, rockfish, sablefish, salmon, sardine, seabass, smelt, snapper, sole,
     sprat, sturgeon, swordfish, tilapia, trout, tuna, turbot, walleye, whitebait, whitefish,
-    whiting, yellowtail, roe, caviar, bottarga, dashi, katsuobushi, nam pla, worcestershire`),
+    whiting, yellowtail, roe, caviar, bottarga, dashi, katsuobushi, nam pla, worcestershire,
+    bacalao, boquerones, coho, coley, dory, hamachi, masago, shad, shark, skate, skipjack, sockeye,
+    tobiko, unagi, wahoo`),
   shellfish: wordList(`
     shellfish, shrimp, prawn, scampi, langoustine, lobster, crab, crabmeat, crawfish, crayfish,
     krill, clam, cockle, mussel, oyster, scallop, abalone, conch, whelk, squid, calamari,
-    cuttlefish, octopus`),
+    cuttlefish, octopus, crawdad, langostino, littleneck, quahog, winkle, snail, escargot`),
   sesame: wordList(`
     sesame, tahini, tahina, benne, gingelly, gomasio, gomashio, halva, halvah, za'atar, dukkah,
     hummus`),

@@ -23,6 +23,7 @@ const GLUTEN_FOODS = wordList(`
   crumpet, english muffin, dinner roll, pita, pitta, naan, chapati, roti, paratha, lavash, matzo,
   matzah, matzoh, crouton, crostini, breadstick, melba toast, rusk, saltine, pretzel, biscuit,
   biscotti, shortbread, gingerbread, gingersnap, ladyfinger, oreo, wafer, filo, phyllo, shortcrust,
+  sub roll, hoagie roll, kaiser roll, crescent roll, pillsbury,
   pie shell, cake mix, pancake mix, stuffing mix, bisquick, sponge cake, tempura,
   on toast, with toast, over toast, of toast, french toast, on a roll,
   beer, ale, lager, stout, pilsner, worcestershire`);
@@ -42,7 +43,8 @@ const CORN = [
     sweetcorn, popcorn, cornstarch, cornflour, cornmeal, cornbread, cornflake, corncob, maizena,
     polenta, grits, hominy, masa, masarepa, arepa, arepa flour, pozole, posole, tamale, elote,
     tortilla chip, taco shell, tostada, nacho, baking powder, custard powder, xanthan,
-    maltodextrin, modified food starch, white vinegar, distilled vinegar`),
+    maltodextrin, modified food starch, white vinegar, distilled vinegar, red pepper corn,
+    bell pepper corn`),
 ];
 
 const SOY = [
@@ -51,7 +53,7 @@ const SOY = [
     soyabean, soymilk, tamari, shoyu, tofu, bean curd, beancurd, yuba, okara, kinako, tempeh,
     edamame, natto, miso, doenjang, gochujang, doubanjiang, douchi, hoisin, teriyaki, ponzu,
     kecap, ketjap, liquid aminos, textured vegetable protein, tvp, vegetable oil,
-    vegetable shortening, margarine`),
+    vegetable shortening, crisco, margarine, miracle whip`),
 ];
 
 const LEGUMES = [
@@ -71,7 +73,8 @@ const REFINED_SUGARS = wordList(`
   maltose, sweetened, candied, crystallized ginger, crystallised ginger, glace cherry, maraschino,
   candy, marshmallow, toffee, butterscotch, caramel sauce, fondant, marzipan, grenadine, nutella,
   cola, chocolate chip, chocolate chunk, dark chocolate, white chocolate, semisweet chocolate,
-  semi-sweet chocolate, bittersweet chocolate`);
+  semi-sweet chocolate, bittersweet chocolate, instant pudding, jell-o, cool whip, jimmies,
+  hundreds and thousands`);
 
 // Every added sweetener but honey, maple syrup, coconut nectar or crystals, and stevia.
 const OTHER_SWEETENERS = wordList(`
@@ -90,7 +93,7 @@ const DAIRY = wordList(`
   grana padano, asiago, mozzarella, bocconcini, burrata, mascarpone, provolone, fontina, taleggio,
   gorgonzola, gruyere, emmental, emmentaler, comte, raclette, brie, camembert, roquefort, chevre,
   boursin, neufchatel, cheddar, stilton, colby, monterey jack, pepper jack, muenster, gouda, edam,
-  havarti, jarlsberg, manchego, cotija, feta, halloumi, paneer`);
+  havarti, jarlsberg, manchego, cotija, feta, halloumi, paneer, velveeta`);
 
 /** The phrases that the diet rules out, by kind. */
 export const BANNED_FOODS = {

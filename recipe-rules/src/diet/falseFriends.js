@@ -22,6 +22,9 @@ const ALLOWED_FLOURS = pairs([...NUTS_AND_SEEDS, ...IN_PLACE_OF_GRAIN], ["flour"
 const VOUCHES_FOR_BAKING = wordList(`
   grain-free, paleo, cassava, cassava flour, almond flour, coconut flour, pork rind`);
 
+// Blends of spices that are named for what they go on.
+const NAMED_FOR_A_DISH = wordList("bagel, gingerbread, pasta, spaghetti, falafel");
+
 /** Allowed phrases that hold a banned word. Each excuses its own words and no others. */
 export const FALSE_FRIENDS = [
   ...ALLOWED_FLOURS,
@@ -34,7 +37,13 @@ export const FALSE_FRIENDS = [
   ...pairs(["unsweetened"], wordList("chocolate chip, chocolate chunk, dark chocolate")),
   ...pairs(wordList("sweet cream, cultured cream, cow's milk, goat's milk"), ["butter", "ghee"]),
   ...pairs(wordList("vanilla, cacao, cocoa, coffee, espresso"), ["bean"]),
+  ...pairs(wordList("pomegranate, sour cherry, tamarind"), ["molasses"]),
+  ...pairs(NAMED_FOR_A_DISH, wordList("seasoning, spice")),
+  ...pairs(wordList("coarse, fine, medium, large"), wordList("grain salt, grain sea salt")),
   ...wordList(`
+    pepper corn, bread soda, bread fruit, tonka bean, yam bean, pea eggplant, rice paddy herb,
+    sugar apple, sugar plum tomato, sugar loaf cabbage, milk cap mushroom, candy onion,
+    candy roaster, candy stripe beet, cotton candy grape, wafer thin,
     maple syrup, honey syrup, coconut sugar, coconut palm sugar, coconut blossom sugar,
     coconut nectar syrup, coconut blossom syrup, stevia sweetener, coconut liquid aminos,
     corn-free baking powder, cream of tartar, spaghetti squash, sugar pumpkin, sugar pie pumpkin,
