@@ -39,7 +39,7 @@ test("a name that only looks like a class's word needs no class", () => {
 
 for (const field of ["plural", "spellings", "otherNames", "families", "hides"]) {
   test(`a class is also told by '${field}'`, () => {
-    const entry = { name: "garden relish", [field]: "tomatoes" };
+    const entry = { name: "garden medley", [field]: "tomatoes" };
     assert.match(readFoods({ ...entry, classes: "none" }).messages, /^By 'tomatoes'.* nightshade/);
     assert.equal(readFoods({ ...entry, classes: "nightshade" }).messages, "");
   });

@@ -12,6 +12,7 @@ serving: about 1 tbsp
 freezable: false
 portable: false
 cautions: [raw egg]
+makes: [avocado oil mayonnaise]
 ingredients:
   - 2 egg yolks, pasteurized, at room temperature
   - 1 tsp Dijon mustard

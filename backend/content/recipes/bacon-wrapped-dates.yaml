@@ -1,6 +1,6 @@
 title: Bacon-Wrapped Dates
 author: arrowroot-kitchen
-description: Crisp and salty outside, soft as caramel within, with a smoky, orange-scented almond where the pit used to be.
+description: Crisp and salty outside, soft as ~caramel~ within, with a smoky, orange-scented almond where the pit used to be.
 courses: [snack]
 seasons: [autumn, winter]
 tags: devils on horseback, stuffed dates, appetizer, starter, canapés, tapas, nibbles, finger food, party, Christmas, holiday

@@ -1,6 +1,6 @@
 title: Banana Walnut Loaf
 author: honeycomb-bakehouse
-description: A tender loaf that slices cleanly and toasts well. Most of its sweetness comes from the bananas, so wait until their skins are more brown than yellow.
+description: A tender loaf that slices cleanly and ~toasts~ well. Most of its sweetness comes from the bananas, so wait until their skins are more brown than yellow.
 courses: [breakfast, snack]
 seasons: [any]
 tags: banana bread, banana cake, banana nut bread, baking, afternoon tea, morning tea, brunch, make ahead, vegetarian

@@ -12,6 +12,7 @@ sizes: [4, 8, 16]
 serving: 2 tbsp
 freezable: true
 portable: true
+makes: [pesto]
 ingredients:
   - ½ cup pine nuts
   - 1 clove garlic

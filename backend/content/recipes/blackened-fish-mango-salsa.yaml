@@ -10,6 +10,7 @@ serves: 4
 sizes: [2, 4, 6, 8]
 freezable: false
 portable: false
+makes: [salsa]
 ingredients:
   - 2 mangoes, ripe but firm
   - 2 scallions, thinly sliced

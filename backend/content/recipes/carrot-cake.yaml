@@ -16,6 +16,7 @@ portable: false
 sweetener:
   coconut crystals: crumb
   maple syrup: texture
+makes: [frosting]
 ingredients:
   - 1 ½ cups cashews, raw
   - 3 cups almond flour

@@ -12,6 +12,7 @@ sizes: [6, 12, 18]
 serving: about 1 cup
 freezable: true
 portable: true
+makes: [chicken bone broth, broth]
 ingredients:
   - 3 lb chicken bones, such as backs, necks and feet
   - 2 lb chicken wings

@@ -11,6 +11,7 @@ sizes: [4, 8, 16]
 serving: about 2 tbsp
 freezable: true
 portable: true
+makes: [salsa]
 ingredients:
   - 4 anchovy fillets
   - 2 tbsp capers, drained

@@ -11,6 +11,7 @@ sizes: [4, 8, 12]
 pansForEverySize: true
 freezable: true
 portable: true
+makes: [relish]
 ingredients:
   - 4 lb pork shoulder, boneless and well marbled
   - 1 tbsp sea salt

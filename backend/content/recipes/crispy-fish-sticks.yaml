@@ -11,6 +11,7 @@ sizes: [2, 4, 6, 8]
 serving: about 4 fish sticks
 freezable: true
 portable: false
+makes: [fish sticks]
 ingredients:
   - 3 oz pork rinds, plain
   - 6 tbsp cassava flour, divided

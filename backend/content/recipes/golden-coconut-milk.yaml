@@ -22,7 +22,7 @@ ingredients:
   - 1 ¼ cups water
   - 1 tbsp honey
 steps:
-  - "{Melt|liquid=Warm} the ghee in a small saucepan over medium-low heat. Add the ginger, turmeric, cardamom and black pepper and stir for 1 minute, until fragrant and deep orange."
+  - "{Melt|liquid=Warm} the ghee in a small saucepan over medium-low heat. Add the ginger, turmeric, cardamom and black pepper and stir for 1 minute, until fragrant and deep ~orange~."
   - Whisk in the coconut milk and water and raise the heat until bubbles gather at the edge.
   - Turn the heat to low and keep it just below a simmer for 5 minutes.
   - Off the heat, add the honey and whisk hard until frothy, with no fat floating on top.

@@ -12,6 +12,7 @@ serving: about 3 tbsp
 freezable: false
 portable: false
 cautions: [raw egg]
+makes: [hollandaise]
 ingredients:
   - 8 tbsp butter, unsalted -> 7 tbsp ghee
   - 2 egg yolks, pasteurized

@@ -11,6 +11,7 @@ serves: 4
 sizes: [2, 4, 6, 8]
 freezable: false
 portable: true
+makes: [chips]
 ingredients:
   - 8 oz kale, curly
   - 1 tbsp olive oil

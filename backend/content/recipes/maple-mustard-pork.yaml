@@ -19,7 +19,7 @@ ingredients:
   - 1 ½ tsp sea salt, divided
   - 6 sprigs fresh thyme
   - 3 tbsp maple syrup
-  - 3 tbsp Dijon mustard, with no onion or garlic
+  - 3 tbsp Dijon mustard, with no ~onion or garlic~
   - 1 tbsp apple cider vinegar
   - ½ tsp black pepper
 steps:

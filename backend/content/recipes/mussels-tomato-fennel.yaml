@@ -10,6 +10,7 @@ serves: 4
 sizes: [2, 4, 6]
 freezable: false
 portable: false
+makes: [broth]
 ingredients:
   - 3 tbsp butter -> 3 tbsp olive oil -> 3 tbsp avocado oil -> 2 ½ tbsp ghee
   - 1 fennel bulb, thinly sliced, fronds saved

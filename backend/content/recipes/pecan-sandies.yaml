@@ -15,6 +15,7 @@ portable: true
 sweetener:
   coconut crystals: crumb
   maple syrup: binder
+makes: [cookies]
 ingredients:
   - 1 cup pecans, chopped
   - 8 tbsp butter

@@ -11,6 +11,7 @@ serves: 4
 sizes: [2, 4, 6, 8]
 freezable: false
 portable: true
+makes: [chips, guacamole]
 ingredients:
   - 2 green plantains
   - 3 tbsp avocado oil
@@ -27,4 +28,4 @@ steps:
   - Cool on a rack for 10 minutes to finish crisping.
   - Meanwhile, crush the shallot, jalapeño, half the cilantro and the rest of the salt to a rough paste, in a mortar or with the side of a knife.
   - Mash in the avocados, leaving some lumps. Squeeze in the lime to taste, fold in the remaining cilantro and serve with the plantain chips.
-keeping: The chips keep 3 days in an airtight jar. The guacamole keeps 1 day in the fridge with wrap pressed onto its surface.
+keeping: The chips keep 3 days in an airtight jar. The guacamole keeps 1 day in the fridge with plastic wrap pressed onto its surface.

@@ -12,6 +12,7 @@ serving: 2 tbsp
 freezable: false
 portable: false
 cautions: [raw egg]
+makes: [ranch]
 ingredients:
   - 2 egg yolks, pasteurized, at room temperature
   - 2 tbsp apple cider vinegar

@@ -1,6 +1,6 @@
 title: Five-Seed Crackers
 author: honeycomb-bakehouse
-description: Thin, toasty crackers with a loud snap. Soaked chia and flax hold them together, so there is no dough to make.
+description: Thin, toasty crackers with a loud snap. Soaked chia and flax hold them together, so there is no ~dough~ to make.
 courses: [snack]
 seasons: [any]
 tags: seeded crackers, crispbread, savory, savoury biscuits, baking, nibbles, lunchbox, make ahead, vegetarian, vegan

@@ -1,6 +1,6 @@
 title: Shakshuka
 author: arrowroot-kitchen
-description: Eggs poached in a cumin-scented sauce of tomatoes and sweet peppers, cooked down until it is thick enough to eat with a fork.
+description: Eggs poached in a cumin-scented sauce of tomatoes and bell peppers, cooked down until it is thick enough to eat with a fork.
 courses: [breakfast, main]
 seasons: [any]
 tags: shakshouka, eggs in purgatory, poached eggs, baked eggs, tomato sauce, Middle Eastern, North African, meatless, veggie, brunch, skillet, one pan, vegetarian

@@ -11,6 +11,7 @@ serves: 4
 sizes: [2, 4, 6, 8]
 freezable: false
 portable: true
+makes: [chimichurri]
 ingredients:
   - 1 ½ lb skirt steak
   - 1 ½ tsp sea salt, divided

@@ -10,6 +10,7 @@ serves: 4
 sizes: [2, 4, 6, 8]
 freezable: true
 portable: false
+makes: [bolognese]
 ingredients:
   - 4 slices bacon, finely chopped
   - 1 yellow onion, finely chopped

@@ -11,6 +11,7 @@ sizes: [2, 4, 6, 8]
 serving: 2 roll-ups
 freezable: false
 portable: true
+makes: [rolls]
 ingredients:
   - 1 avocado, ripe
   - 2 tsp lime juice

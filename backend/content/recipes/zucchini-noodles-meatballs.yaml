@@ -11,6 +11,7 @@ sizes: [2, 4, 6, 8]
 serving: 6 meatballs with zucchini and sauce
 freezable: true
 portable: false
+makes: [meatballs]
 ingredients:
   - 1 lb ground beef
   - 1 carrot, finely grated

@@ -1,8 +1,9 @@
 // Which lines of a recipe a phrase in its text stands for.
 import { foldText } from "@arrowroot/recipe-rules/foldText";
 import { createPhraseFinder, phraseKey } from "@arrowroot/recipe-rules/phrases";
-import { isFigureOfSpeech, OPENS_CLAUSE } from "./figuresOfSpeech.js";
 import { groupByPhrase } from "./foodWords.js";
+
+export const OPENS_CLAUSE = /(^|[.,;:!?] |\b(and|or|then|to) )(\w+ly )?$/i;
 
 const PART_OF_FOOD = /\b(juice|zest|peel|yolk|white|fat|dripping|frond|green|lea(f|ve))s?$/i;
 
@@ -19,9 +20,8 @@ const PASSING = [
 
 const phrasesOf = ({ food }) => [...food.names, ...food.short];
 
-/** Whether a mention only sounds like a listed food: "a splash of water", "pour off the fat". */
+/** Whether a step names a listed food without using it: "a splash of water", "pour off the fat". */
 export const isPassing = (text, mention) =>
-  isFigureOfSpeech(text, mention) ||
   PASSING.some(
     ([words, before]) => words.test(mention.words) && before.test(text.slice(0, mention.start)),
   );

@@ -1,86 +1,88 @@
-import { findBannedFoods } from "@arrowroot/recipe-rules/dietRules";
+// No grammar is read here. A food in a text is the recipe's own, harmless, marked, or a stray.
+import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
-import { isFigureOfSpeech, meansTheUsualKind } from "./figuresOfSpeech.js";
+import { classesOf } from "./foodWords.js";
+import { harmlessIn } from "./harmlessPhrases.js";
 import { createListedFinder, likeliestLines, linesYielding } from "./listedFoods.js";
+import { canBeMade, keysMadeHere } from "./madeHere.js";
+import { markedSpans } from "./notEaten.js";
 
-/** What follows the dish itself in a title. */
-export const TITLE_SIDES = / (with|over|on|in) .*/i;
+// "The flour" is the recipe's almond flour. "Flour" and "the plain flour" may be wheat.
+const POINTS_BACK = /\b(the|each|every|this|these|remaining|reserved) $/i;
 
-const RAW_AISLES = ["Produce", "Meat & Seafood"];
-const BROTH = /^(broth|stock)$/i;
+// Kitchens have the usual kind of these at hand, even while they make another.
+const STAPLES = new Set(
+  wordList("flour, bread, rice, noodle, pasta, milk, cream, cheese, yogurt").map(phraseKey),
+);
 
-const lengthOf = ({ start, end }) => end - start;
 const covers = (outer, inner) => outer.start <= inner.start && inner.end <= outer.end;
+const holds = (phrase, key) => ` ${phraseKey(phrase)} `.includes(` ${key} `);
 
-/** Drops each span that lies within another. Of two equal spans, the first given stays. */
-function outermost(spans) {
-  const kept = [];
-  for (const span of spans.sort((a, b) => lengthOf(b) - lengthOf(a))) {
-    if (!kept.some((other) => covers(other, span))) kept.push(span);
-  }
-  return kept.sort((a, b) => a.start - b.start);
-}
+/** Whether the word only names what a listed food is or is made of: "almond", for almond flour. */
+const describes = ({ key, classes }, food) =>
+  classes.every((each) => classesOf(food).includes(each)) &&
+  [...food.names, ...food.families, ...food.classes].some((name) => holds(name, key));
 
 /**
- * Reads the foods in one recipe's prose. `read(text)` gives mentions (`{words, start, end}`):
+ * Reads the foods in one recipe's texts. `read(text)` gives mentions (`{words, start, end}`):
  * - `listed`: of the recipe's own ingredients, each with its `lines`;
- * - `banned`: of foods that the diet rules out, each with its `kind`;
- * - `unlisted`: of other foods, each with the classes that it `adds` to the recipe.
+ * - `strays`: of other foods, each with its Meaning, and `isAkin` if it describes a listed food.
  */
-export function createMentionReader({ lines, hasEveryLine, title = "", foods }) {
+export function createMentionReader({ lines, hasEveryLine, title = "", makes = [], foods }) {
   const findListed = createListedFinder(lines);
-  const classes = new Set(lines.flatMap(({ food }) => food.classes));
-  const [titleKey, dishKey] = [title, title.replace(TITLE_SIDES, "")].map(phraseKey);
+  const ownClasses = new Set(lines.flatMap(({ food }) => classesOf(food)));
+  const madeKeys = keysMadeHere({ title, makes, lines, ownClasses, findFoods: foods.findIn });
 
-  const addedBy = (candidates) =>
-    candidates[0].classes.filter(
-      (each) => !classes.has(each) && candidates.every((food) => food.classes.includes(each)),
-    );
-
-  function meaningOf(candidates) {
-    if (candidates.length === 0 || candidates.some((food) => food.neverBought)) return {};
-    const yielding = linesYielding(candidates[0], lines);
-    const adds = addedBy(candidates);
-    return yielding.length > 0 && adds.length === 0 ? { lines: yielding } : { adds, candidates };
-  }
-
-  // A recipe may speak of what it makes: "the tortillas", "the sauerkraut". And while one of its
-  // lines cannot be read, any food of the table may be the one that the line lists.
-  const isOwnName = ({ words }) =>
-    ` ${titleKey} `.includes(` ${phraseKey(words)} `) ||
-    (!hasEveryLine && foods.shortFor(words).length > 0);
-  const isTheDish = ({ words, adds, candidates }) =>
-    adds.length === 0 &&
-    !candidates.some(({ aisle }) => RAW_AISLES.includes(aisle)) &&
-    ` ${dishKey}`.endsWith(` ${phraseKey(words)}`);
-  const isOwnBroth = (span) =>
-    BROTH.test(span.words) && (isOwnName(span) || lines.some(({ food }) => food.neverBought));
-  const isOwnFood = (span) => !hasEveryLine || isTheDish(span) || isOwnBroth(span);
+  const addsNothing = ({ kind, hides, classes }) =>
+    !kind && !hides && classes.every((each) => ownClasses.has(each));
 
   function read(text) {
-    const spanOf = ({ start, end }, meaning) => ({
-      start,
-      end,
-      words: text.slice(start, end),
-      ...meaning,
-    });
-    const isUsualKind = (span) => meansTheUsualKind(text, span);
-    const banned = findBannedFoods(text).map((at) => spanOf(at, { kind: at.kind }));
-    const spans = outermost([
-      ...banned.filter(isUsualKind),
-      ...findListed(text).map((at) => spanOf(at, { lines: likeliestLines(at.value, text, at) })),
-      ...banned,
-      ...foods.findIn(text).map((at) => spanOf(at, meaningOf(at.value))),
-    ]);
-    const foreign = spans.filter(
-      (span) => (span.kind || span.adds) && !isFigureOfSpeech(text, span),
-    );
+    const [marks, isHarmless] = [markedSpans(text), harmlessIn(text)];
+    const isEaten = (span) => !marks.some((mark) => covers(mark, span)) && !isHarmless(span);
+    const pointsBack = ({ start }) => POINTS_BACK.test(text.slice(0, start));
+    const named = findListed(text).map((at) => ({ ...at, words: text.slice(at.start, at.end) }));
+    const found = foods.findIn(text);
+
+    const nameBefore = ({ start }) => named.find(({ end }) => text.slice(end, start) === " ");
+    // A short name that could also be another food, as "potatoes" can, must say that it is ours.
+    const isClearlyOurs = (food, name) =>
+      !covers(food, name) ||
+      addsNothing(food.isMade ? { ...food, classes: [] } : food) ||
+      pointsBack(food) ||
+      nameBefore(food)?.value.some((line) => name.value.includes(line));
+    const isListed = (food) =>
+      named.some((name) => covers(name, food) && isClearlyOurs(food, name));
+    const isFormOfListed = (food) =>
+      /ed$/.test(food.words) && lines.some((line) => food.foods.includes(line.food));
+    const isMadeHere = (food) =>
+      madeKeys.has(food.key) &&
+      (!STAPLES.has(food.key) || text === title || pointsBack(food) || nameBefore(food));
+    const yieldOf = (food) =>
+      food.foods.length > 0 && addsNothing(food) ? linesYielding(food.foods[0], lines) : [];
+    // While a line cannot be read, any food of the table may be the one that it lists.
+    const mayBeListed = (food) => !hasEveryLine && (food.foods.length > 0 || !food.kind);
+    const isOwn = (food) => isFormOfListed(food) || isMadeHere(food) || food.lines.length > 0;
+
+    const unlisted = found
+      .filter((food) => (food.meant || !isListed(food)) && isEaten(food))
+      .map((food) => ({ ...food, lines: yieldOf(food) }));
+    const listed = named
+      .filter((name) => !found.some((food) => covers(food, name) && !covers(name, food)))
+      .filter(isEaten)
+      .map(({ value, ...name }) => ({ ...name, lines: likeliestLines(value, text, name) }));
     return {
-      listed: spans.filter((span) => span.lines),
-      banned: foreign.filter(
-        (span) => span.kind && (text === title || isUsualKind(span) || !isOwnName(span)),
+      listed: [...listed, ...unlisted.filter((food) => food.lines.length > 0)].sort(
+        (a, b) => a.start - b.start,
       ),
-      unlisted: foreign.filter((span) => span.adds && !isOwnFood(span)),
+      strays: unlisted
+        .filter((food) => !mayBeListed(food) && (food.meant || !isOwn(food)))
+        .map((food) => ({
+          ...food,
+          canBeMade:
+            canBeMade(food, ownClasses) && (food.kind || food.isMade || holds(title, food.key)),
+          isAkin: addsNothing(food) && lines.some((line) => describes(food, line.food)),
+          mayMean: named.find((name) => covers(name, food))?.value[0].food.name,
+        })),
     };
   }
 

@@ -1,6 +1,8 @@
 // How a step reads with another fat in the place of its butter or ghee.
 import { chooseWording } from "./choices.js";
-import { isCommand } from "./figuresOfSpeech.js";
+import { OPENS_CLAUSE } from "./listedFoods.js";
+
+const OBJECT_FOLLOWS = /^ (the|them|it|each|both|an?(?! \w+ at a time)|your|half)\b/i;
 
 // In these, § stands for the fat's name.
 const NAMED_TWICE = /§(,| and| with| in) (the )?§/;
@@ -14,7 +16,7 @@ const inCaseOf = (model, words) =>
 function replaceMention(text, { start, end, words, lines }, replacements) {
   const [before, after] = [text.slice(0, start), text.slice(end)];
   const names = [...new Set(lines.map((line) => replacements.get(line).food.name))].join(" and ");
-  const isVerb = isCommand(before, after) && !/^ an? \w+ at a time/.test(after);
+  const isVerb = OPENS_CLAUSE.test(before) && OBJECT_FOLLOWS.test(after);
   return before + inCaseOf(words, isVerb ? "grease" : names) + after;
 }
 

@@ -1,8 +1,9 @@
 // An ingredient line is `[amount [unit]] food[, note] [-> another such line]...`.
 import { findBannedFoods } from "@arrowroot/recipe-rules/dietRules";
 import { isCounted } from "@arrowroot/recipe-rules/units";
+import { hiddenIn } from "../diet/checkBoughtFoods.js";
 import { firstRefusal } from "../firstRefusal.js";
-import { bannedMessage } from "../prose/checkProse.js";
+import { bannedMessage } from "../prose/strayMessages.js";
 import { NUMBER, NUMBER_WORD, numberValue, RANGE_JOINER, UNCLEAR_FRACTION } from "./numbers.js";
 import { refusalOfUnit, unitNamed } from "./unitWords.js";
 
@@ -72,6 +73,9 @@ function unknownFoodMessage(name, qty, foods) {
   // "almnd flour" holds a banned word, but is only a slip.
   const isBanned = banned && (banned.end - banned.start === name.length || !foods.nearest(name));
   if (isBanned) return bannedMessage({ words: name, kind: banned.kind });
+  if (hiddenIn(name) && !foods.nearest(name) && foods.shortFor(name).length === 0) {
+    return `As sold, '${name}' usually hides ${hiddenIn(name)}. List what it is made from, or add 'homemade ${name}' to the food table, linked to our own recipe.`;
+  }
   return `Unknown food '${name}'. ${foods.fixFor(name)}`;
 }
 

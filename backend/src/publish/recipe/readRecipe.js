@@ -13,6 +13,7 @@ import { parseYaml } from "../files/yamlFile.js";
 import * as prose from "../prose/checkProse.js";
 import { createMentionReader } from "../prose/mentions.js";
 import { bothWordings } from "../prose/metricWording.js";
+import { withoutMarks } from "../prose/notEaten.js";
 import { checkAmounts } from "./checkAmounts.js";
 import { allergensOf, flagCausesOf, obstaclesToFlags, WITHHOLDABLE_FLAGS } from "./flags.js";
 import { publishedIngredient, readLines } from "./ingredients.js";
@@ -35,7 +36,7 @@ const servings = field.wholeNumber(1, "one whole number of servings");
 
 const RECIPE_FIELDS = {
   title: field.text,
-  author: v.pipe(field.text, v.transform(field.idFrom)),
+  author: v.pipe(field.textLike(/^[^#]+$/, "an author's id"), v.transform(field.idFrom)),
   description: field.text,
   courses: field.atLeast(1, field.setOf(field.oneOf(COURSES))),
   seasons: field.atLeast(1, field.setOf(field.oneOf(SEASONS))),
@@ -52,6 +53,7 @@ const RECIPE_FIELDS = {
   sweetener: v.optional(field.oneOrEachOf(Object.keys(ROLES))),
   cautions: v.optional(field.setOf(field.oneOf(Object.keys(CAUTIONS)))),
   withhold: v.optional(field.reasonsFor(WITHHOLDABLE_FLAGS)),
+  makes: v.optional(field.setOf(field.text)),
   ingredients: field.atLeast(1, field.linesOf(field.text)),
   steps: field.atLeast(1, field.linesOf(field.text)),
   keeping: v.optional(field.text),
@@ -80,7 +82,7 @@ function checkProse(typed, { reader, fats }, place) {
     new Set(findProblems(text, textReader)).forEach((message) => textPlace.report(message));
   };
   check(typed.title, prose.titleProblems, reader, place.at("title"));
-  check(typed.description, prose.descriptionProblems, reader, place.at("description"));
+  check(typed.description, prose.adviceProblems, reader, place.at("description"));
   check(typed.serving, prose.adviceProblems, reader, place.at("serving"));
   check(typed.keeping, prose.adviceProblems, reader, place.at("keeping"));
   for (const line of reader.lines) {
@@ -129,8 +131,8 @@ function publishedRecipe(id, typed, { lines, steps, obstacles }) {
 export const recipeIdOf = (file) => field.idFrom(path.parse(file).name);
 
 /**
- * Reads and checks one recipe file. Gives `{recipe, obstacles}`: the record to publish, less its
- * picture and date, and what denies each flag. Gives null when too little could be read for that.
+ * Reads and checks one recipe file. Gives `{recipe, lines, obstacles}`: the record to publish, less
+ * its picture and date, its lines as read, and what denies each flag. Null if too little was read.
  */
 export function readRecipe(source, { foods, authors, findFoodsInTag }, problems) {
   const read = parseYaml(source, problems);
@@ -147,8 +149,9 @@ export function readRecipe(source, { foods, authors, findFoodsInTag }, problems)
   if (typed.serves) checkSwaps(lines, typed);
 
   const hasEveryLine = lines.length === typed.ingredients?.length;
+  const { title, makes } = typed;
   const readerOf = (listed) =>
-    createMentionReader({ lines: listed, hasEveryLine, title: typed.title, foods });
+    createMentionReader({ lines: listed, hasEveryLine, title, makes, foods });
   const readers = {
     reader: readerOf(lines),
     fats: fatsOf(lines).map((fat) => ({ ...fat, reader: readerOf(fat.lines) })),
@@ -166,5 +169,5 @@ export function readRecipe(source, { foods, authors, findFoodsInTag }, problems)
     steps,
     obstacles,
   });
-  return { recipe, obstacles };
+  return { recipe: withoutMarks(recipe), lines, obstacles };
 }

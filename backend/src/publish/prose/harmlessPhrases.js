@@ -1,0 +1,58 @@
+// The closed list of phrases that need no mark. Each is written with the mark that it saves, and
+// excuses only that word. A phrase belongs here only if it can never put the food on the plate.
+import { pairs, wordList } from "@arrowroot/recipe-rules/diet/wordList";
+import { createPhraseFinder } from "@arrowroot/recipe-rules/phrases";
+import { markedSpans, withoutMarks } from "./notEaten.js";
+
+const marked = (words) => wordList(words).map((word) => `~${word}~`);
+
+const TOOLS = [
+  ...pairs(marked("cake, muffin, pie, tart"), wordList("pan, tin, dish, plate")),
+  ...pairs(marked("biscuit, cookie, pastry, pizza"), ["cutter"]),
+  ...wordList(`
+    ~butter~ knife, ~bread~ knife, ~cheese~ grater, ~potato~ masher, ~potato~ ricer,
+    ~ice cream~ scoop, ~cookie~ scoop, ~cookie~ sheet, ~pastry~ brush, ~pastry~ blender,
+    ~pastry~ bag, ~pizza~ stone, ~tortilla~ press, ~waffle~ iron, ~fish~ spatula, ~nut milk~ bag,
+    ~apple~ corer, ~melon~ baller, ~pepper~ mill, ~candy~ thermometer, plastic ~wrap~,
+    kitchen ~roll~`),
+];
+
+const FATS = wordList("butter, ghee, fat, lard, coconut oil, refined coconut oil, palm shortening");
+
+const VERBS = [
+  ...pairs(marked("roll, squash, toast, wrap"), wordList("the, them, it, each, until")),
+  ...pairs(["~roll~"], wordList("a, 0, out, up, in, into, between")),
+  ...pairs(["~cream~ the"], FATS),
+  "~toast~, stirring",
+  ...pairs(["~wrap~"], wordList("in, tightly, well")),
+  ...wordList(`
+    to ~roll~, to ~wrap~, ~toast~ for 0, ~toast~ for about, ~toast~ in a dry, ~fish~ out the,
+    ~sweetened~ with, ~sweetened~ only with, ~sweetened~ by`),
+];
+
+const DESCRIPTIONS = [
+  ...pairs(wordList("across the, against the, along the"), ["~grain~"]),
+  ...pairs(marked("pea, walnut"), wordList("size, sized")),
+  ...pairs(wordList("honey, maple, date, fruit"), ["~sweetened~"]),
+  ...wordList("size of ~peas~, size of a ~pea~, size of a ~walnut~, the ~grain~ runs"),
+];
+
+const findPhrases = createPhraseFinder(
+  [...TOOLS, ...VERBS, ...DESCRIPTIONS].map((phrase) => [
+    withoutMarks(phrase),
+    markedSpans(phrase)[0].words,
+  ]),
+);
+
+const FREE_OF = /^[-‐‑]free\b(?![ -]range)/i;
+
+/** Gives a test for the mentions in this text: is it in a harmless phrase, or before "-free"? */
+export function harmlessIn(text) {
+  // In the list, 0 stands for any number.
+  const phrases = findPhrases(text.replace(/\d+/g, (figures) => "0".padEnd(figures.length)));
+  return ({ words, start, end }) =>
+    FREE_OF.test(text.slice(end)) ||
+    phrases.some(
+      (at) => at.start <= start && end <= at.end && at.value.includes(words.toLowerCase()),
+    );
+}

@@ -1,0 +1,24 @@
+// An editor puts tildes around a food that a text names but nobody eats: "like ~wet sugar~".
+
+// A few words of one sentence, so that a forgotten tilde cannot excuse all that follows it.
+const MARK = /(?<![\p{L}\d~])~(\p{L}[^~{|}.!?]{0,60}\p{L})~(?![\p{L}\d~])/gu;
+const TILDE_OF_MARK = /~(?=\p{L})|(?<=\p{L})~/gu;
+// Before a figure, a tilde means "about".
+const STRAY_TILDE = /~(?! ?[\d¼-¾⅐-⅞])/;
+
+/** A text, or a record with all of its texts, as it is published. */
+export function withoutMarks(value) {
+  if (typeof value === "string") return value.replace(TILDE_OF_MARK, "");
+  if (Array.isArray(value)) return value.map(withoutMarks);
+  if (value === null || typeof value !== "object") return value;
+  return Object.fromEntries(Object.entries(value).map(([key, each]) => [key, withoutMarks(each)]));
+}
+
+export const hasBrokenMark = (text) => STRAY_TILDE.test(text.replace(MARK, ""));
+
+export const markedSpans = (text) =>
+  [...text.matchAll(MARK)].map(({ 0: mark, 1: words, index }) => ({
+    words,
+    start: index,
+    end: index + mark.length,
+  }));

@@ -1,0 +1,33 @@
+// What the editor is told about a food that a text names and the recipe does not list.
+
+const BOTH = new Intl.ListFormat("en");
+
+const classWords = (classes) =>
+  BOTH.format(classes.map((each) => ({ fodmap: "FODMAPs", nut: "nuts" })[each] ?? each));
+
+const ruledOut = ({ words, kind }) => `The diet rules out '${words}' (${kind.replace("-", " ")}).`;
+
+export const bannedMessage = (food) =>
+  `${ruledOut(food)} Remove it, or name the allowed food in full.`;
+
+function faultOf(stray) {
+  const { words, meant, kind, isMade, hides, classes } = stray;
+  if (meant) return `'${words}' looks like '${meant}'.`;
+  if (kind) return ruledOut(stray);
+  if (isMade) return `'${words}' usually hides ${hides ?? classWords(classes)}.`;
+  const effect = classes.length > 0 ? `, and adds ${classWords(classes)}` : "";
+  return `'${words}' is not among the ingredients${effect}.`;
+}
+
+function fixIfEaten({ words, meant, mayMean, kind, hides, canBeMade }) {
+  const lowerCase = words.toLowerCase();
+  if (meant) return "If it is eaten, spell it so, and list it.";
+  if (mayMean) return `If it is the ${mayMean}, write that, or 'the ${lowerCase}'.`;
+  const listIt = kind || hides ? "list an allowed food in its place" : "list it";
+  return canBeMade
+    ? `If this recipe makes it, add 'makes: [${lowerCase}]' and write 'the ${lowerCase}'; if not, ${listIt}.`
+    : `If it is eaten, ${listIt}.`;
+}
+
+export const strayMessage = (stray) =>
+  `${faultOf(stray)} ${fixIfEaten(stray)} If it is not eaten, mark it: ~${stray.words}~.`;
