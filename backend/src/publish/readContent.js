@@ -1,5 +1,6 @@
 import path from "node:path";
 import { refuseIfAny } from "./ContentError.js";
+import { checkRecipeLinks } from "./diet/recipeLinks.js";
 import { ID_PATTERN } from "./files/fields.js";
 import { isPicture, matchPictures } from "./files/pictureFiles.js";
 import { readTables } from "./files/tables.js";
@@ -45,8 +46,10 @@ export function gatherContent(contentDir, problems) {
   checkFileNames(files, problems);
 
   const recipeFiles = files.filter(isYaml);
-  const recipes = readRecipes(recipeFiles, tables, problems).map(({ recipe }) => recipe);
+  const readings = readRecipes(recipeFiles, tables, problems);
+  const recipes = readings.map(({ recipe }) => recipe);
   const ids = recipeFiles.map(recipeIdOf);
+  checkRecipeLinks(tables.foods, readings, ids);
   const { pictures, strays } = matchPictures(path.join(contentDir, "pictures"), ids, problems);
   const notices = [
     { title: "No picture yet", names: ids.filter((id) => !pictures.has(id)) },

@@ -1,4 +1,5 @@
 import { findBannedFoods, isButterOrGhee } from "@arrowroot/recipe-rules/dietRules";
+import { checkBoughtFood } from "../diet/checkBoughtFoods.js";
 import { classesInName } from "./classWords.js";
 import { FOOD_CLASSES } from "./foodEntry.js";
 
@@ -26,6 +27,7 @@ export function checkFood(food) {
   for (const banned of [...names, ...otherNames].filter((each) => findBannedFoods(each)[0])) {
     place.report(`'${banned}' names a food that the diet leaves out. Remove or rename it.`);
   }
+  checkBoughtFood(food);
   checkClasses(food);
   if (classes.includes("dairy") && !isButterOrGhee(name)) {
     place.report(`The only dairy allowed is butter or ghee. Remove ${name}.`);
