@@ -1,6 +1,7 @@
 // The kinds of field in the editor's files. Each starts from the text as typed.
 import { foldText } from "@arrowroot/recipe-rules/foldText";
 import * as v from "valibot";
+import { checkNothingIsCut } from "./cutText.js";
 import { readSource } from "./sourceFiles.js";
 import { suggestAmong } from "./suggest.js";
 import { parseYaml } from "./yamlFile.js";
@@ -120,6 +121,7 @@ export function readFields({ value, place }, fields) {
   const record = {};
   for (const name of names) {
     const result = v.safeParse(fields[name], typed.get(name), { abortPipeEarly: true });
+    checkNothingIsCut(typed.get(name), fields[name], place.at(name));
     if (result.success) record[name] = result.output;
     else if (!typed.get(name)) place.at(name).report(`'${name}' is missing. Add '${name}: …'.`);
     else {
