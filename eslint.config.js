@@ -4,23 +4,39 @@ import expo from "eslint-config-expo/flat.js";
 import globals from "globals";
 
 const REACT = "^(react|@react|expo|@expo|@gorhom|@shopify|lucide)";
+const SEE_THE_TABLE = "See the import rules in docs/architecture.md.";
 const TOOLING = "(^|/)(dev|test|e2e|illustrator)/";
-const folders = (...names) => `^\\.{1,2}/(.*/)?(${names.join("|")})/`;
+
+// The import table of docs/architecture.md: the folders of mobile/src that each one may import.
+const UI = ["domain", "theme", "components", "store", "services"];
+const APP_LAYERS = {
+  domain: { folders: [], bans: [REACT, "redux"] },
+  api: { folders: ["domain"], bans: ["redux"] },
+  services: { folders: ["domain"], bans: ["redux"] },
+  store: { folders: ["domain"], bans: [REACT] },
+  theme: { folders: [], bans: ["redux"] },
+  components: { folders: ["domain", "theme"], bans: ["redux", "^@react-navigation"] },
+  screens: { folders: UI },
+  navigation: { folders: [...UI, "screens"] },
+  shell: { folders: [...UI, "screens", "navigation"] },
+};
 
 const mayNotImport = (files, ...patterns) => ({
   files,
   rules: {
     "no-restricted-imports": [
       "error",
-      {
-        patterns: [TOOLING, ...patterns].map((regex) => ({
-          regex,
-          message: "See the import rules in docs/architecture.md.",
-        })),
-      },
+      { patterns: [TOOLING, ...patterns].map((regex) => ({ regex, message: SEE_THE_TABLE })) },
     ],
   },
 });
+
+const layerZones = Object.entries(APP_LAYERS).map(([layer, { folders }]) => ({
+  target: `mobile/src/${layer}`,
+  from: "mobile/src",
+  except: [layer, ...folders].map((folder) => `./${folder}`),
+  message: SEE_THE_TABLE,
+}));
 
 // Chromium and Node have these, so only the linter can keep them off the phone.
 const MISSING_IN_HERMES = "Hermes, the phone's JavaScript engine, does not have this.";
@@ -57,6 +73,14 @@ export default defineConfig([
     rules: {
       "import/named": "error",
       "import/default": "error",
+      "import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones: layerZones }],
+      "import/order": [
+        "error",
+        {
+          alphabetize: { order: "asc", caseInsensitive: true },
+          groups: ["builtin", ["external", "internal", "unknown"], "parent", "sibling"],
+        },
+      ],
       // The plugin's resolver cannot read package exports; the bundler checks these paths.
       "import/no-unresolved": ["error", { ignore: ["^[^.]"] }],
     },
@@ -83,22 +107,7 @@ export default defineConfig([
   ),
   mayNotImport(["backend/src/**"], "mobile"),
   mayNotImport(["mobile/*.js", "mobile/src/**"], "backend"),
-  mayNotImport(
-    ["mobile/src/domain/**"],
-    REACT,
-    "redux",
-    folders("api", "services", "store", "theme", "components", "screens", "navigation"),
+  Object.entries(APP_LAYERS).map(([layer, { bans = [] }]) =>
+    mayNotImport([`mobile/src/${layer}/**`], "backend", "^node:", ...bans),
   ),
-  mayNotImport(
-    ["mobile/src/store/**"],
-    REACT,
-    folders("api", "services", "theme", "components", "screens", "navigation"),
-  ),
-  mayNotImport(
-    ["mobile/src/components/**"],
-    "redux",
-    "^@react-navigation",
-    folders("api", "store", "screens", "navigation"),
-  ),
-  mayNotImport(["mobile/src/screens/**"], folders("api")),
 ]);

@@ -3,9 +3,11 @@ import * as SplashScreen from "expo-splash-screen";
 import App from "./App";
 import { createCatalogApi } from "./src/api/catalogApi";
 import { findCatalogUrl } from "./src/api/catalogUrl";
+import { deleteCachedFiles } from "./src/services/cachedFiles";
 import { isKnownOffline } from "./src/services/connectivity";
 import { newId } from "./src/services/ids";
 import { keepAvailableOffline } from "./src/services/offlineCache";
+import { reportError } from "./src/services/reportError";
 import { storage } from "./src/services/storage";
 import { createStore } from "./src/store/createStore";
 import { launch } from "./src/store/launch";
@@ -15,10 +17,12 @@ const store = createStore({
   api: createCatalogApi(catalogUrl),
   catalogUrl,
   storage,
+  deleteCachedFiles,
   isKnownOffline,
+  reportError,
   now: () => new Date(),
   newId,
-  giveWay: () => new Promise((resolve) => setTimeout(resolve)),
+  yieldToUi: () => new Promise((resolve) => setTimeout(resolve)),
 });
 
 SplashScreen.preventAutoHideAsync();

@@ -1,5 +1,6 @@
 import { scaleAmount, showAmount } from "@arrowroot/recipe-rules/amounts";
-import { packCatalog, unpackCatalog } from "@arrowroot/recipe-rules/packing";
+import { packCatalog } from "@arrowroot/recipe-rules/packing";
+import { unpackCatalog } from "@arrowroot/recipe-rules/unpacking";
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DEFAULT_CONTENT_DIR } from "../src/folders.js";
@@ -91,8 +92,8 @@ test("no metric step keeps a US temperature or length", () => {
 });
 
 test("a phone, judging by the names, finds no allergen that the food table lacks", () => {
-  const { listings } = unpackCatalog(packCatalog({ recipes, authors, resources }, {}));
-  for (const { id, foods, freeOf } of listings) {
+  const { summaries } = unpackCatalog(packCatalog({ recipes, authors, resources }, {}));
+  for (const { id, foods, freeOf } of summaries) {
     const recipe = recipes.find((each) => each.id === id);
     assert.deepEqual(
       new Set(foods.flatMap((food) => food.allergens)),

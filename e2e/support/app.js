@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { expect } from "@playwright/test";
+import { readStored } from "../../dev/browserStorage.js";
 import { drive } from "../../dev/driver.js";
 
 const RECORD_KINDS = ["favorites", "notes", "queue", "history", "shopping"];
@@ -117,9 +118,8 @@ export function driveApp(page, url) {
     },
 
     storedRecords: () =>
-      page.evaluate(
-        (kinds) => kinds.map((kind) => JSON.parse(localStorage.getItem(`arrowroot.${kind}`))),
-        RECORD_KINDS,
+      Promise.all(
+        RECORD_KINDS.map(async (kind) => JSON.parse(await readStored(page, `arrowroot.${kind}`))),
       ),
 
     /** The address that `action` hands to the system's browser or mail app. */

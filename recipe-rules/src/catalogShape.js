@@ -1,5 +1,6 @@
 // The published catalog. Every `optional` field may be absent, and unknown fields are ignored, so
 // an old install still takes a newer catalog.
+import crc32 from "crc-32";
 import * as v from "valibot";
 import { standardUnit } from "./units.js";
 import { COURSES, FREE_OF_FLAGS, INTEGRITY_FLAGS, SEASONS } from "./vocabulary.js";
@@ -14,23 +15,55 @@ const moment = v.pipe(
 );
 const someOf = (item) => v.pipe(v.array(item), v.nonEmpty("Must not be empty"));
 const optional = v.nullish;
+const texts = optional(v.array(text));
 
-const measuredFood = {
+/** A newer catalog may name a course or season that this release lacks; it is passed over. */
+const someAmong = (known) =>
+  v.pipe(
+    someOf(text),
+    v.filterItems((each) => known.includes(each)),
+  );
+
+const foodFacts = {
   name: text,
-  qty: quantity,
-  unitUS: unit,
-  qtyMetric: quantity,
-  unitMetric: unit,
   aisle: text,
   plural: optional(text),
   buyingNote: optional(text),
-  allergens: optional(v.array(text)),
+  buyingNoteMetric: optional(text),
+  allergens: texts,
   // What a household avoids to avoid this food: coconut milk is of the family "coconut".
-  families: optional(v.array(text)),
+  families: texts,
   // Sold in larger amounts than a recipe uses, and soon spoils: herbs, celery, an opened can.
   perishable: optional(v.boolean()),
   neverBought: optional(v.boolean()),
 };
+
+const foodShape = v.object({
+  id: text,
+  ...foodFacts,
+  otherNames: texts,
+  // "nightshade" and "sweetener", which cost a flag but are no allergens.
+  classes: texts,
+  // Those of its families that are only inside it, as onion is in broth.
+  hides: texts,
+  gramsPerCup: optional(quantity),
+  gramsEach: optional(quantity),
+});
+
+const measuredFood = {
+  foodId: optional(text),
+  ...foodFacts,
+  qty: quantity,
+  unitUS: unit,
+  qtyMetric: quantity,
+  unitMetric: unit,
+  note: optional(v.string()),
+  noteMetric: optional(text),
+  // A badge or the eater's safety depends on following the buying note.
+  isNoteVital: optional(v.boolean()),
+};
+
+const swapShape = v.object(measuredFood);
 
 const ingredientShape = v.object({
   id: text,
@@ -38,24 +71,33 @@ const ingredientShape = v.object({
   scalable: v.boolean(),
   note: v.nullable(v.string()),
   dairySwap: v.nullable(text),
-  swap: optional(v.object({ ...measuredFood, note: optional(v.string()) })),
+  // The first of `swaps`, for the apps that know only one.
+  swap: optional(swapShape),
+  swaps: optional(someOf(swapShape)),
+  otherDairy: optional(swapShape),
+  // Other sweeteners that work here, each with the flags that it would cost.
+  standIns: optional(v.array(v.object({ ...measuredFood, loses: texts }))),
+  standInNote: optional(text),
 });
+
+const wording = { textUS: text, textMetric: text };
 
 const stepShape = v.object({
   order: wholeNumber(0),
-  textUS: text,
-  textMetric: text,
+  ...wording,
   swapTextUS: optional(text),
   swapTextMetric: optional(text),
-  ingredientIds: optional(v.array(text)),
+  // By the food id of a swap or of the other dairy, where the step then reads differently.
+  fatTexts: optional(v.record(text, v.object(wording))),
+  ingredientIds: texts,
 });
 
 const recipeShape = v.object({
   id: text,
   title: text,
   authorId: text,
-  courses: someOf(v.picklist(COURSES)),
-  seasons: someOf(v.picklist(SEASONS)),
+  courses: someAmong(COURSES),
+  seasons: someAmong(SEASONS),
   prepMin: wholeNumber(0),
   cookMin: wholeNumber(0),
   totalMin: wholeNumber(0),
@@ -72,9 +114,14 @@ const recipeShape = v.object({
   description: optional(text),
   servingNote: optional(text),
   keeping: optional(text),
-  allergens: optional(v.array(text)),
-  cautions: optional(v.array(text)),
+  allergens: texts,
+  cautions: texts,
   thumbnailUrl: optional(text),
+  tags: texts,
+  // For each flag that the recipe lacks, the ids of the foods that cost it.
+  flagCauses: optional(v.record(text, v.array(text))),
+  // It has no heat, or its steps name the pans for each size.
+  fitsEverySize: optional(v.boolean()),
 });
 
 const authorShape = v.object({
@@ -83,6 +130,9 @@ const authorShape = v.object({
   siteName: v.string(),
   siteUrl: v.string(),
   introduction: optional(text),
+  tagline: optional(text),
+  color: optional(v.pipe(v.string(), v.hexColor())),
+  imageUrl: optional(text),
 });
 
 const resourceShape = v.object({
@@ -98,7 +148,18 @@ export const catalogShape = v.object({
   recipes: someOf(recipeShape),
   authors: v.array(authorShape),
   resources: v.array(resourceShape),
+  version: optional(wholeNumber(1)),
+  foods: optional(v.array(foodShape)),
 });
+
+function fieldNamesIn(shape) {
+  const inner = shape.wrapped ?? shape.item ?? shape.value;
+  if (inner) return fieldNamesIn(inner);
+  return Object.entries(shape.entries ?? {}).map(([name, field]) => [name, fieldNamesIn(field)]);
+}
+
+/** Changes whenever a field is added above. A phone that stored fewer then downloads them. */
+export const catalogFieldsHash = () => crc32.str(JSON.stringify(fieldNamesIn(catalogShape)));
 
 export const manifestShape = v.object({
   version: wholeNumber(1),

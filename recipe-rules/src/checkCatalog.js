@@ -33,7 +33,8 @@ function duplicateIdProblems(records, path) {
   return problems;
 }
 
-function ingredientProblems({ name, dairySwap, swap }, path, claimsDairyFree, judge) {
+function ingredientProblems(ingredient, path, claimsDairyFree, judge) {
+  const { name, dairySwap, swap, swaps, otherDairy, standIns } = ingredient;
   const problems = [];
   const check = (field, food, whyNoButter) => {
     const report = (message) => problems.push({ path: `${path}.${field}`, message });
@@ -41,10 +42,14 @@ function ingredientProblems({ name, dairySwap, swap }, path, claimsDairyFree, ju
     for (const { phrase, kind } of banned) report(`The diet rules out "${phrase}" (${kind})`);
     if (isButter && whyNoButter) report(`"${food}" is dairy, ${whyNoButter}`);
   };
-  check("name", name, claimsDairyFree ? "but the recipe claims to be dairy-free" : null);
+  const falseClaim = claimsDairyFree ? "but the recipe claims to be dairy-free" : null;
+  check("name", name, falseClaim);
+  if (otherDairy) check("otherDairy.name", otherDairy.name, falseClaim);
+  standIns?.forEach((each, index) => check(`standIns.${index}.name`, each.name, falseClaim));
   const notASwap = "so it cannot be a non-dairy swap";
   if (dairySwap) check("dairySwap", dairySwap, notASwap);
   if (swap) check("swap.name", swap.name, notASwap);
+  swaps?.forEach((each, index) => check(`swaps.${index}.name`, each.name, notASwap));
   return problems;
 }
 
@@ -68,23 +73,31 @@ function recipeProblems(recipe, path, authorIds, judge) {
   );
 }
 
-function ruleProblems({ recipes, authors, resources }) {
+function ruleProblems({ recipes, authors, resources, foods }) {
   const authorIds = new Set(authors.map((author) => author.id));
   const judge = createNameJudge();
   return [
     ...duplicateIdProblems(recipes, "catalog.recipes"),
     ...duplicateIdProblems(authors, "catalog.authors"),
     ...duplicateIdProblems(resources, "catalog.resources"),
+    ...duplicateIdProblems(foods ?? [], "catalog.foods"),
     ...recipes.flatMap((recipe, index) =>
       recipeProblems(recipe, `catalog.recipes.${index}`, authorIds, judge),
     ),
   ];
 }
 
-function countProblems({ recipes }, { recipeCount }) {
-  if (recipes.length === recipeCount) return [];
-  const message = `The manifest's count is ${recipeCount}, but the catalog holds ${recipes.length}`;
-  return [{ path: "manifest.recipeCount", message }];
+function mismatches({ recipes, version }, manifest) {
+  const problems = [];
+  if (recipes.length !== manifest.recipeCount) {
+    const message = `The manifest's count is ${manifest.recipeCount}, but the catalog holds ${recipes.length}`;
+    problems.push({ path: "manifest.recipeCount", message });
+  }
+  if (version && version !== manifest.version) {
+    const message = `The manifest names version ${manifest.version}, but the catalog is ${version}`;
+    problems.push({ path: "catalog.version", message });
+  }
+  return problems;
 }
 
 /**
@@ -97,7 +110,7 @@ export function readCatalog(catalog, manifest) {
   const announced = v.safeParse(manifestShape, manifest);
   const problems = [
     ...shapeProblems("manifest", announced),
-    ...(parsed.success && announced.success ? countProblems(parsed.output, announced.output) : []),
+    ...(parsed.success && announced.success ? mismatches(parsed.output, announced.output) : []),
     ...(parsed.success ? ruleProblems(parsed.output) : shapeProblems("catalog", parsed)),
   ];
   return { problems, catalog: problems.length === 0 ? parsed.output : null };

@@ -1,7 +1,9 @@
 // Fills in what a catalog with only the required fields leaves out, so that the app has one shape
 // of recipe to deal with.
+import { omit, sortedBy } from "./collections.js";
 import { NOT_BUTTER } from "./diet/falseFriends.js";
 import { allergensInName, isButterOrGhee } from "./dietRules.js";
+import { foodIdOf } from "./foodId.js";
 import { createPhraseFinder } from "./phrases.js";
 import { OTHER_AISLE } from "./vocabulary.js";
 
@@ -9,10 +11,11 @@ const TAP_WATER = /^((boiling|hot|warm|lukewarm|cool|cold|iced?|filtered|tap)[ -
 const BUTTER_AS_A_VERB = /\bButter(?= (the|an?) )/g;
 
 /** A swap given only by name stands in at the same amount. */
-function swapOf(ingredient, aisles) {
-  const { swap, dairySwap: name, qty, unitUS, qtyMetric, unitMetric, note } = ingredient;
-  if (swap || !name) return swap;
-  return { name, qty, unitUS, qtyMetric, unitMetric, note, aisle: aisles.get(name) ?? OTHER_AISLE };
+function swapsOf(ingredient, aisles) {
+  const { swaps, swap, dairySwap: name, qty, unitUS, qtyMetric, unitMetric, note } = ingredient;
+  if (swaps || swap) return swaps ?? [swap];
+  const aisle = aisles.get(name) ?? OTHER_AISLE;
+  return name ? [{ name, qty, unitUS, qtyMetric, unitMetric, note, aisle }] : undefined;
 }
 
 /** A flag that the recipe's own ingredients contradict is not to be trusted. */
@@ -37,33 +40,35 @@ function mentionFinder(ingredients) {
 function swapWording(asWritten, findMentions) {
   const text = asWritten.replace(BUTTER_AS_A_VERB, "Grease");
   return findMentions(text)
-    .filter(({ value }) => value.swap)
+    .filter(({ value }) => value.swaps)
     .reduceRight(
       (wording, { value, start, end }) =>
-        wording.slice(0, start) + value.swap.name + wording.slice(end),
+        wording.slice(0, start) + value.swaps[0].name + wording.slice(end),
       text,
     );
 }
 
 function completeSteps(steps, ingredients) {
-  const ordered = [...steps].sort((a, b) => a.order - b.order);
+  const swapId = ingredients.find(({ swaps }) => swaps)?.swaps[0].foodId;
   const needsIds = steps.every((step) => !step.ingredientIds);
-  const needsSwap = ingredients.some(({ swap }) => swap) && steps.every((step) => !step.swapTextUS);
-  if (!needsIds && !needsSwap) return ordered;
+  const needsSwap = swapId && steps.every((step) => !step.swapTextUS && !step.fatTexts);
+  const findMentions = (needsIds || needsSwap) && mentionFinder(ingredients);
 
-  const findMentions = mentionFinder(ingredients);
   function idsIn(text) {
     const names = findMentions(text).map(({ value }) => value.name);
     return ingredients.filter(({ name }) => names.includes(name)).map(({ id }) => id);
   }
-  return ordered.map((step) => ({
-    ...step,
-    ...(needsIds && { ingredientIds: idsIn(step.textUS) }),
-    ...(needsSwap && {
-      swapTextUS: swapWording(step.textUS, findMentions),
-      swapTextMetric: swapWording(step.textMetric, findMentions),
-    }),
-  }));
+
+  return sortedBy(steps, ({ order }) => order).map(({ swapTextUS, swapTextMetric, ...step }) => {
+    const [textUS, textMetric] = needsSwap
+      ? [step.textUS, step.textMetric].map((text) => swapWording(text, findMentions))
+      : [swapTextUS, swapTextMetric ?? swapTextUS];
+    return {
+      ...step,
+      ...(needsIds && { ingredientIds: idsIn(step.textUS) }),
+      ...(textUS && { fatTexts: { [swapId]: { textUS, textMetric }, ...step.fatTexts } }),
+    };
+  });
 }
 
 /** Gives the function that completes any one of a catalog's `recipes`. */
@@ -71,20 +76,29 @@ export function recipeCompleter(recipes) {
   const aisles = new Map(
     recipes.flatMap((recipe) => recipe.ingredients.map(({ name, aisle }) => [name, aisle])),
   );
-  const allergensByName = new Map();
+  const factsByName = new Map();
 
-  function withAllergens(food) {
-    if (food.allergens) return food;
-    if (!allergensByName.has(food.name)) allergensByName.set(food.name, allergensInName(food.name));
-    return { ...food, allergens: allergensByName.get(food.name) };
+  function factsOf(name) {
+    if (!factsByName.has(name)) {
+      factsByName.set(name, { foodId: foodIdOf(name), allergens: allergensInName(name) });
+    }
+    return factsByName.get(name);
   }
 
+  const completeFood = (food) => ({
+    ...food,
+    foodId: food.foodId ?? factsOf(food.name).foodId,
+    allergens: food.allergens ?? factsOf(food.name).allergens,
+  });
+
   return (recipe) => {
-    const ingredients = recipe.ingredients.map((ingredient) => {
-      const swap = swapOf(ingredient, aisles);
-      const neverBought = ingredient.neverBought ?? (TAP_WATER.test(ingredient.name) || undefined);
-      return { ...withAllergens(ingredient), neverBought, swap: swap && withAllergens(swap) };
-    });
+    const ingredients = recipe.ingredients.map((ingredient) => ({
+      ...completeFood(omit(ingredient, ["swap", "dairySwap"])),
+      neverBought: ingredient.neverBought ?? (TAP_WATER.test(ingredient.name) || undefined),
+      swaps: swapsOf(ingredient, aisles)?.map(completeFood),
+      otherDairy: ingredient.otherDairy && completeFood(ingredient.otherDairy),
+      standIns: ingredient.standIns?.map(completeFood),
+    }));
     return {
       ...recipe,
       servingOptions: [...new Set(recipe.servingOptions)].sort((a, b) => a - b),

@@ -1,134 +1,111 @@
 // The catalog as a phone stores it: one string, compressed in parts. Start-up inflates only the
-// index, which holds a listing for each recipe and each distinct food once. Amounts and steps wait
-// in pages until a recipe is opened, so start-up hardly grows with the catalog.
-import base64 from "base64-js";
+// index, which holds the food table and a summary of each recipe. Amounts and steps wait in pages
+// until a recipe is opened, so start-up hardly grows with the catalog. unpacking.js reads it back.
 import crc32 from "crc-32";
-import { deflateSync, inflateSync, strFromU8, strToU8 } from "fflate";
+import { catalogFieldsHash } from "./catalogShape.js";
+import { omit, pick, sortedBy } from "./collections.js";
 import { recipeCompleter } from "./completeRecipe.js";
+import { compress } from "./compression.js";
 import { foldText } from "./foldText.js";
+import { checksumOf, PACKED_FORMAT } from "./unpacking.js";
 
-const FORMAT = 1;
 const RECIPES_PER_PAGE = 8;
 
-const FOOD_FIELDS = [
-  "name",
-  "plural",
-  "aisle",
-  "buyingNote",
-  "allergens",
-  "families",
-  "perishable",
-  "neverBought",
-];
-const AMOUNT_FIELDS = ["qty", "unitUS", "qtyMetric", "unitMetric", "note"];
-const LISTING_FIELDS = [
+// These fields go in the index. Every other field of a recipe or an ingredient goes in its page.
+const SUMMARY_FIELDS = [
   "id",
   "title",
   "authorId",
   "courses",
   "seasons",
+  "tags",
+  "prepMin",
+  "cookMin",
   "totalMin",
   "servingOptions",
   "baseServings",
   "freeOf",
+  "flagCauses",
   "allergens",
   "freezable",
   "portable",
   "imageUrl",
   "thumbnailUrl",
 ];
-const PAGE_FIELDS = ["description", "prepMin", "cookMin", "servingNote", "keeping", "cautions"];
+const FOOD_FIELDS = [
+  "foodId",
+  "name",
+  "plural",
+  "aisle",
+  "buyingNote",
+  "buyingNoteMetric",
+  "allergens",
+  "families",
+  "perishable",
+  "neverBought",
+];
+const UNUSED_RECIPE_FIELDS = ["contains", "updatedAt"];
 
-const pick = (object, fields) => Object.fromEntries(fields.map((field) => [field, object[field]]));
-const squeeze = (value) => base64.fromByteArray(deflateSync(strToU8(JSON.stringify(value))));
-const unsqueeze = (text) => JSON.parse(strFromU8(inflateSync(base64.toByteArray(text))));
-const checksumOf = (parts) => parts.reduce((sum, part) => crc32.bstr(part, sum), 0);
+/** The same `part` of an ingredient and of each fat that can replace it. */
+const partOf = ({ swaps, otherDairy, ...ingredient }, part) => ({
+  ...part(ingredient),
+  swaps: swaps?.map(part),
+  otherDairy: otherDairy ? part(otherDairy) : undefined,
+});
+const foodPart = (line) => pick(line, FOOD_FIELDS);
+const amountPart = (line) => omit(line, FOOD_FIELDS);
 
-function createFoodTable() {
+/** Holds each distinct food of the ingredient lines once; a summary refers to it by position. */
+function createLineFoods() {
   const positions = new Map();
-  const foods = [];
+  const lineFoods = [];
   function positionOf(ingredient) {
-    const swap = ingredient.swap ? pick(ingredient.swap, FOOD_FIELDS) : undefined;
-    const food = { ...pick(ingredient, FOOD_FIELDS), swap };
+    const food = partOf(ingredient, foodPart);
     const key = JSON.stringify(food);
-    if (!positions.has(key)) positions.set(key, foods.push(food) - 1);
+    if (!positions.has(key)) positions.set(key, lineFoods.push(food) - 1);
     return positions.get(key);
   }
-  return { foods, positionOf };
+  return { lineFoods, positionOf };
 }
 
-function pageEntry(recipe) {
-  const lines = recipe.ingredients.map((ingredient) => ({
-    ...pick(ingredient, ["id", "scalable", ...AMOUNT_FIELDS]),
-    swap: ingredient.swap ? pick(ingredient.swap, AMOUNT_FIELDS) : undefined,
-  }));
-  return { ...pick(recipe, PAGE_FIELDS), lines, steps: recipe.steps };
-}
-
-const inTitleOrder = (recipes) =>
-  recipes
-    .map((recipe) => ({ recipe, key: foldText(recipe.title) }))
-    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
-    .map(({ recipe }) => recipe);
-
-const listingEntry = (recipe, positionOf) => ({
-  ...pick(recipe, LISTING_FIELDS),
+const summaryOf = (recipe, positionOf) => ({
+  ...pick(recipe, SUMMARY_FIELDS),
   foods: recipe.ingredients.map(positionOf),
-  // Tells a shopping list that it was made from other ingredients than today's.
-  edition: crc32.str(JSON.stringify(recipe.ingredients)),
+  ingredientsHash: crc32.str(JSON.stringify(recipe.ingredients)),
 });
 
-/** Yields after each page, so that a phone can answer taps meanwhile, and last of all the result. */
-export function* packInSteps({ recipes, authors, resources }, manifest) {
-  const ordered = inTitleOrder(recipes);
+const pageEntryOf = ({ ingredients, ...recipe }) => ({
+  ...omit(recipe, [...SUMMARY_FIELDS, ...UNUSED_RECIPE_FIELDS]),
+  lines: ingredients.map((ingredient) => partOf(ingredient, amountPart)),
+});
+
+/** Yields after each page, so that a phone can answer taps in between, and last of all the result. */
+export function* packInSteps({ recipes, authors, resources, foods }, manifest) {
+  const ordered = sortedBy(recipes, ({ title }) => foldText(title));
   const complete = recipeCompleter(recipes);
-  const { foods, positionOf } = createFoodTable();
-  const listings = [];
+  const { lineFoods, positionOf } = createLineFoods();
+  const summaries = [];
   const pages = [];
   for (let first = 0; first < ordered.length; first += RECIPES_PER_PAGE) {
     const completed = ordered.slice(first, first + RECIPES_PER_PAGE).map(complete);
-    listings.push(...completed.map((recipe) => listingEntry(recipe, positionOf)));
-    pages.push(squeeze(completed.map(pageEntry)));
+    summaries.push(...completed.map((recipe) => summaryOf(recipe, positionOf)));
+    pages.push(compress(completed.map(pageEntryOf)));
     yield;
   }
 
-  const index = squeeze({ authors, resources, foods, listings });
+  const index = compress({
+    pageSize: RECIPES_PER_PAGE,
+    fieldsHash: catalogFieldsHash(),
+    authors,
+    resources,
+    foodTable: foods ?? [],
+    lineFoods,
+    summaries,
+  });
   const meta = pick(manifest, ["version", "publishedAt", "recipeCount"]);
-  const checksum = checksumOf([JSON.stringify(meta), index, ...pages]);
-  yield JSON.stringify({ format: FORMAT, meta, checksum, index, pages });
+  const checksum = checksumOf({ meta, index, pages });
+  yield JSON.stringify({ format: PACKED_FORMAT, meta, checksum, index, pages });
 }
 
 /** The string that a phone stores for a catalog that passed checkCatalog. */
 export const packCatalog = (catalog, manifest) => [...packInSteps(catalog, manifest)].at(-1);
-
-/** `{meta, authors, resources, foods, listings, pages}`, listings A–Z. Throws if damaged. */
-export function unpackCatalog(text) {
-  const { format, meta, checksum, index, pages } = JSON.parse(text);
-  if (format !== FORMAT || checksum !== checksumOf([JSON.stringify(meta), index, ...pages])) {
-    throw new Error("The stored catalog is damaged or in another format.");
-  }
-  const { authors, resources, foods, listings } = unsqueeze(index);
-  listings.forEach((listing, position) => {
-    listing.position = position;
-    listing.foods = listing.foods.map((foodPosition) => foods[foodPosition]);
-  });
-  return { meta, authors, resources, foods, listings, pages };
-}
-
-const inflatedPages = new WeakMap();
-
-function pageAt(pages, number) {
-  if (!inflatedPages.has(pages)) inflatedPages.set(pages, []);
-  return (inflatedPages.get(pages)[number] ??= unsqueeze(pages[number]));
-}
-
-/** The whole recipe behind a listing of an unpacked catalog. */
-export function unpackRecipe({ pages }, listing) {
-  const page = pageAt(pages, Math.floor(listing.position / RECIPES_PER_PAGE));
-  const { lines, ...details } = page[listing.position % RECIPES_PER_PAGE];
-  const ingredients = lines.map((line, position) => {
-    const food = listing.foods[position];
-    return { ...food, ...line, swap: food.swap && { ...food.swap, ...line.swap } };
-  });
-  return { ...listing, ...details, ingredients };
-}

@@ -7,6 +7,7 @@ export const MAX_DOWNLOAD_BYTES = 20_000_000;
 
 const MOST_BYTES_PER_CHARACTER = 3;
 
-export const fitsInStorage = (text) =>
-  text.length * MOST_BYTES_PER_CHARACTER <= MAX_STORED_BYTES ||
-  strToU8(text).length <= MAX_STORED_BYTES;
+export const fitsIn = (bytes, text) =>
+  text.length * MOST_BYTES_PER_CHARACTER <= bytes || strToU8(text).length <= bytes;
+
+export const fitsInStorage = (text) => fitsIn(MAX_STORED_BYTES, text);

@@ -35,6 +35,10 @@ describe("checkCatalog accepts", () => {
   for (const [what, changes] of [
     ["a catalog with no optional field", {}],
     ["a food that it has never heard of", { [`${VEGETABLE}.name`]: "skirret" }],
+    [
+      "a course and a season that it does not know",
+      { [`${RECIPE}.courses.0`]: "brunch", [`${RECIPE}.seasons.0`]: "monsoon" },
+    ],
     ["a false friend", { [`${VEGETABLE}.name`]: "cauliflower rice" }],
     ["a line with no amount", { [`${VEGETABLE}.qty`]: null, [`${VEGETABLE}.qtyMetric`]: null }],
     ["a measured swap", { [`${BUTTER}.swap`]: swapFor("cacao butter") }],
@@ -64,7 +68,8 @@ describe("checkCatalog refuses", () => {
     [`${RECIPE}.id`, "carrot-mash"],
     [`${RECIPE}.title`, " "],
     [`${RECIPE}.authorId`, "nobody"],
-    [`${RECIPE}.courses.0`, "brunch"],
+    [`${RECIPE}.courses`, []],
+    ["catalog.version", 99],
     [`${RECIPE}.baseServings`, 6],
     [`${RECIPE}.servingOptions.0`, 0],
     [`${RECIPE}.freeOf.nut`, "yes"],
@@ -92,6 +97,8 @@ describe("checkCatalog refuses", () => {
   for (const name of ["corn oil", "clarified butter"]) {
     it(`${name} as a measured swap`, () => {
       assert.deepEqual(faultyPaths({ [`${BUTTER}.swap`]: swapFor(name) }), [`${BUTTER}.swap.name`]);
+      const swaps = [swapFor("lard"), swapFor(name)];
+      assert.deepEqual(faultyPaths({ [`${BUTTER}.swaps`]: swaps }), [`${BUTTER}.swaps.1.name`]);
     });
   }
 

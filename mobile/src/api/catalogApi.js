@@ -1,5 +1,5 @@
 import { MAX_DOWNLOAD_BYTES } from "@arrowroot/recipe-rules/storageLimit";
-import { CatalogFailure } from "../domain/catalogUpdates";
+import { CatalogFailure } from "../domain/catalog/updates";
 
 const TIMEOUT_MS = 15_000;
 

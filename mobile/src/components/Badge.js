@@ -4,18 +4,18 @@ import { RADIUS, row, SPACE } from "../theme/metrics";
 import Icon from "./Icon";
 import Text from "./Text";
 
-export default function Badge({ label, glyph, tone = "green", style }) {
+export default function Badge({ label, icon, tone = "accent", style }) {
   const styles = useStyles();
   const pill = [styles.badge, styles[tone], style];
   const words = (
-    <Text type="badge" tone={tone} style={!glyph && pill}>
+    <Text type="badge" tone={tone} style={!icon && pill}>
       {label}
     </Text>
   );
-  if (!glyph) return words;
+  if (!icon) return words;
   return (
-    <View style={[pill, styles.withGlyph]}>
-      <Icon glyph={glyph} size={12} tone={tone} />
+    <View style={[pill, styles.withIcon]}>
+      <Icon icon={icon} size={12} tone={tone} />
       {words}
     </View>
   );
@@ -28,10 +28,10 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: 3,
     borderRadius: RADIUS.control,
   },
-  withGlyph: row(SPACE.xs),
-  green: { backgroundColor: palette.greenTint },
-  brown: { backgroundColor: palette.brownTint },
-  amber: { backgroundColor: palette.amberTint },
+  withIcon: row(SPACE.xs),
+  accent: { backgroundColor: palette.accentTint },
+  secondary: { backgroundColor: palette.secondaryTint },
+  warning: { backgroundColor: palette.warningTint },
   text: { backgroundColor: palette.card },
   quiet: { borderWidth: 1, borderColor: palette.edge, paddingVertical: 2 },
 }));

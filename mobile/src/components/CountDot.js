@@ -10,7 +10,7 @@ export default function CountDot({ count, style }) {
   const styles = useStyles();
   return (
     <View style={[styles.dot, style]}>
-      <Text type="badge" tone="onGreenFill" maxFontSizeMultiplier={1.2}>
+      <Text type="badge" tone="onAccentFill" maxFontSizeMultiplier={1.2}>
         {count > HIGHEST ? `${HIGHEST}+` : count}
       </Text>
     </View>
@@ -27,6 +27,6 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.pill,
     borderWidth: 2,
     borderColor: palette.card,
-    backgroundColor: palette.greenFill,
+    backgroundColor: palette.accentFill,
   },
 }));

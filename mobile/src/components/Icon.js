@@ -4,10 +4,10 @@ import { ICON_STROKE } from "../theme/metrics";
 const KEEPS_ITS_SIZE = { flexShrink: 0 };
 
 /** Decoration: the words beside an icon, or its button's label, carry the meaning. */
-export default function Icon({ glyph: Glyph, size = 20, tone = "text", filled = false }) {
+export default function Icon({ icon: LucideIcon, size = 20, tone = "text", filled = false }) {
   const color = usePalette()[tone];
   return (
-    <Glyph
+    <LucideIcon
       aria-hidden
       size={size}
       color={color}

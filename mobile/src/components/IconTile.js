@@ -4,11 +4,11 @@ import { disc } from "../theme/metrics";
 import Icon from "./Icon";
 
 /** An icon on a pale disc or, if `square`, a rounded tile. */
-export default function IconTile({ glyph, tone = "green", size = 38, square = false }) {
+export default function IconTile({ icon, tone = "accent", size = 38, square = false }) {
   const backgroundColor = usePalette()[`${tone}Tint`];
   return (
     <View style={[disc(size), { backgroundColor }, square && { borderRadius: size * 0.3 }]}>
-      <Icon glyph={glyph} tone={tone} size={Math.round(size * 0.48)} />
+      <Icon icon={icon} tone={tone} size={Math.round(size * 0.48)} />
     </View>
   );
 }

@@ -4,10 +4,10 @@ import IconTile from "./IconTile";
 import Text from "./Text";
 
 /** Stands in for missing content. Its children are the ways forward. */
-export default function NothingHere({ glyph, message, detail, children }) {
+export default function NothingHere({ icon, message, detail, children }) {
   return (
     <View style={styles.block}>
-      <IconTile glyph={glyph} size={72} square />
+      <IconTile icon={icon} size={72} square />
       <View style={styles.words}>
         <Text type="subtitle" centered textBreakStrategy="balanced" style={styles.balanced}>
           {message}

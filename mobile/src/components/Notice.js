@@ -7,13 +7,19 @@ import Text from "./Text";
 import { useAnnouncement } from "./useAnnouncement";
 
 /** A tinted line of warning or advice. Its children are its buttons. */
-export default function Notice({ message, tone = "amber", glyph = TriangleAlert, role, children }) {
+export default function Notice({
+  message,
+  tone = "warning",
+  icon = TriangleAlert,
+  role,
+  children,
+}) {
   const styles = useStyles();
   useAnnouncement(role && message);
   return (
     <View role={role} style={[styles.notice, styles[tone]]}>
       <View style={styles.words}>
-        <Icon glyph={glyph} size={16} tone={tone} />
+        <Icon icon={icon} size={16} tone={tone} />
         <Text type="smallBold" tone={tone}>
           {message}
         </Text>
@@ -26,7 +32,7 @@ export default function Notice({ message, tone = "amber", glyph = TriangleAlert,
 const useStyles = themedStyles((palette) => ({
   notice: { ...row(SPACE.xs), paddingHorizontal: SPACE.snug, borderRadius: RADIUS.control },
   words: { ...row(SPACE.sm), flex: 1, paddingVertical: SPACE.sm + 2 },
-  amber: { backgroundColor: palette.amberTint },
-  red: { backgroundColor: palette.redTint },
-  brown: { backgroundColor: palette.brownTint },
+  warning: { backgroundColor: palette.warningTint },
+  danger: { backgroundColor: palette.dangerTint },
+  secondary: { backgroundColor: palette.secondaryTint },
 }));

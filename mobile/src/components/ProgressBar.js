@@ -24,5 +24,5 @@ export default function ProgressBar({ label, done, total }) {
 
 const useStyles = themedStyles((palette) => ({
   track: { height: 6, borderRadius: RADIUS.pill, backgroundColor: palette.hairline },
-  fill: { flex: 1, borderRadius: RADIUS.pill, backgroundColor: palette.greenFill },
+  fill: { flex: 1, borderRadius: RADIUS.pill, backgroundColor: palette.accentFill },
 }));

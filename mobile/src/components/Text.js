@@ -5,12 +5,12 @@ import { TYPE } from "../theme/typography";
 const TONES = [
   "text",
   "quiet",
-  "green",
-  "brown",
-  "amber",
-  "red",
-  "onGreenFill",
-  "onRedFill",
+  "accent",
+  "secondary",
+  "warning",
+  "danger",
+  "onAccentFill",
+  "onDangerFill",
   "onToast",
   "toastAction",
 ];

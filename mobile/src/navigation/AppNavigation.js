@@ -5,7 +5,7 @@ import {
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import { useState } from "react";
-import { useRoom } from "../components/layout/useRoom";
+import { useBreakpoints } from "../components/layout/useBreakpoints";
 import { useTabClearance } from "../components/layout/useTabClearance";
 import { useDismissOverlays } from "../components/overlays/overlayContext";
 import Toasts from "../components/overlays/Toasts";
@@ -35,7 +35,7 @@ export default function AppNavigation({ startsAtHome }) {
   const container = useNavigationContainerRef();
   const dismissOverlays = useDismissOverlays();
   const tabClearance = useTabClearance();
-  const { textScale } = useRoom();
+  const { textScale } = useBreakpoints();
   const [buttonReach, setButtonReach] = useState(0);
 
   function followRoute() {

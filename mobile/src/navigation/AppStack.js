@@ -10,7 +10,7 @@ import RecipeScreen from "../screens/recipe/RecipeScreen";
 import DietScreen from "../screens/settings/DietScreen";
 import PantryScreen from "../screens/settings/PantryScreen";
 import PreferencesScreen from "../screens/settings/PreferencesScreen";
-import NotFoundScreen from "../screens/shared/NotFoundScreen";
+import NotFoundScreen from "../screens/shared/routing/NotFoundScreen";
 import MainTabs from "./MainTabs";
 import Scene, { STACK_PRESENTATION } from "./Scene";
 

@@ -38,7 +38,7 @@ function TabButton({ route, isCurrent, navigation }) {
   const styles = useStyles();
   const { name } = route;
   const count = useSelector((state) => COUNTS[name]?.select(state) ?? 0);
-  const tone = isCurrent ? "green" : "quiet";
+  const tone = isCurrent ? "accent" : "quiet";
 
   function press() {
     navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
@@ -54,7 +54,7 @@ function TabButton({ route, isCurrent, navigation }) {
       style={styles.tab}
     >
       <View style={[styles.iconPill, isCurrent && styles.currentPill]}>
-        <Icon glyph={GLYPHS[name]} size={22} tone={tone} />
+        <Icon icon={GLYPHS[name]} size={22} tone={tone} />
         {count > 0 && <CountDot count={count} style={styles.count} />}
       </View>
       <Text type="badge" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
@@ -95,6 +95,6 @@ const useStyles = themedStyles((palette) => ({
   },
   tab: { ...CENTERED, flex: 1, gap: 1, borderRadius: RADIUS.sheet },
   iconPill: { ...CENTERED, width: 48, height: 30, borderRadius: 15, backgroundColor: palette.card },
-  currentPill: { backgroundColor: palette.greenTint },
+  currentPill: { backgroundColor: palette.accentTint },
   count: { top: -6, left: 28 },
 }));

@@ -6,51 +6,53 @@ import { useDispatch, useSelector } from "react-redux";
 import RoundButton from "../components/controls/RoundButton";
 import TextButton from "../components/controls/TextButton";
 import Notice from "../components/Notice";
-import { KIND_LABELS } from "../domain/records";
-import { failureDismissed, selectCheck } from "../store/catalog";
+import { KINDS } from "../domain/records/recordKinds";
+import { offerFile } from "../screens/shared/externalActions";
+import { useSaveWithToast } from "../screens/shared/records/useSaveWithToast";
+import { failureDismissed, selectCatalog, selectCheck } from "../store/catalog";
 import { saveChanges } from "../store/saving";
-import { selectSaveFailure, selectTroubles, troubleDismissed } from "../store/storageHealth";
-import { exportSetAside } from "../store/userData";
+import {
+  dismissReadError,
+  exportSetAside,
+  selectReadErrors,
+  selectSaveProblem,
+} from "../store/storageHealth";
 import { themedStyles } from "../theme/appearance";
 import { column, SPACE } from "../theme/metrics";
-import { offerFile } from "../screens/shared/handOff";
-import { useChanges } from "../screens/shared/useChanges";
 
 // The rest show as these are dismissed.
-const MOST_TROUBLES = 2;
+const MOST_READ_ERRORS = 2;
 
-const TROUBLES = {
+const READ_ERRORS = {
   damaged: (what) => `Some of your ${what} couldn't be read and was set aside.`,
   newer: (what) => `A newer Arrowroot saved your ${what}. Update the app to get that back.`,
   unreadable: (what) => `Your ${what} couldn't be read this time. Nothing was overwritten.`,
 };
 
-const SAVE_FAILURES = {
-  full: (what) => `Couldn't save your ${what}. This device may be out of space.`,
-  limit: (what) =>
-    `Couldn't save your ${what}: it has reached its size limit. Back up, then delete some of it.`,
-};
-
 function Dismiss({ tone, onPress }) {
-  return <RoundButton label="Dismiss" glyph={X} look="bare" tone={tone} onPress={onPress} />;
+  return <RoundButton label="Dismiss" icon={X} look="bare" tone={tone} onPress={onPress} />;
 }
 
-function TroubleBanner({ kind, trouble }) {
+function ReadErrorBanner({ kind, readError }) {
   const dispatch = useDispatch();
-  const exportCopy = async () => offerFile(await dispatch(exportSetAside(kind)));
+  const exportCopy = async () => offerFile(await dispatch(exportSetAside()));
   return (
-    <Notice role="alert" message={TROUBLES[trouble](KIND_LABELS[kind])}>
-      {trouble === "damaged" && <TextButton label="Export" tone="amber" onPress={exportCopy} />}
-      <Dismiss tone="amber" onPress={() => dispatch(troubleDismissed(kind))} />
+    <Notice role="alert" message={READ_ERRORS[readError](KINDS[kind].label)}>
+      {readError === "damaged" && <TextButton label="Export" tone="warning" onPress={exportCopy} />}
+      <Dismiss tone="warning" onPress={() => dispatch(dismissReadError(kind))} />
     </Notice>
   );
 }
 
-function SaveFailureBanner({ kind, cause }) {
-  const changes = useChanges();
+function SaveFailureBanner({ problem }) {
+  const saveWithToast = useSaveWithToast();
   return (
-    <Notice role="alert" tone="red" message={SAVE_FAILURES[cause](KIND_LABELS[kind])}>
-      <TextButton label="Retry" tone="red" onPress={() => changes.save(saveChanges(), "Saved")} />
+    <Notice role="alert" tone="danger" message={problem}>
+      <TextButton
+        label="Retry"
+        tone="danger"
+        onPress={() => saveWithToast(saveChanges(), "Saved")}
+      />
     </Notice>
   );
 }
@@ -60,27 +62,29 @@ export default function Banners({ children }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
-  const updateFailed = useSelector((state) => selectCheck(state) === "failed");
-  const saveFailure = useSelector(selectSaveFailure);
-  const troubles = Object.entries(useSelector(selectTroubles));
-  const hasNews = updateFailed || saveFailure !== null || troubles.length > 0;
+  const updateFailed = useSelector(
+    (state) => selectCheck(state) === "failed" && !selectCatalog(state).isMissing,
+  );
+  const saveProblem = useSelector(selectSaveProblem);
+  const readErrors = Object.entries(useSelector(selectReadErrors));
+  const hasNews = updateFailed || saveProblem !== null || readErrors.length > 0;
 
   return (
     <View style={styles.app}>
       {hasNews && (
         <View style={[styles.banners, { marginTop: insets.top }]}>
-          {saveFailure && <SaveFailureBanner {...saveFailure} />}
-          {troubles.slice(0, MOST_TROUBLES).map(([kind, trouble]) => (
-            <TroubleBanner key={kind} kind={kind} trouble={trouble} />
+          {saveProblem && <SaveFailureBanner problem={saveProblem} />}
+          {readErrors.slice(0, MOST_READ_ERRORS).map(([kind, readError]) => (
+            <ReadErrorBanner key={kind} kind={kind} readError={readError} />
           ))}
           {updateFailed && (
             <Notice
               role="status"
-              tone="brown"
-              glyph={CloudOff}
+              tone="secondary"
+              icon={CloudOff}
               message="Update failed, using saved recipes"
             >
-              <Dismiss tone="brown" onPress={() => dispatch(failureDismissed())} />
+              <Dismiss tone="secondary" onPress={() => dispatch(failureDismissed())} />
             </Notice>
           )}
         </View>

@@ -3,7 +3,7 @@ import { Image } from "expo-image";
 import { useEffect, useRef, useState } from "react";
 import { useSelector } from "react-redux";
 import { useOnForeground } from "../components/useOnForeground";
-import { listingIn } from "../domain/catalog";
+import { recipeSummaryIn } from "../domain/catalog/catalog";
 import { selectCatalog } from "../store/catalog";
 import { selectFavorites } from "../store/favorites";
 import { selectQueue } from "../store/queue";
@@ -15,8 +15,8 @@ const selectWantedPictures = createSelector(
   [selectQueue, selectFavorites, selectCatalog],
   (queue, favorites, catalog) =>
     [...queue, ...favorites]
-      .map(({ recipeId }) => listingIn(catalog, recipeId))
-      .flatMap((listing) => [listing?.thumbnailUrl, listing?.imageUrl])
+      .map(({ recipeId }) => recipeSummaryIn(catalog, recipeId))
+      .flatMap((summary) => [summary?.thumbnailUrl, summary?.imageUrl])
       .filter(Boolean),
 );
 

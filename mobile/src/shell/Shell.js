@@ -1,23 +1,28 @@
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import CrashGuard from "../components/CrashGuard";
 import OverlayHost from "../components/overlays/OverlayHost";
 import AppNavigation from "../navigation/AppNavigation";
-import FirstLaunchScreen from "../screens/start/FirstLaunchScreen";
+import DownloadScreen from "../screens/start/DownloadScreen";
 import { selectCatalog } from "../store/catalog";
+import { reportError } from "../store/errors";
 import { selectIsLoaded } from "../store/storageHealth";
+import { selectHasRecords } from "../store/userData";
 import { FONT_FILES } from "../theme/typography";
 import Banners from "./Banners";
 import PicturePrefetch from "./PicturePrefetch";
 import { useLifecycle } from "./useLifecycle";
 
-/** Waits for storage and fonts, then shows the app or, with no catalog yet, its download. */
+/** Waits for storage and fonts, then shows the app or, with nothing to show yet, the download. */
 export default function Shell() {
+  const dispatch = useDispatch();
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const isLoaded = useSelector(selectIsLoaded);
-  const hasCatalog = useSelector((state) => selectCatalog(state) !== null);
+  const isEmpty = useSelector(
+    (state) => selectCatalog(state).isMissing && !selectHasRecords(state),
+  );
   const isReady = isLoaded && (hasFonts || fontError !== null);
   useLifecycle(isLoaded);
 
@@ -26,9 +31,9 @@ export default function Shell() {
   }, [isReady]);
 
   if (!isReady) return null;
-  if (!hasCatalog) return <FirstLaunchScreen />;
+  if (isEmpty) return <DownloadScreen />;
   return (
-    <CrashGuard>
+    <CrashGuard onError={(error) => dispatch(reportError(error))}>
       {(isRestart) => (
         <OverlayHost>
           <Banners>

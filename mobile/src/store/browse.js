@@ -1,12 +1,12 @@
 import { createSelector, createSlice, lruMemoize } from "@reduxjs/toolkit";
-import { countActive, dietChips, filterChips } from "../domain/filterChips";
+import { countActive, dietChips, filterChips } from "../domain/finding/filterChips";
 import {
   countSwapExtras,
   findRecipes,
   helpfulRemovals,
   NO_FILTERS,
-  orderListings,
-} from "../domain/filters";
+  orderSummaries,
+} from "../domain/finding/filters";
 import { selectCatalog } from "./catalog";
 import { selectFavoriteIds } from "./favorites";
 import { selectDiet, selectSeason } from "./settings";
@@ -34,9 +34,9 @@ export const selectQuery = (state) => state.browse.query;
 export const selectOrder = (state) => state.browse.order;
 export const selectFilters = (state) => state.browse.filters;
 
-const selectOrderedListings = createSelector(
-  [(state) => selectCatalog(state).listings, selectOrder, selectSeason],
-  orderListings,
+const selectOrderedSummaries = createSelector(
+  [(state) => selectCatalog(state).summaries, selectOrder, selectSeason],
+  orderSummaries,
 );
 
 const selectCriteria = createSelector(
@@ -52,7 +52,7 @@ const selectCriteria = createSelector(
   { memoize: lruMemoize },
 );
 
-const fromCriteria = (derive) => createSelector([selectOrderedListings, selectCriteria], derive);
+const fromCriteria = (derive) => createSelector([selectOrderedSummaries, selectCriteria], derive);
 
 export const selectResults = fromCriteria(findRecipes);
 export const selectSwapExtras = fromCriteria(countSwapExtras);

@@ -1,11 +1,11 @@
-import { createSlice } from "@reduxjs/toolkit";
-import { listingIn, recipeIn } from "../domain/catalog";
-import { storageLoaded } from "./events";
+import { createSlice, isAnyOf } from "@reduxjs/toolkit";
+import { NO_CATALOG, recipeIn, recipeSummaryIn } from "../domain/catalog/catalog";
+import { catalogApplied, storageLoaded } from "./events";
 
 export const catalogSlice = createSlice({
   name: "catalog",
   // `check` is idle, running or failed; `failure` is a key of FAILURE_CAUSES.
-  initialState: { content: null, check: "idle", failure: null },
+  initialState: { content: NO_CATALOG, check: "idle", failure: null },
   reducers: {
     checkStarted(state) {
       state.check = "running";
@@ -17,20 +17,18 @@ export const catalogSlice = createSlice({
     failureDismissed(state) {
       state.check = "idle";
     },
-    catalogApplied(state, { payload }) {
-      state.content = payload.catalog;
-    },
   },
   extraReducers: (builder) =>
-    builder.addCase(storageLoaded, (state, { payload }) => {
+    builder.addMatcher(isAnyOf(storageLoaded, catalogApplied), (state, { payload }) => {
       state.content = payload.catalog;
     }),
 });
 
-export const { checkStarted, checkEnded, failureDismissed, catalogApplied } = catalogSlice.actions;
+export const { checkStarted, checkEnded, failureDismissed } = catalogSlice.actions;
 
 export const selectCatalog = (state) => state.catalog.content;
 export const selectCheck = (state) => state.catalog.check;
 export const selectFailure = (state) => state.catalog.failure;
-export const selectListing = (state, recipeId) => listingIn(selectCatalog(state), recipeId);
+export const selectRecipeSummary = (state, recipeId) =>
+  recipeSummaryIn(selectCatalog(state), recipeId);
 export const selectRecipe = (state, recipeId) => recipeIn(selectCatalog(state), recipeId);

@@ -1,15 +1,21 @@
 import { readCatalog } from "@arrowroot/recipe-rules";
-import { manifestShape } from "@arrowroot/recipe-rules/catalogShape";
+import { catalogFieldsHash, manifestShape } from "@arrowroot/recipe-rules/catalogShape";
 import * as v from "valibot";
-import { CatalogFailure, isCheckDue } from "../domain/catalogUpdates";
-import { catalogApplied, checkEnded, checkStarted, selectCatalog, selectCheck } from "./catalog";
+import { CatalogFailure, isCheckDue } from "../domain/catalog/updates";
+import { checkEnded, checkStarted, selectCatalog, selectCheck } from "./catalog";
+import { catalogApplied } from "./events";
 import { storeCatalog } from "./persistence/storedCatalog";
 import { selectSettings, settingsChanged } from "./settings";
+
+/** An earlier release stored this catalog, and left out fields that this one reads. */
+const isPartlyStored = (catalog) => catalog.fieldsHash !== catalogFieldsHash();
 
 const applyNewerCatalog = () => async (dispatch, getState, services) => {
   const manifest = await services.api.fetchManifest();
   if (!v.is(manifestShape, manifest)) throw new CatalogFailure("malformed");
-  if (manifest.version <= (selectCatalog(getState())?.meta.version ?? 0)) return "current";
+  const stored = selectCatalog(getState());
+  const leastWanted = stored.meta.version + (isPartlyStored(stored) ? 0 : 1);
+  if (manifest.version < leastWanted) return "current";
 
   const download = await services.api.fetchCatalog(manifest.version);
   const { problems, catalog } = readCatalog(download, manifest);
@@ -20,7 +26,7 @@ const applyNewerCatalog = () => async (dispatch, getState, services) => {
 
 const runCheck =
   (isNeeded) =>
-  async (dispatch, getState, { now, isKnownOffline }) => {
+  async (dispatch, getState, { now, isKnownOffline, reportError }) => {
     dispatch(checkStarted());
     const isOffline = await isKnownOffline().catch(() => false);
     // A needed check goes ahead regardless: the host may be on this very machine.
@@ -33,7 +39,10 @@ const runCheck =
       dispatch(checkEnded({ failure: null }));
       return outcome;
     } catch (error) {
-      dispatch(checkEnded({ failure: isOffline ? "offline" : (error.kind ?? "invalid") }));
+      const isExpected = error instanceof CatalogFailure;
+      if (!isExpected) reportError(error);
+      const cause = isOffline ? "offline" : error.kind;
+      dispatch(checkEnded({ failure: isExpected ? cause : "bug" }));
       return "failed";
     } finally {
       // Noted only now, so that a check cut short by closing the app is tried again.
@@ -50,8 +59,10 @@ export const checkForUpdates =
   async (dispatch, getState, services) => {
     const state = getState();
     if (selectCheck(state) !== "running") {
-      const isNeeded = asked || selectCatalog(state) === null;
-      const isDue = isCheckDue(selectSettings(state).lastCheckedAt, services.now());
+      const isNeeded = asked || selectCatalog(state).isMissing;
+      const isDue =
+        isPartlyStored(selectCatalog(state)) ||
+        isCheckDue(selectSettings(state).lastCheckedAt, services.now());
       if (!isNeeded && !isDue) return "skipped";
       services.latestCheck = dispatch(runCheck(isNeeded));
     }

@@ -4,7 +4,7 @@ import { catalogSlice } from "./catalog";
 import { favoritesSlice } from "./favorites";
 import { historySlice } from "./history";
 import { notesSlice } from "./notes";
-import { createKeeper } from "./persistence/keeper";
+import { createPersistor } from "./persistence/persistor";
 import { queueSlice } from "./queue";
 import { settingsSlice } from "./settings";
 import { shoppingSlice } from "./shopping";
@@ -24,19 +24,21 @@ const reducer = combineSlices(
   todaySlice,
 );
 
+// The development checks would otherwise walk every recipe after every action.
+const BUT_THE_CATALOG = { ignoredPaths: ["catalog.content"], warnAfter: Infinity };
+
 /** `outside` is all that the store needs of the world, as index.js lists it. */
 export function createStore(outside) {
   const services = { ...outside };
   const store = configureStore({
     reducer,
     middleware: (defaults) =>
-      // Both development checks would walk the whole catalog after every action.
       defaults({
         thunk: { extraArgument: services },
-        immutableCheck: false,
-        serializableCheck: false,
+        immutableCheck: BUT_THE_CATALOG,
+        serializableCheck: { ...BUT_THE_CATALOG, ignoredActionPaths: ["payload.catalog"] },
       }),
   });
-  services.keeper = createKeeper(store, outside);
+  services.persistor = createPersistor(store, reducer, outside);
   return store;
 }

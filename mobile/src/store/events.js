@@ -4,16 +4,19 @@ import { createAction } from "@reduxjs/toolkit";
 /** `{catalog, records}`: everything that was in storage at launch. */
 export const storageLoaded = createAction("storageLoaded");
 
-/** `{records}`: whole values for some kinds, from a backup or from another browser tab. */
+/** `{catalog}`: a downloaded catalog has been stored. */
+export const catalogApplied = createAction("catalogApplied");
+
+/** `{records, catalog?}`: whole values for some kinds, from a backup or from another browser tab. */
 export const recordsReplaced = createAction("recordsReplaced");
 
 /** `{kind, keys}` */
 export const recordsRemoved = createAction("recordsRemoved");
 
-/** `{kind, removed}`, where each of `removed` is `{record, index}`. */
-export const removalUndone = createAction("removalUndone");
+/** `{before, after}`: the kinds of record that a change touched, as they were around it. */
+export const changeUndone = createAction("changeUndone");
 
-/** `{recipeId, seen}`: the cook has read how the recipe changed. */
+/** `{recipeId, recipeSnapshot}`: the cook has read how the recipe changed. */
 export const changeAcknowledged = createAction("changeAcknowledged");
 
 export const dataDeleted = createAction("dataDeleted");

@@ -1,11 +1,13 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { selectSeen } from "./recipeChanges";
-import { createRecordList, ofRecipe } from "./recordList";
-import { commit, removeRecords } from "./saving";
+import { selectRecipeSnapshot } from "./recipeChanges";
+import { createRecordSlice, ofRecipe } from "./recordSlice";
+import { dispatchAndSave, removeRecords } from "./saving";
 
-export const favoritesSlice = createRecordList("favorites", {
-  starred: (favorites, favorite) =>
-    favorites.some(ofRecipe(favorite.recipeId)) ? favorites : [...favorites, favorite],
+export const favoritesSlice = createRecordSlice("favorites", {
+  reducers: {
+    starred: (favorites, favorite) =>
+      favorites.some(ofRecipe(favorite.recipeId)) ? favorites : [...favorites, favorite],
+  },
 });
 
 export const selectFavorites = (state) => state.favorites;
@@ -18,9 +20,9 @@ export const selectFavoriteIds = createSelector(
 export const addFavorite =
   (recipeId) =>
   (dispatch, getState, { now }) => {
-    const seen = selectSeen(getState(), recipeId);
-    const favorite = { recipeId, seen, createdAt: now().toISOString() };
-    return dispatch(commit(favoritesSlice.actions.starred(favorite)));
+    const recipeSnapshot = selectRecipeSnapshot(getState(), recipeId);
+    const favorite = { recipeId, recipeSnapshot, createdAt: now().toISOString() };
+    return dispatch(dispatchAndSave(favoritesSlice.actions.starred(favorite)));
   };
 
 export const removeFavorite = (recipeId) => removeRecords("favorites", ofRecipe(recipeId));

@@ -1,18 +1,20 @@
+import { groupBy } from "@arrowroot/recipe-rules/collections";
 import { createSelector } from "@reduxjs/toolkit";
-import { groupBy } from "../domain/collections";
-import { cookedOnProblem, newestFirst } from "../domain/history";
-import { lengthProblem, TEXT_LIMITS } from "../domain/textLimits";
-import { changeWhere, createRecordList, ofRecipe } from "./recordList";
-import { commit, removeRecords } from "./saving";
+import { cookedOnProblem, newestFirst } from "../domain/records/history";
+import { lengthProblem, TEXT_LIMITS } from "../domain/records/textLimits";
+import { changeWhere, createRecordSlice, ofRecipe } from "./recordSlice";
+import { refused, removeRecords, saveThenDispatch } from "./saving";
 import { readToday } from "./today";
 
 const withId = (id) => (entry) => entry.id === id;
 
-export const historySlice = createRecordList("history", {
-  cooked: (history, entry) =>
-    history.some(withId(entry.id))
-      ? changeWhere(history, withId(entry.id), entry)
-      : [...history, entry],
+export const historySlice = createRecordSlice("history", {
+  reducers: {
+    cooked: (history, entry) =>
+      history.some(withId(entry.id))
+        ? changeWhere(history, withId(entry.id), entry)
+        : [...history, entry],
+  },
 });
 
 export const selectHistory = createSelector([(state) => state.history], newestFirst);
@@ -27,13 +29,10 @@ export const selectHistoryByRecipe = createSelector([selectHistory], (entries) =
   groupBy(entries, ({ recipeId }) => recipeId),
 );
 
-/**
- * Records a meal or, if it has an `id`, changes its entry. Gives `{problems}` by field if it is
- * refused, else `{saving}`, which resolves to whether it was stored.
- */
+/** Records a meal or, if it has an `id`, changes its entry. */
 export const saveMeal =
   (meal) =>
-  (dispatch, getState, { now, newId }) => {
+  async (dispatch, getState, { now, newId }) => {
     const before = getState().history.find(withId(meal.id));
     // After a flight west, a date that was today may be tomorrow; the comment can still be edited.
     const keepsDate = before?.cookedOn === meal.cookedOn;
@@ -41,7 +40,7 @@ export const saveMeal =
       cookedOn: keepsDate ? null : cookedOnProblem(meal.cookedOn, dispatch(readToday())),
       comment: lengthProblem(meal.comment, TEXT_LIMITS.comment),
     };
-    if (problems.cookedOn || problems.comment) return { problems };
+    if (problems.cookedOn || problems.comment) return refused(problems);
 
     const entry = {
       id: newId(),
@@ -49,7 +48,7 @@ export const saveMeal =
       ...meal,
       comment: meal.comment.trim(),
     };
-    return { saving: dispatch(commit(historySlice.actions.cooked(entry))) };
+    return dispatch(saveThenDispatch(historySlice.actions.cooked(entry)));
   };
 
 export const removeMeal = (id) => removeRecords("history", withId(id));

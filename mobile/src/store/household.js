@@ -1,5 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { selectCatalog, selectListing } from "./catalog";
+import { selectCatalog, selectRecipeSummary } from "./catalog";
 import { selectFavoriteIds } from "./favorites";
 import { selectHistory, selectHistoryByRecipe } from "./history";
 import { selectQueue } from "./queue";
@@ -11,8 +11,8 @@ const FIRST_GUESS_SERVINGS = 4;
 /** All that suggestions take into account. */
 export const selectHousehold = createSelector(
   [selectCatalog, selectDiet, selectSeason, selectToday, selectHistoryByRecipe, selectFavoriteIds],
-  ({ listings }, diet, season, today, history, favoriteIds) => ({
-    listings,
+  ({ summaries }, diet, season, today, history, favoriteIds) => ({
+    summaries,
     diet,
     season,
     today,
@@ -23,7 +23,7 @@ export const selectHousehold = createSelector(
 
 /** The size of the last main that was queued or, failing that, cooked. */
 export function selectUsualServings(state) {
-  const isOfMain = ({ recipeId }) => selectListing(state, recipeId)?.courses.includes("main");
+  const isOfMain = ({ recipeId }) => selectRecipeSummary(state, recipeId)?.courses.includes("main");
   const latest = selectQueue(state).findLast(isOfMain) ?? selectHistory(state).find(isOfMain);
   return latest?.servings ?? FIRST_GUESS_SERVINGS;
 }

@@ -1,13 +1,19 @@
+import { moved, unique } from "@arrowroot/recipe-rules/collections";
 import { createSelector } from "@reduxjs/toolkit";
 import { weekFrom } from "../domain/calendar";
-import { listingIn } from "../domain/catalog";
-import { moved, unique } from "../domain/collections";
-import { startsSwapped } from "../domain/diet";
-import { defaultChoice, inOrderOf, numbered, offeredChoice, sortedByDay } from "../domain/queue";
-import { seenAgain, seenOf } from "../domain/recipeChanges";
+import { recipeSummaryIn } from "../domain/catalog/catalog";
+import { startsSwapped } from "../domain/household/diet";
+import {
+  defaultChoice,
+  inOrderOf,
+  numbered,
+  offeredChoice,
+  sortedByDay,
+} from "../domain/plan/queue";
+import { renewedSnapshot, snapshotOf } from "../domain/records/recipeSnapshot";
 import { selectCatalog } from "./catalog";
-import { changeWhere, createRecordList, ofRecipe } from "./recordList";
-import { commit, removeRecords } from "./saving";
+import { changeWhere, createRecordSlice, ofRecipe } from "./recordSlice";
+import { dispatchAndSave, removeRecords } from "./saving";
 import { selectDiet } from "./settings";
 import { selectToday } from "./today";
 
@@ -17,13 +23,12 @@ function enqueue(queue, item) {
   if (!queued) return [...queue, item];
   const { servings, swapped } = item;
   const days = unique([...queued.days, ...item.days]);
-  const seen = seenAgain(queued.seen, item.seen);
-  return changeWhere(queue, ofRecipe(item.recipeId), { servings, swapped, days, seen });
+  const recipeSnapshot = renewedSnapshot(queued.recipeSnapshot, item.recipeSnapshot);
+  return changeWhere(queue, ofRecipe(item.recipeId), { servings, swapped, days, recipeSnapshot });
 }
 
-export const queueSlice = createRecordList(
-  "queue",
-  {
+export const queueSlice = createRecordSlice("queue", {
+  reducers: {
     recipesQueued: (queue, items) => items.reduce(enqueue, queue),
     queueItemEdited: (queue, change) => changeWhere(queue, ofRecipe(change.recipeId), change),
     queueReordered: inOrderOf,
@@ -33,8 +38,8 @@ export const queueSlice = createRecordList(
     },
     queueSortedByDay: sortedByDay,
   },
-  numbered,
-);
+  arrange: numbered,
+});
 
 export const { queueItemEdited, queueItemMoved, queueReordered, queueSortedByDay } =
   queueSlice.actions;
@@ -43,65 +48,67 @@ export const selectQueue = (state) => state.queue;
 export const selectQueueItem = (state, recipeId) => state.queue.find(ofRecipe(recipeId));
 export const selectWeek = createSelector([selectToday], weekFrom);
 
-/** The listings of the queued recipes that the catalog still has. */
-export const selectQueuedListings = createSelector([selectQueue, selectCatalog], (queue, catalog) =>
-  queue.map(({ recipeId }) => listingIn(catalog, recipeId)).filter(Boolean),
+/** The summaries of the queued recipes that the catalog still has. */
+export const selectQueuedSummaries = createSelector(
+  [selectQueue, selectCatalog],
+  (queue, catalog) =>
+    queue.map(({ recipeId }) => recipeSummaryIn(catalog, recipeId)).filter(Boolean),
 );
 
-export const selectListingsWithoutDay = createSelector(
-  [selectQueuedListings, selectQueue],
-  (listings, queue) => listings.filter(({ id }) => queue.find(ofRecipe(id)).days.length === 0),
+export const selectSummariesWithoutDay = createSelector(
+  [selectQueuedSummaries, selectQueue],
+  (summaries, queue) => summaries.filter(({ id }) => queue.find(ofRecipe(id)).days.length === 0),
 );
 
-/** `{recipeId, choice}` for each queued listing. */
+/** `{recipeId, choice}` for each queued summary. */
 export const selectQueuedChoices = createSelector(
-  [selectQueuedListings, selectQueue],
-  (listings, queue) =>
-    listings.map((listing) => ({
-      recipeId: listing.id,
-      choice: offeredChoice(listing, queue.find(ofRecipe(listing.id))),
+  [selectQueuedSummaries, selectQueue],
+  (summaries, queue) =>
+    summaries.map((summary) => ({
+      recipeId: summary.id,
+      choice: offeredChoice(summary, queue.find(ofRecipe(summary.id))),
     })),
 );
 
-/** Queues each `{listing, choice, days}`, or updates its entry. */
+/** Queues each `{summary, choice, days}`, or updates its entry. */
 export const addToQueue =
   (additions) =>
   (dispatch, getState, { now, newId }) => {
-    const items = additions.map(({ listing, choice, days = [] }) => ({
+    const items = additions.map(({ summary, choice, days = [] }) => ({
       id: newId(),
-      recipeId: listing.id,
-      seen: seenOf(listing),
+      recipeId: summary.id,
+      recipeSnapshot: snapshotOf(summary),
       ...choice,
       days,
       addedAt: now().toISOString(),
     }));
-    return dispatch(commit(queueSlice.actions.recipesQueued(items)));
+    return dispatch(dispatchAndSave(queueSlice.actions.recipesQueued(items)));
   };
 
-/** Plans each `{listing, weekday}`. A recipe new to the queue takes the size nearest `servings`. */
+/** Plans each `{summary, weekday}`. A recipe new to the queue takes the size nearest `servings`. */
 export const acceptProposals = (proposals, servings) => (dispatch, getState) => {
   const state = getState();
-  const additions = proposals.map(({ listing, weekday }) => {
-    const queued = selectQueueItem(state, listing.id);
-    const choice = offeredChoice(listing, {
+  const additions = proposals.map(({ summary, weekday }) => {
+    const queued = selectQueueItem(state, summary.id);
+    const choice = offeredChoice(summary, {
       servings: queued?.servings ?? servings,
-      swapped: queued?.swapped || startsSwapped(listing, selectDiet(state)),
+      swapped: queued?.swapped || startsSwapped(summary, selectDiet(state)),
     });
-    return { listing, choice, days: [weekday] };
+    return { summary, choice, days: [weekday] };
   });
   return dispatch(addToQueue(additions));
 };
 
-export const queueAgain = (listing, servings) => (dispatch, getState) => {
+export const queueAgain = (summary, servings) => (dispatch, getState) => {
   const usual =
-    selectQueueItem(getState(), listing.id) ?? defaultChoice(listing, selectDiet(getState()));
-  const choice = offeredChoice(listing, { ...usual, servings });
-  return dispatch(addToQueue([{ listing, choice }]));
+    selectQueueItem(getState(), summary.id) ?? defaultChoice(summary, selectDiet(getState()));
+  const choice = offeredChoice(summary, { ...usual, servings });
+  return dispatch(addToQueue([{ summary, choice }]));
 };
 
-export const acceptOfferedSize = (listing) => (dispatch, getState) => {
-  const { servings } = offeredChoice(listing, selectQueueItem(getState(), listing.id));
-  dispatch(queueItemEdited({ recipeId: listing.id, servings }));
+export const acceptOfferedSize = (summary) => (dispatch, getState) => {
+  const { servings } = offeredChoice(summary, selectQueueItem(getState(), summary.id));
+  dispatch(queueItemEdited({ recipeId: summary.id, servings }));
 };
 
 export const removeFromQueue = (recipeId) => removeRecords("queue", ofRecipe(recipeId));

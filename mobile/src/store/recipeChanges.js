@@ -1,27 +1,28 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { changeText, lostClaimsIn, seenOf } from "../domain/recipeChanges";
-import { RECORD_LISTS } from "../domain/records";
-import { selectCatalog, selectListing } from "./catalog";
+import { changesIn, changeText, snapshotOf } from "../domain/records/recipeSnapshot";
+import { LIST_KINDS } from "../domain/records/recordKinds";
+import { selectCatalog, selectRecipeSummary } from "./catalog";
 import { changeAcknowledged } from "./events";
-import { commit } from "./saving";
-
-const KINDS = Object.keys(RECORD_LISTS);
+import { ofRecipe } from "./recordSlice";
+import { dispatchAndSave } from "./saving";
 
 // One for each list, so that checking a shopping row does not reread the whole history.
-const lostClaimSelectors = KINDS.map((kind) =>
-  createSelector([(state) => state[kind], selectCatalog], lostClaimsIn),
+const changeSelectors = LIST_KINDS.map((kind) =>
+  createSelector([(state) => state[kind], selectCatalog], changesIn),
 );
 
 /** "Changed: no longer nut-free" while any record remembers the recipe otherwise, else null. */
 export const selectChangeText = (state, recipeId) =>
-  changeText(lostClaimSelectors.flatMap((select) => select(state).get(recipeId) ?? []));
+  changeText(changeSelectors.flatMap((select) => select(state).get(recipeId) ?? []));
 
 /** The recipe as it is or, once it is removed, as a record remembers it. */
-export function selectSeen(state, recipeId) {
-  const listing = selectListing(state, recipeId);
-  if (listing) return seenOf(listing);
-  return KINDS.flatMap((kind) => state[kind]).find((each) => each.recipeId === recipeId)?.seen;
+export function selectRecipeSnapshot(state, recipeId) {
+  const summary = selectRecipeSummary(state, recipeId);
+  if (summary) return snapshotOf(summary);
+  return LIST_KINDS.flatMap((kind) => state[kind]).find(ofRecipe(recipeId))?.recipeSnapshot;
 }
 
-export const acknowledgeChange = (listing) =>
-  commit(changeAcknowledged({ recipeId: listing.id, seen: seenOf(listing) }));
+export const acknowledgeChange = (summary) =>
+  dispatchAndSave(
+    changeAcknowledged({ recipeId: summary.id, recipeSnapshot: snapshotOf(summary) }),
+  );

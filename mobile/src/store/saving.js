@@ -1,37 +1,58 @@
-import { changedKinds, RECORD_KINDS, RECORD_LISTS } from "../domain/records";
-import { relistedSince } from "../domain/shopping/listItems";
-import { recordsRemoved, removalUndone } from "./events";
+// The two ways to change a record. Every thunk that changes one resolves to a SaveResult.
+import { pick } from "@arrowroot/recipe-rules/collections";
+import { changedKinds, KINDS } from "../domain/records/recordKinds";
+import { changeUndone, recordsRemoved } from "./events";
 
-/** Writes whatever is not yet stored, and resolves to whether all of it now is. */
+/**
+ * @typedef {object} SaveResult
+ * @property {"saved" | "unsaved" | "refused"} status "unsaved": the change shows, under a banner
+ * with Retry. "refused": nothing has changed.
+ * @property {Record<string, ?string>} problems Why it was refused: by field, or under `storage`.
+ * @property {?Function} undo The thunk that takes the change back, where that is on offer.
+ */
+
+export const SAVED = { status: "saved", problems: {}, undo: null };
+
+export const refused = (problems) => ({ ...SAVED, status: "refused", problems });
+
+/** Writes whatever is not yet stored. */
 export const saveChanges =
   () =>
-  (dispatch, getState, { keeper }) =>
-    keeper.save();
+  async (dispatch, getState, { persistor }) =>
+    (await persistor.save()) ? { ...SAVED, status: "unsaved" } : SAVED;
 
-/** Dispatches an event, and resolves to true once its effect is stored. */
-export const commit =
-  (event) =>
-  (dispatch, getState, { keeper }) => {
+/** For a tap: the event shows at once, and is kept if there is no room to store it. */
+export const dispatchAndSave =
+  (event, { undoable = false } = {}) =>
+  async (dispatch, getState, { persistor }) => {
     const before = getState();
     dispatch(event);
-    const changed = changedKinds(before, getState());
-    // An event that changes nothing may be repeating one that is not stored yet.
-    return keeper.save(changed.length > 0 ? changed : RECORD_KINDS);
+    const kinds = changedKinds(before, getState());
+    const undone = changeUndone({ before: pick(before, kinds), after: pick(getState(), kinds) });
+
+    const failure = await persistor.save();
+    // No Retry could store a value that is past its limit.
+    if (failure?.reason === "limit") {
+      dispatch(undone);
+      return refused({ storage: failure.message });
+    }
+    const undo = undoable && kinds.length > 0 ? dispatchAndSave(undone) : null;
+    return { ...SAVED, status: failure ? "unsaved" : "saved", undo };
   };
 
-const undoRemoval = (kind, recordsBefore, removed) => (dispatch, getState) => {
-  const isRelisted = relistedSince(recordsBefore, getState()[kind]);
-  const missed = removed.filter(({ record }) => !isRelisted(record));
-  return dispatch(commit(removalUndone({ kind, removed: missed })));
-};
+/**
+ * For a form, which still holds what was typed, and for a change that must be all or nothing: the
+ * event happens only once its effect is stored.
+ */
+export const saveThenDispatch =
+  (event, options) =>
+  async (dispatch, getState, { persistor }) => {
+    const failure = await persistor.saveThenDispatch(event, options);
+    return failure ? refused({ storage: failure.message }) : SAVED;
+  };
 
-/** Removes the records that match, and resolves to the thunk that undoes it, and `saved`. */
-export const removeRecords = (kind, matches) => async (dispatch, getState) => {
+export const removeRecords = (kind, matches) => (dispatch, getState) => {
   const records = getState()[kind];
-  const removed = records
-    .map((record, index) => ({ record, index }))
-    .filter(({ record }) => matches(record));
-  const keys = removed.map(({ record }) => record[RECORD_LISTS[kind].key]);
-  const saved = await dispatch(commit(recordsRemoved({ kind, keys })));
-  return { saved, undo: undoRemoval(kind, records, removed) };
+  const keys = records.filter(matches).map((record) => record[KINDS[kind].key]);
+  return dispatch(dispatchAndSave(recordsRemoved({ kind, keys }), { undoable: true }));
 };

@@ -1,28 +1,28 @@
+import { toggled } from "@arrowroot/recipe-rules/collections";
 import { foldText } from "@arrowroot/recipe-rules/foldText";
-import { createSelector, createSlice, isAnyOf } from "@reduxjs/toolkit";
+import { createSelector, createSlice, isAnyOf, original } from "@reduxjs/toolkit";
 import { seasonOn } from "../domain/calendar";
-import { toggled, unique } from "../domain/collections";
-import { DEFAULT_SETTINGS } from "../domain/records";
-import { catalogApplied } from "./catalog";
-import { recordsReplaced, storageLoaded } from "./events";
-import { commit } from "./saving";
+import { KINDS } from "../domain/records/recordKinds";
+import {
+  catalogApplied,
+  changeUndone,
+  dataDeleted,
+  recordsReplaced,
+  storageLoaded,
+} from "./events";
+import { undoIn } from "./recordSlice";
+import { dispatchAndSave } from "./saving";
 import { selectToday } from "./today";
 
 export const settingsSlice = createSlice({
   name: "settings",
-  initialState: DEFAULT_SETTINGS,
+  initialState: KINDS.settings.empty,
   reducers: {
     settingsChanged(settings, { payload }) {
       Object.assign(settings, payload);
     },
     dietChanged(settings, { payload }) {
       Object.assign(settings.diet, payload);
-    },
-    // Only adds, so that it cannot take away a restriction chosen since.
-    dietRestored({ diet }, { payload: earlier }) {
-      diet.freeOf = unique([...earlier.freeOf, ...diet.freeOf]);
-      diet.avoid = unique([...earlier.avoid, ...diet.avoid]);
-      diet.includeSwaps ||= earlier.includeSwaps;
     },
     pantryToggled(settings, { payload: name }) {
       const kept = settings.pantry.find((each) => foldText(each) === foldText(name));
@@ -31,16 +31,22 @@ export const settingsSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
+      .addCase(changeUndone, (settings, { payload }) =>
+        undoIn("settings", original(settings), payload),
+      )
+      .addCase(dataDeleted, (settings) => {
+        settings.restoredAt = null;
+      })
       .addMatcher(
         isAnyOf(storageLoaded, recordsReplaced),
         (settings, { payload }) => payload.records.settings ?? settings,
       )
       .addMatcher(isAnyOf(storageLoaded, catalogApplied), (settings, { payload }) => {
-        settings.catalogVersion = payload.catalog?.meta.version ?? 0;
+        settings.catalogVersion = payload.catalog.meta.version;
       }),
 });
 
-export const { settingsChanged, dietChanged, dietRestored, pantryToggled } = settingsSlice.actions;
+export const { settingsChanged, dietChanged, pantryToggled } = settingsSlice.actions;
 
 export const selectSettings = (state) => state.settings;
 export const selectUnits = (state) => state.settings.units;
@@ -54,13 +60,6 @@ export const selectSeason = createSelector(
   seasonOn,
 );
 
-/** Takes something out of the diet. Resolves to `{saved, undo}`. */
-export const loosenDiet = (change) => async (dispatch, getState) => {
-  const undo = commit(dietRestored(selectDiet(getState())));
-  return { saved: await dispatch(commit(dietChanged(change))), undo };
-};
+export const loosenDiet = (change) => dispatchAndSave(dietChanged(change), { undoable: true });
 
-export const stopKeepingAtHome = (name) => async (dispatch) => {
-  const toggle = commit(pantryToggled(name));
-  return { saved: await dispatch(toggle), undo: toggle };
-};
+export const stopKeepingAtHome = (name) => dispatchAndSave(pantryToggled(name), { undoable: true });

@@ -1,26 +1,25 @@
 import { createSelector } from "@reduxjs/toolkit";
+import { itemNameProblem } from "../domain/records/textLimits";
 import { addRecipes, isEarlierCheck } from "../domain/shopping/addRecipes";
 import { countToBuy, doneWithIn, groupList, progressOf } from "../domain/shopping/groups";
 import { freeTextItem } from "../domain/shopping/listItems";
 import { selectCatalog, selectRecipe } from "./catalog";
-import { changeWhere, createRecordList } from "./recordList";
-import { commit, removeRecords } from "./saving";
+import { changeWhere, createRecordSlice } from "./recordSlice";
+import { dispatchAndSave, refused, removeRecords, saveThenDispatch } from "./saving";
 import { selectAisleOrder, selectPantry, selectShoppingView } from "./settings";
 import { readToday } from "./today";
 
 const withIdIn = (ids) => (item) => ids.includes(item.id);
 
-export const shoppingSlice = createRecordList("shopping", {
-  recipesListed: (_, { items }) => items,
-  listingUndone: (items, { recipeIds, before }) => {
-    const wasListed = ({ recipeId }) => recipeIds.includes(recipeId);
-    return [...before.filter(wasListed), ...items.filter((item) => !wasListed(item))];
+export const shoppingSlice = createRecordSlice("shopping", {
+  reducers: {
+    recipesListed: addRecipes,
+    itemTyped: (items, item) => [...items, item],
+    itemsEdited: (items, { ids, change }) => changeWhere(items, withIdIn(ids), change),
   },
-  itemTyped: (items, item) => [...items, item],
-  itemsEdited: (items, { ids, change }) => changeWhere(items, withIdIn(ids), change),
 });
 
-const { recipesListed, listingUndone, itemTyped, itemsEdited } = shoppingSlice.actions;
+const { recipesListed, itemTyped, itemsEdited } = shoppingSlice.actions;
 
 export const selectListItems = (state) => state.shopping;
 
@@ -48,35 +47,40 @@ export const hasEarlierChecks = (recipeIds) => (dispatch, getState) => {
   );
 };
 
-/** Lists each `{recipeId, choice}`. Resolves to `{saved, tally, undo}`. */
+/** Lists each `{recipeId, choice}`. */
 export const addToList =
   (wanted, { buyAgain = true } = {}) =>
-  async (dispatch, getState, { now, newId }) => {
+  (dispatch, getState, { now, newId }) => {
     const additions = wanted
-      .map(({ recipeId, choice }) => ({ recipe: selectRecipe(getState(), recipeId), choice }))
+      .map(({ recipeId, choice }) => ({
+        id: newId(),
+        recipe: selectRecipe(getState(), recipeId),
+        choice,
+      }))
       .filter(({ recipe }) => recipe);
-    const context = { buyAgain, today: dispatch(readToday()), addedAt: now().toISOString(), newId };
-    const before = selectListItems(getState());
-    const { items, tally } = addRecipes(before, additions, context);
-    const undo = commit(
-      listingUndone({ recipeIds: wanted.map(({ recipeId }) => recipeId), before }),
-    );
-    return { saved: await dispatch(commit(recipesListed({ items }))), tally, undo };
+    const when = { today: dispatch(readToday()), addedAt: now().toISOString() };
+    const event = recipesListed({ additions, buyAgain, ...when });
+    return dispatch(dispatchAndSave(event, { undoable: true }));
   };
+
+const saveTypedItem = (name, event) => async (dispatch) => {
+  const problem = itemNameProblem(name);
+  return problem ? refused({ name: problem }) : dispatch(saveThenDispatch(event));
+};
 
 export const addFreeTextItem =
   ({ name, aisle }) =>
   (dispatch, getState, { now, newId }) => {
     const item = freeTextItem({ id: newId(), name, aisle, addedAt: now().toISOString() });
-    return dispatch(commit(itemTyped(item)));
+    return dispatch(saveTypedItem(name, itemTyped(item)));
   };
 
 export const editFreeTextItem = (id, { name, aisle }) =>
-  commit(itemsEdited({ ids: [id], change: { name, aisle } }));
+  saveTypedItem(name, itemsEdited({ ids: [id], change: { name, aisle } }));
 
 export const checkItems = (ids, checked) => (dispatch) => {
   const change = { checked, checkedOn: checked ? dispatch(readToday()) : null };
-  return dispatch(commit(itemsEdited({ ids, change })));
+  return dispatch(dispatchAndSave(itemsEdited({ ids, change })));
 };
 
 export const removeListItems = (matches) => removeRecords("shopping", matches);

@@ -1,4 +1,5 @@
 import { createSlice } from "@reduxjs/toolkit";
+import { LIST_KINDS } from "../domain/records/recordKinds";
 import { dataDeleted, storageLoaded } from "./events";
 
 export const storageHealthSlice = createSlice({
@@ -6,19 +7,23 @@ export const storageHealthSlice = createSlice({
   initialState: {
     isLoaded: false,
     // By kind of record: "damaged", "newer" or "unreadable".
-    troubles: {},
-    // Null, or `{kind, cause}` with the cause "full" or "limit".
-    saveFailure: null,
+    readErrors: {},
+    // By kind of record: whether damaged values of it are kept for export.
+    setAside: {},
+    // Why some changes are not stored, in words.
+    saveProblem: null,
   },
   reducers: {
-    troubleFound(health, { payload: { kind, trouble } }) {
-      health.troubles[kind] = trouble;
+    kindRead(health, { payload: { kind, readError, hasSetAside } }) {
+      if (readError) health.readErrors[kind] = readError;
+      else delete health.readErrors[kind];
+      health.setAside[kind] = hasSetAside;
     },
-    troubleDismissed(health, { payload: kind }) {
-      delete health.troubles[kind];
+    readErrorDismissed(health, { payload: kind }) {
+      delete health.readErrors[kind];
     },
-    saveEnded(health, { payload: { failure } }) {
-      health.saveFailure = failure;
+    saveEnded(health, { payload: { problem } }) {
+      health.saveProblem = problem;
     },
   },
   extraReducers: (builder) =>
@@ -26,13 +31,34 @@ export const storageHealthSlice = createSlice({
       .addCase(storageLoaded, (health) => {
         health.isLoaded = true;
       })
-      .addCase(dataDeleted, (health) => {
-        health.troubles = {};
+      .addCase(dataDeleted, ({ readErrors, setAside }) => {
+        for (const kind of LIST_KINDS) {
+          delete readErrors[kind];
+          delete setAside[kind];
+        }
       }),
 });
 
-export const { troubleFound, troubleDismissed, saveEnded } = storageHealthSlice.actions;
+export const { kindRead, saveEnded } = storageHealthSlice.actions;
 
 export const selectIsLoaded = (state) => state.storageHealth.isLoaded;
-export const selectTroubles = (state) => state.storageHealth.troubles;
-export const selectSaveFailure = (state) => state.storageHealth.saveFailure;
+export const selectReadErrors = (state) => state.storageHealth.readErrors;
+export const selectSaveProblem = (state) => state.storageHealth.saveProblem;
+export const selectHasSetAside = (state) =>
+  Object.values(state.storageHealth.setAside).includes(true);
+
+export const dismissReadError =
+  (kind) =>
+  (dispatch, getState, { persistor, reportError }) => {
+    dispatch(storageHealthSlice.actions.readErrorDismissed(kind));
+    return persistor.dismissNotice(kind).catch(reportError);
+  };
+
+/** A file, `{name, text}`, of every damaged value that was set aside. */
+export const exportSetAside =
+  () =>
+  async (dispatch, getState, { persistor }) => {
+    const kinds = Object.keys(getState().storageHealth.setAside);
+    const texts = await Promise.all(kinds.map(persistor.readSetAside));
+    return { name: "arrowroot-damaged-records.txt", text: texts.flat().join("\n\n") };
+  };

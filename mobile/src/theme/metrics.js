@@ -24,6 +24,6 @@ export const row = (gap) => ({ flexDirection: "row", alignItems: "center", gap }
 
 export const CENTERED = { alignItems: "center", justifyContent: "center" };
 
-export const COVER = { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 };
+export const FILL_PARENT = { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 };
 
 export const disc = (size) => ({ width: size, height: size, borderRadius: size / 2, ...CENTERED });

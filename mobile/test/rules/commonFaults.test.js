@@ -1,6 +1,6 @@
 // Kinds of fault that recipe and shopping apps are prone to.
 import { monthText } from "../../src/domain/calendar";
-import { historyRows } from "../../src/domain/history";
+import { historyRows } from "../../src/domain/records/history";
 import { mailtoLink } from "../../src/domain/shopping/mail";
 import { queryTyped, selectResults } from "../../src/store/browse";
 import { selectCheck } from "../../src/store/catalog";
@@ -106,7 +106,7 @@ test("a date does not slide back a day", async () => {
 test("the phone's curly apostrophe finds a straight one", async () => {
   const app = await launchApp();
   app.dispatch(queryTyped("hunter’s"));
-  expect(app.select(selectResults)).toMatchObject([{ listing: { title: "Hunter's Stew" } }]);
+  expect(app.select(selectResults)).toMatchObject([{ summary: { title: "Hunter's Stew" } }]);
 });
 
 test("the list does not hang on a weak signal", async () => {
@@ -115,7 +115,7 @@ test("the list does not hang on a weak signal", async () => {
   device.clock.passHours(25);
 
   const app = await device.launch();
-  expect(await app.tapRow("leek")).toBe(true);
+  expect(await app.tapRow("leek")).toMatchObject({ status: "saved" });
   expect(app.select(selectCheck)).toBe("running");
   expect((await device.launch()).rows()).toEqual(["✓ 1 leek"]);
 });

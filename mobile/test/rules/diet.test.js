@@ -1,12 +1,12 @@
-import { dietBadges } from "../../src/domain/badges";
+import { dietBadges } from "../../src/domain/household/badges";
 import {
   containsText,
   dietWarning,
   findAvoidChoices,
   fitsDiet,
   NO_DIET,
-} from "../../src/domain/diet";
-import { defaultChoice } from "../../src/domain/queue";
+} from "../../src/domain/household/diet";
+import { defaultChoice } from "../../src/domain/plan/queue";
 import { catalogOf, opened, plain } from "../fixtures/catalogs";
 import { line, withSwap } from "../fixtures/foods";
 import { BUTTER, CURRY, PANCAKES, recipe, SALMON, SOUP, STEW } from "../fixtures/recipes";

@@ -1,17 +1,17 @@
-import { NO_DIET } from "../../src/domain/diet";
-import { countActive, dietChips, filterChips } from "../../src/domain/filterChips";
+import { countActive, dietChips, filterChips } from "../../src/domain/finding/filterChips";
 import {
   countSwapExtras,
   findRecipes,
   helpfulRemovals,
   NO_FILTERS,
-  orderListings,
-} from "../../src/domain/filters";
+  orderSummaries,
+} from "../../src/domain/finding/filters";
+import { NO_DIET } from "../../src/domain/household/diet";
 import { catalogOf } from "../fixtures/catalogs";
 import { line } from "../fixtures/foods";
 import { recipe } from "../fixtures/recipes";
 
-const { listings, authors } = catalogOf();
+const { summaries, authors } = catalogOf();
 const A_TO_Z = "pancakes curry soup saute stew salmon";
 
 const criteria = ({ query = "", diet, ...filters }) => ({
@@ -21,9 +21,9 @@ const criteria = ({ query = "", diet, ...filters }) => ({
   favoriteIds: new Set(["stew"]),
 });
 
-const find = (wanted, among = listings) =>
+const find = (wanted, among = summaries) =>
   findRecipes(among, criteria(wanted))
-    .map(({ listing }) => listing.id)
+    .map(({ summary }) => summary.id)
     .join(" ");
 
 describe("search", () => {
@@ -52,14 +52,14 @@ describe("search", () => {
     "folds the letters of %s",
     (query) => {
       const dish = recipe("dish", [line("jalapeño", "1")], { title: "Bœuf Smørrebrød" });
-      expect(find({ query }, catalogOf([dish]).listings)).toBe("dish");
+      expect(find({ query }, catalogOf([dish]).summaries)).toBe("dish");
     },
   );
 
   test("puts title matches first, and names the ingredient that matched", () => {
-    expect(findRecipes(listings, criteria({ query: "squash" }))).toMatchObject([
-      { listing: { id: "soup" }, matchedFood: null },
-      { listing: { id: "curry" }, matchedFood: "summer squash" },
+    expect(findRecipes(summaries, criteria({ query: "squash" }))).toMatchObject([
+      { summary: { id: "soup" }, matchedFood: null },
+      { summary: { id: "curry" }, matchedFood: "summer squash" },
     ]);
   });
 });
@@ -94,7 +94,7 @@ test.each([
   [{ diet: { freeOf: ["dairy"], avoid: ["coconut oil"] } }, 0],
   [{}, 0],
 ])("with %j the swap would add %i recipes", (wanted, count) => {
-  expect(countSwapExtras(listings, criteria(wanted))).toBe(count);
+  expect(countSwapExtras(summaries, criteria(wanted))).toBe(count);
 });
 
 test.each([
@@ -103,11 +103,11 @@ test.each([
   ["season", "winter", "soup stew pancakes saute salmon curry"],
   ["season", "summer", "curry pancakes saute salmon soup stew"],
 ])("ordered by %s in %s: %s", (order, season, ids) => {
-  expect(orderListings(listings, order, season).map(({ id }) => id)).toEqual(ids.split(" "));
+  expect(orderSummaries(summaries, order, season).map(({ id }) => id)).toEqual(ids.split(" "));
 });
 
 describe("an empty result", () => {
-  const removals = (wanted) => helpfulRemovals(listings, criteria(wanted));
+  const removals = (wanted) => helpfulRemovals(summaries, criteria(wanted));
 
   test("offers each filter whose removal finds something", () => {
     expect(removals({ courses: ["soup"], maxMinutes: 30, authorIds: ["kitchen"] })).toEqual([

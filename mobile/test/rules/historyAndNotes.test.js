@@ -1,5 +1,5 @@
 import { seasonOn } from "../../src/domain/calendar";
-import { cookedText, findCookedRecipes, historyRows } from "../../src/domain/history";
+import { cookedText, findCookedRecipes, historyRows } from "../../src/domain/records/history";
 import { selectCatalog } from "../../src/store/catalog";
 import {
   removeMeal,
@@ -25,7 +25,7 @@ describe("history", () => {
     [{ cookedOn: "20270-01-01" }, { cookedOn: "Enter the date you cooked it." }],
     [{ comment: "x".repeat(501) }, { comment: "Too long by 1 character. Shorten it to save." }],
   ])("refuses a meal, and says why (%#)", async (meal, problems) => {
-    expect(await app.markCooked("stew", meal)).toMatchObject(problems);
+    expect(await app.markCooked("stew", meal)).toMatchObject({ status: "refused", problems });
     expect(app.records().history).toEqual([]);
   });
 

@@ -101,7 +101,7 @@ test("Add all changes nothing the second time, whatever was checked or resized",
     const app = await shopPartOf(week);
     async function expectNoChange() {
       const before = app.records().shopping;
-      expect((await app.addAll()).tally).toMatchObject({ added: 0, updated: 0 });
+      expect((await app.addAll()).told).toBe("Already on your list. Nothing changed.");
       expect(app.records().shopping).toEqual(before);
     }
     await expectNoChange();

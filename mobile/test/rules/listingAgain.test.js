@@ -1,4 +1,3 @@
-import { tallyText } from "../../src/domain/shopping/addRecipes";
 import {
   clearChecked,
   hasEarlierChecks,
@@ -43,8 +42,8 @@ test("one recipe's checks do not count toward another's needs", async () => {
 test("with the second of two lines of one food checked, adding again changes nothing", async () => {
   const app = await launchWithList([line("honey", "1 tbsp"), line("honey", "3 tbsp")]);
   await app.tapRow("3 tbsp", "recipe");
-  const { tally } = await app.list("dish 1");
-  expect(tallyText(tally)).toBe("Already on your list. Nothing changed.");
+  const { told } = await app.list("dish 1");
+  expect(told).toBe("Already on your list. Nothing changed.");
   expect(app.rows()).toEqual(["1 tbsp honey", "✓ 3 tbsp honey"]);
 });
 
@@ -73,7 +72,7 @@ test.each([
 
 test("Add all says what it did", async () => {
   const app = await launchApp();
-  const addAll = async () => tallyText((await app.addAll()).tally);
+  const addAll = async () => (await app.addAll()).told;
   await app.queue("soup");
   await app.queue("stew");
   expect(await addAll()).toBe("Added 2 recipes to your list");

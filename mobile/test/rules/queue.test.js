@@ -5,8 +5,8 @@ import {
   listMismatch,
   offeredChoice,
   queueUpdateLabel,
-} from "../../src/domain/queue";
-import { selectListing } from "../../src/store/catalog";
+} from "../../src/domain/plan/queue";
+import { selectRecipeSummary } from "../../src/store/catalog";
 import {
   acceptProposals,
   clearQueue,
@@ -85,8 +85,8 @@ test.each([
   [{ servings: 8, swapped: false }, "Update queue to 8 servings", "List has 4 servings"],
   [{ servings: 4, swapped: true }, "Update queue with the swap", "List has the dairy"],
 ])("the list changes to %j only on request", async (choice, offer, notice) => {
-  const listing = app.select(selectListing, "soup");
-  const mismatch = () => listMismatch(listing, choice, app.select(selectListedRecipes).get("soup"));
+  const summary = app.select(selectRecipeSummary, "soup");
+  const mismatch = () => listMismatch(summary, choice, app.select(selectListedRecipes).get("soup"));
   await app.addAll();
   const before = app.rows();
 
@@ -100,8 +100,8 @@ test.each([
 
 test("a dairy-free household's proposals and repeats are queued with the swap", async () => {
   await app.setDiet({ freeOf: ["dairy"] });
-  const [saute, pancakes] = ["saute", "pancakes"].map((id) => app.select(selectListing, id));
-  await app.dispatch(acceptProposals([{ listing: saute, weekday: "Sunday" }]));
+  const [saute, pancakes] = ["saute", "pancakes"].map((id) => app.select(selectRecipeSummary, id));
+  await app.dispatch(acceptProposals([{ summary: saute, weekday: "Sunday" }]));
   await app.dispatch(queueAgain(pancakes, 6));
   expect(app.records().queue.slice(3)).toMatchObject([
     { recipeId: "saute", servings: 4, swapped: true, days: ["Sunday"] },

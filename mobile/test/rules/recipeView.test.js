@@ -1,5 +1,10 @@
-import { webAddress } from "../../src/domain/catalog";
-import { ingredientLines, sizeCaveat, stepLines, stepText } from "../../src/domain/recipeView";
+import { webAddress } from "../../src/domain/catalog/catalog";
+import {
+  ingredientLines,
+  sizeCaveat,
+  stepLines,
+  stepText,
+} from "../../src/domain/catalog/recipeView";
 import { durationText } from "../../src/domain/wording";
 import { CATALOG_URL, opened, plain } from "../fixtures/catalogs";
 import { line } from "../fixtures/foods";

@@ -1,9 +1,9 @@
 import { FREE_OF_FLAGS, SEASONS } from "@arrowroot/recipe-rules/vocabulary";
 import fc from "fast-check";
 import { WEEKDAYS } from "../../src/domain/calendar";
-import { NO_DIET } from "../../src/domain/diet";
-import { proposeWeek, replaceProposal, skipProposal } from "../../src/domain/weekProposal";
-import { selectListing } from "../../src/store/catalog";
+import { NO_DIET } from "../../src/domain/household/diet";
+import { proposeWeek, replaceProposal, skipProposal } from "../../src/domain/plan/weekProposal";
+import { selectRecipeSummary } from "../../src/store/catalog";
 import { selectHousehold, selectUsualServings } from "../../src/store/household";
 import { acceptProposals } from "../../src/store/queue";
 import { catalogOf, plain } from "../fixtures/catalogs";
@@ -14,10 +14,10 @@ import { forAll } from "../support/forAll";
 
 const oneOf = (name) => line(name, "1");
 const main = (id, foods, fields) => recipe(id, foods.map(oneOf), fields);
-const idsOf = (proposals) => proposals.map(({ listing }) => listing.id);
+const idsOf = (proposals) => proposals.map(({ summary }) => summary.id);
 
 const householdWith = (recipes, facts) => ({
-  listings: catalogOf(recipes).listings,
+  summaries: catalogOf(recipes).summaries,
   diet: NO_DIET,
   season: "winter",
   today: "2027-01-07",
@@ -37,7 +37,7 @@ describe.each(["2027-01-07", "2027-01-08", "2027-01-09", "2027-01-10"])("on %s",
   ])("the proposal %s", (_, rival, facts) => {
     const recipes = [main("a", ["salmon"]), rival, main("planned", ["beef", "cilantro"])];
     const household = householdWith(recipes, { today, ...facts });
-    expect(idsOf(propose(household, 1, household.listings.slice(2)))).toEqual(["a"]);
+    expect(idsOf(propose(household, 1, household.summaries.slice(2)))).toEqual(["a"]);
   });
 
   test("the proposal shares a perishable with the plan, and says so", () => {
@@ -47,8 +47,8 @@ describe.each(["2027-01-07", "2027-01-08", "2027-01-09", "2027-01-10"])("on %s",
       main("planned", ["beef", "cilantro"]),
     ];
     const household = householdWith(recipes, { today });
-    expect(propose(household, 1, household.listings.slice(2))).toMatchObject([
-      { listing: { id: "b" }, reason: "Uses the rest of the cilantro" },
+    expect(propose(household, 1, household.summaries.slice(2))).toMatchObject([
+      { summary: { id: "b" }, reason: "Uses the rest of the cilantro" },
     ]);
   });
 });
@@ -66,11 +66,11 @@ test("only mains are proposed, each once, and a compromise says that it is one",
 test("replacing a day's dinner keeps the other days, until no other main is left", () => {
   const household = householdWith();
   const proposals = propose(household, 3);
-  const request = { planned: [], weekday: "Monday", passedOver: [proposals[1].listing] };
+  const request = { planned: [], weekday: "Monday", passedOver: [proposals[1].summary] };
   const next = replaceProposal(household, { ...request, proposals });
-  expect(idsOf(next)).toEqual([proposals[0].listing.id, "curry", proposals[2].listing.id]);
+  expect(idsOf(next)).toEqual([proposals[0].summary.id, "curry", proposals[2].summary.id]);
 
-  request.passedOver.push(next[1].listing);
+  request.passedOver.push(next[1].summary);
   expect(replaceProposal(household, { ...request, proposals: next })).toBeNull();
 });
 
@@ -116,8 +116,8 @@ test("a proposed week never breaks the diet, all the way to its shopping list", 
 
     dinners += proposals.length;
     expect(app.records().queue).toHaveLength(proposals.length);
-    for (const { listing } of proposals) {
-      expect(diet.freeOf.filter((flag) => flag !== "dairy" && !listing.freeOf[flag])).toEqual([]);
+    for (const { summary } of proposals) {
+      expect(diet.freeOf.filter((flag) => flag !== "dairy" && !summary.freeOf[flag])).toEqual([]);
     }
     const ruledOut = [...diet.freeOf, ...diet.avoid];
     for (const item of app.records().shopping) {
@@ -131,7 +131,7 @@ test("a proposed week never breaks the diet, all the way to its shopping list", 
 test("queued mains without a day are proposed first, if they fit the diet", () => {
   const recipes = [main("a", ["salmon"]), main("b", ["lamb"]), main("c", ["egg"])];
   const household = householdWith(recipes, { diet: { ...NO_DIET, freeOf: ["egg"] } });
-  const waiting = household.listings.slice(1);
+  const waiting = household.summaries.slice(1);
   const proposals = proposeWeek(household, { planned: waiting, waiting, weekdays: WEEKDAYS });
   expect(idsOf(proposals)).toEqual(["b", "a"]);
   expect(proposals[0].reason).toBe("Already in your queue");
@@ -141,7 +141,7 @@ test("an accepted week takes the household's size, except where one was chosen",
   const app = await launchApp();
   await app.queue("stew", { servings: 2 });
   const proposals = ["stew", "salmon"].map((id, index) => ({
-    listing: app.select(selectListing, id),
+    summary: app.select(selectRecipeSummary, id),
     weekday: WEEKDAYS[index],
   }));
   await app.dispatch(acceptProposals(proposals, 6));
@@ -153,7 +153,7 @@ test("a queued main that is proposed with its swap is planned with it", async ()
   const app = await launchApp();
   await app.queue("saute");
   await app.setDiet({ freeOf: ["dairy"], includeSwaps: true });
-  const listing = app.select(selectListing, "saute");
-  await app.dispatch(acceptProposals([{ listing, weekday: "Monday" }], 4));
+  const summary = app.select(selectRecipeSummary, "saute");
+  await app.dispatch(acceptProposals([{ summary, weekday: "Monday" }], 4));
   expect(app.records().queue).toMatchObject([{ swapped: true, days: ["Monday"] }]);
 });

@@ -5,8 +5,8 @@ import { useKeepAwake } from "expo-keep-awake";
 import { useEffect } from "react";
 import { Appearance, Platform } from "react-native";
 import { recordsReplaced } from "../../src/store/events";
-import { recipeIdsOf } from "../support/cook";
 import { travelHome, travelTo } from "../support/clock";
+import { recipeIdsOf } from "../support/cook";
 import { createDevice } from "../support/device";
 import { pickDay, swipeLeft } from "../support/gestures";
 import {
@@ -176,8 +176,10 @@ test("the system's own dialogs follow the chosen appearance", async () => {
 test("a crash shows a calm screen that leads back to the recipes", async () => {
   const app = await openApp({ path: "history", prepare: (cook) => cook.markCooked("stew") });
   const history = [{ ...app.records().history[0], cookedOn: "not a day" }];
+  app.device.reportError = jest.fn();
   await happen(() => app.dispatch(recordsReplaced({ records: { history } })));
-  expectShown("Something boiled over");
+  expectShown("Something boiled over", "RangeError: Invalid time value");
+  expect(app.device.reportError.mock.calls).toMatchObject([[{ name: "RangeError" }]]);
   console.error.mockClear();
   await tap("Back to recipes");
   expectShown("6 of 6 recipes");

@@ -62,14 +62,13 @@ describe("a backup", () => {
 });
 
 test("storage is AsyncStorage, and passes on its failures", async () => {
-  await storage.write("kept", "🥕");
-  await storage.write("removed", "🧅");
-  await storage.remove("removed");
+  await storage.write({ kept: "🥕", removed: "🧅" });
+  await storage.write({ removed: null });
   expect(await storage.keys()).toEqual(["kept"]);
   expect([await storage.read("kept"), await storage.read("removed")]).toEqual(["🥕", null]);
 
   AsyncStorage.setItem.mockRejectedValueOnce(new Error("database or disk is full"));
-  await expect(storage.write("kept", "")).rejects.toThrow("full");
+  await expect(storage.write({ kept: "" })).rejects.toThrow("full");
 });
 
 test("connectivity probes no third party, and an unknown state is not offline", async () => {

@@ -1,8 +1,12 @@
-import { listMismatch, lostSizeText } from "../../src/domain/queue";
-import { titleOf } from "../../src/domain/recipeChanges";
-import { selectListing } from "../../src/store/catalog";
+import { listMismatch, lostSizeText } from "../../src/domain/plan/queue";
+import { titleOf } from "../../src/domain/records/recipeSnapshot";
+import { selectCatalog, selectRecipeSummary } from "../../src/store/catalog";
 import { selectQueuedChoices } from "../../src/store/queue";
-import { acknowledgeChange, selectChangeText, selectSeen } from "../../src/store/recipeChanges";
+import {
+  acknowledgeChange,
+  selectChangeText,
+  selectRecipeSnapshot,
+} from "../../src/store/recipeChanges";
 import { line } from "../fixtures/foods";
 import { recipe, SAUTE, STEW } from "../fixtures/recipes";
 import { launchApp } from "../support/device";
@@ -11,8 +15,12 @@ const WITH_NUTS = { ...SAUTE, freeOf: { ...SAUTE.freeOf, nut: false } };
 const madeWith = (fat) => recipe("saute", [line(fat, "2 tbsp")], { freeOf: { fodmap: true } });
 
 let app;
-const listing = () => app.select(selectListing, "saute");
-const heading = () => titleOf(listing(), app.select(selectSeen, "saute"));
+const summary = () => app.select(selectRecipeSummary, "saute");
+const heading = () =>
+  titleOf(
+    { recipeId: "saute", recipeSnapshot: app.select(selectRecipeSnapshot, "saute") },
+    app.select(selectCatalog),
+  );
 const change = () => app.select(selectChangeText, "saute");
 
 /** Publishes, updates and restarts, and checks that this rewrote no record. */
@@ -37,8 +45,8 @@ test("a removed recipe keeps its records, and takes them up again when it return
   expect(app.mail("recipe")).toContain(
     "Recipe no longer available (Was: Chicken Sauté)\r\n[ ] 450 g chicken\r\n[ ] 28 g butter",
   );
-  expect(await app.note("saute", "Still mine")).toEqual({ saved: true });
-  expect(await app.markCooked("saute")).toBe(true);
+  expect(await app.note("saute", "Still mine")).toMatchObject({ status: "saved" });
+  expect(await app.markCooked("saute")).toMatchObject({ status: "saved" });
 
   await publish(SAUTE);
   expect([heading(), change()]).toEqual([{ title: "Chicken Sauté", was: null }, null]);
@@ -48,7 +56,7 @@ test("a renamed recipe shows under its new name, with no notice", async () => {
   await app.useEverywhere("saute");
   await publish({ ...SAUTE, title: "Skillet Chicken" });
   expect([app.sections("recipe")[0][0], change()]).toEqual(["Skillet Chicken", null]);
-  expect((await app.addAll()).tally.unchanged).toBe(1);
+  expect((await app.addAll()).told).toBe("Already on your list. Nothing changed.");
 });
 
 describe.each([
@@ -64,7 +72,7 @@ describe.each([
     await use();
     expect(change()).toBe("Changed: no longer nut-free");
 
-    await app.dispatch(acknowledgeChange(listing()));
+    await app.dispatch(acknowledgeChange(summary()));
     app = await app.device.launch();
     expect(change()).toBeNull();
   });
@@ -92,7 +100,7 @@ test("a flag that comes back ends the notice", async () => {
 test("a lost size becomes the nearest offered one, with a notice", async () => {
   await app.queue("saute", { servings: 8 });
   await publish({ ...SAUTE, servingOptions: [6, 2, 4] });
-  expect(lostSizeText(listing(), app.records().queue[0])).toMatch(/for 8, .* 6 servings/);
+  expect(lostSizeText(summary(), app.records().queue[0])).toMatch(/for 8, .* 6 servings/);
   await app.addAll();
   expect(app.rows()).toContain("1 ½ lb chicken");
 });
@@ -104,7 +112,7 @@ test("a lost swap is told, and the list says that it is out of date", async () =
   const [{ choice }] = app.select(selectQueuedChoices);
   expect(change()).toBe("Changed: no longer has a non-dairy swap");
   expect(choice.swapped).toBe(false);
-  expect(listMismatch(listing(), choice, app.records().shopping[0])).toBe(
+  expect(listMismatch(summary(), choice, app.records().shopping[0])).toBe(
     "List has old ingredients",
   );
 });

@@ -7,7 +7,7 @@ import { launchApp } from "../support/device";
 
 const LOS_ANGELES = "America/Los_Angeles";
 const BRISBANE = "Australia/Brisbane";
-const FUTURE = { cookedOn: "Date can't be in the future." };
+const FUTURE = { problems: { cookedOn: "Date can't be in the future." } };
 
 afterEach(travelHome);
 
@@ -50,7 +50,7 @@ test("today is worked out at Save, after midnight has passed", async () => {
   await app.markCooked("stew");
   expect(await app.editMeal({ cookedOn: "2027-01-08" })).toMatchObject(FUTURE);
   app.device.clock.set("2027-01-08T00:01");
-  expect(await app.editMeal({ cookedOn: "2027-01-08" })).toBe(true);
+  expect(await app.editMeal({ cookedOn: "2027-01-08" })).toMatchObject({ status: "saved" });
 });
 
 test("after a flight from Brisbane to Los Angeles, a meal keeps its day and can be edited", async () => {
@@ -60,7 +60,7 @@ test("after a flight from Brisbane to Los Angeles, a meal keeps its day and can 
   travelTo(LOS_ANGELES);
   const app = await device.launch();
   expect(await app.markCooked("soup", { cookedOn: "2027-03-01" })).toMatchObject(FUTURE);
-  expect(await app.editMeal({ comment: "Good" })).toBe(true);
+  expect(await app.editMeal({ comment: "Good" })).toMatchObject({ status: "saved" });
   expect(app.records().history).toMatchObject([{ cookedOn: "2027-03-01", comment: "Good" }]);
 });
 

@@ -1,17 +1,22 @@
 // The files in fixtures/format1 are what release 1.0 left on phones. Never regenerate them: a later
 // format gets a folder of its own, and these must still open.
-import { readBackup } from "../../src/domain/backup";
-import { ingredientLines, stepText } from "../../src/domain/recipeView";
+import { ingredientLines, stepText } from "../../src/domain/catalog/recipeView";
 import { selectCatalog, selectRecipe } from "../../src/store/catalog";
-import { selectTroubles } from "../../src/store/storageHealth";
-import { exportSetAside, restoreBackup } from "../../src/store/userData";
+import { selectChangeText } from "../../src/store/recipeChanges";
+import { exportSetAside, selectReadErrors } from "../../src/store/storageHealth";
+import { restoreBackup } from "../../src/store/userData";
 import backup from "../fixtures/format1/backup.json";
 import stored from "../fixtures/format1/storage.json";
+import { RECIPES } from "../fixtures/recipes";
+import { readAsBackup } from "../support/backupFile";
 import { createDevice, launchApp } from "../support/device";
 
 function expectTheHousehold(app) {
   expect(app.records()).toMatchObject({
-    favorites: [{ recipeId: "stew" }, { recipeId: "curry", seen: { title: "Bay Shrimp Curry" } }],
+    favorites: [
+      { recipeId: "stew" },
+      { recipeId: "curry", recipeSnapshot: { title: "Bay Shrimp Curry" } },
+    ],
     notes: [{ recipeId: "soup", text: "More ginger 🥕\nLess salt" }],
     queue: [
       { recipeId: "soup", servings: 6, swapped: true, days: ["Monday", "Tuesday"] },
@@ -39,9 +44,9 @@ test("storage in the first format opens with no network", async () => {
   const device = createDevice({ stored });
   device.goOffline();
   const app = await device.launch();
-  expect(app.select(selectTroubles)).toEqual({});
+  expect(app.select(selectReadErrors)).toEqual({});
   expectTheHousehold(app);
-  expect((await app.dispatch(exportSetAside("notes"))).text).toBe("{half a note");
+  expect((await app.dispatch(exportSetAside())).text).toBe("{half a note");
 
   const soup = app.select(selectRecipe, "soup");
   const choice = { servings: 8, swapped: true };
@@ -52,9 +57,31 @@ test("storage in the first format opens with no network", async () => {
   );
 });
 
+test("its catalog is fetched again, once, for the fields that it left out", async () => {
+  const device = createDevice({ stored });
+  device.api.publish(RECIPES.map((recipe) => ({ ...recipe, tags: ["supper"] })));
+  const app = await device.launch();
+  expect(app.select(selectCatalog).meta.version).toBe(2);
+  expect(app.select(selectRecipe, "soup").tags).toEqual(["supper"]);
+  expect(RECIPES.map(({ id }) => app.select(selectChangeText, id)).filter(Boolean)).toEqual([]);
+
+  await device.launch();
+  expect(device.api.requests).toEqual(["manifest", "catalog"]);
+});
+
+test("its records notice an allergen that the very first update brings", async () => {
+  const device = createDevice({ stored });
+  device.api.publish(RECIPES);
+  device.api.publish(RECIPES.map((recipe) => ({ ...recipe, allergens: ["sesame"] })));
+  await device.launch();
+  expect((await device.launch()).select(selectChangeText, "stew")).toBe(
+    "Changed: now contains sesame",
+  );
+});
+
 test("a backup in the first format restores", async () => {
   const app = await launchApp();
-  const { records } = await readBackup({ size: 1, readText: async () => JSON.stringify(backup) });
+  const { records } = await readAsBackup(JSON.stringify(backup));
   await app.dispatch(restoreBackup(records));
   expectTheHousehold(await app.device.launch());
 });

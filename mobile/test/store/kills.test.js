@@ -1,12 +1,11 @@
 import fc from "fast-check";
-import { RECORD_KINDS } from "../../src/domain/records";
 import { selectCatalog } from "../../src/store/catalog";
 import { removeFavorite } from "../../src/store/favorites";
 import { removeMeal } from "../../src/store/history";
 import { queueItemMoved, removeFromQueue } from "../../src/store/queue";
-import { commit } from "../../src/store/saving";
-import { selectTroubles } from "../../src/store/storageHealth";
+import { dispatchAndSave } from "../../src/store/saving";
 import { removeListItems } from "../../src/store/shopping";
+import { selectReadErrors } from "../../src/store/storageHealth";
 import { deleteMyData } from "../../src/store/userData";
 import { RECIPES } from "../fixtures/recipes";
 import { comeToRest, createDevice, launchApp } from "../support/device";
@@ -18,7 +17,7 @@ const ACTIONS = {
   note: (app, id, size) => app.note(id, `Good for ${size} 🥕`),
   eraseNote: (app, id) => app.note(id, ""),
   queue: (app, id, servings) => app.queue(id, { servings, days: ["Monday"] }),
-  moveUp: (app, recipeId) => app.dispatch(commit(queueItemMoved({ recipeId, by: -1 }))),
+  moveUp: (app, recipeId) => app.dispatch(dispatchAndSave(queueItemMoved({ recipeId, by: -1 }))),
   dequeue: (app, id) => app.dispatch(removeFromQueue(id)),
   cook: (app, id, servings) => app.markCooked(id, { servings }),
   deleteMeal: (app) => app.dispatch(removeMeal(app.records().history[0]?.id)),
@@ -48,30 +47,40 @@ beforeAll(async () => {
   stored = Object.fromEntries((await launchApp()).device.disk.values);
 });
 
-/** Runs the actions until write `stopAt`, then reloads. Gives whether that write was reached. */
-async function expectNothingLost(actions, stopAt) {
-  const app = await createDevice({ stored }).launch({ stopAt });
-  let acknowledged = app.records();
-  let wasKilled = false;
+/** The records before the first action and after each, when nothing goes wrong. */
+async function recordsAtEachStep(actions) {
+  const app = await createDevice({ stored }).launch();
+  const steps = [app.records()];
   for (const [name, ...details] of actions) {
-    wasKilled = (await unlessKilled(app, ACTIONS[name](app, ...details))) === KILLED;
-    if (wasKilled) break;
-    acknowledged = app.records();
+    await ACTIONS[name](app, ...details);
+    steps.push(app.records());
   }
+  return steps;
+}
+
+/** Runs the actions until write `stopAt`, then reloads. Gives whether that write was reached. */
+async function expectNothingLost(actions, steps, stopAt) {
+  const app = await createDevice({ stored }).launch({ stopAt });
+  let done = 0;
+  for (const [name, ...details] of actions) {
+    if ((await unlessKilled(app, ACTIONS[name](app, ...details))) === KILLED) break;
+    done += 1;
+  }
+  const [acknowledged, intended] = steps.slice(done);
+  const wasKilled = done < actions.length;
 
   const reloaded = await app.device.launch();
-  expect(reloaded.select(selectTroubles)).toEqual({});
-  for (const kind of RECORD_KINDS) {
-    // The action that was cut short may or may not have reached the disk.
-    expect([acknowledged[kind], app.records()[kind]]).toContainEqual(reloaded.records()[kind]);
-  }
+  expect(reloaded.select(selectReadErrors)).toEqual({});
+  // The action that was cut short may or may not have reached the disk.
+  expect([acknowledged, intended]).toContainEqual(reloaded.records());
   return wasKilled;
 }
 
 test("killed at any write of any actions, the app finds every acknowledged change", async () => {
   let kills = 0;
   async function killAtEveryWrite(actions) {
-    for (let stopAt = 1; await expectNothingLost(actions, stopAt); stopAt += 1) kills += 1;
+    const steps = await recordsAtEachStep(actions);
+    for (let stopAt = 1; await expectNothingLost(actions, steps, stopAt); stopAt += 1) kills += 1;
   }
   await forAll([anyActions], killAtEveryWrite, 20);
   expect(kills).toBeGreaterThan(200);
@@ -98,11 +107,11 @@ test.each([
   await app.storage.stopped;
 
   app.device.goOffline();
-  const { meta, listings } = (await app.device.launch()).select(selectCatalog);
-  expect(meta).toMatchObject({ version, recipeCount: listings.length });
+  const { meta, summaries } = (await app.device.launch()).select(selectCatalog);
+  expect(meta).toMatchObject({ version, recipeCount: summaries.length });
 });
 
-test.each([1, 2])(
+test.each([1, 2, 3, 4, 5, 6])(
   "killed at write %i of setting a value aside, it still has it",
   async (stopAt) => {
     const device = createDevice({ stored: { ...stored, "arrowroot.notes": "{half a note" } });

@@ -1,6 +1,6 @@
 import { selectCatalog } from "../../src/store/catalog";
 import { queueReordered, removeFromQueue } from "../../src/store/queue";
-import { commit } from "../../src/store/saving";
+import { dispatchAndSave } from "../../src/store/saving";
 import { deleteMyData } from "../../src/store/userData";
 import { SOUP } from "../fixtures/recipes";
 import { recipeIdsOf } from "../support/cook";
@@ -73,7 +73,7 @@ describe("before either has heard of the other's change", () => {
 
   test("a new order in one and a new size in the other are both kept", async () => {
     await first.queue("stew", { servings: 8 });
-    await second.dispatch(commit(queueReordered(["curry", "soup", "stew"])));
+    await second.dispatch(dispatchAndSave(queueReordered(["curry", "soup", "stew"])));
     expect((await agreedRecords()).queue).toMatchObject([
       { recipeId: "curry", position: 0 },
       { recipeId: "soup", position: 1 },

@@ -1,8 +1,7 @@
-import { RECORD_KINDS } from "../../src/domain/records";
+import { RECORD_KINDS } from "../../src/domain/records/recordKinds";
 import { launch } from "../../src/store/launch";
 import { settingsChanged } from "../../src/store/settings";
-import { selectTroubles } from "../../src/store/storageHealth";
-import { exportSetAside } from "../../src/store/userData";
+import { dismissReadError, exportSetAside, selectReadErrors } from "../../src/store/storageHealth";
 import { recipeIdsOf } from "../support/cook";
 import { comeToRest, launchApp } from "../support/device";
 
@@ -20,18 +19,18 @@ beforeEach(async () => {
 });
 
 function rewrite(kind, change) {
-  const stored = JSON.parse(disk.values.get(`arrowroot.${kind}`));
+  const stored = JSON.parse(disk.get(`arrowroot.${kind}`));
   change(stored);
-  disk.values.set(`arrowroot.${kind}`, JSON.stringify(stored));
+  disk.set(`arrowroot.${kind}`, JSON.stringify(stored));
   return JSON.stringify(stored);
 }
 
-const setAside = async (app, kind) => (await app.dispatch(exportSetAside(kind))).text;
+const setAside = async (app) => (await app.dispatch(exportSetAside())).text;
 
-/** Launches, and checks that only this kind of record is in trouble. */
-async function launchWithTrouble(kind, trouble) {
+/** Launches, and checks that only this kind of record is in readError. */
+async function launchWithReadError(kind, readError) {
   const app = await device.launch();
-  expect(app.select(selectTroubles)).toEqual({ [kind]: trouble });
+  expect(app.select(selectReadErrors)).toEqual({ [kind]: readError });
   expect(app.records()).toEqual({ ...before, [kind]: expect.anything() });
   return app;
 }
@@ -39,7 +38,7 @@ async function launchWithTrouble(kind, trouble) {
 /** Runs `act` while one kind cannot be read, and gives the next launch, when it can. */
 async function afterUnreadableSpell(kind, act) {
   disk.unreadable.add(`arrowroot.${kind}`);
-  await act(await launchWithTrouble(kind, "unreadable"));
+  await act(await launchWithReadError(kind, "unreadable"));
   expect(disk.writes).not.toContain(`arrowroot.${kind}`);
   disk.unreadable.clear();
   await device.launch();
@@ -58,22 +57,25 @@ test("a launch writes nothing, and nothing is written before loading ends", asyn
 
 describe.each(RECORD_KINDS)("%s", (kind) => {
   test.each(['{"format":1,"data":[{"reci', "", "null", "[]", '{"format":1,"data":7}'])(
-    "stored as %j is set aside, and the other keys load",
+    "stored as %j is set aside and reported until dismissed, and the other keys load",
     async (text) => {
-      disk.values.set(`arrowroot.${kind}`, text);
-      const app = await launchWithTrouble(kind, "damaged");
-      expect(await setAside(app, kind)).toBe(text);
-      expect((await device.launch()).select(selectTroubles)).toEqual({});
-      expect([...disk.values.values()]).toContain(text);
+      disk.set(`arrowroot.${kind}`, text);
+      const app = await launchWithReadError(kind, "damaged");
+      expect(await setAside(app)).toBe(text);
+
+      await (await launchWithReadError(kind, "damaged")).dispatch(dismissReadError(kind));
+      const later = await device.launch();
+      expect(later.select(selectReadErrors)).toEqual({});
+      expect(await setAside(later)).toBe(text);
     },
   );
 
   test("in a newer format is left exactly as it is", async () => {
-    const text = rewrite(kind, (stored) => (stored.format = 2));
-    const app = await launchWithTrouble(kind, "newer");
+    const text = rewrite(kind, (stored) => (stored.format = 99));
+    const app = await launchWithReadError(kind, "newer");
     await app.useEverywhere("curry");
     await app.set({ units: "metric" });
-    expect(disk.values.get(`arrowroot.${kind}`)).toBe(text);
+    expect(disk.get(`arrowroot.${kind}`)).toBe(text);
     expect((await device.launch()).records()).toEqual(app.records());
   });
 });
@@ -81,16 +83,16 @@ describe.each(RECORD_KINDS)("%s", (kind) => {
 describe.each(RECORD_KINDS.filter((kind) => kind !== "settings"))("among the %s", (kind) => {
   test("one bad record is set aside, and the good ones load", async () => {
     const text = rewrite(kind, ({ data }) => data.splice(1, 0, { ...data[0], recipeId: 7 }, null));
-    const app = await launchWithTrouble(kind, "damaged");
+    const app = await launchWithReadError(kind, "damaged");
     expect(app.records()).toEqual(before);
-    expect(await setAside(app, kind)).toBe(text);
+    expect(await setAside(app)).toBe(text);
   });
 
   test("what is added while the key cannot be read joins the rest once it can", async () => {
     const app = await afterUnreadableSpell(kind, (cook) => cook.useEverywhere("curry"));
     expect([...new Set(recipeIdsOf(app.records()[kind]))]).toEqual(["soup", "stew", "curry"]);
     expect(app.records().queue.map(({ position }) => position)).toEqual([0, 1, 2]);
-    expect(disk.values.size).toBe(RECORD_KINDS.length + 1);
+    expect([...disk.values.keys()].join()).not.toContain("fallback");
   });
 });
 
@@ -118,14 +120,14 @@ test.each([
   ["no aisles", (settings) => (settings.aisleOrder = [])],
 ])("%s in the settings does not cost the nut-free diet", async (_, spoil) => {
   rewrite("settings", ({ data }) => spoil(data));
-  expect((await launchWithTrouble("settings", "damaged")).records()).toEqual(before);
+  expect((await launchWithReadError("settings", "damaged")).records()).toEqual(before);
 });
 
 test("with no room to set a value aside, it stays where it is and can be exported", async () => {
-  disk.values.set("arrowroot.notes", "{half a note");
+  disk.set("arrowroot.notes", "{half a note");
   disk.fillUp();
-  const app = await launchWithTrouble("notes", "damaged");
-  expect(await app.note("soup", "New")).toEqual({ saved: false });
-  expect(disk.values.get("arrowroot.notes")).toBe("{half a note");
-  expect(await setAside(app, "notes")).toBe("{half a note");
+  const app = await launchWithReadError("notes", "damaged");
+  expect(await app.note("soup", "New")).toMatchObject({ status: "refused" });
+  expect(disk.get("arrowroot.notes")).toBe("{half a note");
+  expect(await setAside(app)).toBe("{half a note");
 });

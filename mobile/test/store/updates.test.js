@@ -6,7 +6,7 @@ import { recipe, RECIPES, SOUP, STEW } from "../fixtures/recipes";
 import { comeToRest, createDevice, launchApp } from "../support/device";
 import { incompressibleText } from "../support/incompressibleText";
 
-const versionOf = (app) => app.select(selectCatalog)?.meta.version;
+const versionOf = (app) => app.select(selectCatalog).meta.version;
 const failureOf = (app) =>
   app.select(selectCheck) === "failed" ? app.select(selectFailure) : null;
 
@@ -14,7 +14,7 @@ describe("the first launch", () => {
   test("downloads the catalog, and starts with no records and no diet", async () => {
     const app = await launchApp();
     const { settings, ...lists } = app.records();
-    expect(app.select(selectCatalog).listings).toHaveLength(RECIPES.length);
+    expect(app.select(selectCatalog).summaries).toHaveLength(RECIPES.length);
     expect(Object.values(lists).flat()).toEqual([]);
     expect(settings).toMatchObject({ units: "us", catalogVersion: 1 });
     expect(app.select(selectActiveCount)).toBe(0);
@@ -24,7 +24,7 @@ describe("the first launch", () => {
     const device = createDevice();
     device.goOffline();
     const app = await device.launch();
-    expect([versionOf(app), failureOf(app)]).toEqual([undefined, "offline"]);
+    expect([versionOf(app), failureOf(app)]).toEqual([0, "offline"]);
     device.goOnline();
     await app.dispatch(resume());
     expect([versionOf(app), failureOf(app)]).toEqual([1, null]);
@@ -83,7 +83,7 @@ describe("with a catalog saved", () => {
       "arrowroot.catalog",
     ]);
     device.goOffline();
-    expect((await device.launch()).select(selectCatalog).listings).toHaveLength(1);
+    expect((await device.launch()).select(selectCatalog).summaries).toHaveLength(1);
   });
 
   test.each([
@@ -118,10 +118,10 @@ describe("with a catalog saved", () => {
 
   test("Settings mirrors the stored catalog's version after a kill between the two", async () => {
     api.publish([SOUP]);
-    const settings = device.disk.values.get("arrowroot.settings");
+    const settings = device.disk.get("arrowroot.settings");
     await app.update();
     await comeToRest();
-    device.disk.values.set("arrowroot.settings", settings);
+    device.disk.set("arrowroot.settings", settings);
     app = await device.launch();
     expect([versionOf(app), app.records().settings.catalogVersion]).toEqual([2, 2]);
   });
@@ -177,7 +177,7 @@ describe("with a catalog saved", () => {
   test.each([
     ["cut short", (text) => text.slice(0, -40)],
     ["changed by one letter", (text) => text.replace(/"pages":\["./, '"pages":["_')],
-    ["in a newer format", (text) => text.replace('"format":1', '"format":2')],
+    ["in a newer format", (text) => text.replace('"format":2', '"format":99')],
   ])("a stored catalog that is %s downloads again", async (_, spoil) => {
     await app.note("soup", "Keep me");
     const { values } = device.disk;

@@ -1,15 +1,16 @@
-import { RECORD_KINDS } from "../../src/domain/records";
+import { RECORD_KINDS } from "../../src/domain/records/recordKinds";
+import { additionText } from "../../src/domain/shopping/addRecipes";
 import { groupList, isRowChecked } from "../../src/domain/shopping/groups";
 import { listAsText } from "../../src/domain/shopping/mail";
 import { rowText } from "../../src/domain/shopping/rowText";
-import { selectListing } from "../../src/store/catalog";
+import { selectRecipeSummary } from "../../src/store/catalog";
 import { checkForUpdates } from "../../src/store/catalogUpdate";
 import { addFavorite } from "../../src/store/favorites";
 import { saveMeal } from "../../src/store/history";
-import { saveNote } from "../../src/store/notes";
+import { saveNote, selectNote } from "../../src/store/notes";
 import { addToQueue, selectQueuedChoices } from "../../src/store/queue";
-import { selectSeen } from "../../src/store/recipeChanges";
-import { commit } from "../../src/store/saving";
+import { selectRecipeSnapshot } from "../../src/store/recipeChanges";
+import { dispatchAndSave } from "../../src/store/saving";
 import { dietChanged, selectUnits, settingsChanged } from "../../src/store/settings";
 import { addFreeTextItem, addToList, checkItems, selectListLayout } from "../../src/store/shopping";
 import { readToday } from "../../src/store/today";
@@ -21,7 +22,10 @@ export const recipeIdsOf = (records) => records.map(({ recipeId }) => recipeId);
 /** What a cook does and reads, without the screens. Each action resolves once it is stored. */
 export function createCook({ dispatch, getState }) {
   const select = (selector, ...rest) => selector(getState(), ...rest);
-  const about = (recipeId) => ({ recipeId, seen: select(selectSeen, recipeId) });
+  const about = (recipeId) => ({
+    recipeId,
+    recipeSnapshot: select(selectRecipeSnapshot, recipeId),
+  });
   const groups = (view) => groupList(getState().shopping, { ...select(selectListLayout), view });
 
   function readRow(row) {
@@ -30,9 +34,13 @@ export function createCook({ dispatch, getState }) {
     return words.filter(Boolean).join(" ");
   }
 
-  function submitMeal(meal) {
-    const { problems, saving } = dispatch(saveMeal(meal));
-    return problems ?? saving;
+  const submitMeal = (meal) => dispatch(saveMeal(meal));
+
+  /** The SaveResult, with what the cook is `told`. */
+  async function listAndTell(wanted, options) {
+    const before = getState().shopping;
+    const result = await dispatch(addToList(wanted, options));
+    return { ...result, told: additionText(recipeIdsOf(wanted), before, getState().shopping) };
   }
 
   const cook = {
@@ -42,10 +50,13 @@ export function createCook({ dispatch, getState }) {
     records: () => Object.fromEntries(RECORD_KINDS.map((kind) => [kind, getState()[kind]])),
 
     favorite: (recipeId) => dispatch(addFavorite(recipeId)),
-    note: (recipeId, text) => dispatch(saveNote({ ...about(recipeId), text })),
+    note: (recipeId, text) =>
+      dispatch(
+        saveNote({ ...about(recipeId), originalText: select(selectNote, recipeId)?.text, text }),
+      ),
     queue(recipeId, { days, ...choice } = {}) {
-      const listing = select(selectListing, recipeId);
-      return dispatch(addToQueue([{ listing, choice: { ...USUAL, ...choice }, days }]));
+      const summary = select(selectRecipeSummary, recipeId);
+      return dispatch(addToQueue([{ summary, choice: { ...USUAL, ...choice }, days }]));
     },
     markCooked(recipeId, fields) {
       const cookedOn = dispatch(readToday());
@@ -53,8 +64,8 @@ export function createCook({ dispatch, getState }) {
     },
     editMeal: (fields) => submitMeal({ ...getState().history[0], ...fields }),
     list: (recipeId, choice, options) =>
-      dispatch(addToList([{ recipeId, choice: { ...USUAL, ...choice } }], options)),
-    addAll: (options) => dispatch(addToList(select(selectQueuedChoices), options)),
+      listAndTell([{ recipeId, choice: { ...USUAL, ...choice } }], options),
+    addAll: (options) => listAndTell(select(selectQueuedChoices), options),
     type: (name, aisle = "Other") => dispatch(addFreeTextItem({ name, aisle })),
     /** Taps the first row that holds `words`. */
     tapRow(words, view = "aisle") {
@@ -63,8 +74,8 @@ export function createCook({ dispatch, getState }) {
       const ids = row.items.map(({ id }) => id);
       return dispatch(checkItems(ids, !isRowChecked(row)));
     },
-    set: (settings) => dispatch(commit(settingsChanged(settings))),
-    setDiet: (diet) => dispatch(commit(dietChanged(diet))),
+    set: (settings) => dispatch(dispatchAndSave(settingsChanged(settings))),
+    setDiet: (diet) => dispatch(dispatchAndSave(dietChanged(diet))),
     update: () => dispatch(checkForUpdates({ asked: true })),
     /** Makes a record of every kind about one recipe. */
     async useEverywhere(recipeId) {

@@ -21,6 +21,11 @@ export function createDevice({ recipes, stored, time } = {}) {
     disk: createMemoryDisk(stored),
     clock: createClock(time),
     isKnownOffline: async () => false,
+    deleteCachedFiles: async () => {},
+    /** An unexpected error fails the test, unless the test replaces this. */
+    reportError(error) {
+      throw error;
+    },
 
     goOffline() {
       device.isKnownOffline = async () => true;
@@ -35,14 +40,18 @@ export function createDevice({ recipes, stored, time } = {}) {
     /** A new run of the app, not yet launched. Unless it `isTab`, it kills the run before. */
     start(options = {}) {
       if (!options.isTab) running?.stop();
-      const storage = (running = device.disk.connect(options));
+      const storage = options.isTab
+        ? device.disk.connectTab()
+        : (running = device.disk.connectPhone(options));
       const store = createStore({
         api: device.api,
         catalogUrl: CATALOG_URL,
         storage,
         isKnownOffline: () => device.isKnownOffline(),
+        deleteCachedFiles: () => device.deleteCachedFiles(),
+        reportError: (error) => device.reportError(error),
         now: device.clock.now,
-        giveWay: () => Promise.resolve(),
+        yieldToUi: () => Promise.resolve(),
         newId: () => `id-${(lastId += 1)}`,
       });
       return { ...createCook(store), store, storage, device };

@@ -1,4 +1,4 @@
-import { CatalogFailure } from "../../src/domain/catalogUpdates";
+import { CatalogFailure } from "../../src/domain/catalog/updates";
 import { release } from "../fixtures/catalogs";
 
 const failWith = (kind) => () => Promise.reject(new CatalogFailure(kind));

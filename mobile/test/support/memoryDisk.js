@@ -1,9 +1,29 @@
+import { withTransactions } from "../../src/services/transactions";
+
 const NEVER = new Promise(() => {});
 
 /** Stands in for a device's storage, which outlasts the apps that `connect` to it. */
 export function createMemoryDisk(contents = {}) {
   const watchers = new Map();
   let unheard = [];
+  // On a phone a value may be under its key's twin.
+  const placeOf = (key) => (disk.values.has(`${key}~`) ? `${key}~` : key);
+
+  function apply(changes) {
+    if (disk.isReadOnly) throw new Error("attempt to write a readonly database");
+    const next = new Map([...disk.values, ...Object.entries(changes)]);
+    for (const [key, text] of next) if (text === null) next.delete(key);
+    if (disk.used(next) > disk.capacity) throw new Error("database or disk is full");
+    disk.values = next;
+    disk.writes.push(...Object.keys(changes).map((key) => key.replace("~", "")));
+  }
+
+  async function read(key) {
+    if (disk.unreadable.has(key.replace("~", ""))) throw new Error("Row too big for CursorWindow");
+    return disk.values.get(key) ?? null;
+  }
+
+  const keys = async () => [...disk.values.keys()];
 
   const disk = {
     values: new Map(Object.entries(contents)),
@@ -16,10 +36,13 @@ export function createMemoryDisk(contents = {}) {
     /** The key of each write and removal so far. */
     writes: [],
 
-    used: () => [...disk.values.values()].join("").length,
+    get: (key) => disk.values.get(placeOf(key)),
+    set: (key, text) => disk.values.set(placeOf(key), text),
+    used: (values = disk.values) =>
+      [...values.values()].reduce((sum, text) => sum + text.length, 0),
 
-    fillUp() {
-      disk.capacity = disk.used();
+    fillUp(roomLeft = 0) {
+      disk.capacity = disk.used() + roomLeft;
     },
 
     /** Tells each browser tab what the others have written since it was last told. */
@@ -29,42 +52,42 @@ export function createMemoryDisk(contents = {}) {
       return Promise.all(news.map((tell) => tell()));
     },
 
-    /** The `storage` of one run of the app. It is killed as it begins write number `stopAt`. */
-    connect({ isTab = false, stopAt = Infinity } = {}) {
+    /** A phone app's storage. The app is killed as it begins write number `stopAt`. */
+    connectPhone({ stopAt = Infinity }) {
       let writesBegun = 0;
       let announceStop;
+      const stopped = new Promise((resolve) => (announceStop = resolve));
 
-      async function change(key, apply) {
+      async function setItem(key, text) {
         await null;
         writesBegun += 1;
-        if (writesBegun >= stopAt) {
-          announceStop();
-          return NEVER;
-        }
-        if (disk.isReadOnly) throw new Error("attempt to write a readonly database");
-        apply();
-        disk.writes.push(key);
-        for (const [tab, onChange] of watchers) {
-          if (tab !== storage) unheard.push(() => onChange(key));
-        }
+        if (writesBegun < stopAt) return apply({ [key]: text });
+        announceStop();
+        return NEVER;
       }
 
+      const removeItem = (key) => setItem(key, null);
+      const storage = withTransactions({ getItem: read, getAllKeys: keys, setItem, removeItem });
+      return { ...storage, stopped, stop: () => (stopAt = 0) };
+    },
+
+    /** A browser tab's storage. */
+    connectTab() {
       const storage = {
-        stopped: new Promise((resolve) => (announceStop = resolve)),
-        stop: () => (stopAt = 0),
-        async read(key) {
-          if (disk.unreadable.has(key)) throw new Error("Row too big to fit into CursorWindow");
-          return disk.values.get(key) ?? null;
+        read,
+        keys,
+        watch: (onChange) => watchers.set(storage, onChange),
+        async write(changes, expected = {}) {
+          await null;
+          const isStale = ([key, text]) => (disk.values.get(key) ?? null) !== text;
+          if (Object.entries(expected).some(isStale)) return false;
+          apply(changes);
+          for (const [tab, onChange] of watchers) {
+            if (tab !== storage)
+              unheard.push(...Object.keys(changes).map((key) => () => onChange(key)));
+          }
+          return true;
         },
-        write: (key, text) =>
-          change(key, () => {
-            const growth = text.length - (disk.values.get(key)?.length ?? 0);
-            if (disk.used() + growth > disk.capacity) throw new Error("database or disk is full");
-            disk.values.set(key, text);
-          }),
-        remove: (key) => change(key, () => disk.values.delete(key)),
-        keys: async () => [...disk.values.keys()],
-        watch: isTab ? (onChange) => watchers.set(storage, onChange) : null,
       };
       return storage;
     },

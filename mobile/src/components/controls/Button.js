@@ -1,19 +1,24 @@
 import { themedStyles } from "../../theme/appearance";
 import { RADIUS, row, SPACE } from "../../theme/metrics";
 import Icon from "../Icon";
-import { useRoom } from "../layout/useRoom";
+import { useBreakpoints } from "../layout/useBreakpoints";
 import Text from "../Text";
 import Touchable from "./Touchable";
 
-const LABEL_TONES = { main: "onGreenFill", soft: "brown", plain: "text", danger: "onRedFill" };
+const LABEL_TONES = {
+  main: "onAccentFill",
+  soft: "secondary",
+  plain: "text",
+  danger: "onDangerFill",
+};
 
-export default function Button({ label, glyph, look = "main", large = false, style, ...props }) {
+export default function Button({ label, icon, look = "main", large = false, style, ...props }) {
   const styles = useStyles();
-  const { isCramped } = useRoom();
+  const { isCramped } = useBreakpoints();
   const tone = LABEL_TONES[look];
   return (
     <Touchable style={[styles.button, styles[look], large && styles.large, style]} {...props}>
-      {glyph && !isCramped && <Icon glyph={glyph} size={large ? 24 : 18} tone={tone} />}
+      {icon && !isCramped && <Icon icon={icon} size={large ? 24 : 18} tone={tone} />}
       <Text type={large ? "subtitle" : "cardTitle"} tone={tone} centered>
         {label}
       </Text>
@@ -31,8 +36,8 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.control,
   },
   large: { minHeight: 76, borderRadius: RADIUS.card },
-  main: { backgroundColor: palette.greenFill },
-  soft: { backgroundColor: palette.brownTint },
+  main: { backgroundColor: palette.accentFill },
+  soft: { backgroundColor: palette.secondaryTint },
   plain: { backgroundColor: palette.card, borderWidth: 1, borderColor: palette.edge },
-  danger: { backgroundColor: palette.redFill },
+  danger: { backgroundColor: palette.dangerFill },
 }));

@@ -6,17 +6,17 @@ import Text from "../Text";
 import Touchable from "./Touchable";
 
 /** A pill inside a full-size touch target. */
-export default function Chip({ label, spokenLabel, glyph, endGlyph, isOn, small, ...props }) {
+export default function Chip({ label, spokenLabel, icon, endIcon, isOn, small, ...props }) {
   const styles = useStyles();
-  const tone = isOn ? "onGreenFill" : "text";
+  const tone = isOn ? "onAccentFill" : "text";
   return (
     <Touchable label={spokenLabel} style={styles.target} {...props}>
       <View style={[styles.pill, small && styles.small, isOn && styles.on]}>
-        {glyph && <Icon glyph={glyph} size={15} tone={tone} />}
+        {icon && <Icon icon={icon} size={15} tone={tone} />}
         <Text type="chip" tone={tone}>
           {label}
         </Text>
-        {endGlyph && <Icon glyph={endGlyph} size={14} tone={tone} />}
+        {endIcon && <Icon icon={endIcon} size={14} tone={tone} />}
       </View>
     </Touchable>
   );
@@ -39,5 +39,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   small: { minHeight: 32, paddingHorizontal: 10, gap: 3 },
-  on: { backgroundColor: palette.greenFill, borderColor: palette.greenFill },
+  on: { backgroundColor: palette.accentFill, borderColor: palette.accentFill },
 }));

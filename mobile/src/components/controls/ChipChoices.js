@@ -1,5 +1,5 @@
+import { toggled } from "@arrowroot/recipe-rules/collections";
 import Check from "lucide-react-native/icons/check";
-import { toggled } from "../../domain/collections";
 import { capitalize } from "../../domain/wording";
 import Wrap from "../layout/Wrap";
 import Chip from "./Chip";
@@ -15,7 +15,7 @@ export default function ChipChoices({ values, chosen, labelOf = capitalize, onCh
             key={value}
             role="checkbox"
             label={labelOf(value)}
-            glyph={isOn ? Check : null}
+            icon={isOn ? Check : null}
             checked={isOn}
             isOn={isOn}
             onPress={() => onChange(toggled(chosen, value))}

@@ -6,13 +6,13 @@ import Text from "../Text";
 import Touchable from "./Touchable";
 
 /** A row of a menu or of Settings. Without `onPress` it only informs. */
-export default function MenuRow({ glyph, label, detail, endGlyph, isDestructive, ...props }) {
+export default function MenuRow({ icon, label, detail, endIcon, isDestructive, ...props }) {
   const Row = props.onPress ? Touchable : View;
   return (
     <Row style={styles.row} {...props}>
-      {glyph && <IconTile glyph={glyph} tone={isDestructive ? "red" : "brown"} />}
+      {icon && <IconTile icon={icon} tone={isDestructive ? "danger" : "secondary"} />}
       <View style={styles.words}>
-        <Text type="label" tone={isDestructive ? "red" : "text"}>
+        <Text type="label" tone={isDestructive ? "danger" : "text"}>
           {label}
         </Text>
         {detail ? (
@@ -21,7 +21,7 @@ export default function MenuRow({ glyph, label, detail, endGlyph, isDestructive,
           </Text>
         ) : null}
       </View>
-      {endGlyph && <Icon glyph={endGlyph} size={18} tone={props.checked ? "green" : "quiet"} />}
+      {endIcon && <Icon icon={endIcon} size={18} tone={props.checked ? "accent" : "quiet"} />}
     </Row>
   );
 }

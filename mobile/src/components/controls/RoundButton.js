@@ -3,13 +3,13 @@ import { disc, TOUCH_TARGET } from "../../theme/metrics";
 import Icon from "../Icon";
 import Touchable from "./Touchable";
 
-const ICON_TONES = { card: "text", main: "onGreenFill", bare: "quiet" };
+const ICON_TONES = { card: "text", main: "onAccentFill", bare: "quiet" };
 
-export default function RoundButton({ label, glyph, look = "card", tone, ...props }) {
+export default function RoundButton({ label, icon, look = "card", tone, ...props }) {
   const styles = useStyles();
   return (
     <Touchable label={label} style={[styles.button, styles[look]]} {...props}>
-      <Icon glyph={glyph} tone={tone ?? ICON_TONES[look]} />
+      <Icon icon={icon} tone={tone ?? ICON_TONES[look]} />
     </Touchable>
   );
 }
@@ -17,5 +17,5 @@ export default function RoundButton({ label, glyph, look = "card", tone, ...prop
 const useStyles = themedStyles((palette) => ({
   button: disc(TOUCH_TARGET),
   card: { backgroundColor: palette.card, boxShadow: palette.cardShadow },
-  main: { backgroundColor: palette.greenFill },
+  main: { backgroundColor: palette.accentFill },
 }));

@@ -36,7 +36,7 @@ export default function Segments({ label, options, value, onChange, style }) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  track: { flexDirection: "row", borderRadius: RADIUS.dialog, backgroundColor: palette.greenTint },
+  track: { flexDirection: "row", borderRadius: RADIUS.dialog, backgroundColor: palette.accentTint },
   segment: { ...CENTERED, flex: 1, minHeight: TOUCH_TARGET, borderRadius: RADIUS.dialog },
   thumbSlot: { position: "absolute", top: 0, bottom: 0, padding: 3 },
   thumb: {

@@ -15,8 +15,8 @@ export default function SwapSwitch({ label, isOn, onChange }) {
   const translateX = useGlide(isOn ? KNOB_TRAVEL : 0);
   return (
     <Touchable role="switch" checked={isOn} onPress={() => onChange(!isOn)} style={styles.row}>
-      <Icon glyph={Repeat} size={17} tone="brown" />
-      <Text type="chip" tone="brown" style={styles.label}>
+      <Icon icon={Repeat} size={17} tone="secondary" />
+      <Text type="chip" tone="secondary" style={styles.label}>
         {label}
       </Text>
       <View style={[styles.track, isOn && styles.trackOn]}>
@@ -33,10 +33,10 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: SPACE.snug,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.control,
-    backgroundColor: palette.brownTint,
+    backgroundColor: palette.secondaryTint,
   },
   label: { flex: 1 },
   track: { width: 48, padding: 3, borderRadius: RADIUS.pill, backgroundColor: palette.outline },
-  trackOn: { backgroundColor: palette.greenFill },
+  trackOn: { backgroundColor: palette.accentFill },
   knob: { ...disc(22), backgroundColor: palette.knob },
 }));

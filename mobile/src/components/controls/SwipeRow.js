@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from "react";
 import { Platform, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { themedStyles } from "../../theme/appearance";
-import { CENTERED, COVER, SPACE } from "../../theme/metrics";
+import { CENTERED, FILL_PARENT, SPACE } from "../../theme/metrics";
 import Icon from "../Icon";
 import Text from "../Text";
 import Touchable from "./Touchable";
@@ -22,7 +22,7 @@ function useClickGuard(isOn) {
   return view;
 }
 
-/** A row that slides left to show `actions`, each `{label, glyph, tone, onPress}`. */
+/** A row that slides left to show `actions`, each `{label, icon, tone, onPress}`. */
 export default function SwipeRow({ actions, testID, children }) {
   const styles = useStyles();
   const swipeable = useRef(null);
@@ -34,7 +34,7 @@ export default function SwipeRow({ actions, testID, children }) {
   const renderActions = () => (
     <View style={[styles.actions, { width: ACTION_WIDTH * actions.length }]}>
       {isAjar &&
-        actions.map(({ label, glyph, tone, onPress }) => (
+        actions.map(({ label, icon, tone, onPress }) => (
           <Touchable
             key={label}
             style={[styles.action, styles[tone]]}
@@ -43,7 +43,7 @@ export default function SwipeRow({ actions, testID, children }) {
               onPress();
             }}
           >
-            <Icon glyph={glyph} tone={tone} />
+            <Icon icon={icon} tone={tone} />
             <Text type="smallBold" tone={tone} centered>
               {label}
             </Text>
@@ -73,8 +73,8 @@ export default function SwipeRow({ actions, testID, children }) {
 const useStyles = themedStyles((palette) => ({
   actions: { flexDirection: "row" },
   action: { ...CENTERED, flex: 1, gap: SPACE.xs },
-  red: { backgroundColor: palette.redTint },
-  green: { backgroundColor: palette.greenTint },
-  amber: { backgroundColor: palette.amberTint },
-  shield: COVER,
+  danger: { backgroundColor: palette.dangerTint },
+  accent: { backgroundColor: palette.accentTint },
+  warning: { backgroundColor: palette.warningTint },
+  shield: FILL_PARENT,
 }));

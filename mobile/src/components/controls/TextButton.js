@@ -8,20 +8,20 @@ import Touchable from "./Touchable";
 export default function TextButton({
   label,
   spokenLabel,
-  glyph,
-  endGlyph,
-  tone = "green",
+  icon,
+  endIcon,
+  tone = "accent",
   type = "cardTitle",
   style,
   ...props
 }) {
   return (
     <Touchable label={spokenLabel} style={[styles.button, style]} {...props}>
-      {glyph && <Icon glyph={glyph} size={16} tone={tone} />}
+      {icon && <Icon icon={icon} size={16} tone={tone} />}
       <Text type={type} tone={tone}>
         {label}
       </Text>
-      {endGlyph && <Icon glyph={endGlyph} size={16} tone={tone} />}
+      {endIcon && <Icon icon={endIcon} size={16} tone={tone} />}
     </Touchable>
   );
 }

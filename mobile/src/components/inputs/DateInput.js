@@ -26,19 +26,19 @@ export default function DateInput({ label, day, onChange }) {
         onPress={() => DateTimePickerAndroid.open(picker)}
         style={styles.frame}
       >
-        <Icon glyph={Calendar} tone="quiet" />
+        <Icon icon={Calendar} tone="quiet" />
         <Text>{fullDateText(day)}</Text>
       </Touchable>
     );
   }
   return (
     <View style={styles.frame}>
-      <Icon glyph={Calendar} tone="quiet" />
+      <Icon icon={Calendar} tone="quiet" />
       <DateTimePicker
         {...picker}
         accessibilityLabel={label}
         display="compact"
-        accentColor={palette.green}
+        accentColor={palette.accent}
         themeVariant={palette.scheme}
       />
     </View>

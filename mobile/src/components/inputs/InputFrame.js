@@ -13,14 +13,14 @@ export default function InputFrame({ label, counter, problem, style, children })
           {label}
         </Text>
         {counter && (
-          <Text type="small" tone={problem ? "red" : "quiet"} style={styles.counter}>
+          <Text type="small" tone={problem ? "danger" : "quiet"} style={styles.counter}>
             {counter}
           </Text>
         )}
       </View>
       {children}
       {problem && (
-        <Text role="alert" type="smallBold" tone="red">
+        <Text role="alert" type="smallBold" tone="danger">
           {problem}
         </Text>
       )}

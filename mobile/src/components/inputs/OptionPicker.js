@@ -31,7 +31,7 @@ export default function OptionPicker({ label, options, value, onChange }) {
         </Picker>
         {Platform.OS === "web" && (
           <View style={styles.arrow}>
-            <Icon glyph={ChevronDown} tone="quiet" />
+            <Icon icon={ChevronDown} tone="quiet" />
           </View>
         )}
       </View>

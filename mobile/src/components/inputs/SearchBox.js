@@ -27,16 +27,11 @@ export default function SearchBox({ as: Input = TextInput, label, value, onChang
         style={[styles.input, value !== "" && styles.besideClear]}
       />
       <View style={styles.lens}>
-        <Icon glyph={Search} tone="quiet" />
+        <Icon icon={Search} tone="quiet" />
       </View>
       {value !== "" && (
         <View style={styles.clear}>
-          <RoundButton
-            label="Clear search"
-            glyph={X}
-            look="bare"
-            onPress={() => onChangeText("")}
-          />
+          <RoundButton label="Clear search" icon={X} look="bare" onPress={() => onChangeText("")} />
         </View>
       )}
     </View>

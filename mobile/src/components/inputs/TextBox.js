@@ -1,5 +1,5 @@
 import { TextInput } from "react-native";
-import { lengthOf, lengthProblem } from "../../domain/textLimits";
+import { lengthOf, lengthProblem } from "../../domain/records/textLimits";
 import { withCommas } from "../../domain/wording";
 import { themedStyles, usePalette } from "../../theme/appearance";
 import { SPACE } from "../../theme/metrics";
@@ -46,5 +46,5 @@ const useStyles = themedStyles((palette) => ({
     textAlignVertical: "top",
   },
   fills: { flex: 1 },
-  refused: { borderColor: palette.red },
+  refused: { borderColor: palette.danger },
 }));

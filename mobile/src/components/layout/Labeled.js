@@ -6,7 +6,7 @@ import Text from "../Text";
 export default function Labeled({ label, children }) {
   return (
     <View role="group" aria-label={label} style={styles.group}>
-      <Text type="eyebrow" tone="brown" heading={2}>
+      <Text type="eyebrow" tone="secondary" heading={2}>
         {label}
       </Text>
       {children}

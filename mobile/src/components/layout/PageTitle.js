@@ -8,12 +8,12 @@ export default function PageTitle({ eyebrow, title, children }) {
   return (
     <View style={styles.heading}>
       <View style={styles.words}>
-        <Text type="eyebrow" tone="brown">
+        <Text type="eyebrow" tone="secondary">
           {eyebrow}
         </Text>
         <Text type="title" heading={1}>
           {title.slice(0, lastWordAt)}
-          <Text type="title" tone="green">
+          <Text type="title" tone="accent">
             {title.slice(lastWordAt)}
           </Text>
         </Text>

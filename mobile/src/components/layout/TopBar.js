@@ -8,7 +8,7 @@ import Text from "../Text";
 export default function TopBar({ title, onBack, style, children }) {
   return (
     <View style={[styles.bar, style]}>
-      <RoundButton label="Back" glyph={ArrowLeft} onPress={onBack} />
+      <RoundButton label="Back" icon={ArrowLeft} onPress={onBack} />
       <View style={styles.title}>
         {title ? (
           <Text type="subtitle" heading={1} numberOfLines={2} centered>

@@ -9,7 +9,7 @@ import OverlayLayer from "./OverlayLayer";
 import Scrim from "./Scrim";
 
 /** A question. Closes with true for `yes`, and false for `no`, if there is one. */
-export default function Dialog({ glyph, title, message, yes, no, isDestructive = false }) {
+export default function Dialog({ icon, title, message, yes, no, isDestructive = false }) {
   const styles = useStyles();
   const close = useClose();
   useExit(0);
@@ -25,7 +25,7 @@ export default function Dialog({ glyph, title, message, yes, no, isDestructive =
       <View style={styles.stage}>
         <Scrim onPress={close} />
         <ScrollView style={styles.dialog} contentContainerStyle={styles.content} bounces={false}>
-          <IconTile glyph={glyph} size={56} tone={isDestructive ? "red" : "brown"} />
+          <IconTile icon={icon} size={56} tone={isDestructive ? "danger" : "secondary"} />
           <Text type="subtitle" heading={2} centered>
             {title}
           </Text>

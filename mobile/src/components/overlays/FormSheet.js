@@ -1,23 +1,37 @@
-import { useImperativeHandle, useRef } from "react";
+import { useImperativeHandle, useRef, useState } from "react";
 import Button from "../controls/Button";
+import Notice from "../Notice";
 import Dialog from "./Dialog";
 import { useClose, usePresent } from "./overlayContext";
 import { SAVE_OR_DISCARD } from "./saveOrDiscard";
 import Sheet from "./Sheet";
 
 /**
- * A sheet with a Save button. `onSave` gives what to close with, or nothing to stay open.
+ * A sheet with a Save button. `onSave` resolves to a SaveResult, which the sheet closes with
+ * unless it was refused.
  * While it `hasTypedText`, every other way out asks first.
  */
-export default function FormSheet({ ref, saveLabel = "Save", hasTypedText, onSave, ...props }) {
+export default function FormSheet({
+  ref,
+  saveLabel = "Save",
+  hasTypedText,
+  onSave,
+  children,
+  ...props
+}) {
   const close = useClose();
   const present = usePresent();
-  const result = useRef(undefined);
+  const isSaving = useRef(false);
+  const [problem, setProblem] = useState(null);
 
-  function save() {
-    // A double tap saves once.
-    if (!result.current) result.current = onSave();
-    if (result.current) close(result.current);
+  async function save() {
+    // The keyboard's Enter can ask too, and a form saves once.
+    if (isSaving.current) return;
+    isSaving.current = true;
+    const result = await onSave();
+    setProblem(result.problems.storage);
+    if (result.status === "refused") isSaving.current = false;
+    else close(result);
   }
 
   useImperativeHandle(ref, () => ({ save }));
@@ -33,6 +47,9 @@ export default function FormSheet({ ref, saveLabel = "Save", hasTypedText, onSav
       footer={<Button label={saveLabel} onPress={save} />}
       onDismiss={hasTypedText ? askBeforeLeaving : undefined}
       {...props}
-    />
+    >
+      {problem && <Notice role="alert" tone="danger" message={problem} />}
+      {children}
+    </Sheet>
   );
 }

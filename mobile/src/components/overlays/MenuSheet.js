@@ -14,12 +14,12 @@ export default function MenuSheet({ title, subtitle, items }) {
           <MenuRow
             key={item.label}
             role={item.isChosen === undefined ? "button" : "radio"}
-            glyph={item.glyph}
+            icon={item.icon}
             label={item.label}
             detail={item.detail}
-            isDestructive={item.tone === "red"}
+            isDestructive={item.tone === "danger"}
             checked={item.isChosen}
-            endGlyph={item.isChosen ? Check : null}
+            endIcon={item.isChosen ? Check : null}
             onPress={() => close(item)}
           />
         ))}

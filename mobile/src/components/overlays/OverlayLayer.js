@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler, View } from "react-native";
-import { COVER } from "../../theme/metrics";
+import { FILL_PARENT } from "../../theme/metrics";
 
 // Not a Modal: iOS drops a dialog or share sheet that opens while a Modal is leaving.
 export default function OverlayLayer({ label, onDismiss, children }) {
@@ -19,7 +19,7 @@ export default function OverlayLayer({ label, onDismiss, children }) {
       aria-label={label}
       accessibilityViewIsModal
       onAccessibilityEscape={onDismiss}
-      style={COVER}
+      style={FILL_PARENT}
     >
       {children}
     </View>

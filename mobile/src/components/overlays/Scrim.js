@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { themedStyles } from "../../theme/appearance";
-import { COVER } from "../../theme/metrics";
+import { FILL_PARENT } from "../../theme/metrics";
 
 /** The shade behind a sheet or dialog. It takes taps but never the focus. */
 export default function Scrim({ onPress }) {
@@ -15,5 +15,5 @@ export default function Scrim({ onPress }) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  scrim: { ...COVER, backgroundColor: palette.scrim },
+  scrim: { ...FILL_PARENT, backgroundColor: palette.scrim },
 }));

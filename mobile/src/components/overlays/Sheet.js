@@ -121,7 +121,7 @@ export default function Sheet({
                     ) : null}
                   </View>
                   {action}
-                  <RoundButton label="Close" glyph={X} onPress={dismiss} />
+                  <RoundButton label="Close" icon={X} onPress={dismiss} />
                 </View>
                 {children}
               </View>

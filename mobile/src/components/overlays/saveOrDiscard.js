@@ -1,7 +1,7 @@
 import PencilLine from "lucide-react-native/icons/pencil-line";
 
 export const SAVE_OR_DISCARD = {
-  glyph: PencilLine,
+  icon: PencilLine,
   title: "Save your changes?",
   message: "What you typed has not been saved yet.",
   yes: "Save",

@@ -1,7 +1,7 @@
 import MenuSheet from "./MenuSheet";
 import { usePresent } from "./overlayContext";
 
-/** Gives `showMenu({title, subtitle, items})`. An item is `{label, glyph, onPress}`, or falsy. */
+/** Gives `showMenu({title, subtitle, items})`. An item is `{label, icon, onPress}`, or falsy. */
 export function useMenu() {
   const present = usePresent();
   return async ({ items, ...heading }) => {

@@ -2,5 +2,5 @@ import Repeat from "lucide-react-native/icons/repeat";
 import Badge from "../Badge";
 
 export default function DietBadge({ badge: { label, isSwap } }) {
-  return isSwap ? <Badge label={label} glyph={Repeat} tone="brown" /> : <Badge label={label} />;
+  return isSwap ? <Badge label={label} icon={Repeat} tone="secondary" /> : <Badge label={label} />;
 }

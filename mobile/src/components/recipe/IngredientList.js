@@ -20,7 +20,7 @@ function IngredientRow({ amount, name, note, swapText, isTotal, large }) {
       <Text type={large ? "section" : "bodyBold"} style={styles.amount}>
         {`${amount} `}
         {isTotal && (
-          <Text type="smallBold" tone="brown">
+          <Text type="smallBold" tone="secondary">
             {"\nin all"}
           </Text>
         )}
@@ -31,7 +31,7 @@ function IngredientRow({ amount, name, note, swapText, isTotal, large }) {
           {note ? <Text type="detail" tone="quiet">{`, ${note}`}</Text> : null}
         </Text>
         {swapText && (
-          <Text type="small" tone="brown">
+          <Text type="small" tone="secondary">
             {swapText}
           </Text>
         )}

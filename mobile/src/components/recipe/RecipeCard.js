@@ -1,6 +1,6 @@
 import Clock from "lucide-react-native/icons/clock";
 import { View } from "react-native";
-import { dietBadges } from "../../domain/badges";
+import { dietBadges } from "../../domain/household/badges";
 import { durationText } from "../../domain/wording";
 import { themedStyles } from "../../theme/appearance";
 import { RADIUS, SPACE } from "../../theme/metrics";
@@ -23,15 +23,15 @@ function badgesThatFit(badges) {
   );
 }
 
-export default function RecipeCard({ listing, diet, matchedFood, isFavorite, onOpen, onStar }) {
+export default function RecipeCard({ summary, diet, matchedFood, isFavorite, onOpen, onStar }) {
   const styles = useStyles();
-  const badges = dietBadges(listing, diet);
+  const badges = dietBadges(summary, diet);
   const shown = badgesThatFit(badges);
-  const time = durationText(listing.totalMin);
+  const time = durationText(summary.totalMin);
   const match = matchedFood && `With ${matchedFood}`;
   const spoken = [
-    listing.title,
-    listing.authorName,
+    summary.title,
+    summary.authorName,
     match,
     time,
     ...badges.map(({ label }) => label),
@@ -40,18 +40,18 @@ export default function RecipeCard({ listing, diet, matchedFood, isFavorite, onO
   return (
     <View testID="recipe-card" style={styles.slot}>
       <Touchable label={spoken.filter(Boolean).join(", ")} onPress={onOpen} style={styles.card}>
-        <RecipePicture listing={listing} iconSize={32} style={styles.picture}>
-          <Badge label={time} glyph={Clock} tone="text" style={styles.time} />
+        <RecipePicture summary={summary} iconSize={32} style={styles.picture}>
+          <Badge label={time} icon={Clock} tone="text" style={styles.time} />
         </RecipePicture>
         <View style={styles.words}>
-          <Text type="cardTitle" tone="brown">
-            {listing.title}
+          <Text type="cardTitle" tone="secondary">
+            {summary.title}
           </Text>
           <Text type="small" tone="quiet">
-            {listing.authorName}
+            {summary.authorName}
           </Text>
           {match && (
-            <Text type="smallBold" tone="green">
+            <Text type="smallBold" tone="accent">
               {match}
             </Text>
           )}
@@ -60,14 +60,14 @@ export default function RecipeCard({ listing, diet, matchedFood, isFavorite, onO
               <DietBadge key={index} badge={badge} />
             ))}
             {badges.length > shown.length && (
-              <Text type="badge" tone="green">{`+${badges.length - shown.length}`}</Text>
+              <Text type="badge" tone="accent">{`+${badges.length - shown.length}`}</Text>
             )}
           </Wrap>
         </View>
       </Touchable>
       <StarButton
         small
-        label={`Favorite ${listing.title}`}
+        label={`Favorite ${summary.title}`}
         isOn={isFavorite}
         onPress={onStar}
         style={styles.star}

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from "react-native";
-import { titleOf } from "../../domain/recipeChanges";
 import { disc, row, SPACE } from "../../theme/metrics";
 import Touchable from "../controls/Touchable";
 import Text from "../Text";
@@ -7,22 +6,30 @@ import RecipePicture from "./RecipePicture";
 
 /**
  * A recipe as a row of a list: picture, title, a quiet `detail` and the cook's own `remark`.
- * Without a `listing` it is a removed recipe, known from `seen`. Its children are buttons.
+ * Without a `summary` it needs a `heading`, `{title, was}`. Its children are buttons.
  */
-export default function RecipeLine({ listing, seen, eyebrow, detail, remark, onPress, children }) {
-  const { title, was } = titleOf(listing, seen);
+export default function RecipeLine({
+  summary,
+  heading = summary,
+  eyebrow,
+  detail,
+  remark,
+  onPress,
+  children,
+}) {
+  const { title, was } = heading;
   const Main = onPress ? Touchable : View;
   return (
     <View style={styles.line}>
       <Main onPress={onPress} style={styles.main}>
-        <RecipePicture listing={listing} style={styles.picture} />
+        <RecipePicture summary={summary} style={styles.picture} />
         <View style={styles.words}>
           {eyebrow && (
-            <Text type="eyebrow" tone="green">
+            <Text type="eyebrow" tone="accent">
               {eyebrow}
             </Text>
           )}
-          <Text type="cardTitle" tone={listing ? "brown" : "quiet"}>
+          <Text type="cardTitle" tone={summary ? "secondary" : "quiet"}>
             {title}
           </Text>
           {[was, detail].filter(Boolean).map((line, index) => (

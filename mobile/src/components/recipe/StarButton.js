@@ -29,7 +29,7 @@ export default function StarButton({ label, isOn, small = false, onPress, style 
       style={[styles.target, style]}
     >
       <Animated.View style={[styles.disc, small && styles.small, { transform: [{ scale }] }]}>
-        <Icon glyph={Star} size={small ? 18 : 21} tone={isOn ? "star" : "quiet"} filled={isOn} />
+        <Icon icon={Star} size={small ? 18 : 21} tone={isOn ? "star" : "quiet"} filled={isOn} />
       </Animated.View>
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import { shortfall } from "@arrowroot/recipe-rules/amounts";
-import { groupBy, sortedBy } from "../collections";
-import { seenAgain, seenOf } from "../recipeChanges";
-import { ingredientsFor } from "../recipeView";
+import { groupBy, sortedBy } from "@arrowroot/recipe-rules/collections";
+import { ingredientsFor } from "../catalog/recipeView";
+import { renewedSnapshot, snapshotOf } from "../records/recipeSnapshot";
 import { countOf, listOf } from "../wording";
 import { amountOf, foodKeyOf } from "./listItems";
 
@@ -48,17 +48,25 @@ const withFields = (item, fields) =>
     ? item
     : { ...item, ...fields };
 
-function rowsFor({ recipe, choice }, oldRows, { buyAgain, today, addedAt, newId }) {
-  const source = { servings: choice.servings, swapped: choice.swapped, edition: recipe.edition };
+function rowsFor({ id, recipe, choice }, oldRows, { buyAgain, today, addedAt }) {
+  const source = {
+    servings: choice.servings,
+    swapped: choice.swapped,
+    ingredientsHash: recipe.ingredientsHash,
+  };
   const renewed = (item, fields) =>
-    withFields(item, { ...source, seen: seenAgain(item.seen, seenOf(recipe)), ...fields });
+    withFields(item, {
+      ...source,
+      recipeSnapshot: renewedSnapshot(item.recipeSnapshot, snapshotOf(recipe)),
+      ...fields,
+    });
   const checked = oldRows
     .filter((item) => item.checked && !(buyAgain && isEarlierCheck(item, today)))
     .map((item) => renewed(item, { checkedOn: today }));
-  const newRow = () => ({
-    id: newId(),
+  const newRow = (line) => ({
+    id: `${id}/${line.id}`,
     recipeId: recipe.id,
-    seen: oldRows[0]?.seen ?? seenOf(recipe),
+    recipeSnapshot: oldRows[0]?.recipeSnapshot ?? snapshotOf(recipe),
     checked: false,
     checkedOn: null,
     addedAt,
@@ -67,33 +75,36 @@ function rowsFor({ recipe, choice }, oldRows, { buyAgain, today, addedAt, newId 
   const lines = ingredientsFor(recipe, choice).filter((line) => !line.neverBought);
   const unchecked = stillNeeded(lines, checked).map((line) => {
     const old = oldRows.find((item) => !item.checked && item.ingredientId === line.id);
-    return renewed(old ?? newRow(), contentOf(line));
+    return renewed(old ?? newRow(line), contentOf(line));
   });
   return [...unchecked, ...checked];
 }
 
-/**
- * Puts each `{recipe, choice}` on the list, replacing its unchecked rows with what is still needed.
- * Gives the new `items` and a `tally` of recipes added, updated and unchanged.
- */
-export function addRecipes(items, additions, context) {
-  const rowsByRecipe = groupBy(items, ({ recipeId }) => recipeId);
-  const tally = { added: 0, updated: 0, unchanged: 0 };
+const byRecipe = (items) => groupBy(items, ({ recipeId }) => recipeId);
+
+const areSameRows = (rows = [], others = []) =>
+  rows.length === others.length && rows.every((row) => others.includes(row));
+
+/** Puts each `{id, recipe, choice}` on the list, replacing its unchecked rows with what is needed. */
+export function addRecipes(items, { additions, ...context }) {
+  const rowsByRecipe = byRecipe(items);
+  let hasChanged = false;
   for (const addition of additions) {
     const oldRows = rowsByRecipe.get(addition.recipe.id) ?? [];
     const rows = rowsFor(addition, oldRows, context);
-    if (rows.length === oldRows.length && rows.every((row) => oldRows.includes(row))) {
-      tally.unchanged += 1;
-    } else {
-      tally[oldRows.length === 0 ? "added" : "updated"] += 1;
-      rowsByRecipe.set(addition.recipe.id, rows);
-    }
+    if (areSameRows(rows, oldRows)) continue;
+    rowsByRecipe.set(addition.recipe.id, rows);
+    hasChanged = true;
   }
-  const isUnchanged = tally.unchanged === additions.length;
-  return { items: isUnchanged ? items : [...rowsByRecipe.values()].flat(), tally };
+  return hasChanged ? [...rowsByRecipe.values()].flat() : items;
 }
 
-export function tallyText({ added, updated, unchanged }) {
+/** What adding these recipes did to the list, in words. */
+export function additionText(recipeIds, itemsBefore, itemsAfter) {
+  const [before, after] = [itemsBefore, itemsAfter].map(byRecipe);
+  const unchanged = recipeIds.filter((id) => areSameRows(before.get(id), after.get(id))).length;
+  const added = recipeIds.filter((id) => !before.has(id) && after.has(id)).length;
+  const updated = recipeIds.length - unchanged - added;
   if (added + updated === 0) return "Already on your list. Nothing changed.";
   if (updated + unchanged === 0) return `Added ${countOf(added, "recipe")} to your list`;
   if (added + unchanged === 0) return `Updated ${countOf(updated, "recipe")} on your list`;

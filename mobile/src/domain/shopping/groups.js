@@ -1,10 +1,9 @@
 // A view of the list is a series of groups, `{key, title, rows}`. A row, `{key, items}`, is the
 // stored items that it stands for.
+import { groupBy, sortedBy } from "@arrowroot/recipe-rules/collections";
 import { foldText } from "@arrowroot/recipe-rules/foldText";
 import { OTHER_AISLE } from "@arrowroot/recipe-rules/vocabulary";
-import { listingIn } from "../catalog";
-import { groupBy, sortedBy } from "../collections";
-import { titleOf } from "../recipeChanges";
+import { titleOf } from "../records/recipeSnapshot";
 import { foodKeyOf, isFreeText } from "./listItems";
 
 export const VIEW_LABELS = { recipe: "By Recipe", aisle: "By Aisle" };
@@ -43,7 +42,7 @@ function aisleGroups(rows, { aisleOrder }) {
 function recipeGroups(rows, { catalog }) {
   const groups = [...groupBy(rows, ({ items }) => items[0].recipeId)].map(([recipeId, ownRows]) => {
     if (recipeId === null) return { key: "other", title: "Other items", rows: ownRows };
-    const heading = titleOf(listingIn(catalog, recipeId), ownRows[0].items[0].seen);
+    const heading = titleOf(ownRows[0].items[0], catalog);
     return { key: `recipe ${recipeId}`, recipeId, ...heading, rows: ownRows };
   });
   return sortedBy(groups, ({ recipeId }) => recipeId === undefined);

@@ -1,10 +1,10 @@
+import { weakMemo } from "@arrowroot/recipe-rules/collections";
 import { foldText } from "@arrowroot/recipe-rules/foldText";
-import { oncePerObject } from "../collections";
 
 export const isFreeText = (item) => item.recipeId === null;
 
 /** Two items are the same food when this is the same. */
-export const foodKeyOf = oncePerObject((item) => foldText(item.name));
+export const foodKeyOf = weakMemo((item) => foldText(item.name));
 
 /** An item's amount in the form that the amounts module takes. */
 export const amountOf = ({ qty, unit, qtyMetric, unitMetric }) => ({

@@ -4,9 +4,9 @@ import {
   showAmount,
   totalsByUnit,
 } from "@arrowroot/recipe-rules/amounts";
-import { listingIn } from "../catalog";
-import { unique } from "../collections";
-import { REMOVED_TITLE } from "../recipeChanges";
+import { unique } from "@arrowroot/recipe-rules/collections";
+import { recipeSummaryIn } from "../catalog/catalog";
+import { REMOVED_TITLE } from "../records/recipeSnapshot";
 import { listOf } from "../wording";
 import { amountOf, isFreeText } from "./listItems";
 
@@ -55,4 +55,4 @@ export function rowText({ items }, units) {
 
 /** The titles of the recipes that need a row. */
 export const recipesNeeding = ({ items }, catalog) =>
-  distinct(items, "recipeId").map((id) => listingIn(catalog, id)?.title ?? REMOVED_TITLE);
+  distinct(items, "recipeId").map((id) => recipeSummaryIn(catalog, id)?.title ?? REMOVED_TITLE);

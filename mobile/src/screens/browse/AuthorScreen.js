@@ -1,3 +1,4 @@
+import { sortedBy } from "@arrowroot/recipe-rules/collections";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,16 +8,15 @@ import Page from "../../components/layout/Page";
 import PageTitle from "../../components/layout/PageTitle";
 import TopBar from "../../components/layout/TopBar";
 import Text from "../../components/Text";
-import { sortedBy } from "../../domain/collections";
-import { fitsDiet } from "../../domain/diet";
+import { fitsDiet } from "../../domain/household/diet";
 import { countOf } from "../../domain/wording";
 import { selectCatalog } from "../../store/catalog";
 import { selectDiet } from "../../store/settings";
 import { SPACE, WIDTH } from "../../theme/metrics";
-import { visitWebsite } from "../shared/handOff";
-import NotFoundScreen from "../shared/NotFoundScreen";
-import RecipeGrid from "../shared/RecipeGrid";
-import { useGoTo } from "../shared/useGoTo";
+import { visitWebsite } from "../shared/externalActions";
+import RecipeGrid from "../shared/finding/RecipeGrid";
+import NotFoundScreen from "../shared/routing/NotFoundScreen";
+import { useGoTo } from "../shared/routing/useGoTo";
 
 function fitText(count) {
   if (count === 0) return "None of these fits your household's diet.";
@@ -26,15 +26,15 @@ function fitText(count) {
 export default function AuthorScreen({ route }) {
   const goTo = useGoTo();
   const { bottom } = useSafeAreaInsets();
-  const { authors, listings } = useSelector(selectCatalog);
+  const { authors, summaries } = useSelector(selectCatalog);
   const diet = useSelector(selectDiet);
   const author = authors.find(({ id }) => id === route.params.id);
   if (!author) return <NotFoundScreen message="This author is not in the catalog" />;
 
-  const own = listings.filter(({ authorId }) => authorId === author.id);
-  const fitting = own.filter((listing) => fitsDiet(listing, diet)).length;
-  const results = sortedBy(own, (listing) => !fitsDiet(listing, diet)).map((listing) => ({
-    listing,
+  const own = summaries.filter(({ authorId }) => authorId === author.id);
+  const fitting = own.filter((summary) => fitsDiet(summary, diet)).length;
+  const results = sortedBy(own, (summary) => !fitsDiet(summary, diet)).map((summary) => ({
+    summary,
   }));
 
   const header = (
@@ -44,13 +44,13 @@ export default function AuthorScreen({ route }) {
       {author.siteUrl && (
         <TextButton
           label={`Visit ${author.siteName || "their site"}`}
-          endGlyph={ExternalLink}
+          endIcon={ExternalLink}
           onPress={() => visitWebsite(author.siteUrl)}
           style={styles.link}
         />
       )}
       {fitting < own.length && (
-        <Text type="smallBold" tone="amber">
+        <Text type="smallBold" tone="warning">
           {fitText(fitting)}
         </Text>
       )}

@@ -36,9 +36,9 @@ export default function BrowseControls() {
           onPress={() => present(FilterSheet)}
           style={styles.filters}
         >
-          <Icon glyph={SlidersHorizontal} tone="onGreenFill" />
+          <Icon icon={SlidersHorizontal} tone="onAccentFill" />
           {activeCount > 0 && (
-            <Text type="cardTitle" tone="onGreenFill">
+            <Text type="cardTitle" tone="onAccentFill">
               {activeCount}
             </Text>
           )}
@@ -58,6 +58,6 @@ const useStyles = themedStyles((palette) => ({
     alignSelf: "stretch",
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.control,
-    backgroundColor: palette.greenFill,
+    backgroundColor: palette.accentFill,
   },
 }));

@@ -2,7 +2,7 @@ import { useSelector } from "react-redux";
 import Page from "../../components/layout/Page";
 import { useTabClearance } from "../../components/layout/useTabClearance";
 import { selectResults } from "../../store/browse";
-import RecipeGrid from "../shared/RecipeGrid";
+import RecipeGrid from "../shared/finding/RecipeGrid";
 import BrowseControls from "./BrowseControls";
 import NoMatches from "./NoMatches";
 

@@ -2,10 +2,10 @@ import { useEffect, useState } from "react";
 import { useSelector, useStore } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
 import { showToast } from "../../components/overlays/showToast";
-import { isLooserThan, NO_DIET } from "../../domain/diet";
-import { NO_FILTERS } from "../../domain/filters";
+import { NO_FILTERS } from "../../domain/finding/filters";
+import { isLooserThan, NO_DIET } from "../../domain/household/diet";
 import { filtersChanged, selectActiveCount, selectFilters } from "../../store/browse";
-import { dietChanged, dietRestored, selectDiet } from "../../store/settings";
+import { dietChanged, selectDiet } from "../../store/settings";
 
 /** Clear takes the remembered diet too, so it turns into Undo where the thumb already is. */
 export default function ClearFilters() {
@@ -17,7 +17,7 @@ export default function ClearFilters() {
   useEffect(
     () => () => {
       if (!cleared || !isLooserThan(selectDiet(store.getState()), cleared.diet)) return;
-      const undo = () => store.dispatch(dietRestored(cleared.diet));
+      const undo = () => store.dispatch(dietChanged(cleared.diet));
       showToast("Your household's diet was cleared too", undo);
     },
     [cleared, store],

@@ -6,8 +6,8 @@ import Segments from "../../components/controls/Segments";
 import Labeled from "../../components/layout/Labeled";
 import { useClose } from "../../components/overlays/overlayContext";
 import Sheet from "../../components/overlays/Sheet";
-import { SWITCH_LABELS } from "../../domain/filterChips";
-import { TIME_LIMITS } from "../../domain/filters";
+import { SWITCH_LABELS } from "../../domain/finding/filterChips";
+import { TIME_LIMITS } from "../../domain/finding/filters";
 import { countOf } from "../../domain/wording";
 import {
   filtersChanged,
@@ -17,8 +17,8 @@ import {
   selectSwapExtras,
 } from "../../store/browse";
 import { selectCatalog } from "../../store/catalog";
-import AvoidChoices from "../shared/AvoidChoices";
-import DietChoices from "../shared/DietChoices";
+import AvoidChoices from "../shared/household/AvoidChoices";
+import DietChoices from "../shared/household/DietChoices";
 import ClearFilters from "./ClearFilters";
 
 const TIME_OPTIONS = [...TIME_LIMITS.map((minutes) => [minutes, `${minutes} min`]), [null, "Any"]];

@@ -18,7 +18,7 @@ export default function NoMatches() {
   const hasQuery = useSelector((state) => selectQuery(state).trim() !== "");
 
   return (
-    <NothingHere glyph={SearchX} message="No recipes match — clear a filter.">
+    <NothingHere icon={SearchX} message="No recipes match — clear a filter.">
       {removals.map(({ cleared, count }) => {
         const labels = chips.filter(({ field }) => field in cleared).map(({ label }) => label);
         return (

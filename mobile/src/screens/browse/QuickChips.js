@@ -1,11 +1,11 @@
+import { toggled } from "@arrowroot/recipe-rules/collections";
 import { COURSES } from "@arrowroot/recipe-rules/vocabulary";
 import X from "lucide-react-native/icons/x";
 import { ScrollView, StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import Chip from "../../components/controls/Chip";
-import { useRoom } from "../../components/layout/useRoom";
+import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import Wrap from "../../components/layout/Wrap";
-import { toggled } from "../../domain/collections";
 import { capitalize } from "../../domain/wording";
 import {
   filtersChanged,
@@ -14,7 +14,7 @@ import {
   selectFilters,
 } from "../../store/browse";
 import { SPACE } from "../../theme/metrics";
-import { useDietRemoval } from "../shared/useDietRemoval";
+import { useDietRemoval } from "../shared/household/useDietRemoval";
 
 function Strip({ children }) {
   return (
@@ -34,7 +34,7 @@ function Strip({ children }) {
 export default function QuickChips() {
   const dispatch = useDispatch();
   const removeFromDiet = useDietRemoval();
-  const Row = useRoom().isWide ? Wrap : Strip;
+  const Row = useBreakpoints().isWide ? Wrap : Strip;
   const { courses } = useSelector(selectFilters);
   const dietChips = useSelector(selectDietChips);
   const filterChips = useSelector(selectFilterChips).filter(({ field }) => field !== "courses");
@@ -53,7 +53,7 @@ export default function QuickChips() {
           key={label}
           label={label}
           spokenLabel={`Remove filter: ${label}`}
-          endGlyph={X}
+          endIcon={X}
           isOn
           onPress={remove}
         />
@@ -65,7 +65,7 @@ export default function QuickChips() {
             key={course}
             role="checkbox"
             label={capitalize(course)}
-            endGlyph={isOn ? X : null}
+            endIcon={isOn ? X : null}
             checked={isOn}
             isOn={isOn}
             onPress={() => dispatch(filtersChanged({ courses: toggled(courses, course) }))}

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
 import { useMenu } from "../../components/overlays/useMenu";
 import Text from "../../components/Text";
-import { ORDER_LABELS } from "../../domain/filters";
+import { ORDER_LABELS } from "../../domain/finding/filters";
 import { countOf, withCommas } from "../../domain/wording";
 import { orderChosen, selectOrder, selectResults } from "../../store/browse";
 import { selectCatalog } from "../../store/catalog";
@@ -14,7 +14,7 @@ export default function ResultsLine() {
   const dispatch = useDispatch();
   const showMenu = useMenu();
   const found = useSelector((state) => selectResults(state).length);
-  const total = useSelector((state) => selectCatalog(state).listings.length);
+  const total = useSelector((state) => selectCatalog(state).summaries.length);
   const order = useSelector(selectOrder);
 
   function chooseOrder() {
@@ -35,7 +35,7 @@ export default function ResultsLine() {
         type="smallBold"
         label={ORDER_LABELS[order]}
         spokenLabel={`Order: ${ORDER_LABELS[order]}`}
-        endGlyph={ChevronDown}
+        endIcon={ChevronDown}
         onPress={chooseOrder}
       />
     </View>

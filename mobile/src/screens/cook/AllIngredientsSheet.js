@@ -1,6 +1,6 @@
 import Sheet from "../../components/overlays/Sheet";
 import IngredientList from "../../components/recipe/IngredientList";
-import { ingredientLines } from "../../domain/recipeView";
+import { ingredientLines } from "../../domain/catalog/recipeView";
 import { countOf } from "../../domain/wording";
 
 export default function AllIngredientsSheet({ recipe, choice, units }) {

@@ -1,6 +1,6 @@
 import { useSelector } from "react-redux";
-import { startsSwapped } from "../../domain/diet";
-import { offeredChoice } from "../../domain/queue";
+import { startsSwapped } from "../../domain/household/diet";
+import { offeredChoice } from "../../domain/plan/queue";
 import { selectRecipe } from "../../store/catalog";
 import { selectDiet, selectUnits } from "../../store/settings";
 import RemovedRecipe from "../recipe/RemovedRecipe";

@@ -4,10 +4,10 @@ import Notice from "../../components/Notice";
 import IngredientList from "../../components/recipe/IngredientList";
 import Text from "../../components/Text";
 import { useAnnouncement } from "../../components/useAnnouncement";
-import { sizeCaveat, stepLines, stepText } from "../../domain/recipeView";
+import { sizeCaveat, stepLines, stepText } from "../../domain/catalog/recipeView";
 import { countOf } from "../../domain/wording";
 import NoteCard from "../recipe/NoteCard";
-import RecipeWarnings from "../shared/RecipeWarnings";
+import RecipeWarnings from "../shared/household/RecipeWarnings";
 
 export default function CookingStep({ recipe, choice, units, index }) {
   const step = recipe.steps[index];
@@ -17,7 +17,7 @@ export default function CookingStep({ recipe, choice, units, index }) {
   const caveat = index === 0 && sizeCaveat(recipe, choice);
   return (
     <>
-      {index === 0 && <RecipeWarnings listing={recipe} swapped={choice.swapped} />}
+      {index === 0 && <RecipeWarnings summary={recipe} swapped={choice.swapped} />}
       <Labeled label={`Step ${index + 1} of ${recipe.steps.length}`}>
         <Text type="cookingStep">{words}</Text>
       </Labeled>
@@ -27,7 +27,7 @@ export default function CookingStep({ recipe, choice, units, index }) {
         </Labeled>
       )}
       {index === 0 && <NoteCard recipeId={recipe.id} />}
-      {caveat && <Notice tone="brown" glyph={Scale} message={caveat} />}
+      {caveat && <Notice tone="secondary" icon={Scale} message={caveat} />}
     </>
   );
 }

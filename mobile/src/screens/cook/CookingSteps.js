@@ -13,8 +13,8 @@ import TopBar from "../../components/layout/TopBar";
 import { usePresent } from "../../components/overlays/overlayContext";
 import ProgressBar from "../../components/ProgressBar";
 import { column, SPACE } from "../../theme/metrics";
-import { useGoTo } from "../shared/useGoTo";
-import { useMarkCooked } from "../shared/useMarkCooked";
+import { useMarkCooked } from "../shared/records/useMarkCooked";
+import { useGoTo } from "../shared/routing/useGoTo";
 import AllIngredientsSheet from "./AllIngredientsSheet";
 import CookingStep from "./CookingStep";
 
@@ -37,15 +37,15 @@ export default function CookingSteps({ recipe, choice, units }) {
 
   const forward =
     index === lastIndex
-      ? { label: "Mark Cooked", glyph: CircleCheck, onPress: finish }
-      : { label: "Next step", glyph: ArrowRight, onPress: () => setReached(index + 1) };
+      ? { label: "Mark Cooked", icon: CircleCheck, onPress: finish }
+      : { label: "Next step", icon: ArrowRight, onPress: () => setReached(index + 1) };
 
   return (
     <Page>
       <TopBar title={recipe.title} onBack={goTo.back}>
         <RoundButton
           label="All ingredients"
-          glyph={List}
+          icon={List}
           onPress={() => present(AllIngredientsSheet, dish)}
         />
       </TopBar>
@@ -63,7 +63,7 @@ export default function CookingSteps({ recipe, choice, units }) {
             large
             look="soft"
             label="Previous"
-            glyph={ArrowLeft}
+            icon={ArrowLeft}
             disabled={index === 0}
             onPress={() => setReached(index - 1)}
             style={styles.back}

@@ -2,7 +2,8 @@ import { useSelector } from "react-redux";
 import { useClose } from "../../components/overlays/overlayContext";
 import SearchSheet from "../../components/overlays/SearchSheet";
 import RecipeLine from "../../components/recipe/RecipeLine";
-import { cookedText, findCookedRecipes } from "../../domain/history";
+import { cookedText, findCookedRecipes } from "../../domain/records/history";
+import { titleOf } from "../../domain/records/recipeSnapshot";
 import { selectCatalog } from "../../store/catalog";
 import { selectHistoryByRecipe } from "../../store/history";
 import { selectToday } from "../../store/today";
@@ -18,11 +19,11 @@ export default function CookedRecipesSheet() {
       title="Filter by recipe"
       searchLabel="Search cooked recipes"
       find={(query) => findCookedRecipes(mealsByRecipe, catalog, query)}
-      renderMatch={({ recipeId, listing, meals }) => (
+      renderMatch={({ recipeId, summary, meals }) => (
         <RecipeLine
           key={recipeId}
-          listing={listing}
-          seen={meals[0].seen}
+          summary={summary}
+          heading={titleOf(meals[0], catalog)}
           detail={cookedText(meals, today)}
           onPress={() => close(recipeId)}
         />

@@ -11,11 +11,11 @@ import NothingHere from "../../components/NothingHere";
 import RecycledList from "../../components/RecycledList";
 import Text from "../../components/Text";
 import { monthText } from "../../domain/calendar";
-import { historyRows } from "../../domain/history";
+import { historyRows } from "../../domain/records/history";
 import { countOf } from "../../domain/wording";
 import { selectHistory, selectMealsOf } from "../../store/history";
 import { SPACE, WIDTH } from "../../theme/metrics";
-import BrowseButton from "../shared/BrowseButton";
+import BrowseButton from "../shared/finding/BrowseButton";
 import MealRow from "./MealRow";
 import RecipeFilter from "./RecipeFilter";
 
@@ -28,7 +28,7 @@ const renderRow = ({ item: { monthOf, entry, isFirst, isLast } }) =>
       <MealRow entry={entry} />
     </CardSlice>
   ) : (
-    <Text type="eyebrow" tone="brown" heading={2} style={styles.month}>
+    <Text type="eyebrow" tone="secondary" heading={2} style={styles.month}>
       {monthText(monthOf)}
     </Text>
   );
@@ -62,7 +62,7 @@ export default function HistoryScreen() {
           getItemType={typeOfRow}
           ListHeaderComponent={header}
           ListEmptyComponent={
-            <NothingHere glyph={History} message="Recipes you mark cooked appear here.">
+            <NothingHere icon={History} message="Recipes you mark cooked appear here.">
               <BrowseButton />
             </NothingHere>
           }

@@ -10,25 +10,25 @@ import { usePresent } from "../../components/overlays/overlayContext";
 import { showToast } from "../../components/overlays/showToast";
 import { useMenu } from "../../components/overlays/useMenu";
 import { weekdayAndDateText } from "../../domain/calendar";
-import { titleOf } from "../../domain/recipeChanges";
+import { titleOf } from "../../domain/records/recipeSnapshot";
 import { countOf } from "../../domain/wording";
-import { selectListing } from "../../store/catalog";
+import { selectCatalog, selectRecipeSummary } from "../../store/catalog";
 import { removeMeal } from "../../store/history";
 import { queueAgain } from "../../store/queue";
 import { themedStyles } from "../../theme/appearance";
-import MealSheet from "../shared/MealSheet";
-import { useChanges } from "../shared/useChanges";
-import { useGoTo } from "../shared/useGoTo";
-import WarnedRecipeLine from "../shared/WarnedRecipeLine";
+import WarnedRecipeLine from "../shared/household/WarnedRecipeLine";
+import MealSheet from "../shared/records/MealSheet";
+import { useSaveWithToast } from "../shared/records/useSaveWithToast";
+import { useGoTo } from "../shared/routing/useGoTo";
 
 export default function MealRow({ entry }) {
   const styles = useStyles();
   const goTo = useGoTo();
   const showMenu = useMenu();
   const present = usePresent();
-  const changes = useChanges();
-  const listing = useSelector((state) => selectListing(state, entry.recipeId));
-  const { title } = titleOf(listing, entry.seen);
+  const saveWithToast = useSaveWithToast();
+  const summary = useSelector((state) => selectRecipeSummary(state, entry.recipeId));
+  const { title } = titleOf(entry, useSelector(selectCatalog));
   const date = weekdayAndDateText(entry.cookedOn);
 
   async function edit() {
@@ -37,16 +37,16 @@ export default function MealRow({ entry }) {
 
   const remove = {
     label: "Delete",
-    glyph: Trash,
-    tone: "red",
-    onPress: () => changes.remove(removeMeal(entry.id), "Entry deleted"),
+    icon: Trash,
+    tone: "danger",
+    onPress: () => saveWithToast(removeMeal(entry.id), "Entry deleted"),
   };
   const items = [
-    { label: "Edit date or comment", glyph: PencilLine, onPress: edit },
-    listing && {
+    { label: "Edit date or comment", icon: PencilLine, onPress: edit },
+    summary && {
       label: "Queue it again",
-      glyph: CalendarPlus,
-      onPress: () => changes.save(queueAgain(listing, entry.servings), "Added to your queue"),
+      icon: CalendarPlus,
+      onPress: () => saveWithToast(queueAgain(summary, entry.servings), "Added to your queue"),
     },
     remove,
   ];
@@ -56,15 +56,14 @@ export default function MealRow({ entry }) {
     <SwipeRow key={entry.id} testID={`swipe-${entry.id}`} actions={[remove]}>
       <View testID="history-entry" style={styles.row}>
         <WarnedRecipeLine
-          listing={listing}
-          seen={entry.seen}
+          record={entry}
           detail={`${date} · ${countOf(entry.servings, "serving")}`}
           remark={entry.comment}
           onPress={() => goTo.recipe(entry.recipeId)}
         >
           <RoundButton
             label={`Actions for ${title}, ${date}`}
-            glyph={EllipsisVertical}
+            icon={EllipsisVertical}
             look="bare"
             onPress={() => showMenu({ title, subtitle: date, items })}
           />

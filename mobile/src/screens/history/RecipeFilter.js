@@ -4,14 +4,14 @@ import Chip from "../../components/controls/Chip";
 import TextButton from "../../components/controls/TextButton";
 import Wrap from "../../components/layout/Wrap";
 import { usePresent } from "../../components/overlays/overlayContext";
-import { REMOVED_TITLE } from "../../domain/recipeChanges";
-import { selectSeen } from "../../store/recipeChanges";
+import { REMOVED_TITLE } from "../../domain/records/recipeSnapshot";
+import { selectRecipeSnapshot } from "../../store/recipeChanges";
 import CookedRecipesSheet from "./CookedRecipesSheet";
 
 export default function RecipeFilter({ recipeId, onChange }) {
   const present = usePresent();
   const label = useSelector((state) =>
-    recipeId ? (selectSeen(state, recipeId)?.title ?? REMOVED_TITLE) : "All recipes",
+    recipeId ? (selectRecipeSnapshot(state, recipeId)?.title ?? REMOVED_TITLE) : "All recipes",
   );
 
   async function choose() {
@@ -24,7 +24,7 @@ export default function RecipeFilter({ recipeId, onChange }) {
       <Chip
         label={label}
         spokenLabel={`Filter by recipe: ${label}`}
-        endGlyph={ChevronDown}
+        endIcon={ChevronDown}
         isOn={Boolean(recipeId)}
         onPress={choose}
       />

@@ -10,12 +10,12 @@ import Card from "../../components/layout/Card";
 import Labeled from "../../components/layout/Labeled";
 import Notice from "../../components/Notice";
 import Text from "../../components/Text";
-import { freeOfLabel, SWAP_BADGE_LABEL } from "../../domain/badges";
+import { freeOfLabel, SWAP_BADGE_LABEL } from "../../domain/household/badges";
 import { countOf } from "../../domain/wording";
 import { selectCatalog } from "../../store/catalog";
 import { SPACE } from "../../theme/metrics";
-import ScreenRow from "../shared/ScreenRow";
-import SubPage from "../shared/SubPage";
+import ScreenRow from "../shared/routing/ScreenRow";
+import SubPage from "../shared/routing/SubPage";
 import * as about from "./aboutText";
 
 function Topic({ label, paragraphs, children }) {
@@ -43,7 +43,7 @@ function Meaning({ meaning, ...badge }) {
 }
 
 export default function AboutScreen() {
-  const { authors, listings } = useSelector(selectCatalog);
+  const { authors, summaries } = useSelector(selectCatalog);
   return (
     <SubPage title="About">
       <View style={styles.brand}>
@@ -57,14 +57,14 @@ export default function AboutScreen() {
       <Topic label="Sweeteners" paragraphs={about.SWEETENERS} />
       <Topic label="Dairy" paragraphs={about.DAIRY} />
       <Labeled label="What the badges mean">
-        <Notice glyph={Info} message={about.LABELS_CAVEAT} />
+        <Notice icon={Info} message={about.LABELS_CAVEAT} />
         <Card>
           {FREE_OF_FLAGS.map((flag) => (
             <Meaning key={flag} label={freeOfLabel(flag)} meaning={about.FREE_OF_MEANINGS[flag]} />
           ))}
-          <Meaning label={SWAP_BADGE_LABEL} tone="brown" meaning={about.SWAP_MEANING} />
+          <Meaning label={SWAP_BADGE_LABEL} tone="secondary" meaning={about.SWAP_MEANING} />
           {Object.entries(about.KEEPING_MEANINGS).map(([label, meaning]) => (
-            <Meaning key={label} label={label} tone="brown" meaning={meaning} />
+            <Meaning key={label} label={label} tone="secondary" meaning={meaning} />
           ))}
         </Card>
       </Labeled>
@@ -75,9 +75,9 @@ export default function AboutScreen() {
               key={id}
               screen="Author"
               params={{ id }}
-              glyph={ChefHat}
+              icon={ChefHat}
               label={displayName}
-              detail={countOf(listings.filter(({ authorId }) => authorId === id).length, "recipe")}
+              detail={countOf(summaries.filter(({ authorId }) => authorId === id).length, "recipe")}
             />
           ))}
         </Card>

@@ -3,34 +3,37 @@ import { useSelector } from "react-redux";
 import Card from "../../components/layout/Card";
 import NothingHere from "../../components/NothingHere";
 import StarButton from "../../components/recipe/StarButton";
-import { SWAP_BADGE_LABEL } from "../../domain/badges";
-import { startsSwapped } from "../../domain/diet";
+import { SWAP_BADGE_LABEL } from "../../domain/household/badges";
+import { startsSwapped } from "../../domain/household/diet";
 import { durationText } from "../../domain/wording";
-import { selectListing } from "../../store/catalog";
+import { selectRecipeSummary } from "../../store/catalog";
 import { selectFavorites } from "../../store/favorites";
 import { selectDiet } from "../../store/settings";
-import BrowseButton from "../shared/BrowseButton";
-import SubPage from "../shared/SubPage";
-import { useFavorite } from "../shared/useFavorite";
-import { useGoTo } from "../shared/useGoTo";
-import WarnedRecipeLine from "../shared/WarnedRecipeLine";
+import BrowseButton from "../shared/finding/BrowseButton";
+import WarnedRecipeLine from "../shared/household/WarnedRecipeLine";
+import { useFavorite } from "../shared/records/useFavorite";
+import SubPage from "../shared/routing/SubPage";
+import { useGoTo } from "../shared/routing/useGoTo";
 
-function FavoriteCard({ recipeId, seen }) {
+function FavoriteCard({ recipeId, recipeSnapshot }) {
   const goTo = useGoTo();
   const { toggleFavorite } = useFavorite(recipeId);
-  const listing = useSelector((state) => selectListing(state, recipeId));
+  const summary = useSelector((state) => selectRecipeSummary(state, recipeId));
   const diet = useSelector(selectDiet);
-  const swapped = Boolean(listing) && startsSwapped(listing, diet);
+  const swapped = Boolean(summary) && startsSwapped(summary, diet);
   return (
     <Card>
       <WarnedRecipeLine
-        listing={listing}
-        seen={seen}
-        detail={listing && `${listing.authorName} · ${durationText(listing.totalMin)}`}
+        record={{ recipeId, recipeSnapshot }}
+        detail={summary && `${summary.authorName} · ${durationText(summary.totalMin)}`}
         remark={swapped ? SWAP_BADGE_LABEL : null}
         onPress={() => goTo.recipe(recipeId)}
       >
-        <StarButton label={`Favorite ${(listing ?? seen).title}`} isOn onPress={toggleFavorite} />
+        <StarButton
+          label={`Favorite ${(summary ?? recipeSnapshot).title}`}
+          isOn
+          onPress={toggleFavorite}
+        />
       </WarnedRecipeLine>
     </Card>
   );
@@ -43,7 +46,7 @@ export default function FavoritesScreen() {
     keyExtractor: ({ recipeId }) => recipeId,
     renderItem: ({ item }) => <FavoriteCard {...item} />,
     ListEmptyComponent: (
-      <NothingHere glyph={Star} message="Star a recipe to keep it here.">
+      <NothingHere icon={Star} message="Star a recipe to keep it here.">
         <BrowseButton />
       </NothingHere>
     ),

@@ -10,7 +10,7 @@ import IconTile from "../../components/IconTile";
 import Card from "../../components/layout/Card";
 import Page from "../../components/layout/Page";
 import PageTitle from "../../components/layout/PageTitle";
-import { useRoom } from "../../components/layout/useRoom";
+import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import { useTabClearance } from "../../components/layout/useTabClearance";
 import Text from "../../components/Text";
 import { countOf } from "../../domain/wording";
@@ -19,18 +19,18 @@ import { selectNotes } from "../../store/notes";
 import { themedStyles } from "../../theme/appearance";
 import { column, RADIUS, SPACE } from "../../theme/metrics";
 import DietRow from "../settings/DietRow";
-import ScreenRow from "../shared/ScreenRow";
-import { useGoTo } from "../shared/useGoTo";
+import ScreenRow from "../shared/routing/ScreenRow";
+import { useGoTo } from "../shared/routing/useGoTo";
 
 const SHORTCUT_WIDTH = 120;
 
-function Shortcut({ screen, glyph, tone, label, count }) {
+function Shortcut({ screen, icon, tone, label, count }) {
   const styles = useStyles();
   const goTo = useGoTo();
-  const flexBasis = SHORTCUT_WIDTH * useRoom().textScale;
+  const flexBasis = SHORTCUT_WIDTH * useBreakpoints().textScale;
   return (
     <Touchable onPress={() => goTo.screen(screen)} style={[styles.shortcut, { flexBasis }]}>
-      <IconTile glyph={glyph} tone={tone} size={52} />
+      <IconTile icon={icon} tone={tone} size={52} />
       <View>
         <Text type="subtitle">{label}</Text>
         <Text type="small" tone="quiet">
@@ -54,15 +54,15 @@ export default function MoreScreen() {
           <View style={styles.shortcuts}>
             <Shortcut
               screen="Favorites"
-              glyph={Star}
-              tone="amber"
+              icon={Star}
+              tone="warning"
               label="Favorites"
               count={favorites}
             />
             <Shortcut
               screen="MyNotes"
-              glyph={NotebookPen}
-              tone="green"
+              icon={NotebookPen}
+              tone="accent"
               label="My notes"
               count={notes}
             />
@@ -71,7 +71,7 @@ export default function MoreScreen() {
             <DietRow />
             <ScreenRow
               screen="Resources"
-              glyph={Store}
+              icon={Store}
               label="Resources"
               detail="Where to find grain-free staples"
             />
@@ -79,13 +79,13 @@ export default function MoreScreen() {
           <Card>
             <ScreenRow
               screen="Settings"
-              glyph={Settings}
+              icon={Settings}
               label="Settings"
               detail="Units, appearance and backups"
             />
             <ScreenRow
               screen="About"
-              glyph={Info}
+              icon={Info}
               label="About"
               detail="Our principles, badges and kitchens"
             />

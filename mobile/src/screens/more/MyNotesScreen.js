@@ -1,31 +1,30 @@
+import { sortedBy } from "@arrowroot/recipe-rules/collections";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 import { useSelector } from "react-redux";
 import RoundButton from "../../components/controls/RoundButton";
 import Card from "../../components/layout/Card";
 import NothingHere from "../../components/NothingHere";
-import { sortedBy } from "../../domain/collections";
-import { selectListing } from "../../store/catalog";
+import { selectRecipeSummary } from "../../store/catalog";
 import { selectNotes } from "../../store/notes";
-import BrowseButton from "../shared/BrowseButton";
-import SubPage from "../shared/SubPage";
-import { useGoTo } from "../shared/useGoTo";
-import WarnedRecipeLine from "../shared/WarnedRecipeLine";
+import BrowseButton from "../shared/finding/BrowseButton";
+import WarnedRecipeLine from "../shared/household/WarnedRecipeLine";
+import SubPage from "../shared/routing/SubPage";
+import { useGoTo } from "../shared/routing/useGoTo";
 
-function NoteSummary({ recipeId, seen, text }) {
+function NoteSummary({ recipeId, recipeSnapshot, text }) {
   const goTo = useGoTo();
-  const listing = useSelector((state) => selectListing(state, recipeId));
+  const summary = useSelector((state) => selectRecipeSummary(state, recipeId));
   return (
     <Card>
       <WarnedRecipeLine
-        listing={listing}
-        seen={seen}
+        record={{ recipeId, recipeSnapshot }}
         remark={text.trim()}
         onPress={() => goTo.recipe(recipeId)}
       >
         <RoundButton
-          label={`Edit the note on ${(listing ?? seen).title}`}
-          glyph={PencilLine}
+          label={`Edit the note on ${(summary ?? recipeSnapshot).title}`}
+          icon={PencilLine}
           look="bare"
           onPress={() => goTo.screen("Note", { id: recipeId })}
         />
@@ -41,7 +40,7 @@ export default function MyNotesScreen() {
     keyExtractor: ({ recipeId }) => recipeId,
     renderItem: ({ item }) => <NoteSummary {...item} />,
     ListEmptyComponent: (
-      <NothingHere glyph={NotebookPen} message="Notes you write on recipes gather here.">
+      <NothingHere icon={NotebookPen} message="Notes you write on recipes gather here.">
         <BrowseButton />
       </NothingHere>
     ),

@@ -5,7 +5,7 @@ import IconTile from "../../components/IconTile";
 import Card from "../../components/layout/Card";
 import Text from "../../components/Text";
 import { row, SPACE } from "../../theme/metrics";
-import { visitWebsite } from "../shared/handOff";
+import { visitWebsite } from "../shared/externalActions";
 import { lookOfCategory } from "./resourceLooks";
 
 export default function ResourceCard({
@@ -21,7 +21,7 @@ export default function ResourceCard({
       </View>
       <Text type="detail">{description}</Text>
       <Text type="detail" tone="quiet">
-        <Text type="chip" tone="brown">
+        <Text type="chip" tone="secondary">
           Where to find:{" "}
         </Text>
         {whereToFind}
@@ -30,7 +30,7 @@ export default function ResourceCard({
         <TextButton
           label="Read more"
           spokenLabel={`Read more about ${name}`}
-          endGlyph={ExternalLink}
+          endIcon={ExternalLink}
           onPress={() => visitWebsite(url)}
           style={styles.link}
         />

@@ -1,3 +1,4 @@
+import { groupBy } from "@arrowroot/recipe-rules/collections";
 import Store from "lucide-react-native/icons/store";
 import { useState } from "react";
 import { View } from "react-native";
@@ -5,16 +6,15 @@ import { useSelector } from "react-redux";
 import Touchable from "../../components/controls/Touchable";
 import IconTile from "../../components/IconTile";
 import Labeled from "../../components/layout/Labeled";
-import { useRoom } from "../../components/layout/useRoom";
+import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import NothingHere from "../../components/NothingHere";
 import Text from "../../components/Text";
-import { groupBy } from "../../domain/collections";
 import { capitalize } from "../../domain/wording";
 import { selectCatalog } from "../../store/catalog";
 import { themedStyles } from "../../theme/appearance";
 import { RADIUS, SPACE } from "../../theme/metrics";
-import BrowseButton from "../shared/BrowseButton";
-import SubPage from "../shared/SubPage";
+import BrowseButton from "../shared/finding/BrowseButton";
+import SubPage from "../shared/routing/SubPage";
 import ResourceCard from "./ResourceCard";
 import { lookOfCategory } from "./resourceLooks";
 
@@ -22,7 +22,7 @@ const TILE_WIDTH = 90;
 
 export default function ResourcesScreen() {
   const styles = useStyles();
-  const minWidth = TILE_WIDTH * useRoom().textScale;
+  const minWidth = TILE_WIDTH * useBreakpoints().textScale;
   const { resources } = useSelector(selectCatalog);
   const byCategory = groupBy(resources, ({ category }) => capitalize(category));
   const categories = [...byCategory.keys()];
@@ -32,7 +32,7 @@ export default function ResourcesScreen() {
   if (resources.length === 0) {
     return (
       <SubPage title="Resources">
-        <NothingHere glyph={Store} message="This catalog has no resources yet.">
+        <NothingHere icon={Store} message="This catalog has no resources yet.">
           <BrowseButton />
         </NothingHere>
       </SubPage>
@@ -83,6 +83,6 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
     boxShadow: palette.cardShadow,
   },
-  chosen: { borderColor: palette.green },
+  chosen: { borderColor: palette.accent },
   cards: { gap: SPACE.snug },
 }));

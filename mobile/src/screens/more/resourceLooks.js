@@ -8,13 +8,13 @@ import Store from "lucide-react-native/icons/store";
 
 // Categories are the editor's own words, so they are recognized loosely.
 const LOOKS = [
-  [/flour|starch/i, { glyph: CakeSlice, tone: "brown" }],
-  [/sweet/i, { glyph: Hexagon, tone: "amber" }],
-  [/fat|oil/i, { glyph: Droplet, tone: "green" }],
-  [/pantry/i, { glyph: Package, tone: "brown" }],
-  [/meat|broth/i, { glyph: Beef, tone: "red" }],
-  [/suppl|equipment/i, { glyph: CookingPot, tone: "green" }],
+  [/flour|starch/i, { icon: CakeSlice, tone: "secondary" }],
+  [/sweet/i, { icon: Hexagon, tone: "warning" }],
+  [/fat|oil/i, { icon: Droplet, tone: "accent" }],
+  [/pantry/i, { icon: Package, tone: "secondary" }],
+  [/meat|broth/i, { icon: Beef, tone: "danger" }],
+  [/suppl|equipment/i, { icon: CookingPot, tone: "accent" }],
 ];
 
 export const lookOfCategory = (category) =>
-  LOOKS.find(([pattern]) => pattern.test(category))?.[1] ?? { glyph: Store, tone: "green" };
+  LOOKS.find(([pattern]) => pattern.test(category))?.[1] ?? { icon: Store, tone: "accent" };

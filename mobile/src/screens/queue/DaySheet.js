@@ -1,3 +1,4 @@
+import { toggled } from "@arrowroot/recipe-rules/collections";
 import X from "lucide-react-native/icons/x";
 import { useDispatch, useSelector } from "react-redux";
 import RoundButton from "../../components/controls/RoundButton";
@@ -5,10 +6,9 @@ import Card from "../../components/layout/Card";
 import Labeled from "../../components/layout/Labeled";
 import { useClose } from "../../components/overlays/overlayContext";
 import Sheet from "../../components/overlays/Sheet";
-import { listingIn } from "../../domain/catalog";
-import { toggled } from "../../domain/collections";
-import { plannedOn } from "../../domain/queue";
-import { suggestMains } from "../../domain/suggestions";
+import { recipeSummaryIn } from "../../domain/catalog/catalog";
+import { plannedOn } from "../../domain/plan/queue";
+import { suggestMains } from "../../domain/plan/suggestions";
 import { listOf } from "../../domain/wording";
 import { selectCatalog } from "../../store/catalog";
 import { selectHousehold, selectUsualServings } from "../../store/household";
@@ -16,11 +16,11 @@ import {
   acceptProposals,
   queueItemEdited,
   selectQueue,
-  selectQueuedListings,
+  selectQueuedSummaries,
 } from "../../store/queue";
-import { commit } from "../../store/saving";
-import { useChanges } from "../shared/useChanges";
-import WarnedRecipeLine from "../shared/WarnedRecipeLine";
+import { dispatchAndSave } from "../../store/saving";
+import WarnedRecipeLine from "../shared/household/WarnedRecipeLine";
+import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 import NoMoreMains from "./NoMoreMains";
 import ProposalLine from "./ProposalLine";
 
@@ -39,21 +39,24 @@ function Section({ label, children }) {
 export default function DaySheet({ weekday }) {
   const dispatch = useDispatch();
   const close = useClose();
-  const changes = useChanges();
+  const saveWithToast = useSaveWithToast();
   const catalog = useSelector(selectCatalog);
   const queue = useSelector(selectQueue);
   const household = useSelector(selectHousehold);
-  const planned = useSelector(selectQueuedListings);
+  const planned = useSelector(selectQueuedSummaries);
   const servings = useSelector(selectUsualServings);
   const proposals = suggestMains(household, { planned, weekday, count: SUGGESTIONS });
 
-  const recipeOf = ({ recipeId, seen }) => ({ listing: listingIn(catalog, recipeId), seen });
+  const recipeOf = ({ recipeId, recipeSnapshot }) => ({
+    summary: recipeSummaryIn(catalog, recipeId),
+    recipeSnapshot,
+  });
   const dayToggled = ({ recipeId, days }) =>
     queueItemEdited({ recipeId, days: toggled(days, weekday) });
 
   function plan(thunk) {
     close();
-    changes.save(thunk, `Planned for ${weekday}`);
+    saveWithToast(thunk, `Planned for ${weekday}`);
   }
 
   const offer = (item) => (
@@ -61,7 +64,7 @@ export default function DaySheet({ weekday }) {
       key={item.recipeId}
       {...recipeOf(item)}
       detail={listOf(item.days)}
-      onPress={() => plan(commit(dayToggled(item)))}
+      onPress={() => plan(dispatchAndSave(dayToggled(item)))}
     />
   );
 
@@ -75,8 +78,8 @@ export default function DaySheet({ weekday }) {
             onPress={() => close(item.recipeId)}
           >
             <RoundButton
-              label={`Take ${item.seen.title} off ${weekday}`}
-              glyph={X}
+              label={`Take ${item.recipeSnapshot.title} off ${weekday}`}
+              icon={X}
               look="bare"
               onPress={() => dispatch(dayToggled(item))}
             />
@@ -89,7 +92,7 @@ export default function DaySheet({ weekday }) {
       <Section label="Suggestions">
         {proposals.map((proposal) => (
           <ProposalLine
-            key={proposal.listing.id}
+            key={proposal.summary.id}
             proposal={proposal}
             onPress={() => plan(acceptProposals([proposal], servings))}
           />

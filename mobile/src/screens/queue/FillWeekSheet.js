@@ -1,3 +1,4 @@
+import { unique } from "@arrowroot/recipe-rules/collections";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
@@ -6,16 +7,19 @@ import { useSelector } from "react-redux";
 import Button from "../../components/controls/Button";
 import RoundButton from "../../components/controls/RoundButton";
 import Card from "../../components/layout/Card";
-import { useRoom } from "../../components/layout/useRoom";
+import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import { useClose } from "../../components/overlays/overlayContext";
 import Sheet from "../../components/overlays/Sheet";
-import { unique } from "../../domain/collections";
-import { proposeWeek, replaceProposal, skipProposal } from "../../domain/weekProposal";
+import { proposeWeek, replaceProposal, skipProposal } from "../../domain/plan/weekProposal";
 import { countOf } from "../../domain/wording";
 import { selectHousehold, selectUsualServings } from "../../store/household";
-import { acceptProposals, selectListingsWithoutDay, selectQueuedListings } from "../../store/queue";
-import ServingSegments from "../shared/ServingSegments";
-import { useChanges } from "../shared/useChanges";
+import {
+  acceptProposals,
+  selectSummariesWithoutDay,
+  selectQueuedSummaries,
+} from "../../store/queue";
+import ServingSegments from "../shared/plan/ServingSegments";
+import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 import NoMoreMains from "./NoMoreMains";
 import ProposalLine from "./ProposalLine";
 
@@ -23,11 +27,11 @@ const COMMON_SIZES = [2, 4, 6, 8];
 
 export default function FillWeekSheet({ weekdays }) {
   const close = useClose();
-  const { isCramped } = useRoom();
-  const changes = useChanges();
+  const { isCramped } = useBreakpoints();
+  const saveWithToast = useSaveWithToast();
   const household = useSelector(selectHousehold);
-  const planned = useSelector(selectQueuedListings);
-  const waiting = useSelector(selectListingsWithoutDay);
+  const planned = useSelector(selectQueuedSummaries);
+  const waiting = useSelector(selectSummariesWithoutDay);
   const usualServings = useSelector(selectUsualServings);
   const [servings, setServings] = useState(usualServings);
   const sizes = unique([...COMMON_SIZES, usualServings]).sort((a, b) => a - b);
@@ -37,8 +41,8 @@ export default function FillWeekSheet({ weekdays }) {
   const [hasRunOut, setRunOut] = useState(proposals.length < weekdays.length);
   const [passedOver, setPassedOver] = useState([]);
 
-  function replace({ weekday, listing }) {
-    const passed = [...passedOver, listing];
+  function replace({ weekday, summary }) {
+    const passed = [...passedOver, summary];
     const next = replaceProposal(household, { planned, proposals, weekday, passedOver: passed });
     setRunOut(next === null);
     // Once every main has been passed over, they come round again.
@@ -54,7 +58,7 @@ export default function FillWeekSheet({ weekdays }) {
   const dinners = countOf(proposals.length, "dinner");
   function accept() {
     close();
-    changes.save(acceptProposals(proposals, servings), `Added ${dinners} to your queue`);
+    saveWithToast(acceptProposals(proposals, servings), `Added ${dinners} to your queue`);
   }
 
   return (
@@ -73,14 +77,14 @@ export default function FillWeekSheet({ weekdays }) {
             <View style={{ flexDirection: isCramped ? "column" : "row" }}>
               <RoundButton
                 label={`Replace ${proposal.weekday}'s dinner`}
-                glyph={RefreshCw}
+                icon={RefreshCw}
                 look="bare"
-                tone="green"
+                tone="accent"
                 onPress={() => replace(proposal)}
               />
               <RoundButton
                 label={`Skip ${proposal.weekday}`}
-                glyph={X}
+                icon={X}
                 look="bare"
                 onPress={() => skip(proposal)}
               />

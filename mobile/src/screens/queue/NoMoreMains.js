@@ -5,8 +5,8 @@ export default function NoMoreMains() {
   return (
     <Notice
       role="status"
-      tone="brown"
-      glyph={Info}
+      tone="secondary"
+      icon={Info}
       message="No other mains fit your household's diet. Give a recipe a second day for leftovers."
     />
   );

@@ -7,17 +7,17 @@ import RoundButton from "../../components/controls/RoundButton";
 import SwipeRow from "../../components/controls/SwipeRow";
 import Touchable from "../../components/controls/Touchable";
 import Icon from "../../components/Icon";
-import { useRoom } from "../../components/layout/useRoom";
+import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import { useMenu } from "../../components/overlays/useMenu";
 import RecipePicture from "../../components/recipe/RecipePicture";
 import Text from "../../components/Text";
-import { offeredChoice } from "../../domain/queue";
-import { titleOf } from "../../domain/recipeChanges";
-import { selectListing } from "../../store/catalog";
+import { offeredChoice } from "../../domain/plan/queue";
+import { titleOf } from "../../domain/records/recipeSnapshot";
+import { selectCatalog, selectRecipeSummary } from "../../store/catalog";
 import { themedStyles } from "../../theme/appearance";
 import { CENTERED, RADIUS, SPACE, TOUCH_TARGET } from "../../theme/metrics";
-import RecipeWarnings from "../shared/RecipeWarnings";
-import { useGoTo } from "../shared/useGoTo";
+import RecipeWarnings from "../shared/household/RecipeWarnings";
+import { useGoTo } from "../shared/routing/useGoTo";
 import RowChoices from "./RowChoices";
 import RowStatus from "./RowStatus";
 import { useRowActions } from "./useRowActions";
@@ -27,12 +27,12 @@ const PADDING = 10;
 export default function QueueRow({ item }) {
   const styles = useStyles();
   const goTo = useGoTo();
-  const { isCramped } = useRoom();
+  const { isCramped } = useBreakpoints();
   const showMenu = useMenu();
-  const listing = useSelector((state) => selectListing(state, item.recipeId));
-  const choice = listing ? offeredChoice(listing, item) : item;
+  const summary = useSelector((state) => selectRecipeSummary(state, item.recipeId));
+  const choice = summary ? offeredChoice(summary, item) : item;
   const { swipeActions, menuItems } = useRowActions(item.recipeId, choice.servings);
-  const { title, was } = titleOf(listing, item.seen);
+  const { title, was } = titleOf(item, useSelector(selectCatalog));
   const open = () => goTo.recipe(item.recipeId);
 
   return (
@@ -47,11 +47,11 @@ export default function QueueRow({ item }) {
               onPress={open}
               style={[styles.pictureSlot, isCramped && styles.smallPicture]}
             >
-              <RecipePicture listing={listing} style={styles.picture} />
+              <RecipePicture summary={summary} style={styles.picture} />
             </Touchable>
             <View style={styles.details}>
               <Touchable onPress={open} style={styles.title}>
-                <Text type="cardTitle" tone={listing ? "brown" : "quiet"}>
+                <Text type="cardTitle" tone={summary ? "secondary" : "quiet"}>
                   {title}
                 </Text>
                 {was && (
@@ -60,27 +60,27 @@ export default function QueueRow({ item }) {
                   </Text>
                 )}
               </Touchable>
-              {listing && <RowChoices listing={listing} choice={choice} days={item.days} />}
-              {listing && <RowStatus listing={listing} choice={choice} />}
+              {summary && <RowChoices summary={summary} choice={choice} days={item.days} />}
+              {summary && <RowStatus summary={summary} choice={choice} />}
             </View>
             <View style={styles.edge}>
               <RoundButton
                 label={`Actions for ${title}`}
-                glyph={EllipsisVertical}
+                icon={EllipsisVertical}
                 look="bare"
                 onPress={() => showMenu({ title, subtitle: was, items: menuItems })}
               />
               <Sortable.Handle>
                 <View testID="drag-handle" style={styles.handle}>
-                  <Icon glyph={GripVertical} tone="quiet" />
+                  <Icon icon={GripVertical} tone="quiet" />
                 </View>
               </Sortable.Handle>
             </View>
           </View>
-          {listing && (
+          {summary && (
             <RecipeWarnings
               withSize
-              listing={listing}
+              summary={summary}
               swapped={choice.swapped}
               style={styles.warnings}
             />

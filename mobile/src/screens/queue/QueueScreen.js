@@ -11,8 +11,8 @@ import { useTabClearance } from "../../components/layout/useTabClearance";
 import NothingHere from "../../components/NothingHere";
 import { selectQueue, selectQueuedChoices } from "../../store/queue";
 import { column, SPACE } from "../../theme/metrics";
-import BrowseButton from "../shared/BrowseButton";
-import { useAddToList } from "../shared/useAddToList";
+import BrowseButton from "../shared/finding/BrowseButton";
+import { useAddToList } from "../shared/shopping/useAddToList";
 import QueueRows from "./QueueRows";
 import QueueTitle from "./QueueTitle";
 import WeekStrip from "./WeekStrip";
@@ -36,7 +36,7 @@ export default function QueueScreen() {
           <QueueTitle />
           <WeekStrip />
           {isEmpty ? (
-            <NothingHere glyph={CalendarDays} message="Queue recipes you want to try this week.">
+            <NothingHere icon={CalendarDays} message="Queue recipes you want to try this week.">
               <BrowseButton />
             </NothingHere>
           ) : (
@@ -48,7 +48,7 @@ export default function QueueScreen() {
         {choices.length > 0 && (
           <Button
             label="Add all to shopping list"
-            glyph={ShoppingBasket}
+            icon={ShoppingBasket}
             onPress={() => addToList(choices)}
           />
         )}

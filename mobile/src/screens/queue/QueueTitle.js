@@ -5,15 +5,15 @@ import { useSelector } from "react-redux";
 import RoundButton from "../../components/controls/RoundButton";
 import PageTitle from "../../components/layout/PageTitle";
 import { useMenu } from "../../components/overlays/useMenu";
-import { emptyDays } from "../../domain/queue";
+import { emptyDays } from "../../domain/plan/queue";
 import { countOf } from "../../domain/wording";
 import { clearQueue, queueSortedByDay, selectQueue, selectWeek } from "../../store/queue";
-import { commit } from "../../store/saving";
-import { useChanges } from "../shared/useChanges";
+import { dispatchAndSave } from "../../store/saving";
+import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 
 export default function QueueTitle() {
   const showMenu = useMenu();
-  const changes = useChanges();
+  const saveWithToast = useSaveWithToast();
   const queue = useSelector(selectQueue);
   const week = useSelector(selectWeek);
   if (queue.length === 0) return <PageTitle eyebrow="This week" title="Cooking Queue" />;
@@ -22,14 +22,14 @@ export default function QueueTitle() {
   const items = [
     {
       label: "Sort by day",
-      glyph: ArrowDownWideNarrow,
-      onPress: () => changes.save(commit(queueSortedByDay(week)), "Sorted by day"),
+      icon: ArrowDownWideNarrow,
+      onPress: () => saveWithToast(dispatchAndSave(queueSortedByDay(week)), "Sorted by day"),
     },
     {
       label: "Clear queue",
-      glyph: Trash,
-      tone: "red",
-      onPress: () => changes.remove(clearQueue(), "Queue cleared"),
+      icon: Trash,
+      tone: "danger",
+      onPress: () => saveWithToast(clearQueue(), "Queue cleared"),
     },
   ];
 
@@ -40,7 +40,7 @@ export default function QueueTitle() {
     >
       <RoundButton
         label="Queue menu"
-        glyph={Ellipsis}
+        icon={Ellipsis}
         onPress={() => showMenu({ title: "Cooking Queue", items })}
       />
     </PageTitle>

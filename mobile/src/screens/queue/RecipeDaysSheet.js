@@ -7,17 +7,17 @@ import Text from "../../components/Text";
 import { queueItemEdited, selectQueueItem, selectWeek } from "../../store/queue";
 
 /** The weekdays of one queued recipe. */
-export default function RecipeDaysSheet({ listing }) {
+export default function RecipeDaysSheet({ summary }) {
   const dispatch = useDispatch();
   const close = useClose();
   const week = useSelector(selectWeek);
-  const item = useSelector((state) => selectQueueItem(state, listing.id));
+  const item = useSelector((state) => selectQueueItem(state, summary.id));
   return (
-    <Sheet title="Days" subtitle={listing.title} footer={<Button label="Done" onPress={close} />}>
+    <Sheet title="Days" subtitle={summary.title} footer={<Button label="Done" onPress={close} />}>
       <ChipChoices
         values={week}
         chosen={item?.days ?? []}
-        onChange={(days) => dispatch(queueItemEdited({ recipeId: listing.id, days }))}
+        onChange={(days) => dispatch(queueItemEdited({ recipeId: summary.id, days }))}
       />
       <Text type="small" tone="quiet">
         Pick a second day for leftovers. Days never change the amounts.

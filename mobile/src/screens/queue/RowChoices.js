@@ -5,12 +5,12 @@ import Chip from "../../components/controls/Chip";
 import Wrap from "../../components/layout/Wrap";
 import { usePresent } from "../../components/overlays/overlayContext";
 import { useMenu } from "../../components/overlays/useMenu";
-import { daysText } from "../../domain/queue";
+import { daysText } from "../../domain/plan/queue";
 import { countOf } from "../../domain/wording";
 import { queueItemEdited, selectWeek } from "../../store/queue";
 import RecipeDaysSheet from "./RecipeDaysSheet";
 
-export default function RowChoices({ listing, choice, days }) {
+export default function RowChoices({ summary, choice, days }) {
   const dispatch = useDispatch();
   const present = usePresent();
   const showMenu = useMenu();
@@ -19,12 +19,12 @@ export default function RowChoices({ listing, choice, days }) {
   const sizeLabel = countOf(choice.servings, "serving");
 
   function chooseSize() {
-    const items = listing.servingOptions.map((servings) => ({
+    const items = summary.servingOptions.map((servings) => ({
       label: countOf(servings, "serving"),
       isChosen: servings === choice.servings,
-      onPress: () => dispatch(queueItemEdited({ recipeId: listing.id, servings })),
+      onPress: () => dispatch(queueItemEdited({ recipeId: summary.id, servings })),
     }));
-    showMenu({ title: "Servings", subtitle: listing.title, items });
+    showMenu({ title: "Servings", subtitle: summary.title, items });
   }
 
   return (
@@ -33,14 +33,14 @@ export default function RowChoices({ listing, choice, days }) {
         small
         label={daysLabel}
         spokenLabel={`Days: ${daysLabel}`}
-        endGlyph={ChevronDown}
-        onPress={() => present(RecipeDaysSheet, { listing })}
+        endIcon={ChevronDown}
+        onPress={() => present(RecipeDaysSheet, { summary })}
       />
       <Chip
         small
         label={sizeLabel}
         spokenLabel={`Size: ${sizeLabel}`}
-        endGlyph={ChevronDown}
+        endIcon={ChevronDown}
         onPress={chooseSize}
       />
     </Wrap>

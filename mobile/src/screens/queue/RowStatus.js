@@ -6,41 +6,41 @@ import { useDispatch, useSelector } from "react-redux";
 import Badge from "../../components/Badge";
 import Touchable from "../../components/controls/Touchable";
 import Wrap from "../../components/layout/Wrap";
-import { listMismatch } from "../../domain/queue";
-import { isSwappable } from "../../domain/swaps";
+import { isSwappable } from "../../domain/catalog/swaps";
+import { listMismatch } from "../../domain/plan/queue";
 import { queueItemEdited } from "../../store/queue";
 import { selectListedRecipes } from "../../store/shopping";
 import { SPACE } from "../../theme/metrics";
-import { useAddToList } from "../shared/useAddToList";
+import { useAddToList } from "../shared/shopping/useAddToList";
 
 // How far a target reaches above and below the badge drawn in it.
 const OVERHANG = 11.5;
 
 /** Whether the shopping list matches a queued recipe, and its swap; both can be changed here. */
-export default function RowStatus({ listing, choice }) {
+export default function RowStatus({ summary, choice }) {
   const dispatch = useDispatch();
   const addToList = useAddToList();
-  const recipeId = listing.id;
+  const recipeId = summary.id;
   const isListed = useSelector((state) => selectListedRecipes(state).has(recipeId));
   const mismatch = useSelector((state) => {
     const listed = selectListedRecipes(state).get(recipeId);
-    return listed && listMismatch(listing, choice, listed);
+    return listed && listMismatch(summary, choice, listed);
   });
 
   return (
     <Wrap tight style={styles.badges}>
       {isListed && !mismatch ? (
-        <Badge label="On list" glyph={Check} />
+        <Badge label="On list" icon={Check} />
       ) : (
         <Touchable onPress={() => addToList([{ recipeId, choice }])} style={styles.target}>
           {mismatch ? (
-            <Badge label={`${mismatch} · Update`} tone="amber" />
+            <Badge label={`${mismatch} · Update`} tone="warning" />
           ) : (
-            <Badge label="Add to list" glyph={Plus} tone="quiet" />
+            <Badge label="Add to list" icon={Plus} tone="quiet" />
           )}
         </Touchable>
       )}
-      {isSwappable(listing) && (
+      {isSwappable(summary) && (
         <Touchable
           role="switch"
           label="Use non-dairy swap"
@@ -50,8 +50,8 @@ export default function RowStatus({ listing, choice }) {
         >
           <Badge
             label={choice.swapped ? "Non-dairy swap" : "Swap off"}
-            glyph={Repeat}
-            tone={choice.swapped ? "brown" : "quiet"}
+            icon={Repeat}
+            tone={choice.swapped ? "secondary" : "quiet"}
           />
         </Touchable>
       )}

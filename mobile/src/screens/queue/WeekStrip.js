@@ -11,15 +11,15 @@ import { usePresent } from "../../components/overlays/overlayContext";
 import RecipePicture from "../../components/recipe/RecipePicture";
 import Text from "../../components/Text";
 import { shortWeekday } from "../../domain/calendar";
-import { listingIn } from "../../domain/catalog";
-import { emptyDays, plannedOn } from "../../domain/queue";
-import { titleOf } from "../../domain/recipeChanges";
+import { recipeSummaryIn } from "../../domain/catalog/catalog";
+import { emptyDays, plannedOn } from "../../domain/plan/queue";
+import { titleOf } from "../../domain/records/recipeSnapshot";
 import { listOf } from "../../domain/wording";
 import { selectCatalog } from "../../store/catalog";
 import { selectQueue, selectWeek } from "../../store/queue";
 import { themedStyles } from "../../theme/appearance";
 import { disc, RADIUS, SPACE } from "../../theme/metrics";
-import { useGoTo } from "../shared/useGoTo";
+import { useGoTo } from "../shared/routing/useGoTo";
 import DaySheet from "./DaySheet";
 import FillWeekSheet from "./FillWeekSheet";
 
@@ -30,9 +30,7 @@ function Day({ weekday, isToday, items }) {
   const goTo = useGoTo();
   const present = usePresent();
   const catalog = useSelector(selectCatalog);
-  const titles = items.map(
-    ({ recipeId, seen }) => titleOf(listingIn(catalog, recipeId), seen).title,
-  );
+  const titles = items.map((entry) => titleOf(entry, catalog).title);
 
   async function open() {
     const recipeId = await present(DaySheet, { weekday });
@@ -45,18 +43,18 @@ function Day({ weekday, isToday, items }) {
       onPress={open}
       style={styles.day}
     >
-      <Text type="smallBold" tone={isToday ? "green" : "quiet"} maxFontSizeMultiplier={1.1}>
+      <Text type="smallBold" tone={isToday ? "accent" : "quiet"} maxFontSizeMultiplier={1.1}>
         {isToday ? "Today" : shortWeekday(weekday)}
       </Text>
       {items.length > 0 ? (
         <RecipePicture
-          listing={listingIn(catalog, items[0].recipeId)}
+          summary={recipeSummaryIn(catalog, items[0].recipeId)}
           iconSize={12}
           style={styles.plate}
         />
       ) : (
         <View style={[styles.plate, styles.empty]}>
-          <Icon glyph={Plus} size={16} tone="quiet" />
+          <Icon icon={Plus} size={16} tone="quiet" />
         </View>
       )}
       {items.length > 1 && <CountDot count={items.length} style={styles.count} />}
@@ -85,7 +83,7 @@ export default function WeekStrip() {
       {weekdays.length > 0 && (
         <TextButton
           label="Fill my week"
-          glyph={WandSparkles}
+          icon={WandSparkles}
           onPress={() => present(FillWeekSheet, { weekdays })}
           style={styles.fill}
         />

@@ -5,9 +5,9 @@ import Star from "lucide-react-native/icons/star";
 import Trash from "lucide-react-native/icons/trash";
 import { useDispatch, useSelector } from "react-redux";
 import { queueItemMoved, selectQueue } from "../../store/queue";
-import { useDequeue } from "../shared/useDequeue";
-import { useFavorite } from "../shared/useFavorite";
-import { useMarkCooked } from "../shared/useMarkCooked";
+import { useDequeue } from "../shared/plan/useDequeue";
+import { useFavorite } from "../shared/records/useFavorite";
+import { useMarkCooked } from "../shared/records/useMarkCooked";
 
 /** A queue row's swipe actions, and the menu that offers them and the drag without a gesture. */
 export function useRowActions(recipeId, servings) {
@@ -20,25 +20,25 @@ export function useRowActions(recipeId, servings) {
 
   const favorite = {
     label: isFavorite ? "Unfavorite" : "Favorite",
-    glyph: Star,
-    tone: "amber",
+    icon: Star,
+    tone: "warning",
     onPress: () => toggleFavorite({ confirm: true }),
   };
   const cooked = {
     label: "Mark Cooked",
-    glyph: CircleCheck,
-    tone: "green",
+    icon: CircleCheck,
+    tone: "accent",
     onPress: () => markCooked(recipeId, servings),
   };
   const remove = {
     label: "Remove",
-    glyph: Trash,
-    tone: "red",
+    icon: Trash,
+    tone: "danger",
     onPress: () => dequeue(recipeId),
   };
-  const move = (label, glyph, by) => ({
+  const move = (label, icon, by) => ({
     label,
-    glyph,
+    icon,
     onPress: () => dispatch(queueItemMoved({ recipeId, by })),
   });
 

@@ -3,10 +3,10 @@ import History from "lucide-react-native/icons/history";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
-import { cookedText } from "../../domain/history";
+import { cookedText } from "../../domain/records/history";
 import { selectMealsOf } from "../../store/history";
 import { selectToday } from "../../store/today";
-import { useGoTo } from "../shared/useGoTo";
+import { useGoTo } from "../shared/routing/useGoTo";
 
 export default function CookedLink({ recipeId }) {
   const goTo = useGoTo();
@@ -17,8 +17,8 @@ export default function CookedLink({ recipeId }) {
     <TextButton
       type="smallBold"
       label={cookedText(meals, today)}
-      glyph={History}
-      endGlyph={ChevronRight}
+      icon={History}
+      endIcon={ChevronRight}
       onPress={() => goTo.tab("History", { recipe: recipeId })}
       style={styles.link}
     />

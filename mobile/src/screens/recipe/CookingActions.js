@@ -7,14 +7,14 @@ import Icon from "../../components/Icon";
 import Card from "../../components/layout/Card";
 import Text from "../../components/Text";
 import { RADIUS, SPACE } from "../../theme/metrics";
-import { useGoTo } from "../shared/useGoTo";
-import { useMarkCooked } from "../shared/useMarkCooked";
+import { useMarkCooked } from "../shared/records/useMarkCooked";
+import { useGoTo } from "../shared/routing/useGoTo";
 
-function Action({ label, glyph, onPress }) {
+function Action({ label, icon, onPress }) {
   return (
     <Touchable onPress={onPress} style={styles.action}>
-      <Icon glyph={glyph} tone="brown" />
-      <Text type="smallBold" tone="brown" centered>
+      <Icon icon={icon} tone="secondary" />
+      <Text type="smallBold" tone="secondary" centered>
         {label}
       </Text>
     </Touchable>
@@ -28,15 +28,15 @@ export default function CookingActions({ recipeId: id, choice, units }) {
     <Card padded style={styles.card}>
       <Action
         label="Start cooking"
-        glyph={ChefHat}
+        icon={ChefHat}
         onPress={() => goTo.screen("Cook", { id, ...choice, units })}
       />
       <Action
         label="Mark Cooked"
-        glyph={CircleCheck}
+        icon={CircleCheck}
         onPress={() => markCooked(id, choice.servings)}
       />
-      <Action label="Notes" glyph={NotebookPen} onPress={() => goTo.screen("Note", { id })} />
+      <Action label="Notes" icon={NotebookPen} onPress={() => goTo.screen("Note", { id })} />
     </Card>
   );
 }

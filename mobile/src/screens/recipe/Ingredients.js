@@ -4,9 +4,9 @@ import SwapSwitch from "../../components/controls/SwapSwitch";
 import Notice from "../../components/Notice";
 import IngredientList from "../../components/recipe/IngredientList";
 import Text from "../../components/Text";
-import { containsText } from "../../domain/diet";
-import { ingredientLines } from "../../domain/recipeView";
-import { isSwappable } from "../../domain/swaps";
+import { ingredientLines } from "../../domain/catalog/recipeView";
+import { isSwappable } from "../../domain/catalog/swaps";
+import { containsText } from "../../domain/household/diet";
 import { SPACE } from "../../theme/metrics";
 
 export default function Ingredients({ recipe, choice, units, onChoose }) {
@@ -27,7 +27,7 @@ export default function Ingredients({ recipe, choice, units, onChoose }) {
         {containsText(recipe, choice.swapped)}
       </Text>
       {recipe.cautions?.map((caution) => (
-        <Notice key={caution} glyph={Info} message={caution} />
+        <Notice key={caution} icon={Info} message={caution} />
       ))}
     </View>
   );

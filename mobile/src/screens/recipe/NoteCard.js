@@ -7,7 +7,7 @@ import Text from "../../components/Text";
 import { selectNote } from "../../store/notes";
 import { themedStyles } from "../../theme/appearance";
 import { RADIUS, row, SPACE } from "../../theme/metrics";
-import { useGoTo } from "../shared/useGoTo";
+import { useGoTo } from "../shared/routing/useGoTo";
 
 export default function NoteCard({ recipeId }) {
   const styles = useStyles();
@@ -17,10 +17,10 @@ export default function NoteCard({ recipeId }) {
   return (
     <Touchable onPress={() => goTo.screen("Note", { id: recipeId })} style={styles.card}>
       <View style={styles.head}>
-        <Text type="eyebrow" tone="brown">
+        <Text type="eyebrow" tone="secondary">
           My note
         </Text>
-        <Icon glyph={PencilLine} size={16} tone="brown" />
+        <Icon icon={PencilLine} size={16} tone="secondary" />
       </View>
       <Text type="detail">{note.text.trim()}</Text>
     </Touchable>
@@ -32,7 +32,7 @@ const useStyles = themedStyles((palette) => ({
     gap: SPACE.xs,
     padding: 14,
     borderRadius: RADIUS.card,
-    backgroundColor: palette.brownTint,
+    backgroundColor: palette.secondaryTint,
   },
   head: { ...row(SPACE.sm), justifyContent: "space-between" },
 }));

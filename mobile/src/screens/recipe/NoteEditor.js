@@ -9,41 +9,32 @@ import Page from "../../components/layout/Page";
 import TopBar from "../../components/layout/TopBar";
 import { showToast } from "../../components/overlays/showToast";
 import Text from "../../components/Text";
-import { TEXT_LIMITS } from "../../domain/textLimits";
+import { TEXT_LIMITS } from "../../domain/records/textLimits";
 import { saveNote, selectNote } from "../../store/notes";
-import { selectSaveFailure } from "../../store/storageHealth";
 import { column, SPACE } from "../../theme/metrics";
-import { useGoTo } from "../shared/useGoTo";
+import { useGoTo } from "../shared/routing/useGoTo";
 import { useLeaveGuard } from "./useLeaveGuard";
 
-const SAVE_FAILED = "Your note isn't saved yet. Your text is still here: try Save again.";
-
-export default function NoteEditor({ recipeId, seen }) {
+export default function NoteEditor({ recipeId, recipeSnapshot }) {
   const dispatch = useDispatch();
   const goTo = useGoTo();
   const { bottom } = useSafeAreaInsets();
   const savedText = useSelector((state) => selectNote(state, recipeId)?.text ?? "");
   const [typed, setTyped] = useState(null);
-  const [openedWith] = useState(savedText);
-  const isUnstored =
-    useSelector((state) => selectSaveFailure(state) !== null) && savedText !== openedWith;
-  const text = typed ?? savedText;
+  const [problem, setProblem] = useState(null);
+  const { text, originalText } = typed ?? { text: savedText, originalText: savedText };
 
   async function save() {
-    const { saved, undo } = await dispatch(saveNote({ recipeId, seen, text }));
-    if (!saved) return false;
-    if (!undo) showToast("Note saved");
-    else if (savedText) showToast("Note deleted", () => dispatch(undo));
-    return true;
+    const { status, problems, undo } = await dispatch(
+      saveNote({ recipeId, recipeSnapshot, originalText, text }),
+    );
+    setProblem(problems.storage && `${problems.storage} Your text is still here: try Save again.`);
+    if (status === "saved" && undo) showToast("Note deleted", () => dispatch(undo));
+    if (status === "saved" && text.trim() !== "") showToast("Note saved");
+    return status !== "refused";
   }
 
-  /** A note that failed to save is still waiting in the store, and must be taken back. */
-  function discard() {
-    if (isUnstored) dispatch(saveNote({ recipeId, seen, text: openedWith }));
-  }
-
-  const hasUnsavedText = text.trim() !== savedText.trim() || isUnstored;
-  const leaveFreely = useLeaveGuard(hasUnsavedText, { save, discard });
+  const leaveFreely = useLeaveGuard(text.trim() !== savedText.trim(), save);
 
   async function saveAndLeave() {
     if (await save()) leaveFreely(goTo.back);
@@ -56,8 +47,8 @@ export default function NoteEditor({ recipeId, seen }) {
       </TopBar>
       <AboveKeyboard>
         <View style={[styles.form, { paddingBottom: bottom + SPACE.md }]}>
-          <Text type="subtitle" tone="brown" numberOfLines={2} style={styles.title}>
-            {seen.title}
+          <Text type="subtitle" tone="secondary" numberOfLines={2} style={styles.title}>
+            {recipeSnapshot.title}
           </Text>
           <TextBox
             label="Your note"
@@ -66,9 +57,9 @@ export default function NoteEditor({ recipeId, seen }) {
             fills
             autoFocus
             limit={TEXT_LIMITS.note}
-            problem={isUnstored ? SAVE_FAILED : null}
+            problem={problem}
             value={text}
-            onChangeText={setTyped}
+            onChangeText={(nextText) => setTyped({ text: nextText, originalText })}
           />
         </View>
       </AboveKeyboard>

@@ -1,16 +1,16 @@
 import { useState } from "react";
 import { useSelector } from "react-redux";
-import { REMOVED_TITLE } from "../../domain/recipeChanges";
-import { selectSeen } from "../../store/recipeChanges";
-import NotFoundScreen from "../shared/NotFoundScreen";
+import { REMOVED_TITLE } from "../../domain/records/recipeSnapshot";
+import { selectRecipeSnapshot } from "../../store/recipeChanges";
+import NotFoundScreen from "../shared/routing/NotFoundScreen";
 import NoteEditor from "./NoteEditor";
 
 export default function NoteScreen({ route }) {
   const { id } = route.params;
   // Held from the start, so that an update which removes the recipe cannot take the typing with it.
-  const [seen] = useState(useSelector((state) => selectSeen(state, id)));
-  return seen ? (
-    <NoteEditor recipeId={id} seen={seen} />
+  const [recipeSnapshot] = useState(useSelector((state) => selectRecipeSnapshot(state, id)));
+  return recipeSnapshot ? (
+    <NoteEditor recipeId={id} recipeSnapshot={recipeSnapshot} />
   ) : (
     <NotFoundScreen message={REMOVED_TITLE} />
   );

@@ -4,18 +4,18 @@ import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
 import { StyleSheet, View } from "react-native";
 import Button from "../../components/controls/Button";
 import ActionBar from "../../components/layout/ActionBar";
-import { offeredChoice, queueUpdateLabel } from "../../domain/queue";
+import { offeredChoice, queueUpdateLabel } from "../../domain/plan/queue";
 import { addToQueue } from "../../store/queue";
 import { SPACE } from "../../theme/metrics";
-import { useAddToList } from "../shared/useAddToList";
-import { useChanges } from "../shared/useChanges";
-import { useDequeue } from "../shared/useDequeue";
+import { useDequeue } from "../shared/plan/useDequeue";
+import { useSaveWithToast } from "../shared/records/useSaveWithToast";
+import { useAddToList } from "../shared/shopping/useAddToList";
 
 export default function PlanButtons({ recipe, choice, queued }) {
-  const changes = useChanges();
+  const saveWithToast = useSaveWithToast();
   const addToList = useAddToList();
   const updateLabel = queued && queueUpdateLabel(offeredChoice(recipe, queued), choice);
-  const enqueue = (message) => changes.save(addToQueue([{ listing: recipe, choice }]), message);
+  const enqueue = (message) => saveWithToast(addToQueue([{ summary: recipe, choice }]), message);
   const dequeue = useDequeue();
 
   return (
@@ -24,7 +24,7 @@ export default function PlanButtons({ recipe, choice, queued }) {
         <Button
           look="soft"
           label={updateLabel}
-          glyph={CalendarSync}
+          icon={CalendarSync}
           onPress={() => enqueue("Queue updated")}
         />
       )}
@@ -32,13 +32,13 @@ export default function PlanButtons({ recipe, choice, queued }) {
         <Button
           look="soft"
           label={queued ? "Remove from Queue" : "Add to Queue"}
-          glyph={queued ? null : CalendarPlus}
+          icon={queued ? null : CalendarPlus}
           onPress={queued ? () => dequeue(recipe.id) : () => enqueue("Added to your queue")}
           style={styles.half}
         />
         <Button
           label="Add to Shopping List"
-          glyph={ShoppingBasket}
+          icon={ShoppingBasket}
           onPress={() => addToList([{ recipeId: recipe.id, choice }])}
           style={styles.half}
         />

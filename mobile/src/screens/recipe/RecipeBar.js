@@ -4,8 +4,8 @@ import TopBar from "../../components/layout/TopBar";
 import StarButton from "../../components/recipe/StarButton";
 import { themedStyles } from "../../theme/appearance";
 import { WIDTH } from "../../theme/metrics";
-import { useFavorite } from "../shared/useFavorite";
-import { useGoTo } from "../shared/useGoTo";
+import { useFavorite } from "../shared/records/useFavorite";
+import { useGoTo } from "../shared/routing/useGoTo";
 
 /** Its `look` follows the scroll: "floating" on the picture, then "solid", then "titled". */
 export default function RecipeBar({ recipe, look }) {

@@ -3,9 +3,9 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
 import Page from "../../components/layout/Page";
-import { useRoom } from "../../components/layout/useRoom";
+import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import RecipePicture from "../../components/recipe/RecipePicture";
-import { defaultChoice, offeredChoice } from "../../domain/queue";
+import { defaultChoice, offeredChoice } from "../../domain/plan/queue";
 import { selectQueueItem } from "../../store/queue";
 import { selectDiet, selectUnits } from "../../store/settings";
 import { themedStyles } from "../../theme/appearance";
@@ -13,7 +13,7 @@ import { column, RADIUS, SPACE, TOP_BAR_HEIGHT, WIDTH } from "../../theme/metric
 import Ingredients from "./Ingredients";
 import PlanButtons from "./PlanButtons";
 import RecipeBar from "./RecipeBar";
-import RecipeSummary from "./RecipeSummary";
+import RecipeOverview from "./RecipeOverview";
 import SizeAndUnits from "./SizeAndUnits";
 import Steps from "./Steps";
 
@@ -22,7 +22,7 @@ const TITLE_HEIGHT = 64;
 
 export default function RecipePage({ recipe }) {
   const { top } = useSafeAreaInsets();
-  const { width, isWide } = useRoom();
+  const { width, isWide } = useBreakpoints();
   const layouts = { wide: useWideStyles(), narrow: useNarrowStyles() };
   const styles = isWide ? layouts.wide : layouts.narrow;
 
@@ -55,8 +55,8 @@ export default function RecipePage({ recipe }) {
         contentContainerStyle={isWide && { paddingTop: top + TOP_BAR_HEIGHT + SPACE.sm }}
       >
         <View style={styles.top}>
-          <RecipePicture full listing={recipe} iconSize={64} style={styles.picture} />
-          <RecipeSummary recipe={recipe} choice={choice} units={units} style={styles.summary} />
+          <RecipePicture full summary={recipe} iconSize={64} style={styles.picture} />
+          <RecipeOverview recipe={recipe} choice={choice} units={units} style={styles.summary} />
         </View>
         <View style={styles.lists}>
           <View style={styles.ingredients}>

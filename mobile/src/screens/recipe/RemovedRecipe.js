@@ -1,22 +1,28 @@
 import BookX from "lucide-react-native/icons/book-x";
 import { useSelector } from "react-redux";
 import NothingHere from "../../components/NothingHere";
-import { REMOVED_TITLE, titleOf } from "../../domain/recipeChanges";
-import { selectSeen } from "../../store/recipeChanges";
-import BrowseButton from "../shared/BrowseButton";
-import NotFoundScreen from "../shared/NotFoundScreen";
-import SubPage from "../shared/SubPage";
+import { REMOVED_TITLE, titleOf } from "../../domain/records/recipeSnapshot";
+import { selectCatalog } from "../../store/catalog";
+import { selectRecipeSnapshot } from "../../store/recipeChanges";
+import BrowseButton from "../shared/finding/BrowseButton";
+import NotFoundScreen from "../shared/routing/NotFoundScreen";
+import SubPage from "../shared/routing/SubPage";
 import CookedLink from "./CookedLink";
 import NoteCard from "./NoteCard";
 
 export default function RemovedRecipe({ recipeId }) {
-  const seen = useSelector((state) => selectSeen(state, recipeId));
-  if (!seen) return <NotFoundScreen message={REMOVED_TITLE} />;
+  const catalog = useSelector(selectCatalog);
+  const recipeSnapshot = useSelector((state) => selectRecipeSnapshot(state, recipeId));
+  if (!recipeSnapshot) return <NotFoundScreen message={REMOVED_TITLE} />;
 
-  const { title, was } = titleOf(undefined, seen);
+  const { title, was } = titleOf({ recipeId, recipeSnapshot }, catalog);
   return (
     <SubPage title="Recipe">
-      <NothingHere glyph={BookX} message={title} detail={was}>
+      <NothingHere
+        icon={BookX}
+        message={title}
+        detail={was ?? "Connect to the internet to download this recipe again."}
+      >
         <BrowseButton />
       </NothingHere>
       <NoteCard recipeId={recipeId} />

@@ -1,16 +1,16 @@
 import { StyleSheet, View } from "react-native";
 import Segments from "../../components/controls/Segments";
 import InputFrame from "../../components/inputs/InputFrame";
-import { useRoom } from "../../components/layout/useRoom";
+import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import Text from "../../components/Text";
 import { SPACE, TOUCH_TARGET } from "../../theme/metrics";
-import ServingSegments from "../shared/ServingSegments";
+import ServingSegments from "../shared/plan/ServingSegments";
 import { UNIT_OPTIONS } from "../shared/unitOptions";
 
 const UNITS_WIDTH = 132;
 
 export default function SizeAndUnits({ recipe, choice, units, onChoose, onUnits }) {
-  const { textScale } = useRoom();
+  const { textScale } = useBreakpoints();
   const sizes = recipe.servingOptions;
   const sized = (width) => ({ width: width * textScale, maxWidth: "100%" });
   return (

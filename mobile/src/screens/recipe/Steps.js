@@ -5,7 +5,7 @@ import MenuRow from "../../components/controls/MenuRow";
 import Card from "../../components/layout/Card";
 import Notice from "../../components/Notice";
 import Text from "../../components/Text";
-import { sizeCaveat, stepText } from "../../domain/recipeView";
+import { sizeCaveat, stepText } from "../../domain/catalog/recipeView";
 import { themedStyles } from "../../theme/appearance";
 import { disc, SPACE } from "../../theme/metrics";
 
@@ -17,12 +17,12 @@ export default function Steps({ recipe, choice, units, style }) {
       <Text type="section" heading={2}>
         Steps
       </Text>
-      {caveat && <Notice tone="brown" glyph={Scale} message={caveat} />}
+      {caveat && <Notice tone="secondary" icon={Scale} message={caveat} />}
       <View role="list" aria-label="Steps" style={styles.section}>
         {recipe.steps.map((step, index) => (
           <View key={index} role="listitem" accessible style={styles.step}>
             <View style={styles.number}>
-              <Text type="cardTitle" tone="onGreenFill" maxFontSizeMultiplier={1.4}>
+              <Text type="cardTitle" tone="onAccentFill" maxFontSizeMultiplier={1.4}>
                 {index + 1}
               </Text>
             </View>
@@ -32,7 +32,7 @@ export default function Steps({ recipe, choice, units, style }) {
       </View>
       {recipe.keeping && (
         <Card>
-          <MenuRow glyph={Refrigerator} label="Keeping" detail={recipe.keeping} />
+          <MenuRow icon={Refrigerator} label="Keeping" detail={recipe.keeping} />
         </Card>
       )}
     </View>
@@ -42,6 +42,6 @@ export default function Steps({ recipe, choice, units, style }) {
 const useStyles = themedStyles((palette) => ({
   section: { gap: SPACE.md },
   step: { flexDirection: "row", gap: SPACE.snug },
-  number: { ...disc(30), backgroundColor: palette.greenFill },
+  number: { ...disc(30), backgroundColor: palette.accentFill },
   words: { flex: 1, paddingTop: 3 },
 }));

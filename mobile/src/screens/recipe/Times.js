@@ -14,7 +14,7 @@ export default function Times({ recipe }) {
         return (
           <View key={name} accessible style={styles.pill}>
             <View style={styles.figure}>
-              <Text type="cardTitle" tone="onGreenFill">
+              <Text type="cardTitle" tone="onAccentFill">
                 {figure}
               </Text>
             </View>
@@ -43,6 +43,6 @@ const useStyles = themedStyles((palette) => ({
     minHeight: 44,
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.pill,
-    backgroundColor: palette.greenFill,
+    backgroundColor: palette.accentFill,
   },
 }));

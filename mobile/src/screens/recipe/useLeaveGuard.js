@@ -19,7 +19,7 @@ function useUnloadWarning(isOn) {
  * Gives a function that brings back the screen's address. The navigator undoes a refused Back
  * itself, but not one that went to a page from before the last reload.
  */
-function useAddressKeeper(isOn) {
+function useAddressRestorer(isOn) {
   const own = useRef(null);
   useEffect(() => {
     if (Platform.OS !== "web" || !isOn) return;
@@ -36,18 +36,17 @@ function useAddressKeeper(isOn) {
  * Asks Discard or Save on every way out of a screen while `hasChanges`. `save` resolves to whether
  * it worked. Gives `leaveFreely(go)`, which lifts the guard and then calls `go`, once.
  */
-export function useLeaveGuard(hasChanges, { save, discard }) {
+export function useLeaveGuard(hasChanges, save) {
   const navigation = useNavigation();
   const present = usePresent();
   const [exit, setExit] = useState(null);
   const isGuarded = hasChanges && exit === null;
   const leaveFreely = (go) => setExit((earlier) => earlier ?? { go });
 
-  const restoreAddress = useAddressKeeper(isGuarded);
+  const restoreAddress = useAddressRestorer(isGuarded);
   useUnloadWarning(isGuarded);
   usePreventRemove(isGuarded, async ({ data }) => {
     const wantsToSave = await present(Dialog, SAVE_OR_DISCARD);
-    if (wantsToSave === false) discard();
     const mayLeave = wantsToSave ? await save() : wantsToSave === false;
     if (mayLeave) leaveFreely(() => navigation.dispatch(data.action));
     else restoreAddress();

@@ -1,65 +1,46 @@
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
-import FileX from "lucide-react-native/icons/file-x";
+import FileWarning from "lucide-react-native/icons/file-exclamation-point";
 import Save from "lucide-react-native/icons/save";
-import { useDispatch } from "react-redux";
+import Undo from "lucide-react-native/icons/undo-2";
+import { useDispatch, useSelector } from "react-redux";
 import MenuRow from "../../components/controls/MenuRow";
 import Card from "../../components/layout/Card";
-import Dialog from "../../components/overlays/Dialog";
-import { usePresent } from "../../components/overlays/overlayContext";
-import { contentsText, readBackup } from "../../domain/backup";
 import { momentText } from "../../domain/calendar";
-import { pickFile } from "../../services/pickFile";
-import { createBackup, restoreBackup } from "../../store/userData";
-import { offerFile } from "../shared/handOff";
-import { useChanges } from "../shared/useChanges";
-
-/** What readBackup gives for a file of the user's choice, or null if they cancel. */
-const pickBackup = () =>
-  pickFile()
-    .then((file) => file && readBackup(file))
-    .catch(() => ({ problem: "This file couldn't be opened." }));
-
-const refusal = ({ problem }) => ({
-  glyph: FileX,
-  title: "Can't restore this file",
-  message: `${problem} Nothing was changed.`,
-  yes: "OK",
-});
-
-const confirmation = ({ records, createdAt }) => ({
-  glyph: ArchiveRestore,
-  title: "Replace your data?",
-  message: `This backup from ${momentText(createdAt)} holds ${contentsText(records)}. It replaces what is on this device.`,
-  yes: "Replace",
-  no: "Cancel",
-  isDestructive: true,
-});
+import { exportSetAside, selectHasSetAside } from "../../store/storageHealth";
+import { createBackup } from "../../store/userData";
+import { offerFile } from "../shared/externalActions";
+import { useRestore } from "./useRestore";
 
 export default function BackupRows() {
   const dispatch = useDispatch();
-  const present = usePresent();
-  const changes = useChanges();
-
-  const backUp = () => offerFile({ ...dispatch(createBackup()), mimeType: "application/json" });
-
-  async function restore() {
-    const backup = await pickBackup();
-    if (!backup) return;
-    if (backup.problem) present(Dialog, refusal(backup));
-    else if (await present(Dialog, confirmation(backup))) {
-      changes.save(restoreBackup(backup.records), "Backup restored");
-    }
-  }
+  const hasSetAside = useSelector(selectHasSetAside);
+  const { restore, undo, restoredAt } = useRestore();
 
   return (
     <Card>
       <MenuRow
-        glyph={Save}
+        icon={Save}
         label="Back up"
         detail="There is no account, so keep a copy as a file"
-        onPress={backUp}
+        onPress={() => offerFile({ ...dispatch(createBackup()), mimeType: "application/json" })}
       />
-      <MenuRow glyph={ArchiveRestore} label="Restore from a backup" onPress={restore} />
+      <MenuRow icon={ArchiveRestore} label="Restore from a backup" onPress={restore} />
+      {restoredAt && (
+        <MenuRow
+          icon={Undo}
+          label="Undo the last restore"
+          detail={`Back to your data of ${momentText(restoredAt)}`}
+          onPress={undo}
+        />
+      )}
+      {hasSetAside && (
+        <MenuRow
+          icon={FileWarning}
+          label="Export damaged records"
+          detail="What couldn't be read, as a text file"
+          onPress={async () => offerFile(await dispatch(exportSetAside()))}
+        />
+      )}
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import MenuRow from "../../components/controls/MenuRow";
 import Card from "../../components/layout/Card";
 import { useAnnouncement } from "../../components/useAnnouncement";
 import { momentText } from "../../domain/calendar";
-import { FAILURE_CAUSES } from "../../domain/catalogUpdates";
+import { FAILURE_CAUSES } from "../../domain/catalog/updates";
 import { countOf } from "../../domain/wording";
 import { selectCatalog, selectCheck, selectFailure } from "../../store/catalog";
 import { checkForUpdates } from "../../store/catalogUpdate";
@@ -32,13 +32,13 @@ export default function CatalogRows() {
     <Card>
       <MenuRow
         testID="catalog-version"
-        glyph={BookOpen}
+        icon={BookOpen}
         label={`Catalog version ${meta.version}`}
         detail={lastCheckedAt ? `Last checked ${momentText(lastCheckedAt)}` : "Not checked yet"}
       />
       <MenuRow
         aria-live="polite"
-        glyph={RefreshCw}
+        icon={RefreshCw}
         label="Check for updates"
         detail={result}
         onPress={async () => setOutcome(await dispatch(checkForUpdates({ asked: true })))}

@@ -3,10 +3,10 @@ import MenuRow from "../../components/controls/MenuRow";
 import Dialog from "../../components/overlays/Dialog";
 import { usePresent } from "../../components/overlays/overlayContext";
 import { deleteMyData } from "../../store/userData";
-import { useChanges } from "../shared/useChanges";
+import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 
 const CONFIRMATION = {
-  glyph: Trash,
+  icon: Trash,
   title: "Delete your data?",
   message:
     "This removes your notes, favorites, queue, history and shopping list for good. Recipes and settings stay.",
@@ -17,11 +17,11 @@ const CONFIRMATION = {
 
 export default function DeleteDataRow() {
   const present = usePresent();
-  const changes = useChanges();
+  const saveWithToast = useSaveWithToast();
 
   async function confirmAndDelete() {
-    if (await present(Dialog, CONFIRMATION)) changes.save(deleteMyData(), "Your data is deleted");
+    if (await present(Dialog, CONFIRMATION)) saveWithToast(deleteMyData(), "Your data is deleted");
   }
 
-  return <MenuRow glyph={Trash} label="Delete my data" isDestructive onPress={confirmAndDelete} />;
+  return <MenuRow icon={Trash} label="Delete my data" isDestructive onPress={confirmAndDelete} />;
 }

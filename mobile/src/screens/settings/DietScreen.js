@@ -1,23 +1,23 @@
 import { useSelector } from "react-redux";
 import Labeled from "../../components/layout/Labeled";
 import Text from "../../components/Text";
-import { fitsDiet, suitsOnlyWithSwap } from "../../domain/diet";
+import { fitsDiet, suitsOnlyWithSwap } from "../../domain/household/diet";
 import { countOf, withCommas } from "../../domain/wording";
 import { selectCatalog } from "../../store/catalog";
 import { selectDiet } from "../../store/settings";
-import AvoidChoices from "../shared/AvoidChoices";
-import DietChoices from "../shared/DietChoices";
-import SubPage from "../shared/SubPage";
+import AvoidChoices from "../shared/household/AvoidChoices";
+import DietChoices from "../shared/household/DietChoices";
+import SubPage from "../shared/routing/SubPage";
 
 const countWhere = (matches) => (state) =>
-  selectCatalog(state).listings.filter((listing) => matches(listing, selectDiet(state))).length;
+  selectCatalog(state).summaries.filter((summary) => matches(summary, selectDiet(state))).length;
 
 const selectFittingCount = countWhere(fitsDiet);
 const selectSwapOnlyCount = countWhere(suitsOnlyWithSwap);
 
 export default function DietScreen() {
   const fitting = useSelector(selectFittingCount);
-  const { listings } = useSelector(selectCatalog);
+  const { summaries } = useSelector(selectCatalog);
   return (
     <SubPage title="Household diet">
       <Text type="detail" tone="quiet">
@@ -30,8 +30,8 @@ export default function DietScreen() {
       <Labeled label="Ingredients to avoid">
         <AvoidChoices />
       </Labeled>
-      <Text type="cardTitle" tone="green" aria-live="polite">
-        {withCommas(fitting)} of {countOf(listings.length, "recipe")} fit your household.
+      <Text type="cardTitle" tone="accent" aria-live="polite">
+        {withCommas(fitting)} of {countOf(summaries.length, "recipe")} fit your household.
       </Text>
     </SubPage>
   );

@@ -1,3 +1,4 @@
+import { moved } from "@arrowroot/recipe-rules/collections";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import X from "lucide-react-native/icons/x";
@@ -10,7 +11,6 @@ import Card from "../../components/layout/Card";
 import Labeled from "../../components/layout/Labeled";
 import Wrap from "../../components/layout/Wrap";
 import Text from "../../components/Text";
-import { moved } from "../../domain/collections";
 import { capitalize } from "../../domain/wording";
 import {
   selectAisleOrder,
@@ -19,13 +19,13 @@ import {
   stopKeepingAtHome,
 } from "../../store/settings";
 import { row, SPACE } from "../../theme/metrics";
-import SubPage from "../shared/SubPage";
-import { useChanges } from "../shared/useChanges";
-import { glyphOfAisle } from "../shopping/aisleGlyphs";
+import { useSaveWithToast } from "../shared/records/useSaveWithToast";
+import SubPage from "../shared/routing/SubPage";
+import { iconOfAisle } from "../shopping/aisleIcons";
 
 export default function PantryScreen() {
   const dispatch = useDispatch();
-  const changes = useChanges();
+  const saveWithToast = useSaveWithToast();
   const pantry = useSelector(selectPantry);
   const aisles = useSelector(selectAisleOrder);
   const move = (from, to) => dispatch(settingsChanged({ aisleOrder: moved(aisles, from, to) }));
@@ -43,9 +43,9 @@ export default function PantryScreen() {
               key={name}
               label={capitalize(name)}
               spokenLabel={`Stop keeping ${name} at home`}
-              endGlyph={X}
+              endIcon={X}
               isOn
-              onPress={() => changes.remove(stopKeepingAtHome(name), `Removed ${name}`)}
+              onPress={() => saveWithToast(stopKeepingAtHome(name), `Removed ${name}`)}
             />
           ))}
         </Wrap>
@@ -54,20 +54,20 @@ export default function PantryScreen() {
         <Card role="list">
           {aisles.map((aisle, index) => (
             <View key={aisle} role="listitem" style={styles.aisle}>
-              <IconTile glyph={glyphOfAisle(aisle)} tone="brown" />
+              <IconTile icon={iconOfAisle(aisle)} tone="secondary" />
               <Text type="label" style={styles.name}>
                 {aisle}
               </Text>
               <RoundButton
                 label={`Move ${aisle} up`}
-                glyph={ArrowUp}
+                icon={ArrowUp}
                 look="bare"
                 disabled={index === 0}
                 onPress={() => move(index, index - 1)}
               />
               <RoundButton
                 label={`Move ${aisle} down`}
-                glyph={ArrowDown}
+                icon={ArrowDown}
                 look="bare"
                 disabled={index === aisles.length - 1}
                 onPress={() => move(index, index + 1)}

@@ -8,8 +8,8 @@ import Labeled from "../../components/layout/Labeled";
 import { countOf } from "../../domain/wording";
 import { selectPantry, selectSettings, settingsChanged } from "../../store/settings";
 import { SPACE } from "../../theme/metrics";
-import ScreenRow from "../shared/ScreenRow";
-import SubPage from "../shared/SubPage";
+import ScreenRow from "../shared/routing/ScreenRow";
+import SubPage from "../shared/routing/SubPage";
 import { UNIT_OPTIONS } from "../shared/unitOptions";
 import BackupRows from "./BackupRows";
 import CatalogRows from "./CatalogRows";
@@ -54,7 +54,7 @@ export default function PreferencesScreen() {
           <DietRow />
           <ScreenRow
             screen="Pantry"
-            glyph={House}
+            icon={House}
             label="Pantry and aisle order"
             detail={`${countOf(pantry.length, "food")} kept at home`}
           />

@@ -6,14 +6,14 @@ import Touchable from "../../components/controls/Touchable";
 import Icon from "../../components/Icon";
 import Text from "../../components/Text";
 import { row, SPACE, TOUCH_TARGET } from "../../theme/metrics";
-import { glyphOfAisle } from "./aisleGlyphs";
+import { iconOfAisle } from "./aisleIcons";
 import RecipeHeading from "./RecipeHeading";
 
-function Words({ glyph, title, count }) {
+function Words({ icon, title, count }) {
   return (
     <>
-      <Icon glyph={glyph} size={17} tone="brown" />
-      <Text type="eyebrow" tone="brown" heading={2} style={styles.title}>
+      <Icon icon={icon} size={17} tone="secondary" />
+      <Text type="eyebrow" tone="secondary" heading={2} style={styles.title}>
         {title}
       </Text>
       <Text type="smallBold" tone="quiet">
@@ -40,14 +40,14 @@ export default function GroupHeading({
         onPress={() => onOpenChange(!isOpen)}
         style={styles.heading}
       >
-        <Words glyph={House} title={title} count={left > 0 ? `${left} to check` : "Done"} />
-        <Icon glyph={isOpen ? ChevronUp : ChevronDown} size={18} tone="quiet" />
+        <Words icon={House} title={title} count={left > 0 ? `${left} to check` : "Done"} />
+        <Icon icon={isOpen ? ChevronUp : ChevronDown} size={18} tone="quiet" />
       </Touchable>
     );
   }
   return (
     <View style={styles.heading}>
-      <Words glyph={glyphOfAisle(title)} title={title} count={left > 0 ? `${left} left` : "Done"} />
+      <Words icon={iconOfAisle(title)} title={title} count={left > 0 ? `${left} left` : "Done"} />
     </View>
   );
 }

@@ -1,20 +1,20 @@
 import { OTHER_AISLE } from "@arrowroot/recipe-rules/vocabulary";
 import { useRef, useState } from "react";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import OptionPicker from "../../components/inputs/OptionPicker";
 import SheetInput from "../../components/inputs/SheetInput";
 import TextBox from "../../components/inputs/TextBox";
 import FormSheet from "../../components/overlays/FormSheet";
-import { itemNameProblem, TEXT_LIMITS } from "../../domain/textLimits";
+import { showToast } from "../../components/overlays/showToast";
+import { itemNameProblem, TEXT_LIMITS } from "../../domain/records/textLimits";
 import { selectAisleOrder } from "../../store/settings";
 import { addFreeTextItem, editFreeTextItem } from "../../store/shopping";
-import { useChanges } from "../shared/useChanges";
 
 const NEW_ITEM = { name: "", aisle: OTHER_AISLE };
 
 /** Adds a free-text item, or edits the `item` given. */
 export default function ItemSheet({ item = NEW_ITEM }) {
-  const changes = useChanges();
+  const dispatch = useDispatch();
   const form = useRef(null);
   const field = useRef(null);
   const aisles = useSelector(selectAisleOrder);
@@ -24,12 +24,14 @@ export default function ItemSheet({ item = NEW_ITEM }) {
   const name = text.trim();
   const isNew = item === NEW_ITEM;
 
-  function save() {
+  async function save() {
     setTried(true);
-    if (itemNameProblem(text)) return undefined;
-    return isNew
-      ? changes.save(addFreeTextItem({ name, aisle }), `Added ${name}`)
-      : changes.save(editFreeTextItem(item.id, { name, aisle }), "Item saved");
+    const fields = { name, aisle };
+    const result = await dispatch(
+      isNew ? addFreeTextItem(fields) : editFreeTextItem(item.id, fields),
+    );
+    if (result.status === "saved") showToast(isNew ? `Added ${name}` : "Item saved");
+    return result;
   }
 
   return (

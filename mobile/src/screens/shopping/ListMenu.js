@@ -18,11 +18,11 @@ import {
   selectListGroups,
   selectListItems,
 } from "../../store/shopping";
-import { offerFile } from "../shared/handOff";
-import { useChanges } from "../shared/useChanges";
+import { offerFile } from "../shared/externalActions";
+import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 
 const CLEAR_ALL = {
-  glyph: Trash,
+  icon: Trash,
   title: "Clear the whole list?",
   message: "Every item goes, checked or not. Your queue stays as it is.",
   yes: "Clear all",
@@ -36,7 +36,7 @@ export default function ListMenu() {
   const store = useStore();
   const showMenu = useMenu();
   const present = usePresent();
-  const changes = useChanges();
+  const saveWithToast = useSaveWithToast();
   const isEmpty = useSelector((state) => selectListItems(state).length === 0);
   if (isEmpty) return null;
 
@@ -56,7 +56,7 @@ export default function ListMenu() {
 
   function clearBasket() {
     if (selectListItems(store.getState()).some(isChecked)) {
-      changes.remove(clearChecked(), "Checked items cleared");
+      saveWithToast(clearChecked(), "Checked items cleared");
     } else {
       showToast("Nothing is checked yet");
     }
@@ -64,19 +64,19 @@ export default function ListMenu() {
 
   async function clearAll() {
     const everything = removeListItems(() => true);
-    if (await present(Dialog, CLEAR_ALL)) changes.remove(everything, "List cleared");
+    if (await present(Dialog, CLEAR_ALL)) saveWithToast(everything, "List cleared");
   }
 
   const items = [
-    { label: "E-mail", glyph: Mail, onPress: mail },
-    { label: "Share", glyph: Share, onPress: share },
-    { label: "Clear checked", glyph: ListChecks, onPress: clearBasket },
-    { label: "Clear all", glyph: Trash, tone: "red", onPress: clearAll },
+    { label: "E-mail", icon: Mail, onPress: mail },
+    { label: "Share", icon: Share, onPress: share },
+    { label: "Clear checked", icon: ListChecks, onPress: clearBasket },
+    { label: "Clear all", icon: Trash, tone: "danger", onPress: clearAll },
   ];
   return (
     <RoundButton
       label="List menu"
-      glyph={Ellipsis}
+      icon={Ellipsis}
       onPress={() => showMenu({ title: "Shopping list", items })}
     />
   );

@@ -38,7 +38,7 @@ function ListRow({ items, namesRecipes, isAtHome, isFirst, isLast, onCheck }) {
         style={styles.target}
       >
         <View style={[styles.box, isChecked && styles.boxChecked]}>
-          {isChecked && <Icon glyph={Check} size={16} tone="onGreenFill" />}
+          {isChecked && <Icon icon={Check} size={16} tone="onAccentFill" />}
         </View>
         <View style={styles.words}>
           <Text tone={tone} style={isChecked && styles.struck}>
@@ -46,7 +46,7 @@ function ListRow({ items, namesRecipes, isAtHome, isFirst, isLast, onCheck }) {
             {name}
           </Text>
           {notes.length > 0 && (
-            <Text type="small" tone={isChecked ? "quiet" : "brown"}>
+            <Text type="small" tone={isChecked ? "quiet" : "secondary"}>
               {notes.join(" · ")}
             </Text>
           )}
@@ -78,7 +78,7 @@ const useStyles = themedStyles((palette) => ({
     paddingLeft: 14,
   },
   box: { ...disc(26), borderWidth: 2, borderColor: palette.outline },
-  boxChecked: { borderColor: palette.greenFill, backgroundColor: palette.greenFill },
+  boxChecked: { borderColor: palette.accentFill, backgroundColor: palette.accentFill },
   words: { flex: 1 },
   struck: { textDecorationLine: "line-through" },
 }));

@@ -1,15 +1,15 @@
 import { StyleSheet } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
-import { selectListing } from "../../store/catalog";
+import { selectRecipeSummary } from "../../store/catalog";
 import { selectListedRecipes } from "../../store/shopping";
 import { SPACE } from "../../theme/metrics";
-import RecipeWarnings from "../shared/RecipeWarnings";
+import RecipeWarnings from "../shared/household/RecipeWarnings";
 
 function ListedRecipeWarnings({ recipeId }) {
-  const listing = useSelector((state) => selectListing(state, recipeId));
+  const summary = useSelector((state) => selectRecipeSummary(state, recipeId));
   const swapped = useSelector((state) => selectListedRecipes(state).get(recipeId)?.swapped);
   return (
-    listing && <RecipeWarnings named listing={listing} swapped={swapped} style={styles.warnings} />
+    summary && <RecipeWarnings named summary={summary} swapped={swapped} style={styles.warnings} />
   );
 }
 

@@ -7,34 +7,34 @@ import RoundButton from "../../components/controls/RoundButton";
 import { useMenu } from "../../components/overlays/useMenu";
 import RecipePicture from "../../components/recipe/RecipePicture";
 import Text from "../../components/Text";
-import { selectListing } from "../../store/catalog";
-import { ofRecipe } from "../../store/recordList";
+import { selectRecipeSummary } from "../../store/catalog";
+import { ofRecipe } from "../../store/recordSlice";
 import { removeListItems } from "../../store/shopping";
 import { disc, row, SPACE } from "../../theme/metrics";
-import { useChanges } from "../shared/useChanges";
-import { useGoTo } from "../shared/useGoTo";
+import { useSaveWithToast } from "../shared/records/useSaveWithToast";
+import { useGoTo } from "../shared/routing/useGoTo";
 
 export default function RecipeHeading({ recipeId, title, was }) {
   const goTo = useGoTo();
   const showMenu = useMenu();
-  const changes = useChanges();
-  const listing = useSelector((state) => selectListing(state, recipeId));
+  const saveWithToast = useSaveWithToast();
+  const summary = useSelector((state) => selectRecipeSummary(state, recipeId));
   const items = [
-    { label: "Open recipe", glyph: BookOpen, onPress: () => goTo.recipe(recipeId) },
+    { label: "Open recipe", icon: BookOpen, onPress: () => goTo.recipe(recipeId) },
     {
       label: "Remove recipe from list",
-      glyph: Trash,
-      tone: "red",
+      icon: Trash,
+      tone: "danger",
       onPress: () =>
-        changes.remove(removeListItems(ofRecipe(recipeId)), "Recipe removed from your list"),
+        saveWithToast(removeListItems(ofRecipe(recipeId)), "Recipe removed from your list"),
     },
   ];
 
   return (
     <View style={styles.heading}>
-      <RecipePicture listing={listing} iconSize={10} style={styles.picture} />
+      <RecipePicture summary={summary} iconSize={10} style={styles.picture} />
       <View style={styles.words}>
-        <Text type="cardTitle" tone="brown" heading={2}>
+        <Text type="cardTitle" tone="secondary" heading={2}>
           {title}
         </Text>
         {was && (
@@ -45,7 +45,7 @@ export default function RecipeHeading({ recipeId, title, was }) {
       </View>
       <RoundButton
         label={`Actions for ${title}`}
-        glyph={EllipsisVertical}
+        icon={EllipsisVertical}
         look="bare"
         onPress={() => showMenu({ title, subtitle: was, items })}
       />

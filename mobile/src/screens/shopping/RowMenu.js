@@ -7,36 +7,36 @@ import { usePresent } from "../../components/overlays/overlayContext";
 import { useMenu } from "../../components/overlays/useMenu";
 import { isFreeText } from "../../domain/shopping/listItems";
 import { capitalize, listOf } from "../../domain/wording";
-import { commit } from "../../store/saving";
+import { dispatchAndSave } from "../../store/saving";
 import { pantryToggled } from "../../store/settings";
 import { removeListItems } from "../../store/shopping";
-import { useChanges } from "../shared/useChanges";
+import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 import ItemSheet from "./ItemSheet";
 
 export default function RowMenu({ items, recipes, isAtHome }) {
   const showMenu = useMenu();
   const present = usePresent();
-  const changes = useChanges();
+  const saveWithToast = useSaveWithToast();
   const [item] = items;
 
   function open() {
     const ids = items.map(({ id }) => id);
-    const edit = { label: "Edit", glyph: PencilLine, onPress: () => present(ItemSheet, { item }) };
+    const edit = { label: "Edit", icon: PencilLine, onPress: () => present(ItemSheet, { item }) };
     const pantry = {
       label: isAtHome ? "I don't keep this at home" : "I keep this at home",
-      glyph: House,
+      icon: House,
       onPress: () =>
-        changes.save(
-          commit(pantryToggled(item.name)),
+        saveWithToast(
+          dispatchAndSave(pantryToggled(item.name)),
           isAtHome ? "Back among the things to buy" : "Moved to “Check your pantry”",
         ),
     };
     const remove = {
       label: isFreeText(item) ? "Delete" : "Remove from list",
-      glyph: Trash,
-      tone: "red",
+      icon: Trash,
+      tone: "danger",
       onPress: () =>
-        changes.remove(
+        saveWithToast(
           removeListItems(({ id }) => ids.includes(id)),
           `Removed ${item.name}`,
         ),
@@ -55,7 +55,7 @@ export default function RowMenu({ items, recipes, isAtHome }) {
   return (
     <RoundButton
       label={`Actions for ${item.name}`}
-      glyph={EllipsisVertical}
+      icon={EllipsisVertical}
       look="bare"
       onPress={open}
     />

@@ -13,7 +13,7 @@ import { VIEW_LABELS } from "../../domain/shopping/groups";
 import { selectShoppingView, settingsChanged } from "../../store/settings";
 import { selectListProgress } from "../../store/shopping";
 import { column, row, SPACE } from "../../theme/metrics";
-import BrowseButton from "../shared/BrowseButton";
+import BrowseButton from "../shared/finding/BrowseButton";
 import ItemSheet from "./ItemSheet";
 import ListMenu from "./ListMenu";
 import ShoppingList from "./ShoppingList";
@@ -48,7 +48,7 @@ export default function ShoppingScreen() {
           />
           <RoundButton
             label="Add an item"
-            glyph={Plus}
+            icon={Plus}
             look="main"
             onPress={() => present(ItemSheet)}
           />
@@ -57,7 +57,7 @@ export default function ShoppingScreen() {
       <ShoppingList
         key={view}
         whenEmpty={
-          <NothingHere glyph={ShoppingBasket} message="Add ingredients from a recipe.">
+          <NothingHere icon={ShoppingBasket} message="Add ingredients from a recipe.">
             <BrowseButton />
           </NothingHere>
         }

@@ -1,30 +1,28 @@
 import { packInSteps } from "@arrowroot/recipe-rules/packing";
 import { fitsInStorage } from "@arrowroot/recipe-rules/storageLimit";
-import { openCatalog } from "../../domain/catalog";
-import { CatalogFailure } from "../../domain/catalogUpdates";
+import { NO_CATALOG, openCatalog } from "../../domain/catalog/catalog";
+import { CatalogFailure } from "../../domain/catalog/updates";
 
 export const CATALOG_KEY = "arrowroot.catalog";
 
-/** Null when there is none or it cannot be read; either way it is downloaded again. */
-export async function loadCatalog({ storage, catalogUrl }) {
+/** NO_CATALOG when there is none or it cannot be read; either way it is downloaded again. */
+export async function loadCatalog({ storage, catalogUrl, reportError }) {
   try {
-    const text = await storage.read(CATALOG_KEY);
-    return text === null ? null : openCatalog(text, catalogUrl);
-  } catch {
-    return null;
+    return openCatalog(await storage.read(CATALOG_KEY), catalogUrl);
+  } catch (error) {
+    reportError(error);
+    return NO_CATALOG;
   }
 }
 
 /** One write to one key, so the phone holds either the old catalog or the new one. */
-export async function storeCatalog({ storage, catalogUrl, giveWay }, catalog, manifest) {
+export async function storeCatalog({ storage, catalogUrl, yieldToUi }, catalog, manifest) {
   let text;
-  for (text of packInSteps(catalog, manifest)) await giveWay();
+  for (text of packInSteps(catalog, manifest)) await yieldToUi();
   if (!fitsInStorage(text)) throw new CatalogFailure("oversized");
   const opened = openCatalog(text, catalogUrl);
-  try {
-    await storage.write(CATALOG_KEY, text);
-  } catch (cause) {
+  await storage.write({ [CATALOG_KEY]: text }).catch((cause) => {
     throw new CatalogFailure("storage", { cause });
-  }
+  });
   return opened;
 }

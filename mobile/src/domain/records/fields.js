@@ -1,0 +1,19 @@
+// The shapes of the fields that several kinds of record have.
+import * as v from "valibot";
+import { isDay, isMoment } from "../calendar";
+
+export const text = v.string();
+export const maybeText = v.nullable(text);
+export const moment = v.custom(isMoment);
+export const day = v.custom((value) => typeof value === "string" && isDay(value));
+export const servings = v.custom((value) => Number.isInteger(value) && value > 0);
+export const quantity = v.nullable(v.pipe(v.number(), v.finite(), v.gtValue(0)));
+
+export const aboutRecipe = {
+  recipeId: text,
+  recipeSnapshot: v.object({
+    title: text,
+    claims: v.array(text),
+    allergens: v.nullable(v.array(text)),
+  }),
+};

@@ -1,0 +1,95 @@
+// Reads back the catalog that packing.js, or an earlier release of it, stored.
+import crc32 from "crc-32";
+import { weakMemo } from "./collections.js";
+import { decompress } from "./compression.js";
+import * as format1 from "./packedFormat1.js";
+import { parseJson } from "./parseJson.js";
+
+/**
+ * @typedef {object} Food A food of the catalog's table. catalogShape.js has all of its fields.
+ * @property {string} foodId Outlasts a rename. Made from the name when the catalog gives none.
+ * @property {string} name
+ * @property {string} aisle
+ * @property {string[]} [allergens]
+ * @property {string[]} [families] What a household avoids to avoid this food.
+ * @property {Food[]} [swaps] On a recipe's butter or ghee: its non-dairy swaps, best first.
+ * @property {Food} [otherDairy] On a recipe's butter or ghee: the other of the two, if it works.
+ */
+
+/**
+ * @typedef {object} RecipeSummary What browsing and planning need of a recipe.
+ * @property {string} id
+ * @property {string} title
+ * @property {number[]} servingOptions In rising order.
+ * @property {Record<string, boolean>} freeOf As written, with no swap.
+ * @property {Food[]} foods One for each ingredient line.
+ * @property {number} ingredientsHash Changes when any ingredient line does.
+ */
+
+/**
+ * @typedef {RecipeSummary & {ingredients: object[], steps: object[]}} Recipe
+ * Each ingredient, and each of its swaps, is a Food with that line's amounts and note.
+ */
+
+export const PACKED_FORMAT = 2;
+
+const asItIs = (part) => part;
+const READERS = {
+  1: format1,
+  [PACKED_FORMAT]: { upgradeIndex: asItIs, upgradePageEntry: asItIs },
+};
+
+export const checksumOf = ({ meta, index, pages }) =>
+  [JSON.stringify(meta), index]
+    .concat(pages)
+    .reduce((sum, part) => crc32.bstr(String(part), sum), 0);
+
+/** Joins each line's food with its entry in the table, and adds the foods that the table lacks. */
+function joinFoods({ foodTable, lineFoods }) {
+  const foodsById = new Map(foodTable.map(({ id, ...food }) => [id, { ...food, foodId: id }]));
+  function join({ swaps, otherDairy, ...food }) {
+    if (!foodsById.has(food.foodId)) foodsById.set(food.foodId, food);
+    return {
+      ...foodsById.get(food.foodId),
+      ...food,
+      swaps: swaps?.map(join),
+      otherDairy: otherDairy && join(otherDairy),
+    };
+  }
+  return { lineFoods: lineFoods.map(join), foods: [...foodsById.values()] };
+}
+
+/** The catalog with its `summaries` A–Z, or null if the text is damaged or in a newer format. */
+export function unpackCatalog(text) {
+  const packed = parseJson(text);
+  if (!READERS[packed?.format] || packed.checksum !== checksumOf(packed)) return null;
+
+  const { format, meta, pages } = packed;
+  const index = READERS[format].upgradeIndex(decompress(packed.index));
+  const { pageSize, fieldsHash, authors, resources, summaries } = index;
+  const { lineFoods, foods } = joinFoods(index);
+  summaries.forEach((summary, position) => {
+    summary.position = position;
+    summary.foods = summary.foods.map((foodPosition) => lineFoods[foodPosition]);
+  });
+  return { format, meta, fieldsHash, authors, resources, foods, summaries, pages, pageSize };
+}
+
+const inflatedPagesOf = weakMemo(() => []);
+
+const withAmounts = (food, line) => ({
+  ...food,
+  ...line,
+  swaps: food.swaps?.map((swap, index) => withAmounts(swap, line.swaps[index])),
+  otherDairy: food.otherDairy && withAmounts(food.otherDairy, line.otherDairy),
+});
+
+/** The whole Recipe behind a summary of an unpacked catalog. */
+export function unpackRecipe({ format, pages, pageSize }, summary) {
+  const pageNumber = Math.floor(summary.position / pageSize);
+  const page = (inflatedPagesOf(pages)[pageNumber] ??= decompress(pages[pageNumber]));
+  const entry = READERS[format].upgradePageEntry(page[summary.position % pageSize], summary);
+  const { lines, ...details } = entry;
+  const ingredients = lines.map((line, position) => withAmounts(summary.foods[position], line));
+  return { ...summary, ...details, ingredients };
+}
