@@ -3,7 +3,7 @@ author: small-forks
 description: Thin rounds of apple spread with cinnamon sunflower butter, for children to decorate with torn raspberries and a snowfall of coconut.
 courses: [snack]
 seasons: [autumn]
-tags: apple slices, apple donuts, fruit, no cook, kids, children, toddlers, lunchbox, after school, easy, vegetarian, vegan
+tags: apple slices, apple donuts, fruit, no cook, kids, kid-friendly, children, toddlers, lunchbox, after school, easy, vegetarian, vegan
 prep: 10
 cook: 5
 serves: 4

@@ -3,7 +3,7 @@ author: gentle-plate
 description: Seared flank steak and crisp vegetables in a glossy sauce of ginger, orange and plenty of black pepper. A thin coat of arrowroot keeps the beef silky.
 courses: [main]
 seasons: [any]
-tags: stirfry, stir fried, ginger beef, pepper steak, vegetables, Chinese, Asian, wok, takeout, takeaway, weeknight
+tags: stirfry, stir fried, ginger beef, pepper steak, vegetables, Chinese, Asian, wok, takeout, takeaway, weeknight, midweek
 prep: 18
 cook: 10
 serves: 4

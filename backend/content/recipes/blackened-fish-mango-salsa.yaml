@@ -3,7 +3,7 @@ author: weeknight-table
 description: A Louisiana-style crust of paprika, thyme and cayenne, toasted nearly black in cast iron, with cold, sweet mango to answer the heat.
 courses: [main]
 seasons: [spring, summer]
-tags: blackened fish, white fish, seafood, Cajun, spicy, pan fried, cast iron, skillet, pescatarian, weeknight, summer
+tags: blackened fish, white fish, seafood, Cajun, spicy, pan fried, cast iron, skillet, pescatarian, weeknight, midweek, summer, taco filling
 prep: 15
 cook: 15
 serves: 4

@@ -3,7 +3,7 @@ author: small-forks
 description: Small, fluffy pancakes that are easy to flip and easy to hold. The blueberries are squashed first, so they cook into jammy pockets and none is left whole and round.
 courses: [breakfast]
 seasons: [summer]
-tags: hotcakes, pikelets, drop scones, American pancakes, fluffy, brunch, weekend, kids, children, toddlers, family, vegetarian
+tags: hotcakes, pikelets, drop scones, American pancakes, fluffy, brunch, weekend, kids, kid-friendly, children, toddlers, family, vegetarian, picky eaters, fussy eaters
 prep: 12
 cook: 15
 wait: 3

@@ -3,7 +3,7 @@ author: honeycomb-bakehouse
 description: Crisp at the rim and chewy in the middle, with the deep sweetness of coconut crystals set against the bitter crunch of cacao nibs.
 courses: [dessert, snack]
 seasons: [any]
-tags: chocolate chip cookies, choc chip biscuits, baking, sweet treat, bake sale, kids, vegetarian
+tags: chocolate chip cookies, choc chip biscuits, baking, sweet treat, bake sale, kids, kid-friendly, vegetarian
 prep: 15
 cook: 24
 wait: 55

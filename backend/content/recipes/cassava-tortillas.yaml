@@ -3,7 +3,7 @@ author: arrowroot-kitchen
 description: Soft, freckled tortillas from four ingredients. A hot pan and a few minutes wrapped in a towel are what let them fold without cracking.
 courses: [side]
 seasons: [any]
-tags: wraps, tacos, flatbread, bread, Mexican, basics
+tags: wraps, tacos, flatbread, bread, Mexican, basics, roti, chapati
 prep: 10
 cook: 23
 wait: 2

@@ -3,7 +3,7 @@ author: slow-hearth
 description: Roasted bones give this broth its color, and wings give it enough body to set in the fridge. The vegetables go in near the end, so it tastes fresh enough to drink from a mug.
 courses: [soup]
 seasons: [any]
-tags: homemade stock, bouillon, slow cooked, batch cooking, basics
+tags: homemade stock, bouillon, slow cooked, batch cooking, basics, sick day
 prep: 20
 cook: 550
 wait: 30

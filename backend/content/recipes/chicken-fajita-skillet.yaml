@@ -3,7 +3,7 @@ author: weeknight-table
 description: Strips of cumin-rubbed chicken thigh with blistered peppers and onion, brought to the table in the pan with lime and cool avocado.
 courses: [main]
 seasons: [summer, autumn]
-tags: fajitas, taco filling, Mexican, Tex-Mex, one pan, weeknight, family, meal prep, easy
+tags: fajitas, taco filling, Mexican, Tex-Mex, one pan, weeknight, midweek, family, meal prep, easy
 prep: 12
 cook: 18
 serves: 4

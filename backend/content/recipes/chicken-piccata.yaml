@@ -3,7 +3,7 @@ author: weeknight-table
 description: Thin, golden cutlets in a sharp pan sauce of lemon and capers. A dusting of cassava flour browns the chicken and gives the sauce just enough body to cling.
 courses: [main]
 seasons: [spring]
-tags: lemon chicken, cutlets, escalopes, scaloppine, Italian, pan fried, skillet, one pan, weeknight
+tags: lemon chicken, cutlets, escalopes, scaloppine, Italian, pan fried, skillet, one pan, weeknight, midweek
 prep: 10
 cook: 20
 serves: 4

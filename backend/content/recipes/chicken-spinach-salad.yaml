@@ -3,7 +3,7 @@ author: gentle-plate
 description: Coriander-crusted chicken over spinach, orange and crisp radishes. The dressing is made in the skillet, so none of the browned flavor is left behind.
 courses: [main]
 seasons: [winter, spring]
-tags: warm salad, citrus, light lunch, packed lunch, healthy, weeknight
+tags: warm salad, citrus, light lunch, packed lunch, healthy, weeknight, midweek
 prep: 15
 cook: 12
 wait: 3

@@ -3,7 +3,7 @@ author: small-forks
 description: A smooth, mellow soup with no bits to pick out. Carrots take the sharp edge off the tomatoes, and coconut milk makes it velvety enough to sip from a mug.
 courses: [soup]
 seasons: [autumn, winter]
-tags: cream of tomato, tomato bisque, vegetable soup, lunch, comfort food, one pot, kids, children, family, easy
+tags: cream of tomato, tomato bisque, vegetable soup, lunch, comfort food, one pot, kids, kid-friendly, children, family, easy, picky eaters, fussy eaters
 prep: 8
 cook: 22
 serves: 4

@@ -3,7 +3,7 @@ author: small-forks
 description: Mild, flaky cod in a golden crumb that really crunches. The crumb is crushed pork rinds, and children are usually glad to do the crushing.
 courses: [main]
 seasons: [any]
-tags: fish fingers, fish nuggets, goujons, fried fish, white fish, breaded, crumbed, seafood, finger food, kids, children, family
+tags: fish fingers, fish nuggets, goujons, fried fish, white fish, breaded, crumbed, seafood, finger food, kids, kid-friendly, children, family, fish and chips, picky eaters, fussy eaters
 prep: 20
 cook: 15
 serves: 4

@@ -3,7 +3,7 @@ author: honeycomb-bakehouse
 description: Dark, dense cocoa brownies, mixed in one saucepan with only enough cassava flour to hold a clean edge. They are even fudgier the next day.
 courses: [dessert]
 seasons: [any]
-tags: chocolate brownies, chocolate fudge cake, chocolate slice, traybake, bars, baking, sweet treat, bake sale, party, birthday, kids, vegetarian
+tags: chocolate brownies, chocolate fudge cake, chocolate slice, traybake, bars, baking, sweet treat, bake sale, party, birthday, kids, kid-friendly, vegetarian
 prep: 15
 cook: 30
 wait: 90

@@ -3,7 +3,7 @@ author: weeknight-table
 description: Shrimp cooked the tapas-bar way, with plenty of sliced garlic and a little smoke, then poured over arugula that wilts in the hot juices.
 courses: [main]
 seasons: [any]
-tags: shrimp scampi, gambas al ajillo, seafood, shellfish, Spanish, tapas, skillet, one pan, pescatarian, weeknight, easy
+tags: shrimp scampi, gambas al ajillo, seafood, shellfish, Spanish, tapas, skillet, one pan, pescatarian, weeknight, midweek, easy
 prep: 7
 cook: 8
 serves: 4

@@ -3,7 +3,7 @@ author: weeknight-table
 description: A Thai-style curry with a fresh paste straight from the blender. Some of the paste is fried for depth and the rest goes in near the end, so the sauce stays green and fragrant.
 courses: [main]
 seasons: [any]
-tags: Thai green curry, Asian, spicy, one pan, takeout, takeaway, weeknight
+tags: Thai green curry, Asian, spicy, one pan, takeout, takeaway, weeknight, midweek
 prep: 15
 cook: 15
 serves: 4

@@ -3,7 +3,7 @@ author: small-forks
 description: A slice of ham makes a frilly case for soft baked egg dotted with sweet bell pepper. They can be eaten from the hand, warm at breakfast or cold at lunch.
 courses: [breakfast]
 seasons: [any]
-tags: egg muffins, egg bites, mini frittatas, mini quiches, baked eggs, kids, children, toddlers, lunchbox, school, brunch, meal prep, make ahead
+tags: egg muffins, egg bites, mini frittatas, mini quiches, baked eggs, kids, kid-friendly, children, toddlers, lunchbox, school, brunch, meal prep, make ahead
 prep: 12
 cook: 20
 wait: 3

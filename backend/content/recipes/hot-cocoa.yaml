@@ -3,7 +3,7 @@ author: arrowroot-kitchen
 description: Rich and not too sweet, with plenty of cinnamon and a little arrowroot to give it body.
 courses: [drink]
 seasons: [winter]
-tags: hot chocolate, drinking chocolate, warm drink, kids, Christmas, winter, vegetarian, vegan
+tags: hot chocolate, drinking chocolate, warm drink, kids, kid-friendly, Christmas, winter, vegetarian, vegan
 prep: 3
 cook: 8
 serves: 4

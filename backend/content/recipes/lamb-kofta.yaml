@@ -3,7 +3,7 @@ author: weeknight-table
 description: Grated onion keeps these spiced lamb kofta juicy under the broiler, and a minute of kneading is all that holds them together. They are served on a pool of lemony tahini.
 courses: [main]
 seasons: [spring, summer]
-tags: kofte, kefta, kebabs, kabobs, lamb meatballs, Middle Eastern, Lebanese, Turkish, Mediterranean, grilled, broiled, weeknight
+tags: kofte, kefta, kebabs, kabobs, lamb meatballs, Middle Eastern, Lebanese, Turkish, Mediterranean, grilled, broiled, weeknight, midweek
 prep: 20
 cook: 10
 serves: 4

@@ -3,7 +3,7 @@ author: gentle-plate
 description: Chicken thighs simmer with charred ginger, lemongrass and star anise into a clear, fragrant soup. Long strands of daikon turn silky in it and soak up the flavor.
 courses: [soup]
 seasons: [winter, spring]
-tags: chicken noodle soup, pho, broth, Vietnamese, Asian, one pot, lunch, comfort food
+tags: chicken noodle soup, pho, broth, Vietnamese, Asian, one pot, lunch, comfort food, sick day
 prep: 15
 cook: 80
 serves: 4

@@ -3,7 +3,7 @@ author: weeknight-table
 description: Beef pressed thin on very hot iron is nearly all crust. The patties are fried with mustard, stacked in pairs with seared onion and wrapped in cold, crunchy lettuce.
 courses: [main]
 seasons: [summer]
-tags: hamburgers, beefburgers, bunless burgers, smashed patties, lettuce wraps, American, cast iron, takeout, takeaway, weeknight, family, low carb
+tags: hamburgers, beefburgers, bunless burgers, smashed patties, lettuce wraps, American, cast iron, takeout, takeaway, weeknight, midweek, family, low carb
 prep: 10
 cook: 20
 serves: 4

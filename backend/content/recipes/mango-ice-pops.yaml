@@ -3,7 +3,7 @@ author: small-forks
 description: Ripe mango, banana and coconut milk freeze into pops that are smooth and soft to bite. The fruit is all the sweetness they need.
 courses: [dessert]
 seasons: [spring, summer]
-tags: popsicles, ice lollies, icy poles, ice blocks, paletas, ice cream, frozen treat, fruit, no cook, kids, children, toddlers, summer, vegetarian, vegan
+tags: popsicles, ice lollies, icy poles, ice blocks, paletas, ice cream, frozen treat, fruit, no cook, kids, kid-friendly, children, toddlers, summer, vegetarian, vegan
 prep: 15
 cook: 0
 wait: 360

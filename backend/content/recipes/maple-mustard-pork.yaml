@@ -3,7 +3,7 @@ author: gentle-plate
 description: Tenderloin roasted under a sharp, sticky glaze, on a pan of parsnips that caramelize at the tips. The rest of the glaze becomes a one-minute pan sauce.
 courses: [main]
 seasons: [autumn, winter]
-tags: roast pork, roasted, pork fillet, glazed, sheet pan, traybake, Sunday roast, autumn, fall
+tags: roast pork, roasted, pork fillet, glazed, sheet pan, traybake, Sunday roast, autumn, fall, one pan
 prep: 15
 cook: 35
 wait: 5

@@ -3,7 +3,7 @@ author: arrowroot-kitchen
 description: Blender waffles with crisp ridges and a soft middle. Choose plantains that are just turning from green to yellow, as black ones make a limp waffle.
 courses: [breakfast]
 seasons: [any]
-tags: blender waffles, brunch, weekend, family, kids, vegetarian
+tags: blender waffles, brunch, weekend, family, kids, kid-friendly, vegetarian
 prep: 15
 cook: 20
 serves: 4

@@ -3,7 +3,7 @@ author: weeknight-table
 description: Crisp-edged pork, soft curds of egg and cauliflower fried hard in the drippings. The seasoning goes in last, which keeps the cauliflower dry and separate.
 courses: [main]
 seasons: [any]
-tags: egg fried rice, cauli rice, stir fry, stirfry, Chinese, Asian, wok, takeout, takeaway, one pan, weeknight, low carb
+tags: egg fried rice, cauli rice, stir fry, stirfry, Chinese, Asian, wok, takeout, takeaway, one pan, weeknight, midweek, low carb
 prep: 14
 cook: 16
 serves: 4

@@ -3,7 +3,7 @@ author: weeknight-table
 description: While the chops rest, apple wedges brown in the same pan and a little broth and mustard turn the drippings into a sauce.
 courses: [main]
 seasons: [autumn, winter]
-tags: pork cutlets, pan fried, seared, skillet, one pan, weeknight, family, easy, autumn, fall
+tags: pork cutlets, pan fried, seared, skillet, one pan, weeknight, midweek, family, easy, autumn, fall
 prep: 10
 cook: 20
 serves: 4

@@ -3,7 +3,7 @@ author: arrowroot-kitchen
 description: Cool, tangy and flecked with three fresh herbs, blended in the jar you store it in. It pours when just made and thickens to a dip in the fridge.
 courses: [condiment]
 seasons: [spring, summer]
-tags: salad dressing, ranch dip, dipping sauce, creamy, American, no cook, kids, vegetarian
+tags: salad dressing, ranch dip, dipping sauce, creamy, American, no cook, kids, kid-friendly, vegetarian
 prep: 15
 cook: 0
 serves: 16

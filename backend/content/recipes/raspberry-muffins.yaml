@@ -3,7 +3,7 @@ author: honeycomb-bakehouse
 description: Soft, lemony muffins with tart pockets of raspberry. The amount of coconut flour looks too small, but it soaks up every one of the eggs.
 courses: [breakfast, snack]
 seasons: [spring, summer]
-tags: berry muffins, fruit muffins, little cakes, baking, lunchbox, kids, brunch, morning tea, make ahead, vegetarian
+tags: berry muffins, fruit muffins, little cakes, baking, lunchbox, kids, kid-friendly, brunch, morning tea, make ahead, vegetarian
 prep: 15
 cook: 25
 wait: 30

@@ -3,7 +3,7 @@ author: arrowroot-kitchen
 description: Savory, a little hot and barely sweet, with just enough maple to make the rosemary and salt stick.
 courses: [snack]
 seasons: [autumn, winter]
-tags: spiced nuts, mixed nuts, bar nuts, savory, savoury, nibbles, appetizer, party, Christmas, holiday, gift, vegetarian
+tags: spiced nuts, mixed nuts, bar nuts, savory, savoury, nibbles, appetizer, party, Christmas, holiday, gift, vegetarian, glazed
 prep: 10
 cook: 15
 wait: 10

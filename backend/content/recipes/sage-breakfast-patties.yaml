@@ -3,7 +3,7 @@ author: gentle-plate
 description: Peppery pork patties with fresh sage, toasted fennel seeds and a dark crust. A minute of kneading with cold water makes them springy and juicy.
 courses: [breakfast]
 seasons: [any]
-tags: breakfast sausage, sausage patties, homemade sausages, rissoles, brunch, meal prep, make ahead
+tags: breakfast sausage, sausage patties, homemade sausages, rissoles, brunch, meal prep, make ahead, cooked breakfast
 prep: 10
 cook: 15
 serves: 4

@@ -3,7 +3,7 @@ author: arrowroot-kitchen
 description: Mushrooms cooked hot and fast, spooned over eggs cooked low and slow, all from the same skillet.
 courses: [breakfast]
 seasons: [any]
-tags: egg scramble, brunch, meatless, skillet, one pan, easy, vegetarian
+tags: egg scramble, brunch, meatless, skillet, one pan, easy, vegetarian, cooked breakfast
 prep: 4
 cook: 11
 serves: 2

@@ -3,7 +3,7 @@ author: weeknight-table
 description: Salmon roasts under a coat of mustard, garlic and lemon zest, and whatever runs off seasons the asparagus beside it.
 courses: [main]
 seasons: [spring]
-tags: oven baked salmon, roasted salmon, traybake, one pan, fish, seafood, pescatarian, weeknight, healthy, easy, spring
+tags: oven baked salmon, roasted salmon, traybake, one pan, fish, seafood, pescatarian, weeknight, midweek, healthy, easy, spring
 prep: 15
 cook: 13
 serves: 4

@@ -3,7 +3,7 @@ author: slow-hearth
 description: Lamb simmered with rosemary until rich and thick, under a lid of mashed potato with crisp, golden ridges. A few anchovies melt into the filling and leave only depth behind.
 courses: [main]
 seasons: [autumn, winter]
-tags: cottage pie, mashed potato, casserole, bake, British, Irish, comfort food, family, batch cooking, make ahead, winter
+tags: cottage pie, mashed potato, casserole, bake, British, Irish, comfort food, family, batch cooking, make ahead, winter, meat pie
 prep: 25
 cook: 85
 wait: 10

@@ -3,7 +3,7 @@ author: weeknight-table
 description: Skirt steak takes a dark crust in minutes, and its open texture soaks up the Argentine sauce of parsley, oregano and garlic. Chopping the herbs with a knife keeps the sauce loose and bright.
 courses: [main]
 seasons: [summer]
-tags: beef, churrasco, Argentinian, Argentine, pan seared, cast iron, weeknight, romantic
+tags: beef, churrasco, Argentinian, Argentine, pan seared, cast iron, weeknight, midweek, romantic, taco filling
 prep: 12
 cook: 13
 wait: 5

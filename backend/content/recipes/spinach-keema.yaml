@@ -3,7 +3,7 @@ author: weeknight-table
 description: Ground beef fried with ginger and warm spices until the tomato cooks down and clings, with a heap of spinach folded through. It tastes even better the next day.
 courses: [main]
 seasons: [any]
-tags: beef curry, kheema, qeema, saag, palak, Indian, Pakistani, spicy, skillet, one pan, weeknight, meal prep
+tags: beef curry, kheema, qeema, saag, palak, Indian, Pakistani, spicy, skillet, one pan, weeknight, midweek, meal prep, savory, savoury
 prep: 6
 cook: 24
 serves: 4

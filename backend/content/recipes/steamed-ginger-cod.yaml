@@ -3,7 +3,7 @@ author: gentle-plate
 description: Cod steamed the Cantonese way, until it slides apart in thick flakes. Hot oil poured on at the end wakes up the ginger and turns the seasonings into a sauce.
 courses: [main]
 seasons: [spring]
-tags: steamed fish, white fish, seafood, Chinese, Cantonese, Asian, pescatarian, light, healthy, weeknight
+tags: steamed fish, white fish, seafood, Chinese, Cantonese, Asian, pescatarian, light, healthy, weeknight, midweek
 prep: 15
 cook: 12
 serves: 4

@@ -3,7 +3,7 @@ author: small-forks
 description: Drumsticks roasted until the meat slips from the bone, then painted with honey, orange and a little ginger. The glaze goes on late, so it turns sticky without burning.
 courses: [main]
 seasons: [any]
-tags: like chicken legs, teriyaki, glazed, oven baked, roasted, sheet pan, traybake, finger food, kids, children, family, picnic, easy
+tags: like chicken legs, teriyaki, glazed, oven baked, roasted, sheet pan, traybake, finger food, kids, kid-friendly, children, family, picnic, easy
 prep: 15
 cook: 42
 wait: 5

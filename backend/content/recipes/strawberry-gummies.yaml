@@ -3,7 +3,7 @@ author: small-forks
 description: Tender, wobbly stars that taste of ripe strawberries, set more softly than the chewy kind. They are for ages four and up, since any gummy can choke a younger child.
 courses: [snack]
 seasons: [spring, summer]
-tags: gummies, fruit snacks, jelly sweets, jello, lollies, candy, treat, no bake, kids, children, lunchbox, party
+tags: gummies, fruit snacks, jelly sweets, jello, lollies, candy, treat, no bake, kids, kid-friendly, children, lunchbox, party
 prep: 15
 cook: 5
 wait: 180

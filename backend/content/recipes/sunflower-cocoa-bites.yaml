@@ -3,7 +3,7 @@ author: small-forks
 description: Fudgy, no-bake bites of ground sunflower seeds and cocoa, with soft dates for sweetness. Small hands can do the rolling and squashing.
 courses: [snack]
 seasons: [any]
-tags: energy balls, energy bites, bliss balls, chocolate truffles, sweet treat, no bake, kids, children, lunchbox, after school, vegetarian, vegan
+tags: energy balls, energy bites, bliss balls, chocolate truffles, sweet treat, no bake, kids, kid-friendly, children, lunchbox, after school, vegetarian, vegan, date balls
 prep: 15
 cook: 0
 serves: 8

@@ -3,7 +3,7 @@ author: small-forks
 description: Fries with browned, lightly crisp edges and soft middles. A thin coat of arrowroot and plenty of room on the pan keep them from going limp.
 courses: [side]
 seasons: [autumn, winter]
-tags: sweet potato chips, wedges, French fries, baked, roasted, crispy, vegetables, finger food, kids, children, toddlers, vegetarian, vegan
+tags: sweet potato chips, wedges, French fries, baked, roasted, crispy, vegetables, finger food, kids, kid-friendly, children, toddlers, vegetarian, vegan
 prep: 15
 cook: 30
 wait: 5

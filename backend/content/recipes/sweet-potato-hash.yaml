@@ -3,7 +3,7 @@ author: arrowroot-kitchen
 description: Sweet potatoes steamed tender, then browned in the fat from the bacon, with ribbons of kale and a splash of vinegar to cut the richness.
 courses: [breakfast]
 seasons: [autumn, winter]
-tags: home fries, fry-up, skillet, one pan, brunch, meal prep
+tags: home fries, fry-up, skillet, one pan, brunch, meal prep, cooked breakfast
 prep: 5
 cook: 30
 serves: 4

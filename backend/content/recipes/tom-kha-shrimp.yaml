@@ -3,7 +3,7 @@ author: weeknight-table
 description: A soup after the Thai tom kha, rich with coconut and sour with lime. The shrimp poach for only the last few minutes, so they stay plump.
 courses: [soup]
 seasons: [any]
-tags: tom kha, seafood, shellfish, Thai, Asian, hot and sour, spicy, one pot, weeknight
+tags: tom kha, seafood, shellfish, Thai, Asian, hot and sour, spicy, one pot, weeknight, midweek
 prep: 8
 cook: 22
 serves: 4

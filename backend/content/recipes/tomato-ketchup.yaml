@@ -3,7 +3,7 @@ author: arrowroot-kitchen
 description: Smooth, tangy and familiar enough for children, with maple for sweetness and a little warmth from allspice and cloves.
 courses: [condiment]
 seasons: [any]
-tags: tomato sauce, catsup, dipping sauce, homemade, barbecue, BBQ, kids, basics, vegetarian, vegan
+tags: tomato sauce, catsup, dipping sauce, homemade, barbecue, BBQ, kids, kid-friendly, basics, vegetarian, vegan
 prep: 10
 cook: 60
 wait: 60

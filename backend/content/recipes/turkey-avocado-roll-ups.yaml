@@ -3,7 +3,7 @@ author: small-forks
 description: Sliced turkey rolled around mashed avocado and fine shreds of carrot and cucumber. The avocado holds everything in place until lunchtime.
 courses: [snack]
 seasons: [any]
-tags: rollups, pinwheels, wraps, sandwich, finger food, no cook, kids, children, lunchbox, packed lunch, school, easy
+tags: rollups, pinwheels, wraps, sandwich, finger food, no cook, kids, kid-friendly, children, lunchbox, packed lunch, school, easy
 prep: 12
 cook: 0
 serves: 4

@@ -3,7 +3,7 @@ author: gentle-plate
 description: A sour, salty, herb-heavy salad of warm turkey, after the larb of Laos. Ginger and white pepper bring the heat, and crushed sesame seeds the toasty crunch.
 courses: [main]
 seasons: [spring, summer]
-tags: lettuce wraps, san choy bow, laab, warm salad, Thai, Laotian, Asian, weeknight, light lunch, low carb
+tags: lettuce wraps, san choy bow, laab, warm salad, Thai, Laotian, Asian, weeknight, midweek, light lunch, low carb
 prep: 15
 cook: 12
 serves: 4

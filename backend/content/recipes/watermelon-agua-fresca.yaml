@@ -3,7 +3,7 @@ author: arrowroot-kitchen
 description: Cold watermelon blended thin with lime and poured over bruised mint. Ripe fruit and a little salt make it sweet enough on its own.
 courses: [drink]
 seasons: [summer]
-tags: fruit juice, cooler, mocktail, cold drink, Mexican, party, kids, summer, vegetarian, vegan
+tags: fruit juice, cooler, mocktail, cold drink, Mexican, party, kids, kid-friendly, summer, vegetarian, vegan
 prep: 12
 cook: 0
 serves: 4

@@ -3,7 +3,7 @@ author: small-forks
 description: Small, soft meatballs in a smooth tomato sauce, over zucchini cut short enough for a child's fork. Finely grated carrot keeps the meat tender and a little sweet.
 courses: [main]
 seasons: [summer, autumn]
-tags: zoodles, courgetti, spaghetti and meatballs, pasta, marinara, tomato sauce, spiralized, Italian, kids, children, family
+tags: zoodles, courgetti, spaghetti and meatballs, pasta, marinara, tomato sauce, spiralized, Italian, kids, kid-friendly, children, family
 prep: 25
 cook: 30
 serves: 4
