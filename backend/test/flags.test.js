@@ -26,6 +26,12 @@ for (const [ingredients, lacked, allergens] of [
   [["2 zucchini"], ["fodmap"], []],
   [["4 oz butternut squash"], [], []],
   [["1 butternut squash"], ["fodmap"], []],
+  [["1 cup coconut milk", "1 cup almond flour"], ["nut"], ["nut", "coconut"]],
+  [["½ cup coconut milk", "3 oz butternut squash"], [], ["coconut"]],
+  [["½ cup coconut milk", "4 oz butternut squash"], ["fodmap"], ["coconut"]],
+  [["½ cup almond flour", "4 oz butternut squash"], ["nut", "fodmap"], ["nut"]],
+  // This table gives zucchini no type, so it counts toward each.
+  [["½ cup coconut milk", "1 zucchini"], ["fodmap"], ["coconut"]],
 ]) {
   test(`${ingredients.join(" and ")}, for four, lacks [${lacked}]`, () => {
     const { recipe, messages } = readIngredients(ingredients);
@@ -56,6 +62,17 @@ test("each flag that a recipe lacks names the foods behind it", () => {
     fodmap: ["yellow-onion", "honey"],
     sweetener: ["honey"],
   });
+});
+
+test("foods that are over a FODMAP cap only together are all named, the largest share first", () => {
+  const { recipe, obstacles } = readIngredients(["½ cup coconut milk", "4 oz butternut squash"]);
+  assert.deepEqual(recipe.flagCauses, { fodmap: ["butternut-squash", "coconut-milk"] });
+  assert.equal(obstacles.fodmap[1].reason, "coconut milk (50% of its cap; polyols add up to 113%)");
+});
+
+test("a trace is not blamed beside a food that is over its cap alone", () => {
+  const { recipe } = readIngredients(["1 tbsp coconut milk", "1 lb butternut squash"]);
+  assert.deepEqual(recipe.flagCauses, { fodmap: ["butternut-squash"] });
 });
 
 test("an editor can withhold a flag, and its reason is shown", () => {
@@ -92,6 +109,6 @@ test("cautions come from the recipe and from its foods, once each", () => {
   const lines = ["2 eggs", "1 tbsp honey, for the base", "1 tbsp honey, for the top"];
   assert.deepEqual(readIngredients(lines, { cautions: ["raw egg"] }).recipe.cautions, [
     "Contains raw or undercooked egg. Use pasteurized eggs.",
-    "Not for babies.",
+    "Honey is not safe for children under 12 months.",
   ]);
 });

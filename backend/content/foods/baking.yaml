@@ -7,6 +7,7 @@
   classes: [nut]
   families: [almonds]
   fodmap: 24 g
+  fodmapTypes: [oligosaccharides]
   cup: 96 g
   buy: Blanched and finely ground
 
@@ -18,6 +19,7 @@
   classes: [nut]
   families: [almonds]
   fodmap: 24 g
+  fodmapTypes: [oligosaccharides]
   cup: 84 g
 
 - name: hazelnut flour
@@ -28,6 +30,7 @@
   classes: [nut]
   families: [hazelnuts]
   fodmap: 15 g
+  fodmapTypes: [oligosaccharides]
   cup: 89 g
 
 - name: coconut flour
@@ -47,6 +50,7 @@
   classes: none
   families: [cassava]
   fodmap: 50 g
+  fodmapTypes: [oligosaccharides]
   cup: 140 g
   buy: Not tapioca starch, which bakes differently
 
@@ -129,6 +133,7 @@
   classes: none
   families: [cocoa]
   fodmap: 8 g
+  fodmapTypes: [oligosaccharides]
   cup: 86 g
   buy: Unsweetened, with no milk powder
 
@@ -140,6 +145,7 @@
   classes: none
   families: [cocoa]
   fodmap: 8 g
+  fodmapTypes: [oligosaccharides]
   cup: 120 g
   buy: Unsweetened
 
@@ -160,6 +166,7 @@
   classes: none
   families: [cocoa]
   fodmap: 15 g
+  fodmapTypes: [oligosaccharides]
   cup: 132 g
   buy: 100% cacao, with no milk or soy lecithin
 
@@ -207,6 +214,7 @@
   classes: [coconut]
   families: [coconut]
   fodmap: 30 g
+  fodmapTypes: [polyols]
   cup: 80 g
   buy: Unsweetened
 
@@ -219,6 +227,7 @@
   classes: [coconut]
   families: [coconut]
   fodmap: 30 g
+  fodmapTypes: [polyols]
   cup: 60 g
   buy: Unsweetened
 
@@ -230,6 +239,7 @@
   classes: [coconut]
   families: [coconut]
   fodmap: 15 g
+  fodmapTypes: [oligosaccharides, polyols]
   cup: 256 g
 
 - name: honey
@@ -241,7 +251,7 @@
   families: [honey]
   fodmap: high
   cup: 339 g
-  caution: Honey is not safe for children under 12 months.
+  caution: honey
 
 - name: maple syrup
   id: maple-syrup
@@ -251,6 +261,7 @@
   classes: [sweetener]
   families: [maple]
   fodmap: 40 g
+  fodmapTypes: [oligosaccharides]
   cup: 315 g
   liquid: true
   buy: Pure maple, not pancake syrup
@@ -264,6 +275,7 @@
   classes: [sweetener, coconut]
   families: [coconut]
   fodmap: 4 g
+  fodmapTypes: [oligosaccharides]
   cup: 155 g
 
 - name: coconut nectar
@@ -274,6 +286,7 @@
   classes: [sweetener, coconut]
   families: [coconut]
   fodmap: 4 g
+  fodmapTypes: [oligosaccharides]
   cup: 330 g
 
 - name: stevia

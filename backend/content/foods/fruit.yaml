@@ -73,6 +73,7 @@
   classes: none
   families: [citrus, orange]
   fodmap: 130 g
+  fodmapTypes: [fructose]
   cup: 180 g
   each: 140 g
 
@@ -84,6 +85,7 @@
   classes: none
   families: [citrus, orange]
   fodmap: 72 g
+  fodmapTypes: [fructose]
   cup: 248 g
   liquid: true
   buy: One orange gives about 5 tbsp
@@ -106,6 +108,7 @@
   classes: none
   families: [citrus, grapefruit]
   fodmap: 80 g
+  fodmapTypes: [oligosaccharides]
   cup: 230 g
   each: 250 g
 
@@ -196,6 +199,7 @@
   classes: none
   families: [banana]
   fodmap: 35 g
+  fodmapTypes: [oligosaccharides]
   cup: 225 g
   each: 118 g
 
@@ -209,6 +213,7 @@
   classes: none
   families: [banana, plantain]
   fodmap: 150 g
+  fodmapTypes: [oligosaccharides]
   cup: 148 g
   each: 180 g
 
@@ -222,6 +227,7 @@
   classes: none
   families: [banana, plantain]
   fodmap: 35 g
+  fodmapTypes: [oligosaccharides]
   cup: 148 g
   each: 180 g
 
@@ -233,6 +239,7 @@
   classes: none
   families: [avocado]
   fodmap: 30 g
+  fodmapTypes: [polyols]
   cup: 150 g
   each: 140 g
 
@@ -254,6 +261,7 @@
   classes: none
   families: [pineapple]
   fodmap: 140 g
+  fodmapTypes: [oligosaccharides]
   cup: 165 g
   each: 900 g
 
@@ -267,6 +275,7 @@
   classes: none
   families: [kiwi]
   fodmap: 150 g
+  fodmapTypes: [oligosaccharides]
   cup: 180 g
   each: 70 g
 
@@ -290,6 +299,7 @@
   classes: none
   families: [melon]
   fodmap: 120 g
+  fodmapTypes: [oligosaccharides]
   cup: 160 g
   each: 800 g
   perishable: true
@@ -301,6 +311,7 @@
   classes: none
   families: [berries, strawberries]
   fodmap: 65 g
+  fodmapTypes: [fructose]
   cup: 166 g
   each: 12 g
   perishable: true
@@ -312,6 +323,7 @@
   classes: none
   families: [berries, blueberries]
   fodmap: 40 g
+  fodmapTypes: [oligosaccharides]
   cup: 148 g
   perishable: true
 
@@ -322,6 +334,7 @@
   classes: none
   families: [berries, raspberries]
   fodmap: 58 g
+  fodmapTypes: [oligosaccharides, fructose]
   cup: 123 g
 
 - name: blackberries
@@ -342,6 +355,7 @@
   classes: none
   families: [berries, cranberries]
   fodmap: 50 g
+  fodmapTypes: [oligosaccharides]
   cup: 100 g
 
 - name: pomegranate seeds
@@ -352,6 +366,7 @@
   classes: none
   families: [pomegranate]
   fodmap: 45 g
+  fodmapTypes: [oligosaccharides]
   cup: 174 g
   perishable: true
 
@@ -362,6 +377,7 @@
   classes: none
   families: [rhubarb]
   fodmap: 150 g
+  fodmapTypes: [oligosaccharides]
   cup: 122 g
   each: 50 g
 
@@ -449,6 +465,7 @@
   classes: none
   families: [berries, strawberries]
   fodmap: 65 g
+  fodmapTypes: [fructose]
   cup: 149 g
   buy: Unsweetened
 
@@ -459,6 +476,7 @@
   classes: none
   families: [berries, blueberries]
   fodmap: 40 g
+  fodmapTypes: [oligosaccharides]
   cup: 155 g
   buy: Unsweetened
 
@@ -469,6 +487,7 @@
   classes: none
   families: [berries, raspberries]
   fodmap: 58 g
+  fodmapTypes: [oligosaccharides, fructose]
   cup: 140 g
   buy: Unsweetened
 

@@ -111,6 +111,7 @@
   fodmap: low
   cup: 225 g
   each: 45 g
+  caution: liver
 
 - name: chicken bones
   id: chicken-bones
@@ -253,6 +254,7 @@
   classes: none
   families: [beef, organ meat]
   fodmap: low
+  caution: liver
 
 - name: calf's liver
   id: calfs-liver
@@ -263,6 +265,7 @@
   classes: none
   families: [beef, organ meat]
   fodmap: low
+  caution: liver
 
 - name: beef bones
   id: beef-bones

@@ -7,8 +7,10 @@
   classes: [nut]
   families: [almonds]
   fodmap: 12 g
+  fodmapTypes: [oligosaccharides]
   cup: 143 g
   each: 1.2 g
+  caution: whole nuts
 
 - name: sliced almonds
   id: sliced-almonds
@@ -18,6 +20,7 @@
   classes: [nut]
   families: [almonds]
   fodmap: 12 g
+  fodmapTypes: [oligosaccharides]
   cup: 92 g
 
 - name: slivered almonds
@@ -27,7 +30,9 @@
   classes: [nut]
   families: [almonds]
   fodmap: 12 g
+  fodmapTypes: [oligosaccharides]
   cup: 108 g
+  caution: whole nuts
 
 - name: pecans
   id: pecans
@@ -37,7 +42,9 @@
   classes: [nut]
   families: [pecans]
   fodmap: 20 g
+  fodmapTypes: [oligosaccharides]
   cup: 109 g
+  caution: whole nuts
 
 - name: pecan halves
   id: pecan-halves
@@ -47,8 +54,10 @@
   classes: [nut]
   families: [pecans]
   fodmap: 20 g
+  fodmapTypes: [oligosaccharides]
   cup: 99 g
   each: 1.5 g
+  caution: whole nuts
 
 - name: walnuts
   id: walnuts
@@ -57,7 +66,9 @@
   classes: [nut]
   families: [walnuts]
   fodmap: 30 g
+  fodmapTypes: [oligosaccharides]
   cup: 117 g
+  caution: whole nuts
 
 - name: walnut halves
   id: walnut-halves
@@ -66,8 +77,10 @@
   classes: [nut]
   families: [walnuts]
   fodmap: 30 g
+  fodmapTypes: [oligosaccharides]
   cup: 100 g
   each: 2 g
+  caution: whole nuts
 
 - name: cashews
   id: cashews
@@ -80,6 +93,7 @@
   fodmap: high
   cup: 137 g
   buy: Raw and unsalted
+  caution: whole nuts
 
 - name: pistachios
   id: pistachios
@@ -92,6 +106,7 @@
   fodmap: high
   cup: 123 g
   buy: Shelled and unsalted
+  caution: whole nuts
 
 - name: hazelnuts
   id: hazelnuts
@@ -101,7 +116,9 @@
   classes: [nut]
   families: [hazelnuts]
   fodmap: 15 g
+  fodmapTypes: [oligosaccharides]
   cup: 135 g
+  caution: whole nuts
 
 - name: macadamia nuts
   id: macadamia-nuts
@@ -111,7 +128,9 @@
   classes: [nut]
   families: [macadamia nuts]
   fodmap: 40 g
+  fodmapTypes: [oligosaccharides]
   cup: 134 g
+  caution: whole nuts
 
 - name: pine nuts
   id: pine-nuts
@@ -121,7 +140,9 @@
   classes: [nut]
   families: [pine nuts]
   fodmap: 14 g
+  fodmapTypes: [oligosaccharides]
   cup: 135 g
+  caution: whole nuts
 
 - name: almond butter
   id: almond-butter
@@ -130,6 +151,7 @@
   classes: [nut]
   families: [almonds]
   fodmap: 20 g
+  fodmapTypes: [oligosaccharides]
   cup: 250 g
   buy: Only almonds and salt
 
@@ -152,6 +174,7 @@
   classes: none
   families: [sunflower seeds]
   fodmap: 6 g
+  fodmapTypes: [oligosaccharides]
   cup: 256 g
   buy: Unsweetened; for a nut allergy, labeled nut-free
 
@@ -162,6 +185,7 @@
   classes: [sesame]
   families: [sesame]
   fodmap: 30 g
+  fodmapTypes: [oligosaccharides]
   cup: 240 g
   buy: Only sesame seeds
 
@@ -173,6 +197,7 @@
   classes: [sesame]
   families: [sesame]
   fodmap: 11 g
+  fodmapTypes: [oligosaccharides]
   cup: 144 g
 
 - name: toasted sesame seeds
@@ -182,6 +207,7 @@
   classes: [sesame]
   families: [sesame]
   fodmap: 11 g
+  fodmapTypes: [oligosaccharides]
   cup: 144 g
 
 - name: black sesame seeds
@@ -191,6 +217,7 @@
   classes: [sesame]
   families: [sesame]
   fodmap: 11 g
+  fodmapTypes: [oligosaccharides]
   cup: 144 g
 
 - name: sunflower seeds
@@ -201,6 +228,7 @@
   classes: none
   families: [sunflower seeds]
   fodmap: 6 g
+  fodmapTypes: [oligosaccharides]
   cup: 140 g
   buy: Hulled; for a nut allergy, labeled nut-free
 
@@ -212,6 +240,7 @@
   classes: none
   families: [pumpkin, squash, pumpkin seeds]
   fodmap: 23 g
+  fodmapTypes: [oligosaccharides]
   cup: 129 g
   buy: Hulled; for a nut allergy, labeled nut-free
 
@@ -223,6 +252,7 @@
   classes: none
   families: [chia seeds]
   fodmap: 24 g
+  fodmapTypes: [oligosaccharides]
   cup: 165 g
 
 - name: ground flaxseed
@@ -234,6 +264,7 @@
   classes: none
   families: [flax]
   fodmap: 15 g
+  fodmapTypes: [oligosaccharides]
   cup: 112 g
 
 - name: flaxseeds
@@ -245,6 +276,7 @@
   classes: none
   families: [flax]
   fodmap: 15 g
+  fodmapTypes: [oligosaccharides]
   cup: 168 g
 
 - name: hemp hearts
@@ -256,6 +288,7 @@
   classes: none
   families: [hemp]
   fodmap: 20 g
+  fodmapTypes: [oligosaccharides]
   cup: 160 g
 
 - name: poppy seeds
@@ -265,4 +298,5 @@
   classes: none
   families: [poppy seeds]
   fodmap: 24 g
+  fodmapTypes: [oligosaccharides]
   cup: 140 g

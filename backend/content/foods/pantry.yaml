@@ -6,6 +6,7 @@
   classes: [coconut]
   families: [coconut]
   fodmap: 60 g
+  fodmapTypes: [polyols]
   cup: 226 g
   liquid: true
   perishable: true
@@ -17,6 +18,7 @@
   classes: [coconut]
   families: [coconut]
   fodmap: 60 g
+  fodmapTypes: [oligosaccharides, polyols]
   cup: 240 g
   liquid: true
   perishable: true
@@ -28,6 +30,7 @@
   classes: [coconut]
   families: [coconut]
   fodmap: 100 g
+  fodmapTypes: [oligosaccharides, polyols]
   cup: 240 g
   liquid: true
   perishable: true
@@ -40,6 +43,7 @@
   classes: [nut]
   families: [almonds]
   fodmap: 240 g
+  fodmapTypes: [oligosaccharides]
   cup: 240 g
   liquid: true
   perishable: true
@@ -127,6 +131,7 @@
   classes: [nightshade]
   families: [tomato]
   fodmap: 65 g
+  fodmapTypes: [fructose]
   cup: 242 g
   buy: Only tomatoes and salt
 
@@ -139,6 +144,7 @@
   classes: [nightshade]
   families: [tomato]
   fodmap: 65 g
+  fodmapTypes: [fructose]
   cup: 240 g
   buy: Only tomatoes and salt
 
@@ -150,6 +156,7 @@
   classes: [nightshade]
   families: [tomato]
   fodmap: 65 g
+  fodmapTypes: [fructose]
   cup: 240 g
   buy: Only tomatoes and salt
 
@@ -162,6 +169,7 @@
   classes: [nightshade]
   families: [tomato]
   fodmap: 65 g
+  fodmapTypes: [fructose]
   cup: 250 g
   buy: Smooth and pourable, not paste; only tomatoes and salt
 
@@ -173,6 +181,7 @@
   classes: [nightshade]
   families: [tomato]
   fodmap: 28 g
+  fodmapTypes: [oligosaccharides, fructose]
   cup: 262 g
   perishable: true
   buy: Only tomatoes and salt
@@ -185,6 +194,7 @@
   classes: [nightshade]
   families: [tomato]
   fodmap: 8 g
+  fodmapTypes: [fructose]
   cup: 54 g
   each: 2 g
   buy: Dry, or in olive oil
@@ -198,6 +208,7 @@
   classes: [nightshade]
   families: [bell pepper]
   fodmap: 43 g
+  fodmapTypes: [fructose]
   cup: 180 g
   each: 85 g
   perishable: true
@@ -212,6 +223,7 @@
   classes: none
   families: [pumpkin, squash]
   fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
   cup: 245 g
   buy: Plain pumpkin, not pie filling
 
@@ -250,6 +262,7 @@
   families: [mustard]
   hides: [vinegar]
   fodmap: 23 g
+  fodmapTypes: [oligosaccharides]
   cup: 250 g
   buy: No sugar, wheat, white vinegar, garlic or paprika
 
@@ -263,6 +276,7 @@
   families: [mustard]
   hides: [vinegar]
   fodmap: 23 g
+  fodmapTypes: [oligosaccharides]
   cup: 250 g
   buy: No sugar, wheat, white vinegar, garlic or paprika
 
@@ -300,6 +314,7 @@
   families: [olive]
   hides: [vinegar]
   fodmap: 60 g
+  fodmapTypes: [polyols]
   cup: 135 g
   each: 4 g
   buy: Not marinated with garlic or chili
@@ -313,6 +328,7 @@
   classes: none
   families: [olive]
   fodmap: 60 g
+  fodmapTypes: [polyols]
   cup: 135 g
   each: 2 g
   buy: Not marinated with garlic or chili
@@ -325,6 +341,7 @@
   classes: none
   families: [olive]
   fodmap: 60 g
+  fodmapTypes: [polyols]
   cup: 135 g
   each: 4 g
   buy: Unstuffed, in plain brine
@@ -337,6 +354,7 @@
   classes: none
   families: [cabbage]
   fodmap: 20 g
+  fodmapTypes: [polyols]
   cup: 142 g
   buy: "From the fridge case: only cabbage and salt"
 
@@ -371,6 +389,7 @@
   classes: none
   families: [water chestnuts]
   fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
   cup: 140 g
 
 - name: bamboo shoots
@@ -379,6 +398,7 @@
   classes: none
   families: [bamboo]
   fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
   cup: 131 g
 
 - name: apple cider vinegar
@@ -390,6 +410,7 @@
   classes: none
   families: [apple, vinegar]
   fodmap: 42 g
+  fodmapTypes: [fructose]
   cup: 239 g
   liquid: true
 
@@ -400,6 +421,7 @@
   classes: none
   families: [grape, vinegar]
   fodmap: 42 g
+  fodmapTypes: [fructose]
   cup: 239 g
   liquid: true
 
@@ -410,6 +432,7 @@
   classes: none
   families: [grape, vinegar]
   fodmap: 42 g
+  fodmapTypes: [fructose]
   cup: 239 g
   liquid: true
 
@@ -420,6 +443,7 @@
   classes: none
   families: [grape, vinegar]
   fodmap: 21 g
+  fodmapTypes: [fructose]
   cup: 239 g
   liquid: true
 
@@ -430,6 +454,7 @@
   classes: none
   families: [grape, vinegar]
   fodmap: 21 g
+  fodmapTypes: [fructose]
   cup: 255 g
   liquid: true
   buy: No caramel or added sugar
@@ -442,6 +467,7 @@
   classes: [sweetener, coconut]
   families: [coconut]
   fodmap: 5 g
+  fodmapTypes: [oligosaccharides]
   cup: 255 g
   liquid: true
   buy: Only coconut sap and salt
@@ -477,6 +503,7 @@
   classes: none
   families: [yeast]
   fodmap: 16 g
+  fodmapTypes: [oligosaccharides]
   cup: 60 g
 
 - name: dried hibiscus

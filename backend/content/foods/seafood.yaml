@@ -182,6 +182,7 @@
   families: [fish]
   hides: [anchovy]
   fodmap: 44 g
+  fodmapTypes: [oligosaccharides, polyols]
   cup: 288 g
   liquid: true
   buy: Only anchovies and salt

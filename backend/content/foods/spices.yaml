@@ -116,6 +116,7 @@
   classes: [nightshade]
   families: [chili]
   fodmap: 2 g
+  fodmapTypes: [oligosaccharides, fructose]
   cup: 120 g
   buy: Pure ancho, not a blend
 
@@ -140,6 +141,7 @@
   classes: [nightshade]
   families: [chili]
   fodmap: 2 g
+  fodmapTypes: [oligosaccharides, fructose]
   cup: 110 g
   buy: Pure chili, not a blend
 

@@ -68,6 +68,7 @@
   classes: none
   families: [onion, scallion]
   fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
   cup: 70 g
   each: 8 g
   perishable: true
@@ -91,6 +92,7 @@
   classes: none
   families: [leek, onion]
   fodmap: 54 g
+  fodmapTypes: [oligosaccharides, polyols]
   cup: 80 g
   perishable: true
   buy: Choose leeks with their dark green tops on
@@ -174,6 +176,7 @@
   classes: [celery]
   families: [celery]
   fodmap: 10 g
+  fodmapTypes: [polyols]
   cup: 101 g
   each: 40 g
   perishable: true
@@ -185,6 +188,7 @@
   classes: [celery]
   families: [celery]
   fodmap: 75 g
+  fodmapTypes: [polyols]
   cup: 156 g
   each: 550 g
 
@@ -196,6 +200,7 @@
   classes: none
   families: [beet]
   fodmap: 20 g
+  fodmapTypes: [oligosaccharides]
   cup: 136 g
   each: 110 g
 
@@ -206,6 +211,7 @@
   classes: none
   families: [turnip]
   fodmap: 75 g
+  fodmapTypes: [oligosaccharides, polyols]
   cup: 130 g
   each: 120 g
 
@@ -217,6 +223,7 @@
   classes: none
   families: [turnip]
   fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
   cup: 140 g
   each: 390 g
 
@@ -242,6 +249,7 @@
   classes: none
   families: [radish]
   fodmap: 140 g
+  fodmapTypes: [oligosaccharides]
   cup: 116 g
   each: 340 g
 
@@ -254,6 +262,7 @@
   classes: none
   families: [sweet potato]
   fodmap: 75 g
+  fodmapTypes: [polyols]
   cup: 133 g
   each: 225 g
 
@@ -305,6 +314,7 @@
   classes: none
   families: [squash]
   fodmap: 45 g
+  fodmapTypes: [oligosaccharides, polyols]
   cup: 140 g
   each: 1100 g
 
@@ -317,6 +327,7 @@
   classes: none
   families: [squash]
   fodmap: 45 g
+  fodmapTypes: [oligosaccharides, polyols]
   cup: 140 g
   each: 680 g
 
@@ -329,6 +340,7 @@
   classes: none
   families: [squash]
   fodmap: 45 g
+  fodmapTypes: [oligosaccharides, polyols]
   cup: 130 g
   each: 450 g
 
@@ -342,6 +354,7 @@
   classes: none
   families: [squash]
   fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
   cup: 120 g
   each: 1200 g
 
@@ -354,6 +367,7 @@
   classes: none
   families: [squash]
   fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
   cup: 155 g
   each: 1400 g
 
@@ -367,6 +381,7 @@
   classes: none
   families: [squash, zucchini]
   fodmap: 65 g
+  fodmapTypes: [oligosaccharides]
   cup: 124 g
   each: 200 g
 
@@ -380,6 +395,7 @@
   classes: none
   families: [squash]
   fodmap: 65 g
+  fodmapTypes: [oligosaccharides]
   cup: 113 g
   each: 200 g
 
@@ -425,6 +441,7 @@
   classes: [nightshade]
   families: [tomato]
   fodmap: 65 g
+  fodmapTypes: [fructose]
   cup: 180 g
   each: 125 g
 
@@ -437,6 +454,7 @@
   classes: [nightshade]
   families: [tomato]
   fodmap: 48 g
+  fodmapTypes: [fructose]
   cup: 180 g
   each: 65 g
 
@@ -449,6 +467,7 @@
   classes: [nightshade]
   families: [tomato]
   fodmap: 45 g
+  fodmapTypes: [fructose]
   cup: 149 g
   each: 17 g
 
@@ -460,6 +479,7 @@
   classes: [nightshade]
   families: [tomatillo]
   fodmap: 65 g
+  fodmapTypes: [fructose]
   cup: 132 g
   each: 35 g
 
@@ -471,6 +491,7 @@
   classes: [nightshade]
   families: [eggplant]
   fodmap: 75 g
+  fodmapTypes: [polyols]
   cup: 82 g
   each: 450 g
 
@@ -484,6 +505,7 @@
   classes: [nightshade]
   families: [bell pepper]
   fodmap: 43 g
+  fodmapTypes: [fructose]
   cup: 149 g
   each: 150 g
 
@@ -496,6 +518,7 @@
   classes: [nightshade]
   families: [bell pepper]
   fodmap: 52 g
+  fodmapTypes: [oligosaccharides]
   cup: 149 g
   each: 150 g
 
@@ -508,6 +531,7 @@
   classes: [nightshade]
   families: [bell pepper]
   fodmap: 35 g
+  fodmapTypes: [fructose]
   cup: 149 g
   each: 150 g
 
@@ -521,6 +545,7 @@
   classes: [nightshade]
   families: [chili]
   fodmap: 28 g
+  fodmapTypes: [oligosaccharides, fructose]
   cup: 149 g
   each: 90 g
 
@@ -534,6 +559,7 @@
   classes: [nightshade]
   families: [chili]
   fodmap: 28 g
+  fodmapTypes: [fructose]
   cup: 90 g
   each: 20 g
 
@@ -547,6 +573,7 @@
   classes: [nightshade]
   families: [chili]
   fodmap: 28 g
+  fodmapTypes: [oligosaccharides, fructose]
   cup: 105 g
   each: 7 g
 
@@ -560,6 +587,7 @@
   classes: [nightshade]
   families: [chili]
   fodmap: 28 g
+  fodmapTypes: [oligosaccharides, fructose]
   cup: 105 g
   each: 15 g
 
@@ -573,6 +601,7 @@
   classes: [nightshade]
   families: [chili]
   fodmap: 28 g
+  fodmapTypes: [oligosaccharides, fructose]
   cup: 105 g
   each: 2 g
 
@@ -584,6 +613,7 @@
   classes: none
   families: [broccoli]
   fodmap: 75 g
+  fodmapTypes: [oligosaccharides, fructose]
   cup: 91 g
   each: 450 g
 
@@ -594,6 +624,7 @@
   classes: none
   families: [broccoli]
   fodmap: 75 g
+  fodmapTypes: [oligosaccharides, fructose]
   cup: 91 g
 
 - name: cauliflower
@@ -634,6 +665,7 @@
   classes: none
   families: [brussels sprouts]
   fodmap: 38 g
+  fodmapTypes: [oligosaccharides]
   cup: 88 g
   each: 19 g
 
@@ -645,6 +677,7 @@
   classes: none
   families: [cabbage]
   fodmap: 75 g
+  fodmapTypes: [polyols]
   cup: 70 g
   each: 900 g
 
@@ -656,6 +689,7 @@
   classes: none
   families: [cabbage]
   fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
   cup: 70 g
   each: 900 g
 
@@ -667,6 +701,7 @@
   classes: none
   families: [cabbage]
   fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
   cup: 76 g
   each: 900 g
   perishable: true
@@ -680,6 +715,7 @@
   classes: none
   families: [bok choy, cabbage]
   fodmap: 75 g
+  fodmapTypes: [polyols]
   cup: 70 g
   each: 600 g
 
@@ -692,6 +728,7 @@
   classes: none
   families: [bok choy, cabbage]
   fodmap: 75 g
+  fodmapTypes: [polyols]
   cup: 70 g
   each: 100 g
 
@@ -703,6 +740,7 @@
   classes: none
   families: [kale]
   fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
   cup: 25 g
   each: 225 g
 
@@ -715,6 +753,7 @@
   classes: none
   families: [kale]
   fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
   cup: 25 g
   each: 225 g
 
@@ -727,6 +766,7 @@
   classes: none
   families: [chard]
   fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
   cup: 36 g
   each: 340 g
 
@@ -739,6 +779,7 @@
   classes: none
   families: [collard greens]
   fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
   cup: 36 g
   each: 340 g
 
@@ -761,6 +802,7 @@
   classes: none
   families: [spinach]
   fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
   cup: 30 g
 
 - name: arugula
@@ -782,6 +824,7 @@
   classes: none
   families: [watercress]
   fodmap: 80 g
+  fodmapTypes: [oligosaccharides]
   cup: 34 g
   each: 115 g
 
@@ -841,6 +884,7 @@
   classes: none
   families: [fennel]
   fodmap: 48 g
+  fodmapTypes: [oligosaccharides, polyols]
   cup: 87 g
   each: 235 g
 
@@ -900,5 +944,6 @@
   classes: none
   families: [mushroom]
   fodmap: 75 g
+  fodmapTypes: [polyols]
   cup: 86 g
   each: 15 g

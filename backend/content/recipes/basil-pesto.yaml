@@ -14,7 +14,7 @@ freezable: true
 portable: true
 makes: [pesto]
 ingredients:
-  - ½ cup pine nuts
+  - ½ cup pine nuts, for grinding
   - 1 clove garlic
   - 1 tbsp capers, drained
   - ½ tsp sea salt

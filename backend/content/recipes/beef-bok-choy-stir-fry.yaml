@@ -12,15 +12,15 @@ freezable: false
 portable: true
 ingredients:
   - 1 ¼ lb flank steak
-  - 2 ½ tbsp fish sauce, divided
+  - 2 tbsp fish sauce, divided
   - 4 tsp arrowroot starch, divided
   - 1 orange, juiced
   - ¼ cup water
   - 2 tsp toasted sesame oil
   - ¾ tsp black pepper, coarsely ground
-  - 10 oz bok choy
+  - 8 oz bok choy
   - 3 tbsp avocado oil, divided
-  - 8 oz carrots, thinly sliced on the diagonal
+  - 10 oz carrots, thinly sliced on the diagonal
   - 1 oz fresh ginger, cut into fine matchsticks
   - 1 cup scallion greens, cut into short lengths
 steps:

@@ -18,7 +18,7 @@ sweetener:
   maple syrup: texture
 makes: [frosting]
 ingredients:
-  - 1 ½ cups cashews, raw
+  - 1 ½ cups cashews, raw, for blending
   - 3 cups almond flour
   - ½ cup arrowroot starch
   - 2 tsp ground cinnamon

@@ -25,7 +25,7 @@ ingredients:
   - 4 tbsp ghee, divided -> 3 tbsp avocado oil, divided -> 3 tbsp coconut oil, divided -> 4 tbsp butter, divided
   - 1 yellow onion, sliced
   - 14 oz crushed tomatoes
-  - ½ cup cashews, raw
+  - ½ cup cashews, raw, for blending
   - 1 ½ cups water
 steps:
   - Mix the paprika, cumin, cardamom, cinnamon, cayenne and salt. Toss the chicken with half of this mixture, the lemon juice and half the garlic and ginger, then chill for 30 minutes.

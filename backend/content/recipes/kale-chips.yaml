@@ -16,7 +16,7 @@ ingredients:
   - 8 oz kale, curly
   - 1 tbsp olive oil
   - 2 tsp toasted sesame oil
-  - 2 tbsp sesame seeds
+  - 1 tbsp sesame seeds
   - ¼ tsp sea salt
 steps:
   - Heat the oven to 300°F. Strip the kale from its stems, tear it into 2-inch pieces and dry it thoroughly in a towel.

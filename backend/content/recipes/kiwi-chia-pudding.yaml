@@ -1,6 +1,6 @@
 title: Kiwi Chia Pudding
 author: gentle-plate
-description: A light coconut and lime pudding that sets in the fridge, under a heap of tart kiwi. Stir it together after dinner and breakfast is waiting.
+description: A light coconut pudding, sweetened with orange juice, that sets in the fridge and is topped with tart kiwi. Stir it together after dinner and breakfast is waiting.
 courses: [breakfast]
 seasons: [winter, spring]
 tags: overnight oats, chia pots, breakfast jars, fruit, no cook, make ahead, meal prep, healthy, vegetarian, vegan
@@ -12,20 +12,19 @@ sizes: [2, 4, 6, 8]
 serving: 1 jar
 freezable: false
 portable: true
-sweetener: taste
 ingredients:
-  - 1 cup coconut milk, full-fat, well stirred
-  - 1 ¼ cups water, warm
-  - 2 tbsp maple syrup
+  - ¾ cup coconut milk, full-fat, well stirred
+  - ½ cup water, warm
+  - ½ cup orange juice
   - 1 tsp vanilla extract
   - ⅛ tsp sea salt
   - 1 lime, zest and juice
-  - ½ cup chia seeds
-  - 4 kiwis, ripe
-  - 2 tbsp pumpkin seeds
+  - 6 tbsp chia seeds
+  - 2 kiwis, ripe
+  - 1 tbsp pumpkin seeds
 steps:
-  - Whisk the coconut milk and warm water until smooth, then whisk in the maple syrup, vanilla, salt and lime zest.
+  - Whisk the coconut milk and warm water until smooth, then whisk in the orange juice, vanilla, salt and lime zest.
   - Whisk in the chia seeds. Leave for 10 minutes and whisk again, right to the bottom, to break up any clumps.
-  - Divide among 12-ounce jars, one per serving. Cover and chill for at least 4 hours, until thick enough to mound on a spoon.
+  - Divide among 8-ounce jars, one per serving. Cover and chill for at least 4 hours, until thick enough to mound on a spoon.
   - On the day you eat it, peel and dice the kiwis and toss with a good squeeze of the lime juice. Pile them into the jars and scatter with the pumpkin seeds.
 keeping: Keeps 4 days in the fridge without the topping.

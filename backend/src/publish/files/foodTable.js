@@ -1,5 +1,6 @@
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import path from "node:path";
+import { cautionsOfFood } from "../foods/cautions.js";
 import { checkFood } from "../foods/checkFood.js";
 import { withAllFamilies } from "../foods/families.js";
 import { completeEntry, FOOD_FIELDS } from "../foods/foodEntry.js";
@@ -38,7 +39,9 @@ export function readFoodTable(folder, problems) {
     .flatMap((file) => readEntries(file, FOOD_FIELDS, problems));
   if (entries.length === 0) problems.push({ file: folder, message: "There are no foods here." });
   if (entries.length === 0 || entries.includes(null)) return null;
-  const foods = withAllFamilies(entries.filter((food) => food.name).map(completeEntry));
+  const foods = withAllFamilies(entries.filter((food) => food.name).map(completeEntry)).map(
+    (food) => ({ ...food, cautions: cautionsOfFood(food) }),
+  );
   foods.forEach(checkFood);
 
   const { byKey, byId } = indexFoods(foods);

@@ -3,7 +3,8 @@ import { findBannedFoods } from "@arrowroot/recipe-rules/dietRules";
 import { foodIdOf } from "@arrowroot/recipe-rules/foodId";
 import { AISLES, ALLERGENS } from "@arrowroot/recipe-rules/vocabulary";
 import * as v from "valibot";
-import { identifier, oneOf, setOf, text, textLike, yesOrNo } from "../files/fields.js";
+import { atLeast, identifier, oneOf, setOf, text, textLike, yesOrNo } from "../files/fields.js";
+import { FODMAP_TYPES } from "../recipe/fodmap.js";
 
 /**
  * @typedef {object} TableFood An entry's fields (see docs/food-table.md), of which these are filled in:
@@ -14,6 +15,7 @@ import { identifier, oneOf, setOf, text, textLike, yesOrNo } from "../files/fiel
  * @property {string[]} families All that a household may avoid it as, hidden and wider ones too.
  * @property {string[]} hides Those of its families that are only inside it.
  * @property {number} fodmap The grams that a serving may hold: 0 if high, Infinity if low.
+ * @property {{text: string, liftedBy?: RegExp}[]} cautions
  */
 
 const NO_CLASS = "none";
@@ -48,6 +50,7 @@ export const FOOD_FIELDS = {
   families: v.optional(familyNames),
   hides: v.optional(familyNames),
   fodmap: fodmapCap,
+  fodmapTypes: v.optional(atLeast(1, setOf(oneOf(FODMAP_TYPES)))),
   cup: v.optional(weight),
   liquid: v.optional(yesOrNo),
   each: v.optional(weight),

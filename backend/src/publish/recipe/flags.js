@@ -1,29 +1,17 @@
 import { ALLERGENS, FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
-import { gramsOf } from "./lineAmounts.js";
+import { fodmapObstacles } from "./fodmap.js";
 
 /** An allergen belongs in the food table, so that the flag, "Contains" and the swap agree. */
 export const WITHHOLDABLE_FLAGS = FREE_OF_FLAGS.filter((flag) => !ALLERGENS.includes(flag));
 
 const foodsOf = (lines) => [...new Set(lines.map(({ food }) => food))];
 
-function fodmapObstacle(food, lines, serves) {
-  if (food.fodmap === Infinity) return [];
-  if (food.fodmap === 0) return [{ food, reason: food.name }];
-  const weights = lines.filter((line) => line.food === food).map(gramsOf);
-  if (weights.includes(null)) {
-    return [{ food, reason: `${food.name} (capped at ${food.fodmap} g; its weight is unknown)` }];
-  }
-  const grams = Number((weights.reduce((sum, each) => sum + each) / serves).toFixed(1));
-  if (grams <= food.fodmap) return [];
-  return [{ food, reason: `${food.name} (${grams} g a serving; the cap is ${food.fodmap} g)` }];
-}
-
 /** For each free-of flag, the `{food?, reason}` pairs that deny it. None means the flag holds. */
 export function obstaclesToFlags(lines, { serves, withhold = {} }) {
   const foods = foodsOf(lines);
   const obstaclesTo = (flag) =>
     flag === "fodmap"
-      ? foods.flatMap((food) => fodmapObstacle(food, lines, serves))
+      ? fodmapObstacles(lines, serves)
       : foods
           .filter(({ classes }) => classes.includes(flag))
           .map((food) => ({ food, reason: food.name }));
@@ -38,7 +26,7 @@ export const flagCausesOf = (obstacles) =>
   Object.fromEntries(
     Object.entries(obstacles)
       .filter(([, found]) => found.length > 0)
-      .map(([flag, found]) => [flag, found.flatMap(({ food }) => food?.id ?? [])]),
+      .map(([flag, found]) => [flag, [...new Set(found.flatMap(({ food }) => food?.id ?? []))]]),
   );
 
 export const allergensOf = (lines) =>

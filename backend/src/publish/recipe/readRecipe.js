@@ -10,6 +10,7 @@ import * as v from "valibot";
 import * as field from "../files/fields.js";
 import { suggestAmong } from "../files/suggest.js";
 import { parseYaml } from "../files/yamlFile.js";
+import { cautionsOfLine } from "../foods/cautions.js";
 import * as prose from "../prose/checkProse.js";
 import { createMentionReader } from "../prose/mentions.js";
 import { bothWordings } from "../prose/metricWording.js";
@@ -98,7 +99,7 @@ function publishedRecipe(id, typed, { lines, steps, obstacles }) {
   const { prep, cook, wait = 0, serving, keeping } = typed;
   const cautions = new Set([
     ...(typed.cautions ?? []).map((caution) => CAUTIONS[caution]),
-    ...lines.flatMap(({ food }) => food.caution ?? []),
+    ...lines.flatMap(cautionsOfLine),
   ]);
   return {
     id,
