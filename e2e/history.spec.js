@@ -120,13 +120,13 @@ test("cook mode keeps the size, units and swap, and ends at Mark Cooked", async 
   await expect(app.button("Previous")).toBeDisabled();
   await expect.poll(locksHeld).toBe(1);
   await app.press("All ingredients");
-  await expect(app.overlay()).toContainText("480 ml coconut milk");
+  await expect(app.overlay()).toContainText("500 ml coconut milk");
   await app.choose("Close");
 
   for (const step of steps) {
     await expect(app.screen).toContainText(step.swapTextMetric ?? step.textMetric);
     if (step.ingredientIds.includes("butter")) {
-      await expect(app.ingredient("54 g coconut oil")).toBeVisible();
+      await expect(app.ingredient("4 tbsp coconut oil")).toBeVisible();
     }
     if (step !== steps.at(-1)) await app.press("Next step");
   }

@@ -20,7 +20,7 @@ test("a recipe opens in the default units, whatever its toggle was left at", asy
   await app.radio("Metric").click();
   await app.open();
   await app.onRecipe(SOUP, async () => {
-    await expect(app.ingredient("240 ml coconut milk")).toBeVisible();
+    await expect(app.ingredient("250 ml coconut milk")).toBeVisible();
     await app.radio("US").click();
     await expect(app.ingredient("1 cup coconut milk")).toBeVisible();
   });

@@ -86,8 +86,8 @@ test("the list follows the aisle order and units in Settings", async ({ app }) =
   await app.press("Move Eggs & Dairy up");
   await app.open("/shopping");
   await expect(app.groupHeadings.first()).toHaveText("Eggs & Dairy");
-  await expect(app.listRow("28 g butter")).toBeVisible();
-  expect(await app.mailBody()).toMatch(/Eggs & Dairy\r\n\[ \] 28 g butter.*Produce/s);
+  await expect(app.listRow("30 g butter")).toBeVisible();
+  expect(await app.mailBody()).toMatch(/Eggs & Dairy\r\n\[ \] 30 g butter.*Produce/s);
 });
 
 test("a free-text item is added, edited and deleted", async ({ app, page }) => {

@@ -22,7 +22,7 @@ test("checking a file prints what was read from it, and no other recipe's proble
     "90 minutes in all (prep 10, cook 20, wait 60)",
     "Not dairy-free: butter",
     "Allergens: dairy",
-    "2 tbsp [28 g] butter",
+    "2 tbsp [30 g] butter",
     "metric: Roast the carrots in the butter at 200°C (180°C fan).",
     "coconut-oil: Roast the carrots in the coconut oil at 400°F.",
     "uses: butter, carrot",

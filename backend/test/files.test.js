@@ -33,10 +33,10 @@ test("waiting counts in the total, and the other facts are worded for the app", 
 });
 
 for (const [course, serving, note] of [
-  ["soup", "about 1 cup", "about 1 cup (240 ml)"],
+  ["soup", "about 1 cup", "about 1 cup (250 ml)"],
   ["drink", "½ cup, over ice", "½ cup (120 ml), over ice"],
   ["condiment", "2 tbsp", "2 tbsp (30 ml)"],
-  ["breakfast", "about 2 oz", "about 2 oz (55 g)"],
+  ["breakfast", "about 2 oz", "about 2 oz (60 g)"],
   ["breakfast", "2 carrot cups", "2 carrot cups"],
 ]) {
   test(`a serving of '${serving}' reads '${note}'`, () => {

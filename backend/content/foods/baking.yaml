@@ -9,7 +9,9 @@
   fodmap: 24 g
   fodmapTypes: [oligosaccharides]
   cup: 96 g
+  weighed: true
   buy: Blanched and finely ground
+  buyMetric: Blanched and finely ground; also sold as ground almonds
 
 - name: almond meal
   id: almond-meal
@@ -21,6 +23,7 @@
   fodmap: 24 g
   fodmapTypes: [oligosaccharides]
   cup: 84 g
+  weighed: true
 
 - name: hazelnut flour
   id: hazelnut-flour
@@ -32,6 +35,7 @@
   fodmap: 15 g
   fodmapTypes: [oligosaccharides]
   cup: 89 g
+  weighed: true
 
 - name: coconut flour
   id: coconut-flour
@@ -41,6 +45,7 @@
   families: [coconut]
   fodmap: high
   cup: 128 g
+  weighed: true
 
 - name: cassava flour
   id: cassava-flour
@@ -52,6 +57,7 @@
   fodmap: 50 g
   fodmapTypes: [oligosaccharides]
   cup: 140 g
+  weighed: true
   buy: Not tapioca starch, which bakes differently
 
 - name: tapioca starch
@@ -136,6 +142,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 86 g
   buy: Unsweetened, with no milk powder
+  buyVital: true
 
 - name: cacao nibs
   id: cacao-nibs
@@ -148,6 +155,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 120 g
   buy: Unsweetened
+  buyVital: true
 
 - name: cacao butter
   id: cacao-butter
@@ -157,6 +165,7 @@
   families: [cocoa]
   fodmap: low
   cup: 218 g
+  weighed: true
 
 - name: unsweetened chocolate
   id: unsweetened-chocolate
@@ -169,6 +178,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 132 g
   buy: 100% cacao, with no milk or soy lecithin
+  buyVital: true
 
 - name: vanilla extract
   id: vanilla-extract
@@ -182,6 +192,7 @@
   cup: 208 g
   liquid: true
   buy: No sugar or corn syrup
+  buyVital: true
 
 - name: vanilla bean
   id: vanilla-bean
@@ -217,6 +228,7 @@
   fodmapTypes: [polyols]
   cup: 80 g
   buy: Unsweetened
+  buyVital: true
 
 - name: coconut flakes
   id: coconut-flakes
@@ -224,12 +236,14 @@
   otherNames: [flaked coconut, coconut chips]
   short: [coconut]
   aisle: Baking
+  forms: [dried]
   classes: [coconut]
   families: [coconut]
   fodmap: 30 g
   fodmapTypes: [polyols]
   cup: 60 g
   buy: Unsweetened
+  buyVital: true
 
 - name: coconut butter
   id: coconut-butter
@@ -298,6 +312,7 @@
   fodmap: low
   cup: 120 g
   buy: Pure stevia, with no dextrose, inulin or erythritol
+  buyVital: true
 
 - name: liquid stevia
   id: liquid-stevia
@@ -310,3 +325,4 @@
   cup: 237 g
   liquid: true
   buy: Pure stevia, with no other sweetener
+  buyVital: true

@@ -45,6 +45,7 @@
   families: [dairy]
   fodmap: low
   cup: 227 g
+  weighed: true
   buy: Unsalted
 
 - name: ghee
@@ -79,6 +80,7 @@
   cup: 216 g
   liquid: true
   buy: Clear oil, with no pieces of garlic in it
+  buyVital: true
 
 - name: avocado oil
   id: avocado-oil
@@ -164,6 +166,7 @@
   fodmap: low
   cup: 205 g
   buy: Save it from bacon with no sugar in the cure
+  buyVital: true
 
 - name: beef tallow
   id: beef-tallow
@@ -195,6 +198,7 @@
   fodmap: low
   cup: 205 g
   buy: Rendered without onion
+  buyVital: true
 
 - name: palm shortening
   id: palm-shortening
@@ -206,3 +210,4 @@
   fodmap: low
   cup: 192 g
   buy: Only palm oil, not hydrogenated
+  buyVital: true

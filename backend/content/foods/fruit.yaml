@@ -89,6 +89,7 @@
   cup: 248 g
   liquid: true
   buy: One orange gives about 5 tbsp
+  buyMetric: One orange gives about 80 ml
 
 - name: orange zest
   id: orange-zest
@@ -387,6 +388,7 @@
   spellings: [date]
   short: [date]
   aisle: Produce
+  forms: [dried]
   classes: none
   families: [date, dried fruit]
   fodmap: high
@@ -398,6 +400,7 @@
   otherNames: [dried grapes]
   short: [fruit]
   aisle: Baking
+  forms: [dried]
   classes: none
   families: [grape, raisins, dried fruit]
   fodmap: high
@@ -408,6 +411,7 @@
   otherNames: [sultanas]
   short: [raisins, fruit]
   aisle: Baking
+  forms: [dried]
   classes: none
   families: [grape, raisins, dried fruit]
   fodmap: high
@@ -430,6 +434,7 @@
   otherNames: [dried plum]
   short: [fruit]
   aisle: Baking
+  forms: [dried]
   classes: none
   families: [plum, stone fruit, dried fruit]
   fodmap: high
@@ -457,6 +462,7 @@
   fodmap: high
   cup: 120 g
   buy: Unsweetened, or sweetened only with apple juice
+  buyVital: true
 
 - name: frozen strawberries
   id: frozen-strawberries

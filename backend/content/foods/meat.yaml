@@ -4,6 +4,7 @@
   otherNames: [roasting chicken, chook]
   short: [chicken, bird, meat]
   aisle: Meat & Seafood
+  forms: [bone-in]
   classes: none
   families: [chicken]
   fodmap: low
@@ -16,6 +17,7 @@
   otherNames: [chicken Maryland, chook]
   short: [chicken, leg, meat]
   aisle: Meat & Seafood
+  forms: [bone-in]
   classes: none
   families: [chicken]
   fodmap: low
@@ -63,6 +65,7 @@
   otherNames: [chicken leg, chook]
   short: [chicken, meat]
   aisle: Meat & Seafood
+  forms: [bone-in]
   classes: none
   families: [chicken]
   fodmap: low
@@ -74,6 +77,7 @@
   otherNames: [chook]
   short: [chicken, wing]
   aisle: Meat & Seafood
+  forms: [bone-in]
   classes: none
   families: [chicken]
   fodmap: low
@@ -94,11 +98,13 @@
   otherNames: [leftover chicken, roast chicken, chook]
   short: [chicken, meat]
   aisle: Meat & Seafood
+  forms: [precooked]
   classes: none
   families: [chicken]
   fodmap: low
   cup: 140 g
   buy: "Plain: rotisserie seasoning often holds sugar, garlic or paprika"
+  buyVital: true
 
 - name: chicken liver
   id: chicken-liver
@@ -148,12 +154,14 @@
   otherNames: [lunch meat, cold cuts]
   short: [turkey, meat]
   aisle: Meat & Seafood
+  forms: [smoked, unsmoked, precooked]
   classes: none
   families: [turkey]
   fodmap: low
   cup: 140 g
   each: 28 g
   buy: "Only turkey and salt: no sugar, starch or soy"
+  buyVital: true
 
 - name: duck leg
   id: duck-leg
@@ -161,6 +169,7 @@
   otherNames: [duck Maryland]
   short: [duck, leg, meat]
   aisle: Meat & Seafood
+  forms: [bone-in]
   classes: none
   families: [duck]
   fodmap: low
@@ -171,6 +180,7 @@
   plural: duck breasts
   short: [duck, breast, meat]
   aisle: Meat & Seafood
+  forms: [boneless]
   classes: none
   families: [duck]
   fodmap: low
@@ -192,6 +202,7 @@
   otherNames: [braising steak, stewing steak, chuck steak, stew meat]
   short: [beef, chuck, meat]
   aisle: Meat & Seafood
+  forms: [boneless]
   classes: none
   families: [beef]
   fodmap: low
@@ -201,6 +212,7 @@
   otherNames: [shin of beef, beef shin, gravy beef]
   short: [beef, shank, meat]
   aisle: Meat & Seafood
+  forms: [bone-in]
   classes: none
   families: [beef]
   fodmap: low
@@ -213,6 +225,7 @@
   otherNames: [Jacob's ladder]
   short: [beef, rib, meat]
   aisle: Meat & Seafood
+  forms: [bone-in]
   classes: none
   families: [beef]
   fodmap: low
@@ -293,6 +306,7 @@
   otherNames: [Boston butt, pork neck]
   short: [pork, meat]
   aisle: Meat & Seafood
+  forms: [boneless]
   classes: none
   families: [pork]
   fodmap: low
@@ -302,11 +316,13 @@
   otherNames: [pork fillet]
   short: [pork, tenderloin, meat]
   aisle: Meat & Seafood
+  forms: [boneless]
   classes: none
   families: [pork]
   fodmap: low
   each: 500 g
   buy: Plain, not brined or marinated
+  buyVital: true
 
 - name: bone-in pork chop
   id: bone-in-pork-chop
@@ -326,31 +342,37 @@
   otherNames: [streaky bacon, rashers]
   short: [bacon fat]
   aisle: Meat & Seafood
+  forms: [smoked, unsmoked, cured]
   classes: none
   families: [pork]
   fodmap: low
   cup: 150 g
   each: 28 g
   perishable: true
-  buy: No sugar, honey or maple in the cure
+  buy: No sugar, honey, maple, paprika, celery or "spices" in the cure
+  buyMetric: Streaky, with no sugar, honey, maple, paprika, celery or "spices" in the cure
+  buyVital: true
 
 - name: ham
   id: ham
   spellings: [cooked ham, sliced ham]
   otherNames: [leg ham, deli ham]
   aisle: Meat & Seafood
+  forms: [smoked, unsmoked, cured, precooked]
   classes: none
   families: [pork, ham]
   fodmap: low
   cup: 140 g
   each: 28 g
-  buy: No sugar, honey, starch, onion or garlic in the cure
+  buy: No sugar, honey, starch, onion, garlic, celery or "spices" in the cure
+  buyVital: true
 
 - name: prosciutto
   id: prosciutto
   otherNames: [Parma ham]
   short: [ham]
   aisle: Meat & Seafood
+  forms: [cured]
   classes: none
   families: [pork, ham]
   fodmap: low
@@ -361,12 +383,14 @@
   id: pancetta
   otherNames: [lardons]
   aisle: Meat & Seafood
+  forms: [smoked, unsmoked, cured]
   classes: none
   families: [pork]
   hides: [black pepper, garlic]
   fodmap: high
   cup: 150 g
   buy: No sugar in the cure
+  buyVital: true
 
 - name: kielbasa
   id: kielbasa
@@ -374,12 +398,14 @@
   otherNames: [sausage, Polish sausage]
   short: [sausage, meat]
   aisle: Meat & Seafood
+  forms: [precooked]
   classes: [nightshade, mustard]
   families: [pork]
   hides: [beef, black pepper, chili, garlic, mustard, paprika]
   fodmap: high
   cup: 140 g
   buy: No sugar, corn syrup, milk powder or fillers
+  buyVital: true
 
 - name: pork rinds
   id: pork-rinds
@@ -391,6 +417,7 @@
   fodmap: low
   cup: 32 g
   buy: Only pork and salt, cooked in their own fat
+  buyVital: true
 
 - name: ground lamb
   id: ground-lamb
@@ -418,6 +445,7 @@
   spellings: [lamb chop]
   short: [lamb, chop, meat]
   aisle: Meat & Seafood
+  forms: [bone-in]
   classes: none
   families: [lamb]
   fodmap: low
@@ -429,6 +457,7 @@
   otherNames: [lamb cutlet]
   short: [lamb, lamb chop, chop, meat]
   aisle: Meat & Seafood
+  forms: [bone-in]
   classes: none
   families: [lamb]
   fodmap: low

@@ -88,6 +88,7 @@
   otherNames: [cashew nuts]
   short: [nuts]
   aisle: Nuts & Seeds
+  forms: [unsalted]
   classes: [nut]
   families: [cashews]
   fodmap: high
@@ -101,6 +102,7 @@
   otherNames: [pistachio nuts]
   short: [nuts]
   aisle: Nuts & Seeds
+  forms: [unsalted]
   classes: [nut]
   families: [pistachios]
   fodmap: high
@@ -154,6 +156,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 250 g
   buy: Only almonds and salt
+  buyVital: true
 
 - name: cashew butter
   id: cashew-butter
@@ -164,6 +167,7 @@
   fodmap: high
   cup: 256 g
   buy: Only cashews and salt
+  buyVital: true
 
 - name: sunflower seed butter
   id: sunflower-seed-butter
@@ -177,6 +181,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 256 g
   buy: Unsweetened; for a nut allergy, labeled nut-free
+  buyVital: true
 
 - name: tahini
   id: tahini
@@ -231,6 +236,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 140 g
   buy: Hulled; for a nut allergy, labeled nut-free
+  buyVital: true
 
 - name: pumpkin seeds
   id: pumpkin-seeds
@@ -243,6 +249,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 129 g
   buy: Hulled; for a nut allergy, labeled nut-free
+  buyVital: true
 
 - name: chia seeds
   id: chia-seeds

@@ -10,11 +10,14 @@
   cup: 226 g
   liquid: true
   perishable: true
-  buy: Full-fat, with no guar gum; a can holds 1¾ cups
+  buy: Full-fat, with no guar gum or inulin; a can holds 1¾ cups
+  buyMetric: Full-fat, with no guar gum or inulin; a can holds 400 ml
+  buyVital: true
 
 - name: coconut cream
   id: coconut-cream
   aisle: Canned & Jarred
+  forms: [full-fat]
   classes: [coconut]
   families: [coconut]
   fodmap: 60 g
@@ -22,7 +25,8 @@
   cup: 240 g
   liquid: true
   perishable: true
-  buy: Unsweetened, with no guar gum
+  buy: Unsweetened, with no guar gum or inulin
+  buyVital: true
 
 - name: coconut water
   id: coconut-water
@@ -35,6 +39,7 @@
   liquid: true
   perishable: true
   buy: Unsweetened
+  buyVital: true
 
 - name: almond milk
   id: almond-milk
@@ -48,6 +53,7 @@
   liquid: true
   perishable: true
   buy: Unsweetened, with no gums or soy lecithin
+  buyVital: true
 
 - name: chicken bone broth
   id: chicken-bone-broth
@@ -55,6 +61,7 @@
   otherNames: [stock]
   short: [broth, stock]
   aisle: Canned & Jarred
+  forms: [unsalted]
   classes: [celery]
   families: [chicken]
   hides: [carrot, celery, garlic, onion]
@@ -62,7 +69,8 @@
   cup: 240 g
   liquid: true
   perishable: true
-  buy: No sugar, wheat, yeast extract or tomato
+  buy: Unsalted, with no sugar, wheat, yeast extract or tomato
+  buyVital: true
 
 - name: onion-free chicken broth
   id: onion-free-chicken-broth
@@ -70,6 +78,7 @@
   otherNames: [stock, chicken stock]
   short: [broth, stock, chicken broth]
   aisle: Canned & Jarred
+  forms: [unsalted]
   classes: none
   families: [chicken]
   hides: [carrot]
@@ -77,7 +86,8 @@
   cup: 240 g
   liquid: true
   perishable: true
-  buy: No onion, garlic, celery, sugar or tomato; homemade is surest
+  buy: Unsalted, with no onion, garlic, celery, sugar or tomato; homemade is surest
+  buyVital: true
 
 - name: beef bone broth
   id: beef-bone-broth
@@ -85,6 +95,7 @@
   otherNames: [stock]
   short: [broth, stock]
   aisle: Canned & Jarred
+  forms: [unsalted]
   classes: [celery]
   families: [beef]
   hides: [carrot, celery, garlic, onion]
@@ -92,7 +103,8 @@
   cup: 240 g
   liquid: true
   perishable: true
-  buy: No sugar, wheat, yeast extract or tomato
+  buy: Unsalted, with no sugar, wheat, yeast extract or tomato
+  buyVital: true
 
 - name: vegetable broth
   id: vegetable-broth
@@ -100,19 +112,22 @@
   otherNames: [stock, veggie stock]
   short: [broth, stock]
   aisle: Canned & Jarred
+  forms: [unsalted]
   classes: [nightshade, celery]
   hides: [carrot, celery, garlic, mushroom, onion, tomato]
   fodmap: high
   cup: 240 g
   liquid: true
   perishable: true
-  buy: No sugar, soy or yeast extract
+  buy: Unsalted, with no sugar, soy or yeast extract
+  buyVital: true
 
 - name: fish stock
   id: fish-stock
   spellings: [fish broth]
   short: [broth, stock]
   aisle: Canned & Jarred
+  forms: [unsalted]
   classes: [fish, celery]
   families: [fish]
   hides: [carrot, celery, garlic, onion]
@@ -120,7 +135,8 @@
   cup: 240 g
   liquid: true
   perishable: true
-  buy: No shellfish, sugar, wheat or tomato
+  buy: Unsalted, with no shellfish, sugar, wheat or tomato
+  buyVital: true
 
 - name: crushed tomatoes
   id: crushed-tomatoes
@@ -172,6 +188,7 @@
   fodmapTypes: [fructose]
   cup: 250 g
   buy: Smooth and pourable, not paste; only tomatoes and salt
+  buyMetric: Passata, not the concentrate; only tomatoes and salt
 
 - name: tomato paste
   id: tomato-paste
@@ -185,6 +202,7 @@
   cup: 262 g
   perishable: true
   buy: Only tomatoes and salt
+  buyMetric: The thick concentrate, called tomato purée in the UK; only tomatoes and salt
 
 - name: sun-dried tomato
   id: sun-dried-tomato
@@ -213,6 +231,7 @@
   each: 85 g
   perishable: true
   buy: No sugar or white vinegar
+  buyVital: true
 
 - name: pumpkin purée
   id: pumpkin-puree
@@ -226,6 +245,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 245 g
   buy: Plain pumpkin, not pie filling
+  buyVital: true
 
 - name: applesauce
   id: applesauce
@@ -238,6 +258,7 @@
   cup: 244 g
   perishable: true
   buy: Unsweetened
+  buyVital: true
 
 - name: apple juice
   id: apple-juice
@@ -265,6 +286,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 250 g
   buy: No sugar, wheat, white vinegar, garlic or paprika
+  buyVital: true
 
 - name: coarse mustard
   id: coarse-mustard
@@ -279,6 +301,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 250 g
   buy: No sugar, wheat, white vinegar, garlic or paprika
+  buyVital: true
 
 - name: homemade mayonnaise
   id: homemade-mayonnaise
@@ -293,11 +316,13 @@
   perishable: true
   recipe: avocado-oil-mayonnaise
   buy: "Make our Avocado Oil Mayonnaise: most jars hold soy or sugar"
+  buyVital: true
   caution: Homemade mayonnaise holds raw egg, so make it with pasteurized eggs.
 
 - name: capers
   id: capers
   aisle: Canned & Jarred
+  forms: [pickled]
   classes: none
   families: [capers]
   fodmap: low
@@ -310,6 +335,7 @@
   spellings: [black olive]
   short: [olive]
   aisle: Canned & Jarred
+  forms: [cured]
   classes: none
   families: [olive]
   hides: [vinegar]
@@ -318,6 +344,7 @@
   cup: 135 g
   each: 4 g
   buy: Not marinated with garlic or chili
+  buyVital: true
 
 - name: Niçoise olive
   id: nicoise-olive
@@ -325,6 +352,7 @@
   otherNames: [black olive]
   short: [olive]
   aisle: Canned & Jarred
+  forms: [cured]
   classes: none
   families: [olive]
   fodmap: 60 g
@@ -332,12 +360,14 @@
   cup: 135 g
   each: 2 g
   buy: Not marinated with garlic or chili
+  buyVital: true
 
 - name: green olive
   id: green-olive
   plural: green olives
   short: [olive]
   aisle: Canned & Jarred
+  forms: [cured]
   classes: none
   families: [olive]
   fodmap: 60 g
@@ -345,18 +375,21 @@
   cup: 135 g
   each: 4 g
   buy: Unstuffed, in plain brine
+  buyVital: true
 
 - name: sauerkraut
   id: sauerkraut
   otherNames: [kraut, fermented cabbage]
   short: [kraut]
   aisle: Canned & Jarred
+  forms: [fresh, raw, pickled]
   classes: none
   families: [cabbage]
   fodmap: 20 g
   fodmapTypes: [polyols]
   cup: 142 g
   buy: "From the fridge case: only cabbage and salt"
+  buyVital: true
 
 - name: dill pickle
   id: dill-pickle
@@ -364,6 +397,7 @@
   otherNames: [gherkin, pickled cucumber]
   short: [pickle]
   aisle: Canned & Jarred
+  forms: [fresh, raw, pickled]
   classes: [mustard]
   families: [cucumber, dill]
   hides: [garlic, mustard]
@@ -371,6 +405,7 @@
   cup: 155 g
   each: 65 g
   buy: Fermented in brine, with no sugar, vinegar or chili
+  buyVital: true
 
 - name: artichoke hearts
   id: artichoke-hearts
@@ -458,6 +493,7 @@
   cup: 255 g
   liquid: true
   buy: No caramel or added sugar
+  buyVital: true
 
 - name: coconut aminos
   id: coconut-aminos
@@ -471,6 +507,7 @@
   cup: 255 g
   liquid: true
   buy: Only coconut sap and salt
+  buyVital: true
 
 - name: dried porcini
   id: dried-porcini
@@ -488,18 +525,21 @@
   otherNames: [seaweed, laver]
   short: [seaweed]
   aisle: Other
+  forms: [dried]
   classes: none
   families: [seaweed]
   fodmap: low
   cup: 20 g
   each: 3 g
   buy: Plain, with no oil or seasoning
+  buyVital: true
 
 - name: nutritional yeast
   id: nutritional-yeast
   otherNames: [nooch, yeast flakes, savoury yeast flakes]
   short: [yeast]
   aisle: Other
+  forms: [dried]
   classes: none
   families: [yeast]
   fodmap: 16 g

@@ -5,6 +5,7 @@
   otherNames: [fish]
   short: [fish, fillet]
   aisle: Meat & Seafood
+  forms: [boneless]
   classes: [fish]
   families: [fish, salmon]
   fodmap: low
@@ -16,12 +17,14 @@
   otherNames: [lox, fish]
   short: [salmon, fish]
   aisle: Meat & Seafood
+  forms: [cured]
   classes: [fish]
   families: [fish, salmon]
   fodmap: low
   cup: 136 g
   each: 20 g
   buy: No sugar in the cure
+  buyVital: true
 
 - name: cod fillet
   id: cod-fillet
@@ -30,6 +33,7 @@
   otherNames: [white fish, fish]
   short: [fish, fillet]
   aisle: Meat & Seafood
+  forms: [boneless]
   classes: [fish]
   families: [fish]
   fodmap: low
@@ -42,6 +46,7 @@
   otherNames: [white fish, fish]
   short: [fish, fillet]
   aisle: Meat & Seafood
+  forms: [boneless]
   classes: [fish]
   families: [fish]
   fodmap: low
@@ -54,6 +59,7 @@
   otherNames: [white fish, fish]
   short: [fish, fillet]
   aisle: Meat & Seafood
+  forms: [boneless]
   classes: [fish]
   families: [fish]
   fodmap: low
@@ -66,6 +72,7 @@
   otherNames: [fish]
   short: [fish]
   aisle: Meat & Seafood
+  forms: [bone-in]
   classes: [fish]
   families: [fish]
   fodmap: low
@@ -116,6 +123,7 @@
   cup: 150 g
   each: 20 g
   buy: Alive and tightly shut; cook them within a day
+  buyVital: true
 
 - name: clams
   id: clams
@@ -132,11 +140,13 @@
   id: crabmeat
   spellings: [crab, crab meat]
   aisle: Meat & Seafood
+  forms: [precooked]
   classes: [shellfish]
   families: [shellfish, crustaceans]
   fodmap: low
   cup: 135 g
   buy: "Real crab: imitation holds wheat and sugar"
+  buyVital: true
 
 - name: canned tuna
   id: canned-tuna
@@ -149,6 +159,7 @@
   fodmap: low
   cup: 154 g
   buy: In olive oil or water, with no soy or vegetable broth
+  buyVital: true
 
 - name: canned sardines
   id: canned-sardines
@@ -167,6 +178,7 @@
   plural: anchovy fillets
   spellings: [anchovy]
   aisle: Canned & Jarred
+  forms: [cured]
   classes: [fish]
   families: [anchovy, fish]
   fodmap: low
@@ -186,3 +198,4 @@
   cup: 288 g
   liquid: true
   buy: Only anchovies and salt
+  buyVital: true

@@ -27,6 +27,20 @@
   fodmap: low
   cup: 260 g
 
+- name: non-iodized sea salt
+  id: non-iodized-sea-salt
+  spellings: [pickling salt, non-iodized salt]
+  otherNames: [non-iodised salt]
+  short: [salt, sea salt]
+  aisle: Spices
+  classes: none
+  fodmap: low
+  cup: 292 g
+  weighed: true
+  buy: Fine, with no iodine; a spoonful of coarse salt is too little for a safe ferment
+  buyMetric: With no iodine or anti-caking agent
+  buyVital: true
+
 - name: black pepper
   id: black-pepper
   spellings: [ground black pepper, freshly ground black pepper]
@@ -71,6 +85,7 @@
   id: paprika
   spellings: [sweet paprika]
   aisle: Spices
+  forms: [ground]
   classes: [nightshade]
   families: [bell pepper, chili, paprika]
   fodmap: low
@@ -81,6 +96,7 @@
   otherNames: [pimentón]
   short: [paprika]
   aisle: Spices
+  forms: [ground]
   classes: [nightshade]
   families: [bell pepper, chili, paprika]
   fodmap: low
@@ -91,6 +107,7 @@
   spellings: [cayenne pepper]
   otherNames: [ground red pepper]
   aisle: Spices
+  forms: [ground]
   classes: [nightshade]
   families: [chili]
   fodmap: low
@@ -119,6 +136,7 @@
   fodmapTypes: [oligosaccharides, fructose]
   cup: 120 g
   buy: Pure ancho, not a blend
+  buyVital: true
 
 - name: ground chipotle
   id: ground-chipotle
@@ -126,11 +144,13 @@
   otherNames: [chipotle chilli powder, chilli powder]
   short: [chipotle, chili]
   aisle: Spices
+  forms: [smoked]
   classes: [nightshade]
   families: [chili]
   fodmap: high
   cup: 120 g
   buy: Pure chipotle, not a blend
+  buyVital: true
 
 - name: Kashmiri chili powder
   id: kashmiri-chili-powder
@@ -144,6 +164,7 @@
   fodmapTypes: [oligosaccharides, fructose]
   cup: 110 g
   buy: Pure chili, not a blend
+  buyVital: true
 
 - name: garlic powder
   id: garlic-powder
@@ -373,6 +394,7 @@
   fodmap: low
   cup: 100 g
   buy: Pure mustard, with no wheat flour
+  buyVital: true
 
 - name: juniper berry
   id: juniper-berry

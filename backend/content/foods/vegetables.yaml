@@ -73,6 +73,7 @@
   each: 8 g
   perishable: true
   buy: One bunch of scallions gives about ¾ cup of dark green tops
+  buyMetric: One bunch of spring onions gives about 50 g of dark green tops
 
 - name: leek
   id: leek

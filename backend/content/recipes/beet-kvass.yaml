@@ -18,7 +18,7 @@ ingredients:
   - 1 lb beets, scrubbed and trimmed
   - 1 oz fresh ginger, sliced
   - ¼ cup sauerkraut, raw and unpasteurized, with its brine
-  - 4 tsp sea salt, fine and not iodized
+  - 4 tsp non-iodized sea salt, fine
   - 4 cups water, filtered
 steps:
   - Wash a 2-quart jar (a pair for the largest batch) in hot, soapy water and rinse well. Cut the unpeeled beets into ¾-inch chunks. Do not grate them, or they will ferment too fast and turn syrupy.

@@ -16,7 +16,7 @@ withhold:
   fodmap: Fermenting makes mannitol, which the cap for raw cabbage does not allow for.
 ingredients:
   - 2 lb green cabbage, weighed after coring, with an outer leaf saved
-  - 4 tsp sea salt, fine and not iodized
+  - 4 tsp non-iodized sea salt, fine
   - 2 tsp caraway seeds
 steps:
   - Wash your hands, a large bowl, a wide-mouth 1½-quart jar (a pair for the largest batch) and a glass weight in hot soapy water, and rinse well. Shred the cabbage ⅛ inch thick.

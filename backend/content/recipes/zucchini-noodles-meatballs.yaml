@@ -21,7 +21,7 @@ ingredients:
   - 1 ¼ tsp sea salt, divided
   - 2 tbsp olive oil, divided
   - 2 cloves garlic, minced
-  - 24 oz tomato purée, the pourable kind sold in bottles
+  - 24 oz tomato purée, the pourable kind sold as passata
   - 2 sprigs fresh basil
   - 4 zucchini, medium
 steps:

@@ -4,6 +4,7 @@ import path from "node:path";
 import { stringify } from "yaml";
 import { DEFAULT_CONTENT_DIR } from "../../src/folders.js";
 import { readFoodTable } from "../../src/publish/files/foodTable.js";
+import { parseIngredientLine } from "../../src/publish/recipe/ingredientLine.js";
 
 export const realFoods = readFoodTable(path.join(DEFAULT_CONTENT_DIR, "foods"), []);
 
@@ -19,4 +20,11 @@ export function readFoods(...entries) {
   const foods = readFoodTable(folder, problems);
   rmSync(folder, { recursive: true });
   return { foods, messages: problems.map(({ message }) => message).join("\n") };
+}
+
+/** Reads one ingredient line against our own table. */
+export function readRealLine(typed) {
+  const messages = [];
+  const place = { report: (message) => messages.push(message) };
+  return { line: parseIngredientLine(typed, realFoods, place), messages: messages.join("\n") };
 }

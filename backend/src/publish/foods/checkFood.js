@@ -29,6 +29,9 @@ export function checkFood(food) {
   }
   checkBoughtFood(food);
   checkClasses(food);
+  if (!food.buy && (food.buyMetric || food.buyVital)) {
+    place.report(`Give ${name} a 'buy' note, or remove 'buyMetric' and 'buyVital'.`);
+  }
   if (classes.includes("dairy") && !isButterOrGhee(name)) {
     place.report(`The only dairy allowed is butter or ghee. Remove ${name}.`);
   }

@@ -5,12 +5,14 @@ import { AISLES, ALLERGENS } from "@arrowroot/recipe-rules/vocabulary";
 import * as v from "valibot";
 import { atLeast, identifier, oneOf, setOf, text, textLike, yesOrNo } from "../files/fields.js";
 import { FODMAP_TYPES } from "../recipe/fodmap.js";
+import { FORM_NAMES, formsOfFood } from "./forms.js";
 
 /**
  * @typedef {object} TableFood An entry's fields (see docs/food-table.md), of which these are filled in:
  * @property {string} id Outlasts a rename, so households' records point to it.
  * @property {boolean} isIdWritten False when the id only follows from the name.
  * @property {string[]} names What an ingredient line may call it: name, plural and spellings.
+ * @property {string[]} forms How it is sold: "fresh", "canned", "boneless".
  * @property {string[]} classes Its allergens, and "nightshade" or "sweetener".
  * @property {string[]} families All that a household may avoid it as, hidden and wider ones too.
  * @property {string[]} hides Those of its families that are only inside it.
@@ -45,6 +47,7 @@ export const FOOD_FIELDS = {
   otherNames: v.optional(setOf(text)),
   short: v.optional(setOf(text)),
   aisle: oneOf(AISLES),
+  forms: v.optional(setOf(oneOf(FORM_NAMES))),
   // Required, but by checkFood, which can say what to write.
   classes: v.optional(setOf(oneOf([...FOOD_CLASSES, NO_CLASS]))),
   families: v.optional(familyNames),
@@ -53,27 +56,32 @@ export const FOOD_FIELDS = {
   fodmapTypes: v.optional(atLeast(1, setOf(oneOf(FODMAP_TYPES)))),
   cup: v.optional(weight),
   liquid: v.optional(yesOrNo),
+  weighed: v.optional(yesOrNo),
   each: v.optional(weight),
   whole: v.optional(yesOrNo),
   perishable: v.optional(yesOrNo),
   neverBought: v.optional(yesOrNo),
   recipe: v.optional(identifier),
   buy: v.optional(text),
+  buyMetric: v.optional(text),
+  buyVital: v.optional(yesOrNo),
   caution: v.optional(text),
 };
 
 /** The entry with nothing left undefined that has a default. Its families are still as typed. */
 export function completeEntry(entry) {
   const { spellings = [], otherNames = [], short = [], classes = [], ...food } = entry;
+  const names = [food.name, food.plural, ...spellings].filter(Boolean);
   // Where coconut milk is listed, "the milk" is no banned food.
   const ending = findBannedFoods(food.name.split(" ").at(-1)).map(({ phrase }) => phrase);
   return {
     ...food,
     id: food.id ?? foodIdOf(food.name),
     isIdWritten: food.id !== undefined,
-    names: [food.name, food.plural, ...spellings].filter(Boolean),
+    names,
     otherNames,
     short: [...new Set([...short, ...ending])],
+    forms: formsOfFood({ ...food, names }),
     classes: classes.filter((each) => each !== NO_CLASS),
     // A field that was refused is absent from the entry, and has had its message.
     omitsClasses: "classes" in entry && entry.classes === undefined,

@@ -1,6 +1,7 @@
 // The food table as the catalog holds it.
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { ALLERGENS } from "@arrowroot/recipe-rules/vocabulary";
+import { metricWording } from "../prose/metricWording.js";
 
 const isFilled = ([, value]) => Boolean(value) && value.length !== 0;
 
@@ -8,6 +9,13 @@ function otherNamesOf({ name, names, otherNames }) {
   const byKey = new Map([...names, ...otherNames].map((each) => [phraseKey(each), each]));
   byKey.delete(phraseKey(name));
   return [...byKey.values()];
+}
+
+/** A food's buying note, and its metric wording where that differs. */
+export function buyingNotesOf({ buy, buyMetric }) {
+  if (!buy) return {};
+  const metric = buyMetric ?? metricWording(buy);
+  return { buyingNote: buy, ...(metric !== buy && { buyingNoteMetric: metric }) };
 }
 
 function publishedFood(food) {
@@ -21,7 +29,7 @@ function publishedFood(food) {
     allergens: ALLERGENS.filter((allergen) => food.classes.includes(allergen)),
     classes: food.classes.filter((each) => !ALLERGENS.includes(each)),
     hides: food.hides,
-    buyingNote: food.buy,
+    ...buyingNotesOf(food),
     perishable: food.perishable,
     neverBought: food.neverBought,
     gramsPerCup: food.cup,

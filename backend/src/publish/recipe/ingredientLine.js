@@ -4,6 +4,7 @@ import { isCounted } from "@arrowroot/recipe-rules/units";
 import { hiddenIn } from "../diet/checkBoughtFoods.js";
 import { firstRefusal } from "../firstRefusal.js";
 import { bannedMessage } from "../prose/strayMessages.js";
+import { meantFood } from "./meantFood.js";
 import { NUMBER, NUMBER_WORD, numberValue, RANGE_JOINER, UNCLEAR_FRACTION } from "./numbers.js";
 import { refusalOfUnit, unitNamed } from "./unitWords.js";
 
@@ -87,11 +88,15 @@ function parsePart(part, foods) {
   const reading = readings.find(({ name }) => !/[¼-¾⅐-⅞%?]/.test(name) && foods.named(name));
   if (!reading) throw new LineProblem(unknownFoodMessage(readings[0].name, qty, foods));
 
-  const food = foods.named(reading.name);
-  if (qty === null && (reading.unit || !notes.some(Boolean))) {
+  const { food, clauses, problem } = meantFood(
+    { ...reading, clauses: notes.filter(Boolean) },
+    foods,
+  );
+  if (problem) throw new LineProblem(problem);
+  if (qty === null && (reading.unit || clauses.length === 0)) {
     throw new LineProblem(`Give an amount, or a note in its place: '${food.name}, to taste'.`);
   }
-  const note = [reading.size, ...notes].filter(Boolean).join(", ") || null;
+  const note = [reading.size, ...clauses].filter(Boolean).join(", ") || null;
   return { qty, unit: reading.unit, food, note };
 }
 

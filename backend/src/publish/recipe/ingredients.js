@@ -1,5 +1,6 @@
+import { buyingNotesOf } from "../foods/publishedFoods.js";
 import { purposeOf } from "../prose/listedFoods.js";
-import { bothWordings } from "../prose/metricWording.js";
+import { bothWordings, metricWording } from "../prose/metricWording.js";
 import { allergensOf } from "./flags.js";
 import { parseIngredientLine } from "./ingredientLine.js";
 import { amountOf } from "./lineAmounts.js";
@@ -24,17 +25,24 @@ export function readLines(typedLines, foods, place) {
 
 const leavesNoneOver = ({ qty, unit }) => ["bunch", "head"].includes(unit) && Number.isInteger(qty);
 
+// `note` holds both systems, since the first release of the app shows it in either.
+function notesOf(typed) {
+  const [note, noteMetric] = [bothWordings(typed), metricWording(typed)];
+  return { note, ...(noteMetric !== note && { noteMetric }) };
+}
+
 export function measuredFood(line) {
-  const { id, name, plural, aisle, buy, families, perishable, neverBought } = line.food;
+  const { id, name, plural, aisle, buyVital, families, perishable, neverBought } = line.food;
   const allergens = allergensOf([line]);
   return {
     foodId: id,
     name,
     ...amountOf(line),
     aisle,
-    ...(line.note && { note: bothWordings(line.note) }),
+    ...(line.note && notesOf(line.note)),
     ...(plural && { plural }),
-    ...(buy && { buyingNote: buy }),
+    ...buyingNotesOf(line.food),
+    ...(buyVital && { isNoteVital: true }),
     ...(allergens.length > 0 && { allergens }),
     ...(families.length > 0 && { families }),
     ...(perishable && !leavesNoneOver(line) && { perishable }),

@@ -4,12 +4,11 @@ import { roundTo } from "./numbers.js";
 export const GRAMS_PER_OUNCE = 28.3495;
 export const ML_PER_CUP = 240;
 
-// All multiples of 5, so that a doubled amount shows as exactly double.
-const METRIC_STEPS = [
-  { from: 50, step: 5 },
-  { from: 250, step: 10 },
-  { from: 775, step: 50 },
-];
+const ROUND_STEPS = [1000, 500, 100, 50, 10, 5];
+const MOST_TABLESPOONS = 3;
+// A quarter cup of herbs weighs too little for a kitchen scale.
+const MOST_LEAFY_TABLESPOONS = 6;
+const LEAFY_GRAMS_PER_CUP = 60;
 
 const LIGHT_AISLES = ["Spices", "Produce"];
 const LIGHT_GRAMS_PER_CUP = 200;
@@ -36,23 +35,47 @@ export function gramsOf(line) {
   return food.cup ? cupsOf(line) * food.cup : null;
 }
 
-/** Grams or milliliters, the rounder the larger: 28, 115, 450, 1800. */
+/**
+ * The roundest number of grams or milliliters near the value: 30, 110, 450, 4000. The rounder it
+ * is, the better it reads when halved or tripled.
+ */
 export function tidyMetric(value) {
-  const { step } = METRIC_STEPS.findLast(({ from }) => value >= from) ?? { step: 1 };
-  return Math.max(1, roundTo(value, step));
+  const leeway = value * (value < 100 ? 0.07 : 0.05);
+  const isNear = (rounded) => Math.abs(rounded - value) <= leeway;
+  return (
+    ROUND_STEPS.map((step) => roundTo(value, step)).find(isNear) ?? Math.max(1, Math.round(value))
+  );
 }
 
-// Decided by the food, never by the amount, so that its tablespoons always add up on the list.
-const isSpooned = ({ aisle, liquid, cup = 0 }) =>
+const isLight = ({ aisle, liquid, cup = 0 }) =>
   LIGHT_AISLES.includes(aisle) && !liquid && cup < LIGHT_GRAMS_PER_CUP;
+
+/** The amount in spoons, where a metric cook would reach for one. */
+function spoonsOf({ qty, unit, food }) {
+  if (food.weighed) return null;
+  if (unit === "tsp" || (unit === "tbsp" && isLight(food))) return [qty, unit];
+  if (!countIn(unit, "tbsp")) return null;
+  const tablespoons = qty * countIn(unit, "tbsp");
+  const most =
+    isLight(food) && food.cup <= LEAFY_GRAMS_PER_CUP ? MOST_LEAFY_TABLESPOONS : MOST_TABLESPOONS;
+  return tablespoons <= most ? [tablespoons, "tbsp"] : null;
+}
+
+/** Where a few grams do not matter, 40 g is better than 35, which halves to 18. */
+function tidyGrams(grams, { weighed }) {
+  if (weighed || grams < 10 || grams >= 100) return tidyMetric(grams);
+  return roundTo(grams, grams < 20 ? 5 : 10);
+}
 
 function metricOf(line) {
   const { qty, unit, food } = line;
   if (unit === null) return [null, null];
-  if (unit === "tsp" || isCounted(unit) || (unit === "tbsp" && isSpooned(food))) return [qty, unit];
+  if (isCounted(unit)) return [qty, unit];
+  const spoons = spoonsOf(line);
+  if (spoons) return spoons;
   if (food.liquid && countIn(unit, "tsp")) return [millilitersOf(line), "ml"];
   const grams = gramsOf(line);
-  return grams === null ? [null, null] : [tidyMetric(grams), "g"];
+  return grams === null ? [null, null] : [tidyGrams(grams, food), "g"];
 }
 
 /** The line's amount in both systems, as the catalog holds it. */

@@ -1,4 +1,4 @@
-- { name: butter, aisle: Eggs & Dairy, classes: [dairy], fodmap: low, cup: 227 g }
+- { name: butter, aisle: Eggs & Dairy, classes: [dairy], fodmap: low, cup: 227 g, weighed: true }
 - { name: ghee, aisle: Eggs & Dairy, classes: [dairy], fodmap: low, cup: 205 g }
 - { name: egg, plural: eggs, aisle: Eggs & Dairy, classes: [egg], fodmap: low, whole: true }
 - name: olive oil
@@ -32,6 +32,7 @@
   fodmap: 24 g
   fodmapTypes: [oligosaccharides]
   cup: 96 g
+  weighed: true
 - { name: almond butter, aisle: Nuts & Seeds, classes: [nut], fodmap: low, cup: 250 g }
 - { name: walnuts, aisle: Nuts & Seeds, classes: [nut], fodmap: low, cup: 117 g }
 - { name: chia seeds, short: [seeds], aisle: Nuts & Seeds, classes: none, fodmap: low, cup: 170 g }

@@ -1,0 +1,91 @@
+// The forms that a food is sold in. Fresh and dried cranberries are two foods, with other flags.
+import { pairs, wordList } from "@arrowroot/recipe-rules/diet/wordList";
+import { createPhraseFinder } from "@arrowroot/recipe-rules/phrases";
+
+/**
+ * `words`: what shows the form in a name or note, besides its own name.
+ * `units`: the units that only this form is measured in.
+ * `aisles`: where foods have this form, unless their names say otherwise.
+ * `never`: the forms that it cannot be asked of.
+ * `isDistinct`: it can be asked only of a food that has it.
+ */
+const FORMS = {
+  fresh: {
+    units: ["bunch", "sprig", "stalk", "head", "clove"],
+    aisles: ["Produce", "Meat & Seafood"],
+    never: ["dried", "canned", "frozen", "pickled", "smoked"],
+  },
+  dried: { words: "dehydrated, desiccated", aisles: ["Spices"], isDistinct: true },
+  canned: {
+    words: "tinned, jarred, from a can, from a tin, from a jar, in brine, in syrup, oil-packed",
+    aisles: ["Canned & Jarred"],
+    isDistinct: true,
+  },
+  frozen: { words: "thawed, defrosted", aisles: ["Frozen", "Meat & Seafood"], never: ["fresh"] },
+  pickled: { words: "preserved, fermented", isDistinct: true },
+  smoked: { isDistinct: true },
+  unsmoked: { never: ["smoked"] },
+  cured: { words: "corned", isDistinct: true },
+  sweetened: { words: "candied, crystallized, crystallised, glacé", isDistinct: true },
+  precooked: { words: "pre-cooked, ready-cooked, bought cooked, rotisserie", isDistinct: true },
+  raw: { words: "uncooked", never: ["precooked", "canned"] },
+  ground: { words: "powder, powdered, granulated", never: ["fresh", "canned"] },
+  whole: { words: "seed, stick, pod", never: ["ground"] },
+  cut: { words: "chopped, sliced, torn, leaf, stem", units: ["slice", "sheet"], never: ["ground"] },
+  "bone-in": { words: "on the bone, with the bone, with bones", never: ["boneless"] },
+  boneless: { words: "boned, deboned", never: ["bone-in"] },
+  salted: { never: ["unsalted"] },
+  unsalted: { never: ["salted"] },
+  "full-fat": { never: ["low-fat"] },
+  "low-fat": { words: "light, lite, reduced-fat", never: ["full-fat"] },
+  shelled: { aisles: ["Nuts & Seeds"] },
+  "in-shell": { words: "in the shell, in their shells, unshelled", never: ["shelled"] },
+};
+
+/** What a cook can do to a food, said so that it cannot be taken for the form to buy. */
+export const COOKS_WORK = wordList("dried, frozen, ground, pickled, salted, smoked, cured");
+
+// A closed list: any other phrase with a form's word in it is taken to state that form.
+const STATES_NO_FORM = [
+  ...pairs(["then", "to be"], COOKS_WORK),
+  ...pairs(wordList("washed, rinsed, scrubbed, drained, cleaned, wiped"), ["and dried"]),
+  ...pairs(["dried"], wordList("well, thoroughly, on a, on paper, with a, with paper, in a")),
+  ...pairs(wordList("well, thoroughly"), ["dried"]),
+  ...pairs(wordList("fresh, freshly, stone"), ["ground"]),
+  ...pairs(wordList("peeled, sliced, cubed, diced"), ["and frozen"]),
+  ...pairs(["not", "never"], Object.keys(FORMS)),
+  ...wordList(`
+    fresh or frozen, fresh or still frozen, frozen or fresh, thawed if frozen, frozen overnight,
+    fresh cracked, whole-grain`),
+];
+
+export const FORM_NAMES = Object.keys(FORMS);
+
+const findFormWords = createPhraseFinder([
+  ...Object.entries(FORMS).flatMap(([form, { words }]) =>
+    [form, ...(words ? wordList(words) : [])].map((phrase) => [phrase, form]),
+  ),
+  ...STATES_NO_FORM.map((phrase) => [phrase, null]),
+]);
+
+/** The forms that a name or note states, as `{form, words, start}`. */
+export const formsIn = (text) =>
+  findFormWords(text)
+    .filter(({ value }) => value)
+    .map(({ value, start, end }) => ({ form: value, words: text.slice(start, end), start }));
+
+export const formOfUnit = (unit) => FORM_NAMES.find((form) => FORMS[form].units?.includes(unit));
+
+const clashes = (form, forms) => FORMS[form].never?.some((other) => forms.includes(other)) ?? false;
+
+/** A food's forms: those in its names, those of its aisle, and those that its entry adds. */
+export function formsOfFood({ names, aisle, forms = [] }) {
+  const named = names.flatMap(formsIn).map(({ form }) => form);
+  const usual = FORM_NAMES.filter(
+    (form) => FORMS[form].aisles?.includes(aisle) && !clashes(form, named),
+  );
+  return [...new Set([...named, ...usual, ...forms])];
+}
+
+export const canHaveForm = ({ forms }, form) =>
+  forms.includes(form) || !(FORMS[form].isDistinct || clashes(form, forms));
