@@ -37,7 +37,12 @@ test("when a signature recipe is gone, another's picture stands in, with a notic
   assert.deepEqual(notices.find(({ title }) => /signature/.test(title)).names, ["corner-kitchen"]);
 });
 
-test("a color must be hex digits", async (t) => {
-  const desk = await deskWith(t, ["color: red; display none"]);
-  await assert.rejects(desk.publish(), ({ problems }) => /six hex/.test(problems[0].message));
-});
+for (const [color, message] of [
+  ["red; display none", /six hex digits/],
+  ["#e4572e", /A # starts a comment/],
+]) {
+  test(`the color '${color}' is refused, not dropped`, async (t) => {
+    const desk = await deskWith(t, [`color: ${color}`]);
+    await assert.rejects(desk.publish(), message);
+  });
+}

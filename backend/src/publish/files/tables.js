@@ -30,6 +30,11 @@ function checkUnique(entries) {
   }
 }
 
+function checkColorIsRead({ color, place }) {
+  if (color || place.at("color").commentedValues().length === 0) return;
+  place.at("color").report("A # starts a comment here. Write the color without it: e4572e.");
+}
+
 /**
  * The foods, authors and resources. Null when the foods or authors cannot be read, since every
  * recipe would then seem wrong and bury the real problem.
@@ -42,6 +47,7 @@ export function readTables(contentDir, problems) {
     .filter(({ name }) => name)
     .map((resource) => ({ ...resource, id: idFrom(resource.name) }));
   checkUnique(authors ?? []);
+  authors?.forEach(checkColorIsRead);
   checkUnique(resources);
   if (!foods || !authors) return null;
   return { foods, authors, resources, findFoodsInTag: createTagFoodFinder(foods.all) };
