@@ -27,7 +27,8 @@ function workOutStem(word) {
 // A catalog repeats a few thousand words a great many times.
 const knownStems = new Map();
 
-function stemOf(word) {
+/** What a word shares with its plural. */
+export function stemOf(word) {
   if (!knownStems.has(word)) knownStems.set(word, workOutStem(word));
   return knownStems.get(word);
 }
