@@ -4,6 +4,8 @@ import { readRealLine, realFoods } from "./support/foods.js";
 
 for (const [typed, name, note] of [
   ["1 bunch coriander", "cilantro", null],
+  ["½ cup coriander", "cilantro", null],
+  ["1 cup cranberries, dry", "dried cranberries", "dry"],
   ["2 sprigs coriander, leaves torn", "cilantro", "leaves torn"],
   ["2 tbsp coriander, Fresh, chopped", "cilantro", "chopped"],
   ["8 chicken thighs, bone-in", "bone-in chicken thigh", null],
@@ -52,6 +54,9 @@ for (const [typed, message] of [
   ["1 cup shredded coconut, honey-sweetened", /^'sweetened'/],
   ["2 tbsp butter, salted", /^'salted'/],
   ["1 cup coconut milk, light", /^'light'/],
+  ["1 tsp salt, kosher", /^'kosher'/],
+  ["1 lb cod, salted", /^'salted'/],
+  ["1 cup scallion greens, white and green parts", /^'white'/],
   ["1 lb shrimp, precooked", /^'precooked'/],
   ["1 lb walnuts, in the shell", /^'in the shell'/],
   ["2 tbsp butter -> 2 tbsp coconut milk, powdered", /^'powdered'/],
@@ -75,6 +80,7 @@ for (const typed of [
   "2 bananas, peeled, then frozen",
   "1 lb shrimp, frozen",
   "1 lb eggplant, salted and drained",
+  "1 lb scallops, dry-packed, patted dry",
   "1 lemon, seeds removed",
   "1 leek, light green part only",
   "4 slices bacon, smoked",
@@ -93,7 +99,7 @@ test("a food's first word, moved into the note, never gives another food", () =>
     .filter(([, first, rest]) => rest && !/^(sli|crushed|riced|toasted|clarified)/.test(first));
   assert.ok(turned.length > 300);
   for (const [food, first, rest] of turned) {
-    const { line } = readRealLine(`1 oz ${rest}, ${first}`);
+    const { line } = readRealLine(`1 tbsp ${rest}, ${first}`);
     if (line) assert.equal(line.food.id, food.id, `${rest}, ${first}`);
   }
 });

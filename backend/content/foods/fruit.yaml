@@ -23,6 +23,7 @@
 
 - name: lemon zest
   id: lemon-zest
+  otherNames: [lemon rind, lemon peel]
   short: [lemon, zest]
   aisle: Produce
   classes: none
@@ -56,6 +57,7 @@
 
 - name: lime zest
   id: lime-zest
+  otherNames: [lime rind, lime peel]
   short: [lime, zest]
   aisle: Produce
   classes: none
@@ -93,6 +95,7 @@
 
 - name: orange zest
   id: orange-zest
+  otherNames: [orange rind, orange peel]
   short: [orange, zest]
   aisle: Produce
   classes: none

@@ -207,6 +207,7 @@
 - name: sun-dried tomato
   id: sun-dried-tomato
   plural: sun-dried tomatoes
+  otherNames: [sundried tomato]
   short: [tomatoes]
   aisle: Canned & Jarred
   classes: [nightshade]

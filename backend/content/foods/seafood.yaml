@@ -33,7 +33,7 @@
   otherNames: [white fish, fish]
   short: [fish, fillet]
   aisle: Meat & Seafood
-  forms: [boneless]
+  forms: [boneless, unsalted]
   classes: [fish]
   families: [fish]
   fodmap: low
@@ -116,6 +116,7 @@
 
 - name: mussels
   id: mussels
+  otherNames: [moules]
   aisle: Meat & Seafood
   classes: [shellfish]
   families: [shellfish, mollusks]

@@ -33,6 +33,7 @@
   otherNames: [non-iodised salt]
   short: [salt, sea salt]
   aisle: Spices
+  forms: [fine]
   classes: none
   fodmap: low
   cup: 292 g
@@ -298,6 +299,7 @@
 
 - name: ground cloves
   id: ground-cloves
+  otherNames: [clove powder]
   short: [cloves]
   aisle: Spices
   classes: none

@@ -208,6 +208,7 @@
 - name: turnip
   id: turnip
   plural: turnips
+  otherNames: [white turnip]
   aisle: Produce
   classes: none
   families: [turnip]
@@ -641,6 +642,7 @@
 
 - name: cauliflower florets
   id: cauliflower-florets
+  otherNames: [cauli]
   short: [cauliflower, florets]
   aisle: Produce
   classes: none
@@ -660,7 +662,6 @@
 
 - name: Brussels sprouts
   id: brussels-sprouts
-  otherNames: [brussel sprouts]
   short: [sprouts]
   aisle: Produce
   classes: none
@@ -798,6 +799,7 @@
 
 - name: baby spinach
   id: baby-spinach
+  otherNames: [young spinach]
   short: [spinach, greens]
   aisle: Produce
   classes: none

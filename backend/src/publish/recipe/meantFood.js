@@ -8,12 +8,16 @@ const EITHER = new Intl.ListFormat("en", { type: "disjunction" });
 // "Tomatoes, crushed" are fresh ones that the cook crushes, although a can has that name.
 const PREPARATIONS = wordList("clarified, crushed, riced, shredded, sliced, slivered, toasted");
 
+// Nobody cooks with a cup of ground coriander.
+const BULK_UNITS = ["cup", "oz", "lb"];
+
 /** The words that may belong before the food's name: "onion, red" is a red onion. */
 function qualifiersOf(unit, clauses) {
   const opening = formsIn(clauses[0] ?? "").find(({ start }) => start === 0);
   // Later in a note, a form may as well be the cook's work: "rinsed, dried".
   const whole = clauses.filter((clause, index) => index === 0 || formsIn(clause).length === 0);
-  return [...whole, opening?.form, formOfUnit(unit)].filter(
+  const ofUnit = BULK_UNITS.includes(unit) ? "fresh" : formOfUnit(unit);
+  return [...whole, opening?.form, ofUnit].filter(
     (words) => words && !PREPARATIONS.includes(words.toLowerCase()),
   );
 }
