@@ -79,13 +79,13 @@ test("a recipe that conflicts with the diet warns wherever it is kept", async ({
   await app.open("/settings/diet");
   await app.checkbox("Nut-free").click();
   await app.visit(LOAF);
-  await app.sees("Not nut-free.");
+  await app.sees("Not nut-free");
   await app.checkbox("Favorite").click();
   await app.press("Add to Queue");
   await app.press("Back");
 
   await app.tab("Queue");
-  await expect(app.queueRow(LOAF)).toContainText("Not nut-free.");
+  await expect(app.queueRow(LOAF)).toContainText("Not nut-free");
   await app.openFromMore("Favorites");
   await expect(app.screen).toContainText(new RegExp(`Favorites.*${LOAF.title}.*Not nut-free`));
 });
@@ -131,5 +131,5 @@ test("a list made before the diet was set warns of the conflict", async ({ app }
   await app.tab("Browse");
   await app.setFilters("Nut-free");
   await app.tab("Shopping");
-  await app.sees(`${LOAF.title} Not nut-free.`);
+  await app.sees(`${LOAF.title} Not nut-free`);
 });

@@ -21,7 +21,7 @@ export const linking = {
       Note: "recipe/:id/notes",
       Cook: {
         path: "recipe/:id/cook",
-        parse: { servings: Number, swapped: (text) => text === "true" },
+        parse: { servings: Number },
       },
       Author: "author/:id",
       Favorites: "favorites",

@@ -9,9 +9,11 @@ import {
 } from "../domain/finding/filters";
 import { selectCatalog } from "./catalog";
 import { selectFavoriteIds } from "./favorites";
-import { selectDiet, selectSeason } from "./settings";
+import { selectFreeOfFilter } from "./freeOfFilter";
+import { selectEatingDiets } from "./household";
+import { selectSeason } from "./settings";
 
-// Not stored: only the household's diet, which is a setting, outlasts a restart.
+// Not stored: only the free-of filters, which are a setting, outlast a restart.
 export const browseSlice = createSlice({
   name: "browse",
   initialState: { query: "", order: "season", filters: NO_FILTERS },
@@ -43,11 +45,11 @@ const selectCriteria = createSelector(
   [
     selectQuery,
     selectFilters,
-    selectDiet,
+    selectEatingDiets,
     // Tapping a star must not rebuild the results unless they depend on it.
     (state) => (selectFilters(state).favoritesOnly ? selectFavoriteIds(state) : null),
   ],
-  (query, filters, diet, favoriteIds) => ({ query, filters, diet, favoriteIds }),
+  (query, filters, diets, favoriteIds) => ({ query, filters, diets, favoriteIds }),
   // The default would keep the results of every search ever typed.
   { memoize: lruMemoize },
 );
@@ -58,7 +60,7 @@ export const selectResults = fromCriteria(findRecipes);
 export const selectSwapExtras = fromCriteria(countSwapExtras);
 export const selectHelpfulRemovals = fromCriteria(helpfulRemovals);
 
-export const selectDietChips = createSelector([selectDiet], dietChips);
+export const selectDietChips = createSelector([selectFreeOfFilter], dietChips);
 
 export const selectFilterChips = createSelector(
   [selectFilters, (state) => selectCatalog(state).authors],

@@ -3,6 +3,7 @@ import { browseSlice } from "./browse";
 import { catalogSlice } from "./catalog";
 import { favoritesSlice } from "./favorites";
 import { historySlice } from "./history";
+import { notEatingSlice } from "./household";
 import { notesSlice } from "./notes";
 import { createPersistor } from "./persistence/persistor";
 import { queueSlice } from "./queue";
@@ -16,6 +17,7 @@ const reducer = combineSlices(
   catalogSlice,
   favoritesSlice,
   historySlice,
+  notEatingSlice,
   notesSlice,
   queueSlice,
   settingsSlice,

@@ -2,29 +2,23 @@ import { moved, unique } from "@arrowroot/recipe-rules/collections";
 import { createSelector } from "@reduxjs/toolkit";
 import { weekFrom } from "../domain/calendar";
 import { recipeSummaryIn } from "../domain/catalog/catalog";
-import { startsSwapped } from "../domain/household/diet";
-import {
-  defaultChoice,
-  inOrderOf,
-  numbered,
-  offeredChoice,
-  sortedByDay,
-} from "../domain/plan/queue";
+import { choiceFor } from "../domain/household/choice";
+import { inOrderOf, numbered, sortedByDay } from "../domain/plan/queue";
 import { renewedSnapshot, snapshotOf } from "../domain/records/recipeSnapshot";
 import { selectCatalog } from "./catalog";
+import { selectDiners } from "./household";
 import { changeWhere, createRecordSlice, ofRecipe } from "./recordSlice";
 import { dispatchAndSave, removeRecords } from "./saving";
-import { selectDiet } from "./settings";
 import { selectToday } from "./today";
 
 /** A recipe that is queued already keeps its place and its days. */
 function enqueue(queue, item) {
   const queued = queue.find(ofRecipe(item.recipeId));
   if (!queued) return [...queue, item];
-  const { servings, swapped } = item;
+  const { servings, fat } = item;
   const days = unique([...queued.days, ...item.days]);
   const recipeSnapshot = renewedSnapshot(queued.recipeSnapshot, item.recipeSnapshot);
-  return changeWhere(queue, ofRecipe(item.recipeId), { servings, swapped, days, recipeSnapshot });
+  return changeWhere(queue, ofRecipe(item.recipeId), { servings, fat, days, recipeSnapshot });
 }
 
 export const queueSlice = createRecordSlice("queue", {
@@ -62,11 +56,11 @@ export const selectSummariesWithoutDay = createSelector(
 
 /** `{recipeId, choice}` for each queued summary. */
 export const selectQueuedChoices = createSelector(
-  [selectQueuedSummaries, selectQueue],
-  (summaries, queue) =>
+  [selectQueuedSummaries, selectQueue, selectDiners],
+  (summaries, queue, diners) =>
     summaries.map((summary) => ({
       recipeId: summary.id,
-      choice: offeredChoice(summary, queue.find(ofRecipe(summary.id))),
+      choice: choiceFor(summary, diners, queue.find(ofRecipe(summary.id))),
     })),
 );
 
@@ -90,25 +84,27 @@ export const acceptProposals = (proposals, servings) => (dispatch, getState) => 
   const state = getState();
   const additions = proposals.map(({ summary, weekday }) => {
     const queued = selectQueueItem(state, summary.id);
-    const choice = offeredChoice(summary, {
+    const choice = choiceFor(summary, selectDiners(state), {
       servings: queued?.servings ?? servings,
-      swapped: queued?.swapped || startsSwapped(summary, selectDiet(state)),
+      // It was proposed as fitting, which it may do only with a swap.
+      fat: queued?.fat ?? undefined,
     });
     return { summary, choice, days: [weekday] };
   });
   return dispatch(addToQueue(additions));
 };
 
-export const queueAgain = (summary, servings) => (dispatch, getState) => {
-  const usual =
-    selectQueueItem(getState(), summary.id) ?? defaultChoice(summary, selectDiet(getState()));
-  const choice = offeredChoice(summary, { ...usual, servings });
+/** Queues a recipe at the size and fat of a cooked `meal`. */
+export const queueAgain = (summary, meal) => (dispatch, getState) => {
+  const choice = choiceFor(summary, selectDiners(getState()), meal);
   return dispatch(addToQueue([{ summary, choice }]));
 };
 
-export const acceptOfferedSize = (summary) => (dispatch, getState) => {
-  const { servings } = offeredChoice(summary, selectQueueItem(getState(), summary.id));
-  dispatch(queueItemEdited({ recipeId: summary.id, servings }));
+/** Stores what has taken over from a withdrawn size or fat, which ends the notice. */
+export const acceptOfferedChoice = (summary) => (dispatch, getState) => {
+  const queued = selectQueueItem(getState(), summary.id);
+  const choice = choiceFor(summary, selectDiners(getState()), queued);
+  dispatch(queueItemEdited({ recipeId: summary.id, ...choice }));
 };
 
 export const removeFromQueue = (recipeId) => removeRecords("queue", ofRecipe(recipeId));

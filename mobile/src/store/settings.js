@@ -10,6 +10,7 @@ import {
   recordsReplaced,
   storageLoaded,
 } from "./events";
+import { householdReducers } from "./householdReducers";
 import { undoIn } from "./recordSlice";
 import { dispatchAndSave } from "./saving";
 import { selectToday } from "./today";
@@ -21,9 +22,7 @@ export const settingsSlice = createSlice({
     settingsChanged(settings, { payload }) {
       Object.assign(settings, payload);
     },
-    dietChanged(settings, { payload }) {
-      Object.assign(settings.diet, payload);
-    },
+    ...householdReducers,
     pantryToggled(settings, { payload: name }) {
       const kept = settings.pantry.find((each) => foldText(each) === foldText(name));
       settings.pantry = toggled(settings.pantry, kept ?? name);
@@ -46,12 +45,11 @@ export const settingsSlice = createSlice({
       }),
 });
 
-export const { settingsChanged, dietChanged, pantryToggled } = settingsSlice.actions;
+export const { settingsChanged, pantryToggled } = settingsSlice.actions;
 
 export const selectSettings = (state) => state.settings;
 export const selectUnits = (state) => state.settings.units;
 export const selectAppearance = (state) => state.settings.appearance;
-export const selectDiet = (state) => state.settings.diet;
 export const selectPantry = (state) => state.settings.pantry;
 export const selectAisleOrder = (state) => state.settings.aisleOrder;
 export const selectShoppingView = (state) => state.settings.shoppingView;
@@ -59,7 +57,5 @@ export const selectSeason = createSelector(
   [selectToday, (state) => state.settings.hemisphere],
   seasonOn,
 );
-
-export const loosenDiet = (change) => dispatchAndSave(dietChanged(change), { undoable: true });
 
 export const stopKeepingAtHome = (name) => dispatchAndSave(pantryToggled(name), { undoable: true });

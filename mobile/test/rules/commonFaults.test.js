@@ -87,7 +87,7 @@ test("aisles do not jump on checking", async () => {
 test("substitutes reach the list", async () => {
   const butter = withSwap(line("butter", "3 tbsp"), "coconut oil", "3 tbsp");
   const app = await launchApp({ recipes: [recipe("dish", [butter])] });
-  await app.list("dish", { swapped: true });
+  await app.list("dish", { fat: "coconut-oil" });
   expect(app.sections()).toEqual([["Oils & Vinegars", "3 tbsp coconut oil [Instead of butter]"]]);
 });
 

@@ -1,17 +1,13 @@
-import { dietBadges } from "../../src/domain/household/badges";
-import {
-  containsText,
-  dietWarning,
-  findAvoidChoices,
-  fitsDiet,
-  NO_DIET,
-} from "../../src/domain/household/diet";
-import { defaultChoice } from "../../src/domain/plan/queue";
-import { catalogOf, opened, plain } from "../fixtures/catalogs";
+import { containsText } from "../../src/domain/household/badges";
+import { fits } from "../../src/domain/household/fit";
+import { verdictOn } from "../../src/domain/household/verdict";
+import { lineWarning } from "../../src/domain/household/warnings";
+import { opened, plain } from "../fixtures/catalogs";
+import { dietOf } from "../fixtures/diets";
 import { line, withSwap } from "../fixtures/foods";
 import { BUTTER, CURRY, PANCAKES, recipe, SALMON, SOUP, STEW } from "../fixtures/recipes";
 
-const dietOf = (fields) => ({ ...NO_DIET, ...fields });
+const SWAP = "coconut-oil";
 const WITH_SWAPS = dietOf({ freeOf: ["dairy"], includeSwaps: true });
 
 describe.each([
@@ -19,34 +15,39 @@ describe.each([
   ["a catalog with only the required fields", (each) => opened(plain(each))],
 ])("in %s", (_, open) => {
   test.each([
-    [PANCAKES, false, "Contains: tree nuts, egg, dairy"],
-    [PANCAKES, true, "Contains: tree nuts, egg, coconut"],
-    [CURRY, false, "Contains: coconut, shellfish"],
-    [SALMON, false, "Contains: dairy, fish"],
-    [SALMON, true, "Contains: dairy, fish"],
+    [PANCAKES, null, "Contains: tree nuts, egg, dairy"],
+    [PANCAKES, SWAP, "Contains: tree nuts, egg, coconut"],
+    [CURRY, null, "Contains: coconut, shellfish"],
+    [SALMON, null, "Contains: dairy, fish"],
+    [SALMON, SWAP, "Contains: dairy, fish"],
     [
       STEW,
-      false,
+      null,
       "Contains no tree nuts, egg, dairy, coconut, fish, shellfish, sesame, mustard or celery",
     ],
-  ])("the Contains line names every allergen (%#)", (dish, swapped, text) => {
-    expect(containsText(open(dish), swapped)).toBe(text);
+  ])("the Contains line names every allergen (%#)", (dish, fat, text) => {
+    expect(containsText(open(dish), fat)).toBe(text);
   });
 
   test.each([
-    [null, STEW, { freeOf: ["nut", "dairy"] }, false],
-    ["Not nut-free or egg-free.", PANCAKES, { freeOf: ["nut", "egg"] }, false],
-    ["Not FODMAP-free.", STEW, { freeOf: ["fodmap"] }, false],
-    ["Not dairy-free without the swap.", SOUP, { freeOf: ["dairy"] }, false],
-    [null, SOUP, { freeOf: ["dairy"] }, true],
-    ["Not dairy-free.", SALMON, { freeOf: ["dairy"] }, false],
-    ["Not dairy-free.", SALMON, { freeOf: ["dairy"] }, true],
-    ["Not dairy-free.", SOUP, { freeOf: ["dairy"], avoid: ["coconut"] }, false],
-    ["Has coconut oil, which you avoid.", SOUP, { avoid: ["coconut"] }, true],
-    [null, SOUP, { avoid: ["coconut"] }, false],
-    ["Has shrimp, which you avoid.", CURRY, { avoid: ["shellfish"] }, false],
-  ])("the warning is %j (%#)", (warning, dish, diet, swapped) => {
-    expect(dietWarning(open(dish), dietOf(diet), swapped)).toBe(warning);
+    [undefined, STEW, { freeOf: ["nut", "dairy"] }, null],
+    ["Not nut-free: almond flour", PANCAKES, { freeOf: ["nut"] }, null],
+    [
+      "Not for Youngest: almond flour (tree nut); egg",
+      PANCAKES,
+      { name: "Youngest", freeOf: ["egg", "nut"] },
+      null,
+    ],
+    ["Not FODMAP-free", STEW, { freeOf: ["fodmap"] }, null],
+    ["Not for Partner: not FODMAP-free", STEW, { name: "Partner", freeOf: ["fodmap"] }, null],
+    ["Not dairy-free: butter", SOUP, { freeOf: ["dairy"] }, null],
+    [undefined, SOUP, { freeOf: ["dairy"] }, SWAP],
+    ["Not dairy-free: ghee", SALMON, { freeOf: ["dairy"] }, SWAP],
+    ["Has coconut oil", SOUP, { avoid: ["coconut"] }, SWAP],
+    [undefined, SOUP, { avoid: ["coconut"] }, null],
+    ["Has shrimp (shellfish)", CURRY, { avoid: ["shellfish"] }, null],
+  ])("the warning is %j (%#)", (warning, dish, diet, fat) => {
+    expect(verdictOn(open(dish), [dietOf(diet)], fat).warning?.long).toBe(warning);
   });
 
   test.each([
@@ -56,6 +57,11 @@ describe.each([
     ["coconut oil", "coconut milk", false],
     ["fish", "salmon", true],
     ["fish", "shrimp", false],
+    ["seafood", "salmon", true],
+    ["seafood", "shrimp", true],
+    ["nuts", "almond flour", true],
+    ["nuts", "coconut milk", false],
+    ["nuts", "butternut squash", false],
     ["onion", "red onion", true],
     ["almonds", "almond flour", true],
     ["lemon", "Lemons", true],
@@ -65,50 +71,77 @@ describe.each([
     ["egg", "eggplant", false],
   ])("avoiding %s rules out %s: %s", (avoided, food, isRuledOut) => {
     const dish = open(recipe("dish", [line(food, "1")]));
-    expect(fitsDiet(dish, dietOf({ avoid: [avoided] }))).toBe(!isRuledOut);
+    expect(fits(dish, [dietOf({ avoid: [avoided] })])).toBe(!isRuledOut);
   });
 
   test("a recipe is swappable only when every dairy line has a swap", () => {
     const half = open(recipe("half", [BUTTER, line("ghee", "1 tbsp")]));
-    expect(fitsDiet(open(SOUP), WITH_SWAPS)).toBe(true);
-    expect(fitsDiet(half, WITH_SWAPS)).toBe(false);
-    expect(defaultChoice(half, WITH_SWAPS).swapped).toBe(false);
+    expect(fits(open(SOUP), [WITH_SWAPS])).toBe(true);
+    expect(fits(half, [WITH_SWAPS])).toBe(false);
   });
 
   test("a swap with nuts in it is no swap for a nut-free household", () => {
     const dish = open(recipe("dish", [withSwap(BUTTER, "walnut oil", "2 tbsp")]));
     const diet = { ...WITH_SWAPS, freeOf: ["nut", "dairy"] };
-    expect(fitsDiet(dish, WITH_SWAPS)).toBe(true);
-    expect(fitsDiet(dish, diet)).toBe(false);
-    expect(defaultChoice(dish, diet).swapped).toBe(false);
-    expect(dietWarning(dish, diet, true)).toBe("Not nut-free.");
+    expect(fits(dish, [WITH_SWAPS])).toBe(true);
+    expect(fits(dish, [diet])).toBe(false);
+    expect(verdictOn(dish, [diet], "walnut-oil").warning.long).toBe("Not nut-free: walnut oil");
   });
 });
 
+const BROTH = { ...line("chicken bone broth", "1 cup"), families: ["chicken", "onion"] };
+
+test("a hidden food is named with where it hides, and its line is marked", () => {
+  const dish = opened(recipe("dish", [line("lamb", "1 lb"), BROTH]));
+  dish.foods[1].hides = ["onion"];
+  const { conflicts, warning } = verdictOn(dish, [dietOf({ avoid: ["onion"] })], null);
+  expect(warning.long).toBe("Has onion, in the broth");
+  expect([0, 1].map((position) => lineWarning(conflicts, position))).toEqual([null, warning.long]);
+});
+
+test("a missing FODMAP flag names the foods behind it", () => {
+  const dish = opened({ ...STEW, flagCauses: { fodmap: ["red-onion"] } });
+  const warningFor = (name) =>
+    verdictOn(dish, [dietOf({ name, freeOf: ["fodmap"] })], null).warning.long;
+  expect(warningFor()).toBe("Not FODMAP-free: red onions");
+  expect(warningFor("Partner")).toBe("Not for Partner: red onions (high FODMAP)");
+});
+
+test("a card leads with the allergy and counts the rest, which the long warning names", () => {
+  const diets = [
+    { avoid: ["honey"] },
+    { name: "Partner", freeOf: ["dairy", "nut"] },
+    { name: "Youngest", freeOf: ["nut"] },
+    { freeOf: ["nut"] },
+  ].map(dietOf);
+  expect(verdictOn(opened(PANCAKES), diets, null).warning).toEqual({
+    short: "Not for Partner or Youngest: almond flour (tree nut), and 2 more",
+    long: "Not for Partner or Youngest: almond flour (tree nut). Not for Partner: butter (dairy). Has honey",
+  });
+});
+
+test("an allergen that only the recipe declares is avoided too", () => {
+  const dish = opened({ ...STEW, allergens: ["fish"] });
+  expect(verdictOn(dish, [dietOf({ avoid: ["seafood"] })], null).warning.long).toBe("Has seafood");
+});
+
+test("a food is still avoided after it is renamed", () => {
+  const dish = opened(recipe("dish", [{ ...line("coriander leaf", "1"), foodId: "cilantro" }]));
+  expect(fits(dish, [dietOf({ avoid: ["cilantro"] })])).toBe(false);
+});
+
+test("a strict Dairy-free filter wins over a person who takes swaps", () => {
+  expect(fits(opened(SOUP), [WITH_SWAPS, dietOf({ freeOf: ["dairy"] })])).toBe(false);
+});
+
 test.each([
-  [{}, false],
-  [{ freeOf: ["dairy"] }, true],
-  [{ freeOf: ["dairy"], avoid: ["coconut"] }, false],
-])("for the diet %j the swap starts on: %s", (diet, swapped) => {
-  expect(defaultChoice(opened(SOUP), dietOf(diet))).toEqual({ servings: 4, swapped });
-});
-
-test("a recipe with butter never wears the plain Dairy-free badge", () => {
-  const dairyBadges = (dish) =>
-    dietBadges(opened(dish), WITH_SWAPS)
-      .map(({ label }) => label)
-      .filter((label) => label.includes("Dairy"));
-  expect([STEW, SOUP, SALMON].map(dairyBadges)).toEqual([
-    ["Dairy-free"],
-    ["Dairy-free with swap"],
-    [],
-  ]);
-});
-
-test("ingredients to avoid are picked from the catalog's foods, widest first", () => {
-  const { foods } = catalogOf();
-  const [widest, ...others] = findAvoidChoices(foods, "Coco");
-  expect(widest).toMatchObject({ name: "coconut", covers: ["coconut oil", "coconut milk"] });
-  expect(others.map(({ name }) => name)).toEqual(["coconut milk", "coconut oil"]);
-  expect(findAvoidChoices(foods, "water")).toEqual([]);
+  [["Dairy-free"], STEW, [WITH_SWAPS], null],
+  [["Dairy-free with swap"], SOUP, [WITH_SWAPS], SWAP],
+  [["Dairy-free with swap"], SOUP, [], null],
+  [[], SOUP, [WITH_SWAPS], null],
+  [[], SOUP, [dietOf({ avoid: ["coconut"] })], null],
+  [[], SALMON, [], null],
+])("the dairy badges are %j (%#)", (expected, dish, diets, fat) => {
+  const labels = verdictOn(opened(dish), diets, fat).badges.map(({ label }) => label);
+  expect(labels.filter((label) => label.includes("Dairy"))).toEqual(expected);
 });

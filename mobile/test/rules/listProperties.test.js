@@ -1,5 +1,6 @@
 import { totalsByUnit } from "@arrowroot/recipe-rules/amounts";
 import fc from "fast-check";
+import { ANY_SWAP } from "../../src/domain/catalog/swaps";
 import { amountOf } from "../../src/domain/shopping/listItems";
 import { checkItems } from "../../src/store/shopping";
 import { line, toTaste } from "../fixtures/foods";
@@ -21,7 +22,7 @@ const anyDish = fc.record({
   baseServings: size,
   servings: size,
   laterServings: size,
-  swapped: fc.boolean(),
+  fat: fc.constantFrom(null, ANY_SWAP),
 });
 const anyWeek = fc.record({
   dishes: fc.array(anyDish, { minLength: 1, maxLength: 4 }),
@@ -34,7 +35,7 @@ async function shopPartOf({ dishes, checks, pantry }) {
     recipes: dishes.map(({ lines, baseServings }, id) => recipe(`${id}`, lines, { baseServings })),
   });
   await app.set({ pantry });
-  dishes.forEach(({ servings, swapped }, id) => app.queue(`${id}`, { servings, swapped }));
+  dishes.forEach(({ servings, fat }, id) => app.queue(`${id}`, { servings, fat }));
   await app.addAll();
   const ids = app.records().shopping.flatMap(({ id }, index) => (checks[index] ? [id] : []));
   await app.dispatch(checkItems(ids, true));
@@ -42,9 +43,7 @@ async function shopPartOf({ dishes, checks, pantry }) {
 }
 
 const resize = (app, dishes) =>
-  dishes.forEach(({ laterServings: servings, swapped }, id) =>
-    app.queue(`${id}`, { servings, swapped }),
-  );
+  dishes.forEach(({ laterServings: servings, fat }, id) => app.queue(`${id}`, { servings, fat }));
 
 function sumParts(amounts) {
   const totals = {};
@@ -60,7 +59,7 @@ const neededFor = (dishes, sizeField) =>
   sumParts(
     dishes.flatMap((dish) =>
       dish.lines
-        .map((each) => (dish.swapped && each.swap) || each)
+        .map((each) => (dish.fat && each.swap) || each)
         .map((each) => ({ ...each, qty: (each.qty * dish[sizeField]) / dish.baseServings })),
     ),
   );

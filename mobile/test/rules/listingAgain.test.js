@@ -23,7 +23,7 @@ test.each([
   [["✓ 2 eggs"], EGGS, { servings: 2 }],
   [["✓ salt, to taste"], toTaste("salt"), { servings: 8 }],
   [["14 g butter", "✓ 28 g butter"], BUTTER, { servings: 6 }],
-  [["21 g coconut oil [Instead of butter]", "✓ 28 g butter"], BUTTER, { swapped: true }],
+  [["21 g coconut oil [Instead of butter]", "✓ 28 g butter"], BUTTER, { fat: "coconut-oil" }],
 ])("with its row checked, it adds only what is still needed: %j", async (rows, food, choice) => {
   const app = await launchWithList([food]);
   await app.set({ units: "metric" });

@@ -39,7 +39,7 @@ test.each([
     [line("beef", "1 lb", "450 g"), BUTTER],
     [line("bacon", "4 oz")],
   );
-  await app.list("dish 1", { swapped: true });
+  await app.list("dish 1", { fat: "coconut-oil" });
   await app.type("foil");
   await app.tapRow("beef");
   await app.set({ units });

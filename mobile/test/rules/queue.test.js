@@ -1,11 +1,5 @@
 import { weekFrom } from "../../src/domain/calendar";
-import {
-  daysText,
-  emptyDays,
-  listMismatch,
-  offeredChoice,
-  queueUpdateLabel,
-} from "../../src/domain/plan/queue";
+import { daysText, emptyDays, listMismatch, queueUpdateLabel } from "../../src/domain/plan/queue";
 import { selectRecipeSummary } from "../../src/store/catalog";
 import {
   acceptProposals,
@@ -18,8 +12,6 @@ import {
   selectWeek,
 } from "../../src/store/queue";
 import { selectListedRecipes } from "../../src/store/shopping";
-import { opened } from "../fixtures/catalogs";
-import { SALMON, SOUP } from "../fixtures/recipes";
 import { recipeIdsOf } from "../support/cook";
 import { comeToRest, launchApp } from "../support/device";
 
@@ -34,9 +26,13 @@ beforeEach(async () => {
 });
 
 test("queueing a recipe again updates its one entry, which keeps its place and days", async () => {
-  await app.queue("soup", { servings: 8, swapped: true });
+  await app.queue("soup", { servings: 8, fat: "coconut-oil" });
   expect(order()).toBe("soup stew curry");
-  expect(app.records().queue[0]).toMatchObject({ servings: 8, swapped: true, days: ["Monday"] });
+  expect(app.records().queue[0]).toMatchObject({
+    servings: 8,
+    fat: "coconut-oil",
+    days: ["Monday"],
+  });
 });
 
 test.each([
@@ -81,16 +77,16 @@ test("days neither expire nor multiply amounts", async () => {
 });
 
 test.each([
-  [{ servings: 4, swapped: false }, null, null],
-  [{ servings: 8, swapped: false }, "Update queue to 8 servings", "List has 4 servings"],
-  [{ servings: 4, swapped: true }, "Update queue with the swap", "List has the dairy"],
+  [{ servings: 4, fat: null }, null, null],
+  [{ servings: 8, fat: null }, "Update queue to 8 servings", "List has 4 servings"],
+  [{ servings: 4, fat: "coconut-oil" }, "Update queue with coconut oil", "List has butter"],
 ])("the list changes to %j only on request", async (choice, offer, notice) => {
   const summary = app.select(selectRecipeSummary, "soup");
   const mismatch = () => listMismatch(summary, choice, app.select(selectListedRecipes).get("soup"));
   await app.addAll();
   const before = app.rows();
 
-  expect(queueUpdateLabel(app.records().queue[0], choice)).toBe(offer);
+  expect(queueUpdateLabel(summary, app.records().queue[0], choice)).toBe(offer);
   await app.queue("soup", choice);
   expect(app.rows()).toEqual(before);
   expect(mismatch()).toBe(notice);
@@ -102,21 +98,9 @@ test("a dairy-free household's proposals and repeats are queued with the swap", 
   await app.setDiet({ freeOf: ["dairy"] });
   const [saute, pancakes] = ["saute", "pancakes"].map((id) => app.select(selectRecipeSummary, id));
   await app.dispatch(acceptProposals([{ summary: saute, weekday: "Sunday" }]));
-  await app.dispatch(queueAgain(pancakes, 6));
+  await app.dispatch(queueAgain(pancakes, { servings: 6 }));
   expect(app.records().queue.slice(3)).toMatchObject([
-    { recipeId: "saute", servings: 4, swapped: true, days: ["Sunday"] },
-    { recipeId: "pancakes", servings: 6, swapped: true, days: [] },
+    { recipeId: "saute", servings: 4, fat: "coconut-oil", days: ["Sunday"] },
+    { recipeId: "pancakes", servings: 6, fat: "coconut-oil", days: [] },
   ]);
-});
-
-test.each([
-  [1, 2],
-  [5, 6],
-  [6, 6],
-  [100, 8],
-  [NaN, 4],
-])("%i servings are held to the nearest offered size, %i", (servings, offered) => {
-  const choice = { servings, swapped: true };
-  expect(offeredChoice(opened(SOUP), choice)).toEqual({ servings: offered, swapped: true });
-  expect(offeredChoice(opened(SALMON), choice)).toEqual({ servings: offered, swapped: false });
 });

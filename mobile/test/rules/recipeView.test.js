@@ -11,8 +11,8 @@ import { line } from "../fixtures/foods";
 import { BUTTER, recipe, SOUP } from "../fixtures/recipes";
 import { readIngredients } from "../support/readIngredients";
 
-const AS_WRITTEN = { servings: 4, swapped: false };
-const SWAPPED = { servings: 4, swapped: true };
+const AS_WRITTEN = { servings: 4, fat: null };
+const SWAPPED = { servings: 4, fat: "coconut-oil" };
 
 test.each([
   [4, "us", ["2 lb butternut squash", "1 cup broth", "2 tbsp butter", "2 cups water", "salt"]],
@@ -25,7 +25,7 @@ test.each([
 
 test("an amount that does not scale stays, and one with no metric value is marked", () => {
   const dish = recipe("dish", [{ ...BUTTER, scalable: false }, line("honey", "1 tbsp")]);
-  expect(readIngredients(dish, { servings: 8, units: "metric", swapped: true })).toEqual([
+  expect(readIngredients(dish, { servings: 8, units: "metric", fat: "coconut-oil" })).toEqual([
     "21 g coconut oil",
     "2 tbsp (US) honey",
   ]);

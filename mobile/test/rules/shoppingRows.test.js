@@ -62,7 +62,7 @@ test("By Recipe keeps recipes apart, with typed items last and as they were type
 
 test("of two recipes with butter, the swapped one lists its own amount in its own aisle", async () => {
   const app = await launchWithList([BUTTER], [BUTTER]);
-  await app.list("dish 2", { swapped: true });
+  await app.list("dish 2", { fat: "coconut-oil" });
   expect(app.sections()).toEqual([
     ["Eggs & Dairy", "2 tbsp butter"],
     ["Oils & Vinegars", "1 ½ tbsp coconut oil [Instead of butter]"],

@@ -64,7 +64,7 @@ describe.each([
     expectShown(/Changed: no longer nut-free/);
     await tap("Got it");
     expectNotShown(/Changed/, "Nut-free");
-    if (warnsOfDiet) expectShown("Not nut-free.");
+    if (warnsOfDiet) expectShown("Not nut-free");
   });
 });
 

@@ -1,6 +1,8 @@
-import { listMismatch, lostSizeText } from "../../src/domain/plan/queue";
+import { withdrawnText } from "../../src/domain/household/choice";
+import { listMismatch } from "../../src/domain/plan/queue";
 import { titleOf } from "../../src/domain/records/recipeSnapshot";
 import { selectCatalog, selectRecipeSummary } from "../../src/store/catalog";
+import { selectDiners } from "../../src/store/household";
 import { selectQueuedChoices } from "../../src/store/queue";
 import {
   acknowledgeChange,
@@ -100,25 +102,27 @@ test("a flag that comes back ends the notice", async () => {
 test("a lost size becomes the nearest offered one, with a notice", async () => {
   await app.queue("saute", { servings: 8 });
   await publish({ ...SAUTE, servingOptions: [6, 2, 4] });
-  expect(lostSizeText(summary(), app.records().queue[0])).toMatch(/for 8, .* 6 servings/);
+  expect(withdrawnText(summary(), app.select(selectDiners), app.records().queue[0])).toMatch(
+    /for 8, .* 6 servings/,
+  );
   await app.addAll();
   expect(app.rows()).toContain("1 ½ lb chicken");
 });
 
 test("a lost swap is told, and the list says that it is out of date", async () => {
-  await app.queue("saute", { swapped: true });
+  await app.queue("saute", { fat: "coconut-oil" });
   await app.addAll();
   await publish(madeWith("butter"));
   const [{ choice }] = app.select(selectQueuedChoices);
   expect(change()).toBe("Changed: no longer has a non-dairy swap");
-  expect(choice.swapped).toBe(false);
+  expect(choice.fat).toBeNull();
   expect(listMismatch(summary(), choice, app.records().shopping[0])).toBe(
     "List has old ingredients",
   );
 });
 
 test("a recipe that drops its butter has lost nothing", async () => {
-  await app.queue("saute", { swapped: true });
+  await app.queue("saute", { fat: "coconut-oil" });
   await publish(madeWith("olive oil"));
   expect(change()).toBeNull();
 });

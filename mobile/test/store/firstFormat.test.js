@@ -19,15 +19,24 @@ function expectTheHousehold(app) {
     ],
     notes: [{ recipeId: "soup", text: "More ginger 🥕\nLess salt" }],
     queue: [
-      { recipeId: "soup", servings: 6, swapped: true, days: ["Monday", "Tuesday"] },
-      { recipeId: "stew", servings: 4, swapped: false, days: [] },
+      { recipeId: "soup", servings: 6, fat: "any-swap", days: ["Monday", "Tuesday"] },
+      { recipeId: "stew", servings: 4, fat: null, days: [] },
     ],
     history: [{ recipeId: "salmon", cookedOn: "2026-12-31", servings: 2, comment: "Quick" }],
     settings: {
       units: "metric",
       appearance: "dark",
       hemisphere: "south",
-      diet: { freeOf: ["nut", "dairy"], includeSwaps: true, avoid: ["shellfish"] },
+      household: {
+        servings: null,
+        people: [],
+        everyone: {
+          freeOf: ["nut", "dairy"],
+          includeSwaps: true,
+          avoid: [{ id: "shellfish", name: "shellfish" }],
+        },
+      },
+      freeOfFilter: { freeOf: [] },
       shoppingView: "recipe",
     },
   });
@@ -49,7 +58,7 @@ test("storage in the first format opens with no network", async () => {
   expect((await app.dispatch(exportSetAside())).text).toBe("{half a note");
 
   const soup = app.select(selectRecipe, "soup");
-  const choice = { servings: 8, swapped: true };
+  const choice = { servings: 8, fat: "coconut-oil" };
   expect(app.select(selectCatalog).meta).toMatchObject({ version: 2, recipeCount: 5 });
   expect(ingredientLines(soup, choice, "us")[2]).toMatchObject({ amount: "3 tbsp" });
   expect(stepText(soup.steps[1], choice, "us")).toBe(

@@ -21,7 +21,8 @@ const ACTIONS = {
   dequeue: (app, id) => app.dispatch(removeFromQueue(id)),
   cook: (app, id, servings) => app.markCooked(id, { servings }),
   deleteMeal: (app) => app.dispatch(removeMeal(app.records().history[0]?.id)),
-  list: (app, id, servings) => app.list(id, { servings, swapped: id === "soup" }),
+  list: (app, id, servings) =>
+    app.list(id, { servings, fat: id === "soup" ? "coconut-oil" : null }),
   addAll: (app) => app.addAll(),
   type: (app, id) => app.type(`Bowls for the ${id}`),
   check: (app) => app.rows().length > 0 && app.tapRow(""),

@@ -61,7 +61,7 @@ describe("before either has heard of the other's change", () => {
     await second.setDiet({ freeOf: ["egg"], avoid: ["fish"] });
     expect((await agreedRecords()).settings).toMatchObject({
       units: "metric",
-      diet: { freeOf: ["nut", "egg"], avoid: ["fish"] },
+      household: { everyone: { freeOf: ["nut", "egg"], avoid: [{ name: "fish" }] } },
     });
   });
 

@@ -104,7 +104,7 @@ describe("while a key cannot be read", () => {
 
   test("a new restriction does not cost the one that could not be seen", async () => {
     const app = await afterUnreadableSpell("settings", (cook) => cook.setDiet({ freeOf: ["egg"] }));
-    expect(app.records().settings.diet.freeOf).toEqual(["nut", "egg"]);
+    expect(app.records().settings.household.everyone.freeOf).toEqual(["nut", "egg"]);
   });
 
   test("listing a recipe again does not double it", async () => {
@@ -115,8 +115,8 @@ describe("while a key cannot be read", () => {
 
 test.each([
   ["an unknown unit system", (settings) => (settings.units = "imperial")],
-  ["an unknown restriction", (settings) => settings.diet.freeOf.push("lectin")],
-  ["a broken part of the diet", (settings) => (settings.diet.avoid = null)],
+  ["an unknown restriction", (settings) => settings.household.everyone.freeOf.push("lectin")],
+  ["a broken part of the diet", (settings) => (settings.household.everyone.avoid = null)],
   ["no aisles", (settings) => (settings.aisleOrder = [])],
 ])("%s in the settings does not cost the nut-free diet", async (_, spoil) => {
   rewrite("settings", ({ data }) => spoil(data));

@@ -1,6 +1,8 @@
 import { queryTyped, selectActiveCount, selectQuery, filtersChanged } from "../../src/store/browse";
 import { selectCatalog, selectCheck, selectFailure } from "../../src/store/catalog";
+import { freeOfFilterChanged } from "../../src/store/freeOfFilter";
 import { launch, resume } from "../../src/store/launch";
+import { dispatchAndSave } from "../../src/store/saving";
 import { line } from "../fixtures/foods";
 import { recipe, RECIPES, SOUP, STEW } from "../fixtures/recipes";
 import { comeToRest, createDevice, launchApp } from "../support/device";
@@ -48,14 +50,14 @@ describe("with a catalog saved", () => {
     api.requests = [];
   });
 
-  test("a restart keeps the diet and forgets the other filters", async () => {
-    const diet = { freeOf: ["nut", "dairy"], includeSwaps: true, avoid: ["fish"] };
+  test("a restart keeps the free-of filters and forgets the other filters", async () => {
+    const filter = { freeOf: ["nut", "dairy"], includeSwaps: true };
     app.dispatch(queryTyped("soup"));
     app.dispatch(filtersChanged({ freezable: true }));
-    await app.setDiet(diet);
+    await app.dispatch(dispatchAndSave(freeOfFilterChanged(filter)));
     app = await device.launch();
-    expect(app.records().settings.diet).toEqual(diet);
-    expect([app.select(selectQuery), app.select(selectActiveCount)]).toEqual(["", 3]);
+    expect(app.records().settings.freeOfFilter).toEqual(filter);
+    expect([app.select(selectQuery), app.select(selectActiveCount)]).toEqual(["", 2]);
   });
 
   describe.each([

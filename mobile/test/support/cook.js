@@ -1,3 +1,4 @@
+import { avoidedByName } from "../../src/domain/household/avoiding";
 import { RECORD_KINDS } from "../../src/domain/records/recordKinds";
 import { additionText } from "../../src/domain/shopping/addRecipes";
 import { groupList, isRowChecked } from "../../src/domain/shopping/groups";
@@ -7,15 +8,16 @@ import { selectRecipeSummary } from "../../src/store/catalog";
 import { checkForUpdates } from "../../src/store/catalogUpdate";
 import { addFavorite } from "../../src/store/favorites";
 import { saveMeal } from "../../src/store/history";
+import { changeDiet } from "../../src/store/household";
 import { saveNote, selectNote } from "../../src/store/notes";
 import { addToQueue, selectQueuedChoices } from "../../src/store/queue";
 import { selectRecipeSnapshot } from "../../src/store/recipeChanges";
 import { dispatchAndSave } from "../../src/store/saving";
-import { dietChanged, selectUnits, settingsChanged } from "../../src/store/settings";
+import { selectUnits, settingsChanged } from "../../src/store/settings";
 import { addFreeTextItem, addToList, checkItems, selectListLayout } from "../../src/store/shopping";
 import { readToday } from "../../src/store/today";
 
-const USUAL = { servings: 4, swapped: false };
+const USUAL = { servings: 4, fat: null };
 
 export const recipeIdsOf = (records) => records.map(({ recipeId }) => recipeId);
 
@@ -75,7 +77,11 @@ export function createCook({ dispatch, getState }) {
       return dispatch(checkItems(ids, !isRowChecked(row)));
     },
     set: (settings) => dispatch(dispatchAndSave(settingsChanged(settings))),
-    setDiet: (diet) => dispatch(dispatchAndSave(dietChanged(diet))),
+    /** Changes Everyone's diet or a person's. Foods to avoid are given by name. */
+    setDiet: ({ avoid, ...change }, personId = null) =>
+      dispatch(
+        changeDiet(personId, { ...change, ...(avoid && { avoid: avoid.map(avoidedByName) }) }),
+      ),
     update: () => dispatch(checkForUpdates({ asked: true })),
     /** Makes a record of every kind about one recipe. */
     async useEverywhere(recipeId) {

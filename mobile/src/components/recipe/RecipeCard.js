@@ -1,6 +1,5 @@
 import Clock from "lucide-react-native/icons/clock";
 import { View } from "react-native";
-import { dietBadges } from "../../domain/household/badges";
 import { durationText } from "../../domain/wording";
 import { themedStyles } from "../../theme/appearance";
 import { RADIUS, SPACE } from "../../theme/metrics";
@@ -23,9 +22,8 @@ function badgesThatFit(badges) {
   );
 }
 
-export default function RecipeCard({ summary, diet, matchedFood, isFavorite, onOpen, onStar }) {
+export default function RecipeCard({ summary, badges, matchedFood, isFavorite, onOpen, onStar }) {
   const styles = useStyles();
-  const badges = dietBadges(summary, diet);
   const shown = badgesThatFit(badges);
   const time = durationText(summary.totalMin);
   const match = matchedFood && `With ${matchedFood}`;

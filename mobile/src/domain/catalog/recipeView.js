@@ -1,26 +1,32 @@
-// A choice is {servings, swapped}: how a household means to cook a recipe.
 import { nameAfterAmount, scaleAmount, showAmount } from "@arrowroot/recipe-rules/amounts";
 import { ANY_SEASON } from "@arrowroot/recipe-rules/vocabulary";
 import { countOf } from "../wording";
+import { isSwap, replacementFor } from "./swaps";
 
-/** The ingredients at the chosen size. A swapped line is the swap, with the dairy as `insteadOf`. */
-export function ingredientsFor(recipe, { servings, swapped }) {
-  return recipe.ingredients.map(({ swaps, ...ingredient }) => {
-    const swap = swaps?.[0];
+/**
+ * The ingredients at the chosen size and fat. A replaced line has what was written as `insteadOf`,
+ * and a line that is still dairy has its first `swap`.
+ */
+export function ingredientsFor(recipe, { servings, fat }) {
+  return recipe.ingredients.map((ingredient) => {
     const sized = (line) =>
       ingredient.scalable ? { ...line, ...scaleAmount(line, servings, recipe.baseServings) } : line;
-    if (!swap) return sized(ingredient);
-    if (!swapped) return { ...sized(ingredient), swap: sized(swap) };
-    return { ...sized(swap), id: ingredient.id, insteadOf: sized(ingredient) };
+    const replacement = replacementFor(recipe, ingredient, fat);
+    const line = replacement
+      ? { ...sized(replacement), id: ingredient.id, insteadOf: sized(ingredient) }
+      : sized(ingredient);
+    const swap = !isSwap(recipe, fat) && ingredient.swaps?.[0];
+    return swap ? { ...line, swap: sized(swap) } : line;
   });
 }
 
 const spelledOut = (line, units) =>
   `${showAmount(line, units).text} ${nameAfterAmount(line, line)}`.trim();
 
-function swapText({ swap, insteadOf }, units) {
+function swapText({ swap, insteadOf, allergens }, units) {
   if (swap) return `Non-dairy swap: ${spelledOut(swap, units)}`;
-  return insteadOf ? `Non-dairy swap for ${spelledOut(insteadOf, units)}` : null;
+  const lead = allergens.includes("dairy") ? "Instead of" : "Non-dairy swap for";
+  return insteadOf ? `${lead} ${spelledOut(insteadOf, units)}` : null;
 }
 
 export function ingredientLines(recipe, choice, units) {
@@ -33,10 +39,8 @@ export function ingredientLines(recipe, choice, units) {
   }));
 }
 
-export function stepText(step, { swapped }, units) {
-  const [withFirstSwap = step] = Object.values(step.fatTexts ?? {});
-  return (swapped ? withFirstSwap : step)[units === "metric" ? "textMetric" : "textUS"];
-}
+export const stepText = (step, { fat }, units) =>
+  (step.fatTexts?.[fat] ?? step)[units === "metric" ? "textMetric" : "textUS"];
 
 export function sizeCaveat({ baseServings }, { servings }) {
   if (servings === baseServings) return null;

@@ -22,7 +22,6 @@ export function dietChips(diet) {
   return [
     ...chipsOfList(diet, "freeOf", freeOfLabel),
     ...(diet.includeSwaps && diet.freeOf.includes("dairy") ? [swaps] : []),
-    ...chipsOfList(diet, "avoid", (name) => `No ${name}`),
   ];
 }
 

@@ -1,7 +1,7 @@
-// Criteria are {query, filters, diet, favoriteIds}: everything that decides what Browse shows.
+// Criteria are {query, filters, diets, favoriteIds}: everything that decides what Browse shows.
 import { sortedBy } from "@arrowroot/recipe-rules/collections";
 import { ANY_SEASON } from "@arrowroot/recipe-rules/vocabulary";
-import { fitsDiet, suitsOnlyWithSwap } from "../household/diet";
+import { fits, fitsOnlyWithSwap } from "../household/fit";
 import { searchSummaries } from "./search";
 
 export const NO_FILTERS = {
@@ -44,16 +44,16 @@ export function orderSummaries(summaries, order, season) {
 const findAmong = (summaries, criteria, isForHousehold) =>
   searchSummaries(
     summaries.filter(
-      (each) => passesFilters(each, criteria) && isForHousehold(each, criteria.diet),
+      (each) => passesFilters(each, criteria) && isForHousehold(each, criteria.diets),
     ),
     criteria.query,
   );
 
-export const findRecipes = (summaries, criteria) => findAmong(summaries, criteria, fitsDiet);
+export const findRecipes = (summaries, criteria) => findAmong(summaries, criteria, fits);
 
 /** How many results the swap opt-in adds. */
 export const countSwapExtras = (summaries, criteria) =>
-  findAmong(summaries, criteria, suitsOnlyWithSwap).length;
+  findAmong(summaries, criteria, fitsOnlyWithSwap).length;
 
 /**
  * For an empty result: `{cleared, count}` for each filter whose removal finds something, or, if no

@@ -1,30 +1,37 @@
-import { weakMemo, unique } from "@arrowroot/recipe-rules/collections";
+// What is avoided is `{id, name}`: one food, or a family of them.
+import { unique, weakMemo } from "@arrowroot/recipe-rules/collections";
 import { isButterOrGhee } from "@arrowroot/recipe-rules/dietRules";
+import { foodIdOf } from "@arrowroot/recipe-rules/foodId";
 import { createPhraseFinder, phraseKey } from "@arrowroot/recipe-rules/phrases";
 
-// Nuts, egg and dairy have free-of flags. The other allergens are avoided like any food.
-export const FLAGGED_ALLERGENS = ["nut", "egg", "dairy"];
+// These follow from a food's allergens, so they hold in a catalog that names no families too. Any
+// other allergen is a family of its own name.
+const ALLERGEN_FAMILIES = {
+  nut: ["nuts"],
+  fish: ["fish", "seafood"],
+  shellfish: ["shellfish", "seafood"],
+};
 
-/** Every name under which a household may be avoiding this food. */
-export const avoidableNames = weakMemo(({ name, families, allergens }) =>
+/** A family, or a food that is known only by name. A food's id starts out as the one of its name. */
+export const avoidedByName = (name) => ({ id: foodIdOf(name), name });
+
+export const familiesOf = ({ families, allergens }) =>
   unique([
-    name.toLowerCase(),
     ...(families ?? []).map((family) => family.toLowerCase()),
-    ...(allergens ?? []).filter((allergen) => !FLAGGED_ALLERGENS.includes(allergen)),
-  ]),
-);
+    ...(allergens ?? []).flatMap((allergen) => ALLERGEN_FAMILIES[allergen] ?? allergen),
+  ]);
 
-const judgeFor = weakMemo((avoid) => {
-  const avoided = new Set(avoid.map(phraseKey));
-  const findAvoided = createPhraseFinder(avoid.map((name) => [name, name]));
+const keysOf = weakMemo((food) => new Set([food.name, ...familiesOf(food)].map(phraseKey)));
+
+/** Gives the function that tells whether a food is, or holds, what is avoided. */
+export const avoidedMatcher = weakMemo(({ id, name }) => {
+  const key = phraseKey(name);
+  const findName = createPhraseFinder([[name, name]]);
   // With no family to go by, its words must tell: red onions are onion, almond butter is no butter.
-  const namesAvoided = ({ name }) =>
-    findAvoided(name).some(({ value }) => !isButterOrGhee(value) || isButterOrGhee(name));
+  const isNamedIn = (text) =>
+    findName(text).length > 0 && (!isButterOrGhee(name) || isButterOrGhee(text));
   return weakMemo(
     (food) =>
-      avoidableNames(food).some((name) => avoided.has(phraseKey(name))) ||
-      (!food.families && namesAvoided(food)),
+      food.foodId === id || keysOf(food).has(key) || (!food.families && isNamedIn(food.name)),
   );
 });
-
-export const isAvoided = (food, { avoid }) => avoid.length > 0 && judgeFor(avoid)(food);

@@ -1,22 +1,37 @@
 import { sortedBy } from "@arrowroot/recipe-rules/collections";
-import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
-import { capitalize } from "../wording";
-import { freeOfWord, hasUsableSwap } from "./diet";
+import { ALLERGENS, FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
+import { isSwap } from "../catalog/swaps";
+import { capitalize, listOf } from "../wording";
+import { suitableSwap } from "./choice";
+import { allergensIn, dishHas } from "./conflicts";
+import { freeOfWord, isDairyFree } from "./diet";
 
 export const SWAP_BADGE_LABEL = "Dairy-free with swap";
 
 export const freeOfLabel = (flag) => capitalize(freeOfWord(flag));
 
-/** A recipe's diet badges as `{label, isSwap}`, the household's own diets first. */
-export function dietBadges(summary, diet) {
-  const flags = FREE_OF_FLAGS.filter((flag) => summary.freeOf[flag]);
-  if (hasUsableSwap(summary, diet)) flags.push("dairy");
-  return sortedBy(flags, (flag) => !diet.freeOf.includes(flag)).map((flag) => {
-    const isSwap = !summary.freeOf[flag];
-    return {
-      label: isSwap ? SWAP_BADGE_LABEL : freeOfLabel(flag),
-      isSwap,
-      isWanted: diet.freeOf.includes(flag),
-    };
+/** With its dairy left in, the dish warns whoever is dairy-free, and must not also reassure them. */
+const hasSwapBadge = (summary, diets, fat) =>
+  isSwap(summary, fat) || (!diets.some(isDairyFree) && suitableSwap(summary, diets) !== null);
+
+/** A dish's badges as `{label, isSwap, isWanted}`, those that `diets` ask for first. */
+export function dietBadges(summary, diets, fat) {
+  const badge = (flag, label) => ({
+    label,
+    isSwap: label === SWAP_BADGE_LABEL,
+    isWanted: diets.some(({ freeOf }) => freeOf.includes(flag)),
   });
+  const isFreeOf = (flag) => summary.freeOf[flag] && !dishHas(summary, flag, fat);
+  const badges = FREE_OF_FLAGS.filter(isFreeOf).map((flag) => badge(flag, freeOfLabel(flag)));
+  if (hasSwapBadge(summary, diets, fat)) badges.push(badge("dairy", SWAP_BADGE_LABEL));
+  return sortedBy(badges, ({ isWanted }) => !isWanted);
+}
+
+const allergenWord = (allergen) => (allergen === "nut" ? "tree nuts" : allergen);
+
+export function containsText(summary, fat) {
+  const words = allergensIn(summary, fat).map(allergenWord);
+  return words.length > 0
+    ? `Contains: ${words.join(", ")}`
+    : `Contains no ${listOf(ALLERGENS.map(allergenWord), "or")}`;
 }

@@ -1,97 +1,53 @@
-// A diet is {freeOf: flags, includeSwaps, avoid: names of foods or food families}.
-import { groupBy, weakMemo, sortedBy, unique } from "@arrowroot/recipe-rules/collections";
-import { foldText } from "@arrowroot/recipe-rules/foldText";
-import { ALLERGENS } from "@arrowroot/recipe-rules/vocabulary";
-import { foodsOf, isSwappable } from "../catalog/swaps";
-import { listOf } from "../wording";
-import { avoidableNames, FLAGGED_ALLERGENS, isAvoided } from "./avoiding";
+import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
+import { capitalize } from "../wording";
 
-export const NO_DIET = { freeOf: [], includeSwaps: false, avoid: [] };
+/**
+ * @typedef {object} Diet What Everyone, one person or the free-of filters rule out.
+ * @property {string} [id] A person's.
+ * @property {string} [name] A person's.
+ * @property {string[]} freeOf Flags.
+ * @property {boolean} includeSwaps Whether a recipe that is dairy-free only with a swap will do.
+ * @property {{id: string, name: string}[]} avoid Foods and families of foods.
+ */
 
-export const isLooserThan = (diet, earlier) =>
-  ["freeOf", "avoid"].some((field) => earlier[field].some((each) => !diet[field].includes(each)));
+export const NO_FREE_OF_FILTER = { freeOf: [], includeSwaps: false };
+
+/** @type {Diet} */
+export const NO_DIET = { ...NO_FREE_OF_FILTER, avoid: [] };
+
+export const EVERYONE = "Everyone";
 
 export const freeOfWord = (flag) => `${flag === "fodmap" ? "FODMAP" : flag}-free`;
 
-const swapBrings = ({ foods }, allergen) =>
-  foods.some(({ swaps }) => swaps?.[0].allergens?.includes(allergen));
+export const isDairyFree = ({ freeOf }) => freeOf.includes("dairy");
 
-/** A swap that the household cannot eat is no swap for them. */
-export const hasUsableSwap = (summary, diet) =>
-  isSwappable(summary) &&
-  !diet.freeOf.some((flag) => swapBrings(summary, flag)) &&
-  !summary.foods.some(({ swaps }) => swaps && isAvoided(swaps[0], diet));
+export const hasRestrictions = ({ freeOf, avoid }) => freeOf.length + avoid.length > 0;
 
-export const startsSwapped = (summary, diet) =>
-  diet.freeOf.includes("dairy") && hasUsableSwap(summary, diet);
+/** "nut-free", "no liver" */
+export const restrictionWords = ({ freeOf, avoid }) => [
+  ...FREE_OF_FLAGS.filter((flag) => freeOf.includes(flag)).map(freeOfWord),
+  ...avoid.map(({ name }) => `no ${name}`),
+];
 
-function lacksFlag(summary, flag, swapped) {
-  if (!swapped || !isSwappable(summary)) return !summary.freeOf[flag];
-  return swapBrings(summary, flag) || (flag !== "dairy" && !summary.freeOf[flag]);
+/** "Nut-free, dairy-free with swaps, no liver" */
+export function dietText(diet) {
+  const words = restrictionWords(diet).map((word) =>
+    word === freeOfWord("dairy") && diet.includeSwaps ? `${word} with swaps` : word,
+  );
+  return capitalize(words.join(", ") || "no restrictions");
 }
 
-const suits = (summary, diet, swapped) =>
-  !diet.freeOf.some((flag) => lacksFlag(summary, flag, swapped)) &&
-  !foodsOf(summary, swapped).some((food) => isAvoided(food, diet));
+export const isAvoiding = ({ avoid }, { id }) => avoid.some((each) => each.id === id);
 
-export const suitsOnlyWithSwap = (summary, diet) =>
-  startsSwapped(summary, diet) && suits(summary, diet, true);
-
-export const fitsDiet = (summary, diet) =>
-  suits(summary, diet, false) || (diet.includeSwaps && suitsOnlyWithSwap(summary, diet));
-
-/** Why the household cannot eat the recipe as chosen, in words, or null if they can. */
-export function dietWarning(summary, diet, swapped) {
-  const lacking = diet.freeOf.filter((flag) => lacksFlag(summary, flag, swapped));
-  const avoided = foodsOf(summary, swapped).filter((food) => isAvoided(food, diet));
-  const sentences = [];
-  if (lacking.length > 0) {
-    const swapHelps =
-      lacking.length === 1 && lacking[0] === "dairy" && hasUsableSwap(summary, diet);
-    const words = listOf(lacking.map(freeOfWord), "or");
-    sentences.push(`Not ${words}${swapHelps ? " without the swap" : ""}.`);
-  }
-  if (avoided.length > 0) {
-    const names = unique(avoided.map(({ name }) => name));
-    sentences.push(`Has ${listOf(names)}, which you avoid.`);
-  }
-  return sentences.join(" ") || null;
-}
-
-/** The "Contains" line. Flags, foods and the recipe's own list all count, so none can hide one. */
-export function containsText(summary, swapped) {
-  const inFoods = (foods) => foods.flatMap((food) => food.allergens ?? []);
-  const present = new Set([
-    ...FLAGGED_ALLERGENS.filter((flag) => !summary.freeOf[flag]),
-    ...(summary.allergens ?? []),
-    ...inFoods(foodsOf(summary, swapped)),
-  ]);
-  if (swapped && !lacksFlag(summary, "dairy", swapped)) present.delete("dairy");
-
-  const word = (allergen) => (allergen === "nut" ? "tree nuts" : allergen);
-  if (present.size === 0) return `Contains no ${listOf(ALLERGENS.map(word), "or")}`;
-  const ordered = unique([...ALLERGENS.filter((each) => present.has(each)), ...present]);
-  return `Contains: ${ordered.map(word).join(", ")}`;
-}
-
-/** What a household can pick to avoid, A–Z, each with the catalog's foods that it covers. */
-const avoidChoices = weakMemo((foods) => {
-  const pairs = foods
-    .filter((food) => !food.neverBought)
-    .flatMap((food) => avoidableNames(food).map((name) => ({ name, food })));
-  const choices = [...groupBy(pairs, ({ name }) => name)].map(([name, members]) => ({
-    name,
-    covers: unique(members.map(({ food }) => food.name)),
-    spellings: [name, ...members.flatMap(({ food }) => [food.name, food.plural ?? ""])],
-  }));
-  return sortedBy(choices, ({ name }) => foldText(name));
+export const withAvoidToggled = (diet, { id, name }) => ({
+  ...diet,
+  avoid: isAvoiding(diet, { id })
+    ? diet.avoid.filter((each) => each.id !== id)
+    : [...diet.avoid, { id, name }],
 });
 
-/** The choices that match what was typed, widest first. With nothing typed, the families. */
-export function findAvoidChoices(foods, query) {
-  const wanted = foldText(query);
-  if (!wanted) return avoidChoices(foods).filter(({ covers }) => covers.length > 1);
-  const matches = (text) => foldText(text).includes(wanted);
-  const found = avoidChoices(foods).filter(({ spellings }) => spellings.some(matches));
-  return sortedBy(found, ({ name, covers }) => (matches(name) ? -covers.length : 0));
-}
+/** The restrictions of `diet` that `other` does not have. */
+export const restrictionsBeyond = (other, diet) => ({
+  freeOf: diet.freeOf.filter((flag) => !other.freeOf.includes(flag)),
+  avoid: diet.avoid.filter((avoided) => !isAvoiding(other, avoided)),
+});

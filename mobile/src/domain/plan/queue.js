@@ -1,45 +1,23 @@
 import { sortedBy } from "@arrowroot/recipe-rules/collections";
 import { shortWeekday } from "../calendar";
-import { isSwappable } from "../catalog/swaps";
-import { startsSwapped } from "../household/diet";
+import { fatName } from "../catalog/swaps";
 import { countOf } from "../wording";
 
-/** On a tie the larger size wins: leftovers are better than too little. */
-const nearestSize = ({ servingOptions }, servings) =>
-  sortedBy([...servingOptions].reverse(), (size) => Math.abs(size - servings))[0];
-
-/** A choice held to what today's catalog offers. */
-export const offeredChoice = (summary, { servings, swapped }) => ({
-  servings: nearestSize(summary, servings || summary.baseServings),
-  swapped: swapped && isSwappable(summary),
-});
-
-export const defaultChoice = (summary, diet) => ({
-  servings: summary.baseServings,
-  swapped: startsSwapped(summary, diet),
-});
-
-export function lostSizeText(summary, { servings }) {
-  if (summary.servingOptions.includes(servings)) return null;
-  const size = nearestSize(summary, servings);
-  return `Changed: no longer offered for ${servings}, so it is set to ${countOf(size, "serving")}`;
-}
-
 /** The label of the button that brings a queued choice in line with `choice`; null if it is. */
-export function queueUpdateLabel(queued, choice) {
+export function queueUpdateLabel(summary, queued, choice) {
   if (queued.servings !== choice.servings) {
     return `Update queue to ${countOf(choice.servings, "serving")}`;
   }
-  if (queued.swapped === choice.swapped) return null;
-  return `Update queue ${choice.swapped ? "with" : "without"} the swap`;
+  if (queued.fat === choice.fat) return null;
+  return `Update queue with ${fatName(summary, choice.fat)}`;
 }
 
 /** How the list differs from the queued choice, given one of the recipe's rows; null if not. */
 export function listMismatch(summary, choice, listed) {
   if (listed.servings !== choice.servings) return `List has ${countOf(listed.servings, "serving")}`;
   if (listed.ingredientsHash !== summary.ingredientsHash) return "List has old ingredients";
-  if (listed.swapped === choice.swapped) return null;
-  return listed.swapped ? "List has the swap" : "List has the dairy";
+  if (listed.fat === choice.fat) return null;
+  return `List has ${fatName(summary, listed.fat) ?? "the swap"}`;
 }
 
 export const daysText = (days, week) =>

@@ -1,9 +1,9 @@
-// Proposes dinners. A household is {summaries, diet, season, today, lastCooked, favoriteIds}, where
+// Proposes dinners. A household is {summaries, diets, season, today, lastCooked, favoriteIds}, where
 // `lastCooked` maps a recipe id to the day it was last cooked.
 import { groupBy, weakMemo, sortedBy, unique } from "@arrowroot/recipe-rules/collections";
 import { daysApart } from "../calendar";
 import { isInSeason } from "../finding/filters";
-import { fitsDiet } from "../household/diet";
+import { fits } from "../household/fit";
 
 const LATELY_DAYS = 14;
 const QUICK_MINUTES = 30;
@@ -26,8 +26,8 @@ const WEIGHTS = {
 
 const isMain = ({ courses }) => courses.includes("main");
 
-export const dinnersAmong = (summaries, { diet }) =>
-  summaries.filter((summary) => isMain(summary) && fitsDiet(summary, diet));
+export const dinnersAmong = (summaries, { diets }) =>
+  summaries.filter((summary) => isMain(summary) && fits(summary, diets));
 
 /** What the dinner is built on, such as "beef" or "fish". */
 const centerpieceOf = weakMemo(({ foods }) => {

@@ -7,6 +7,7 @@ export const maybeText = v.nullable(text);
 export const moment = v.custom(isMoment);
 export const day = v.custom((value) => typeof value === "string" && isDay(value));
 export const servings = v.custom((value) => Number.isInteger(value) && value > 0);
+export const fat = v.nullable(text);
 export const quantity = v.nullable(v.pipe(v.number(), v.finite(), v.gtValue(0)));
 
 export const aboutRecipe = {

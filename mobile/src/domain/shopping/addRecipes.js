@@ -51,7 +51,7 @@ const withFields = (item, fields) =>
 function rowsFor({ id, recipe, choice }, oldRows, { buyAgain, today, addedAt }) {
   const source = {
     servings: choice.servings,
-    swapped: choice.swapped,
+    fat: choice.fat,
     ingredientsHash: recipe.ingredientsHash,
   };
   const renewed = (item, fields) =>

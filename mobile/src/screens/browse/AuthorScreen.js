@@ -8,10 +8,10 @@ import Page from "../../components/layout/Page";
 import PageTitle from "../../components/layout/PageTitle";
 import TopBar from "../../components/layout/TopBar";
 import Text from "../../components/Text";
-import { fitsDiet } from "../../domain/household/diet";
+import { fits } from "../../domain/household/fit";
 import { countOf } from "../../domain/wording";
 import { selectCatalog } from "../../store/catalog";
-import { selectDiet } from "../../store/settings";
+import { selectDiets } from "../../store/household";
 import { SPACE, WIDTH } from "../../theme/metrics";
 import { visitWebsite } from "../shared/externalActions";
 import RecipeGrid from "../shared/finding/RecipeGrid";
@@ -27,13 +27,13 @@ export default function AuthorScreen({ route }) {
   const goTo = useGoTo();
   const { bottom } = useSafeAreaInsets();
   const { authors, summaries } = useSelector(selectCatalog);
-  const diet = useSelector(selectDiet);
+  const diets = useSelector(selectDiets);
   const author = authors.find(({ id }) => id === route.params.id);
   if (!author) return <NotFoundScreen message="This author is not in the catalog" />;
 
   const own = summaries.filter(({ authorId }) => authorId === author.id);
-  const fitting = own.filter((summary) => fitsDiet(summary, diet)).length;
-  const results = sortedBy(own, (summary) => !fitsDiet(summary, diet)).map((summary) => ({
+  const fitting = own.filter((summary) => fits(summary, diets)).length;
+  const results = sortedBy(own, (summary) => !fits(summary, diets)).map((summary) => ({
     summary,
   }));
 

@@ -17,7 +17,7 @@ import {
   selectSwapExtras,
 } from "../../store/browse";
 import { selectCatalog } from "../../store/catalog";
-import AvoidChoices from "../shared/household/AvoidChoices";
+import { freeOfFilterChanged, selectFreeOfFilter } from "../../store/freeOfFilter";
 import DietChoices from "../shared/household/DietChoices";
 import ClearFilters from "./ClearFilters";
 
@@ -31,6 +31,8 @@ export default function FilterSheet() {
   const dispatch = useDispatch();
   const close = useClose();
   const filters = useSelector(selectFilters);
+  const freeOfFilter = useSelector(selectFreeOfFilter);
+  const extras = useSelector(selectSwapExtras);
   const activeCount = useSelector(selectActiveCount);
   const found = useSelector((state) => selectResults(state).length);
   const { authors } = useSelector(selectCatalog);
@@ -45,8 +47,11 @@ export default function FilterSheet() {
       footer={<Button label={`Show ${countOf(found, "recipe")}`} onPress={close} />}
     >
       <Labeled label="Free of · remembered">
-        <DietChoices selectExtras={selectSwapExtras} />
-        <AvoidChoices />
+        <DietChoices
+          diet={freeOfFilter}
+          extras={extras}
+          onChange={(fields) => dispatch(freeOfFilterChanged(fields))}
+        />
       </Labeled>
       <Labeled label="Course">
         <ChipChoices

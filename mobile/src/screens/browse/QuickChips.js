@@ -13,8 +13,8 @@ import {
   selectFilterChips,
   selectFilters,
 } from "../../store/browse";
+import { freeOfFilterChanged } from "../../store/freeOfFilter";
 import { SPACE } from "../../theme/metrics";
-import { useDietRemoval } from "../shared/household/useDietRemoval";
 
 function Strip({ children }) {
   return (
@@ -33,13 +33,15 @@ function Strip({ children }) {
 /** Each active filter as a removable chip, then the courses, which keep their places when tapped. */
 export default function QuickChips() {
   const dispatch = useDispatch();
-  const removeFromDiet = useDietRemoval();
   const Row = useBreakpoints().isWide ? Wrap : Strip;
   const { courses } = useSelector(selectFilters);
   const dietChips = useSelector(selectDietChips);
   const filterChips = useSelector(selectFilterChips).filter(({ field }) => field !== "courses");
   const active = [
-    ...dietChips.map((chip) => ({ ...chip, remove: () => removeFromDiet(chip) })),
+    ...dietChips.map((chip) => ({
+      ...chip,
+      remove: () => dispatch(freeOfFilterChanged(chip.change)),
+    })),
     ...filterChips.map((chip) => ({
       ...chip,
       remove: () => dispatch(filtersChanged(chip.change)),

@@ -1,24 +1,22 @@
-import { useSelector } from "react-redux";
-import { startsSwapped } from "../../domain/household/diet";
-import { offeredChoice } from "../../domain/plan/queue";
+import { shallowEqual, useSelector } from "react-redux";
 import { selectRecipe } from "../../store/catalog";
-import { selectDiet, selectUnits } from "../../store/settings";
+import { selectChoice } from "../../store/choices";
+import { selectUnits } from "../../store/settings";
 import RemovedRecipe from "../recipe/RemovedRecipe";
+import { pickedIn } from "../shared/routing/choiceParams";
 import { UNIT_OPTIONS } from "../shared/unitOptions";
 import CookingSteps from "./CookingSteps";
 
 export default function CookScreen({ route }) {
-  const { id, units, servings, swapped } = route.params;
-  const diet = useSelector(selectDiet);
+  const { id, units } = route.params;
   const defaultUnits = useSelector(selectUnits);
   const recipe = useSelector((state) => selectRecipe(state, id));
+  const choice = useSelector(
+    (state) => recipe && selectChoice(state, recipe, pickedIn(route.params)),
+    shallowEqual,
+  );
   if (!recipe) return <RemovedRecipe recipeId={id} />;
 
-  // These come from the address, so any of them may be missing or nonsense.
-  const choice = offeredChoice(recipe, {
-    servings,
-    swapped: swapped ?? startsSwapped(recipe, diet),
-  });
   const knowsUnits = UNIT_OPTIONS.some(([value]) => value === units);
   return <CookingSteps recipe={recipe} choice={choice} units={knowsUnits ? units : defaultUnits} />;
 }

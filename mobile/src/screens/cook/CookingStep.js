@@ -17,7 +17,7 @@ export default function CookingStep({ recipe, choice, units, index }) {
   const caveat = index === 0 && sizeCaveat(recipe, choice);
   return (
     <>
-      {index === 0 && <RecipeWarnings summary={recipe} swapped={choice.swapped} />}
+      {index === 0 && <RecipeWarnings summary={recipe} fat={choice.fat} />}
       <Labeled label={`Step ${index + 1} of ${recipe.steps.length}`}>
         <Text type="cookingStep">{words}</Text>
       </Labeled>

@@ -32,7 +32,7 @@ export default function CookingSteps({ recipe, choice, units }) {
   const dish = { recipe, choice, units };
 
   async function finish() {
-    if (await markCooked(recipe.id, choice.servings)) goTo.back();
+    if (await markCooked(recipe.id, choice)) goTo.back();
   }
 
   const forward =

@@ -46,7 +46,7 @@ export default function MealRow({ entry }) {
     summary && {
       label: "Queue it again",
       icon: CalendarPlus,
-      onPress: () => saveWithToast(queueAgain(summary, entry.servings), "Added to your queue"),
+      onPress: () => saveWithToast(queueAgain(summary, entry), "Added to your queue"),
     },
     remove,
   ];

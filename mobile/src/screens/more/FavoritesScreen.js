@@ -3,12 +3,12 @@ import { useSelector } from "react-redux";
 import Card from "../../components/layout/Card";
 import NothingHere from "../../components/NothingHere";
 import StarButton from "../../components/recipe/StarButton";
+import { isSwap } from "../../domain/catalog/swaps";
 import { SWAP_BADGE_LABEL } from "../../domain/household/badges";
-import { startsSwapped } from "../../domain/household/diet";
 import { durationText } from "../../domain/wording";
 import { selectRecipeSummary } from "../../store/catalog";
+import { selectChoice } from "../../store/choices";
 import { selectFavorites } from "../../store/favorites";
-import { selectDiet } from "../../store/settings";
 import BrowseButton from "../shared/finding/BrowseButton";
 import WarnedRecipeLine from "../shared/household/WarnedRecipeLine";
 import { useFavorite } from "../shared/records/useFavorite";
@@ -19,14 +19,15 @@ function FavoriteCard({ recipeId, recipeSnapshot }) {
   const goTo = useGoTo();
   const { toggleFavorite } = useFavorite(recipeId);
   const summary = useSelector((state) => selectRecipeSummary(state, recipeId));
-  const diet = useSelector(selectDiet);
-  const swapped = Boolean(summary) && startsSwapped(summary, diet);
+  const isSwapped = useSelector(
+    (state) => summary && isSwap(summary, selectChoice(state, summary).fat),
+  );
   return (
     <Card>
       <WarnedRecipeLine
         record={{ recipeId, recipeSnapshot }}
         detail={summary && `${summary.authorName} · ${durationText(summary.totalMin)}`}
-        remark={swapped ? SWAP_BADGE_LABEL : null}
+        remark={isSwapped ? SWAP_BADGE_LABEL : null}
         onPress={() => goTo.recipe(recipeId)}
       >
         <StarButton

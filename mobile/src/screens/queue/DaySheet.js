@@ -11,7 +11,6 @@ import { plannedOn } from "../../domain/plan/queue";
 import { suggestMains } from "../../domain/plan/suggestions";
 import { listOf } from "../../domain/wording";
 import { selectCatalog } from "../../store/catalog";
-import { selectHousehold, selectUsualServings } from "../../store/household";
 import {
   acceptProposals,
   queueItemEdited,
@@ -19,6 +18,7 @@ import {
   selectQueuedSummaries,
 } from "../../store/queue";
 import { dispatchAndSave } from "../../store/saving";
+import { selectSuggestionFacts, selectUsualServings } from "../../store/suggestions";
 import WarnedRecipeLine from "../shared/household/WarnedRecipeLine";
 import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 import NoMoreMains from "./NoMoreMains";
@@ -42,7 +42,7 @@ export default function DaySheet({ weekday }) {
   const saveWithToast = useSaveWithToast();
   const catalog = useSelector(selectCatalog);
   const queue = useSelector(selectQueue);
-  const household = useSelector(selectHousehold);
+  const household = useSelector(selectSuggestionFacts);
   const planned = useSelector(selectQueuedSummaries);
   const servings = useSelector(selectUsualServings);
   const proposals = suggestMains(household, { planned, weekday, count: SUGGESTIONS });

@@ -12,12 +12,12 @@ import { useClose } from "../../components/overlays/overlayContext";
 import Sheet from "../../components/overlays/Sheet";
 import { proposeWeek, replaceProposal, skipProposal } from "../../domain/plan/weekProposal";
 import { countOf } from "../../domain/wording";
-import { selectHousehold, selectUsualServings } from "../../store/household";
 import {
   acceptProposals,
   selectSummariesWithoutDay,
   selectQueuedSummaries,
 } from "../../store/queue";
+import { selectSuggestionFacts, selectUsualServings } from "../../store/suggestions";
 import ServingSegments from "../shared/plan/ServingSegments";
 import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 import NoMoreMains from "./NoMoreMains";
@@ -29,7 +29,7 @@ export default function FillWeekSheet({ weekdays }) {
   const close = useClose();
   const { isCramped } = useBreakpoints();
   const saveWithToast = useSaveWithToast();
-  const household = useSelector(selectHousehold);
+  const household = useSelector(selectSuggestionFacts);
   const planned = useSelector(selectQueuedSummaries);
   const waiting = useSelector(selectSummariesWithoutDay);
   const usualServings = useSelector(selectUsualServings);

@@ -1,17 +1,17 @@
 import { useSelector } from "react-redux";
 import RecipeLine from "../../components/recipe/RecipeLine";
 import { shortWeekday } from "../../domain/calendar";
+import { isSwap } from "../../domain/catalog/swaps";
 import { SWAP_BADGE_LABEL } from "../../domain/household/badges";
-import { startsSwapped } from "../../domain/household/diet";
 import { durationText } from "../../domain/wording";
-import { selectDiet } from "../../store/settings";
+import { selectChoice } from "../../store/choices";
 
 export default function ProposalLine({
   proposal: { summary, reason, weekday },
   namesDay,
   ...props
 }) {
-  const isSwapped = useSelector((state) => startsSwapped(summary, selectDiet(state)));
+  const isSwapped = useSelector((state) => isSwap(summary, selectChoice(state, summary).fat));
   const time = durationText(summary.totalMin);
   return (
     <RecipeLine

@@ -2,7 +2,7 @@ import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import GripVertical from "lucide-react-native/icons/grip-vertical";
 import { Platform, View } from "react-native";
 import Sortable from "react-native-sortables";
-import { useSelector } from "react-redux";
+import { shallowEqual, useSelector } from "react-redux";
 import RoundButton from "../../components/controls/RoundButton";
 import SwipeRow from "../../components/controls/SwipeRow";
 import Touchable from "../../components/controls/Touchable";
@@ -11,9 +11,9 @@ import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import { useMenu } from "../../components/overlays/useMenu";
 import RecipePicture from "../../components/recipe/RecipePicture";
 import Text from "../../components/Text";
-import { offeredChoice } from "../../domain/plan/queue";
 import { titleOf } from "../../domain/records/recipeSnapshot";
 import { selectCatalog, selectRecipeSummary } from "../../store/catalog";
+import { selectChoice } from "../../store/choices";
 import { themedStyles } from "../../theme/appearance";
 import { CENTERED, RADIUS, SPACE, TOUCH_TARGET } from "../../theme/metrics";
 import RecipeWarnings from "../shared/household/RecipeWarnings";
@@ -30,8 +30,11 @@ export default function QueueRow({ item }) {
   const { isCramped } = useBreakpoints();
   const showMenu = useMenu();
   const summary = useSelector((state) => selectRecipeSummary(state, item.recipeId));
-  const choice = summary ? offeredChoice(summary, item) : item;
-  const { swipeActions, menuItems } = useRowActions(item.recipeId, choice.servings);
+  const choice = useSelector(
+    (state) => (summary ? selectChoice(state, summary) : item),
+    shallowEqual,
+  );
+  const { swipeActions, menuItems } = useRowActions(item.recipeId, choice);
   const { title, was } = titleOf(item, useSelector(selectCatalog));
   const open = () => goTo.recipe(item.recipeId);
 
@@ -78,12 +81,7 @@ export default function QueueRow({ item }) {
             </View>
           </View>
           {summary && (
-            <RecipeWarnings
-              withSize
-              summary={summary}
-              swapped={choice.swapped}
-              style={styles.warnings}
-            />
+            <RecipeWarnings withSize summary={summary} fat={choice.fat} style={styles.warnings} />
           )}
         </View>
       </SwipeRow>

@@ -6,8 +6,10 @@ import { useDispatch, useSelector } from "react-redux";
 import Badge from "../../components/Badge";
 import Touchable from "../../components/controls/Touchable";
 import Wrap from "../../components/layout/Wrap";
-import { isSwappable } from "../../domain/catalog/swaps";
+import { isSwap, isSwappable } from "../../domain/catalog/swaps";
+import { swapToOffer } from "../../domain/household/choice";
 import { listMismatch } from "../../domain/plan/queue";
+import { selectDiets } from "../../store/household";
 import { queueItemEdited } from "../../store/queue";
 import { selectListedRecipes } from "../../store/shopping";
 import { SPACE } from "../../theme/metrics";
@@ -21,6 +23,8 @@ export default function RowStatus({ summary, choice }) {
   const dispatch = useDispatch();
   const addToList = useAddToList();
   const recipeId = summary.id;
+  const diets = useSelector(selectDiets);
+  const isSwapped = isSwap(summary, choice.fat);
   const isListed = useSelector((state) => selectListedRecipes(state).has(recipeId));
   const mismatch = useSelector((state) => {
     const listed = selectListedRecipes(state).get(recipeId);
@@ -44,14 +48,18 @@ export default function RowStatus({ summary, choice }) {
         <Touchable
           role="switch"
           label="Use non-dairy swap"
-          checked={choice.swapped}
-          onPress={() => dispatch(queueItemEdited({ recipeId, swapped: !choice.swapped }))}
+          checked={isSwapped}
+          onPress={() =>
+            dispatch(
+              queueItemEdited({ recipeId, fat: isSwapped ? null : swapToOffer(summary, diets) }),
+            )
+          }
           style={styles.target}
         >
           <Badge
-            label={choice.swapped ? "Non-dairy swap" : "Swap off"}
+            label={isSwapped ? "Non-dairy swap" : "Swap off"}
             icon={Repeat}
-            tone={choice.swapped ? "secondary" : "quiet"}
+            tone={isSwapped ? "secondary" : "quiet"}
           />
         </Touchable>
       )}

@@ -10,7 +10,7 @@ import { useFavorite } from "../shared/records/useFavorite";
 import { useMarkCooked } from "../shared/records/useMarkCooked";
 
 /** A queue row's swipe actions, and the menu that offers them and the drag without a gesture. */
-export function useRowActions(recipeId, servings) {
+export function useRowActions(recipeId, choice) {
   const dispatch = useDispatch();
   const dequeue = useDequeue();
   const markCooked = useMarkCooked();
@@ -28,7 +28,7 @@ export function useRowActions(recipeId, servings) {
     label: "Mark Cooked",
     icon: CircleCheck,
     tone: "accent",
-    onPress: () => markCooked(recipeId, servings),
+    onPress: () => markCooked(recipeId, choice),
   };
   const remove = {
     label: "Remove",

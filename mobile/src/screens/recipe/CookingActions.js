@@ -8,6 +8,7 @@ import Card from "../../components/layout/Card";
 import Text from "../../components/Text";
 import { RADIUS, SPACE } from "../../theme/metrics";
 import { useMarkCooked } from "../shared/records/useMarkCooked";
+import { choiceParams } from "../shared/routing/choiceParams";
 import { useGoTo } from "../shared/routing/useGoTo";
 
 function Action({ label, icon, onPress }) {
@@ -29,13 +30,9 @@ export default function CookingActions({ recipeId: id, choice, units }) {
       <Action
         label="Start cooking"
         icon={ChefHat}
-        onPress={() => goTo.screen("Cook", { id, ...choice, units })}
+        onPress={() => goTo.screen("Cook", { id, ...choiceParams(choice), units })}
       />
-      <Action
-        label="Mark Cooked"
-        icon={CircleCheck}
-        onPress={() => markCooked(id, choice.servings)}
-      />
+      <Action label="Mark Cooked" icon={CircleCheck} onPress={() => markCooked(id, choice)} />
       <Action label="Notes" icon={NotebookPen} onPress={() => goTo.screen("Note", { id })} />
     </Card>
   );

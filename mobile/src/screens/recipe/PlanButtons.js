@@ -2,9 +2,11 @@ import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import CalendarSync from "lucide-react-native/icons/calendar-sync";
 import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
 import { StyleSheet, View } from "react-native";
+import { shallowEqual, useSelector } from "react-redux";
 import Button from "../../components/controls/Button";
 import ActionBar from "../../components/layout/ActionBar";
-import { offeredChoice, queueUpdateLabel } from "../../domain/plan/queue";
+import { queueUpdateLabel } from "../../domain/plan/queue";
+import { selectChoice } from "../../store/choices";
 import { addToQueue } from "../../store/queue";
 import { SPACE } from "../../theme/metrics";
 import { useDequeue } from "../shared/plan/useDequeue";
@@ -14,7 +16,8 @@ import { useAddToList } from "../shared/shopping/useAddToList";
 export default function PlanButtons({ recipe, choice, queued }) {
   const saveWithToast = useSaveWithToast();
   const addToList = useAddToList();
-  const updateLabel = queued && queueUpdateLabel(offeredChoice(recipe, queued), choice);
+  const queuedChoice = useSelector((state) => selectChoice(state, recipe), shallowEqual);
+  const updateLabel = queued && queueUpdateLabel(recipe, queuedChoice, choice);
   const enqueue = (message) => saveWithToast(addToQueue([{ summary: recipe, choice }]), message);
   const dequeue = useDequeue();
 

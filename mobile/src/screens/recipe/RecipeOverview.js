@@ -8,8 +8,7 @@ import Wrap from "../../components/layout/Wrap";
 import DietBadge from "../../components/recipe/DietBadge";
 import Text from "../../components/Text";
 import { courseAndSeasonText } from "../../domain/catalog/recipeView";
-import { dietBadges } from "../../domain/household/badges";
-import { selectDiet } from "../../store/settings";
+import { selectVerdict } from "../../store/choices";
 import { SPACE, TOUCH_TARGET } from "../../theme/metrics";
 import RecipeWarnings from "../shared/household/RecipeWarnings";
 import { useGoTo } from "../shared/routing/useGoTo";
@@ -20,7 +19,7 @@ import Times from "./Times";
 
 export default function RecipeOverview({ recipe, choice, units, style }) {
   const goTo = useGoTo();
-  const diet = useSelector(selectDiet);
+  const { badges } = useSelector((state) => selectVerdict(state, recipe, choice.fat));
   return (
     <View style={[styles.summary, style]}>
       <View>
@@ -42,11 +41,11 @@ export default function RecipeOverview({ recipe, choice, units, style }) {
           </Text>
         </Touchable>
       </View>
-      <RecipeWarnings withSize summary={recipe} swapped={choice.swapped} />
+      <RecipeWarnings withSize summary={recipe} fat={choice.fat} />
       {recipe.description && <Text type="detail">{recipe.description}</Text>}
       <Times recipe={recipe} />
       <Wrap tight>
-        {dietBadges(recipe, diet).map((badge) => (
+        {badges.map((badge) => (
           <DietBadge key={badge.label} badge={badge} />
         ))}
         {recipe.freezable && <Badge label="Freezable" icon={Snowflake} tone="secondary" />}

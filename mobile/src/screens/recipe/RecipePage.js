@@ -1,13 +1,13 @@
 import { useDeferredValue, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useSelector } from "react-redux";
+import { shallowEqual, useSelector } from "react-redux";
 import Page from "../../components/layout/Page";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import RecipePicture from "../../components/recipe/RecipePicture";
-import { defaultChoice, offeredChoice } from "../../domain/plan/queue";
+import { selectChoice } from "../../store/choices";
 import { selectQueueItem } from "../../store/queue";
-import { selectDiet, selectUnits } from "../../store/settings";
+import { selectUnits } from "../../store/settings";
 import { themedStyles } from "../../theme/appearance";
 import { column, RADIUS, SPACE, TOP_BAR_HEIGHT, WIDTH } from "../../theme/metrics";
 import Ingredients from "./Ingredients";
@@ -26,16 +26,15 @@ export default function RecipePage({ recipe }) {
   const layouts = { wide: useWideStyles(), narrow: useNarrowStyles() };
   const styles = isWide ? layouts.wide : layouts.narrow;
 
-  const diet = useSelector(selectDiet);
   const defaultUnits = useSelector(selectUnits);
   const queued = useSelector((state) => selectQueueItem(state, recipe.id));
-  const [picked, setPicked] = useState(() => queued ?? defaultChoice(recipe, diet));
+  const [picked, setPicked] = useState(queued);
   const [units, setUnits] = useState(defaultUnits);
   const [barLook, setBarLook] = useState("floating");
   // On a phone the lists start below the fold, so the first frame need not wait for them.
   const showsLists = useDeferredValue(true, isWide);
 
-  const choice = offeredChoice(recipe, picked);
+  const choice = useSelector((state) => selectChoice(state, recipe, picked), shallowEqual);
   const choose = (change) => setPicked({ ...choice, ...change });
   const pictureEnd = isWide
     ? SPACE.sm

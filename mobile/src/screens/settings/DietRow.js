@@ -1,16 +1,12 @@
 import Users from "lucide-react-native/icons/users";
 import { useSelector } from "react-redux";
-import { selectDietChips } from "../../store/browse";
+import { dietText } from "../../domain/household/diet";
+import { selectEveryone } from "../../store/household";
 import ScreenRow from "../shared/routing/ScreenRow";
 
 export default function DietRow() {
-  const labels = useSelector(selectDietChips).map(({ label }) => label);
+  const everyone = useSelector(selectEveryone);
   return (
-    <ScreenRow
-      screen="Diet"
-      icon={Users}
-      label="Household diet"
-      detail={labels.join(" · ") || "No restrictions"}
-    />
+    <ScreenRow screen="Diet" icon={Users} label="Household diet" detail={dietText(everyone)} />
   );
 }

@@ -1,21 +1,25 @@
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import Labeled from "../../components/layout/Labeled";
 import Text from "../../components/Text";
-import { fitsDiet, suitsOnlyWithSwap } from "../../domain/household/diet";
+import { fits, fitsOnlyWithSwap } from "../../domain/household/fit";
 import { countOf, withCommas } from "../../domain/wording";
 import { selectCatalog } from "../../store/catalog";
-import { selectDiet } from "../../store/settings";
+import { changeDiet, selectEveryone, selectHouseholdDiets } from "../../store/household";
 import AvoidChoices from "../shared/household/AvoidChoices";
 import DietChoices from "../shared/household/DietChoices";
 import SubPage from "../shared/routing/SubPage";
 
 const countWhere = (matches) => (state) =>
-  selectCatalog(state).summaries.filter((summary) => matches(summary, selectDiet(state))).length;
+  selectCatalog(state).summaries.filter((summary) => matches(summary, selectHouseholdDiets(state)))
+    .length;
 
-const selectFittingCount = countWhere(fitsDiet);
-const selectSwapOnlyCount = countWhere(suitsOnlyWithSwap);
+const selectFittingCount = countWhere(fits);
+const selectSwapOnlyCount = countWhere(fitsOnlyWithSwap);
 
 export default function DietScreen() {
+  const dispatch = useDispatch();
+  const everyone = useSelector(selectEveryone);
+  const extras = useSelector(selectSwapOnlyCount);
   const fitting = useSelector(selectFittingCount);
   const { summaries } = useSelector(selectCatalog);
   return (
@@ -25,7 +29,11 @@ export default function DietScreen() {
         says so.
       </Text>
       <Labeled label="Free of">
-        <DietChoices selectExtras={selectSwapOnlyCount} />
+        <DietChoices
+          diet={everyone}
+          extras={extras}
+          onChange={(change) => dispatch(changeDiet(null, change))}
+        />
       </Labeled>
       <Labeled label="Ingredients to avoid">
         <AvoidChoices />

@@ -7,10 +7,8 @@ import RecipeWarnings from "../shared/household/RecipeWarnings";
 
 function ListedRecipeWarnings({ recipeId }) {
   const summary = useSelector((state) => selectRecipeSummary(state, recipeId));
-  const swapped = useSelector((state) => selectListedRecipes(state).get(recipeId)?.swapped);
-  return (
-    summary && <RecipeWarnings named summary={summary} swapped={swapped} style={styles.warnings} />
-  );
+  const fat = useSelector((state) => selectListedRecipes(state).get(recipeId)?.fat);
+  return summary && <RecipeWarnings named summary={summary} fat={fat} style={styles.warnings} />;
 }
 
 export default function ListWarnings() {

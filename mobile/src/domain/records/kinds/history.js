@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { aboutRecipe, day, moment, servings, text } from "../fields";
+import { aboutRecipe, day, fat, moment, servings, text } from "../fields";
 import { listKind } from "./listKind";
 
 export const history = listKind({
@@ -11,6 +11,8 @@ export const history = listKind({
     ...aboutRecipe,
     cookedOn: day,
     servings,
+    // Absent from the meals of release 1.0, which did not note it.
+    fat: v.optional(fat),
     comment: text,
     createdAt: moment,
   }),

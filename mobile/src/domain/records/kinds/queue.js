@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import { WEEKDAYS } from "../../calendar";
 import { inOrderOf, numbered } from "../../plan/queue";
-import { aboutRecipe, moment, servings, text } from "../fields";
+import { aboutRecipe, fat, moment, servings, text } from "../fields";
 import { fieldMerger, isSame, listMerger, mergeSets } from "../merge";
 import { listKind } from "./listKind";
 
@@ -24,7 +24,7 @@ export const queue = listKind({
     id: text,
     ...aboutRecipe,
     servings,
-    swapped: v.boolean(),
+    fat,
     days: v.array(v.picklist(WEEKDAYS)),
     position: v.number(),
     addedAt: moment,

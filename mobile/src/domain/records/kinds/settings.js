@@ -1,23 +1,24 @@
-import { AISLES, FREE_OF_FLAGS, OTHER_AISLE } from "@arrowroot/recipe-rules/vocabulary";
+import { AISLES, OTHER_AISLE } from "@arrowroot/recipe-rules/vocabulary";
 import * as v from "valibot";
 import { freeOfWord } from "../../household/diet";
 import { countOf, listOf } from "../../wording";
 import { moment, text } from "../fields";
 import { fieldMerger, mergeSets } from "../merge";
+import {
+  freeOfFilterShape,
+  householdLosses,
+  householdShape,
+  mergeDiets,
+  mergeHouseholds,
+} from "./household";
 
 // Every setting has a default, which a stored value or backup from before that setting takes.
 const shape = v.object({
   units: v.optional(v.picklist(["us", "metric"]), "us"),
   appearance: v.optional(v.picklist(["system", "light", "dark"]), "system"),
   hemisphere: v.optional(v.picklist(["north", "south"]), "north"),
-  diet: v.optional(
-    v.object({
-      freeOf: v.optional(v.array(v.picklist(FREE_OF_FLAGS)), []),
-      includeSwaps: v.optional(v.boolean(), false),
-      avoid: v.optional(v.array(text), []),
-    }),
-    {},
-  ),
+  household: v.optional(householdShape, {}),
+  freeOfFilter: v.optional(freeOfFilterShape, {}),
   pantry: v.optional(v.array(text), []),
   aisleOrder: v.optional(v.pipe(v.array(text), v.includes(OTHER_AISLE)), AISLES),
   shoppingView: v.optional(v.picklist(["aisle", "recipe"]), "aisle"),
@@ -33,14 +34,12 @@ export const DEVICE_SETTINGS = ["catalogVersion", "lastCheckedAt", "restoredAt"]
 const missingFrom = (theirs, ours) => ours.filter((each) => !theirs.includes(each));
 
 function losses(ours, theirs) {
-  const restrictions = [
-    ...missingFrom(theirs.diet.freeOf, ours.diet.freeOf).map(freeOfWord),
-    ...missingFrom(theirs.diet.avoid, ours.diet.avoid).map((name) => `no ${name}`),
-  ];
+  const flags = missingFrom(theirs.freeOfFilter.freeOf, ours.freeOfFilter.freeOf);
   const foods = missingFrom(theirs.pantry, ours.pantry);
   return [
     foods.length > 0 && `${countOf(foods.length, "food")} kept at home`,
-    restrictions.length > 0 && `part of your household's diet (${listOf(restrictions)})`,
+    flags.length > 0 && `${countOf(flags.length, "filter")} (${listOf(flags.map(freeOfWord))})`,
+    ...householdLosses(ours.household, theirs.household),
   ].filter(Boolean);
 }
 
@@ -49,7 +48,8 @@ export const settings = {
   shape,
   empty: v.parse(shape, {}),
   merge: fieldMerger({
-    diet: fieldMerger({ freeOf: mergeSets, avoid: mergeSets }),
+    household: mergeHouseholds,
+    freeOfFilter: mergeDiets,
     pantry: mergeSets,
   }),
   contents: () => ["its own settings and household diet"],

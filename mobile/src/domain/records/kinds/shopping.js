@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { relistedSince } from "../../shopping/listItems";
-import { aboutRecipe, day, maybeText, moment, quantity, servings, text } from "../fields";
+import { aboutRecipe, day, fat, maybeText, moment, quantity, servings, text } from "../fields";
 import { keepOurs, listMerger } from "../merge";
 import { listKind } from "./listKind";
 
@@ -26,7 +26,7 @@ const recipeItem = v.object({
   buyingNote: maybeText,
   insteadOf: maybeText,
   servings,
-  swapped: v.boolean(),
+  fat,
   ingredientsHash: v.number(),
 });
 

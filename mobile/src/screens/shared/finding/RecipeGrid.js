@@ -5,7 +5,7 @@ import { useSelector } from "react-redux";
 import { useBreakpoints } from "../../../components/layout/useBreakpoints";
 import RecipeCard from "../../../components/recipe/RecipeCard";
 import RecycledList from "../../../components/RecycledList";
-import { selectDiet } from "../../../store/settings";
+import { selectVerdict } from "../../../store/choices";
 import { SPACE, WIDTH } from "../../../theme/metrics";
 import { useFavorite } from "../records/useFavorite";
 import { useGoTo } from "../routing/useGoTo";
@@ -16,13 +16,13 @@ const LEAST_COLUMN_WIDTH = { phone: 160, tablet: 240 };
 const KEYBOARD_DISMISSAL = Platform.OS === "web" ? "none" : "on-drag";
 
 const GridCard = memo(function GridCard({ summary, matchedFood }) {
-  const diet = useSelector(selectDiet);
+  const { badges } = useSelector((state) => selectVerdict(state, summary));
   const { isFavorite, toggleFavorite } = useFavorite(summary.id);
   const goTo = useGoTo();
   return (
     <RecipeCard
       summary={summary}
-      diet={diet}
+      badges={badges}
       matchedFood={matchedFood}
       isFavorite={isFavorite}
       onOpen={() => goTo.recipe(summary.id)}

@@ -1,4 +1,3 @@
-import { toggled } from "@arrowroot/recipe-rules/collections";
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
 import { useSelector } from "react-redux";
@@ -6,25 +5,28 @@ import Chip from "../../../components/controls/Chip";
 import Wrap from "../../../components/layout/Wrap";
 import { usePresent } from "../../../components/overlays/overlayContext";
 import { capitalize } from "../../../domain/wording";
-import { selectDiet } from "../../../store/settings";
+import { selectEveryone } from "../../../store/household";
 import AvoidSheet from "./AvoidSheet";
 import { useDietRemoval } from "./useDietRemoval";
 
 export default function AvoidChoices() {
   const removeFromDiet = useDietRemoval();
   const present = usePresent();
-  const { avoid } = useSelector(selectDiet);
+  const { avoid } = useSelector(selectEveryone);
   return (
     <Wrap>
-      {avoid.map((name) => (
+      {avoid.map(({ id, name }) => (
         <Chip
-          key={name}
+          key={id}
           label={capitalize(name)}
           spokenLabel={`Stop avoiding ${name}`}
           endIcon={X}
           isOn
           onPress={() =>
-            removeFromDiet({ label: `No ${name}`, change: { avoid: toggled(avoid, name) } })
+            removeFromDiet({
+              label: `No ${name}`,
+              change: { avoid: avoid.filter((each) => each.id !== id) },
+            })
           }
         />
       ))}

@@ -1,4 +1,3 @@
-import { toggled } from "@arrowroot/recipe-rules/collections";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useDispatch, useSelector } from "react-redux";
@@ -6,10 +5,11 @@ import Button from "../../../components/controls/Button";
 import MenuRow from "../../../components/controls/MenuRow";
 import { useClose } from "../../../components/overlays/overlayContext";
 import SearchSheet from "../../../components/overlays/SearchSheet";
-import { findAvoidChoices } from "../../../domain/household/diet";
+import { findAvoidChoices } from "../../../domain/household/avoidChoices";
+import { isAvoiding, withAvoidToggled } from "../../../domain/household/diet";
 import { capitalize, listOf } from "../../../domain/wording";
 import { selectCatalog } from "../../../store/catalog";
-import { dietChanged, selectDiet } from "../../../store/settings";
+import { changeDiet, selectEveryone } from "../../../store/household";
 
 const MOST_NAMED = 4;
 
@@ -24,7 +24,7 @@ export default function AvoidSheet() {
   const dispatch = useDispatch();
   const close = useClose();
   const { foods } = useSelector(selectCatalog);
-  const { avoid } = useSelector(selectDiet);
+  const diet = useSelector(selectEveryone);
   return (
     <SearchSheet
       title="Ingredients to avoid"
@@ -38,9 +38,9 @@ export default function AvoidSheet() {
           role="checkbox"
           label={capitalize(choice.name)}
           detail={coverText(choice)}
-          checked={avoid.includes(choice.name)}
-          endIcon={avoid.includes(choice.name) ? CircleCheck : Circle}
-          onPress={() => dispatch(dietChanged({ avoid: toggled(avoid, choice.name) }))}
+          checked={isAvoiding(diet, choice)}
+          endIcon={isAvoiding(diet, choice) ? CircleCheck : Circle}
+          onPress={() => dispatch(changeDiet(null, withAvoidToggled(diet, choice)))}
         />
       )}
     />

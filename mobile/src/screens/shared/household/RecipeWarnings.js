@@ -2,38 +2,33 @@ import { StyleSheet, View } from "react-native";
 import { shallowEqual, useDispatch, useSelector } from "react-redux";
 import TextButton from "../../../components/controls/TextButton";
 import Notice from "../../../components/Notice";
-import { dietWarning, startsSwapped } from "../../../domain/household/diet";
-import { lostSizeText } from "../../../domain/plan/queue";
-import { acceptOfferedSize, selectQueueItem } from "../../../store/queue";
+import { withdrawnText } from "../../../domain/household/choice";
+import { selectVerdict } from "../../../store/choices";
+import { selectDiners } from "../../../store/household";
+import { acceptOfferedChoice, selectQueueItem } from "../../../store/queue";
 import { acknowledgeChange, selectChangeText } from "../../../store/recipeChanges";
-import { selectDiet } from "../../../store/settings";
 import { SPACE } from "../../../theme/metrics";
 
-function selectWarnings(state, summary, swapped) {
-  const diet = selectDiet(state);
+function selectWarnings(state, summary, fat) {
   const queued = selectQueueItem(state, summary.id);
   return {
-    conflict: dietWarning(
-      summary,
-      diet,
-      swapped ?? queued?.swapped ?? startsSwapped(summary, diet),
-    ),
+    conflict: selectVerdict(state, summary, fat).warning?.long,
     change: selectChangeText(state, summary.id),
-    lostSize: queued && lostSizeText(summary, queued),
+    withdrawn: queued && withdrawnText(summary, selectDiners(state), queued),
   };
 }
 
 /**
  * Where a recipe conflicts with the household's diet, and what an update took from it. Without
- * `swapped` it is judged as it would open. `withSize` is for where its queued size shows.
+ * `fat` it is judged as it would open. `withSize` is for where its queued choice shows.
  */
-export default function RecipeWarnings({ summary, swapped, named, withSize, style }) {
+export default function RecipeWarnings({ summary, fat, named, withSize, style }) {
   const dispatch = useDispatch();
-  const warnings = useSelector((state) => selectWarnings(state, summary, swapped), shallowEqual);
+  const warnings = useSelector((state) => selectWarnings(state, summary, fat), shallowEqual);
   const notices = [
     { message: warnings.conflict, tone: "danger" },
     { message: warnings.change, acknowledge: acknowledgeChange },
-    { message: withSize && warnings.lostSize, acknowledge: acceptOfferedSize },
+    { message: withSize && warnings.withdrawn, acknowledge: acceptOfferedChoice },
   ].filter(({ message }) => message);
   if (notices.length === 0) return null;
 

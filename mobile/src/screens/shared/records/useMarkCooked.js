@@ -9,7 +9,7 @@ import { readToday } from "../../../store/today";
 import { useDequeue } from "../plan/useDequeue";
 import MealSheet from "./MealSheet";
 
-/** Gives `markCooked(recipeId, servings)`, which resolves to whether a meal was recorded. */
+/** Gives `markCooked(recipeId, choice)`, which resolves to whether a meal was recorded. */
 export function useMarkCooked() {
   const store = useStore();
   const present = usePresent();
@@ -26,10 +26,10 @@ export function useMarkCooked() {
     });
   }
 
-  return async (recipeId, servings) => {
+  return async (recipeId, { servings, fat }) => {
     store.dispatch(readToday());
     const recipeSnapshot = selectRecipeSnapshot(store.getState(), recipeId);
-    const meal = { recipeId, recipeSnapshot, servings, comment: "" };
+    const meal = { recipeId, recipeSnapshot, servings, fat, comment: "" };
     if (!(await present(MealSheet, { title: "Mark Cooked", meal }))) return false;
 
     if (await wantsRemoval(recipeId, recipeSnapshot)) {

@@ -1,0 +1,85 @@
+// The one rule for what is in a dish and who cannot eat it. Fit, warnings, badges and the
+// "Contains" line are all read from it.
+import { unique, weakMemo } from "@arrowroot/recipe-rules/collections";
+import { ALLERGENS, FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
+import { foodsOf, isSwap } from "../catalog/swaps";
+import { avoidedMatcher } from "./avoiding";
+
+/**
+ * @typedef {object} Conflict One restriction of one diet that a dish breaks.
+ * @property {?string} who The person. Null for Everyone's diet and for the filters.
+ * @property {?string} flag The free-of flag that the dish lacks, or else:
+ * @property {?string} avoided The name of the food or family.
+ * @property {object[]} foods The cause. Empty when the catalog does not say.
+ * @property {number[]} lines The position of each of `foods` among the ingredients.
+ */
+
+// A recipe may declare an allergen that none of its lines shows, so each also counts as a food.
+const ALLERGENS_AS_FOODS = ALLERGENS.map((name) => ({ name, families: [], allergens: [name] }));
+
+const avoidedAllergens = weakMemo((avoided) =>
+  ALLERGENS_AS_FOODS.filter(avoidedMatcher(avoided)).map(({ name }) => name),
+);
+
+const belongsTo = (kind) => (food) =>
+  food.allergens?.includes(kind) || food.classes?.includes(kind);
+
+/** Whether the dish has an allergen, or what a flag is about. Any one sign of it is enough. */
+export function dishHas(summary, kind, fat) {
+  const isDeclared = summary.freeOf[kind] === false || summary.allergens?.includes(kind);
+  const isSwappedOut = kind === "dairy" && isSwap(summary, fat);
+  return (isDeclared && !isSwappedOut) || foodsOf(summary, fat).some(belongsTo(kind));
+}
+
+const hasAvoided = (summary, avoided, fat) =>
+  foodsOf(summary, fat).some(avoidedMatcher(avoided)) ||
+  avoidedAllergens(avoided).some((allergen) => dishHas(summary, allergen, fat));
+
+/** Whether all of `diets` can eat the recipe when it is cooked with `fat`. */
+export const suits = (summary, diets, fat) =>
+  diets.every(
+    ({ freeOf, avoid }) =>
+      !freeOf.some((flag) => dishHas(summary, flag, fat)) &&
+      !avoid.some((avoided) => hasAvoided(summary, avoided, fat)),
+  );
+
+/** @returns {Conflict[]} Those over a flag first, from nuts down, then those over avoided foods. */
+export function conflictsOf(summary, diets, fat) {
+  const foods = foodsOf(summary, fat);
+  function conflict({ name: who = null }, restriction, isCause) {
+    const lines = foods.flatMap((food, line) => (isCause(food) ? line : []));
+    const causes = lines.map((line) => foods[line]);
+    return { who, flag: null, avoided: null, ...restriction, foods: causes, lines };
+  }
+  const costs = (flag) => (food) =>
+    belongsTo(flag)(food) || summary.flagCauses?.[flag]?.includes(food.foodId);
+
+  return [
+    ...FREE_OF_FLAGS.flatMap((flag) =>
+      diets
+        .filter(({ freeOf }) => freeOf.includes(flag) && dishHas(summary, flag, fat))
+        .map((diet) => conflict(diet, { flag }, costs(flag))),
+    ),
+    ...diets.flatMap((diet) =>
+      diet.avoid
+        .filter((avoided) => hasAvoided(summary, avoided, fat))
+        .map((avoided) => conflict(diet, { avoided: avoided.name }, avoidedMatcher(avoided))),
+    ),
+  ];
+}
+
+/** The part of `conflicts` that is about the ingredients at these positions. */
+export const conflictsAt = (conflicts, lines) =>
+  conflicts
+    .map((conflict) => ({
+      ...conflict,
+      foods: conflict.foods.filter((_, index) => lines.includes(conflict.lines[index])),
+      lines: conflict.lines.filter((line) => lines.includes(line)),
+    }))
+    .filter((conflict) => conflict.lines.length > 0);
+
+/** Every allergen in the dish, with any that a later catalog adds after the known ones. */
+export function allergensIn(summary, fat) {
+  const named = [summary, ...foodsOf(summary, fat)].flatMap((each) => each.allergens ?? []);
+  return unique([...ALLERGENS, ...named]).filter((allergen) => dishHas(summary, allergen, fat));
+}
