@@ -38,3 +38,23 @@ test("a question about deleting starts on Cancel", async ({ app }) => {
   await app.press("Delete my data");
   await expect(app.button("Cancel")).toBeFocused();
 });
+
+const WAYS_TO_PRESS = {
+  pointer: (button) => button.click(),
+  async keyboard(button) {
+    await button.page().keyboard.press("Shift+Tab");
+    await expect(button).toBeFocused();
+    await button.page().keyboard.press("Enter");
+  },
+};
+
+for (const [way, press] of Object.entries(WAYS_TO_PRESS)) {
+  test(`Undo can be reached over an open sheet by ${way}`, async ({ app }) => {
+    await app.visit(SOUP);
+    await app.checkbox("Favorite").dblclick();
+    await app.press("Mark Cooked");
+    await press(app.dialog("Mark Cooked").getByRole("button", { name: "Undo" }));
+    await app.choose("Close");
+    await expect(app.checkbox("Favorite")).toBeChecked();
+  });
+}

@@ -45,3 +45,29 @@ export async function drag(target, pointerName, { right = 0, down = 0 }) {
 }
 
 export const swipeLeft = (row, pointerName) => drag(row, pointerName, { right: -150 });
+
+const TAP_GAP_MS = 280;
+const TICK_MS = 40;
+
+/**
+ * Taps the middle of each target, where it is now, 280 ms apart. The page's clock is turned by
+ * hand, so that a busy machine cannot stretch the gap.
+ */
+export async function tapQuickly(...targets) {
+  const page = targets[0].page();
+  await page.waitForTimeout(SETTLE_MS);
+  await targets[0].tap({ trial: true });
+  const boxes = await Promise.all(targets.map((target) => target.boundingBox()));
+
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+  for (const { x, y, width, height } of boxes) {
+    await page.touchscreen.tap(x + width / 2, y + height / 2);
+    for (let passed = 0; passed < TAP_GAP_MS; passed += TICK_MS) {
+      await page.waitForTimeout(TICK_MS);
+      await page.clock.runFor(TICK_MS);
+    }
+  }
+  await page.clock.resume();
+}
+
+export const doubleTap = (target) => tapQuickly(target, target);

@@ -1,6 +1,7 @@
 import { Text as NativeText, StyleSheet } from "react-native";
 import { themedStyles } from "../theme/appearance";
 import { TYPE } from "../theme/typography";
+import LiveText from "./LiveText";
 
 const TONES = [
   "text",
@@ -18,8 +19,9 @@ const TONES = [
 /** All of the app's text. `heading` is its level in the page's outline, if it is one. */
 export default function Text({ type = "body", tone = "text", heading, centered, style, ...props }) {
   const tones = useTones();
+  const Words = props["aria-live"] ? LiveText : NativeText;
   return (
-    <NativeText
+    <Words
       role={heading && "heading"}
       aria-level={heading}
       style={[faces[type], tones[tone], centered && faces.centered, style]}

@@ -50,6 +50,7 @@ function TabButton({ route, isCurrent, navigation }) {
       role={TAB_ROLE}
       label={count > 0 ? `${name}, ${count} ${COUNTS[name].noun}` : name}
       aria-selected={isCurrent}
+      repeatable
       onPress={press}
       style={styles.tab}
     >

@@ -1,4 +1,9 @@
-// A phone's own navigation looks after the screens that are covered.
-export { Fragment as default } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { ScreenFocusContext } from "../components/layout/screenFocus";
 
 export const STACK_PRESENTATION = "card";
+
+/** Tells a screen's parts whether it is covered. A phone's own navigation does the hiding. */
+export default function Scene({ children }) {
+  return <ScreenFocusContext value={useIsFocused()}>{children}</ScreenFocusContext>;
+}

@@ -4,6 +4,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { View } from "react-native";
+import { ScreenFocusContext } from "../components/layout/screenFocus";
 import { themedStyles } from "../theme/appearance";
 
 export const STACK_PRESENTATION = "transparentModal";
@@ -25,7 +26,7 @@ export default function Scene({ children }) {
 
   return (
     <View onFocus={noteFocus} style={[styles.scene, !isOnTop && styles.covered]}>
-      {children}
+      <ScreenFocusContext value={isOnTop}>{children}</ScreenFocusContext>
     </View>
   );
 }

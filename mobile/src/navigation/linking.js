@@ -3,6 +3,8 @@ import { getStateFromPath } from "@react-navigation/native";
 /** Every screen's address, for the browser and for arrowroot:// links. */
 export const linking = {
   prefixes: ["arrowroot://"],
+  // `expo run:android` opens the app at this address, which names no screen.
+  filter: (url) => !url.startsWith("arrowroot://expo-development-client"),
   // A browser would take "//queue" for the name of another host.
   getStateFromPath: (path, config) => getStateFromPath(path.replace(/^\/+/, "/"), config),
   config: {

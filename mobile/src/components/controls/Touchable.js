@@ -1,14 +1,48 @@
+import { useId, useLayoutEffect } from "react";
 import { Platform, Pressable, StyleSheet } from "react-native";
+import { isUnderShield, recentTap, recordTap, shieldRecentTap } from "./recentTap";
 
-// A browser presses only buttons with the space bar.
-const ALSO_PRESSED_BY_SPACE = Platform.OS === "web" ? ["checkbox", "radio", "switch", "tab"] : [];
+const IS_BROWSER = Platform.OS === "web";
+const CHOICE_ROLES = ["checkbox", "radio", "switch", "tab"];
 
-/** Anything tappable. It is named by `label`, or else by the text inside it. */
-export default function Touchable({ role = "button", label, checked, style, onPress, ...props }) {
+/**
+ * Anything tappable. It is named by `label`, or else by the text inside it.
+ * A double tap counts once, unless it is `repeatable`, as a stepper should be and a choice is.
+ */
+export default function Touchable({
+  role = "button",
+  label,
+  checked,
+  repeatable,
+  style,
+  onPress,
+  ...props
+}) {
+  const id = useId();
+  const isChoice = CHOICE_ROLES.includes(role);
+  const isRepeatable = repeatable ?? isChoice;
+
+  // Once a control has gone, or become another, a second tap would no longer repeat the first.
+  useLayoutEffect(
+    () => () => {
+      if (recentTap.get()?.controlId === id) shieldRecentTap();
+    },
+    [id, label, isRepeatable],
+  );
+
+  function press(event) {
+    // A busy phone picks a tap's target before the shield is drawn.
+    if (!IS_BROWSER && isUnderShield(event)) return;
+    recordTap(event, id);
+    if (!isRepeatable) shieldRecentTap();
+    onPress();
+  }
+
+  // A browser presses only buttons with the space bar.
   function pressOnSpace(event) {
     if (event.key !== " ") return;
     event.preventDefault();
-    if (!event.repeat) onPress();
+    if (!event.repeat) press();
   }
 
   return (
@@ -16,8 +50,10 @@ export default function Touchable({ role = "button", label, checked, style, onPr
       role={role}
       aria-label={label}
       aria-checked={checked}
-      onPress={() => onPress()}
-      onKeyDown={ALSO_PRESSED_BY_SPACE.includes(role) ? pressOnSpace : undefined}
+      onPress={press}
+      // Without this, VoiceOver presses by imitating a finger.
+      onAccessibilityTap={props.disabled ? undefined : () => press()}
+      onKeyDown={IS_BROWSER && isChoice ? pressOnSpace : undefined}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
       {...props}
     />

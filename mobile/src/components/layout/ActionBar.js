@@ -2,15 +2,16 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../theme/appearance";
 import { column, SPACE } from "../../theme/metrics";
+import ScreenFooter from "./ScreenFooter";
 
 /** The main buttons at the foot of a screen or sheet, clear of the home bar. */
 export default function ActionBar({ children, ...props }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(bottom, SPACE.md) }]} {...props}>
+    <ScreenFooter style={[styles.bar, { paddingBottom: Math.max(bottom, SPACE.md) }]} {...props}>
       <View style={styles.buttons}>{children}</View>
-    </View>
+    </ScreenFooter>
   );
 }
 

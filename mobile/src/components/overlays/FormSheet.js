@@ -1,4 +1,5 @@
 import { useImperativeHandle, useRef, useState } from "react";
+import { Platform } from "react-native";
 import Button from "../controls/Button";
 import Notice from "../Notice";
 import Dialog from "./Dialog";
@@ -44,6 +45,8 @@ export default function FormSheet({
 
   return (
     <Sheet
+      // On iOS, turning a picker's wheel would pull the sheet along.
+      pullsByGripOnly={Platform.OS === "ios"}
       footer={<Button label={saveLabel} onPress={save} />}
       onDismiss={hasTypedText ? askBeforeLeaving : undefined}
       {...props}

@@ -1,6 +1,8 @@
 import { useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { shieldRecentTap } from "../controls/recentTap";
 import { HostContext, OverlayContext } from "./overlayContext";
+import ScreenToast from "./ScreenToast";
 
 function createOverlayStack(onChange) {
   let overlays = [];
@@ -9,6 +11,7 @@ function createOverlayStack(onChange) {
 
   function show(next) {
     overlays = next;
+    shieldRecentTap();
     onChange(next);
   }
 
@@ -34,18 +37,22 @@ function createOverlayStack(onChange) {
 
   return {
     present(Component, props) {
-      const isDoubleTap = overlays.at(-1)?.Component === Component;
-      return new Promise((resolve) => (isDoubleTap ? resolve() : open(Component, props, resolve)));
+      // Back, pressed twice in a browser, would ask the very same question twice.
+      const isOpen = overlays.some(
+        (each) => each.Component === Component && each.props === props && !each.isClosing,
+      );
+      return new Promise((resolve) => (isOpen ? resolve() : open(Component, props, resolve)));
     },
     dismissAll: () =>
       overlays.filter(({ key }) => !heldOpen.has(key)).forEach(({ close }) => close()),
   };
 }
 
-/** Shows sheets and dialogs above the whole app, the tab bar included. */
+/** Shows sheets, dialogs and toasts above the whole app, the tab bar included. */
 export default function OverlayHost({ children }) {
   const [overlays, setOverlays] = useState([]);
   const [stack] = useState(() => createOverlayStack(setOverlays));
+  const front = overlays.findLast(({ isClosing }) => !isClosing);
   return (
     <HostContext value={stack}>
       <View
@@ -54,9 +61,17 @@ export default function OverlayHost({ children }) {
         style={styles.app}
       >
         {children}
+        <ScreenToast isActive={!front} />
       </View>
       {overlays.map((overlay) => (
-        <OverlayContext key={overlay.key} value={overlay}>
+        <OverlayContext
+          key={overlay.key}
+          value={{
+            ...overlay,
+            isCovered: overlay !== overlays.at(-1),
+            showsToast: overlay === front,
+          }}
+        >
           <overlay.Component {...overlay.props} />
         </OverlayContext>
       ))}

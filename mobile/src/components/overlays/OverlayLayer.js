@@ -1,9 +1,12 @@
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler, View } from "react-native";
 import { FILL_PARENT } from "../../theme/metrics";
+import { useIsCovered } from "./overlayContext";
+import OverlayToast from "./OverlayToast";
 
 // Not a Modal: iOS drops a dialog or share sheet that opens while a Modal is leaving.
 export default function OverlayLayer({ label, onDismiss, children }) {
+  const isCovered = useIsCovered();
   const dismiss = useEffectEvent(onDismiss);
   useEffect(() => {
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
@@ -17,11 +20,14 @@ export default function OverlayLayer({ label, onDismiss, children }) {
     <View
       role="dialog"
       aria-label={label}
-      accessibilityViewIsModal
+      // VoiceOver is kept inside the top layer, while TalkBack is kept out of the others.
+      accessibilityViewIsModal={!isCovered}
+      importantForAccessibility={isCovered ? "no-hide-descendants" : "auto"}
       onAccessibilityEscape={onDismiss}
       style={FILL_PARENT}
     >
       {children}
+      <OverlayToast />
     </View>
   );
 }

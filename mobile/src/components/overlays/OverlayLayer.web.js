@@ -1,21 +1,6 @@
-import { useEffect, useState } from "react";
 import { Modal } from "react-native";
-
-// One for each open layer, the top one last.
-const coverSetters = [];
-
-function useIsCovered() {
-  const [isCovered, setCovered] = useState(false);
-  useEffect(() => {
-    coverSetters.at(-1)?.(true);
-    coverSetters.push(setCovered);
-    return () => {
-      coverSetters.splice(coverSetters.indexOf(setCovered), 1);
-      coverSetters.at(-1)?.(false);
-    };
-  }, []);
-  return isCovered;
-}
+import { useIsCovered } from "./overlayContext";
+import OverlayToast from "./OverlayToast";
 
 /**
  * Modal keeps the focus inside, answers Escape, and hands the focus back when it goes. Under another
@@ -26,6 +11,7 @@ export default function OverlayLayer({ label, onDismiss, children }) {
   return (
     <Modal transparent aria-label={label} aria-hidden={isCovered} onRequestClose={onDismiss}>
       {children}
+      <OverlayToast />
     </Modal>
   );
 }

@@ -1,16 +1,19 @@
 import { View } from "react-native";
 import { themedStyles } from "../../theme/appearance";
 import { FILL_PARENT } from "../../theme/metrics";
+import { recordTap } from "../controls/recentTap";
 
 /** The shade behind a sheet or dialog. It takes taps but never the focus. */
 export default function Scrim({ onPress }) {
   const styles = useStyles();
+
+  function press(event) {
+    recordTap(event);
+    onPress();
+  }
+
   return (
-    <View
-      style={styles.scrim}
-      onStartShouldSetResponder={() => true}
-      onResponderRelease={() => onPress()}
-    />
+    <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={press} />
   );
 }
 

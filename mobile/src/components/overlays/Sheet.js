@@ -48,6 +48,7 @@ export default function Sheet({
   action,
   footer,
   tall,
+  pullsByGripOnly = false,
   onOpened,
   onDismiss,
   children,
@@ -60,7 +61,10 @@ export default function Sheet({
   const hasOpened = useRef(false);
   const close = useClose();
   const isClosing = useExit(motionMs(SLIDE.duration), { holdsTyping: Boolean(onDismiss) });
-  const dismiss = () => (onDismiss ?? close)();
+
+  function dismiss() {
+    if (!isClosing) (onDismiss ?? close)();
+  }
 
   useEffect(() => {
     if (isClosing) sheet.current?.forceClose();
@@ -79,56 +83,60 @@ export default function Sheet({
 
   return (
     <OverlayLayer label={title} onDismiss={dismiss}>
-      <GestureHandlerRootView style={[styles.stage, isClosing && styles.leaving]}>
-        <Scrim onPress={dismiss} />
-        <FooterContext value={footerBar}>
-          <BottomSheet
-            ref={sheet}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            animationConfigs={SLIDE}
-            snapPoints={tall ? FULL_HEIGHT : undefined}
-            enableDynamicSizing={!tall}
-            detached={IS_BROWSER}
-            enableOverDrag={false}
-            enablePanDownToClose={!onDismiss}
-            keyboardBlurBehavior="restore"
-            topInset={insets.top + SPACE.lg}
-            onChange={noteRest}
-            onClose={() => close()}
-            backgroundComponent={Ground}
-            handleComponent={Grip}
-            footerComponent={Footer}
-            style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
-          >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View
-                style={[
-                  styles.content,
-                  { paddingBottom: SPACE.md + (footer ? footerHeight : insets.bottom) },
-                ]}
-              >
-                <View style={styles.head}>
-                  <View style={styles.titles}>
-                    <Text type="section" heading={1}>
-                      {title}
-                    </Text>
-                    {subtitle ? (
-                      <Text type="small" tone="quiet">
-                        {subtitle}
+      {/* On Android the gestures' root ignores pointerEvents. */}
+      <View style={[styles.stage, isClosing && styles.leaving]}>
+        <GestureHandlerRootView>
+          <Scrim onPress={dismiss} />
+          <FooterContext value={footerBar}>
+            <BottomSheet
+              ref={sheet}
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              animationConfigs={SLIDE}
+              snapPoints={tall ? FULL_HEIGHT : undefined}
+              enableDynamicSizing={!tall}
+              detached={IS_BROWSER}
+              enableContentPanningGesture={!pullsByGripOnly}
+              enableOverDrag={false}
+              enablePanDownToClose={!onDismiss}
+              keyboardBlurBehavior="restore"
+              topInset={insets.top + SPACE.lg}
+              onChange={noteRest}
+              onClose={() => close()}
+              backgroundComponent={Ground}
+              handleComponent={Grip}
+              footerComponent={Footer}
+              style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+            >
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View
+                  style={[
+                    styles.content,
+                    { paddingBottom: SPACE.md + (footer ? footerHeight : insets.bottom) },
+                  ]}
+                >
+                  <View style={styles.head}>
+                    <View style={styles.titles}>
+                      <Text type="section" heading={1}>
+                        {title}
                       </Text>
-                    ) : null}
+                      {subtitle ? (
+                        <Text type="small" tone="quiet">
+                          {subtitle}
+                        </Text>
+                      ) : null}
+                    </View>
+                    {action}
+                    <RoundButton label="Close" icon={X} onPress={dismiss} />
                   </View>
-                  {action}
-                  <RoundButton label="Close" icon={X} onPress={dismiss} />
+                  {children}
                 </View>
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </FooterContext>
-      </GestureHandlerRootView>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </FooterContext>
+        </GestureHandlerRootView>
+      </View>
     </OverlayLayer>
   );
 }

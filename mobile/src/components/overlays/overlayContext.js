@@ -14,6 +14,9 @@ export const useDismissOverlays = () => useContext(HostContext).dismissAll;
 /** Inside a sheet or dialog, gives `close(result)`. */
 export const useClose = () => useContext(OverlayContext).close;
 
+/** Inside a sheet or dialog, whether another is open over it. */
+export const useIsCovered = () => useContext(OverlayContext).isCovered;
+
 /**
  * For a sheet's or dialog's frame: whether it is leaving, which takes `exitMs`. It leaves with the
  * screen behind it, unless it `holdsTyping`.

@@ -38,7 +38,12 @@ export default function CookingSteps({ recipe, choice, units }) {
   const forward =
     index === lastIndex
       ? { label: "Mark Cooked", icon: CircleCheck, onPress: finish }
-      : { label: "Next step", icon: ArrowRight, onPress: () => setReached(index + 1) };
+      : {
+          label: "Next step",
+          icon: ArrowRight,
+          repeatable: true,
+          onPress: () => setReached(index + 1),
+        };
 
   return (
     <Page>
@@ -64,6 +69,7 @@ export default function CookingSteps({ recipe, choice, units }) {
             look="soft"
             label="Previous"
             icon={ArrowLeft}
+            repeatable
             disabled={index === 0}
             onPress={() => setReached(index - 1)}
             style={styles.back}

@@ -80,6 +80,7 @@ export default function FillWeekSheet({ weekdays }) {
                 icon={RefreshCw}
                 look="bare"
                 tone="accent"
+                repeatable
                 onPress={() => replace(proposal)}
               />
               <RoundButton

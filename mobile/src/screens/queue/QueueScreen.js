@@ -1,12 +1,13 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import { useSelector } from "react-redux";
 import Button from "../../components/controls/Button";
 import Page from "../../components/layout/Page";
+import ScreenFooter from "../../components/layout/ScreenFooter";
 import { useTabClearance } from "../../components/layout/useTabClearance";
 import NothingHere from "../../components/NothingHere";
 import { selectQueue, selectQueuedChoices } from "../../store/queue";
@@ -44,7 +45,7 @@ export default function QueueScreen() {
           )}
         </Animated.ScrollView>
       </GestureHandlerRootView>
-      <View style={[styles.foot, { paddingBottom }]}>
+      <ScreenFooter style={[styles.foot, { paddingBottom }]}>
         {choices.length > 0 && (
           <Button
             label="Add all to shopping list"
@@ -52,7 +53,7 @@ export default function QueueScreen() {
             onPress={() => addToList(choices)}
           />
         )}
-      </View>
+      </ScreenFooter>
     </Page>
   );
 }

@@ -66,6 +66,8 @@ export default function ShoppingList({ whenEmpty }) {
       initialNumToRender={12}
       windowSize={screenfulsDrawn(lines)}
       itemLayoutAnimation={SINKING}
+      // Android would clip the last row for a frame as it slides up.
+      removeClippedSubviews={false}
       ListHeaderComponent={ListWarnings}
       ListEmptyComponent={whenEmpty}
       contentContainerStyle={[styles.content, { paddingBottom }]}
