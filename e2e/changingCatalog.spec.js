@@ -114,7 +114,7 @@ test("a lost swap brings the butter back, and says so", async ({ app, site }) =>
     { app, site },
     editRecipe(SOUP, ({ ingredients }) => {
       const butter = ingredients.find(({ name }) => name === "butter");
-      Object.assign(butter, { dairySwap: null, swap: undefined });
+      Object.assign(butter, { dairySwap: null, swap: undefined, swaps: undefined });
     }),
   );
   await onEveryScreen(app, (screen) =>

@@ -4,15 +4,19 @@ import { test } from "./support/test.js";
 
 const OPTIONAL_FIELDS = [
   ["description", "servingNote", "keeping", "allergens", "cautions", "thumbnailUrl"],
+  ["tags", "flagCauses", "fitsEverySize"],
   ["plural", "buyingNote", "families", "perishable", "neverBought", "swap"],
-  ["swapTextUS", "swapTextMetric", "ingredientIds"],
-  ["introduction"],
+  ["foodId", "noteMetric", "buyingNoteMetric", "isNoteVital"],
+  ["swaps", "otherDairy", "standIns", "standInNote"],
+  ["swapTextUS", "swapTextMetric", "fatTexts", "ingredientIds"],
+  ["introduction", "tagline", "color"],
 ].flat();
 
 function dropOptionalFields(catalog) {
   const ifRequired = (field, value) => (OPTIONAL_FIELDS.includes(field) ? undefined : value);
   const { recipes, authors } = catalog;
   Object.assign(catalog, JSON.parse(JSON.stringify({ recipes, authors }, ifRequired)));
+  delete catalog.foods;
 }
 
 test("a catalog with no optional field can be cooked, planned and shopped", async ({
