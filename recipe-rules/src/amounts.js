@@ -1,9 +1,10 @@
 // An amount is {qty, unitUS, qtyMetric, unitMetric}, as on an ingredient. Amounts are scaled and
 // summed unrounded; rounding happens once, in showAmount.
 import BigNumber from "bignumber.js";
+import { amountText } from "./amountText.js";
+import { kitchenMeasure } from "./kitchenMeasure.js";
 import { isCounted, placeOfUnit, unitFacts } from "./units.js";
 
-const EIGHTHS = ["", "⅛", "¼", "⅜", "½", "⅝", "¾", "⅞"];
 const EIGHTH = 0.125;
 const PINCH = "a pinch";
 // JSON cannot hold a third. Cutting the stray digits off lets thirds add up to wholes and ties.
@@ -24,14 +25,21 @@ export function scaleAmount({ qty, unitUS, qtyMetric, unitMetric }, servings, ba
   return { qty: scale(qty), unitUS, qtyMetric: scale(qtyMetric), unitMetric };
 }
 
-/** Sums amounts of one US unit. The sum has a metric value only if every part has a like one. */
+/**
+ * Sums amounts of one US unit. The sum has a metric value only if every part has one. Parts that
+ * stay spoons in metric join those given in g or ml at the same rate.
+ */
 function sumUS(amounts) {
-  const [{ unitUS, unitMetric }] = amounts;
-  const hasMetric = amounts.every(
-    (amount) => amount.qtyMetric !== null && amount.unitMetric === unitMetric,
-  );
-  const metric = hasMetric ? sumMetric(amounts) : { qtyMetric: null, unitMetric: null };
-  return { ...metric, qty: total(amounts.map((amount) => amount.qty)).toNumber(), unitUS };
+  const totalUS = (parts) => total(parts.map((part) => part.qty)).toNumber();
+  const [{ unitUS }] = amounts;
+  const sum = { qty: totalUS(amounts), unitUS, qtyMetric: null, unitMetric: null };
+  if (amounts.some(({ qtyMetric }) => qtyMetric === null)) return sum;
+
+  const converted = amounts.filter(({ unitMetric }) => unitMetric !== unitUS);
+  const known = converted.length > 0 ? converted : amounts;
+  if (known.some(({ unitMetric }) => unitMetric !== known[0].unitMetric)) return sum;
+  const { qtyMetric, unitMetric } = scaleAmount(sumMetric(known), sum.qty, totalUS(known));
+  return { ...sum, qtyMetric, unitMetric };
 }
 
 function sumMetric(amounts) {
@@ -76,46 +84,32 @@ export function shortfall(needed, had) {
   return gap.gt(0) ? { missing: rest, left: [] } : { missing: null, left: [rest] };
 }
 
-/** A whole number of eighths as a cook writes it: "1 ½". */
-export function fractionText(number) {
-  const whole = Math.floor(number);
-  return [whole, EIGHTHS[(number - whole) / EIGHTH]].filter(Boolean).join(" ");
-}
-
-function measureText(number, unit) {
-  const word = number >= 2 ? (unitFacts(unit).plural ?? unit) : unit;
-  return [fractionText(number), word].filter(Boolean).join(" ");
-}
-
-function equivalentText(number, unit) {
-  const fits = ({ per, from, step }) => number >= from && number % (per * step) === 0;
-  const tidier = unitFacts(unit).tidier?.find(fits);
-  return tidier ? ` (${measureText(number / tidier.per, tidier.unit)})` : "";
-}
-
-function showMeasure(value, unit) {
+function showIn(system, value, unit) {
   const { metric, smaller } = unitFacts(unit);
   const isTiny = trusted(value).lt(metric ? 0.5 : EIGHTH);
-  if (smaller && (metric || isTiny)) return showMeasure(value.times(smaller.per), smaller.unit);
+  if (smaller && (metric || isTiny)) return showIn(system, value.times(smaller.per), smaller.unit);
   if (isTiny) {
-    const text = unit === "tsp" ? PINCH : `less than ${measureText(metric ? 1 : EIGHTH, unit)}`;
-    return { text, qty: null, unit };
+    const text = unit === "tsp" ? PINCH : `less than ${amountText(metric ? 1 : EIGHTH, unit)}`;
+    return { text, measure: null, qty: null, unit };
   }
-  const metricStep = trusted(value).lt(100) ? 1 : 5;
+  const exactQty = trusted(value).toNumber();
+  const metricStep = exactQty < 100 ? 1 : 5;
   const qty = roundTo(value, metric ? metricStep : EIGHTH);
-  return { text: measureText(qty, unit) + equivalentText(qty, unit), qty, unit };
+  const measure = kitchenMeasure({ qty, exactQty, unit }, system);
+  return { text: amountText(qty, unit), measure, qty, unit };
 }
 
 /**
- * The amount as a cook reads it in `system` ("us" or "metric"): its `text`, and the rounded `qty`
- * and `unit` that the text states. `qty` is null where the text states no number.
+ * The amount as a cook reads it in `system` ("us" or "metric"): its `text`, a kitchen `measure`
+ * where that needs one, and the rounded `qty` and `unit` that the text states. `qty` is null where
+ * the text states no number.
  */
 export function showAmount({ qty, unitUS, qtyMetric, unitMetric }, system) {
   if (qtyMetric !== null && (system === "metric" || qty === null)) {
-    return showMeasure(exact(qtyMetric), unitMetric);
+    return showIn("metric", exact(qtyMetric), unitMetric);
   }
-  if (qty === null) return { text: "", qty: null, unit: null };
-  const shown = showMeasure(exact(qty), unitUS);
+  if (qty === null) return { text: "", measure: null, qty: null, unit: null };
+  const shown = showIn("us", exact(qty), unitUS);
   const isUSMeasure = !isCounted(unitUS) && shown.text !== PINCH;
   return system === "metric" && isUSMeasure ? { ...shown, text: `${shown.text} (US)` } : shown;
 }
@@ -125,6 +119,10 @@ export function nameAfterAmount({ name, plural }, { qty, unitUS }) {
   const isOneOrLess = qty !== null && unitUS === null && roundTo(exact(qty), EIGHTH) <= 1;
   return isOneOrLess ? name : (plural ?? name);
 }
+
+/** A line's `note` or `buyingNote`, as it is worded for `system`. */
+export const noteIn = (line, field, system) =>
+  (system === "metric" && line[`${field}Metric`]) || line[field] || null;
 
 /** How many whole pieces cover a fractional count, or null when the amount can be bought as is. */
 export function piecesToBuy({ qty, unitUS }) {

@@ -2,7 +2,6 @@
  * `plural`: the spelling from 2 up; abbreviations have none.
  * `spellings`: other ways to write it, each of which may also take an s.
  * `smaller`: the unit to step down to, and how many of it make one of this.
- * `tidier`: the unit of an equivalent, offered from `from` of this unit up, in whole `step`s.
  */
 export const UNITS = new Map(
   Object.entries({
@@ -10,17 +9,10 @@ export const UNITS = new Map(
     tbsp: {
       spellings: ["tablespoon", "tbs", "tbl", "tblsp"],
       smaller: { unit: "tsp", per: 3 },
-      tidier: [{ unit: "cup", per: 16, from: 12, step: 0.25 }],
     },
-    tsp: {
-      spellings: ["teaspoon"],
-      tidier: [
-        { unit: "cup", per: 48, from: 12, step: 0.25 },
-        { unit: "tbsp", per: 3, from: 6, step: 0.25 },
-      ],
-    },
+    tsp: { spellings: ["teaspoon"] },
     lb: { spellings: ["pound"], smaller: { unit: "oz", per: 16 } },
-    oz: { spellings: ["ounce"], tidier: [{ unit: "lb", per: 16, from: 16, step: 1 }] },
+    oz: { spellings: ["ounce"] },
     g: { metric: true, spellings: ["gram", "gramme"] },
     ml: { metric: true, spellings: ["milliliter", "millilitre"] },
     kg: {

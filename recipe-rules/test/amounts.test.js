@@ -31,9 +31,8 @@ describe("showAmount in US units", () => {
     [0.124, "tsp", "a pinch"],
     [4, "tbsp", "4 tbsp"],
     [3, "tsp", "3 tsp"],
-    [48, "tsp", "48 tsp (1 cup)"],
+    [48, "tsp", "48 tsp"],
     [28, "oz", "28 oz"],
-    [32, "oz", "32 oz (2 lb)"],
     [13, "tbsp", "13 tbsp"],
     [3, "lb", "3 lb"],
     [2, "bunch", "2 bunches"],
@@ -93,6 +92,7 @@ describe("totalsByUnit", () => {
   const third = scaleAmount(amount(1, "cup"), 1, 3);
   const weighed = amount(2, "tbsp", 28, "g");
   const poured = amount(2, "tbsp", 30, "ml");
+  const spooned = amount(2, "tbsp", 2, "tbsp");
   const quarterCup = amount(0.25, "cup", 60, "ml");
 
   for (const [rule, parts, system, text] of [
@@ -112,6 +112,9 @@ describe("totalsByUnit", () => {
       "78 g",
     ],
     ["stays US if a part has no metric", [weighed, amount(2, "tbsp")], "metric", "4 tbsp (US)"],
+    ["keeps spoons as spoons", [spooned, spooned], "metric", "4 tbsp"],
+    ["adds spoons to ml", [spooned, amount(4, "tbsp", 60, "ml")], "metric", "90 ml"],
+    ["adds spoons to grams", [amount(4, "tbsp", 36, "g"), spooned], "metric", "54 g"],
     ["never adds g to ml", [weighed, quarterCup], "metric", "60 ml + 28 g"],
   ]) {
     it(`${rule}, also after the parts were stored`, () => {

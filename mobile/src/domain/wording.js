@@ -12,10 +12,10 @@ export const countOf = (count, one, many = `${one}s`) =>
 export const listOf = (words, joiner = "and") =>
   words.length < 2 ? words.join("") : `${words.slice(0, -1).join(", ")} ${joiner} ${words.at(-1)}`;
 
-/** "45 min", "2 h 40 min", and "7 days" for a ferment. */
+/** "45 min", "1 h 15 min", and "7 days" for a ferment. */
 export function durationText(minutes) {
   if (minutes >= 2 * MINUTES_PER_DAY) return `${Math.round(minutes / MINUTES_PER_DAY)} days`;
-  if (minutes <= 90) return `${minutes} min`;
+  if (minutes <= MINUTES_PER_HOUR) return `${minutes} min`;
   const rest = minutes % MINUTES_PER_HOUR;
   return `${Math.floor(minutes / MINUTES_PER_HOUR)} h${rest ? ` ${rest} min` : ""}`;
 }

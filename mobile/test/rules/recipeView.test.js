@@ -89,7 +89,8 @@ test("away from the base size, a line says which size the times and pan are for"
 
 test.each([
   [0, "0 min"],
-  [90, "90 min"],
+  [60, "60 min"],
+  [75, "1 h 15 min"],
   [120, "2 h"],
   [160, "2 h 40 min"],
   [10_110, "7 days"],

@@ -1,5 +1,5 @@
 // Temperatures, lengths and vessel sizes in running text.
-import { fractionText } from "@arrowroot/recipe-rules/amounts";
+import { fractionText } from "@arrowroot/recipe-rules/amountText";
 import { countIn, GRAMS_PER_OUNCE, ML_PER_CUP, tidyMetric } from "../recipe/lineAmounts.js";
 import { NUMBER, NUMBER_WORD, numberValue, RANGE_JOINER, roundTo } from "../recipe/numbers.js";
 import { unitNamed } from "../recipe/unitWords.js";

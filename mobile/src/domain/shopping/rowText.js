@@ -14,6 +14,13 @@ const distinct = (items, field) => unique(items.map((item) => item[field]).filte
 
 const sumText = (totals, units) => totals.map((total) => showAmount(total, units).text).join(" + ");
 
+/** The sum in kitchen measures, or null if it needs none. */
+function measureText(totals, units) {
+  const shown = totals.map((total) => showAmount(total, units));
+  if (shown.every(({ measure }) => measure === null)) return null;
+  return shown.map(({ text, measure }) => measure ?? text).join(" + ");
+}
+
 function unmeasuredText(items, hasAmount) {
   const unmeasured = items.filter(({ qty, qtyMetric }) => qty === null && qtyMetric === null);
   if (unmeasured.length === 0) return "";
@@ -49,7 +56,11 @@ export function rowText({ items }, units) {
       nameAfterAmount(first, last) +
       buyText(totals, units) +
       unmeasuredText(items, totals.length > 0),
-    notes: [...(replaced.length > 0 ? [swapNote] : []), ...distinct(items, "buyingNote")],
+    notes: [
+      measureText(totals, units),
+      replaced.length > 0 && swapNote,
+      ...distinct(items, "buyingNote"),
+    ].filter(Boolean),
   };
 }
 
