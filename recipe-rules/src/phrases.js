@@ -4,6 +4,8 @@ const WORD = /&|[\p{L}\p{M}\d]+(?:['‘’`´][\p{L}\p{M}]+)*/gu;
 // What parts one thought from the next: "the almonds, butter and salt" holds no almond butter.
 const PAUSE = /[,;:.!?()[\]{}|/+—]|\s[-–]\s/;
 
+const MAX_RECENT_TEXTS = 2000;
+
 // Grits and greens are not more than one grit or green.
 const IRREGULAR_STEMS = new Map(
   Object.entries({ geese: "goose", feet: "foot", grits: "grits", greens: "greens" }),
@@ -33,15 +35,25 @@ export function stemOf(word) {
   return knownStems.get(word);
 }
 
-function wordsOf(text) {
+function splitIntoWords(text) {
   const words = [];
   for (const match of text.matchAll(WORD)) {
     const start = match.index;
     const previous = words[words.length - 1];
-    const followsPause = previous !== undefined && PAUSE.test(text.slice(previous.end, start));
+    const gap = previous ? text.slice(previous.end, start) : " ";
+    const followsPause = gap !== " " && PAUSE.test(gap);
     words.push({ stem: stemOf(match[0]), start, end: start + match[0].length, followsPause });
   }
   return words;
+}
+
+// The same names come up in every recipe, and several finders read one text in turn.
+const recentTexts = new Map();
+
+function wordsOf(text) {
+  if (recentTexts.size > MAX_RECENT_TEXTS) recentTexts.clear();
+  if (!recentTexts.has(text)) recentTexts.set(text, splitIntoWords(text));
+  return recentTexts.get(text);
 }
 
 /** The form in which two spellings are equal, whatever their case, accents, plurals or marks. */
@@ -81,6 +93,7 @@ function phrasesAmong(words, root) {
 }
 
 function longestWithoutOverlap(phrases, wordCount) {
+  if (phrases.length < 2) return phrases;
   const taken = new Array(wordCount).fill(false);
   const kept = [];
   phrases.sort((a, b) => b.last - b.first - (a.last - a.first) || a.first - b.first);

@@ -80,13 +80,14 @@ function meaningsByKey(table) {
  * misspelled food is among them, and has the words that were `meant`.
  */
 export function createFoodFinder(table) {
-  const meanings = [...meaningsByKey(table).values()];
+  const byKey = meaningsByKey(table);
+  const meanings = [...byKey.values()];
   const find = createPhraseFinder(meanings.map((meaning) => [meaning.phrase, meaning]));
-  const plurals = new Set(watched.ONLY_IN_THE_PLURAL.map(phraseKey));
+  const plurals = new Set(watched.ONLY_IN_THE_PLURAL.map((word) => byKey.get(phraseKey(word))));
   const findSpelledRight = (text) =>
     find(text).flatMap(({ value, start, end }) => {
-      const food = { ...value, words: text.slice(start, end), start, end };
-      if (/s$/i.test(food.words) || !plurals.has(phraseKey(food.words))) return food;
+      const food = { words: text.slice(start, end), start, end, ...value };
+      if (/s$/i.test(food.words) || !plurals.has(value)) return food;
       const isShortName = food.foods.some(({ short }) => short.includes(food.words.toLowerCase()));
       return isShortName ? { ...food, classes: [] } : [];
     });

@@ -35,55 +35,58 @@ export function createMentionReader({ lines, hasEveryLine, title = "", makes = [
 
   const addsNothing = ({ kind, hides, classes }) =>
     !kind && !hides && classes.every((each) => ownClasses.has(each));
+  const linesThatYield = (food) =>
+    food.foods.length > 0 && addsNothing(food) ? linesYielding(food.foods[0], lines) : [];
+  // "Buttered", where butter is listed.
+  const isFormOfListed = (food) =>
+    /ed$/.test(food.words) && lines.some((line) => food.foods.includes(line.food));
+  // While a line cannot be read, any food that the diet allows may be the one that it lists.
+  const mayBeListed = (food) => !hasEveryLine && (food.foods.length > 0 || !food.kind);
+
+  /** `named` are the places in the text that hold a name of one of the recipe's lines. */
+  function isOwn(food, named, text) {
+    const name = named.find((each) => covers(each, food));
+    const isClear = addsNothing(food.isMade ? { ...food, classes: [] } : food);
+    if (name && (isClear || !covers(food, name))) return true;
+
+    // A name that could also be another food, as "potatoes" can, must show that it is ours.
+    const pointsBack = POINTS_BACK.test(text.slice(0, food.start));
+    const nameBefore = named.find(({ end }) => text.slice(end, food.start) === " ");
+    const isListed =
+      name && (pointsBack || nameBefore?.value.some((line) => name.value.includes(line)));
+    const isMadeHere =
+      madeKeys.has(food.key) &&
+      (!STAPLES.has(food.key) || text === title || pointsBack || nameBefore);
+    return isListed || isMadeHere || isFormOfListed(food);
+  }
+
+  const asStray = (food, named) => ({
+    ...food,
+    canBeMade: canBeMade(food, ownClasses) && (food.kind || food.isMade || holds(title, food.key)),
+    isAkin: addsNothing(food) && lines.some((line) => describes(food, line.food)),
+    mayMean: named.find((name) => covers(name, food))?.value[0].food.name,
+  });
 
   function read(text) {
+    const [named, found] = [findListed(text), foods.findIn(text)];
+    const [listed, strays] = [[], []];
+    if (named.length + found.length === 0) return { listed, strays };
     const [marks, isHarmless] = [markedSpans(text), harmlessIn(text)];
     const isEaten = (span) => !marks.some((mark) => covers(mark, span)) && !isHarmless(span);
-    const pointsBack = ({ start }) => POINTS_BACK.test(text.slice(0, start));
-    const named = findListed(text).map((at) => ({ ...at, words: text.slice(at.start, at.end) }));
-    const found = foods.findIn(text);
 
-    const nameBefore = ({ start }) => named.find(({ end }) => text.slice(end, start) === " ");
-    // A short name that could also be another food, as "potatoes" can, must say that it is ours.
-    const isClearlyOurs = (food, name) =>
-      !covers(food, name) ||
-      addsNothing(food.isMade ? { ...food, classes: [] } : food) ||
-      pointsBack(food) ||
-      nameBefore(food)?.value.some((line) => name.value.includes(line));
-    const isListed = (food) =>
-      named.some((name) => covers(name, food) && isClearlyOurs(food, name));
-    const isFormOfListed = (food) =>
-      /ed$/.test(food.words) && lines.some((line) => food.foods.includes(line.food));
-    const isMadeHere = (food) =>
-      madeKeys.has(food.key) &&
-      (!STAPLES.has(food.key) || text === title || pointsBack(food) || nameBefore(food));
-    const yieldOf = (food) =>
-      food.foods.length > 0 && addsNothing(food) ? linesYielding(food.foods[0], lines) : [];
-    // While a line cannot be read, any food of the table may be the one that it lists.
-    const mayBeListed = (food) => !hasEveryLine && (food.foods.length > 0 || !food.kind);
-    const isOwn = (food) => isFormOfListed(food) || isMadeHere(food) || food.lines.length > 0;
-
-    const unlisted = found
-      .filter((food) => (food.meant || !isListed(food)) && isEaten(food))
-      .map((food) => ({ ...food, lines: yieldOf(food) }));
-    const listed = named
-      .filter((name) => !found.some((food) => covers(food, name) && !covers(name, food)))
-      .filter(isEaten)
-      .map(({ value, ...name }) => ({ ...name, lines: likeliestLines(value, text, name) }));
-    return {
-      listed: [...listed, ...unlisted.filter((food) => food.lines.length > 0)].sort(
-        (a, b) => a.start - b.start,
-      ),
-      strays: unlisted
-        .filter((food) => !mayBeListed(food) && (food.meant || !isOwn(food)))
-        .map((food) => ({
-          ...food,
-          canBeMade:
-            canBeMade(food, ownClasses) && (food.kind || food.isMade || holds(title, food.key)),
-          isAkin: addsNothing(food) && lines.some((line) => describes(food, line.food)),
-          mayMean: named.find((name) => covers(name, food))?.value[0].food.name,
-        })),
-    };
+    for (const { value, start, end } of named) {
+      const name = { words: text.slice(start, end), start, end };
+      const isPartOfLonger = found.some((food) => covers(food, name) && !covers(name, food));
+      if (isPartOfLonger || !isEaten(name)) continue;
+      listed.push({ lines: likeliestLines(value, text, name), ...name });
+    }
+    for (const food of found) {
+      if ((!food.meant && isOwn(food, named, text)) || !isEaten(food)) continue;
+      const yielding = food.meant ? [] : linesThatYield(food);
+      if (yielding.length > 0) listed.push({ ...food, lines: yielding });
+      else if (!mayBeListed(food)) strays.push(asStray(food, named));
+    }
+    return { listed: listed.sort((a, b) => a.start - b.start), strays };
   }
 
   return { lines, read, findListed };

@@ -20,10 +20,11 @@ function foodIfRespelled(text, { start, end, meant }, findFoods) {
 
 /** Text pasted from print breaks words in two: "pe-cans". */
 function foodIfUnbroken(first, second, findFoods) {
-  const [text, guess] = [first.input, joined(first, second)];
+  const text = first.input;
+  if (!WORD_BREAK.test(text[first.index + first[0].length])) return [];
+  const guess = joined(first, second);
   const isBroken =
-    WORD_BREAK.test(text[first.index + first[0].length]) &&
-    findFoods(text.slice(guess.start, guess.end)).length === 0;
+    findFoods(guess.meant).length > 0 && findFoods(text.slice(guess.start, guess.end)).length === 0;
   return isBroken ? foodIfRespelled(text, guess, findFoods) : [];
 }
 
@@ -37,6 +38,7 @@ function mixtureNamedBy({ 0: typed, index: start, input: text }) {
 
 /** The foods behind a text's unknown words. One that is misspelled has the words that were `meant`. */
 export function findNearMisses(text, respell, findFoods) {
+  if (!WORD_BREAK.test(text) && !text.match(WORD)?.some(respell)) return [];
   return [...text.matchAll(WORD)].flatMap((match, at, all) => {
     const { 0: typed, index: start } = match;
     const respellings = respell(typed);

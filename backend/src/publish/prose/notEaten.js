@@ -9,8 +9,8 @@ const STRAY_TILDE = /~(?! ?[\d¼-¾⅐-⅞])/;
 /** A text, or a record with all of its texts, as it is published. */
 export function withoutMarks(value) {
   if (typeof value === "string") return value.replace(TILDE_OF_MARK, "");
+  if (!JSON.stringify(value)?.includes("~")) return value;
   if (Array.isArray(value)) return value.map(withoutMarks);
-  if (value === null || typeof value !== "object") return value;
   return Object.fromEntries(Object.entries(value).map(([key, each]) => [key, withoutMarks(each)]));
 }
 

@@ -10,12 +10,25 @@ const MORE_WORDS = wordList(`
   arab, bulgaria, congo, cuba, cyprus, easter, ghana, iran, july, korea, laos, maine, malay, mali,
   malta, maltese, naples, paris, parma, peru, rica, rico, romania, rome, samoa, tamil`);
 const DIALECTS = ["english", "english/american", "english/british"];
-const ENGLISH = new Set(MORE_WORDS.concat(...DIALECTS.map((name) => dictionary[name])));
+const SORTED_LISTS = [...DIALECTS.map((name) => dictionary[name]), MORE_WORDS.toSorted()];
 
 // An English word with one of these endings is still that food: "kingfish", "hoecake".
 const TELLING_END = /(?<=...)(?=(?:fish|nut|bread|cake|milk|cheese)s?$)/;
 const SHORT_WORD = 3;
 const LONG_WORD = 9;
+
+// A search by halves, because building a Set of the dictionary takes longer than all the look-ups.
+function isAmong(sorted, word) {
+  let [low, high] = [0, sorted.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (sorted[middle] < word) low = middle + 1;
+    else high = middle;
+  }
+  return sorted[low] === word;
+}
+
+const isEnglish = (word) => SORTED_LISTS.some((list) => isAmong(list, word));
 
 const pluralOf = (word) => word.replace(/(?<![aeiou])y$/, "ie").replace(/s?$/, "s");
 const lettersOf = (word) => [...word].sort().join("");
@@ -51,7 +64,7 @@ function isSlipFor(typed, word) {
 export function createSpeller(phrases) {
   const singulars = new Set(foldText(phrases.join(" ")).match(/\p{L}{3,}/gu));
   const foodWords = new Set([...singulars].flatMap((word) => [word, pluralOf(word)]));
-  const isKnown = (word) => word.length >= SHORT_WORD && (ENGLISH.has(word) || foodWords.has(word));
+  const isKnown = (word) => word.length >= SHORT_WORD && (isEnglish(word) || foodWords.has(word));
 
   const splitsOf = (word) =>
     [...word]
@@ -62,7 +75,7 @@ export function createSpeller(phrases) {
   function respell(typed) {
     const word = foldText(typed.replace(/['’]\p{L}{1,2}$/u, ""));
     if (foodWords.has(word)) return null;
-    if (ENGLISH.has(word)) return TELLING_END.test(word) ? [word.replace(TELLING_END, " ")] : null;
+    if (isEnglish(word)) return TELLING_END.test(word) ? [word.replace(TELLING_END, " ")] : null;
     if (word.length < SHORT_WORD || !/\p{L}{2}/u.test(word)) return null;
     const slips = [...foodWords].filter((each) => isSlipFor(word.normalize("NFKC"), each));
     slips.sort((a, b) => distance(word, a) - distance(word, b));
