@@ -12,10 +12,10 @@ const BAKED = wordList(`
   popover, bruschetta, grissini, crispbread, panini, hoagie, digestives, ice cream cone, fritter,
   nugget, fish stick, fish finger, fishcake, crab cake, crab stick, imitation crab, surimi,
   meatball, veggie burger, hot dog, black pudding, onion ring, fish ball, vegetarian sausage,
-  vegan sausage, ginger snap, turnover, angel food, financier, florentines, subs, sliders, bao,
-  bannock, puri, injera, dosa, idli, hushpuppy, hush puppy, angel hair, lo mein, chow mein,
-  pad thai, pilaf, pilau, biryani, paella, porridge, succotash, ritz, triscuit, biscoff, cheerios,
-  doritos, fritos, cheetos, marmite, vegemite, guinness, ipa, ovaltine`);
+  vegan sausage, ginger snap, turnover, tater tot, angel food, financier, florentines, subs,
+  sliders, bao, bannock, puri, injera, dosa, idli, hushpuppy, hush puppy, angel hair, lo mein,
+  chow mein, pad thai, pilaf, pilau, biryani, paella, porridge, succotash, ritz, triscuit, biscoff,
+  cheerios, doritos, fritos, cheetos, marmite, vegemite, guinness, ipa, ovaltine`);
 
 const SWEETS = wordList(`
   jam, jelly, marmalade, preserves, conserve, compote, lemon curd, chutney, relish, membrillo,

@@ -22,10 +22,10 @@ function checkEntryCovers({ recipe, lines }, food) {
       `${recipe.title} is FODMAP-free only by the serving. Give that as a cap here.`,
     );
   }
-  if (recipe.cautions && !food.caution) {
-    food.place.report(
-      `${recipe.title} warns: '${recipe.cautions.join(" ")}' Add that 'caution' here.`,
-    );
+  // The entry may word a caution in its own way.
+  const unsaid = recipe.cautions?.find((each) => !food.cautions.some(({ text }) => text === each));
+  if (unsaid && !food.caution) {
+    food.place.report(`${recipe.title} warns: '${unsaid}' Add that 'caution' here.`);
   }
 }
 

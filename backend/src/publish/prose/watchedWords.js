@@ -5,11 +5,11 @@ import { pairs, wordList } from "@arrowroot/recipe-rules/diet/wordList";
 export const HIDING_FOODS = {
   nut: wordList(`
     pesto, romesco, dukkah, muhammara, picada, tarator, korma, amandine, almondine, orgeat, waldorf,
-    mortadella, skordalia, horchata, nut butter, seed butter`),
+    mortadella, mole, skordalia, horchata, nut butter, seed butter`),
   egg: wordList(`
     hollandaise, bearnaise, omelet, omelette, frittata, souffle, carbonara, sabayon, zabaglione,
     gribiche, rouille, pavlova, tamago, sunny-side up, latke`),
-  dairy: wordList("beurre, hollandaise, bearnaise"),
+  dairy: wordList("beurre, mantequilla, hollandaise, bearnaise"),
   fish: wordList(
     "tapenade, tonnato, puttanesca, bagna cauda, garum, taramasalata, sushi, sashimi, kimchi",
   ),
