@@ -10,6 +10,10 @@ async function start({ page, app, stop }) {
   await app.press("Retry");
   await app.button("Filters").waitFor();
   await stop("browse");
+  await app.search("zuchini");
+  await stop("slip");
+  await app.search("cabbage chicken thighs");
+  await stop("using-up");
   for (const tab of ["Queue", "Shopping", "History"]) {
     await app.tab(tab);
     await stop(`${tab.toLowerCase()}-empty`);

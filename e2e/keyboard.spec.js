@@ -127,6 +127,7 @@ test("Tab goes through the cards in reading order, also past the first screens",
     await expect(star).toHaveAccessibleName(/^Favorite /);
     await expect(star).toBeInViewport();
     order.push(await star.getAttribute("aria-label"));
+    await page.keyboard.press("Tab");
   }
   expect(order).toEqual([...new Set(order)].sort((a, b) => a.localeCompare(b)));
 });

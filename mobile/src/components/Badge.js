@@ -32,6 +32,7 @@ const useStyles = themedStyles((palette) => ({
   accent: { backgroundColor: palette.accentTint },
   secondary: { backgroundColor: palette.secondaryTint },
   warning: { backgroundColor: palette.warningTint },
+  danger: { backgroundColor: palette.dangerTint },
   text: { backgroundColor: palette.card },
   quiet: { borderWidth: 1, borderColor: palette.edge, paddingVertical: 2 },
 }));

@@ -1,22 +1,23 @@
 import { createSelector, createSlice, lruMemoize } from "@reduxjs/toolkit";
 import { countActive, dietChips, filterChips } from "../domain/finding/filterChips";
-import {
-  countSwapExtras,
-  findRecipes,
-  helpfulRemovals,
-  NO_FILTERS,
-  orderSummaries,
-} from "../domain/finding/filters";
+import { NO_FILTERS } from "../domain/finding/filters";
+import { countSwapExtras, findRecipes, helpfulRemovals } from "../domain/finding/findings";
+import { orderSummaries } from "../domain/finding/order";
+import { searchCatalog } from "../domain/finding/search";
 import { selectCatalog } from "./catalog";
 import { selectFavoriteIds } from "./favorites";
 import { selectFreeOfFilter } from "./freeOfFilter";
-import { selectEatingDiets } from "./household";
+import { selectEatingDiets, selectFilterDiets } from "./household";
 import { selectSeason } from "./settings";
+import { selectToday } from "./today";
+
+// The default would keep the results of every search ever typed.
+const ONLY_THE_LATEST = { memoize: lruMemoize };
 
 // Not stored: only the free-of filters, which are a setting, outlast a restart.
 export const browseSlice = createSlice({
   name: "browse",
-  initialState: { query: "", order: "season", filters: NO_FILTERS },
+  initialState: { query: "", order: "best", filters: NO_FILTERS },
   reducers: {
     queryTyped(browse, { payload }) {
       browse.query = payload;
@@ -36,27 +37,40 @@ export const selectQuery = (state) => state.browse.query;
 export const selectOrder = (state) => state.browse.order;
 export const selectFilters = (state) => state.browse.filters;
 
+const selectSummaries = (state) => selectCatalog(state).summaries;
+
 const selectOrderedSummaries = createSelector(
-  [(state) => selectCatalog(state).summaries, selectOrder, selectSeason],
+  [selectSummaries, selectOrder, selectSeason, selectToday],
   orderSummaries,
 );
 
+const selectSearch = createSelector([selectSummaries, selectQuery], searchCatalog, ONLY_THE_LATEST);
+
 const selectCriteria = createSelector(
   [
-    selectQuery,
+    selectSearch,
+    selectOrder,
     selectFilters,
+    selectFilterDiets,
     selectEatingDiets,
     // Tapping a star must not rebuild the results unless they depend on it.
     (state) => (selectFilters(state).favoritesOnly ? selectFavoriteIds(state) : null),
   ],
-  (query, filters, diets, favoriteIds) => ({ query, filters, diets, favoriteIds }),
-  // The default would keep the results of every search ever typed.
-  { memoize: lruMemoize },
+  (search, order, filters, filterDiets, diets, favoriteIds) => ({
+    search,
+    order,
+    filters,
+    filterDiets,
+    diets,
+    favoriteIds,
+  }),
+  ONLY_THE_LATEST,
 );
 
 const fromCriteria = (derive) => createSelector([selectOrderedSummaries, selectCriteria], derive);
 
-export const selectResults = fromCriteria(findRecipes);
+export const selectFindings = fromCriteria(findRecipes);
+export const selectResults = (state) => selectFindings(state).found;
 export const selectSwapExtras = fromCriteria(countSwapExtras);
 export const selectHelpfulRemovals = fromCriteria(helpfulRemovals);
 

@@ -29,6 +29,7 @@ export const TYPE = {
   detail: face(regular, 14, 20),
   small: face(regular, 13, 18),
   smallBold: face(bold, 13, 18),
+  caption: face(regular, 12, 16),
   eyebrow: { ...face(heavy, 12, 16), letterSpacing: 0.6, textTransform: "uppercase" },
   badge: face(bold, 11, 15),
 };

@@ -1,68 +1,16 @@
 import { countActive, dietChips, filterChips } from "../../src/domain/finding/filterChips";
-import {
-  countSwapExtras,
-  findRecipes,
-  helpfulRemovals,
-  NO_FILTERS,
-  orderSummaries,
-} from "../../src/domain/finding/filters";
-import { catalogOf } from "../fixtures/catalogs";
-import { dietOf } from "../fixtures/diets";
-import { line } from "../fixtures/foods";
-import { recipe } from "../fixtures/recipes";
+import { NO_FILTERS } from "../../src/domain/finding/filters";
+import { countSwapExtras, findRecipes, helpfulRemovals } from "../../src/domain/finding/findings";
+import { kitchensOf } from "../../src/domain/finding/kitchens";
+import { orderSummaries } from "../../src/domain/finding/order";
+import { CATALOG_URL, catalogOf } from "../fixtures/catalogs";
+import { criteriaFor, idsOf } from "../support/browsing";
 
-const { summaries, authors } = catalogOf();
-const A_TO_Z = "pancakes curry soup saute stew salmon";
+const catalog = catalogOf();
+const { summaries, authors } = catalog;
 
-const criteria = ({ query = "", diet, ...filters }) => ({
-  query,
-  diets: [dietOf(diet)],
-  filters: { ...NO_FILTERS, ...filters },
-  favoriteIds: new Set(["stew"]),
-});
-
-const find = (wanted, among = summaries) =>
-  findRecipes(among, criteria(wanted))
-    .map(({ summary }) => summary.id)
-    .join(" ");
-
-describe("search", () => {
-  test.each([
-    ["", A_TO_Z],
-    ["   ", A_TO_Z],
-    ["  PANCAKE ", "pancakes"],
-    ["quas", "soup curry"],
-    ["saute", "saute"],
-    ["Sälmon", "salmon"],
-    ["hunters", "stew"],
-    ["bay leaf", "stew"],
-    ["bay leaves", "stew"],
-    ["lamb red onion", ""],
-    ["soup squash", ""],
-    ["coconut oil", ""],
-    ["Test Kitchen", ""],
-    [".*", ""],
-    ["(", ""],
-    ["\\", ""],
-  ])("for %j finds: %s", (query, found) => {
-    expect(find({ query })).toBe(found);
-  });
-
-  test.each(["smorrebrod", "SMØRREBRØD", "boeuf", "jalapeno", "jalapen\u0303o"])(
-    "folds the letters of %s",
-    (query) => {
-      const dish = recipe("dish", [line("jalapeño", "1")], { title: "Bœuf Smørrebrød" });
-      expect(find({ query }, catalogOf([dish]).summaries)).toBe("dish");
-    },
-  );
-
-  test("puts title matches first, and names the ingredient that matched", () => {
-    expect(findRecipes(summaries, criteria({ query: "squash" }))).toMatchObject([
-      { summary: { id: "soup" }, matchedFood: null },
-      { summary: { id: "curry" }, matchedFood: "summer squash" },
-    ]);
-  });
-});
+const criteria = (wanted) => criteriaFor(summaries, wanted);
+const find = (wanted) => idsOf(findRecipes(summaries, criteria(wanted)).found);
 
 test.each([
   [{ diet: { freeOf: ["nut", "egg"] } }, "curry soup saute stew salmon"],
@@ -98,12 +46,31 @@ test.each([
 });
 
 test.each([
-  ["title", "winter", A_TO_Z],
-  ["quickest", "winter", "salmon pancakes saute curry soup stew"],
-  ["season", "winter", "soup stew pancakes saute salmon curry"],
-  ["season", "summer", "curry pancakes saute salmon soup stew"],
+  [{}, "curry stew", "pancakes soup saute salmon"],
+  [{ query: "squash" }, "curry", "soup"],
+  [{ courses: ["main"] }, "curry stew", "saute salmon"],
+  [{ diet: { freeOf: ["nut"] } }, "curry stew", "soup saute salmon"],
+  [{ query: "salmon" }, "", "salmon"],
+])("with %j, a dairy-free household is shown %j, and told of %j", (wanted, shown, counted) => {
+  const household = { freeOf: ["dairy"] };
+  const { found, hidden } = findRecipes(summaries, criteria({ ...wanted, household }));
+  expect([idsOf(found), idsOf(hidden)]).toEqual([shown, counted]);
+});
+
+test.each([
+  ["title", "winter", /^pancakes curry soup saute stew salmon$/],
+  ["quickest", "winter", /^salmon pancakes saute curry soup stew$/],
+  ["best", "winter", / curry$/],
+  ["best", "summer", / soup stew$/],
 ])("ordered by %s in %s: %s", (order, season, ids) => {
-  expect(orderSummaries(summaries, order, season).map(({ id }) => id)).toEqual(ids.split(" "));
+  expect(idsOf(orderSummaries(summaries, order, season, "2027-01-09"))).toMatch(ids);
+});
+
+test("a kitchen with no words or picture of its own borrows them from its recipes", () => {
+  expect(kitchensOf(catalog)).toMatchObject([
+    { fewWords: "5 recipes", thumbnailUrl: `${CATALOG_URL}/catalog/images/curry.webp` },
+    { fewWords: "1 recipe", thumbnailUrl: `${CATALOG_URL}/catalog/images/pancakes.webp` },
+  ]);
 });
 
 describe("an empty result", () => {
@@ -124,17 +91,18 @@ describe("an empty result", () => {
 
   test("never offers the diet", () => {
     expect(removals({ query: "almond", diet: { freeOf: ["nut"] } })).toEqual([]);
+    expect(removals({ query: "almond", household: { freeOf: ["nut"] } })).toEqual([]);
   });
 });
 
 test("each active filter is a chip that removes only itself", () => {
-  const { diets, filters } = criteria({
+  const { filterDiets, filters } = criteria({
     diet: { freeOf: ["dairy", "fodmap"], includeSwaps: true },
     courses: ["main", "soup"],
     maxMinutes: 30,
     authorIds: ["bakery"],
   });
-  const chips = [...dietChips(diets[0]), ...filterChips(filters, authors)];
+  const chips = [...dietChips(filterDiets[0]), ...filterChips(filters, authors)];
   expect(Object.fromEntries(chips.map(({ label, change }) => [label, change]))).toEqual({
     "Dairy-free": { freeOf: ["fodmap"] },
     "FODMAP-free": { freeOf: ["dairy"] },

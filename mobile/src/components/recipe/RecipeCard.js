@@ -1,78 +1,106 @@
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Clock from "lucide-react-native/icons/clock";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { memo } from "react";
 import { View } from "react-native";
 import { durationText } from "../../domain/wording";
 import { themedStyles } from "../../theme/appearance";
-import { RADIUS, SPACE } from "../../theme/metrics";
+import { disc, RADIUS, row, SPACE, TOUCH_TARGET } from "../../theme/metrics";
 import Badge from "../Badge";
 import Touchable from "../controls/Touchable";
-import Wrap from "../layout/Wrap";
+import Icon from "../Icon";
 import Text from "../Text";
 import DietBadge from "./DietBadge";
 import RecipePicture from "./RecipePicture";
 import StarButton from "./StarButton";
 
-const LETTERS_ON_A_LINE = 18;
+const PADDING = 10;
+const QUEUE_DISC = 32;
 
-/** Every badge that the household asked for, and otherwise as many as fit on one line. */
-function badgesThatFit(badges) {
-  const lettersUpTo = (index) =>
-    badges.slice(0, index + 1).reduce((sum, { label }) => sum + label.length, 0);
-  return badges.filter(
-    ({ isWanted }, index) => index === 0 || isWanted || lettersUpTo(index) <= LETTERS_ON_A_LINE,
-  );
-}
-
-export default function RecipeCard({ summary, badges, matchedFood, isFavorite, onOpen, onStar }) {
+/** `notes` say why a search shows this card. The `actions` are shared by all cards of a list. */
+function RecipeCard({ summary, verdict, notes, isFavorite, isQueued, isRoomy, actions }) {
   const styles = useStyles();
-  const shown = badgesThatFit(badges);
+  const { title, authorName } = summary;
+  const { warning } = verdict;
+  // Green badges beside a warning would read as an all-clear.
+  const badges = warning ? [] : verdict.badges;
+  const shown = badges.filter(({ isWanted }, index) => isWanted || index < (isRoomy ? 2 : 1));
   const time = durationText(summary.totalMin);
-  const match = matchedFood && `With ${matchedFood}`;
   const spoken = [
-    summary.title,
-    summary.authorName,
-    match,
+    title,
+    warning?.long,
+    authorName,
+    notes,
     time,
     ...badges.map(({ label }) => label),
   ];
+  // A dish that does not fit is opened, and its warning read, before it is queued.
+  const hasQueueButton = isQueued || !warning;
 
   return (
     <View testID="recipe-card" style={styles.slot}>
-      <Touchable label={spoken.filter(Boolean).join(", ")} onPress={onOpen} style={styles.card}>
+      <Touchable
+        label={spoken.filter(Boolean).join(", ")}
+        onPress={() => actions.open(summary)}
+        style={styles.card}
+      >
         <RecipePicture summary={summary} iconSize={32} style={styles.picture}>
           <Badge label={time} icon={Clock} tone="text" style={styles.time} />
         </RecipePicture>
         <View style={styles.words}>
           <Text type="cardTitle" tone="secondary">
-            {summary.title}
+            {title}
           </Text>
           <Text type="small" tone="quiet">
-            {summary.authorName}
+            {authorName}
           </Text>
-          {match && (
+          {notes ? (
             <Text type="smallBold" tone="accent">
-              {match}
+              {notes}
             </Text>
-          )}
-          <Wrap tight style={styles.badges}>
+          ) : null}
+          <View style={styles.badges}>
+            {warning && <Badge label={warning.short} icon={TriangleAlert} tone="danger" />}
             {shown.map((badge, index) => (
               <DietBadge key={index} badge={badge} />
             ))}
             {badges.length > shown.length && (
               <Text type="badge" tone="accent">{`+${badges.length - shown.length}`}</Text>
             )}
-          </Wrap>
+            {hasQueueButton && <View style={styles.roomForButton} />}
+          </View>
         </View>
       </Touchable>
       <StarButton
         small
-        label={`Favorite ${summary.title}`}
+        label={`Favorite ${title}`}
         isOn={isFavorite}
-        onPress={onStar}
+        onPress={() => actions.toggleFavorite(summary, isFavorite)}
         style={styles.star}
       />
+      {hasQueueButton && (
+        <Touchable
+          role="checkbox"
+          label={`Queue ${title}`}
+          checked={isQueued}
+          onPress={() => actions.toggleQueued(summary, isQueued)}
+          style={styles.queue}
+        >
+          <View style={isQueued ? styles.queuedDisc : styles.queueDisc}>
+            <Icon
+              icon={isQueued ? CalendarCheck : CalendarPlus}
+              size={17}
+              tone={isQueued ? "onAccentFill" : "accent"}
+            />
+          </View>
+        </Touchable>
+      )}
     </View>
   );
 }
+
+export default memo(RecipeCard);
 
 const useStyles = themedStyles((palette) => ({
   slot: { flexGrow: 1, margin: SPACE.snug / 2 },
@@ -89,6 +117,10 @@ const useStyles = themedStyles((palette) => ({
   },
   time: { position: "absolute", left: SPACE.sm, bottom: SPACE.sm },
   star: { position: "absolute", top: 2, right: 2 },
-  words: { flexGrow: 1, padding: 10 },
-  badges: { marginTop: "auto", paddingTop: 6, marginRight: -6 },
+  words: { flexGrow: 1, padding: PADDING, paddingBottom: SPACE.sm },
+  badges: { ...row(SPACE.xs), flexWrap: "wrap", marginTop: "auto", paddingTop: SPACE.xs },
+  roomForButton: { width: QUEUE_DISC - 2, height: QUEUE_DISC - 2 },
+  queue: { ...disc(TOUCH_TARGET), position: "absolute", right: 2, bottom: 1 },
+  queueDisc: { ...disc(QUEUE_DISC), backgroundColor: palette.accentTint },
+  queuedDisc: { ...disc(QUEUE_DISC), backgroundColor: palette.accentFill },
 }));

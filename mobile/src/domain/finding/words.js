@@ -48,7 +48,7 @@ function bestMatch(typed, words) {
 }
 
 /** How many of `words`, from the first on, have each been typed or begun. */
-export function countBegun(typedWords, words) {
+function countBegun(typedWords, words) {
   const gap = words.findIndex((word) =>
     typedWords.every((typed) => matchWord(typed, word) < MATCH.start),
   );

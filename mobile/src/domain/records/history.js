@@ -1,8 +1,7 @@
 import { groupBy, sortedBy } from "@arrowroot/recipe-rules/collections";
-import { foldText } from "@arrowroot/recipe-rules/foldText";
 import { isDay, shortDateText } from "../calendar";
 import { recipeSummaryIn } from "../catalog/catalog";
-import { foldedTitle } from "../finding/search";
+import { findByName } from "../finding/words";
 import { countOf } from "../wording";
 
 /** Why a meal cannot be recorded on `day`, or null if it can. */
@@ -31,12 +30,14 @@ export function historyRows(entries) {
 export const cookedText = (entries, today) =>
   `Cooked ${countOf(entries.length, "time")}, last on ${shortDateText(entries[0].cookedOn, today)}`;
 
-/** The cooked recipes whose title holds `query`, as `{recipeId, summary, meals}`. */
+/** The cooked recipes whose title has the words of `query`, as `{recipeId, summary, meals}`. */
 export function findCookedRecipes(mealsByRecipe, catalog, query) {
-  const wanted = foldText(query);
-  return [...mealsByRecipe]
-    .map(([recipeId, meals]) => ({ recipeId, summary: recipeSummaryIn(catalog, recipeId), meals }))
-    .filter(({ summary, meals }) =>
-      foldedTitle(summary ?? meals[0].recipeSnapshot).includes(wanted),
-    );
+  const cooked = [...mealsByRecipe].map(([recipeId, meals]) => ({
+    recipeId,
+    summary: recipeSummaryIn(catalog, recipeId),
+    meals,
+  }));
+  return findByName(cooked, query, ({ summary, meals }) => ({
+    name: (summary ?? meals[0].recipeSnapshot).title,
+  }));
 }

@@ -1,29 +1,44 @@
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import Star from "lucide-react-native/icons/star";
 import { View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
+import RoundButton from "../../components/controls/RoundButton";
 import Touchable from "../../components/controls/Touchable";
 import Icon from "../../components/Icon";
 import SearchBox from "../../components/inputs/SearchBox";
 import PageTitle from "../../components/layout/PageTitle";
+import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import { usePresent } from "../../components/overlays/overlayContext";
 import Text from "../../components/Text";
 import { queryTyped, selectActiveCount, selectQuery } from "../../store/browse";
 import { themedStyles } from "../../theme/appearance";
 import { RADIUS, row, SPACE } from "../../theme/metrics";
+import { useGoTo } from "../shared/routing/useGoTo";
+import ActiveFilters from "./ActiveFilters";
+import CourseChips from "./CourseChips";
 import FilterSheet from "./FilterSheet";
-import QuickChips from "./QuickChips";
-import ResultsLine from "./ResultsLine";
 
 export default function BrowseControls() {
   const styles = useStyles();
   const dispatch = useDispatch();
+  const goTo = useGoTo();
   const present = usePresent();
+  const { isCramped } = useBreakpoints();
   const query = useSelector(selectQuery);
   const activeCount = useSelector(selectActiveCount);
 
   return (
     <View>
-      <PageTitle eyebrow="Arrowroot" title="Grain-free recipes" />
+      <PageTitle eyebrow="Arrowroot" title="Grain-free recipes">
+        <View style={isCramped && styles.closeToTitle}>
+          <RoundButton
+            label="Favorites"
+            icon={Star}
+            tone="star"
+            onPress={() => goTo.screen("Favorites")}
+          />
+        </View>
+      </PageTitle>
       <View style={styles.searchRow}>
         <SearchBox
           label="Search recipes or ingredients"
@@ -44,13 +59,14 @@ export default function BrowseControls() {
           )}
         </Touchable>
       </View>
-      <QuickChips />
-      <ResultsLine />
+      <CourseChips />
+      <ActiveFilters />
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
+  closeToTitle: { marginLeft: -SPACE.sm, marginRight: -6 },
   searchRow: { ...row(SPACE.sm), marginBottom: 6 },
   search: { flex: 1 },
   filters: {

@@ -1,38 +1,72 @@
 import SearchX from "lucide-react-native/icons/search-x";
+import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import Button from "../../components/controls/Button";
+import TextButton from "../../components/controls/TextButton";
 import NothingHere from "../../components/NothingHere";
+import Text from "../../components/Text";
 import { countOf, listOf } from "../../domain/wording";
 import {
   filtersChanged,
   queryTyped,
   selectFilterChips,
   selectHelpfulRemovals,
-  selectQuery,
 } from "../../store/browse";
+import { SPACE } from "../../theme/metrics";
 
-export default function NoMatches() {
+const MESSAGE = "No recipes match — clear a filter.";
+
+function RemovalButtons() {
   const dispatch = useDispatch();
   const removals = useSelector(selectHelpfulRemovals);
   const chips = useSelector(selectFilterChips);
-  const hasQuery = useSelector((state) => selectQuery(state).trim() !== "");
+  return removals.map(({ cleared, count }) => {
+    const labels = chips.filter(({ field }) => field in cleared).map(({ label }) => label);
+    return (
+      <Button
+        key={Object.keys(cleared).join()}
+        look="soft"
+        label={`Remove ${listOf(labels)} (${countOf(count, "recipe")})`}
+        onPress={() => dispatch(filtersChanged(cleared))}
+      />
+    );
+  });
+}
 
+/** Takes only a few lines when near or hidden matches follow, so that they are in view. */
+export default function NoMatches({ findings: { near, hidden, search, meant } }) {
+  const dispatch = useDispatch();
+  const searchFor = (text) => dispatch(queryTyped(text));
+
+  if (near.length + hidden.length === 0) {
+    return (
+      <NothingHere icon={SearchX} message={MESSAGE}>
+        <RemovalButtons />
+        {search && <Button look="plain" label="Start a new search" onPress={() => searchFor("")} />}
+      </NothingHere>
+    );
+  }
   return (
-    <NothingHere icon={SearchX} message="No recipes match — clear a filter.">
-      {removals.map(({ cleared, count }) => {
-        const labels = chips.filter(({ field }) => field in cleared).map(({ label }) => label);
-        return (
-          <Button
-            key={Object.keys(cleared).join()}
-            look="soft"
-            label={`Remove ${listOf(labels)} (${countOf(count, "recipe")})`}
-            onPress={() => dispatch(filtersChanged(cleared))}
-          />
-        );
-      })}
-      {hasQuery && (
-        <Button look="plain" label="Start a new search" onPress={() => dispatch(queryTyped(""))} />
+    <View style={styles.brief}>
+      <Text type="bodyBold">{MESSAGE}</Text>
+      <RemovalButtons />
+      {meant && (
+        <TextButton
+          label={`Did you mean ${meant}?`}
+          onPress={() => searchFor(meant)}
+          style={styles.suggestion}
+        />
       )}
-    </NothingHere>
+      {!meant && near.length > 0 && (
+        <Text type="detail" tone="quiet">
+          These have some of what you typed.
+        </Text>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  brief: { alignItems: "flex-start", gap: 6, paddingTop: SPACE.xs, paddingBottom: 6 },
+  suggestion: { marginTop: -6, marginBottom: -SPACE.sm },
+});

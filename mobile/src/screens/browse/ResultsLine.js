@@ -4,21 +4,21 @@ import { useDispatch, useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
 import { useMenu } from "../../components/overlays/useMenu";
 import Text from "../../components/Text";
-import { ORDER_LABELS } from "../../domain/finding/filters";
+import { orderLabels } from "../../domain/finding/order";
 import { countOf, withCommas } from "../../domain/wording";
-import { orderChosen, selectOrder, selectResults } from "../../store/browse";
+import { orderChosen, selectOrder } from "../../store/browse";
 import { selectCatalog } from "../../store/catalog";
 import { row, SPACE } from "../../theme/metrics";
 
-export default function ResultsLine() {
+export default function ResultsLine({ count, isSearching }) {
   const dispatch = useDispatch();
   const showMenu = useMenu();
-  const found = useSelector((state) => selectResults(state).length);
   const total = useSelector((state) => selectCatalog(state).summaries.length);
   const order = useSelector(selectOrder);
+  const labels = orderLabels(isSearching);
 
   function chooseOrder() {
-    const items = Object.entries(ORDER_LABELS).map(([each, label]) => ({
+    const items = Object.entries(labels).map(([each, label]) => ({
       label,
       isChosen: each === order,
       onPress: () => dispatch(orderChosen(each)),
@@ -29,12 +29,12 @@ export default function ResultsLine() {
   return (
     <View style={styles.line}>
       <Text type="small" tone="quiet" aria-live="polite">
-        <Text type="smallBold">{withCommas(found)}</Text> of {countOf(total, "recipe")}
+        <Text type="smallBold">{withCommas(count)}</Text> of {countOf(total, "recipe")}
       </Text>
       <TextButton
         type="smallBold"
-        label={ORDER_LABELS[order]}
-        spokenLabel={`Order: ${ORDER_LABELS[order]}`}
+        label={labels[order]}
+        spokenLabel={`Order: ${labels[order]}`}
         endIcon={ChevronDown}
         onPress={chooseOrder}
       />

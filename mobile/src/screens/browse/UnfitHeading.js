@@ -1,0 +1,25 @@
+import ShieldAlert from "lucide-react-native/icons/shield-alert";
+import { StyleSheet, View } from "react-native";
+import Icon from "../../components/Icon";
+import Text from "../../components/Text";
+import { countOf, withCommas } from "../../domain/wording";
+import { row, SPACE, TOUCH_TARGET } from "../../theme/metrics";
+
+/** Counts the recipes that a diet rules out. Its children are buttons at the right. */
+export default function UnfitHeading({ count, followsCards, ruledOutBy = "household", children }) {
+  const recipes = followsCards ? `${withCommas(count)} more` : countOf(count, "recipe");
+  return (
+    <View style={styles.line}>
+      <Icon icon={ShieldAlert} size={18} tone="danger" />
+      <Text type="cardTitle" heading={2} style={styles.words}>
+        {`${recipes} ${count === 1 ? "doesn't" : "don't"} fit your ${ruledOutBy}`}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { ...row(SPACE.sm), minHeight: TOUCH_TARGET, marginTop: SPACE.xs },
+  words: { flex: 1 },
+});
