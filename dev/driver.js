@@ -42,6 +42,14 @@ export function drive(page, url) {
       await page.getByRole("button", { name: `${title},` }).click();
     },
 
+    /** On the Household screen. */
+    async addPerson(name, ...flags) {
+      await button("Add a person").click();
+      await control("textbox")("Name").fill(name);
+      for (const flag of flags) await control("checkbox")(flag).click();
+      await choose("Save");
+    },
+
     async setFilters(...names) {
       await button(/^Filters/).click();
       for (const name of names)

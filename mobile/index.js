@@ -7,6 +7,7 @@ import { deleteCachedFiles } from "./src/services/cachedFiles";
 import { isKnownOffline } from "./src/services/connectivity";
 import { newId } from "./src/services/ids";
 import { keepAvailableOffline } from "./src/services/offlineCache";
+import { readRegion } from "./src/services/region";
 import { reportError } from "./src/services/reportError";
 import { storage } from "./src/services/storage";
 import { createStore } from "./src/store/createStore";
@@ -19,6 +20,7 @@ const store = createStore({
   storage,
   deleteCachedFiles,
   isKnownOffline,
+  readRegion,
   reportError,
   now: () => new Date(),
   newId,

@@ -1,13 +1,13 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import AuthorScreen from "../screens/browse/AuthorScreen";
 import CookScreen from "../screens/cook/CookScreen";
+import HouseholdScreen from "../screens/household/HouseholdScreen";
 import AboutScreen from "../screens/more/AboutScreen";
 import FavoritesScreen from "../screens/more/FavoritesScreen";
 import MyNotesScreen from "../screens/more/MyNotesScreen";
 import ResourcesScreen from "../screens/more/ResourcesScreen";
 import NoteScreen from "../screens/recipe/NoteScreen";
 import RecipeScreen from "../screens/recipe/RecipeScreen";
-import DietScreen from "../screens/settings/DietScreen";
 import PantryScreen from "../screens/settings/PantryScreen";
 import PreferencesScreen from "../screens/settings/PreferencesScreen";
 import NotFoundScreen from "../screens/shared/routing/NotFoundScreen";
@@ -47,7 +47,7 @@ export default function AppStack() {
       <Route name="MyNotes" getComponent={() => MyNotesScreen} options={{ title: "My notes" }} />
       <Route name="Resources" getComponent={() => ResourcesScreen} />
       <Route name="Settings" getComponent={() => PreferencesScreen} />
-      <Route name="Diet" getComponent={() => DietScreen} options={{ title: "Household diet" }} />
+      <Route name="Household" getComponent={() => HouseholdScreen} />
       <Route name="Pantry" getComponent={() => PantryScreen} />
       <Route name="About" getComponent={() => AboutScreen} />
       <Route name="NotFound" getComponent={() => NotFoundScreen} options={{ title: "Not found" }} />

@@ -30,7 +30,7 @@ export const linking = {
       MyNotes: "notes",
       Resources: "resources",
       Settings: "settings",
-      Diet: "settings/diet",
+      Household: "settings/diet",
       Pantry: "settings/pantry",
       About: "about",
       NotFound: "*",

@@ -1,6 +1,6 @@
 import { toggled } from "@arrowroot/recipe-rules/collections";
 import { createSelector, createSlice } from "@reduxjs/toolkit";
-import { hasRestrictions, NO_DIET } from "../domain/household/diet";
+import { hasRestrictions, NO_DIET, takeSwaps } from "../domain/household/diet";
 import { selectFreeOfFilter } from "./freeOfFilter";
 import { dispatchAndSave } from "./saving";
 import { settingsSlice } from "./settings";
@@ -15,12 +15,16 @@ export const notEatingSlice = createSlice({
 });
 
 export const { eatingToggled } = notEatingSlice.actions;
-export const { householdChanged, dietChanged, personAdded } = settingsSlice.actions;
+export const { householdChanged } = settingsSlice.actions;
 
 export const selectHousehold = (state) => state.settings.household;
 export const selectEveryone = (state) => selectHousehold(state).everyone;
 export const selectPeople = (state) => selectHousehold(state).people;
-export const selectNotEating = (state) => state.notEating;
+
+export const selectPeopleNotEating = createSelector(
+  [selectPeople, (state) => state.notEating],
+  (people, personIds) => people.filter(({ id }) => personIds.includes(id)),
+);
 
 // Answers about recipes are remembered for each list of diets, so these lists must be stable.
 
@@ -42,9 +46,12 @@ export const selectDiets = createSelector(
 
 /** What Browse keeps to. */
 export const selectEatingDiets = createSelector(
-  [selectDiets, selectNotEating],
-  (diets, notEating) => diets.filter(({ id }) => !notEating.includes(id)),
+  [selectDiets, selectPeopleNotEating],
+  (diets, notEating) => diets.filter((diet) => !notEating.includes(diet)),
 );
+
+export const selectEatersTakeSwaps = (state) =>
+  takeSwaps(selectHouseholdDiets(state).filter((diet) => selectEatingDiets(state).includes(diet)));
 
 export const selectDiners = createSelector(
   [(state) => selectHousehold(state).servings, selectDiets],
@@ -59,10 +66,3 @@ export function selectShowsInvitation(state) {
 
 export const dismissInvitation = () =>
   dispatchAndSave(householdChanged({ isInvitationDismissed: true }));
-
-/** Changes a person's diet or name or, with a `personId` of null, Everyone's diet. */
-export const changeDiet = (personId, change) =>
-  dispatchAndSave(dietChanged({ personId, change }), { undoable: true });
-
-export const removePerson = (personId) =>
-  dispatchAndSave(settingsSlice.actions.personRemoved(personId), { undoable: true });

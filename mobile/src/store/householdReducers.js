@@ -1,28 +1,23 @@
-// How the household and the free-of filters change. Both are part of the settings. A `personId` of
-// null means Everyone.
+// How the household and the free-of filters change. Both are part of the settings.
 import { unique } from "@arrowroot/recipe-rules/collections";
-import { isDairyFree, NO_DIET, NO_FREE_OF_FILTER } from "../domain/household/diet";
-
-// Another browser tab may have removed the person.
-const ofDiet =
-  (change) =>
-  ({ household }, { payload }) => {
-    const { everyone, people } = household;
-    const diet = payload.personId ? people.find(({ id }) => id === payload.personId) : everyone;
-    if (diet) change(diet, payload);
-  };
+import { current } from "@reduxjs/toolkit";
+import { isDairyFree, NO_FREE_OF_FILTER, takeSwaps } from "../domain/household/diet";
+import { mergeDiets } from "../domain/records/kinds/household";
 
 export const householdReducers = {
   householdChanged({ household }, { payload }) {
     Object.assign(household, payload);
   },
-  personAdded({ household }, { payload }) {
-    household.people.push({ ...NO_DIET, ...payload });
+  // Merged, since another browser tab may have changed or removed the diet while it was edited.
+  dietEdited({ household }, { payload: { original, edited } }) {
+    const { everyone, people } = household;
+    const diet = edited.id ? people.find(({ id }) => id === edited.id) : everyone;
+    if (diet) Object.assign(diet, mergeDiets([original, edited, current(diet)]));
+    else people.push(edited);
   },
   personRemoved({ household }, { payload: personId }) {
     household.people = household.people.filter(({ id }) => id !== personId);
   },
-  dietChanged: ofDiet((diet, { change }) => Object.assign(diet, change)),
   freeOfFilterChanged({ freeOfFilter }, { payload }) {
     Object.assign(freeOfFilter, payload);
     // The Dairy-free filter is strict each time that it is turned on.
@@ -31,8 +26,7 @@ export const householdReducers = {
   freeOfFilterKept(settings) {
     const { freeOfFilter } = settings;
     const { everyone } = settings.household;
-    const dairyFree = [everyone, freeOfFilter].filter(isDairyFree);
-    everyone.includeSwaps = dairyFree.length > 0 && dairyFree.every((diet) => diet.includeSwaps);
+    everyone.includeSwaps = takeSwaps([everyone, freeOfFilter]);
     everyone.freeOf = unique([...everyone.freeOf, ...freeOfFilter.freeOf]);
     settings.freeOfFilter = NO_FREE_OF_FILTER;
   },

@@ -1,6 +1,11 @@
+import { KINDS, RECORD_KINDS } from "../domain/records/recordKinds";
+import { settingsForRegion } from "../domain/region";
+import { selectCatalog } from "./catalog";
 import { checkForUpdates } from "./catalogUpdate";
 import { catalogApplied, storageLoaded } from "./events";
 import { CATALOG_KEY, loadCatalog } from "./persistence/storedCatalog";
+import { settingsChanged } from "./settings";
+import { selectReadErrors } from "./storageHealth";
 import { readToday } from "./today";
 
 const followOtherTab = (key) => async (dispatch, getState, services) => {
@@ -9,6 +14,12 @@ const followOtherTab = (key) => async (dispatch, getState, services) => {
   if (!catalog.isMissing) dispatch(catalogApplied({ catalog }));
 };
 
+const isFreshInstall = (state, records) =>
+  selectCatalog(state).isMissing &&
+  RECORD_KINDS.every(
+    (kind) => records[kind] === KINDS[kind].empty && !selectReadErrors(state)[kind],
+  );
+
 /** Shows what is saved, then looks for a newer catalog. */
 export const launch = () => async (dispatch, getState, services) => {
   dispatch(readToday());
@@ -16,6 +27,9 @@ export const launch = () => async (dispatch, getState, services) => {
   const catalog = loadCatalog(services);
   await services.persistor.load(async (records) => {
     dispatch(storageLoaded({ catalog: await catalog, records }));
+    if (isFreshInstall(getState(), records)) {
+      dispatch(settingsChanged(settingsForRegion(services.readRegion())));
+    }
   });
   return dispatch(checkForUpdates());
 };

@@ -120,6 +120,13 @@ test("a card leads with the allergy and counts the rest, which the long warning 
   });
 });
 
+test("an avoided allergen comes before a diet on a card", () => {
+  const diets = [{ freeOf: ["fodmap"] }, { name: "Youngest", avoid: ["shellfish"] }].map(dietOf);
+  expect(verdictOn(opened(CURRY), diets, null).warning.short).toBe(
+    "Not for Youngest: shrimp (shellfish), and 1 more",
+  );
+});
+
 test("an allergen that only the recipe declares is avoided too", () => {
   const dish = opened({ ...STEW, allergens: ["fish"] });
   expect(verdictOn(dish, [dietOf({ avoid: ["seafood"] })], null).warning.long).toBe("Has seafood");

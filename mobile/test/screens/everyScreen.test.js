@@ -35,7 +35,7 @@ test.each([
   ["notes", ["Less salt."]],
   ["resources", ["Lard", "Where to find: Butchers."]],
   ["settings", ["Catalog version 1", "Delete my data"]],
-  ["settings/diet", ["5 of 6 recipes fit your household."]],
+  ["settings/diet", ["5 of 6 recipes fit everyone"]],
   ["settings/pantry", ["Produce"]],
   ["about", ["Test Kitchen", "Diet principles"]],
   ["recipe/unknown", ["Recipe no longer available"]],

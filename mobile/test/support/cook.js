@@ -6,9 +6,10 @@ import { listAsText } from "../../src/domain/shopping/mail";
 import { rowText } from "../../src/domain/shopping/rowText";
 import { selectRecipeSummary } from "../../src/store/catalog";
 import { checkForUpdates } from "../../src/store/catalogUpdate";
+import { changeDiet, saveDiet } from "../../src/store/diets";
 import { addFavorite } from "../../src/store/favorites";
 import { saveMeal } from "../../src/store/history";
-import { changeDiet } from "../../src/store/household";
+import { selectEveryone, selectPeople } from "../../src/store/household";
 import { saveNote, selectNote } from "../../src/store/notes";
 import { addToQueue, selectQueuedChoices } from "../../src/store/queue";
 import { selectRecipeSnapshot } from "../../src/store/recipeChanges";
@@ -16,6 +17,7 @@ import { dispatchAndSave } from "../../src/store/saving";
 import { selectUnits, settingsChanged } from "../../src/store/settings";
 import { addFreeTextItem, addToList, checkItems, selectListLayout } from "../../src/store/shopping";
 import { readToday } from "../../src/store/today";
+import { dietOf } from "../fixtures/diets";
 
 const USUAL = { servings: 4, fat: null };
 
@@ -77,11 +79,14 @@ export function createCook({ dispatch, getState }) {
       return dispatch(checkItems(ids, !isRowChecked(row)));
     },
     set: (settings) => dispatch(dispatchAndSave(settingsChanged(settings))),
-    /** Changes Everyone's diet or a person's. Foods to avoid are given by name. */
-    setDiet: ({ avoid, ...change }, personId = null) =>
-      dispatch(
-        changeDiet(personId, { ...change, ...(avoid && { avoid: avoid.map(avoidedByName) }) }),
-      ),
+    person: (name) => select(selectPeople).find((each) => each.name === name),
+    addPerson: (name, diet) => dispatch(saveDiet(dietOf(), dietOf({ name, ...diet }))),
+    /** Changes Everyone's diet, or that of the person with this `name`. Foods are given by name. */
+    setDiet({ avoid, ...change }, name) {
+      const diet = name ? cook.person(name) : select(selectEveryone);
+      const edited = { ...diet, ...change, avoid: avoid?.map(avoidedByName) ?? diet.avoid };
+      return dispatch(changeDiet(diet, edited));
+    },
     update: () => dispatch(checkForUpdates({ asked: true })),
     /** Makes a record of every kind about one recipe. */
     async useEverywhere(recipeId) {

@@ -20,6 +20,7 @@ export function createDevice({ recipes, stored, time } = {}) {
     api: createFakeCatalogApi(recipes),
     disk: createMemoryDisk(stored),
     clock: createClock(time),
+    region: "US",
     isKnownOffline: async () => false,
     deleteCachedFiles: async () => {},
     /** An unexpected error fails the test, unless the test replaces this. */
@@ -49,6 +50,7 @@ export function createDevice({ recipes, stored, time } = {}) {
         storage,
         isKnownOffline: () => device.isKnownOffline(),
         deleteCachedFiles: () => device.deleteCachedFiles(),
+        readRegion: () => device.region,
         reportError: (error) => device.reportError(error),
         now: device.clock.now,
         yieldToUi: () => Promise.resolve(),

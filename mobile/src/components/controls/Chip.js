@@ -5,13 +5,13 @@ import Icon from "../Icon";
 import Text from "../Text";
 import Touchable from "./Touchable";
 
-/** A pill inside a full-size touch target. */
-export default function Chip({ label, spokenLabel, icon, endIcon, isOn, small, ...props }) {
+/** A pill inside a full-size touch target. A `tint` is the tone of one that states a fact. */
+export default function Chip({ label, spokenLabel, icon, endIcon, isOn, tint, small, ...props }) {
   const styles = useStyles();
-  const tone = isOn ? "onAccentFill" : "text";
+  const tone = isOn ? "onAccentFill" : (tint ?? "text");
   return (
     <Touchable label={spokenLabel} style={styles.target} {...props}>
-      <View style={[styles.pill, small && styles.small, isOn && styles.on]}>
+      <View style={[styles.pill, small && styles.small, styles[tint], isOn && styles.on]}>
         {icon && <Icon icon={icon} size={15} tone={tone} />}
         <Text type="chip" tone={tone}>
           {label}
@@ -31,6 +31,8 @@ const useStyles = themedStyles((palette) => ({
   },
   pill: {
     ...row(5),
+    justifyContent: "center",
+    minWidth: TOUCH_TARGET,
     minHeight: 38,
     paddingHorizontal: 14,
     borderRadius: RADIUS.pill,
@@ -39,5 +41,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   small: { minHeight: 32, paddingHorizontal: 10, gap: 3 },
+  accent: { backgroundColor: palette.accentTint, borderColor: palette.accent },
+  warning: { backgroundColor: palette.warningTint, borderColor: palette.warning },
   on: { backgroundColor: palette.accentFill, borderColor: palette.accentFill },
 }));

@@ -5,11 +5,12 @@ import IconTile from "../IconTile";
 import Text from "../Text";
 import Touchable from "./Touchable";
 
-/** A row of a menu or of Settings. Without `onPress` it only informs. */
-export default function MenuRow({ icon, label, detail, endIcon, isDestructive, ...props }) {
+/** A row of a menu or of Settings, led by an `icon` or by any `start`. Without `onPress` it only informs. */
+export default function MenuRow({ icon, start, label, detail, endIcon, isDestructive, ...props }) {
   const Row = props.onPress ? Touchable : View;
   return (
     <Row style={styles.row} {...props}>
+      {start}
       {icon && <IconTile icon={icon} tone={isDestructive ? "danger" : "secondary"} />}
       <View style={styles.words}>
         <Text type="label" tone={isDestructive ? "danger" : "text"}>

@@ -3,7 +3,7 @@ import { disc, TOUCH_TARGET } from "../../theme/metrics";
 import Icon from "../Icon";
 import Touchable from "./Touchable";
 
-const ICON_TONES = { card: "text", main: "onAccentFill", bare: "quiet" };
+const ICON_TONES = { card: "text", main: "onAccentFill", tint: "accent", bare: "quiet" };
 
 export default function RoundButton({ label, icon, look = "card", tone, ...props }) {
   const styles = useStyles();
@@ -17,5 +17,6 @@ export default function RoundButton({ label, icon, look = "card", tone, ...props
 const useStyles = themedStyles((palette) => ({
   button: disc(TOUCH_TARGET),
   card: { backgroundColor: palette.card, boxShadow: palette.cardShadow },
+  tint: { backgroundColor: palette.accentTint },
   main: { backgroundColor: palette.accentFill },
 }));

@@ -1,6 +1,6 @@
 // The one rule for what is in a dish and who cannot eat it. Fit, warnings, badges and the
 // "Contains" line are all read from it.
-import { unique, weakMemo } from "@arrowroot/recipe-rules/collections";
+import { sortedBy, unique, weakMemo } from "@arrowroot/recipe-rules/collections";
 import { ALLERGENS, FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
 import { foodsOf, isSwap } from "../catalog/swaps";
 import { avoidedMatcher } from "./avoiding";
@@ -10,6 +10,7 @@ import { avoidedMatcher } from "./avoiding";
  * @property {?string} who The person. Null for Everyone's diet and for the filters.
  * @property {?string} flag The free-of flag that the dish lacks, or else:
  * @property {?string} avoided The name of the food or family.
+ * @property {boolean} isAllergen
  * @property {object[]} foods The cause. Empty when the catalog does not say.
  * @property {number[]} lines The position of each of `foods` among the ingredients.
  */
@@ -43,7 +44,7 @@ export const suits = (summary, diets, fat) =>
       !avoid.some((avoided) => hasAvoided(summary, avoided, fat)),
   );
 
-/** @returns {Conflict[]} Those over a flag first, from nuts down, then those over avoided foods. */
+/** @returns {Conflict[]} Those over an allergen first. */
 export function conflictsOf(summary, diets, fat) {
   const foods = foodsOf(summary, fat);
   function conflict({ name: who = null }, restriction, isCause) {
@@ -54,18 +55,25 @@ export function conflictsOf(summary, diets, fat) {
   const costs = (flag) => (food) =>
     belongsTo(flag)(food) || summary.flagCauses?.[flag]?.includes(food.foodId);
 
-  return [
+  const conflicts = [
     ...FREE_OF_FLAGS.flatMap((flag) =>
       diets
         .filter(({ freeOf }) => freeOf.includes(flag) && dishHas(summary, flag, fat))
-        .map((diet) => conflict(diet, { flag }, costs(flag))),
+        .map((diet) => conflict(diet, { flag, isAllergen: ALLERGENS.includes(flag) }, costs(flag))),
     ),
     ...diets.flatMap((diet) =>
       diet.avoid
         .filter((avoided) => hasAvoided(summary, avoided, fat))
-        .map((avoided) => conflict(diet, { avoided: avoided.name }, avoidedMatcher(avoided))),
+        .map((avoided) =>
+          conflict(
+            diet,
+            { avoided: avoided.name, isAllergen: avoidedAllergens(avoided).length > 0 },
+            avoidedMatcher(avoided),
+          ),
+        ),
     ),
   ];
+  return sortedBy(conflicts, ({ isAllergen }) => !isAllergen);
 }
 
 /** The part of `conflicts` that is about the ingredients at these positions. */

@@ -1,5 +1,6 @@
+import { toggled } from "@arrowroot/recipe-rules/collections";
+import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
-import { capitalize } from "../wording";
 
 /**
  * @typedef {object} Diet What Everyone, one person or the free-of filters rule out.
@@ -15,11 +16,12 @@ export const NO_FREE_OF_FILTER = { freeOf: [], includeSwaps: false };
 /** @type {Diet} */
 export const NO_DIET = { ...NO_FREE_OF_FILTER, avoid: [] };
 
-export const EVERYONE = "Everyone";
-
 export const freeOfWord = (flag) => `${flag === "fodmap" ? "FODMAP" : flag}-free`;
 
 export const isDairyFree = ({ freeOf }) => freeOf.includes("dairy");
+
+/** One strict diet rules out the swaps for all. */
+export const takeSwaps = (diets) => diets.every((diet) => diet.includeSwaps || !isDairyFree(diet));
 
 export const hasRestrictions = ({ freeOf, avoid }) => freeOf.length + avoid.length > 0;
 
@@ -29,22 +31,35 @@ export const restrictionWords = ({ freeOf, avoid }) => [
   ...avoid.map(({ name }) => `no ${name}`),
 ];
 
-/** "Nut-free, dairy-free with swaps, no liver" */
+/** "nut-free, dairy-free with swaps, no liver" */
 export function dietText(diet) {
   const words = restrictionWords(diet).map((word) =>
     word === freeOfWord("dairy") && diet.includeSwaps ? `${word} with swaps` : word,
   );
-  return capitalize(words.join(", ") || "no restrictions");
+  return words.join(", ") || "no restrictions";
 }
 
-export const isAvoiding = ({ avoid }, { id }) => avoid.some((each) => each.id === id);
-
-export const withAvoidToggled = (diet, { id, name }) => ({
+/** Someone who turns dairy-free starts out taking the swaps. */
+export const withFlags = (diet, freeOf) => ({
   ...diet,
-  avoid: isAvoiding(diet, { id })
-    ? diet.avoid.filter((each) => each.id !== id)
-    : [...diet.avoid, { id, name }],
+  freeOf,
+  includeSwaps: isDairyFree({ freeOf }) && takeSwaps([diet]),
 });
+
+const isSameAs =
+  ({ id, name }) =>
+  (other) =>
+    other.id === id || phraseKey(other.name) === phraseKey(name);
+
+/** `choice` is a food or a family, for which a `flag` may stand. */
+export const isAvoiding = ({ freeOf, avoid }, choice) =>
+  choice.flag ? freeOf.includes(choice.flag) : avoid.some(isSameAs(choice));
+
+export function withAvoidToggled(diet, { id, name, flag }) {
+  if (flag) return withFlags(diet, toggled(diet.freeOf, flag));
+  const others = diet.avoid.filter((each) => !isSameAs({ id, name })(each));
+  return { ...diet, avoid: others.length < diet.avoid.length ? others : [...others, { id, name }] };
+}
 
 /** The restrictions of `diet` that `other` does not have. */
 export const restrictionsBeyond = (other, diet) => ({

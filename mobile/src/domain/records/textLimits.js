@@ -1,6 +1,6 @@
 import { countOf } from "../wording";
 
-export const TEXT_LIMITS = { note: 5000, comment: 500, itemName: 200 };
+export const TEXT_LIMITS = { note: 5000, comment: 500, itemName: 200, personName: 30 };
 
 /** Counts a plain emoji as one character, as a person would. */
 export const lengthOf = (text) => [...text].length;

@@ -13,6 +13,7 @@ import Text from "../../components/Text";
 import { queryTyped, selectActiveCount, selectQuery } from "../../store/browse";
 import { themedStyles } from "../../theme/appearance";
 import { RADIUS, row, SPACE } from "../../theme/metrics";
+import HouseholdChip from "../shared/household/HouseholdChip";
 import { useGoTo } from "../shared/routing/useGoTo";
 import ActiveFilters from "./ActiveFilters";
 import CourseChips from "./CourseChips";
@@ -48,7 +49,7 @@ export default function BrowseControls() {
         />
         <Touchable
           label={activeCount > 0 ? `Filters, ${activeCount} active` : "Filters"}
-          onPress={() => present(FilterSheet)}
+          onPress={() => present(FilterSheet, { onOpenHousehold: () => goTo.screen("Household") })}
           style={styles.filters}
         >
           <Icon icon={SlidersHorizontal} tone="onAccentFill" />
@@ -59,7 +60,9 @@ export default function BrowseControls() {
           )}
         </Touchable>
       </View>
-      <CourseChips />
+      <CourseChips>
+        <HouseholdChip />
+      </CourseChips>
       <ActiveFilters />
     </View>
   );

@@ -6,6 +6,7 @@ import Segments from "../../components/controls/Segments";
 import Labeled from "../../components/layout/Labeled";
 import { useClose } from "../../components/overlays/overlayContext";
 import Sheet from "../../components/overlays/Sheet";
+import Text from "../../components/Text";
 import { SWITCH_LABELS } from "../../domain/finding/filterChips";
 import { TIME_LIMITS } from "../../domain/finding/filters";
 import { countOf } from "../../domain/wording";
@@ -14,12 +15,11 @@ import {
   selectActiveCount,
   selectFilters,
   selectResults,
-  selectSwapExtras,
 } from "../../store/browse";
 import { selectCatalog } from "../../store/catalog";
-import { freeOfFilterChanged, selectFreeOfFilter } from "../../store/freeOfFilter";
-import DietChoices from "../shared/household/DietChoices";
 import ClearFilters from "./ClearFilters";
+import FreeOfFilters from "./FreeOfFilters";
+import HouseholdSummary from "./HouseholdSummary";
 
 const TIME_OPTIONS = [...TIME_LIMITS.map((minutes) => [minutes, `${minutes} min`]), [null, "Any"]];
 const SWITCHES = Object.keys(SWITCH_LABELS);
@@ -27,12 +27,10 @@ const SWITCHES = Object.keys(SWITCH_LABELS);
 const switchesFrom = (chosen) =>
   Object.fromEntries(SWITCHES.map((field) => [field, chosen.includes(field)]));
 
-export default function FilterSheet() {
+export default function FilterSheet({ onOpenHousehold }) {
   const dispatch = useDispatch();
   const close = useClose();
   const filters = useSelector(selectFilters);
-  const freeOfFilter = useSelector(selectFreeOfFilter);
-  const extras = useSelector(selectSwapExtras);
   const activeCount = useSelector(selectActiveCount);
   const found = useSelector((state) => selectResults(state).length);
   const { authors } = useSelector(selectCatalog);
@@ -46,13 +44,8 @@ export default function FilterSheet() {
       action={<ClearFilters />}
       footer={<Button label={`Show ${countOf(found, "recipe")}`} onPress={close} />}
     >
-      <Labeled label="Free of · remembered">
-        <DietChoices
-          diet={freeOfFilter}
-          extras={extras}
-          onChange={(fields) => dispatch(freeOfFilterChanged(fields))}
-        />
-      </Labeled>
+      <HouseholdSummary onOpen={onOpenHousehold} />
+      <FreeOfFilters />
       <Labeled label="Course">
         <ChipChoices
           values={COURSES}
@@ -82,6 +75,9 @@ export default function FilterSheet() {
           labelOf={(field) => SWITCH_LABELS[field]}
           onChange={(chosen) => change(switchesFrom(chosen))}
         />
+        <Text type="small" tone="quiet">
+          Portable: travels well in a lunchbox or a jar.
+        </Text>
       </Labeled>
       <Labeled label="Author">
         <ChipChoices

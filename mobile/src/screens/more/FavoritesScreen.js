@@ -22,19 +22,16 @@ function FavoriteCard({ recipeId, recipeSnapshot }) {
   const isSwapped = useSelector(
     (state) => summary && isSwap(summary, selectChoice(state, summary).fat),
   );
+  const { title } = summary ?? recipeSnapshot;
   return (
-    <Card>
+    <Card role="group" aria-label={title}>
       <WarnedRecipeLine
         record={{ recipeId, recipeSnapshot }}
         detail={summary && `${summary.authorName} · ${durationText(summary.totalMin)}`}
         remark={isSwapped ? SWAP_BADGE_LABEL : null}
         onPress={() => goTo.recipe(recipeId)}
       >
-        <StarButton
-          label={`Favorite ${(summary ?? recipeSnapshot).title}`}
-          isOn
-          onPress={toggleFavorite}
-        />
+        <StarButton label={`Favorite ${title}`} isOn onPress={toggleFavorite} />
       </WarnedRecipeLine>
     </Card>
   );

@@ -18,7 +18,7 @@ import { selectFavorites } from "../../store/favorites";
 import { selectNotes } from "../../store/notes";
 import { themedStyles } from "../../theme/appearance";
 import { column, RADIUS, SPACE } from "../../theme/metrics";
-import DietRow from "../settings/DietRow";
+import HouseholdRow from "../shared/household/HouseholdRow";
 import ScreenRow from "../shared/routing/ScreenRow";
 import { useGoTo } from "../shared/routing/useGoTo";
 
@@ -68,7 +68,7 @@ export default function MoreScreen() {
             />
           </View>
           <Card>
-            <DietRow />
+            <HouseholdRow />
             <ScreenRow
               screen="Resources"
               icon={Store}

@@ -8,13 +8,13 @@ import Labeled from "../../components/layout/Labeled";
 import { countOf } from "../../domain/wording";
 import { selectPantry, selectSettings, settingsChanged } from "../../store/settings";
 import { SPACE } from "../../theme/metrics";
+import HouseholdRow from "../shared/household/HouseholdRow";
 import ScreenRow from "../shared/routing/ScreenRow";
 import SubPage from "../shared/routing/SubPage";
 import { UNIT_OPTIONS } from "../shared/unitOptions";
 import BackupRows from "./BackupRows";
 import CatalogRows from "./CatalogRows";
 import DeleteDataRow from "./DeleteDataRow";
-import DietRow from "./DietRow";
 
 const APPEARANCE_OPTIONS = Object.entries({ system: "System", light: "Light", dark: "Dark" });
 const HEMISPHERE_OPTIONS = Object.entries({ north: "Northern", south: "Southern" });
@@ -49,9 +49,9 @@ export default function PreferencesScreen() {
           />
         </Card>
       </Labeled>
-      <Labeled label="Household">
+      <Labeled label="Your kitchen">
         <Card>
-          <DietRow />
+          <HouseholdRow />
           <ScreenRow
             screen="Pantry"
             icon={House}

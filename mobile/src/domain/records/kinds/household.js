@@ -17,7 +17,11 @@ const dietFields = {
 };
 
 // A name that cannot be read must not take an allergy with it.
-const person = v.object({ id: text, name: v.optional(text, "Someone"), ...dietFields });
+const person = v.object({
+  id: text,
+  name: v.optional(v.pipe(text, v.nonEmpty()), "Someone"),
+  ...dietFields,
+});
 
 export const householdShape = v.object({
   servings: v.optional(v.nullable(servings), null),

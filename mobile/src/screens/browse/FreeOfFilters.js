@@ -1,0 +1,41 @@
+import ShieldPlus from "lucide-react-native/icons/shield-plus";
+import { useDispatch, useSelector } from "react-redux";
+import TextButton from "../../components/controls/TextButton";
+import { freeOfWord } from "../../domain/household/diet";
+import { listOf } from "../../domain/wording";
+import { selectSwapExtras } from "../../store/browse";
+import {
+  freeOfFilterChanged,
+  keepFilterForHousehold,
+  selectFreeOfFilter,
+} from "../../store/freeOfFilter";
+import { selectEatersTakeSwaps } from "../../store/household";
+import FreeOfChoices from "../shared/household/FreeOfChoices";
+import { useSaveWithToast } from "../shared/records/useSaveWithToast";
+
+export default function FreeOfFilters() {
+  const dispatch = useDispatch();
+  const saveWithToast = useSaveWithToast();
+  const filter = useSelector(selectFreeOfFilter);
+  // The filter's opt-in adds nothing while someone at the table takes no swaps.
+  const extras = useSelector((state) =>
+    selectEatersTakeSwaps(state) ? selectSwapExtras(state) : 0,
+  );
+  const words = listOf(filter.freeOf.map(freeOfWord));
+  return (
+    <FreeOfChoices
+      diet={filter}
+      swapExtras={extras}
+      onFlags={(freeOf) => dispatch(freeOfFilterChanged({ freeOf }))}
+      onIncludeSwaps={(includeSwaps) => dispatch(freeOfFilterChanged({ includeSwaps }))}
+    >
+      {filter.freeOf.length > 0 && (
+        <TextButton
+          label="Keep for my household"
+          icon={ShieldPlus}
+          onPress={() => saveWithToast(keepFilterForHousehold(), `Your household is now ${words}`)}
+        />
+      )}
+    </FreeOfChoices>
+  );
+}

@@ -1,0 +1,50 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Plus from "lucide-react-native/icons/plus";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+import MenuRow from "../../components/controls/MenuRow";
+import TextButton from "../../components/controls/TextButton";
+import Icon from "../../components/Icon";
+import Card from "../../components/layout/Card";
+import { usePresent } from "../../components/overlays/overlayContext";
+import { dietLines, looseningText } from "../../domain/household/people";
+import { changeDiet } from "../../store/diets";
+import { selectEveryone, selectHouseholdDiets, selectPeopleNotEating } from "../../store/household";
+import { SPACE } from "../../theme/metrics";
+import AvoidSheet from "../shared/household/AvoidSheet";
+import { useSaveWithToast } from "../shared/records/useSaveWithToast";
+
+function EveryoneAvoidsSheet() {
+  const saveWithToast = useSaveWithToast();
+  const everyone = useSelector(selectEveryone);
+  const change = (diet) => saveWithToast(changeDiet(everyone, diet), looseningText(everyone, diet));
+  return <AvoidSheet diet={everyone} onChange={change} />;
+}
+
+/** The household's diets at the top of the filter sheet, apart from the filters. */
+export default function HouseholdSummary({ onOpen }) {
+  const present = usePresent();
+  const lines = dietLines(useSelector(selectHouseholdDiets), useSelector(selectPeopleNotEating));
+  return (
+    <Card>
+      <MenuRow
+        start={<Icon icon={ShieldCheck} tone="accent" />}
+        label="Your household"
+        detail={lines.join("\n") || "Set allergies once, and they always apply"}
+        endIcon={ChevronRight}
+        onPress={onOpen}
+      />
+      <TextButton
+        label="Avoid an ingredient"
+        icon={Plus}
+        onPress={() => present(EveryoneAvoidsSheet)}
+        style={styles.avoid}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  avoid: { paddingHorizontal: SPACE.md + 2, gap: SPACE.md },
+});

@@ -1,0 +1,21 @@
+import Users from "lucide-react-native/icons/users";
+import { useSelector } from "react-redux";
+import { dietLines } from "../../../domain/household/people";
+import { countOf } from "../../../domain/wording";
+import { selectHousehold, selectHouseholdDiets } from "../../../store/household";
+import ScreenRow from "../routing/ScreenRow";
+
+/** Sums up the household, and opens its screen. */
+export default function HouseholdRow() {
+  const { servings } = useSelector(selectHousehold);
+  const diets = useSelector(selectHouseholdDiets);
+  const facts = [servings && countOf(servings, "serving"), ...dietLines(diets)].filter(Boolean);
+  return (
+    <ScreenRow
+      screen="Household"
+      icon={Users}
+      label="Household"
+      detail={facts.join(" · ") || "Servings, allergies and diets"}
+    />
+  );
+}
