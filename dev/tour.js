@@ -75,6 +75,10 @@ async function recipe({ page, app, stop }) {
   await app.press("Add to Queue");
   await app.radio("4 servings").click();
   await stop("queued");
+  await app.open("/recipe/ginger-switchel");
+  await app.press(/^Other sweeteners/);
+  await page.getByText(/^Contains/).scrollIntoViewIfNeeded();
+  await stop("sweeteners");
   await app.open("/favorites");
   await stop("favorites");
   await app.open("/notes");

@@ -69,6 +69,6 @@ test("a recipe fits every size when it has no heat, or says that it names its pa
   const fits = (fields) => read(fields).recipe.fitsEverySize;
   assert.deepEqual(
     [{}, { cook: 0 }, { pansForEverySize: true }, { cook: 0, pansForEverySize: false }].map(fits),
-    [undefined, true, true, undefined],
+    [undefined, true, true, false],
   );
 });

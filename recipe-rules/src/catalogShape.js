@@ -120,7 +120,7 @@ const recipeShape = v.object({
   tags: texts,
   // For each flag that the recipe lacks, the ids of the foods that cost it.
   flagCauses: optional(v.record(text, v.array(text))),
-  // It has no heat, or its steps name the pans for each size.
+  // Its times and pans hold at every size. When absent, they do only if `cookMin` is 0.
   fitsEverySize: optional(v.boolean()),
 });
 

@@ -19,10 +19,3 @@ export function durationText(minutes) {
   const rest = minutes % MINUTES_PER_HOUR;
   return `${Math.floor(minutes / MINUTES_PER_HOUR)} h${rest ? ` ${rest} min` : ""}`;
 }
-
-/** A duration as one short figure and its unit, for a dial: 45 min, 2:40 hours, 7 days. */
-export function durationFigure(minutes) {
-  const [figure, unit, rest] = durationText(minutes).split(" ");
-  if (unit !== "h") return { figure, unit };
-  return { figure: rest ? `${figure}:${rest.padStart(2, "0")}` : figure, unit: "hours" };
-}

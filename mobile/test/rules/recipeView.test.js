@@ -1,6 +1,9 @@
 import { webAddress } from "../../src/domain/catalog/catalog";
 import {
+  courseAndSeasonText,
+  footnotes,
   ingredientLines,
+  prepAndCookText,
   sizeCaveat,
   stepLines,
   stepText,
@@ -88,6 +91,75 @@ test("away from the base size, a line says which size the times and pan are for"
 });
 
 test.each([
+  [{ fitsEverySize: true }, false],
+  [{ cookMin: 0 }, false],
+  [{ cookMin: 0, fitsEverySize: false }, true],
+])("a doubled recipe with %j has that line: %s", (fields, hasLine) => {
+  expect(sizeCaveat(opened({ ...SOUP, ...fields }), { servings: 8 }) !== null).toBe(hasLine);
+});
+
+describe("a line's small print", () => {
+  const milk = {
+    ...line("coconut milk", "3/4 cup", "190 ml"),
+    note: "chilled to 40°F",
+    noteMetric: "chilled to 4°C",
+    buyingNote: "No guar gum; a can holds 1¾ cups",
+    buyingNoteMetric: "No guar gum; a can holds 400 ml",
+    isNoteVital: true,
+  };
+  const leek = { ...line("leek", "2"), note: "sliced", buyingNote: "Slim ones" };
+  const dish = opened(recipe("dish", [milk, leek, BUTTER]));
+  const halved = (units) => ingredientLines(dish, { servings: 2, fat: null }, units);
+
+  test("follows the units", () => {
+    expect(halved("us")[0]).toMatchObject({
+      amount: "⅜ cup",
+      measure: "6 tbsp",
+      note: milk.note,
+      buyingNote: milk.buyingNote,
+    });
+    expect(halved("metric")[0]).toMatchObject({
+      amount: "95 ml",
+      measure: null,
+      note: milk.noteMetric,
+      buyingNote: milk.buyingNoteMetric,
+    });
+  });
+
+  test("leaves a buying note that nothing depends on to the list", () => {
+    expect(halved("metric")[1]).toMatchObject({ note: "sliced", buyingNote: null });
+  });
+
+  test("says how to measure the swap too", () => {
+    expect(halved("us")[2].swapText).toBe("Non-dairy swap: ¾ tbsp coconut oil (2 ¼ tsp)");
+  });
+});
+
+test.each([
+  [false, "us", []],
+  [true, "us", [expect.stringMatching(/FODMAP-free .* at one serving/)]],
+  [false, "metric", [expect.stringMatching(/tbsp is 15 ml/)]],
+])("footnotes say only what applies: FODMAP-free %s, in %s units", (fodmap, units, expected) => {
+  const dish = opened(
+    recipe("dish", [line("olive oil", "1 tbsp", "1 tbsp")], { freeOf: { fodmap } }),
+  );
+  expect(footnotes(dish, ingredientLines(dish, AS_WRITTEN, units), units)).toEqual(expected);
+});
+
+test.each([
+  [10, 75, 85, "10 min prep, 1 h 15 min cook"],
+  [10, 0, 130, "10 min prep"],
+  [10, 0, 10, "no cooking"],
+])("%i to prepare and %i to cook, of %i, read %s", (prepMin, cookMin, totalMin, text) => {
+  expect(prepAndCookText({ prepMin, cookMin, totalMin })).toBe(text);
+});
+
+test("a course that this release does not know leaves no stray dot", () => {
+  const dish = opened({ ...SOUP, courses: ["brunch"], seasons: ["winter"] });
+  expect(courseAndSeasonText(dish)).toBe("winter");
+});
+
+test.each([
   [0, "0 min"],
   [60, "60 min"],
   [75, "1 h 15 min"],
@@ -118,7 +190,7 @@ test("cook mode marks an amount that several steps share as a total", () => {
     (text, order) => ({ order, textUS: text, textMetric: text }),
   );
   const dish = opened(recipe("dish", [BUTTER, line("honey", "1 tbsp")], { steps }));
-  expect(stepLines(dish, dish.steps[0], AS_WRITTEN, "us")).toMatchObject([
+  expect(stepLines(dish, dish.steps[0], ingredientLines(dish, AS_WRITTEN, "us"))).toMatchObject([
     { name: "butter", isTotal: true },
     { name: "honey", isTotal: false },
   ]);

@@ -27,7 +27,9 @@ export function publishedRecipe(id, typed, { lines, steps, obstacles }) {
     totalMin: prep + cook + wait,
     servingOptions: typed.sizes.toSorted((a, b) => a - b),
     baseServings: typed.serves,
-    ...((typed.pansForEverySize ?? cook === 0) && { fitsEverySize: true }),
+    ...((typed.pansForEverySize || cook === 0) && {
+      fitsEverySize: typed.pansForEverySize ?? true,
+    }),
     ...(serving && { servingNote: servingNoteOf(serving) }),
     freeOf: Object.fromEntries(FREE_OF_FLAGS.map((flag) => [flag, obstacles[flag].length === 0])),
     flagCauses: flagCausesOf(obstacles),

@@ -1,47 +1,84 @@
+import { keepAmountsWhole } from "@arrowroot/recipe-rules/amountText";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../theme/metrics";
+import { TYPE } from "../../theme/typography";
 import Card from "../layout/Card";
+import { useBreakpoints } from "../layout/useBreakpoints";
 import Text from "../Text";
+import WarningLine from "./WarningLine";
 
-/** `lines` as ingredientLines gives them. */
-export default function IngredientList({ label, lines, large = false }) {
+const FACES = {
+  regular: { amount: "bodyBold", name: "body", aside: "small" },
+  large: { amount: "section", name: "cookingLine", aside: "body" },
+};
+const LEAST_AMOUNT_LETTERS = 8;
+const LETTER_WIDTH_EM = 0.52;
+
+/** `lines` as markedLines gives them. `renderControl(line)` may put a control under a line's name. */
+export default function IngredientList({ label, lines, large = false, renderControl }) {
+  const { textScale } = useBreakpoints();
+  const faces = large ? FACES.large : FACES.regular;
+  const letters = Math.max(LEAST_AMOUNT_LETTERS, ...lines.map(({ amount }) => amount.length));
+  const amountWidth = letters * LETTER_WIDTH_EM * TYPE[faces.amount].fontSize * textScale;
   return (
     <Card role="list" aria-label={label}>
       {lines.map((line) => (
-        <IngredientRow key={line.id} {...line} large={large} />
+        <IngredientRow
+          key={line.id}
+          line={line}
+          faces={faces}
+          amountWidth={amountWidth}
+          control={renderControl?.(line)}
+        />
       ))}
     </Card>
   );
 }
 
-function IngredientRow({ amount, name, note, swapText, isTotal, large }) {
-  return (
-    <View role="listitem" accessible style={styles.row}>
-      <Text type={large ? "section" : "bodyBold"} style={styles.amount}>
-        {`${amount} `}
-        {isTotal && (
-          <Text type="smallBold" tone="secondary">
-            {"\nin all"}
-          </Text>
-        )}
+function IngredientRow({ line, faces, amountWidth, control }) {
+  const aside = (text, tone, style) =>
+    text && (
+      <Text type={faces.aside} tone={tone} style={style}>
+        {keepAmountsWhole(text)}
       </Text>
-      <View style={styles.food}>
-        <Text type={large ? "cookingLine" : "body"}>
-          {name}
-          {note ? <Text type="detail" tone="quiet">{`, ${note}`}</Text> : null}
-        </Text>
-        {swapText && (
-          <Text type="small" tone="secondary">
-            {swapText}
+    );
+  return (
+    // A phone's screen reader cannot reach a control inside a row that it reads as one.
+    <View role="listitem" accessible={!control} style={styles.row}>
+      <View style={{ minWidth: amountWidth }}>
+        <Text type={faces.amount}>{`${line.amount} `}</Text>
+        {aside(line.measure && `${line.measure} `, "quiet", { maxWidth: amountWidth })}
+        {line.isTotal && (
+          <Text type="smallBold" tone="secondary">
+            {"in all "}
           </Text>
         )}
+      </View>
+      <View style={styles.food}>
+        <Text type={faces.name}>
+          {line.name}
+          {line.note && (
+            <Text type="detail" tone="quiet">{`, ${keepAmountsWhole(line.note)}`}</Text>
+          )}
+        </Text>
+        {line.warning && <WarningLine message={line.warning} />}
+        {aside(line.buyingNote, "secondary")}
+        {aside(line.swapText, "secondary")}
+        {line.swapWarning && <WarningLine message={line.swapWarning} />}
+        {control}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: SPACE.sm, paddingHorizontal: 14, paddingVertical: 10 },
-  amount: { width: "28%", flexShrink: 0 },
-  food: { flex: 1 },
+  // An amount never shrinks or wraps. Beside a very wide one, the food moves to the next line.
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACE.sm,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  food: { flexGrow: 1, flexBasis: "50%" },
 });

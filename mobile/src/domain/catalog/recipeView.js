@@ -1,62 +1,122 @@
-import { nameAfterAmount, scaleAmount, showAmount } from "@arrowroot/recipe-rules/amounts";
+// A recipe in the words that its page and cook mode show.
+import { nameAfterAmount, noteIn, scaleAmount, showAmount } from "@arrowroot/recipe-rules/amounts";
 import { ANY_SEASON } from "@arrowroot/recipe-rules/vocabulary";
-import { countOf } from "../wording";
+import { countOf, durationText } from "../wording";
 import { isSwap, replacementFor } from "./swaps";
 
 /**
- * The ingredients at the chosen size and fat. A replaced line has what was written as `insteadOf`,
- * and a line that is still dairy has its first `swap`.
+ * @typedef {object} Line An ingredient at the chosen size, fat and units.
+ * @property {string} id
+ * @property {string} amount Empty for salt to taste.
+ * @property {?string} measure How to measure an awkward amount.
+ * @property {string} name
+ * @property {?string} note
+ * @property {?string} buyingNote Only one that a badge or safety depends on.
+ * @property {?string} swapText
  */
+
+/** An ingredient, or a `food` that takes its place, for `servings`. */
+export const sized = (recipe, servings, ingredient, food = ingredient) =>
+  ingredient.scalable ? { ...food, ...scaleAmount(food, servings, recipe.baseServings) } : food;
+
+/** The ingredients at the chosen size and fat. A replaced one has what was written as `insteadOf`. */
 export function ingredientsFor(recipe, { servings, fat }) {
   return recipe.ingredients.map((ingredient) => {
-    const sized = (line) =>
-      ingredient.scalable ? { ...line, ...scaleAmount(line, servings, recipe.baseServings) } : line;
+    const written = sized(recipe, servings, ingredient);
     const replacement = replacementFor(recipe, ingredient, fat);
-    const line = replacement
-      ? { ...sized(replacement), id: ingredient.id, insteadOf: sized(ingredient) }
-      : sized(ingredient);
-    const swap = !isSwap(recipe, fat) && ingredient.swaps?.[0];
-    return swap ? { ...line, swap: sized(swap) } : line;
+    if (!replacement) return written;
+    return {
+      ...sized(recipe, servings, ingredient, replacement),
+      id: written.id,
+      insteadOf: written,
+    };
   });
 }
 
-const spelledOut = (line, units) =>
-  `${showAmount(line, units).text} ${nameAfterAmount(line, line)}`.trim();
-
-function swapText({ swap, insteadOf, allergens }, units) {
-  if (swap) return `Non-dairy swap: ${spelledOut(swap, units)}`;
-  const lead = allergens.includes("dairy") ? "Instead of" : "Non-dairy swap for";
-  return insteadOf ? `${lead} ${spelledOut(insteadOf, units)}` : null;
+export function wordsFor(food, units) {
+  const { text, measure } = showAmount(food, units);
+  return {
+    amount: text,
+    measure,
+    name: nameAfterAmount(food, food),
+    note: noteIn(food, "note", units),
+    buyingNote: food.isNoteVital ? noteIn(food, "buyingNote", units) : null,
+  };
 }
 
-export function ingredientLines(recipe, choice, units) {
-  return ingredientsFor(recipe, choice).map((line) => ({
-    id: line.id,
-    amount: showAmount(line, units).text,
-    name: nameAfterAmount(line, line),
-    note: line.note,
-    swapText: swapText(line, units),
+/** "12 tbsp coconut oil (¾ cup)" */
+export function spelledOut(food, units) {
+  const { amount, name, measure } = wordsFor(food, units);
+  return [amount, name, measure && `(${measure})`].filter(Boolean).join(" ");
+}
+
+/** The swap to name under an ingredient that is still dairy: the `preferred` fat, else its first. */
+export const swapUnder = (recipe, ingredient, fat, preferred) =>
+  isSwap(recipe, fat)
+    ? undefined
+    : (replacementFor(recipe, ingredient, preferred) ?? ingredient.swaps?.[0]);
+
+/** @returns {Line[]} */
+export function ingredientLines(recipe, choice, units, preferredSwap = null) {
+  function swapText(ingredient, { insteadOf }) {
+    const swap = swapUnder(recipe, ingredient, choice.fat, preferredSwap);
+    if (swap) {
+      return `Non-dairy swap: ${spelledOut(sized(recipe, choice.servings, ingredient, swap), units)}`;
+    }
+    const lead = isSwap(recipe, choice.fat) ? "Non-dairy swap for" : "Instead of";
+    return insteadOf ? `${lead} ${spelledOut(insteadOf, units)}` : null;
+  }
+  return ingredientsFor(recipe, choice).map((food, position) => ({
+    id: food.id,
+    ...wordsFor(food, units),
+    swapText: swapText(recipe.ingredients[position], food),
   }));
+}
+
+/** One step's share of `lines`. An amount that several steps share says so, lest it all go in at once. */
+export function stepLines(recipe, step, lines) {
+  const stepsUsing = (id) =>
+    recipe.steps.filter(({ ingredientIds }) => ingredientIds?.includes(id));
+  return lines
+    .filter(({ id }) => stepsUsing(id).includes(step))
+    .map((line) => ({
+      ...line,
+      buyingNote: null,
+      isTotal: line.amount !== "" && stepsUsing(line.id).length > 1,
+    }));
 }
 
 export const stepText = (step, { fat }, units) =>
   (step.fatTexts?.[fat] ?? step)[units === "metric" ? "textMetric" : "textUS"];
 
-export function sizeCaveat({ baseServings }, { servings }) {
-  if (servings === baseServings) return null;
+export function sizeCaveat({ baseServings, cookMin, fitsEverySize }, { servings }) {
+  if (servings === baseServings || (fitsEverySize ?? cookMin === 0)) return null;
   const advice =
     servings > baseServings ? "Use a larger pan or work in batches" : "Use a smaller pan";
   return `Times and pan sizes are for ${countOf(baseServings, "serving")}. ${advice}, and go by the signs of doneness.`;
 }
 
-export const courseAndSeasonText = ({ courses, seasons }) =>
-  `${courses.join(", ")} · ${seasons.includes(ANY_SEASON) ? "any season" : seasons.join(", ")}`;
+/** The small print under a recipe's `lines`. */
+export function footnotes(recipe, lines, units) {
+  const hasTablespoons = lines.some(({ amount, measure }) => /tbsp/.test([amount, measure].join()));
+  return [
+    recipe.freeOf.fodmap && "FODMAP-free means low in FODMAPs at one serving.",
+    units === "metric" &&
+      hasTablespoons &&
+      "A tbsp is 15 ml, or 3 tsp. An Australian one is larger.",
+  ].filter(Boolean);
+}
 
-/** One step's lines. An amount that several steps share says so, lest it all go in at once. */
-export function stepLines(recipe, step, choice, units) {
-  const stepsUsing = (id) =>
-    recipe.steps.filter(({ ingredientIds }) => ingredientIds?.includes(id));
-  return ingredientLines(recipe, choice, units)
-    .filter(({ id }) => stepsUsing(id).includes(step))
-    .map((line) => ({ ...line, isTotal: line.amount !== "" && stepsUsing(line.id).length > 1 }));
+export const courseAndSeasonText = ({ courses, seasons }) =>
+  [courses.join(", "), seasons.includes(ANY_SEASON) ? "any season" : seasons.join(", ")]
+    .filter(Boolean)
+    .join(" · ");
+
+/** "10 min prep, 1 h 15 min cook" */
+export function prepAndCookText({ prepMin, cookMin, totalMin }) {
+  if (cookMin === 0 && prepMin === totalMin) return "no cooking";
+  return Object.entries({ prep: prepMin, cook: cookMin })
+    .filter(([, minutes]) => minutes > 0)
+    .map(([stage, minutes]) => `${durationText(minutes)} ${stage}`)
+    .join(", ");
 }

@@ -27,7 +27,7 @@ export function dietBadges(summary, diets, fat) {
   return sortedBy(badges, ({ isWanted }) => !isWanted);
 }
 
-const allergenWord = (allergen) => (allergen === "nut" ? "tree nuts" : allergen);
+export const allergenWord = (allergen) => (allergen === "nut" ? "tree nuts" : allergen);
 
 export function containsText(summary, fat) {
   const words = allergensIn(summary, fat).map(allergenWord);

@@ -4,7 +4,7 @@ import { ANY_SWAP, dairyLinesOf, fatName, fatsOf, isSwap } from "../catalog/swap
 import { countOf } from "../wording";
 import { conflictsAt, conflictsOf } from "./conflicts";
 import { isDairyFree } from "./diet";
-import { warningOf } from "./warnings";
+import { offerWarning } from "./warnings";
 
 /**
  * @typedef {object} Choice How a recipe is to be cooked.
@@ -97,6 +97,6 @@ export function fatOptions(summary, diets) {
     fat,
     name: fatName(summary, fat),
     isSwap: isSwap(summary, fat),
-    warning: warningOf(fatConflicts(summary, diets, fat))?.long ?? null,
+    warning: offerWarning(fatConflicts(summary, diets, fat)),
   }));
 }

@@ -63,3 +63,8 @@ export function warningOf(conflicts) {
 /** The warning for the ingredient at one position, or null. */
 export const lineWarning = (conflicts, line) =>
   warningOf(conflictsAt(conflicts, [line]))?.long ?? null;
+
+/** The warning on a food that is only on offer, which must not read as if the dish had it. */
+export const offerWarning = (conflicts) =>
+  warningOf(conflicts.map((each) => ({ ...each, who: each.who ?? "your household" })))?.long ??
+  null;

@@ -5,11 +5,12 @@ export const PRINCIPLES = [
 
 export const SWEETENERS = [
   "The only added sweeteners are honey, maple syrup, coconut nectar or crystals, and stevia.",
-  "Use whichever you like, but changing one can change a recipe's badges. Honey, for one, is high in FODMAPs where maple syrup is not.",
+  "You may use any of them where it works. Under each sweetener, a recipe says which others can stand in, and how much.",
+  "Stevia has no bulk and does not brown, so it ruins most bakes and glazes. A change can also cost a badge: honey is high in FODMAPs, where maple syrup is not.",
 ];
 
 export const DAIRY = [
-  "The only dairy is butter or ghee, and most recipes that use it give a non-dairy swap. One switch carries the swap through the amounts, the steps, your queue and your shopping list.",
+  "The only dairy is butter or ghee, and most recipes that use it give a choice of non-dairy swaps. The fat that you choose carries through the amounts, the steps, your queue and your shopping list.",
 ];
 
 export const FREE_OF_MEANINGS = {
@@ -25,8 +26,9 @@ export const FREE_OF_MEANINGS = {
 export const SWAP_MEANING = "Has butter or ghee, and is dairy-free only when you use its swap.";
 
 export const KEEPING_MEANINGS = {
-  Freezable: "Freezes well; the recipe says for how long.",
-  Portable: "Travels well in a lunchbox or a jar.",
+  Freezable: "Can be made ahead and frozen.",
+  Portable:
+    "Travels well in a lunchbox or a jar. Anything perishable needs an ice pack or a preheated flask.",
 };
 
 export const PROVENANCE = [

@@ -5,17 +5,22 @@ import { StyleSheet } from "react-native";
 import Touchable from "../../components/controls/Touchable";
 import Icon from "../../components/Icon";
 import Card from "../../components/layout/Card";
+import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import Text from "../../components/Text";
-import { RADIUS, SPACE } from "../../theme/metrics";
+import { CENTERED, RADIUS, SPACE, TOUCH_TARGET } from "../../theme/metrics";
 import { useMarkCooked } from "../shared/records/useMarkCooked";
 import { choiceParams } from "../shared/routing/choiceParams";
 import { useGoTo } from "../shared/routing/useGoTo";
 
-function Action({ label, icon, onPress }) {
+function Action({ label, icon, tone = "secondary", onPress }) {
+  const { isCramped } = useBreakpoints();
   return (
-    <Touchable onPress={onPress} style={styles.action}>
-      <Icon icon={icon} tone="secondary" />
-      <Text type="smallBold" tone="secondary" centered>
+    <Touchable
+      onPress={onPress}
+      style={[styles.action, isCramped ? styles.stacked : styles.inline]}
+    >
+      <Icon icon={icon} size={18} tone={tone} />
+      <Text type={isCramped ? "smallBold" : "cardTitle"} tone={tone} centered>
         {label}
       </Text>
     </Touchable>
@@ -30,6 +35,7 @@ export default function CookingActions({ recipeId: id, choice, units }) {
       <Action
         label="Start cooking"
         icon={ChefHat}
+        tone="accent"
         onPress={() => goTo.screen("Cook", { id, ...choiceParams(choice), units })}
       />
       <Action label="Mark Cooked" icon={CircleCheck} onPress={() => markCooked(id, choice)} />
@@ -39,12 +45,8 @@ export default function CookingActions({ recipeId: id, choice, units }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", padding: 0, gap: 0 },
-  action: {
-    flex: 1,
-    alignItems: "center",
-    gap: SPACE.xs,
-    paddingVertical: 10,
-    borderRadius: RADIUS.card,
-  },
+  card: { flexDirection: "row", paddingVertical: 0, paddingHorizontal: SPACE.xs, gap: 0 },
+  action: { ...CENTERED, minHeight: TOUCH_TARGET, borderRadius: RADIUS.card },
+  inline: { flexDirection: "row", flexGrow: 1, gap: 5 },
+  stacked: { flex: 1, gap: 2, paddingVertical: SPACE.sm },
 });

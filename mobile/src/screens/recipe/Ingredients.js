@@ -1,35 +1,69 @@
 import Info from "lucide-react-native/icons/info";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
-import SwapSwitch from "../../components/controls/SwapSwitch";
+import Segments from "../../components/controls/Segments";
+import { useBreakpoints } from "../../components/layout/useBreakpoints";
+import Wrap from "../../components/layout/Wrap";
 import Notice from "../../components/Notice";
 import IngredientList from "../../components/recipe/IngredientList";
 import Text from "../../components/Text";
-import { ingredientLines } from "../../domain/catalog/recipeView";
-import { isSwap, isSwappable } from "../../domain/catalog/swaps";
+import { footnotes } from "../../domain/catalog/recipeView";
 import { containsText } from "../../domain/household/badges";
-import { swapToOffer } from "../../domain/household/choice";
+import { markedLines } from "../../domain/household/markedLines";
 import { selectDiets } from "../../store/household";
 import { SPACE } from "../../theme/metrics";
+import FatChoice from "../shared/plan/FatChoice";
+import ServingSegments from "../shared/plan/ServingSegments";
+import { UNIT_OPTIONS } from "../shared/unitOptions";
+import StandIns from "./StandIns";
 
-export default function Ingredients({ recipe, choice, units, onChoose }) {
+const UNITS_WIDTH = 132;
+
+const renderStandIns = (line) =>
+  (line.standIns.length > 0 || line.standInNote) && <StandIns line={line} />;
+
+export default function Ingredients({ recipe, choice, units, onChoose, onUnits }) {
+  const { textScale } = useBreakpoints();
   const diets = useSelector(selectDiets);
+  const lines = markedLines(recipe, choice, units, diets);
   return (
     <View style={styles.section}>
-      <Text type="section" heading={2}>
-        Ingredients
-      </Text>
-      {isSwappable(recipe) && (
-        <SwapSwitch
-          label="Use non-dairy swap"
-          isOn={isSwap(recipe, choice.fat)}
-          onChange={(isOn) => onChoose({ fat: isOn ? swapToOffer(recipe, diets) : null })}
+      <View style={styles.tight}>
+        <Wrap>
+          <View style={styles.title}>
+            <Text type="section" heading={2}>
+              Ingredients
+            </Text>
+            {recipe.servingNote && (
+              <Text type="small" tone="quiet">
+                {recipe.servingNote}
+              </Text>
+            )}
+          </View>
+          <Segments
+            label="Units"
+            options={UNIT_OPTIONS}
+            value={units}
+            onChange={onUnits}
+            style={{ width: UNITS_WIDTH * textScale, maxWidth: "100%" }}
+          />
+        </Wrap>
+        <ServingSegments
+          sizes={recipe.servingOptions}
+          value={choice.servings}
+          onChange={(servings) => onChoose({ servings })}
         />
-      )}
-      <IngredientList label="Ingredients" lines={ingredientLines(recipe, choice, units)} />
-      <Text type="smallBold" tone="quiet">
-        {containsText(recipe, choice.fat)}
-      </Text>
+      </View>
+      <FatChoice summary={recipe} value={choice.fat} onChange={(fat) => onChoose({ fat })} />
+      <IngredientList label="Ingredients" lines={lines} renderControl={renderStandIns} />
+      <View style={[styles.tight, styles.smallPrint]}>
+        <Text type="smallBold">{containsText(recipe, choice.fat)}</Text>
+        {footnotes(recipe, lines, units).map((footnote) => (
+          <Text key={footnote} type="small" tone="quiet">
+            {footnote}
+          </Text>
+        ))}
+      </View>
       {recipe.cautions?.map((caution) => (
         <Notice key={caution} icon={Info} message={caution} />
       ))}
@@ -38,5 +72,8 @@ export default function Ingredients({ recipe, choice, units, onChoose }) {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACE.snug },
+  section: { gap: SPACE.sm },
+  tight: { gap: SPACE.xs },
+  title: { flexGrow: 1, flexBasis: "50%" },
+  smallPrint: { paddingVertical: SPACE.xs },
 });

@@ -8,15 +8,19 @@ import { useFavorite } from "../shared/records/useFavorite";
 import { useGoTo } from "../shared/routing/useGoTo";
 
 /** Its `look` follows the scroll: "floating" on the picture, then "solid", then "titled". */
-export default function RecipeBar({ recipe, look }) {
+export default function RecipeBar({ summary, look }) {
   const styles = useStyles();
   const goTo = useGoTo();
   const { top } = useSafeAreaInsets();
-  const { isFavorite, toggleFavorite } = useFavorite(recipe.id);
+  const { isFavorite, toggleFavorite } = useFavorite(summary.id);
   return (
     <View style={[styles.floating, look !== "floating" && styles.solid]}>
       <View style={[styles.statusBarGround, { height: top }]} />
-      <TopBar title={look === "titled" ? recipe.title : null} onBack={goTo.back} style={styles.bar}>
+      <TopBar
+        title={look === "titled" ? summary.title : null}
+        onBack={goTo.back}
+        style={styles.bar}
+      >
         <StarButton label="Favorite" isOn={isFavorite} onPress={toggleFavorite} />
       </TopBar>
     </View>

@@ -1,19 +1,16 @@
-import Refrigerator from "lucide-react-native/icons/refrigerator";
 import Scale from "lucide-react-native/icons/scale";
 import { View } from "react-native";
-import MenuRow from "../../components/controls/MenuRow";
-import Card from "../../components/layout/Card";
 import Notice from "../../components/Notice";
 import Text from "../../components/Text";
 import { sizeCaveat, stepText } from "../../domain/catalog/recipeView";
 import { themedStyles } from "../../theme/appearance";
 import { disc, SPACE } from "../../theme/metrics";
 
-export default function Steps({ recipe, choice, units, style }) {
+export default function Steps({ recipe, choice, units }) {
   const styles = useStyles();
   const caveat = sizeCaveat(recipe, choice);
   return (
-    <View style={[styles.section, style]}>
+    <View style={styles.section}>
       <Text type="section" heading={2}>
         Steps
       </Text>
@@ -30,11 +27,6 @@ export default function Steps({ recipe, choice, units, style }) {
           </View>
         ))}
       </View>
-      {recipe.keeping && (
-        <Card>
-          <MenuRow icon={Refrigerator} label="Keeping" detail={recipe.keeping} />
-        </Card>
-      )}
     </View>
   );
 }

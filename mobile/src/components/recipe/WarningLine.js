@@ -1,0 +1,24 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "../../theme/metrics";
+import Icon from "../Icon";
+import Text from "../Text";
+
+/** Says, right under a food, who cannot eat it. */
+export default function WarningLine({ message }) {
+  return (
+    <View style={styles.line}>
+      <View style={styles.icon}>
+        <Icon icon={TriangleAlert} size={14} tone="danger" />
+      </View>
+      <Text type="smallBold" tone="danger">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", gap: SPACE.xs },
+  icon: { paddingTop: 2 },
+});

@@ -1,0 +1,19 @@
+import Backpack from "lucide-react-native/icons/backpack";
+import Refrigerator from "lucide-react-native/icons/refrigerator";
+import Snowflake from "lucide-react-native/icons/snowflake";
+import MenuRow from "../../components/controls/MenuRow";
+import Card from "../../components/layout/Card";
+import { KEEPING_MEANINGS } from "../more/aboutText";
+
+export default function Keeping({ recipe: { keeping, freezable, portable } }) {
+  if (!keeping && !freezable && !portable) return null;
+  return (
+    <Card>
+      {keeping && <MenuRow icon={Refrigerator} label="Keeping" detail={keeping} />}
+      {freezable && (
+        <MenuRow icon={Snowflake} label="Freezable" detail={KEEPING_MEANINGS.Freezable} />
+      )}
+      {portable && <MenuRow icon={Backpack} label="Portable" detail={KEEPING_MEANINGS.Portable} />}
+    </Card>
+  );
+}

@@ -1,0 +1,79 @@
+import Check from "lucide-react-native/icons/check";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { View } from "react-native";
+import { useSelector } from "react-redux";
+import Chip from "../../../components/controls/Chip";
+import SwapSwitch from "../../../components/controls/SwapSwitch";
+import WarningLine from "../../../components/recipe/WarningLine";
+import Text from "../../../components/Text";
+import { isSwap, isSwappable } from "../../../domain/catalog/swaps";
+import { fatOptions, swapToOffer } from "../../../domain/household/choice";
+import { capitalize } from "../../../domain/wording";
+import { selectDiets } from "../../../store/household";
+import { themedStyles } from "../../../theme/appearance";
+import { RADIUS, row, SPACE } from "../../../theme/metrics";
+
+/** The swap's switch, over chips for the swaps while it is on, and for butter and ghee while off. */
+export default function FatChoice({ summary, value, onChange }) {
+  const styles = useStyles();
+  const diets = useSelector(selectDiets);
+  const hasSwitch = isSwappable(summary);
+  const isOn = isSwap(summary, value);
+  const options = fatOptions(summary, diets).filter((option) => option.isSwap === isOn);
+  const hasChips = options.length > 1;
+  if (!hasSwitch && !hasChips) return null;
+
+  return (
+    <View style={styles.panel}>
+      {hasSwitch && (
+        <SwapSwitch
+          label="Use non-dairy swap"
+          isOn={isOn}
+          onChange={(turnsOn) => onChange(turnsOn ? swapToOffer(summary, diets) : null)}
+        />
+      )}
+      {hasChips && (
+        <View role="radiogroup" aria-label="Fat" style={styles.chips}>
+          {!isOn && (
+            <Text type="chip" tone="secondary">
+              {hasSwitch ? "Or cook with" : "Cook with"}
+            </Text>
+          )}
+          {options.map(({ fat, name, warning }) => (
+            <Chip
+              key={name}
+              small
+              role="radio"
+              label={capitalize(name)}
+              spokenLabel={[capitalize(name), warning].filter(Boolean).join(". ")}
+              icon={fat === value && Check}
+              endIcon={warning && TriangleAlert}
+              checked={fat === value}
+              isOn={fat === value}
+              onPress={() => onChange(fat)}
+            />
+          ))}
+        </View>
+      )}
+      {options
+        .filter(({ fat, warning }) => warning && fat !== value)
+        .map(({ name, warning }) => (
+          <View key={name} style={styles.warning}>
+            <WarningLine message={warning} />
+          </View>
+        ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  panel: { borderRadius: RADIUS.control, backgroundColor: palette.secondaryTint },
+  chips: {
+    ...row(0),
+    flexWrap: "wrap",
+    columnGap: 6,
+    paddingHorizontal: SPACE.snug,
+    paddingBottom: 2,
+  },
+  warning: { paddingHorizontal: SPACE.snug, paddingBottom: SPACE.sm },
+}));
