@@ -19,7 +19,8 @@ try {
 }
 
 console.log(`\nArrowroot in a browser:  http://localhost:${appPort}`);
-console.log(`Catalog host:            http://localhost:${catalogPort}/catalog/manifest.json\n`);
+console.log(`Catalog host:            http://localhost:${catalogPort}/catalog/manifest.json`);
+console.log("On an iPhone:            Expo Go needs a sign-in; see docs/phones.md\n");
 
 // Expo keeps the terminal, because it draws the phone's QR code only when it has one.
 const expo = spawn(

@@ -10,6 +10,8 @@ export default function ProgressBar({ label, done, total }) {
   const width = useGlide(total > 0 ? done / total : 0).interpolate(AS_PERCENT);
   return (
     <View
+      // VoiceOver passes over a View that has only a role.
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -51,3 +51,24 @@ test("a device's own backup includes the records", () => {
   expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
   expect(android.application[0].$["android:allowBackup"]).toBe("true");
 });
+
+test("iOS has the scene manifest that a launch on iOS 27 needs", () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: "EXExpoAppSceneDelegate" },
+  ]);
+});
+
+test("both systems hand arrowroot:// links to the app", () => {
+  const filters = android.application[0].activity.flatMap((each) => each["intent-filter"]);
+  const schemes = filters.flatMap(({ data = [] }) => data.map(({ $ }) => $["android:scheme"]));
+  expect(schemes).toContain("arrowroot");
+  expect(ios.infoPlist.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toContain(
+    "arrowroot",
+  );
+});
+
+test("Reanimated is past the release that loses a sheet after a stall", () => {
+  const { version } = packages["node_modules/react-native-reanimated"];
+  expect(version.localeCompare("4.5.3", "en", { numeric: true })).toBeGreaterThanOrEqual(0);
+});

@@ -13,6 +13,7 @@ import {
   expectNotShown,
   expectShown,
   happen,
+  leaveOverlay,
   openApp,
   pressHardwareBack,
   tap,
@@ -58,14 +59,10 @@ describe("the system's way back", () => {
         .props[event](details),
     );
 
-  // On iOS a screen is swiped away, and VoiceOver leaves a sheet with its escape gesture.
-  const { leaveScreen, leaveSheet } = Platform.select({
-    android: { leaveScreen: pressHardwareBack, leaveSheet: pressHardwareBack },
-    ios: {
-      leaveScreen: () =>
-        fireOnTopmost("onNativeDismissCancelled", { nativeEvent: { dismissCount: 1 } }),
-      leaveSheet: () => fireOnTopmost("onAccessibilityEscape"),
-    },
+  // On iOS a screen is swiped away.
+  const leaveScreen = Platform.select({
+    android: pressHardwareBack,
+    ios: () => fireOnTopmost("onNativeDismissCancelled", { nativeEvent: { dismissCount: 1 } }),
   });
 
   test.each([
@@ -84,14 +81,14 @@ describe("the system's way back", () => {
   test("closes a sheet, not its screen, and asks first if it holds typing", async () => {
     const app = await openApp({ path: "recipe/soup" });
     await tap("Mark Cooked");
-    await leaveSheet();
+    await leaveOverlay();
     await tap("Mark Cooked");
     await type("Comment (optional)", "Good");
-    await leaveSheet();
+    await leaveOverlay();
     expectShown("Save your changes?");
-    await leaveSheet();
+    await leaveOverlay();
     expect(screen.getByDisplayValue("Good")).toBeOnTheScreen();
-    await leaveSheet();
+    await leaveOverlay();
     await tap("Discard");
     await wait(200);
     expectShown("Add to Shopping List");

@@ -2,7 +2,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { AppState, DeviceEventEmitter, Dimensions, Linking } from "react-native";
+import { AppState, DeviceEventEmitter, Dimensions, Linking, Platform } from "react-native";
 import App from "../../App";
 import { createDevice } from "./device";
 
@@ -51,6 +51,16 @@ export const expectShown = (...texts) => expect(texts.filter(countOf)).toEqual(t
 export const expectNotShown = (...texts) => expect(texts.filter(countOf)).toEqual([]);
 
 export const pressHardwareBack = () => happen(() => DeviceEventEmitter.emit("hardwareBackPress"));
+
+/** Android's Back, or on iOS VoiceOver's escape gesture, on the top sheet or dialog. */
+export const leaveOverlay = Platform.select({
+  android: pressHardwareBack,
+  ios: () => happen(() => fireEvent(overlays().at(-1), "accessibilityEscape")),
+});
+
+/** The open sheets and dialogs, the top one last. */
+export const overlays = () =>
+  screen.UNSAFE_root.findAll(({ type, props }) => type === "View" && props.role === "dialog");
 
 export const returnToForeground = () =>
   happen(() => {

@@ -1,0 +1,40 @@
+// OverlayLayer answers Android's Back, holds screen readers and shows toasts. This holds every
+// sheet and dialog to it, also one that no screen test opens.
+import { readdirSync, readFileSync } from "node:fs";
+import path from "node:path";
+
+const SOURCE_DIR = path.join(path.dirname(require.resolve("../../app.json")), "src");
+
+const files = readdirSync(SOURCE_DIR, { recursive: true })
+  .filter((file) => file.endsWith(".js"))
+  .map((file) => ({
+    name: path.basename(file, ".js"),
+    code: readFileSync(path.join(SOURCE_DIR, file), "utf8"),
+  }));
+
+const overlayFiles = files.filter(({ name }) => /^([A-Z]\w*)?(Sheet|Dialog)$/.test(name));
+const draws = ({ code }, component) => new RegExp(`<${component}[\\s>]`).test(code);
+const namesOf = (some) => some.map(({ name }) => name);
+
+const isFramed = (file) =>
+  draws(file, "OverlayLayer") ||
+  overlayFiles.some((other) => draws(file, other.name) && isFramed(other));
+
+test.each(overlayFiles)("$name is built on OverlayLayer", (file) => {
+  expect(isFramed(file)).toBe(true);
+});
+
+test("whatever is presented is such a sheet or dialog", () => {
+  const presented = files
+    .flatMap(({ code }) => [...code.matchAll(/\bpresent\((?!Component)([A-Z]\w*)/g)])
+    .map(([, name]) => name);
+  expect(presented).toContain("Dialog");
+  expect(presented.filter((name) => !namesOf(overlayFiles).includes(name))).toEqual([]);
+});
+
+test.each([
+  ["Modal", "OverlayLayer.web"],
+  ["BottomSheet", "Sheet"],
+])("a %s is drawn only by %s", (component, owner) => {
+  expect(namesOf(files.filter((file) => draws(file, component)))).toEqual([owner]);
+});
