@@ -2,7 +2,7 @@ import { useContext } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE } from "../../theme/metrics";
 import { OverlayContext } from "./overlayContext";
-import Toast from "./Toast";
+import ToastPlace from "./ToastPlace";
 
 /**
  * A toast's place over a sheet or dialog: inside its layer, which keys and screen readers cannot
@@ -11,5 +11,5 @@ import Toast from "./Toast";
 export default function OverlayToast() {
   const { showsToast } = useContext(OverlayContext);
   const { top } = useSafeAreaInsets();
-  return <Toast isActive={showsToast} style={{ top: top + SPACE.xs }} />;
+  return <ToastPlace isActive={showsToast} edge="top" offset={top + SPACE.xs} />;
 }

@@ -3,14 +3,14 @@ import { SPACE } from "../../theme/metrics";
 import { useFooterHeight } from "../layout/footerHeights";
 import { useKeyboardHeight } from "../layout/useKeyboardHeight";
 import { useTabClearance } from "../layout/useTabClearance";
-import { hideToast } from "./showToast";
-import Toast from "./Toast";
+import { forgetToast } from "./showToast";
+import ToastPlace from "./ToastPlace";
 
 /** A toast's place on a screen: above the tab bar, the screen's own buttons and the keyboard. */
 export default function ScreenToast({ isActive }) {
   const covered = Math.max(useFooterHeight(), useKeyboardHeight());
   const bottom = Math.max(useTabClearance(), covered + SPACE.sm);
   // An Undo from before a crash is not offered after it.
-  useEffect(() => hideToast, []);
-  return <Toast isActive={isActive} style={{ bottom }} />;
+  useEffect(() => forgetToast, []);
+  return <ToastPlace isActive={isActive} edge="bottom" offset={bottom} />;
 }

@@ -1,24 +1,33 @@
 import { AccessibilityInfo } from "react-native";
-import { createSharedState } from "../sharedState";
+import Toast from "react-native-toast-message";
 
 const READING_MS = 3000;
 const DECIDING_MS = 7000;
 
-/** `{message, actions}` or null. Kept here, it outlasts the sheet it appeared over. */
-export const currentToast = createSharedState(null);
+// The library forgets a toast along with the sheet that it appeared over.
+let current = null;
 
-let timer;
+export function forgetToast() {
+  current = null;
+}
 
-export function hideToast() {
-  clearTimeout(timer);
-  currentToast.set(null);
+/** Shows the current toast in the newest ToastPlace, for the time that it has left. */
+export function resumeToast() {
+  if (current === null) return;
+  const { message, actions, endsAt } = current;
+  Toast.show({
+    text1: message,
+    props: { actions },
+    visibilityTime: Math.max(0, endsAt - performance.now()),
+    onHide: forgetToast,
+  });
 }
 
 /** A quiet confirmation. It stays longer to offer Undo, or an `action`: `{label, onPress}`. */
 export function showToast(message, onUndo, action) {
   const actions = [action, onUndo && { label: "Undo", onPress: onUndo }].filter(Boolean);
-  clearTimeout(timer);
-  timer = setTimeout(hideToast, actions.length > 0 ? DECIDING_MS : READING_MS);
-  currentToast.set({ message, actions });
+  const endsAt = performance.now() + (actions.length > 0 ? DECIDING_MS : READING_MS);
+  current = { message, actions, endsAt };
+  resumeToast();
   AccessibilityInfo.announceForAccessibility(message);
 }

@@ -1,0 +1,55 @@
+import { Animated, View } from "react-native";
+import { themedStyles } from "../../theme/appearance";
+import { column, RADIUS, row, SPACE } from "../../theme/metrics";
+import { useGlide } from "../../theme/motion";
+import TextButton from "../controls/TextButton";
+import Text from "../Text";
+
+export default function QuietToast({ text1: message, props: { actions }, isVisible, hide }) {
+  const styles = useStyles();
+  const opacity = useGlide(isVisible ? 1 : 0);
+
+  function choose(action) {
+    hide();
+    action.onPress();
+  }
+
+  if (!isVisible) return null;
+  return (
+    <View style={styles.stage}>
+      <Animated.View
+        style={[styles.toast, actions.length === 0 && styles.untouchable, { opacity }]}
+      >
+        <View style={styles.message}>
+          <Text type="chip" tone="onToast" numberOfLines={3}>
+            {message}
+          </Text>
+        </View>
+        {actions.map((action) => (
+          <TextButton
+            key={action.label}
+            label={action.label}
+            tone="toastAction"
+            onPress={() => choose(action)}
+            style={styles.action}
+          />
+        ))}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  stage: { ...column(480), alignItems: "center", pointerEvents: "box-none" },
+  toast: {
+    ...row(SPACE.md),
+    maxWidth: "100%",
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.toast,
+    boxShadow: palette.floatShadow,
+  },
+  untouchable: { pointerEvents: "none" },
+  message: { flexShrink: 1, paddingVertical: SPACE.snug },
+  action: { maxWidth: 140, justifyContent: "center" },
+}));
