@@ -117,6 +117,12 @@ test("a quick tap on the next button is not lost", async ({ app }) => {
   await app.sees(/^Added .* to your list/);
 });
 
+test("a double click on a choice selects nothing on the page", async ({ app, page }) => {
+  await app.visit(SOUP);
+  await app.checkbox("Favorite").dblclick();
+  expect(await page.evaluate(() => getSelection().isCollapsed)).toBe(true);
+});
+
 test("a key is not held back by a tap, or by another key", async ({ app, page }) => {
   await app.visit(SOUP);
   await app.press("Add to Queue");

@@ -54,13 +54,20 @@ export default function Touchable({
       // Without this, VoiceOver presses by imitating a finger.
       onAccessibilityTap={props.disabled ? undefined : () => press()}
       onKeyDown={IS_BROWSER && isChoice ? pressOnSpace : undefined}
-      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.control,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // Or a double click would select the words or the picture beside it.
+  control: { userSelect: "none" },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.4 },
 });
