@@ -44,7 +44,7 @@ function expectTheHousehold(app) {
     ["Other", "foil"],
     ["Canned & Jarred", "✓ 360 ml broth"],
     ["Oils & Vinegars", "32 g coconut oil [Instead of butter]"],
-    ["Produce", "1350 g butternut squash"],
+    ["Produce", "1350 g butternut squash [1.35 kg]"],
     ["Check your pantry", "salt, to taste"],
   ]);
 }
