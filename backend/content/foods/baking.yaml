@@ -1,7 +1,7 @@
 - name: almond flour
   id: almond-flour
-  spellings: [blanched almond flour]
-  otherNames: [ground almonds, almond meal]
+  spellings: [blanched almond flour, ground almonds]
+  otherNames: [almond meal]
   short: [flour]
   aisle: Baking
   classes: [nut]
@@ -94,8 +94,8 @@
 
 - name: baking soda
   id: baking-soda
-  spellings: [bicarbonate of soda]
-  otherNames: [bicarb, bicarb soda, sodium bicarbonate]
+  spellings: [bicarbonate of soda, bicarb soda]
+  otherNames: [bicarb, sodium bicarbonate]
   short: [soda]
   aisle: Baking
   classes: none
@@ -111,8 +111,7 @@
 
 - name: gelatin
   id: gelatin
-  spellings: [gelatin powder, powdered gelatin, unflavored gelatin]
-  otherNames: [gelatine]
+  spellings: [gelatin powder, powdered gelatin, unflavored gelatin, gelatine, powdered gelatine]
   aisle: Baking
   classes: none
   families: [gelatin]
@@ -169,6 +168,7 @@
 
 - name: unsweetened chocolate
   id: unsweetened-chocolate
+  spellings: [unsweetened baking chocolate]
   otherNames: [baking chocolate, cocoa mass]
   short: [chocolate]
   aisle: Baking
@@ -182,7 +182,7 @@
 
 - name: vanilla extract
   id: vanilla-extract
-  spellings: [pure vanilla extract]
+  spellings: [pure vanilla extract, vanilla]
   otherNames: [vanilla essence]
   short: [vanilla]
   aisle: Baking
@@ -232,8 +232,8 @@
 
 - name: coconut flakes
   id: coconut-flakes
-  spellings: [unsweetened coconut flakes]
-  otherNames: [flaked coconut, coconut chips]
+  spellings: [unsweetened coconut flakes, flaked coconut]
+  otherNames: [coconut chips]
   short: [coconut]
   aisle: Baking
   forms: [dried]
@@ -258,8 +258,7 @@
 
 - name: honey
   id: honey
-  spellings: [raw honey]
-  otherNames: [runny honey, clear honey]
+  spellings: [raw honey, runny honey, clear honey, liquid honey]
   aisle: Baking
   classes: [sweetener]
   families: [honey]
@@ -326,3 +325,153 @@
   liquid: true
   buy: Pure stevia, with no other sweetener
   buyVital: true
+
+- name: active dry yeast
+  id: active-dry-yeast
+  spellings: [dried yeast, dry yeast, dried active yeast]
+  short: [yeast]
+  aisle: Baking
+  classes: none
+  families: [yeast]
+  fodmap: low
+  cup: 150 g
+  buy: Marked gluten-free, with no wheat, corn or potato starch
+  buyVital: true
+
+- name: instant yeast
+  id: instant-yeast
+  spellings: [instant dry yeast, fast-action yeast, fast-action dried yeast, rapid-rise yeast, quick-rise yeast]
+  short: [yeast]
+  aisle: Baking
+  classes: none
+  families: [yeast]
+  fodmap: low
+  cup: 150 g
+  buy: Marked gluten-free, with no wheat, corn or potato starch
+  buyVital: true
+
+- name: psyllium husk powder
+  id: psyllium-husk-powder
+  spellings: [ground psyllium husk, psyllium powder, ground psyllium]
+  short: [psyllium]
+  aisle: Baking
+  classes: none
+  families: [psyllium]
+  fodmap: low
+  cup: 150 g
+  weighed: true
+
+- name: grain-free baking powder
+  id: grain-free-baking-powder
+  spellings: [paleo baking powder, corn-free baking powder]
+  short: [baking powder]
+  aisle: Baking
+  classes: [nightshade]
+  hides: [cassava, potato]
+  fodmap: low
+  cup: 220 g
+  buy: With no cornstarch, wheat or rice flour
+  buyVital: true
+
+- name: tigernut flour
+  id: tigernut-flour
+  spellings: [tiger nut flour]
+  aisle: Baking
+  classes: none
+  families: [tigernuts]
+  fodmap: high
+  cup: 120 g
+  weighed: true
+
+- name: sunflower seed flour
+  id: sunflower-seed-flour
+  spellings: [sunflower seed meal]
+  aisle: Baking
+  classes: none
+  families: [sunflower seeds]
+  fodmap: 6 g
+  fodmapTypes: [oligosaccharides]
+  cup: 100 g
+  weighed: true
+
+- name: agar powder
+  id: agar-powder
+  spellings: [agar, agar-agar, agar-agar powder]
+  aisle: Baking
+  classes: none
+  families: [seaweed]
+  fodmap: 2 g
+  fodmapTypes: [oligosaccharides]
+  cup: 130 g
+  buy: Only agar, with no sugar
+  buyVital: true
+
+- name: espresso powder
+  id: espresso-powder
+  spellings: [instant espresso powder, instant espresso, instant coffee]
+  short: [espresso, coffee]
+  aisle: Baking
+  classes: none
+  families: [coffee]
+  fodmap: 4 g
+  fodmapTypes: [oligosaccharides]
+  cup: 60 g
+  buy: Only coffee
+  buyVital: true
+
+- name: vanilla powder
+  id: vanilla-powder
+  spellings: [vanilla bean powder, ground vanilla]
+  short: [vanilla]
+  aisle: Baking
+  classes: none
+  families: [vanilla]
+  fodmap: low
+  cup: 100 g
+  buy: Only ground vanilla beans, with no sugar or dextrose
+  buyVital: true
+
+- name: peppermint extract
+  id: peppermint-extract
+  spellings: [mint extract]
+  short: [extract, peppermint]
+  aisle: Baking
+  classes: none
+  families: [mint]
+  fodmap: low
+  cup: 208 g
+  liquid: true
+  buy: No sugar or corn syrup
+  buyVital: true
+
+- name: lemon extract
+  id: lemon-extract
+  short: [extract]
+  aisle: Baking
+  classes: none
+  families: [lemon]
+  fodmap: low
+  cup: 208 g
+  liquid: true
+  buy: No sugar or corn syrup
+  buyVital: true
+
+- name: rose water
+  id: rose-water
+  spellings: [rosewater]
+  aisle: Baking
+  classes: none
+  families: [rose]
+  fodmap: low
+  cup: 237 g
+  liquid: true
+
+- name: orange blossom water
+  id: orange-blossom-water
+  spellings: [orange flower water]
+  aisle: Baking
+  classes: none
+  families: [orange]
+  fodmap: low
+  cup: 237 g
+  liquid: true

@@ -59,8 +59,7 @@
 
 - name: olive oil
   id: olive-oil
-  spellings: [extra-virgin olive oil]
-  otherNames: [EVOO]
+  spellings: [extra-virgin olive oil, EVOO, virgin olive oil]
   short: [oil]
   aisle: Oils & Vinegars
   classes: none
@@ -84,6 +83,7 @@
 
 - name: avocado oil
   id: avocado-oil
+  otherNames: [neutral oil, cooking oil]
   short: [oil]
   aisle: Oils & Vinegars
   classes: none
@@ -114,7 +114,7 @@
 
 - name: toasted sesame oil
   id: toasted-sesame-oil
-  spellings: [sesame oil]
+  spellings: [sesame oil, roasted sesame oil, dark sesame oil]
   short: [oil]
   aisle: Oils & Vinegars
   classes: [sesame]
@@ -157,8 +157,7 @@
 
 - name: bacon fat
   id: bacon-fat
-  spellings: [bacon drippings]
-  otherNames: [bacon grease]
+  spellings: [bacon drippings, bacon grease]
   short: [fat]
   aisle: Oils & Vinegars
   classes: none
@@ -211,3 +210,81 @@
   cup: 192 g
   buy: Only palm oil, not hydrogenated
   buyVital: true
+
+- name: salted butter
+  id: salted-butter
+  short: [butter]
+  aisle: Eggs & Dairy
+  classes: [dairy]
+  families: [dairy]
+  fodmap: low
+  cup: 227 g
+  weighed: true
+
+- name: light olive oil
+  id: light-olive-oil
+  otherNames: [neutral oil, cooking oil]
+  short: [oil, olive oil]
+  aisle: Oils & Vinegars
+  classes: none
+  families: [olive]
+  fodmap: low
+  cup: 216 g
+  liquid: true
+  buy: Only olive oil, not a blend
+  buyVital: true
+
+- name: sunflower oil
+  id: sunflower-oil
+  otherNames: [neutral oil, cooking oil]
+  short: [oil]
+  aisle: Oils & Vinegars
+  classes: none
+  families: [sunflower seeds, seed oils]
+  fodmap: low
+  cup: 218 g
+  liquid: true
+
+- name: canola oil
+  id: canola-oil
+  spellings: [rapeseed oil]
+  otherNames: [neutral oil, cooking oil]
+  short: [oil]
+  aisle: Oils & Vinegars
+  classes: none
+  families: [canola, seed oils]
+  fodmap: low
+  cup: 218 g
+  liquid: true
+  buy: Only canola, not a blend with soybean or corn oil
+  buyVital: true
+
+- name: grapeseed oil
+  id: grapeseed-oil
+  spellings: [grape seed oil]
+  short: [oil]
+  aisle: Oils & Vinegars
+  classes: none
+  families: [grape, seed oils]
+  fodmap: low
+  cup: 218 g
+  liquid: true
+
+- name: hazelnut oil
+  id: hazelnut-oil
+  short: [oil]
+  aisle: Oils & Vinegars
+  classes: [nut]
+  families: [hazelnuts]
+  fodmap: low
+  cup: 218 g
+  liquid: true
+
+- name: goose fat
+  id: goose-fat
+  short: [fat]
+  aisle: Oils & Vinegars
+  classes: none
+  families: [goose]
+  fodmap: low
+  cup: 205 g

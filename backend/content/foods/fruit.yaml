@@ -23,7 +23,8 @@
 
 - name: lemon zest
   id: lemon-zest
-  otherNames: [lemon rind, lemon peel]
+  spellings: [lemon rind]
+  otherNames: [lemon peel]
   short: [lemon, zest]
   aisle: Produce
   classes: none
@@ -57,7 +58,8 @@
 
 - name: lime zest
   id: lime-zest
-  otherNames: [lime rind, lime peel]
+  spellings: [lime rind]
+  otherNames: [lime peel]
   short: [lime, zest]
   aisle: Produce
   classes: none
@@ -95,7 +97,8 @@
 
 - name: orange zest
   id: orange-zest
-  otherNames: [orange rind, orange peel]
+  spellings: [orange rind]
+  otherNames: [orange peel]
   short: [orange, zest]
   aisle: Produce
   classes: none
@@ -260,6 +263,7 @@
 
 - name: pineapple
   id: pineapple
+  plural: pineapple
   short: [fruit]
   aisle: Produce
   classes: none
@@ -297,6 +301,7 @@
 
 - name: cantaloupe
   id: cantaloupe
+  plural: cantaloupe
   otherNames: [rockmelon, melon]
   short: [melon, fruit]
   aisle: Produce
@@ -310,6 +315,7 @@
 
 - name: strawberries
   id: strawberries
+  plural: strawberries
   short: [berries, fruit]
   aisle: Produce
   classes: none
@@ -411,7 +417,7 @@
 
 - name: golden raisins
   id: golden-raisins
-  otherNames: [sultanas]
+  spellings: [sultanas]
   short: [raisins, fruit]
   aisle: Baking
   forms: [dried]
@@ -509,4 +515,235 @@
   families: [mango]
   fodmap: high
   cup: 150 g
+  buy: Unsweetened
+
+- name: fresh fig
+  id: fresh-fig
+  plural: fresh figs
+  spellings: [fig]
+  short: [fruit]
+  aisle: Produce
+  classes: none
+  families: [fig]
+  fodmap: high
+  cup: 150 g
+  each: 50 g
+
+- name: apricot
+  id: apricot
+  plural: apricots
+  spellings: [fresh apricot]
+  short: [fruit]
+  aisle: Produce
+  classes: none
+  families: [apricot]
+  fodmap: high
+  cup: 165 g
+  each: 35 g
+
+- name: nectarine
+  id: nectarine
+  plural: nectarines
+  short: [fruit]
+  aisle: Produce
+  classes: none
+  families: [nectarine, peach]
+  fodmap: high
+  cup: 143 g
+  each: 150 g
+
+- name: grapes
+  id: grapes
+  plural: grapes
+  spellings: [red grapes, green grapes, black grapes]
+  short: [fruit]
+  aisle: Produce
+  classes: none
+  families: [grape]
+  fodmap: 10 g
+  fodmapTypes: [fructose]
+  cup: 151 g
+  each: 5 g
+
+- name: clementine
+  id: clementine
+  plural: clementines
+  spellings: [mandarin, mandarin orange, tangerine, satsuma]
+  short: [fruit]
+  aisle: Produce
+  classes: none
+  families: [mandarin, orange]
+  fodmap: 75 g
+  fodmapTypes: [fructose]
+  cup: 195 g
+  each: 90 g
+
+- name: blood orange
+  id: blood-orange
+  plural: blood oranges
+  short: [orange, juice, zest]
+  aisle: Produce
+  classes: none
+  families: [orange]
+  fodmap: 100 g
+  fodmapTypes: [fructose]
+  cup: 180 g
+  each: 160 g
+
+- name: pomegranate
+  id: pomegranate
+  plural: pomegranates
+  aisle: Produce
+  classes: none
+  families: [pomegranate]
+  fodmap: 35 g
+  fodmapTypes: [oligosaccharides]
+  each: 280 g
+
+- name: passion fruit
+  id: passion-fruit
+  plural: passion fruit
+  spellings: [passionfruit]
+  aisle: Produce
+  classes: none
+  families: [passion fruit]
+  fodmap: 45 g
+  fodmapTypes: [oligosaccharides]
+  cup: 236 g
+  each: 35 g
+
+- name: papaya
+  id: papaya
+  plural: papayas
+  otherNames: [pawpaw]
+  short: [fruit]
+  aisle: Produce
+  classes: none
+  families: [papaya]
+  fodmap: low
+  cup: 145 g
+  each: 500 g
+
+- name: persimmon
+  id: persimmon
+  plural: persimmons
+  spellings: [Fuyu persimmon]
+  otherNames: [sharon fruit, kaki]
+  short: [fruit]
+  aisle: Produce
+  classes: none
+  families: [persimmon]
+  fodmap: high
+  cup: 165 g
+  each: 170 g
+
+- name: quince
+  id: quince
+  plural: quinces
+  short: [fruit]
+  aisle: Produce
+  classes: none
+  families: [quince]
+  fodmap: high
+  cup: 150 g
+  each: 250 g
+
+- name: honeydew melon
+  id: honeydew-melon
+  plural: honeydew melons
+  spellings: [honeydew]
+  otherNames: [melon]
+  short: [melon, fruit]
+  aisle: Produce
+  classes: none
+  families: [melon]
+  fodmap: 45 g
+  fodmapTypes: [oligosaccharides]
+  cup: 170 g
+  each: 1800 g
+  perishable: true
+
+- name: mixed berries
+  id: mixed-berries
+  short: [berries, fruit]
+  aisle: Produce
+  classes: none
+  families: [blackberries, blueberries, raspberries, strawberries]
+  fodmap: high
+  cup: 145 g
+  perishable: true
+
+- name: grapefruit juice
+  id: grapefruit-juice
+  short: [juice]
+  aisle: Produce
+  classes: none
+  families: [grapefruit]
+  fodmap: 60 g
+  fodmapTypes: [oligosaccharides]
+  cup: 247 g
+  liquid: true
+  buy: Fresh, or unsweetened
+
+- name: grapefruit zest
+  id: grapefruit-zest
+  short: [zest]
+  aisle: Produce
+  classes: none
+  families: [grapefruit]
+  fodmap: low
+  cup: 96 g
+
+- name: dried currants
+  id: dried-currants
+  spellings: [Zante currants]
+  short: [currants, fruit]
+  aisle: Baking
+  classes: none
+  families: [dried fruit, grape, raisins]
+  fodmap: high
+  cup: 144 g
+
+- name: dried cherries
+  id: dried-cherries
+  spellings: [dried tart cherries, dried sour cherries]
+  short: [cherries, fruit]
+  aisle: Baking
+  classes: none
+  families: [cherries, dried fruit]
+  fodmap: high
+  cup: 160 g
+  buy: Unsweetened
+  buyVital: true
+
+- name: frozen mixed berries
+  id: frozen-mixed-berries
+  spellings: [frozen berries]
+  short: [berries, fruit]
+  aisle: Frozen
+  classes: none
+  families: [blackberries, blueberries, raspberries, strawberries]
+  fodmap: high
+  cup: 140 g
+  buy: Unsweetened
+
+- name: frozen cherries
+  id: frozen-cherries
+  short: [cherries, fruit]
+  aisle: Frozen
+  classes: none
+  families: [cherries]
+  fodmap: high
+  cup: 155 g
+  buy: Pitted and unsweetened
+
+- name: frozen pineapple
+  id: frozen-pineapple
+  short: [pineapple, fruit]
+  aisle: Frozen
+  classes: none
+  families: [pineapple]
+  fodmap: 140 g
+  fodmapTypes: [oligosaccharides]
+  cup: 165 g
   buy: Unsweetened

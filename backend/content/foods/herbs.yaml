@@ -1,6 +1,6 @@
 - name: parsley
   id: parsley
-  spellings: [fresh parsley, flat-leaf parsley, Italian parsley]
+  spellings: [fresh parsley, flat-leaf parsley, Italian parsley, flatleaf parsley, curly parsley, Italian flat-leaf parsley, flat-leaf Italian parsley]
   otherNames: [continental parsley]
   short: [herbs]
   aisle: Produce
@@ -140,8 +140,8 @@
 - name: makrut lime leaf
   id: makrut-lime-leaf
   plural: makrut lime leaves
-  spellings: [lime leaf]
-  otherNames: [kaffir lime leaf, Thai lime leaf]
+  spellings: [lime leaf, kaffir lime leaf]
+  otherNames: [Thai lime leaf]
   aisle: Produce
   classes: none
   families: [citrus, lime]
@@ -190,7 +190,7 @@
 
 - name: dried sage
   id: dried-sage
-  spellings: [rubbed sage]
+  spellings: [rubbed sage, ground sage]
   short: [sage, herbs]
   aisle: Spices
   classes: none
@@ -200,6 +200,7 @@
 
 - name: dried dill
   id: dried-dill
+  spellings: [dried dill weed]
   otherNames: [dill weed]
   short: [dill, herbs]
   aisle: Spices
@@ -234,3 +235,114 @@
   families: [oregano]
   fodmap: low
   cup: 27 g
+
+- name: fresh basil leaf
+  id: fresh-basil-leaf
+  plural: fresh basil leaves
+  short: [basil, leaf, herbs]
+  aisle: Produce
+  classes: none
+  families: [basil]
+  fodmap: low
+  cup: 24 g
+  each: 0.5 g
+  perishable: true
+
+- name: fresh mint leaf
+  id: fresh-mint-leaf
+  plural: fresh mint leaves
+  short: [mint, leaf, herbs]
+  aisle: Produce
+  classes: none
+  families: [mint]
+  fodmap: low
+  cup: 25 g
+  each: 0.2 g
+  perishable: true
+
+- name: chervil
+  id: chervil
+  spellings: [fresh chervil]
+  short: [herbs]
+  aisle: Produce
+  classes: none
+  families: [chervil]
+  fodmap: low
+  cup: 30 g
+  perishable: true
+
+- name: fresh marjoram
+  id: fresh-marjoram
+  short: [marjoram, herbs]
+  aisle: Produce
+  classes: none
+  families: [marjoram]
+  fodmap: low
+  cup: 30 g
+  each: 1 g
+  perishable: true
+
+- name: curry leaf
+  id: curry-leaf
+  plural: curry leaves
+  short: [leaf]
+  aisle: Produce
+  forms: [dried]
+  classes: none
+  families: [curry leaf]
+  fodmap: low
+  cup: 20 g
+  each: 0.2 g
+  perishable: true
+
+- name: dried parsley
+  id: dried-parsley
+  spellings: [parsley flakes, dried parsley flakes]
+  short: [parsley, herbs]
+  aisle: Spices
+  classes: none
+  families: [parsley]
+  fodmap: low
+  cup: 26 g
+
+- name: dried tarragon
+  id: dried-tarragon
+  short: [tarragon, herbs]
+  aisle: Spices
+  classes: none
+  families: [tarragon]
+  fodmap: low
+  cup: 29 g
+
+- name: dried chives
+  id: dried-chives
+  short: [chives, herbs]
+  aisle: Spices
+  classes: none
+  families: [chives, onion]
+  fodmap: low
+  cup: 10 g
+
+- name: Italian seasoning
+  id: italian-seasoning
+  spellings: [Italian herbs, Italian herb seasoning, dried mixed herbs, mixed dried herbs]
+  short: [seasoning, herbs]
+  aisle: Spices
+  classes: none
+  hides: [basil, garlic, marjoram, oregano, rosemary, sage, thyme]
+  fodmap: high
+  cup: 45 g
+  buy: Only herbs and garlic, with no sugar, starch or red pepper
+  buyVital: true
+
+- name: herbes de Provence
+  id: herbes-de-provence
+  spellings: [herbs de Provence]
+  short: [herbs]
+  aisle: Spices
+  classes: none
+  hides: [basil, fennel, marjoram, oregano, rosemary, thyme]
+  fodmap: low
+  cup: 45 g
+  buy: Only herbs
+  buyVital: true

@@ -1,7 +1,8 @@
 - name: whole chicken
   id: whole-chicken
   plural: whole chickens
-  otherNames: [roasting chicken, chook]
+  spellings: [roasting chicken]
+  otherNames: [chook]
   short: [chicken, bird, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -37,8 +38,8 @@
 - name: boneless chicken thigh
   id: boneless-chicken-thigh
   plural: boneless chicken thighs
-  spellings: [chicken thigh, boneless skinless chicken thigh]
-  otherNames: [chicken thigh fillet, chook]
+  spellings: [chicken thigh, boneless skinless chicken thigh, chicken thigh fillet]
+  otherNames: [chook]
   short: [chicken, thigh, meat]
   aisle: Meat & Seafood
   classes: none
@@ -49,8 +50,8 @@
 - name: chicken breast
   id: chicken-breast
   plural: chicken breasts
-  spellings: [boneless chicken breast, boneless skinless chicken breast]
-  otherNames: [chicken fillet, chicken breast fillet, chook]
+  spellings: [boneless chicken breast, boneless skinless chicken breast, chicken breast fillet, chicken breast half]
+  otherNames: [chicken fillet, chook]
   short: [chicken, breast, cutlet, meat]
   aisle: Meat & Seafood
   classes: none
@@ -85,7 +86,8 @@
 
 - name: ground chicken
   id: ground-chicken
-  otherNames: [mince, chicken mince, minced chicken]
+  spellings: [chicken mince, minced chicken]
+  otherNames: [mince]
   short: [chicken, meat]
   aisle: Meat & Seafood
   classes: none
@@ -95,7 +97,8 @@
 
 - name: cooked chicken
   id: cooked-chicken
-  otherNames: [leftover chicken, roast chicken, chook]
+  spellings: [cooked chicken breast, shredded chicken, leftover chicken]
+  otherNames: [roast chicken, chook]
   short: [chicken, meat]
   aisle: Meat & Seafood
   forms: [precooked]
@@ -140,7 +143,8 @@
 
 - name: ground turkey
   id: ground-turkey
-  otherNames: [mince, turkey mince, minced turkey]
+  spellings: [turkey mince, minced turkey]
+  otherNames: [mince]
   short: [turkey, meat]
   aisle: Meat & Seafood
   classes: none
@@ -188,7 +192,8 @@
 
 - name: ground beef
   id: ground-beef
-  otherNames: [mince, beef mince, minced beef, hamburger meat]
+  spellings: [beef mince, minced beef, ground chuck]
+  otherNames: [mince, hamburger meat]
   short: [beef, meat]
   aisle: Meat & Seafood
   classes: none
@@ -198,8 +203,8 @@
 
 - name: beef chuck
   id: beef-chuck
-  spellings: [chuck roast, stewing beef]
-  otherNames: [braising steak, stewing steak, chuck steak, stew meat]
+  spellings: [chuck roast, stewing beef, beef chuck roast, chuck steak, beef stew meat, braising steak, stewing steak]
+  otherNames: [stew meat]
   short: [beef, chuck, meat]
   aisle: Meat & Seafood
   forms: [boneless]
@@ -292,7 +297,8 @@
 
 - name: ground pork
   id: ground-pork
-  otherNames: [mince, pork mince, minced pork]
+  spellings: [pork mince, minced pork]
+  otherNames: [mince]
   short: [pork, meat]
   aisle: Meat & Seafood
   classes: none
@@ -302,8 +308,8 @@
 
 - name: pork shoulder
   id: pork-shoulder
-  spellings: [pork butt]
-  otherNames: [Boston butt, pork neck]
+  spellings: [pork butt, Boston butt, pork shoulder roast]
+  otherNames: [pork neck]
   short: [pork, meat]
   aisle: Meat & Seafood
   forms: [boneless]
@@ -313,7 +319,8 @@
 
 - name: pork tenderloin
   id: pork-tenderloin
-  otherNames: [pork fillet]
+  plural: pork tenderloin
+  spellings: [pork fillet]
   short: [pork, tenderloin, meat]
   aisle: Meat & Seafood
   forms: [boneless]
@@ -338,8 +345,8 @@
 
 - name: bacon
   id: bacon
-  spellings: [thick-cut bacon]
-  otherNames: [streaky bacon, rashers]
+  spellings: [thick-cut bacon, streaky bacon]
+  otherNames: [rashers]
   short: [bacon fat]
   aisle: Meat & Seafood
   forms: [smoked, unsmoked, cured]
@@ -369,7 +376,7 @@
 
 - name: prosciutto
   id: prosciutto
-  otherNames: [Parma ham]
+  spellings: [Parma ham]
   short: [ham]
   aisle: Meat & Seafood
   forms: [cured]
@@ -421,7 +428,8 @@
 
 - name: ground lamb
   id: ground-lamb
-  otherNames: [mince, lamb mince, minced lamb]
+  spellings: [lamb mince, minced lamb]
+  otherNames: [mince]
   short: [lamb, meat]
   aisle: Meat & Seafood
   classes: none
@@ -431,8 +439,8 @@
 
 - name: lamb shoulder
   id: lamb-shoulder
-  spellings: [boneless lamb shoulder]
-  otherNames: [stewing lamb, shoulder of lamb]
+  spellings: [boneless lamb shoulder, shoulder of lamb]
+  otherNames: [stewing lamb]
   short: [lamb, meat]
   aisle: Meat & Seafood
   classes: none
@@ -462,3 +470,363 @@
   families: [lamb]
   fodmap: low
   each: 85 g
+
+- name: bone-in chicken breast
+  id: bone-in-chicken-breast
+  plural: bone-in chicken breasts
+  spellings: [split chicken breast]
+  otherNames: [chook]
+  short: [chicken, chicken breast, breast, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [chicken]
+  fodmap: low
+  each: 340 g
+
+- name: chicken tender
+  id: chicken-tender
+  plural: chicken tenders
+  spellings: [chicken tenderloin]
+  otherNames: [mini chicken fillet, chook]
+  short: [chicken, meat]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: none
+  families: [chicken]
+  fodmap: low
+  each: 55 g
+  buy: Raw and plain, not breaded
+  buyVital: true
+
+- name: bone-in chicken pieces
+  id: bone-in-chicken-pieces
+  spellings: [chicken pieces, chicken parts]
+  otherNames: [chook]
+  short: [chicken, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [chicken]
+  fodmap: low
+
+- name: whole turkey
+  id: whole-turkey
+  plural: whole turkeys
+  short: [turkey, bird, breast, thigh, meat]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [turkey]
+  fodmap: low
+  each: 5500 g
+  buy: Not basted or brined
+  buyVital: true
+
+- name: turkey breast
+  id: turkey-breast
+  plural: turkey breasts
+  short: [turkey, breast, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [turkey]
+  fodmap: low
+  each: 1400 g
+  buy: Not basted or brined
+  buyVital: true
+
+- name: whole duck
+  id: whole-duck
+  plural: whole ducks
+  short: [duck, bird, duck fat, meat]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [duck]
+  fodmap: low
+  each: 2300 g
+
+- name: beef brisket
+  id: beef-brisket
+  plural: beef briskets
+  spellings: [brisket]
+  short: [beef, meat]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: none
+  families: [beef]
+  fodmap: low
+  each: 1800 g
+  buy: Fresh, not corned
+
+- name: rib-eye steak
+  id: rib-eye-steak
+  plural: rib-eye steaks
+  spellings: [ribeye steak, ribeye, rib-eye]
+  otherNames: [Scotch fillet, beef steak]
+  short: [steak, beef, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [beef]
+  fodmap: low
+  each: 340 g
+
+- name: strip steak
+  id: strip-steak
+  plural: strip steaks
+  spellings: [New York strip steak]
+  otherNames: [porterhouse, beef steak]
+  short: [steak, beef, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [beef]
+  fodmap: low
+  each: 280 g
+
+- name: hanger steak
+  id: hanger-steak
+  otherNames: [onglet, beef steak]
+  short: [steak, beef, meat]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: none
+  families: [beef]
+  fodmap: low
+
+- name: beef tenderloin
+  id: beef-tenderloin
+  spellings: [beef fillet, fillet of beef]
+  otherNames: [eye fillet, filet mignon, fillet steak]
+  short: [beef, tenderloin, fillet, meat]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: none
+  families: [beef]
+  fodmap: low
+
+- name: beef round roast
+  id: beef-round-roast
+  spellings: [top round roast, eye of round, rump roast]
+  otherNames: [topside, silverside]
+  short: [beef, meat]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: none
+  families: [beef]
+  fodmap: low
+
+- name: oxtail
+  id: oxtail
+  short: [beef, meat]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [beef]
+  fodmap: low
+
+- name: ground veal
+  id: ground-veal
+  spellings: [veal mince, minced veal]
+  otherNames: [mince]
+  short: [veal, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [veal, beef]
+  fodmap: low
+  cup: 225 g
+
+- name: ground bison
+  id: ground-bison
+  otherNames: [mince]
+  short: [bison, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [bison]
+  fodmap: low
+  cup: 225 g
+
+- name: venison
+  id: venison
+  spellings: [venison loin, loin of venison]
+  short: [meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [venison]
+  fodmap: low
+
+- name: baby back ribs
+  id: baby-back-ribs
+  spellings: [baby back pork ribs, pork back ribs]
+  otherNames: [pork ribs, loin ribs]
+  short: [ribs, pork, meat]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [pork]
+  fodmap: low
+  buy: Plain, not marinated
+  buyVital: true
+
+- name: pork spareribs
+  id: pork-spareribs
+  spellings: [spareribs, spare ribs, pork spare ribs, St. Louis ribs]
+  otherNames: [pork ribs]
+  short: [ribs, pork, meat]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [pork]
+  fodmap: low
+  buy: Plain, not marinated
+  buyVital: true
+
+- name: pork loin
+  id: pork-loin
+  spellings: [pork loin roast, loin of pork]
+  short: [pork, loin, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [pork]
+  fodmap: low
+
+- name: boneless pork chop
+  id: boneless-pork-chop
+  plural: boneless pork chops
+  spellings: [boneless pork loin chop]
+  otherNames: [pork loin steak]
+  short: [pork chop, chop, pork, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [pork]
+  fodmap: low
+  each: 170 g
+
+- name: pork belly
+  id: pork-belly
+  spellings: [belly pork]
+  short: [pork, belly, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [pork]
+  fodmap: low
+
+- name: Italian sausage
+  id: italian-sausage
+  plural: Italian sausages
+  spellings: [sweet Italian sausage, hot Italian sausage]
+  otherNames: [sausage]
+  short: [sausage, meat]
+  aisle: Meat & Seafood
+  forms: [ground]
+  classes: [nightshade, mustard, celery]
+  families: [pork]
+  hides: [black pepper, celery, chili, fennel, garlic, mustard, onion, paprika]
+  fodmap: high
+  cup: 225 g
+  each: 100 g
+  buy: No sugar, corn syrup, rusk, cheese or milk powder
+  buyVital: true
+
+- name: pork sausage
+  id: pork-sausage
+  plural: pork sausages
+  spellings: [pork breakfast sausage, pork sausage meat, sausage meat]
+  otherNames: [breakfast sausage, sausage, banger, snag]
+  short: [sausage, meat]
+  aisle: Meat & Seafood
+  forms: [ground]
+  classes: [nightshade, mustard, celery]
+  families: [pork]
+  hides: [black pepper, celery, chili, garlic, mustard, onion, sage]
+  fodmap: high
+  cup: 225 g
+  each: 65 g
+  buy: No sugar, maple, corn syrup, rusk, egg or milk powder
+  buyVital: true
+
+- name: cured chorizo
+  id: cured-chorizo
+  spellings: [Spanish chorizo]
+  otherNames: [chorizo, sausage, chouriço]
+  short: [chorizo, sausage]
+  aisle: Meat & Seafood
+  forms: [smoked, dried]
+  classes: [nightshade]
+  families: [pork]
+  hides: [chili, garlic, oregano, paprika]
+  fodmap: high
+  cup: 140 g
+  buy: No sugar, dextrose, soy or milk powder
+  buyVital: true
+
+- name: fresh chorizo
+  id: fresh-chorizo
+  spellings: [Mexican chorizo, cooking chorizo]
+  otherNames: [chorizo, sausage]
+  short: [chorizo, sausage]
+  aisle: Meat & Seafood
+  classes: [nightshade]
+  families: [pork]
+  hides: [chili, cumin, garlic, oregano, paprika, vinegar]
+  fodmap: high
+  cup: 225 g
+  buy: No sugar, soy, white vinegar or milk powder
+  buyVital: true
+
+- name: pepperoni
+  id: pepperoni
+  otherNames: [sausage]
+  aisle: Meat & Seafood
+  forms: [cured, smoked]
+  classes: [nightshade, mustard, celery]
+  families: [pork]
+  hides: [beef, celery, chili, fennel, garlic, mustard, paprika]
+  fodmap: high
+  cup: 140 g
+  each: 2 g
+  perishable: true
+  buy: No sugar, dextrose or milk powder
+  buyVital: true
+
+- name: leg of lamb
+  id: leg-of-lamb
+  plural: legs of lamb
+  spellings: [lamb leg, bone-in leg of lamb]
+  short: [lamb, leg, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [lamb]
+  fodmap: low
+  each: 2500 g
+
+- name: boneless leg of lamb
+  id: boneless-leg-of-lamb
+  plural: boneless legs of lamb
+  spellings: [butterflied leg of lamb, boneless lamb leg]
+  short: [lamb, leg, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [lamb]
+  fodmap: low
+  each: 1800 g
+
+- name: lamb shank
+  id: lamb-shank
+  plural: lamb shanks
+  short: [lamb, shank, meat]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [lamb]
+  fodmap: low
+  each: 400 g
+
+- name: rack of lamb
+  id: rack-of-lamb
+  plural: racks of lamb
+  spellings: [lamb rack]
+  short: [lamb, meat]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [lamb]
+  fodmap: low
+  each: 680 g

@@ -14,7 +14,7 @@
 
 - name: sliced almonds
   id: sliced-almonds
-  otherNames: [flaked almonds]
+  spellings: [flaked almonds]
   short: [almonds, nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -36,7 +36,7 @@
 
 - name: pecans
   id: pecans
-  otherNames: [pecan nuts]
+  spellings: [pecan nuts]
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -48,6 +48,7 @@
 
 - name: pecan halves
   id: pecan-halves
+  plural: pecan halves
   otherNames: [pecan nuts]
   short: [pecans, nuts]
   aisle: Nuts & Seeds
@@ -72,6 +73,7 @@
 
 - name: walnut halves
   id: walnut-halves
+  plural: walnut halves
   short: [walnuts, nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -84,8 +86,7 @@
 
 - name: cashews
   id: cashews
-  spellings: [raw cashews]
-  otherNames: [cashew nuts]
+  spellings: [raw cashews, cashew nuts]
   short: [nuts]
   aisle: Nuts & Seeds
   forms: [unsalted]
@@ -98,8 +99,7 @@
 
 - name: pistachios
   id: pistachios
-  spellings: [shelled pistachios]
-  otherNames: [pistachio nuts]
+  spellings: [shelled pistachios, pistachio nuts]
   short: [nuts]
   aisle: Nuts & Seeds
   forms: [unsalted]
@@ -185,6 +185,7 @@
 
 - name: tahini
   id: tahini
+  spellings: [tahini paste]
   otherNames: [sesame paste, tahina]
   aisle: Nuts & Seeds
   classes: [sesame]
@@ -264,8 +265,8 @@
 
 - name: ground flaxseed
   id: ground-flaxseed
-  spellings: [flaxseed meal, ground flax]
-  otherNames: [linseed, ground linseed, linseed meal, flax meal]
+  spellings: [flaxseed meal, ground flax, ground flax seeds, flax meal, ground linseed]
+  otherNames: [linseed, linseed meal]
   short: [flax, flaxseed]
   aisle: Nuts & Seeds
   classes: none
@@ -307,3 +308,39 @@
   fodmap: 24 g
   fodmapTypes: [oligosaccharides]
   cup: 140 g
+
+- name: blanched almonds
+  id: blanched-almonds
+  short: [almonds, nuts]
+  aisle: Nuts & Seeds
+  classes: [nut]
+  families: [almonds]
+  fodmap: 12 g
+  fodmapTypes: [oligosaccharides]
+  cup: 145 g
+  caution: whole nuts
+
+- name: Brazil nuts
+  id: brazil-nuts
+  short: [nuts]
+  aisle: Nuts & Seeds
+  classes: [nut]
+  families: [brazil nuts]
+  fodmap: 30 g
+  fodmapTypes: [oligosaccharides]
+  cup: 133 g
+  caution: whole nuts
+
+- name: cooked chestnuts
+  id: cooked-chestnuts
+  spellings: [chestnuts]
+  short: [nuts]
+  aisle: Nuts & Seeds
+  forms: [precooked]
+  classes: [nut]
+  families: [chestnuts]
+  fodmap: 80 g
+  fodmapTypes: [oligosaccharides]
+  cup: 143 g
+  buy: Peeled and unsweetened
+  caution: whole nuts

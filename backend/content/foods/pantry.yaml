@@ -108,7 +108,7 @@
 
 - name: vegetable broth
   id: vegetable-broth
-  spellings: [vegetable stock]
+  spellings: [vegetable stock, veg stock, veggie broth]
   otherNames: [stock, veggie stock]
   short: [broth, stock]
   aisle: Canned & Jarred
@@ -153,7 +153,7 @@
 
 - name: canned whole tomatoes
   id: canned-whole-tomatoes
-  spellings: [whole peeled tomatoes, canned tomatoes]
+  spellings: [whole peeled tomatoes, canned tomatoes, canned plum tomatoes, canned San Marzano tomatoes]
   otherNames: [tinned tomatoes, tinned plum tomatoes]
   short: [tomatoes]
   aisle: Canned & Jarred
@@ -166,6 +166,7 @@
 
 - name: canned diced tomatoes
   id: canned-diced-tomatoes
+  spellings: [canned chopped tomatoes]
   otherNames: [tinned tomatoes, chopped tomatoes]
   short: [tomatoes]
   aisle: Canned & Jarred
@@ -207,7 +208,7 @@
 - name: sun-dried tomato
   id: sun-dried-tomato
   plural: sun-dried tomatoes
-  otherNames: [sundried tomato]
+  spellings: [sundried tomato]
   short: [tomatoes]
   aisle: Canned & Jarred
   classes: [nightshade]
@@ -250,8 +251,8 @@
 
 - name: applesauce
   id: applesauce
-  spellings: [unsweetened applesauce]
-  otherNames: [apple sauce, apple purée]
+  spellings: [unsweetened applesauce, apple sauce]
+  otherNames: [apple purée]
   aisle: Canned & Jarred
   classes: none
   families: [apple]
@@ -291,8 +292,8 @@
 
 - name: coarse mustard
   id: coarse-mustard
-  spellings: [stone-ground mustard, whole-grain mustard]
-  otherNames: [wholegrain mustard, seeded mustard]
+  spellings: [stone-ground mustard, whole-grain mustard, wholegrain mustard, grainy mustard]
+  otherNames: [seeded mustard]
   short: [mustard]
   aisle: Canned & Jarred
   classes: [mustard]
@@ -306,8 +307,7 @@
 
 - name: homemade mayonnaise
   id: homemade-mayonnaise
-  spellings: [avocado oil mayonnaise]
-  otherNames: [mayo]
+  spellings: [avocado oil mayonnaise, mayonnaise, mayo]
   short: [mayonnaise]
   aisle: Canned & Jarred
   classes: [egg, mustard]
@@ -366,6 +366,7 @@
 - name: green olive
   id: green-olive
   plural: green olives
+  spellings: [Castelvetrano olive]
   short: [olive]
   aisle: Canned & Jarred
   forms: [cured]
@@ -537,6 +538,7 @@
 
 - name: nutritional yeast
   id: nutritional-yeast
+  spellings: [nutritional yeast flakes]
   otherNames: [nooch, yeast flakes, savoury yeast flakes]
   short: [yeast]
   aisle: Other
@@ -561,7 +563,7 @@
 
 - name: water
   id: water
-  spellings: [filtered water]
+  spellings: [filtered water, tap water]
   aisle: Other
   classes: none
   fodmap: low
@@ -580,10 +582,506 @@
 
 - name: sparkling water
   id: sparkling-water
-  otherNames: [soda water, fizzy water, seltzer, club soda]
+  spellings: [soda water, club soda, seltzer]
+  otherNames: [fizzy water]
   short: [water]
   aisle: Other
   classes: none
   fodmap: low
   cup: 237 g
   liquid: true
+
+- name: canned tomato sauce
+  id: canned-tomato-sauce
+  otherNames: [tomato sauce]
+  short: [tomato, sauce]
+  aisle: Canned & Jarred
+  classes: [nightshade]
+  families: [tomato]
+  hides: [bell pepper, garlic, onion]
+  fodmap: high
+  cup: 245 g
+  perishable: true
+  buy: The plain cooking sauce, with no sugar or starch. Not ketchup
+  buyVital: true
+
+- name: marinara sauce
+  id: marinara-sauce
+  short: [marinara, sauce]
+  aisle: Canned & Jarred
+  classes: [nightshade, celery]
+  families: [tomato]
+  hides: [basil, carrot, celery, garlic, olive, onion, oregano]
+  fodmap: high
+  cup: 250 g
+  perishable: true
+  buy: No sugar, cheese, soybean oil or starch
+  buyVital: true
+
+- name: fire-roasted tomatoes
+  id: fire-roasted-tomatoes
+  spellings: [fire-roasted diced tomatoes]
+  otherNames: [tinned tomatoes]
+  short: [tomatoes]
+  aisle: Canned & Jarred
+  classes: [nightshade]
+  families: [tomato]
+  hides: [garlic, onion]
+  fodmap: high
+  cup: 240 g
+  buy: No sugar
+  buyVital: true
+
+- name: tomato juice
+  id: tomato-juice
+  short: [juice]
+  aisle: Canned & Jarred
+  classes: [nightshade]
+  families: [tomato]
+  fodmap: high
+  cup: 243 g
+  liquid: true
+  perishable: true
+  buy: Only tomatoes and salt
+  buyVital: true
+
+- name: canned green chilies
+  id: canned-green-chilies
+  short: [chilies, chiles, green chilies, green chiles]
+  aisle: Canned & Jarred
+  classes: [nightshade]
+  families: [chili]
+  fodmap: 28 g
+  fodmapTypes: [oligosaccharides]
+  cup: 240 g
+
+- name: tomato salsa
+  id: tomato-salsa
+  spellings: [salsa, pico de gallo]
+  aisle: Canned & Jarred
+  classes: [nightshade]
+  families: [tomato]
+  hides: [bell pepper, chili, cilantro, garlic, lime, onion, vinegar]
+  fodmap: high
+  cup: 260 g
+  perishable: true
+  buy: No sugar, corn, beans, starch or white vinegar
+  buyVital: true
+
+- name: tomatillo salsa
+  id: tomatillo-salsa
+  otherNames: [salsa verde]
+  short: [salsa]
+  aisle: Canned & Jarred
+  classes: [nightshade]
+  families: [tomatillo]
+  hides: [chili, cilantro, garlic, lime, onion]
+  fodmap: high
+  cup: 250 g
+  perishable: true
+  buy: No sugar, starch, gum or white vinegar
+  buyVital: true
+
+- name: hot sauce
+  id: hot-sauce
+  spellings: [hot pepper sauce]
+  otherNames: [chilli sauce, Tabasco]
+  aisle: Canned & Jarred
+  classes: [nightshade]
+  families: [chili]
+  hides: [garlic, vinegar]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  buy: Made with cider or wine vinegar, and no sugar or xanthan gum
+  buyVital: true
+
+- name: harissa
+  id: harissa
+  spellings: [harissa paste]
+  aisle: Canned & Jarred
+  classes: [nightshade]
+  families: [chili]
+  hides: [bell pepper, caraway, coriander, cumin, garlic, lemon, tomato]
+  fodmap: high
+  cup: 250 g
+  buy: No sugar, starch or soybean oil
+  buyVital: true
+
+- name: Thai red curry paste
+  id: thai-red-curry-paste
+  spellings: [red curry paste]
+  short: [curry paste, paste]
+  aisle: Canned & Jarred
+  classes: [nightshade, shellfish, fish]
+  families: [chili]
+  hides: [coriander, crustaceans, cumin, fish, garlic, lemongrass, lime, onion, shallot, shrimp]
+  fodmap: high
+  cup: 250 g
+  buy: No sugar, soy, peanuts or starch
+  buyVital: true
+
+- name: Thai green curry paste
+  id: thai-green-curry-paste
+  spellings: [green curry paste]
+  short: [curry paste, paste]
+  aisle: Canned & Jarred
+  classes: [nightshade, shellfish, fish]
+  families: [chili]
+  hides: [basil, coriander, crustaceans, cumin, fish, garlic, lemongrass, lime, onion, shallot, shrimp]
+  fodmap: high
+  cup: 250 g
+  buy: No sugar, soy, peanuts or starch
+  buyVital: true
+
+- name: kimchi
+  id: kimchi
+  aisle: Canned & Jarred
+  forms: [pickled]
+  classes: [nightshade, fish, shellfish, sesame]
+  families: [cabbage]
+  hides: [anchovy, chili, crustaceans, garlic, ginger, onion, radish, scallion, sesame, shrimp]
+  fodmap: high
+  cup: 150 g
+  buy: No rice flour, wheat, soy or sugar, which most jars hold
+  buyVital: true
+
+- name: yellow mustard
+  id: yellow-mustard
+  spellings: [American mustard, prepared mustard, prepared yellow mustard]
+  short: [mustard]
+  aisle: Canned & Jarred
+  classes: [mustard, nightshade]
+  families: [mustard]
+  hides: [garlic, paprika, turmeric, vinegar]
+  fodmap: high
+  cup: 250 g
+  buy: Made with cider vinegar, and no sugar or wheat
+  buyVital: true
+
+- name: prepared horseradish
+  id: prepared-horseradish
+  short: [horseradish]
+  aisle: Canned & Jarred
+  classes: [mustard]
+  families: [horseradish]
+  hides: [mustard, vinegar]
+  fodmap: 20 g
+  fodmapTypes: [oligosaccharides]
+  cup: 240 g
+  buy: No cream, egg, sugar, soybean oil or white vinegar
+  buyVital: true
+
+- name: cornichon
+  id: cornichon
+  plural: cornichons
+  short: [pickle, gherkin]
+  aisle: Canned & Jarred
+  forms: [pickled]
+  classes: [mustard]
+  families: [cucumber]
+  hides: [mustard, onion, tarragon, vinegar]
+  fodmap: high
+  cup: 155 g
+  each: 7 g
+  buy: In wine or cider vinegar, with no sugar or chili
+  buyVital: true
+
+- name: pickled jalapeños
+  id: pickled-jalapenos
+  short: [jalapeños]
+  aisle: Canned & Jarred
+  classes: [nightshade]
+  families: [chili]
+  hides: [carrot, garlic, onion, vinegar]
+  fodmap: high
+  cup: 130 g
+  buy: No sugar, soybean oil or white vinegar
+  buyVital: true
+
+- name: preserved lemon
+  id: preserved-lemon
+  plural: preserved lemons
+  short: [lemon]
+  aisle: Canned & Jarred
+  classes: none
+  families: [lemon]
+  fodmap: 15 g
+  fodmapTypes: [oligosaccharides]
+  cup: 200 g
+  each: 60 g
+  buy: Only lemons and salt
+  buyVital: true
+
+- name: hearts of palm
+  id: hearts-of-palm
+  otherNames: [palm hearts]
+  aisle: Canned & Jarred
+  classes: none
+  families: [palm]
+  fodmap: 75 g
+  fodmapTypes: [polyols]
+  cup: 146 g
+  buy: In water or brine
+
+- name: canned pineapple
+  id: canned-pineapple
+  spellings: [crushed pineapple]
+  otherNames: [tinned pineapple]
+  short: [pineapple]
+  aisle: Canned & Jarred
+  classes: none
+  families: [pineapple]
+  fodmap: 65 g
+  fodmapTypes: [oligosaccharides]
+  cup: 245 g
+  buy: In its own juice, not syrup
+  buyVital: true
+
+- name: pineapple juice
+  id: pineapple-juice
+  short: [juice]
+  aisle: Canned & Jarred
+  classes: none
+  families: [pineapple]
+  fodmap: high
+  cup: 250 g
+  liquid: true
+  perishable: true
+  buy: Unsweetened
+  buyVital: true
+
+- name: pomegranate juice
+  id: pomegranate-juice
+  short: [juice]
+  aisle: Canned & Jarred
+  classes: none
+  families: [pomegranate]
+  fodmap: high
+  cup: 249 g
+  liquid: true
+  perishable: true
+  buy: Unsweetened
+  buyVital: true
+
+- name: pomegranate concentrate
+  id: pomegranate-concentrate
+  spellings: [pomegranate molasses]
+  aisle: Canned & Jarred
+  classes: none
+  families: [pomegranate]
+  fodmap: high
+  cup: 320 g
+  liquid: true
+  buy: Sold as pomegranate molasses. Only pomegranate juice, with no sugar
+  buyVital: true
+
+- name: light coconut milk
+  id: light-coconut-milk
+  spellings: [lite coconut milk, low-fat coconut milk]
+  short: [coconut milk]
+  aisle: Canned & Jarred
+  classes: [coconut]
+  families: [coconut]
+  fodmap: 60 g
+  fodmapTypes: [polyols]
+  cup: 240 g
+  liquid: true
+  perishable: true
+  buy: Canned, with no guar gum or sugar
+  buyVital: true
+
+- name: cashew milk
+  id: cashew-milk
+  aisle: Canned & Jarred
+  classes: [nut]
+  families: [cashews]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  perishable: true
+  buy: Unsweetened, with no gums, oats or soy
+  buyVital: true
+
+- name: homemade ketchup
+  id: homemade-ketchup
+  spellings: [ketchup, homemade tomato ketchup]
+  otherNames: [catsup]
+  aisle: Canned & Jarred
+  classes: [nightshade, sweetener]
+  families: [tomato]
+  hides: [allspice, apple, cinnamon, clove, maple, olive, onion, vinegar]
+  fodmap: high
+  cup: 250 g
+  recipe: tomato-ketchup
+  buy: "Make our Tomato Ketchup: most bottles hold sugar and white vinegar"
+  buyVital: true
+
+- name: homemade pesto
+  id: homemade-pesto
+  spellings: [pesto, homemade basil pesto]
+  aisle: Canned & Jarred
+  classes: [nut]
+  families: [basil]
+  hides: [capers, garlic, lemon, olive, pine nuts, vinegar]
+  fodmap: high
+  cup: 240 g
+  perishable: true
+  recipe: basil-pesto
+  buy: "Make our Basil Pesto: most jars hold cheese"
+  buyVital: true
+
+- name: homemade ranch dressing
+  id: homemade-ranch-dressing
+  short: [ranch, dressing]
+  aisle: Canned & Jarred
+  classes: [egg, coconut]
+  hides: [apple, avocado, black pepper, chives, coconut, dill, egg, garlic, lemon, onion, parsley, vinegar]
+  fodmap: high
+  cup: 235 g
+  liquid: true
+  perishable: true
+  recipe: ranch-dressing
+  buy: "Make our Ranch Dressing: most bottles hold milk, soy and sugar"
+  buyVital: true
+  caution: Homemade ranch dressing holds raw egg, so make it with pasteurized eggs.
+
+- name: Champagne vinegar
+  id: champagne-vinegar
+  short: [vinegar]
+  aisle: Oils & Vinegars
+  classes: none
+  families: [grape, vinegar]
+  fodmap: 42 g
+  fodmapTypes: [fructose]
+  cup: 239 g
+  liquid: true
+
+- name: white balsamic vinegar
+  id: white-balsamic-vinegar
+  short: [vinegar]
+  aisle: Oils & Vinegars
+  classes: none
+  families: [grape, vinegar]
+  fodmap: 21 g
+  fodmapTypes: [fructose]
+  cup: 255 g
+  liquid: true
+  buy: No sugar
+  buyVital: true
+
+- name: coconut vinegar
+  id: coconut-vinegar
+  short: [vinegar]
+  aisle: Oils & Vinegars
+  classes: [coconut]
+  families: [coconut, vinegar]
+  fodmap: 15 g
+  fodmapTypes: [oligosaccharides]
+  cup: 239 g
+  liquid: true
+
+- name: homemade cassava tortilla
+  id: homemade-cassava-tortilla
+  plural: homemade cassava tortillas
+  spellings: [cassava flour tortilla, grain-free tortilla]
+  aisle: Other
+  classes: none
+  families: [cassava]
+  hides: [pork]
+  fodmap: high
+  each: 40 g
+  recipe: cassava-tortillas
+  buy: "Make our Cassava Tortillas: most packs hold wheat, corn or gums"
+  buyVital: true
+
+- name: red wine
+  id: red-wine
+  spellings: [dry red wine]
+  short: [wine]
+  aisle: Other
+  classes: none
+  families: [wine, alcohol, grape]
+  fodmap: 150 g
+  fodmapTypes: [fructose]
+  cup: 235 g
+  liquid: true
+  perishable: true
+  buy: Dry, and marked vegan, since others may be fined with egg, milk or fish
+  buyVital: true
+
+- name: white wine
+  id: white-wine
+  spellings: [dry white wine]
+  short: [wine]
+  aisle: Other
+  classes: none
+  families: [wine, alcohol, grape]
+  fodmap: 150 g
+  fodmapTypes: [fructose]
+  cup: 235 g
+  liquid: true
+  perishable: true
+  buy: Dry, and marked vegan, since others may be fined with egg, milk or fish
+  buyVital: true
+
+- name: dry sherry
+  id: dry-sherry
+  spellings: [sherry, fino sherry]
+  aisle: Other
+  classes: none
+  families: [wine, alcohol, grape]
+  fodmap: high
+  cup: 235 g
+  liquid: true
+  buy: Dry, and marked vegan, since others may be fined with egg, milk or fish
+  buyVital: true
+
+- name: brandy
+  id: brandy
+  spellings: [cognac]
+  aisle: Other
+  classes: none
+  families: [alcohol, grape]
+  fodmap: high
+  cup: 222 g
+  liquid: true
+  buy: No added sugar or caramel
+  buyVital: true
+
+- name: brewed coffee
+  id: brewed-coffee
+  spellings: [black coffee, brewed espresso]
+  short: [coffee]
+  aisle: Other
+  classes: none
+  families: [coffee]
+  fodmap: 180 g
+  fodmapTypes: [oligosaccharides]
+  cup: 237 g
+  liquid: true
+
+- name: kombu
+  id: kombu
+  spellings: [dried kelp]
+  otherNames: [seaweed]
+  short: [kelp]
+  aisle: Other
+  classes: none
+  families: [seaweed]
+  fodmap: high
+  each: 5 g
+
+- name: probiotic capsule
+  id: probiotic-capsule
+  plural: probiotic capsules
+  otherNames: [probiotic starter]
+  short: [capsule]
+  aisle: Other
+  classes: none
+  families: [probiotics]
+  fodmap: low
+  each: 0.5 g
+  whole: true
+  buy: Live Lactobacillus cultures, with no milk, soy, inulin or maltodextrin
+  buyVital: true

@@ -94,8 +94,7 @@
 - name: shrimp
   id: shrimp
   plural: shrimp
-  spellings: [prawn]
-  otherNames: [king prawn]
+  spellings: [prawn, king prawn, tiger prawn]
   aisle: Meat & Seafood
   classes: [shellfish]
   families: [shellfish, shrimp, crustaceans]
@@ -116,6 +115,7 @@
 
 - name: mussels
   id: mussels
+  plural: mussels
   otherNames: [moules]
   aisle: Meat & Seafood
   classes: [shellfish]
@@ -128,6 +128,7 @@
 
 - name: clams
   id: clams
+  plural: clams
   spellings: [littleneck clams]
   otherNames: [vongole, pipis]
   aisle: Meat & Seafood
@@ -139,7 +140,7 @@
 
 - name: crabmeat
   id: crabmeat
-  spellings: [crab, crab meat]
+  spellings: [crab, crab meat, lump crabmeat, lump crab meat]
   aisle: Meat & Seafood
   forms: [precooked]
   classes: [shellfish]
@@ -199,4 +200,233 @@
   cup: 288 g
   liquid: true
   buy: Only anchovies and salt
+  buyVital: true
+
+- name: swordfish
+  id: swordfish
+  plural: swordfish
+  spellings: [swordfish steak]
+  otherNames: [fish]
+  short: [fish, steak]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 200 g
+  caution: Swordfish is high in mercury. It is not for children, or for anyone pregnant or breastfeeding.
+
+- name: white fish fillet
+  id: white-fish-fillet
+  plural: white fish fillets
+  spellings: [white fish, whitefish fillet]
+  otherNames: [fish]
+  short: [fish, fillet]
+  aisle: Meat & Seafood
+  forms: [boneless, unsalted]
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 170 g
+  buy: Cod, haddock, hake or pollock
+
+- name: haddock fillet
+  id: haddock-fillet
+  plural: haddock fillets
+  spellings: [haddock]
+  otherNames: [white fish, fish]
+  short: [fish, fillet]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 170 g
+
+- name: tilapia fillet
+  id: tilapia-fillet
+  plural: tilapia fillets
+  spellings: [tilapia]
+  otherNames: [white fish, fish]
+  short: [fish, fillet]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 115 g
+
+- name: sea bass fillet
+  id: sea-bass-fillet
+  plural: sea bass fillets
+  spellings: [sea bass]
+  otherNames: [branzino, white fish, fish]
+  short: [fish, fillet, bass]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 140 g
+
+- name: sole fillet
+  id: sole-fillet
+  plural: sole fillets
+  spellings: [flounder fillet]
+  otherNames: [plaice, white fish, fish]
+  short: [fish, fillet, sole, flounder]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 115 g
+
+- name: mahi-mahi fillet
+  id: mahi-mahi-fillet
+  plural: mahi-mahi fillets
+  spellings: [mahi-mahi]
+  otherNames: [white fish, fish]
+  short: [fish, fillet]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 170 g
+
+- name: monkfish fillet
+  id: monkfish-fillet
+  plural: monkfish fillets
+  spellings: [monkfish, monkfish tail]
+  otherNames: [white fish, fish]
+  short: [fish, fillet]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 200 g
+
+- name: mackerel fillet
+  id: mackerel-fillet
+  plural: mackerel fillets
+  otherNames: [fish]
+  short: [mackerel, fish, fillet]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 110 g
+  buy: Atlantic, not king mackerel
+
+- name: trout fillet
+  id: trout-fillet
+  plural: trout fillets
+  otherNames: [fish]
+  short: [trout, fish, fillet]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 140 g
+
+- name: fresh sardine
+  id: fresh-sardine
+  plural: fresh sardines
+  otherNames: [pilchard, fish]
+  short: [sardine, fish]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 70 g
+
+- name: squid
+  id: squid
+  spellings: [calamari, squid tubes]
+  aisle: Meat & Seafood
+  classes: [shellfish]
+  families: [shellfish, mollusks]
+  fodmap: low
+  cup: 225 g
+  buy: Cleaned and plain, not breaded
+  buyVital: true
+
+- name: octopus
+  id: octopus
+  aisle: Meat & Seafood
+  classes: [shellfish]
+  families: [shellfish, mollusks]
+  fodmap: low
+
+- name: oyster
+  id: oyster
+  plural: oysters
+  aisle: Meat & Seafood
+  classes: [shellfish]
+  families: [shellfish, mollusks]
+  fodmap: low
+  cup: 248 g
+  each: 80 g
+  caution: Raw oysters are not safe for young children, older adults, or anyone pregnant or with a weak immune system.
+
+- name: lobster tail
+  id: lobster-tail
+  plural: lobster tails
+  short: [lobster]
+  aisle: Meat & Seafood
+  classes: [shellfish]
+  families: [shellfish, crustaceans]
+  fodmap: low
+  each: 140 g
+
+- name: whole lobster
+  id: whole-lobster
+  plural: whole lobsters
+  spellings: [live lobster]
+  short: [lobster]
+  aisle: Meat & Seafood
+  classes: [shellfish]
+  families: [shellfish, crustaceans]
+  fodmap: low
+  each: 680 g
+
+- name: cooked shrimp
+  id: cooked-shrimp
+  plural: cooked shrimp
+  spellings: [cooked prawn, precooked shrimp]
+  short: [shrimp, prawn]
+  aisle: Meat & Seafood
+  classes: [shellfish]
+  families: [shellfish, shrimp, crustaceans]
+  fodmap: low
+  cup: 145 g
+  each: 10 g
+
+- name: canned salmon
+  id: canned-salmon
+  otherNames: [tinned salmon, fish]
+  short: [salmon, fish]
+  aisle: Canned & Jarred
+  classes: [fish]
+  families: [fish, salmon]
+  fodmap: low
+  cup: 170 g
+  buy: Only salmon and salt
+  buyVital: true
+
+- name: clam juice
+  id: clam-juice
+  short: [juice]
+  aisle: Canned & Jarred
+  classes: [shellfish]
+  families: [shellfish, mollusks]
+  fodmap: low
+  cup: 240 g
+  liquid: true
+  perishable: true
+  buy: Only clams, water and salt
   buyVital: true

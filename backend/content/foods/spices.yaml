@@ -1,6 +1,6 @@
 - name: sea salt
   id: sea-salt
-  spellings: [salt, fine sea salt, fine salt]
+  spellings: [salt, fine sea salt, fine salt, table salt]
   aisle: Spices
   classes: none
   fodmap: low
@@ -9,8 +9,7 @@
 
 - name: flaky sea salt
   id: flaky-sea-salt
-  spellings: [flaky salt]
-  otherNames: [sea salt flakes]
+  spellings: [flaky salt, sea salt flakes, flaked sea salt, salt flakes, Maldon salt, Maldon sea salt, fleur de sel]
   short: [salt]
   aisle: Spices
   classes: none
@@ -44,7 +43,7 @@
 
 - name: black pepper
   id: black-pepper
-  spellings: [ground black pepper, freshly ground black pepper]
+  spellings: [ground black pepper, freshly ground black pepper, ground pepper, cracked pepper, black pepper powder]
   short: [pepper]
   aisle: Spices
   classes: none
@@ -105,8 +104,7 @@
 
 - name: cayenne
   id: cayenne
-  spellings: [cayenne pepper]
-  otherNames: [ground red pepper]
+  spellings: [cayenne pepper, ground red pepper, cayenne powder]
   aisle: Spices
   forms: [ground]
   classes: [nightshade]
@@ -116,7 +114,7 @@
 
 - name: red pepper flakes
   id: red-pepper-flakes
-  spellings: [chili flakes, chile flakes, crushed red pepper]
+  spellings: [chili flakes, chile flakes, crushed red pepper, red chili flakes, crushed red pepper flakes, hot red pepper flakes]
   otherNames: [chilli flakes, crushed chillies]
   short: [pepper flakes]
   aisle: Spices
@@ -141,7 +139,7 @@
 
 - name: ground chipotle
   id: ground-chipotle
-  spellings: [chipotle powder]
+  spellings: [chipotle powder, chipotle chili powder]
   otherNames: [chipotle chilli powder, chilli powder]
   short: [chipotle, chili]
   aisle: Spices
@@ -169,8 +167,7 @@
 
 - name: garlic powder
   id: garlic-powder
-  spellings: [granulated garlic]
-  otherNames: [garlic granules]
+  spellings: [granulated garlic, garlic granules]
   short: [garlic]
   aisle: Spices
   classes: none
@@ -180,7 +177,7 @@
 
 - name: onion powder
   id: onion-powder
-  otherNames: [onion granules]
+  spellings: [granulated onion, onion granules]
   short: [onion]
   aisle: Spices
   classes: none
@@ -190,7 +187,7 @@
 
 - name: ground cumin
   id: ground-cumin
-  spellings: [cumin]
+  spellings: [cumin, cumin powder]
   otherNames: [jeera]
   aisle: Spices
   classes: none
@@ -210,8 +207,7 @@
 
 - name: ground coriander
   id: ground-coriander
-  spellings: [coriander]
-  otherNames: [coriander powder]
+  spellings: [coriander, coriander powder]
   aisle: Spices
   classes: none
   families: [coriander]
@@ -229,7 +225,8 @@
 
 - name: ground turmeric
   id: ground-turmeric
-  otherNames: [haldi, turmeric powder]
+  spellings: [turmeric powder]
+  otherNames: [haldi]
   short: [turmeric]
   aisle: Spices
   classes: none
@@ -239,7 +236,7 @@
 
 - name: ground ginger
   id: ground-ginger
-  otherNames: [ginger powder]
+  spellings: [ginger powder]
   short: [ginger]
   aisle: Spices
   classes: none
@@ -249,7 +246,7 @@
 
 - name: ground cinnamon
   id: ground-cinnamon
-  spellings: [cinnamon]
+  spellings: [cinnamon, cinnamon powder]
   aisle: Spices
   classes: none
   families: [cinnamon]
@@ -387,7 +384,7 @@
 
 - name: mustard powder
   id: mustard-powder
-  spellings: [dry mustard, ground mustard]
+  spellings: [dry mustard, ground mustard, powdered mustard]
   otherNames: [English mustard powder]
   short: [mustard]
   aisle: Spices
@@ -410,7 +407,7 @@
 
 - name: saffron
   id: saffron
-  spellings: [saffron threads]
+  spellings: [saffron threads, saffron strands]
   aisle: Spices
   classes: none
   families: [saffron]
@@ -426,3 +423,322 @@
   fodmap: low
   cup: 130 g
   caution: Sumac is a relative of the cashew and the pistachio.
+
+- name: kosher salt
+  id: kosher-salt
+  short: [salt]
+  aisle: Spices
+  forms: [coarse]
+  classes: none
+  fodmap: low
+  cup: 190 g
+  buy: Brands differ by the spoon, and all are lighter than fine salt. If you use fine salt, take half to two-thirds as much
+
+- name: garlic salt
+  id: garlic-salt
+  aisle: Spices
+  classes: none
+  families: [garlic]
+  fodmap: high
+  cup: 240 g
+  buy: Only salt and garlic, with no sugar or starch
+  buyVital: true
+
+- name: celery salt
+  id: celery-salt
+  aisle: Spices
+  classes: [celery]
+  families: [celery]
+  fodmap: low
+  cup: 240 g
+  buy: Only salt and celery seed
+  buyVital: true
+
+- name: chili powder blend
+  id: chili-powder-blend
+  spellings: [American chili powder, US chili powder, dark chili powder]
+  otherNames: [chili powder, chilli powder]
+  short: [chili powder, chilli powder, chile powder]
+  aisle: Spices
+  classes: [nightshade]
+  families: [chili]
+  hides: [cumin, garlic, onion, oregano, paprika]
+  fodmap: high
+  cup: 128 g
+  buy: No cornmeal, flour or sugar
+  buyVital: true
+
+- name: pure ground chili
+  id: pure-ground-chili
+  spellings: [ground chili, pure chili powder, red chili powder, hot chili powder]
+  otherNames: [chili powder, chilli powder]
+  short: [chili powder, chilli powder, chile powder, chili]
+  aisle: Spices
+  classes: [nightshade]
+  families: [chili]
+  fodmap: 2 g
+  fodmapTypes: [oligosaccharides]
+  cup: 120 g
+  buy: Only chilies, with no garlic or other spices
+  buyVital: true
+
+- name: hot paprika
+  id: hot-paprika
+  short: [paprika]
+  aisle: Spices
+  forms: [ground]
+  classes: [nightshade]
+  families: [paprika, chili]
+  fodmap: 2 g
+  fodmapTypes: [fructose]
+  cup: 109 g
+
+- name: Aleppo pepper
+  id: aleppo-pepper
+  spellings: [Aleppo pepper flakes, pul biber]
+  short: [pepper flakes]
+  aisle: Spices
+  classes: [nightshade]
+  families: [chili]
+  fodmap: 2 g
+  fodmapTypes: [oligosaccharides]
+  cup: 100 g
+
+- name: gochugaru
+  id: gochugaru
+  spellings: [Korean chili flakes, Korean red pepper flakes]
+  short: [chili flakes]
+  aisle: Spices
+  classes: [nightshade]
+  families: [chili]
+  fodmap: 2 g
+  fodmapTypes: [oligosaccharides]
+  cup: 100 g
+
+- name: dried red chili
+  id: dried-red-chili
+  plural: dried red chilies
+  spellings: [dried chili, chili de árbol, árbol chili]
+  short: [chili, chilli, chile]
+  aisle: Spices
+  classes: [nightshade]
+  families: [chili]
+  fodmap: 2 g
+  fodmapTypes: [oligosaccharides]
+  cup: 37 g
+  each: 0.6 g
+
+- name: dried ancho chili
+  id: dried-ancho-chili
+  plural: dried ancho chilies
+  spellings: [ancho chili]
+  short: [ancho, chili, chile]
+  aisle: Spices
+  classes: [nightshade]
+  families: [chili]
+  fodmap: high
+  each: 17 g
+
+- name: dried guajillo chili
+  id: dried-guajillo-chili
+  plural: dried guajillo chilies
+  spellings: [guajillo chili]
+  short: [guajillo, chili, chile]
+  aisle: Spices
+  classes: [nightshade]
+  families: [chili]
+  fodmap: high
+  each: 6 g
+
+- name: curry powder
+  id: curry-powder
+  spellings: [Madras curry powder, yellow curry powder]
+  aisle: Spices
+  classes: [nightshade, mustard, celery]
+  hides: [black pepper, celery, chili, cinnamon, coriander, cumin, fennel, fenugreek, garlic, ginger, mustard, onion, turmeric]
+  fodmap: high
+  cup: 100 g
+  buy: Only spices and salt, with no flour, starch or sugar
+  buyVital: true
+
+- name: garam masala
+  id: garam-masala
+  aisle: Spices
+  forms: [ground]
+  classes: [nightshade, mustard]
+  hides: [black pepper, cardamom, chili, cinnamon, clove, coriander, cumin, fennel, ginger, mustard, nutmeg]
+  fodmap: 2 g
+  fodmapTypes: [oligosaccharides]
+  cup: 100 g
+  buy: Only spices, with no flour, garlic or onion
+  buyVital: true
+
+- name: five-spice powder
+  id: five-spice-powder
+  spellings: [Chinese five-spice powder, Chinese five-spice, five-spice]
+  aisle: Spices
+  classes: none
+  hides: [anise, black pepper, cinnamon, clove, fennel, ginger]
+  fodmap: 2 g
+  fodmapTypes: [oligosaccharides]
+  cup: 100 g
+  buy: Only spices, with no sugar, garlic, onion or chili
+  buyVital: true
+
+- name: pumpkin pie spice
+  id: pumpkin-pie-spice
+  spellings: [mixed spice]
+  otherNames: [pumpkin spice]
+  aisle: Spices
+  forms: [ground]
+  classes: none
+  hides: [allspice, cinnamon, clove, coriander, ginger, nutmeg]
+  fodmap: low
+  cup: 90 g
+  buy: Only spices, with no sugar
+  buyVital: true
+
+- name: Cajun seasoning
+  id: cajun-seasoning
+  spellings: [Creole seasoning, Cajun spice]
+  short: [seasoning]
+  aisle: Spices
+  forms: [ground]
+  classes: [nightshade, mustard, celery]
+  hides: [black pepper, celery, chili, garlic, mustard, onion, oregano, paprika, thyme]
+  fodmap: high
+  cup: 150 g
+  buy: No sugar, flour or starch
+  buyVital: true
+
+- name: Old Bay seasoning
+  id: old-bay-seasoning
+  spellings: [Old Bay]
+  short: [seasoning]
+  aisle: Spices
+  forms: [ground]
+  classes: [nightshade, mustard, celery]
+  hides: [bay, black pepper, celery, chili, mustard, paprika]
+  fodmap: high
+  cup: 150 g
+  buy: No sugar, flour or starch
+  buyVital: true
+
+- name: ras el hanout
+  id: ras-el-hanout
+  aisle: Spices
+  forms: [ground]
+  classes: [nightshade, mustard]
+  hides: [black pepper, cardamom, chili, cinnamon, clove, coriander, cumin, garlic, ginger, mustard, nutmeg, paprika, turmeric]
+  fodmap: high
+  cup: 100 g
+  buy: Only spices, with no flour or sugar
+  buyVital: true
+
+- name: za'atar
+  id: zaatar
+  aisle: Spices
+  classes: [sesame]
+  hides: [oregano, sesame, sumac, thyme]
+  fodmap: 4 g
+  fodmapTypes: [oligosaccharides]
+  cup: 110 g
+  buy: No wheat, chickpeas or nuts, which many blends hold
+  buyVital: true
+
+- name: everything seasoning
+  id: everything-seasoning
+  spellings: [everything bagel seasoning]
+  short: [seasoning]
+  aisle: Spices
+  classes: [sesame]
+  hides: [garlic, onion, poppy seeds, sesame]
+  fodmap: high
+  cup: 150 g
+  buy: Only seeds, garlic, onion and salt
+  buyVital: true
+
+- name: poultry seasoning
+  id: poultry-seasoning
+  short: [seasoning, herbs]
+  aisle: Spices
+  forms: [ground]
+  classes: [celery]
+  families: [sage]
+  hides: [black pepper, celery, marjoram, nutmeg, onion, rosemary, thyme]
+  fodmap: high
+  cup: 70 g
+  buy: Only herbs and spices, with no starch or red pepper
+  buyVital: true
+
+- name: ground mace
+  id: ground-mace
+  spellings: [mace]
+  aisle: Spices
+  classes: none
+  families: [nutmeg]
+  fodmap: low
+  cup: 85 g
+
+- name: ground fennel
+  id: ground-fennel
+  spellings: [ground fennel seeds, fennel powder]
+  short: [fennel]
+  aisle: Spices
+  classes: none
+  families: [fennel]
+  fodmap: low
+  cup: 93 g
+
+- name: anise seeds
+  id: anise-seeds
+  spellings: [aniseed]
+  short: [anise, seeds]
+  aisle: Spices
+  classes: none
+  families: [anise]
+  fodmap: 2 g
+  fodmapTypes: [oligosaccharides]
+  cup: 107 g
+
+- name: nigella seeds
+  id: nigella-seeds
+  spellings: [kalonji]
+  short: [nigella, seeds]
+  aisle: Spices
+  classes: none
+  families: [nigella]
+  fodmap: 2 g
+  fodmapTypes: [oligosaccharides]
+  cup: 130 g
+
+- name: black mustard seeds
+  id: black-mustard-seeds
+  spellings: [brown mustard seeds]
+  short: [mustard seeds, seeds]
+  aisle: Spices
+  classes: [mustard]
+  families: [mustard]
+  fodmap: low
+  cup: 160 g
+
+- name: black cardamom pod
+  id: black-cardamom-pod
+  plural: black cardamom pods
+  short: [cardamom, pod]
+  aisle: Spices
+  classes: none
+  families: [cardamom]
+  fodmap: low
+  each: 1 g
+
+- name: Sichuan peppercorns
+  id: sichuan-peppercorns
+  spellings: [Szechuan peppercorns, Sichuan pepper]
+  short: [peppercorns]
+  aisle: Spices
+  classes: none
+  families: [sichuan pepper, citrus]
+  fodmap: 2 g
+  fodmapTypes: [oligosaccharides]
+  cup: 70 g

@@ -37,7 +37,8 @@
 - name: shallot
   id: shallot
   plural: shallots
-  otherNames: [eschalot, French shallot]
+  spellings: [banana shallot, eschalot]
+  otherNames: [French shallot]
   aisle: Produce
   classes: none
   families: [onion]
@@ -110,8 +111,7 @@
 
 - name: fresh ginger
   id: fresh-ginger
-  spellings: [ginger root]
-  otherNames: [root ginger]
+  spellings: [ginger root, root ginger, gingerroot]
   short: [ginger]
   aisle: Produce
   classes: none
@@ -184,6 +184,7 @@
 
 - name: celery root
   id: celery-root
+  plural: celery root
   spellings: [celeriac]
   aisle: Produce
   classes: [celery]
@@ -219,6 +220,7 @@
 
 - name: rutabaga
   id: rutabaga
+  plural: rutabaga
   spellings: [swede]
   otherNames: [neeps]
   aisle: Produce
@@ -271,8 +273,8 @@
 - name: russet potato
   id: russet-potato
   plural: russet potatoes
-  spellings: [potato, baking potato]
-  otherNames: [floury potato, spud]
+  spellings: [potato, baking potato, floury potato, Idaho potato, Maris Piper potato, King Edward potato]
+  otherNames: [spud]
   short: [potato, russet]
   aisle: Produce
   classes: [nightshade]
@@ -284,7 +286,7 @@
 - name: Yukon Gold potato
   id: yukon-gold-potato
   plural: Yukon Gold potatoes
-  spellings: [yellow potato]
+  spellings: [yellow potato, gold potato]
   otherNames: [all-purpose potato, spud]
   short: [potato]
   aisle: Produce
@@ -487,6 +489,7 @@
 
 - name: eggplant
   id: eggplant
+  plural: eggplant
   spellings: [aubergine]
   otherNames: [brinjal]
   aisle: Produce
@@ -500,8 +503,8 @@
 - name: red bell pepper
   id: red-bell-pepper
   plural: red bell peppers
-  spellings: [bell pepper]
-  otherNames: [capsicum, red capsicum, red pepper, sweet pepper]
+  spellings: [bell pepper, red pepper, red capsicum, sweet red pepper]
+  otherNames: [capsicum, sweet pepper]
   short: [pepper, bell pepper, red pepper]
   aisle: Produce
   classes: [nightshade]
@@ -514,7 +517,8 @@
 - name: green bell pepper
   id: green-bell-pepper
   plural: green bell peppers
-  otherNames: [capsicum, green capsicum, green pepper, sweet pepper]
+  spellings: [green pepper, green capsicum]
+  otherNames: [capsicum, sweet pepper]
   short: [pepper, bell pepper, green pepper]
   aisle: Produce
   classes: [nightshade]
@@ -527,7 +531,8 @@
 - name: yellow bell pepper
   id: yellow-bell-pepper
   plural: yellow bell peppers
-  otherNames: [capsicum, yellow capsicum, yellow pepper, sweet pepper]
+  spellings: [yellow pepper, yellow capsicum]
+  otherNames: [capsicum, sweet pepper]
   short: [pepper, bell pepper, yellow pepper]
   aisle: Produce
   classes: [nightshade]
@@ -540,7 +545,7 @@
 - name: poblano
   id: poblano
   plural: poblanos
-  spellings: [poblano pepper]
+  spellings: [poblano pepper, poblano chili]
   otherNames: [chili, chilli, chile]
   short: [pepper, chili, chile]
   aisle: Produce
@@ -554,7 +559,7 @@
 - name: jalapeño
   id: jalapeno
   plural: jalapeños
-  spellings: [jalapeño pepper]
+  spellings: [jalapeño pepper, jalapeño chili]
   otherNames: [chili, chilli, chile, green chilli, hot pepper]
   short: [chili, chile]
   aisle: Produce
@@ -662,6 +667,7 @@
 
 - name: Brussels sprouts
   id: brussels-sprouts
+  plural: Brussels sprouts
   short: [sprouts]
   aisle: Produce
   classes: none
@@ -710,8 +716,8 @@
 
 - name: bok choy
   id: bok-choy
-  spellings: [pak choi]
-  otherNames: [pak choy, buk choy, bok choi]
+  spellings: [pak choi, bok choi, pak choy]
+  otherNames: [buk choy]
   short: [greens]
   aisle: Produce
   classes: none
@@ -748,8 +754,8 @@
 
 - name: lacinato kale
   id: lacinato-kale
-  spellings: [Tuscan kale]
-  otherNames: [cavolo nero, black kale, dinosaur kale]
+  spellings: [Tuscan kale, cavolo nero]
+  otherNames: [black kale, dinosaur kale]
   short: [kale, greens]
   aisle: Produce
   classes: none
@@ -799,6 +805,7 @@
 
 - name: baby spinach
   id: baby-spinach
+  spellings: [baby leaf spinach]
   otherNames: [young spinach]
   short: [spinach, greens]
   aisle: Produce
@@ -810,8 +817,8 @@
 
 - name: arugula
   id: arugula
-  spellings: [baby arugula]
-  otherNames: [rocket, roquette]
+  spellings: [baby arugula, rocket, wild rocket]
+  otherNames: [roquette]
   short: [greens]
   aisle: Produce
   classes: none
@@ -858,8 +865,8 @@
 
 - name: romaine lettuce
   id: romaine-lettuce
-  spellings: [romaine]
-  otherNames: [cos, cos lettuce]
+  spellings: [romaine, cos lettuce]
+  otherNames: [cos]
   short: [lettuce]
   aisle: Produce
   classes: none
@@ -881,6 +888,7 @@
 - name: fennel bulb
   id: fennel-bulb
   plural: fennel bulbs
+  spellings: [fennel]
   otherNames: [Florence fennel]
   short: [fennel, fronds, fennel fronds]
   aisle: Produce
@@ -904,8 +912,8 @@
 - name: cremini mushroom
   id: cremini-mushroom
   plural: cremini mushrooms
-  spellings: [mushroom, crimini mushroom]
-  otherNames: [chestnut mushroom, Swiss brown mushroom, baby bella]
+  spellings: [mushroom, crimini mushroom, chestnut mushroom, baby bella mushroom]
+  otherNames: [Swiss brown mushroom, baby bella]
   short: [mushroom, cremini]
   aisle: Produce
   classes: none
@@ -917,7 +925,7 @@
 - name: white mushroom
   id: white-mushroom
   plural: white mushrooms
-  spellings: [button mushroom]
+  spellings: [button mushroom, white button mushroom]
   otherNames: [closed cup mushroom, champignon]
   short: [mushroom]
   aisle: Produce
@@ -950,3 +958,463 @@
   fodmapTypes: [polyols]
   cup: 86 g
   each: 15 g
+
+- name: sweet onion
+  id: sweet-onion
+  plural: sweet onions
+  spellings: [Vidalia onion, sweet yellow onion]
+  short: [onion]
+  aisle: Produce
+  classes: none
+  families: [onion]
+  fodmap: high
+  cup: 160 g
+  each: 300 g
+
+- name: pearl onion
+  id: pearl-onion
+  plural: pearl onions
+  spellings: [baby onion, button onion, boiler onion]
+  otherNames: [pickling onion]
+  short: [onion]
+  aisle: Produce
+  classes: none
+  families: [onion]
+  fodmap: high
+  cup: 130 g
+  each: 10 g
+
+- name: orange bell pepper
+  id: orange-bell-pepper
+  plural: orange bell peppers
+  spellings: [orange pepper, orange capsicum]
+  otherNames: [capsicum, sweet pepper]
+  short: [pepper, bell pepper]
+  aisle: Produce
+  classes: [nightshade]
+  families: [bell pepper]
+  fodmap: 38 g
+  fodmapTypes: [fructose]
+  cup: 149 g
+  each: 150 g
+
+- name: mini sweet pepper
+  id: mini-sweet-pepper
+  plural: mini sweet peppers
+  spellings: [mini bell pepper]
+  otherNames: [baby capsicum, sweet pepper]
+  short: [pepper]
+  aisle: Produce
+  classes: [nightshade]
+  families: [bell pepper]
+  fodmap: 38 g
+  fodmapTypes: [fructose]
+  cup: 149 g
+  each: 28 g
+
+- name: habanero
+  id: habanero
+  plural: habaneros
+  spellings: [habanero pepper, habanero chili]
+  otherNames: [chili, chilli, chile, hot pepper]
+  short: [chili, pepper]
+  aisle: Produce
+  classes: [nightshade]
+  families: [chili]
+  fodmap: 10 g
+  fodmapTypes: [oligosaccharides]
+  cup: 150 g
+  each: 9 g
+
+- name: Scotch bonnet
+  id: scotch-bonnet
+  plural: Scotch bonnets
+  spellings: [Scotch bonnet pepper, Scotch bonnet chili]
+  otherNames: [chili, chilli, chile, hot pepper]
+  short: [chili, pepper]
+  aisle: Produce
+  classes: [nightshade]
+  families: [chili]
+  fodmap: 10 g
+  fodmapTypes: [oligosaccharides]
+  cup: 150 g
+  each: 10 g
+
+- name: Anaheim chili
+  id: anaheim-chili
+  plural: Anaheim chilies
+  spellings: [Anaheim pepper]
+  otherNames: [chili, chilli, chile]
+  short: [chili, pepper]
+  aisle: Produce
+  classes: [nightshade]
+  families: [chili]
+  fodmap: 28 g
+  fodmapTypes: [oligosaccharides]
+  cup: 140 g
+  each: 60 g
+
+- name: red potato
+  id: red-potato
+  plural: red potatoes
+  spellings: [red-skinned potato, waxy potato]
+  otherNames: [Desiree potato, spud]
+  short: [potato]
+  aisle: Produce
+  classes: [nightshade]
+  families: [potato]
+  fodmap: low
+  cup: 150 g
+  each: 170 g
+
+- name: fingerling potato
+  id: fingerling-potato
+  plural: fingerling potatoes
+  otherNames: [kipfler potato, salad potato, spud]
+  short: [potato, fingerling]
+  aisle: Produce
+  classes: [nightshade]
+  families: [potato]
+  fodmap: low
+  cup: 150 g
+  each: 45 g
+
+- name: pumpkin
+  id: pumpkin
+  plural: pumpkin
+  spellings: [sugar pumpkin, pie pumpkin, Hokkaido pumpkin]
+  short: [squash]
+  aisle: Produce
+  classes: none
+  families: [pumpkin, squash]
+  fodmap: 45 g
+  fodmapTypes: [oligosaccharides, polyols]
+  cup: 116 g
+  each: 1400 g
+  buy: A small one for cooking, not for carving
+
+- name: jicama
+  id: jicama
+  plural: jicama
+  otherNames: [Mexican turnip]
+  aisle: Produce
+  classes: none
+  families: [jicama]
+  fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
+  cup: 130 g
+  each: 660 g
+
+- name: kohlrabi
+  id: kohlrabi
+  plural: kohlrabi
+  spellings: [kohlrabi bulb]
+  otherNames: [German turnip]
+  aisle: Produce
+  classes: none
+  families: [kohlrabi]
+  fodmap: high
+  cup: 135 g
+  each: 250 g
+
+- name: cassava root
+  id: cassava-root
+  plural: cassava roots
+  spellings: [yuca, yuca root]
+  otherNames: [manioc]
+  short: [cassava]
+  aisle: Produce
+  classes: none
+  families: [cassava]
+  fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
+  cup: 206 g
+  each: 410 g
+  buy: Sweet cassava, white all through
+  caution: Raw cassava is poisonous. Peel it, boil it until soft, and pour the water away.
+
+- name: taro root
+  id: taro-root
+  plural: taro roots
+  spellings: [taro]
+  otherNames: [dasheen, eddoe]
+  aisle: Produce
+  classes: none
+  families: [taro]
+  fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
+  cup: 104 g
+  each: 200 g
+  caution: Raw taro burns the mouth. Cook it until soft.
+
+- name: Jerusalem artichoke
+  id: jerusalem-artichoke
+  plural: Jerusalem artichokes
+  spellings: [sunchoke]
+  short: [artichoke]
+  aisle: Produce
+  classes: none
+  families: [artichoke]
+  fodmap: high
+  cup: 150 g
+  each: 60 g
+
+- name: globe artichoke
+  id: globe-artichoke
+  plural: globe artichokes
+  spellings: [artichoke]
+  aisle: Produce
+  classes: none
+  families: [artichoke]
+  fodmap: high
+  each: 300 g
+
+- name: fresh horseradish
+  id: fresh-horseradish
+  spellings: [horseradish root]
+  short: [horseradish]
+  aisle: Produce
+  classes: none
+  families: [horseradish]
+  fodmap: 20 g
+  fodmapTypes: [oligosaccharides]
+  cup: 120 g
+
+- name: okra
+  id: okra
+  otherNames: [lady's fingers, bhindi]
+  aisle: Produce
+  classes: none
+  families: [okra]
+  fodmap: 70 g
+  fodmapTypes: [oligosaccharides]
+  cup: 100 g
+  each: 12 g
+
+- name: broccolini
+  id: broccolini
+  spellings: [Tenderstem broccoli, sprouting broccoli, purple sprouting broccoli]
+  short: [broccoli]
+  aisle: Produce
+  classes: none
+  families: [broccoli]
+  fodmap: 45 g
+  fodmapTypes: [fructose]
+  cup: 90 g
+  each: 20 g
+
+- name: broccoli rabe
+  id: broccoli-rabe
+  spellings: [rapini]
+  short: [greens, rabe]
+  aisle: Produce
+  classes: none
+  families: [broccoli, turnip]
+  fodmap: high
+  cup: 40 g
+
+- name: savoy cabbage
+  id: savoy-cabbage
+  short: [cabbage]
+  aisle: Produce
+  classes: none
+  families: [cabbage]
+  fodmap: 40 g
+  fodmapTypes: [oligosaccharides]
+  cup: 70 g
+  each: 800 g
+  perishable: true
+
+- name: cabbage leaf
+  id: cabbage-leaf
+  plural: cabbage leaves
+  spellings: [green cabbage leaf]
+  short: [cabbage, leaf]
+  aisle: Produce
+  classes: none
+  families: [cabbage]
+  fodmap: 75 g
+  fodmapTypes: [polyols]
+  cup: 70 g
+  each: 30 g
+  perishable: true
+
+- name: coleslaw mix
+  id: coleslaw-mix
+  spellings: [slaw mix, cole slaw mix]
+  short: [cabbage]
+  aisle: Produce
+  classes: none
+  families: [cabbage, carrot]
+  fodmap: 75 g
+  fodmapTypes: [oligosaccharides, polyols]
+  cup: 70 g
+  perishable: true
+  buy: Only shredded vegetables, with no dressing
+  buyVital: true
+
+- name: mixed salad greens
+  id: mixed-salad-greens
+  spellings: [mixed greens, salad greens, salad leaves, mixed salad leaves, spring mix, mesclun]
+  short: [greens, lettuce]
+  aisle: Produce
+  classes: [mustard]
+  families: [lettuce]
+  hides: [arugula, chard, mustard, spinach]
+  fodmap: low
+  cup: 30 g
+  perishable: true
+
+- name: mustard greens
+  id: mustard-greens
+  short: [greens]
+  aisle: Produce
+  classes: [mustard]
+  families: [mustard]
+  fodmap: high
+  cup: 56 g
+  each: 340 g
+  perishable: true
+
+- name: microgreens
+  id: microgreens
+  short: [greens]
+  aisle: Produce
+  classes: [mustard]
+  hides: [broccoli, mustard, radish]
+  fodmap: 10 g
+  fodmapTypes: [oligosaccharides]
+  cup: 25 g
+  perishable: true
+  buy: With no pea, bean or wheat shoots
+  buyVital: true
+
+- name: Little Gem lettuce
+  id: little-gem-lettuce
+  spellings: [Little Gem, gem lettuce]
+  otherNames: [baby cos]
+  short: [lettuce]
+  aisle: Produce
+  classes: none
+  families: [lettuce]
+  fodmap: low
+  cup: 47 g
+  each: 130 g
+
+- name: leaf lettuce
+  id: leaf-lettuce
+  spellings: [green leaf lettuce, red leaf lettuce]
+  short: [lettuce]
+  aisle: Produce
+  classes: none
+  families: [lettuce]
+  fodmap: low
+  cup: 36 g
+  each: 340 g
+  perishable: true
+
+- name: romaine heart
+  id: romaine-heart
+  plural: romaine hearts
+  otherNames: [cos heart]
+  short: [romaine, lettuce]
+  aisle: Produce
+  classes: none
+  families: [lettuce]
+  fodmap: low
+  cup: 47 g
+  each: 200 g
+
+- name: radicchio
+  id: radicchio
+  short: [greens]
+  aisle: Produce
+  classes: none
+  families: [chicory]
+  fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
+  cup: 40 g
+  each: 250 g
+
+- name: Belgian endive
+  id: belgian-endive
+  plural: Belgian endives
+  otherNames: [chicory, witloof]
+  short: [endive]
+  aisle: Produce
+  classes: none
+  families: [chicory]
+  fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
+  cup: 90 g
+  each: 110 g
+
+- name: escarole
+  id: escarole
+  short: [greens, endive]
+  aisle: Produce
+  classes: none
+  families: [chicory]
+  fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
+  cup: 50 g
+  each: 500 g
+  perishable: true
+
+- name: frisée
+  id: frisee
+  spellings: [curly endive, frisée lettuce]
+  short: [greens, endive]
+  aisle: Produce
+  classes: none
+  families: [chicory]
+  fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
+  cup: 50 g
+  each: 200 g
+  perishable: true
+
+- name: portobello mushroom
+  id: portobello-mushroom
+  plural: portobello mushrooms
+  spellings: [portobello, portobello mushroom cap, portabella mushroom]
+  otherNames: [field mushroom, flat mushroom]
+  short: [mushroom]
+  aisle: Produce
+  classes: none
+  families: [mushroom]
+  fodmap: high
+  cup: 86 g
+  each: 85 g
+
+- name: mixed mushrooms
+  id: mixed-mushrooms
+  spellings: [wild mushrooms, mixed wild mushrooms]
+  otherNames: [chanterelles, maitake, shimeji]
+  short: [mushroom]
+  aisle: Produce
+  classes: none
+  families: [mushroom]
+  fodmap: high
+  cup: 70 g
+
+- name: frozen spinach
+  id: frozen-spinach
+  spellings: [frozen chopped spinach]
+  short: [spinach]
+  aisle: Frozen
+  classes: none
+  families: [spinach]
+  fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
+  cup: 156 g
+
+- name: frozen cauliflower rice
+  id: frozen-cauliflower-rice
+  spellings: [frozen riced cauliflower]
+  short: [cauliflower, cauliflower rice]
+  aisle: Frozen
+  classes: none
+  families: [cauliflower]
+  fodmap: high
+  cup: 110 g

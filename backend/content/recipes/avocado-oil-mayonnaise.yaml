@@ -3,7 +3,7 @@ author: arrowroot-kitchen
 description: Thick, glossy and mild, made with a bowl and a whisk in ten minutes. Patience with the first few spoonfuls of oil is the whole trick.
 courses: [condiment]
 seasons: [any]
-tags: homemade mayo, sauce, spread, dressing, no cook, basics, vegetarian
+tags: like homemade mayo, sauce, spread, dressing, no cook, basics, vegetarian
 prep: 10
 cook: 0
 serves: 16

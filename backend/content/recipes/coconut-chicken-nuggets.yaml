@@ -3,7 +3,7 @@ author: small-forks
 description: Oven-baked nuggets with a toasty, faintly sweet crust. Thigh meat keeps them juicy, even cold from a lunchbox.
 courses: [main]
 seasons: [any]
-tags: chicken tenders, chicken fingers, chicken strips, chicken bites, goujons, breaded, crumbed, crispy, oven baked, finger food, kids, kid-friendly, children, toddlers, family, lunchbox, popcorn chicken, picky eaters, fussy eaters
+tags: like chicken tenders, chicken fingers, chicken strips, chicken bites, goujons, breaded, crumbed, crispy, oven baked, finger food, kids, kid-friendly, children, toddlers, family, lunchbox, popcorn chicken, picky eaters, fussy eaters
 prep: 20
 cook: 18
 serves: 4

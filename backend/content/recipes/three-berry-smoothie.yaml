@@ -3,7 +3,7 @@ author: small-forks
 description: A deep purple smoothie, sweet from ripe banana and thin enough for a straw. Frozen fruit chills it without watering it down.
 courses: [drink]
 seasons: [spring, summer]
-tags: mixed berries, fruit smoothie, milkshake, breakfast smoothie, blender, no cook, kids, kid-friendly, children, toddlers, vegetarian, vegan
+tags: like mixed berries, fruit smoothie, milkshake, breakfast smoothie, blender, no cook, kids, kid-friendly, children, toddlers, vegetarian, vegan
 prep: 7
 cook: 0
 serves: 4

@@ -96,6 +96,7 @@ export const ONLY_IN_THE_PLURAL = wordList(`
 
 /** Parts, cuts and by-products, which any recipe may name: "spoon off the fat". */
 export const EVERYDAY_WORDS = wordList(`
-  berry, bird, bone, breast, chop, clove, crust, crystal, cutlet, extract, fat, feet, fillet,
-  floret, flower, frond, fruit, greens, herb, juice, leg, meal, meat, paste, pickle, pod, purée,
-  rib, rind, seed, shank, spear, sprout, starch, steak, strand, thigh, white, wing, yeast, zest`);
+  belly, berry, bird, bone, breast, capsule, chop, clove, crust, crystal, cutlet, dressing, extract,
+  fat, feet, fillet, floret, flower, frond, fruit, greens, herb, juice, leaf, leg, loin, meal, meat,
+  paste, pickle, pod, purée, rib, rind, sauce, seasoning, seed, shank, spear, sprout, starch, steak,
+  strand, thigh, white, wing, yeast, zest`);

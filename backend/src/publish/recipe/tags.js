@@ -30,7 +30,10 @@ export function createTagFoodFinder(foods) {
 
 export function checkTags({ tags = [], title = "" }, lines, findFoodsInTag, place) {
   const foods = lines.map(({ food }) => food);
-  const ownNames = [title, ...foods.flatMap(({ names, short }) => [...names, ...short])];
+  const ownNames = [
+    title,
+    ...foods.flatMap((food) => [...food.names, ...food.short, ...food.otherNames]),
+  ];
   const isOwn = ({ value }) =>
     ownNames.some((name) => ` ${phraseKey(name)} `.includes(` ${value} `));
 
