@@ -25,7 +25,7 @@ test("checking a file prints what was read from it, and no other recipe's proble
     "2 tbsp [30 g] butter",
     "metric: Roast the carrots in the butter at 200°C (180°C fan).",
     "coconut-oil: Roast the carrots in the coconut oil at 400°F.",
-    "uses: butter, carrot",
+    "uses: carrot, butter",
   ]) {
     assert.ok(stdout.includes(expected), expected);
   }

@@ -1,6 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { bothWordings, metricWording, usWording } from "../src/publish/prose/metricWording.js";
+import { findMeasures } from "../src/publish/prose/measures.js";
+import { bothWordings, metricWording } from "../src/publish/prose/metricWording.js";
+import { reword } from "../src/publish/prose/spans.js";
+
+const usWording = (text) => reword(text, findMeasures(text), ({ us }) => us);
 
 for (const [typed, metric, us = typed] of [
   ["Heat to 400°F.", "Heat to 200°C."],
@@ -40,6 +44,15 @@ for (const [typed, metric, us = typed] of [
   ["6-ounce ramekins", "180 ml ramekins"],
   ["a 4-pound bird", "a 1.8 kg bird"],
   ["¼ cup of batter per pancake", "60 ml of batter per pancake"],
+  ["Cook to 165°F/74°C.", "Cook to 74°C.", "Cook to 165°F."],
+  ["Bake at 350 degrees F (175 degrees C).", "Bake at 175°C (155°C fan).", "Bake at 350°F."],
+  ["Bake at 180C (350F).", "Bake at 180°C (160°C fan).", "Bake at 350°F."],
+  ["Bake at 200°C/180°C fan/gas 6.", "Bake at 200°C (180°C fan).", "Bake at 400°F."],
+  ["Cook until it reads 74°C.", "Cook until it reads 74°C.", "Cook until it reads 166°F."],
+  ["1-inch (2.5cm) cubes", "2.5 cm cubes", "1-inch cubes"],
+  ["2 cm dice, 5 cm apart", "2 cm dice, 5 cm apart", "¾-inch dice, 2 inches apart"],
+  ["a 20cm tin", "a 20 cm tin", "an 8-inch tin"],
+  ["Cut into inch-thick slices", "Cut into 2.5 cm thick slices"],
   ["a 12-cup muffin tin", "a 12-cup muffin tin"],
   ["Pound it for 5 full minutes, with a pinch", "Pound it for 5 full minutes, with a pinch"],
 ]) {

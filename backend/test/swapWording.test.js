@@ -9,7 +9,7 @@ const withButter = (step, swap = "coconut oil") =>
   });
 
 for (const [typed, swapped, written = typed] of [
-  ["Melt half the butter.", "Melt half the coconut oil."],
+  ["Melt the cold butter.", "Melt the cold coconut oil."],
   ["Butter helps here.", "Coconut oil helps here."],
   ["Butter a dish and butter the lid.", "Grease a dish and grease the lid."],
   ["Fill the buttered dish.", "Fill the greased dish."],
@@ -39,6 +39,7 @@ test("one text gives all four wordings", () => {
       },
     },
     ingredientIds: ["butter"],
+    uses: [{ id: "butter" }],
   });
 });
 

@@ -89,7 +89,17 @@ const stepShape = v.object({
   swapTextMetric: optional(text),
   // By the food id of a swap or of the other dairy, where the step then reads differently.
   fatTexts: optional(v.record(text, v.object(wording))),
+  // The ids of `uses`, for the apps that know no shares.
   ingredientIds: texts,
+  // What goes in, in order. A `share` of [1, 3] is a third of that ingredient; without one, all.
+  uses: optional(
+    v.array(v.object({ id: text, share: optional(v.tuple([wholeNumber(1), wholeNumber(1)])) })),
+  ),
+  // Ingredients that the step handles, but that went in before it.
+  earlierIds: texts,
+  timers: optional(v.array(v.object({ seconds: wholeNumber(1), action: optional(text) }))),
+  // On the first step that sets the oven.
+  oven: optional(v.object(wording)),
 });
 
 const recipeShape = v.object({

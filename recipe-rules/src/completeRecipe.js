@@ -50,7 +50,7 @@ function swapWording(asWritten, findMentions) {
 
 function completeSteps(steps, ingredients) {
   const swapId = ingredients.find(({ swaps }) => swaps)?.swaps[0].foodId;
-  const needsIds = steps.every((step) => !step.ingredientIds);
+  const needsIds = steps.every((step) => !step.ingredientIds && !step.uses);
   const needsSwap = swapId && steps.every((step) => !step.swapTextUS && !step.fatTexts);
   const findMentions = (needsIds || needsSwap) && mentionFinder(ingredients);
 
@@ -64,7 +64,7 @@ function completeSteps(steps, ingredients) {
       ? [step.textUS, step.textMetric].map((text) => swapWording(text, findMentions))
       : [swapTextUS, swapTextMetric ?? swapTextUS];
     return {
-      ...step,
+      ...(step.uses ? omit(step, ["ingredientIds"]) : step),
       ...(needsIds && { ingredientIds: idsIn(step.textUS) }),
       ...(textUS && { fatTexts: { [swapId]: { textUS, textMetric }, ...step.fatTexts } }),
     };

@@ -21,7 +21,7 @@ ingredients:
 steps:
   - Slice the apples crosswise into ¼-inch rounds. Stamp the core and seeds out of each with a small cutter or the tip of a knife.
   - Raw apple can choke children under four. Peel their rings and steam them for about 4 minutes, until they mash easily between finger and thumb, then cool them under cold water.
-  - Brush the rings with the lemon juice to keep them pale, and blot them dry so that the topping sticks.
+  - Brush the apple rings with the lemon juice to keep them pale, and blot them dry so that the topping sticks.
   - Stir the sunflower butter with the cinnamon, adding warm water by drops if it is stiff. Spread it thinly on the rings; a thick blob is hard for a child to swallow.
   - Set out the raspberries and coconut, and let everyone top their own.
 keeping: Best on the day they are made. For a lunchbox, press the rings together in pairs, topping inward, and add an ice pack.

@@ -16,7 +16,7 @@ ingredients:
   - 3 tbsp butter -> 2 ½ tbsp olive oil -> 2 ½ tbsp avocado oil -> 2 ½ tbsp ghee
   - 2 small leeks
   - ¾ tsp sea salt, divided
-  - 8 oz asparagus, thin spears, trimmed
+  - 8 oz asparagus, thin spears, trimmed, cut into 1-inch lengths
   - 8 large eggs
   - 1 tbsp fresh tarragon, chopped
   - ¼ tsp black pepper
@@ -24,7 +24,7 @@ steps:
   - Start the oven heating to 375°F. Thinly slice the pale parts of the leeks, rinse out any grit and shake them dry.
   - Warm the butter in a well-seasoned 10-inch ovenproof skillet over medium heat until it {foams|shimmers}, tilting to coat the sides. Use an 8-inch skillet for the smallest batch, a 12-inch one for the largest.
   - Add the leeks and half the salt. Cover and cook for 5 minutes, stirring once or twice, until soft but not browned.
-  - Meanwhile, cut the asparagus into 1-inch lengths. Beat the eggs with the tarragon, black pepper and remaining salt.
+  - Meanwhile, beat the eggs with the tarragon, black pepper and remaining salt.
   - Stir the asparagus into the leeks and cook uncovered for 2 minutes, until bright green.
   - Pour in the eggs. For 2 minutes, draw the setting edges toward the middle with a spatula, then shake the pan level.
   - Bake for 8 to 10 minutes, until the center is just set and reads 160°F. Rest for 2 minutes, then loosen the edge and cut into wedges. The handle stays very hot.

@@ -22,7 +22,7 @@ ingredients:
   - 1 cup avocado oil, a mild one
 steps:
   - Steady a bowl on a damp towel. Whisk the yolks, mustard, water, salt and half the lemon juice in it until frothy.
-  - Whisking all the time, add the oil a few drops at a time until the mixture turns pale and starts to thicken, about 2 minutes.
+  - Whisking all the time, add a quarter of the oil a few drops at a time until the mixture turns pale and starts to thicken, about 2 minutes.
   - Pour in the rest of the oil in a thin thread, still whisking, and pause whenever it pools. In about 5 minutes the sauce should hold its shape.
   - If it splits and turns thin, put a small spoonful of water in a clean bowl and whisk the split mixture into it, drop by drop at first.
   - Whisk in the remaining lemon juice, scrape into a clean jar and refrigerate.

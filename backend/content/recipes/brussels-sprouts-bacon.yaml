@@ -12,14 +12,14 @@ freezable: false
 portable: false
 ingredients:
   - 4 slices bacon, thick-cut
-  - 1 lb Brussels sprouts
+  - 1 lb Brussels sprouts, trimmed and halved
   - ¼ tsp sea salt
   - 2 tbsp water
   - 2 shallots, thinly sliced
   - 2 tsp apple cider vinegar
   - ¼ tsp black pepper
 steps:
-  - Cut the bacon into ½-inch strips and put it in a cold 12-inch skillet. Cook over medium heat, stirring now and then, until crisp, about 10 minutes. Meanwhile, trim and halve the sprouts.
+  - Cut the bacon into ½-inch strips and put it in a cold 12-inch skillet. Cook over medium heat, stirring now and then, until crisp, about 10 minutes.
   - Lift out the bacon. Lay the sprouts cut side down in its fat in one layer, using a second pan if they do not fit, and sprinkle with the salt.
   - Add the water, standing back as it spits, and cover at once. Cook without stirring for 5 minutes.
   - Uncover and tuck the shallots into the gaps. Cook until the sprouts are deep brown underneath and just tender, about 4 minutes, then toss for 2 minutes more.

@@ -27,7 +27,7 @@ ingredients:
   - sea salt, to taste
 steps:
   - Heat the oven to 425°F. Spread the chicken bones and chicken wings on a large rimmed baking sheet and roast for 40 minutes, until well browned.
-  - Tip them into a 10-quart stockpot, or two pots for the largest batch. Loosen the browned bits on the sheet with some of the water and add that too, with the remaining water and the vinegar.
+  - Tip them into a 10-quart stockpot, or two pots for the largest batch. Loosen the browned bits on the sheet with some [an eighth] of the water and add that too, with the remaining water and the vinegar.
   - Bring just to a simmer, about 30 minutes, and skim off the foam. Cook partly covered over low heat for 6 hours, with a few bubbles always breaking. Top up with hot water to keep the bones covered.
   - Add the onions, carrots, celery, bay leaves and peppercorns and simmer for 2 hours more. Drop in the parsley for the last 10 minutes.
   - Lift out the solids and pour the rest through a fine sieve into a clean pot. Add salt to what you will drink, and leave what you will cook with unsalted.

@@ -21,12 +21,12 @@ ingredients:
   - 2 tbsp capers, drained
   - 2 lemons
   - 3 tbsp butter, cold, cubed -> 2 tbsp olive oil -> 2 tbsp duck fat, cold -> 2 tbsp ghee, cold
-  - 6 sprigs parsley
+  - 6 sprigs parsley, chopped
 steps:
+  - Juice half the lemons and cut the rest into wedges.
   - Slice each chicken breast through its middle into cutlets, and pound any thick parts to just under ½ inch. Season with the salt and pepper, coat in the cassava flour and shake off the excess.
   - Heat half the avocado oil in a 12-inch skillet over medium-high heat. Fry half the chicken for about 3 minutes a side, until golden and 165°F inside, and move it to a plate. Repeat with the remaining avocado oil and chicken.
   - Lower the heat to medium and stir the garlic in the pan for 20 seconds. Add the broth and capers, scrape up the browned bits and boil for about 4 minutes, until reduced by half.
-  - Meanwhile, chop the parsley. Juice half the lemons and cut the rest into wedges.
   - Add the lemon juice to the pan. Turn the chicken in the sauce for 1 minute, then lift it onto plates.
   - Take the pan off the heat and {swirl in the butter a few cubes at a time|whisk in the butter a little at a time|liquid=whisk in the butter in a thin stream}, until the sauce is glossy.
   - Stir in the parsley and spoon the sauce over the chicken. Serve with the lemon wedges.

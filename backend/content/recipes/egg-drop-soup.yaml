@@ -25,4 +25,4 @@ steps:
   - Meanwhile, stir the arrowroot into the water until smooth. Beat the eggs with the sesame oil in a pitcher.
   - Lift out the ginger and add the salt, tasting as you go. Lower the heat to a bare simmer, stir up the arrowroot again and whisk it in for about 30 seconds, until the soup turns glossy.
   - Stir the soup in a slow circle and pour in the eggs in a thin stream. Leave it alone for 30 seconds, until the ribbons are set (160°F), then nudge them apart.
-  - Ladle into bowls and top with the rest of the scallions. Serve right away, as the soup thins if it is reheated.
+  - Ladle into bowls and top with the dark parts of the scallions. Serve right away, as the soup thins if it is reheated.

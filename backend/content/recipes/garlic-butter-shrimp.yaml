@@ -18,12 +18,11 @@ ingredients:
   - 6 cloves garlic, thinly sliced
   - ¼ tsp red pepper flakes
   - ½ tsp smoked paprika
-  - 1 lemon
-  - 6 sprigs parsley
+  - 1 lemon, cut into wedges
+  - 6 sprigs parsley, chopped
 steps:
   - Pat the shrimp very dry and toss them with the salt. Spread the arugula on a platter.
   - Warm the butter in a 12-inch skillet over medium heat until it {foams|shimmers}. Add the garlic and red pepper flakes and stir for about 1 minute, until fragrant but still pale.
   - Raise the heat to medium-high and spread the shrimp in the pan. Cook for 4 to 5 minutes, turning them over twice, until opaque right through and curled into a loose C (145°F).
-  - While they cook, chop the parsley and cut the lemon into wedges.
   - Off the heat, stir in the paprika and parsley and squeeze in half the lemon.
   - Pour the shrimp and all the juices over the arugula while they still sizzle. Serve at once with the rest of the lemon.

@@ -25,5 +25,5 @@ steps:
   - Press a slice of ham into each well, pleating it to fit, and share the bell pepper among them.
   - Beat the eggs, water and chives in a pitcher until no streaks remain. Pour into the ham cases, stopping ¼ inch below the top of the pan. The ham seasons them enough.
   - Bake for 17 to 20 minutes, until puffed, firm in the center and 160°F.
-  - Cool for 3 minutes, then ease them out with a spoon. For children under four, trim off any hard, crisp edges of ham and cut the rest into ½-inch pieces.
+  - Cool for 3 minutes, then ease them out with a spoon. For children under four, trim off any hard, crisp edges of ~ham~ and cut the rest into ½-inch pieces.
 keeping: Keeps 3 days in the fridge, or 1 month in the freezer; thaw overnight in the fridge and blot dry. In a lunchbox, add an ice pack.

@@ -25,7 +25,7 @@ steps:
   - Pare wide strips of zest from the orange into a saucepan that will hold the pears snugly, and squeeze in its juice. Add the water, honey, cinnamon sticks and star anise and bring to a boil.
   - Off the heat, add the hibiscus and steep for 10 minutes. Strain, then return the liquid to the pan with the cinnamon sticks and star anise.
   - Peel the pears, leaving the stems on. Scoop out the cores from below with a small spoon and trim the bases flat.
-  - Lay them in the liquid under a round of parchment. Simmer gently for 20 to 30 minutes, turning them a few times, until a skewer slides easily into the thickest part.
+  - Lay the pears in the liquid under a round of parchment. Simmer gently for 20 to 30 minutes, turning them a few times, until a skewer slides easily into the thickest part.
   - Let them cool in the pan for 1 hour, turning once for an even color, then stand them in shallow bowls.
   - Boil the liquid over high heat for 15 to 20 minutes, until it coats a spoon. Let it cool a little and pour it over the pears.
 keeping: Keeps 4 days in the fridge. Store the pears in their poaching liquid and boil it down on the day.

@@ -23,12 +23,12 @@ ingredients:
   - 1 lemon, juiced
   - 1 clove garlic, finely grated
   - 5 tbsp water, cold
-  - 1 English cucumber
+  - 1 English cucumber, sliced
 steps:
   - Set a rack 4 inches below the broiler and heat it on high. Line a rimmed sheet pan with foil.
   - Coarsely grate the onion and squeeze it hard over the sink. Knead it with the lamb, cumin, allspice, cinnamon and three quarters of the parsley and salt for 1 minute, until tacky.
   - With wet hands, shape 3 kofta per serving, each a log about 4 inches long. Space them out on the pan.
   - Broil for 8 to 10 minutes, turning once, until well browned and 160°F in the center.
   - Meanwhile, whisk the tahini with the lemon juice, garlic and the rest of the salt. It will stiffen; whisk in the water a little at a time until it is pale and pourable.
-  - Slice the cucumber. Spread the sauce on plates, lay the kofta and cucumber on it and scatter with the rest of the parsley.
+  - Spread the sauce on plates, lay the kofta and cucumber on it and scatter with the rest of the parsley.
 keeping: The cooked kofta keep 3 days in the fridge or 3 months in the freezer. The sauce keeps 4 days in the fridge; loosen it with water.

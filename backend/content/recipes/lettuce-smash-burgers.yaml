@@ -25,6 +25,6 @@ steps:
   - Core the lettuce and peel off large leaves, stacking them into a sturdy cup for each burger. Divide the beef into 2 loose balls per serving, without kneading it.
   - Melt the tallow in a 12-inch cast-iron skillet over medium-high heat. Fry the onion with a little of the salt for 5 minutes, until limp and brown at the edges, then scrape it all onto a plate.
   - Turn the heat to high and the fan on. Set as many balls of beef in the pan as fit 3 inches apart, and at once press them ¼ inch thick with a stiff spatula.
-  - Season with some of the salt and pepper and smear with a little mustard. Leave for about 2 minutes, until the rims are lacy and dark.
+  - Season with some of the pepper and remaining salt and smear with a little mustard. Leave for about 2 minutes, until the rims are lacy and dark.
   - Scrape the patties up with all their crust, flip and cook for 1 minute more, to 160°F. Pour off the drippings and repeat with the rest of the beef.
   - Lay tomato and pickles in each lettuce cup, then a pair of patties with onion between them. Fold the leaves over, wrap the base in parchment and eat right away.

@@ -23,8 +23,8 @@ ingredients:
   - 1 lemon, halved
   - sea salt, to taste
 steps:
+  - Rinse the mussels under cold water and pull off any beards. Throw out those that are cracked or stay open when tapped.
   - Warm the butter in an 8-quart pot over medium heat until it {foams|shimmers}. Add the fennel bulb, cover and cook for 6 minutes, stirring now and then, until soft.
-  - Meanwhile, rinse the mussels under cold water and pull off any beards. Throw out those that are cracked or stay open when tapped.
   - Stir the garlic, fennel seeds and red pepper flakes into the pot for 1 minute. Add the tomatoes and water and simmer, uncovered, for 4 minutes.
   - Turn the heat to high, add the mussels and cover. Steam for 5 to 7 minutes, stirring from the bottom once, until the shells gape and the meat is plump. Discard any that stay shut.
   - Scoop the mussels into wide bowls. Sharpen the broth with a squeeze of lemon, and taste it before adding salt, as it may need none.

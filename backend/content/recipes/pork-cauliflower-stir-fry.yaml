@@ -28,5 +28,5 @@ steps:
   - Press the pork into the pan, sprinkle with the rest of the salt and leave it for 3 minutes to brown. Break it up and fry for 2 minutes more, until crisp in places and 160°F.
   - Add the carrots, ginger and the pale parts of the scallions, and stir for 1 minute.
   - Turn the heat to high and add the cauliflower. Fry for 5 to 6 minutes, tossing only once a minute, until it is flecked with brown and still has a little bite.
-  - Pour the coconut aminos and fish sauce around the edge of the pan and toss until dry. Off the heat, fold in the eggs, sesame oil and the rest of the scallions.
+  - Pour the coconut aminos and fish sauce around the edge of the pan and toss until dry. Off the heat, fold in the eggs, sesame oil and the dark parts of the scallions.
 keeping: Keeps 3 days in the fridge. Reheat in a hot, dry skillet.

@@ -29,7 +29,7 @@ ingredients:
 steps:
   - Put the yolks in a tall jar just wider than the head of an immersion blender. Add the vinegar, onion powder, garlic powder and salt.
   - Pour the oil on top and let it settle into its own layer.
-  - Hold the blender flat on the bottom and run it without moving until the lower half is thick and pale, about 20 seconds. Draw it slowly upward to take in the rest of the oil.
+  - Hold the blender flat on the bottom and run it without moving until the lower half is thick and pale, about 20 seconds. Draw it slowly upward to take in the rest of the ~oil~.
   - With a spoon, stir in the lemon juice, then the coconut milk a little at a time until the dressing pours thickly.
   - Stir in the chives, dill, parsley and pepper. Use right away, or cover and refrigerate.
 keeping: Keeps 4 days in the fridge. Loosen with a spoonful of water to make it pour again.

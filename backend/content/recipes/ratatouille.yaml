@@ -23,9 +23,9 @@ ingredients:
   - 4 sprigs fresh thyme
   - ½ cup fresh basil, torn
 steps:
-  - Cut the eggplant and zucchini into 1-inch chunks, keeping them apart. Toss the eggplant with half the salt and leave it in a colander while you chop everything else.
+  - Cut the eggplant and zucchini into 1-inch chunks, keeping them apart. Toss the eggplant with half the salt and leave it in a colander for 15 minutes.
   - Heat a quarter of the oil in a wide Dutch oven over medium-high heat. Brown the zucchini, about 6 minutes, and spoon it into a bowl while it is still firm.
-  - Pat the eggplant dry. Add most of the remaining oil and fry the eggplant until golden, about 8 minutes, then add it to the bowl.
+  - Pat the eggplant dry. Add two-thirds of the remaining oil and fry the eggplant until golden, about 8 minutes, then add it to the bowl.
   - Lower the heat to medium and cook the onion and peppers in the last of the oil until soft, about 10 minutes. Stir in the garlic for 1 minute.
   - Add the tomatoes, thyme and the rest of the salt. Simmer, scraping the pot, until they collapse into a sauce, about 10 minutes.
   - Fold in the eggplant and zucchini. Cook uncovered over medium-low heat until everything is tender and no liquid pools, 20 to 25 minutes.

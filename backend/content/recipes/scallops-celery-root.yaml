@@ -27,5 +27,5 @@ steps:
   - Heat the avocado oil in a 12-inch cast-iron skillet over high heat until it shimmers. Season the scallops with the rest of the salt and set them in 1 inch apart, in batches if needed.
   - Leave them untouched until deeply browned, about 2 minutes. Turn and cook until opaque and 145°F inside, about 2 minutes more, then move to a plate.
   - Wipe out the skillet and let it cool for a minute. Add the capers and the rest of the butter and cook over medium heat until {the foam turns golden brown|the capers open and crisp}, 1 to 2 minutes.
-  - Off the heat, stir in the parsley and squeeze in half the lemon. Set the scallops on the purée, spoon the sauce over and serve with the other wedges.
+  - Off the heat, stir in the parsley and squeeze in half the lemon. Set the scallops on the purée, spoon the sauce over and serve with the rest of the lemon.
 keeping: The purée can be made 2 days ahead and chilled. Eat the scallops right away.

@@ -30,6 +30,6 @@ steps:
   - Add the garlic, paprika, cumin and red pepper flakes and stir for 1 minute.
   - Pour in the tomatoes and simmer over medium heat for 7 minutes, until a spoon leaves a trail.
   - Turn the heat to medium-low. Make a hollow for each egg and crack it in, then nudge a little sauce over its edges. Sprinkle with the remaining salt.
-  - Cover and cook for 5 to 7 minutes, until the eggs are opaque but still soft in the center. For fully cooked eggs, give them about 3 minutes more, to 160°F.
+  - Cover and cook for 5 to 7 minutes, until the eggs are opaque but still soft in the center. For fully cooked ~eggs~, give them about 3 minutes more, to 160°F.
   - Scatter with the cilantro and serve from the pan at once, as the eggs go on cooking in the sauce.
 keeping: The sauce alone keeps 4 days in the fridge. Bring it back to a simmer before adding the eggs.

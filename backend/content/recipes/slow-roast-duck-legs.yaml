@@ -18,14 +18,14 @@ ingredients:
   - 1 tsp ground coriander
   - ½ tsp black pepper
   - 8 sprigs fresh thyme
-  - 10 oz turnips, peeled
-  - 1 lb carrots, peeled
+  - 10 oz turnips, peeled and cut into 1-inch pieces
+  - 1 lb carrots, peeled and cut into 1-inch pieces
   - 1 tbsp apple cider vinegar
 steps:
   - Heat the oven to 325°F. Pat the duck dry and prick the skin all over with a skewer, at a shallow angle so you miss the meat.
   - Season the duck all over with most of the salt. Rub the orange zest, coriander and pepper into the flesh side only, where they cannot scorch.
   - Lay the duck skin up on the thyme in a 9x13-inch metal roasting pan. Roast uncovered for 1 hour.
-  - Cut the turnips and carrots into 1-inch pieces. Turn them in the drippings around the duck with the remaining salt, and roast for 1 hour more, until the meat is pulling from the bone and well past 165°F.
+  - Turn the turnips and carrots in the drippings around the duck with the remaining salt, and roast for 1 hour more, until the meat is pulling from the bone and well past 165°F.
   - Take out the pan and raise the oven to 425°F. Spoon off nearly all the clear drippings, then pour the orange juice and vinegar over the vegetables, keeping the skin dry.
   - Roast for 12 to 15 minutes, until the skin is crisp and the juice is syrupy. Roll the turnips and carrots in the glaze and serve the duck on top.
 keeping: Keeps 3 days in the fridge. Strain and freeze the spooned-off drippings for another day's roasting.

@@ -14,8 +14,8 @@ ingredients:
   - 2 tbsp ghee -> 2 tbsp beef tallow -> 2 tbsp avocado oil -> 2 tbsp coconut oil
   - 2 tsp cumin seeds
   - 1 yellow onion, finely chopped
-  - 4 cloves garlic
-  - 1 oz fresh ginger
+  - 4 cloves garlic, grated
+  - 1 oz fresh ginger, grated
   - 1 ½ lb ground beef, lean
   - 1 ¼ tsp sea salt
   - 1 tbsp ground coriander
@@ -27,7 +27,7 @@ ingredients:
   - 1 lime, cut into wedges
 steps:
   - Heat the ghee in a deep 12-inch skillet over medium-high heat and let the cumin seeds crackle for 20 seconds. Add the onion and fry for 5 minutes, stirring now and then, until golden at the edges.
-  - While the onion cooks, grate the garlic and ginger. Stir them in for 30 seconds.
+  - Stir in the garlic and ginger for 30 seconds.
   - Turn the heat to high and add the beef and salt. Fry for 6 to 7 minutes, breaking the meat up finely, until it is cooked through (160°F), its liquid has gone and it sizzles.
   - Lower the heat to medium. Stir in the ground coriander, turmeric, cardamom and cayenne for 30 seconds, then the tomatoes and a splash of water.
   - Simmer for about 7 minutes, until the sauce is thick and glistens at the edge.

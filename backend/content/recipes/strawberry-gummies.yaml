@@ -20,7 +20,7 @@ ingredients:
   - 2 tbsp maple syrup
   - 2 tsp lemon juice
 steps:
-  - Put the water in a small bowl, sprinkle the gelatin over it and stir once. Let it swell for at least 5 minutes while you prepare the fruit.
+  - Put the water in a small bowl, sprinkle the gelatin over it and stir once. Let it swell for at least 5 minutes.
   - Blend the strawberries, maple syrup and lemon juice until smooth, then press through a fine sieve into a small saucepan.
   - Warm over medium-low heat for about 4 minutes, until steaming but not bubbling. Off the heat, stir in the gelatin until the back of the spoon shows no specks.
   - Stand silicone molds with shallow 1 ½-inch stars on a tray. Skim off the foam and fill them from a pitcher. Without molds, pour a ½-inch layer into a parchment-lined dish.

@@ -12,18 +12,18 @@ freezable: false
 portable: true
 ingredients:
   - 8 oz bacon, cut into short strips
-  - 1 ½ lb sweet potatoes, scrubbed
+  - 1 ½ lb sweet potatoes, scrubbed and cut into ½-inch dice
   - 1 red onion, chopped
   - ½ tsp sea salt
-  - 4 oz kale
+  - 4 oz kale, stemmed and thinly sliced
   - 4 sprigs fresh thyme, leaves only
   - 2 tsp apple cider vinegar
   - ¼ tsp black pepper
 steps:
-  - Put the bacon in a cold 12-inch cast-iron skillet and cook over medium heat for about 10 minutes, until crisp. Meanwhile, cut the sweet potatoes into ½-inch dice, skin and all.
+  - Put the bacon in a cold 12-inch cast-iron skillet and cook over medium heat for about 10 minutes, until crisp.
   - Lift the bacon onto a plate. Leave enough fat to coat the pan generously and spoon off the rest.
   - Stir in the sweet potatoes, onion and salt. Add a splash of water, standing back as it spits, then cover and cook for 7 minutes, until almost tender.
-  - Uncover, raise the heat to medium-high and press the hash flat. Cook for 8 to 10 minutes, turning it only twice, until well browned and soft inside. Between turns, stem and thinly slice the kale.
+  - Uncover, raise the heat to medium-high and press the hash flat. Cook for 8 to 10 minutes, turning it only twice, until well browned and soft inside.
   - Fold in the kale and thyme and cook for 2 minutes, until wilted.
   - Off the heat, toss with the bacon, vinegar and black pepper.
 keeping: Keeps 4 days in the fridge. Reheat in a hot skillet to bring back the browned edges.

@@ -16,14 +16,14 @@ ingredients:
   - 3 cups chicken bone broth, unsalted
   - 2 oz fresh ginger, unpeeled, sliced into thin coins
   - 2 Thai chilies, split lengthwise
-  - 8 oz cremini mushrooms
+  - 8 oz cremini mushrooms, thinly sliced
   - 1 ½ cups coconut milk
   - 3 tbsp fish sauce, divided
   - 1 lb shrimp, bought peeled and deveined, thawed if frozen
   - 8 sprigs cilantro, torn
 steps:
   - Bruise the lemongrass with the back of a knife and cut it into 2-inch lengths. Pare a wide strip of zest from each lime, leaving the bitter pith behind.
-  - Put the lemongrass and zest in a 4-quart pot with the broth, ginger and chilies. Cover, bring to a boil and simmer for 7 minutes while you thinly slice the mushrooms.
+  - Put the lemongrass and zest in a 4-quart pot with the broth, ginger and chilies. Cover, bring to a boil and simmer for 7 minutes.
   - Scoop the flavorings out with a slotted spoon. Add the mushrooms, coconut milk and two thirds of the fish sauce, and cook over medium heat for 5 minutes. Keep it to a gentle simmer, or it will split.
   - Add the shrimp and poach for 2 to 3 minutes, until pink and opaque right through (145°F).
   - Off the heat, squeeze in the limes. Add the rest of the fish sauce a little at a time, until the soup is as salty as it is sour, and top with the cilantro.

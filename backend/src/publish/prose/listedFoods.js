@@ -7,24 +7,7 @@ export const OPENS_CLAUSE = /(^|[.,;:!?] |\b(and|or|then|to) )(\w+ly )?$/i;
 
 const PART_OF_FOOD = /\b(juice|zest|peel|yolk|white|fat|dripping|frond|green|lea(f|ve))s?$/i;
 
-const BY_PRODUCT_BEFORE =
-  /\b(its|their|own|pan|(off|skim|trim|discard|(scoop|scrape) out)( (the|any|all|most|some|of|excess|extra))*) $/i;
-
-/** Words that seldom mean a listed food, each with what stands before it when it does not. */
-const PASSING = [
-  [/^water$/i, /\b(of|more|under|in|with) ((hot|cold|warm|tap|ice|soapy),? )*$/i],
-  [/^juices$/i, /$/],
-  [/^(fat|juice|seeds)$/i, BY_PRODUCT_BEFORE],
-  [/^(chop|seed)$/i, OPENS_CLAUSE],
-];
-
 const phrasesOf = ({ food }) => [...food.names, ...food.short];
-
-/** Whether a step names a listed food without using it: "a splash of water", "pour off the fat". */
-export const isPassing = (text, mention) =>
-  PASSING.some(
-    ([words, before]) => words.test(mention.words) && before.test(text.slice(0, mention.start)),
-  );
 
 /** The words that tell a food's two lines apart: "for the glaze". */
 export const purposeOf = ({ note }) => foldText(note ?? "").match(/\bfor (the )?[\p{L}-]+/u)?.[0];

@@ -6,6 +6,7 @@ import { harmlessIn } from "./harmlessPhrases.js";
 import { createListedFinder, likeliestLines, linesYielding } from "./listedFoods.js";
 import { canBeMade, keysMadeHere } from "./madeHere.js";
 import { markedSpans } from "./notEaten.js";
+import { covers } from "./spans.js";
 
 // "The flour" is the recipe's almond flour. "Flour" and "the plain flour" may be wheat.
 const POINTS_BACK = /\b(the|each|every|this|these|remaining|reserved) $/i;
@@ -15,7 +16,6 @@ const STAPLES = new Set(
   wordList("flour, bread, rice, noodle, pasta, milk, cream, cheese, yogurt").map(phraseKey),
 );
 
-const covers = (outer, inner) => outer.start <= inner.start && inner.end <= outer.end;
 const holds = (phrase, key) => ` ${phraseKey(phrase)} `.includes(` ${key} `);
 
 /** Whether the word only names what a listed food is or is made of: "almond", for almond flour. */

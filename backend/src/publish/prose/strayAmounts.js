@@ -1,5 +1,5 @@
 // Steps and notes read the same at every size, so a number in them must not depend on the size.
-import { NUMBER, NUMBER_WORD, RANGE_JOINER } from "../recipe/numbers.js";
+import { NUMBER, NUMBER_WORD, RANGE_JOINER } from "@arrowroot/recipe-rules/numbers";
 import { withoutSizes } from "./metricWording.js";
 
 const pattern = (source, flags = "i") => new RegExp(source, flags);
@@ -17,6 +17,9 @@ const FIXED_NUMBERS = [
   String.raw`(?:\b(?:steps?|day|aged?|pH(?: [a-z]+){0,4}) |#)${FIGURES}`,
   String.raw`\b(?:(?:child|children|kids|toddlers|babies|those|anyone) (?:under|over)|(?:young|old)er than) \d+`,
   String.raw`\d+/\d+[- ]count|\d+-(?:cup|hole) (?:\S+ )?muffin`,
+  // A share of something, or of the way: "⅔ of the batter", "3/4 full".
+  String.raw`(?<![\d] ?)(?:[¼-¾⅐-⅞]|\d/\d) (?:of (?:the|it|them|this)|the|full)\b`,
+  String.raw`${FIGURES} (?:batches|additions|layers|sides|forks)\b|\b(?:gas(?: mark)?|speed|notes?) \d`,
   // A time whose unit was given just before: "chill for 1 hour, or up to 4."
   String.raw`(?:${FIGURES} more|\b(?:another|up to) ${FIGURES})(?=[.,;](?!\d)| (?:until|if|for|in)\b)(?<=\b${TIME}\b.*)`,
 ];
@@ -44,6 +47,15 @@ function scalingAmountIn(clause, findFoods) {
   }
   return undefined;
 }
+
+/** Whether an amount between these two texts is for each piece or serving, and so for any size. */
+export const isPerPiece = (before, after) =>
+  PER_PIECE.test(
+    `${before.split(CLAUSE_BREAK).at(-1)} ${after.split(CLAUSE_BREAK)[0]}`.replace(
+      FIXED_NUMBER,
+      "_",
+    ),
+  );
 
 /** Problems with amounts that would be wrong at another size. `findFoods` finds listed foods. */
 export function scalingAmounts(text, findFoods) {

@@ -1,8 +1,5 @@
 // How a step reads with another fat in the place of its butter or ghee.
-import { chooseWording } from "./choices.js";
-import { OPENS_CLAUSE } from "./listedFoods.js";
-
-const OBJECT_FOLLOWS = /^ (the|them|it|each|both|an?(?! \w+ at a time)|your|half)\b/i;
+import { inCaseOf } from "./spans.js";
 
 // In these, § stands for the fat's name.
 const NAMED_TWICE = /§(,| and| with| in) (the )?§/;
@@ -10,29 +7,16 @@ const SHARE = String.raw`(the|a|half|of|rest|last|most|remaining|([a-z]+[- ])?(t
 const MELTS = new RegExp(String.raw`\bmelt(ed)?( ${SHARE})* §|§ (melts?|has melted|foams)\b`);
 const WRONG_CUES = { ghee: /§[^.]* foams/, butter: /§[^.]* shimmers/ };
 
-const inCaseOf = (model, words) =>
-  /^\p{Lu}/u.test(model) ? words[0].toUpperCase() + words.slice(1) : words;
-
-function replaceMention(text, { start, end, words, lines }, replacements) {
-  const [before, after] = [text.slice(0, start), text.slice(end)];
-  const names = [...new Set(lines.map((line) => replacements.get(line).food.name))].join(" and ");
-  const isVerb = OPENS_CLAUSE.test(before) && OBJECT_FOLLOWS.test(after);
-  return before + inCaseOf(words, isVerb ? "grease" : names) + after;
-}
-
-/** The step as it reads with `fat`. `reader` reads the recipe as written. */
-export function wordingWithFat(typed, reader, fat) {
-  const { replacements } = fat;
-  const text = chooseWording(typed, fat).replace(/\bbuttered\b/gi, (word) =>
-    inCaseOf(word, "greased"),
-  );
-  if (!/butter|ghee/i.test(text)) return text;
-  const isReplaced = ({ words, lines }) =>
-    /butter|ghee/i.test(words) && lines.every((line) => replacements.has(line));
-  return reader
-    .read(text)
-    .listed.filter(isReplaced)
-    .reduceRight((result, mention) => replaceMention(result, mention, replacements), text);
+/** A step's Part as it reads with a fat, or undefined if it reads as written. */
+export function wordsWithFat({ kind, words, lines, isVerb }, { replacements }) {
+  if (kind === "text") return words.replace(/\bbuttered\b/gi, (word) => inCaseOf(word, "greased"));
+  const isReplaced =
+    kind === "ingredient" &&
+    /butter|ghee/i.test(words) &&
+    lines.every((line) => replacements.has(line));
+  if (!isReplaced) return undefined;
+  const names = new Set(lines.map((line) => replacements.get(line).food.name));
+  return inCaseOf(words, isVerb ? "grease" : [...names].join(" and "));
 }
 
 /** Where the fat's name makes no sense in the written one's place: "melt the olive oil". */

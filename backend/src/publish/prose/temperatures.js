@@ -1,5 +1,5 @@
 // What a temperature in a recipe is for, and how a metric cook would write it.
-import { roundTo } from "../recipe/numbers.js";
+import { roundTo } from "@arrowroot/recipe-rules/numbers";
 
 const FAN_IS_LOWER_BY = 20;
 // Food never reads this high inside, so from here up a figure is a setting, hot fat or syrup.
@@ -33,7 +33,11 @@ const exactCelsius = (fahrenheit) => ((fahrenheit - 32) * 5) / 9;
 
 export const dialCelsius = (fahrenheit) => roundTo(exactCelsius(fahrenheit), 10);
 
-export const fanCelsius = (fahrenheit) => dialCelsius(fahrenheit) - FAN_IS_LOWER_BY;
+/** "180°C" as a fan oven is set: "160°C fan". */
+export const fanWording = (setting) =>
+  `${setting.replace(/\d+/g, (degrees) => degrees - FAN_IS_LOWER_BY)} fan`;
+
+export const exactFahrenheit = (degrees) => (degrees * 9) / 5 + 32;
 
 /** A round figure where one is a degree away. Doneness is a matter of safety, so it only goes up. */
 export function celsius(fahrenheit) {

@@ -1,7 +1,9 @@
 // Measures that would come out wrong, or not at all, in metric.
 import { firstRefusal } from "../firstRefusal.js";
-import { NUMBER, UNCLEAR_FRACTION } from "../recipe/numbers.js";
+import { NUMBER, UNCLEAR_FRACTION } from "@arrowroot/recipe-rules/numbers";
+import { findMeasures } from "./measures.js";
 import { metricWording, withoutSizes } from "./metricWording.js";
+import { reword } from "./spans.js";
 
 const IN_FIGURES = "cannot be converted. Give the size in figures, such as 1½ inches.";
 
@@ -36,7 +38,11 @@ function temperatureWithoutScale(text) {
 
 /** The first such measure in the text, as a list of one problem or none. */
 export function unclearMeasures(text) {
-  const refusal = firstRefusal(UNCLEAR, text);
+  const readInMetric = findMeasures(text).filter(({ hasOwnMetric }) => hasOwnMetric);
+  const refusal = firstRefusal(
+    UNCLEAR,
+    reword(text, readInMetric, ({ us }) => us),
+  );
   if (refusal) return [refusal];
   if (INCH.test(text) && INCH.test(metricWording(text))) return [`'inch' ${IN_FIGURES}`];
   const degrees = temperatureWithoutScale(text);

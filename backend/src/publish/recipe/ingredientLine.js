@@ -5,7 +5,13 @@ import { hiddenIn } from "../diet/checkBoughtFoods.js";
 import { firstRefusal } from "../firstRefusal.js";
 import { bannedMessage } from "../prose/strayMessages.js";
 import { meantFood } from "./meantFood.js";
-import { NUMBER, NUMBER_WORD, numberValue, RANGE_JOINER, UNCLEAR_FRACTION } from "./numbers.js";
+import {
+  NUMBER,
+  NUMBER_WORD,
+  numberValue,
+  RANGE_JOINER,
+  UNCLEAR_FRACTION,
+} from "@arrowroot/recipe-rules/numbers";
 import { refusalOfUnit, unitNamed } from "./unitWords.js";
 
 const MAX_AMOUNT = 200;

@@ -1,5 +1,5 @@
 import { isCounted, unitFacts } from "@arrowroot/recipe-rules/units";
-import { roundTo } from "./numbers.js";
+import { roundTo } from "@arrowroot/recipe-rules/numbers";
 
 export const GRAMS_PER_OUNCE = 28.3495;
 export const ML_PER_CUP = 240;

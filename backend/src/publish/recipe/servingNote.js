@@ -1,6 +1,6 @@
 import { bothWordings } from "../prose/metricWording.js";
 import { millilitersOf } from "./lineAmounts.js";
-import { NUMBER, numberValue } from "./numbers.js";
+import { NUMBER, numberValue } from "@arrowroot/recipe-rules/numbers";
 import { unitNamed } from "./unitWords.js";
 
 const VOLUME = new RegExp(`(${NUMBER}) ?(cups?|tbsps?|tablespoons?)\\b`, "i");

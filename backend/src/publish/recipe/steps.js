@@ -1,20 +1,30 @@
 import { stepProblems } from "../prose/checkProse.js";
 import { chooseWording, hasBrokenChoice, unusedWordings } from "../prose/choices.js";
-import { isPassing } from "../prose/listedFoods.js";
-import { metricWording, usWording } from "../prose/metricWording.js";
-import { awkwardWordings, wordingWithFat } from "../prose/swapWording.js";
+import { byPosition } from "../prose/spans.js";
+import { awkwardWordings } from "../prose/swapWording.js";
+import { asideProblems } from "../steps/asides.js";
+import { asFraction, isWhole } from "../steps/fractions.js";
+import { readUses } from "../steps/shares.js";
+import { readParts, wordingOf } from "../steps/stepParts.js";
 
-const linesOf = (mentions) => new Set(mentions.flatMap(({ lines }) => lines));
-
-const inBothSystems = (text) => ({ textUS: usWording(text), textMetric: metricWording(text) });
+const inBothSystems = ({ parts, fat }) => ({
+  textUS: wordingOf(parts, { system: "us", fat }),
+  textMetric: wordingOf(parts, { system: "metric", fat }),
+});
 
 function readStep(typed, { reader, fats, hasEveryLine }, place) {
-  const written = chooseWording(typed);
+  const source = chooseWording(typed);
+  const { parts, mentions } = readParts(source, reader);
+  const written = wordingOf(parts, {});
   const rewordings = fats
-    .map((fat) => ({ fat, text: wordingWithFat(typed, reader, fat) }))
+    .map((fat) => {
+      const chosen = chooseWording(typed, fat);
+      const own = chosen === source ? parts : readParts(chosen, reader).parts;
+      return { fat, parts: own, text: wordingOf(own, { fat }) };
+    })
     .filter(({ text }) => text !== written);
-  const mentions = reader.read(written);
-  const problems = stepProblems(written, reader, mentions);
+
+  const problems = [...asideProblems(source, mentions), ...stepProblems(written, reader)];
   for (const { fat, text } of rewordings) {
     problems.push(...stepProblems(text, fat.reader), ...awkwardWordings(text, fat));
   }
@@ -22,40 +32,55 @@ function readStep(typed, { reader, fats, hasEveryLine }, place) {
     problems.push("Write a choice as {as written|with the swap}, and leave a step either way.");
   } else if (hasEveryLine) problems.push(...unusedWordings(typed, fats));
   new Set(problems).forEach((message) => place.report(message));
-
-  const used = linesOf(mentions.listed.filter((mention) => !isPassing(written, mention)));
-  return { written, rewordings, used, mentioned: linesOf(mentions.listed) };
+  return { parts, mentions, rewordings };
 }
 
 /** `swapTextUS` and `swapTextMetric` repeat the first swap's wording for apps that know only one. */
 function fatWordings(rewordings, fats) {
   if (rewordings.length === 0) return {};
   const fatTexts = Object.fromEntries(
-    rewordings.map(({ fat, text }) => [fat.food.id, inBothSystems(text)]),
+    rewordings.map((version) => [version.fat.food.id, inBothSystems(version)]),
   );
   const first = fatTexts[fats.find(({ isSwap }) => isSwap)?.food.id];
   return { ...(first && { swapTextUS: first.textUS, swapTextMetric: first.textMetric }), fatTexts };
+}
+
+/** What cook mode lists for the step at `index`. An empty list is left out. */
+function listsOf(parts, index, { lines, uses }) {
+  const here = uses.filter(({ step }) => step === index).sort(byPosition);
+  const goingIn = here.filter(({ share }) => share > 0);
+  const goesIn = (line) => goingIn.some((use) => use.line === line);
+  const wentIn = (line) => uses.some((use) => use.line === line && use.share && use.step < index);
+  const earlier = here.filter(({ line, isGroup }) => !isGroup && !goesIn(line) && wentIn(line));
+  const lists = {
+    ingredientIds: lines.filter(goesIn).map(({ id }) => id),
+    uses: goingIn.map(({ line, share }) => ({
+      id: line.id,
+      ...(!isWhole(share) && { share: asFraction(share) }),
+    })),
+    earlierIds: [...new Set(earlier.map(({ line }) => line.id))],
+    timers: parts
+      .filter(({ kind }) => kind === "timer")
+      .map(({ seconds, action }) => ({ seconds, ...(action && { action }) })),
+  };
+  return Object.fromEntries(Object.entries(lists).filter(([, list]) => list.length > 0));
 }
 
 /** The steps as published. `readers` has the recipe's `reader`, and its `fats` each with their own. */
 export function readSteps(typedSteps, readers, place) {
   const { lines } = readers.reader;
   const steps = typedSteps.map((typed, index) => readStep(typed, readers, place.at(index)));
+  const uses = readUses(
+    lines,
+    steps.flatMap(({ mentions }, step) => mentions.map((mention) => ({ ...mention, step }))),
+  );
+  const ovenPart = steps.flatMap(({ parts }) => parts).find(({ oven }) => oven);
 
-  for (const line of lines.filter((each) => !steps.some(({ used }) => used.has(each)))) {
-    const mentioning = steps.filter(({ mentioned }) => mentioned.has(line));
-    mentioning.forEach(({ used }) => used.add(line));
-    if (mentioning.length > 0) continue;
-    const names = [...new Set([line.food.name, ...line.food.short])].join("' or '");
-    line.place.report(`No step uses this line. Name it in a step as '${names}', or remove it.`);
-  }
-
-  return steps.map(({ written, rewordings, used }, index) => ({
+  return steps.map(({ parts, rewordings }, index) => ({
     order: index + 1,
-    ...inBothSystems(written),
+    ...inBothSystems({ parts }),
     ...fatWordings(rewordings, readers.fats),
-    ...(used.size > 0 && {
-      ingredientIds: lines.filter((line) => used.has(line)).map(({ id }) => id),
-    }),
+    ...listsOf(parts, index, { lines, uses }),
+    ...(parts.includes(ovenPart) && { oven: ovenPart.oven }),
   }));
 }

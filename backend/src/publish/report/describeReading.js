@@ -1,4 +1,5 @@
 import { nameAfterAmount, showAmount } from "@arrowroot/recipe-rules/amounts";
+import { durationText } from "@arrowroot/recipe-rules/durationText";
 import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
 import { flagLabel } from "../recipe/flags.js";
 
@@ -21,11 +22,19 @@ const describeIngredient = (ingredient) => [
   ingredient.standInNote && `      ${ingredient.standInNote}`,
 ];
 
-const describeStep = ({ order, textUS, textMetric, fatTexts = {}, ingredientIds }) => [
+const describeUse = ({ id, share }) => (share ? `${share.join("/")} of ${id}` : id);
+
+const describeTimer = ({ seconds, action }) =>
+  [action, durationText(seconds)].filter(Boolean).join(" ");
+
+const describeStep = ({ order, textUS, textMetric, fatTexts = {}, ...reading }) => [
   `    ${order}. ${textUS}`,
   textMetric !== textUS && `       metric: ${textMetric}`,
   ...Object.entries(fatTexts).map(([id, wording]) => `       ${id}: ${wording.textUS}`),
-  ingredientIds && `       uses: ${ingredientIds.join(", ")}`,
+  reading.oven && `       oven: ${reading.oven.textUS}`,
+  reading.uses && `       uses: ${reading.uses.map(describeUse).join(", ")}`,
+  reading.earlierIds && `       from earlier: ${reading.earlierIds.join(", ")}`,
+  reading.timers && `       timers: ${reading.timers.map(describeTimer).join(", ")}`,
 ];
 
 function describeTimes({ totalMin, prepMin, cookMin }) {

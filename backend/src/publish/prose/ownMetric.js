@@ -1,0 +1,72 @@
+// Metric figures that an author gave, beside the US ones ("165°F/74°C") or alone.
+import { fractionText } from "@arrowroot/recipe-rules/amountText";
+import { roundTo } from "@arrowroot/recipe-rules/numbers";
+import { spanOf } from "./spans.js";
+import { exactFahrenheit, isOvenSetting } from "./temperatures.js";
+
+// Further from our own figure than this, one of the author's two is a slip.
+const LEEWAY = { temperature: 0.08, size: 0.3, amount: 0.1 };
+
+const FIGURE = /\d+(?:\.\d+)?/g;
+const SERIES = String.raw`(?<![\d.,−–-])(?<series>${FIGURE.source}(?:(?: ?[x×–-] ?| to | by )${FIGURE.source}){0,2})`;
+const CELSIUS = String.raw`(?:[°º˚]|degrees) ?C(?:elsius)?\b|℃|(?<=\d\d ?)C\b`;
+const OTHER_DIALS = String.raw`(?:(?: ?[/,] ?| or )(?:\d+ ?°?C? fan(?:[- ]forced)?|fan \d+ ?°?C?|gas(?: mark)? \d))*`;
+const UNIT = String.raw`[- ]?(?<unit>${CELSIUS}|(?:[cm]m|ml|k?g|L)\b)${OTHER_DIALS}`;
+const METRIC = SERIES + UNIT;
+
+const AFTER = [String.raw`^ ?\((?:about )?${METRIC}\)`, `^(?: ?/ ?| or )${METRIC}`].map(
+  (source) => new RegExp(source, "i"),
+);
+const BEFORE = new RegExp(String.raw`${METRIC}(?: ?/ ?| or |(?<opens> ?\())$`, "i");
+const ALONE = new RegExp(METRIC, "gi");
+
+const suffixOf = (unit) => (/^([cm]m|ml|k?g|L)$/i.test(unit) ? ` ${unit}` : "°C");
+
+const wordingOf = ({ series, unit }) => series.replace(/ ?[x×] ?| by /g, " x ") + suffixOf(unit);
+
+/** A US measure, grown to take in the metric figure beside it if the two agree. */
+export function withOwnMetric(measure, text) {
+  const [before, after] = [text.slice(0, measure.start), text.slice(measure.end)];
+  const following = AFTER.map((pattern) => after.match(pattern)).find(Boolean);
+  const match = following ?? (/[/(r] ?$/.test(before) && before.match(BEFORE));
+  if (!match || (match.groups.opens && !after.startsWith(")"))) return measure;
+
+  const metric = wordingOf(match.groups);
+  const [theirs, ours] = [metric, measure.metric].map(
+    (each) => parseFloat(each) * (/cm$/.test(each) ? 10 : /(kg|L)$/.test(each) ? 1000 : 1),
+  );
+  if (Math.abs(theirs / ours - 1) > LEEWAY[measure.kind]) return measure;
+  const span = following
+    ? { end: measure.end + match[0].length }
+    : { start: match.index, end: measure.end + (match.groups.opens ? 1 : 0) };
+  return { ...measure, ...span, metric, hasOwnMetric: true };
+}
+
+function inFahrenheit({ series }, before, after) {
+  const isOven = isOvenSetting(exactFahrenheit(parseFloat(series)), before, after);
+  const round = isOven ? (degrees) => roundTo(degrees, 25) : Math.ceil;
+  const figures = series.replace(FIGURE, (figure) => round(exactFahrenheit(figure)));
+  return { kind: "temperature", us: `${figures}°F`, isOven };
+}
+
+function inInches({ series, unit }, after) {
+  const inchesOf = (figure) => {
+    const exact = figure / (/mm/i.test(unit) ? 25.4 : 2.54);
+    return Math.max(1 / 8, roundTo(exact, exact < 2 ? 1 / 4 : 1));
+  };
+  const figures = series.replace(FIGURE, (each) => fractionText(inchesOf(each)).replace(" ", ""));
+  const standsAlone = /^([.,;)]|$| (apart|thick|deep|long|wide|of|from)\b)/.test(after);
+  const word = inchesOf(series.match(FIGURE).at(-1)) > 1 ? " inches" : " inch";
+  return { kind: "size", us: figures + (standsAlone ? word : "-inch") };
+}
+
+/** Temperatures and lengths in metric only. One beside another figure is left to be refused. */
+export const findLoneMetric = (text) =>
+  [...text.matchAll(ALONE)].flatMap((match) => {
+    const span = { ...spanOf(match), metric: wordingOf(match.groups), hasOwnMetric: true };
+    const [before, after] = [text.slice(0, span.start), text.slice(span.end)];
+    if (/([/(] ?|\bfan )$/i.test(before) || /^ ?([/(] ?[\d¼-¾]|\(?fan\b)/i.test(after)) return [];
+    if (span.metric.endsWith("°C"))
+      return { ...span, ...inFahrenheit(match.groups, before, after) };
+    return /[cm]m$/i.test(span.metric) ? { ...span, ...inInches(match.groups, after) } : [];
+  });

@@ -1,0 +1,96 @@
+// How much of a food the words before its name ask for.
+import { isCounted } from "@arrowroot/recipe-rules/units";
+import { inCaseOf } from "../prose/spans.js";
+import { isPerPiece } from "../prose/strayAmounts.js";
+import { countIn } from "../recipe/lineAmounts.js";
+import { NUMBER, NUMBER_WORD, numberValue } from "@arrowroot/recipe-rules/numbers";
+import { unitNamed } from "../recipe/unitWords.js";
+import { isWhole, PART_NAMES, shareInWords } from "./fractions.js";
+
+/**
+ * @typedef {object} Claim
+ * @property {"plain"|"fraction"|"some"|"rest"|"passing"|"none"} kind "The oil", "half the oil",
+ *   "most of the oil", "the remaining oil", "until the oil is hot", "[none of] the oil".
+ * @property {number} [share] Of a fraction; for "some", the share that is proposed.
+ * @property {boolean} [isOfRest] "Half the remaining oil".
+ * @property {boolean} [isIfAny] A rest that need not exist: "more oil", "repeat with the rest".
+ */
+
+/** Up to two words such as "finely chopped", which may stand before a food's name. */
+export const DESCRIBED = String.raw`(?:(?:\w+ed|\w+ly|hot|cold|warm|fresh|soft|raw|ground|beaten|frozen|torn|whole|crisp) ){0,2}`;
+
+const PART = `(?:${Object.values(PART_NAMES).join("|")}|fourth)`;
+const FRACTION = String.raw`\b(?:one[- ])?half|\b(?<count>an?|another|second|\w+est|${NUMBER_WORD})[- ](?<part>${PART})s?|(?<!\d ?)(?<figure>[¼-¾⅐-⅞]|\d+/\d+)`;
+const OF_THE = String.raw`(?:of the |of your |of |the |your )(?<rest>remaining |rest of the )?`;
+const before = (source) => new RegExp(`(?:${source})${DESCRIBED}$`, "i");
+
+const NONE = before(String.raw`\bnone ${OF_THE}`);
+const ALL = before(String.raw`\ball (?:of )?the `);
+const PART_OF = before(`(?<!(?:other|remaining|last|final) )(?:${FRACTION}) ${OF_THE}`);
+const REST = before(
+  String.raw`\b(?:remaining |leftover |(?:rest|last|remainder|(?:other|remaining|last|final) \S+) of the )`,
+);
+const MORE = before(String.raw`\b(?:more|additional|extra) (?:of the )?`);
+const REPEATS = /\b(repeat|continu)\w*[^.;]*$/i;
+const ROUGH_SHARES = [
+  [before(String.raw`\ball but an? (?:\w+ ){1,2}${OF_THE}`), 7 / 8],
+  [before(String.raw`\bmost ${OF_THE}`), 3 / 4],
+  [before(String.raw`\b(?:pinch|dash) ${OF_THE}`), 1 / 8],
+  [before(String.raw`\b(?:some|a little|a few) (?:${OF_THE})?`), 1 / 4],
+  [before(String.raw`\b(?:handful|spoonful|squeeze|splash|drizzle|bit) ${OF_THE}`), 1 / 4],
+];
+
+const AMOUNT = before(
+  String.raw`(?<lead>\b(?:the )?(?:remaining|other|last) |\b(?:the|another|about) )?(?<![\d/.–-]|\d |\d to |\d or )` +
+    String.raw`(?<figure>${NUMBER}|\b${NUMBER_WORD}|\ban?) (?:(?<unit>[a-z]+)\.? )??(?:\(\d+ ?(?:g|ml)\) )?(?:of )?(?:the )?(?=(?<described>${DESCRIBED})$)`,
+);
+
+function fractionOf({ count, part, figure }) {
+  if (figure) return numberValue(figure);
+  if (!part) return 1 / 2;
+  const name = part.toLowerCase().replace("fourth", "quarter");
+  const denominator = Object.keys(PART_NAMES).find((each) => PART_NAMES[each] === name);
+  return (numberValue(count) || 1) / denominator;
+}
+
+/** The Claim that these words make on the food that follows them, if they give a share. */
+export function claimIn(words) {
+  if (NONE.test(words)) return { kind: "none" };
+  const { groups } = words.match(PART_OF) ?? {};
+  const share = groups && fractionOf(groups);
+  if (share) return { kind: "fraction", share, isOfRest: Boolean(groups.rest) };
+  const [, rough] = ROUGH_SHARES.find(([pattern]) => pattern.test(words)) ?? [];
+  if (rough) return { kind: "some", share: rough };
+  if (MORE.test(words)) return { kind: "rest", isIfAny: true };
+  if (REST.test(words)) return { kind: "rest", isIfAny: REPEATS.test(words) };
+  return ALL.test(words) ? { kind: "plain" } : undefined;
+}
+
+function shareOfLine({ figure, unit: typedUnit }, line) {
+  const unit = typedUnit ? unitNamed(typedUnit) : null;
+  const isArticle = /^an?$/i.test(figure);
+  if (!line.qty || (typedUnit ? !unit : isArticle || !isCounted(line.unit))) return null;
+  const qty = isArticle ? 1 : numberValue(figure);
+  if (!unit) return qty / line.qty;
+  const [larger, smaller] = [countIn(unit, line.unit), countIn(line.unit, unit)];
+  return larger || smaller ? (qty * (larger ?? 1 / smaller)) / line.qty : null;
+}
+
+/**
+ * Reads an amount before a food ("1 tbsp of the oil") as a share of its line. Gives the `claim`,
+ * and a span whose `wording` holds at every size ("half the ").
+ */
+export function amountBefore({ start, end, lines }, text) {
+  const match = lines.length === 1 && text.slice(0, start).match(AMOUNT);
+  if (!match || isPerPiece(text.slice(0, match.index), text.slice(end))) return undefined;
+  const share = shareOfLine(match.groups, lines[0]);
+  const isRest = /remaining|other|last/i.test(match.groups.lead);
+  const words = share && (isRest ? "the remaining" : shareInWords(share));
+  if (!words) return undefined;
+  return {
+    start: match.index,
+    end: start - match.groups.described.length,
+    wording: `${inCaseOf(match[0], words)} `,
+    claim: isWhole(share) ? { kind: "plain" } : { kind: "fraction", share },
+  };
+}

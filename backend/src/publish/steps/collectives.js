@@ -1,0 +1,71 @@
+// Words that stand for several lines at once: "all the ingredients", "the spices".
+import { phraseKey } from "@arrowroot/recipe-rules/phrases";
+import { purposeOf } from "../prose/listedFoods.js";
+import { spanOf } from "../prose/spans.js";
+
+const COLLECTIVE =
+  /\b(?:(?<sort>(?!the |all |remaining |other |of )[\p{L}-]+) )?ingredients(?: for the (?<purpose>[\p{L}-]+))?|(?<=\b(?:add|blend|combine|mix|place|put|stir|toss|whisk) )everything|(?<=\b(?:the|remaining|other) )(?<noun>spices|seasonings|herbs|vegetables|veggies)\b/giu;
+const EXCEPTION = /^[^.;]*?\b(except|but|apart from|other than)\b/i;
+const EXCEPTION_ENDS = /[.;)]| (?:in|into|to|until|then) |$/;
+const FOR_THE_TABLE = /\b(for|to) (serv|garnish|top|finish|dust|greas|fry)/i;
+
+const isWet = ({ food }) =>
+  Boolean(food.liquid) ||
+  /Produce|Dairy|Oils|Canned/.test(food.aisle) ||
+  /honey|butter/.test(food.name);
+const isSpice = ({ food }) => food.aisle === "Spices";
+const isProduce = ({ food }) => food.aisle === "Produce";
+const isHerb = ({ food }) =>
+  /basil|chive|cilantro|dill|mint|oregano|parsley|rosemary|sage$|tarragon|thyme/.test(food.name);
+
+const SORTS = new Map(
+  Object.entries({
+    dry: (line) => !isWet(line) && !/Meat/.test(line.food.aisle),
+    wet: isWet,
+    liquid: isWet,
+    spices: isSpice,
+    seasonings: isSpice,
+    herbs: isHerb,
+    vegetables: (line) => isProduce(line) && !isHerb(line),
+    veggies: (line) => isProduce(line) && !isHerb(line),
+  }),
+);
+
+const partOf = (line) => phraseKey(line.group ?? purposeOf(line) ?? "").replace(/^for (the )?/, "");
+
+/** The lines of the part of the dish that the words name: "sauce", "For the peach sauce". */
+const linesOfPart = (words, lines) =>
+  lines.filter((line) => {
+    const name = partOf(line).split(" ").at(-1);
+    return name && phraseKey(words).split(" ").includes(name);
+  });
+
+/** `isLoose` where the words only gather up the lines that no later step names. */
+function meaningOf({ groups }, opening, lines) {
+  const sort = SORTS.get((groups.noun ?? groups.sort)?.toLowerCase());
+  if (sort) return { lines: lines.filter(sort), isLoose: true };
+  const named = groups.purpose ?? groups.sort;
+  const [, lead = ""] = opening.match(/\b(?:for|make) the ([^,:]+)/i) ?? [];
+  const part = linesOfPart(`${named ?? ""} ${lead}`, lines);
+  if (part.length > 0) return { lines: part };
+  const isEvery = /\b(all|remaining|other|rest of)( of)?( the)? $/i.test(opening);
+  const isDefinite = isEvery && !named;
+  return { lines: lines.filter(({ note }) => !FOR_THE_TABLE.test(note)), isLoose: !isDefinite };
+}
+
+/** The collectives of a text, each with its `lines` and the `exceptions` among the mentions. */
+export const findCollectives = (text, lines, mentions) =>
+  [...text.matchAll(COLLECTIVE)].map((match) => {
+    const span = spanOf(match);
+    const opening = text
+      .slice(0, span.start)
+      .split(/[.!?] /)
+      .at(-1);
+    const meaning = meaningOf(match, opening, lines);
+    const [lead] = text.slice(span.end).match(EXCEPTION) ?? [];
+    const from = lead ? span.end + lead.length : text.length;
+    const to = from + text.slice(from).search(EXCEPTION_ENDS);
+    const exceptions = mentions.filter(({ start }) => from <= start && start < to);
+    const isMeant = (line) => !exceptions.some((each) => each.lines.includes(line));
+    return { ...span, ...meaning, lines: meaning.lines.filter(isMeant), exceptions };
+  });

@@ -1,0 +1,90 @@
+// Each place where a step names its ingredients, with how much of them it asks for.
+import { byPosition, covers, overlaps, spanOf } from "../prose/spans.js";
+import { findAsides, withoutBrackets } from "./asides.js";
+import { amountBefore, claimIn, DESCRIBED } from "./claims.js";
+import { findCollectives } from "./collectives.js";
+import { isLookalike, isRemark, isVerb } from "./passingMentions.js";
+
+/**
+ * @typedef {object} Mention A span of a step, with its `words`.
+ * @property {object[]} lines The ingredient lines that it may mean.
+ * @property {import("./claims.js").Claim} claim
+ * @property {object} [amount] The amount before it, which `claim` was read from.
+ * @property {boolean} [isCarried] Its claim is its list's: "half the garlic and ginger".
+ * @property {boolean} [isGroup] It names no food: "the dry ingredients".
+ * @property {boolean} [isLoose] It takes only what no later words ask for: "the fruit".
+ * @property {boolean} [isAlone] Its claim is not carried to the next in its list.
+ * @property {boolean} [isMarked] The editor settled it in square brackets.
+ * @property {boolean} [isVerb]
+ */
+
+const NEXT_IN_LIST = new RegExp(`^(,|,? and) ${DESCRIBED}$`, "i");
+const THE_REST = /\bthe (rest|others|other half|remainder)\b(?! of)|\brepeat\b/gi;
+
+export const isDivided = ({ note }) => /\bdivided\b/i.test(note);
+
+const isPartial = ({ claim }) => ["fraction", "some"].includes(claim.kind);
+
+function readClaim(mention, previous, text) {
+  const { start, end, words } = mention;
+  const [before, after] = [text.slice(0, start), text.slice(end)].map(withoutBrackets);
+  const stated = claimIn(before);
+  const isInAside = findAsides(text).some((aside) => covers(aside, mention));
+  const isMarked = isInAside || Boolean(stated && /\] (\S+ ){0,3}$/.test(text.slice(0, start)));
+  const amount = !isMarked && amountBefore(mention, text);
+  if (amount) return { claim: amount.claim, amount };
+  if (!isMarked && isLookalike(before, words, after))
+    return { claim: { kind: "passing" }, isAlone: true };
+  if (stated) return { claim: stated, isMarked };
+  if (previous && !previous.isAlone && NEXT_IN_LIST.test(text.slice(previous.end, start))) {
+    return {
+      claim: previous.amount ? { kind: "plain" } : previous.claim,
+      isCarried: true,
+      isMarked,
+    };
+  }
+  return { claim: { kind: !isMarked && isRemark(before, after) ? "passing" : "plain" }, isMarked };
+}
+
+/** Of two oils, "half the oil" is the one that is divided. */
+function narrowed(mention) {
+  const { lines, claim } = mention;
+  const isShare = isPartial(mention) || claim.kind === "rest";
+  const meant = isShare && lines.some(isDivided) ? lines.filter(isDivided) : lines;
+  return { ...mention, lines: meant, isLoose: meant.length > 1 };
+}
+
+const asGroup = ({ claim, ...mention }) => ({
+  ...mention,
+  isGroup: true,
+  claim: { ...claim, isIfAny: true },
+});
+
+/** In "slice half the lemons and juice the rest", the last words name the lemons again. */
+const unnamedRests = (text, mentions) =>
+  [...text.matchAll(THE_REST)].map(spanOf).flatMap((span) => {
+    const shared = mentions.findLast((each) => each.end <= span.start && isPartial(each));
+    return shared ? { ...span, lines: shared.lines, claim: { kind: "rest", isIfAny: true } } : [];
+  });
+
+/** The step's Mentions in order. `listed` are the names of `lines` that were found in it. */
+export function readMentions(text, listed, lines) {
+  const collectives = findCollectives(text, lines, listed).filter(
+    (collective) => !listed.some((each) => covers(each, collective)),
+  );
+  const exceptions = collectives.flatMap((each) => each.exceptions);
+  const named = listed.filter((each) => !collectives.some((other) => overlaps(each, other)));
+
+  const mentions = [];
+  for (const found of [...named, ...collectives].sort(byPosition)) {
+    const mention = {
+      ...found,
+      ...readClaim(found, mentions.at(-1), text),
+      ...(exceptions.includes(found) && { claim: { kind: "passing" } }),
+      isVerb: isVerb(text.slice(0, found.start), text.slice(found.end)),
+    };
+    if (named.includes(found)) mentions.push(narrowed(mention));
+    else if (mention.claim.kind !== "passing") mentions.push(asGroup(mention));
+  }
+  return [...mentions, ...unnamedRests(text, mentions)].sort(byPosition);
+}

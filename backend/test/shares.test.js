@@ -1,0 +1,177 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { DEFAULT_CONTENT_DIR } from "../src/folders.js";
+import { readContent } from "../src/publish/readContent.js";
+import { read } from "./support/content.js";
+
+/** "1/2 olive-oil, lemon < carrot": what goes in, then what went in earlier. */
+function listOf({ uses = [], earlierIds }) {
+  const goingIn = uses.map(({ id, share }) => (share ? `${share.join("/")} ${id}` : id));
+  return `${goingIn.join(", ")}${earlierIds ? ` < ${earlierIds.join(", ")}` : ""}`.trim();
+}
+
+const OIL = ["6 tbsp olive oil"];
+const SALAD = ["1 lb carrots", "2 tbsp olive oil", "1 tsp salt", "2 lemons"];
+const CAKE = [
+  "1 cup almond flour",
+  "1 tsp salt",
+  "2 eggs",
+  "2 tbsp olive oil",
+  "2 tbsp chia seeds",
+];
+
+for (const [ingredients, reading] of [
+  [OIL, { "Heat half the oil.": "1/2 olive-oil", "Add the remaining oil.": "1/2 olive-oil" }],
+  [OIL, { "Heat 2/3 of the oil, then the rest.": "2/3 olive-oil, 1/3 olive-oil" }],
+  [OIL, { "Heat most of the oil.": "3/4 olive-oil", "Add more oil.": "1/4 olive-oil" }],
+  [OIL, { "Brush with some of the oil.": "olive-oil" }],
+  [
+    OIL,
+    {
+      "Heat a quarter of the oil.": "1/4 olive-oil",
+      "Turn them in the oil.": "< olive-oil",
+      "Add two-thirds of the remaining oil.": "1/2 olive-oil",
+      "Pour on the last of the oil.": "1/4 olive-oil",
+    },
+  ],
+  [
+    ["1 lb carrots"],
+    {
+      "Find a pan that will hold the carrots.": "",
+      "Carrots stain.": "",
+      "Boil the carrots.": "carrot",
+      "Simmer until it thickens and the carrots soften.": "",
+      "Mash half the carrots.": "< carrot",
+    },
+  ],
+  [
+    SALAD,
+    {
+      "Mix half the oil, salt and carrots.": "1/2 olive-oil, 1/2 sea-salt, carrot",
+      "Add the remaining salt and oil.": "1/2 sea-salt, 1/2 olive-oil",
+      "Add the juice of half the lemons, and slice the rest.": "1/2 lemon, 1/2 lemon",
+    },
+  ],
+  [
+    SALAD,
+    {
+      "Add all the ingredients.": "carrot, olive-oil, sea-salt, lemon",
+      "Mash the carrots.": "< carrot",
+    },
+  ],
+  [
+    SALAD,
+    {
+      "Put all ingredients except the oil and lemons in a bowl.": "carrot, sea-salt",
+      "Add the remaining ingredients.": "olive-oil, lemon",
+    },
+  ],
+  [
+    CAKE,
+    {
+      "Mix the dry ingredients.": "almond-flour, sea-salt",
+      "Pour the wet ingredients into the dry ingredients.": "egg, olive-oil",
+      "Fold in the chia seeds.": "chia-seeds",
+    },
+  ],
+  [
+    ["1 lb carrots", "2 tbsp olive oil, for the sauce", "2 lemons, for the sauce"],
+    { "Whisk the sauce ingredients.": "olive-oil, lemon", "Add the carrots.": "carrot" },
+  ],
+  [["salt, to taste"], { "Salt the water.": "1/2 sea-salt", "Season with salt.": "1/2 sea-salt" }],
+]) {
+  const steps = Object.keys(reading);
+  test(`reads: ${steps.join(" ")}`, () => {
+    const { recipe, messages } = read({ ingredients, steps });
+    assert.deepEqual([messages, ...recipe.steps.map(listOf)], ["", ...Object.values(reading)]);
+  });
+}
+
+for (const [typed, published, list] of [
+  ["Heat [a third of] the oil.", "Heat the oil.", "1/3 olive-oil"],
+  ["Heat most [5/6] of the oil.", "Heat most of the oil.", "5/6 olive-oil"],
+  ["Grease the pan [half the oil].", "Grease the pan.", "1/2 olive-oil"],
+  ["Find a jug for [none of] the oil.", "Find a jug for the oil.", ""],
+  ["Heat 2 tablespoons of the oil.", "Heat a third of the oil.", "1/3 olive-oil"],
+  ["Heat ¼ cup warmed olive oil.", "Heat two-thirds of the warmed olive oil.", "2/3 olive-oil"],
+  [
+    "Heat 3 tbsp. oil, turning each piece.",
+    "Heat half the oil, turning each piece.",
+    "1/2 olive-oil",
+  ],
+]) {
+  test(`'${typed}' is published as '${published}'`, () => {
+    const { recipe, messages } = read({
+      ingredients: OIL,
+      steps: [typed, "Add the remaining oil."],
+    });
+    const [step] = recipe.steps;
+    assert.deepEqual(
+      [messages, step.textUS, step.textMetric, listOf(step)],
+      ["", published, published, list],
+    );
+  });
+}
+
+for (const [steps, message, ingredients = OIL] of [
+  [["Heat half the oil."], /only part of this line \(1\/2 in step 1\)/],
+  [["Heat half the oil.", "Add two-thirds of the oil."], /more than all .*2\/3 in step 2/],
+  [["Heat half the oil.", "Add half the oil.", "Add the remaining oil."], /more than all/],
+  [["Heat the oil.", "Add the rest of the oil."], /Step 1 takes all/],
+  [["Heat the oil.", "Add the oil."], /Step 1 takes all/, ["6 tbsp olive oil, divided"]],
+  [["Heat [none of] the oil."], /No step uses this line/],
+  [["Cook until the vegetables are soft."], /No step uses this line/, ["1 lb carrots"]],
+  [["Heat the oil [or use less oil]."], /Square brackets/],
+  [["Heat [half of the oil."], /Square brackets/],
+  [["Dust with [almond] flour."], /Square brackets/, ["1 cup almond flour"]],
+]) {
+  test(`refuses: ${steps.join(" ")}`, () =>
+    assert.match(read({ ingredients, steps }).messages, message));
+}
+
+test("the first oven setting and every timer are published", () => {
+  const steps = ["Heat the oil to 350°F.", "Bake at 425°F for 8 to 10 minutes.", "Bake at 300°F."];
+  const { recipe } = read({ ingredients: OIL, steps });
+  assert.deepEqual(
+    recipe.steps.map(({ oven, timers }) => [oven, timers]),
+    [
+      [undefined, undefined],
+      [{ textUS: "425°F", textMetric: "220°C (200°C fan)" }, [{ seconds: 480, action: "Bake" }]],
+      [undefined, undefined],
+    ],
+  );
+});
+
+test("in the real catalog", async (t) => {
+  const { recipes } = readContent(DEFAULT_CONTENT_DIR);
+  const sharesOf = ({ steps }, id) =>
+    steps.flatMap(({ order, uses = [] }) =>
+      uses.filter((use) => use.id === id).map(({ share = [1, 1] }) => ({ order, share })),
+    );
+
+  await t.test("every line adds up to its whole", () => {
+    for (const recipe of recipes) {
+      for (const { id } of recipe.ingredients) {
+        const total = sharesOf(recipe, id).reduce((sum, { share }) => sum + share[0] / share[1], 0);
+        assert.ok(Math.abs(total - 1) < 1e-9, `${recipe.id} uses ${total} of its ${id}`);
+      }
+    }
+  });
+
+  for (const [recipeId, id, expected] of [
+    ["golden-coconut-milk", "ground-turmeric", "1/1 in 1"],
+    ["hibiscus-poached-pears", "pear", "1/1 in 3"],
+    ["ginger-switchel", "ice", "1/1 in 5"],
+    ["sweet-potato-fries", "sweet-potato", "1/1 in 2"],
+    ["gazpacho", "cucumber", "1/4 in 1, 3/4 in 2"],
+    ["chicken-liver-pate", "butter", "1/4 in 2, 1/2 in 5, 1/4 in 6"],
+  ]) {
+    const recipe = recipes.find((each) => each.id === recipeId);
+    await t.test(`${recipeId} uses its ${id}: ${expected}`, { skip: !recipe }, () => {
+      const found = sharesOf(recipe, id).map(
+        ({ order, share }) => `${share.join("/")} in ${order}`,
+      );
+      assert.equal(found.join(", "), expected);
+    });
+  }
+});
