@@ -79,16 +79,20 @@ test("a slip shows what was meant at once, and things to use up find a use", asy
   await expect(app.cards.filter({ hasText: "cabbage" }).first()).toBeInViewport();
 });
 
-test("a card is queued without opening it, and shows that it is", async ({ app }) => {
+test("a card is queued at the household's size and fat, and shows that it is", async ({ app }) => {
   const queued = app.checkbox(`Queue ${SOUP.title}`);
-  await app.open();
+  await app.open("/settings/diet");
+  await app.press("More servings");
+  await app.press("More servings");
+  await app.addPerson("Partner", "Dairy-free");
+  await app.press("Back");
   await app.search(SOUP.title);
   await queued.click();
-  await app.restart();
-  await app.tab("Queue");
-  await expect(app.queueRow(SOUP)).toBeVisible();
+  await expect
+    .poll(async () => JSON.stringify(await app.storedRecords()))
+    .toMatch(/"servings":6,"fat":"[a-z-]+"/);
 
-  await app.tab("Browse");
+  await app.restart();
   await app.search(SOUP.title);
   await expect(queued).toBeChecked();
   await queued.click();
@@ -134,4 +138,23 @@ test("every active filter is in view, and a tap removes it", async ({ app }) => 
   await app.checkbox("Breakfast").click();
   await expect(app.checkbox("Condiment")).toBeInViewport({ ratio: 1 });
   await expect(app.button("Filters, 6 active")).toBeVisible();
+});
+
+test("matches that someone cannot eat are counted, and a tap shows them marked", async ({
+  app,
+}) => {
+  const marked = app.cards.filter({ hasText: "Not for Youngest" });
+  await app.open("/settings/diet");
+  await app.addPerson("Youngest", "Nut-free", "Egg-free");
+  await app.press("Back");
+  await app.search("courgette");
+  await expect(app.cards.first()).toContainText("Nut-freeEgg-free");
+  await expect(app.heading(/^\d+ more do(es)?n't fit your household$/)).toBeVisible();
+  await expect(marked).toHaveCount(0);
+
+  await app.press("Show recipes that don't fit");
+  await expect(marked.first()).toBeInViewport({ ratio: 1 });
+  await app.search(LOAF.title);
+  await app.sees("1 recipe doesn't fit your household");
+  await expect(app.cards).toHaveCount(0);
 });

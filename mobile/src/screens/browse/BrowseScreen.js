@@ -66,6 +66,7 @@ export default function BrowseScreen() {
   return (
     <Page>
       <RecipeGrid
+        ref={grid}
         summaries={summaries}
         divider={divider}
         more={isRevealed ? hidden : []}
