@@ -108,7 +108,7 @@ test("a lost size becomes the nearest one, with a notice", async ({ app, site })
 
 test("a lost swap brings the butter back, and says so", async ({ app, site }) => {
   await app.swapSwitch.click();
-  await app.press("Update queue with the swap");
+  await app.press("Update queue with coconut oil");
   await app.press("Add to Shopping List");
   await update(
     { app, site },
