@@ -71,6 +71,8 @@ const ingredientShape = v.object({
   scalable: v.boolean(),
   note: v.nullable(v.string()),
   dairySwap: v.nullable(text),
+  // The heading that it stands under: "For the sauce".
+  group: optional(text),
   // The first of `swaps`, for the apps that know only one.
   swap: optional(swapShape),
   swaps: optional(someOf(swapShape)),
@@ -124,6 +126,8 @@ const recipeShape = v.object({
   description: optional(text),
   servingNote: optional(text),
   keeping: optional(text),
+  // Where its author first published it.
+  source: optional(v.object({ name: text, url: optional(text) })),
   allergens: texts,
   cautions: texts,
   thumbnailUrl: optional(text),
