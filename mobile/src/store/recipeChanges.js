@@ -1,14 +1,16 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { changesIn, changeText, snapshotOf } from "../domain/records/recipeSnapshot";
+import { changesIn, changeText } from "../domain/records/recipeChanges";
+import { snapshotOf } from "../domain/records/recipeSnapshot";
 import { LIST_KINDS } from "../domain/records/recordKinds";
 import { selectCatalog, selectRecipeSummary } from "./catalog";
 import { changeAcknowledged } from "./events";
+import { selectDiners } from "./household";
 import { ofRecipe } from "./recordSlice";
 import { dispatchAndSave } from "./saving";
 
 // One for each list, so that checking a shopping row does not reread the whole history.
 const changeSelectors = LIST_KINDS.map((kind) =>
-  createSelector([(state) => state[kind], selectCatalog], changesIn),
+  createSelector([(state) => state[kind], selectCatalog, selectDiners], changesIn),
 );
 
 /** "Changed: no longer nut-free" while any record remembers the recipe otherwise, else null. */

@@ -16,5 +16,6 @@ export const aboutRecipe = {
     title: text,
     claims: v.array(text),
     allergens: v.nullable(v.array(text)),
+    swaps: v.optional(v.record(text, v.array(text))),
   }),
 };
