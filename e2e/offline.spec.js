@@ -7,6 +7,7 @@ import { CHICKEN, SOUP } from "./support/recipes.js";
 import { dropConnection, editRecipe } from "./support/site.js";
 import { FAILED_REQUEST, test } from "./support/test.js";
 
+const PICTURES = "/catalog/images/";
 const WORKER_SCRIPT = path.join(import.meta.dirname, "../mobile/scripts/writeServiceWorker.js");
 
 const untilInstalled = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
@@ -22,10 +23,19 @@ const picturesOn = (app) =>
 const expectPictures = (app, paths) =>
   expect.poll(() => picturesOn(app)).toEqual(expect.arrayContaining(paths));
 
-async function untilKept(page, paths) {
-  const isKept = async (path) => Boolean(await caches.match(path, { ignoreVary: true }));
-  for (const path of paths) await expect.poll(() => page.evaluate(isKept, path), path).toBe(true);
-}
+const cardPictures = (site) => site.catalog.recipes.map(({ thumbnailUrl }) => thumbnailUrl);
+
+/** The type of what the service worker keeps for each path, or null where it keeps nothing. */
+const keptTypes = (page, paths) =>
+  page.evaluate(async (paths) => {
+    const kept = await Promise.all(paths.map((path) => caches.match(path, { ignoreVary: true })));
+    return kept.map((response) => response?.headers.get("Content-Type") ?? null);
+  }, paths);
+
+const untilKept = (page, paths) =>
+  expect
+    .poll(() => keptTypes(page, paths), { timeout: 45_000 })
+    .toEqual(paths.map(() => "image/webp"));
 
 /** Also empties the HTTP cache, which a browser may do at any time. */
 async function goOffline({ page, site }) {
@@ -83,6 +93,76 @@ test("the pictures of favorite and queued recipes are fetched ahead", async ({
     await app.visit(recipe);
     await expectPictures(app, [site.recipe(recipe).imageUrl]);
   }
+});
+
+test.describe("without Data Saver", () => {
+  test.use({ savesData: false });
+
+  test("after the first download, every card has its picture offline", async ({
+    app,
+    page,
+    site,
+  }) => {
+    await app.open();
+    await untilKept(page, cardPictures(site));
+    const fetched = new Set(site.requests.filter((path) => path.startsWith(PICTURES)));
+    expect(site.catalog.recipes.filter(({ imageUrl }) => fetched.has(imageUrl))).toEqual([]);
+
+    await goOffline({ page, site });
+    await app.restart();
+    const { title, thumbnailUrl } = site.catalog.recipes.at(-1);
+    await app.search(title);
+    await expectPictures(app, [thumbnailUrl]);
+  });
+
+  test("failed pictures come when the network returns, on screen or not", async ({
+    app,
+    page,
+    site,
+  }) => {
+    const card = app.cards.first();
+    const plate = card.getByTestId("picture-placeholder");
+    site.answer(PICTURES, dropConnection);
+    await app.open();
+    await untilInstalled(page);
+    await goOffline({ page, site });
+    await expect(plate).toBeVisible();
+
+    // With the clock stopped, only the news of the network can bring them.
+    await page.clock.pauseAt("2027-01-13T11:00:00-05:00");
+    await expect(card.locator("img")).toHaveCount(0);
+    site.recover();
+    await page.context().setOffline(false);
+    await expect(plate).toBeHidden();
+    await page.clock.resume();
+    await untilKept(page, cardPictures(site));
+  });
+});
+
+test("a web page is never kept as a picture, and one that 1.0 kept is dropped", async ({
+  app,
+  page,
+  site,
+}) => {
+  const paths = [site.recipe(SOUP).imageUrl, site.recipe(SOUP).thumbnailUrl];
+  await app.open("/settings");
+  await untilInstalled(page);
+  site.answer(PICTURES, (response) =>
+    response.set("Cache-Control", "max-age=31536000, immutable").send("<h1>Sign in</h1>"),
+  );
+  await page.evaluate(async (path) => {
+    const signIn = new Response("<h1>Sign in</h1>", { headers: { "Content-Type": "text/html" } });
+    await (await caches.open("pictures")).put(path, signIn);
+  }, paths[1]);
+
+  await app.visit(SOUP);
+  await expect(app.screen.getByTestId("picture-placeholder").first()).toBeVisible();
+  expect(await keptTypes(page, paths)).toEqual([null, null]);
+
+  site.recover();
+  await app.returnAfter("00:00:01");
+  await expectPictures(app, paths);
+  await untilKept(page, paths);
 });
 
 test("offline, a recipe shows its card's picture in place of the full one", async ({

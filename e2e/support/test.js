@@ -12,12 +12,19 @@ function recordOpenedLinks() {
   window.open = (address) => window.openedLinks.push(address);
 }
 
+function turnOnDataSaver() {
+  Object.defineProperty(navigator.connection, "saveData", { value: true });
+}
+
 export const test = base.extend({
   /** The browser's clock runs on from here: a Wednesday morning in winter. */
   startTime: ["2027-01-13T10:00:00-05:00", { option: true }],
 
   /** A pattern for the console errors that a test brings about on purpose. */
   expectedErrors: [null, { option: true }],
+
+  /** The browser's Data Saver, which spares each test the download of every card's picture. */
+  savesData: [true, { option: true }],
 
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from here.
   async site({}, use) {
@@ -27,7 +34,7 @@ export const test = base.extend({
   },
 
   /** Fails the test on a request to a third party, or on anything unexpected in the console. */
-  async context({ context, site, startTime, expectedErrors }, use) {
+  async context({ context, site, startTime, expectedErrors, savesData }, use) {
     const complaints = [];
     context.on("request", (request) => {
       const { origin, protocol, href } = new URL(request.url());
@@ -41,6 +48,7 @@ export const test = base.extend({
     });
     await context.clock.install({ time: startTime });
     await context.addInitScript(recordOpenedLinks);
+    if (savesData) await context.addInitScript(turnOnDataSaver);
     await use(context);
     expect(complaints).toEqual([]);
   },

@@ -12,7 +12,7 @@ import { selectIsLoaded } from "../store/storageHealth";
 import { selectHasRecords } from "../store/userData";
 import { FONT_FILES } from "../theme/typography";
 import Banners from "./Banners";
-import PicturePrefetch from "./PicturePrefetch";
+import OfflinePictures from "./OfflinePictures";
 import { useLifecycle } from "./useLifecycle";
 
 /** Waits for storage and fonts, then shows the app or, with nothing to show yet, the download. */
@@ -35,12 +35,13 @@ export default function Shell() {
   return (
     <CrashGuard onError={(error) => dispatch(reportError(error))}>
       {(isRestart) => (
-        <OverlayHost>
-          <Banners>
-            <AppNavigation startsAtHome={isRestart} />
-          </Banners>
-          <PicturePrefetch />
-        </OverlayHost>
+        <OfflinePictures>
+          <OverlayHost>
+            <Banners>
+              <AppNavigation startsAtHome={isRestart} />
+            </Banners>
+          </OverlayHost>
+        </OfflinePictures>
       )}
     </CrashGuard>
   );

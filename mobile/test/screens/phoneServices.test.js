@@ -6,6 +6,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { shareAsync } from "expo-sharing";
 import { Linking } from "react-native";
 import { findCatalogUrl } from "../../src/api/catalogUrl";
+import { isKnownOffline } from "../../src/services/connectivity";
 import { storage } from "../../src/services/storage";
 import { createDevice } from "../support/device";
 import { expectShown, openApp, restart, sharedFile, tap } from "../support/phone";
@@ -13,9 +14,9 @@ import { expectShown, openApp, restart, sharedFile, tap } from "../support/phone
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
-jest.mock("@react-native-community/netinfo", () =>
-  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
-);
+
+// Given on import, and read before the first test clears the record of it.
+const [netInfoSettings] = NetInfo.configure.mock.lastCall;
 
 describe("the list", () => {
   beforeEach(() => openApp({ path: "shopping", prepare: (cook) => cook.list("saute") }));
@@ -72,8 +73,7 @@ test("storage is AsyncStorage, and passes on its failures", async () => {
 });
 
 test("connectivity probes no third party, and an unknown state is not offline", async () => {
-  const { isKnownOffline } = jest.requireActual("../../src/services/connectivity");
-  expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
+  expect(netInfoSettings.reachabilityShouldRun()).toBe(false);
   NetInfo.refresh.mockResolvedValue({ isConnected: null });
   expect(await isKnownOffline()).toBe(false);
   NetInfo.refresh.mockResolvedValue({ isConnected: false });

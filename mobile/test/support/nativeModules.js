@@ -21,6 +21,10 @@ jest.mock("react-native-reanimated", () => ({
   __esModule: true,
   measure: () => ({ x: 0, y: 0, pageX: 0, pageY: 0, width: 390, height: 100 }),
 }));
+jest.mock("@react-native-community/netinfo", () =>
+  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("expo/fetch", () => ({ fetch: jest.fn().mockRejectedValue(new Error("No network")) }));
 jest.mock("expo-haptics");
 jest.mock("expo-keep-awake");
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));

@@ -1,12 +1,12 @@
+import { unique } from "@arrowroot/recipe-rules/collections";
 import { Image } from "expo-image";
 import Soup from "lucide-react-native/icons/soup";
-import { useState } from "react";
 import { View } from "react-native";
 import { themedStyles } from "../../theme/appearance";
 import { CENTERED, FILL_PARENT, RADIUS } from "../../theme/metrics";
 import { motionMs } from "../../theme/motion";
 import Icon from "../Icon";
-import { useOnForeground } from "../useOnForeground";
+import { usePictureLayers } from "./usePictureLayers";
 
 const FADE_MS = 160;
 
@@ -16,28 +16,26 @@ const FADE_MS = 160;
  */
 export default function RecipePicture({ summary, full = false, iconSize = 20, style, children }) {
   const styles = useStyles();
-  const [failed, setFailed] = useState([]);
-  useOnForeground(() => setFailed([]), failed.length > 0);
-  const sizes = { small: summary?.thumbnailUrl, full: full && summary?.imageUrl };
-  const layers = Object.entries(sizes).filter(([, uri]) => uri && !failed.includes(uri));
+  const small = summary?.thumbnailUrl;
+  const large = full && summary?.imageUrl;
+  const urls = unique([small, large]).filter(Boolean);
+  const { layers, isEmpty } = usePictureLayers(urls);
 
   return (
     <View style={[styles.frame, style]}>
-      {layers.length === 0 && (
+      {isEmpty && (
         <View testID="picture-placeholder" style={styles.plate}>
           <Icon icon={Soup} size={iconSize} tone="outline" />
         </View>
       )}
-      {layers.map(([size, uri]) => (
+      {layers.map((layer) => (
         <Image
-          key={size}
-          source={uri}
-          recyclingKey={uri}
+          key={layer.recyclingKey === small ? "small" : "large"}
+          {...layer}
           accessibilityLabel=""
           cachePolicy="memory-disk"
           transition={motionMs(FADE_MS)}
           draggable={false}
-          onError={() => setFailed((uris) => [...uris, uri])}
           style={styles.layer}
         />
       ))}

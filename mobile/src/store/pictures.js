@@ -1,0 +1,22 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { recipeSummaryIn } from "../domain/catalog/catalog";
+import { cardsWithinBudget, picturesOf } from "../domain/catalog/pictures";
+import { selectResults } from "./browse";
+import { selectCatalog } from "./catalog";
+import { selectFavorites } from "./favorites";
+import { selectQueue } from "./queue";
+
+/** Both sizes, for the queued recipes and the favorites. */
+export const selectOwnPictures = createSelector(
+  [selectQueue, selectFavorites, selectCatalog],
+  (queue, favorites, catalog) =>
+    picturesOf(
+      [...queue, ...favorites].flatMap(({ recipeId }) => recipeSummaryIn(catalog, recipeId) ?? []),
+    ),
+);
+
+/** Browse's, from the top: the authors', the cards', then those that a diet or filter hides. */
+export function selectCardPictures(state) {
+  const { authors, summaries } = selectCatalog(state);
+  return [...picturesOf(authors), ...cardsWithinBudget([...selectResults(state), ...summaries])];
+}
