@@ -25,7 +25,10 @@ function RecipeCard({ summary, verdict, notes, isFavorite, isQueued, isRoomy, ac
   const { warning } = verdict;
   // Green badges beside a warning would read as an all-clear.
   const badges = warning ? [] : verdict.badges;
-  const shown = badges.filter(({ isWanted }, index) => isWanted || index < (isRoomy ? 2 : 1));
+  const room = isRoomy ? 2 : 1;
+  const shown = badges.filter(({ isWanted }, index) => isWanted || index < room);
+  // The badges that were asked for all show, and the count of the rest gives way to them.
+  const moreCount = shown.length > room ? 0 : badges.length - shown.length;
   const time = durationText(summary.totalMin);
   const spoken = [
     title,
@@ -65,9 +68,7 @@ function RecipeCard({ summary, verdict, notes, isFavorite, isQueued, isRoomy, ac
             {shown.map((badge, index) => (
               <DietBadge key={index} badge={badge} />
             ))}
-            {badges.length > shown.length && (
-              <Text type="badge" tone="accent">{`+${badges.length - shown.length}`}</Text>
-            )}
+            {moreCount > 0 && <Text type="badge" tone="accent">{`+${moreCount}`}</Text>}
             {hasQueueButton && <View style={styles.roomForButton} />}
           </View>
         </View>
@@ -118,8 +119,14 @@ const useStyles = themedStyles((palette) => ({
   time: { position: "absolute", left: SPACE.sm, bottom: SPACE.sm },
   star: { position: "absolute", top: 2, right: 2 },
   words: { flexGrow: 1, padding: PADDING, paddingBottom: SPACE.sm },
-  badges: { ...row(SPACE.xs), flexWrap: "wrap", marginTop: "auto", paddingTop: SPACE.xs },
-  roomForButton: { width: QUEUE_DISC - 2, height: QUEUE_DISC - 2 },
+  badges: {
+    ...row(SPACE.xs),
+    flexWrap: "wrap",
+    marginTop: "auto",
+    marginRight: -2,
+    paddingTop: SPACE.xs,
+  },
+  roomForButton: { width: QUEUE_DISC - SPACE.xs, height: QUEUE_DISC - 2 },
   queue: { ...disc(TOUCH_TARGET), position: "absolute", right: 2, bottom: 1 },
   queueDisc: { ...disc(QUEUE_DISC), backgroundColor: palette.accentTint },
   queuedDisc: { ...disc(QUEUE_DISC), backgroundColor: palette.accentFill },
