@@ -66,6 +66,8 @@ test.each([
   ["main without onion or shrimp", "saute salmon"],
   ["20-minute meals", "pancakes salmon"],
   ["squash in under 45 mins", "curry"],
+  ["non-dairy squash", "curry"],
+  ["Eggless pancakes", ""],
   ["no eggs pancakes", ""],
   ["nut free pancaeks", ""],
   ["egg free almond waffles", ""],

@@ -37,6 +37,7 @@ const FLAG_WORDS = new Map([
   ["lactose", "dairy"],
 ]);
 
+const FREE_IN_ONE_WORD = /\b(egg|nut|dairy|sugar|gluten|grain)(?:less|free)\b/gi;
 const TIME_LIMIT = /(?:(?:under|within|less than) )?(\d+)[ -]?min(?:ute)?s?\b/i;
 
 const isJoiner = ({ text }) => text === "and" || text === "or";
@@ -56,7 +57,7 @@ function ruledOutAt(typed, at, isFood) {
   const { text } = typed[at];
   if (text === "free") return leadingList(typed.slice(0, at).reverse(), isFood);
   const isLowFodmap = text === "low" && typed[at + 1]?.stem === "fodmap";
-  const opensList = isLowFodmap || text === "no" || text === "without";
+  const opensList = isLowFodmap || ["no", "non", "without"].includes(text);
   return opensList ? leadingList(typed.slice(at + 1), isFood) : [];
 }
 
@@ -70,7 +71,7 @@ function asInTags(word) {
  * @returns {Query}
  */
 export function readQuery(text, isFood) {
-  const typed = splitWords(text.replace(TIME_LIMIT, " "));
+  const typed = splitWords(text.replace(TIME_LIMIT, " ").replace(FREE_IN_ONE_WORD, "$1 free"));
   const lists = typed.map((_, at) => ruledOutAt(typed, at, isFood));
   const ruledOut = lists.flat();
   const telling = typed.filter(
