@@ -38,6 +38,9 @@ const foodFacts = {
   neverBought: optional(v.boolean()),
 };
 
+// As a "piece", by "weight", or as a pack such as a "can", with what that holds.
+const selling = v.object({ as: text, qty: optional(quantity), unit: optional(unit) });
+
 const foodShape = v.object({
   id: text,
   ...foodFacts,
@@ -47,7 +50,15 @@ const foodShape = v.object({
   // Those of its families that are only inside it, as onion is in broth.
   hides: texts,
   gramsPerCup: optional(quantity),
+  // As bought. `edibleShare` of that is left once peel, core or bone is gone.
   gramsEach: optional(quantity),
+  edibleShare: optional(quantity),
+  sold: optional(selling),
+  soldMetric: optional(selling),
+  // It is bought as another food, one piece of which gives this much of it.
+  partOf: optional(v.object({ foodId: text, qty: v.nonNullable(quantity), unit })),
+  // It keeps, and is used a little at a time.
+  staple: optional(v.boolean()),
 });
 
 const measuredFood = {

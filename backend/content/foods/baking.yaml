@@ -177,6 +177,8 @@
   fodmap: 15 g
   fodmapTypes: [oligosaccharides]
   cup: 132 g
+  sold: bar of 4 oz
+  soldMetric: bar of 100 g
   buy: 100% cacao, with no milk or soy lecithin
   buyVital: true
 
@@ -204,6 +206,7 @@
   families: [vanilla]
   fodmap: low
   each: 4 g
+  sold: piece
 
 - name: almond extract
   id: almond-extract

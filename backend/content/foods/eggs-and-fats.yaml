@@ -9,8 +9,10 @@
   families: [egg]
   fodmap: low
   cup: 243 g
-  each: 50 g
+  each: 57 g
   whole: true
+  edible: 88%
+  sold: piece
 
 - name: egg yolk
   id: egg-yolk
@@ -24,6 +26,8 @@
   cup: 243 g
   each: 17 g
   whole: true
+  partOf: egg
+  yield: 1
 
 - name: egg white
   id: egg-white
@@ -36,6 +40,8 @@
   cup: 243 g
   each: 33 g
   whole: true
+  partOf: egg
+  yield: 1
 
 - name: butter
   id: butter
@@ -46,6 +52,7 @@
   fodmap: low
   cup: 227 g
   weighed: true
+  staple: true
   buy: Unsalted
 
 - name: ghee
@@ -56,6 +63,7 @@
   families: [dairy]
   fodmap: low
   cup: 205 g
+  staple: true
 
 - name: olive oil
   id: olive-oil
@@ -220,6 +228,7 @@
   fodmap: low
   cup: 227 g
   weighed: true
+  staple: true
 
 - name: light olive oil
   id: light-olive-oil

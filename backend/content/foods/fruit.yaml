@@ -7,7 +7,9 @@
   families: [citrus, lemon]
   fodmap: low
   cup: 212 g
-  each: 85 g
+  each: 120 g
+  edible: 53%
+  sold: piece
 
 - name: lemon juice
   id: lemon-juice
@@ -19,7 +21,8 @@
   fodmap: low
   cup: 244 g
   liquid: true
-  buy: One lemon gives about 3 tbsp
+  partOf: lemon
+  yield: 3 tbsp
 
 - name: lemon zest
   id: lemon-zest
@@ -31,7 +34,8 @@
   families: [citrus, lemon]
   fodmap: low
   cup: 96 g
-  buy: One lemon gives about 1 tbsp
+  partOf: lemon
+  yield: 1 tbsp
 
 - name: lime
   id: lime
@@ -42,7 +46,9 @@
   families: [citrus, lime]
   fodmap: low
   cup: 200 g
-  each: 65 g
+  each: 80 g
+  edible: 84%
+  sold: piece
 
 - name: lime juice
   id: lime-juice
@@ -54,7 +60,8 @@
   fodmap: low
   cup: 242 g
   liquid: true
-  buy: One lime gives about 2 tbsp
+  partOf: lime
+  yield: 2 tbsp
 
 - name: lime zest
   id: lime-zest
@@ -66,7 +73,8 @@
   families: [citrus, lime]
   fodmap: low
   cup: 96 g
-  buy: One lime gives about 2 tsp
+  partOf: lime
+  yield: 2 tsp
 
 - name: orange
   id: orange
@@ -79,7 +87,9 @@
   fodmap: 130 g
   fodmapTypes: [fructose]
   cup: 180 g
-  each: 140 g
+  each: 180 g
+  edible: 73%
+  sold: piece
 
 - name: orange juice
   id: orange-juice
@@ -92,8 +102,8 @@
   fodmapTypes: [fructose]
   cup: 248 g
   liquid: true
-  buy: One orange gives about 5 tbsp
-  buyMetric: One orange gives about 80 ml
+  partOf: orange
+  yield: 5 tbsp
 
 - name: orange zest
   id: orange-zest
@@ -105,7 +115,8 @@
   families: [citrus, orange]
   fodmap: low
   cup: 96 g
-  buy: One orange gives about 1 tbsp
+  partOf: orange
+  yield: 1 tbsp
 
 - name: grapefruit
   id: grapefruit
@@ -117,7 +128,9 @@
   fodmap: 80 g
   fodmapTypes: [oligosaccharides]
   cup: 230 g
-  each: 250 g
+  each: 500 g
+  edible: 50%
+  sold: piece
 
 - name: apple
   id: apple
@@ -128,7 +141,9 @@
   families: [apple]
   fodmap: high
   cup: 125 g
-  each: 180 g
+  each: 200 g
+  edible: 90%
+  sold: weight
 
 - name: Granny Smith apple
   id: granny-smith-apple
@@ -141,7 +156,9 @@
   families: [apple]
   fodmap: high
   cup: 125 g
-  each: 180 g
+  each: 190 g
+  edible: 89%
+  sold: weight
 
 - name: pear
   id: pear
@@ -152,7 +169,9 @@
   families: [pear]
   fodmap: high
   cup: 140 g
-  each: 180 g
+  each: 200 g
+  edible: 90%
+  sold: weight
 
 - name: Bosc pear
   id: bosc-pear
@@ -164,7 +183,9 @@
   families: [pear]
   fodmap: high
   cup: 140 g
-  each: 180 g
+  each: 200 g
+  edible: 90%
+  sold: weight
 
 - name: peach
   id: peach
@@ -175,7 +196,9 @@
   families: [peach, stone fruit]
   fodmap: high
   cup: 154 g
-  each: 150 g
+  each: 155 g
+  edible: 96%
+  sold: weight
 
 - name: plum
   id: plum
@@ -186,7 +209,9 @@
   families: [plum, stone fruit]
   fodmap: high
   cup: 165 g
-  each: 65 g
+  each: 70 g
+  edible: 94%
+  sold: weight
 
 - name: cherries
   id: cherries
@@ -197,6 +222,8 @@
   families: [cherries, stone fruit]
   fodmap: high
   cup: 154 g
+  edible: 92%
+  sold: weight
 
 - name: banana
   id: banana
@@ -208,7 +235,9 @@
   fodmap: 35 g
   fodmapTypes: [oligosaccharides]
   cup: 225 g
-  each: 118 g
+  each: 185 g
+  edible: 64%
+  sold: piece
 
 - name: green plantain
   id: green-plantain
@@ -222,7 +251,9 @@
   fodmap: 150 g
   fodmapTypes: [oligosaccharides]
   cup: 148 g
-  each: 180 g
+  each: 275 g
+  edible: 65%
+  sold: piece
 
 - name: yellow plantain
   id: yellow-plantain
@@ -236,7 +267,9 @@
   fodmap: 35 g
   fodmapTypes: [oligosaccharides]
   cup: 148 g
-  each: 180 g
+  each: 275 g
+  edible: 65%
+  sold: piece
 
 - name: avocado
   id: avocado
@@ -248,7 +281,9 @@
   fodmap: 30 g
   fodmapTypes: [polyols]
   cup: 150 g
-  each: 140 g
+  each: 205 g
+  edible: 67%
+  sold: piece
 
 - name: mango
   id: mango
@@ -259,7 +294,9 @@
   families: [mango]
   fodmap: high
   cup: 165 g
-  each: 250 g
+  each: 470 g
+  edible: 71%
+  sold: piece
 
 - name: pineapple
   id: pineapple
@@ -271,7 +308,9 @@
   fodmap: 140 g
   fodmapTypes: [oligosaccharides]
   cup: 165 g
-  each: 900 g
+  each: 1775 g
+  edible: 51%
+  sold: piece
 
 - name: kiwi
   id: kiwi
@@ -285,7 +324,9 @@
   fodmap: 150 g
   fodmapTypes: [oligosaccharides]
   cup: 180 g
-  each: 70 g
+  each: 90 g
+  edible: 76%
+  sold: piece
 
 - name: watermelon
   id: watermelon
@@ -297,6 +338,9 @@
   families: [melon]
   fodmap: high
   cup: 152 g
+  each: 4500 g
+  edible: 52%
+  sold: weight
   perishable: true
 
 - name: cantaloupe
@@ -310,7 +354,9 @@
   fodmap: 120 g
   fodmapTypes: [oligosaccharides]
   cup: 160 g
-  each: 800 g
+  each: 1600 g
+  edible: 51%
+  sold: piece
   perishable: true
 
 - name: strawberries
@@ -323,7 +369,10 @@
   fodmap: 65 g
   fodmapTypes: [fructose]
   cup: 166 g
-  each: 12 g
+  each: 13 g
+  edible: 94%
+  sold: pack of 1 lb
+  soldMetric: pack of 400 g
   perishable: true
 
 - name: blueberries
@@ -335,6 +384,8 @@
   fodmap: 40 g
   fodmapTypes: [oligosaccharides]
   cup: 148 g
+  sold: pack of 6 oz
+  soldMetric: pack of 150 g
   perishable: true
 
 - name: raspberries
@@ -346,6 +397,8 @@
   fodmap: 58 g
   fodmapTypes: [oligosaccharides, fructose]
   cup: 123 g
+  sold: pack of 6 oz
+  soldMetric: pack of 150 g
 
 - name: blackberries
   id: blackberries
@@ -356,6 +409,8 @@
   families: [berries, blackberries]
   fodmap: high
   cup: 144 g
+  sold: pack of 6 oz
+  soldMetric: pack of 150 g
 
 - name: cranberries
   id: cranberries
@@ -367,6 +422,8 @@
   fodmap: 50 g
   fodmapTypes: [oligosaccharides]
   cup: 100 g
+  sold: bag of 12 oz
+  soldMetric: bag of 300 g
 
 - name: pomegranate seeds
   id: pomegranate-seeds
@@ -378,6 +435,8 @@
   fodmap: 45 g
   fodmapTypes: [oligosaccharides]
   cup: 174 g
+  sold: tub of 4 oz
+  soldMetric: tub of 100 g
   perishable: true
 
 - name: rhubarb
@@ -389,7 +448,9 @@
   fodmap: 150 g
   fodmapTypes: [oligosaccharides]
   cup: 122 g
-  each: 50 g
+  each: 68 g
+  edible: 75%
+  sold: weight
 
 - name: Medjool date
   id: medjool-date
@@ -402,7 +463,9 @@
   families: [date, dried fruit]
   fodmap: high
   cup: 147 g
-  each: 24 g
+  each: 26 g
+  edible: 92%
+  sold: weight
 
 - name: raisins
   id: raisins
@@ -414,6 +477,7 @@
   families: [grape, raisins, dried fruit]
   fodmap: high
   cup: 145 g
+  sold: weight
 
 - name: golden raisins
   id: golden-raisins
@@ -425,6 +489,7 @@
   families: [grape, raisins, dried fruit]
   fodmap: high
   cup: 145 g
+  sold: weight
 
 - name: dried apricot
   id: dried-apricot
@@ -436,6 +501,7 @@
   fodmap: high
   cup: 130 g
   each: 8 g
+  sold: weight
 
 - name: prune
   id: prune
@@ -449,6 +515,7 @@
   fodmap: high
   cup: 174 g
   each: 10 g
+  sold: weight
 
 - name: dried fig
   id: dried-fig
@@ -460,6 +527,7 @@
   fodmap: high
   cup: 149 g
   each: 10 g
+  sold: weight
 
 - name: dried cranberries
   id: dried-cranberries
@@ -470,6 +538,7 @@
   hides: [apple]
   fodmap: high
   cup: 120 g
+  sold: weight
   buy: Unsweetened, or sweetened only with apple juice
   buyVital: true
 
@@ -482,6 +551,8 @@
   fodmap: 65 g
   fodmapTypes: [fructose]
   cup: 149 g
+  sold: bag of 12 oz
+  soldMetric: bag of 400 g
   buy: Unsweetened
 
 - name: frozen blueberries
@@ -493,6 +564,8 @@
   fodmap: 40 g
   fodmapTypes: [oligosaccharides]
   cup: 155 g
+  sold: bag of 12 oz
+  soldMetric: bag of 400 g
   buy: Unsweetened
 
 - name: frozen raspberries
@@ -504,6 +577,8 @@
   fodmap: 58 g
   fodmapTypes: [oligosaccharides, fructose]
   cup: 140 g
+  sold: bag of 12 oz
+  soldMetric: bag of 400 g
   buy: Unsweetened
 
 - name: frozen mango
@@ -515,6 +590,8 @@
   families: [mango]
   fodmap: high
   cup: 150 g
+  sold: bag of 12 oz
+  soldMetric: bag of 400 g
   buy: Unsweetened
 
 - name: fresh fig
@@ -528,6 +605,7 @@
   fodmap: high
   cup: 150 g
   each: 50 g
+  sold: weight
 
 - name: apricot
   id: apricot
@@ -539,7 +617,9 @@
   families: [apricot]
   fodmap: high
   cup: 165 g
-  each: 35 g
+  each: 38 g
+  edible: 93%
+  sold: weight
 
 - name: nectarine
   id: nectarine
@@ -550,7 +630,9 @@
   families: [nectarine, peach]
   fodmap: high
   cup: 143 g
-  each: 150 g
+  each: 155 g
+  edible: 91%
+  sold: weight
 
 - name: grapes
   id: grapes
@@ -564,6 +646,7 @@
   fodmapTypes: [fructose]
   cup: 151 g
   each: 5 g
+  sold: weight
 
 - name: clementine
   id: clementine
@@ -576,7 +659,9 @@
   fodmap: 75 g
   fodmapTypes: [fructose]
   cup: 195 g
-  each: 90 g
+  each: 95 g
+  edible: 77%
+  sold: weight
 
 - name: blood orange
   id: blood-orange
@@ -588,7 +673,9 @@
   fodmap: 100 g
   fodmapTypes: [fructose]
   cup: 180 g
-  each: 160 g
+  each: 180 g
+  edible: 73%
+  sold: piece
 
 - name: pomegranate
   id: pomegranate
@@ -598,7 +685,9 @@
   families: [pomegranate]
   fodmap: 35 g
   fodmapTypes: [oligosaccharides]
-  each: 280 g
+  each: 400 g
+  edible: 56%
+  sold: piece
 
 - name: passion fruit
   id: passion-fruit
@@ -611,6 +700,8 @@
   fodmapTypes: [oligosaccharides]
   cup: 236 g
   each: 35 g
+  edible: 52%
+  sold: piece
 
 - name: papaya
   id: papaya
@@ -623,6 +714,8 @@
   fodmap: low
   cup: 145 g
   each: 500 g
+  edible: 62%
+  sold: piece
 
 - name: persimmon
   id: persimmon
@@ -635,7 +728,9 @@
   families: [persimmon]
   fodmap: high
   cup: 165 g
-  each: 170 g
+  each: 200 g
+  edible: 84%
+  sold: piece
 
 - name: quince
   id: quince
@@ -647,6 +742,8 @@
   fodmap: high
   cup: 150 g
   each: 250 g
+  edible: 61%
+  sold: piece
 
 - name: honeydew melon
   id: honeydew-melon
@@ -660,7 +757,9 @@
   fodmap: 45 g
   fodmapTypes: [oligosaccharides]
   cup: 170 g
-  each: 1800 g
+  each: 2200 g
+  edible: 46%
+  sold: piece
   perishable: true
 
 - name: mixed berries
@@ -671,6 +770,7 @@
   families: [blackberries, blueberries, raspberries, strawberries]
   fodmap: high
   cup: 145 g
+  sold: weight
   perishable: true
 
 - name: grapefruit juice
@@ -683,7 +783,8 @@
   fodmapTypes: [oligosaccharides]
   cup: 247 g
   liquid: true
-  buy: Fresh, or unsweetened
+  partOf: grapefruit
+  yield: 12 tbsp
 
 - name: grapefruit zest
   id: grapefruit-zest
@@ -693,6 +794,8 @@
   families: [grapefruit]
   fodmap: low
   cup: 96 g
+  partOf: grapefruit
+  yield: 2 tbsp
 
 - name: dried currants
   id: dried-currants
@@ -703,6 +806,7 @@
   families: [dried fruit, grape, raisins]
   fodmap: high
   cup: 144 g
+  sold: weight
 
 - name: dried cherries
   id: dried-cherries
@@ -713,6 +817,7 @@
   families: [cherries, dried fruit]
   fodmap: high
   cup: 160 g
+  sold: weight
   buy: Unsweetened
   buyVital: true
 
@@ -725,6 +830,8 @@
   families: [blackberries, blueberries, raspberries, strawberries]
   fodmap: high
   cup: 140 g
+  sold: bag of 12 oz
+  soldMetric: bag of 400 g
   buy: Unsweetened
 
 - name: frozen cherries
@@ -735,6 +842,8 @@
   families: [cherries]
   fodmap: high
   cup: 155 g
+  sold: bag of 12 oz
+  soldMetric: bag of 400 g
   buy: Pitted and unsweetened
 
 - name: frozen pineapple
@@ -746,4 +855,6 @@
   fodmap: 140 g
   fodmapTypes: [oligosaccharides]
   cup: 165 g
+  sold: bag of 12 oz
+  soldMetric: bag of 400 g
   buy: Unsweetened

@@ -8,6 +8,9 @@
   families: [parsley]
   fodmap: low
   cup: 60 g
+  each: 1 g
+  edible: 95%
+  sold: bunch of 60 g
   perishable: true
 
 - name: cilantro
@@ -20,6 +23,9 @@
   families: [cilantro, coriander]
   fodmap: low
   cup: 40 g
+  each: 2.6 g
+  edible: 85%
+  sold: bunch of 70 g
   perishable: true
 
 - name: fresh basil
@@ -31,6 +37,10 @@
   families: [basil]
   fodmap: low
   cup: 24 g
+  each: 4 g
+  edible: 64%
+  sold: bunch of 2 oz
+  soldMetric: pack of 30 g
   perishable: true
 
 - name: Thai basil
@@ -41,6 +51,10 @@
   families: [basil]
   fodmap: low
   cup: 24 g
+  each: 4 g
+  edible: 64%
+  sold: bunch of 2 oz
+  soldMetric: pack of 30 g
   perishable: true
 
 - name: fresh mint
@@ -52,6 +66,9 @@
   families: [mint]
   fodmap: low
   cup: 30 g
+  each: 2 g
+  edible: 50%
+  sold: bunch of 60 g
   perishable: true
 
 - name: fresh dill
@@ -63,6 +80,9 @@
   families: [dill]
   fodmap: low
   cup: 40 g
+  each: 1 g
+  edible: 59%
+  sold: bunch of 30 g
   perishable: true
 
 - name: chives
@@ -74,6 +94,9 @@
   families: [chives, onion]
   fodmap: low
   cup: 48 g
+  each: 0.3 g
+  sold: bunch of 0.75 oz
+  soldMetric: bunch of 20 g
   perishable: true
 
 - name: fresh thyme
@@ -84,6 +107,10 @@
   families: [thyme]
   fodmap: low
   cup: 38 g
+  each: 0.8 g
+  edible: 68%
+  sold: bunch of 0.75 oz
+  soldMetric: pack of 20 g
   perishable: true
 
 - name: fresh rosemary
@@ -94,6 +121,10 @@
   families: [rosemary]
   fodmap: low
   cup: 27 g
+  each: 2.5 g
+  edible: 65%
+  sold: bunch of 0.75 oz
+  soldMetric: pack of 20 g
   perishable: true
 
 - name: fresh sage
@@ -104,6 +135,10 @@
   families: [sage]
   fodmap: low
   cup: 32 g
+  each: 2.5 g
+  edible: 65%
+  sold: bunch of 0.75 oz
+  soldMetric: pack of 20 g
   perishable: true
 
 - name: fresh sage leaf
@@ -115,6 +150,9 @@
   families: [sage]
   fodmap: low
   cup: 32 g
+  each: 0.3 g
+  partOf: fresh-sage
+  yield: 6
   perishable: true
 
 - name: fresh oregano
@@ -125,6 +163,10 @@
   families: [oregano]
   fodmap: low
   cup: 40 g
+  each: 1.5 g
+  edible: 65%
+  sold: bunch of 0.75 oz
+  soldMetric: pack of 20 g
   perishable: true
 
 - name: fresh tarragon
@@ -135,6 +177,10 @@
   families: [tarragon]
   fodmap: low
   cup: 40 g
+  each: 1.5 g
+  edible: 65%
+  sold: bunch of 0.75 oz
+  soldMetric: pack of 20 g
   perishable: true
 
 - name: makrut lime leaf
@@ -147,6 +193,9 @@
   families: [citrus, lime]
   fodmap: low
   cup: 24 g
+  each: 0.5 g
+  sold: pack of 0.5 oz
+  soldMetric: pack of 10 g
   perishable: true
 
 - name: bay leaf
@@ -160,6 +209,7 @@
   families: [bay]
   fodmap: low
   cup: 29 g
+  each: 0.2 g
 
 - name: dried thyme
   id: dried-thyme
@@ -246,6 +296,8 @@
   fodmap: low
   cup: 24 g
   each: 0.5 g
+  partOf: fresh-basil
+  yield: 5
   perishable: true
 
 - name: fresh mint leaf
@@ -258,6 +310,8 @@
   fodmap: low
   cup: 25 g
   each: 0.2 g
+  partOf: fresh-mint
+  yield: 6
   perishable: true
 
 - name: chervil
@@ -269,6 +323,9 @@
   families: [chervil]
   fodmap: low
   cup: 30 g
+  each: 1 g
+  sold: bunch of 0.75 oz
+  soldMetric: pack of 20 g
   perishable: true
 
 - name: fresh marjoram
@@ -280,6 +337,8 @@
   fodmap: low
   cup: 30 g
   each: 1 g
+  sold: bunch of 0.75 oz
+  soldMetric: pack of 20 g
   perishable: true
 
 - name: curry leaf
@@ -293,6 +352,8 @@
   fodmap: low
   cup: 20 g
   each: 0.2 g
+  sold: pack of 0.5 oz
+  soldMetric: pack of 10 g
   perishable: true
 
 - name: dried parsley

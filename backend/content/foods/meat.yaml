@@ -10,6 +10,8 @@
   families: [chicken]
   fodmap: low
   each: 1800 g
+  edible: 68%
+  sold: weight
 
 - name: whole chicken leg
   id: whole-chicken-leg
@@ -23,6 +25,8 @@
   families: [chicken]
   fodmap: low
   each: 300 g
+  edible: 73%
+  sold: weight
 
 - name: bone-in chicken thigh
   id: bone-in-chicken-thigh
@@ -34,6 +38,8 @@
   families: [chicken]
   fodmap: low
   each: 170 g
+  edible: 80%
+  sold: weight
 
 - name: boneless chicken thigh
   id: boneless-chicken-thigh
@@ -46,6 +52,7 @@
   families: [chicken]
   fodmap: low
   each: 115 g
+  sold: weight
 
 - name: chicken breast
   id: chicken-breast
@@ -58,6 +65,7 @@
   families: [chicken]
   fodmap: low
   each: 225 g
+  sold: weight
 
 - name: chicken drumstick
   id: chicken-drumstick
@@ -71,6 +79,8 @@
   families: [chicken]
   fodmap: low
   each: 115 g
+  edible: 67%
+  sold: weight
 
 - name: chicken wing
   id: chicken-wing
@@ -83,6 +93,8 @@
   families: [chicken]
   fodmap: low
   each: 90 g
+  edible: 62%
+  sold: weight
 
 - name: ground chicken
   id: ground-chicken
@@ -94,6 +106,7 @@
   families: [chicken]
   fodmap: low
   cup: 225 g
+  sold: weight
 
 - name: cooked chicken
   id: cooked-chicken
@@ -106,6 +119,7 @@
   families: [chicken]
   fodmap: low
   cup: 140 g
+  sold: weight
   buy: "Plain: rotisserie seasoning often holds sugar, garlic or paprika"
   buyVital: true
 
@@ -120,6 +134,7 @@
   fodmap: low
   cup: 225 g
   each: 45 g
+  sold: weight
   caution: liver
 
 - name: chicken bones
@@ -131,6 +146,7 @@
   classes: none
   families: [chicken]
   fodmap: low
+  sold: weight
 
 - name: chicken feet
   id: chicken-feet
@@ -140,6 +156,7 @@
   families: [chicken]
   fodmap: low
   each: 35 g
+  sold: weight
 
 - name: ground turkey
   id: ground-turkey
@@ -151,6 +168,7 @@
   families: [turkey]
   fodmap: low
   cup: 225 g
+  sold: weight
 
 - name: roast turkey breast
   id: roast-turkey-breast
@@ -164,6 +182,7 @@
   fodmap: low
   cup: 140 g
   each: 28 g
+  sold: weight
   buy: "Only turkey and salt: no sugar, starch or soy"
   buyVital: true
 
@@ -178,6 +197,8 @@
   families: [duck]
   fodmap: low
   each: 250 g
+  edible: 72%
+  sold: weight
 
 - name: duck breast
   id: duck-breast
@@ -189,6 +210,7 @@
   families: [duck]
   fodmap: low
   each: 225 g
+  sold: weight
 
 - name: ground beef
   id: ground-beef
@@ -200,6 +222,7 @@
   families: [beef]
   fodmap: low
   cup: 225 g
+  sold: weight
 
 - name: beef chuck
   id: beef-chuck
@@ -211,6 +234,7 @@
   classes: none
   families: [beef]
   fodmap: low
+  sold: weight
 
 - name: beef shank
   id: beef-shank
@@ -222,6 +246,8 @@
   families: [beef]
   fodmap: low
   each: 450 g
+  edible: 60%
+  sold: weight
 
 - name: beef short rib
   id: beef-short-rib
@@ -235,6 +261,8 @@
   families: [beef]
   fodmap: low
   each: 225 g
+  edible: 73%
+  sold: weight
 
 - name: skirt steak
   id: skirt-steak
@@ -244,6 +272,7 @@
   classes: none
   families: [beef]
   fodmap: low
+  sold: weight
 
 - name: flank steak
   id: flank-steak
@@ -253,6 +282,7 @@
   classes: none
   families: [beef]
   fodmap: low
+  sold: weight
 
 - name: sirloin steak
   id: sirloin-steak
@@ -263,6 +293,7 @@
   classes: none
   families: [beef]
   fodmap: low
+  sold: weight
 
 - name: beef liver
   id: beef-liver
@@ -272,6 +303,7 @@
   classes: none
   families: [beef, organ meat]
   fodmap: low
+  sold: weight
   caution: liver
 
 - name: calf's liver
@@ -283,6 +315,7 @@
   classes: none
   families: [beef, organ meat]
   fodmap: low
+  sold: weight
   caution: liver
 
 - name: beef bones
@@ -294,6 +327,7 @@
   classes: none
   families: [beef]
   fodmap: low
+  sold: weight
 
 - name: ground pork
   id: ground-pork
@@ -305,6 +339,7 @@
   families: [pork]
   fodmap: low
   cup: 225 g
+  sold: weight
 
 - name: pork shoulder
   id: pork-shoulder
@@ -316,6 +351,7 @@
   classes: none
   families: [pork]
   fodmap: low
+  sold: weight
 
 - name: pork tenderloin
   id: pork-tenderloin
@@ -328,6 +364,7 @@
   families: [pork]
   fodmap: low
   each: 500 g
+  sold: weight
   buy: Plain, not brined or marinated
   buyVital: true
 
@@ -342,6 +379,8 @@
   families: [pork]
   fodmap: low
   each: 250 g
+  edible: 75%
+  sold: weight
 
 - name: bacon
   id: bacon
@@ -355,6 +394,8 @@
   fodmap: low
   cup: 150 g
   each: 28 g
+  sold: pack of 8 oz
+  soldMetric: pack of 240 g
   perishable: true
   buy: No sugar, honey, maple, paprika, celery or "spices" in the cure
   buyMetric: Streaky, with no sugar, honey, maple, paprika, celery or "spices" in the cure
@@ -371,6 +412,7 @@
   fodmap: low
   cup: 140 g
   each: 28 g
+  sold: weight
   buy: No sugar, honey, starch, onion, garlic, celery or "spices" in the cure
   buyVital: true
 
@@ -384,6 +426,8 @@
   families: [pork, ham]
   fodmap: low
   each: 14 g
+  sold: pack of 3 oz
+  soldMetric: pack of 80 g
   buy: Only pork and salt
 
 - name: pancetta
@@ -396,6 +440,7 @@
   hides: [black pepper, garlic]
   fodmap: high
   cup: 150 g
+  sold: weight
   buy: No sugar in the cure
   buyVital: true
 
@@ -411,6 +456,7 @@
   hides: [beef, black pepper, chili, garlic, mustard, paprika]
   fodmap: high
   cup: 140 g
+  sold: weight
   buy: No sugar, corn syrup, milk powder or fillers
   buyVital: true
 
@@ -423,6 +469,8 @@
   families: [pork]
   fodmap: low
   cup: 32 g
+  sold: bag of 3 oz
+  soldMetric: bag of 70 g
   buy: Only pork and salt, cooked in their own fat
   buyVital: true
 
@@ -436,6 +484,7 @@
   families: [lamb]
   fodmap: low
   cup: 225 g
+  sold: weight
 
 - name: lamb shoulder
   id: lamb-shoulder
@@ -446,6 +495,7 @@
   classes: none
   families: [lamb]
   fodmap: low
+  sold: weight
 
 - name: lamb loin chop
   id: lamb-loin-chop
@@ -458,6 +508,8 @@
   families: [lamb]
   fodmap: low
   each: 115 g
+  edible: 78%
+  sold: weight
 
 - name: lamb rib chop
   id: lamb-rib-chop
@@ -470,6 +522,8 @@
   families: [lamb]
   fodmap: low
   each: 85 g
+  edible: 71%
+  sold: weight
 
 - name: bone-in chicken breast
   id: bone-in-chicken-breast
@@ -482,6 +536,8 @@
   families: [chicken]
   fodmap: low
   each: 340 g
+  edible: 80%
+  sold: weight
 
 - name: chicken tender
   id: chicken-tender
@@ -495,6 +551,7 @@
   families: [chicken]
   fodmap: low
   each: 55 g
+  sold: weight
   buy: Raw and plain, not breaded
   buyVital: true
 
@@ -507,6 +564,8 @@
   classes: none
   families: [chicken]
   fodmap: low
+  edible: 72%
+  sold: weight
 
 - name: whole turkey
   id: whole-turkey
@@ -518,6 +577,8 @@
   families: [turkey]
   fodmap: low
   each: 5500 g
+  edible: 71%
+  sold: weight
   buy: Not basted or brined
   buyVital: true
 
@@ -530,6 +591,7 @@
   families: [turkey]
   fodmap: low
   each: 1400 g
+  sold: weight
   buy: Not basted or brined
   buyVital: true
 
@@ -543,6 +605,8 @@
   families: [duck]
   fodmap: low
   each: 2300 g
+  edible: 72%
+  sold: weight
 
 - name: beef brisket
   id: beef-brisket
@@ -555,6 +619,7 @@
   families: [beef]
   fodmap: low
   each: 1800 g
+  sold: weight
   buy: Fresh, not corned
 
 - name: rib-eye steak
@@ -568,6 +633,7 @@
   families: [beef]
   fodmap: low
   each: 340 g
+  sold: weight
 
 - name: strip steak
   id: strip-steak
@@ -580,6 +646,7 @@
   families: [beef]
   fodmap: low
   each: 280 g
+  sold: weight
 
 - name: hanger steak
   id: hanger-steak
@@ -590,6 +657,7 @@
   classes: none
   families: [beef]
   fodmap: low
+  sold: weight
 
 - name: beef tenderloin
   id: beef-tenderloin
@@ -601,6 +669,7 @@
   classes: none
   families: [beef]
   fodmap: low
+  sold: weight
 
 - name: beef round roast
   id: beef-round-roast
@@ -612,6 +681,7 @@
   classes: none
   families: [beef]
   fodmap: low
+  sold: weight
 
 - name: oxtail
   id: oxtail
@@ -621,6 +691,8 @@
   classes: none
   families: [beef]
   fodmap: low
+  edible: 50%
+  sold: weight
 
 - name: ground veal
   id: ground-veal
@@ -632,6 +704,7 @@
   families: [veal, beef]
   fodmap: low
   cup: 225 g
+  sold: weight
 
 - name: ground bison
   id: ground-bison
@@ -642,6 +715,7 @@
   families: [bison]
   fodmap: low
   cup: 225 g
+  sold: weight
 
 - name: venison
   id: venison
@@ -651,6 +725,7 @@
   classes: none
   families: [venison]
   fodmap: low
+  sold: weight
 
 - name: baby back ribs
   id: baby-back-ribs
@@ -662,6 +737,8 @@
   classes: none
   families: [pork]
   fodmap: low
+  edible: 65%
+  sold: weight
   buy: Plain, not marinated
   buyVital: true
 
@@ -675,6 +752,8 @@
   classes: none
   families: [pork]
   fodmap: low
+  edible: 65%
+  sold: weight
   buy: Plain, not marinated
   buyVital: true
 
@@ -686,6 +765,7 @@
   classes: none
   families: [pork]
   fodmap: low
+  sold: weight
 
 - name: boneless pork chop
   id: boneless-pork-chop
@@ -698,6 +778,7 @@
   families: [pork]
   fodmap: low
   each: 170 g
+  sold: weight
 
 - name: pork belly
   id: pork-belly
@@ -707,6 +788,7 @@
   classes: none
   families: [pork]
   fodmap: low
+  sold: weight
 
 - name: Italian sausage
   id: italian-sausage
@@ -722,6 +804,7 @@
   fodmap: high
   cup: 225 g
   each: 100 g
+  sold: weight
   buy: No sugar, corn syrup, rusk, cheese or milk powder
   buyVital: true
 
@@ -739,6 +822,7 @@
   fodmap: high
   cup: 225 g
   each: 65 g
+  sold: weight
   buy: No sugar, maple, corn syrup, rusk, egg or milk powder
   buyVital: true
 
@@ -754,6 +838,7 @@
   hides: [chili, garlic, oregano, paprika]
   fodmap: high
   cup: 140 g
+  sold: weight
   buy: No sugar, dextrose, soy or milk powder
   buyVital: true
 
@@ -768,6 +853,7 @@
   hides: [chili, cumin, garlic, oregano, paprika, vinegar]
   fodmap: high
   cup: 225 g
+  sold: weight
   buy: No sugar, soy, white vinegar or milk powder
   buyVital: true
 
@@ -782,6 +868,7 @@
   fodmap: high
   cup: 140 g
   each: 2 g
+  sold: weight
   perishable: true
   buy: No sugar, dextrose or milk powder
   buyVital: true
@@ -796,6 +883,8 @@
   families: [lamb]
   fodmap: low
   each: 2500 g
+  edible: 78%
+  sold: weight
 
 - name: boneless leg of lamb
   id: boneless-leg-of-lamb
@@ -807,6 +896,7 @@
   families: [lamb]
   fodmap: low
   each: 1800 g
+  sold: weight
 
 - name: lamb shank
   id: lamb-shank
@@ -818,6 +908,8 @@
   families: [lamb]
   fodmap: low
   each: 400 g
+  edible: 65%
+  sold: weight
 
 - name: rack of lamb
   id: rack-of-lamb
@@ -830,3 +922,5 @@
   families: [lamb]
   fodmap: low
   each: 680 g
+  edible: 71%
+  sold: weight

@@ -10,6 +10,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 143 g
   each: 1.2 g
+  sold: weight
   caution: whole nuts
 
 - name: sliced almonds
@@ -22,6 +23,7 @@
   fodmap: 12 g
   fodmapTypes: [oligosaccharides]
   cup: 92 g
+  sold: weight
 
 - name: slivered almonds
   id: slivered-almonds
@@ -32,6 +34,7 @@
   fodmap: 12 g
   fodmapTypes: [oligosaccharides]
   cup: 108 g
+  sold: weight
   caution: whole nuts
 
 - name: pecans
@@ -44,6 +47,7 @@
   fodmap: 20 g
   fodmapTypes: [oligosaccharides]
   cup: 109 g
+  sold: weight
   caution: whole nuts
 
 - name: pecan halves
@@ -58,6 +62,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 99 g
   each: 1.5 g
+  sold: weight
   caution: whole nuts
 
 - name: walnuts
@@ -69,6 +74,7 @@
   fodmap: 30 g
   fodmapTypes: [oligosaccharides]
   cup: 117 g
+  sold: weight
   caution: whole nuts
 
 - name: walnut halves
@@ -82,6 +88,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 100 g
   each: 2 g
+  sold: weight
   caution: whole nuts
 
 - name: cashews
@@ -94,6 +101,7 @@
   families: [cashews]
   fodmap: high
   cup: 137 g
+  sold: weight
   buy: Raw and unsalted
   caution: whole nuts
 
@@ -107,6 +115,7 @@
   families: [pistachios]
   fodmap: high
   cup: 123 g
+  sold: weight
   buy: Shelled and unsalted
   caution: whole nuts
 
@@ -120,6 +129,7 @@
   fodmap: 15 g
   fodmapTypes: [oligosaccharides]
   cup: 135 g
+  sold: weight
   caution: whole nuts
 
 - name: macadamia nuts
@@ -132,6 +142,7 @@
   fodmap: 40 g
   fodmapTypes: [oligosaccharides]
   cup: 134 g
+  sold: weight
   caution: whole nuts
 
 - name: pine nuts
@@ -144,6 +155,7 @@
   fodmap: 14 g
   fodmapTypes: [oligosaccharides]
   cup: 135 g
+  sold: weight
   caution: whole nuts
 
 - name: almond butter
@@ -155,6 +167,7 @@
   fodmap: 20 g
   fodmapTypes: [oligosaccharides]
   cup: 250 g
+  staple: true
   buy: Only almonds and salt
   buyVital: true
 
@@ -166,6 +179,7 @@
   families: [cashews]
   fodmap: high
   cup: 256 g
+  staple: true
   buy: Only cashews and salt
   buyVital: true
 
@@ -180,6 +194,7 @@
   fodmap: 6 g
   fodmapTypes: [oligosaccharides]
   cup: 256 g
+  staple: true
   buy: Unsweetened; for a nut allergy, labeled nut-free
   buyVital: true
 
@@ -193,6 +208,7 @@
   fodmap: 30 g
   fodmapTypes: [oligosaccharides]
   cup: 240 g
+  staple: true
   buy: Only sesame seeds
 
 - name: sesame seeds
@@ -205,6 +221,7 @@
   fodmap: 11 g
   fodmapTypes: [oligosaccharides]
   cup: 144 g
+  staple: true
 
 - name: toasted sesame seeds
   id: toasted-sesame-seeds
@@ -215,6 +232,7 @@
   fodmap: 11 g
   fodmapTypes: [oligosaccharides]
   cup: 144 g
+  staple: true
 
 - name: black sesame seeds
   id: black-sesame-seeds
@@ -225,6 +243,7 @@
   fodmap: 11 g
   fodmapTypes: [oligosaccharides]
   cup: 144 g
+  staple: true
 
 - name: sunflower seeds
   id: sunflower-seeds
@@ -236,6 +255,7 @@
   fodmap: 6 g
   fodmapTypes: [oligosaccharides]
   cup: 140 g
+  sold: weight
   buy: Hulled; for a nut allergy, labeled nut-free
   buyVital: true
 
@@ -249,6 +269,7 @@
   fodmap: 23 g
   fodmapTypes: [oligosaccharides]
   cup: 129 g
+  sold: weight
   buy: Hulled; for a nut allergy, labeled nut-free
   buyVital: true
 
@@ -262,6 +283,7 @@
   fodmap: 24 g
   fodmapTypes: [oligosaccharides]
   cup: 165 g
+  staple: true
 
 - name: ground flaxseed
   id: ground-flaxseed
@@ -274,6 +296,7 @@
   fodmap: 15 g
   fodmapTypes: [oligosaccharides]
   cup: 112 g
+  staple: true
 
 - name: flaxseeds
   id: flaxseeds
@@ -286,6 +309,7 @@
   fodmap: 15 g
   fodmapTypes: [oligosaccharides]
   cup: 168 g
+  staple: true
 
 - name: hemp hearts
   id: hemp-hearts
@@ -298,6 +322,7 @@
   fodmap: 20 g
   fodmapTypes: [oligosaccharides]
   cup: 160 g
+  staple: true
 
 - name: poppy seeds
   id: poppy-seeds
@@ -308,6 +333,7 @@
   fodmap: 24 g
   fodmapTypes: [oligosaccharides]
   cup: 140 g
+  staple: true
 
 - name: blanched almonds
   id: blanched-almonds
@@ -318,6 +344,7 @@
   fodmap: 12 g
   fodmapTypes: [oligosaccharides]
   cup: 145 g
+  sold: weight
   caution: whole nuts
 
 - name: Brazil nuts
@@ -329,6 +356,7 @@
   fodmap: 30 g
   fodmapTypes: [oligosaccharides]
   cup: 133 g
+  sold: weight
   caution: whole nuts
 
 - name: cooked chestnuts
@@ -342,5 +370,6 @@
   fodmap: 80 g
   fodmapTypes: [oligosaccharides]
   cup: 143 g
+  sold: weight
   buy: Peeled and unsweetened
   caution: whole nuts

@@ -9,9 +9,10 @@
   fodmapTypes: [polyols]
   cup: 226 g
   liquid: true
+  sold: can of 13.5 fl oz
+  soldMetric: can of 400 ml
   perishable: true
-  buy: Full-fat, with no guar gum or inulin; a can holds 1¾ cups
-  buyMetric: Full-fat, with no guar gum or inulin; a can holds 400 ml
+  buy: Full-fat, with no guar gum or inulin
   buyVital: true
 
 - name: coconut cream
@@ -24,6 +25,8 @@
   fodmapTypes: [oligosaccharides, polyols]
   cup: 240 g
   liquid: true
+  sold: can of 13.5 fl oz
+  soldMetric: can of 400 ml
   perishable: true
   buy: Unsweetened, with no guar gum or inulin
   buyVital: true
@@ -37,6 +40,8 @@
   fodmapTypes: [oligosaccharides, polyols]
   cup: 240 g
   liquid: true
+  sold: carton of 32 fl oz
+  soldMetric: carton of 1 l
   perishable: true
   buy: Unsweetened
   buyVital: true
@@ -51,6 +56,8 @@
   fodmapTypes: [oligosaccharides]
   cup: 240 g
   liquid: true
+  sold: carton of 32 fl oz
+  soldMetric: carton of 1 l
   perishable: true
   buy: Unsweetened, with no gums or soy lecithin
   buyVital: true
@@ -68,6 +75,8 @@
   fodmap: high
   cup: 240 g
   liquid: true
+  sold: carton of 32 fl oz
+  soldMetric: carton of 500 ml
   perishable: true
   buy: Unsalted, with no sugar, wheat, yeast extract or tomato
   buyVital: true
@@ -85,6 +94,8 @@
   fodmap: low
   cup: 240 g
   liquid: true
+  sold: carton of 32 fl oz
+  soldMetric: carton of 500 ml
   perishable: true
   buy: Unsalted, with no onion, garlic, celery, sugar or tomato; homemade is surest
   buyVital: true
@@ -102,6 +113,8 @@
   fodmap: high
   cup: 240 g
   liquid: true
+  sold: carton of 32 fl oz
+  soldMetric: carton of 500 ml
   perishable: true
   buy: Unsalted, with no sugar, wheat, yeast extract or tomato
   buyVital: true
@@ -118,6 +131,8 @@
   fodmap: high
   cup: 240 g
   liquid: true
+  sold: carton of 32 fl oz
+  soldMetric: carton of 500 ml
   perishable: true
   buy: Unsalted, with no sugar, soy or yeast extract
   buyVital: true
@@ -134,6 +149,8 @@
   fodmap: high
   cup: 240 g
   liquid: true
+  sold: carton of 32 fl oz
+  soldMetric: carton of 500 ml
   perishable: true
   buy: Unsalted, with no shellfish, sugar, wheat or tomato
   buyVital: true
@@ -149,6 +166,8 @@
   fodmap: 65 g
   fodmapTypes: [fructose]
   cup: 242 g
+  sold: can of 14.5 oz
+  soldMetric: can of 400 g
   buy: Only tomatoes and salt
 
 - name: canned whole tomatoes
@@ -162,6 +181,8 @@
   fodmap: 65 g
   fodmapTypes: [fructose]
   cup: 240 g
+  sold: can of 14.5 oz
+  soldMetric: can of 400 g
   buy: Only tomatoes and salt
 
 - name: canned diced tomatoes
@@ -175,6 +196,8 @@
   fodmap: 65 g
   fodmapTypes: [fructose]
   cup: 240 g
+  sold: can of 14.5 oz
+  soldMetric: can of 400 g
   buy: Only tomatoes and salt
 
 - name: tomato purée
@@ -188,6 +211,8 @@
   fodmap: 65 g
   fodmapTypes: [fructose]
   cup: 250 g
+  sold: jar of 24 oz
+  soldMetric: jar of 700 g
   buy: Smooth and pourable, not paste; only tomatoes and salt
   buyMetric: Passata, not the concentrate; only tomatoes and salt
 
@@ -201,6 +226,8 @@
   fodmap: 28 g
   fodmapTypes: [oligosaccharides, fructose]
   cup: 262 g
+  sold: can of 6 oz
+  soldMetric: tube of 200 g
   perishable: true
   buy: Only tomatoes and salt
   buyMetric: The thick concentrate, called tomato purée in the UK; only tomatoes and salt
@@ -217,6 +244,8 @@
   fodmapTypes: [fructose]
   cup: 54 g
   each: 2 g
+  sold: jar of 8 oz
+  soldMetric: jar of 220 g
   buy: Dry, or in olive oil
 
 - name: roasted red pepper
@@ -231,6 +260,8 @@
   fodmapTypes: [fructose]
   cup: 180 g
   each: 85 g
+  sold: jar of 8 oz
+  soldMetric: jar of 220 g
   perishable: true
   buy: No sugar or white vinegar
   buyVital: true
@@ -246,6 +277,8 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides]
   cup: 245 g
+  sold: can of 15 oz
+  soldMetric: can of 425 g
   buy: Plain pumpkin, not pie filling
   buyVital: true
 
@@ -258,6 +291,8 @@
   families: [apple]
   fodmap: high
   cup: 244 g
+  sold: jar of 24 oz
+  soldMetric: jar of 360 g
   perishable: true
   buy: Unsweetened
   buyVital: true
@@ -272,6 +307,8 @@
   fodmap: high
   cup: 248 g
   liquid: true
+  sold: bottle of 32 fl oz
+  soldMetric: carton of 1 l
   perishable: true
   buy: Unsweetened
 
@@ -287,6 +324,7 @@
   fodmap: 23 g
   fodmapTypes: [oligosaccharides]
   cup: 250 g
+  staple: true
   buy: No sugar, wheat, white vinegar, garlic or paprika
   buyVital: true
 
@@ -302,6 +340,7 @@
   fodmap: 23 g
   fodmapTypes: [oligosaccharides]
   cup: 250 g
+  staple: true
   buy: No sugar, wheat, white vinegar, garlic or paprika
   buyVital: true
 
@@ -314,6 +353,7 @@
   hides: [avocado, citrus, egg, lemon, mustard, vinegar]
   fodmap: low
   cup: 220 g
+  staple: true
   perishable: true
   recipe: avocado-oil-mayonnaise
   buy: "Make our Avocado Oil Mayonnaise: most jars hold soy or sugar"
@@ -328,6 +368,7 @@
   families: [capers]
   fodmap: low
   cup: 138 g
+  staple: true
   buy: In salt or plain brine
 
 - name: Kalamata olive
@@ -344,6 +385,8 @@
   fodmapTypes: [polyols]
   cup: 135 g
   each: 4 g
+  sold: jar of 6 oz
+  soldMetric: jar of 160 g
   buy: Not marinated with garlic or chili
   buyVital: true
 
@@ -360,6 +403,8 @@
   fodmapTypes: [polyols]
   cup: 135 g
   each: 2 g
+  sold: jar of 6 oz
+  soldMetric: jar of 160 g
   buy: Not marinated with garlic or chili
   buyVital: true
 
@@ -376,6 +421,8 @@
   fodmapTypes: [polyols]
   cup: 135 g
   each: 4 g
+  sold: jar of 6 oz
+  soldMetric: jar of 160 g
   buy: Unstuffed, in plain brine
   buyVital: true
 
@@ -390,6 +437,8 @@
   fodmap: 20 g
   fodmapTypes: [polyols]
   cup: 142 g
+  sold: jar of 16 oz
+  soldMetric: jar of 500 g
   buy: "From the fridge case: only cabbage and salt"
   buyVital: true
 
@@ -406,6 +455,8 @@
   fodmap: high
   cup: 155 g
   each: 65 g
+  sold: jar of 16 oz
+  soldMetric: jar of 300 g
   buy: Fermented in brine, with no sugar, vinegar or chili
   buyVital: true
 
@@ -418,6 +469,8 @@
   families: [artichoke]
   fodmap: high
   cup: 168 g
+  sold: can of 14 oz
+  soldMetric: can of 400 g
   buy: In water, not marinated
 
 - name: water chestnuts
@@ -428,6 +481,8 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides]
   cup: 140 g
+  sold: can of 8 oz
+  soldMetric: can of 225 g
 
 - name: bamboo shoots
   id: bamboo-shoots
@@ -437,6 +492,8 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides]
   cup: 131 g
+  sold: can of 8 oz
+  soldMetric: can of 225 g
 
 - name: apple cider vinegar
   id: apple-cider-vinegar
@@ -521,6 +578,8 @@
   families: [mushroom]
   fodmap: high
   cup: 30 g
+  sold: pack of 1 oz
+  soldMetric: pack of 30 g
 
 - name: nori
   id: nori
@@ -533,6 +592,7 @@
   fodmap: low
   cup: 20 g
   each: 3 g
+  staple: true
   buy: Plain, with no oil or seasoning
   buyVital: true
 
@@ -548,6 +608,7 @@
   fodmap: 16 g
   fodmapTypes: [oligosaccharides]
   cup: 60 g
+  staple: true
 
 - name: dried hibiscus
   id: dried-hibiscus
@@ -559,6 +620,7 @@
   families: [hibiscus]
   fodmap: high
   cup: 40 g
+  staple: true
   buy: Also sold as flor de Jamaica
 
 - name: water
@@ -590,6 +652,7 @@
   fodmap: low
   cup: 237 g
   liquid: true
+  sold: bottle of 1 l
 
 - name: canned tomato sauce
   id: canned-tomato-sauce
@@ -601,6 +664,8 @@
   hides: [bell pepper, garlic, onion]
   fodmap: high
   cup: 245 g
+  sold: can of 15 oz
+  soldMetric: can of 425 g
   perishable: true
   buy: The plain cooking sauce, with no sugar or starch. Not ketchup
   buyVital: true
@@ -614,6 +679,8 @@
   hides: [basil, carrot, celery, garlic, olive, onion, oregano]
   fodmap: high
   cup: 250 g
+  sold: jar of 24 oz
+  soldMetric: jar of 500 g
   perishable: true
   buy: No sugar, cheese, soybean oil or starch
   buyVital: true
@@ -629,6 +696,8 @@
   hides: [garlic, onion]
   fodmap: high
   cup: 240 g
+  sold: can of 14.5 oz
+  soldMetric: can of 400 g
   buy: No sugar
   buyVital: true
 
@@ -641,6 +710,8 @@
   fodmap: high
   cup: 243 g
   liquid: true
+  sold: bottle of 32 fl oz
+  soldMetric: carton of 1 l
   perishable: true
   buy: Only tomatoes and salt
   buyVital: true
@@ -654,6 +725,8 @@
   fodmap: 28 g
   fodmapTypes: [oligosaccharides]
   cup: 240 g
+  sold: can of 4 oz
+  soldMetric: can of 115 g
 
 - name: tomato salsa
   id: tomato-salsa
@@ -664,6 +737,8 @@
   hides: [bell pepper, chili, cilantro, garlic, lime, onion, vinegar]
   fodmap: high
   cup: 260 g
+  sold: jar of 16 oz
+  soldMetric: jar of 300 g
   perishable: true
   buy: No sugar, corn, beans, starch or white vinegar
   buyVital: true
@@ -678,6 +753,8 @@
   hides: [chili, cilantro, garlic, lime, onion]
   fodmap: high
   cup: 250 g
+  sold: jar of 16 oz
+  soldMetric: jar of 300 g
   perishable: true
   buy: No sugar, starch, gum or white vinegar
   buyVital: true
@@ -693,6 +770,7 @@
   fodmap: high
   cup: 240 g
   liquid: true
+  staple: true
   buy: Made with cider or wine vinegar, and no sugar or xanthan gum
   buyVital: true
 
@@ -705,6 +783,7 @@
   hides: [bell pepper, caraway, coriander, cumin, garlic, lemon, tomato]
   fodmap: high
   cup: 250 g
+  staple: true
   buy: No sugar, starch or soybean oil
   buyVital: true
 
@@ -718,6 +797,7 @@
   hides: [coriander, crustaceans, cumin, fish, garlic, lemongrass, lime, onion, shallot, shrimp]
   fodmap: high
   cup: 250 g
+  staple: true
   buy: No sugar, soy, peanuts or starch
   buyVital: true
 
@@ -731,6 +811,7 @@
   hides: [basil, coriander, crustaceans, cumin, fish, garlic, lemongrass, lime, onion, shallot, shrimp]
   fodmap: high
   cup: 250 g
+  staple: true
   buy: No sugar, soy, peanuts or starch
   buyVital: true
 
@@ -743,6 +824,8 @@
   hides: [anchovy, chili, crustaceans, garlic, ginger, onion, radish, scallion, sesame, shrimp]
   fodmap: high
   cup: 150 g
+  sold: jar of 16 oz
+  soldMetric: jar of 500 g
   buy: No rice flour, wheat, soy or sugar, which most jars hold
   buyVital: true
 
@@ -756,6 +839,7 @@
   hides: [garlic, paprika, turmeric, vinegar]
   fodmap: high
   cup: 250 g
+  staple: true
   buy: Made with cider vinegar, and no sugar or wheat
   buyVital: true
 
@@ -769,6 +853,7 @@
   fodmap: 20 g
   fodmapTypes: [oligosaccharides]
   cup: 240 g
+  staple: true
   buy: No cream, egg, sugar, soybean oil or white vinegar
   buyVital: true
 
@@ -784,6 +869,7 @@
   fodmap: high
   cup: 155 g
   each: 7 g
+  staple: true
   buy: In wine or cider vinegar, with no sugar or chili
   buyVital: true
 
@@ -796,6 +882,7 @@
   hides: [carrot, garlic, onion, vinegar]
   fodmap: high
   cup: 130 g
+  staple: true
   buy: No sugar, soybean oil or white vinegar
   buyVital: true
 
@@ -810,6 +897,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 200 g
   each: 60 g
+  staple: true
   buy: Only lemons and salt
   buyVital: true
 
@@ -822,6 +910,8 @@
   fodmap: 75 g
   fodmapTypes: [polyols]
   cup: 146 g
+  sold: can of 14 oz
+  soldMetric: can of 400 g
   buy: In water or brine
 
 - name: canned pineapple
@@ -835,6 +925,8 @@
   fodmap: 65 g
   fodmapTypes: [oligosaccharides]
   cup: 245 g
+  sold: can of 20 oz
+  soldMetric: can of 430 g
   buy: In its own juice, not syrup
   buyVital: true
 
@@ -847,6 +939,8 @@
   fodmap: high
   cup: 250 g
   liquid: true
+  sold: bottle of 32 fl oz
+  soldMetric: carton of 1 l
   perishable: true
   buy: Unsweetened
   buyVital: true
@@ -860,6 +954,8 @@
   fodmap: high
   cup: 249 g
   liquid: true
+  sold: bottle of 32 fl oz
+  soldMetric: carton of 1 l
   perishable: true
   buy: Unsweetened
   buyVital: true
@@ -873,6 +969,7 @@
   fodmap: high
   cup: 320 g
   liquid: true
+  staple: true
   buy: Sold as pomegranate molasses. Only pomegranate juice, with no sugar
   buyVital: true
 
@@ -887,6 +984,8 @@
   fodmapTypes: [polyols]
   cup: 240 g
   liquid: true
+  sold: can of 13.5 fl oz
+  soldMetric: can of 400 ml
   perishable: true
   buy: Canned, with no guar gum or sugar
   buyVital: true
@@ -899,6 +998,8 @@
   fodmap: high
   cup: 240 g
   liquid: true
+  sold: carton of 32 fl oz
+  soldMetric: carton of 1 l
   perishable: true
   buy: Unsweetened, with no gums, oats or soy
   buyVital: true
@@ -913,6 +1014,7 @@
   hides: [allspice, apple, cinnamon, clove, maple, olive, onion, vinegar]
   fodmap: high
   cup: 250 g
+  staple: true
   recipe: tomato-ketchup
   buy: "Make our Tomato Ketchup: most bottles hold sugar and white vinegar"
   buyVital: true
@@ -926,6 +1028,7 @@
   hides: [capers, garlic, lemon, olive, pine nuts, vinegar]
   fodmap: high
   cup: 240 g
+  staple: true
   perishable: true
   recipe: basil-pesto
   buy: "Make our Basil Pesto: most jars hold cheese"
@@ -940,6 +1043,7 @@
   fodmap: high
   cup: 235 g
   liquid: true
+  staple: true
   perishable: true
   recipe: ranch-dressing
   buy: "Make our Ranch Dressing: most bottles hold milk, soy and sugar"
@@ -991,6 +1095,7 @@
   hides: [pork]
   fodmap: high
   each: 40 g
+  sold: piece
   recipe: cassava-tortillas
   buy: "Make our Cassava Tortillas: most packs hold wheat, corn or gums"
   buyVital: true
@@ -1006,6 +1111,7 @@
   fodmapTypes: [fructose]
   cup: 235 g
   liquid: true
+  sold: bottle of 750 ml
   perishable: true
   buy: Dry, and marked vegan, since others may be fined with egg, milk or fish
   buyVital: true
@@ -1021,6 +1127,7 @@
   fodmapTypes: [fructose]
   cup: 235 g
   liquid: true
+  sold: bottle of 750 ml
   perishable: true
   buy: Dry, and marked vegan, since others may be fined with egg, milk or fish
   buyVital: true
@@ -1034,6 +1141,7 @@
   fodmap: high
   cup: 235 g
   liquid: true
+  staple: true
   buy: Dry, and marked vegan, since others may be fined with egg, milk or fish
   buyVital: true
 
@@ -1046,6 +1154,7 @@
   fodmap: high
   cup: 222 g
   liquid: true
+  staple: true
   buy: No added sugar or caramel
   buyVital: true
 
@@ -1060,6 +1169,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 237 g
   liquid: true
+  staple: true
 
 - name: kombu
   id: kombu
@@ -1071,6 +1181,7 @@
   families: [seaweed]
   fodmap: high
   each: 5 g
+  staple: true
 
 - name: probiotic capsule
   id: probiotic-capsule
@@ -1083,5 +1194,6 @@
   fodmap: low
   each: 0.5 g
   whole: true
+  staple: true
   buy: Live Lactobacillus cultures, with no milk, soy, inulin or maltodextrin
   buyVital: true

@@ -10,6 +10,7 @@
   families: [fish, salmon]
   fodmap: low
   each: 170 g
+  sold: weight
 
 - name: smoked salmon
   id: smoked-salmon
@@ -23,6 +24,8 @@
   fodmap: low
   cup: 136 g
   each: 20 g
+  sold: pack of 4 oz
+  soldMetric: pack of 100 g
   buy: No sugar in the cure
   buyVital: true
 
@@ -38,6 +41,7 @@
   families: [fish]
   fodmap: low
   each: 170 g
+  sold: weight
 
 - name: halibut fillet
   id: halibut-fillet
@@ -51,6 +55,7 @@
   families: [fish]
   fodmap: low
   each: 170 g
+  sold: weight
 
 - name: snapper fillet
   id: snapper-fillet
@@ -64,6 +69,7 @@
   families: [fish]
   fodmap: low
   each: 170 g
+  sold: weight
 
 - name: whole trout
   id: whole-trout
@@ -77,6 +83,8 @@
   families: [fish]
   fodmap: low
   each: 340 g
+  edible: 60%
+  sold: weight
   buy: Ask for it scaled and gutted
 
 - name: tuna steak
@@ -90,6 +98,7 @@
   families: [fish, tuna]
   fodmap: low
   each: 170 g
+  sold: weight
 
 - name: shrimp
   id: shrimp
@@ -101,6 +110,7 @@
   fodmap: low
   cup: 145 g
   each: 15 g
+  sold: weight
 
 - name: sea scallop
   id: sea-scallop
@@ -111,6 +121,7 @@
   families: [shellfish, mollusks]
   fodmap: low
   each: 35 g
+  sold: weight
   buy: Dry-packed ones brown best
 
 - name: mussels
@@ -123,6 +134,8 @@
   fodmap: low
   cup: 150 g
   each: 20 g
+  edible: 30%
+  sold: weight
   buy: Alive and tightly shut; cook them within a day
   buyVital: true
 
@@ -137,6 +150,8 @@
   fodmap: low
   cup: 150 g
   each: 45 g
+  edible: 20%
+  sold: weight
 
 - name: crabmeat
   id: crabmeat
@@ -147,6 +162,7 @@
   families: [shellfish, crustaceans]
   fodmap: low
   cup: 135 g
+  sold: weight
   buy: "Real crab: imitation holds wheat and sugar"
   buyVital: true
 
@@ -160,6 +176,8 @@
   families: [fish, tuna]
   fodmap: low
   cup: 154 g
+  sold: can of 5 oz
+  soldMetric: can of 145 g
   buy: In olive oil or water, with no soy or vegetable broth
   buyVital: true
 
@@ -173,6 +191,8 @@
   families: [fish]
   fodmap: low
   cup: 149 g
+  sold: can of 4.25 oz
+  soldMetric: can of 120 g
   buy: In olive oil or water
 
 - name: anchovy fillet
@@ -186,6 +206,8 @@
   fodmap: low
   cup: 135 g
   each: 4 g
+  sold: can of 2 oz
+  soldMetric: can of 50 g
   buy: In olive oil
 
 - name: fish sauce
@@ -199,6 +221,7 @@
   fodmapTypes: [oligosaccharides, polyols]
   cup: 288 g
   liquid: true
+  staple: true
   buy: Only anchovies and salt
   buyVital: true
 
@@ -214,6 +237,7 @@
   families: [fish]
   fodmap: low
   each: 200 g
+  sold: weight
   caution: Swordfish is high in mercury. It is not for children, or for anyone pregnant or breastfeeding.
 
 - name: white fish fillet
@@ -228,6 +252,7 @@
   families: [fish]
   fodmap: low
   each: 170 g
+  sold: weight
   buy: Cod, haddock, hake or pollock
 
 - name: haddock fillet
@@ -242,6 +267,7 @@
   families: [fish]
   fodmap: low
   each: 170 g
+  sold: weight
 
 - name: tilapia fillet
   id: tilapia-fillet
@@ -255,6 +281,7 @@
   families: [fish]
   fodmap: low
   each: 115 g
+  sold: weight
 
 - name: sea bass fillet
   id: sea-bass-fillet
@@ -268,6 +295,7 @@
   families: [fish]
   fodmap: low
   each: 140 g
+  sold: weight
 
 - name: sole fillet
   id: sole-fillet
@@ -281,6 +309,7 @@
   families: [fish]
   fodmap: low
   each: 115 g
+  sold: weight
 
 - name: mahi-mahi fillet
   id: mahi-mahi-fillet
@@ -294,6 +323,7 @@
   families: [fish]
   fodmap: low
   each: 170 g
+  sold: weight
 
 - name: monkfish fillet
   id: monkfish-fillet
@@ -307,6 +337,7 @@
   families: [fish]
   fodmap: low
   each: 200 g
+  sold: weight
 
 - name: mackerel fillet
   id: mackerel-fillet
@@ -319,6 +350,7 @@
   families: [fish]
   fodmap: low
   each: 110 g
+  sold: weight
   buy: Atlantic, not king mackerel
 
 - name: trout fillet
@@ -332,6 +364,7 @@
   families: [fish]
   fodmap: low
   each: 140 g
+  sold: weight
 
 - name: fresh sardine
   id: fresh-sardine
@@ -343,6 +376,8 @@
   families: [fish]
   fodmap: low
   each: 70 g
+  edible: 60%
+  sold: weight
 
 - name: squid
   id: squid
@@ -352,6 +387,7 @@
   families: [shellfish, mollusks]
   fodmap: low
   cup: 225 g
+  sold: weight
   buy: Cleaned and plain, not breaded
   buyVital: true
 
@@ -361,6 +397,7 @@
   classes: [shellfish]
   families: [shellfish, mollusks]
   fodmap: low
+  sold: weight
 
 - name: oyster
   id: oyster
@@ -371,6 +408,8 @@
   fodmap: low
   cup: 248 g
   each: 80 g
+  edible: 15%
+  sold: weight
   caution: Raw oysters are not safe for young children, older adults, or anyone pregnant or with a weak immune system.
 
 - name: lobster tail
@@ -382,6 +421,8 @@
   families: [shellfish, crustaceans]
   fodmap: low
   each: 140 g
+  edible: 60%
+  sold: weight
 
 - name: whole lobster
   id: whole-lobster
@@ -393,6 +434,8 @@
   families: [shellfish, crustaceans]
   fodmap: low
   each: 680 g
+  edible: 25%
+  sold: weight
 
 - name: cooked shrimp
   id: cooked-shrimp
@@ -405,6 +448,7 @@
   fodmap: low
   cup: 145 g
   each: 10 g
+  sold: weight
 
 - name: canned salmon
   id: canned-salmon
@@ -415,6 +459,8 @@
   families: [fish, salmon]
   fodmap: low
   cup: 170 g
+  sold: can of 6 oz
+  soldMetric: can of 170 g
   buy: Only salmon and salt
   buyVital: true
 
@@ -427,6 +473,8 @@
   fodmap: low
   cup: 240 g
   liquid: true
+  sold: bottle of 8 fl oz
+  soldMetric: bottle of 240 ml
   perishable: true
   buy: Only clams, water and salt
   buyVital: true

@@ -293,6 +293,7 @@
   families: [allspice]
   fodmap: low
   cup: 90 g
+  each: 0.1 g
 
 - name: ground cloves
   id: ground-cloves
@@ -313,6 +314,7 @@
   families: [clove]
   fodmap: low
   cup: 80 g
+  each: 0.1 g
 
 - name: ground cardamom
   id: ground-cardamom
@@ -333,6 +335,7 @@
   families: [cardamom]
   fodmap: low
   cup: 90 g
+  each: 0.2 g
 
 - name: star anise
   id: star-anise
@@ -404,6 +407,7 @@
   families: [juniper]
   fodmap: low
   cup: 80 g
+  each: 0.1 g
 
 - name: saffron
   id: saffron

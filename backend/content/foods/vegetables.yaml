@@ -9,7 +9,9 @@
   families: [onion]
   fodmap: high
   cup: 160 g
-  each: 150 g
+  each: 165 g
+  edible: 90%
+  sold: piece
 
 - name: red onion
   id: red-onion
@@ -21,7 +23,9 @@
   families: [onion]
   fodmap: high
   cup: 160 g
-  each: 150 g
+  each: 165 g
+  edible: 90%
+  sold: piece
 
 - name: white onion
   id: white-onion
@@ -32,7 +36,9 @@
   families: [onion]
   fodmap: high
   cup: 160 g
-  each: 150 g
+  each: 165 g
+  edible: 90%
+  sold: piece
 
 - name: shallot
   id: shallot
@@ -44,7 +50,9 @@
   families: [onion]
   fodmap: high
   cup: 160 g
-  each: 40 g
+  each: 45 g
+  edible: 88%
+  sold: piece
 
 - name: scallion
   id: scallion
@@ -57,7 +65,9 @@
   families: [onion, scallion]
   fodmap: high
   cup: 100 g
-  each: 15 g
+  each: 16 g
+  edible: 96%
+  sold: bunch of 7
   perishable: true
 
 - name: scallion greens
@@ -72,9 +82,9 @@
   fodmapTypes: [oligosaccharides]
   cup: 70 g
   each: 8 g
+  partOf: scallion
+  yield: 8 g
   perishable: true
-  buy: One bunch of scallions gives about ¾ cup of dark green tops
-  buyMetric: One bunch of spring onions gives about 50 g of dark green tops
 
 - name: leek
   id: leek
@@ -84,7 +94,9 @@
   families: [leek, onion]
   fodmap: high
   cup: 89 g
-  each: 180 g
+  each: 200 g
+  edible: 44%
+  sold: piece
 
 - name: leek greens
   id: leek-greens
@@ -96,6 +108,8 @@
   fodmap: 54 g
   fodmapTypes: [oligosaccharides, polyols]
   cup: 80 g
+  partOf: leek
+  yield: 80 g
   perishable: true
   buy: Choose leeks with their dark green tops on
 
@@ -107,7 +121,9 @@
   families: [garlic]
   fodmap: high
   cup: 136 g
-  each: 3 g
+  each: 3.5 g
+  edible: 87%
+  sold: head of 10 cloves
 
 - name: fresh ginger
   id: fresh-ginger
@@ -118,6 +134,9 @@
   families: [ginger]
   fodmap: low
   cup: 96 g
+  edible: 93%
+  sold: knob of 2 oz
+  soldMetric: knob of 60 g
 
 - name: fresh turmeric
   id: fresh-turmeric
@@ -128,6 +147,8 @@
   families: [turmeric]
   fodmap: low
   cup: 96 g
+  sold: knob of 1 oz
+  soldMetric: knob of 30 g
 
 - name: galangal
   id: galangal
@@ -138,6 +159,8 @@
   families: [ginger]
   fodmap: low
   cup: 96 g
+  sold: knob of 2 oz
+  soldMetric: knob of 60 g
 
 - name: lemongrass
   id: lemongrass
@@ -148,6 +171,8 @@
   fodmap: low
   cup: 67 g
   each: 20 g
+  edible: 65%
+  sold: stalk
 
 - name: carrot
   id: carrot
@@ -157,7 +182,9 @@
   families: [carrot]
   fodmap: low
   cup: 128 g
-  each: 60 g
+  each: 68 g
+  edible: 89%
+  sold: weight
 
 - name: parsnip
   id: parsnip
@@ -167,7 +194,9 @@
   families: [parsnip]
   fodmap: low
   cup: 133 g
-  each: 115 g
+  each: 135 g
+  edible: 85%
+  sold: weight
 
 - name: celery
   id: celery
@@ -179,7 +208,10 @@
   fodmap: 10 g
   fodmapTypes: [polyols]
   cup: 101 g
-  each: 40 g
+  each: 45 g
+  edible: 89%
+  sold: bunch of 9 stalks
+  soldMetric: head of 9 stalks
   perishable: true
 
 - name: celery root
@@ -192,7 +224,9 @@
   fodmap: 75 g
   fodmapTypes: [polyols]
   cup: 156 g
-  each: 550 g
+  each: 640 g
+  edible: 86%
+  sold: piece
 
 - name: beet
   id: beet
@@ -204,7 +238,9 @@
   fodmap: 20 g
   fodmapTypes: [oligosaccharides]
   cup: 136 g
-  each: 110 g
+  each: 120 g
+  edible: 67%
+  sold: weight
 
 - name: turnip
   id: turnip
@@ -216,7 +252,9 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides, polyols]
   cup: 130 g
-  each: 120 g
+  each: 150 g
+  edible: 81%
+  sold: weight
 
 - name: rutabaga
   id: rutabaga
@@ -229,7 +267,9 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides]
   cup: 140 g
-  each: 390 g
+  each: 455 g
+  edible: 85%
+  sold: piece
 
 - name: radish
   id: radish
@@ -240,7 +280,10 @@
   families: [radish]
   fodmap: low
   cup: 116 g
-  each: 12 g
+  each: 10 g
+  edible: 90%
+  sold: bunch of 8 oz
+  soldMetric: bunch of 240 g
   perishable: true
 
 - name: daikon
@@ -255,7 +298,9 @@
   fodmap: 140 g
   fodmapTypes: [oligosaccharides]
   cup: 116 g
-  each: 340 g
+  each: 430 g
+  edible: 79%
+  sold: piece
 
 - name: sweet potato
   id: sweet-potato
@@ -268,7 +313,9 @@
   fodmap: 75 g
   fodmapTypes: [polyols]
   cup: 133 g
-  each: 225 g
+  each: 180 g
+  edible: 72%
+  sold: weight
 
 - name: russet potato
   id: russet-potato
@@ -281,7 +328,9 @@
   families: [potato]
   fodmap: low
   cup: 150 g
-  each: 250 g
+  each: 285 g
+  edible: 75%
+  sold: weight
 
 - name: Yukon Gold potato
   id: yukon-gold-potato
@@ -295,6 +344,7 @@
   fodmap: low
   cup: 150 g
   each: 170 g
+  sold: weight
 
 - name: new potato
   id: new-potato
@@ -308,6 +358,7 @@
   fodmap: low
   cup: 150 g
   each: 45 g
+  sold: weight
 
 - name: butternut squash
   id: butternut-squash
@@ -321,6 +372,8 @@
   fodmapTypes: [oligosaccharides, polyols]
   cup: 140 g
   each: 1100 g
+  edible: 84%
+  sold: piece
 
 - name: acorn squash
   id: acorn-squash
@@ -333,7 +386,9 @@
   fodmap: 45 g
   fodmapTypes: [oligosaccharides, polyols]
   cup: 140 g
-  each: 680 g
+  each: 570 g
+  edible: 76%
+  sold: piece
 
 - name: delicata squash
   id: delicata-squash
@@ -347,6 +402,8 @@
   fodmapTypes: [oligosaccharides, polyols]
   cup: 130 g
   each: 450 g
+  edible: 71%
+  sold: piece
 
 - name: kabocha squash
   id: kabocha-squash
@@ -361,6 +418,8 @@
   fodmapTypes: [oligosaccharides]
   cup: 120 g
   each: 1200 g
+  edible: 71%
+  sold: piece
 
 - name: spaghetti squash
   id: spaghetti-squash
@@ -374,6 +433,8 @@
   fodmapTypes: [oligosaccharides]
   cup: 155 g
   each: 1400 g
+  edible: 71%
+  sold: piece
 
 - name: zucchini
   id: zucchini
@@ -387,7 +448,9 @@
   fodmap: 65 g
   fodmapTypes: [oligosaccharides]
   cup: 124 g
-  each: 200 g
+  each: 205 g
+  edible: 95%
+  sold: weight
 
 - name: yellow squash
   id: yellow-squash
@@ -402,6 +465,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 113 g
   each: 200 g
+  sold: weight
 
 - name: cucumber
   id: cucumber
@@ -411,7 +475,9 @@
   families: [cucumber]
   fodmap: low
   cup: 120 g
-  each: 300 g
+  each: 310 g
+  edible: 97%
+  sold: piece
 
 - name: English cucumber
   id: english-cucumber
@@ -424,6 +490,8 @@
   fodmap: low
   cup: 120 g
   each: 350 g
+  edible: 97%
+  sold: piece
 
 - name: Persian cucumber
   id: persian-cucumber
@@ -437,6 +505,8 @@
   fodmap: low
   cup: 120 g
   each: 85 g
+  edible: 97%
+  sold: piece
 
 - name: tomato
   id: tomato
@@ -447,7 +517,9 @@
   fodmap: 65 g
   fodmapTypes: [fructose]
   cup: 180 g
-  each: 125 g
+  each: 135 g
+  edible: 91%
+  sold: weight
 
 - name: plum tomato
   id: plum-tomato
@@ -460,7 +532,9 @@
   fodmap: 48 g
   fodmapTypes: [fructose]
   cup: 180 g
-  each: 65 g
+  each: 68 g
+  edible: 91%
+  sold: weight
 
 - name: cherry tomato
   id: cherry-tomato
@@ -474,6 +548,8 @@
   fodmapTypes: [fructose]
   cup: 149 g
   each: 17 g
+  sold: pack of 10 oz
+  soldMetric: pack of 300 g
 
 - name: tomatillo
   id: tomatillo
@@ -486,6 +562,7 @@
   fodmapTypes: [fructose]
   cup: 132 g
   each: 35 g
+  sold: weight
 
 - name: eggplant
   id: eggplant
@@ -498,7 +575,9 @@
   fodmap: 75 g
   fodmapTypes: [polyols]
   cup: 82 g
-  each: 450 g
+  each: 560 g
+  edible: 81%
+  sold: piece
 
 - name: red bell pepper
   id: red-bell-pepper
@@ -512,7 +591,9 @@
   fodmap: 43 g
   fodmapTypes: [fructose]
   cup: 149 g
-  each: 150 g
+  each: 180 g
+  edible: 82%
+  sold: piece
 
 - name: green bell pepper
   id: green-bell-pepper
@@ -526,7 +607,9 @@
   fodmap: 52 g
   fodmapTypes: [oligosaccharides]
   cup: 149 g
-  each: 150 g
+  each: 180 g
+  edible: 82%
+  sold: piece
 
 - name: yellow bell pepper
   id: yellow-bell-pepper
@@ -540,7 +623,9 @@
   fodmap: 35 g
   fodmapTypes: [fructose]
   cup: 149 g
-  each: 150 g
+  each: 180 g
+  edible: 82%
+  sold: piece
 
 - name: poblano
   id: poblano
@@ -554,7 +639,9 @@
   fodmap: 28 g
   fodmapTypes: [oligosaccharides, fructose]
   cup: 149 g
-  each: 90 g
+  each: 110 g
+  edible: 82%
+  sold: piece
 
 - name: jalapeño
   id: jalapeno
@@ -568,7 +655,9 @@
   fodmap: 28 g
   fodmapTypes: [fructose]
   cup: 90 g
-  each: 20 g
+  each: 15 g
+  edible: 92%
+  sold: piece
 
 - name: serrano chili
   id: serrano-chili
@@ -582,7 +671,9 @@
   fodmap: 28 g
   fodmapTypes: [oligosaccharides, fructose]
   cup: 105 g
-  each: 7 g
+  each: 6 g
+  edible: 97%
+  sold: piece
 
 - name: red chili
   id: red-chili
@@ -596,7 +687,9 @@
   fodmap: 28 g
   fodmapTypes: [oligosaccharides, fructose]
   cup: 105 g
-  each: 15 g
+  each: 60 g
+  edible: 73%
+  sold: piece
 
 - name: Thai chili
   id: thai-chili
@@ -611,6 +704,7 @@
   fodmapTypes: [oligosaccharides, fructose]
   cup: 105 g
   each: 2 g
+  sold: piece
 
 - name: broccoli
   id: broccoli
@@ -622,7 +716,9 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides, fructose]
   cup: 91 g
-  each: 450 g
+  each: 600 g
+  edible: 61%
+  sold: weight
 
 - name: broccoli florets
   id: broccoli-florets
@@ -633,6 +729,7 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides, fructose]
   cup: 91 g
+  sold: weight
 
 - name: cauliflower
   id: cauliflower
@@ -643,7 +740,9 @@
   families: [cauliflower]
   fodmap: high
   cup: 107 g
-  each: 840 g
+  each: 1500 g
+  edible: 39%
+  sold: head
 
 - name: cauliflower florets
   id: cauliflower-florets
@@ -654,6 +753,7 @@
   families: [cauliflower]
   fodmap: high
   cup: 107 g
+  sold: weight
 
 - name: cauliflower rice
   id: cauliflower-rice
@@ -664,6 +764,7 @@
   families: [cauliflower]
   fodmap: high
   cup: 110 g
+  sold: weight
 
 - name: Brussels sprouts
   id: brussels-sprouts
@@ -675,7 +776,9 @@
   fodmap: 38 g
   fodmapTypes: [oligosaccharides]
   cup: 88 g
-  each: 19 g
+  each: 21 g
+  edible: 90%
+  sold: weight
 
 - name: green cabbage
   id: green-cabbage
@@ -687,7 +790,9 @@
   fodmap: 75 g
   fodmapTypes: [polyols]
   cup: 70 g
-  each: 900 g
+  each: 1135 g
+  edible: 80%
+  sold: head
 
 - name: red cabbage
   id: red-cabbage
@@ -699,7 +804,9 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides]
   cup: 70 g
-  each: 900 g
+  each: 1050 g
+  edible: 80%
+  sold: head
 
 - name: napa cabbage
   id: napa-cabbage
@@ -711,7 +818,9 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides]
   cup: 76 g
-  each: 900 g
+  each: 970 g
+  edible: 93%
+  sold: head
   perishable: true
 
 - name: bok choy
@@ -725,7 +834,9 @@
   fodmap: 75 g
   fodmapTypes: [polyols]
   cup: 70 g
-  each: 600 g
+  each: 950 g
+  edible: 88%
+  sold: weight
 
 - name: baby bok choy
   id: baby-bok-choy
@@ -738,7 +849,9 @@
   fodmap: 75 g
   fodmapTypes: [polyols]
   cup: 70 g
-  each: 100 g
+  each: 115 g
+  edible: 88%
+  sold: weight
 
 - name: kale
   id: kale
@@ -751,6 +864,9 @@
   fodmapTypes: [oligosaccharides]
   cup: 25 g
   each: 225 g
+  edible: 72%
+  sold: bunch of 8 oz
+  soldMetric: bag of 200 g
 
 - name: lacinato kale
   id: lacinato-kale
@@ -764,6 +880,9 @@
   fodmapTypes: [oligosaccharides]
   cup: 25 g
   each: 225 g
+  edible: 72%
+  sold: bunch of 8 oz
+  soldMetric: bag of 200 g
 
 - name: Swiss chard
   id: swiss-chard
@@ -777,6 +896,9 @@
   fodmapTypes: [oligosaccharides]
   cup: 36 g
   each: 340 g
+  edible: 92%
+  sold: bunch of 12 oz
+  soldMetric: weight
 
 - name: collard greens
   id: collard-greens
@@ -790,6 +912,9 @@
   fodmapTypes: [oligosaccharides]
   cup: 36 g
   each: 340 g
+  edible: 57%
+  sold: bunch of 12 oz
+  soldMetric: weight
 
 - name: spinach
   id: spinach
@@ -801,6 +926,9 @@
   fodmap: low
   cup: 30 g
   each: 285 g
+  edible: 72%
+  sold: bunch of 12 oz
+  soldMetric: weight
   buy: Full-grown leaves, sold in bunches
 
 - name: baby spinach
@@ -814,6 +942,8 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides]
   cup: 30 g
+  sold: bag of 5 oz
+  soldMetric: bag of 200 g
 
 - name: arugula
   id: arugula
@@ -825,6 +955,8 @@
   families: [arugula]
   fodmap: low
   cup: 20 g
+  sold: bag of 5 oz
+  soldMetric: bag of 120 g
 
 - name: watercress
   id: watercress
@@ -837,6 +969,9 @@
   fodmapTypes: [oligosaccharides]
   cup: 34 g
   each: 115 g
+  edible: 92%
+  sold: bunch of 4 oz
+  soldMetric: bag of 100 g
 
 - name: butter lettuce
   id: butter-lettuce
@@ -848,7 +983,9 @@
   families: [lettuce]
   fodmap: low
   cup: 55 g
-  each: 165 g
+  each: 220 g
+  edible: 74%
+  sold: head
 
 - name: butter lettuce leaf
   id: butter-lettuce-leaf
@@ -861,6 +998,8 @@
   fodmap: low
   cup: 55 g
   each: 10 g
+  partOf: butter-lettuce
+  yield: 12
   perishable: true
 
 - name: romaine lettuce
@@ -873,7 +1012,9 @@
   families: [lettuce]
   fodmap: low
   cup: 47 g
-  each: 600 g
+  each: 665 g
+  edible: 94%
+  sold: head
 
 - name: iceberg lettuce
   id: iceberg-lettuce
@@ -883,7 +1024,9 @@
   families: [lettuce]
   fodmap: low
   cup: 72 g
-  each: 540 g
+  each: 570 g
+  edible: 95%
+  sold: head
 
 - name: fennel bulb
   id: fennel-bulb
@@ -897,7 +1040,9 @@
   fodmap: 48 g
   fodmapTypes: [oligosaccharides, polyols]
   cup: 87 g
-  each: 235 g
+  each: 325 g
+  edible: 72%
+  sold: piece
 
 - name: asparagus
   id: asparagus
@@ -907,7 +1052,10 @@
   families: [asparagus]
   fodmap: high
   cup: 134 g
-  each: 16 g
+  each: 30 g
+  edible: 53%
+  sold: bunch of 1 lb
+  soldMetric: weight
 
 - name: cremini mushroom
   id: cremini-mushroom
@@ -921,6 +1069,7 @@
   fodmap: high
   cup: 70 g
   each: 20 g
+  sold: weight
 
 - name: white mushroom
   id: white-mushroom
@@ -934,6 +1083,7 @@
   fodmap: high
   cup: 70 g
   each: 18 g
+  sold: weight
 
 - name: shiitake mushroom
   id: shiitake-mushroom
@@ -946,6 +1096,7 @@
   fodmap: high
   cup: 70 g
   each: 19 g
+  sold: weight
 
 - name: oyster mushroom
   id: oyster-mushroom
@@ -958,6 +1109,7 @@
   fodmapTypes: [polyols]
   cup: 86 g
   each: 15 g
+  sold: weight
 
 - name: sweet onion
   id: sweet-onion
@@ -969,7 +1121,9 @@
   families: [onion]
   fodmap: high
   cup: 160 g
-  each: 300 g
+  each: 330 g
+  edible: 90%
+  sold: piece
 
 - name: pearl onion
   id: pearl-onion
@@ -983,6 +1137,7 @@
   fodmap: high
   cup: 130 g
   each: 10 g
+  sold: weight
 
 - name: orange bell pepper
   id: orange-bell-pepper
@@ -996,7 +1151,9 @@
   fodmap: 38 g
   fodmapTypes: [fructose]
   cup: 149 g
-  each: 150 g
+  each: 180 g
+  edible: 82%
+  sold: piece
 
 - name: mini sweet pepper
   id: mini-sweet-pepper
@@ -1011,6 +1168,7 @@
   fodmapTypes: [fructose]
   cup: 149 g
   each: 28 g
+  sold: weight
 
 - name: habanero
   id: habanero
@@ -1025,6 +1183,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 150 g
   each: 9 g
+  sold: piece
 
 - name: Scotch bonnet
   id: scotch-bonnet
@@ -1039,6 +1198,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 150 g
   each: 10 g
+  sold: piece
 
 - name: Anaheim chili
   id: anaheim-chili
@@ -1053,6 +1213,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 140 g
   each: 60 g
+  sold: piece
 
 - name: red potato
   id: red-potato
@@ -1066,6 +1227,7 @@
   fodmap: low
   cup: 150 g
   each: 170 g
+  sold: weight
 
 - name: fingerling potato
   id: fingerling-potato
@@ -1078,6 +1240,7 @@
   fodmap: low
   cup: 150 g
   each: 45 g
+  sold: weight
 
 - name: pumpkin
   id: pumpkin
@@ -1091,6 +1254,8 @@
   fodmapTypes: [oligosaccharides, polyols]
   cup: 116 g
   each: 1400 g
+  edible: 70%
+  sold: piece
   buy: A small one for cooking, not for carving
 
 - name: jicama
@@ -1103,7 +1268,9 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides]
   cup: 130 g
-  each: 660 g
+  each: 720 g
+  edible: 92%
+  sold: piece
 
 - name: kohlrabi
   id: kohlrabi
@@ -1115,7 +1282,9 @@
   families: [kohlrabi]
   fodmap: high
   cup: 135 g
-  each: 250 g
+  each: 400 g
+  edible: 60%
+  sold: piece
 
 - name: cassava root
   id: cassava-root
@@ -1129,7 +1298,9 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides]
   cup: 206 g
-  each: 410 g
+  each: 490 g
+  edible: 84%
+  sold: weight
   buy: Sweet cassava, white all through
   caution: Raw cassava is poisonous. Peel it, boil it until soft, and pour the water away.
 
@@ -1144,7 +1315,9 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides]
   cup: 104 g
-  each: 200 g
+  each: 230 g
+  edible: 86%
+  sold: weight
   caution: Raw taro burns the mouth. Cook it until soft.
 
 - name: Jerusalem artichoke
@@ -1158,6 +1331,7 @@
   fodmap: high
   cup: 150 g
   each: 60 g
+  sold: weight
 
 - name: globe artichoke
   id: globe-artichoke
@@ -1167,7 +1341,9 @@
   classes: none
   families: [artichoke]
   fodmap: high
-  each: 300 g
+  each: 320 g
+  edible: 40%
+  sold: piece
 
 - name: fresh horseradish
   id: fresh-horseradish
@@ -1179,6 +1355,7 @@
   fodmap: 20 g
   fodmapTypes: [oligosaccharides]
   cup: 120 g
+  sold: weight
 
 - name: okra
   id: okra
@@ -1190,6 +1367,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 100 g
   each: 12 g
+  sold: weight
 
 - name: broccolini
   id: broccolini
@@ -1202,6 +1380,8 @@
   fodmapTypes: [fructose]
   cup: 90 g
   each: 20 g
+  sold: bunch of 8 oz
+  soldMetric: pack of 200 g
 
 - name: broccoli rabe
   id: broccoli-rabe
@@ -1212,6 +1392,8 @@
   families: [broccoli, turnip]
   fodmap: high
   cup: 40 g
+  sold: bunch of 1 lb
+  soldMetric: weight
 
 - name: savoy cabbage
   id: savoy-cabbage
@@ -1222,7 +1404,9 @@
   fodmap: 40 g
   fodmapTypes: [oligosaccharides]
   cup: 70 g
-  each: 800 g
+  each: 1000 g
+  edible: 80%
+  sold: head
   perishable: true
 
 - name: cabbage leaf
@@ -1237,6 +1421,8 @@
   fodmapTypes: [polyols]
   cup: 70 g
   each: 30 g
+  partOf: green-cabbage
+  yield: 12
   perishable: true
 
 - name: coleslaw mix
@@ -1249,6 +1435,8 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides, polyols]
   cup: 70 g
+  sold: bag of 14 oz
+  soldMetric: bag of 400 g
   perishable: true
   buy: Only shredded vegetables, with no dressing
   buyVital: true
@@ -1263,6 +1451,8 @@
   hides: [arugula, chard, mustard, spinach]
   fodmap: low
   cup: 30 g
+  sold: bag of 5 oz
+  soldMetric: bag of 120 g
   perishable: true
 
 - name: mustard greens
@@ -1274,6 +1464,8 @@
   fodmap: high
   cup: 56 g
   each: 340 g
+  sold: bunch of 12 oz
+  soldMetric: weight
   perishable: true
 
 - name: microgreens
@@ -1285,6 +1477,8 @@
   fodmap: 10 g
   fodmapTypes: [oligosaccharides]
   cup: 25 g
+  sold: pack of 2 oz
+  soldMetric: pack of 50 g
   perishable: true
   buy: With no pea, bean or wheat shoots
   buyVital: true
@@ -1300,6 +1494,7 @@
   fodmap: low
   cup: 47 g
   each: 130 g
+  sold: head
 
 - name: leaf lettuce
   id: leaf-lettuce
@@ -1311,6 +1506,7 @@
   fodmap: low
   cup: 36 g
   each: 340 g
+  sold: head
   perishable: true
 
 - name: romaine heart
@@ -1324,6 +1520,7 @@
   fodmap: low
   cup: 47 g
   each: 200 g
+  sold: piece
 
 - name: radicchio
   id: radicchio
@@ -1335,6 +1532,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 40 g
   each: 250 g
+  sold: head
 
 - name: Belgian endive
   id: belgian-endive
@@ -1348,6 +1546,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 90 g
   each: 110 g
+  sold: piece
 
 - name: escarole
   id: escarole
@@ -1359,6 +1558,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 50 g
   each: 500 g
+  sold: head
   perishable: true
 
 - name: frisée
@@ -1372,6 +1572,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 50 g
   each: 200 g
+  sold: head
   perishable: true
 
 - name: portobello mushroom
@@ -1386,6 +1587,7 @@
   fodmap: high
   cup: 86 g
   each: 85 g
+  sold: piece
 
 - name: mixed mushrooms
   id: mixed-mushrooms
@@ -1397,6 +1599,7 @@
   families: [mushroom]
   fodmap: high
   cup: 70 g
+  sold: weight
 
 - name: frozen spinach
   id: frozen-spinach
@@ -1408,6 +1611,8 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides]
   cup: 156 g
+  sold: bag of 10 oz
+  soldMetric: bag of 500 g
 
 - name: frozen cauliflower rice
   id: frozen-cauliflower-rice
@@ -1418,3 +1623,5 @@
   families: [cauliflower]
   fodmap: high
   cup: 110 g
+  sold: bag of 12 oz
+  soldMetric: bag of 400 g

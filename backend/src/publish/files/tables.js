@@ -1,5 +1,6 @@
 import path from "node:path";
 import * as v from "valibot";
+import { checkSelling } from "../foods/selling.js";
 import { createTagFoodFinder } from "../recipe/tags.js";
 import { color, identifier, idFrom, readEntries, shortText, text, webAddress } from "./fields.js";
 import { readFoodTable } from "./foodTable.js";
@@ -49,6 +50,7 @@ export function readTables(contentDir, problems) {
   checkUnique(authors ?? []);
   authors?.forEach(checkColorIsRead);
   checkUnique(resources);
+  foods?.all.forEach((food) => checkSelling(food, foods.withId));
   if (!foods || !authors) return null;
   return { foods, authors, resources, findFoodsInTag: createTagFoodFinder(foods.all) };
 }

@@ -6,6 +6,7 @@ import * as v from "valibot";
 import { atLeast, identifier, oneOf, setOf, text, textLike, yesOrNo } from "../files/fields.js";
 import { FODMAP_TYPES } from "../recipe/fodmap.js";
 import { FORM_NAMES, formsOfFood } from "./forms.js";
+import { isStaple, SELLING_FIELDS } from "./selling.js";
 
 /**
  * @typedef {object} TableFood An entry's fields (see docs/food-table.md), of which these are filled in:
@@ -13,6 +14,7 @@ import { FORM_NAMES, formsOfFood } from "./forms.js";
  * @property {boolean} isIdWritten False when the id only follows from the name.
  * @property {string[]} names What an ingredient line may call it: name, plural and spellings.
  * @property {string[]} forms How it is sold: "fresh", "canned", "boneless".
+ * @property {boolean} staple It keeps, and is used a little at a time.
  * @property {string[]} classes Its allergens, and "nightshade" or "sweetener".
  * @property {string[]} families All that a household may avoid it as, hidden and wider ones too.
  * @property {string[]} hides Those of its families that are only inside it.
@@ -58,6 +60,7 @@ export const FOOD_FIELDS = {
   liquid: v.optional(yesOrNo),
   weighed: v.optional(yesOrNo),
   each: v.optional(weight),
+  ...SELLING_FIELDS,
   whole: v.optional(yesOrNo),
   perishable: v.optional(yesOrNo),
   neverBought: v.optional(yesOrNo),
@@ -81,6 +84,7 @@ export function completeEntry(entry) {
     names,
     otherNames,
     short: [...new Set([...short, ...ending])],
+    staple: isStaple(food),
     forms: formsOfFood({ ...food, names }),
     classes: classes.filter((each) => each !== NO_CLASS),
     // A field that was refused is absent from the entry, and has had its message.

@@ -2,6 +2,7 @@
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { ALLERGENS } from "@arrowroot/recipe-rules/vocabulary";
 import { metricWording } from "../prose/metricWording.js";
+import { sellingFactsOf } from "./selling.js";
 
 const isFilled = ([, value]) => Boolean(value) && value.length !== 0;
 
@@ -32,8 +33,7 @@ function publishedFood(food) {
     ...buyingNotesOf(food),
     perishable: food.perishable,
     neverBought: food.neverBought,
-    gramsPerCup: food.cup,
-    gramsEach: food.each,
+    ...sellingFactsOf(food),
   };
   return Object.fromEntries(Object.entries(fields).filter(isFilled));
 }

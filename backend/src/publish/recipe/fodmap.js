@@ -1,11 +1,11 @@
 // FODMAPs of one type add up in the gut, whichever foods they came from.
-import { gramsOf } from "./lineAmounts.js";
+import { eatenGramsOf } from "./eatenGrams.js";
 
 export const FODMAP_TYPES = ["oligosaccharides", "fructose", "polyols"];
 
 /** How much of a food one serving holds, in grams and as a share of its cap. */
 function portionOf(food, lines, serves) {
-  const weights = lines.filter((line) => line.food === food).map(gramsOf);
+  const weights = lines.filter((line) => line.food === food).map(eatenGramsOf);
   if (food.fodmap === 0 || weights.includes(null)) return { food, grams: null, share: Infinity };
   const grams = Number((weights.reduce((sum, each) => sum + each) / serves).toFixed(1));
   return { food, grams, share: grams / food.fodmap };

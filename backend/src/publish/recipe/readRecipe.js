@@ -5,6 +5,7 @@ import * as prose from "../prose/checkProse.js";
 import { createMentionReader } from "../prose/mentions.js";
 import { withoutMarks } from "../prose/notEaten.js";
 import { checkAmounts } from "./checkAmounts.js";
+import { checkPurchase } from "./checkPurchase.js";
 import { obstaclesToFlags } from "./flags.js";
 import { readLines } from "./ingredients.js";
 import { publishedRecipe } from "./publishedRecipe.js";
@@ -50,9 +51,10 @@ export function readRecipe(source, { foods, authors, findFoodsInTag }, problems)
   checkServing(typed, place.at("serving"));
 
   const lines = readLines(typed.ingredients ?? [], foods, place.at("ingredients"));
-  lines
-    .flatMap((line) => [line, ...line.alternatives])
-    .forEach((line) => checkAmounts(line, typed));
+  for (const line of lines.flatMap((each) => [each, ...each.alternatives])) {
+    checkAmounts(line, typed);
+    checkPurchase(line, foods);
+  }
   if (typed.serves) checkSwaps(lines, typed);
 
   const hasEveryLine = lines.length === typed.ingredients?.length;

@@ -1,0 +1,138 @@
+// Turns what meals need of one food into what to pick up in the shop.
+import { showAmount } from "../amounts.js";
+import { amountText } from "../amountText.js";
+import { groupBy } from "../collections.js";
+import { kindOf, totalIn, withTrimmings } from "../conversion.js";
+import { isCounted, unitFacts } from "../units.js";
+import { lastWordOf } from "./goods.js";
+import { measureIn, roundUp, sumOf } from "./oneAmount.js";
+
+/**
+ * @typedef {object} Purchase
+ * @property {string} text "2 cans", "1 ¼ lb", "6". Empty when no line has an amount.
+ * @property {?string} need What the meals use, or a tidier measure, where that says more.
+ * @property {?{qty: number, unit: ?string, used: number}} bought Null if `text` is the need alone.
+ */
+
+const SMALLEST_SHARE_OF_NEED = 0.95;
+const WEIGHT_STEPS = { us: { unit: "lb", step: 1 / 4 }, metric: { unit: "g", step: 50 } };
+// Nobody counts out almonds in a shop.
+const LIGHTEST_COUNTED_GRAMS = 30;
+
+const isMeasured = ({ qty, qtyMetric }) => qty !== null || qtyMetric !== null;
+const isWhole = ({ foodId, goods }) => foodId === goods.foodId;
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+const groupsOf = (items, keyOf) => [...groupBy(items, keyOf).values()];
+
+export const soldIn = (goods, system) => (system === "metric" && goods.soldMetric) || goods.sold;
+
+/** Within one meal, the same lemon gives both zest and juice. */
+function piecesFor(parts) {
+  const piecesOf = (alike) => sum(alike.map(({ qty, part }) => qty / part.perPiece));
+  const mostOf = (own) => Math.max(...groupsOf(own, ({ part }) => part.name).map(piecesOf));
+  return sum(groupsOf(parts, ({ mealId }) => mealId).map(mostOf));
+}
+
+function measureAsBought(need, system) {
+  const { qty, unit } = measureIn(need, system);
+  const isWeighedCup = kindOf(need.unitUS) === "volume" && kindOf(unit) === "weight";
+  return { qty: isWeighedCup ? withTrimmings(qty, need.goods) : qty, unit };
+}
+
+function measuresOf(needs, system) {
+  const parts = needs.filter(({ part }) => part);
+  const wholes = needs.filter(({ part }) => !part).map((need) => measureAsBought(need, system));
+  return parts.length > 0 ? [...wholes, { qty: piecesFor(parts), unit: null }] : wholes;
+}
+
+function byWeight(measures, goods, system) {
+  const { unit, step } = WEIGHT_STEPS[system];
+  const used = totalIn(measures, unit, goods);
+  return used && { qty: roundUp(used, step), unit, used };
+}
+
+/** A pack may be a little short, but not of what the recipes count in that very unit. */
+function byCount(measures, unit, goods) {
+  const used = totalIn(measures, unit, goods);
+  if (!used) return null;
+  const counted = sum(measures.filter((each) => each.unit === unit).map(({ qty }) => qty));
+  const isEnough = Math.floor(used) >= Math.max(counted, used * SMALLEST_SHARE_OF_NEED);
+  return { qty: isEnough ? Math.floor(used) : roundUp(used), unit, used };
+}
+
+/** The `bought` of a Purchase alone, for those who need no words. */
+export function boughtFor(allNeeds, system) {
+  const needs = allNeeds.filter(isMeasured);
+  if (needs.length === 0) return null;
+  const [{ goods, qty, unitUS }] = needs;
+  const sold = soldIn(goods, system);
+  if (!sold) {
+    const isCount = qty !== null && needs.every((need) => isCounted(need.unitUS));
+    return isCount && !goods.staple ? byCount(measuresOf(needs, "us"), unitUS, goods) : null;
+  }
+  const measures = measuresOf(needs, system);
+  if (sold.as !== "weight") return byCount(measures, sold.as === "piece" ? null : sold.as, goods);
+  const isCountedOut =
+    measures.every(({ unit }) => unit === null) &&
+    (goods.gramsEach ?? Infinity) >= LIGHTEST_COUNTED_GRAMS;
+  return isCountedOut ? byCount(measures, null, goods) : byWeight(measures, goods, system);
+}
+
+/** "2 cans", "1 ¼ lb", "2.6 kg". */
+export function boughtText({ qty, unit }) {
+  if (unit === "g" && qty >= 1000) return `${qty / 1000} kg`;
+  const isPack = !kindOf(unit) && !unitFacts(unit).plural;
+  return amountText(qty, isPack && qty > 1 ? `${unit}s` : unit);
+}
+
+const textOf = (amounts, system) =>
+  amounts.map((amount) => showAmount(amount, system).text).join(" + ");
+
+/** "6 tbsp juice", "2 yolks". */
+function partText(lines, system) {
+  const [{ name, plural }] = lines;
+  const amounts = sumOf(lines, {}, system);
+  return `${textOf(amounts, system)} ${lastWordOf(amounts[0].qty > 1 ? (plural ?? name) : name)}`;
+}
+
+function needText(needs, bought, system) {
+  const [{ goods }] = needs;
+  const amounts = sumOf(needs.filter(isWhole), goods, system);
+  const text = textOf(amounts, system);
+  const parts = groupsOf(
+    needs.filter((need) => !isWhole(need)),
+    ({ foodId }) => foodId,
+  ).map((lines) => partText(lines, system));
+  if (parts.length > 0) {
+    const whole = amounts.at(-1)?.unitUS === null ? `${text} whole` : text;
+    return [whole, ...parts].filter(Boolean).join(" + ");
+  }
+  const measures = amounts.map((amount) => measureIn(amount, system));
+  const isAllOfIt = Math.abs(totalIn(measures, bought.unit, {}) / bought.qty - 1) < 0.001;
+  return isAllOfIt || text === boughtText(bought) ? null : text;
+}
+
+function needAlone(needs, system) {
+  const amounts = sumOf(needs, needs[0]?.goods, system);
+  const inWholes = (amount) =>
+    amount.qty !== null && isCounted(amount.unitUS)
+      ? { qty: roundUp(amount.qty), unitUS: amount.unitUS, qtyMetric: null }
+      : amount;
+  const text = textOf(amounts.map(inWholes), system);
+  const tidier = amounts
+    .map((amount) => showAmount(amount, system))
+    .map((shown) => shown.measure ?? shown.text)
+    .join(" + ");
+  return { text, need: tidier === text ? null : tidier, bought: null };
+}
+
+/**
+ * The Purchase that covers `needs` in the shops of `system`. Each need is an ingredient line with
+ * the `goods` and `part` that goodsFor gives, and a `mealId`. All have the same goods.
+ */
+export function purchaseOf(allNeeds, system) {
+  const needs = allNeeds.filter(isMeasured);
+  const bought = boughtFor(needs, system);
+  if (!bought) return needAlone(needs, system);
+  return { text: boughtText(bought), need: needText(needs, bought, system), bought };
+}

@@ -1,0 +1,33 @@
+// Picks out of an ingredient's note what matters in the shop: "very ripe", but not "chopped".
+
+const anyOf = (words) =>
+  `(?:${words
+    .trim()
+    .split(/\s*,\s*/)
+    .join("|")})`;
+
+const DEGREE = anyOf("very, just, fully, slightly, not too, preferably, ideally, extra, medium");
+const QUALITY = anyOf(`
+  ripe, overripe, unripe, underripe, firm, freckled, green, starting to yellow, tart, sweet, crisp,
+  seedless, curly, flat-leaf, crowns, small, large, jumbo, baby, thick, thin, thin spears,
+  skinless, boneless, bone[- ]in, skin[- ]on, shell[- ]on, lean, well marbled, dark meat, live,
+  (?:thick|thin|cross|center)-cut, (?:un|cold-|hot-)?smoked, uncured, dry-packed, dry-roasted, raw,
+  unsalted, low-sodium, unsweetened, unwaxed, full-fat, smooth, fine, the fine kind, wild,
+  (?:un)?pasteuri[sz]ed, with (?:its|their) (?:fronds|tops), pin bones removed`);
+
+const QUALITIES = new RegExp(`^(?:${DEGREE}[ -])*${QUALITY}(?: but (?:still )?${QUALITY})?$`, "i");
+// "About 6 oz each", "1 inch thick", "20% fat".
+const SIZE = /^(about )?[\d¼½¾].*( each| thick|% fat|% lean)$/i;
+const ABOUT_BUYING = /\b(bought|sold|labell?ed|ask for|with no|sushi|sashimi|eat(ing|en) raw)\b/i;
+const ABOUT_SAFETY = /pasteuri[sz]ed/i;
+
+function wordsIn(clause) {
+  if (ABOUT_BUYING.test(clause)) return [clause.replace(/^bought /i, "")];
+  return clause
+    .split(" and ")
+    .filter((words) => [QUALITIES, SIZE, ABOUT_SAFETY].some((kind) => kind.test(words)));
+}
+
+/** The phrases of a note that say which one to pick up. */
+export const shopWordsIn = (note) =>
+  (note ?? "").split(/[,;] /).flatMap((clause) => wordsIn(clause.trim()));

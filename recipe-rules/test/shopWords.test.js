@@ -1,0 +1,25 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { shopWordsIn } from "../src/shopping/shopWords.js";
+
+const NOTES = [
+  ["pasteurized, at room temperature", ["pasteurized"]],
+  ["Pasteurised if it is for children", ["Pasteurised if it is for children"]],
+  ["1 inch (2.5 cm) thick, sold for eating raw", ["1 inch (2.5 cm) thick", "sold for eating raw"]],
+  ["sushi-grade; diced", ["sushi-grade"]],
+  ["very ripe, weighed in their skins", ["very ripe"]],
+  ["extra-large, bought peeled and deveined", ["extra-large", "peeled and deveined"]],
+  ["ripe but firm", ["ripe but firm"]],
+  ["cold and not too lean", ["not too lean"]],
+  ["about 6 oz each, skinless", ["about 6 oz each", "skinless"]],
+  ["peeled and sliced ⅛ inch (3 mm) thick", []],
+  ["cut into large chunks, small leaves picked", []],
+  ["chopped", []],
+  [null, []],
+];
+
+for (const [note, words] of NOTES) {
+  test(`of "${note}", the shopper is told ${words.join(", ") || "nothing"}`, () => {
+    assert.deepEqual(shopWordsIn(note), words);
+  });
+}
