@@ -50,6 +50,12 @@ export function drive(page, url) {
       await choose("Save");
     },
 
+    /** `day` is how the name of its button starts. */
+    async planFromCard(title, day) {
+      await control("checkbox")(`Queue ${title}`).click();
+      await fromMenu("Pick a day", new RegExp(`^${day}`));
+    },
+
     async setFilters(...names) {
       await button(/^Filters/).click();
       for (const name of names)

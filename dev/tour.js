@@ -125,28 +125,50 @@ async function cooking({ app, stop }) {
 }
 
 async function planning({ page, app, stop }) {
+  const goToDay = (day) => page.clock.setSystemTime(new Date(`${day}T10:00`));
+  const section = (name) => app.overlay().getByRole("group", { name });
+  await goToDay("2027-01-11");
+  await app.open("/recipe/banana-walnut-loaf");
+  await app.press("Add to Queue");
+  await app.press("Pick a day");
+  await stop("pick-a-day");
   await app.open("/queue");
-  await app.press(/^Today/);
-  await stop("day");
-  await app.choose("Close");
   await app.press("Fill my week");
   await stop("fill-week");
-  await app.press("Skip Saturday");
+  await section("Monday").getByRole("button").first().click();
+  await stop("proposal");
+  await app.choose("Close");
+  for (const day of ["Wednesday", "Friday", "Saturday", "Sunday"]) await app.press(`Skip ${day}`);
   await app.choose(/^Add \d dinners/);
-  await app.press("Add all to shopping list");
-  await app.button(/^Size/).first().click();
-  await stop("size");
-  await app.choose(await page.getByRole("radio").last().innerText(), "radio");
-  await page.getByText(/to your list/).waitFor({ state: "hidden" });
-  await stop("queue");
-  await app.button(/^Days/).first().click();
-  await stop("days");
+  await app.press(/^Wednesday/);
+  await stop("day");
+  await section("Leftovers").getByRole("button").first().click();
+  await stop("day-planned");
   await app.choose("Done");
+  await app.press(/^Friday/);
+  await app.press("Type a line");
+  await app.press("Eating out");
+  await stop("typed-line");
+  await app.choose("Save");
+  await app.choose("Done");
+  await app.press("Add all to shopping list");
+  await stop("add-all");
+  await app.choose(/^Only planned/);
+  await page.getByText(/to your list/).waitFor();
+  await app.open("/queue");
+  await stop("queue");
   await app
     .button(/^Actions for/)
-    .nth(1)
+    .first()
     .click();
   await stop("queue-row-menu");
+  await app.choose("Remove");
+  await stop("drop-rows");
+  await app.open();
+  await stop("tonight");
+  await goToDay("2027-01-18");
+  await app.open("/queue");
+  await stop("did-you-cook");
 }
 
 async function shopping({ page, app, stop }) {

@@ -47,7 +47,7 @@ const COUNTS_ONCE = {
     async reach(app) {
       await app.open("/queue");
       await app.press("Fill my week");
-      return app.button(/^Skip /).nth(1);
+      return app.button(/^Skip \w+$/).nth(1);
     },
     check: (app) => expect(app.button(/^Add 6 dinners/)).toBeVisible(),
   },

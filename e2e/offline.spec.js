@@ -83,8 +83,7 @@ test("the pictures of favorite and queued recipes are fetched ahead", async ({
   await site.release((catalog) => (catalog.recipes = [SOUP, CHICKEN].map(site.recipe)));
   await app.open();
   await app.checkbox(`Favorite ${SOUP.title}`).click();
-  await app.tab("Queue");
-  await app.fromMenu(/^Today/, new RegExp(CHICKEN.title));
+  await app.checkbox(`Queue ${CHICKEN.title}`).click();
   await untilInstalled(page);
   await untilKept(page, paths);
 

@@ -40,7 +40,7 @@ test("a catalog with no optional field can be cooked, planned and shopped", asyn
   await app.tab("Queue");
   await app.press("Fill my week");
   await app.choose("Add 7 dinners to the queue");
-  await expect(app.queueRows).toHaveCount(7);
+  await app.sees("7 of 7 days planned");
   await app.tab("Shopping");
   await expect(app.listRow("2 tbsp coconut oil")).toContainText("Instead of butter");
 });

@@ -77,6 +77,16 @@ export function driveApp(page, url) {
       await driver.tab("Queue");
     },
 
+    /** Opens the app, plans each `[recipe, day]` and goes to the Queue. */
+    async plan(...meals) {
+      await driver.open();
+      for (const [{ title }, day] of meals) {
+        await driver.search(title);
+        await driver.planFromCard(title, day);
+      }
+      await driver.tab("Queue");
+    },
+
     async shopFor(...recipes) {
       for (const each of recipes) {
         await app.onRecipe(each, () => driver.press("Add to Shopping List"));

@@ -1,5 +1,6 @@
 // A day is a local calendar day, "YYYY-MM-DD". It never passes through UTC.
 import { NAMED_SEASONS } from "@arrowroot/recipe-rules/vocabulary";
+import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { formatISO } from "date-fns/formatISO";
@@ -34,18 +35,22 @@ export const isMoment = (value) =>
 export const daysApart = (earlier, later) =>
   differenceInCalendarDays(dateOf(later), dateOf(earlier));
 
-/** The seven weekdays, starting with that of `today`. */
-export function weekFrom(today) {
-  const first = dateOf(today).getDay();
-  return [...WEEKDAYS.slice(first), ...WEEKDAYS.slice(0, first)];
-}
+export const daysAfter = (day, count) => dayOf(addDays(dateOf(day), count));
+
+export const weekdayOf = (day) => WEEKDAYS[dateOf(day).getDay()];
+
+export const isWeekend = (day) => ["Saturday", "Sunday"].includes(weekdayOf(day));
+
+/** Seven days, from `day` or from some weeks after it. */
+export const weekFrom = (day, weeksLater = 0) =>
+  WEEKDAYS.map((_, index) => daysAfter(day, 7 * weeksLater + index));
 
 export function seasonOn(day, hemisphere) {
   const monthsSinceSpring = dateOf(day).getMonth() + (hemisphere === "south" ? 4 : 10);
   return NAMED_SEASONS[Math.floor(monthsSinceSpring / 3) % NAMED_SEASONS.length];
 }
 
-export const shortWeekday = (weekday) => weekday.slice(0, 3);
+export const monthAndDayText = (day) => format(dateOf(day), "MMM d");
 
 export const monthText = (day) => format(dateOf(day), "MMMM yyyy");
 

@@ -10,7 +10,7 @@ import CountDot from "../components/CountDot";
 import Icon from "../components/Icon";
 import { useTabLift } from "../components/layout/useTabClearance";
 import Text from "../components/Text";
-import { selectQueue } from "../store/queue";
+import { selectQueuedIds } from "../store/queue";
 import { selectCountToBuy } from "../store/shopping";
 import { themedStyles } from "../theme/appearance";
 import { CENTERED, column, FLOATING_TABS, RADIUS, SPACE } from "../theme/metrics";
@@ -27,7 +27,7 @@ const GLYPHS = {
 const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 const COUNTS = {
-  Queue: { noun: "queued", select: (state) => selectQueue(state).length },
+  Queue: { noun: "queued", select: (state) => selectQueuedIds(state).size },
   Shopping: {
     noun: "to buy",
     select: selectCountToBuy,

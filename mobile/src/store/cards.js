@@ -2,6 +2,7 @@ import { createSelector } from "@reduxjs/toolkit";
 import { choiceFor } from "../domain/household/choice";
 import { fits } from "../domain/household/fit";
 import { verdictOn } from "../domain/household/verdict";
+import { mealsByRecipe } from "../domain/plan/entries";
 import { selectFavoriteIds } from "./favorites";
 import { selectDiners } from "./household";
 import { selectQueue } from "./queue";
@@ -17,9 +18,9 @@ function cardVerdict(summary, diners, queued) {
 export const selectCardMarks = createSelector(
   [selectDiners, selectQueue, selectFavoriteIds],
   (diners, queue, favoriteIds) => {
-    const queued = new Map(queue.map((item) => [item.recipeId, item]));
+    const queued = mealsByRecipe(queue);
     return (summary) => ({
-      verdict: cardVerdict(summary, diners, queued.get(summary.id)),
+      verdict: cardVerdict(summary, diners, queued.get(summary.id)?.[0]),
       isFavorite: favoriteIds.has(summary.id),
       isQueued: queued.has(summary.id),
     });

@@ -8,11 +8,11 @@ import { notesSlice } from "./notes";
 import { createPersistor } from "./persistence/persistor";
 import { queueSlice } from "./queue";
 import { settingsSlice } from "./settings";
-import { shoppingSlice } from "./shopping";
+import { shoppingSlice, withCurrentList } from "./shopping";
 import { storageHealthSlice } from "./storageHealth";
 import { todaySlice } from "./today";
 
-const reducer = combineSlices(
+const slices = combineSlices(
   browseSlice,
   catalogSlice,
   favoritesSlice,
@@ -25,6 +25,8 @@ const reducer = combineSlices(
   storageHealthSlice,
   todaySlice,
 );
+
+const reducer = (state, event) => withCurrentList(slices(state, event));
 
 // The development checks would otherwise walk every recipe after every action.
 const BUT_THE_CATALOG = { ignoredPaths: ["catalog.content"], warnAfter: Infinity };

@@ -19,4 +19,13 @@ export const changeUndone = createAction("changeUndone");
 /** `{recipeId, recipeSnapshot}`: the cook has read how the recipe changed. */
 export const changeAcknowledged = createAction("changeAcknowledged");
 
+/** `[{meal, mealIds}]`: a recipe is queued or updated. `mealIds` are all the meals that it has. */
+export const mealsQueued = createAction("mealsQueued");
+
+/** `{ids, keepsRows}`: plan entries leave the queue. */
+export const entriesRemoved = createAction("entriesRemoved");
+
+/** `[{entry, mealId}]`: a new History entry, and the queued or listed meal that it uses up, if any. */
+export const cooked = createAction("cooked");
+
 export const dataDeleted = createAction("dataDeleted");

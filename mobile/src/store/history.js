@@ -1,19 +1,23 @@
 import { groupBy } from "@arrowroot/recipe-rules/collections";
 import { createSelector } from "@reduxjs/toolkit";
+import { mealCookedBy } from "../domain/plan/changes";
 import { cookedOnProblem, newestFirst } from "../domain/records/history";
 import { lengthProblem, TEXT_LIMITS } from "../domain/records/textLimits";
-import { changeWhere, createRecordSlice, ofRecipe } from "./recordSlice";
-import { refused, removeRecords, saveThenDispatch } from "./saving";
+import { selectMealChoice } from "./choices";
+import { cooked } from "./events";
+import { selectQueuedMeals } from "./queue";
+import { selectRecipeSnapshot } from "./recipeChanges";
+import { changeWhere, createRecordSlice, ofRecipe, withId } from "./recordSlice";
+import { dispatchAndSave, refused, removeRecords, saveThenDispatch } from "./saving";
+import { selectListedMeals } from "./shopping";
 import { readToday } from "./today";
-
-const withId = (id) => (entry) => entry.id === id;
 
 export const historySlice = createRecordSlice("history", {
   reducers: {
-    cooked: (history, entry) =>
-      history.some(withId(entry.id))
-        ? changeWhere(history, withId(entry.id), entry)
-        : [...history, entry],
+    entryEdited: (history, entry) => changeWhere(history, withId(entry.id), entry),
+  },
+  events: {
+    [cooked]: (history, dishes) => [...history, ...dishes.map(({ entry }) => entry)],
   },
 });
 
@@ -29,26 +33,45 @@ export const selectHistoryByRecipe = createSelector([selectHistory], (entries) =
   groupBy(entries, ({ recipeId }) => recipeId),
 );
 
-/** Records a meal or, if it has an `id`, changes its entry. */
-export const saveMeal =
-  (meal) =>
-  async (dispatch, getState, { now, newId }) => {
-    const before = getState().history.find(withId(meal.id));
-    // After a flight west, a date that was today may be tomorrow; the comment can still be edited.
-    const keepsDate = before?.cookedOn === meal.cookedOn;
-    const problems = {
-      cookedOn: keepsDate ? null : cookedOnProblem(meal.cookedOn, dispatch(readToday())),
-      comment: lengthProblem(meal.comment, TEXT_LIMITS.comment),
-    };
-    if (problems.cookedOn || problems.comment) return refused(problems);
+const newEntry = (fields, { now, newId }) => ({
+  id: newId(),
+  createdAt: now().toISOString(),
+  ...fields,
+});
 
-    const entry = {
-      id: newId(),
-      createdAt: now().toISOString(),
-      ...meal,
-      comment: meal.comment.trim(),
-    };
-    return dispatch(saveThenDispatch(historySlice.actions.cooked(entry)));
+/** Records a meal, which uses up the one queued or listed. If it has an `id`, changes its entry. */
+export const saveMeal = (meal) => async (dispatch, getState, services) => {
+  const before = getState().history.find(withId(meal.id));
+  // After a flight west, a date that was today may be tomorrow; the comment can still be edited.
+  const keepsDate = before?.cookedOn === meal.cookedOn;
+  const problems = {
+    cookedOn: keepsDate ? null : cookedOnProblem(meal.cookedOn, dispatch(readToday())),
+    comment: lengthProblem(meal.comment, TEXT_LIMITS.comment),
   };
+  if (problems.cookedOn || problems.comment) return refused(problems);
+
+  const entry = newEntry({ ...meal, comment: meal.comment.trim() }, services);
+  if (before) return dispatch(saveThenDispatch(historySlice.actions.entryEdited(entry)));
+  const state = getState();
+  const waiting = [...selectQueuedMeals(state, meal.recipeId), ...selectListedMeals(state)];
+  const mealId = mealCookedBy(entry, waiting)?.id ?? null;
+  return dispatch(saveThenDispatch(cooked([{ entry, mealId }])));
+};
+
+/** Records planned meals whose days have passed, each as cooked on its day. */
+export const confirmCooked = (meals) => (dispatch, getState, services) => {
+  const state = getState();
+  const dishes = meals.map((meal) => {
+    const fields = {
+      ...selectMealChoice(state, meal),
+      recipeId: meal.recipeId,
+      recipeSnapshot: selectRecipeSnapshot(state, meal.recipeId),
+      cookedOn: meal.day,
+      comment: "",
+    };
+    return { entry: newEntry(fields, services), mealId: meal.id };
+  });
+  return dispatch(dispatchAndSave(cooked(dishes), { undoable: true }));
+};
 
 export const removeMeal = (id) => removeRecords("history", withId(id));

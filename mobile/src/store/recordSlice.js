@@ -16,6 +16,8 @@ export const changeWhere = (records, matches, change) =>
     ? records.map((record) => (matches(record) ? { ...record, ...change } : record))
     : records;
 
+export const withId = (id) => (record) => record.id === id;
+
 export const ofRecipe = (recipeId) => (record) => record.recipeId === recipeId;
 
 /** Takes a change back, and keeps whatever was done after it. */

@@ -56,3 +56,13 @@ export const removeRecords = (kind, matches) => (dispatch, getState) => {
   const keys = records.filter(matches).map((record) => record[KINDS[kind].key]);
   return dispatch(dispatchAndSave(recordsRemoved({ kind, keys }), { undoable: true }));
 };
+
+/** Runs `thunk`. Its undo then also takes back the change before it, if that had an `earlierUndo`. */
+export const withEarlierUndo = (thunk, earlierUndo) => async (dispatch) => {
+  const result = await dispatch(thunk);
+  async function undoBoth() {
+    if (result.undo) await dispatch(result.undo);
+    return dispatch(earlierUndo);
+  }
+  return earlierUndo ? { ...result, undo: undoBoth } : result;
+};

@@ -23,6 +23,9 @@ export const settingsSlice = createSlice({
       Object.assign(settings, payload);
     },
     ...householdReducers,
+    neverSuggestToggled(settings, { payload: recipeId }) {
+      settings.neverSuggest = toggled(settings.neverSuggest, recipeId);
+    },
     pantryToggled(settings, { payload: name }) {
       const kept = settings.pantry.find((each) => foldText(each) === foldText(name));
       settings.pantry = toggled(settings.pantry, kept ?? name);
@@ -51,6 +54,7 @@ export const selectSettings = (state) => state.settings;
 export const selectUnits = (state) => state.settings.units;
 export const selectAppearance = (state) => state.settings.appearance;
 export const selectPantry = (state) => state.settings.pantry;
+export const selectNeverSuggest = (state) => state.settings.neverSuggest;
 export const selectAisleOrder = (state) => state.settings.aisleOrder;
 export const selectShoppingView = (state) => state.settings.shoppingView;
 export const selectSeason = createSelector(
@@ -59,3 +63,6 @@ export const selectSeason = createSelector(
 );
 
 export const stopKeepingAtHome = (name) => dispatchAndSave(pantryToggled(name), { undoable: true });
+
+export const toggleNeverSuggest = (recipeId) =>
+  dispatchAndSave(settingsSlice.actions.neverSuggestToggled(recipeId), { undoable: true });

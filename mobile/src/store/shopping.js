@@ -1,31 +1,67 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { itemNameProblem } from "../domain/records/textLimits";
-import { addRecipes, isEarlierCheck } from "../domain/shopping/addRecipes";
-import { countToBuy, doneWithIn, groupList, progressOf } from "../domain/shopping/groups";
-import { freeTextItem } from "../domain/shopping/listItems";
-import { selectCatalog, selectRecipe } from "./catalog";
-import { changeWhere, createRecordSlice } from "./recordSlice";
-import { dispatchAndSave, refused, removeRecords, saveThenDispatch } from "./saving";
+import { checkItems, clearChecked, removeItems, uncheckItems } from "../domain/shopping/checking";
+import { groupList, progressOf } from "../domain/shopping/groups";
+import { dropMeals, followChoice, listedMealsIn, listMeals } from "../domain/shopping/listedMeals";
+import { itemsOf, itemsOfMeal } from "../domain/shopping/listItems";
+import { listStatusOf } from "../domain/shopping/listStatus";
+import { withCurrentNeeds } from "../domain/shopping/needs";
+import { countToBuy } from "../domain/shopping/pantry";
+import { selectCatalog, selectRecipeSummary } from "./catalog";
+import { cooked, entriesRemoved, mealsQueued } from "./events";
+import { selectDiners } from "./household";
+import { selectQueue } from "./queue";
+import { changeWhere, createRecordSlice, withId } from "./recordSlice";
 import { selectAisleOrder, selectPantry, selectShoppingView } from "./settings";
-import { readToday } from "./today";
-
-const withIdIn = (ids) => (item) => ids.includes(item.id);
+import { selectToday } from "./today";
 
 export const shoppingSlice = createRecordSlice("shopping", {
   reducers: {
-    recipesListed: addRecipes,
-    itemTyped: (items, item) => [...items, item],
-    itemsEdited: (items, { ids, change }) => changeWhere(items, withIdIn(ids), change),
+    mealsListed: listMeals,
+    itemsChecked: checkItems,
+    itemsUnchecked: uncheckItems,
+    itemsRemoved: removeItems,
+    checkedCleared: clearChecked,
+    itemTyped: (list, item) => [...list, item],
+    itemEdited: (list, change) => changeWhere(list, withId(change.id), change),
+    correctionsRead: (list) =>
+      changeWhere(list, ({ isCorrected }) => isCorrected, { isCorrected: false }),
+  },
+  events: {
+    [mealsQueued]: (list, additions) =>
+      additions.reduce((result, { meal, mealIds }) => followChoice(result, mealIds, meal), list),
+    [entriesRemoved]: dropMeals,
+    [cooked]: (list, dishes) => dropMeals(list, { ids: dishes.map(({ mealId }) => mealId) }),
   },
 });
 
-const { recipesListed, itemTyped, itemsEdited } = shoppingSlice.actions;
+export const { correctionsRead } = shoppingSlice.actions;
 
-export const selectListItems = (state) => state.shopping;
+/** The stored list: listed meals and typed items. */
+export const selectList = (state) => state.shopping;
+
+const selectCurrentList = createSelector(
+  [selectList, selectCatalog, selectDiners, selectToday],
+  withCurrentNeeds,
+);
+
+/** Runs after the slices on every event, so that nothing can leave the list behind its recipes. */
+export function withCurrentList(state) {
+  const shopping = selectCurrentList(state);
+  return shopping === state.shopping ? state : { ...state, shopping };
+}
+
+export const selectListedMeals = createSelector([selectList], listedMealsIn);
+
+/** A meal whose rows have all been cleared is stored only so that they stay got. */
+export const selectMealsInView = createSelector([selectListedMeals], (meals) =>
+  meals.filter((meal) => itemsOfMeal(meal).length > 0),
+);
+
+export const selectListItems = createSelector([selectList], itemsOf);
 
 export const selectListLayout = createSelector(
-  [selectShoppingView, selectPantry, selectAisleOrder, selectCatalog],
-  (view, pantry, aisleOrder, catalog) => ({ view, pantry, aisleOrder, catalog }),
+  [selectShoppingView, selectPantry, selectAisleOrder, selectCatalog, selectQueue],
+  (view, pantry, aisleOrder, catalog, queue) => ({ view, pantry, aisleOrder, catalog, queue }),
 );
 
 export const selectListGroups = createSelector([selectListItems, selectListLayout], groupList);
@@ -34,56 +70,17 @@ export const selectListProgress = createSelector([selectListGroups], progressOf)
 
 export const selectCountToBuy = createSelector([selectListItems, selectPantry], countToBuy);
 
-/** A Map from recipe id to one of its items, which says at what size it is on the list. */
-export const selectListedRecipes = createSelector(
-  [selectListItems],
-  (items) => new Map(items.map((item) => [item.recipeId, item])),
+const selectListedById = createSelector(
+  [selectListedMeals],
+  (meals) => new Map(meals.map((meal) => [meal.id, meal])),
 );
 
-export const hasEarlierChecks = (recipeIds) => (dispatch, getState) => {
-  const today = dispatch(readToday());
-  return selectListItems(getState()).some(
-    (item) => isEarlierCheck(item, today) && recipeIds.includes(item.recipeId),
-  );
-};
+export const selectListedMeal = (state, mealId) => selectListedById(state).get(mealId);
 
-/** Lists each `{recipeId, choice}`. */
-export const addToList =
-  (wanted, { buyAgain = true } = {}) =>
-  (dispatch, getState, { now, newId }) => {
-    const additions = wanted
-      .map(({ recipeId, choice }) => ({
-        id: newId(),
-        recipe: selectRecipe(getState(), recipeId),
-        choice,
-      }))
-      .filter(({ recipe }) => recipe);
-    const when = { today: dispatch(readToday()), addedAt: now().toISOString() };
-    const event = recipesListed({ additions, buyAgain, ...when });
-    return dispatch(dispatchAndSave(event, { undoable: true }));
-  };
-
-const saveTypedItem = (name, event) => async (dispatch) => {
-  const problem = itemNameProblem(name);
-  return problem ? refused({ name: problem }) : dispatch(saveThenDispatch(event));
-};
-
-export const addFreeTextItem =
-  ({ name, aisle }) =>
-  (dispatch, getState, { now, newId }) => {
-    const item = freeTextItem({ id: newId(), name, aisle, addedAt: now().toISOString() });
-    return dispatch(saveTypedItem(name, itemTyped(item)));
-  };
-
-export const editFreeTextItem = (id, { name, aisle }) =>
-  saveTypedItem(name, itemsEdited({ ids: [id], change: { name, aisle } }));
-
-export const checkItems = (ids, checked) => (dispatch) => {
-  const change = { checked, checkedOn: checked ? dispatch(readToday()) : null };
-  return dispatch(dispatchAndSave(itemsEdited({ ids, change })));
-};
-
-export const removeListItems = (matches) => removeRecords("shopping", matches);
-
-export const clearChecked = () => (dispatch, getState) =>
-  dispatch(removeListItems(doneWithIn(selectListItems(getState()), selectPantry(getState()))));
+/** How far a queued meal's shopping has come. Compare it with shallowEqual. */
+export const selectListStatus = (state, meal) =>
+  listStatusOf(meal, selectListedMeal(state, meal.id), {
+    summary: selectRecipeSummary(state, meal.recipeId),
+    diners: selectDiners(state),
+    pantry: selectPantry(state),
+  });

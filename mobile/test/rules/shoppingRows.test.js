@@ -3,7 +3,7 @@ import { groupList, progressOf } from "../../src/domain/shopping/groups";
 import { recipesNeeding } from "../../src/domain/shopping/rowText";
 import { selectCatalog } from "../../src/store/catalog";
 import { pantryToggled } from "../../src/store/settings";
-import { selectListLayout } from "../../src/store/shopping";
+import { selectListItems, selectListLayout } from "../../src/store/shopping";
 import { plain } from "../fixtures/catalogs";
 import { line, toTaste } from "../fixtures/foods";
 import { BUTTER } from "../fixtures/recipes";
@@ -93,7 +93,7 @@ describe("checking", () => {
     const app = await launchWithList([line("leek", "1"), line("lemon", "1")]);
     await app.tapRow("leek");
     const layout = { ...app.select(selectListLayout), hasSunk: () => false };
-    const [{ rows }] = groupList(app.records().shopping, layout);
+    const [{ rows }] = groupList(app.select(selectListItems), layout);
     expect(rows.map(({ items }) => items[0].name)).toEqual(["leek", "lemon"]);
   });
 });

@@ -23,7 +23,7 @@ const openAfterUpdate = (path, recipes) =>
 
 test.each([
   ["", ["5 of 6 recipes", "Hunter's Stew"]],
-  ["queue", ["Butternut Squash Soup", "On list"]],
+  ["queue", ["Butternut Squash Soup", "4 to buy"]],
   ["shopping", ["Butternut Squash Soup", "2 tbsp butter"]],
   ["history", ["January 2027", "Butternut Squash Soup"]],
   ["more", ["1 recipe", "1 note"]],

@@ -1,7 +1,7 @@
 import { daysApart, fullDateText } from "../../src/domain/calendar";
+import { foodsInDoubt } from "../../src/domain/shopping/listedMeals";
 import { resume } from "../../src/store/launch";
-import { selectWeek } from "../../src/store/queue";
-import { hasEarlierChecks } from "../../src/store/shopping";
+import { selectToday } from "../../src/store/today";
 import { travelHome, travelTo } from "../support/clock";
 import { launchApp } from "../support/device";
 
@@ -27,7 +27,7 @@ test.each([
 
   const { history } = (await app.device.launch()).records();
   expect(history.map(({ cookedOn }) => fullDateText(cookedOn))).toEqual([today]);
-  expect(app.select(selectWeek)[0]).toBe(today.split(",")[0]);
+  expect(fullDateText(app.select(selectToday))).toBe(today);
 });
 
 test("a day of 23 or 25 hours is one day", () => {
@@ -71,5 +71,5 @@ test("a clock set back a year loses no record, and asks nothing about the checks
   app.device.clock.set("2026-01-07T12:00");
   const later = await app.device.launch();
   expect(later.records()).toEqual({ ...app.records(), settings: expect.anything() });
-  expect(later.dispatch(hasEarlierChecks(["stew"]))).toBe(false);
+  expect(foodsInDoubt(later.records().shopping[0], later.select(selectToday))).toEqual([]);
 });

@@ -19,8 +19,9 @@ function expectTheHousehold(app) {
     ],
     notes: [{ recipeId: "soup", text: "More ginger 🥕\nLess salt" }],
     queue: [
-      { recipeId: "soup", servings: 6, fat: "any-swap", days: ["Monday", "Tuesday"] },
-      { recipeId: "stew", servings: 4, fat: null, days: [] },
+      { recipeId: "soup", servings: 6, fat: "any-swap", day: "2027-01-11" },
+      { recipeId: "soup", type: "leftovers", day: "2027-01-12" },
+      { recipeId: "stew", servings: 4, fat: null, day: null },
     ],
     history: [{ recipeId: "salmon", cookedOn: "2026-12-31", servings: 2, comment: "Quick" }],
     settings: {
@@ -93,4 +94,32 @@ test("a backup in the first format restores", async () => {
   const { records } = await readAsBackup(JSON.stringify(backup));
   await app.dispatch(restoreBackup(records));
   expectTheHousehold(await app.device.launch());
+});
+
+describe("a listed recipe's missing rows count as got", () => {
+  const [squash, broth, oil, ...others] = backup.data.shopping;
+  const storedWith = (shopping) => ({
+    ...stored,
+    "arrowroot.shopping": JSON.stringify({ format: 1, data: shopping }),
+  });
+
+  test.each([
+    ["a whole row", [broth, oil], [], "450 g butternut squash"],
+    [
+      "part of one",
+      [{ ...squash, qty: 1, qtyMetric: 450 }],
+      ["450 g butternut squash"],
+      "900 g butternut squash",
+    ],
+  ])("%s", async (_, rows, atFirst, whenLarger) => {
+    const device = createDevice({ stored: storedWith([...rows, ...others]) });
+    device.goOffline();
+    await device.launch();
+    const app = await device.launch();
+    const squashRows = () => app.rows().filter((row) => row.includes("squash"));
+    await app.addAll();
+    expect(squashRows()).toEqual(atFirst);
+    await app.queue("soup", { servings: 8 });
+    expect(squashRows()).toEqual([whenLarger]);
+  });
 });

@@ -2,9 +2,8 @@ import fc from "fast-check";
 import { selectCatalog } from "../../src/store/catalog";
 import { removeFavorite } from "../../src/store/favorites";
 import { removeMeal } from "../../src/store/history";
-import { queueItemMoved, removeFromQueue } from "../../src/store/queue";
-import { dispatchAndSave } from "../../src/store/saving";
-import { removeListItems } from "../../src/store/shopping";
+import { clearChecked } from "../../src/store/listActions";
+import { swapDays } from "../../src/store/planning";
 import { selectReadErrors } from "../../src/store/storageHealth";
 import { deleteMyData } from "../../src/store/userData";
 import { RECIPES } from "../fixtures/recipes";
@@ -16,9 +15,9 @@ const ACTIONS = {
   unfavorite: (app, id) => app.dispatch(removeFavorite(id)),
   note: (app, id, size) => app.note(id, `Good for ${size} 🥕`),
   eraseNote: (app, id) => app.note(id, ""),
-  queue: (app, id, servings) => app.queue(id, { servings, days: ["Monday"] }),
-  moveUp: (app, recipeId) => app.dispatch(dispatchAndSave(queueItemMoved({ recipeId, by: -1 }))),
-  dequeue: (app, id) => app.dispatch(removeFromQueue(id)),
+  queue: (app, id, servings) => app.queue(id, { servings, day: "2027-01-11" }),
+  swapDays: (app) => app.dispatch(swapDays("2027-01-11", "2027-01-12")),
+  dequeue: (app, id) => app.unqueue(id),
   cook: (app, id, servings) => app.markCooked(id, { servings }),
   deleteMeal: (app) => app.dispatch(removeMeal(app.records().history[0]?.id)),
   list: (app, id, servings) =>
@@ -26,7 +25,7 @@ const ACTIONS = {
   addAll: (app) => app.addAll(),
   type: (app, id) => app.type(`Bowls for the ${id}`),
   check: (app) => app.rows().length > 0 && app.tapRow(""),
-  clearChecked: (app) => app.dispatch(removeListItems(({ checked }) => checked)),
+  clearChecked: (app) => app.dispatch(clearChecked()),
   diet: (app, id) => app.setDiet({ avoid: [id] }),
   deleteMyData: (app) => app.dispatch(deleteMyData()),
 };

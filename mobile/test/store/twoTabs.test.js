@@ -1,6 +1,5 @@
 import { selectCatalog } from "../../src/store/catalog";
-import { queueReordered, removeFromQueue } from "../../src/store/queue";
-import { dispatchAndSave } from "../../src/store/saving";
+import { moveEntry } from "../../src/store/planning";
 import { deleteMyData } from "../../src/store/userData";
 import { SOUP } from "../fixtures/recipes";
 import { recipeIdsOf } from "../support/cook";
@@ -73,7 +72,8 @@ describe("before either has heard of the other's change", () => {
 
   test("a new order in one and a new size in the other are both kept", async () => {
     await first.queue("stew", { servings: 8 });
-    await second.dispatch(dispatchAndSave(queueReordered(["curry", "soup", "stew"])));
+    const [soup, , curry] = second.records().queue;
+    await second.dispatch(moveEntry({ id: curry.id, day: null, beforeId: soup.id }));
     expect((await agreedRecords()).queue).toMatchObject([
       { recipeId: "curry", position: 0 },
       { recipeId: "soup", position: 1 },
@@ -82,8 +82,8 @@ describe("before either has heard of the other's change", () => {
   });
 
   test("what each removed stays removed", async () => {
-    await first.dispatch(removeFromQueue("curry"));
-    await second.dispatch(removeFromQueue("soup"));
+    await first.unqueue("curry");
+    await second.unqueue("soup");
     expect((await agreedRecords()).queue).toMatchObject([{ recipeId: "stew", position: 0 }]);
   });
 
@@ -92,6 +92,24 @@ describe("before either has heard of the other's change", () => {
     await second.addAll();
     await agreedRecords();
     expect(first.rows()).toContain("1 lb lamb");
+  });
+
+  test("a recipe queued and listed in both is there once", async () => {
+    for (const tab of [first, second]) await Promise.all([tab.queue("salmon"), tab.list("salmon")]);
+    expect(recipeIdsOf((await agreedRecords()).queue)).toEqual(["soup", "stew", "curry", "salmon"]);
+    expect(first.rows()).toContain("1 lb salmon");
+  });
+
+  test("a row checked in both is got once, and each one's other checks are kept", async () => {
+    await first.list("stew");
+    await letTabsHear();
+    await Promise.all([first.tapRow("lamb"), first.tapRow("salt")]);
+    await Promise.all([second.tapRow("lamb"), second.tapRow("bay")]);
+    await agreedRecords();
+    await first.queue("stew", { servings: 8 });
+    expect(first.rows()).toEqual(
+      expect.arrayContaining(["1 lb lamb", "✓ 1 lb lamb", "✓ salt, to taste", "✓ 1 bay leaf"]),
+    );
   });
 
   test("deleted data does not come back with the other tab's next change", async () => {

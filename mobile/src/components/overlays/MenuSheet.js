@@ -5,10 +5,11 @@ import { useClose } from "./overlayContext";
 import Sheet from "./Sheet";
 
 /** Closes with the item that was tapped. Items with `isChosen` true or false are one choice. */
-export default function MenuSheet({ title, subtitle, items }) {
+export default function MenuSheet({ title, subtitle, items, children }) {
   const close = useClose();
   return (
     <Sheet title={title} subtitle={subtitle}>
+      {children}
       <Card>
         {items.map((item) => (
           <MenuRow

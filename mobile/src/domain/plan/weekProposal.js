@@ -1,43 +1,80 @@
-// A week's proposal is a list of `{weekday, summary, reason}`, made beside the `planned` summaries.
-import { dinnersAmong, planBeside, reasonFor, suggestMains } from "./suggestions";
+// Fill my week. A proposal is `{day, role, summary, choice, reason}`, its role "main" or "side".
+import { sortedBy } from "@arrowroot/recipe-rules/collections";
+import { daysApart, isWeekend } from "../calendar";
+import { recipeIn, recipeSummaryIn } from "../catalog/catalog";
+import { candidatesOf, proposedChoice, timeCheckFor } from "./candidates";
+import { freshDaysOf, needsSide } from "./dishTraits";
+import { isSide } from "./mealtimes";
+import { plannedDishes, reasonFor, suggest } from "./suggestions";
 
-const summariesOf = (proposals) => proposals.map(({ summary }) => summary);
-
-/** A dinner that leaves the week may have been another one's reason. */
-const withFreshReasons = (household, planned, proposals) =>
-  proposals.map((proposal, index) => {
-    const plan = planBeside(
-      [...planned, ...summariesOf(proposals.slice(0, index))],
-      proposal.weekday,
+/** Those of the `kept` proposals that today's catalog and household still allow. */
+const stillAllowed = (kept, planner) =>
+  kept
+    .map((each) => ({ ...each, summary: recipeSummaryIn(planner.catalog, each.summary.id) }))
+    .filter(
+      ({ day, role, summary }) =>
+        candidatesOf(planner)[role].includes(summary) && timeCheckFor(day, planner)(summary),
     );
-    return { ...proposal, reason: reasonFor(proposal.summary, household, plan) };
-  });
 
-/**
- * A dinner for each of `weekdays`, or fewer if the mains run out. Those that are `waiting` in the
- * queue without a day come first.
- */
-export function proposeWeek(household, { planned, waiting = [], weekdays }) {
-  const proposals = dinnersAmong(waiting, household)
-    .slice(0, weekdays.length)
-    .map((summary, index) => ({ weekday: weekdays[index], summary }));
-  for (const weekday of weekdays.slice(proposals.length)) {
-    const beside = [...planned, ...summariesOf(proposals)];
-    proposals.push(...suggestMains(household, { planned: beside, weekday, count: 1 }));
+/** A delicate main that fell late in the week changes days with an early one that keeps. */
+function bringDelicateForward(mains, shopDay, planner) {
+  const suits = (summary, day) =>
+    daysApart(shopDay, day) <= freshDaysOf(summary) && timeCheckFor(day, planner)(summary);
+  for (const late of mains.filter(({ summary, day }) => !suits(summary, day))) {
+    const partners = mains.filter(
+      (early) => suits(late.summary, early.day) && suits(early.summary, late.day),
+    );
+    const [early] = sortedBy(partners, ({ summary }) => summary.totalMin);
+    if (early) [early.day, late.day] = [late.day, early.day];
   }
-  return withFreshReasons(household, planned, proposals);
 }
 
-const otherDays = (proposals, weekday) => proposals.filter((each) => each.weekday !== weekday);
+/**
+ * A dinner for each of `days`, or fewer if the mains run out. The shop is taken to be on `shopDay`.
+ * The `kept` proposals stay as long as they are allowed, and the ids in `passedOver` are left out.
+ */
+export function proposeWeek(planner, { days, shopDay = days[0], kept = [], passedOver = [] }) {
+  const planned = plannedDishes(planner);
+  const allowed = stillAllowed(kept, planner).filter(({ day }) => days.includes(day));
+  const has = (proposals, role, day) =>
+    proposals.some((each) => each.role === role && each.day === day);
+  const week = allowed.filter(({ day }) => has(allowed, "main", day));
 
-export const skipProposal = (household, { planned, proposals, weekday }) =>
-  withFreshReasons(household, planned, otherDays(proposals, weekday));
+  function fill(role, day) {
+    const dishes = [...planned, ...week];
+    const [summary] = suggest(planner, { role, day, shopDay, dishes, passedOver });
+    const added = summary ? [{ day, role, summary }] : [];
+    week.push(...added);
+    return added;
+  }
 
-/** The proposals with another dinner on `weekday`, or null if there is no other. */
-export function replaceProposal(household, { planned, proposals, weekday, passedOver }) {
-  const beside = [...planned, ...summariesOf(otherDays(proposals, weekday))];
-  const [next] = suggestMains(household, { planned: beside, weekday, passedOver, count: 1 });
-  if (!next) return null;
-  const week = proposals.map((proposal) => (proposal.weekday === weekday ? next : proposal));
-  return withFreshReasons(household, planned, week);
+  // Weeknights choose first, since fewer dishes are quick enough for them.
+  const openDays = days.filter((day) => !has(week, "main", day));
+  const mains = sortedBy(openDays, isWeekend).flatMap((day) => fill("main", day));
+  bringDelicateForward(mains, shopDay, planner);
+  for (const { day, summary } of mains) {
+    const hasSide = planned.some((dish) => dish.day === day && isSide(dish.summary));
+    if (!hasSide && needsSide(recipeIn(planner.catalog, summary.id))) fill("side", day);
+  }
+
+  return sortedBy(week, ({ day, role }) => `${day} ${role}`).map((proposal, index, all) => {
+    const slot = { day: proposal.day, dishes: [...planned, ...all.slice(0, index)] };
+    return {
+      ...proposal,
+      choice: proposedChoice(proposal.summary, planner),
+      reason: reasonFor(proposal.summary, planner, slot),
+    };
+  });
+}
+
+/** The week with another dish in the place of `proposal`, or null if there is no other. */
+export function replaceProposal(planner, week, proposal, { passedOver, ...request }) {
+  const { day, role } = proposal;
+  const others = week.filter((each) => each !== proposal);
+  const dishes = [...plannedDishes(planner), ...others];
+  const [summary] = suggest(planner, { role, day, shopDay: request.shopDay, dishes, passedOver });
+  if (!summary) return null;
+  // A day left without its main is filled anew, with a side if the new main needs one.
+  const kept = role === "side" ? [...others, { day, role, summary }] : others;
+  return proposeWeek(planner, { ...request, kept, passedOver });
 }

@@ -48,3 +48,15 @@ export const listMerger =
     const byKey = (records = []) => new Map(records.map((record) => [record[key], record]));
     return mergeMaps(versions.map(byKey), mergeRecord).map(([, record]) => record);
   };
+
+/**
+ * Each side may have added the same recipe under an id of its own. This leaves only ours.
+ * `recipeOf` gives a record's recipe id, or nothing for a record that cannot be a double.
+ */
+export function withoutDoubles([base = [], ours, theirs], recipeOf) {
+  const [inBase, inOurs] = [base, ours].map((records) => new Set(records.map(recipeOf)));
+  const ourIds = new Set(ours.map(({ id }) => id));
+  const isDouble = (record, recipeId = recipeOf(record)) =>
+    recipeId && inOurs.has(recipeId) && !inBase.has(recipeId) && !ourIds.has(record.id);
+  return [base, ours, theirs.filter((record) => !isDouble(record))];
+}

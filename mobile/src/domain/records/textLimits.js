@@ -1,6 +1,12 @@
 import { countOf } from "../wording";
 
-export const TEXT_LIMITS = { note: 5000, comment: 500, itemName: 200, personName: 30 };
+export const TEXT_LIMITS = {
+  note: 5000,
+  comment: 500,
+  itemName: 200,
+  personName: 30,
+  planNote: 100,
+};
 
 /** Counts a plain emoji as one character, as a person would. */
 export const lengthOf = (text) => [...text].length;
@@ -13,3 +19,6 @@ export function lengthProblem(text, limit) {
 
 export const itemNameProblem = (text) =>
   text.trim() === "" ? "Type what you need to buy." : lengthProblem(text, TEXT_LIMITS.itemName);
+
+export const planNoteProblem = (text) =>
+  text.trim() === "" ? "Type what the plan is." : lengthProblem(text, TEXT_LIMITS.planNote);

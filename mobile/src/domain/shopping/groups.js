@@ -1,26 +1,29 @@
-// A view of the list is a series of groups, `{key, title, rows}`. A row, `{key, items}`, is the
-// stored items that it stands for.
-import { groupBy, sortedBy } from "@arrowroot/recipe-rules/collections";
+// A view of the list is a series of groups, `{key, title, rows}`.
+import { groupBy, sortedBy, weakMemo } from "@arrowroot/recipe-rules/collections";
 import { foldText } from "@arrowroot/recipe-rules/foldText";
 import { OTHER_AISLE } from "@arrowroot/recipe-rules/vocabulary";
 import { titleOf } from "../records/recipeSnapshot";
-import { foodKeyOf, isFreeText } from "./listItems";
+import { isTyped } from "./listedMeals";
+import { isKeptAtHome } from "./pantry";
+
+/**
+ * @typedef {object} ListRow One line on screen or in the e-mail. rowText.js words it.
+ * @property {string} key
+ * @property {ListItem[]} items In By Aisle, all the open or all the checked parts of one food.
+ */
 
 export const VIEW_LABELS = { recipe: "By Recipe", aisle: "By Aisle" };
 
 export const isRowChecked = (row) => row.items.every((item) => item.checked);
 
-function keptAtHomeIn(pantry) {
-  const foods = new Set(pantry.map(foldText));
-  return (item) => foods.has(foodKeyOf(item)) && !isFreeText(item);
-}
+const foldedName = weakMemo(({ name }) => foldText(name));
 
 const rowOf = (items) => ({ key: items[0].id, items });
 
 /** One row for each food, A–Z. Its checked and unchecked parts make separate rows. */
 function mergedRows(items, hasSunk) {
-  const mergeKey = (item) => (isFreeText(item) ? item.id : `${foodKeyOf(item)}|${hasSunk(item)}`);
-  return [...groupBy(sortedBy(items, foodKeyOf), mergeKey).values()].map(rowOf);
+  const mergeKey = (item) => (isTyped(item) ? item.id : `${item.foodId}|${hasSunk(item)}`);
+  return [...groupBy(sortedBy(items, foldedName), mergeKey).values()].map(rowOf);
 }
 
 const separateRows = (items) => items.map((item) => rowOf([item]));
@@ -39,13 +42,16 @@ function aisleGroups(rows, { aisleOrder }) {
   return sortedBy(byName, ({ title }) => placeOf(title));
 }
 
-function recipeGroups(rows, { catalog }) {
-  const groups = [...groupBy(rows, ({ items }) => items[0].recipeId)].map(([recipeId, ownRows]) => {
-    if (recipeId === null) return { key: "other", title: "Other items", rows: ownRows };
-    const heading = titleOf(ownRows[0].items[0], catalog);
-    return { key: `recipe ${recipeId}`, recipeId, ...heading, rows: ownRows };
+/** A group for each meal, in the order of the plan. */
+function mealGroups(rows, { catalog, queue }) {
+  const days = new Map(queue.map(({ id, day }) => [id, day]));
+  const groups = [...groupBy(rows, ({ items }) => items[0].mealId)].map(([mealId, ownRows]) => {
+    if (!mealId) return { key: "other", title: "Other items", rows: ownRows };
+    const [item] = ownRows[0].items;
+    const meal = { mealId, recipeId: item.recipeId, day: days.get(mealId) };
+    return { key: `meal ${mealId}`, ...meal, ...titleOf(item, catalog), rows: ownRows };
   });
-  return sortedBy(groups, ({ recipeId }) => recipeId === undefined);
+  return sortedBy(groups, ({ mealId, day }) => day ?? (mealId ? "~" : "~~"));
 }
 
 /**
@@ -53,12 +59,11 @@ function recipeGroups(rows, { catalog }) {
  * items belong at the bottom of their group; a row just tapped waits a moment before it moves.
  */
 export function groupList(items, { view, pantry, hasSunk = (item) => item.checked, ...layout }) {
-  const isKept = keptAtHomeIn(pantry);
-  const isAtHome = (row) => isKept(row.items[0]);
+  const isAtHome = (row) => isKeptAtHome(row.items[0], pantry);
   const allRows = view === "aisle" ? mergedRows(items, hasSunk) : separateRows(items);
 
   const toBuy = allRows.filter((row) => !isAtHome(row));
-  const groups = view === "aisle" ? aisleGroups(toBuy, layout) : recipeGroups(toBuy, layout);
+  const groups = view === "aisle" ? aisleGroups(toBuy, layout) : mealGroups(toBuy, layout);
   const atHome = allRows.filter(isAtHome);
   if (atHome.length > 0) {
     groups.push({ key: "pantry", title: "Check your pantry", isPantry: true, rows: atHome });
@@ -73,23 +78,4 @@ export function groupList(items, { view, pantry, hasSunk = (item) => item.checke
 export function progressOf(groups) {
   const rows = groups.filter(({ isPantry }) => !isPantry).flatMap((group) => group.rows);
   return { done: rows.filter(isRowChecked).length, total: rows.length };
-}
-
-/** How many different things are left to buy, whichever view is showing. */
-export function countToBuy(items, pantry) {
-  const isKept = keptAtHomeIn(pantry);
-  const open = items.filter((item) => !item.checked && !isKept(item));
-  return new Set(open.map((item) => (isFreeText(item) ? item.id : foodKeyOf(item)))).size;
-}
-
-/**
- * Tells whether an item is done with: checked, or kept at home for a recipe whose shopping is done.
- * Nobody checks those off, and they would pile up week after week.
- */
-export function doneWithIn(items, pantry) {
-  const isKept = keptAtHomeIn(pantry);
-  const byRecipe = groupBy(items, ({ recipeId }) => recipeId);
-  const isShopped = (own) =>
-    own.some((item) => item.checked) && own.every((item) => item.checked || isKept(item));
-  return (item) => item.checked || (isKept(item) && isShopped(byRecipe.get(item.recipeId)));
 }

@@ -1,37 +1,44 @@
+// The list is what the listed meals need, less what has been got.
+import { scaleAmount } from "@arrowroot/recipe-rules/amounts";
 import { weakMemo } from "@arrowroot/recipe-rules/collections";
-import { foldText } from "@arrowroot/recipe-rules/foldText";
+import { isTyped } from "./listedMeals";
+import { balanceOf, isSome } from "./portions";
 
-export const isFreeText = (item) => item.recipeId === null;
+/**
+ * @typedef {object} ListItem The open or the checked part of one need of one meal, with all the
+ * fields of that need and an unrounded amount. A typed item is one too, just as it is stored.
+ * @property {string} id
+ * @property {string} name
+ * @property {string} aisle
+ * @property {boolean} checked
+ * @property {?string} recipeId Null for a typed item, which has nothing more.
+ * @property {string} [mealId]
+ * @property {string} [foodId]
+ * @property {?number} [qty] With `unitUS`, `qtyMetric` and `unitMetric`.
+ */
 
-/** Two items are the same food when this is the same. */
-export const foodKeyOf = weakMemo((item) => foldText(item.name));
+export const itemsOfMeal = weakMemo((meal) =>
+  balanceOf(meal).lines.flatMap((line, index) => {
+    const need = meal.needs[index];
+    const lineKey = [meal.id, line.lineId, line.foodId, need.unitUS].join("/");
+    const parts = [
+      { qty: line.open, checked: false },
+      { qty: line.checked, checked: true },
+    ];
+    // A line's first part has its plain key, so that a row keeps its id when it is checked.
+    return parts
+      .filter(({ qty }) => isSome(qty))
+      .map(({ qty, checked }, place) => ({
+        ...need,
+        ...(isSome(line.qty - qty) && scaleAmount(need, qty, line.qty)),
+        id: place === 0 ? lineKey : `${lineKey}/checked`,
+        mealId: meal.id,
+        recipeId: meal.recipeId,
+        recipeSnapshot: meal.recipeSnapshot,
+        checked,
+      }));
+  }),
+);
 
-/** An item's amount in the form that the amounts module takes. */
-export const amountOf = ({ qty, unit, qtyMetric, unitMetric }) => ({
-  qty,
-  unitUS: unit,
-  qtyMetric,
-  unitMetric,
-});
-
-export const freeTextItem = ({ id, name, aisle, addedAt }) => ({
-  id,
-  recipeId: null,
-  ingredientId: null,
-  name,
-  qty: null,
-  unit: null,
-  aisle,
-  checked: false,
-  checkedOn: null,
-  addedAt,
-});
-
-/** Tells whether an item's recipe line got a new row between the lists `before` and `after`. */
-export function relistedSince(before, after) {
-  const lineOf = ({ recipeId, ingredientId }) => `${recipeId}|${ingredientId}`;
-  const known = new Set(before.map(({ id }) => id));
-  const newRows = after.filter(({ id, ingredientId }) => ingredientId && !known.has(id));
-  const lines = new Set(newRows.map(lineOf));
-  return (item) => lines.has(lineOf(item));
-}
+export const itemsOf = (list) =>
+  list.flatMap((record) => (isTyped(record) ? record : itemsOfMeal(record)));

@@ -1,3 +1,4 @@
+import { weekdayAndDateText } from "../calendar";
 import { isRowChecked, VIEW_LABELS } from "./groups";
 import { rowText } from "./rowText";
 
@@ -12,10 +13,15 @@ function rowLine(row, units) {
   return [line, ...notes].join(" — ");
 }
 
+function headingLine({ title, was, day }) {
+  const details = [was, day && weekdayAndDateText(day)].filter(Boolean);
+  return details.length > 0 ? `${title} (${details.join("; ")})` : title;
+}
+
 /** The list as plain text with CRLF line ends, grouped as on screen. */
 export function listAsText(groups, { view, units }) {
-  const sections = groups.map(({ title, was, rows }) =>
-    [was ? `${title} (${was})` : title, ...rows.map((row) => rowLine(row, units))].join("\n"),
+  const sections = groups.map((group) =>
+    [headingLine(group), ...group.rows.map((row) => rowLine(row, units))].join("\n"),
   );
   return `${[`${MAIL_SUBJECT}, ${VIEW_LABELS[view].toLowerCase()}`, ...sections].join("\n\n")}\n`
     .replace(/\r\n|\r|\n/g, "\r\n")

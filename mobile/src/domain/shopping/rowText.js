@@ -1,5 +1,6 @@
 import {
   nameAfterAmount,
+  noteIn,
   piecesToBuy,
   showAmount,
   totalsByUnit,
@@ -8,9 +9,12 @@ import { unique } from "@arrowroot/recipe-rules/collections";
 import { recipeSummaryIn } from "../catalog/catalog";
 import { REMOVED_TITLE } from "../records/recipeSnapshot";
 import { listOf } from "../wording";
-import { amountOf, isFreeText } from "./listItems";
+import { isTyped } from "./listedMeals";
 
 const distinct = (items, field) => unique(items.map((item) => item[field]).filter(Boolean));
+
+const notesOf = (items, field, units) =>
+  unique(items.map((item) => noteIn(item, field, units)).filter(Boolean));
 
 const sumText = (totals, units) => totals.map((total) => showAmount(total, units).text).join(" + ");
 
@@ -21,10 +25,10 @@ function measureText(totals, units) {
   return shown.map(({ text, measure }) => measure ?? text).join(" + ");
 }
 
-function unmeasuredText(items, hasAmount) {
+function unmeasuredText(items, hasAmount, units) {
   const unmeasured = items.filter(({ qty, qtyMetric }) => qty === null && qtyMetric === null);
   if (unmeasured.length === 0) return "";
-  const notes = listOf(distinct(unmeasured, "note"));
+  const notes = listOf(notesOf(unmeasured, "note", units));
   if (hasAmount) return `, plus ${notes || "extra"}`;
   return notes && `, ${notes}`;
 }
@@ -43,10 +47,10 @@ function buyText(totals, units) {
 /** What a row reads: its `amount` ("¼ cup + 2 tbsp"), the `name` after it, and `notes` for the shop. */
 export function rowText({ items }, units) {
   const [first] = items;
-  if (isFreeText(first)) return { amount: "", name: first.name, notes: [] };
+  if (isTyped(first)) return { amount: "", name: first.name, notes: [] };
 
-  const totals = totalsByUnit(items.map(amountOf), units);
-  const last = totals.at(-1) ?? amountOf(first);
+  const totals = totalsByUnit(items, units);
+  const last = totals.at(-1) ?? first;
   const replaced = distinct(items, "insteadOf");
   const isAllSwap = items.every(({ insteadOf }) => insteadOf);
   const swapNote = `${isAllSwap ? "Instead" : "Partly instead"} of ${listOf(replaced)}`;
@@ -55,11 +59,11 @@ export function rowText({ items }, units) {
     name:
       nameAfterAmount(first, last) +
       buyText(totals, units) +
-      unmeasuredText(items, totals.length > 0),
+      unmeasuredText(items, totals.length > 0, units),
     notes: [
       measureText(totals, units),
       replaced.length > 0 && swapNote,
-      ...distinct(items, "buyingNote"),
+      ...notesOf(items, "buyingNote", units),
     ].filter(Boolean),
   };
 }

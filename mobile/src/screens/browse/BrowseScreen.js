@@ -6,8 +6,10 @@ import TextButton from "../../components/controls/TextButton";
 import Page from "../../components/layout/Page";
 import { useTabClearance } from "../../components/layout/useTabClearance";
 import { selectActiveCount, selectFindings } from "../../store/browse";
+import { selectTodaysDinner } from "../../store/plan";
 import { motionMs } from "../../theme/motion";
 import RecipeGrid from "../shared/finding/RecipeGrid";
+import TodaysDinner from "../shared/plan/TodaysDinner";
 import BrowseControls from "./BrowseControls";
 import Invitation from "./Invitation";
 import Kitchens from "./Kitchens";
@@ -18,6 +20,7 @@ import UnfitHeading from "./UnfitHeading";
 export default function BrowseScreen() {
   const grid = useRef(null);
   useScrollToTop(grid);
+  const dinner = useSelector(selectTodaysDinner);
   const clearance = useTabClearance();
   // Deferred, so that a typed letter or a tapped chip shows before the cards are drawn.
   const findings = useDeferredValue(useSelector(selectFindings));
@@ -43,7 +46,7 @@ export default function BrowseScreen() {
       <BrowseControls />
       {!search && !isFiltered && (
         <>
-          <Invitation />
+          {dinner.length > 0 ? <TodaysDinner meals={dinner} /> : <Invitation />}
           <Kitchens />
         </>
       )}

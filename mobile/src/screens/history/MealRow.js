@@ -14,9 +14,10 @@ import { titleOf } from "../../domain/records/recipeSnapshot";
 import { countOf } from "../../domain/wording";
 import { selectCatalog, selectRecipeSummary } from "../../store/catalog";
 import { removeMeal } from "../../store/history";
-import { queueAgain } from "../../store/queue";
+import { selectQueueItem } from "../../store/queue";
 import { themedStyles } from "../../theme/appearance";
 import WarnedRecipeLine from "../shared/household/WarnedRecipeLine";
+import { useQueueing } from "../shared/plan/useQueueing";
 import MealSheet from "../shared/records/MealSheet";
 import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 import { useGoTo } from "../shared/routing/useGoTo";
@@ -27,12 +28,20 @@ export default function MealRow({ entry }) {
   const showMenu = useMenu();
   const present = usePresent();
   const saveWithToast = useSaveWithToast();
+  const { addToQueue } = useQueueing();
+  const queued = useSelector((state) => selectQueueItem(state, entry.recipeId));
   const summary = useSelector((state) => selectRecipeSummary(state, entry.recipeId));
   const { title } = titleOf(entry, useSelector(selectCatalog));
   const date = weekdayAndDateText(entry.cookedOn);
 
   async function edit() {
     if (await present(MealSheet, { title: "Edit entry", meal: entry })) showToast("Entry saved");
+  }
+
+  function queueAgain() {
+    if (queued) showToast(`Already in your queue, for ${countOf(queued.servings, "serving")}`);
+    // Cooked as written, it takes the fat that suits the household now.
+    else addToQueue(summary, { servings: entry.servings, fat: entry.fat ?? undefined });
   }
 
   const remove = {
@@ -46,7 +55,7 @@ export default function MealRow({ entry }) {
     summary && {
       label: "Queue it again",
       icon: CalendarPlus,
-      onPress: () => saveWithToast(queueAgain(summary, entry), "Added to your queue"),
+      onPress: queueAgain,
     },
     remove,
   ];

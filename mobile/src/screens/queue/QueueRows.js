@@ -1,18 +1,22 @@
 import { startTransition, useEffect, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import Sortable from "react-native-sortables";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector, useStore } from "react-redux";
+import { isMeal } from "../../domain/plan/entries";
+import { moveByDrag } from "../../domain/plan/outline";
 import { tapLightly } from "../../services/haptics";
-import { queueReordered, selectQueue } from "../../store/queue";
-import { SPACE } from "../../theme/metrics";
-import QueueRow from "./QueueRow";
+import { selectOutline } from "../../store/plan";
+import { entryMoved } from "../../store/queue";
+import { useQueueing } from "../shared/plan/useQueueing";
+import QueueRow from "./row/QueueRow";
 
-const ROWS_AT_A_TIME = 4;
-const LEAST_ROW_HEIGHT = 100;
+const ROWS_AT_A_TIME = 5;
+const LEAST_ROW_HEIGHT = 60;
 const PAUSE_BETWEEN_MS = 100;
 
-const keyOfItem = ({ recipeId }) => recipeId;
-const renderItem = ({ item }) => <QueueRow item={item} />;
+const keyOfRow = ({ key }) => key;
+const orderOf = (rows) => rows.map(keyOfRow).join();
+const renderItem = ({ item: { key, ...row } }) => <QueueRow key={key} {...row} />;
 
 /** Dragging needs every row mounted, so a long queue mounts a few at a time. */
 function useMountedCount(total) {
@@ -27,17 +31,34 @@ function useMountedCount(total) {
 }
 
 export default function QueueRows({ scroller, hasScrolled }) {
-  const dispatch = useDispatch();
-  const queue = useSelector(selectQueue);
+  const { dispatch, getState } = useStore();
+  const { move } = useQueueing();
+  const rows = useSelector(selectOutline);
   const screenful = Math.floor(useWindowDimensions().height / LEAST_ROW_HEIGHT);
-  const count = useMountedCount(Math.min(queue.length, hasScrolled ? Infinity : screenful));
+  const count = useMountedCount(Math.min(rows.length, hasScrolled ? Infinity : screenful));
+  // The grid's auto-scroll runs on every frame for as long as it is enabled.
+  const [isDragging, setDragging] = useState(false);
+  // The grid keeps a dropped order until its data changes, so a drop that was refused remounts it.
+  const [refusals, setRefusals] = useState(0);
+
+  function drop({ fromIndex, toIndex }) {
+    if (fromIndex === toIndex) return;
+    const { entry } = rows[fromIndex];
+    const wanted = moveByDrag(rows, fromIndex, toIndex);
+    if (wanted.day === entry.day) dispatch(entryMoved(wanted));
+    else if (wanted.day || isMeal(entry)) move(entry, wanted.day, wanted.beforeId);
+    if (orderOf(selectOutline(getState())) !== orderOf(rows)) return;
+    setRefusals(refusals + 1);
+    setDragging(false);
+  }
+
   return (
     <Sortable.Grid
-      data={queue.slice(0, count)}
-      keyExtractor={keyOfItem}
+      key={refusals}
+      data={rows.slice(0, count)}
+      keyExtractor={keyOfRow}
       renderItem={renderItem}
       columns={1}
-      rowGap={SPACE.snug}
       customHandle
       dragActivationDelay={0}
       dragActivationFailOffset={100}
@@ -48,8 +69,13 @@ export default function QueueRows({ scroller, hasScrolled }) {
       itemExiting={null}
       overDrag="vertical"
       scrollableRef={scroller}
-      onDragStart={tapLightly}
-      onDragEnd={({ data }) => dispatch(queueReordered(data.map(keyOfItem)))}
+      autoScrollEnabled={isDragging}
+      onDragStart={() => {
+        tapLightly();
+        setDragging(true);
+      }}
+      onDragEnd={drop}
+      onActiveItemDropped={() => setDragging(false)}
     />
   );
 }

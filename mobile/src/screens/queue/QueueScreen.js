@@ -1,30 +1,27 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import { useSelector } from "react-redux";
-import Button from "../../components/controls/Button";
 import Page from "../../components/layout/Page";
 import ScreenFooter from "../../components/layout/ScreenFooter";
 import { useTabClearance } from "../../components/layout/useTabClearance";
 import NothingHere from "../../components/NothingHere";
-import { selectQueue, selectQueuedChoices } from "../../store/queue";
+import { selectOutline, selectOverdueMeals } from "../../store/plan";
 import { column, SPACE } from "../../theme/metrics";
 import BrowseButton from "../shared/finding/BrowseButton";
-import { useAddToList } from "../shared/shopping/useAddToList";
+import AddAllButton from "./AddAllButton";
+import OverdueMeals from "./OverdueMeals";
 import QueueRows from "./QueueRows";
-import QueueTitle from "./QueueTitle";
-import WeekStrip from "./WeekStrip";
+import WeekOverview from "./WeekOverview";
 
 export default function QueueScreen() {
-  const addToList = useAddToList();
   const scroller = useAnimatedRef();
   const [hasScrolled, setScrolled] = useState(false);
   const paddingBottom = useTabClearance();
-  const isEmpty = useSelector((state) => selectQueue(state).length === 0);
-  const choices = useSelector(selectQueuedChoices);
+  const hasRows = useSelector((state) => selectOutline(state).length > 0);
+  const hasOverdue = useSelector((state) => selectOverdueMeals(state).length > 0);
 
   return (
     <Page>
@@ -34,31 +31,24 @@ export default function QueueScreen() {
           onScroll={() => setScrolled(true)}
           contentContainerStyle={styles.content}
         >
-          <QueueTitle />
-          <WeekStrip />
-          {isEmpty ? (
+          <WeekOverview />
+          {hasOverdue && <OverdueMeals />}
+          {hasRows && <QueueRows scroller={scroller} hasScrolled={hasScrolled} />}
+          {!hasRows && !hasOverdue && (
             <NothingHere icon={CalendarDays} message="Queue recipes you want to try this week.">
               <BrowseButton />
             </NothingHere>
-          ) : (
-            <QueueRows scroller={scroller} hasScrolled={hasScrolled} />
           )}
         </Animated.ScrollView>
       </GestureHandlerRootView>
       <ScreenFooter style={[styles.foot, { paddingBottom }]}>
-        {choices.length > 0 && (
-          <Button
-            label="Add all to shopping list"
-            icon={ShoppingBasket}
-            onPress={() => addToList(choices)}
-          />
-        )}
+        <AddAllButton />
       </ScreenFooter>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { ...column(), paddingBottom: SPACE.snug },
+  content: column(),
   foot: { ...column(), paddingTop: SPACE.sm },
 });

@@ -2,47 +2,40 @@ import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import CalendarSync from "lucide-react-native/icons/calendar-sync";
 import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
 import { StyleSheet, View } from "react-native";
-import { shallowEqual, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import Button from "../../components/controls/Button";
 import ActionBar from "../../components/layout/ActionBar";
-import { queueUpdateLabel } from "../../domain/plan/queue";
+import { queueUpdateLabel } from "../../domain/plan/planText";
 import { selectChoice } from "../../store/choices";
-import { addToQueue } from "../../store/queue";
 import { SPACE } from "../../theme/metrics";
-import { useDequeue } from "../shared/plan/useDequeue";
-import { useSaveWithToast } from "../shared/records/useSaveWithToast";
+import { useQueueing } from "../shared/plan/useQueueing";
 import { useAddToList } from "../shared/shopping/useAddToList";
 
+/** The green button is the next step: to queue, then to update the queue, or else to shop. */
 export default function PlanButtons({ recipe, choice, queued }) {
-  const saveWithToast = useSaveWithToast();
-  const addToList = useAddToList();
-  const queuedChoice = useSelector((state) => selectChoice(state, recipe), shallowEqual);
-  const updateLabel = queued && queueUpdateLabel(recipe, queuedChoice, choice);
-  const enqueue = (message) => saveWithToast(addToQueue([{ summary: recipe, choice }]), message);
-  const dequeue = useDequeue();
+  const { addToQueue, removeFromQueue } = useQueueing();
+  const { listRecipe } = useAddToList();
+  const updateLabel = useSelector(
+    (state) => queued && queueUpdateLabel(recipe, selectChoice(state, recipe), choice),
+  );
+  const enqueue = () => addToQueue(recipe, choice);
 
   return (
     <ActionBar>
-      {updateLabel && (
-        <Button
-          look="soft"
-          label={updateLabel}
-          icon={CalendarSync}
-          onPress={() => enqueue("Queue updated")}
-        />
-      )}
+      {updateLabel && <Button label={updateLabel} icon={CalendarSync} onPress={enqueue} />}
       <View style={styles.pair}>
         <Button
-          look="soft"
+          look={queued ? "soft" : "main"}
           label={queued ? "Remove from Queue" : "Add to Queue"}
           icon={queued ? null : CalendarPlus}
-          onPress={queued ? () => dequeue(recipe.id) : () => enqueue("Added to your queue")}
+          onPress={queued ? () => removeFromQueue(recipe.id) : enqueue}
           style={styles.half}
         />
         <Button
+          look={queued && !updateLabel ? "main" : "soft"}
           label="Add to Shopping List"
           icon={ShoppingBasket}
-          onPress={() => addToList([{ recipeId: recipe.id, choice }])}
+          onPress={() => listRecipe(recipe.id, choice)}
           style={styles.half}
         />
       </View>

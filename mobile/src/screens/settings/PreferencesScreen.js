@@ -15,6 +15,7 @@ import { UNIT_OPTIONS } from "../shared/unitOptions";
 import BackupRows from "./BackupRows";
 import CatalogRows from "./CatalogRows";
 import DeleteDataRow from "./DeleteDataRow";
+import NeverSuggestedRow from "./NeverSuggestedRow";
 
 const APPEARANCE_OPTIONS = Object.entries({ system: "System", light: "Light", dark: "Dark" });
 const HEMISPHERE_OPTIONS = Object.entries({ north: "Northern", south: "Southern" });
@@ -58,6 +59,7 @@ export default function PreferencesScreen() {
             label="Pantry and aisle order"
             detail={`${countOf(pantry.length, "food")} kept at home`}
           />
+          <NeverSuggestedRow />
         </Card>
       </Labeled>
       <Labeled label="Recipes">

@@ -23,16 +23,8 @@ function Words({ icon, title, count }) {
   );
 }
 
-export default function GroupHeading({
-  title,
-  was,
-  recipeId,
-  isPantry,
-  left,
-  isOpen,
-  onOpenChange,
-}) {
-  if (recipeId) return <RecipeHeading recipeId={recipeId} title={title} was={was} />;
+export default function GroupHeading({ title, isPantry, left, isOpen, onOpenChange, ...meal }) {
+  if (meal.mealId) return <RecipeHeading title={title} {...meal} />;
   if (isPantry) {
     return (
       <Touchable

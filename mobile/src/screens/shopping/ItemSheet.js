@@ -7,8 +7,8 @@ import TextBox from "../../components/inputs/TextBox";
 import FormSheet from "../../components/overlays/FormSheet";
 import { showToast } from "../../components/overlays/showToast";
 import { itemNameProblem, TEXT_LIMITS } from "../../domain/records/textLimits";
+import { addTypedItem, editTypedItem } from "../../store/listActions";
 import { selectAisleOrder } from "../../store/settings";
-import { addFreeTextItem, editFreeTextItem } from "../../store/shopping";
 
 const NEW_ITEM = { name: "", aisle: OTHER_AISLE };
 
@@ -27,9 +27,7 @@ export default function ItemSheet({ item = NEW_ITEM }) {
   async function save() {
     setTried(true);
     const fields = { name, aisle };
-    const result = await dispatch(
-      isNew ? addFreeTextItem(fields) : editFreeTextItem(item.id, fields),
-    );
+    const result = await dispatch(isNew ? addTypedItem(fields) : editTypedItem(item.id, fields));
     if (result.status === "saved") showToast(isNew ? `Added ${name}` : "Item saved");
     return result;
   }

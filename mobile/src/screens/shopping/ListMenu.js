@@ -11,13 +11,9 @@ import { showToast } from "../../components/overlays/showToast";
 import { useMenu } from "../../components/overlays/useMenu";
 import { listAsText, mailtoLink } from "../../domain/shopping/mail";
 import { openLink } from "../../services/links";
+import { clearChecked, clearList } from "../../store/listActions";
 import { selectShoppingView, selectUnits } from "../../store/settings";
-import {
-  clearChecked,
-  removeListItems,
-  selectListGroups,
-  selectListItems,
-} from "../../store/shopping";
+import { selectListGroups, selectListItems } from "../../store/shopping";
 import { offerFile } from "../shared/externalActions";
 import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 
@@ -63,8 +59,7 @@ export default function ListMenu() {
   }
 
   async function clearAll() {
-    const everything = removeListItems(() => true);
-    if (await present(Dialog, CLEAR_ALL)) saveWithToast(everything, "List cleared");
+    if (await present(Dialog, CLEAR_ALL)) saveWithToast(clearList(), "List cleared");
   }
 
   const items = [

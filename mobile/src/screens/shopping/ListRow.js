@@ -1,3 +1,4 @@
+import { keepAmountsWhole } from "@arrowroot/recipe-rules/amountText";
 import Check from "lucide-react-native/icons/check";
 import { memo } from "react";
 import { View } from "react-native";
@@ -42,12 +43,14 @@ function ListRow({ items, namesRecipes, isAtHome, isFirst, isLast, onCheck }) {
         </View>
         <View style={styles.words}>
           <Text tone={tone} style={isChecked && styles.struck}>
-            {amount ? <Text type="bodyBold" tone={tone}>{`${amount} `}</Text> : null}
+            {amount ? (
+              <Text type="bodyBold" tone={tone}>{`${keepAmountsWhole(amount)} `}</Text>
+            ) : null}
             {name}
           </Text>
           {notes.length > 0 && (
             <Text type="small" tone={isChecked ? "quiet" : "secondary"}>
-              {notes.join(" · ")}
+              {keepAmountsWhole(notes.join(" · "))}
             </Text>
           )}
           {namesRecipes && recipes.length > 0 && (

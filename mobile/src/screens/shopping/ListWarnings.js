@@ -1,19 +1,46 @@
-import { StyleSheet } from "react-native";
-import { shallowEqual, useSelector } from "react-redux";
-import { selectRecipeSummary } from "../../store/catalog";
-import { selectListedRecipes } from "../../store/shopping";
+import { groupBy, unique } from "@arrowroot/recipe-rules/collections";
+import { StyleSheet, View } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import TextButton from "../../components/controls/TextButton";
+import Notice from "../../components/Notice";
+import { recipeSummaryIn } from "../../domain/catalog/catalog";
+import { titleOf } from "../../domain/records/recipeSnapshot";
+import { shortListOf } from "../../domain/wording";
+import { selectCatalog } from "../../store/catalog";
+import { correctionsRead, selectMealsInView } from "../../store/shopping";
 import { SPACE } from "../../theme/metrics";
 import RecipeWarnings from "../shared/household/RecipeWarnings";
 
-function ListedRecipeWarnings({ recipeId }) {
-  const summary = useSelector((state) => selectRecipeSummary(state, recipeId));
-  const fat = useSelector((state) => selectListedRecipes(state).get(recipeId)?.fat);
-  return summary && <RecipeWarnings named summary={summary} fat={fat} style={styles.warnings} />;
-}
-
 export default function ListWarnings() {
-  const recipeIds = useSelector((state) => [...selectListedRecipes(state).keys()], shallowEqual);
-  return recipeIds.map((recipeId) => <ListedRecipeWarnings key={recipeId} recipeId={recipeId} />);
+  const dispatch = useDispatch();
+  const catalog = useSelector(selectCatalog);
+  const meals = useSelector(selectMealsInView).filter(({ recipeId }) =>
+    recipeSummaryIn(catalog, recipeId),
+  );
+  const corrected = unique(
+    meals.filter(({ isCorrected }) => isCorrected).map((meal) => titleOf(meal, catalog).title),
+  );
+
+  return (
+    <>
+      {corrected.length > 0 && (
+        <View style={styles.warnings}>
+          <Notice message={`An update changed what to buy for ${shortListOf(corrected)}.`}>
+            <TextButton label="Got it" tone="warning" onPress={() => dispatch(correctionsRead())} />
+          </Notice>
+        </View>
+      )}
+      {[...groupBy(meals, ({ recipeId, fat }) => `${recipeId}/${fat}`)].map(([key, [meal]]) => (
+        <RecipeWarnings
+          key={key}
+          named
+          summary={recipeSummaryIn(catalog, meal.recipeId)}
+          fat={meal.fat}
+          style={styles.warnings}
+        />
+      ))}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

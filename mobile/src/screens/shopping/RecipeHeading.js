@@ -7,26 +7,26 @@ import RoundButton from "../../components/controls/RoundButton";
 import { useMenu } from "../../components/overlays/useMenu";
 import RecipePicture from "../../components/recipe/RecipePicture";
 import Text from "../../components/Text";
+import { dayTitle } from "../../domain/plan/dayText";
 import { selectRecipeSummary } from "../../store/catalog";
-import { ofRecipe } from "../../store/recordSlice";
-import { removeListItems } from "../../store/shopping";
+import { unlistMeal } from "../../store/listActions";
 import { disc, row, SPACE } from "../../theme/metrics";
 import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 import { useGoTo } from "../shared/routing/useGoTo";
 
-export default function RecipeHeading({ recipeId, title, was }) {
+export default function RecipeHeading({ mealId, recipeId, day, title, was }) {
   const goTo = useGoTo();
   const showMenu = useMenu();
   const saveWithToast = useSaveWithToast();
   const summary = useSelector((state) => selectRecipeSummary(state, recipeId));
+  const detail = [was, day && dayTitle(day)].filter(Boolean).join(" · ");
   const items = [
     { label: "Open recipe", icon: BookOpen, onPress: () => goTo.recipe(recipeId) },
     {
       label: "Remove recipe from list",
       icon: Trash,
       tone: "danger",
-      onPress: () =>
-        saveWithToast(removeListItems(ofRecipe(recipeId)), "Recipe removed from your list"),
+      onPress: () => saveWithToast(unlistMeal(mealId), "Recipe removed from your list"),
     },
   ];
 
@@ -37,9 +37,9 @@ export default function RecipeHeading({ recipeId, title, was }) {
         <Text type="cardTitle" tone="secondary" heading={2}>
           {title}
         </Text>
-        {was && (
+        {detail !== "" && (
           <Text type="small" tone="quiet">
-            {was}
+            {detail}
           </Text>
         )}
       </View>
@@ -47,7 +47,7 @@ export default function RecipeHeading({ recipeId, title, was }) {
         label={`Actions for ${title}`}
         icon={EllipsisVertical}
         look="bare"
-        onPress={() => showMenu({ title, subtitle: was, items })}
+        onPress={() => showMenu({ title, subtitle: detail, items })}
       />
     </View>
   );

@@ -2,14 +2,16 @@ import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import House from "lucide-react-native/icons/house";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 import Trash from "lucide-react-native/icons/trash";
+import { useSelector } from "react-redux";
 import RoundButton from "../../components/controls/RoundButton";
 import { usePresent } from "../../components/overlays/overlayContext";
 import { useMenu } from "../../components/overlays/useMenu";
-import { isFreeText } from "../../domain/shopping/listItems";
+import { isTyped } from "../../domain/shopping/listedMeals";
+import { nameInPantry } from "../../domain/shopping/pantry";
 import { capitalize, listOf } from "../../domain/wording";
+import { removeItems } from "../../store/listActions";
 import { dispatchAndSave } from "../../store/saving";
-import { pantryToggled } from "../../store/settings";
-import { removeListItems } from "../../store/shopping";
+import { pantryToggled, selectPantry } from "../../store/settings";
 import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 import ItemSheet from "./ItemSheet";
 
@@ -18,6 +20,7 @@ export default function RowMenu({ items, recipes, isAtHome }) {
   const present = usePresent();
   const saveWithToast = useSaveWithToast();
   const [item] = items;
+  const keptName = useSelector((state) => nameInPantry(item, selectPantry(state)));
 
   function open() {
     const ids = items.map(({ id }) => id);
@@ -27,22 +30,18 @@ export default function RowMenu({ items, recipes, isAtHome }) {
       icon: House,
       onPress: () =>
         saveWithToast(
-          dispatchAndSave(pantryToggled(item.name)),
+          dispatchAndSave(pantryToggled(keptName ?? item.name)),
           isAtHome ? "Back among the things to buy" : "Moved to “Check your pantry”",
         ),
     };
     const remove = {
-      label: isFreeText(item) ? "Delete" : "Remove from list",
+      label: isTyped(item) ? "Delete" : "Remove from list",
       icon: Trash,
       tone: "danger",
-      onPress: () =>
-        saveWithToast(
-          removeListItems(({ id }) => ids.includes(id)),
-          `Removed ${item.name}`,
-        ),
+      onPress: () => saveWithToast(removeItems(ids), `Removed ${item.name}`),
     };
     showMenu(
-      isFreeText(item)
+      isTyped(item)
         ? { title: item.name, items: [edit, remove] }
         : {
             title: capitalize(item.plural ?? item.name),

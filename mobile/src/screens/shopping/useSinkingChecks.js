@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { useDispatch } from "react-redux";
 import { tapLightly } from "../../services/haptics";
-import { checkItems } from "../../store/shopping";
+import { checkItems } from "../../store/listActions";
 
 const PAUSE_MS = 900;
 

@@ -1,33 +1,52 @@
+import { sortedBy } from "@arrowroot/recipe-rules/collections";
 import * as v from "valibot";
-import { WEEKDAYS } from "../../calendar";
-import { inOrderOf, numbered } from "../../plan/queue";
-import { aboutRecipe, fat, moment, servings, text } from "../fields";
-import { fieldMerger, isSame, listMerger, mergeSets } from "../merge";
+import { inPlanOrder, isMeal, mealsByRecipe } from "../../plan/entries";
+import { MEALTIMES } from "../../plan/mealtimes";
+import { countOf } from "../../wording";
+import { aboutRecipe, day, fat, moment, servings, text } from "../fields";
+import { isSame, listMerger, withoutDoubles } from "../merge";
 import { listKind } from "./listKind";
 
-const mergeEntries = listMerger("recipeId", fieldMerger({ days: mergeSets }));
-
-function mergeQueues(queues) {
-  const unnumbered = queues.map((queue) => queue.map((item) => ({ ...item, position: null })));
-  const merged = mergeEntries(unnumbered);
-  const [baseIds, ourIds] = queues.map((queue) => queue.map(({ recipeId }) => recipeId));
-  const sharedWith = (others, ids) => ids.filter((id) => others.includes(id));
-  const hasOurOrder = !isSame(sharedWith(ourIds, baseIds), sharedWith(baseIds, ourIds));
-  return numbered(hasOurOrder ? inOrderOf(merged, ourIds) : merged);
-}
-
-export const queue = listKind({
-  label: "queue",
-  noun: "queued recipe",
-  key: "recipeId",
-  record: v.object({
+const entry = (type, fields) =>
+  v.object({
     id: text,
-    ...aboutRecipe,
-    servings,
-    fat,
-    days: v.array(v.picklist(WEEKDAYS)),
+    type: v.literal(type),
+    mealtime: v.nullable(v.picklist(Object.keys(MEALTIMES))),
     position: v.number(),
     addedAt: moment,
+    ...fields,
+  });
+
+function mergeQueues(versions) {
+  const queues = withoutDoubles(versions, (each) => isMeal(each) && each.recipeId);
+  const unnumbered = queues.map((queue) => queue.map((each) => ({ ...each, position: null })));
+  const merged = listMerger("id")(unnumbered);
+  const [baseIds, ourIds] = queues.map((queue) => queue.map(({ id }) => id));
+  const sharedWith = (others, ids) => ids.filter((id) => others.includes(id));
+  const hasOurOrder = !isSame(sharedWith(ourIds, baseIds), sharedWith(baseIds, ourIds));
+  const ourPlace = ({ id }) => (ourIds.includes(id) ? ourIds.indexOf(id) : Infinity);
+  return inPlanOrder(hasOurOrder ? sortedBy(merged, ourPlace) : merged);
+}
+
+function contents(entries) {
+  const recipes = mealsByRecipe(entries).size;
+  const others = entries.filter((each) => !isMeal(each)).length;
+  return [
+    recipes > 0 && countOf(recipes, "queued recipe"),
+    others > 0 && `${countOf(others, "other line")} of the plan`,
+  ].filter(Boolean);
+}
+
+export const queue = {
+  ...listKind({
+    label: "queue",
+    key: "id",
+    record: v.variant("type", [
+      entry("meal", { day: v.nullable(day), ...aboutRecipe, servings, fat }),
+      entry("leftovers", { day, ...aboutRecipe }),
+      entry("note", { day, recipeId: v.null(), text }),
+    ]),
+    merge: mergeQueues,
   }),
-  merge: mergeQueues,
-});
+  contents,
+};

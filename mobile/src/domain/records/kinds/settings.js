@@ -20,6 +20,8 @@ const shape = v.object({
   household: v.optional(householdShape, {}),
   freeOfFilter: v.optional(freeOfFilterShape, {}),
   pantry: v.optional(v.array(text), []),
+  // The ids of recipes that are not to be proposed.
+  neverSuggest: v.optional(v.array(text), []),
   aisleOrder: v.optional(v.pipe(v.array(text), v.includes(OTHER_AISLE)), AISLES),
   shoppingView: v.optional(v.picklist(["aisle", "recipe"]), "aisle"),
   catalogVersion: v.optional(v.number(), 0),
@@ -51,6 +53,7 @@ export const settings = {
     household: mergeHouseholds,
     freeOfFilter: mergeDiets,
     pantry: mergeSets,
+    neverSuggest: mergeSets,
   }),
   contents: () => ["its own settings and household diet"],
   losses,

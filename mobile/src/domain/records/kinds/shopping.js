@@ -1,57 +1,63 @@
 import * as v from "valibot";
-import { relistedSince } from "../../shopping/listItems";
+import { itemsOf } from "../../shopping/listItems";
 import { aboutRecipe, day, fat, maybeText, moment, quantity, servings, text } from "../fields";
-import { keepOurs, listMerger } from "../merge";
+import { fieldMerger, listMerger, withoutDoubles } from "../merge";
 import { listKind } from "./listKind";
 
-const anyItem = {
-  id: text,
-  name: text,
-  aisle: text,
-  checked: v.boolean(),
-  checkedOn: v.nullable(day),
-  addedAt: moment,
-};
+const need = v.object({
+  ...v.entriesFromList(["lineId", "foodId", "name", "aisle"], text),
+  ...v.entriesFromList(["qty", "qtyMetric"], quantity),
+  ...v.entriesFromList(["unitUS", "unitMetric", "plural", "insteadOf"], maybeText),
+  ...v.entriesFromList(["note", "noteMetric", "buyingNote", "buyingNoteMetric"], maybeText),
+});
 
-const recipeItem = v.object({
-  ...anyItem,
-  ...aboutRecipe,
-  ingredientId: text,
-  plural: maybeText,
-  qty: quantity,
+const portion = v.object({
+  id: text,
+  foodId: text,
+  lineId: maybeText,
+  qty: v.nonNullable(quantity),
   unit: maybeText,
-  qtyMetric: quantity,
-  unitMetric: maybeText,
-  note: maybeText,
-  buyingNote: maybeText,
-  insteadOf: maybeText,
+  gotOn: day,
+  isCleared: v.boolean(),
+});
+
+const listedMeal = v.object({
+  id: text,
+  ...aboutRecipe,
   servings,
   fat,
-  ingredientsHash: v.number(),
+  got: v.array(portion),
+  needs: v.array(need),
+  needsKey: maybeText,
+  isCorrected: v.boolean(),
+  isDropped: v.boolean(),
+  addedAt: moment,
+  // On a meal from release 1.0, until it has met a catalog: see format1/shopping.js.
+  format1Hash: v.optional(v.number()),
 });
 
 const typedItem = v.object({
-  ...anyItem,
-  ...v.entriesFromList(["recipeId", "ingredientId", "qty", "unit"], v.null()),
+  id: text,
+  recipeId: v.null(),
+  name: text,
+  aisle: text,
+  checked: v.boolean(),
+  addedAt: moment,
 });
 
-// A row is taken whole, since its check belongs to its amount.
-const mergeItems = listMerger("id", keepOurs);
+const mergeRecords = listMerger("id", fieldMerger({ got: listMerger("id") }));
 
-function mergeLists([base, ours, theirs]) {
-  const isListedByUs = relistedSince(base, ours);
-  const knownIds = new Set([...base, ...ours].map(({ id }) => id));
-  return mergeItems([
-    base,
-    ours,
-    theirs.filter((item) => knownIds.has(item.id) || !isListedByUs(item)),
-  ]);
-}
-
-export const shopping = listKind({
+const records = listKind({
   label: "shopping list",
   noun: "list item",
   key: "id",
-  record: v.union([recipeItem, typedItem]),
-  merge: mergeLists,
+  record: v.union([listedMeal, typedItem]),
+  merge: (versions) => mergeRecords(withoutDoubles(versions, ({ recipeId }) => recipeId)),
 });
+
+// The cook knows the list by its items, not by the meals that are stored.
+export const shopping = {
+  ...records,
+  contents: (list) => records.contents(itemsOf(list)),
+  losses: (ours, theirs) => records.losses(itemsOf(ours), itemsOf(theirs)),
+};

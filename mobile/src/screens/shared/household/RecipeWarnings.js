@@ -5,7 +5,8 @@ import Notice from "../../../components/Notice";
 import { withdrawnText } from "../../../domain/household/choice";
 import { selectVerdict } from "../../../store/choices";
 import { selectDiners } from "../../../store/household";
-import { acceptOfferedChoice, selectQueueItem } from "../../../store/queue";
+import { acceptOfferedChoice } from "../../../store/planning";
+import { selectQueueItem } from "../../../store/queue";
 import { acknowledgeChange, selectChangeText } from "../../../store/recipeChanges";
 import { SPACE } from "../../../theme/metrics";
 

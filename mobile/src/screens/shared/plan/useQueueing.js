@@ -1,19 +1,65 @@
 import { useStore } from "react-redux";
-import { selectChoice } from "../../../store/choices";
-import { addToQueue } from "../../../store/queue";
-import { useSaveWithToast } from "../records/useSaveWithToast";
-import { useDequeue } from "./useDequeue";
+import { usePresent } from "../../../components/overlays/overlayContext";
+import { dayPhrase } from "../../../domain/plan/dayText";
+import { isMeal, isToTry } from "../../../domain/plan/entries";
+import { entryTitle } from "../../../domain/plan/planText";
+import { selectCatalog } from "../../../store/catalog";
+import { cookAgain, moveEntry, queueDishes } from "../../../store/planning";
+import { selectQueuedMeals, selectQueueItem } from "../../../store/queue";
+import { selectToday } from "../../../store/today";
+import DayPickerSheet from "./DayPickerSheet";
+import { usePlanChange } from "./usePlanChange";
+import { useRemoval } from "./useRemoval";
 
-/** Queues a recipe without opening it, at the household's size and fat. */
+/** Queuing, moving and removing, each with its questions and its confirmation. */
 export function useQueueing() {
-  const store = useStore();
-  const saveWithToast = useSaveWithToast();
-  const removeFromQueue = useDequeue();
+  const { getState } = useStore();
+  const present = usePresent();
+  const changePlan = usePlanChange();
+  const removalOf = useRemoval();
+  const phrase = (day) => dayPhrase(day, selectToday(getState()));
 
-  function enqueue(summary) {
-    const choice = selectChoice(store.getState(), summary);
-    return saveWithToast(addToQueue([{ summary, choice }]), "Added to your queue");
+  const askForDay = (entry, props) =>
+    present(DayPickerSheet, { subtitle: entryTitle(entry, selectCatalog(getState())), ...props });
+
+  function move(entry, day, beforeId) {
+    const verb = isToTry(entry) ? "Planned for" : "Moved to";
+    const message = day === null ? "Moved to To try" : `${verb} ${phrase(day)}`;
+    return changePlan(moveEntry({ id: entry.id, day, beforeId }), message);
   }
 
-  return { addToQueue: enqueue, removeFromQueue };
+  async function pickDay(entry) {
+    const day = await askForDay(entry, {
+      title: isToTry(entry) ? "Pick a day" : "Move to",
+      takenDays: [entry.day],
+      offersToTry: isMeal(entry) && !isToTry(entry),
+    });
+    if (day !== undefined) move(entry, day);
+  }
+
+  async function pickFurtherDay(meal) {
+    const takenDays = selectQueuedMeals(getState(), meal.recipeId).map(({ day }) => day);
+    const day = await askForDay(meal, { title: "Cook again on", takenDays });
+    if (day) changePlan(cookAgain(meal, day), `Also planned for ${phrase(day)}`);
+  }
+
+  function addToQueue(summary, choice) {
+    function offerDay() {
+      const meal = selectQueueItem(getState(), summary.id);
+      if (meal) pickDay(meal);
+    }
+    const thunk = queueDishes([{ summary, choice }]);
+    return selectQueueItem(getState(), summary.id)
+      ? changePlan(thunk, "Queue updated")
+      : changePlan(thunk, "Added to your queue", { label: "Pick a day", onPress: offerDay });
+  }
+
+  async function remove(entries, message = "Removed from your queue") {
+    const removal = await removalOf(entries);
+    if (removal) await changePlan(removal, message);
+  }
+
+  const removeFromQueue = (recipeId) => remove(selectQueuedMeals(getState(), recipeId));
+
+  return { addToQueue, removeFromQueue, move, pickDay, pickFurtherDay, remove };
 }

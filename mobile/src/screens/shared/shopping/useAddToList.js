@@ -2,32 +2,45 @@ import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
 import { useStore } from "react-redux";
 import Dialog from "../../../components/overlays/Dialog";
 import { usePresent } from "../../../components/overlays/overlayContext";
-import { additionText } from "../../../domain/shopping/addRecipes";
-import { addToList, hasEarlierChecks, selectListItems } from "../../../store/shopping";
+import { foodsInDoubt } from "../../../domain/shopping/listedMeals";
+import { additionText } from "../../../domain/shopping/listStatus";
+import { listOf } from "../../../domain/wording";
+import { addToList, selectMealToList } from "../../../store/listActions";
+import { selectList, selectListedMeal } from "../../../store/shopping";
+import { readToday } from "../../../store/today";
 import { useSaveWithToast } from "../records/useSaveWithToast";
 
-const BUY_AGAIN = {
-  icon: ShoppingBasket,
-  title: "Buy checked items again?",
-  message: "You checked off some of these ingredients on an earlier day.",
-  yes: "Buy again",
-  no: "I have them",
-};
-
-/** Gives a function that puts each `{recipeId, choice}` on the list, and says what it did. */
+/** The ways onto the shopping list. Each says what it did. */
 export function useAddToList() {
   const { dispatch, getState } = useStore();
   const saveWithToast = useSaveWithToast();
   const present = usePresent();
 
-  return async (wanted) => {
-    const recipeIds = wanted.map(({ recipeId }) => recipeId);
-    const mustAsk = dispatch(hasEarlierChecks(recipeIds));
-    const buyAgain = mustAsk ? await present(Dialog, BUY_AGAIN) : true;
-    if (buyAgain === undefined) return;
-    const before = selectListItems(getState());
-    await saveWithToast(addToList(wanted, { buyAgain }), () =>
-      additionText(recipeIds, before, selectListItems(getState())),
+  function listMeals(meals, options) {
+    const before = selectList(getState());
+    return saveWithToast(addToList(meals, options), () =>
+      additionText(meals.length, before, selectList(getState())),
     );
-  };
+  }
+
+  /** For a meal that may be listed already: asks whether what was got for it is still at home. */
+  async function listAgain(meal) {
+    const listed = selectListedMeal(getState(), meal.id);
+    const foods = listed ? foodsInDoubt(listed, dispatch(readToday())) : [];
+    const buysAgain =
+      foods.length > 0 &&
+      (await present(Dialog, {
+        icon: ShoppingBasket,
+        title: "Buy these again?",
+        message: `You already got ${listOf(foods)} for this recipe.`,
+        yes: "Buy again",
+        no: "I have them",
+      }));
+    if (buysAgain !== undefined) await listMeals([meal], { buysAgain });
+  }
+
+  const listRecipe = (recipeId, choice) =>
+    listAgain(selectMealToList(getState(), recipeId, choice));
+
+  return { listMeals, listAgain, listRecipe };
 }

@@ -1,0 +1,12 @@
+import { ANY_SWAP } from "../../catalog/swaps";
+
+// Format 1 did not note allergens. They are filled in from the first catalog that the record meets.
+export const withSnapshot = ({ seen, ...record }) => ({
+  ...record,
+  recipeSnapshot: { ...seen, allergens: null },
+});
+
+export const fatOf = (swapped) => (swapped ? ANY_SWAP : null);
+
+/** The queue and the list are upgraded apart, and must give a recipe's meal the same id. */
+export const mealIdOf = (recipeId) => `format1/${recipeId}`;

@@ -1,0 +1,60 @@
+// A meal's needs follow from its recipe and its choice. They are stored with it, so that the list
+// opens without inflating a recipe, and outlasts one that is removed.
+import { pick } from "@arrowroot/recipe-rules/collections";
+import { recipeIn, recipeSummaryIn } from "../catalog/catalog";
+import { ingredientsFor } from "../catalog/recipeView";
+import { choiceFor } from "../household/choice";
+import { withMissingRowsGot } from "../records/format1/shopping";
+import { isSame } from "../records/merge";
+import { mapRecords } from "./listedMeals";
+import { isSpare } from "./portions";
+import { takeSpares } from "./spares";
+
+const FOOD_AND_AMOUNT = ["foodId", "qty", "unitUS", "qtyMetric", "unitMetric"];
+
+const needOf = (line) => ({
+  lineId: line.id,
+  ...pick(line, [...FOOD_AND_AMOUNT, "name", "aisle"]),
+  plural: line.plural ?? null,
+  // "To taste" stands in for an amount. "Chopped" is no use in the shop.
+  note: line.qty === null ? line.note || null : null,
+  noteMetric: line.qty === null ? line.noteMetric || null : null,
+  buyingNote: line.buyingNote ?? null,
+  buyingNoteMetric: line.buyingNoteMetric ?? null,
+  insteadOf: line.insteadOf?.name ?? null,
+});
+
+const amountsOf = (needs) => needs.map((need) => pick(need, FOOD_AND_AMOUNT));
+
+function refreshed(meal, catalog, diners) {
+  const summary = recipeSummaryIn(catalog, meal.recipeId);
+  if (!summary) return meal;
+  const choice = choiceFor(summary, diners, meal);
+  const needsKey = [
+    summary.ingredientsHash,
+    summary.baseServings,
+    choice.servings,
+    choice.fat,
+  ].join();
+  if (needsKey === meal.needsKey) return meal;
+
+  const needs = ingredientsFor(recipeIn(catalog, meal.recipeId), choice)
+    .filter(({ neverBought }) => !neverBought)
+    .map(needOf);
+  const isSurprise = meal.needsKey !== null && !isSame(amountsOf(needs), amountsOf(meal.needs));
+  return {
+    ...withMissingRowsGot(meal, needs, summary),
+    needs,
+    needsKey,
+    isCorrected: meal.isCorrected || isSurprise,
+  };
+}
+
+/** The list with every meal's needs up to date: the very same list if they were. */
+export function withCurrentNeeds(list, catalog, diners, today) {
+  const current = mapRecords(list, (record) => refreshed(record, catalog, diners));
+  if (!list.some(({ got }) => got?.some(isSpare))) return current;
+  return current
+    .filter((meal, index) => meal !== list[index])
+    .reduce((result, { id }) => takeSpares(result, id, today), current);
+}

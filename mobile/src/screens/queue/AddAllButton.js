@@ -1,0 +1,38 @@
+import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
+import { useSelector } from "react-redux";
+import Button from "../../components/controls/Button";
+import { usePresent } from "../../components/overlays/overlayContext";
+import { isUpcoming } from "../../domain/plan/entries";
+import { needsListing } from "../../domain/shopping/listStatus";
+import { selectAvailableMeals } from "../../store/plan";
+import { selectListStatus } from "../../store/shopping";
+import { selectToday } from "../../store/today";
+import { useAddToList } from "../shared/shopping/useAddToList";
+import AddAllSheet from "./AddAllSheet";
+
+export default function AddAllButton() {
+  const present = usePresent();
+  const { listMeals } = useAddToList();
+  const today = useSelector(selectToday);
+  const meals = useSelector(selectAvailableMeals);
+  const planned = meals.filter((meal) => isUpcoming(meal, today));
+  const isMixed = planned.length > 0 && planned.length < meals.length;
+  const isDue = useSelector((state) =>
+    (isMixed ? planned : meals).some((meal) => needsListing(selectListStatus(state, meal))),
+  );
+  if (meals.length === 0) return null;
+
+  async function addAll() {
+    const wanted = isMixed ? await present(AddAllSheet, { meals, planned }) : meals;
+    if (wanted) listMeals(wanted);
+  }
+
+  return (
+    <Button
+      label="Add all to shopping list"
+      icon={ShoppingBasket}
+      look={isDue ? "main" : "soft"}
+      onPress={addAll}
+    />
+  );
+}

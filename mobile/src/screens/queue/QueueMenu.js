@@ -1,0 +1,50 @@
+import CalendarX from "lucide-react-native/icons/calendar-x";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Share from "lucide-react-native/icons/share";
+import Trash from "lucide-react-native/icons/trash";
+import { useSelector } from "react-redux";
+import RoundButton from "../../components/controls/RoundButton";
+import { useMenu } from "../../components/overlays/useMenu";
+import { isToTry } from "../../domain/plan/entries";
+import { weekAsText } from "../../domain/plan/planText";
+import { selectCatalog } from "../../store/catalog";
+import { selectShownEntries } from "../../store/plan";
+import { offerText } from "../shared/externalActions";
+import { useQueueing } from "../shared/plan/useQueueing";
+
+export default function QueueMenu({ days }) {
+  const showMenu = useMenu();
+  const { remove } = useQueueing();
+  const entries = useSelector(selectShownEntries);
+  const catalog = useSelector(selectCatalog);
+  if (entries.length === 0) return null;
+
+  function open() {
+    const toTry = entries.filter(isToTry);
+    const planned = entries.filter((entry) => !isToTry(entry));
+    const clearing = (label, icon, part, message) => ({
+      label,
+      icon,
+      tone: "danger",
+      onPress: () => remove(part, message),
+    });
+    const share = planned.some(({ day }) => days.includes(day)) && {
+      label: "Share the week",
+      icon: Share,
+      onPress: () => offerText({ name: "meal-plan.txt", text: weekAsText(entries, days, catalog) }),
+    };
+    const clearings =
+      toTry.length > 0 && planned.length > 0
+        ? [
+            clearing("Clear planned days", CalendarX, planned, "Planned days cleared"),
+            clearing("Clear To try", Trash, toTry, "To try cleared"),
+          ]
+        : [clearing("Clear queue", Trash, entries, "Queue cleared")];
+    showMenu({
+      title: "Cooking Queue",
+      items: [share, ...clearings],
+    });
+  }
+
+  return <RoundButton label="Queue menu" icon={Ellipsis} onPress={open} />;
+}

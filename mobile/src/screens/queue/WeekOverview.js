@@ -1,0 +1,68 @@
+import WandSparkles from "lucide-react-native/icons/wand-sparkles";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+import RoundButton from "../../components/controls/RoundButton";
+import TextButton from "../../components/controls/TextButton";
+import Card from "../../components/layout/Card";
+import PageTitle from "../../components/layout/PageTitle";
+import { useBreakpoints } from "../../components/layout/useBreakpoints";
+import { usePresent } from "../../components/overlays/overlayContext";
+import { weekFrom } from "../../domain/calendar";
+import { dinnerOn } from "../../domain/plan/mealtimes";
+import { selectCatalog } from "../../store/catalog";
+import { selectCalendar } from "../../store/plan";
+import { selectToday } from "../../store/today";
+import { RADIUS, SPACE } from "../../theme/metrics";
+import WeekStrip from "../shared/plan/WeekStrip";
+import { useGoTo } from "../shared/routing/useGoTo";
+import DaySheet from "./day/DaySheet";
+import FillWeekSheet from "./fill/FillWeekSheet";
+import QueueMenu from "./QueueMenu";
+
+/** The title and the strip, both about the week that the strip is turned to. */
+export default function WeekOverview() {
+  const goTo = useGoTo();
+  const present = usePresent();
+  const { isCramped } = useBreakpoints();
+  const catalog = useSelector(selectCatalog);
+  const calendar = useSelector(selectCalendar);
+  const [week, setWeek] = useState(0);
+  const days = weekFrom(useSelector(selectToday), week);
+  const openDays = days.filter((day) => !dinnerOn(calendar, day, catalog));
+  const planned = days.length - openDays.length;
+
+  const canFill = openDays.length > 0 && !catalog.isMissing;
+  const spellsOutFill = planned === 0 || isCramped;
+  const fill = {
+    label: "Fill my week",
+    icon: WandSparkles,
+    onPress: () => present(FillWeekSheet, { days: openDays }),
+  };
+
+  async function openDay(day) {
+    const recipeId = await present(DaySheet, { day });
+    if (recipeId) goTo.recipe(recipeId);
+  }
+
+  return (
+    <>
+      <PageTitle
+        eyebrow={planned > 0 ? `${planned} of 7 days planned` : "Nothing planned yet"}
+        title="Cooking Queue"
+      >
+        {canFill && !spellsOutFill && <RoundButton {...fill} tone="accent" />}
+        <QueueMenu days={days} />
+      </PageTitle>
+      <Card style={styles.card}>
+        <WeekStrip week={week} onWeek={setWeek} onDay={openDay} />
+        {canFill && spellsOutFill && <TextButton {...fill} style={styles.fill} />}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACE.snug },
+  fill: { justifyContent: "center", borderRadius: RADIUS.card },
+});

@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+import TextButton from "../../../components/controls/TextButton";
+import Card from "../../../components/layout/Card";
+import Labeled from "../../../components/layout/Labeled";
+import Text from "../../../components/Text";
+import { dayOffers, searchOffers } from "../../../domain/plan/dayOffers";
+import { selectCookings, selectPlanner } from "../../../store/plan";
+import { RADIUS } from "../../../theme/metrics";
+import OfferLine from "./OfferLine";
+
+const SHOWN_AT_FIRST = 3;
+const SHOWN_PER_TAP = 10;
+
+function Section({ title, offers, shownAtFirst = SHOWN_AT_FIRST, ...props }) {
+  const [shown, setShown] = useState(shownAtFirst);
+  return (
+    <Labeled label={title}>
+      <Card>
+        {offers.slice(0, shown).map((offer) => (
+          <OfferLine key={offer.summary.id} offer={offer} {...props} />
+        ))}
+        {offers.length > shown && (
+          <TextButton
+            type="chip"
+            label="Show more"
+            spokenLabel={`Show more: ${title}`}
+            onPress={() => setShown(shown + SHOWN_PER_TAP)}
+            style={styles.more}
+          />
+        )}
+      </Card>
+    </Labeled>
+  );
+}
+
+/** What could go on `day`, or what matches `query`. `onPlan` is handed the thunk that plans one. */
+export default function DayOffers({ query, ...props }) {
+  const planner = useSelector(selectPlanner);
+  const cookings = useSelector(selectCookings);
+  if (query === "") {
+    return dayOffers(planner, props.day, cookings).map((section) => (
+      <Section key={section.title} {...section} {...props} />
+    ));
+  }
+  const offers = searchOffers(planner, query);
+  return offers.length > 0 ? (
+    <Section title="Recipes" offers={offers} shownAtFirst={SHOWN_PER_TAP} {...props} />
+  ) : (
+    <Text type="detail" tone="quiet" centered>
+      Nothing matches. Try fewer letters.
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  more: { justifyContent: "center", borderRadius: RADIUS.card },
+});

@@ -1,0 +1,39 @@
+import { useSelector } from "react-redux";
+import { dayPhrase } from "../../../domain/plan/dayText";
+import { mealToMove } from "../../../domain/plan/entries";
+import { choiceFacts } from "../../../domain/plan/planText";
+import { durationText } from "../../../domain/wording";
+import { queueDishes, planLeftovers } from "../../../store/planning";
+import { selectQueue } from "../../../store/queue";
+import { selectToday } from "../../../store/today";
+import DishLine from "../DishLine";
+
+export default function OfferLine({ offer: { summary, choice, reason, cooking }, day, onPlan }) {
+  const today = useSelector(selectToday);
+  const plannedDay = useSelector((state) => mealToMove(selectQueue(state), summary.id)?.day);
+  if (cooking) {
+    return (
+      <DishLine
+        type="leftovers"
+        summary={summary}
+        fat={cooking.fat}
+        facts={[`From ${dayPhrase(cooking.day, today)}`, ...choiceFacts(summary, cooking)]}
+        onPress={() => onPlan(planLeftovers(cooking, day))}
+      />
+    );
+  }
+
+  // A frittata that is suggested for dinner is not to be taken for a breakfast.
+  const dish = { summary, choice, day, mealtime: reason ? "dinner" : null };
+  const move =
+    plannedDay && plannedDay !== day && `Moves here from ${dayPhrase(plannedDay, today)}`;
+  return (
+    <DishLine
+      summary={summary}
+      fat={choice.fat}
+      facts={[durationText(summary.totalMin), ...choiceFacts(summary, choice)]}
+      remark={move || reason}
+      onPress={() => onPlan(queueDishes([dish]))}
+    />
+  );
+}

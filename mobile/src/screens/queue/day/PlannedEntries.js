@@ -1,0 +1,53 @@
+import X from "lucide-react-native/icons/x";
+import { useSelector } from "react-redux";
+import RoundButton from "../../../components/controls/RoundButton";
+import Card from "../../../components/layout/Card";
+import { usePresent } from "../../../components/overlays/overlayContext";
+import { recipeSummaryIn } from "../../../domain/catalog/catalog";
+import { choiceFor } from "../../../domain/household/choice";
+import { isMeal } from "../../../domain/plan/entries";
+import { entryTitle, mealFacts } from "../../../domain/plan/planText";
+import { titleOf } from "../../../domain/records/recipeSnapshot";
+import { selectCatalog } from "../../../store/catalog";
+import { selectDiners } from "../../../store/household";
+import { useQueueing } from "../../shared/plan/useQueueing";
+import DishLine from "../DishLine";
+import PlanNoteSheet from "./PlanNoteSheet";
+
+export default function PlannedEntries({ entries, onOpenRecipe }) {
+  const present = usePresent();
+  const { remove } = useQueueing();
+  const catalog = useSelector(selectCatalog);
+  const diners = useSelector(selectDiners);
+
+  function renderEntry(entry) {
+    const summary = recipeSummaryIn(catalog, entry.recipeId);
+    const heading = isMeal(entry) ? titleOf(entry, catalog) : { title: entryTitle(entry, catalog) };
+    const hasFacts = isMeal(entry) && summary;
+    return (
+      <DishLine
+        key={entry.id}
+        type={entry.type}
+        summary={summary}
+        heading={heading}
+        facts={hasFacts ? mealFacts(entry, summary, choiceFor(summary, diners, entry)) : []}
+        onPress={() =>
+          entry.recipeId ? onOpenRecipe(entry.recipeId) : present(PlanNoteSheet, { note: entry })
+        }
+      >
+        <RoundButton
+          label={`Remove ${heading.title}`}
+          icon={X}
+          look="bare"
+          onPress={() => remove([entry])}
+        />
+      </DishLine>
+    );
+  }
+
+  return (
+    <Card role="group" aria-label="Planned">
+      {entries.map(renderEntry)}
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import { groupBy, sortedBy, unique } from "@arrowroot/recipe-rules/collections";
+import Info from "lucide-react-native/icons/info";
+import { useState } from "react";
+import { useSelector } from "react-redux";
+import Button from "../../../components/controls/Button";
+import Card from "../../../components/layout/Card";
+import Labeled from "../../../components/layout/Labeled";
+import Notice from "../../../components/Notice";
+import { useClose } from "../../../components/overlays/overlayContext";
+import Sheet from "../../../components/overlays/Sheet";
+import { dayTitle } from "../../../domain/plan/dayText";
+import { countOf } from "../../../domain/wording";
+import { selectHousehold } from "../../../store/household";
+import { queueDishes } from "../../../store/planning";
+import ServingSegments from "../../shared/plan/ServingSegments";
+import { usePlanChange } from "../../shared/plan/usePlanChange";
+import ProposalLine from "./ProposalLine";
+import { useWeekProposal } from "./useWeekProposal";
+
+const COMMON_SIZES = [2, 4, 6, 8];
+const FIRST_GUESS = 4;
+
+export default function FillWeekSheet({ days }) {
+  const close = useClose();
+  const changePlan = usePlanChange();
+  const usualSize = useSelector((state) => selectHousehold(state).servings) ?? FIRST_GUESS;
+  const [servings, setServings] = useState(usualSize);
+  const { week, dinners, hasRunOut, replace, skip } = useWeekProposal(days, servings);
+  const dinnersText = countOf(dinners, "dinner");
+
+  function accept() {
+    close();
+    const dishes = week.map((proposal) => ({ ...proposal, mealtime: "dinner" }));
+    changePlan(queueDishes(dishes), `Added ${dinnersText} to your queue`);
+  }
+
+  return (
+    <Sheet
+      title="Fill my week"
+      subtitle="Dinners that suit your household. Tap one for a look."
+      footer={dinners > 0 && <Button label={`Add ${dinnersText} to the queue`} onPress={accept} />}
+    >
+      <ServingSegments
+        sizes={sortedBy(unique([...COMMON_SIZES, usualSize]), Number)}
+        value={servings}
+        onChange={setServings}
+      />
+      {hasRunOut && (
+        <Notice
+          role="status"
+          tone="secondary"
+          icon={Info}
+          message="Nothing else fits your household's diet and time. A day can also take leftovers."
+        />
+      )}
+      {[...groupBy(week, ({ day }) => day)].map(([day, proposals]) => (
+        <Labeled key={day} label={dayTitle(day)}>
+          <Card>
+            {proposals.map((proposal) => (
+              <ProposalLine
+                key={proposal.role}
+                proposal={proposal}
+                onReplace={() => replace(proposal)}
+                onSkip={() => skip(proposal)}
+              />
+            ))}
+          </Card>
+        </Labeled>
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,46 @@
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import X from "lucide-react-native/icons/x";
+import { View } from "react-native";
+import RoundButton from "../../../components/controls/RoundButton";
+import { useBreakpoints } from "../../../components/layout/useBreakpoints";
+import { usePresent } from "../../../components/overlays/overlayContext";
+import { weekdayOf } from "../../../domain/calendar";
+import { choiceFacts } from "../../../domain/plan/planText";
+import { durationText } from "../../../domain/wording";
+import DishLine from "../DishLine";
+import ProposalSheet from "./ProposalSheet";
+
+export default function ProposalLine({ proposal, onReplace, onSkip }) {
+  const present = usePresent();
+  const { isCramped } = useBreakpoints();
+  const { day, role, summary, choice, reason } = proposal;
+  const isSide = role === "side";
+  const weekday = weekdayOf(day);
+
+  return (
+    <DishLine
+      summary={summary}
+      fat={choice.fat}
+      facts={[isSide && "Side", durationText(summary.totalMin), ...choiceFacts(summary, choice)]}
+      remark={isSide ? null : reason}
+      onPress={() => present(ProposalSheet, { summary, choice })}
+    >
+      <View style={{ flexDirection: isCramped ? "column" : "row" }}>
+        <RoundButton
+          repeatable
+          label={`Replace ${weekday}'s ${isSide ? "side" : "dinner"}`}
+          icon={RefreshCw}
+          look="bare"
+          tone="accent"
+          onPress={onReplace}
+        />
+        <RoundButton
+          label={`Skip ${weekday}${isSide ? "'s side" : ""}`}
+          icon={X}
+          look="bare"
+          onPress={onSkip}
+        />
+      </View>
+    </DishLine>
+  );
+}

@@ -1,0 +1,75 @@
+import ArrowDown from "lucide-react-native/icons/arrow-down";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import PencilLine from "lucide-react-native/icons/pencil-line";
+import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
+import Star from "lucide-react-native/icons/star";
+import Trash from "lucide-react-native/icons/trash";
+import { useStore } from "react-redux";
+import { usePresent } from "../../../components/overlays/overlayContext";
+import { isMeal, isToTry } from "../../../domain/plan/entries";
+import { moveByStep } from "../../../domain/plan/outline";
+import { selectMealChoice } from "../../../store/choices";
+import { selectOutline } from "../../../store/plan";
+import { entryMoved, selectEntry } from "../../../store/queue";
+import { selectListStatus } from "../../../store/shopping";
+import { useQueueing } from "../../shared/plan/useQueueing";
+import { useFavorite } from "../../shared/records/useFavorite";
+import { useMarkCooked } from "../../shared/records/useMarkCooked";
+import { useAddToList } from "../../shared/shopping/useAddToList";
+import PlanNoteSheet from "../day/PlanNoteSheet";
+import EntrySheet from "./EntrySheet";
+
+const action = (label, icon, onPress, tone) => ({ label, icon, onPress, tone });
+
+/** An entry's swipe actions, and its sheet, which offers those and the drag without a gesture. */
+export function useEntryActions(entry) {
+  const { dispatch, getState } = useStore();
+  const present = usePresent();
+  const queueing = useQueueing();
+  const markCooked = useMarkCooked();
+  const { listAgain } = useAddToList();
+  const { isFavorite, toggleFavorite } = useFavorite(entry.recipeId);
+  // The sheet may have changed its size or fat.
+  const current = () => selectEntry(getState(), entry.id) ?? entry;
+
+  const star = () => toggleFavorite({ confirm: true });
+  const cook = () => markCooked(entry.recipeId, selectMealChoice(getState(), current()));
+  const favorite = action(isFavorite ? "Unfavorite" : "Favorite", Star, star, "warning");
+  const cooked = action("Mark Cooked", CircleCheck, cook, "accent");
+  const remove = action("Remove", Trash, () => queueing.remove([entry]), "danger");
+
+  function step(label, icon, by) {
+    const move = moveByStep(selectOutline(getState()), entry.id, by);
+    return move && action(label, icon, () => dispatch(entryMoved(move)));
+  }
+
+  const mealItems = () => [
+    !isToTry(entry) &&
+      action("Cook again on…", CalendarPlus, () => queueing.pickFurtherDay(current())),
+    selectListStatus(getState(), entry).stage === "bought" &&
+      action("Shop for it again", ShoppingBasket, () => listAgain(current())),
+    cooked,
+    favorite,
+  ];
+
+  async function showActions() {
+    const items = [
+      action(isToTry(entry) ? "Pick a day" : "Move to…", CalendarDays, () =>
+        queueing.pickDay(entry),
+      ),
+      ...(isMeal(entry) ? mealItems() : []),
+      entry.type === "note" &&
+        action("Edit", PencilLine, () => present(PlanNoteSheet, { note: entry })),
+      step("Move up", ArrowUp, -1),
+      step("Move down", ArrowDown, 1),
+      remove,
+    ].filter(Boolean);
+    const chosen = await present(EntrySheet, { entry, items });
+    chosen?.onPress();
+  }
+
+  return { swipeActions: isMeal(entry) ? [favorite, cooked, remove] : [remove], showActions };
+}

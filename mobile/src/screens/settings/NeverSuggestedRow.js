@@ -1,0 +1,38 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import { useSelector } from "react-redux";
+import MenuRow from "../../components/controls/MenuRow";
+import { useMenu } from "../../components/overlays/useMenu";
+import { recipeSummaryIn } from "../../domain/catalog/catalog";
+import { countOf } from "../../domain/wording";
+import { selectCatalog } from "../../store/catalog";
+import { selectNeverSuggest, toggleNeverSuggest } from "../../store/settings";
+import { useSaveWithToast } from "../shared/records/useSaveWithToast";
+
+const TITLE = "Never suggested";
+
+export default function NeverSuggestedRow() {
+  const showMenu = useMenu();
+  const saveWithToast = useSaveWithToast();
+  const catalog = useSelector(selectCatalog);
+  const items = useSelector(selectNeverSuggest)
+    .flatMap((recipeId) => recipeSummaryIn(catalog, recipeId) ?? [])
+    .map(({ id, title }) => ({
+      label: title,
+      onPress: () => saveWithToast(toggleNeverSuggest(id), `${title} can be suggested again`),
+    }));
+  const subtitle =
+    items.length > 0
+      ? "Tap a recipe to have it suggested again."
+      : "In Fill my week, open a dish and choose “Never suggest this”.";
+
+  return (
+    <MenuRow
+      icon={EyeOff}
+      label={TITLE}
+      detail={countOf(items.length, "recipe")}
+      endIcon={ChevronRight}
+      onPress={() => showMenu({ title: TITLE, subtitle, items })}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+// What the cook does to the shopping list.
+import { pick } from "@arrowroot/recipe-rules/collections";
+import { snapshotOf } from "../domain/records/recipeSnapshot";
+import { itemNameProblem } from "../domain/records/textLimits";
+import { typedItem } from "../domain/shopping/listedMeals";
+import { selectRecipeSummary } from "./catalog";
+import { selectQueue, selectQueueItem } from "./queue";
+import { ofRecipe, withId } from "./recordSlice";
+import { dispatchAndSave, refused, removeRecords, saveThenDispatch } from "./saving";
+import { selectPantry } from "./settings";
+import { selectList, shoppingSlice } from "./shopping";
+import { readToday } from "./today";
+
+const events = shoppingSlice.actions;
+
+/** The meal that Recipe Detail lists: the queued one, or one listed before. A new one has no id. */
+export function selectMealToList(state, recipeId, choice) {
+  const known = selectQueueItem(state, recipeId) ?? selectList(state).find(ofRecipe(recipeId));
+  return { id: known?.id, recipeId, ...choice };
+}
+
+const withToday = (event, fields, options) => (dispatch) =>
+  dispatch(dispatchAndSave(event({ ...fields, today: dispatch(readToday()) }), options));
+
+/** Lists each `{id, recipeId, servings, fat}`. `buysAgain` forgets what was got before today. */
+export const addToList =
+  (wanted, { buysAgain = false } = {}) =>
+  (dispatch, getState, { now, newId }) => {
+    const summaryOf = ({ recipeId }) => selectRecipeSummary(getState(), recipeId);
+    const meals = wanted.filter(summaryOf).map((meal) => ({
+      ...pick(meal, ["recipeId", "servings", "fat"]),
+      id: meal.id ?? newId(),
+      recipeSnapshot: snapshotOf(summaryOf(meal)),
+      addedAt: now().toISOString(),
+    }));
+    const queuedIds = selectQueue(getState()).map(({ id }) => id);
+    return dispatch(
+      withToday(events.mealsListed, { meals, queuedIds, buysAgain }, { undoable: true }),
+    );
+  };
+
+const saveTypedItem = (name, event) => async (dispatch) => {
+  const problem = itemNameProblem(name);
+  return problem ? refused({ name: problem }) : dispatch(saveThenDispatch(event));
+};
+
+export const addTypedItem =
+  ({ name, aisle }) =>
+  (dispatch, getState, { now, newId }) => {
+    const item = typedItem({ id: newId(), name, aisle, addedAt: now().toISOString() });
+    return dispatch(saveTypedItem(name, events.itemTyped(item)));
+  };
+
+export const editTypedItem = (id, { name, aisle }) =>
+  saveTypedItem(name, events.itemEdited({ id, name, aisle }));
+
+export const checkItems = (ids, checked) =>
+  withToday(checked ? events.itemsChecked : events.itemsUnchecked, { ids });
+
+export const removeItems = (ids) => withToday(events.itemsRemoved, { ids }, { undoable: true });
+
+export const clearChecked = () => (dispatch, getState) =>
+  dispatch(
+    withToday(events.checkedCleared, { pantry: selectPantry(getState()) }, { undoable: true }),
+  );
+
+/** These two forget what was got. */
+export const unlistMeal = (mealId) => removeRecords("shopping", withId(mealId));
+export const clearList = () => removeRecords("shopping", () => true);
