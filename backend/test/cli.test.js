@@ -31,9 +31,12 @@ test("checking a file prints what was read from it, and no other recipe's proble
   }
 });
 
-test("checking everything prints the cover, or every problem with its file and line", (t) => {
+test("checking everything prints the coverage, or every problem with its file and line", (t) => {
   const desk = createDesk(t);
-  assert.match(run(desk, "check").stdout, /^1 recipe, .*soup 1.*with a swap 1.*No problems\.\n$/s);
+  assert.match(
+    run(desk, "check").stdout,
+    /^1 recipe, .*soup: 1 \(SHORT of 12\).*swap: 100 \(goal 90\).*No problems\.\n$/s,
+  );
 
   desk.writeRecipe("mash", { prep: "soon" });
   desk.writeRecipe("stew", { description: "Good over rice." });

@@ -147,6 +147,10 @@ const recipeShape = v.object({
   flagCauses: optional(v.record(text, v.array(text))),
   // Its times and pans hold at every size. When absent, they do only if `cookMin` is 0.
   fitsEverySize: optional(v.boolean()),
+  // How to make it in a slow cooker or pressure cooker.
+  cookerNote: optional(text),
+  // The ids of recipes that complete the meal, best first. Empty when it is a whole meal.
+  serveWith: texts,
 });
 
 const authorShape = v.object({

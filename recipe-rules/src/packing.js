@@ -29,6 +29,7 @@ const SUMMARY_FIELDS = [
   "allergens",
   "freezable",
   "portable",
+  "serveWith",
   "imageUrl",
   "thumbnailUrl",
 ];

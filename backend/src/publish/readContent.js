@@ -7,6 +7,7 @@ import { readTables } from "./files/tables.js";
 import { isYaml, listFiles, readSource } from "./files/sourceFiles.js";
 import { lostSignatures } from "./output/authorPicture.js";
 import { readRecipe, recipeIdOf } from "./recipe/readRecipe.js";
+import { checkServeWith } from "./recipe/serveWith.js";
 
 const readRecipes = (files, tables, problems) =>
   files
@@ -17,7 +18,10 @@ const readRecipes = (files, tables, problems) =>
 export function readRecipeFiles(contentDir, files) {
   const problems = [];
   const tables = readTables(contentDir, problems);
-  return { readings: tables ? readRecipes(files, tables, problems) : [], problems };
+  const readings = tables ? readRecipes(files, tables, problems) : [];
+  const ids = [...listFiles(path.join(contentDir, "recipes")), ...files].map(recipeIdOf);
+  readings.forEach((reading) => checkServeWith(reading, ids));
+  return { readings, problems };
 }
 
 /** A file's name is its recipe's id, which households' records point to, so it is never guessed. */
@@ -50,6 +54,7 @@ export function gatherContent(contentDir, problems) {
   const recipes = readings.map(({ recipe }) => recipe);
   const ids = recipeFiles.map(recipeIdOf);
   checkRecipeLinks(tables.foods, readings, ids);
+  readings.forEach((reading) => checkServeWith(reading, ids));
   const { pictures, strays } = matchPictures(path.join(contentDir, "pictures"), ids, problems);
   const notices = [
     { title: "No picture yet", names: ids.filter((id) => !pictures.has(id)) },

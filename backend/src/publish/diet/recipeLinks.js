@@ -1,7 +1,7 @@
 // A food's `recipe` says that one of our recipes makes it. Flags come from the food's own entry, so
 // the entry must own up to everything that the recipe puts in.
-import { nearestTo } from "../files/suggest.js";
 import { obstaclesToFlags } from "../recipe/flags.js";
+import { brokenLinkMessage } from "../recipe/serveWith.js";
 
 const FLAGGED_CLASSES = ["nightshade", "sweetener"];
 
@@ -43,9 +43,7 @@ export function checkRecipeLinks(foods, readings, ids) {
   for (const food of foods.all.filter(({ recipe }) => recipe)) {
     const { report } = food.place.at("recipe");
     if (!ids.includes(food.recipe)) {
-      const nearest = nearestTo(food.recipe, ids);
-      const fix = nearest ? `Did you mean ${nearest}?` : "Give the name of its file, less .yaml.";
-      report(`No recipe has the id '${food.recipe}'. ${fix}`);
+      report(brokenLinkMessage(food.recipe, ids));
     } else if (needsItself(food)) {
       report(`That recipe needs ${food.name} itself. Link to one that makes it.`);
     } else if (byId.has(food.recipe)) checkEntryCovers(byId.get(food.recipe), food);

@@ -9,7 +9,7 @@ import { publishedTags } from "./tags.js";
 
 /** A recipe as the catalog holds it, from its `typed` fields and what was read from them. */
 export function publishedRecipe(id, typed, { lines, steps, obstacles }) {
-  const { prep, cook, wait = 0, serving, keeping } = typed;
+  const { prep, cook, wait = 0, serving, keeping, cooker, serveWith } = typed;
   const cautions = new Set([
     ...(typed.cautions ?? []).map((caution) => CAUTIONS[caution]),
     ...lines.flatMap(cautionsOfLine),
@@ -41,5 +41,7 @@ export function publishedRecipe(id, typed, { lines, steps, obstacles }) {
     ingredients: lines.map(publishedIngredient),
     steps,
     ...(keeping && { keeping: bothWordings(keeping) }),
+    ...(cooker && { cookerNote: bothWordings(cooker) }),
+    ...(serveWith && { serveWith }),
   };
 }

@@ -1,6 +1,7 @@
 import path from "node:path";
 import { idFrom, readFields } from "../files/fields.js";
 import { parseYaml } from "../files/yamlFile.js";
+import { checkLeftBehind } from "../nutrition/leftBehind.js";
 import * as prose from "../prose/checkProse.js";
 import { createMentionReader } from "../prose/mentions.js";
 import { withoutMarks } from "../prose/notEaten.js";
@@ -25,6 +26,7 @@ function checkProse(typed, { reader, fats }, place) {
   };
   check(typed.title, prose.titleProblems, reader, place.at("title"));
   check(typed.description, prose.adviceProblems, reader, place.at("description"));
+  check(typed.cooker, prose.adviceProblems, reader, place.at("cooker"));
   check(typed.serving, prose.adviceProblems, reader, place.at("serving"));
   check(typed.keeping, prose.adviceProblems, reader, place.at("keeping"));
   for (const line of reader.lines) {
@@ -39,8 +41,8 @@ function checkProse(typed, { reader, fats }, place) {
 export const recipeIdOf = (file) => idFrom(path.parse(file).name);
 
 /**
- * Reads and checks one recipe file. Gives `{recipe, lines, obstacles}`: the record to publish, less
- * its picture and date, its lines as read, and what denies each flag. Null if too little was read.
+ * Reads and checks one recipe file. Gives the `recipe` to publish, less its picture and date, its
+ * `lines` as read, the `obstacles` that deny each flag, and its `place`. Null if too little was read.
  */
 export function readRecipe(source, { foods, authors, findFoodsInTag }, problems) {
   const read = parseYaml(source, problems);
@@ -72,11 +74,12 @@ export function readRecipe(source, { foods, authors, findFoodsInTag }, problems)
   const steps = typed.steps && readSteps(typed.steps, readers, place.at("steps"));
 
   if (!hasEveryLine || Object.keys(RECIPE_FIELDS).some((name) => !(name in typed))) return null;
+  checkLeftBehind(typed, lines, place.at("leftBehind"));
   const obstacles = obstaclesToFlags(lines, typed);
   const recipe = publishedRecipe(recipeIdOf(source.file), typed, {
     lines: withStandIns(lines, typed, foods),
     steps,
     obstacles,
   });
-  return { recipe: withoutMarks(recipe), lines, obstacles };
+  return { recipe: withoutMarks(recipe), lines, obstacles, place };
 }

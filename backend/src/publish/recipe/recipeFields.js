@@ -3,7 +3,9 @@ import { ANY_SEASON, COURSES, SEASONS } from "@arrowroot/recipe-rules/vocabulary
 import * as v from "valibot";
 import * as field from "../files/fields.js";
 import { suggestAmong } from "../files/suggest.js";
+import { LEFT_BEHIND } from "../nutrition/leftBehind.js";
 import { WITHHOLDABLE_FLAGS } from "./flags.js";
+import { SERVE_WITH } from "./serveWith.js";
 import { ROLES } from "./sweeteners.js";
 
 const AT_RISK = "young children, older adults, and anyone pregnant or with a weak immune system";
@@ -38,6 +40,9 @@ export const RECIPE_FIELDS = {
   ingredients: field.atLeast(1, field.linesOf(field.text)),
   steps: field.atLeast(1, field.linesOf(field.text)),
   keeping: v.optional(field.text),
+  cooker: v.optional(field.text),
+  serveWith: v.optional(SERVE_WITH),
+  leftBehind: v.optional(LEFT_BEHIND),
 };
 
 /** Checks the fields against each other. */

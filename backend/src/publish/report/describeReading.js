@@ -65,6 +65,8 @@ export function describeReading({ recipe, obstacles }) {
     "  Steps",
     recipe.steps.flatMap(describeStep),
     recipe.keeping && `  Keeping: ${recipe.keeping}`,
+    recipe.cookerNote && `  Cooker: ${recipe.cookerNote}`,
+    recipe.serveWith && `  Serve with: ${recipe.serveWith.join(", ") || "nothing"}`,
   ]
     .flat()
     .filter(Boolean)

@@ -1,5 +1,6 @@
 import path from "node:path";
-import { countCover } from "./cover.js";
+import { countCoverage, coverageGaps } from "./coverage.js";
+import { COVERAGE_GOALS } from "./coverageGoals.js";
 
 export const counted = (count, noun) => `${count} ${noun}${count === 1 ? "" : "s"}`;
 
@@ -19,6 +20,11 @@ export function describeProblems(problems, from) {
 export const describeNotice = ({ title, names }) =>
   `${title} (${names.length}): ${names.join(", ")}`;
 
+function describeCount(kind, count, goal) {
+  if (goal === undefined) return `${kind}: ${count}`;
+  return `${kind}: ${count} (${count < goal ? "SHORT of" : "goal"} ${goal})`;
+}
+
 export function describeContent({ recipes, foods, authors, resources }) {
   const totals = [
     counted(recipes.length, "recipe"),
@@ -26,12 +32,14 @@ export function describeContent({ recipes, foods, authors, resources }) {
     counted(authors.length, "author"),
     counted(resources.length, "resource"),
   ];
-  const cover = Object.entries(countCover(recipes));
-  const groups = cover.map(([group, counts]) => {
-    const parts = Object.entries(counts).map(([kind, count]) => `${kind} ${count}`);
-    return `  ${group}: ${parts.join(", ")}`;
+  const groups = Object.entries(countCoverage(recipes)).map(([group, counts]) => {
+    const goals = COVERAGE_GOALS[group];
+    const parts = Object.entries(counts).map(([kind, count]) =>
+      describeCount(kind, count, goals[kind]),
+    );
+    return `  ${group}\n    ${parts.join(" · ")}`;
   });
-  return [totals.join(", "), ...groups].join("\n");
+  return [totals.join(", "), ...groups, ...coverageGaps(recipes).map(describeNotice)].join("\n");
 }
 
 export function describePublishing({ manifest, isNewVersion, changes, notices }, { isDraft }) {
