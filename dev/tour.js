@@ -49,8 +49,38 @@ async function finding({ page, app, stop }) {
   await stop("author");
   await app.open("/recipe/banana-walnut-loaf");
   await stop("conflict");
-  await app.open("/settings/diet");
-  await stop("diet");
+}
+
+async function household({ page, app, stop }) {
+  await app.open();
+  await app.press(/^Who do you cook for/);
+  await stop("household-empty");
+  await app.press("More servings");
+  await app.addPerson("Youngest", "Nut-free", "Egg-free");
+  await app.press("Add a person");
+  await app.press("Partner");
+  await app.checkbox("Dairy-free").click();
+  await stop("add-person");
+  await app.choose("Save");
+  await app.press(/^Everyone/);
+  await app.press("Avoid an ingredient");
+  await app.checkbox(/^Shellfish/).click();
+  await stop("avoid-families");
+  await app.choose("Done");
+  await app.choose("Save");
+  await page.getByRole("switch").click();
+  await stop("household");
+  await app.press(/^Youngest/);
+  await stop("person");
+  await app.choose("Close");
+  await app.press("Back");
+  await app.press(/^Household/);
+  await app.checkbox(/^Partner/).click();
+  await stop("who-is-eating");
+  await app.choose(/^Show /);
+  await app.press("Filters");
+  await app.checkbox("FODMAP-free").click();
+  await stop("household-filters");
 }
 
 async function recipe({ page, app, stop }) {
@@ -240,7 +270,7 @@ async function more({ page, app, stop }) {
   await stop("delete-data");
 }
 
-export const TOUR = { start, finding, recipe, cooking, planning, shopping, more };
+export const TOUR = { start, finding, household, recipe, cooking, planning, shopping, more };
 
 /** Long enough for a sheet to slide in and pictures to fade in. */
 export const SETTLE_MS = 600;

@@ -130,7 +130,7 @@
   short: [liver, meat]
   aisle: Meat & Seafood
   classes: none
-  families: [chicken, organ meat]
+  families: [chicken, liver, organ meat]
   fodmap: low
   cup: 225 g
   each: 45 g
@@ -301,7 +301,7 @@
   short: [liver, meat]
   aisle: Meat & Seafood
   classes: none
-  families: [beef, organ meat]
+  families: [beef, liver, organ meat]
   fodmap: low
   sold: weight
   caution: liver
@@ -313,7 +313,7 @@
   short: [liver, meat]
   aisle: Meat & Seafood
   classes: none
-  families: [beef, organ meat]
+  families: [beef, liver, organ meat]
   fodmap: low
   sold: weight
   caution: liver

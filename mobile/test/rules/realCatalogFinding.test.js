@@ -1,25 +1,15 @@
 // Finding, on the editor's own content. A search whose recipes have all been retired is left out.
-import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 import { seasonOn } from "../../src/domain/calendar";
-import { openCatalog } from "../../src/domain/catalog/catalog";
 import { isInSeason } from "../../src/domain/finding/filters";
 import { findRecipes } from "../../src/domain/finding/findings";
 import { goodNow } from "../../src/domain/finding/goodNow";
-import { CATALOG_URL } from "../fixtures/catalogs";
 import { criteriaFor, idsOf } from "../support/browsing";
+import { openRealCatalog } from "../support/realCatalog";
 
 const FIRST_CARDS = 4;
 
-const stored = execFileSync(
-  process.execPath,
-  [require.resolve("../support/printRealCatalog.mjs")],
-  {
-    encoding: "utf8",
-    maxBuffer: Infinity,
-  },
-);
-const { summaries } = openCatalog(stored, CATALOG_URL);
+const { summaries } = openRealCatalog();
 
 function cardsFor(query) {
   const { found, near } = findRecipes(summaries, criteriaFor(summaries, { query }));

@@ -6,11 +6,21 @@ import Text from "../Text";
 import Touchable from "./Touchable";
 
 /** A pill inside a full-size touch target. A `tint` is the tone of one that states a fact. */
-export default function Chip({ label, spokenLabel, icon, endIcon, isOn, tint, small, ...props }) {
+export default function Chip({
+  label,
+  spokenLabel,
+  icon,
+  endIcon,
+  isOn,
+  tint,
+  small,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const tone = isOn ? "onAccentFill" : (tint ?? "text");
   return (
-    <Touchable label={spokenLabel} style={styles.target} {...props}>
+    <Touchable label={spokenLabel} style={[styles.target, style]} {...props}>
       <View style={[styles.pill, small && styles.small, styles[tint], isOn && styles.on]}>
         {icon && <Icon icon={icon} size={15} tone={tone} />}
         <Text type="chip" tone={tone}>

@@ -1,11 +1,14 @@
 import { toggled } from "@arrowroot/recipe-rules/collections";
 import Check from "lucide-react-native/icons/check";
+import { StyleSheet } from "react-native";
 import { capitalize } from "../../domain/wording";
+import { useBreakpoints } from "../layout/useBreakpoints";
 import Wrap from "../layout/Wrap";
 import Chip from "./Chip";
 
-/** Chips of which any number may be on. */
-export default function ChipChoices({ values, chosen, labelOf = capitalize, onChange }) {
+/** Chips of which any number may be on. `inPairs`, none moves when another is ticked. */
+export default function ChipChoices({ values, chosen, labelOf = capitalize, inPairs, onChange }) {
+  const { isCramped } = useBreakpoints();
   return (
     <Wrap>
       {values.map((value) => {
@@ -18,6 +21,7 @@ export default function ChipChoices({ values, chosen, labelOf = capitalize, onCh
             icon={isOn ? Check : null}
             checked={isOn}
             isOn={isOn}
+            style={inPairs && !isCramped && styles.half}
             onPress={() => onChange(toggled(chosen, value))}
           />
         );
@@ -25,3 +29,7 @@ export default function ChipChoices({ values, chosen, labelOf = capitalize, onCh
     </Wrap>
   );
 }
+
+const styles = StyleSheet.create({
+  half: { flexBasis: "40%", flexGrow: 1 },
+});

@@ -5,8 +5,20 @@ import IconTile from "../IconTile";
 import Text from "../Text";
 import Touchable from "./Touchable";
 
-/** A row of a menu or of Settings, led by an `icon` or by any `start`. Without `onPress` it only informs. */
-export default function MenuRow({ icon, start, label, detail, endIcon, isDestructive, ...props }) {
+/**
+ * A row of a menu or of Settings. `start` and `end` stand in for its icons.
+ * Without `onPress` it only informs.
+ */
+export default function MenuRow({
+  icon,
+  start,
+  label,
+  detail,
+  endIcon,
+  end,
+  isDestructive,
+  ...props
+}) {
   const Row = props.onPress ? Touchable : View;
   return (
     <Row style={styles.row} {...props}>
@@ -23,6 +35,7 @@ export default function MenuRow({ icon, start, label, detail, endIcon, isDestruc
         ) : null}
       </View>
       {endIcon && <Icon icon={endIcon} size={18} tone={props.checked ? "accent" : "quiet"} />}
+      {end}
     </Row>
   );
 }

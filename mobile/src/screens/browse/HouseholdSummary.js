@@ -8,19 +8,10 @@ import TextButton from "../../components/controls/TextButton";
 import Icon from "../../components/Icon";
 import Card from "../../components/layout/Card";
 import { usePresent } from "../../components/overlays/overlayContext";
-import { dietLines, looseningText } from "../../domain/household/people";
-import { changeDiet } from "../../store/diets";
-import { selectEveryone, selectHouseholdDiets, selectPeopleNotEating } from "../../store/household";
+import { dietLines } from "../../domain/household/people";
+import { selectHouseholdDiets, selectPeopleNotEating } from "../../store/household";
 import { SPACE } from "../../theme/metrics";
-import AvoidSheet from "../shared/household/AvoidSheet";
-import { useSaveWithToast } from "../shared/records/useSaveWithToast";
-
-function EveryoneAvoidsSheet() {
-  const saveWithToast = useSaveWithToast();
-  const everyone = useSelector(selectEveryone);
-  const change = (diet) => saveWithToast(changeDiet(everyone, diet), looseningText(everyone, diet));
-  return <AvoidSheet diet={everyone} onChange={change} />;
-}
+import EveryoneAvoidsSheet from "./EveryoneAvoidsSheet";
 
 /** The household's diets at the top of the filter sheet, apart from the filters. */
 export default function HouseholdSummary({ onOpen }) {

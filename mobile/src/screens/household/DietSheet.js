@@ -1,5 +1,6 @@
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import RoundButton from "../../components/controls/RoundButton";
 import FormSheet from "../../components/overlays/FormSheet";
@@ -10,6 +11,7 @@ import { EVERYONE } from "../../domain/household/people";
 import { isSame } from "../../domain/records/merge";
 import { selectCatalog } from "../../store/catalog";
 import { removePerson, saveDiet } from "../../store/diets";
+import { SPACE } from "../../theme/metrics";
 import FreeOfChoices from "../shared/household/FreeOfChoices";
 import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 import AvoidChoices from "./AvoidChoices";
@@ -69,15 +71,21 @@ export default function DietSheet({ original }) {
       hasTypedText={!isSame(original, edited)}
       onSave={save}
     >
-      {isPerson && <NameField name={name} isNew={isNew} problem={problem} onChange={rename} />}
-      <FreeOfChoices
-        diet={diet}
-        swapExtras={summaries.filter((summary) => fitsOnlyWithSwap(summary, diets)).length}
-        onFlags={(flags) => setDiet(withFlags(diet, flags))}
-        onIncludeSwaps={(includeSwaps) => setDiet({ ...diet, includeSwaps })}
-      />
-      <AvoidChoices diet={diet} onChange={setDiet} />
-      <FitCount diets={diets} whom="this diet" />
+      <View style={styles.sections}>
+        {isPerson && <NameField name={name} isNew={isNew} problem={problem} onChange={rename} />}
+        <FreeOfChoices
+          diet={diet}
+          swapExtras={summaries.filter((summary) => fitsOnlyWithSwap(summary, diets)).length}
+          onFlags={(flags) => setDiet(withFlags(diet, flags))}
+          onIncludeSwaps={(includeSwaps) => setDiet({ ...diet, includeSwaps })}
+        />
+        <AvoidChoices diet={diet} onChange={setDiet} />
+        <FitCount diets={diets} whom="this diet" />
+      </View>
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  sections: { gap: SPACE.md },
+});

@@ -4,11 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import RoundButton from "../../components/controls/RoundButton";
 import Card from "../../components/layout/Card";
+import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import Text from "../../components/Text";
 import { householdChanged, selectHousehold } from "../../store/household";
 import { row, SPACE } from "../../theme/metrics";
 
 const MOST_SERVINGS = 20;
+const LEAST_WORDS_WIDTH = 110;
 
 // Where each button lands while no size is set, so that most households are a tap or two away.
 const FIRST_FEWER = 2;
@@ -17,45 +19,49 @@ const FIRST_MORE = 4;
 export default function UsualServings() {
   const dispatch = useDispatch();
   const { servings } = useSelector(selectHousehold);
+  const { textScale } = useBreakpoints();
   const choose = (count) => dispatch(householdChanged({ servings: count > 0 ? count : null }));
   return (
     <Card padded style={styles.card}>
-      <View style={styles.words}>
+      <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * textScale }]}>
         <Text type="cardTitle">I usually cook for</Text>
-        <Text type="small" tone="quiet" aria-live="polite">
-          {servings ? `Meals open to feed ${servings}` : "Recipes keep their own size"}
+        <Text type="small" tone="quiet">
+          Recipes open at this size
         </Text>
       </View>
-      <RoundButton
-        repeatable
-        look="tint"
-        label="Fewer servings"
-        icon={Minus}
-        onPress={() => choose(servings ? servings - 1 : FIRST_FEWER)}
-      />
-      <Text
-        aria-hidden
-        type="section"
-        tone={servings ? "text" : "quiet"}
-        centered
-        style={styles.count}
-      >
-        {servings ?? "?"}
-      </Text>
-      <RoundButton
-        repeatable
-        look="tint"
-        label="More servings"
-        icon={Plus}
-        disabled={servings >= MOST_SERVINGS}
-        onPress={() => choose(servings ? servings + 1 : FIRST_MORE)}
-      />
+      <View style={styles.stepper}>
+        <RoundButton
+          repeatable
+          look="tint"
+          label="Fewer servings"
+          icon={Minus}
+          onPress={() => choose(servings ? servings - 1 : FIRST_FEWER)}
+        />
+        <Text
+          aria-live="polite"
+          type="section"
+          tone={servings ? "text" : "quiet"}
+          centered
+          style={styles.count}
+        >
+          {servings ?? "?"}
+        </Text>
+        <RoundButton
+          repeatable
+          look="tint"
+          label="More servings"
+          icon={Plus}
+          disabled={servings >= MOST_SERVINGS}
+          onPress={() => choose(servings ? servings + 1 : FIRST_MORE)}
+        />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { ...row(SPACE.xs), paddingVertical: SPACE.snug },
-  words: { flex: 1 },
+  card: { ...row(SPACE.xs), flexWrap: "wrap", paddingVertical: SPACE.snug },
+  words: { flexGrow: 1, flexShrink: 1 },
+  stepper: row(SPACE.xs),
   count: { minWidth: 32, flexShrink: 0 },
 });

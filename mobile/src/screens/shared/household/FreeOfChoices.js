@@ -11,6 +11,7 @@ export default function FreeOfChoices({ diet, swapExtras, onFlags, onIncludeSwap
   return (
     <Labeled label="Free of">
       <ChipChoices
+        inPairs
         values={FREE_OF_FLAGS}
         chosen={diet.freeOf}
         labelOf={freeOfLabel}
