@@ -62,8 +62,12 @@ test("a bought food cannot come in as another's spelling", (t) => {
 
 test("foods that only sound like one pass", (t) => {
   const names = `palm shortening, pumpkin pie spice, tart cherries, unsweetened chocolate,
-    pomegranate molasses, pepper corns, soup bones`.split(/,\s+/);
-  const seasoning = { name: "everything bagel seasoning", classes: "sesame" };
+    soup bones`.split(/,\s+/);
+  const seasoning = {
+    name: "everything seasoning",
+    spellings: ["everything bagel seasoning"],
+    classes: "sesame",
+  };
   assert.equal(messagesWith(t, [...names.map((name) => ({ name })), seasoning]), "");
 });
 

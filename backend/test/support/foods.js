@@ -4,7 +4,7 @@ import path from "node:path";
 import { stringify } from "yaml";
 import { DEFAULT_CONTENT_DIR } from "../../src/folders.js";
 import { readFoodTable } from "../../src/publish/files/foodTable.js";
-import { parseIngredientLine } from "../../src/publish/recipe/ingredientLine.js";
+import { parseIngredientLine } from "../../src/publish/lines/ingredientLine.js";
 
 export const realFoods = readFoodTable(path.join(DEFAULT_CONTENT_DIR, "foods"), []);
 
@@ -26,5 +26,6 @@ export function readFoods(...entries) {
 export function readRealLine(typed) {
   const messages = [];
   const place = { report: (message) => messages.push(message) };
-  return { line: parseIngredientLine(typed, realFoods, place), messages: messages.join("\n") };
+  const line = parseIngredientLine(typed, realFoods, place);
+  return { line: line.isUnclear ? null : line, messages: messages.join("\n") };
 }

@@ -6,10 +6,10 @@ import { withAllFamilies } from "../foods/families.js";
 import { completeEntry, FOOD_FIELDS } from "../foods/foodEntry.js";
 import { createFoodFinder, groupByPhrase } from "../prose/foodWords.js";
 import { readEntries } from "./fields.js";
-import { nearestTo } from "./suggest.js";
 import { isYaml, listFiles } from "./sourceFiles.js";
 
-const EITHER = new Intl.ListFormat("en", { type: "disjunction" });
+// Chili has three spellings, and a dozen foods hold the word.
+const keyOf = (name) => phraseKey(name).replace(/\bchil(e|li)\b/g, "chili");
 
 const whereIs = ({ name, place }) => `${name} (in ${path.basename(place.file)})`;
 
@@ -18,15 +18,15 @@ function indexFoods(foods) {
   const byKey = new Map();
   const byId = new Map();
   for (const food of foods) {
-    const taken = food.names.find((name) => byKey.has(phraseKey(name)));
+    const taken = food.names.find((name) => byKey.has(keyOf(name)));
     if (taken) {
-      const owner = whereIs(byKey.get(phraseKey(taken)));
+      const owner = whereIs(byKey.get(keyOf(taken)));
       food.place.report(`'${taken}' already means ${owner}. Keep one of them.`);
     } else if (byId.has(food.id)) {
       const owner = whereIs(byId.get(food.id));
       food.place.report(`The id '${food.id}' belongs to ${owner}. Give the newer food another.`);
     }
-    for (const key of food.names.map(phraseKey)) byKey.set(key, byKey.get(key) ?? food);
+    for (const key of food.names.map(keyOf)) byKey.set(key, byKey.get(key) ?? food);
     byId.set(food.id, byId.get(food.id) ?? food);
   }
   return { byKey, byId };
@@ -46,25 +46,9 @@ export function readFoodTable(folder, problems) {
 
   const { byKey, byId } = indexFoods(foods);
   const withId = (id) => byId.get(id);
-  const named = (name) => byKey.get(phraseKey(name));
-  const byShortName = groupByPhrase(foods, ({ short }) => short);
-  const shortFor = (words) => byShortName.get(phraseKey(words))?.[1] ?? [];
-  const findIn = createFoodFinder(foods);
-  const allNames = foods.flatMap(({ names }) => names);
-  const nearest = (unknownName) => nearestTo(unknownName, allNames);
-
-  function fixFor(unknownName) {
-    const choices = shortFor(unknownName).map(({ name }) => name);
-    if (choices.length > 0) return `Did you mean ${EITHER.format(choices)}?`;
-    const meant = nearest(unknownName);
-    if (meant) return `Did you mean ${meant}?`;
-    const held = findIn(unknownName)
-      .flatMap(({ start, end }) => named(unknownName.slice(start, end)) ?? [])
-      .at(-1);
-    return held
-      ? `If it is ${held.name}, move the other words after a comma. If not, add it to the food table.`
-      : "Add it to the food table.";
-  }
-
-  return { all: foods, named, withId, findIn, shortFor, nearest, fixFor };
+  const named = (name) => byKey.get(keyOf(name));
+  const byLooseName = groupByPhrase(foods, ({ short, otherNames }) => [...short, ...otherNames]);
+  /** The foods that people call by these words, which do not settle which one is meant. */
+  const goingBy = (words) => byLooseName.get(phraseKey(words))?.[1] ?? [];
+  return { all: foods, named, withId, goingBy, findIn: createFoodFinder(foods) };
 }

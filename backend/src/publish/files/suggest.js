@@ -1,5 +1,10 @@
 import { foldText } from "@arrowroot/recipe-rules/foldText";
+import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { distance } from "fastest-levenshtein";
+
+const EITHER = new Intl.ListFormat("en", { type: "disjunction" });
+
+export const eitherOf = (choices) => EITHER.format(choices);
 
 /** The candidate that `typed` is most likely a slip for, if any is near enough. */
 export function nearestTo(typed, candidates) {
@@ -15,4 +20,29 @@ export function nearestTo(typed, candidates) {
 export function suggestAmong(typed, choices) {
   const nearest = nearestTo(typed, choices);
   return nearest ? `Did you mean ${nearest}?` : `Choose from: ${choices.join(", ")}.`;
+}
+
+const sortedLetters = (word) => [...word].sort().join("");
+
+/** Whether a word is another with one letter wrong, missing, extra or out of turn; two if long. */
+export function isSlip(typed, word) {
+  if (typed[0] !== word[0] || Math.max(typed.length, word.length) < 5) return false;
+  const mayBeTwo = word.length >= 8 || sortedLetters(typed) === sortedLetters(word);
+  return distance(typed, word) <= (mayBeTwo ? 2 : 1);
+}
+
+/** Among very many names, only one that differs by a slip in a single word is a safe guess. */
+export function slipFor(typed, names) {
+  const wordsOf = (text) => phraseKey(text).split(" ");
+  const typedWords = wordsOf(typed);
+  return names.find((name) => {
+    const words = wordsOf(name);
+    const differing = words.flatMap((word, index) => (word === typedWords[index] ? [] : index));
+    const [index] = differing;
+    return (
+      words.length === typedWords.length &&
+      differing.length === 1 &&
+      isSlip(typedWords[index], words[index])
+    );
+  });
 }

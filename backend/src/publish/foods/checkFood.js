@@ -1,5 +1,6 @@
 import { findBannedFoods, isButterOrGhee } from "@arrowroot/recipe-rules/dietRules";
 import { checkBoughtFood } from "../diet/checkBoughtFoods.js";
+import { findBannedFoods as bannedByFirstRelease } from "../validator-1.0/dietRules.js";
 import { classesInName } from "./classWords.js";
 import { FOOD_CLASSES } from "./foodEntry.js";
 
@@ -21,12 +22,22 @@ function checkClasses({ name, names, otherNames, families, classes, omitsClasses
   }
 }
 
+/** Only `name` is published on a line, so any other spelling may stay. */
+function checkFirstReleaseTakes({ name, place }) {
+  const [banned] = bannedByFirstRelease(name);
+  if (!banned || findBannedFoods(name).length > 0) return;
+  place.report(
+    `Phones that run 1.0 take '${banned.phrase}' for a banned food, and would refuse the whole catalog. Give this food another 'name', and put '${name}' in its 'spellings'.`,
+  );
+}
+
 /** Checks that the diet allows a food, and that it has every class that its words show. */
 export function checkFood(food) {
   const { name, names, otherNames, classes, place } = food;
   for (const banned of [...names, ...otherNames].filter((each) => findBannedFoods(each)[0])) {
     place.report(`'${banned}' names a food that the diet leaves out. Remove or rename it.`);
   }
+  checkFirstReleaseTakes(food);
   checkBoughtFood(food);
   checkClasses(food);
   if (!food.buy && (food.buyMetric || food.buyVital)) {

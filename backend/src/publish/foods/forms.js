@@ -31,7 +31,11 @@ const FORMS = {
   raw: { words: "uncooked", never: ["precooked", "canned"] },
   ground: { words: "powder, powdered, granulated", never: ["fresh", "canned"] },
   whole: { words: "seed, stick, pod", never: ["ground"] },
-  cut: { words: "chopped, sliced, torn, leaf, stem", units: ["slice", "sheet"], never: ["ground"] },
+  cut: {
+    words: "chopped, minced, sliced, torn, leaf, stem",
+    units: ["slice", "sheet"],
+    never: ["ground"],
+  },
   "bone-in": { words: "on the bone, with the bone, with bones, bone left in", never: ["boneless"] },
   boneless: { words: "boned, deboned", never: ["bone-in"] },
   salted: { never: ["unsalted"] },
@@ -41,7 +45,7 @@ const FORMS = {
   fine: { never: ["coarse", "flaky", "kosher"] },
   coarse: { never: ["fine"] },
   flaky: { never: ["fine"] },
-  kosher: { never: ["fine"] },
+  kosher: { isDistinct: true },
   // The white of a scallion or leek is high in FODMAPs, and its top is not.
   tops: {},
   bulb: { words: "white", never: ["tops"] },
@@ -65,7 +69,7 @@ const STATES_NO_FORM = [
   ...pairs(["not", "never"], Object.keys(FORMS)),
   ...wordList(`
     fresh or frozen, fresh or still frozen, frozen or fresh, thawed if frozen, frozen overnight,
-    fresh cracked, whole-grain`),
+    fresh cracked, whole-grain, frozen is fine, frozen is ok, frozen works`),
 ];
 
 export const FORM_NAMES = Object.keys(FORMS);

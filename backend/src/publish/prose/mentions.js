@@ -27,8 +27,9 @@ const describes = ({ key, classes }, food) =>
  * Reads the foods in one recipe's texts. `read(text)` gives mentions (`{words, start, end}`):
  * - `listed`: of the recipe's own ingredients, each with its `lines`;
  * - `strays`: of other foods, each with its Meaning, and `isAkin` if it describes a listed food.
+ * A food is no stray if it `mayBeListed` on a line that could not be read.
  */
-export function createMentionReader({ lines, hasEveryLine, title = "", makes = [], foods }) {
+export function createMentionReader({ lines, mayBeListed, title = "", makes = [], foods }) {
   const findListed = createListedFinder(lines);
   const ownClasses = new Set(lines.flatMap(({ food }) => classesOf(food)));
   const madeKeys = keysMadeHere({ title, makes, lines, ownClasses, findFoods: foods.findIn });
@@ -40,8 +41,6 @@ export function createMentionReader({ lines, hasEveryLine, title = "", makes = [
   // "Buttered", where butter is listed.
   const isFormOfListed = (food) =>
     /ed$/.test(food.words) && lines.some((line) => food.foods.includes(line.food));
-  // While a line cannot be read, any food that the diet allows may be the one that it lists.
-  const mayBeListed = (food) => !hasEveryLine && (food.foods.length > 0 || !food.kind);
 
   /** `named` are the places in the text that hold a name of one of the recipe's lines. */
   function isOwn(food, named, text) {

@@ -1,27 +1,8 @@
 import { buyingNotesOf } from "../foods/publishedFoods.js";
-import { purposeOf } from "../prose/listedFoods.js";
 import { bothWordings, metricWording } from "../prose/metricWording.js";
 import { allergensOf } from "./flags.js";
-import { parseIngredientLine } from "./ingredientLine.js";
 import { amountOf } from "./lineAmounts.js";
 import { otherDairyOf, swapsOf } from "./swaps.js";
-
-/** The lines that could be read, each with its id. */
-export function readLines(typedLines, foods, place) {
-  const lines = typedLines
-    .map((typed, index) => parseIngredientLine(typed, foods, place.at(index)))
-    .filter(Boolean);
-  return lines.map((line) => {
-    const twins = lines.filter(({ food }) => food === line.food);
-    const position = twins.indexOf(line);
-    if (twins.slice(0, position).some((twin) => purposeOf(twin) === purposeOf(line))) {
-      line.place.report(
-        `This is a second line of ${line.food.name}. List it once with the note 'divided', or give each line a note such as 'for the glaze'.`,
-      );
-    }
-    return { ...line, id: line.food.id + (position > 0 ? `-${position + 1}` : "") };
-  });
-}
 
 const leavesNoneOver = ({ qty, unit }) => ["bunch", "head"].includes(unit) && Number.isInteger(qty);
 
@@ -71,6 +52,7 @@ export const publishedIngredient = (line) => ({
   note: null,
   ...measuredFood(line),
   scalable: line.qty !== null,
+  ...(line.group && { group: line.group }),
   ...publishedFats(line),
   ...(line.standIns.length > 0 && { standIns: line.standIns.map(publishedStandIn) }),
   ...(line.standInNote && { standInNote: line.standInNote }),

@@ -4,6 +4,19 @@ import { roundTo } from "@arrowroot/recipe-rules/numbers";
 export const GRAMS_PER_OUNCE = 28.3495;
 export const ML_PER_CUP = 240;
 
+/** Each unit of weight in grams, and each of volume in milliliters. */
+export const BASE_SIZES = {
+  g: 1,
+  oz: GRAMS_PER_OUNCE,
+  lb: 16 * GRAMS_PER_OUNCE,
+  ml: 1,
+  tsp: 5,
+  tbsp: 15,
+  cup: ML_PER_CUP,
+};
+
+export const isWeight = (unit) => ["g", "oz", "lb"].includes(unit);
+
 const ROUND_STEPS = [1000, 500, 100, 50, 10, 5];
 const MOST_TABLESPOONS = 3;
 // A quarter cup of herbs weighs too little for a kitchen scale.
@@ -25,13 +38,12 @@ const cupsOf = ({ qty, unit }) => (qty * countIn(unit, "tsp")) / countIn("cup", 
 
 export const millilitersOf = (line) => tidyMetric(cupsOf(line) * ML_PER_CUP);
 
-/** The line's weight in grams, or null when the food table cannot tell. */
+/** A measured line's weight in grams, or null when the food table cannot tell. */
 export function gramsOf(line) {
   const { qty, unit, food } = line;
   if (qty === null) return null;
+  if (line.metric?.unit === "g") return line.metric.qty;
   if (countIn(unit, "oz")) return qty * countIn(unit, "oz") * GRAMS_PER_OUNCE;
-  // `each` may be the weight of one stalk, so it says nothing of a bunch.
-  if (isCounted(unit)) return food.each && unit !== "bunch" ? qty * food.each : null;
   return food.cup ? cupsOf(line) * food.cup : null;
 }
 
@@ -69,6 +81,7 @@ function tidyGrams(grams, { weighed }) {
 
 function metricOf(line) {
   const { qty, unit, food } = line;
+  if (line.metric) return [line.metric.qty, line.metric.unit];
   if (unit === null) return [null, null];
   if (isCounted(unit)) return [qty, unit];
   const spoons = spoonsOf(line);

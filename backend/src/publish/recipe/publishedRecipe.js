@@ -18,6 +18,7 @@ export function publishedRecipe(id, typed, { lines, steps, obstacles }) {
     id,
     title: typed.title,
     authorId: typed.author,
+    ...(typed.source && { source: typed.source }),
     description: bothWordings(typed.description),
     courses: typed.courses,
     seasons: SEASONS.filter((season) => typed.seasons.includes(season)),

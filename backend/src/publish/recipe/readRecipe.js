@@ -2,13 +2,14 @@ import path from "node:path";
 import { idFrom, readFields } from "../files/fields.js";
 import { parseYaml } from "../files/yamlFile.js";
 import { checkLeftBehind } from "../nutrition/leftBehind.js";
+import { readIngredientList } from "../lines/ingredientList.js";
+import { createUnreadTest } from "../lines/unreadLines.js";
 import * as prose from "../prose/checkProse.js";
 import { createMentionReader } from "../prose/mentions.js";
 import { withoutMarks } from "../prose/notEaten.js";
 import { checkAmounts } from "./checkAmounts.js";
 import { checkPurchase } from "./checkPurchase.js";
 import { obstaclesToFlags } from "./flags.js";
-import { readLines } from "./ingredients.js";
 import { publishedRecipe } from "./publishedRecipe.js";
 import { checkFacts, RECIPE_FIELDS } from "./recipeFields.js";
 import { checkServing } from "./servingNote.js";
@@ -18,7 +19,7 @@ import { checkSwaps, fatsOf } from "./swaps.js";
 import { checkSweetener } from "./sweetenerField.js";
 import { checkTags } from "./tags.js";
 
-function checkProse(typed, { reader, fats }, place) {
+function checkProse(typed, { reader, fats, headings, unread }, place) {
   const check = (text, findProblems, textReader, textPlace) => {
     if (!text) return;
     if (/\{.*\|.*\}/.test(text)) textPlace.report("{…|…} works only in steps. Choose one wording.");
@@ -29,6 +30,8 @@ function checkProse(typed, { reader, fats }, place) {
   check(typed.cooker, prose.adviceProblems, reader, place.at("cooker"));
   check(typed.serving, prose.adviceProblems, reader, place.at("serving"));
   check(typed.keeping, prose.adviceProblems, reader, place.at("keeping"));
+  for (const each of unread) check(each.note, prose.titleProblems, reader, each.place);
+  for (const each of headings) check(each.text, prose.noteProblems, reader, each.place);
   for (const line of reader.lines) {
     check(line.note, prose.noteProblems, reader, line.place);
     for (const { food, note } of line.alternatives) {
@@ -52,29 +55,31 @@ export function readRecipe(source, { foods, authors, findFoodsInTag }, problems)
   checkFacts(typed, authors, place);
   checkServing(typed, place.at("serving"));
 
-  const lines = readLines(typed.ingredients ?? [], foods, place.at("ingredients"));
+  const { lines, headings, unread } = readIngredientList(typed, foods, place.at("ingredients"));
   for (const line of lines.flatMap((each) => [each, ...each.alternatives])) {
     checkAmounts(line, typed);
     checkPurchase(line, foods);
   }
   if (typed.serves) checkSwaps(lines, typed);
 
-  const hasEveryLine = lines.length === typed.ingredients?.length;
+  const hasEveryFood = lines.length > 0 && unread.length === 0;
+  const hasEveryLine = hasEveryFood && !lines.some(({ isUnclear }) => isUnclear);
+  const mayBeListed = typed.ingredients ? createUnreadTest(unread, foods) : ({ kind }) => !kind;
   const { title, makes } = typed;
   const readerOf = (listed) =>
-    createMentionReader({ lines: listed, hasEveryLine, title, makes, foods });
+    createMentionReader({ lines: listed, mayBeListed, title, makes, foods });
   const readers = {
     reader: readerOf(lines),
     fats: fatsOf(lines).map((fat) => ({ ...fat, reader: readerOf(fat.lines) })),
     hasEveryLine,
   };
-  checkProse(typed, readers, place);
-  if (hasEveryLine) checkTags(typed, lines, findFoodsInTag, place.at("tags"));
-  if (hasEveryLine) checkSweetener(typed, lines, place.at("sweetener"));
+  checkProse(typed, { ...readers, headings, unread }, place);
+  checkTags(typed, { lines, findFoodsInTag, mayBeListed }, place.at("tags"));
+  if (hasEveryFood) checkSweetener(typed, lines, place.at("sweetener"));
+  if (hasEveryFood) checkLeftBehind(typed, lines, place.at("leftBehind"));
   const steps = typed.steps && readSteps(typed.steps, readers, place.at("steps"));
 
   if (!hasEveryLine || Object.keys(RECIPE_FIELDS).some((name) => !(name in typed))) return null;
-  checkLeftBehind(typed, lines, place.at("leftBehind"));
   const obstacles = obstaclesToFlags(lines, typed);
   const recipe = publishedRecipe(recipeIdOf(source.file), typed, {
     lines: withStandIns(lines, typed, foods),

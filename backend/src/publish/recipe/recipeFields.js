@@ -4,6 +4,7 @@ import * as v from "valibot";
 import * as field from "../files/fields.js";
 import { suggestAmong } from "../files/suggest.js";
 import { LEFT_BEHIND } from "../nutrition/leftBehind.js";
+import { INGREDIENT_ITEM } from "../lines/ingredientList.js";
 import { WITHHOLDABLE_FLAGS } from "./flags.js";
 import { SERVE_WITH } from "./serveWith.js";
 import { ROLES } from "./sweeteners.js";
@@ -20,6 +21,12 @@ const servings = field.wholeNumber(1, "one whole number of servings");
 export const RECIPE_FIELDS = {
   title: field.text,
   author: v.pipe(field.textLike(/^[^#]+$/, "an author's id"), v.transform(field.idFrom)),
+  source: v.optional(
+    v.strictObject(
+      { name: field.shortText(80), url: v.optional(field.webAddress) },
+      "Give a 'name', and a 'url' if it has one.",
+    ),
+  ),
   description: field.text,
   courses: field.atLeast(1, field.setOf(field.oneOf(COURSES))),
   seasons: field.atLeast(1, field.setOf(field.oneOf(SEASONS))),
@@ -37,7 +44,7 @@ export const RECIPE_FIELDS = {
   cautions: v.optional(field.setOf(field.oneOf(Object.keys(CAUTIONS)))),
   withhold: v.optional(field.reasonsFor(WITHHOLDABLE_FLAGS)),
   makes: v.optional(field.setOf(field.text)),
-  ingredients: field.atLeast(1, field.linesOf(field.text)),
+  ingredients: field.atLeast(1, field.linesOf(INGREDIENT_ITEM)),
   steps: field.atLeast(1, field.linesOf(field.text)),
   keeping: v.optional(field.text),
   cooker: v.optional(field.text),

@@ -28,13 +28,18 @@ export function createTagFoodFinder(foods) {
   return createPhraseFinder(names.map((name) => [name, phraseKey(name)]));
 }
 
-export function checkTags({ tags = [], title = "" }, lines, findFoodsInTag, place) {
+export function checkTags(
+  { tags = [], title = "" },
+  { lines, findFoodsInTag, mayBeListed },
+  place,
+) {
   const foods = lines.map(({ food }) => food);
   const ownNames = [
     title,
     ...foods.flatMap((food) => [...food.names, ...food.short, ...food.otherNames]),
   ];
   const isOwn = ({ value }) =>
+    mayBeListed({ words: value }) ||
     ownNames.some((name) => ` ${phraseKey(name)} `.includes(` ${value} `));
 
   for (const tag of tags) {

@@ -1,0 +1,38 @@
+// An ingredient line is one part, and perhaps swaps for it: `part [-> part]...`.
+import { withShownAmount } from "../recipe/shownAmount.js";
+import { readPart } from "./readPart.js";
+import { linesOfEachFood } from "./twoFoods.js";
+
+/**
+ * @typedef {object} Line
+ * @property {number|null} qty In US measures, or a count.
+ * @property {string|null} unit
+ * @property {{qty: number, unit: string}} [metric] Where it does not follow from those two.
+ * @property {import("../foods/foodEntry.js").TableFood} food
+ * @property {string|null} note
+ * @property {boolean} isUnclear Its amount has been asked about.
+ * @property {Line[]} alternatives
+ */
+
+export const SWAP_ARROW = / ?(?:[-–—=]+>|→) ?/;
+
+function parsePart(typed, { foods, facts, place }) {
+  const { problems, qty, unit, metric, food, note, unread } = readPart(typed, foods);
+  const lines = !food && linesOfEachFood(typed, foods);
+  if (lines) place.report(`Give each food its own line: '${lines.join("' and '")}'.`);
+  else problems.forEach((message) => place.report(message));
+  if (!food) return { unread, isUnclear: true };
+  const isUnclear = problems.length > 0;
+  return withShownAmount({ qty, unit, metric, food, note, place, isUnclear }, facts);
+}
+
+/**
+ * A typed line as a Line, or as `{unread}` if its food is unknown. Problems are reported at `place`.
+ * `facts` has the recipe's `serves` and `sizes`, at which the amount has to show truly.
+ */
+export function parseIngredientLine(typed, foods, place, facts = {}) {
+  const parts = typed.split(SWAP_ARROW).map((part) => parsePart(part, { foods, facts, place }));
+  const [line, ...alternatives] = parts;
+  const isUnclear = parts.some((part) => part.isUnclear);
+  return { ...line, isUnclear, alternatives: isUnclear ? [] : alternatives };
+}

@@ -1,0 +1,98 @@
+// The words that may stand around a food's name. The lists are closed: any other word could change
+// the food, as "garlic" changes salt, so the editor is asked about it.
+import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
+import { createPhraseFinder } from "@arrowroot/recipe-rules/phrases";
+
+/**
+ * @typedef {object} LineWord
+ * @property {string} word As it is spelled below.
+ * @property {string} typed
+ * @property {keyof WORDS} kind
+ */
+
+const WORDS = {
+  // These three go into the note.
+  size: `
+    small, medium, large, extra-large, big, jumbo, tiny, mini, medium-size, medium-sized,
+    medium-large, small-medium, small to medium, medium to large, good-sized, thick, thin, good,
+    generous, long`,
+  quality: `
+    ripe, overripe, firm, soft, tender, crisp, young, baby, juicy, mild, hot, strong, cold, cool,
+    ice, iced, ice-cold, warm, lukewarm, tepid, boiling, room-temperature, room-temp, lean, extra-lean,
+    skinless, skin-on, seedless, center-cut, thick-cut, thin-cut, shell-on, tail-on, organic,
+    free-range, cage-free, grass-fed, pasture-raised, pastured, wild-caught, wild, unwaxed,
+    pasteurized, pure, natural, plain, real, regular, quality, good-quality, high-quality,
+    best-quality, unrefined, virgin, extra-virgin, cold-pressed, filtered, unsweetened, unflavored,
+    low-sodium, reduced-sodium, low-salt, no-salt-added, sugar-free, gluten-free, homemade, creamy,
+    smooth, crunchy, aged, superfine, Dutch-process, Dutch-processed,
+    leftover, ready-to-eat, marinated, live, Italian, Greek, French, Bramley, Cox, Desiree,
+    unpeeled, heirloom, vine, vine-ripened,
+    beefsteak, rainbow, eating, Honeycrisp, Fuji, Gala, Braeburn, Golden Delicious, Meyer, Hass,
+    Himalayan, pink Himalayan, Himalayan pink, Celtic, Diamond Crystal, Morton, Mexican, Spanish,
+    Hungarian, Thai, heaped, heaping, rounded, level, scant, packed, optional, extra, additional,
+    fresh or frozen`,
+  work: `
+    chopped, minced, diced, sliced, grated, shredded, crushed, cubed, halved, quartered, slivered,
+    torn, snipped, shaved, julienned, spiralized, riced, mashed, smashed, pressed, cracked, milled,
+    crumbled, flaked, peeled, cored, seeded, deseeded, pitted, stoned, hulled, stemmed, trimmed,
+    skinned, deveined, cleaned, washed, rinsed, drained, strained, squeezed, picked, sifted, beaten,
+    whisked, melted, softened, chilled, cooled, warmed, rendered, toasted, roasted, blanched, soaked,
+    cooked, boiled, steamed, hard-boiled, soft-boiled, hard-cooked, juiced, zested, divided, cut,
+    browned, clarified, grilled, de-seeded, shucked, scrubbed, broken, bruised, separated`,
+  // These are held against the forms that the food is sold in.
+  form: `
+    fresh, dried, dry, canned, tinned, jarred, oil-packed, frozen, thawed, pickled, smoked,
+    hot-smoked, unsmoked, cured, dry-cured,
+    sweetened, precooked, rotisserie, raw, uncooked, ground, powdered,
+    granulated, whole, bone-in, boneless, salted, unsalted, full-fat, low-fat, light, fine, coarse,
+    flaky, kosher, shelled`,
+  // These belong to the word after them.
+  manner: `
+    finely, thinly, thickly, roughly, coarsely, freshly, lightly, loosely, firmly, tightly, slightly,
+    very, just, well, and`,
+  piece: `
+    clove, slice, sprig, stalk, bunch, head, sheet, drop, stick, rib, stem, spear, rasher, strip,
+    bulb, leaf, pod, fillet, filet, link, cap, piece, chunk, cube, wedge, half, floret, ring, round,
+    segment, ribbon, frond, meat, flesh`,
+  pack: "can, tin, jar, bottle, carton, box, bag, package, pkg, packet, pack, sachet, envelope, container, punnet, tub",
+  // Too little to scale or to buy by.
+  trace: `
+    pinch, dash, splash, drizzle, sprinkle, sprinkling, squeeze, dusting, grating, grinding, grind,
+    shake, touch, few, little`,
+  vague: "handful, knob, thumb, thumb-size, thumb-sized, dollop, spoonful, scoop, glug, couple",
+  filler: "of, a, an, the, some",
+};
+
+const findWords = createPhraseFinder(
+  Object.entries(WORDS).flatMap(([kind, words]) =>
+    wordList(words).map((word) => [word, { word, kind }]),
+  ),
+);
+
+/** The LineWords that the text opens with, for as long as `isWanted`, and the `rest` of it. */
+export function takeWords(text, isWanted = () => true) {
+  const words = [];
+  let taken = 0;
+  for (const { value, start, end } of findWords(text)) {
+    if (!/^[ -]*$/.test(text.slice(taken, start)) || !isWanted(value)) break;
+    words.push({ ...value, typed: text.slice(start, end).toLowerCase() });
+    taken = end;
+  }
+  return { words, rest: text.slice(taken).replace(/^[ -]+/, "") };
+}
+
+export const ofKind = (words, ...kinds) => words.filter(({ kind }) => kinds.includes(kind));
+
+export const isPlural = ({ word, typed }) => typed.endsWith("s") && !word.endsWith("s");
+
+export const isCan = ({ word }) => ["can", "tin", "canned", "tinned"].includes(word);
+
+/** The words in the groups that make sense alone: "large", "peeled and finely chopped". */
+export const inPhrases = (words) =>
+  words.reduce((phrases, word, index) => {
+    const before = words[index - 1];
+    // "Fresh ground pepper" is freshly ground.
+    const isFreshly = before?.word === "fresh" && /^(ground|cracked|squeezed)$/.test(word.word);
+    const goesOn = before && (before.kind === "manner" || word.word === "and" || isFreshly);
+    return goesOn ? [...phrases.slice(0, -1), [...phrases.at(-1), word]] : [...phrases, [word]];
+  }, []);

@@ -1,0 +1,104 @@
+// A line's unit, words or note can change its food: "1 bunch coriander" is not the ground spice.
+import { eitherOf } from "../files/suggest.js";
+import { canHaveForm, COOKS_WORK, formOfUnit, formsIn } from "../foods/forms.js";
+import { isCan, ofKind, takeWords } from "./lineWords.js";
+import { describingPhrases } from "./wordsNote.js";
+
+// "Tomatoes, crushed" are fresh ones that the cook crushes, although a can has that name.
+const isPreparation = (clause) => takeWords(clause, ({ kind }) => kind === "work").rest === "";
+
+// "Apples, such as Fuji, Granny Smith or Gala" are any apples.
+const OFFERS_CHOICE = /\b(or|such as|like|any|either)\b/i;
+
+// Nobody cooks with a cup of ground coriander, or chops it.
+const BULK_UNITS = ["cup", "oz", "lb"];
+
+const isLeafy = ({ short, name }) =>
+  /lettuce|spinach|cabbage|cress|arugula|kale/.test(name) ||
+  short.includes("herbs") ||
+  short.includes("greens");
+
+/** Beside a name, these say what is bought or measured, so they fit only a food that is sold so. */
+const AS_BOUGHT = [
+  {
+    words: /^(ground|powdered)$/,
+    fits: (food) => food.forms.includes("ground") || food.aisle === "Spices",
+  },
+  {
+    words: /^(cooked|boiled|steamed)$/,
+    fits: (food, unit) => !unit || food.liquid || food.forms.includes("precooked"),
+  },
+  // Beet leaves are not beets.
+  { words: /^leaf$/, fits: isLeafy },
+  { words: /^(rib|stem|head|cap)$/, fits: (food) => food.aisle === "Produce" },
+  { words: /^cube$/, fits: (food) => !food.liquid },
+];
+
+const formsOfPieces = (words) =>
+  ofKind(words, "piece").flatMap(({ word }) =>
+    formOfUnit(word) ? { form: formOfUnit(word), words: word } : [],
+  );
+
+/** The words that may belong before the food's name: "onion, red" is a red onion. */
+function qualifiersOf({ unit, clauses, before, stated }, food) {
+  const opening = formsIn(clauses[0] ?? "").find(({ start }) => start === 0);
+  // Later in a note, a form may as well be the cook's work: "rinsed, dried".
+  const isWork = (clause) => formsIn(clause).some(({ form }) => COOKS_WORK.includes(form));
+  const isList = clauses.some((clause) => OFFERS_CHOICE.test(clause));
+  const whole = clauses.filter((clause, index) => index === 0 || !(isList || isWork(clause)));
+  const isHerb = BULK_UNITS.includes(unit) || stated.some(({ form }) => /^(fresh|cut)$/.test(form));
+  return [
+    ...whole,
+    opening?.form,
+    ...before.map(({ form }) => form),
+    isHerb && food.aisle === "Spices" && "fresh",
+  ].filter((words) => words && !isPreparation(words));
+}
+
+function clashMessage({ words }, food, choices) {
+  const fix =
+    choices.length > 0
+      ? `Did you mean ${eitherOf(choices.map(({ name }) => name))}?`
+      : "Name the food that is meant, adding it to the food table if it is new.";
+  const isWork = [...COOKS_WORK, "cooked"].includes(words.toLowerCase());
+  const ifWork = isWork
+    ? ` If the cook does this, write 'then ${words.toLowerCase()}' in the note.`
+    : "";
+  return `'${words}' does not fit ${food.name}, as the food table has it. ${fix}${ifWork}`;
+}
+
+/**
+ * The food that `name` means, given the unit, the words around it and the clauses of the note. Gives
+ * `{food, clauses}`, less any clause that the food's name now says, or `{problem}` for a contradiction.
+ */
+export function meantFood({ name, words, uses, unit, clauses }, foods) {
+  const free = words.filter((word) => !uses.includes(word));
+  const phrases = [
+    ...describingPhrases({ words, uses }),
+    ...free.filter(({ word }) => word === "leaf").map(({ typed }) => typed),
+  ];
+  const before = [
+    ...phrases.flatMap(formsIn),
+    ...free.filter(isCan).map(({ typed }) => ({ form: "canned", words: typed })),
+  ];
+  const stated = [...formsOfPieces(free), ...before, ...clauses.flatMap(formsIn)];
+
+  const asNamed = foods.named(name);
+  const qualified = (qualifier) => foods.named(`${qualifier} ${name}`) ?? asNamed;
+  const qualifier = qualifiersOf({ unit, clauses, before, stated }, asNamed).find(
+    (each) => qualified(each) !== asNamed,
+  );
+  const food = qualifier ? qualified(qualifier) : asNamed;
+
+  const misfits = (each, { word }) =>
+    AS_BOUGHT.some((rule) => rule.words.test(word) && !rule.fits(each, unit));
+  const clashWith = (each) =>
+    stated.find(({ form }) => !canHaveForm(each, form)) ??
+    free.filter((word) => misfits(each, word)).map(({ typed }) => ({ words: typed }))[0];
+  const clash = clashWith(food);
+  if (!clash) return { food, clauses: clauses.filter((clause) => clause !== qualifier) };
+
+  const bareName = name.replace(/^(fresh|dried|ground) /i, "");
+  const choices = foods.goingBy(bareName).filter((each) => !clashWith(each));
+  return { problem: clashMessage(clash, food, choices) };
+}

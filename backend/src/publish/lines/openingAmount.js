@@ -1,0 +1,52 @@
+import { NUMBER, UNCLEAR_FRACTION } from "@arrowroot/recipe-rules/numbers";
+import { unitFacts } from "@arrowroot/recipe-rules/units";
+import { firstRefusal } from "../firstRefusal.js";
+import { isRange, rangeQuestion, takeQuantities } from "./quantities.js";
+
+const MOST = 200;
+const MOST_METRIC = 20_000;
+
+const UNCLEAR_OPENINGS = [
+  [
+    /^\d+, ?\d+/,
+    "has a comma, which can be read two ways. Write a point or a fraction (1.5, 1 ½).",
+  ],
+  [/^[1-9]\d*\.\d\d0(?!\d)/, "can be read two ways. Leave out the last zeros."],
+  [new RegExp(`^[-–−]${NUMBER}`), "is below zero. Give an amount above zero."],
+  [
+    /^[2-9] (?:[¼-¾]|\d\/\d)-\p{L}+(?= [^,(]*s(?:$|,| \())/u,
+    "may be a count and a size. Give the total, or put the size in brackets: '2 (8 oz) steaks'.",
+  ],
+  [/(?<=^[\d¼-¾⅐-⅞ /.]+)t\b/i, "could be a teaspoon or a tablespoon. Write tsp or tbsp."],
+];
+
+/** The same openings made readable, so that the rest of the line can still be judged. */
+const legible = (line) =>
+  line
+    .replace(/^[-–−]/, "")
+    .replace(/^(\d+), ?(?=\d)/, "$1.")
+    .replace(/(?<=^[\d¼-¾⅐-⅞ /.]+)t\b/i, "tsp");
+
+const SECOND_AMOUNT = /^(?:to|[-–+/]|or|plus|and|minus|less)? ?(?=[\d¼-¾⅐-⅞])/i;
+
+function faultOf(quantity) {
+  const { qty, unit, figures } = quantity;
+  const most = unitFacts(unit).metric ? MOST_METRIC : MOST;
+  if (isRange(quantity)) return rangeQuestion(quantity);
+  if (Number.isNaN(qty)) return `'${figures[0]}' ${UNCLEAR_FRACTION}`;
+  if (qty > 0 && qty <= most) return undefined;
+  return `'${figures[0]}' must be above zero and at most ${[most, unit].filter(Boolean).join(" ")}.`;
+}
+
+/** The `quantities` that a line opens with, the `rest` of it, and any `problem` with them. */
+export function takeOpeningAmount(line) {
+  const { quantities, rest } = takeQuantities(legible(line));
+  if (quantities.length === 0) return { quantities, rest };
+  const problem = firstRefusal(UNCLEAR_OPENINGS, line) ?? faultOf(quantities[0]);
+  if (!SECOND_AMOUNT.test(rest)) return { quantities, rest, problem };
+  return {
+    quantities,
+    rest: takeQuantities(rest.replace(SECOND_AMOUNT, "")).rest,
+    problem: problem ?? "This line has two amounts. Give the one that should be scaled and bought.",
+  };
+}

@@ -1,0 +1,35 @@
+// Measures that mean something only for certain foods.
+import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
+import { unitNamed } from "../recipe/unitWords.js";
+
+const BARE_COUNT = "count";
+
+/** Each as `[words, the foods' names, how many, of which unit]`. A null unit counts the food. */
+const OWN_MEASURES = [
+  ["stick", /^(salted )?butter$/, 8, "tbsp"],
+  [
+    "stick, rib, stem, spear, count",
+    /^(celery|rhubarb|lemongrass|asparagus|broccolini)$/,
+    1,
+    "stalk",
+  ],
+  ["stem", /^fresh (?!ginger)|^(parsley|cilantro)$/, 1, "sprig"],
+  ["rasher, strip, piece", /^(bacon|pancetta|prosciutto)$/, 1, "slice"],
+  ["bulb", /^garlic$/, 1, "head"],
+  ["count", /^(cauliflower|broccoli|bok choy|radicchio|escarole)$|(cabbage|lettuce)$/, 1, "head"],
+  ["inch", /^(fresh ginger|galangal)$/, 1, "tbsp"],
+  ["packet, package, envelope, sachet", /^(active dry|instant) yeast$/, 2.25, "tsp"],
+  ["fillet, filet, piece", /(fillet|breast|thigh)$/, 1, null],
+  ["link", /sausage$/, 1, null],
+  ["cap", /mushroom$/, 1, null],
+  ["bulb", /^(beet|shallot)$/, 1, null],
+].map(([words, names, times, unit]) => ({ words: wordList(words), names, times, unit }));
+
+/** One `word` of the food ("stick", "clove"), or one with no word, as `{times, unit}` if it is known. */
+export function measureOf(food, word = BARE_COUNT) {
+  if (word === BARE_COUNT && food.plural) return { times: 1, unit: null };
+  const own = OWN_MEASURES.find(
+    ({ words, names }) => words.includes(word) && names.test(food.name),
+  );
+  return own ?? (unitNamed(word) && { times: 1, unit: unitNamed(word) });
+}

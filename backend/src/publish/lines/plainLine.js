@@ -1,0 +1,66 @@
+// Authors have many ways to open a line. Each is turned into `amount unit food (size), note`.
+import { NUMBER, NUMBER_WORD, numberValue, RANGE_JOINER } from "@arrowroot/recipe-rules/numbers";
+
+const pattern = (source) => new RegExp(source, "i");
+
+const FIGURES = `${NUMBER}(?:-?${RANGE_JOINER}${NUMBER})?`;
+const SIZE = String.raw`${FIGURES}[- ]?(?:(?:fl\.? ?)?oz|ounce|lb|pound|k?g|gram|ml)s?\b\.?`;
+const SIZES = `${SIZE}(?: ?[/;,]? ?${SIZE})*`;
+const LENGTH = String.raw`${FIGURES}[- ]?(?:inch|in\b\.?|cm|["”″])(?:[- ]long)?`;
+const SPOON = String.raw`(?:cup|c|tablespoon|tbsp?|teaspoon|tsp)s?\b\.?`;
+const FULLNESS =
+  "heap(?:ed|ing)|rounded|level|scant|generous|(?:(?:firm|tight|light|loose)ly )?packed";
+const SIZE_WORDS = { s: "small", m: "medium", l: "large" };
+const CUT = "(?:(?:fine|fresh)ly )?(?:grated |squeezed |fresh |pared )?";
+const CITRUS_PART = `${CUT}(juice|zest|rind)`;
+
+function asWholeFruit(_, firstPart, secondPart, fruit) {
+  const parts = [firstPart, secondPart].filter(Boolean);
+  const work = parts.map((part) => (/juice/i.test(part) ? "juiced" : "zested"));
+  return `${fruit.trim()}, ${work.sort().reverse().join(" and ")} `;
+}
+
+/** In order, each as `[what is typed, what it is read as]`. */
+const REWRITES = [
+  // What comes along when a line is copied from a web page.
+  [/^(?:[▢☐•·]|[-–] ) ?|[*†™®\p{Cf}]|\(\$[\d.]+\)/gu, ""],
+  [/\(s\)/gi, "s"],
+  [/\b(?:sm|md|med|lg|lrg)\b\.?/gi, (short) => SIZE_WORDS[short[0].toLowerCase()]],
+  [/(?<=[\d¼-¾⅐-⅞])in\b/gi, "-inch"],
+  // "Optional: chives"
+  [
+    /^(optional|garnish|(?:for|to) \p{L}+): (.+)/iu,
+    (_, use, rest) => `${rest}, ${use.toLowerCase()}`,
+  ],
+  // "Juice of 3 limes"
+  [
+    pattern(
+      `^(?:the )?${CITRUS_PART}(?: (?:and|&) ${CITRUS_PART})? (?:of |from |(?=[\\d¼-¾]))([^,(]+)`,
+    ),
+    asWholeFruit,
+  ],
+  [/^leaves (?:of|from) ([^,(]*[^,( ])/i, "$1, leaves only"],
+  // "About half a lemon", "two eggs", "an onion"
+  [/^(?:about|approximately|approx\.?|roughly) |^~(?=\d)/i, ""],
+  [/^(?:a )?half (?!and |&)/i, "½ "],
+  [pattern(`^(${NUMBER_WORD}|an?) (${SIZES}|${LENGTH})`), "$1 ($2)"],
+  [pattern(`^${NUMBER_WORD}(?= (?!spice))`), numberValue],
+  [/^an? (?!few|little|couple)/i, "1 "],
+  // "Scant 1 cup", "1 heaped tbsp", "1 (240 ml) cup"
+  [pattern(`^(${FULLNESS}) (${FIGURES} ?${SPOON})`), "$2 $1"],
+  [pattern(String.raw`^(${FIGURES}) (${FULLNESS}|\(${SIZE}\)) (${SPOON})`), "$1 $3 $2"],
+  // "1 (2-inch) piece ginger", "1 3-inch cinnamon stick"
+  [pattern(String.raw`^1 (?![¼-¾]|\d/)\(?(${LENGTH})\)?(?= (?:piece|knob|chunk))`), "$1"],
+  [pattern(String.raw`^(\d+) (?![¼-¾]|\d/)(${LENGTH})(?= )`), "$1 ($2)"],
+  // "2 (14-ounce) cans", "2 x 400g tins", "4 6-oz fillets", "1 - 14 oz can"
+  [pattern(String.raw`^(${NUMBER}) ?\((?:about )?(${SIZES})\)`), "$1 ($2 each)"],
+  [pattern(String.raw`^(${NUMBER}) ?[x×] ?(${SIZES})`), "$1 ($2 each)"],
+  [
+    pattern(String.raw`^(\d+) (?![¼-¾⅐-⅞]|\d+ ?[/⁄]|\d{3} ?(?:g|ml) (?!can|tin|jar))(${SIZES})`),
+    "$1 ($2 each)",
+  ],
+  [pattern(String.raw`^(\d) ?[-–] ?(?=\d\d)(${SIZES})(?= (?:can|tin|jar))`), "$1 ($2 each)"],
+];
+
+export const plainLine = (typed) =>
+  REWRITES.reduce((line, rule) => line.replace(...rule).trim(), typed).replace(/ +/g, " ");

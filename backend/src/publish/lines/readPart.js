@@ -1,0 +1,77 @@
+// Reads `[amount] [words] food[, note]`.
+import { splitClauses } from "./clauses.js";
+import { findFoodName } from "./foodName.js";
+import { lineAmount } from "./lineAmount.js";
+import { meantFood } from "./meantFood.js";
+import { takeOpeningAmount } from "./openingAmount.js";
+import { ofKind, takeWords } from "./lineWords.js";
+import { plainLine } from "./plainLine.js";
+import { restatementIn } from "./restatements.js";
+import { doubtAboutName } from "./unclearNames.js";
+import { oneFoodQuestion, unknownFoodMessage } from "./unknownFood.js";
+import { wordsNote } from "./wordsNote.js";
+
+const IS_TO_TASTE = /salt$|^(black|white) pepper$/;
+
+/** In "dill, chives or chervil", what follows the comma is no note. */
+function secondFoodMessage({ food, clauses: [clause = ""] }, foods) {
+  const [words] = clause.split(/ (?:or|and) /i);
+  const other =
+    takeWords(words).rest && findFoodName(words, { quantities: [], clauses: [] }, foods);
+  const second = other && foods.named(other.name);
+  return second && second !== food ? oneFoodQuestion([food.name, second.name]) : undefined;
+}
+
+function readFood(text, quantities, foods) {
+  const isFood = (words) => findFoodName(words, { quantities, clauses: [] }, foods);
+  const { phrase, clauses } = splitClauses(text, isFood);
+  const naming = findFoodName(phrase, { quantities, clauses }, foods);
+  const unread = { phrase, note: clauses.join(", ") };
+  if (!naming) return { unread, problem: unknownFoodMessage(phrase, foods) };
+
+  const unit = quantities[0]?.unit;
+  const meant = meantFood(
+    { ...naming, unit, clauses: [naming.note, ...clauses].filter(Boolean) },
+    foods,
+  );
+  const problem = meant.problem ?? doubtAboutName({ ...naming, unit, food: meant.food });
+  if (problem) return { unread, problem };
+  const second = secondFoodMessage(meant, foods);
+  return second ? { unread: { phrase: text }, problem: second } : { ...meant, naming };
+}
+
+/**
+ * Gives `{qty, unit, metric, food, note, problems}`. With problems, it holds what could still be
+ * read, so that the rest of the recipe can be checked. With no food, it has `unread: {phrase, note}`.
+ */
+export function readPart(typed, foods) {
+  const opening = takeOpeningAmount(plainLine(typed));
+  const { quantities } = opening;
+  const { food, naming, clauses, unread, problem } = readFood(opening.rest, quantities, foods);
+  if (!food) return { unread, problems: [opening.problem, problem].filter(Boolean) };
+
+  const restatements = clauses.flatMap((clause) => restatementIn(clause, food) ?? []);
+  const ownClauses = clauses.filter(
+    (clause) => !restatements.some((each) => each.clause === clause),
+  );
+  const words = naming.words.filter((word) => !naming.uses.includes(word));
+  const amount = opening.problem ? opening : lineAmount({ quantities, words, restatements, food });
+  const { qty = null, unit = null, metric } = amount;
+
+  const lacksAmount = qty === null && !metric && !amount.problem;
+  const isBare =
+    lacksAmount && ownClauses.length === 0 && ofKind(words, "trace", "work").length === 0;
+  const isToTaste = isBare && IS_TO_TASTE.test(food.name);
+  const notes = [
+    ...wordsNote(naming, { count: quantities[0]?.qty, unitWord: amount.unitWord }),
+    ...clauses.map((clause) => (ownClauses.includes(clause) ? clause : amount.note)),
+    isToTaste && "to taste",
+  ];
+  const needsNote = isBare && !isToTaste;
+  const problems = [
+    amount.problem,
+    needsNote && `Give an amount, or a note in its place: '${food.name}, to taste'.`,
+  ];
+  const note = [...new Set(notes.filter(Boolean))].join(", ") || null;
+  return { qty, unit, metric, food, note, needsNote, problems: problems.filter(Boolean) };
+}

@@ -1,0 +1,55 @@
+// Names that the table knows, but that mean another food to some authors.
+import { ofKind } from "./lineWords.js";
+
+const says = (words, pattern) => words.some(({ word }) => pattern.test(word));
+const isSpooned = ({ unit }) => unit === "tsp" || unit === "tbsp";
+const isSeasoning = ({ unit, words }) => unit === "tsp" || ofKind(words, "trace").length > 0;
+
+const UNCLEAR_NAMES = [
+  {
+    name: /^tomato pur[ée]e$/i,
+    when: isSpooned,
+    choices: "tomato paste, as in Britain, or passata",
+  },
+  { name: /^fennel$/i, when: isSeasoning, choices: "fennel seeds, ground fennel or fennel bulb" },
+  {
+    name: /^ginger$/i,
+    when: ({ food, words }) => food.aisle === "Spices" && ofKind(words, "form").length === 0,
+    choices: "fresh ginger or ground ginger",
+  },
+  {
+    name: /^ginger$/i,
+    when: ({ words }) => says(words, /^stem$/),
+    choices: "fresh ginger, or the kind in sugar syrup, which the diet rules out",
+  },
+  {
+    name: /^chipotles?$/i,
+    when: ({ words }) => ofKind(words, "form").length === 0,
+    choices: "ground chipotle, or the canned kind, which holds sugar",
+  },
+  {
+    name: /^red peppers?$/i,
+    when: (line) => isSeasoning(line) || line.unit === undefined,
+    choices: "cayenne, red pepper flakes or red bell pepper",
+  },
+  {
+    name: /^(red|green|yellow|orange) peppers?$/i,
+    when: ({ words }) => says(words, /^(hot|long|Thai)$/),
+    choices: "red chili, green chili or bell pepper",
+  },
+  {
+    name: /^(plum )?tomato(es)?$/i,
+    when: ({ unit, words, food }) =>
+      ["oz", "g"].includes(unit) &&
+      food.aisle === "Produce" &&
+      says(words, /^(diced|chopped|peeled|whole)$/) &&
+      !says(words, /^(fresh|ripe)$/),
+    choices: "fresh tomatoes, canned diced tomatoes or canned whole tomatoes",
+  },
+];
+
+/** A question about a line of `{typedName, unit, words, food}`, if its name is one of these. */
+export function doubtAboutName(line) {
+  const doubt = UNCLEAR_NAMES.find(({ name, when }) => name.test(line.typedName) && when(line));
+  return doubt && `'${line.typedName}' can be read two ways here. Did you mean ${doubt.choices}?`;
+}

@@ -1,0 +1,84 @@
+// The app rounds US amounts to ⅛. A line is published in a unit in which that keeps it true.
+import { scaleAmount, showAmount } from "@arrowroot/recipe-rules/amounts";
+import { roundTo } from "@arrowroot/recipe-rules/numbers";
+import { unitFacts } from "@arrowroot/recipe-rules/units";
+import { amountOf, BASE_SIZES, countIn, isWeight, ML_PER_CUP } from "./lineAmounts.js";
+
+const MOST_ROUNDING_ERROR = 0.05;
+// In a unit that the author did not choose: ⅓ cup is 16 tsp, and not quite 5 ⅜ tbsp.
+const MOST_ERROR_AS_WRITTEN = 0.0025;
+const SEASONING_TSP = 0.25;
+const MOST_SPOONED_GRAMS = 25;
+
+/** The US amounts that a metric one may become, as `[unit, step, least]`, the roundest first. */
+const US_STEPS = [
+  ["lb", 1 / 4, 1],
+  ["oz", 1, 1],
+  ["oz", 1 / 4, 0],
+  ["oz", 1 / 8, 0],
+  ["cup", 1 / 4, 1 / 4],
+  ["tbsp", 1, 1],
+  ["tsp", 1, 1],
+  ["tsp", 1 / 4, 0],
+  ["tsp", 1 / 8, 0],
+];
+
+const isNear = (value, exact, error) => Number(Math.abs(value / exact - 1).toFixed(6)) <= error;
+
+/** Whether the line, scaled from `serves` to `size`, shows within 5% and splits no egg. */
+export function showsTruly({ qty, unit, food }, size, serves) {
+  // Whole eighths show exactly. Nearly every amount is one, which keeps a large catalog quick.
+  if (Number.isInteger((qty * size * (food.whole && !unit ? 1 : 8)) / serves)) return true;
+  if (food.whole && !unit) return false;
+  const scaled = scaleAmount({ qty, unitUS: unit, qtyMetric: null }, size, serves);
+  if (countIn(unit, "tsp") && scaled.qty * countIn(unit, "tsp") < SEASONING_TSP) return true;
+  const shown = showAmount(scaled, "us");
+  return isNear(shown.qty / countIn(unit, shown.unit), scaled.qty, MOST_ROUNDING_ERROR);
+}
+
+/** A US cook spoons or pours what is liquid or slight, even where the author weighed it. */
+function fromMetric({ metric, food }) {
+  const isSpooned = food.cup && (food.liquid || (metric.qty < MOST_SPOONED_GRAMS && !food.plural));
+  const isWeighed = isWeight(metric.unit) && !isSpooned;
+  const base =
+    isWeight(metric.unit) && isSpooned ? (metric.qty / food.cup) * ML_PER_CUP : metric.qty;
+  const ways = US_STEPS.filter(([unit]) => isWeight(unit) === isWeighed).map(
+    ([unit, step, least]) => {
+      const exact = base / BASE_SIZES[unit];
+      const qty = Math.max(step, roundTo(exact, step));
+      return { qty, unit, isFit: qty >= least && isNear(qty, exact, MOST_ROUNDING_ERROR) };
+    },
+  );
+  return ways.filter(({ isFit }, index) => isFit || index === ways.length - 1);
+}
+
+function inSmallerUnits({ qty, unit }) {
+  const { smaller } = unitFacts(unit);
+  if (!smaller) return [];
+  const next = { qty: Number((qty * smaller.per).toFixed(9)), unit: smaller.unit };
+  const further = inSmallerUnits(next);
+  const isExact = isNear(roundTo(next.qty, 1 / 8), next.qty, MOST_ERROR_AS_WRITTEN);
+  return isExact || further.length === 0 ? [next, ...further] : further;
+}
+
+/** The line with the first US amount that shows truly at every size, or else as it was typed. */
+export function withShownAmount(line, { serves = 1, sizes = [serves] }) {
+  if (line.qty === null && !line.metric) return line;
+  const ways = [
+    ...(line.qty === null ? [] : [line, ...inSmallerUnits(line)]),
+    ...(line.metric ? fromMetric(line) : []),
+  ];
+  const isTrue = (way) => sizes.every((size) => showsTruly({ ...line, ...way }, size, serves));
+  const { qty, unit } = ways.find(isTrue) ?? ways[0];
+  if (unit === line.unit) return line;
+  if (line.metric) return { ...line, qty, unit };
+  // A metric cook still measures ⅓ cup in a jug or on a scale, not as 16 teaspoons.
+  const { qtyMetric, unitMetric } = amountOf(line);
+  const isConverted = qtyMetric !== null && unitMetric !== line.unit;
+  return {
+    ...line,
+    qty,
+    unit,
+    metric: isConverted ? { qty: qtyMetric, unit: unitMetric } : undefined,
+  };
+}
