@@ -104,6 +104,7 @@ test("a food's first word, moved into the note, never gives another food", () =>
   for (const [food, first, rest] of turned) {
     const { line } = readRealLine(`1 tbsp ${rest}, ${first}`);
     // Leaves that are spooned are the herb itself.
-    if (line) assert.ok([line.food.id, `${line.food.id}-leaf`].includes(food.id), `${rest}, ${first}`);
+    if (line)
+      assert.ok([line.food.id, `${line.food.id}-leaf`].includes(food.id), `${rest}, ${first}`);
   }
 });

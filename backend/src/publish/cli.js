@@ -2,9 +2,9 @@ import { Option, program } from "commander";
 import path from "node:path";
 import { DEFAULT_CONTENT_DIR, DEFAULT_PUBLISHED_DIR } from "../folders.js";
 import { ContentError, refuseIfAny } from "./ContentError.js";
-import { checkPictures } from "./output/pictures.js";
 import { PublishError } from "./PublishError.js";
 import { gatherContent, readRecipeFiles } from "./readContent.js";
+import { checkAsJson } from "./report/checkAsJson.js";
 import { describeReading } from "./report/describeReading.js";
 import * as messages from "./report/messages.js";
 
@@ -25,19 +25,36 @@ const liveOption = new Option(
   "follow on from the catalog that is online there",
 ).env("LIVE_CATALOG_URL");
 
-async function check(files, { content: contentDir }) {
-  if (files.length > 0) {
-    const { readings, problems } = readRecipeFiles(contentDir, files.map(resolveTyped));
-    readings.forEach((reading) => console.log(`${describeReading(reading)}\n`));
-    refuseIfAny(problems);
-  } else {
-    const problems = [];
-    const content = gatherContent(contentDir, problems);
-    refuseIfAny([...problems, ...(await checkPictures(content?.pictures ?? []))]);
-    console.log(messages.describeContent(content));
-    content.notices.forEach((notice) => console.log(messages.describeNotice(notice)));
+async function readEverything(contentDir) {
+  const problems = [];
+  const content = gatherContent(contentDir, problems);
+  // Loaded here, so that the other commands do not wait for the picture library.
+  const { checkPictures } = await import("./output/pictures.js");
+  problems.push(...(await checkPictures(content?.pictures ?? [])));
+  return { content, readings: content?.readings ?? [], problems };
+}
+
+async function check(files, { content: contentDir, json }) {
+  const { content, readings, problems } =
+    files.length > 0
+      ? readRecipeFiles(contentDir, files.map(resolveTyped))
+      : await readEverything(contentDir);
+  if (json) {
+    process.exitCode = problems.length > 0 ? 1 : 0;
+    return console.log(checkAsJson({ readings, problems }, { contentDir, from: typedFrom }));
   }
+  if (!content) readings.forEach((reading) => console.log(`${describeReading(reading)}\n`));
+  refuseIfAny(problems);
+  if (content) console.log(messages.describeContent(content));
+  content?.notices.forEach((notice) => console.log(messages.describeNotice(notice)));
   console.log("No problems.");
+}
+
+async function importSaved(files, { content: contentDir, author }) {
+  const { importPages } = await import("./importing/importPages.js");
+  const { drafts, problems } = importPages(files.map(resolveTyped), { author, contentDir });
+  drafts.forEach((draft) => console.log(messages.describeDraft(draft, typedFrom)));
+  refuseIfAny(problems);
 }
 
 async function publish({ content: contentDir, out: outDir, live: liveUrl, ...options }) {
@@ -69,7 +86,15 @@ program
   .description("check all the content, or show what is read from the given recipe files")
   .argument("[files...]", "recipe files")
   .addOption(contentOption)
+  .option("--json", "print only {recipes, problems}")
   .action(check);
+program
+  .command("import")
+  .description("turn saved web pages into draft recipe files")
+  .argument("<files...>", "pages saved as HTML")
+  .requiredOption("--author <id>", "whose recipes they are, from authors.yaml")
+  .addOption(contentOption)
+  .action(importSaved);
 program
   .command("publish")
   .description("check the content and, if it changed, write the next version")

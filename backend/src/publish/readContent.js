@@ -61,7 +61,14 @@ export function gatherContent(contentDir, problems) {
     { title: "Not a JPEG, PNG or WebP named after a recipe, so not used", names: strays },
     lostSignatures(tables.authors, recipes),
   ].filter(({ names }) => names.length > 0);
-  return { ...tables, recipes, pictures, orphanedPictures: strays.filter(isPicture), notices };
+  return {
+    ...tables,
+    readings,
+    recipes,
+    pictures,
+    orphanedPictures: strays.filter(isPicture),
+    notices,
+  };
 }
 
 /** All the content, or a ContentError that holds every problem. */

@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, readFileSync, statSync } from "node:fs";
 import path from "node:path";
 
-const MAX_FILE_BYTES = 1_000_000;
+const MAX_YAML_MB = 1;
 const utf8 = new TextDecoder("utf-8", { fatal: true });
 
 const READ_FAILURES = {
@@ -20,12 +20,12 @@ export function listFiles(folder) {
 }
 
 /** A file as `{file, text}`, or null after adding to `problems`. */
-export function readSource(file, problems) {
+export function readSource(file, problems, mostMB = MAX_YAML_MB) {
   try {
-    if (statSync(file).size <= MAX_FILE_BYTES) {
+    if (statSync(file).size <= mostMB * 1_000_000) {
       return { file, text: utf8.decode(readFileSync(file)) };
     }
-    problems.push({ file, message: "This file is over 1 MB. Split it." });
+    problems.push({ file, message: `This file is over ${mostMB} MB. Make it smaller.` });
   } catch (error) {
     problems.push({ file, message: READ_FAILURES[error.code] ?? error.message });
   }

@@ -71,7 +71,8 @@ function newFoodMessage(name, foods) {
 
 export function unknownFoodMessage(phrase, foods) {
   const { words, rest } = takeWords(phrase.replace(NOTE, ""));
-  if (!rest) return ruledOutMessage(phrase) || "This line names no food. Write it before any comma.";
+  if (!rest)
+    return ruledOutMessage(phrase) || "This line names no food. Write it before any comma.";
   if (new RegExp(`(?:^| )${NUMBER}`).test(rest) && !OR.test(phrase)) {
     return "Give a line one food, and start it with its amount, in figures: '2 cups almond flour'.";
   }

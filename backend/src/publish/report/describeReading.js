@@ -14,7 +14,8 @@ function describeStandIn(standIn) {
   return `      or: ${describeFood({ ...standIn, note: null })}${losses.join("")}`;
 }
 
-const describeIngredient = (ingredient) => [
+const describeIngredient = (ingredient, index, all) => [
+  ingredient.group !== all[index - 1]?.group && `   ${ingredient.group}:`,
   `    ${describeFood(ingredient)} · ${ingredient.aisle}`,
   ...(ingredient.swaps ?? []).map((swap) => `      swap: ${describeFood(swap)}`),
   ingredient.otherDairy && `      or: ${describeFood(ingredient.otherDairy)}`,
@@ -50,6 +51,7 @@ export function describeReading({ recipe, obstacles }) {
   const reasonsAgainst = (flag) => obstacles[flag].map(({ reason }) => reason).join(", ");
   return [
     `${recipe.title}, by ${recipe.authorId}`,
+    recipe.source && `  From ${Object.values(recipe.source).join(", ")}`,
     `  ${recipe.description}`,
     `  ${[...recipe.courses, ...recipe.seasons, ...qualities].join(", ")}`,
     `  Tags: ${recipe.tags.join(", ") || "none"}`,

@@ -4,18 +4,32 @@ import { COVERAGE_GOALS } from "./coverageGoals.js";
 
 export const counted = (count, noun) => `${count} ${noun}${count === 1 ? "" : "s"}`;
 
-/** One line a problem, as `file:line: message`, with paths from the folder `from`. */
-export function describeProblems(problems, from) {
-  const inOrder = problems.toSorted(
-    (a, b) => a.file.localeCompare(b.file) || (a.line ?? 0) - (b.line ?? 0),
-  );
-  const lines = inOrder.map(({ file, line, message }) => {
-    const relative = path.relative(from, file) || ".";
-    const shown = relative.length < file.length ? relative : file;
-    return `${shown}${line ? `:${line}` : ""}: ${message}`;
-  });
-  return [...lines, `${counted(problems.length, "problem")}.`].join("\n");
+function shownPath(file, from) {
+  const relative = path.relative(from, file) || ".";
+  return relative.length < file.length ? relative : file;
 }
+
+/** The problems in order, as `{file, line, message}`, with paths from the folder `from`. */
+export const listProblems = (problems, from) =>
+  problems
+    .toSorted((a, b) => a.file.localeCompare(b.file) || (a.line ?? 0) - (b.line ?? 0))
+    .map(({ file, line = null, message }) => ({ file: shownPath(file, from), line, message }));
+
+/** One line a problem, as `file:line: message`. */
+export function describeProblems(problems, from, noun = "problem") {
+  const lines = listProblems(problems, from).map(
+    ({ file, line, message }) => `${file}${line ? `:${line}` : ""}: ${message}`,
+  );
+  return [...lines, `${counted(problems.length, noun)}.`].join("\n");
+}
+
+export const describeDraft = ({ file, assumed, questions }, from) =>
+  [
+    `Wrote ${shownPath(file, from)}.`,
+    `Assumed: ${assumed.join("; ")}.`,
+    describeProblems(questions, from, "question"),
+    "When it passes catalog:check and reads well, move it into the recipes folder.\n",
+  ].join("\n");
 
 export const describeNotice = ({ title, names }) =>
   `${title} (${names.length}): ${names.join(", ")}`;

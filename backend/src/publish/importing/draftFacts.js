@@ -1,0 +1,70 @@
+// A draft's times, servings and course. Each gives its `fields`, and what it `assumed` to fill them.
+import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
+import { createPhraseFinder } from "@arrowroot/recipe-rules/phrases";
+
+const DURATION = /^P(?:0Y)?(?:0M)?(?:(\d+)D)?(?:T(?:([\d.]+)H)?(?:([\d.]+)M)?(?:([\d.]+)S)?)?$/i;
+const HEAT =
+  /°|\b(oven|(pre)?heat|bake|roast|cook|boil|simmer|fry|saut[eé]|sear|grill|broil|steam|toast|melt|microwave|smoker?)(?!\p{L})/iu;
+const USUAL_PREP_MINUTES = 15;
+
+const YIELD = /^\D*?(\d{1,3})(?: ?(?:[-–]|to|or) ?(\d+))?(?![\d.,/]| ?[¼-¾])\s*(.*)/;
+const PEOPLE = /^$|serv|people|person|portion/i;
+const BATCH =
+  /\b(cup|pint|quart|oz|ounce|lb|pound|tbsp|tablespoon|k?g|gram|m?l|lit(er|re)|jar|loa(f|ve)|batch(e)?)s?\b/i;
+
+const COURSE_WORDS = {
+  breakfast: "breakfast, brunch, pancake, waffle, omelet, omelette, frittata, granola",
+  main: "main, dinner, lunch, entree, supper",
+  side: "side, salad, slaw, coleslaw, bread",
+  soup: "soup, chowder, broth, stock, bisque",
+  snack: "snack, appetizer, starter, bite, cracker",
+  dessert: "dessert, cake, cookie, brownie, pudding, mousse, sorbet, ice cream, treat",
+  drink: "drink, beverage, smoothie, cocktail, lemonade, tea, latte",
+  condiment: "condiment, sauce, dressing, vinaigrette, dip, salsa, pesto, seasoning, marinade, jam",
+};
+const findCourses = createPhraseFinder(
+  Object.entries(COURSE_WORDS).flatMap(([course, words]) =>
+    wordList(words).map((word) => [word, course]),
+  ),
+);
+
+export const hasHeat = ({ steps }) => steps.some((step) => HEAT.test(step));
+
+function minutesOf(duration) {
+  const [, days = 0, hours = 0, minutes = 0, seconds = 0] = duration.match(DURATION) ?? [];
+  return Math.round(days * 1440 + hours * 60 + minutes * 1 + seconds / 60) || 0;
+}
+
+export function timesOf(page) {
+  const [prep, cook, total] = [page.times.prep, page.times.cook, page.times.total].map(minutesOf);
+  if (prep + cook + total === 0) return { fields: hasHeat(page) ? {} : { cook: 0 } };
+  const rest = Math.max(0, total - prep - cook);
+  if (cook > 0) return { fields: { prep, cook, wait: rest || undefined } };
+  if (!hasHeat(page))
+    return { fields: { prep: prep || rest, cook, wait: (prep && rest) || undefined } };
+  if (prep > 0 && rest > 0) return { fields: { prep, cook: rest } };
+
+  const share = Math.min(USUAL_PREP_MINUTES, Math.floor((prep + rest) / 2));
+  return {
+    fields: { prep: share, cook: prep + rest - share },
+    assumed: `${share} of its ${prep + rest} minutes are prep`,
+  };
+}
+
+export function servingsOf({ yields }) {
+  const read = yields.map((text) => text.match(YIELD)).filter(Boolean);
+  // Sites give "12" and "12 muffins" together.
+  const [text, least, most, noun] = read.find((match) => match[3]) ?? read[0] ?? [];
+  const serves = Number(least);
+  if (!serves || (!PEOPLE.test(noun) && (BATCH.test(noun) || serves === 1))) return { fields: {} };
+  const isGuess = most || !PEOPLE.test(noun);
+  return { fields: { serves }, assumed: isGuess && `'${text}' is ${serves} servings` };
+}
+
+export function coursesOf({ categories, title }) {
+  const stated = categories.flatMap(findCourses).map(({ value }) => value);
+  if (stated.length > 0) return { fields: { courses: [...new Set(stated)] } };
+  // "Salmon with Dill Sauce" is no sauce.
+  const course = findCourses(title.split(/ (?:with|in|and) /i)[0]).at(-1)?.value ?? "main";
+  return { fields: { courses: [course] }, assumed: `it is a ${course}` };
+}

@@ -1,0 +1,60 @@
+import { existsSync, mkdirSync, writeFileSync } from "node:fs";
+import path from "node:path";
+import { refuseIfAny } from "../ContentError.js";
+import { idFrom } from "../files/fields.js";
+import { listFiles } from "../files/sourceFiles.js";
+import { suggestAmong } from "../files/suggest.js";
+import { readTables } from "../files/tables.js";
+import { readRecipe, recipeIdOf } from "../recipe/readRecipe.js";
+import { draftRecipe } from "./draftRecipe.js";
+import { readSavedPage } from "./savedPage.js";
+
+const MOST_ID_WORDS = 8;
+
+function readTablesFor(author, contentDir) {
+  const problems = [];
+  const tables = readTables(contentDir, problems);
+  const ids = tables?.authors.map(({ id }) => id);
+  if (ids && !ids.includes(author)) {
+    const message = `Unknown author '${author}'. Add a new contributor here first. ${suggestAmong(author, ids)}`;
+    problems.push({ file: path.join(contentDir, "authors.yaml"), message });
+  }
+  refuseIfAny(problems);
+  return tables;
+}
+
+/** An id that no recipe has, so that moving the draft among them replaces nothing. */
+function freeId(title, author, contentDir) {
+  const taken = listFiles(path.join(contentDir, "recipes")).map(recipeIdOf);
+  const words = idFrom(title).match(/[a-z\d]{1,20}/g) ?? ["recipe"];
+  let id = words.slice(0, MOST_ID_WORDS).join("-");
+  while (taken.includes(id)) id += `-${author}`;
+  return id;
+}
+
+/**
+ * Writes a draft of each saved page to the content's `drafts` folder, which publishing never reads.
+ * Gives `drafts`, as `{file, assumed, questions}`, and the `problems` of pages that gave none.
+ */
+export function importPages(pageFiles, { author: typedAuthor, contentDir }) {
+  const author = idFrom(typedAuthor);
+  const tables = readTablesFor(author, contentDir);
+  const [drafts, problems] = [[], []];
+  for (const pageFile of pageFiles) {
+    const page = readSavedPage(pageFile, problems);
+    if (!page) continue;
+    const file = path.join(contentDir, "drafts", `${freeId(page.title, author, contentDir)}.yaml`);
+    if (existsSync(file)) {
+      const message = `This draft was left as it is. To import ${path.basename(pageFile)}, rename or remove it.`;
+      problems.push({ file, message });
+      continue;
+    }
+    const { text, assumed } = draftRecipe(page, author, tables);
+    mkdirSync(path.dirname(file), { recursive: true });
+    writeFileSync(file, text, { flag: "wx" });
+    const questions = [];
+    readRecipe({ file, text }, tables, questions);
+    drafts.push({ file, assumed, questions });
+  }
+  return { drafts, problems };
+}
