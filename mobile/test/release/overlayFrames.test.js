@@ -4,6 +4,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 const SOURCE_DIR = path.join(path.dirname(require.resolve("../../app.json")), "src");
+const OVERLAY_COMPONENT = /function ((?:[A-Z]\w*)?(?:Sheet|Dialog))\(.*?^}$/gms;
 
 const files = readdirSync(SOURCE_DIR, { recursive: true })
   .filter((file) => file.endsWith(".js"))
@@ -12,16 +13,19 @@ const files = readdirSync(SOURCE_DIR, { recursive: true })
     code: readFileSync(path.join(SOURCE_DIR, file), "utf8"),
   }));
 
-const overlayFiles = files.filter(({ name }) => /^([A-Z]\w*)?(Sheet|Dialog)$/.test(name));
+const overlays = files
+  .flatMap(({ code }) => [...code.matchAll(OVERLAY_COMPONENT)])
+  .map(([code, name]) => ({ name, code }));
+
 const draws = ({ code }, component) => new RegExp(`<${component}[\\s>]`).test(code);
 const namesOf = (some) => some.map(({ name }) => name);
 
-const isFramed = (file) =>
-  draws(file, "OverlayLayer") ||
-  overlayFiles.some((other) => draws(file, other.name) && isFramed(other));
+const isFramed = (overlay) =>
+  draws(overlay, "OverlayLayer") ||
+  overlays.some((other) => draws(overlay, other.name) && isFramed(other));
 
-test.each(overlayFiles)("$name is built on OverlayLayer", (file) => {
-  expect(isFramed(file)).toBe(true);
+test.each(overlays)("$name is built on OverlayLayer", (overlay) => {
+  expect(isFramed(overlay)).toBe(true);
 });
 
 test("whatever is presented is such a sheet or dialog", () => {
@@ -29,7 +33,7 @@ test("whatever is presented is such a sheet or dialog", () => {
     .flatMap(({ code }) => [...code.matchAll(/\bpresent\((?!Component)([A-Z]\w*)/g)])
     .map(([, name]) => name);
   expect(presented).toContain("Dialog");
-  expect(presented.filter((name) => !namesOf(overlayFiles).includes(name))).toEqual([]);
+  expect(presented.filter((name) => !namesOf(overlays).includes(name))).toEqual([]);
 });
 
 test.each([
