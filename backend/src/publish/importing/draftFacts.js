@@ -1,6 +1,7 @@
-// A draft's times, servings and course. Each gives its `fields`, and what it `assumed` to fill them.
+// A draft's facts. Its times, servings and courses each give `fields`, and what was `assumed`.
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { createPhraseFinder } from "@arrowroot/recipe-rules/phrases";
+import { readPart } from "../lines/readPart.js";
 
 const DURATION = /^P(?:0Y)?(?:0M)?(?:(\d+)D)?(?:T(?:([\d.]+)H)?(?:([\d.]+)M)?(?:([\d.]+)S)?)?$/i;
 const HEAT =
@@ -67,4 +68,15 @@ export function coursesOf({ categories, title }) {
   // "Salmon with Dill Sauce" is no sauce.
   const course = findCourses(title.split(/ (?:with|in|and) /i)[0]).at(-1)?.value ?? "main";
   return { fields: { courses: [course] }, assumed: `it is a ${course}` };
+}
+
+/** With no heat, eggs and fresh fish are eaten raw. */
+export function cautionsOf(page, foods) {
+  const listed = hasHeat(page)
+    ? []
+    : page.ingredients.flatMap((line) => readPart(line, foods).food ?? []);
+  const isRaw = ({ aisle, forms }) => aisle === "Eggs & Dairy" || forms.includes("fresh");
+  return ["egg", "fish"]
+    .filter((kind) => listed.some((food) => food.classes.includes(kind) && isRaw(food)))
+    .map((kind) => `raw ${kind}`);
 }

@@ -1,19 +1,19 @@
 // Turns a PageRecipe into the text of a recipe file.
 import { Document, isSeq } from "yaml";
-import { readPart } from "../lines/readPart.js";
 import { readRecipe } from "../recipe/readRecipe.js";
-import { coursesOf, hasHeat, servingsOf, timesOf } from "./draftFacts.js";
+import { cautionsOf, coursesOf, servingsOf, timesOf } from "./draftFacts.js";
 import { draftLines } from "./draftLines.js";
 import { sizesThatScale } from "./draftSizes.js";
+import { mendingsFor } from "./mendings.js";
 import { sentencesOf } from "./pageText.js";
 
 const MOST_SENTENCES = 2;
 const MOST_TRIED = 8;
-const SHORT_LISTS = ["courses", "seasons", "tags", "sizes", "cautions"];
+const MOST_MENDINGS = 16;
+const SHORT_LISTS = ["courses", "seasons", "tags", "sizes", "cautions", "makes"];
 const STEP_NUMBER = /^(?:step \d+[.:)]?|\d+[.)])(?: |$)/i;
 // Flags are worked out from the ingredients, and never taken on a page's word.
-const CLAIM =
-  /free\b|\b(no|without|low|paleo|keto|whole ?30|aip|fodmap|healthy|best|recipes?)\b|[:\d]/i;
+const CLAIM = /free\b|\b(no|without|low|paleo|keto|aip|fodmap|healthy|best|recipes?)\b|[:\d]/i;
 
 /** A field that is null is left blank, for the editor. */
 function asYaml(fields) {
@@ -22,63 +22,86 @@ function asYaml(fields) {
   return document.toString({ lineWidth: 0, nullStr: "", flowCollectionPadding: false });
 }
 
-function rawCautions(page, ingredients, foods) {
-  const listed = hasHeat(page)
-    ? []
-    : ingredients.flatMap((line) => readPart(line, foods).food ?? []);
-  const isRaw = (foodClass, aisle) =>
-    listed.some((food) => food.classes.includes(foodClass) && food.aisle === aisle);
-  return [
-    isRaw("egg", "Eggs & Dairy") && "raw egg",
-    isRaw("fish", "Meat & Seafood") && "raw fish",
-  ].filter(Boolean);
+function messagesOf(fields, tables) {
+  const problems = [];
+  readRecipe({ file: "trial.yaml", text: asYaml(fields) }, tables, problems);
+  return problems.map(({ message }) => message);
 }
 
 const unlessEmpty = (list) => (list.length > 0 ? list : undefined);
 
-/** Gives the draft's `text`, and what was `assumed` where the page is silent. */
-export function draftRecipe(page, author, tables) {
-  const { title, source } = page;
-  const ingredients = draftLines(page.ingredients, tables.foods);
-  const [courses, times, servings] = [coursesOf(page), timesOf(page), servingsOf(page)];
-  const { serves = null } = servings.fields;
-
-  function countProblems(fields) {
-    const problems = [];
-    const text = asYaml({ title, ingredients, description: "A dish.", ...fields });
-    readRecipe({ file: "trial.yaml", text }, tables, problems);
-    return problems.length;
-  }
-  // A sentence of the description, or a tag, is not worth a question.
-  const usual = countProblems({});
-  const soundOnes = (texts, asFields) =>
-    texts.slice(0, MOST_TRIED).filter((text) => countProblems(asFields(text)) === usual);
-  const sentences = soundOnes(sentencesOf(page.description), (description) => ({ description }));
+/** A sentence of the description, or a tag, is not worth a question. Those at fault are left out. */
+function descriptionAndTags(page, recipe, tables) {
+  const count = (fields) =>
+    messagesOf({ ...recipe, description: "A dish.", ...fields }, tables).length;
+  const usual = count({});
+  const soundOnes = (texts, name) =>
+    texts.slice(0, MOST_TRIED).filter((text) => count({ [name]: text }) === usual);
   const keywords = new Set(
     page.keywords.map((each) => each.toLowerCase()).filter((each) => !CLAIM.test(each)),
   );
+  return {
+    description: soundOnes(sentencesOf(page.description), "description")
+      .slice(0, MOST_SENTENCES)
+      .join(" "),
+    tags: unlessEmpty(soundOnes([...keywords], "tags")),
+  };
+}
 
-  const text = asYaml({
-    title: title || null,
-    author,
-    source,
-    description: sentences.slice(0, MOST_SENTENCES).join(" ") || null,
+function mended(first, tables) {
+  let best = { fields: first, messages: messagesOf(first, tables), remarks: [] };
+  for (const { said, change } of mendingsFor(first, tables.foods).slice(0, MOST_MENDINGS)) {
+    if (best.messages.length === 0) break;
+    const fields = { ...best.fields, ...change(best.fields) };
+    const messages = messagesOf(fields, tables);
+    const isBetter =
+      messages.length < best.messages.length &&
+      messages.every((each) => best.messages.includes(each));
+    if (isBetter) best = { fields, messages, remarks: [...best.remarks, said] };
+  }
+  return best;
+}
+
+/** Gives the draft's `text`, and `remarks` on what was assumed or changed. */
+export function draftRecipe(page, author, tables) {
+  const title = page.title.replace(/ recipe$/i, "") || null;
+  const ingredients = draftLines(page.ingredients, tables.foods);
+  const [courses, times, servings] = [coursesOf(page), timesOf(page), servingsOf(page)];
+  const { serves = null } = servings.fields;
+  const { description, tags } = descriptionAndTags(page, { title, ingredients }, tables);
+  const asOnPage = {
+    title,
+    author: author.id,
+    source: page.source,
+    description: description || `A recipe by ${author.name}.`,
     ...courses.fields,
     seasons: ["any"],
-    tags: unlessEmpty(soundOnes([...keywords], (tag) => ({ tags: [tag] }))),
+    tags,
     ...{ prep: null, cook: null, ...times.fields },
     serves,
     sizes: serves && sizesThatScale(ingredients, serves, tables.foods),
     freezable: false,
     portable: false,
-    cautions: unlessEmpty(rawCautions(page, ingredients, tables.foods)),
+    cautions: unlessEmpty(cautionsOf(page, tables.foods)),
+    makes: undefined,
     ingredients,
     steps:
       unlessEmpty(page.steps.map((step) => step.replace(STEP_NUMBER, "")).filter(Boolean)) ?? null,
-  });
-  const assumed = [courses, times, servings].map((facts) => facts.assumed).filter(Boolean);
+  };
+
+  const { fields, remarks } = mended(asOnPage, tables);
+  const assumed = [
+    ...[courses, times, servings].flatMap((facts) => facts.assumed || []),
+    "it suits any season, and is neither freezable nor portable",
+  ];
   return {
-    text,
-    assumed: [...assumed, "it suits any season, and is neither freezable nor portable"],
+    text: asYaml(fields),
+    remarks: [
+      ...assumed.map((fact) => `Assumed that ${fact}.`),
+      ...(description
+        ? []
+        : ["The page has no description that can be used, so it has a plain one."]),
+      ...remarks,
+    ],
   };
 }

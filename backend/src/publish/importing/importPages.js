@@ -34,7 +34,7 @@ function freeId(title, author, contentDir) {
 
 /**
  * Writes a draft of each saved page to the content's `drafts` folder, which publishing never reads.
- * Gives `drafts`, as `{file, assumed, questions}`, and the `problems` of pages that gave none.
+ * Gives `drafts`, as `{file, remarks, problems}`, and the `problems` of pages that gave none.
  */
 export function importPages(pageFiles, { author: typedAuthor, contentDir }) {
   const author = idFrom(typedAuthor);
@@ -49,12 +49,13 @@ export function importPages(pageFiles, { author: typedAuthor, contentDir }) {
       problems.push({ file, message });
       continue;
     }
-    const { text, assumed } = draftRecipe(page, author, tables);
+    const byline = tables.authors.find(({ id }) => id === author);
+    const { text, remarks } = draftRecipe(page, byline, tables);
     mkdirSync(path.dirname(file), { recursive: true });
     writeFileSync(file, text, { flag: "wx" });
-    const questions = [];
-    readRecipe({ file, text }, tables, questions);
-    drafts.push({ file, assumed, questions });
+    const draft = { file, remarks, problems: [] };
+    readRecipe({ file, text }, tables, draft.problems);
+    drafts.push(draft);
   }
   return { drafts, problems };
 }

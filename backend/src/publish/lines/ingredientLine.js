@@ -9,6 +9,7 @@ import { linesOfEachFood } from "./twoFoods.js";
  * @property {string|null} unit
  * @property {{qty: number, unit: string}} [metric] Where it does not follow from those two.
  * @property {import("../foods/foodEntry.js").TableFood} food
+ * @property {string} typedName What its author calls the food, as their steps will too.
  * @property {string|null} note
  * @property {boolean} isUnclear Its amount has been asked about.
  * @property {Line[]} alternatives
@@ -17,13 +18,13 @@ import { linesOfEachFood } from "./twoFoods.js";
 export const SWAP_ARROW = / ?(?:[-–—=]+>|→) ?/;
 
 function parsePart(typed, { foods, facts, place }) {
-  const { problems, qty, unit, metric, food, note, unread } = readPart(typed, foods);
+  const { problems, qty, unit, metric, food, typedName, note, unread } = readPart(typed, foods);
   const lines = !food && linesOfEachFood(typed, foods);
   if (lines) place.report(`Give each food its own line: '${lines.join("' and '")}'.`);
   else problems.forEach((message) => place.report(message));
   if (!food) return { unread, isUnclear: true };
   const isUnclear = problems.length > 0;
-  return withShownAmount({ qty, unit, metric, food, note, place, isUnclear }, facts);
+  return withShownAmount({ qty, unit, metric, food, typedName, note, place, isUnclear }, facts);
 }
 
 /**

@@ -35,7 +35,7 @@ function headingText(typed) {
 }
 
 function withIds(lines) {
-  const sameness = (line) => [line.food.id, purposeOf(line), line.group].join();
+  const sameness = (line) => [line.food.id, line.qty === null, purposeOf(line), line.group].join();
   return lines.map((line, index) => {
     const earlier = lines.slice(0, index).filter(({ food }) => food === line.food);
     if (index > 0 && sameness(lines[index - 1]) === sameness(line)) {

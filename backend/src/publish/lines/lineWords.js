@@ -29,7 +29,7 @@ const WORDS = {
     unpeeled, heirloom, vine, vine-ripened,
     beefsteak, rainbow, eating, Honeycrisp, Fuji, Gala, Braeburn, Golden Delicious, Meyer, Hass,
     Himalayan, pink Himalayan, Himalayan pink, Celtic, Diamond Crystal, Morton, Mexican, Spanish,
-    Hungarian, Thai, heaped, heaping, rounded, level, scant, packed, optional, extra, additional,
+    Hungarian, fruity, Thai, heaped, heaping, rounded, level, scant, packed, optional, extra, additional,
     fresh or frozen`,
   work: `
     chopped, minced, diced, sliced, grated, shredded, crushed, cubed, halved, quartered, slivered,

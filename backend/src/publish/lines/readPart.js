@@ -73,5 +73,15 @@ export function readPart(typed, foods) {
     needsNote && `Give an amount, or a note in its place: '${food.name}, to taste'.`,
   ];
   const note = [...new Set(notes.filter(Boolean))].join(", ") || null;
-  return { qty, unit, metric, food, note, needsNote, problems: problems.filter(Boolean) };
+  const { typedName } = naming;
+  return {
+    qty,
+    unit,
+    metric,
+    food,
+    typedName,
+    note,
+    needsNote,
+    problems: problems.filter(Boolean),
+  };
 }

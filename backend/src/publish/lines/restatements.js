@@ -7,7 +7,7 @@ import { isCan, takeWords } from "./lineWords.js";
 import { takeQuantities } from "./quantities.js";
 
 const LEAD =
-  /^(?:(?:each|from|weighing|total|about|approximately|approx\.?|around|roughly|scant|generous) |~ ?)*/i;
+  /^(?:(?:this is|each|from|weighing|total|about|approximately|approx\.?|around|roughly|scant|generous) |~ ?)*/i;
 const ENDING = /(?:^| )(?:each|apiece|(?:in )?total(?: weight)?|in all|worth)$/i;
 const EACH = /\b(each|apiece)\b/i;
 const TOTAL = /\b(total|in all)\b/i;

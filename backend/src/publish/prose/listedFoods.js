@@ -7,7 +7,7 @@ export const OPENS_CLAUSE = /(^|[.,;:!?] |\b(and|or|then|to) )(\w+ly )?$/i;
 
 const PART_OF_FOOD = /\b(juice|zest|peel|yolk|white|fat|dripping|frond|green|lea(f|ve))s?$/i;
 
-const phrasesOf = ({ food }) => [...food.names, ...food.short];
+const phrasesOf = ({ food, typedName }) => [...food.names, ...food.short, typedName];
 
 /** The words that tell a food's two lines apart: "for the glaze". */
 export const purposeOf = ({ note }) => foldText(note ?? "").match(/\bfor (the )?[\p{L}-]+/u)?.[0];

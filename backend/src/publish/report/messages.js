@@ -4,7 +4,7 @@ import { COVERAGE_GOALS } from "./coverageGoals.js";
 
 export const counted = (count, noun) => `${count} ${noun}${count === 1 ? "" : "s"}`;
 
-function shownPath(file, from) {
+export function shownPath(file, from) {
   const relative = path.relative(from, file) || ".";
   return relative.length < file.length ? relative : file;
 }
@@ -16,20 +16,12 @@ export const listProblems = (problems, from) =>
     .map(({ file, line = null, message }) => ({ file: shownPath(file, from), line, message }));
 
 /** One line a problem, as `file:line: message`. */
-export function describeProblems(problems, from, noun = "problem") {
+export function describeProblems(problems, from) {
   const lines = listProblems(problems, from).map(
     ({ file, line, message }) => `${file}${line ? `:${line}` : ""}: ${message}`,
   );
-  return [...lines, `${counted(problems.length, noun)}.`].join("\n");
+  return [...lines, `${counted(problems.length, "problem")}.`].join("\n");
 }
-
-export const describeDraft = ({ file, assumed, questions }, from) =>
-  [
-    `Wrote ${shownPath(file, from)}.`,
-    `Assumed: ${assumed.join("; ")}.`,
-    describeProblems(questions, from, "question"),
-    "When it passes catalog:check and reads well, move it into the recipes folder.\n",
-  ].join("\n");
 
 export const describeNotice = ({ title, names }) =>
   `${title} (${names.length}): ${names.join(", ")}`;

@@ -1,0 +1,60 @@
+// Changes to a draft that spare the editor a question, and cannot make a flag false. Each is only
+// proposed here, as `{said, change(fields)}`, and is made if it does away with a problem.
+import { readPart } from "../lines/readPart.js";
+import { classesOf } from "../prose/foodWords.js";
+
+/** What a recipe is whole without, by field. The text before a match's `idea` stays. */
+const IDEAS = {
+  steps: [
+    /\b(?:serve|enjoy)(?: (?:it|them|hot|warm|cold|immediately|the \p{L}+))*(?<idea>,? (?:with|over|on|in|alongside|as) [^.!;]*)/giu,
+    /(?<=^|[.!] )(?<idea>(?:serves|makes|delicious|great|(?:it )?(?:goes|pairs)) [^.!]*[.!]?)/gi,
+  ],
+  ingredients: [
+    /(?<idea>\([-, ]*(?:or|sub|substitute|can sub|you (?:can|may)|I|we|such as|like)\b[^()]*\))/gi,
+    /(?<idea>, (?:or|such as) [^()]*$)/gi,
+  ],
+};
+
+const without = ({ 0: whole, groups: { idea } }, text) =>
+  text
+    .replace(whole, () => whole.slice(0, -idea.length))
+    .replace(/\(\)| (?= )/g, "")
+    .trim();
+
+const omissions = (fields) =>
+  Object.entries(IDEAS).flatMap(([name, patterns]) =>
+    (fields[name] ?? [])
+      .flatMap((text) => patterns.flatMap((pattern) => [...text.matchAll(pattern)]))
+      .map((match) => ({
+        said: `Left out '${match.groups.idea.replace(/^[, ]+|[.!]$/g, "")}'.`,
+        change: (now) => ({
+          [name]: now[name].map((text) => without(match, text)).filter(Boolean),
+        }),
+      })),
+  );
+
+const SEASONINGS = ["salt, to taste", "black pepper, to taste"].map((line) => ({
+  said: `Added '${line}', which a step names.`,
+  change: ({ ingredients }) => ({ ingredients: [...ingredients, line] }),
+}));
+
+/** A salsa in the title, where the ingredients already have all that any salsa could hide. */
+function madeDishes({ title, ingredients }, foods) {
+  const classes = ingredients
+    .flatMap((line) => readPart(line, foods).food ?? [])
+    .flatMap(classesOf);
+  return foods
+    .findIn(title ?? "")
+    .filter((food) => food.isMade && !food.kind && !food.hides)
+    .filter((food) => food.classes.every((each) => classes.includes(each)))
+    .map(({ words }) => ({
+      said: `Assumed that it makes its own ${words.toLowerCase()}.`,
+      change: ({ makes = [] }) => ({ makes: [...makes, words.toLowerCase()] }),
+    }));
+}
+
+export const mendingsFor = (fields, foods) => [
+  ...madeDishes(fields, foods),
+  ...SEASONINGS,
+  ...omissions(fields),
+];
