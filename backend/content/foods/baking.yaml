@@ -27,7 +27,8 @@
 
 - name: hazelnut flour
   id: hazelnut-flour
-  otherNames: [ground hazelnuts, hazelnut meal]
+  spellings: [hazelnut meal]
+  otherNames: [ground hazelnuts]
   short: [flour]
   aisle: Baking
   classes: [nut]
@@ -132,7 +133,7 @@
 
 - name: cocoa powder
   id: cocoa-powder
-  spellings: [unsweetened cocoa powder, cocoa, cacao powder]
+  spellings: [unsweetened cocoa powder, cocoa, cacao powder, dark cocoa powder, black cocoa powder]
   otherNames: [cacao]
   aisle: Baking
   classes: none
@@ -184,8 +185,7 @@
 
 - name: vanilla extract
   id: vanilla-extract
-  spellings: [pure vanilla extract, vanilla]
-  otherNames: [vanilla essence]
+  spellings: [pure vanilla extract, vanilla, vanilla essence]
   short: [vanilla]
   aisle: Baking
   classes: none
@@ -331,7 +331,7 @@
 
 - name: active dry yeast
   id: active-dry-yeast
-  spellings: [dried yeast, dry yeast, dried active yeast]
+  spellings: [dried yeast, dry yeast, dried active yeast, dry active yeast]
   short: [yeast]
   aisle: Baking
   classes: none
@@ -343,7 +343,7 @@
 
 - name: instant yeast
   id: instant-yeast
-  spellings: [instant dry yeast, fast-action yeast, fast-action dried yeast, rapid-rise yeast, quick-rise yeast]
+  spellings: [instant dry yeast, fast-action yeast, fast-action dried yeast, rapid-rise yeast, quick-rise yeast, easy-blend yeast, easy-blend dried yeast]
   short: [yeast]
   aisle: Baking
   classes: none
@@ -411,7 +411,7 @@
 
 - name: espresso powder
   id: espresso-powder
-  spellings: [instant espresso powder, instant espresso, instant coffee]
+  spellings: [instant espresso powder, instant espresso, instant coffee, instant coffee granules, instant coffee powder]
   short: [espresso, coffee]
   aisle: Baking
   classes: none
@@ -478,3 +478,50 @@
   fodmap: low
   cup: 237 g
   liquid: true
+
+- name: gelatin sheet
+  id: gelatin-sheet
+  plural: gelatin sheets
+  spellings: [gelatine sheet, gelatin leaf, gelatine leaf, leaf gelatin, leaf gelatine]
+  short: [gelatin, gelatine]
+  aisle: Baking
+  classes: none
+  families: [gelatin]
+  hides: [beef, pork]
+  fodmap: low
+  each: 2 g
+
+- name: fresh yeast
+  id: fresh-yeast
+  short: [yeast]
+  aisle: Baking
+  classes: none
+  families: [yeast]
+  fodmap: low
+  cup: 150 g
+  buy: Marked gluten-free, with no potato starch
+  buyVital: true
+
+- name: coffee extract
+  id: coffee-extract
+  short: [extract]
+  aisle: Baking
+  classes: none
+  families: [coffee]
+  fodmap: low
+  cup: 208 g
+  liquid: true
+  buy: No sugar, chicory or corn syrup
+  buyVital: true
+
+- name: orange extract
+  id: orange-extract
+  short: [extract]
+  aisle: Baking
+  classes: none
+  families: [orange]
+  fodmap: low
+  cup: 208 g
+  liquid: true
+  buy: No sugar or corn syrup
+  buyVital: true

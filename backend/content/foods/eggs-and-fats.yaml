@@ -122,7 +122,7 @@
 
 - name: toasted sesame oil
   id: toasted-sesame-oil
-  spellings: [sesame oil, roasted sesame oil, dark sesame oil]
+  spellings: [sesame oil, roasted sesame oil, dark sesame oil, Asian sesame oil, sesame seed oil]
   short: [oil]
   aisle: Oils & Vinegars
   classes: [sesame]

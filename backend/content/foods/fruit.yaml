@@ -121,6 +121,7 @@
 - name: grapefruit
   id: grapefruit
   plural: grapefruits
+  spellings: [pink grapefruit, ruby grapefruit]
   short: [juice]
   aisle: Produce
   classes: none
@@ -858,3 +859,73 @@
   sold: bag of 12 oz
   soldMetric: bag of 400 g
   buy: Unsweetened
+
+- name: kumquat
+  id: kumquat
+  plural: kumquats
+  short: [fruit]
+  aisle: Produce
+  classes: none
+  families: [kumquat, citrus]
+  fodmap: 75 g
+  fodmapTypes: [fructose]
+  cup: 150 g
+  each: 19 g
+  sold: weight
+
+- name: green mango
+  id: green-mango
+  plural: green mangoes
+  spellings: [unripe mango]
+  short: [mango]
+  aisle: Produce
+  classes: none
+  families: [mango]
+  fodmap: high
+  cup: 165 g
+  each: 300 g
+  sold: piece
+
+- name: redcurrants
+  id: redcurrants
+  spellings: [red currants]
+  short: [currants, fruit]
+  aisle: Produce
+  classes: none
+  families: [currants, berries]
+  fodmap: high
+  cup: 112 g
+  sold: weight
+
+- name: blackcurrants
+  id: blackcurrants
+  spellings: [black currants]
+  short: [currants, fruit]
+  aisle: Produce
+  classes: none
+  families: [currants, berries]
+  fodmap: high
+  cup: 112 g
+  sold: weight
+
+- name: gooseberries
+  id: gooseberries
+  short: [berries, fruit]
+  aisle: Produce
+  classes: none
+  families: [gooseberries, berries]
+  fodmap: high
+  cup: 150 g
+  sold: weight
+
+- name: coconut meat
+  id: coconut-meat
+  spellings: [coconut flesh, fresh grated coconut, grated fresh coconut, freshly grated coconut]
+  short: [coconut]
+  aisle: Produce
+  classes: [coconut]
+  families: [coconut]
+  fodmap: 60 g
+  fodmapTypes: [polyols]
+  cup: 80 g
+  sold: weight

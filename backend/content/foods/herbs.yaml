@@ -1,6 +1,6 @@
 - name: parsley
   id: parsley
-  spellings: [fresh parsley, flat-leaf parsley, Italian parsley, flatleaf parsley, curly parsley, Italian flat-leaf parsley, flat-leaf Italian parsley]
+  spellings: [fresh parsley, flat-leaf parsley, Italian parsley, flatleaf parsley, curly parsley, Italian flat-leaf parsley, flat-leaf Italian parsley, flat-leaved parsley]
   otherNames: [continental parsley]
   short: [herbs]
   aisle: Produce
@@ -407,3 +407,50 @@
   cup: 45 g
   buy: Only herbs
   buyVital: true
+
+- name: lemon thyme
+  id: lemon-thyme
+  short: [thyme, herbs]
+  aisle: Produce
+  classes: none
+  families: [thyme]
+  fodmap: low
+  cup: 38 g
+  each: 1 g
+  sold: pack of 20 g
+  perishable: true
+
+- name: shiso leaf
+  id: shiso-leaf
+  plural: shiso leaves
+  spellings: [perilla leaf]
+  short: [shiso, leaf, herbs]
+  aisle: Produce
+  classes: none
+  families: [shiso]
+  fodmap: low
+  cup: 25 g
+  each: 1 g
+  sold: pack of 10 g
+  perishable: true
+
+- name: dried lavender
+  id: dried-lavender
+  spellings: [culinary lavender, dried lavender flowers]
+  short: [lavender]
+  aisle: Spices
+  classes: none
+  families: [lavender]
+  fodmap: low
+  cup: 30 g
+  buy: Sold for cooking
+
+- name: dried savory
+  id: dried-savory
+  spellings: [summer savory]
+  short: [herbs]
+  aisle: Spices
+  classes: none
+  families: [summer savory]
+  fodmap: low
+  cup: 45 g

@@ -110,7 +110,7 @@
 
 - name: cooked chicken
   id: cooked-chicken
-  spellings: [cooked chicken breast, shredded chicken, leftover chicken]
+  spellings: [cooked chicken breast, shredded chicken, leftover chicken, rotisserie chicken]
   otherNames: [roast chicken, chook]
   short: [chicken, meat]
   aisle: Meat & Seafood
@@ -514,7 +514,7 @@
 - name: lamb rib chop
   id: lamb-rib-chop
   plural: lamb rib chops
-  otherNames: [lamb cutlet]
+  spellings: [lamb cutlet]
   short: [lamb, lamb chop, chop, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -923,4 +923,129 @@
   fodmap: low
   each: 680 g
   edible: 71%
+  sold: weight
+
+- name: slab bacon
+  id: slab-bacon
+  spellings: [bacon lardons]
+  short: [bacon, lardons, bacon fat]
+  aisle: Meat & Seafood
+  forms: [smoked, unsmoked, cured]
+  classes: none
+  families: [pork]
+  fodmap: low
+  cup: 150 g
+  sold: weight
+  buy: No sugar, honey, maple, paprika, celery or "spices" in the cure
+  buyVital: true
+
+- name: ham hock
+  id: ham-hock
+  plural: ham hocks
+  short: [ham, meat]
+  aisle: Meat & Seafood
+  forms: [smoked, unsmoked, cured, bone-in]
+  classes: none
+  families: [pork, ham]
+  fodmap: low
+  each: 700 g
+  sold: weight
+  buy: No sugar, honey, maple, paprika, celery or "spices" in the cure
+  buyVital: true
+
+- name: salami
+  id: salami
+  spellings: [Genoa salami]
+  otherNames: [sausage]
+  aisle: Meat & Seafood
+  forms: [cured, dried]
+  classes: [nightshade, mustard, celery]
+  families: [pork]
+  hides: [beef, black pepper, celery, chili, garlic, mustard, wine]
+  fodmap: high
+  cup: 140 g
+  each: 10 g
+  sold: weight
+  buy: No sugar, dextrose, nuts or milk powder
+  buyVital: true
+
+- name: turkey leg
+  id: turkey-leg
+  plural: turkey legs
+  spellings: [turkey drumstick]
+  short: [turkey, leg, meat]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [turkey]
+  fodmap: low
+  each: 700 g
+  sold: weight
+
+- name: Cornish hen
+  id: cornish-hen
+  plural: Cornish hens
+  spellings: [Cornish game hen, poussin]
+  short: [bird, meat]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [chicken]
+  fodmap: low
+  each: 600 g
+  sold: piece
+
+- name: quail
+  id: quail
+  plural: quail
+  short: [bird, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [quail]
+  fodmap: low
+  each: 150 g
+  sold: piece
+
+- name: rabbit
+  id: rabbit
+  plural: rabbits
+  short: [meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [rabbit]
+  fodmap: low
+  each: 1300 g
+  sold: weight
+
+- name: veal cutlet
+  id: veal-cutlet
+  plural: veal cutlets
+  spellings: [veal escalope]
+  short: [veal, cutlet, meat]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: none
+  families: [veal, beef]
+  fodmap: low
+  each: 110 g
+  sold: weight
+
+- name: lamb neck
+  id: lamb-neck
+  spellings: [neck of lamb]
+  short: [lamb, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [lamb]
+  fodmap: low
+  sold: weight
+
+- name: lamb loin
+  id: lamb-loin
+  spellings: [loin of lamb]
+  short: [lamb, loin, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [lamb]
+  fodmap: low
   sold: weight

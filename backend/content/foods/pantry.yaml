@@ -64,7 +64,7 @@
 
 - name: chicken bone broth
   id: chicken-bone-broth
-  spellings: [chicken broth, chicken stock]
+  spellings: [chicken broth, chicken stock, brown chicken stock, white chicken stock]
   otherNames: [stock]
   short: [broth, stock]
   aisle: Canned & Jarred
@@ -251,6 +251,7 @@
 - name: roasted red pepper
   id: roasted-red-pepper
   plural: roasted red peppers
+  spellings: [roasted red bell pepper]
   otherNames: [roasted capsicum, capsicum, pimiento]
   short: [pepper, red pepper]
   aisle: Canned & Jarred
@@ -330,7 +331,7 @@
 
 - name: coarse mustard
   id: coarse-mustard
-  spellings: [stone-ground mustard, whole-grain mustard, wholegrain mustard, grainy mustard]
+  spellings: [stone-ground mustard, whole-grain mustard, wholegrain mustard, grainy mustard, whole-grain Dijon mustard, coarse-grain mustard]
   otherNames: [seeded mustard]
   short: [mustard]
   aisle: Canned & Jarred
@@ -570,7 +571,7 @@
 
 - name: dried porcini
   id: dried-porcini
-  spellings: [dried porcini mushrooms, dried mushrooms]
+  spellings: [dried porcini mushrooms, dried mushrooms, dried ceps]
   otherNames: [ceps, mushrooms]
   short: [porcini, mushrooms]
   aisle: Other
@@ -1102,7 +1103,7 @@
 
 - name: red wine
   id: red-wine
-  spellings: [dry red wine]
+  spellings: [dry red wine, full-bodied red wine, hearty red wine]
   short: [wine]
   aisle: Other
   classes: none
@@ -1196,4 +1197,246 @@
   whole: true
   staple: true
   buy: Live Lactobacillus cultures, with no milk, soy, inulin or maltodextrin
+  buyVital: true
+
+- name: lamb stock
+  id: lamb-stock
+  spellings: [lamb broth]
+  otherNames: [stock]
+  short: [broth, stock]
+  aisle: Canned & Jarred
+  forms: [unsalted]
+  classes: [celery]
+  families: [lamb]
+  hides: [carrot, celery, garlic, onion]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  sold: carton of 500 ml
+  perishable: true
+  buy: Unsalted, with no sugar, wheat, yeast extract or tomato
+  buyVital: true
+
+- name: veal stock
+  id: veal-stock
+  otherNames: [stock]
+  short: [broth, stock]
+  aisle: Canned & Jarred
+  forms: [unsalted]
+  classes: [celery, nightshade]
+  families: [veal, beef]
+  hides: [carrot, celery, garlic, onion, tomato]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  sold: carton of 500 ml
+  perishable: true
+  buy: Unsalted, with no sugar, wheat or yeast extract
+  buyVital: true
+
+- name: turkey stock
+  id: turkey-stock
+  spellings: [turkey broth]
+  otherNames: [stock]
+  short: [broth, stock]
+  aisle: Canned & Jarred
+  forms: [unsalted]
+  classes: [celery]
+  families: [turkey]
+  hides: [carrot, celery, chicken, garlic, onion]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  sold: carton of 32 fl oz
+  perishable: true
+  buy: Unsalted, with no sugar, wheat, yeast extract or tomato
+  buyVital: true
+
+- name: ginger paste
+  id: ginger-paste
+  short: [ginger, paste]
+  aisle: Canned & Jarred
+  classes: none
+  families: [ginger]
+  hides: [vinegar]
+  fodmap: low
+  cup: 240 g
+  staple: true
+  buy: No sugar, gum, garlic or soybean oil
+  buyVital: true
+
+- name: garlic paste
+  id: garlic-paste
+  short: [garlic, paste]
+  aisle: Canned & Jarred
+  classes: none
+  families: [garlic]
+  hides: [vinegar]
+  fodmap: high
+  cup: 240 g
+  staple: true
+  buy: No sugar, gum, whey or soybean oil
+  buyVital: true
+
+- name: anchovy paste
+  id: anchovy-paste
+  short: [anchovy, paste]
+  aisle: Canned & Jarred
+  classes: [fish]
+  families: [fish, anchovy]
+  hides: [olive]
+  fodmap: low
+  cup: 240 g
+  staple: true
+  buy: Only anchovies, salt and olive oil
+  buyVital: true
+
+- name: shrimp paste
+  id: shrimp-paste
+  spellings: [belacan]
+  short: [paste]
+  aisle: Canned & Jarred
+  classes: [shellfish, fish]
+  families: [shellfish, shrimp, crustaceans]
+  fodmap: 10 g
+  fodmapTypes: [oligosaccharides]
+  cup: 250 g
+  staple: true
+  buy: Only shrimp and salt
+  buyVital: true
+
+- name: sambal oelek
+  id: sambal-oelek
+  short: [sambal]
+  aisle: Canned & Jarred
+  classes: [nightshade]
+  families: [chili]
+  hides: [garlic, vinegar]
+  fodmap: high
+  cup: 240 g
+  staple: true
+  buy: No sugar, gum, shrimp or white vinegar
+  buyVital: true
+
+- name: cranberry juice
+  id: cranberry-juice
+  short: [juice]
+  aisle: Canned & Jarred
+  classes: none
+  families: [cranberries]
+  fodmap: 200 g
+  fodmapTypes: [fructose]
+  cup: 253 g
+  liquid: true
+  sold: bottle of 32 fl oz
+  perishable: true
+  buy: Only cranberries, unsweetened
+  buyVital: true
+
+- name: raspberry vinegar
+  id: raspberry-vinegar
+  short: [vinegar]
+  aisle: Oils & Vinegars
+  classes: none
+  families: [raspberries, vinegar]
+  hides: [grape]
+  fodmap: 21 g
+  fodmapTypes: [fructose]
+  cup: 239 g
+  liquid: true
+  buy: Made from wine vinegar, with no sugar
+  buyVital: true
+
+- name: truffle oil
+  id: truffle-oil
+  spellings: [white truffle oil, black truffle oil]
+  short: [oil]
+  aisle: Oils & Vinegars
+  classes: none
+  families: [olive]
+  hides: [mushroom]
+  fodmap: low
+  cup: 216 g
+  liquid: true
+  buy: Made with olive oil
+  buyVital: true
+
+- name: rum
+  id: rum
+  spellings: [dark rum, white rum, light rum]
+  aisle: Other
+  classes: none
+  families: [alcohol]
+  fodmap: high
+  cup: 222 g
+  liquid: true
+  staple: true
+  buy: Not spiced, and with no added sugar
+  buyVital: true
+
+- name: tequila
+  id: tequila
+  aisle: Other
+  classes: none
+  families: [alcohol]
+  fodmap: high
+  cup: 222 g
+  liquid: true
+  staple: true
+  buy: Unflavored, and with no added sugar
+  buyVital: true
+
+- name: port wine
+  id: port-wine
+  spellings: [ruby port, tawny port, port]
+  aisle: Other
+  classes: none
+  families: [wine, alcohol, grape]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  staple: true
+  buy: Marked vegan, since others may be fined with egg, milk or fish
+  buyVital: true
+
+- name: dry Marsala
+  id: dry-marsala
+  spellings: [Marsala, Marsala wine]
+  aisle: Other
+  classes: none
+  families: [wine, alcohol, grape]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  staple: true
+  buy: Dry, and marked vegan, since others may hold egg
+  buyVital: true
+
+- name: Madeira
+  id: madeira
+  spellings: [Madeira wine, dry Madeira]
+  aisle: Other
+  classes: none
+  families: [wine, alcohol, grape]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  staple: true
+  buy: Marked vegan, since others may be fined with egg, milk or fish
+  buyVital: true
+
+- name: hard cider
+  id: hard-cider
+  spellings: [dry cider]
+  otherNames: [cider]
+  short: [cider]
+  aisle: Other
+  classes: none
+  families: [apple, alcohol]
+  fodmap: high
+  cup: 237 g
+  liquid: true
+  sold: bottle of 500 ml
+  perishable: true
+  buy: Dry, with no added sugar
   buyVital: true

@@ -155,7 +155,7 @@
 
 - name: crabmeat
   id: crabmeat
-  spellings: [crab, crab meat, lump crabmeat, lump crab meat]
+  spellings: [crab, crab meat, lump crabmeat, lump crab meat, white crabmeat, white crab meat]
   aisle: Meat & Seafood
   forms: [precooked]
   classes: [shellfish]
@@ -212,6 +212,7 @@
 
 - name: fish sauce
   id: fish-sauce
+  spellings: [Asian fish sauce]
   otherNames: [nam pla, nuoc mam]
   aisle: Canned & Jarred
   classes: [fish]
@@ -478,3 +479,80 @@
   perishable: true
   buy: Only clams, water and salt
   buyVital: true
+
+- name: salmon steak
+  id: salmon-steak
+  plural: salmon steaks
+  otherNames: [fish]
+  short: [salmon, fish, steak]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: [fish]
+  families: [fish, salmon]
+  fodmap: low
+  each: 225 g
+  sold: weight
+
+- name: hake fillet
+  id: hake-fillet
+  plural: hake fillets
+  spellings: [hake]
+  otherNames: [white fish, fish]
+  short: [fish, fillet]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 170 g
+  sold: weight
+
+- name: smoked haddock
+  id: smoked-haddock
+  otherNames: [fish]
+  short: [haddock, fish]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  sold: weight
+  buy: Undyed
+
+- name: smoked mackerel fillet
+  id: smoked-mackerel-fillet
+  plural: smoked mackerel fillets
+  spellings: [smoked mackerel]
+  otherNames: [fish]
+  short: [mackerel, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  cup: 140 g
+  each: 75 g
+  sold: weight
+  buy: Only fish and salt
+  buyVital: true
+
+- name: smoked trout
+  id: smoked-trout
+  otherNames: [fish]
+  short: [trout, fish]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  cup: 140 g
+  sold: weight
+  buy: Only fish and salt
+  buyVital: true
+
+- name: langoustine
+  id: langoustine
+  plural: langoustines
+  aisle: Meat & Seafood
+  classes: [shellfish]
+  families: [shellfish, crustaceans]
+  fodmap: low
+  each: 50 g
+  sold: weight

@@ -18,8 +18,7 @@
 
 - name: coarse sea salt
   id: coarse-sea-salt
-  spellings: [coarse salt]
-  otherNames: [rock salt]
+  spellings: [coarse salt, rock salt]
   short: [salt]
   aisle: Spices
   classes: none
@@ -387,8 +386,7 @@
 
 - name: mustard powder
   id: mustard-powder
-  spellings: [dry mustard, ground mustard, powdered mustard]
-  otherNames: [English mustard powder]
+  spellings: [dry mustard, ground mustard, powdered mustard, English mustard powder]
   short: [mustard]
   aisle: Spices
   classes: [mustard]
@@ -746,3 +744,81 @@
   fodmap: 2 g
   fodmapTypes: [oligosaccharides]
   cup: 70 g
+
+- name: white peppercorns
+  id: white-peppercorns
+  short: [pepper, peppercorns]
+  aisle: Spices
+  classes: none
+  families: [black pepper]
+  fodmap: low
+  cup: 140 g
+
+- name: ground star anise
+  id: ground-star-anise
+  short: [anise]
+  aisle: Spices
+  classes: none
+  families: [anise]
+  fodmap: low
+  cup: 100 g
+
+- name: amchur
+  id: amchur
+  spellings: [amchoor, amchur powder, mango powder, dried mango powder]
+  aisle: Spices
+  classes: none
+  families: [mango]
+  fodmap: high
+  cup: 120 g
+  buy: Only mango
+  buyVital: true
+
+- name: lemon pepper
+  id: lemon-pepper
+  spellings: [lemon pepper seasoning]
+  short: [seasoning]
+  aisle: Spices
+  forms: [ground]
+  classes: [celery]
+  families: [black pepper]
+  hides: [celery, garlic, lemon, onion]
+  fodmap: high
+  cup: 140 g
+  buy: No sugar, starch or maltodextrin
+  buyVital: true
+
+- name: tandoori masala
+  id: tandoori-masala
+  spellings: [tandoori spice]
+  aisle: Spices
+  forms: [ground]
+  classes: [nightshade, mustard, celery]
+  hides: [black pepper, celery, chili, cinnamon, clove, coriander, cumin, fenugreek, garlic, ginger, mustard, onion, paprika]
+  fodmap: high
+  cup: 110 g
+  buy: Only spices and salt, with no flour or sugar
+  buyVital: true
+
+- name: shichimi togarashi
+  id: shichimi-togarashi
+  spellings: [togarashi]
+  aisle: Spices
+  forms: [ground]
+  classes: [nightshade, sesame]
+  families: [chili]
+  hides: [ginger, hemp, orange, poppy seeds, seaweed, sesame]
+  fodmap: 2 g
+  fodmapTypes: [oligosaccharides]
+  cup: 100 g
+  buy: Only spices, seeds, peel and seaweed
+  buyVital: true
+
+- name: smoked sea salt
+  id: smoked-sea-salt
+  spellings: [smoked salt]
+  short: [salt]
+  aisle: Spices
+  classes: none
+  fodmap: low
+  cup: 260 g

@@ -320,7 +320,7 @@
 - name: russet potato
   id: russet-potato
   plural: russet potatoes
-  spellings: [potato, baking potato, floury potato, Idaho potato, Maris Piper potato, King Edward potato]
+  spellings: [potato, baking potato, floury potato, Idaho potato, Maris Piper potato, King Edward potato, white potato]
   otherNames: [spud]
   short: [potato, russet]
   aisle: Produce
@@ -349,7 +349,7 @@
 - name: new potato
   id: new-potato
   plural: new potatoes
-  spellings: [baby potato]
+  spellings: [baby potato, Jersey Royal potato]
   otherNames: [salad potato, chat potato, waxy potato, spud]
   short: [potato]
   aisle: Produce
@@ -496,8 +496,8 @@
 - name: Persian cucumber
   id: persian-cucumber
   plural: Persian cucumbers
-  spellings: [mini cucumber]
-  otherNames: [Lebanese cucumber, baby cucumber]
+  spellings: [mini cucumber, baby cucumber]
+  otherNames: [Lebanese cucumber]
   short: [cucumber]
   aisle: Produce
   classes: none
@@ -539,7 +539,7 @@
 - name: cherry tomato
   id: cherry-tomato
   plural: cherry tomatoes
-  spellings: [grape tomato]
+  spellings: [grape tomato, baby plum tomato]
   short: [tomato]
   aisle: Produce
   classes: [nightshade]
@@ -646,7 +646,7 @@
 - name: jalapeño
   id: jalapeno
   plural: jalapeños
-  spellings: [jalapeño pepper, jalapeño chili]
+  spellings: [jalapeño pepper, jalapeño chili, red jalapeño, green jalapeño]
   otherNames: [chili, chilli, chile, green chilli, hot pepper]
   short: [chili, chile]
   aisle: Produce
@@ -678,7 +678,7 @@
 - name: red chili
   id: red-chili
   plural: red chilies
-  spellings: [red chile, Fresno chili, Fresno chile]
+  spellings: [red chile, Fresno chili, Fresno chile, Fresno pepper, red chili pepper]
   otherNames: [chilli, chile, red chilli, hot pepper]
   short: [chili, chile]
   aisle: Produce
@@ -694,7 +694,7 @@
 - name: Thai chili
   id: thai-chili
   plural: Thai chilies
-  spellings: [Thai chile, bird's eye chili]
+  spellings: [Thai chile, bird's eye chili, Thai green chili, Thai red chili, green Thai chili, red Thai chili]
   otherNames: [chilli, chile, bird's eye chilli, hot pepper]
   short: [chili, chile]
   aisle: Produce
@@ -886,7 +886,7 @@
 
 - name: Swiss chard
   id: swiss-chard
-  spellings: [chard]
+  spellings: [chard, red chard, rainbow chard]
   otherNames: [silverbeet]
   short: [greens]
   aisle: Produce
@@ -1371,7 +1371,7 @@
 
 - name: broccolini
   id: broccolini
-  spellings: [Tenderstem broccoli, sprouting broccoli, purple sprouting broccoli]
+  spellings: [Tenderstem broccoli, sprouting broccoli, purple sprouting broccoli, Tenderstem]
   short: [broccoli]
   aisle: Produce
   classes: none
@@ -1470,6 +1470,7 @@
 
 - name: microgreens
   id: microgreens
+  spellings: [micro greens]
   short: [greens]
   aisle: Produce
   classes: [mustard]
@@ -1578,8 +1579,8 @@
 - name: portobello mushroom
   id: portobello-mushroom
   plural: portobello mushrooms
-  spellings: [portobello, portobello mushroom cap, portabella mushroom]
-  otherNames: [field mushroom, flat mushroom]
+  spellings: [portobello, portobello mushroom cap, portabella mushroom, field mushroom]
+  otherNames: [flat mushroom]
   short: [mushroom]
   aisle: Produce
   classes: none
@@ -1592,7 +1593,7 @@
 - name: mixed mushrooms
   id: mixed-mushrooms
   spellings: [wild mushrooms, mixed wild mushrooms]
-  otherNames: [chanterelles, maitake, shimeji]
+  otherNames: [shimeji]
   short: [mushroom]
   aisle: Produce
   classes: none
@@ -1625,3 +1626,107 @@
   cup: 110 g
   sold: bag of 12 oz
   soldMetric: bag of 400 g
+
+- name: samphire
+  id: samphire
+  spellings: [marsh samphire]
+  otherNames: [sea asparagus]
+  aisle: Produce
+  classes: none
+  families: [samphire]
+  fodmap: high
+  cup: 90 g
+  sold: pack of 90 g
+
+- name: sorrel
+  id: sorrel
+  short: [herbs, greens]
+  aisle: Produce
+  classes: none
+  families: [sorrel]
+  fodmap: 30 g
+  fodmapTypes: [oligosaccharides]
+  cup: 30 g
+  sold: bunch of 50 g
+  perishable: true
+
+- name: mizuna
+  id: mizuna
+  short: [greens]
+  aisle: Produce
+  classes: [mustard]
+  families: [mustard]
+  fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
+  cup: 25 g
+  sold: bag of 100 g
+  perishable: true
+
+- name: dandelion greens
+  id: dandelion-greens
+  short: [greens]
+  aisle: Produce
+  classes: none
+  families: [dandelion]
+  fodmap: high
+  cup: 55 g
+  sold: bunch of 225 g
+  perishable: true
+
+- name: beet greens
+  id: beet-greens
+  short: [greens]
+  aisle: Produce
+  classes: none
+  families: [beet]
+  fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
+  cup: 38 g
+  sold: bunch of 225 g
+  perishable: true
+
+- name: shishito pepper
+  id: shishito-pepper
+  plural: shishito peppers
+  spellings: [Padrón pepper]
+  short: [pepper]
+  aisle: Produce
+  classes: [nightshade]
+  families: [bell pepper, chili]
+  fodmap: 38 g
+  fodmapTypes: [oligosaccharides]
+  cup: 60 g
+  each: 8 g
+  sold: weight
+
+- name: maitake mushrooms
+  id: maitake-mushrooms
+  short: [mushroom]
+  aisle: Produce
+  classes: none
+  families: [mushroom]
+  fodmap: high
+  cup: 70 g
+  sold: weight
+
+- name: chanterelle mushrooms
+  id: chanterelle-mushrooms
+  spellings: [chanterelles, girolles]
+  short: [mushroom]
+  aisle: Produce
+  classes: none
+  families: [mushroom]
+  fodmap: high
+  cup: 54 g
+  sold: weight
+
+- name: enoki mushrooms
+  id: enoki-mushrooms
+  spellings: [enoki]
+  short: [mushroom]
+  aisle: Produce
+  classes: none
+  families: [mushroom]
+  fodmap: high
+  cup: 65 g
+  sold: weight

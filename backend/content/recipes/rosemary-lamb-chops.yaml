@@ -3,7 +3,7 @@ author: gentle-plate
 description: Thick loin chops with a rosemary crust, and radishes browned in the drippings until they turn mild and juicy. Lemon and mint cut through the richness.
 courses: [main]
 seasons: [spring]
-tags: lamb cutlets, pan fried, skillet, one pan, Easter, romantic, spring
+tags: like lamb cutlets, pan fried, skillet, one pan, Easter, romantic, spring
 prep: 7
 cook: 23
 serves: 4

@@ -31,6 +31,7 @@ const AS_BOUGHT = [
   // Beet leaves are not beets.
   { words: /^leaf$/, fits: isLeafy },
   { words: /^(rib|stem|head|cap)$/, fits: (food) => food.aisle === "Produce" },
+  { words: /^(jar|bottle)$/, fits: (food) => food.liquid || !food.forms.includes("fresh") },
   { words: /^cube$/, fits: (food) => !food.liquid },
 ];
 

@@ -57,7 +57,7 @@ function takeQuantity(text) {
   return { quantity, rest: unit ? rest.slice(spelling.length) : rest };
 }
 
-/** "1 lb 2 oz" and "1 cup plus 2 tbsp" are each one Quantity, in the smaller unit. */
+/** "1 lb 2 oz" and "1 cup plus 2 tbsp" are each one Quantity. */
 function takeSum(text) {
   const first = takeQuantity(text);
   const [gap, plus] = first?.rest.match(PLUS) ?? [];
@@ -69,7 +69,9 @@ function takeSum(text) {
   if (!unit || (!plus && parts[0].word === parts[1].word)) return first;
   const qty = parts.reduce((sum, part) => sum + part.qty * countIn(part.unit, unit), 0);
   const { figures } = parts.find(isRange) ?? first.quantity;
-  return { quantity: { ...first.quantity, qty, unit, figures }, rest: second.rest };
+  const inFirstUnit = qty / countIn(first.quantity.unit, unit);
+  const total = Number.isInteger(inFirstUnit * 4) ? { qty: inFirstUnit } : { qty, unit };
+  return { quantity: { ...first.quantity, ...total, figures }, rest: second.rest };
 }
 
 export const isRange = ({ figures }) => figures.length > 1;

@@ -14,7 +14,8 @@ import { wordsNote } from "./wordsNote.js";
 const IS_TO_TASTE = /salt$|^(black|white) pepper$/;
 
 /** In "dill, chives or chervil", what follows the comma is no note. */
-function secondFoodMessage({ food, clauses: [clause = ""] }, foods) {
+function secondFoodMessage({ food, clauses }, foods) {
+  const clause = clauses.find((each) => !restatementIn(each, food)) ?? "";
   const [words] = clause.split(/ (?:or|and) /i);
   const other =
     takeWords(words).rest && findFoodName(words, { quantities: [], clauses: [] }, foods);
