@@ -65,6 +65,8 @@ test("one visit is enough to open offline, with the pictures it showed", async (
   await untilKept(page, [imageUrl, thumbnailUrl]);
 
   await goOffline({ page, site });
+  // Unlike a real outage, Playwright's is not reported to a page that the service worker reloads.
+  await page.addInitScript(() => Object.defineProperty(navigator, "onLine", { value: false }));
   await app.restartNextDay();
   await expectPictures(app, [imageUrl, thumbnailUrl]);
   await app.recordEverything(SOUP);

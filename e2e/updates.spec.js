@@ -1,5 +1,8 @@
+import { readFile } from "node:fs/promises";
+import { setTimeout as pause } from "node:timers/promises";
 import { MAX_DOWNLOAD_BYTES } from "@arrowroot/recipe-rules/storageLimit";
 import { expect } from "@playwright/test";
+import { readStored } from "../dev/browserStorage.js";
 import { SOUP } from "./support/recipes.js";
 import { dropConnection, editRecipe } from "./support/site.js";
 import { FAILED_REQUEST, test } from "./support/test.js";
@@ -7,6 +10,7 @@ import { FAILED_REQUEST, test } from "./support/test.js";
 const MANIFEST = "/catalog/manifest.json";
 const CATALOG = "/catalog/v";
 const START_OF_BODY = '{"recipes": [';
+const SIGN_IN_PAGE = "<!doctype html><h1>Sign in to the Wi-Fi</h1>";
 
 const answering = (path, respond) => async (site) => {
   await site.release();
@@ -30,7 +34,7 @@ const BAD_UPDATES = {
     ),
   },
   "not a recipe catalog": {
-    "a captive portal": sending("/catalog/", "<!doctype html><h1>Sign in to the Wi-Fi</h1>"),
+    "a captive portal": sending("/catalog/", SIGN_IN_PAGE),
     "half a file": sending(CATALOG, START_OF_BODY),
     "a malformed manifest": sending(MANIFEST, { version: "next" }),
   },
@@ -41,6 +45,7 @@ const BAD_UPDATES = {
   },
   "did not pass Arrowroot's checks": {
     "a wrong count": (site) => site.release(undefined, { recipeCount: 3 }),
+    "the body of the version before": (site) => sending(CATALOG, site.catalog)(site),
     "a grain": adding("brown rice"),
     gluten: adding("seitan"),
     corn: adding("cornstarch"),
@@ -55,7 +60,8 @@ const BAD_UPDATES = {
   },
 };
 
-const checkButton = (app) => app.button(/^Check for updates/);
+const checkButton = (app) => app.button("Check for updates");
+const lastCheck = (app) => app.screen.getByTestId("last-check");
 const checksMade = (site) => site.requests.filter((path) => path === MANIFEST).length;
 
 /** Runs `failToUpdate` on Settings; then all must be as it was, and a good version must apply. */
@@ -72,7 +78,8 @@ async function expectNoHarmFrom({ app, site }, failToUpdate) {
   site.recover();
   await site.release(editRecipe(SOUP, (soup) => (soup.title = "Golden Soup")));
   await checkButton(app).click();
-  await expect(checkButton(app)).toContainText(`Updated to version ${site.version},`);
+  await expect(lastCheck(app)).toContainText(/Updated\. You now have \d+ recipes/);
+  await app.sees(`Catalog version ${site.version}`);
   await app.press("Back");
   await app.tab("Queue");
   await expect(app.queueRows).toContainText(["Golden Soup"]);
@@ -92,7 +99,7 @@ test("each bad update shows the banner and its cause, and harms nothing", async 
           await serve(site);
           await checkButton(app).click();
           await expect(app.updateBanner).toBeVisible();
-          await expect(checkButton(app)).toContainText(cause);
+          await expect(lastCheck(app)).toContainText(cause);
           await app.sees(`Catalog version ${version}`);
           await app.press("Dismiss");
           await expect(app.updateBanner).toBeHidden();
@@ -104,13 +111,78 @@ test("each bad update shows the banner and its cause, and harms nothing", async 
 
 test("a body that stalls is given up after 15 seconds", async ({ app, page, site }) => {
   await expectNoHarmFrom({ app, site }, async () => {
-    await answering(CATALOG, (response) => response.type("json").write(START_OF_BODY))(site);
-    await Promise.all([page.waitForResponse(`**${CATALOG}*`), checkButton(app).click()]);
-    await expect(checkButton(app)).toContainText("Checking…");
+    const start = START_OF_BODY + JSON.stringify(site.recipe(SOUP));
+    await answering(CATALOG, (response) => response.type("json").write(start))(site);
+    await checkButton(app).click();
+    await expect(lastCheck(app)).toContainText("Downloading the recipes…");
     await page.clock.fastForward(15_000);
-    await expect(checkButton(app)).toContainText("took too long to answer");
+    await expect(lastCheck(app)).toContainText("took too long to answer");
     await expect(app.updateBanner).toBeVisible();
   });
+});
+
+test("a first launch at 5 KB a second finishes, and shows that it is getting on", async ({
+  app,
+  page,
+  site,
+}) => {
+  const body = await readFile(`${site.publishedDir}${CATALOG}${site.version}.json.gz`);
+  const asked = new Promise((resolve) => site.answer(CATALOG, resolve));
+  await page.goto(site.url);
+  const response = (await asked).type("json").set("Content-Encoding", "gzip");
+
+  const counts = new Set();
+  for (let sent = 0; sent < body.length; sent += 5000) {
+    await page.clock.fastForward(1000);
+    for (const count of await app.text(/^Received \d+ of/).allTextContents()) counts.add(count);
+    response.write(body.subarray(sent, sent + 5000));
+    await pause(50);
+  }
+  response.end();
+  await expect(app.cards.first()).toBeVisible();
+  expect(body.length / 5000).toBeGreaterThan(15);
+  expect(counts.size).toBeGreaterThan(1);
+});
+
+test("a bad body that a cache holds is passed over", async ({ app, site }) => {
+  await app.open("/settings");
+  await answering(CATALOG, (response, askHost) =>
+    response.req.url.endsWith(".json") ? response.send(site.catalog) : askHost(),
+  )(site);
+  await checkButton(app).click();
+  await app.sees(`Catalog version ${site.version}`);
+  await expect(app.updateBanner).toBeHidden();
+});
+
+test("Settings says when and why the last check failed, also after a restart", async ({
+  app,
+  site,
+}) => {
+  const failure = /Last check failed Jan 14, 2027, 11:\d\d AM.*The recipe server answered with/;
+  await app.open("/settings");
+  await app.sees(new RegExp(`^${site.catalog.recipes.length} recipes, published `));
+  await checkButton(app).click();
+  await expect(lastCheck(app)).toContainText("up to date");
+
+  await failing(MANIFEST, 500)(site);
+  await app.returnAfter("25:00:00");
+  await expect(app.updateBanner).toBeVisible();
+  await expect(lastCheck(app)).toContainText(failure);
+  await expect(lastCheck(app)).not.toContainText("up to date");
+  await app.restart();
+  await expect(lastCheck(app)).toContainText(failure);
+  expect(checksMade(site)).toBe(3);
+});
+
+test("a captive portal does not use up the day's check", async ({ app, site }) => {
+  await app.open("/settings");
+  await sending("/catalog/", SIGN_IN_PAGE)(site);
+  await app.returnAfter("25:00:00");
+  await expect(app.updateBanner).toBeVisible();
+  site.recover();
+  await app.returnAfter("00:02:00");
+  await app.sees(`Catalog version ${site.version}`);
+  await expect(app.updateBanner).toBeHidden();
 });
 
 test("an equal or lower version does nothing", async ({ app, site }) => {
@@ -121,7 +193,7 @@ test("an equal or lower version does nothing", async ({ app, site }) => {
     await site.release(undefined, { version });
     await app.restart();
     await checkButton(app).click();
-    await expect(checkButton(app)).toContainText("Your recipes are up to date.");
+    await expect(lastCheck(app)).toContainText("Your recipes are up to date.");
     await expect(app.updateBanner).toBeHidden();
   }
   const downloads = site.requests.filter((path) => path.startsWith(CATALOG));
@@ -143,8 +215,11 @@ test("a launch checks once a day, or when the clock was set back", async ({ app,
   await app.sees(/^Last checked Jan 10/);
 });
 
-test("saved recipes show while the check is still waiting", async ({ app, site }) => {
-  await app.open();
+test("saved recipes show while the check is still waiting", async ({ app, page, site }) => {
+  await app.open("/settings");
+  await expect
+    .poll(() => readStored(page, "arrowroot.settings"))
+    .toEqual(expect.stringContaining('"lastCheckedAt":"'));
   await site.release(editRecipe(SOUP, (soup) => (soup.title = "Golden Soup")));
   const heldCheck = new Promise((resolve) => site.answer(MANIFEST, (_, next) => resolve(next)));
   await app.visit(SOUP);

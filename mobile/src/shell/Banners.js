@@ -9,7 +9,7 @@ import Notice from "../components/Notice";
 import { KINDS } from "../domain/records/recordKinds";
 import { offerFile } from "../screens/shared/externalActions";
 import { useSaveWithToast } from "../screens/shared/records/useSaveWithToast";
-import { failureDismissed, selectCatalog, selectCheck } from "../store/catalog";
+import { failureDismissed, selectHasUpdateBanner } from "../store/catalog";
 import { saveChanges } from "../store/saving";
 import {
   dismissReadError,
@@ -62,9 +62,7 @@ export default function Banners({ children }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
-  const updateFailed = useSelector(
-    (state) => selectCheck(state) === "failed" && !selectCatalog(state).isMissing,
-  );
+  const updateFailed = useSelector(selectHasUpdateBanner);
   const saveProblem = useSelector(selectSaveProblem);
   const readErrors = Object.entries(useSelector(selectReadErrors));
   const hasNews = updateFailed || saveProblem !== null || readErrors.length > 0;

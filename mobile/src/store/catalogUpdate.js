@@ -1,70 +1,96 @@
-import { readCatalog } from "@arrowroot/recipe-rules";
 import { catalogFieldsHash, manifestShape } from "@arrowroot/recipe-rules/catalogShape";
 import * as v from "valibot";
 import { CatalogFailure, isCheckDue } from "../domain/catalog/updates";
-import { checkEnded, checkStarted, selectCatalog, selectCheck } from "./catalog";
-import { catalogApplied } from "./events";
-import { storeCatalog } from "./persistence/storedCatalog";
+import {
+  checkEnded,
+  checkWanted,
+  selectCatalog,
+  selectCheck,
+  selectCheckReason,
+  selectHasReachedHost,
+} from "./catalog";
+import { downloadCatalog } from "./catalogDownload";
 import { selectSettings, settingsChanged } from "./settings";
+
+/**
+ * @typedef {object} CheckResult
+ * @property {"updated"|"current"|"failed"|"skipped"} outcome
+ * @property {boolean} [hasReachedHost] Only such a check uses up the day.
+ * @property {string} [cause] Of a failure: a key of FAILURE_CAUSES.
+ */
+
+const SKIPPED = { outcome: "skipped" };
 
 /** An earlier release stored this catalog, and left out fields that this one reads. */
 const isPartlyStored = (catalog) => catalog.fieldsHash !== catalogFieldsHash();
 
-const applyNewerCatalog = () => async (dispatch, getState, services) => {
-  const manifest = await services.api.fetchManifest();
-  if (!v.is(manifestShape, manifest)) throw new CatalogFailure("malformed");
-  const stored = selectCatalog(getState());
-  const leastWanted = stored.meta.version + (isPartlyStored(stored) ? 0 : 1);
-  if (manifest.version < leastWanted) return "current";
+/** Resolves to a CheckResult. */
+const askHost = () => async (dispatch, getState, services) => {
+  function failed(error, hasReachedHost) {
+    const isExpected = error instanceof CatalogFailure;
+    if (!isExpected) services.reportError(error);
+    return { outcome: "failed", hasReachedHost, cause: isExpected ? error.kind : "bug" };
+  }
 
-  const download = await services.api.fetchCatalog(manifest.version);
-  const { problems, catalog } = readCatalog(download, manifest);
-  if (problems.length > 0) throw new CatalogFailure("invalid", { cause: problems });
-  dispatch(catalogApplied({ catalog: await storeCatalog(services, catalog, manifest) }));
-  return "updated";
+  let manifest;
+  try {
+    manifest = await services.api.fetchManifest();
+    if (!v.is(manifestShape, manifest)) throw new CatalogFailure("malformed");
+  } catch (error) {
+    if (selectCheckReason(getState()) === "refetch") return SKIPPED;
+    return failed(error, error.kind === "server");
+  }
+
+  const download = () =>
+    dispatch(downloadCatalog(manifest)).then(
+      () => ({ outcome: "updated", hasReachedHost: true }),
+      (error) => failed(error, true),
+    );
+  const stored = selectCatalog(getState());
+  if (manifest.version > stored.meta.version) return download();
+  // However this one ends, the cook has the latest recipes.
+  if (manifest.version === stored.meta.version && isPartlyStored(stored)) await download();
+  return { outcome: "current", hasReachedHost: true };
 };
 
-const runCheck =
-  (isNeeded) =>
-  async (dispatch, getState, { now, isKnownOffline, reportError }) => {
-    dispatch(checkStarted());
-    const isOffline = await isKnownOffline().catch(() => false);
-    // A needed check goes ahead regardless: the host may be on this very machine.
-    if (isOffline && !isNeeded) {
-      dispatch(checkEnded({ failure: null }));
-      return "skipped";
-    }
-    try {
-      const outcome = await dispatch(applyNewerCatalog());
-      dispatch(checkEnded({ failure: null }));
-      return outcome;
-    } catch (error) {
-      const isExpected = error instanceof CatalogFailure;
-      if (!isExpected) reportError(error);
-      const cause = isOffline ? "offline" : error.kind;
-      dispatch(checkEnded({ failure: isExpected ? cause : "bug" }));
-      return "failed";
-    } finally {
-      // Noted only now, so that a check cut short by closing the app is tried again.
-      dispatch(settingsChanged({ lastCheckedAt: now().toISOString() }));
-    }
-  };
+const runCheck = () => async (dispatch, getState, services) => {
+  const isOffline = await services.isKnownOffline().catch(() => false);
+  // A needed check goes ahead regardless: the host may be on this very machine.
+  const isPointless = isOffline && selectCheckReason(getState()) !== "needed";
+  const { outcome, hasReachedHost, cause } = isPointless ? SKIPPED : await dispatch(askHost());
+
+  // Noted only now, so that a check cut short by closing the app is tried again.
+  if (outcome !== "skipped") {
+    const at = services.now().toISOString();
+    const told = isOffline && !hasReachedHost ? "offline" : cause;
+    const failedCheck = cause ? { at, cause: told } : null;
+    dispatch(settingsChanged({ failedCheck, ...(hasReachedHost && { lastCheckedAt: at }) }));
+  }
+  dispatch(checkEnded({ outcome, hasReachedHost }));
+  return outcome;
+};
+
+function reasonToCheck(state, now) {
+  const catalog = selectCatalog(state);
+  if (catalog.isMissing) return "needed";
+  if (isCheckDue(selectSettings(state).lastCheckedAt, now)) return "due";
+  return isPartlyStored(catalog) && !selectHasReachedHost(state) ? "refetch" : null;
+}
 
 /**
- * Looks for a newer catalog if a check is due or the cook `asked` for one, or joins the check that
- * is running. Resolves to "updated", "current", "failed" or "skipped".
+ * Looks for a newer catalog if there is a reason to or the cook `asked`, or joins the check that is
+ * running. Resolves to the `outcome` of a CheckResult.
  */
 export const checkForUpdates =
   ({ asked = false } = {}) =>
   async (dispatch, getState, services) => {
-    const state = getState();
-    if (selectCheck(state) !== "running") {
-      const isNeeded = asked || selectCatalog(state).isMissing;
-      const isDue =
-        isPartlyStored(selectCatalog(state)) ||
-        isCheckDue(selectSettings(state).lastCheckedAt, services.now());
-      if (!isNeeded && !isDue) return "skipped";
-      services.latestCheck = dispatch(runCheck(isNeeded));
+    if (selectCheck(getState()) === "running") {
+      if (asked) dispatch(checkWanted("needed"));
+      return services.latestCheck;
     }
+    const reason = asked ? "needed" : reasonToCheck(getState(), services.now());
+    if (reason === null) return "skipped";
+    dispatch(checkWanted(reason));
+    services.latestCheck = dispatch(runCheck());
     return services.latestCheck;
   };

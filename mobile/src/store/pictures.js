@@ -3,15 +3,17 @@ import { recipeSummaryIn } from "../domain/catalog/catalog";
 import { cardsWithinBudget, picturesOf } from "../domain/catalog/pictures";
 import { selectResults } from "./browse";
 import { selectCatalog } from "./catalog";
-import { selectFavorites } from "./favorites";
-import { selectQueue } from "./queue";
+import { selectFavoriteIds } from "./favorites";
+import { selectQueuedIds } from "./queue";
 
 /** Both sizes, for the queued recipes and the favorites. */
 export const selectOwnPictures = createSelector(
-  [selectQueue, selectFavorites, selectCatalog],
-  (queue, favorites, catalog) =>
+  [selectQueuedIds, selectFavoriteIds, selectCatalog],
+  (queuedIds, favoriteIds, catalog) =>
     picturesOf(
-      [...queue, ...favorites].flatMap(({ recipeId }) => recipeSummaryIn(catalog, recipeId) ?? []),
+      [...queuedIds, ...favoriteIds].flatMap(
+        (recipeId) => recipeSummaryIn(catalog, recipeId) ?? [],
+      ),
     ),
 );
 

@@ -7,6 +7,7 @@ const failWith = (kind) => () => Promise.reject(new CatalogFailure(kind));
 const FAULTS = {
   stale: { manifest: (manifest) => ({ ...manifest, version: 1 }) },
   corrupt: { catalog: failWith("malformed") },
+  portal: { manifest: failWith("malformed") },
   timeout: { manifest: failWith("timeout") },
   500: { manifest: failWith("server") },
   unreachable: { manifest: failWith("unreachable") },
@@ -17,11 +18,11 @@ const FAULTS = {
 export function createFakeCatalogApi(recipes) {
   let published = release(recipes);
 
-  async function answer(file) {
+  async function answer(file, options) {
     api.requests.push(file);
     const body = JSON.parse(JSON.stringify(published[file]));
     const spoil = (FAULTS[api.fault] ?? api.fault)?.[file];
-    return spoil ? spoil(body) : body;
+    return spoil ? spoil(body, options) : body;
   }
 
   const api = {
@@ -31,8 +32,8 @@ export function createFakeCatalogApi(recipes) {
       published = release(nextRecipes, published.manifest.version + 1);
     },
     fetchManifest: () => answer("manifest"),
-    fetchCatalog: (version) =>
-      version === published.manifest.version ? answer("catalog") : failWith("server")(),
+    fetchCatalog: (version, options) =>
+      version === published.manifest.version ? answer("catalog", options) : failWith("server")(),
   };
   return api;
 }

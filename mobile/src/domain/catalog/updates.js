@@ -1,3 +1,7 @@
+import { format } from "date-fns/format";
+import { momentText } from "../calendar";
+import { countOf } from "../wording";
+
 const CHECK_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
 /** Every way in which getting a catalog can fail, and what the cook is told. */
@@ -25,4 +29,15 @@ export function isCheckDue(lastCheckedAt, now) {
   const elapsed = now.getTime() - Date.parse(lastCheckedAt);
   // A check "in the future" means the clock was set back, and must not hold updates off.
   return elapsed < 0 || elapsed >= CHECK_INTERVAL_MS;
+}
+
+/** "126 recipes, published Jan 9, 2027", which tells a cook more than a version does. */
+export const editionText = ({ recipeCount, publishedAt }) =>
+  `${countOf(recipeCount, "recipe")}, published ${format(new Date(publishedAt), "MMM d, yyyy")}`;
+
+export function lastCheckLines(lastCheckedAt, failedCheck) {
+  if (failedCheck) {
+    return [`Last check failed ${momentText(failedCheck.at)}`, FAILURE_CAUSES[failedCheck.cause]];
+  }
+  return [lastCheckedAt ? `Last checked ${momentText(lastCheckedAt)}` : "Not checked yet"];
 }

@@ -1,48 +1,74 @@
 import BookOpen from "lucide-react-native/icons/book-open";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import MenuRow from "../../components/controls/MenuRow";
 import Card from "../../components/layout/Card";
+import Text from "../../components/Text";
 import { useAnnouncement } from "../../components/useAnnouncement";
-import { momentText } from "../../domain/calendar";
-import { FAILURE_CAUSES } from "../../domain/catalog/updates";
+import { useOnForeground } from "../../components/useOnForeground";
+import { editionText, lastCheckLines } from "../../domain/catalog/updates";
 import { countOf } from "../../domain/wording";
-import { selectCatalog, selectCheck, selectFailure } from "../../store/catalog";
+import { selectCatalog, selectCheck, selectProgress } from "../../store/catalog";
 import { checkForUpdates } from "../../store/catalogUpdate";
 import { selectSettings } from "../../store/settings";
+import { SPACE } from "../../theme/metrics";
+
+function selectActivity(state) {
+  if (selectCheck(state) !== "running") return null;
+  return selectProgress(state) ? "Downloading the recipes…" : "Checking…";
+}
 
 export default function CatalogRows() {
   const dispatch = useDispatch();
-  const { meta } = useSelector(selectCatalog);
-  const { lastCheckedAt } = useSelector(selectSettings);
-  const isChecking = useSelector((state) => selectCheck(state) === "running");
-  const failure = useSelector(selectFailure);
+  const { meta, isMissing } = useSelector(selectCatalog);
+  const { lastCheckedAt, failedCheck } = useSelector(selectSettings);
+  const activity = useSelector(selectActivity);
   const [outcome, setOutcome] = useState(null);
+  useOnForeground(() => setOutcome(null));
 
-  const results = {
+  const goodNews = {
     current: "Your recipes are up to date.",
-    updated: `Updated to version ${meta.version}, with ${countOf(meta.recipeCount, "recipe")}.`,
-    failed: FAILURE_CAUSES[failure],
+    updated: `Updated. You now have ${countOf(meta.recipeCount, "recipe")}.`,
   };
-  const result = isChecking ? "Checking…" : results[outcome];
-  useAnnouncement(result);
+  const result = [
+    !failedCheck && goodNews[outcome],
+    ...lastCheckLines(lastCheckedAt, failedCheck),
+  ].filter(Boolean);
+  const [headline, detail] = activity ? [activity] : result;
+  useAnnouncement(activity ?? (outcome && result.join("\n")));
 
   return (
-    <Card>
-      <MenuRow
-        testID="catalog-version"
-        icon={BookOpen}
-        label={`Catalog version ${meta.version}`}
-        detail={lastCheckedAt ? `Last checked ${momentText(lastCheckedAt)}` : "Not checked yet"}
-      />
-      <MenuRow
-        aria-live="polite"
-        icon={RefreshCw}
-        label="Check for updates"
-        detail={result}
-        onPress={async () => setOutcome(await dispatch(checkForUpdates({ asked: true })))}
-      />
-    </Card>
+    <View>
+      <Card>
+        <MenuRow
+          testID="catalog-version"
+          icon={BookOpen}
+          label={isMissing ? "No recipes downloaded" : editionText(meta)}
+          detail={!isMissing && `Catalog version ${meta.version}`}
+        />
+        <MenuRow
+          icon={RefreshCw}
+          label="Check for updates"
+          onPress={async () => setOutcome(await dispatch(checkForUpdates({ asked: true })))}
+        />
+      </Card>
+      <View testID="last-check" aria-live="polite" style={styles.status}>
+        <Text type="small" tone={failedCheck && !activity ? "danger" : "quiet"}>
+          {headline}
+        </Text>
+        {detail && (
+          <Text type="small" tone="quiet">
+            {detail}
+          </Text>
+        )}
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Room for two lines, so that what is below seldom moves.
+  status: { minHeight: 44, paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
+});

@@ -1,5 +1,5 @@
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
-import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import BrandMark from "../../components/BrandMark";
 import Button from "../../components/controls/Button";
@@ -9,13 +9,12 @@ import { useAnnouncement } from "../../components/useAnnouncement";
 import { FAILURE_CAUSES } from "../../domain/catalog/updates";
 import { selectCheck, selectFailure } from "../../store/catalog";
 import { checkForUpdates } from "../../store/catalogUpdate";
-import { usePalette } from "../../theme/appearance";
 import { column, SPACE } from "../../theme/metrics";
+import DownloadProgress from "./DownloadProgress";
 
 /** Shown until there is a catalog: at first launch, or in place of Browse if the stored one is lost. */
 export default function DownloadScreen() {
   const dispatch = useDispatch();
-  const palette = usePalette();
   const hasFailed = useSelector((state) => selectCheck(state) === "failed");
   const failure = useSelector(selectFailure);
   useAnnouncement(hasFailed && FAILURE_CAUSES[failure]);
@@ -49,7 +48,7 @@ export default function DownloadScreen() {
             </>
           ) : (
             <>
-              <ActivityIndicator aria-label="Downloading" color={palette.accent} />
+              <DownloadProgress />
               <Text type="detail" tone="quiet" centered>
                 Downloading the recipes. After this, Arrowroot works offline.
               </Text>

@@ -25,13 +25,15 @@ const shape = v.object({
   aisleOrder: v.optional(v.pipe(v.array(text), v.includes(OTHER_AISLE)), AISLES),
   shoppingView: v.optional(v.picklist(["aisle", "recipe"]), "aisle"),
   catalogVersion: v.optional(v.number(), 0),
+  // The last check that reached the host, and the very last one if it failed.
   lastCheckedAt: v.optional(v.nullable(moment), null),
+  failedCheck: v.optional(v.nullable(v.object({ at: moment, cause: text })), null),
   // While the last restore can be undone.
   restoredAt: v.optional(v.nullable(moment), null),
 });
 
 /** These describe one device, not the household, so they are not taken from a backup. */
-export const DEVICE_SETTINGS = ["catalogVersion", "lastCheckedAt", "restoredAt"];
+export const DEVICE_SETTINGS = ["catalogVersion", "lastCheckedAt", "failedCheck", "restoredAt"];
 
 const missingFrom = (theirs, ours) => ours.filter((each) => !theirs.includes(each));
 

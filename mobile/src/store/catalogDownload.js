@@ -1,0 +1,27 @@
+import { readCatalog } from "@arrowroot/recipe-rules";
+import { CatalogFailure } from "../domain/catalog/updates";
+import { recipesArrived } from "./catalog";
+import { catalogApplied } from "./events";
+import { storeCatalog } from "./persistence/storedCatalog";
+
+const BAD_ANSWERS = ["server", "malformed", "oversized", "invalid"];
+const MINUTE_MS = 60_000;
+
+/** Fetches, checks, stores and shows the catalog that `manifest` names, or changes nothing. */
+export const downloadCatalog = (manifest) => async (dispatch, getState, services) => {
+  const onProgress = (done) => dispatch(recipesArrived({ done, total: manifest.recipeCount }));
+
+  async function fetchChecked(cacheKey) {
+    const body = await services.api.fetchCatalog(manifest.version, { onProgress, cacheKey });
+    const { problems, catalog } = readCatalog(body, manifest);
+    if (problems.length > 0) throw new CatalogFailure("invalid", { cause: problems });
+    return catalog;
+  }
+
+  const catalog = await fetchChecked().catch((error) => {
+    if (!BAD_ANSWERS.includes(error.kind)) throw error;
+    // A cache may hold that answer for a year. Phones share the minute's key, which spares the host.
+    return fetchChecked(Math.floor(services.now().getTime() / MINUTE_MS));
+  });
+  dispatch(catalogApplied({ catalog: await storeCatalog(services, catalog, manifest) }));
+};
