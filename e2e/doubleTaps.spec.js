@@ -89,7 +89,7 @@ const COUNTS_TWICE = {
       await app.open(`/recipe/${SOUP.id}/cook`);
       return app.button("Next step");
     },
-    check: (app) => app.sees(/^Step 3 of/),
+    check: (app) => app.sees(/^Step 2 of/),
   },
   "a row of the list": {
     async reach(app) {

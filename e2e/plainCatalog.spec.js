@@ -30,6 +30,7 @@ test("a catalog with no optional field can be cooked, planned and shopped", asyn
     await expect(app.ingredient(/^2 tbsp coconut oil/)).toBeVisible();
     await app.press("Add to Shopping List");
     await app.press("Start cooking");
+    await app.press("Next step");
     await expect(app.heading(/^Step 1 of/)).toBeVisible();
     await app.press("Back");
     await app.press(/^by /);

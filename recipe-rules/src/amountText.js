@@ -6,7 +6,10 @@ const FRACTIONS = { 3: "⅛", 6: "¼", 8: "⅓", 9: "⅜", 12: "½", 15: "⅝", 
 
 const FRACTION = `[${Object.values(FRACTIONS).join("")}]`;
 const UNIT = [...UNITS].flatMap(([unit, { plural }]) => (plural ? [plural, unit] : unit)).join("|");
-const AMOUNT = new RegExp(`(\\d+ ${FRACTION}|\\d+|${FRACTION})( (${UNIT})\\b( \\(US\\))?)?`, "g");
+const AMOUNT = new RegExp(
+  `(\\d+ ${FRACTION}|\\d+|${FRACTION})( (${UNIT}|[cm]m|L)\\b( \\(US\\))?)?`,
+  "g",
+);
 
 /** A whole number of eighths or thirds as a cook writes it: "1 ½". */
 export function fractionText(number) {

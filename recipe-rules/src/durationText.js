@@ -2,15 +2,14 @@ const MINUTE = 60;
 const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
 
-/** "30 sec", "2 min", "1 hr 15 min", "5 days". */
-export function durationText(seconds) {
-  if (seconds >= 2 * DAY && seconds % DAY === 0) return `${seconds / DAY} days`;
-  return [
-    [Math.floor(seconds / HOUR), "hr"],
-    [Math.floor((seconds % HOUR) / MINUTE), "min"],
-    [seconds % MINUTE, "sec"],
-  ]
-    .filter(([count]) => count > 0)
-    .map((part) => part.join(" "))
-    .join(" ");
+/** "30 sec", "60 min", "1 h 15 min", and "7 days" for a ferment. */
+export function secondsText(seconds) {
+  if (seconds >= 2 * DAY) return `${Math.round(seconds / DAY)} days`;
+  const hours = seconds > HOUR ? Math.floor(seconds / HOUR) : 0;
+  const parts = Object.entries({
+    h: hours,
+    min: Math.floor((seconds - hours * HOUR) / MINUTE),
+    sec: seconds % MINUTE,
+  }).filter(([, count]) => count > 0);
+  return parts.map(([unit, count]) => `${count} ${unit}`).join(" ") || "0 min";
 }

@@ -1,19 +1,19 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { durationText } from "../src/durationText.js";
+import { secondsText } from "../src/durationText.js";
 import { findTimes } from "../src/stepTimes.js";
 
 for (const [text, ...timers] of [
   ["Sear until dark, 2 to 3 minutes a side.", "Sear 2 min"],
   ["Bake 20-25 mins, then let it rest for five minutes.", "Bake 20 min", "Rest 5 min"],
   ["Lower the heat and stir for 30 seconds.", "Stir 30 sec"],
-  ["Braise for 1 ¼ hours.", "Braise 1 hr 15 min"],
-  ["Roast for 1 hour and 10 minutes.", "Roast 1 hr 10 min"],
+  ["Braise for 1 ¼ hours.", "Braise 1 h 15 min"],
+  ["Roast for 1 hour and 10 minutes.", "Roast 1 h 10 min"],
   ["Simmer for 45 minutes to 1 hour.", "Simmer 45 min"],
   [
     "Chill for half an hour, or freeze for an hour and a half.",
     "Chill 30 min",
-    "Freeze 1 hr 30 min",
+    "Freeze 1 h 30 min",
   ],
   ["Beat for a full minute.", "Beat 1 min"],
   ["Cook for 10 minutes, then for 25 more.", "Cook 10 min", "Cook 25 min"],
@@ -28,7 +28,7 @@ for (const [text, ...timers] of [
 ]) {
   test(`${text} has ${timers.join(", ") || "no timer"}`, () => {
     const found = findTimes(text).map(({ action = "", seconds }) =>
-      `${action} ${durationText(seconds)}`.trim(),
+      `${action} ${secondsText(seconds)}`.trim(),
     );
     assert.deepEqual(found, timers);
   });

@@ -1,5 +1,4 @@
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+import { secondsText } from "@arrowroot/recipe-rules/durationText";
 
 export const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
@@ -19,9 +18,4 @@ export const shortListOf = (words, most = 4) =>
   );
 
 /** "45 min", "1 h 15 min", and "7 days" for a ferment. */
-export function durationText(minutes) {
-  if (minutes >= 2 * MINUTES_PER_DAY) return `${Math.round(minutes / MINUTES_PER_DAY)} days`;
-  if (minutes <= MINUTES_PER_HOUR) return `${minutes} min`;
-  const rest = minutes % MINUTES_PER_HOUR;
-  return `${Math.floor(minutes / MINUTES_PER_HOUR)} h${rest ? ` ${rest} min` : ""}`;
-}
+export const durationText = (minutes) => secondsText(minutes * 60);

@@ -10,15 +10,18 @@ import NoteScreen from "../screens/recipe/NoteScreen";
 import RecipeScreen from "../screens/recipe/RecipeScreen";
 import PantryScreen from "../screens/settings/PantryScreen";
 import PreferencesScreen from "../screens/settings/PreferencesScreen";
+import UnderCookingBar from "../screens/shared/cooking/UnderCookingBar";
 import NotFoundScreen from "../screens/shared/routing/NotFoundScreen";
 import MainTabs from "./MainTabs";
 import Scene, { STACK_PRESENTATION } from "./Scene";
 
 const { Navigator, Screen: Route } = createNativeStackNavigator();
 
-const screenLayout = ({ children }) => <Scene>{children}</Scene>;
+const screenLayout = ({ route, children }) => (
+  <Scene>{route.name === "Cook" ? children : <UnderCookingBar>{children}</UnderCookingBar>}</Scene>
+);
 
-// A link to another recipe must not inherit this one's typing or step.
+// A link to another recipe must not inherit this one's typing.
 const onePerRecipe = ({ params }) => params.id;
 
 // getComponent, with Metro's inline requires, leaves a screen's code unread until it is opened.
@@ -38,7 +41,6 @@ export default function AppStack() {
       />
       <Route
         name="Cook"
-        getId={onePerRecipe}
         getComponent={() => CookScreen}
         options={{ title: "Cooking", gestureEnabled: false }}
       />

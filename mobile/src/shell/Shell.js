@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from "react-redux";
 import CrashGuard from "../components/CrashGuard";
 import OverlayHost from "../components/overlays/OverlayHost";
 import AppNavigation from "../navigation/AppNavigation";
+import TimerWatch from "../screens/shared/cooking/TimerWatch";
 import DownloadScreen from "../screens/start/DownloadScreen";
 import { selectCatalog } from "../store/catalog";
 import { reportError } from "../store/errors";
@@ -37,6 +38,7 @@ export default function Shell() {
       {(isRestart) => (
         <OfflinePictures>
           <OverlayHost>
+            <TimerWatch />
             <Banners>
               <AppNavigation startsAtHome={isRestart} />
             </Banners>

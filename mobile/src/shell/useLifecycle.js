@@ -1,8 +1,7 @@
 import { useEffect } from "react";
 import { useDispatch } from "react-redux";
 import { useOnForeground } from "../components/useOnForeground";
-import { resume } from "../store/launch";
-import { readToday } from "../store/today";
+import { keepTime, resume } from "../store/launch";
 
 const CLOCK_GLANCE_MS = 60_000;
 
@@ -12,7 +11,7 @@ export function useLifecycle(isLoaded) {
   useOnForeground(() => dispatch(resume()), isLoaded);
   useEffect(() => {
     if (!isLoaded) return undefined;
-    const glance = setInterval(() => dispatch(readToday()), CLOCK_GLANCE_MS);
+    const glance = setInterval(() => dispatch(keepTime()), CLOCK_GLANCE_MS);
     return () => clearInterval(glance);
   }, [dispatch, isLoaded]);
 }

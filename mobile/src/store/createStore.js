@@ -1,6 +1,7 @@
 import { combineSlices, configureStore } from "@reduxjs/toolkit";
 import { browseSlice } from "./browse";
 import { catalogSlice } from "./catalog";
+import { cookingSlice } from "./cooking";
 import { favoritesSlice } from "./favorites";
 import { historySlice } from "./history";
 import { notEatingSlice } from "./household";
@@ -10,11 +11,13 @@ import { queueSlice } from "./queue";
 import { settingsSlice } from "./settings";
 import { shoppingSlice, withCurrentList } from "./shopping";
 import { storageHealthSlice } from "./storageHealth";
+import { timersSlice } from "./timers";
 import { todaySlice } from "./today";
 
 const slices = combineSlices(
   browseSlice,
   catalogSlice,
+  cookingSlice,
   favoritesSlice,
   historySlice,
   notEatingSlice,
@@ -23,6 +26,7 @@ const slices = combineSlices(
   settingsSlice,
   shoppingSlice,
   storageHealthSlice,
+  timersSlice,
   todaySlice,
 );
 

@@ -29,3 +29,6 @@ export const entriesRemoved = createAction("entriesRemoved");
 export const cooked = createAction("cooked");
 
 export const dataDeleted = createAction("dataDeleted");
+
+/** `{recipeId}`: a dish in progress is given up, with its timers. */
+export const cookingStopped = createAction("cookingStopped");

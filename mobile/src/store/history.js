@@ -1,9 +1,13 @@
 import { groupBy } from "@arrowroot/recipe-rules/collections";
 import { createSelector } from "@reduxjs/toolkit";
+import { fatName } from "../domain/catalog/swaps";
+import { recipeOf } from "../domain/cooking/dishes";
 import { mealCookedBy } from "../domain/plan/changes";
 import { cookedOnProblem, newestFirst } from "../domain/records/history";
 import { lengthProblem, TEXT_LIMITS } from "../domain/records/textLimits";
+import { selectRecipeSummary } from "./catalog";
 import { selectMealChoice } from "./choices";
+import { selectDish } from "./cooking";
 import { cooked } from "./events";
 import { selectQueuedMeals } from "./queue";
 import { selectRecipeSnapshot } from "./recipeChanges";
@@ -33,9 +37,17 @@ export const selectHistoryByRecipe = createSelector([selectHistory], (entries) =
   groupBy(entries, ({ recipeId }) => recipeId),
 );
 
-const newEntry = (fields, { now, newId }) => ({
+/** A dish in progress was made from its own copy of the recipe, whatever the catalog now says. */
+function selectFatName(state, { recipeId, fat }) {
+  const dish = selectDish(state, recipeId);
+  const recipe = dish ? recipeOf(dish) : selectRecipeSummary(state, recipeId);
+  return recipe ? fatName(recipe, fat) : null;
+}
+
+const newEntry = (state, fields, { now, newId }) => ({
   id: newId(),
   createdAt: now().toISOString(),
+  fatName: selectFatName(state, fields),
   ...fields,
 });
 
@@ -50,9 +62,10 @@ export const saveMeal = (meal) => async (dispatch, getState, services) => {
   };
   if (problems.cookedOn || problems.comment) return refused(problems);
 
-  const entry = newEntry({ ...meal, comment: meal.comment.trim() }, services);
-  if (before) return dispatch(saveThenDispatch(historySlice.actions.entryEdited(entry)));
+  const fields = { ...meal, comment: meal.comment.trim() };
+  if (before) return dispatch(saveThenDispatch(historySlice.actions.entryEdited(fields)));
   const state = getState();
+  const entry = newEntry(state, fields, services);
   const waiting = [...selectQueuedMeals(state, meal.recipeId), ...selectListedMeals(state)];
   const mealId = mealCookedBy(entry, waiting)?.id ?? null;
   return dispatch(saveThenDispatch(cooked([{ entry, mealId }])));
@@ -69,7 +82,7 @@ export const confirmCooked = (meals) => (dispatch, getState, services) => {
       cookedOn: meal.day,
       comment: "",
     };
-    return { entry: newEntry(fields, services), mealId: meal.id };
+    return { entry: newEntry(state, fields, services), mealId: meal.id };
   });
   return dispatch(dispatchAndSave(cooked(dishes), { undoable: true }));
 };

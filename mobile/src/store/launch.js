@@ -2,6 +2,7 @@ import { KINDS, RECORD_KINDS } from "../domain/records/recordKinds";
 import { settingsForRegion } from "../domain/region";
 import { selectCatalog } from "./catalog";
 import { checkForUpdates } from "./catalogUpdate";
+import { forgetOldCooking } from "./cooking";
 import { catalogApplied, storageLoaded } from "./events";
 import { CATALOG_KEY, loadCatalog } from "./persistence/storedCatalog";
 import { settingsChanged } from "./settings";
@@ -27,6 +28,7 @@ export const launch = () => async (dispatch, getState, services) => {
   const catalog = loadCatalog(services);
   await services.persistor.load(async (records) => {
     dispatch(storageLoaded({ catalog: await catalog, records }));
+    dispatch(forgetOldCooking());
     if (isFreshInstall(getState(), records)) {
       dispatch(settingsChanged(settingsForRegion(services.readRegion())));
     }
@@ -34,8 +36,14 @@ export const launch = () => async (dispatch, getState, services) => {
   return dispatch(checkForUpdates());
 };
 
+/** Catches up with the time that has passed. */
+export const keepTime = () => (dispatch) => {
+  dispatch(readToday());
+  dispatch(forgetOldCooking());
+};
+
 /** Coming back to the foreground counts as a launch. */
 export const resume = () => (dispatch) => {
-  dispatch(readToday());
+  dispatch(keepTime());
   return dispatch(checkForUpdates());
 };

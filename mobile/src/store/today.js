@@ -17,3 +17,9 @@ export const readToday =
     if (today !== selectToday(getState())) dispatch(todaySlice.actions.dayBegan(today));
     return today;
   };
+
+/** The time in milliseconds. */
+export const readClock =
+  () =>
+  (dispatch, getState, { now }) =>
+    now().getTime();

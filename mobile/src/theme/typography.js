@@ -17,7 +17,8 @@ const face = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, line
 export const TYPE = {
   title: face(heavy, 28, 34),
   recipeTitle: face(heavy, 26, 31),
-  cookingStep: face(semibold, 25, 34),
+  cookingStep: face(semibold, 24, 33),
+  cookingStepSmall: face(semibold, 21, 29),
   cookingLine: face(regular, 20, 26),
   section: face(heavy, 20, 26),
   subtitle: face(bold, 18, 23),

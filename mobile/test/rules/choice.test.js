@@ -1,7 +1,7 @@
 import { ingredientsFor, stepText } from "../../src/domain/catalog/recipeView";
 import { ANY_SWAP } from "../../src/domain/catalog/swaps";
 import { choiceFor, fatOptions, withdrawnText } from "../../src/domain/household/choice";
-import { choiceParams, pickedIn } from "../../src/screens/shared/routing/choiceParams";
+import { pickedIn } from "../../src/screens/shared/routing/choiceParams";
 import { opened, plain } from "../fixtures/catalogs";
 import { dietOf } from "../fixtures/diets";
 import { butterOr } from "../fixtures/fats";
@@ -110,8 +110,8 @@ test.each([
 });
 
 test.each([
-  [choiceParams({ fat: null }), null],
-  [choiceParams({ fat: "olive-oil" }), "olive-oil"],
+  [{ fat: "as-written" }, null],
+  [{ fat: "olive-oil" }, "olive-oil"],
   [{}, "lard"],
   [{ swapped: "true" }, "lard"],
   [{ swapped: "false" }, null],

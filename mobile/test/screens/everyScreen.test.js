@@ -29,7 +29,7 @@ test.each([
   ["more", ["1 recipe", "1 note"]],
   ["recipe/soup", ["Non-dairy swap: 2 tbsp coconut oil", "Contains: dairy", "Less salt."]],
   ["recipe/soup/notes", ["10 / 5,000"]],
-  ["recipe/soup/cook?servings=8", ["Step 1 of 2", /^4 lb/]],
+  ["recipe/soup/cook?servings=8", ["Get ready", /^4 lb/]],
   ["author/bakery", ["Almond Pancakes", "Visit Bakery"]],
   ["favorites", ["Butternut Squash Soup"]],
   ["notes", ["Less salt."]],

@@ -1,4 +1,4 @@
-import { RECORD_KINDS } from "../../src/domain/records/recordKinds";
+import { BACKED_UP_KINDS } from "../../src/domain/records/recordKinds";
 import { launch } from "../../src/store/launch";
 import { settingsChanged } from "../../src/store/settings";
 import { dismissReadError, exportSetAside, selectReadErrors } from "../../src/store/storageHealth";
@@ -55,7 +55,7 @@ test("a launch writes nothing, and nothing is written before loading ends", asyn
   expect(app.records()).toEqual(before);
 });
 
-describe.each(RECORD_KINDS)("%s", (kind) => {
+describe.each(BACKED_UP_KINDS)("%s", (kind) => {
   test.each(['{"format":1,"data":[{"reci', "", "null", "[]", '{"format":1,"data":7}'])(
     "stored as %j is set aside and reported until dismissed, and the other keys load",
     async (text) => {
@@ -80,7 +80,7 @@ describe.each(RECORD_KINDS)("%s", (kind) => {
   });
 });
 
-describe.each(RECORD_KINDS.filter((kind) => kind !== "settings"))("among the %s", (kind) => {
+describe.each(BACKED_UP_KINDS.filter((kind) => kind !== "settings"))("among the %s", (kind) => {
   test("one bad record is set aside, and the good ones load", async () => {
     const text = rewrite(kind, ({ data }) => data.splice(1, 0, { ...data[0], recipeId: 7 }, null));
     const app = await launchWithReadError(kind, "damaged");

@@ -1,11 +1,13 @@
+import { timersOnOffer } from "../../src/domain/cooking/timers";
 import { avoidedByName } from "../../src/domain/household/avoiding";
-import { RECORD_KINDS } from "../../src/domain/records/recordKinds";
+import { BACKED_UP_KINDS } from "../../src/domain/records/recordKinds";
 import { groupList, isRowChecked } from "../../src/domain/shopping/groups";
 import { additionText } from "../../src/domain/shopping/listStatus";
 import { listAsText } from "../../src/domain/shopping/mail";
 import { rowText } from "../../src/domain/shopping/rowText";
 import { selectRecipeSummary } from "../../src/store/catalog";
 import { checkForUpdates } from "../../src/store/catalogUpdate";
+import { goToStep, selectDish, startDish } from "../../src/store/cooking";
 import { changeDiet, saveDiet } from "../../src/store/diets";
 import { addFavorite } from "../../src/store/favorites";
 import { saveMeal } from "../../src/store/history";
@@ -25,6 +27,7 @@ import { selectRecipeSnapshot } from "../../src/store/recipeChanges";
 import { dispatchAndSave } from "../../src/store/saving";
 import { selectUnits, settingsChanged } from "../../src/store/settings";
 import { selectListItems, selectListLayout } from "../../src/store/shopping";
+import { startTimer } from "../../src/store/timers";
 import { readToday } from "../../src/store/today";
 import { dietOf } from "../fixtures/diets";
 
@@ -67,7 +70,7 @@ export function createCook({ dispatch, getState }) {
     dispatch,
     select,
     groups,
-    records: () => Object.fromEntries(RECORD_KINDS.map((kind) => [kind, getState()[kind]])),
+    records: () => Object.fromEntries(BACKED_UP_KINDS.map((kind) => [kind, getState()[kind]])),
 
     favorite: (recipeId) => dispatch(addFavorite(recipeId)),
     note: (recipeId, text) =>
@@ -103,6 +106,12 @@ export function createCook({ dispatch, getState }) {
       const edited = { ...diet, ...change, avoid: avoid?.map(avoidedByName) ?? diet.avoid };
       return dispatch(changeDiet(diet, edited));
     },
+    async startCooking(recipeId, { step = 1, ...picked } = {}) {
+      await dispatch(startDish(recipeId, picked));
+      await dispatch(goToStep(recipeId, step));
+    },
+    /** The first timer of the step that the dish is at. */
+    startTimer: (recipeId) => dispatch(startTimer(timersOnOffer(select(selectDish, recipeId))[0])),
     update: () => dispatch(checkForUpdates({ asked: true })),
     /** Makes a record of every kind about one recipe. */
     async useEverywhere(recipeId) {

@@ -26,7 +26,10 @@ jest.mock("@react-native-community/netinfo", () =>
 );
 jest.mock("expo/fetch", () => ({ fetch: jest.fn().mockRejectedValue(new Error("No network")) }));
 jest.mock("expo-haptics");
-jest.mock("expo-keep-awake");
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 

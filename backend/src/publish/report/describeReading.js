@@ -1,5 +1,5 @@
 import { nameAfterAmount, showAmount } from "@arrowroot/recipe-rules/amounts";
-import { durationText } from "@arrowroot/recipe-rules/durationText";
+import { secondsText } from "@arrowroot/recipe-rules/durationText";
 import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
 import { flagLabel } from "../recipe/flags.js";
 
@@ -26,7 +26,7 @@ const describeIngredient = (ingredient, index, all) => [
 const describeUse = ({ id, share }) => (share ? `${share.join("/")} of ${id}` : id);
 
 const describeTimer = ({ seconds, action }) =>
-  [action, durationText(seconds)].filter(Boolean).join(" ");
+  [action, secondsText(seconds)].filter(Boolean).join(" ");
 
 const describeStep = ({ order, textUS, textMetric, fatTexts = {}, ...reading }) => [
   `    ${order}. ${textUS}`,

@@ -35,7 +35,7 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.control,
   },
-  large: { minHeight: 76, borderRadius: RADIUS.card },
+  large: { minHeight: 64, borderRadius: RADIUS.card },
   main: { backgroundColor: palette.accentFill },
   soft: { backgroundColor: palette.secondaryTint },
   plain: { backgroundColor: palette.card, borderWidth: 1, borderColor: palette.edge },

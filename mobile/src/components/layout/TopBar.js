@@ -4,17 +4,18 @@ import { column, row, SPACE, TOP_BAR_HEIGHT, TOUCH_TARGET } from "../../theme/me
 import RoundButton from "../controls/RoundButton";
 import Text from "../Text";
 
-/** The head of a screen above the tabs. Its children are buttons at the right. */
-export default function TopBar({ title, onBack, style, children }) {
+/** The head of a screen above the tabs. A `middle` replaces the title; children are buttons. */
+export default function TopBar({ title, middle, onBack, style, children }) {
   return (
     <View style={[styles.bar, style]}>
       <RoundButton label="Back" icon={ArrowLeft} onPress={onBack} />
-      <View style={styles.title}>
-        {title ? (
-          <Text type="subtitle" heading={1} numberOfLines={2} centered>
-            {title}
-          </Text>
-        ) : null}
+      <View style={[styles.middle, !middle && styles.title]}>
+        {middle ||
+          (title ? (
+            <Text type="subtitle" heading={1} numberOfLines={2} centered>
+              {title}
+            </Text>
+          ) : null)}
       </View>
       <View style={styles.end}>{children}</View>
     </View>
@@ -29,6 +30,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     pointerEvents: "box-none",
   },
-  title: { flex: 1, pointerEvents: "none" },
+  middle: { flex: 1 },
+  title: { pointerEvents: "none" },
   end: { minWidth: TOUCH_TARGET },
 });

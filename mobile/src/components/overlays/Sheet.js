@@ -60,7 +60,7 @@ export default function Sheet({
   const sheet = useRef(null);
   const hasOpened = useRef(false);
   const close = useClose();
-  const isClosing = useExit(motionMs(SLIDE.duration), { holdsTyping: Boolean(onDismiss) });
+  const isClosing = useExit(motionMs(SLIDE.duration), { outlastsScreen: Boolean(onDismiss) });
 
   function dismiss() {
     if (!isClosing) (onDismiss ?? close)();

@@ -19,11 +19,11 @@ export const useIsCovered = () => useContext(OverlayContext).isCovered;
 
 /**
  * For a sheet's or dialog's frame: whether it is leaving, which takes `exitMs`. It leaves with the
- * screen behind it, unless it `holdsTyping`.
+ * screen behind it, unless it `outlastsScreen`.
  */
-export function useExit(exitMs, { holdsTyping = false } = {}) {
+export function useExit(exitMs, { outlastsScreen = false } = {}) {
   const { isClosing, finish, setHeldOpen } = useContext(OverlayContext);
-  useEffect(() => setHeldOpen(holdsTyping), [setHeldOpen, holdsTyping]);
+  useEffect(() => setHeldOpen(outlastsScreen), [setHeldOpen, outlastsScreen]);
   useEffect(() => {
     if (!isClosing) return undefined;
     const timer = setTimeout(finish, exitMs);

@@ -7,26 +7,20 @@ import { useBreakpoints } from "../layout/useBreakpoints";
 import Text from "../Text";
 import WarningLine from "./WarningLine";
 
-const FACES = {
-  regular: { amount: "bodyBold", name: "body", aside: "small" },
-  large: { amount: "section", name: "cookingLine", aside: "body" },
-};
 const LEAST_AMOUNT_LETTERS = 8;
 const LETTER_WIDTH_EM = 0.52;
 
 /** `lines` as markedLines gives them. `renderControl(line)` may put a control under a line's name. */
-export default function IngredientList({ label, lines, large = false, renderControl }) {
+export default function IngredientList({ label, lines, renderControl }) {
   const { textScale } = useBreakpoints();
-  const faces = large ? FACES.large : FACES.regular;
   const letters = Math.max(LEAST_AMOUNT_LETTERS, ...lines.map(({ amount }) => amount.length));
-  const amountWidth = letters * LETTER_WIDTH_EM * TYPE[faces.amount].fontSize * textScale;
+  const amountWidth = letters * LETTER_WIDTH_EM * TYPE.bodyBold.fontSize * textScale;
   return (
     <Card role="list" aria-label={label}>
       {lines.map((line) => (
         <IngredientRow
           key={line.id}
           line={line}
-          faces={faces}
           amountWidth={amountWidth}
           control={renderControl?.(line)}
         />
@@ -35,10 +29,10 @@ export default function IngredientList({ label, lines, large = false, renderCont
   );
 }
 
-function IngredientRow({ line, faces, amountWidth, control }) {
+function IngredientRow({ line, amountWidth, control }) {
   const aside = (text, tone, style) =>
     text && (
-      <Text type={faces.aside} tone={tone} style={style}>
+      <Text type="small" tone={tone} style={style}>
         {keepAmountsWhole(text)}
       </Text>
     );
@@ -46,16 +40,11 @@ function IngredientRow({ line, faces, amountWidth, control }) {
     // A phone's screen reader cannot reach a control inside a row that it reads as one.
     <View role="listitem" accessible={!control} style={styles.row}>
       <View style={{ minWidth: amountWidth }}>
-        <Text type={faces.amount}>{`${line.amount} `}</Text>
+        <Text type="bodyBold">{`${line.amount} `}</Text>
         {aside(line.measure && `${line.measure} `, "quiet", { maxWidth: amountWidth })}
-        {line.isTotal && (
-          <Text type="smallBold" tone="secondary">
-            {"in all "}
-          </Text>
-        )}
       </View>
       <View style={styles.food}>
-        <Text type={faces.name}>
+        <Text>
           {line.name}
           {line.note && (
             <Text type="detail" tone="quiet">{`, ${keepAmountsWhole(line.note)}`}</Text>

@@ -73,19 +73,6 @@ export function ingredientLines(recipe, choice, units, preferredSwap = null) {
   }));
 }
 
-/** One step's share of `lines`. An amount that several steps share says so, lest it all go in at once. */
-export function stepLines(recipe, step, lines) {
-  const stepsUsing = (id) =>
-    recipe.steps.filter(({ ingredientIds }) => ingredientIds?.includes(id));
-  return lines
-    .filter(({ id }) => stepsUsing(id).includes(step))
-    .map((line) => ({
-      ...line,
-      buyingNote: null,
-      isTotal: line.amount !== "" && stepsUsing(line.id).length > 1,
-    }));
-}
-
 export const stepText = (step, { fat }, units) =>
   (step.fatTexts?.[fat] ?? step)[units === "metric" ? "textMetric" : "textUS"];
 

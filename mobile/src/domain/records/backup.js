@@ -3,7 +3,7 @@ import { parseJson } from "@arrowroot/recipe-rules/parseJson";
 import { dayOf, isMoment } from "../calendar";
 import { listOf } from "../wording";
 import { hasKind, isKnownFormat, isNewerFormat, migrate, RECORDS_FORMAT } from "./migrate";
-import { KINDS, RECORD_KINDS } from "./recordKinds";
+import { KINDS, BACKED_UP_KINDS } from "./recordKinds";
 
 const SIGNATURE = "arrowroot-backup";
 
@@ -14,7 +14,7 @@ export const backupOf = (records, now) => ({
   type: SIGNATURE,
   format: RECORDS_FORMAT,
   createdAt: now.toISOString(),
-  data: pick(records, RECORD_KINDS),
+  data: pick(records, BACKED_UP_KINDS),
 });
 
 export const backupFile = (records, now) => ({
@@ -33,7 +33,8 @@ export function readBackup(backup) {
     return { problem: "This backup is damaged: its format or date can't be read." };
   }
   const records = {};
-  for (const [kind, { label, empty }] of Object.entries(KINDS)) {
+  for (const kind of BACKED_UP_KINDS) {
+    const { label, empty } = KINDS[kind];
     const { value, isWhole } = hasKind(format, kind)
       ? migrate(kind, format, data?.[kind])
       : { value: empty, isWhole: true };
@@ -73,8 +74,8 @@ export async function readBackupFile({ size, readBytes }) {
 }
 
 export const contentsText = (records) =>
-  listOf(RECORD_KINDS.flatMap((kind) => KINDS[kind].contents(records[kind])));
+  listOf(BACKED_UP_KINDS.flatMap((kind) => KINDS[kind].contents(records[kind])));
 
 /** What `ours` holds that `theirs` lacks or has otherwise, in words. Empty if there is nothing. */
 export const lossText = (ours, theirs) =>
-  listOf(RECORD_KINDS.flatMap((kind) => KINDS[kind].losses(ours[kind], theirs[kind])));
+  listOf(BACKED_UP_KINDS.flatMap((kind) => KINDS[kind].losses(ours[kind], theirs[kind])));

@@ -1,3 +1,4 @@
+import { cooking, timers } from "./kinds/cooking";
 import { favorites } from "./kinds/favorites";
 import { history } from "./kinds/history";
 import { notes } from "./kinds/notes";
@@ -6,7 +7,7 @@ import { settings } from "./kinds/settings";
 import { shopping } from "./kinds/shopping";
 
 /**
- * @typedef {object} RecordKind One slice of the store that is stored, merged and backed up.
+ * @typedef {object} RecordKind One slice of the store that is stored and merged.
  * @property {string} label What the cook calls it.
  * @property {object} shape Its Valibot schema, in today's format.
  * @property {*} empty Its value on a fresh install.
@@ -17,9 +18,12 @@ import { shopping } from "./kinds/shopping";
  */
 
 /** @type {Record<string, RecordKind>} */
-export const KINDS = { favorites, notes, queue, history, shopping, settings };
+export const KINDS = { favorites, notes, queue, history, shopping, cooking, timers, settings };
 
 export const RECORD_KINDS = Object.keys(KINDS);
+
+/** A backup leaves out what is on the stove now, and a restore leaves that alone. */
+export const BACKED_UP_KINDS = RECORD_KINDS.filter((kind) => !["cooking", "timers"].includes(kind));
 
 /** What Delete my data removes: everything but the settings. */
 export const LIST_KINDS = RECORD_KINDS.filter((kind) => KINDS[kind].key);

@@ -1,22 +1,55 @@
-import { shallowEqual, useSelector } from "react-redux";
-import { selectRecipe } from "../../store/catalog";
-import { selectChoice } from "../../store/choices";
-import { selectUnits } from "../../store/settings";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
+import { useSelector, useStore } from "react-redux";
+import { keepAwake } from "../../services/keepAwake";
+import { selectRecipeSummary } from "../../store/catalog";
+import { finishDish, selectDish, selectDishes, startDish } from "../../store/cooking";
 import RemovedRecipe from "../recipe/RemovedRecipe";
+import { useOpenDish } from "../shared/cooking/useOpenDish";
+import { useMarkCooked } from "../shared/records/useMarkCooked";
 import { pickedIn } from "../shared/routing/choiceParams";
+import { useGoTo } from "../shared/routing/useGoTo";
 import { UNIT_OPTIONS } from "../shared/unitOptions";
-import CookingSteps from "./CookingSteps";
+import DishPage from "./DishPage";
 
-export default function CookScreen({ route }) {
-  const { id, units } = route.params;
-  const defaultUnits = useSelector(selectUnits);
-  const recipe = useSelector((state) => selectRecipe(state, id));
-  const choice = useSelector(
-    (state) => recipe && selectChoice(state, recipe, pickedIn(route.params)),
-    shallowEqual,
-  );
-  if (!recipe) return <RemovedRecipe recipeId={id} />;
+export default function CookScreen({ route: { params } }) {
+  const { id } = params;
+  const { dispatch, getState } = useStore();
+  const goTo = useGoTo();
+  const openDish = useOpenDish();
+  const markCooked = useMarkCooked();
+  const isFocused = useIsFocused();
+  const isInCatalog = useSelector((state) => Boolean(selectRecipeSummary(state, id)));
+  // The dish stays in view until Mark Cooked has asked its last question.
+  const [finishing, setFinishing] = useState(null);
+  const dish = useSelector((state) => selectDish(state, id)) ?? finishing;
+  const hasDish = Boolean(dish);
+  const shownId = useRef(null);
 
-  const knowsUnits = UNIT_OPTIONS.some(([value]) => value === units);
-  return <CookingSteps recipe={recipe} choice={choice} units={knowsUnits ? units : defaultUnits} />;
+  const startFromAddress = useEffectEvent(() => {
+    const [units] = UNIT_OPTIONS.find(([value]) => value === params.units) ?? [];
+    dispatch(startDish(id, { ...pickedIn(params), units }));
+  });
+  useLayoutEffect(() => startFromAddress(), [id, isInCatalog]);
+
+  const moveOn = useEffectEvent(() => {
+    const [next] = selectDishes(getState());
+    if (next) openDish(next.recipeId);
+    else goTo.back();
+  });
+  useEffect(() => {
+    if (hasDish) shownId.current = id;
+    else if (isFocused && shownId.current === id) moveOn();
+  }, [id, hasDish, isFocused]);
+
+  useEffect(() => (hasDish && isFocused ? keepAwake() : undefined), [hasDish, isFocused]);
+
+  async function finish() {
+    setFinishing(dish);
+    if (await markCooked(id, dish)) dispatch(finishDish(id));
+    setFinishing(null);
+  }
+
+  if (dish) return <DishPage dish={dish} onFinish={finish} />;
+  return isInCatalog ? null : <RemovedRecipe recipeId={id} />;
 }

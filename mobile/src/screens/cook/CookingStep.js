@@ -1,37 +1,48 @@
-import Scale from "lucide-react-native/icons/scale";
+import { keepAmountsWhole } from "@arrowroot/recipe-rules/amountText";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
-import Labeled from "../../components/layout/Labeled";
-import Notice from "../../components/Notice";
-import IngredientList from "../../components/recipe/IngredientList";
+import { useBreakpoints } from "../../components/layout/useBreakpoints";
+import Wrap from "../../components/layout/Wrap";
 import Text from "../../components/Text";
 import { useAnnouncement } from "../../components/useAnnouncement";
-import { sizeCaveat, stepLines, stepText } from "../../domain/catalog/recipeView";
-import { markedLines } from "../../domain/household/markedLines";
+import { stepText } from "../../domain/catalog/recipeView";
+import { earlierTexts, knowsShares, stepRows } from "../../domain/cooking/stepRows";
+import { timersOnOffer } from "../../domain/cooking/timers";
 import { countOf } from "../../domain/wording";
 import { selectDiets } from "../../store/household";
-import NoteCard from "../recipe/NoteCard";
-import RecipeWarnings from "../shared/household/RecipeWarnings";
+import { SPACE } from "../../theme/metrics";
+import TickList from "./TickList";
+import TimerButton from "./TimerButton";
 
-export default function CookingStep({ recipe, choice, units, index }) {
-  const step = recipe.steps[index];
+export default function CookingStep({ dish }) {
+  const { recipe, step, units, servings } = dish;
+  const { isCramped } = useBreakpoints();
   const diets = useSelector(selectDiets);
-  const lines = stepLines(recipe, step, markedLines(recipe, choice, units, diets));
-  const words = stepText(step, choice, units);
+  const words = stepText(recipe.steps[step - 1], dish, units);
+  const offers = timersOnOffer(dish);
+  const heading = knowsShares(recipe) ? "Goes in now" : "Named in this step";
   useAnnouncement(words);
-  const caveat = index === 0 && sizeCaveat(recipe, choice);
+
   return (
     <>
-      {index === 0 && <RecipeWarnings summary={recipe} fat={choice.fat} />}
-      <Labeled label={`Step ${index + 1} of ${recipe.steps.length}`}>
-        <Text type="cookingStep">{words}</Text>
-      </Labeled>
-      {lines.length > 0 && (
-        <Labeled label={`In this step · ${countOf(choice.servings, "serving")}`}>
-          <IngredientList label="Ingredients in this step" lines={lines} large />
-        </Labeled>
+      <Text type={isCramped ? "cookingStepSmall" : "cookingStep"}>{keepAmountsWhole(words)}</Text>
+      {offers.length > 0 && (
+        <Wrap style={styles.timers}>
+          {offers.map((offer) => (
+            <TimerButton key={offer.id} offer={offer} isOnlyOne={offers.length === 1} />
+          ))}
+        </Wrap>
       )}
-      {index === 0 && <NoteCard recipeId={recipe.id} />}
-      {caveat && <Notice tone="secondary" icon={Scale} message={caveat} />}
+      <TickList
+        dish={dish}
+        label={`${heading} · ${countOf(servings, "serving")}`}
+        rows={stepRows(dish, diets)}
+        footnotes={earlierTexts(dish)}
+      />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  timers: { rowGap: SPACE.sm },
+});

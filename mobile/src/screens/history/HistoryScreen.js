@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import History from "lucide-react-native/icons/history";
+import { useEffect, useRef } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSelector } from "react-redux";
@@ -35,13 +36,20 @@ const renderRow = ({ item: { monthOf, entry, isFirst, isLast } }) =>
 
 export default function HistoryScreen() {
   const navigation = useNavigation();
-  const recipeId = useRoute().params?.recipe;
+  const { params } = useRoute();
+  const recipeId = params?.recipe;
+  const list = useRef(null);
   const { width } = useWindowDimensions();
   const paddingBottom = useTabClearance();
   const paddingHorizontal = Math.max(0, width - WIDTH.readable) / 2 + SPACE.md;
   const entries = useSelector((state) =>
     recipeId ? selectMealsOf(state, recipeId) : selectHistory(state),
   );
+
+  // Each arrival from a recipe brings new params, even if it is the same recipe.
+  useEffect(() => {
+    if (params) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [params]);
 
   const header = (
     <>
@@ -56,6 +64,7 @@ export default function HistoryScreen() {
     <Page>
       <GestureHandlerRootView>
         <RecycledList
+          ref={list}
           data={historyRows(entries)}
           renderItem={renderRow}
           keyExtractor={keyOfRow}

@@ -21,6 +21,7 @@ import { useQueueing } from "../shared/plan/useQueueing";
 import MealSheet from "../shared/records/MealSheet";
 import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 import { useGoTo } from "../shared/routing/useGoTo";
+import MealComment from "./MealComment";
 
 export default function MealRow({ entry }) {
   const styles = useStyles();
@@ -66,8 +67,9 @@ export default function MealRow({ entry }) {
       <View testID="history-entry" style={styles.row}>
         <WarnedRecipeLine
           record={entry}
-          detail={`${date} · ${countOf(entry.servings, "serving")}`}
-          remark={entry.comment}
+          detail={[date, countOf(entry.servings, "serving"), entry.fatName]
+            .filter(Boolean)
+            .join(" · ")}
           onPress={() => goTo.recipe(entry.recipeId)}
         >
           <RoundButton
@@ -77,6 +79,7 @@ export default function MealRow({ entry }) {
             onPress={() => showMenu({ title, subtitle: date, items })}
           />
         </WarnedRecipeLine>
+        {entry.comment ? <MealComment comment={entry.comment} /> : null}
       </View>
     </SwipeRow>
   );

@@ -2,14 +2,16 @@ import ChefHat from "lucide-react-native/icons/chef-hat";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import { StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
 import Touchable from "../../components/controls/Touchable";
 import Icon from "../../components/Icon";
 import Card from "../../components/layout/Card";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import Text from "../../components/Text";
+import { selectDish } from "../../store/cooking";
 import { CENTERED, RADIUS, SPACE, TOUCH_TARGET } from "../../theme/metrics";
+import { useStartCooking } from "../shared/cooking/useStartCooking";
 import { useMarkCooked } from "../shared/records/useMarkCooked";
-import { choiceParams } from "../shared/routing/choiceParams";
 import { useGoTo } from "../shared/routing/useGoTo";
 
 function Action({ label, icon, tone = "secondary", onPress }) {
@@ -29,14 +31,16 @@ function Action({ label, icon, tone = "secondary", onPress }) {
 
 export default function CookingActions({ recipeId: id, choice, units }) {
   const goTo = useGoTo();
+  const startCooking = useStartCooking();
+  const isCooking = useSelector((state) => Boolean(selectDish(state, id)));
   const markCooked = useMarkCooked();
   return (
     <Card padded style={styles.card}>
       <Action
-        label="Start cooking"
+        label={isCooking ? "Keep cooking" : "Start cooking"}
         icon={ChefHat}
         tone="accent"
-        onPress={() => goTo.screen("Cook", { id, ...choiceParams(choice), units })}
+        onPress={() => startCooking([{ recipeId: id, ...choice, units }])}
       />
       <Action label="Mark Cooked" icon={CircleCheck} onPress={() => markCooked(id, choice)} />
       <Action label="Notes" icon={NotebookPen} onPress={() => goTo.screen("Note", { id })} />

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { aboutRecipe, day, fat, moment, servings, text } from "../fields";
+import { aboutRecipe, day, fat, maybeText, moment, servings, text } from "../fields";
 import { listKind } from "./listKind";
 
 export const history = listKind({
@@ -13,6 +13,8 @@ export const history = listKind({
     servings,
     // Absent from the meals of release 1.0, which did not note it.
     fat: v.optional(fat),
+    // Kept in words, since the recipe may come to be written with another fat.
+    fatName: v.optional(maybeText),
     comment: text,
     createdAt: moment,
   }),

@@ -16,6 +16,7 @@ import {
 const shape = v.object({
   units: v.optional(v.picklist(["us", "metric"]), "us"),
   appearance: v.optional(v.picklist(["system", "light", "dark"]), "system"),
+  knowsTimersAreSilent: v.optional(v.boolean(), false),
   hemisphere: v.optional(v.picklist(["north", "south"]), "north"),
   household: v.optional(householdShape, {}),
   freeOfFilter: v.optional(freeOfFilterShape, {}),

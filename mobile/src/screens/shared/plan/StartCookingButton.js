@@ -1,6 +1,6 @@
 import ChefHat from "lucide-react-native/icons/chef-hat";
 import Chip from "../../../components/controls/Chip";
-import { useStartCooking } from "./useStartCooking";
+import { useStartCooking } from "../cooking/useStartCooking";
 
 export default function StartCookingButton({ meals, hasIcon = true }) {
   const startCooking = useStartCooking();

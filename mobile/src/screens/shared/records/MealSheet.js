@@ -38,7 +38,9 @@ export default function MealSheet({ title, meal }) {
     <FormSheet
       title={title}
       subtitle={`${recipe.title} · ${countOf(meal.servings, "serving")}`}
-      hasTypedText={comment.trim() !== meal.comment}
+      hasTypedText={
+        comment.trim() !== meal.comment || (pickedDay ?? today) !== (meal.cookedOn ?? today)
+      }
       onSave={save}
     >
       <InputFrame label="Date" problem={dateProblem}>

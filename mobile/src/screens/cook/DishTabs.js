@@ -1,0 +1,63 @@
+import { ScrollView, View } from "react-native";
+import Touchable from "../../components/controls/Touchable";
+import { useBreakpoints } from "../../components/layout/useBreakpoints";
+import Text from "../../components/Text";
+import { placeText, shortName } from "../../domain/cooking/dishes";
+import { themedStyles } from "../../theme/appearance";
+import { CENTERED, RADIUS, SPACE, TOUCH_TARGET } from "../../theme/metrics";
+import { useOpenDish } from "../shared/cooking/useOpenDish";
+
+export default function DishTabs({ dishes, currentId }) {
+  const styles = useStyles();
+  const openDish = useOpenDish();
+  const { isCramped, isWide } = useBreakpoints();
+  const titles = dishes.map(({ recipe }) => recipe.title);
+  const separator = isCramped || (dishes.length > 2 && !isWide) ? "\n" : " · ";
+
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Dishes"
+      showsHorizontalScrollIndicator={false}
+      style={styles.track}
+      contentContainerStyle={styles.tabs}
+    >
+      {dishes.map((dish) => {
+        const { recipeId, recipe, step } = dish;
+        const isCurrent = recipeId === currentId;
+        return (
+          <Touchable
+            key={recipeId}
+            role="radio"
+            label={`${recipe.title}, ${placeText(dish)}`}
+            checked={isCurrent}
+            onPress={() => openDish(recipeId)}
+            style={styles.tab}
+          >
+            <View style={[styles.pill, isCurrent && styles.current]}>
+              <Text type="smallBold" tone={isCurrent ? "text" : "quiet"} centered>
+                {`${shortName(recipe.title, titles)}${separator}${step}/${recipe.steps.length}`}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  track: { borderRadius: RADIUS.dialog, backgroundColor: palette.accentTint },
+  tabs: { flexGrow: 1 },
+  tab: { flexGrow: 1, minHeight: TOUCH_TARGET, padding: 3, borderRadius: RADIUS.dialog },
+  pill: {
+    ...CENTERED,
+    flexGrow: 1,
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.dialog,
+    borderWidth: 1,
+    borderColor: palette.accentTint,
+  },
+  current: { backgroundColor: palette.raised, borderColor: palette.edge },
+}));

@@ -1,0 +1,33 @@
+import Scale from "lucide-react-native/icons/scale";
+import { View } from "react-native";
+import { useSelector } from "react-redux";
+import Notice from "../../components/Notice";
+import Text from "../../components/Text";
+import { sizeCaveat } from "../../domain/catalog/recipeView";
+import { choiceText } from "../../domain/cooking/dishes";
+import { ovenRow, readyRows } from "../../domain/cooking/getReady";
+import { durationText } from "../../domain/wording";
+import { selectDishes } from "../../store/cooking";
+import { selectDiets } from "../../store/household";
+import NoteCard from "../recipe/NoteCard";
+import TickList from "./TickList";
+
+export default function GetReady({ dish }) {
+  const { toPrepare, toSetOut } = readyRows(dish, useSelector(selectDiets));
+  const isOneOfSeveral = useSelector((state) => selectDishes(state).length > 1);
+  const oven = ovenRow(dish);
+  const caveat = sizeCaveat(dish.recipe, dish);
+  return (
+    <>
+      <View>
+        {isOneOfSeveral && <Text type="section">{dish.recipe.title}</Text>}
+        <Text tone="quiet">{`${choiceText(dish)} · ${durationText(dish.recipe.totalMin)}`}</Text>
+      </View>
+      {caveat && <Notice tone="secondary" icon={Scale} message={caveat} />}
+      <NoteCard recipeId={dish.recipeId} />
+      {oven && <TickList dish={dish} label="Oven" rows={[oven]} />}
+      <TickList dish={dish} label="Chop and prepare" rows={toPrepare} hasLargeNotes />
+      <TickList dish={dish} label="Set out" rows={toSetOut} />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import ChefHat from "lucide-react-native/icons/chef-hat";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { View } from "react-native";
+import { useSelector } from "react-redux";
+import Touchable from "../../../components/controls/Touchable";
+import Icon from "../../../components/Icon";
+import Text from "../../../components/Text";
+import { placeText } from "../../../domain/cooking/dishes";
+import { endTimeText } from "../../../domain/cooking/timers";
+import { listOf } from "../../../domain/wording";
+import { ofRecipe } from "../../../store/recordSlice";
+import { selectTimers } from "../../../store/timers";
+import { selectToday } from "../../../store/today";
+import { themedStyles } from "../../../theme/appearance";
+import { RADIUS, row, SPACE, TOUCH_TARGET } from "../../../theme/metrics";
+import { lastOpenedId, useOpenDish } from "./useOpenDish";
+
+/** Beside running timers there is room for its icon and one word. */
+export default function BackToCooking({ dishes, isNarrow }) {
+  const styles = useStyles();
+  const openDish = useOpenDish();
+  const [first] = dishes;
+  const today = useSelector(selectToday);
+  const wait = useSelector(selectTimers).find(ofRecipe(first.recipeId));
+  const place = wait ? `Until ${endTimeText(wait, today)}` : placeText(first);
+  const titles = listOf(dishes.map(({ recipe }) => recipe.title));
+  const detail = dishes.length > 1 ? titles : `${place} · ${titles}`;
+
+  return (
+    <Touchable
+      label={`Back to cooking: ${titles}`}
+      onPress={() => openDish((dishes.find(ofRecipe(lastOpenedId.get())) ?? first).recipeId)}
+      style={[styles.button, isNarrow ? styles.narrow : styles.fill]}
+    >
+      <Icon icon={ChefHat} size={22} tone="onAccentFill" />
+      {isNarrow ? (
+        <Text type="badge" tone="onAccentFill" maxFontSizeMultiplier={1.3}>
+          Cook
+        </Text>
+      ) : (
+        <>
+          <View style={styles.fill}>
+            <Text type="smallBold" tone="onAccentFill">
+              Back to cooking
+            </Text>
+            <Text type="caption" tone="onAccentFill" numberOfLines={1}>
+              {detail}
+            </Text>
+          </View>
+          <Icon icon={ChevronRight} tone="onAccentFill" />
+        </>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  button: {
+    ...row(SPACE.snug),
+    minHeight: TOUCH_TARGET + 2,
+    paddingHorizontal: SPACE.snug,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.accentFill,
+  },
+  narrow: { flexDirection: "column", justifyContent: "center", gap: 0, paddingHorizontal: 10 },
+  fill: { flex: 1 },
+}));
