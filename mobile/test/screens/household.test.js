@@ -1,13 +1,6 @@
+import stored from "../fixtures/format1/storage.json";
 import { createDevice } from "../support/device";
-import {
-  expectNotShown,
-  expectShown,
-  openApp,
-  pressHardwareBack,
-  restart,
-  tap,
-  type,
-} from "../support/phone";
+import { expectNotShown, expectShown, openApp, restart, tap, type } from "../support/phone";
 
 test("a household is set up from Browse, and is still there after a restart", async () => {
   const app = await openApp();
@@ -21,10 +14,9 @@ test("a household is set up from Browse, and is still there after a restart", as
   expectShown("Not for Child: shrimp (seafood)", /^1\s½\slb/);
 });
 
-test("the hardware Back asks before an unsaved allergy is dropped", async () => {
+test("closing the form asks before an unsaved allergy is dropped", async () => {
   await openApp({ path: "settings/diet" });
-  await tap("Everyone", "Egg-free");
-  await pressHardwareBack();
+  await tap("Everyone", "Egg-free", "Close");
   expectShown("Save your changes?");
 });
 
@@ -38,8 +30,8 @@ test("a diet that cannot be stored stays in its form, and can be saved again", a
   expect(app.person("Child").freeOf).toEqual(["nut"]);
 });
 
-test("a diet can be set before any recipes are downloaded", async () => {
-  const device = createDevice();
+test("a diet can be set while the recipes wait to be downloaded again", async () => {
+  const device = createDevice({ stored: { "arrowroot.notes": stored["arrowroot.notes"] } });
   device.goOffline();
   await openApp({ device, path: "settings/diet" });
   await tap("Everyone", "Dairy-free", "Save");
