@@ -3,7 +3,7 @@
 import crc32 from "crc-32";
 import * as v from "valibot";
 import { standardUnit } from "./units.js";
-import { COURSES, FREE_OF_FLAGS, INTEGRITY_FLAGS, SEASONS } from "./vocabulary.js";
+import { COURSES, FREE_OF_FLAGS, INTEGRITY_FLAGS, NUTRIENTS, SEASONS } from "./vocabulary.js";
 
 const text = v.pipe(v.string(), v.regex(/\S/, "Must not be empty"));
 const wholeNumber = (least) => v.pipe(v.number(), v.safeInteger(), v.minValue(least));
@@ -59,6 +59,8 @@ const foodShape = v.object({
   partOf: optional(v.object({ foodId: text, qty: v.nonNullable(quantity), unit })),
   // It keeps, and is used a little at a time.
   staple: optional(v.boolean()),
+  // The recipe of this catalog that makes it.
+  madeBy: optional(text),
 });
 
 const measuredFood = {
@@ -115,6 +117,8 @@ const stepShape = v.object({
   oven: optional(v.object(wording)),
 });
 
+const figures = v.tuple(NUTRIENTS.map(() => wholeNumber(0)));
+
 const recipeShape = v.object({
   id: text,
   title: text,
@@ -151,6 +155,10 @@ const recipeShape = v.object({
   cookerNote: optional(text),
   // The ids of recipes that complete the meal, best first. Empty when it is a whole meal.
   serveWith: texts,
+  // An estimate for one serving, in the order of NUTRIENTS.
+  nutrition: optional(figures),
+  // By the food id of a swap or of the other dairy, where the figures then differ.
+  fatNutrition: optional(v.record(text, figures)),
 });
 
 const authorShape = v.object({

@@ -44,3 +44,15 @@ export const AISLES = [
   "Frozen",
   OTHER_AISLE,
 ];
+
+export const NUTRIENT_UNITS = {
+  energy: "kcal",
+  protein: "g",
+  carbohydrate: "g",
+  fiber: "g",
+  fat: "g",
+  sodium: "mg",
+};
+
+/** The order of a recipe's published figures. Add only at the end. */
+export const NUTRIENTS = Object.keys(NUTRIENT_UNITS);

@@ -78,6 +78,7 @@
   sold: carton of 32 fl oz
   soldMetric: carton of 500 ml
   perishable: true
+  recipe: chicken-bone-broth
   buy: Unsalted, with no sugar, wheat, yeast extract or tomato
   buyVital: true
 
@@ -435,11 +436,11 @@
   forms: [fresh, raw, pickled]
   classes: none
   families: [cabbage]
-  fodmap: 20 g
-  fodmapTypes: [polyols]
+  fodmap: high
   cup: 142 g
   sold: jar of 16 oz
   soldMetric: jar of 500 g
+  recipe: caraway-sauerkraut
   buy: "From the fridge case: only cabbage and salt"
   buyVital: true
 

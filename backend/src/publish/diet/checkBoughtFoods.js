@@ -10,18 +10,19 @@ const findBought = createPhraseFinder([
 /** What a food of this name usually hides when it is bought, if anything. */
 export const hiddenIn = (name) => findBought(name).find(({ value }) => value)?.value;
 
+export const isHomemade = (name) => phraseKey(name).startsWith("homemade ");
+
 /** A food that shops make with something banned must be one that our own recipe makes. */
 export function checkBoughtFood({ name, names, recipe, place }) {
   const bought = names.find(hiddenIn);
   if (!bought) return;
-  const isHomemade = phraseKey(name).startsWith("homemade ");
   const rename = `name it 'homemade ${name}'`;
   if (!recipe) {
     const link = "link it to our own recipe with 'recipe: ID'";
     place.report(
-      `As sold, '${bought}' usually hides ${hiddenIn(bought)}. Remove it, or ${isHomemade ? link : `${rename} and ${link}`}.`,
+      `As sold, '${bought}' usually hides ${hiddenIn(bought)}. Remove it, or ${isHomemade(name) ? link : `${rename} and ${link}`}.`,
     );
-  } else if (!isHomemade) {
+  } else if (!isHomemade(name)) {
     place.report(`So that nobody buys the usual ${name} from a shopping list, ${rename}.`);
   }
 }

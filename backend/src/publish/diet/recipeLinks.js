@@ -2,6 +2,7 @@
 // the entry must own up to everything that the recipe puts in.
 import { obstaclesToFlags } from "../recipe/flags.js";
 import { brokenLinkMessage } from "../recipe/serveWith.js";
+import { isHomemade } from "./checkBoughtFoods.js";
 
 const FLAGGED_CLASSES = ["nightshade", "sweetener"];
 
@@ -13,7 +14,8 @@ function checkEntryCovers({ recipe, lines }, food) {
   const classes = [...recipe.allergens, ...FLAGGED_CLASSES.filter((each) => !recipe.freeOf[each])];
   const families = lines.flatMap((line) => line.food.families);
   lacks("classes", classes, food.classes);
-  lacks("hides", families, food.families);
+  // One that shops sell need not hold our seasonings. The app links to no recipe that is avoided.
+  if (isHomemade(food.name)) lacks("hides", families, food.families);
 
   if (!recipe.freeOf.fodmap && food.fodmap !== 0) {
     food.place.report(`${recipe.title} is not FODMAP-free. Write 'fodmap: high' here.`);

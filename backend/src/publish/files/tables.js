@@ -1,6 +1,7 @@
 import path from "node:path";
 import * as v from "valibot";
 import { checkSelling } from "../foods/selling.js";
+import { readNutrientTable } from "../nutrition/nutrientTable.js";
 import { createTagFoodFinder } from "../recipe/tags.js";
 import { color, identifier, idFrom, readEntries, shortText, text, webAddress } from "./fields.js";
 import { readFoodTable } from "./foodTable.js";
@@ -37,8 +38,8 @@ function checkColorIsRead({ color, place }) {
 }
 
 /**
- * The foods, authors and resources. Null when the foods or authors cannot be read, since every
- * recipe would then seem wrong and bury the real problem.
+ * The foods, nutrients, authors and resources. Null when the foods or authors cannot be read, since
+ * every recipe would then seem wrong and bury the real problem.
  */
 export function readTables(contentDir, problems) {
   const read = (name, fields) => readEntries(path.join(contentDir, name), fields, problems);
@@ -52,5 +53,6 @@ export function readTables(contentDir, problems) {
   checkUnique(resources);
   foods?.all.forEach((food) => checkSelling(food, foods.withId));
   if (!foods || !authors) return null;
-  return { foods, authors, resources, findFoodsInTag: createTagFoodFinder(foods.all) };
+  const nutrients = readNutrientTable(path.join(contentDir, "nutrients.yaml"), foods, problems);
+  return { foods, nutrients, authors, resources, findFoodsInTag: createTagFoodFinder(foods.all) };
 }

@@ -33,6 +33,7 @@ function publishedFood(food) {
     ...buyingNotesOf(food),
     perishable: food.perishable,
     neverBought: food.neverBought,
+    madeBy: food.recipe,
     ...sellingFactsOf(food),
   };
   return Object.fromEntries(Object.entries(fields).filter(isFilled));

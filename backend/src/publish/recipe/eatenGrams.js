@@ -1,6 +1,9 @@
 import { convert, kindOf } from "@arrowroot/recipe-rules/conversion";
 import { sellingFactsOf } from "../foods/selling.js";
 
+const WEIGHED_READY =
+  /\b(weighed (after|once|without)|(peeled|trimmed|prepared) weight|bought (peeled|trimmed|shelled|shredded|riced|cubed|cut|as))\b/i;
+
 /**
  * The grams of a line that are eaten, or null when the food table cannot tell. A weighed line
  * counts in full, since it may have been weighed after peeling.
@@ -9,4 +12,11 @@ export function eatenGramsOf({ qty, unit, metric, food }) {
   if (metric?.unit === "g") return metric.qty;
   const grams = qty === null ? null : convert({ qty, unit }, "g", sellingFactsOf(food));
   return grams === null || kindOf(unit) === "weight" ? grams : grams * (food.edible ?? 1);
+}
+
+/** The likeliest weight eaten: a weighed line loses its bone or peel too, unless its note says not. */
+export function trimmedGramsOf(line) {
+  const grams = eatenGramsOf(line);
+  const isWeighedWhole = kindOf(line.unit) === "weight" && !WEIGHED_READY.test(line.note);
+  return isWeighedWhole ? grams * (line.food.edible ?? 1) : grams;
 }

@@ -1,6 +1,7 @@
 import path from "node:path";
 import { idFrom, readFields } from "../files/fields.js";
 import { parseYaml } from "../files/yamlFile.js";
+import { estimateNutrition } from "../nutrition/estimate.js";
 import { checkLeftBehind } from "../nutrition/leftBehind.js";
 import { readIngredientList } from "../lines/ingredientList.js";
 import { createUnreadTest } from "../lines/unreadLines.js";
@@ -45,9 +46,10 @@ export const recipeIdOf = (file) => idFrom(path.parse(file).name);
 
 /**
  * Reads and checks one recipe file. Gives the `recipe` to publish, less its picture and date, its
- * `lines` as read, the `obstacles` that deny each flag, and its `place`. Null if too little was read.
+ * `lines` as read, the `obstacles` that deny each flag, the `doubts` that deny its nutrition, and
+ * its `place`. Null if too little was read.
  */
-export function readRecipe(source, { foods, authors, findFoodsInTag }, problems) {
+export function readRecipe(source, { foods, nutrients, authors, findFoodsInTag }, problems) {
   const read = parseYaml(source, problems);
   if (!read) return null;
   const { place } = read;
@@ -86,5 +88,6 @@ export function readRecipe(source, { foods, authors, findFoodsInTag }, problems)
     steps,
     obstacles,
   });
-  return { recipe: withoutMarks(recipe), lines, obstacles, place };
+  const { fields, doubts } = estimateNutrition(typed, lines, steps, nutrients);
+  return { recipe: { ...withoutMarks(recipe), ...fields }, lines, obstacles, doubts, place };
 }

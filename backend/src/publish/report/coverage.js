@@ -1,5 +1,6 @@
 // What a household would find in the catalog, for the editor to hold against coverageGoals.js.
 import { COURSES, FREE_OF_FLAGS, NAMED_SEASONS } from "@arrowroot/recipe-rules/vocabulary";
+import { nutritionNotices } from "./nutrition.js";
 
 const MEAT_AND_FISH = ["meat", "seafood"];
 const BRAISE = /\b(braised?|stew|casserole|pot roast|tagine)\b/i;
@@ -99,5 +100,6 @@ export function coverageGaps(recipes) {
       title: "Braises with no 'cooker'",
       names: idsWhere((recipe) => isBraise(recipe) && !recipe.cookerNote),
     },
+    ...nutritionNotices(recipes),
   ].filter(({ names }) => names.length > 0);
 }

@@ -2,6 +2,7 @@ import { nameAfterAmount, showAmount } from "@arrowroot/recipe-rules/amounts";
 import { secondsText } from "@arrowroot/recipe-rules/durationText";
 import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
 import { flagLabel } from "../recipe/flags.js";
+import { describeNutrition } from "./nutrition.js";
 
 function describeFood(food) {
   const [us, metric] = ["us", "metric"].map((system) => showAmount(food, system).text);
@@ -44,7 +45,7 @@ function describeTimes({ totalMin, prepMin, cookMin }) {
 }
 
 /** Everything that was read or derived from a recipe file, for its editor to look over. */
-export function describeReading({ recipe, obstacles }) {
+export function describeReading({ recipe, obstacles, doubts }) {
   const held = FREE_OF_FLAGS.filter((flag) => recipe.freeOf[flag]);
   const lacked = FREE_OF_FLAGS.filter((flag) => !recipe.freeOf[flag]);
   const qualities = ["freezable", "portable"].filter((quality) => recipe[quality]);
@@ -62,6 +63,7 @@ export function describeReading({ recipe, obstacles }) {
     lacked.map((flag) => `  Not ${flagLabel(flag)}: ${reasonsAgainst(flag)}`),
     `  Allergens: ${recipe.allergens.join(", ") || "none"}`,
     recipe.cautions?.map((caution) => `  Caution: ${caution}`),
+    describeNutrition(recipe, doubts),
     "  Ingredients",
     recipe.ingredients.flatMap(describeIngredient),
     "  Steps",
