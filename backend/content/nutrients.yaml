@@ -13,6 +13,7 @@ almond-milk: 15, 0.6, 0.6, 0, 1.1, 71, SR 14091
 almonds: 579, 21.1, 21.6, 12.5, 49.9, 1, SR 12061
 anaheim-chili: 20, 0.9, 4.6, 1.7, 0.2, 3, like SR 11333
 anchovy-fillet: 210, 28.9, 0, 0, 9.7, 3668, SR 15002
+anchovy-paste: 210, 28.9, 0, 0, 9.7, 3668, like SR 15002
 anise-seeds: 337, 17.6, 50, 14.6, 15.9, 16, SR 02002
 apple: 52, 0.3, 13.8, 2.4, 0.2, 1, SR 09003
 apple-cider-vinegar: 21, 0, 0.9, 0, 0, 5, SR 02048
@@ -45,12 +46,14 @@ beef-short-rib: 388, 14.4, 0, 0, 36.2, 49, SR 13147
 beef-tallow: 902, 0, 0, 0, 100, 0, SR 04001
 beef-tenderloin: 247, 19.6, 0, 0, 18.2, 50, SR 13917
 beet: 43, 1.6, 9.6, 2.8, 0.2, 78, SR 11080
+beet-greens: 22, 2.2, 4.3, 3.7, 0.1, 226, SR 11086
 belgian-endive: 17, 0.9, 4, 3.1, 0.1, 2, SR 11151
 black-mustard-seeds: 508, 26.1, 28.1, 12.2, 36.2, 13, like SR 02024
 black-pepper: 251, 10.4, 64, 25.3, 3.3, 20, SR 02030
 black-peppercorns: 251, 10.4, 64, 25.3, 3.3, 20, SR 02030
 black-sesame-seeds: 573, 17.7, 23.4, 11.8, 49.7, 11, like SR 12023
 blackberries: 43, 1.4, 9.6, 5.3, 0.5, 1, SR 09042
+blackcurrants: 63, 1.4, 15.4, 0, 0.4, 2, SR 09083
 blanched-almonds: 590, 21.4, 18.7, 9.9, 52.5, 19, SR 12062
 blood-orange: 47, 0.9, 11.8, 2.4, 0.1, 0, like SR 09200
 blueberries: 57, 0.7, 14.5, 2.4, 0.3, 1, SR 09050
@@ -108,6 +111,7 @@ celery-root: 42, 1.5, 9.2, 1.8, 0.3, 100, SR 11141
 celery-salt: 100, 4.5, 10, 3, 6, 29000, estimate
 celery-seeds: 392, 18.1, 41.4, 11.8, 25.3, 160, SR 02007
 champagne-vinegar: 19, 0, 0.3, 0, 0, 8, like SR 02068
+chanterelle-mushrooms: 38, 1.5, 6.9, 3.8, 0.5, 9, SR 11239
 cherries: 63, 1.1, 16, 2.1, 0.2, 0, SR 09070
 cherry-tomato: 18, 0.9, 3.9, 1.2, 0.2, 5, SR 11529
 chervil: 36, 3, 6.3, 3.3, 0.8, 56, like SR 11297
@@ -136,12 +140,14 @@ coconut-cream: 330, 3.6, 6.7, 2.2, 34.7, 4, like SR 12115
 coconut-crystals: 380, 0.1, 98.1, 0, 0, 28, like SR 19334
 coconut-flakes: 660, 6.9, 23.6, 16.3, 64.5, 37, SR 12108
 coconut-flour: 424, 16.1, 58.9, 34.2, 15.3, 47, FDC 2515382
+coconut-meat: 354, 3.3, 15.2, 9, 33.5, 20, SR 12104
 coconut-milk: 197, 2, 2.8, 0, 21.3, 13, SR 12118
 coconut-nectar: 310, 0.1, 76.4, 0.2, 0.5, 4, like SR 19912
 coconut-oil: 892, 0, 0, 0, 99.1, 0, SR 04047
 coconut-vinegar: 21, 0, 0.9, 0, 0, 5, like SR 02048
 coconut-water: 19, 0.7, 3.7, 1.1, 0.2, 105, SR 12119
 cod-fillet: 82, 17.8, 0, 0, 0.7, 54, SR 15015
+coffee-extract: 288, 0.1, 12.7, 0, 0.1, 9, like SR 02050
 coleslaw-mix: 25, 1.3, 5.8, 2.5, 0.1, 18, like SR 11109
 collard-greens: 32, 3, 5.4, 4, 0.6, 17, SR 11161
 cooked-chestnuts: 245, 3.2, 53, 5.1, 2.2, 2, SR 12167
@@ -149,8 +155,10 @@ cooked-chicken: 190, 28.9, 0, 0, 7.4, 86, SR 05013
 cooked-shrimp: 99, 24, 0.2, 0, 0.3, 111, SR 15271
 coriander-seeds: 298, 12.4, 55, 41.9, 17.8, 35, SR 02013
 cornichon: 12, 0.5, 2.4, 1, 0.3, 809, like SR 11937
+cornish-hen: 200, 17.1, 0, 0, 14, 61, SR 05307
 crabmeat: 83, 17.9, 0, 0, 0.7, 563, like SR 15141
 cranberries: 46, 0.5, 12, 3.6, 0.1, 2, SR 09078
+cranberry-juice: 46, 0.4, 12.2, 0.1, 0.1, 2, SR 43382
 cream-of-tartar: 258, 0, 61.5, 0.2, 0, 52, SR 18373
 cremini-mushroom: 22, 2.5, 4.3, 0.6, 0.1, 6, SR 11266
 crushed-tomatoes: 32, 1.6, 7.3, 1.9, 0.3, 186, SR 11693
@@ -159,6 +167,7 @@ cumin-seeds: 375, 17.8, 44.2, 10.5, 22.3, 168, SR 02014
 cured-chorizo: 455, 24.1, 1.9, 0, 38.3, 1235, SR 07019
 curry-powder: 325, 14.3, 55.8, 53.2, 14, 52, SR 02015
 daikon: 18, 0.6, 4.1, 1.6, 0.1, 21, SR 11430
+dandelion-greens: 45, 2.7, 9.2, 3.5, 0.7, 76, SR 11207
 delicata-squash: 34, 0.9, 8.6, 1.5, 0.1, 4, like SR 11643
 dijon-mustard: 60, 3.7, 5.8, 4, 3.3, 1104, like SR 02046
 dill-pickle: 12, 0.5, 2.4, 1, 0.3, 809, SR 11937
@@ -180,8 +189,10 @@ dried-porcini: 296, 9.6, 75.4, 11.5, 1, 13, like SR 11268
 dried-red-chili: 324, 10.6, 69.9, 28.7, 5.8, 91, SR 11962
 dried-rosemary: 331, 4.9, 64.1, 42.6, 15.2, 50, SR 02036
 dried-sage: 315, 10.6, 60.7, 40.3, 12.8, 11, like SR 02038
+dried-savory: 272, 6.7, 68.7, 45.7, 5.9, 24, SR 02039
 dried-tarragon: 295, 22.8, 50.2, 7.4, 7.2, 62, SR 02041
 dried-thyme: 276, 9.1, 63.9, 37, 7.4, 55, SR 02042
+dry-marsala: 152, 0.2, 11.7, 0, 0, 9, like SR 14536
 dry-sherry: 82, 0.1, 2.6, 0, 0, 5, like SR 14106
 duck-breast: 404, 11.5, 0, 0, 39.3, 63, like SR 05139
 duck-fat: 882, 0, 0, 0, 99.8, 0, SR 04574
@@ -191,6 +202,7 @@ egg-white: 52, 10.9, 0.7, 0, 0.2, 166, SR 01124
 egg-yolk: 322, 15.9, 3.6, 0, 26.5, 48, SR 01125
 eggplant: 25, 1, 5.9, 3, 0.2, 2, SR 11209
 english-cucumber: 15, 0.7, 3.6, 0.5, 0.1, 2, like SR 11205
+enoki-mushrooms: 37, 2.7, 7.8, 2.7, 0.3, 3, SR 11950
 escarole: 17, 1.2, 3.4, 3.1, 0.2, 22, SR 11213
 espresso-powder: 353, 12.2, 75.4, 0, 0.5, 37, like SR 14214
 everything-seasoning: 430, 15, 32, 11, 30, 7000, estimate
@@ -220,6 +232,7 @@ fresh-sardine: 158, 18, 0, 0, 9, 90, like SR 15039
 fresh-tarragon: 44, 3.3, 8.4, 6.8, 0.7, 30, like SR 02065
 fresh-thyme: 101, 5.6, 24.4, 14, 1.7, 9, SR 02049
 fresh-turmeric: 80, 1.8, 17.8, 2, 0.8, 13, like SR 11216
+fresh-yeast: 105, 8.4, 18.1, 8.1, 1.9, 30, SR 18374
 frisee: 17, 1.2, 3.4, 3.1, 0.2, 22, SR 11213
 frozen-blueberries: 51, 0.4, 12.2, 2.7, 0.6, 1, SR 09054
 frozen-cauliflower-rice: 24, 2, 4.7, 2.3, 0.3, 24, SR 11137
@@ -234,14 +247,18 @@ galangal: 80, 1.8, 17.8, 2, 0.8, 13, like SR 11216
 garam-masala: 325, 14.3, 55.8, 53.2, 14, 52, like SR 02015
 garlic: 149, 6.4, 33.1, 2.1, 0.5, 17, SR 11215
 garlic-infused-olive-oil: 884, 0, 0, 0, 100, 2, like SR 04053
+garlic-paste: 149, 6.4, 33.1, 2.1, 0.5, 17, like SR 11215
 garlic-powder: 331, 16.6, 72.7, 9, 0.7, 60, SR 02020
 garlic-salt: 60, 3, 13, 1.5, 0, 31000, estimate
 gelatin: 335, 85.6, 0, 0, 0.1, 196, SR 19177
+gelatin-sheet: 335, 85.6, 0, 0, 0.1, 196, SR 19177
 ghee: 876, 0.3, 0, 0, 99.5, 2, like SR 01003
+ginger-paste: 80, 1.8, 17.8, 2, 0.8, 13, like SR 11216
 globe-artichoke: 47, 3.3, 10.5, 5.4, 0.1, 94, SR 11007
 gochugaru: 282, 14.1, 54, 34.9, 12.9, 68, like SR 02028
 golden-raisins: 302, 3.4, 79.5, 4, 0.5, 12, SR 09297
 goose-fat: 900, 0, 0, 0, 99.8, 0, SR 04576
+gooseberries: 44, 0.9, 10.2, 4.3, 0.6, 1, SR 09107
 grain-free-baking-powder: 200, 0, 50, 0, 0, 7500, estimate
 granny-smith-apple: 58, 0.4, 13.6, 2.8, 0.2, 1, SR 09502
 grapefruit: 32, 0.6, 8.1, 1.1, 0.1, 0, SR 09111
@@ -251,6 +268,7 @@ grapes: 69, 0.7, 18.1, 0.9, 0.2, 2, SR 09132
 grapeseed-oil: 884, 0, 0, 0, 100, 0, SR 04517
 green-bell-pepper: 20, 0.9, 4.6, 1.7, 0.2, 3, SR 11333
 green-cabbage: 25, 1.3, 5.8, 2.5, 0.1, 18, SR 11109
+green-mango: 60, 0.8, 15, 1.6, 0.4, 1, like SR 09176
 green-olive: 145, 1, 3.8, 3.3, 15.3, 1556, SR 09195
 green-plantain: 145, 1.2, 33.6, 2.5, 0.7, 0, FDC 2710818
 ground-allspice: 263, 6.1, 72.1, 21.6, 8.7, 77, SR 02001
@@ -276,6 +294,7 @@ ground-turmeric: 312, 9.7, 67.1, 22.7, 3.2, 27, SR 02043
 ground-veal: 197, 18.6, 0, 0, 13.1, 103, SR 17142
 habanero: 40, 1.9, 8.8, 1.5, 0.4, 9, like SR 11819
 haddock-fillet: 74, 16.3, 0, 0, 0.5, 213, SR 15033
+hake-fillet: 90, 18.3, 0, 0, 1.3, 72, like SR 15132
 halibut-fillet: 91, 18.6, 0, 0, 1.3, 68, SR 15036
 ham: 163, 16.6, 3.8, 1.3, 8.6, 1143, like SR 07029
 hanger-steak: 187, 20.4, 0, 0, 11.7, 64, like SR 23217
@@ -310,11 +329,16 @@ kimchi: 15, 1.1, 2.4, 1.6, 0.5, 498, SR 11118
 kiwi: 61, 1.1, 14.7, 3, 0.5, 3, SR 09148
 kohlrabi: 27, 1.7, 6.2, 3.6, 0.1, 20, SR 11241
 kosher-salt: 0, 0, 0, 0, 0, 38758, SR 02047
+kumquat: 71, 1.9, 15.9, 6.5, 0.9, 10, SR 09149
 lacinato-kale: 49, 4.3, 8.8, 3.6, 0.9, 38, like SR 11233
+lamb-loin: 143, 20.9, 0, 0, 5.9, 68, SR 17026
 lamb-loin-chop: 279, 17.2, 0, 0, 22.8, 59, SR 17236
+lamb-neck: 244, 17.1, 0, 0, 19, 63, like SR 17242
 lamb-rib-chop: 342, 15.3, 0, 0, 30.7, 58, SR 17239
 lamb-shank: 201, 18.9, 0, 0, 13.4, 72, SR 17228
 lamb-shoulder: 244, 17.1, 0, 0, 19, 63, SR 17242
+lamb-stock: 16, 2, 1.2, 0, 0.6, 30, like SR 06970
+langoustine: 77, 16.5, 0, 0, 0.8, 423, like SR 15147
 lard: 902, 0, 0, 0, 100, 0, SR 04002
 leaf-lettuce: 15, 1.4, 2.9, 1.3, 0.1, 28, SR 11253
 leek: 61, 1.5, 14.2, 1.8, 0.3, 20, SR 11246
@@ -323,6 +347,8 @@ leg-of-lamb: 209, 18.5, 0, 0, 14.4, 57, SR 17230
 lemon: 29, 1.1, 9.3, 2.8, 0.3, 2, SR 09150
 lemon-extract: 288, 0.1, 12.7, 0, 0.1, 9, like SR 02050
 lemon-juice: 22, 0.3, 6.9, 0.3, 0.2, 1, SR 09152
+lemon-pepper: 150, 5, 35, 12, 2, 15000, estimate
+lemon-thyme: 101, 5.6, 24.4, 14, 1.7, 9, like SR 02049
 lemon-zest: 47, 1.5, 16, 10.6, 0.3, 6, SR 09156
 lemongrass: 99, 1.8, 25.3, 0, 0.5, 6, SR 11972
 light-coconut-milk: 70, 0.7, 2, 0, 7, 15, estimate
@@ -335,7 +361,9 @@ lobster-tail: 77, 16.5, 0, 0, 0.8, 423, SR 15147
 macadamia-nuts: 718, 7.9, 13.8, 8.6, 75.8, 5, SR 12131
 macadamia-oil: 884, 0, 0, 0, 100, 0, like SR 04532
 mackerel-fillet: 205, 18.6, 0, 0, 13.9, 90, SR 15046
+madeira: 152, 0.2, 11.7, 0, 0, 9, like SR 14536
 mahi-mahi-fillet: 85, 18.5, 0, 0, 0.7, 88, SR 15023
+maitake-mushrooms: 31, 1.9, 7, 2.7, 0.2, 1, SR 11993
 mango: 60, 0.8, 15, 1.6, 0.4, 1, SR 09176
 maple-syrup: 260, 0, 67, 0, 0.1, 12, SR 19353
 marinara-sauce: 50, 1.4, 7.4, 1.8, 1.6, 437, SR 06931
@@ -345,6 +373,7 @@ mini-sweet-pepper: 31, 1, 6, 2.1, 0.3, 4, like SR 11821
 mixed-berries: 43, 1.4, 9.6, 5.3, 0.5, 1, like SR 09042
 mixed-mushrooms: 22, 3.1, 3.3, 1, 0.3, 5, like SR 11260
 mixed-salad-greens: 15, 1.4, 2.9, 1.3, 0.1, 28, like SR 11253
+mizuna: 27, 2.9, 4.7, 3.2, 0.4, 20, like SR 11270
 monkfish-fillet: 76, 14.5, 0, 0, 1.5, 18, SR 15054
 mussels: 86, 11.9, 3.7, 0, 2.2, 286, SR 15164
 mustard-greens: 27, 2.9, 4.7, 3.2, 0.4, 20, SR 11270
@@ -364,6 +393,7 @@ onion-free-chicken-broth: 16, 2, 1.2, 0, 0.6, 30, like SR 06970
 onion-powder: 341, 10.4, 79.1, 15.2, 1, 73, SR 02026
 orange: 47, 0.9, 11.8, 2.4, 0.1, 0, SR 09200
 orange-bell-pepper: 31, 1, 6, 2.1, 0.3, 4, like SR 11821
+orange-extract: 288, 0.1, 12.7, 0, 0.1, 9, like SR 02050
 orange-juice: 45, 0.7, 10.4, 0.2, 0.2, 1, SR 09206
 orange-zest: 97, 1.5, 25, 10.6, 0.2, 3, SR 09216
 oyster: 81, 9.4, 5, 0, 2.3, 106, SR 15171
@@ -404,6 +434,7 @@ pork-sausage: 288, 15.4, 0.9, 0, 24.8, 739, SR 07063
 pork-shoulder: 186, 17.4, 0, 0, 12.4, 61, SR 10080
 pork-spareribs: 277, 15.5, 0, 0, 23.4, 81, SR 10088
 pork-tenderloin: 120, 20.6, 0, 0, 3.5, 52, SR 10218
+port-wine: 160, 0.2, 13.7, 0, 0, 9, SR 14057
 portobello-mushroom: 22, 2.1, 3.9, 1.3, 0.3, 9, SR 11265
 potato-starch: 357, 0.3, 88.2, 3.4, 0.1, 2, like SR 20003
 poultry-seasoning: 307, 9.6, 65.6, 11.3, 7.5, 27, SR 02034
@@ -418,13 +449,16 @@ pumpkin-pie-spice: 342, 5.8, 69.3, 14.8, 12.6, 52, SR 02035
 pumpkin-puree: 34, 1.1, 8.1, 2.9, 0.3, 5, SR 11424
 pumpkin-seeds: 559, 30.2, 10.7, 6, 49, 7, SR 12014
 pure-ground-chili: 318, 12, 56.6, 27.2, 17.3, 30, like SR 02031
+quail: 192, 19.6, 0, 0, 12.1, 53, SR 05157
 quince: 57, 0.4, 15.3, 1.9, 0.1, 4, SR 09296
+rabbit: 136, 20.1, 0, 0, 5.5, 41, SR 17177
 rack-of-lamb: 342, 15.3, 0, 0, 30.7, 58, SR 17239
 radicchio: 23, 1.4, 4.5, 0.9, 0.2, 22, SR 11952
 radish: 16, 0.7, 3.4, 1.6, 0.1, 39, SR 11429
 raisins: 299, 3.1, 79.2, 3.7, 0.5, 11, SR 09298
 ras-el-hanout: 325, 14.3, 55.8, 53.2, 14, 52, like SR 02015
 raspberries: 52, 1.2, 11.9, 6.5, 0.7, 1, SR 09302
+raspberry-vinegar: 19, 0, 0.3, 0, 0, 8, like SR 02068
 red-bell-pepper: 31, 1, 6, 2.1, 0.3, 4, SR 11821
 red-cabbage: 31, 1.4, 7.4, 2.1, 0.2, 27, SR 11112
 red-chili: 40, 1.9, 8.8, 1.5, 0.4, 9, SR 11819
@@ -433,6 +467,7 @@ red-pepper-flakes: 318, 12, 56.6, 27.2, 17.3, 30, like SR 02031
 red-potato: 70, 1.9, 15.9, 1.7, 0.1, 18, SR 11355
 red-wine: 85, 0.1, 2.6, 0, 0, 4, SR 14096
 red-wine-vinegar: 19, 0, 0.3, 0, 0, 8, SR 02068
+redcurrants: 56, 1.4, 13.8, 4.3, 0.2, 1, SR 09084
 refined-coconut-oil: 892, 0, 0, 0, 99.1, 0, SR 04047
 rhubarb: 21, 0.9, 4.5, 1.8, 0.2, 4, SR 09307
 rib-eye-steak: 228, 19.3, 0.1, 0, 16.7, 52, SR 23230
@@ -440,11 +475,15 @@ roast-turkey-breast: 147, 30.1, 0, 0, 2.1, 99, like SR 05220
 roasted-red-pepper: 18, 0.8, 3.9, 1.2, 0.3, 1369, like SR 11916
 romaine-heart: 17, 1.2, 3.3, 2.1, 0.3, 8, SR 11251
 romaine-lettuce: 17, 1.2, 3.3, 2.1, 0.3, 8, SR 11251
+rum: 231, 0, 0, 0, 0, 1, SR 14037
 russet-potato: 79, 2.1, 18.1, 1.3, 0.1, 5, SR 11353
 rutabaga: 37, 1.1, 8.6, 2.3, 0.2, 12, SR 11435
 saffron: 310, 11.4, 65.4, 3.9, 5.8, 148, SR 02037
+salami: 407, 22.6, 1.6, 0, 33.7, 2260, SR 07071
 salmon-fillet: 208, 20.4, 0, 0, 13.4, 59, SR 15236
+salmon-steak: 208, 20.4, 0, 0, 13.4, 59, SR 15236
 salted-butter: 717, 0.8, 0.1, 0, 81.1, 643, SR 01001
+sambal-oelek: 11, 0.5, 1.8, 0.3, 0.4, 2643, like SR 06168
 sauerkraut: 19, 0.9, 4.3, 2.9, 0.1, 661, like SR 11439
 savoy-cabbage: 27, 2, 6.1, 3.1, 0.1, 28, SR 11114
 scallion: 32, 1.8, 7.3, 2.6, 0.2, 16, SR 11291
@@ -458,16 +497,22 @@ sesame-seeds: 631, 20.4, 11.7, 11.6, 61.2, 47, SR 12201
 shallot: 72, 2.5, 16.8, 3.2, 0.1, 12, SR 11677
 sherry-vinegar: 19, 0, 0.3, 0, 0, 8, like SR 02068
 shiitake-mushroom: 34, 2.2, 6.8, 2.5, 0.5, 9, SR 11238
+shishito-pepper: 20, 0.9, 4.6, 1.7, 0.2, 3, like SR 11333
 shredded-coconut: 660, 6.9, 23.6, 16.3, 64.5, 37, SR 12108
 shrimp: 85, 20.1, 0, 0, 0.5, 119, SR 15270
+shrimp-paste: 150, 28, 4, 0, 2, 12000, estimate
 sirloin-steak: 201, 20.3, 0, 0, 12.7, 52, SR 13929
 skirt-steak: 187, 20.4, 0, 0, 11.7, 64, SR 23217
+slab-bacon: 417, 12.6, 1.3, 0, 39.7, 662, SR 10123
 sliced-almonds: 579, 21.1, 21.6, 12.5, 49.9, 1, SR 12061
 slivered-almonds: 579, 21.1, 21.6, 12.5, 49.9, 1, SR 12061
+smoked-haddock: 116, 25.2, 0, 0, 1, 763, SR 15035
 smoked-paprika: 282, 14.1, 54, 34.9, 12.9, 68, like SR 02028
 smoked-salmon: 117, 18.3, 0, 0, 4.3, 672, SR 15077
+smoked-sea-salt: 0, 0, 0, 0, 0, 38758, SR 02047
 snapper-fillet: 100, 20.5, 0, 0, 1.3, 64, SR 15101
 sole-fillet: 70, 12.4, 0, 0, 1.9, 296, SR 15028
+sorrel: 22, 2, 3.2, 2.9, 0.7, 4, like SR 11616
 spaghetti-squash: 31, 0.6, 6.9, 1.5, 0.6, 17, SR 11492
 sparkling-water: 0, 0, 0, 0, 0, 21, like SR 14121
 spinach: 23, 2.9, 3.6, 2.2, 0.4, 79, SR 11457
@@ -487,6 +532,7 @@ swordfish: 144, 19.7, 0, 0, 6.7, 81, SR 15110
 tahini: 595, 17, 21.2, 9.3, 53.8, 115, SR 12166
 tapioca-starch: 358, 0.2, 88.7, 0.9, 0, 1, like SR 20068
 taro-root: 112, 1.5, 26.5, 4.1, 0.2, 11, SR 11518
+tequila: 231, 0, 0, 0, 0, 1, SR 14037
 thai-basil: 23, 3.1, 2.6, 1.6, 0.6, 4, like SR 02044
 thai-chili: 40, 1.9, 8.8, 1.5, 0.4, 9, like SR 11819
 thai-green-curry-paste: 100, 3, 18, 6, 2, 3500, estimate
@@ -503,11 +549,16 @@ tomato-paste: 82, 4.3, 18.9, 4.1, 0.5, 59, SR 11546
 tomato-puree: 38, 1.6, 9, 1.9, 0.2, 28, like SR 11547
 tomato-salsa: 29, 1.5, 6.6, 1.9, 0.2, 711, SR 06164
 trout-fillet: 141, 19.9, 0, 0, 6.2, 51, SR 15240
+truffle-oil: 884, 0, 0, 0, 100, 2, like SR 04053
 tuna-steak: 109, 24.4, 0, 0, 0.5, 45, SR 15127
 turkey-breast: 157, 21.9, 0, 0, 7, 59, SR 05191
+turkey-leg: 144, 19.5, 0, 0, 6.7, 74, SR 05193
+turkey-stock: 16, 2, 1.2, 0, 0.6, 30, like SR 06970
 turnip: 28, 0.9, 6.4, 1.8, 0.1, 67, SR 11564
 unsweetened-chocolate: 642, 14.3, 28.4, 16.6, 52.3, 24, SR 19078
 vanilla-extract: 288, 0.1, 12.7, 0, 0.1, 9, SR 02050
+veal-cutlet: 107, 21.3, 0, 0, 1.8, 64, SR 17099
+veal-stock: 16, 2, 1.2, 0, 0.6, 30, like SR 06970
 vegetable-broth: 6, 0.2, 1.2, 0, 0.1, 20, estimate
 venison: 120, 23, 0, 0, 2.4, 51, SR 17164
 walnut-halves: 654, 15.2, 13.7, 6.7, 65.2, 2, SR 12155
@@ -522,6 +573,7 @@ white-fish-fillet: 82, 17.8, 0, 0, 0.7, 54, like SR 15015
 white-mushroom: 22, 3.1, 3.3, 1, 0.3, 5, SR 11260
 white-onion: 40, 1.1, 9.3, 1.7, 0.1, 4, SR 11282
 white-pepper: 296, 10.4, 68.6, 26.2, 2.1, 5, SR 02032
+white-peppercorns: 296, 10.4, 68.6, 26.2, 2.1, 5, SR 02032
 white-wine: 82, 0.1, 2.6, 0, 0, 5, SR 14106
 white-wine-vinegar: 19, 0, 0.3, 0, 0, 8, like SR 02068
 whole-chicken: 215, 18.6, 0, 0, 15.1, 70, SR 05006

@@ -101,6 +101,7 @@
   aisle: Baking
   classes: none
   fodmap: low
+  exact: true
   cup: 221 g
 
 - name: cream of tartar
@@ -118,6 +119,7 @@
   families: [gelatin]
   hides: [beef, pork]
   fodmap: low
+  exact: true
   cup: 112 g
   buy: Unflavored powder
 
@@ -129,6 +131,7 @@
   classes: none
   families: [psyllium]
   fodmap: low
+  exact: true
   cup: 80 g
 
 - name: cocoa powder
@@ -337,6 +340,7 @@
   classes: none
   families: [yeast]
   fodmap: low
+  exact: true
   cup: 150 g
   buy: Marked gluten-free, with no wheat, corn or potato starch
   buyVital: true
@@ -349,6 +353,7 @@
   classes: none
   families: [yeast]
   fodmap: low
+  exact: true
   cup: 150 g
   buy: Marked gluten-free, with no wheat, corn or potato starch
   buyVital: true
@@ -361,6 +366,7 @@
   classes: none
   families: [psyllium]
   fodmap: low
+  exact: true
   cup: 150 g
   weighed: true
 
@@ -372,6 +378,7 @@
   classes: [nightshade]
   hides: [cassava, potato]
   fodmap: low
+  exact: true
   cup: 220 g
   buy: With no cornstarch, wheat or rice flour
   buyVital: true
@@ -405,6 +412,7 @@
   families: [seaweed]
   fodmap: 2 g
   fodmapTypes: [oligosaccharides]
+  exact: true
   cup: 130 g
   buy: Only agar, with no sugar
   buyVital: true
@@ -481,6 +489,7 @@
 
 - name: gelatin sheet
   id: gelatin-sheet
+  exact: true
   plural: gelatin sheets
   spellings: [gelatine sheet, gelatin leaf, gelatine leaf, leaf gelatin, leaf gelatine]
   short: [gelatin, gelatine]
@@ -493,6 +502,7 @@
 
 - name: fresh yeast
   id: fresh-yeast
+  exact: true
   short: [yeast]
   aisle: Baking
   classes: none

@@ -436,7 +436,8 @@
   forms: [fresh, raw, pickled]
   classes: none
   families: [cabbage]
-  fodmap: high
+  fodmap: 20 g
+  fodmapTypes: [polyols]
   cup: 142 g
   sold: jar of 16 oz
   soldMetric: jar of 500 g
@@ -1194,6 +1195,7 @@
   classes: none
   families: [probiotics]
   fodmap: low
+  exact: true
   each: 0.5 g
   whole: true
   staple: true

@@ -34,6 +34,7 @@
   forms: [fine]
   classes: none
   fodmap: low
+  exact: true
   cup: 292 g
   weighed: true
   buy: Fine, with no iodine; a spoonful of coarse salt is too little for a safe ferment

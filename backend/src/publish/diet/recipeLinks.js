@@ -17,7 +17,10 @@ function checkEntryCovers({ recipe, lines }, food) {
   // One that shops sell need not hold our seasonings. The app links to no recipe that is avoided.
   if (isHomemade(food.name)) lacks("hides", families, food.families);
 
-  if (!recipe.freeOf.fodmap && food.fodmap !== 0) {
+  // A cap on the food as it is sold holds for ours too, unless we put in something high.
+  const hasHighFood = lines.some((line) => line.food.fodmap === 0);
+  const keepsItsCap = !isHomemade(food.name) && food.fodmap < Infinity && !hasHighFood;
+  if (!recipe.freeOf.fodmap && food.fodmap !== 0 && !keepsItsCap) {
     food.place.report(`${recipe.title} is not FODMAP-free. Write 'fodmap: high' here.`);
   } else if (food.fodmap === Infinity && obstaclesToFlags(lines, { serves: 1 }).fodmap.length > 0) {
     food.place.report(

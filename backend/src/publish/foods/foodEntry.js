@@ -62,6 +62,7 @@ export const FOOD_FIELDS = {
   each: v.optional(weight),
   ...SELLING_FIELDS,
   whole: v.optional(yesOrNo),
+  exact: v.optional(yesOrNo),
   perishable: v.optional(yesOrNo),
   neverBought: v.optional(yesOrNo),
   recipe: v.optional(identifier),

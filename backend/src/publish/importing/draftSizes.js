@@ -1,29 +1,21 @@
 import { parseIngredientLine } from "../lines/ingredientLine.js";
-import { showsTruly } from "../recipe/shownAmount.js";
+import { trySizes } from "../recipe/sizes.js";
 
 const HOUSEHOLDS = [2, 3, 4, 5, 6, 8];
 const BATCHES = [1 / 2, 1, 3 / 2, 2];
 const LEAST_SIZES = 3;
 
-/** The sizes at which every line shows truly, with whole eggs and nothing counted in less than quarters. */
+/** The usual sizes at which a cook could use every line. */
 export function sizesThatScale(ingredients, serves, foods) {
-  const quiet = { report() {} };
-  const scalesTo = (sizes) =>
-    ingredients.every((typed) => {
-      const line = parseIngredientLine(typed, foods, quiet, { serves, sizes });
-      const isCountable = (size) =>
-        line.unit || size % serves === 0 || Number.isInteger((4 * line.qty * size) / serves);
-      return (
-        !line.qty || sizes.every((size) => showsTruly(line, size, serves) && isCountable(size))
-      );
-    });
-
-  const wanted = new Set([
+  const lines = ingredients
+    .map((typed) => parseIngredientLine(typed, foods, { report() {} }))
+    .filter(({ food }) => food);
+  const wanted = [
     ...BATCHES.map((batches) => batches * serves).filter(Number.isInteger),
     ...HOUSEHOLDS.filter((size) => serves <= HOUSEHOLDS.at(-1) && size <= 4 * serves),
-  ]);
-  const sizes = new Set([serves]);
-  for (const size of wanted) if (scalesTo([...sizes, size])) sizes.add(size);
+  ];
+  // With no course given, each line is held to the rule for baking, which any course passes.
+  const sizes = new Set(trySizes(lines, { serves }, wanted).sizes);
   for (let batches = 2; sizes.size < LEAST_SIZES; batches += 1) sizes.add(batches * serves);
   return [...sizes].sort((a, b) => a - b);
 }

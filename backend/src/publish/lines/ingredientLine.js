@@ -12,27 +12,25 @@ import { linesOfEachFood } from "./twoFoods.js";
  * @property {string} typedName What its author calls the food, as their steps will too.
  * @property {string|null} note
  * @property {boolean} isUnclear Its amount has been asked about.
+ * @property {boolean} [isSavory] With `isFixed`, how it scales. See recipe/sizes.js.
  * @property {Line[]} alternatives
  */
 
 export const SWAP_ARROW = / ?(?:[-–—=]+>|→) ?/;
 
-function parsePart(typed, { foods, facts, place }) {
+function parsePart(typed, foods, place) {
   const { problems, qty, unit, metric, food, typedName, note, unread } = readPart(typed, foods);
   const lines = !food && linesOfEachFood(typed, foods);
   if (lines) place.report(`Give each food its own line: '${lines.join("' and '")}'.`);
   else problems.forEach((message) => place.report(message));
   if (!food) return { unread, isUnclear: true };
   const isUnclear = problems.length > 0;
-  return withShownAmount({ qty, unit, metric, food, typedName, note, place, isUnclear }, facts);
+  return withShownAmount({ qty, unit, metric, food, typedName, note, place, isUnclear }, {});
 }
 
-/**
- * A typed line as a Line, or as `{unread}` if its food is unknown. Problems are reported at `place`.
- * `facts` has the recipe's `serves` and `sizes`, at which the amount has to show truly.
- */
-export function parseIngredientLine(typed, foods, place, facts = {}) {
-  const parts = typed.split(SWAP_ARROW).map((part) => parsePart(part, { foods, facts, place }));
+/** A typed line as a Line, or as `{unread}` if its food is unknown. Problems go to `place`. */
+export function parseIngredientLine(typed, foods, place) {
+  const parts = typed.split(SWAP_ARROW).map((part) => parsePart(part, foods, place));
   const [line, ...alternatives] = parts;
   const isUnclear = parts.some((part) => part.isUnclear);
   return { ...line, isUnclear, alternatives: isUnclear ? [] : alternatives };

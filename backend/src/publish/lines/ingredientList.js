@@ -2,6 +2,7 @@
 import * as v from "valibot";
 import * as field from "../files/fields.js";
 import { purposeOf } from "../prose/listedFoods.js";
+import { fitToSizes } from "../recipe/sizes.js";
 import { parseIngredientLine } from "./ingredientLine.js";
 
 const MAX_HEADING_LENGTH = 60;
@@ -64,9 +65,9 @@ export function readIngredientList({ ingredients = [], ...facts }, foods, listPl
         place.report(`A heading has ${MAX_HEADING_LENGTH} characters at most. Shorten it.`);
       continue;
     }
-    const line = parseIngredientLine(text, foods, place, facts);
+    const line = parseIngredientLine(text, foods, place);
     if (line.food) lines.push({ ...line, group: headings.at(-1)?.text });
     else unread.push({ ...line.unread, place });
   }
-  return { lines: withIds(lines), headings, unread };
+  return { lines: withIds(fitToSizes(lines, facts)), headings, unread };
 }

@@ -51,7 +51,7 @@ export const publishedIngredient = (line) => ({
   id: line.id,
   note: null,
   ...measuredFood(line),
-  scalable: line.qty !== null,
+  scalable: line.qty !== null && !line.isFixed,
   ...(line.group && { group: line.group }),
   ...publishedFats(line),
   ...(line.standIns.length > 0 && { standIns: line.standIns.map(publishedStandIn) }),

@@ -45,9 +45,9 @@ function checkProse(typed, { reader, fats, headings, unread }, place) {
 export const recipeIdOf = (file) => idFrom(path.parse(file).name);
 
 /**
- * Reads and checks one recipe file. Gives the `recipe` to publish, less its picture and date, its
- * `lines` as read, the `obstacles` that deny each flag, the `doubts` that deny its nutrition, and
- * its `place`. Null if too little was read.
+ * Reads and checks one recipe file. Gives the `recipe` to publish, less its picture and date; its
+ * `typed` fields, `lines` and `place`; the `obstacles` that deny each flag, and the `doubts` that deny
+ * its nutrition. Null if too little was read.
  */
 export function readRecipe(source, { foods, nutrients, authors, findFoodsInTag }, problems) {
   const read = parseYaml(source, problems);
@@ -89,5 +89,5 @@ export function readRecipe(source, { foods, nutrients, authors, findFoodsInTag }
     obstacles,
   });
   const { fields, doubts } = estimateNutrition(typed, lines, steps, nutrients);
-  return { recipe: { ...withoutMarks(recipe), ...fields }, lines, obstacles, doubts, place };
+  return { recipe: { ...withoutMarks(recipe), ...fields }, typed, lines, obstacles, doubts, place };
 }

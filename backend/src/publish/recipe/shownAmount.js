@@ -1,13 +1,11 @@
 // The app rounds US amounts to ⅛. A line is published in a unit in which that keeps it true.
-import { scaleAmount, showAmount } from "@arrowroot/recipe-rules/amounts";
 import { roundTo } from "@arrowroot/recipe-rules/numbers";
 import { unitFacts } from "@arrowroot/recipe-rules/units";
-import { amountOf, BASE_SIZES, countIn, isWeight, ML_PER_CUP } from "./lineAmounts.js";
+import { amountOf, BASE_SIZES, isWeight, ML_PER_CUP } from "./lineAmounts.js";
+import { faultAtSize, isNear, MOST_ROUNDING_ERROR } from "./sizeFaults.js";
 
-const MOST_ROUNDING_ERROR = 0.05;
 // In a unit that the author did not choose: ⅓ cup is 16 tsp, and not quite 5 ⅜ tbsp.
 const MOST_ERROR_AS_WRITTEN = 0.0025;
-const SEASONING_TSP = 0.25;
 const MOST_SPOONED_GRAMS = 25;
 
 /** The US amounts that a metric one may become, as `[unit, step, least]`, the roundest first. */
@@ -22,19 +20,6 @@ const US_STEPS = [
   ["tsp", 1 / 4, 0],
   ["tsp", 1 / 8, 0],
 ];
-
-const isNear = (value, exact, error) => Number(Math.abs(value / exact - 1).toFixed(6)) <= error;
-
-/** Whether the line, scaled from `serves` to `size`, shows within 5% and splits no egg. */
-export function showsTruly({ qty, unit, food }, size, serves) {
-  // Whole eighths show exactly. Nearly every amount is one, which keeps a large catalog quick.
-  if (Number.isInteger((qty * size * (food.whole && !unit ? 1 : 8)) / serves)) return true;
-  if (food.whole && !unit) return false;
-  const scaled = scaleAmount({ qty, unitUS: unit, qtyMetric: null }, size, serves);
-  if (countIn(unit, "tsp") && scaled.qty * countIn(unit, "tsp") < SEASONING_TSP) return true;
-  const shown = showAmount(scaled, "us");
-  return isNear(shown.qty / countIn(unit, shown.unit), scaled.qty, MOST_ROUNDING_ERROR);
-}
 
 /** A US cook spoons or pours what is liquid or slight, even where the author weighed it. */
 function fromMetric({ metric, food }) {
@@ -68,7 +53,7 @@ export function withShownAmount(line, { serves = 1, sizes = [serves] }) {
     ...(line.qty === null ? [] : [line, ...inSmallerUnits(line)]),
     ...(line.metric ? fromMetric(line) : []),
   ];
-  const isTrue = (way) => sizes.every((size) => showsTruly({ ...line, ...way }, size, serves));
+  const isTrue = (way) => sizes.every((size) => !faultAtSize({ ...line, ...way }, size, serves));
   const { qty, unit } = ways.find(isTrue) ?? ways[0];
   if (unit === line.unit) return line;
   if (line.metric) return { ...line, qty, unit };

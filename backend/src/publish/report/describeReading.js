@@ -2,7 +2,11 @@ import { nameAfterAmount, showAmount } from "@arrowroot/recipe-rules/amounts";
 import { secondsText } from "@arrowroot/recipe-rules/durationText";
 import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
 import { flagLabel } from "../recipe/flags.js";
+import { trySizes } from "../recipe/sizes.js";
 import { describeNutrition } from "./nutrition.js";
+
+const HOUSEHOLDS = [3, 5, 1];
+const OTHER_SIZES = [2, 4, 6, 8, 10, 12];
 
 function describeFood(food) {
   const [us, metric] = ["us", "metric"].map((system) => showAmount(food, system).text);
@@ -44,8 +48,17 @@ function describeTimes({ totalMin, prepMin, cookMin }) {
   return `  ${totalMin} minutes in all (prep ${prepMin}, cook ${cookMin}, wait ${waitMin})`;
 }
 
+function describeSizes(lines, typed) {
+  const batches = [typed.serves / 2, typed.serves * 1.5, typed.serves * 2].filter(Number.isInteger);
+  const wanted = [...typed.sizes, ...HOUSEHOLDS, ...OTHER_SIZES, ...batches];
+  const { sizes, faults } = trySizes(lines, typed, wanted);
+  const isDinner = typed.courses.some((course) => ["main", "side"].includes(course));
+  const reasons = isDinner ? HOUSEHOLDS.flatMap((size) => faults.get(size) ?? []) : [];
+  return [`  Sizes that would pass: ${sizes.join(", ")}`, ...reasons.map((each) => `    ${each}`)];
+}
+
 /** Everything that was read or derived from a recipe file, for its editor to look over. */
-export function describeReading({ recipe, obstacles, doubts }) {
+export function describeReading({ recipe, typed, lines, obstacles, doubts }) {
   const held = FREE_OF_FLAGS.filter((flag) => recipe.freeOf[flag]);
   const lacked = FREE_OF_FLAGS.filter((flag) => !recipe.freeOf[flag]);
   const qualities = ["freezable", "portable"].filter((quality) => recipe[quality]);
@@ -58,6 +71,7 @@ export function describeReading({ recipe, obstacles, doubts }) {
     `  Tags: ${recipe.tags.join(", ") || "none"}`,
     describeTimes(recipe),
     `  Serves ${recipe.baseServings}; sizes ${recipe.servingOptions.join(", ")}`,
+    describeSizes(lines, typed),
     recipe.servingNote && `  ${recipe.servingNote}`,
     `  Flags: ${held.map(flagLabel).join(", ") || "none"}`,
     lacked.map((flag) => `  Not ${flagLabel(flag)}: ${reasonsAgainst(flag)}`),
