@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { spawnSync } from "node:child_process";
 import { test } from "node:test";
 import { CLI, createDesk, picture, recipeText } from "./support/content.js";
+import { savedPage } from "./support/savedPage.js";
 
 /** Runs the tool as npm would for an editor who is in the desk's folder. */
 const run = (desk, ...args) =>
@@ -80,4 +81,46 @@ test("a wrong path gets a message, not a stack trace", (t) => {
   const blocked = run(desk, "publish", "--out", "content/authors.yaml");
   assert.match(blocked.stderr, /^Stopped, with nothing published: .*\n$/);
   assert.deepEqual([missing.status, blocked.status], [1, 1]);
+});
+
+test("--json prints only the sound recipes and every problem, with the usual exit code", (t) => {
+  const desk = createDesk(t);
+  desk.writeRecipe("stew", { description: "Good over rice." });
+  const files = ["content/recipes/carrot-soup.yaml", "content/recipes/stew.yaml", "absent.yaml"];
+  const { status, stdout, stderr } = run(desk, "check", "--json", ...files);
+  const { recipes, problems, ...more } = JSON.parse(stdout);
+  assert.deepEqual([status, stderr, more], [1, "", {}]);
+  assert.deepEqual(
+    recipes.map(({ id }) => id),
+    ["carrot-soup"],
+  );
+  assert.deepEqual(
+    problems.map(({ file, line }) => [file, line]),
+    [
+      ["absent.yaml", null],
+      [files[1], 3],
+    ],
+  );
+  assert.equal(run(desk, "check", "--json", files[0]).status, 0);
+});
+
+test("importing goes on past a page with no recipe, and its draft can be checked", (t) => {
+  const desk = createDesk(t);
+  desk.write("../empty.html", "<html></html>");
+  desk.write("../page.html", savedPage());
+  const { status, stdout, stderr } = run(
+    desk,
+    "import",
+    "empty.html",
+    "page.html",
+    "--author",
+    "corner-kitchen",
+  );
+  assert.equal(status, 1);
+  assert.match(stderr, /^empty\.html: This page holds no recipe/);
+  assert.match(stdout, /Left out 'with rice'\.\n0 questions/);
+  assert.match(
+    run(desk, "check", stdout.match(/^Wrote (.*)/)[1]).stdout,
+    /From example\.com.*No problems/s,
+  );
 });

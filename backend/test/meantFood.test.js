@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { takeWords } from "../src/publish/lines/lineWords.js";
 import { readRealLine, realFoods } from "./support/foods.js";
 
 for (const [typed, name, note] of [
@@ -39,7 +40,7 @@ for (const [typed, name, note] of [
 for (const [typed, message] of [
   ["1 lb anchovies, fresh", /^'fresh' does not fit anchovy fillet.* food table if it is new\.$/],
   ["1 bunch ground coriander", /^'bunch'/],
-  ["2 sheets gelatin", /^'sheet'/],
+  ["2 sheets gelatin powder", /^'sheet'/],
   ["1 tsp cumin, whole", /Did you mean cumin seeds\?/],
   ["1 tsp garlic, powdered", /Did you mean garlic powder\?/],
   ["1 cup dried cranberries, fresh", /^'fresh'/],
@@ -99,7 +100,7 @@ for (const typed of [
 test("a food's first word, moved into the note, never gives another food", () => {
   const turned = realFoods.all
     .flatMap((food) => food.names.map((name) => [food, ...name.split(/ (.+)/)]))
-    .filter(([, first, rest]) => rest && !/^(sli|crushed|riced|toasted|clarified)/.test(first));
+    .filter(([, first, rest]) => rest && takeWords(first).words[0]?.kind !== "work");
   assert.ok(turned.length > 300);
   for (const [food, first, rest] of turned) {
     const { line } = readRealLine(`1 tbsp ${rest}, ${first}`);

@@ -535,3 +535,15 @@
   liquid: true
   buy: No sugar or corn syrup
   buyVital: true
+
+- name: coconut extract
+  id: coconut-extract
+  short: [extract]
+  aisle: Baking
+  classes: [coconut]
+  families: [coconut]
+  fodmap: low
+  cup: 208 g
+  liquid: true
+  buy: No sugar or corn syrup
+  buyVital: true

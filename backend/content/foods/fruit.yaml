@@ -521,6 +521,7 @@
 - name: dried fig
   id: dried-fig
   plural: dried figs
+  spellings: [dried Mission fig, dried black Mission fig]
   short: [fig, fruit]
   aisle: Baking
   classes: none

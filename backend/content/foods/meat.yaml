@@ -1049,3 +1049,16 @@
   families: [lamb]
   fodmap: low
   sold: weight
+
+- name: salt pork
+  id: salt-pork
+  short: [pork]
+  aisle: Meat & Seafood
+  forms: [cured]
+  classes: none
+  families: [pork]
+  fodmap: low
+  cup: 150 g
+  sold: weight
+  buy: No sugar or dextrose in the cure
+  buyVital: true

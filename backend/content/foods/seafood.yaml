@@ -556,3 +556,14 @@
   fodmap: low
   each: 50 g
   sold: weight
+
+- name: crayfish
+  id: crayfish
+  plural: crayfish
+  spellings: [crawfish]
+  aisle: Meat & Seafood
+  classes: [shellfish]
+  families: [shellfish, crustaceans]
+  fodmap: low
+  each: 30 g
+  sold: weight

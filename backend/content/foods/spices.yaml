@@ -9,7 +9,7 @@
 
 - name: flaky sea salt
   id: flaky-sea-salt
-  spellings: [flaky salt, sea salt flakes, flaked sea salt, salt flakes, Maldon salt, Maldon sea salt, fleur de sel]
+  spellings: [flaky salt, sea salt flakes, flaked sea salt, salt flakes, Maldon salt, Maldon sea salt, fleur de sel, finishing salt, flakey salt, flakey sea salt]
   short: [salt]
   aisle: Spices
   classes: none
@@ -63,7 +63,7 @@
 
 - name: white pepper
   id: white-pepper
-  spellings: [ground white pepper]
+  spellings: [ground white pepper, white pepper powder]
   short: [pepper]
   aisle: Spices
   classes: none
@@ -83,7 +83,7 @@
 
 - name: paprika
   id: paprika
-  spellings: [sweet paprika]
+  spellings: [sweet paprika, paprika powder]
   aisle: Spices
   forms: [ground]
   classes: [nightshade]
@@ -266,7 +266,7 @@
 
 - name: ground nutmeg
   id: ground-nutmeg
-  spellings: [nutmeg]
+  spellings: [nutmeg, nutmeg powder]
   aisle: Spices
   classes: none
   families: [nutmeg]
@@ -297,7 +297,7 @@
 
 - name: ground cloves
   id: ground-cloves
-  otherNames: [clove powder]
+  spellings: [clove powder]
   short: [cloves]
   aisle: Spices
   classes: none
@@ -318,7 +318,7 @@
 
 - name: ground cardamom
   id: ground-cardamom
-  spellings: [cardamom]
+  spellings: [cardamom, cardamom powder, green cardamom powder]
   aisle: Spices
   classes: none
   families: [cardamom]
@@ -823,3 +823,14 @@
   classes: none
   fodmap: low
   cup: 260 g
+
+- name: dried pasilla chili
+  id: dried-pasilla-chili
+  plural: dried pasilla chilies
+  spellings: [pasilla chili]
+  short: [pasilla, chili, chile]
+  aisle: Spices
+  classes: [nightshade]
+  families: [chili]
+  fodmap: high
+  each: 7 g

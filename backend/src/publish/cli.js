@@ -5,6 +5,7 @@ import { ContentError, refuseIfAny } from "./ContentError.js";
 import { PublishError } from "./PublishError.js";
 import { gatherContent, readRecipeFiles } from "./readContent.js";
 import { checkAsJson } from "./report/checkAsJson.js";
+import { describeDraft } from "./report/describeDraft.js";
 import { describeReading } from "./report/describeReading.js";
 import * as messages from "./report/messages.js";
 
@@ -53,7 +54,7 @@ async function check(files, { content: contentDir, json }) {
 async function importSaved(files, { content: contentDir, author }) {
   const { importPages } = await import("./importing/importPages.js");
   const { drafts, problems } = importPages(files.map(resolveTyped), { author, contentDir });
-  drafts.forEach((draft) => console.log(messages.describeDraft(draft, typedFrom)));
+  drafts.forEach((draft) => console.log(describeDraft(draft, typedFrom)));
   refuseIfAny(problems);
 }
 

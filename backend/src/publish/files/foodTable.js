@@ -8,8 +8,11 @@ import { createFoodFinder, groupByPhrase } from "../prose/foodWords.js";
 import { readEntries } from "./fields.js";
 import { isYaml, listFiles } from "./sourceFiles.js";
 
-// Chili has three spellings, and a dozen foods hold the word.
-const keyOf = (name) => phraseKey(name).replace(/\bchil(e|li)\b/g, "chili");
+// These have several spellings, and a dozen foods hold each.
+const keyOf = (name) =>
+  phraseKey(name)
+    .replace(/\bchil(e|l?i)( pepper$)?\b/g, "chili")
+    .replace(/\bfilet\b/, "fillet");
 
 const whereIs = ({ name, place }) => `${name} (in ${path.basename(place.file)})`;
 

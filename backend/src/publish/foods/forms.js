@@ -17,7 +17,8 @@ const FORMS = {
   },
   dried: { words: "dry, dehydrated, desiccated", aisles: ["Spices"], isDistinct: true },
   canned: {
-    words: "tinned, jarred, from a can, from a tin, from a jar, in brine, in syrup, oil-packed",
+    words: `tinned, jarred, from a can, from a tin, from a jar, in brine, in syrup, oil-packed,
+      1 can, oz can, ounce can`,
     aisles: ["Canned & Jarred"],
     isDistinct: true,
   },

@@ -64,7 +64,7 @@ function mended(first, tables) {
 
 /** Gives the draft's `text`, and `remarks` on what was assumed or changed. */
 export function draftRecipe(page, author, tables) {
-  const title = page.title.replace(/ recipe$/i, "") || null;
+  const title = page.title || null;
   const ingredients = draftLines(page.ingredients, tables.foods);
   const [courses, times, servings] = [coursesOf(page), timesOf(page), servingsOf(page)];
   const { serves = null } = servings.fields;

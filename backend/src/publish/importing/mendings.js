@@ -1,5 +1,6 @@
 // Changes to a draft that spare the editor a question, and cannot make a flag false. Each is only
 // proposed here, as `{said, change(fields)}`, and is made if it does away with a problem.
+import { NUMBER } from "@arrowroot/recipe-rules/numbers";
 import { readPart } from "../lines/readPart.js";
 import { classesOf } from "../prose/foodWords.js";
 
@@ -33,10 +34,15 @@ const omissions = (fields) =>
       })),
   );
 
-const SEASONINGS = ["salt, to taste", "black pepper, to taste"].map((line) => ({
-  said: `Added '${line}', which a step names.`,
-  change: ({ ingredients }) => ({ ingredients: [...ingredients, line] }),
-}));
+// Authors leave these off their lists.
+const TAKEN_FOR_GRANTED = ["salt, to taste", "black pepper, to taste", "olive oil, as needed"];
+const WATER = new RegExp(`${NUMBER} [a-z]+ (?:of )?(?:[a-z]+ )?water\\b`, "gi");
+
+const additions = ({ steps }) =>
+  [...TAKEN_FOR_GRANTED, ...(steps?.join(" ").match(WATER) ?? [])].map((line) => ({
+    said: `Added '${line}', which a step names.`,
+    change: ({ ingredients }) => ({ ingredients: [...ingredients, line] }),
+  }));
 
 /** A salsa in the title, where the ingredients already have all that any salsa could hide. */
 function madeDishes({ title, ingredients }, foods) {
@@ -55,6 +61,6 @@ function madeDishes({ title, ingredients }, foods) {
 
 export const mendingsFor = (fields, foods) => [
   ...madeDishes(fields, foods),
-  ...SEASONINGS,
+  ...additions(fields),
   ...omissions(fields),
 ];

@@ -107,7 +107,7 @@ export function readSavedPage(file, problems) {
   if (!recipe) return refuse(blocks.includes(null) ? UNREADABLE : NO_RECIPE);
 
   const page = {
-    title: textOf(recipe.name),
+    title: textOf(recipe.name).replace(/ recipe$/i, ""),
     description: textOf(recipe.description),
     source: sourceOf(recipe, html),
     yields: textsIn(recipe.recipeYield),

@@ -56,6 +56,8 @@ function bySize(count, word, restatements, food) {
 function counted(count, word, { restatements, totals, food }) {
   const measure = measureOf(food, word?.word);
   const hasOwnSize = word?.kind === "pack" && restatements.length > 0;
+  // An inch is only a rough guide to an amount that the author also gives.
+  if (word?.word === "inch" && totals.length > 0) return bothSystems(totals, food);
   if (!measure || hasOwnSize) return bySize(count, word, restatements, food);
   const amount = { qty: count * measure.times, unit: measure.unit };
   if (isCounted(amount.unit)) return { ...amount, note: sizeNote(restatements, amount, food) };

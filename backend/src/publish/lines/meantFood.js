@@ -1,6 +1,7 @@
 // A line's unit, words or note can change its food: "1 bunch coriander" is not the ground spice.
 import { eitherOf } from "../files/suggest.js";
 import { canHaveForm, COOKS_WORK, formOfUnit, formsIn } from "../foods/forms.js";
+import { isWeight } from "../recipe/lineAmounts.js";
 import { isCan, ofKind, takeWords } from "./lineWords.js";
 import { describingPhrases } from "./wordsNote.js";
 
@@ -18,6 +19,9 @@ const isLeafy = ({ short, name }) =>
   short.includes("herbs") ||
   short.includes("greens");
 
+const keepsItsWeight = ({ families }, unit) =>
+  isWeight(unit) && families.some((family) => /potato|beet|carrot|squash/.test(family));
+
 /** Beside a name, these say what is bought or measured, so they fit only a food that is sold so. */
 const AS_BOUGHT = [
   {
@@ -26,7 +30,8 @@ const AS_BOUGHT = [
   },
   {
     words: /^(cooked|boiled|steamed)$/,
-    fits: (food, unit) => !unit || food.liquid || food.forms.includes("precooked"),
+    fits: (food, unit) =>
+      !unit || food.liquid || food.forms.includes("precooked") || keepsItsWeight(food, unit),
   },
   // Beet leaves are not beets.
   { words: /^leaf$/, fits: isLeafy },

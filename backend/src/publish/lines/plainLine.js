@@ -4,12 +4,14 @@ import { NUMBER, NUMBER_WORD, numberValue, RANGE_JOINER } from "@arrowroot/recip
 const pattern = (source) => new RegExp(source, "i");
 
 const FIGURES = `${NUMBER}(?:-?${RANGE_JOINER}${NUMBER})?`;
-const SIZE = String.raw`${FIGURES}[- ]?(?:(?:fl\.? ?)?oz|ounce|lb|pound|k?g|gram|ml)s?\b\.?`;
+const SIZE = String.raw`${FIGURES}[- ]?(?:(?:fl\.? ?)?oz|ounce|lb|pound|k?g|gram|gr|gm|ml)s?\b\.?`;
 const SIZES = `${SIZE}(?: ?[/;,]? ?${SIZE})*`;
 const LENGTH = String.raw`${FIGURES}[- ]?(?:inch|in\b\.?|cm|["”″])(?:[- ]long)?`;
 const SPOON = String.raw`(?:cup|c|tablespoon|tbsp?|teaspoon|tsp)s?\b\.?`;
 const FULLNESS =
   "heap(?:ed|ing)|rounded|level|scant|generous|(?:(?:firm|tight|light|loose)ly )?packed";
+const LINK =
+  "(?:plus|and|about|around|approx|approximately|roughly|from|with|into|each|make|yield|least|need|use|reserve|lbs|pounds?)";
 const SIZE_WORDS = { s: "small", m: "medium", l: "large" };
 const CUT = "(?:(?:fine|fresh)ly )?(?:grated |squeezed |fresh |pared )?";
 const CITRUS_PART = `${CUT}(juice|zest|rind)`;
@@ -27,6 +29,9 @@ const REWRITES = [
   [/\(s\)/gi, "s"],
   [/\b(?:sm|md|med|lg|lrg)\b\.?/gi, (short) => SIZE_WORDS[short[0].toLowerCase()]],
   [/(?<=[\d¼-¾⅐-⅞])in\b/gi, "-inch"],
+  [pattern(`(?<=[a-z] )(${NUMBER}) ?([cm]m)/(${NUMBER}-inch)`), "$3 ($1 $2)"],
+  [/\b(80|85|90|93)\/(?:20|15|10|7)\b/, "$1% lean"],
+  [/\b\d\d% lean/i, "($&)"],
   // "Optional: chives"
   [
     /^(optional|garnish|(?:for|to) \p{L}+): (.+)/iu,
@@ -46,12 +51,19 @@ const REWRITES = [
   [pattern(`^(${NUMBER_WORD}|an?) (${SIZES}|${LENGTH})`), "$1 ($2)"],
   [pattern(`^${NUMBER_WORD}(?= (?!spice))`), numberValue],
   [/^an? (?!few|little|couple)/i, "1 "],
+  [pattern(`^(${NUMBER}) (?:a )?dozen`), (_, dozens) => 12 * numberValue(dozens)],
   // "Scant 1 cup", "1 heaped tbsp", "1 (240 ml) cup"
   [pattern(`^(${FULLNESS}) (${FIGURES} ?${SPOON})`), "$2 $1"],
   [pattern(String.raw`^(${FIGURES}) (${FULLNESS}|\(${SIZE}\)) (${SPOON})`), "$1 $3 $2"],
   // "1 (2-inch) piece ginger", "1 3-inch cinnamon stick"
   [pattern(String.raw`^1 (?![¼-¾]|\d/)\(?(${LENGTH})\)?(?= (?:piece|knob|chunk))`), "$1"],
   [pattern(String.raw`^(\d+) (?![¼-¾]|\d/)(${LENGTH})(?= )`), "$1 ($2)"],
+  // "1 stick butter 110 g", "Blackberries 2 cups", "1 (4-ounce can) chilies"
+  [
+    pattern(String.raw`(?<=[a-z]{3})(?<!\b${LINK}) (${SIZE}|${FIGURES} ${SPOON})(?= ?$| \()`),
+    " ($1)",
+  ],
+  [pattern(String.raw`^(\d+) \((${SIZES}) ([a-z]+)(?<!each|total)\)`), "$1 ($2) $3"],
   // "2 (14-ounce) cans", "2 x 400g tins", "4 6-oz fillets", "1 - 14 oz can"
   [pattern(String.raw`^(${NUMBER}) ?\((?:about )?(${SIZES})\)`), "$1 ($2 each)"],
   [pattern(String.raw`^(${NUMBER}) ?[x×] ?(${SIZES})`), "$1 ($2 each)"],

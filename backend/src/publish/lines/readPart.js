@@ -1,4 +1,5 @@
 // Reads `[amount] [words] food[, note]`.
+import { isCounted } from "@arrowroot/recipe-rules/units";
 import { splitClauses } from "./clauses.js";
 import { findFoodName } from "./foodName.js";
 import { lineAmount } from "./lineAmount.js";
@@ -11,6 +12,7 @@ import { doubtAboutName } from "./unclearNames.js";
 import { oneFoodQuestion, unknownFoodMessage } from "./unknownFood.js";
 import { wordsNote } from "./wordsNote.js";
 
+const CUT_INTO = /^cut into \d+ (\p{L}+ )?(pieces|wedges|slices|chunks)$/iu;
 const IS_TO_TASTE = /salt$|^(black|white) pepper$/;
 
 /** In "dill, chives or chervil", what follows the comma is no note. */
@@ -19,7 +21,7 @@ function secondFoodMessage({ food, clauses }, foods) {
   const [words] = clause.split(/ (?:or|and) /i);
   const other =
     takeWords(words).rest && findFoodName(words, { quantities: [], clauses: [] }, foods);
-  const second = other && foods.named(other.name);
+  const second = foods.named(other ? other.name : `fresh ${words}`);
   return second && second !== food ? oneFoodQuestion([food.name, second.name]) : undefined;
 }
 
@@ -35,7 +37,7 @@ function readFood(text, quantities, foods) {
     { ...naming, unit, clauses: [naming.note, ...clauses].filter(Boolean) },
     foods,
   );
-  const problem = meant.problem ?? doubtAboutName({ ...naming, unit, food: meant.food });
+  const problem = meant.problem ?? doubtAboutName({ ...naming, unit, clauses, food: meant.food });
   if (problem) return { unread, problem };
   const second = secondFoodMessage(meant, foods);
   return second ? { unread: { phrase: text }, problem: second } : { ...meant, naming };
@@ -55,7 +57,7 @@ export function readPart(typed, foods) {
   const ownClauses = clauses.filter(
     (clause) => !restatements.some((each) => each.clause === clause),
   );
-  const words = naming.words.filter((word) => !naming.uses.includes(word));
+  const words = naming.words.filter((word) => word.kind === "pack" || !naming.uses.includes(word));
   const amount = opening.problem ? opening : lineAmount({ quantities, words, restatements, food });
   const { qty = null, unit = null, metric } = amount;
 
@@ -63,9 +65,11 @@ export function readPart(typed, foods) {
   const isBare =
     lacksAmount && ownClauses.length === 0 && ofKind(words, "trace", "work").length === 0;
   const isToTaste = isBare && IS_TO_TASTE.test(food.name);
+  const perPiece = (clause) =>
+    qty === 1 && isCounted(unit) ? clause.replace(CUT_INTO, "$& each") : clause;
   const notes = [
     ...wordsNote(naming, { count: quantities[0]?.qty, unitWord: amount.unitWord }),
-    ...clauses.map((clause) => (ownClauses.includes(clause) ? clause : amount.note)),
+    ...clauses.map((clause) => (ownClauses.includes(clause) ? perPiece(clause) : amount.note)),
     isToTaste && "to taste",
   ];
   const needsNote = isBare && !isToTaste;

@@ -7,7 +7,7 @@ import { isCan, takeWords } from "./lineWords.js";
 import { takeQuantities } from "./quantities.js";
 
 const LEAD =
-  /^(?:(?:this is|each|from|weighing|total|about|approximately|approx\.?|around|roughly|scant|generous) |~ ?)*/i;
+  /^(?:(?:this is|(?:juice|zest) (?:of|from)|each|from|weighing|total|about|approximately|approx\.?|around|roughly|scant|generous) |~ ?)*/i;
 const ENDING = /(?:^| )(?:each|apiece|(?:in )?total(?: weight)?|in all|worth)$/i;
 const EACH = /\b(each|apiece)\b/i;
 const TOTAL = /\b(total|in all)\b/i;
@@ -52,7 +52,7 @@ export function restatementIn(clause, food) {
   return {
     clause,
     quantities:
-      first.unit && !/from/i.test(lead) ? quantities.map((each) => ({ ...each, isRough })) : [],
+      first.unit && !/from|of/i.test(lead) ? quantities.map((each) => ({ ...each, isRough })) : [],
     isEach: EACH.test(clause),
     isTotal: TOTAL.test(clause),
   };

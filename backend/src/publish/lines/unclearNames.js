@@ -28,7 +28,7 @@ const UNCLEAR_NAMES = [
     choices: "ground chipotle, or the canned kind, which holds sugar",
   },
   {
-    name: /^red peppers?$/i,
+    name: /^red (chil\w+ )?peppers?$/i,
     when: (line) => isSeasoning(line) || line.unit === undefined,
     choices: "cayenne, red pepper flakes or red bell pepper",
   },
@@ -39,8 +39,8 @@ const UNCLEAR_NAMES = [
   },
   {
     name: /^(plum )?tomato(es)?$/i,
-    when: ({ unit, words, food }) =>
-      ["oz", "g"].includes(unit) &&
+    when: ({ unit, words, clauses, food }) =>
+      (["oz", "g"].includes(unit) || / each$/.test(clauses[0])) &&
       food.aisle === "Produce" &&
       says(words, /^(diced|chopped|peeled|whole)$/) &&
       !says(words, /^(fresh|ripe)$/),
@@ -48,7 +48,7 @@ const UNCLEAR_NAMES = [
   },
 ];
 
-/** A question about a line of `{typedName, unit, words, food}`, if its name is one of these. */
+/** A question about a line of `{typedName, unit, words, clauses, food}`, if its name is one of these. */
 export function doubtAboutName(line) {
   const doubt = UNCLEAR_NAMES.find(({ name, when }) => name.test(line.typedName) && when(line));
   return doubt && `'${line.typedName}' can be read two ways here. Did you mean ${doubt.choices}?`;

@@ -4,6 +4,7 @@ import { findBannedFoods } from "@arrowroot/recipe-rules/dietRules";
 import { NUMBER } from "@arrowroot/recipe-rules/numbers";
 import { hiddenIn } from "../diet/checkBoughtFoods.js";
 import { eitherOf, slipFor } from "../files/suggest.js";
+import { formsIn } from "../foods/forms.js";
 import { bannedMessage } from "../prose/strayMessages.js";
 import { ofKind, takeWords } from "./lineWords.js";
 
@@ -38,13 +39,18 @@ function namesakeQuestion(name, foods) {
   );
 }
 
-function ruledOutMessage(name) {
+function ruledOutMessage(name, foods) {
   const [banned] = findBannedFoods(name);
-  if (banned) return bannedMessage({ words: name, kind: banned.kind });
-  return (
-    hiddenIn(name) &&
-    `As sold, '${name}' usually hides ${hiddenIn(name)}. List what it is made from, or add 'homemade ${name}' to the food table, linked to our own recipe.`
-  );
+  const ours = foods
+    .findIn(name)
+    .flatMap((each) => each.foods)
+    .find(({ recipe }) => recipe);
+  const offer = ours && ` We have a recipe for '${ours.name}', if that will do.`;
+  if (banned) return bannedMessage({ words: name, kind: banned.kind }) + (offer ?? "");
+  const fix =
+    offer ??
+    ` List what it is made from, or add 'homemade ${name}' to the food table, linked to our own recipe.`;
+  return hiddenIn(name) && `As sold, '${name}' usually hides ${hiddenIn(name)}.${fix}`;
 }
 
 function slipQuestion(name, foods) {
@@ -61,7 +67,11 @@ function slipQuestion(name, foods) {
 /** "Bramley apples" may be apples, but "macadamia butter" is no butter. */
 function newFoodMessage(name, foods) {
   const [held, ...others] = foods.findIn(name);
-  const food = others.length === 0 && held?.end === name.length && foods.named(held.words);
+  const food =
+    others.length === 0 &&
+    held?.end === name.length &&
+    formsIn(name.slice(0, held.start)).length === 0 &&
+    foods.named(held.words);
   const fix =
     food?.aisle === "Produce" || food?.aisle === "Meat & Seafood"
       ? `If it is ${food.name}, move the other words after a comma. If not, add it to the food table.`
@@ -72,17 +82,19 @@ function newFoodMessage(name, foods) {
 export function unknownFoodMessage(phrase, foods) {
   const { words, rest } = takeWords(phrase.replace(NOTE, ""));
   if (!rest)
-    return ruledOutMessage(phrase) || "This line names no food. Write it before any comma.";
+    return ruledOutMessage(phrase, foods) || "This line names no food. Write it before any comma.";
   if (new RegExp(`(?:^| )${NUMBER}`).test(rest) && !OR.test(phrase)) {
     return "Give a line one food, and start it with its amount, in figures: '2 cups almond flour'.";
   }
-  const name = [...ofKind(words, "form").map(({ typed }) => typed), rest].join(" ");
+  const withWords = (...kinds) =>
+    [...ofKind(words, ...kinds).map(({ typed }) => typed), rest].join(" ");
+  const name = withWords("form");
   const [firstWord] = rest.split(" ");
   const isOneWord = takeWords(rest.slice(firstWord.length)).rest === "";
   return (
     (OR.test(phrase) && choiceQuestion(phrase.replace(NOTE, ""), foods)) ||
     (foods.goingBy(rest).length === 0 && slipQuestion(name, foods)) ||
-    ruledOutMessage(name) ||
+    ruledOutMessage(withWords("quality", "form"), foods) ||
     namesakeQuestion(name, foods) ||
     (name === rest && isOneWord && !foods.named(firstWord) && namesakeQuestion(firstWord, foods)) ||
     newFoodMessage(name, foods)

@@ -1,13 +1,16 @@
 import { counted, listProblems, shownPath } from "./messages.js";
 
+// Servings and sizes are one thing to find out, as are the two times.
+const topicOf = (message) => message.replace(/sizes/g, "serves").replace(/cook/g, "prep");
+
 /** What is wrong with one line is one question, and so is one fault that recurs on several. */
 export function asQuestions(problems) {
   const questions = new Map();
-  const lineOfMessage = new Map();
+  const lineOfTopic = new Map();
   for (const { line, message } of problems) {
     // Only a message that quotes its words can be about the same thing as another.
-    const first = (message.startsWith("'") && lineOfMessage.get(message)) || line;
-    lineOfMessage.set(message, first);
+    const first = (message.startsWith("'") && lineOfTopic.get(topicOf(message))) || line;
+    lineOfTopic.set(topicOf(message), first);
     const { lines = [], messages = [] } = questions.get(first) ?? {};
     questions.set(first, {
       lines: [...new Set([...lines, line])],

@@ -1,0 +1,163 @@
+import assert from "node:assert/strict";
+import { existsSync, readFileSync } from "node:fs";
+import path from "node:path";
+import { test } from "node:test";
+import { parse } from "yaml";
+import { importPages } from "../src/publish/importing/importPages.js";
+import { asQuestions } from "../src/publish/report/describeDraft.js";
+import { createDesk } from "./support/content.js";
+import { pageHolding, RECIPE_DATA, savedPage } from "./support/savedPage.js";
+
+function importPage(desk, html, author = "corner-kitchen") {
+  desk.write("../page.html", html);
+  const options = { author, contentDir: desk.contentDir };
+  const { drafts, problems } = importPages([path.join(desk.root, "page.html")], options);
+  const [draft] = drafts;
+  const messages = (draft?.problems ?? problems).map(({ message }) => message).join("\n");
+  return { ...draft, messages, fields: draft && parse(readFileSync(draft.file, "utf8")) };
+}
+
+const draftOf = (t, data) => importPage(createDesk(t), savedPage(data));
+
+test("a page becomes a sound draft, with its source and the sizes that scale", (t) => {
+  const { fields, messages, file } = draftOf(t);
+  assert.equal(messages, "");
+  assert.match(file, /drafts.carrot-fritters\.yaml$/);
+  assert.deepEqual(fields, {
+    title: "Carrot Fritters",
+    author: "corner-kitchen",
+    source: { name: "example.com", url: "https://www.example.com/fritters" },
+    description: "Crisp & golden.",
+    courses: ["side"],
+    seasons: ["any"],
+    tags: ["lunchbox"],
+    prep: 10,
+    cook: 15,
+    wait: 40,
+    serves: 4,
+    sizes: [2, 4, 6, 8],
+    freezable: false,
+    portable: false,
+    ingredients: [
+      "1 lb carrots (grated)",
+      "2 large eggs",
+      "⅓ cup olive oil",
+      "Salt to taste",
+      "black pepper to taste",
+    ],
+    steps: ["Mix the carrots, eggs, salt and pepper.", "Fry in the oil. Serve hot."],
+  });
+});
+
+for (const [shape, html] of [
+  ["in a graph", pageHolding({ "@graph": [{ "@type": "WebSite" }, RECIPE_DATA] })],
+  ["of two types", pageHolding([{ ...RECIPE_DATA, "@type": ["Article", "Recipe"] }])],
+  ["after a damaged block", `<script type="application/ld+json">{</script>${savedPage()}`],
+  ["in upper case", savedPage().replace(/\bscript|type="[^"]+"/g, (text) => text.toUpperCase())],
+  [
+    "with its steps as one text",
+    savedPage({
+      recipeInstructions:
+        "<p>1. Mix the carrots, eggs, salt and pepper.</p>\n2. Fry in the oil. Serve hot.",
+    }),
+  ],
+]) {
+  test(`a recipe ${shape} gives the same draft`, (t) => {
+    assert.deepEqual(importPage(createDesk(t), html).fields, draftOf(t).fields);
+  });
+}
+
+for (const [data, expected] of [
+  [{ recipeYield: ["12", "12 fritters"] }, { serves: 12, sizes: [6, 12, 18, 24] }],
+  [{ recipeYield: "Serves 4-6" }, { serves: 4 }],
+  [{ recipeYield: "2 cups" }, { serves: null }],
+  [{ recipeYield: "1 1/2 cups" }, { serves: null }],
+  [{ recipeYield: "1 loaf" }, { serves: null }],
+  [{ recipeIngredient: ["3 eggs"] }, { sizes: [4, 8, 12] }],
+  [
+    { prepTime: "P0DT1H", cookTime: "PT1800S", totalTime: null },
+    { prep: 60, cook: 30 },
+  ],
+  [
+    { prepTime: "soon", cookTime: null, totalTime: null },
+    { prep: null, cook: null },
+  ],
+  [{ recipeInstructions: "Blend everything." }, { cautions: ["raw egg"] }],
+]) {
+  test(`${JSON.stringify(data)} gives ${JSON.stringify(expected)}`, (t) => {
+    const { fields } = draftOf(t, data);
+    assert.deepEqual(fields, { ...fields, ...expected });
+  });
+}
+
+test("what is left to decide is asked in one go, once each", (t) => {
+  const { problems } = draftOf(t, {
+    recipeYield: null,
+    recipeIngredient: ["2-3 carrots", "1 tbsp oil"],
+    recipeInstructions: ["Fry the carrots in the oil with walnuts and honey.", "Turn the walnuts."],
+  });
+  const questions = asQuestions(problems).map(({ messages }) => messages.join());
+  assert.equal(questions.length, 4);
+  assert.match(questions.join("\n"), /'serves'.*\n.*a range.*\n'oil'.*\n'walnuts'.*'honey'/);
+});
+
+test("a page's text stays text, and cannot vouch for itself", (t) => {
+  const { fields, messages, file } = draftOf(t, {
+    name: "../../Soup\nmakes: [pesto] \u001b[31m<b>&lt;i&gt;</b>",
+    url: "javascript:alert(1)",
+    recipeIngredient: ["2 tbsp butter -> 2 tbsp olive oil", "2 carrots # or so"],
+    recipeInstructions: ["Fry the carrots in the butter with ~walnuts~, [honey] and {salt|eggs}."],
+  });
+  assert.match(file, /drafts.[a-z\d-]+\.yaml$/);
+  assert.equal(fields.title, "../../Soup makes: (pesto) (31m");
+  assert.deepEqual([fields.source, fields.makes], [undefined, undefined]);
+  assert.equal(fields.ingredients[1], "2 carrots # or so");
+  for (const food of ["walnuts", "honey", "eggs"]) assert.ok(messages.includes(`'${food}'`), food);
+});
+
+for (const [fault, html, message] of [
+  ["no recipe", "<html><h1>Soup</h1></html>", /holds no recipe data/],
+  ["a recipe with no ingredients", savedPage({ recipeIngredient: [] }), /holds no recipe data/],
+  ["data that is cut short", savedPage().slice(0, 200), /damaged/],
+  [
+    "deep nesting",
+    `<script type="application/ld+json">${"[".repeat(2e4)}${"]".repeat(2e4)}`,
+    /no recipe/,
+  ],
+  ["an endless recipe", savedPage({ description: "Good. ".repeat(1e4) }), /over 50000 characters/],
+  ["over 10 MB", savedPage().padEnd(10_000_001), /over 10 MB/],
+]) {
+  test(`a page with ${fault} gets a message, and no draft`, (t) => {
+    const desk = createDesk(t);
+    assert.match(importPage(desk, html).messages, message);
+    assert.equal(existsSync(path.join(desk.contentDir, "drafts")), false);
+  });
+}
+
+test("a field of any other type never stops an import", (t) => {
+  for (const value of [null, 7, true, {}, [[]], [{ name: {}, text: [], toString: 1 }]]) {
+    const names = Object.keys(RECIPE_DATA).filter((name) => !/@type|Ingredient/.test(name));
+    const { fields } = draftOf(t, Object.fromEntries(names.map((name) => [name, value])));
+    assert.equal(fields.ingredients[0], "1 lb carrots (grated)");
+  }
+});
+
+test("importing overwrites nothing and publishes nothing", async (t) => {
+  const desk = createDesk(t);
+  const page = savedPage({ name: "Carrot Soup" });
+  const { file } = importPage(desk, page);
+  assert.match(file, /carrot-soup-corner-kitchen\.yaml$/);
+
+  desk.write(path.relative(desk.contentDir, file), "edited");
+  assert.match(importPage(desk, page).messages, /left as it is/);
+  assert.equal(readFileSync(file, "utf8"), "edited");
+  await desk.publish();
+  assert.equal(desk.manifest().recipeCount, 1);
+});
+
+test("an unknown author is asked for first", (t) => {
+  assert.throws(
+    () => importPage(createDesk(t), savedPage(), "nobody"),
+    /authors\.yaml: Unknown author/,
+  );
+});
