@@ -78,6 +78,20 @@ for (const [ingredients, reading] of [
     ["1 lb carrots", "2 tbsp olive oil, for the sauce", "2 lemons, for the sauce"],
     { "Whisk the sauce ingredients.": "olive-oil, lemon", "Add the carrots.": "carrot" },
   ],
+  [
+    [
+      "For the carrots",
+      "1 lb carrots",
+      "1 tbsp olive oil",
+      "For the dressing",
+      "2 tbsp olive oil",
+      "2 lemons",
+    ],
+    {
+      "For the dressing, whisk the oil with 2 large lemons.": "olive-oil-2, lemon",
+      "Roast the carrots in the oil.": "carrot, olive-oil",
+    },
+  ],
   [["salt, to taste"], { "Salt the water.": "1/2 sea-salt", "Season with salt.": "1/2 sea-salt" }],
 ]) {
   const steps = Object.keys(reading);

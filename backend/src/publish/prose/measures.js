@@ -28,8 +28,11 @@ const PRONOUN = String.raw`one (?:to|or|by) ${NUMBER}|(?<=\b(?:each|every|this|t
 const FIGURE = String.raw`(?:${BELOW_ZERO}|${NUMBER}|\b(?!${PRONOUN})${NUMBER_WORD}\b)`;
 const FIGURES = new RegExp(FIGURE, "gi");
 const BY = String.raw`(?: ?[x×] ?|-? by |-by-)`;
-const SERIES = `(?<=between )${FIGURE} and ${FIGURE}|${FIGURE}(?:(?:${BY}|${RANGE_JOINER})${FIGURE}){0,2}`;
-const VESSEL = /^ (\S+ )?(ramekin|jar|glass|cup|mold|mug|dish|bottle|bowl)/i;
+const SERIES = `(?<=between )${FIGURE} and ${FIGURE}|${FIGURE}(?:(?:${BY}|°?${RANGE_JOINER})${FIGURE}){0,2}`;
+const VESSEL = /^ (\S+ )?(ramekin|jar|glass|cup|mold|mug|dish|bottle|bowl|pot\b|(sauce)?pan\b)/i;
+// Units that authors leave out. No kitchen reaches 300°C, and no pan is 9 x 13 cm.
+const ONLY_FAHRENHEIT = String.raw`(?<=\b[345]\d\d ?)(?:[°º˚]|degrees)(?! ?C(?:elsius)?\b)|(?<=\b(?:oven to|(?:bake|roast) at) [345]\d\d)(?=[.,;]| (?:for|until|and)\b|$)`;
+const PAN_IN_INCHES = String.raw`(?<=\b(?:[4-9]|1[0-3]) ?[x×] ?(?:[4-9]|1[0-8]))(?= (?:baking |loaf |sheet |glass )?(?:pan|dish)\b)`;
 
 // Knife work is judged by eye, and metric cookbooks give ¼ inch as 5 mm and ½ inch as 1 cm.
 const millimeters = (inches) =>
@@ -48,10 +51,10 @@ function metricWeight({ values, unit, after }) {
 /** Each kind's spelling, and its `[convert, suffix]` for the values at hand. */
 const KINDS = {
   heat: {
-    spelling: String.raw`(?:[°º˚]|deg(?:rees?|\.)?)? ?F(?:ahrenheit)?\b|℉`,
+    spelling: String.raw`(?:[°º˚*]|deg(?:rees?|\.)?)? ?F(?:ahrenheit)?\b|℉|${ONLY_FAHRENHEIT}`,
   },
   length: {
-    spelling: String.raw`inch(?:es)?\b|(?<! )["”″]|in\.(?= \p{Ll})`,
+    spelling: String.raw`inch(?:es)?\b|(?<! )["”″]|in\.(?= \p{Ll})|${PAN_IN_INCHES}`,
     metric: ({ values }) =>
       Math.min(...values) < 0.5 ? [millimeters, " mm"] : [centimeters, " cm"],
   },
@@ -71,7 +74,7 @@ const KINDS = {
 
 const UNIT = Object.entries(KINDS).map(([kind, { spelling }]) => `(?<${kind}>${spelling})`);
 const MEASURE = new RegExp(
-  String.raw`(?<![\d/])(?<series>${SERIES})(?<gap>[-‑– ]?)(?:${UNIT.join("|")})`,
+  String.raw`(?<!\d/?)(?<series>${SERIES})(?<gap>[-‑– ]?)(?:${UNIT.join("|")})`,
   "giu",
 );
 const MAY_HOLD_MEASURE = /[\d¼-¾⅐-⅞]|inch|ounce|pound|quart|gallon|pint|cup/i;
@@ -108,13 +111,13 @@ function readFigures(match, text) {
   const span = spanOf(match);
   const [before, after] = [text.slice(0, span.start), text.slice(span.end)];
   const values = series.match(FIGURES).map(numberValue);
-  if (units.heat) {
+  const name = Object.keys(KINDS).find((each) => units[each] !== undefined);
+  if (name === "heat") {
     const isOven = isOvenSetting(values[0], before, after);
     const metric = convertSeries(series, isOven ? dialCelsius : celsius, "°C");
     return { ...span, kind: "temperature", us: `${series}°F`, metric, isOven };
   }
-  const name = Object.keys(KINDS).find((each) => units[each]);
-  const unit = units[name];
+  const unit = units[name] || "-inch";
   return {
     ...span,
     kind: name === "length" || /\S/.test(gap) || VESSEL.test(after) ? "size" : "amount",

@@ -8,10 +8,10 @@ import { exactFahrenheit, isOvenSetting } from "./temperatures.js";
 const LEEWAY = { temperature: 0.08, size: 0.3, amount: 0.1 };
 
 const FIGURE = /\d+(?:\.\d+)?/g;
-const SERIES = String.raw`(?<![\d.,−–-])(?<series>${FIGURE.source}(?:(?: ?[x×–-] ?| to | by )${FIGURE.source}){0,2})`;
+const SERIES = String.raw`(?<![\d.,−–-])(?<series>${FIGURE.source}(?:(?:°? ?[x×–-] ?| to | by )${FIGURE.source}){0,2})`;
 const CELSIUS = String.raw`(?:[°º˚]|degrees) ?C(?:elsius)?\b|℃|(?<=\d\d ?)C\b`;
 const OTHER_DIALS = String.raw`(?:(?: ?[/,] ?| or )(?:\d+ ?°?C? fan(?:[- ]forced)?|fan \d+ ?°?C?|gas(?: mark)? \d))*`;
-const UNIT = String.raw`[- ]?(?<unit>${CELSIUS}|(?:[cm]m|ml|k?g|L)\b)${OTHER_DIALS}`;
+const UNIT = String.raw`[- ]?(?<unit>${CELSIUS}|(?:[cm]m|ml|k?g|L|lit(?:er|re)s?)\b)${OTHER_DIALS}`;
 const METRIC = SERIES + UNIT;
 
 const AFTER = [String.raw`^ ?\((?:about )?${METRIC}\)`, `^(?: ?/ ?| or )${METRIC}`].map(
@@ -20,7 +20,8 @@ const AFTER = [String.raw`^ ?\((?:about )?${METRIC}\)`, `^(?: ?/ ?| or )${METRIC
 const BEFORE = new RegExp(String.raw`${METRIC}(?: ?/ ?| or |(?<opens> ?\())$`, "i");
 const ALONE = new RegExp(METRIC, "gi");
 
-const suffixOf = (unit) => (/^([cm]m|ml|k?g|L)$/i.test(unit) ? ` ${unit}` : "°C");
+const suffixOf = (unit) =>
+  /^([cm]m|ml|k?g|l.*)$/i.test(unit) ? ` ${unit.replace(/^l.*/i, "L")}` : "°C";
 
 const wordingOf = ({ series, unit }) => series.replace(/ ?[x×] ?| by /g, " x ") + suffixOf(unit);
 

@@ -73,7 +73,7 @@ export function createSpeller(phrases) {
       .map((parts) => parts.join(" "));
 
   function respell(typed) {
-    const word = foldText(typed.replace(/['’]\p{L}{1,2}$/u, ""));
+    const word = foldText(typed.replace(/n['’]t$|['’]\p{L}{1,2}$/u, ""));
     if (foodWords.has(word)) return null;
     if (isEnglish(word)) return TELLING_END.test(word) ? [word.replace(TELLING_END, " ")] : null;
     if (word.length < SHORT_WORD || !/\p{L}{2}/u.test(word)) return null;

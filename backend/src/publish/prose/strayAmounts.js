@@ -18,15 +18,15 @@ const FIXED_NUMBERS = [
   String.raw`\b(?:(?:child|children|kids|toddlers|babies|those|anyone) (?:under|over)|(?:young|old)er than) \d+`,
   String.raw`\d+/\d+[- ]count|\d+-(?:cup|hole) (?:\S+ )?muffin`,
   // A share of something, or of the way: "⅔ of the batter", "3/4 full".
-  String.raw`(?<![\d] ?)(?:[¼-¾⅐-⅞]|\d/\d) (?:of (?:the|it|them|this)|the|full)\b`,
-  String.raw`${FIGURES} (?:batches|additions|layers|sides|forks)\b|\b(?:gas(?: mark)?|speed|notes?) \d`,
+  String.raw`(?<![\d] ?)(?:[¼-¾⅐-⅞]|\d/\d) (?:of (?:the|it|them|this)|the|full|way)\b`,
+  String.raw`${FIGURES} (?:batches|additions|layers|sides|forks)\b|\bin \d parts\b|${FIGURES}[- ]${MEASURE}[- ]sized?\b|\b(?:gas(?: mark)?|speed|notes?) \d`,
   // A time whose unit was given just before: "chill for 1 hour, or up to 4."
   String.raw`(?:${FIGURES} more|\b(?:another|up to) ${FIGURES})(?=[.,;](?!\d)| (?:until|if|for|in)\b)(?<=\b${TIME}\b.*)`,
 ];
 const FIXED_NUMBER = pattern(FIXED_NUMBERS.join("|"), "gi");
 const PER_PIECE =
   /\b(?:(?:per|each|every)\b(?! side| time| _| few| minute)|apiece|at a time|a serving)/i;
-const CLAUSE_BREAK = /[.;:!?](?: |$)|,? (?:and|then) |, (?=\w+ing\b)/i;
+const CLAUSE_BREAK = /(?<!\b(?:tb?sp|oz|lb))[.;:!?](?: |$)|,? (?:and|then) |, (?=\w+ing\b)/i;
 
 const SCALING = [
   pattern(String.raw`${FIGURES}(?: ?[a-z]+)?`),

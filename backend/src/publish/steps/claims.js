@@ -17,7 +17,7 @@ import { isWhole, PART_NAMES, shareInWords } from "./fractions.js";
  */
 
 /** Up to two words such as "finely chopped", which may stand before a food's name. */
-export const DESCRIBED = String.raw`(?:(?:\w+ed|\w+ly|hot|cold|warm|fresh|soft|raw|ground|beaten|frozen|torn|whole|crisp) ){0,2}`;
+export const DESCRIBED = String.raw`(?:(?:\w+ed|\w+ly|hot|cold|warm|fresh|soft|raw|ground|beaten|frozen|torn|whole|crisp|small|medium|large) ){0,2}`;
 
 const PART = `(?:${Object.values(PART_NAMES).join("|")}|fourth)`;
 const FRACTION = String.raw`\b(?:one[- ])?half|\b(?<count>an?|another|second|\w+est|${NUMBER_WORD})[- ](?<part>${PART})s?|(?<!\d ?)(?<figure>[¼-¾⅐-⅞]|\d+/\d+)`;

@@ -1,4 +1,5 @@
 // Each place where a step names its ingredients, with how much of them it asks for.
+import { sortedBy } from "@arrowroot/recipe-rules/collections";
 import { byPosition, covers, overlaps, spanOf } from "../prose/spans.js";
 import { findAsides, withoutBrackets } from "./asides.js";
 import { amountBefore, claimIn, DESCRIBED } from "./claims.js";
@@ -46,6 +47,17 @@ function readClaim(mention, previous, text) {
   return { claim: { kind: !isMarked && isRemark(before, after) ? "passing" : "plain" }, isMarked };
 }
 
+/** Of lines under different headings, a name means the one beside the nearest food that is clear. */
+function underSameHeading(name, names) {
+  const distance = ({ start }) => Math.abs(start - name.start);
+  const [nearest] = sortedBy(
+    names.filter(({ lines }) => lines.length === 1),
+    distance,
+  );
+  const lines = name.lines.filter(({ group }) => nearest && group === nearest.lines[0].group);
+  return lines.length > 0 ? { ...name, lines } : name;
+}
+
 /** Of two oils, "half the oil" is the one that is divided. */
 function narrowed(mention) {
   const { lines, claim } = mention;
@@ -67,8 +79,9 @@ const unnamedRests = (text, mentions) =>
     return shared ? { ...span, lines: shared.lines, claim: { kind: "rest", isIfAny: true } } : [];
   });
 
-/** The step's Mentions in order. `listed` are the names of `lines` that were found in it. */
-export function readMentions(text, listed, lines) {
+/** The step's Mentions in order. `names` are those of `lines` that were found in it. */
+export function readMentions(text, names, lines) {
+  const listed = names.map((name) => underSameHeading(name, names));
   const collectives = findCollectives(text, lines, listed).filter(
     (collective) => !listed.some((each) => covers(each, collective)),
   );
