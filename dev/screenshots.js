@@ -8,6 +8,7 @@ import { DRAFTS_DIR } from "../backend/src/folders.js";
 import { publishCatalog } from "../backend/src/publish/publishCatalog.js";
 import { CHROMIUM, PHONE } from "./chromium.js";
 import { drive } from "./driver.js";
+import { writeSampleContent } from "./sampleContent.js";
 import { serveRelease } from "./serveRelease.js";
 import { SETTLE_MS, TOUR } from "./tour.js";
 
@@ -29,7 +30,8 @@ const sideBySide = (pictures, across) =>
   sharp(pictures, { join: { across, shim: 16 * values.scale, background: "#DFE3DA" } });
 
 await mkdir(folder, { recursive: true });
-await publishCatalog({ isDraft: true });
+const contentDir = await writeSampleContent(path.join(import.meta.dirname, "output", "content"));
+await publishCatalog({ contentDir, isDraft: true });
 const server = await serveRelease({ publishedDir: DRAFTS_DIR });
 const browser = await chromium.launch(CHROMIUM);
 const pictures = new Map();

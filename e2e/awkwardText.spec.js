@@ -1,8 +1,8 @@
 import { cp, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { expect } from "@playwright/test";
-import { DEFAULT_CONTENT_DIR } from "../backend/src/folders.js";
 import { publishCatalog } from "../backend/src/publish/publishCatalog.js";
+import { CONTENT_DIR } from "./support/publishOnce.js";
 import { SOUP } from "./support/recipes.js";
 import { test } from "./support/test.js";
 
@@ -38,7 +38,7 @@ test("what an editor publishes stays text, also on authors' pages", async ({ app
   const author = site.catalog.authors.find(({ id }) => id === site.recipe(SOUP).authorId);
   const contentDir = path.join(site.publishedDir, "content");
   const filter = (source) => path.basename(path.dirname(source)) !== "pictures";
-  await cp(DEFAULT_CONTENT_DIR, contentDir, { recursive: true, filter });
+  await cp(CONTENT_DIR, contentDir, { recursive: true, filter });
   await replaceIn(path.join(contentDir, "recipes", `${SOUP.id}.yaml`), SOUP.title, title);
   await replaceIn(path.join(contentDir, "authors.yaml"), author.displayName, byline);
   await publishCatalog({ contentDir, outDir: site.publishedDir });

@@ -8,6 +8,8 @@ import { measuredFood } from "../src/publish/recipe/ingredients.js";
 import { tidyMetric } from "../src/publish/recipe/lineAmounts.js";
 import { readRealLine } from "./support/foods.js";
 
+const THREE_DAYS = 3 * 24 * 60;
+
 const { recipes, foods } = readContent(DEFAULT_CONTENT_DIR);
 const ingredients = recipes.flatMap((recipe) => recipe.ingredients);
 const measured = (typed) => measuredFood(readRealLine(typed).line);
@@ -55,10 +57,14 @@ test("every weight and volume in our recipes is a round number", () => {
 });
 
 test("the salt of our ferments is weighed", () => {
-  for (const ferment of ["caraway-sauerkraut", "beet-kvass"]) {
-    const recipe = recipes.find(({ id }) => id === ferment);
-    assert.equal(recipe.ingredients.find(({ name }) => /salt/.test(name)).unitMetric, "g");
+  for (const recipe of recipes.filter(
+    ({ cookMin, totalMin }) => cookMin === 0 && totalMin > THREE_DAYS,
+  )) {
+    for (const salt of recipe.ingredients.filter(({ name, qty }) => qty && /salt/.test(name))) {
+      assert.equal(salt.unitMetric, "g", recipe.id);
+    }
   }
+  assert.equal(measured("4 tsp non-iodized sea salt").unitMetric, "g");
 });
 
 test("notes and buying notes follow the units", () => {

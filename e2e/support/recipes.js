@@ -1,4 +1,4 @@
-// Published recipes that the tests rely on, and why.
+// Recipes that the tests rely on, and why. A test names only those in dev/sample-recipes/.
 
 /** Nut-free. Serves 4 and offers 8, with 1 cup coconut milk and 2 tbsp butter (or coconut oil). */
 export const SOUP = { id: "butternut-squash-soup", title: "Butternut Squash Soup with Sage" };

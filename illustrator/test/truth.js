@@ -1,7 +1,10 @@
+import { existsSync } from "node:fs";
 import { readFile } from "node:fs/promises";
 import path from "node:path";
+import sharp from "sharp";
 import { parse } from "yaml";
-import { RECIPES_FOLDER } from "../src/folders.js";
+import { PICTURES_FOLDER, RECIPES_FOLDER } from "../src/folders.js";
+import { STAGE } from "../src/paint/canvas.js";
 import { loadLayers } from "../src/scene/layers.js";
 
 // "Lemon juice" holds lemon, but "olive oil" holds no olive and "almond flour" no almond to draw.
@@ -26,6 +29,14 @@ const comparable = (text) =>
 export function lineHolds(line, name) {
   const [food] = line.split(/,|->/);
   return new RegExp(`(^| )${comparable(name)}( (${CUTS}))?$`).test(comparable(food));
+}
+
+/** False once a scene's recipe is retired, or has a photograph in place of the drawing. */
+export async function isInUse(id) {
+  const picture = path.join(PICTURES_FOLDER, `${id}.webp`);
+  if (![picture, path.join(RECIPES_FOLDER, `${id}.yaml`)].every(existsSync)) return false;
+  const { width, height } = await sharp(picture).metadata();
+  return width === STAGE.width && height === STAGE.height;
 }
 
 export async function ingredientLinesOf(id) {

@@ -1,0 +1,27 @@
+title: Charred Broccoli with Lemon and Almonds
+author: weeknight-table
+description: Broccoli left alone in a hot skillet turns dark and sweet on one side and stays green on the other. Toasted almonds, garlic and lemon catch in the florets.
+courses: [side]
+seasons: [autumn, winter, spring]
+tags: pan roasted, pan fried, sautéed, green vegetables, skillet, easy, vegetarian
+prep: 5
+cook: 10
+serves: 4
+sizes: [2, 4, 6]
+freezable: false
+portable: true
+ingredients:
+  - 1 lb broccoli, crowns, well dried
+  - 3 tbsp ghee, divided -> 3 tbsp avocado oil, divided -> 3 tbsp olive oil, divided
+  - ½ tsp sea salt
+  - 3 tbsp water
+  - 2 cloves garlic, sliced
+  - 4 tbsp sliced almonds
+  - 1 lemon
+steps:
+  - Cut the broccoli into large florets and halve each through the stem to give it a flat side. Set a 12-inch cast-iron skillet over medium-high heat until very hot.
+  - Add two thirds of the ghee and pack in the broccoli, flat sides down. Leave it for 4 minutes, until dark brown underneath.
+  - Sprinkle with the salt, add the water and cover at once, as it will spit. Steam for 2 minutes, until the stems are just tender, then tip onto a platter.
+  - Turn off the heat; the iron holds plenty. Add the rest of the ghee with the almonds and garlic and stir for 1 to 2 minutes, just until golden.
+  - Scrape the almonds and garlic over the broccoli at once. Grate the zest of the lemon on top and finish with a good squeeze of its juice.
+keeping: Keeps 3 days in the fridge, and is good at room temperature.
