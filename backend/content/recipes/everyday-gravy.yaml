@@ -19,7 +19,7 @@ ingredients:
   - 1 tsp fresh thyme, finely chopped
   - 2 cups chicken bone broth, unsalted, cold
   - ½ tsp sea salt
-  - ¼ tsp black pepper
+  - black pepper, to taste
   - 1 tsp balsamic vinegar
 steps:
   - "{Melt|liquid=Warm} the butter in a saucepan over medium heat. Whisk in the cassava flour and cook for 4 to 5 minutes, whisking often, until it is the brown of a paper bag and smells toasted."
