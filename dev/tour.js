@@ -183,6 +183,7 @@ async function planning({ page, app, stop }) {
   await app.choose(/^Add \d dinners/);
   await app.press(/^Wednesday/);
   await stop("day");
+  await app.press("Leftovers");
   await section("Leftovers").getByRole("button").first().click();
   await stop("day-planned");
   await app.choose("Done");

@@ -109,6 +109,7 @@ test("a day's sheet builds a dinner, leftovers and a night out, which can be sha
   await app.choose("Done");
 
   await dayButton(app, "Thursday").click();
+  await app.press("Leftovers");
   await section(app, "Leftovers").getByRole("button", { name: CHICKEN.title }).click();
   await app.choose("Done");
   await dayButton(app, "Friday").click();
@@ -126,6 +127,18 @@ test("a day's sheet builds a dinner, leftovers and a night out, which can be sha
   await app.choose("Yes");
   await app.sees(`Wednesday's ${CHICKEN.title}`);
   await app.sees("3 of 7 days planned");
+});
+
+test("a main that moves offers to take its side along", async ({ app }) => {
+  await app.plan([CHICKEN, "Today"]);
+  await dayButton(app, "Today").click();
+  await section(app, "Add a side").getByRole("button").first().click();
+  await app.choose("Done");
+  await app.fromMenu(`Actions for ${CHICKEN.title}`, "Move to…");
+  await app.choose(/^Friday, Jan 15/);
+  await app.press("Side too");
+  await expect(app.button(/^Today.*nothing planned$/)).toBeVisible();
+  await expect(dayButton(app, `Friday, Jan 15: ${CHICKEN.title} and `)).toBeVisible();
 });
 
 test("a second date is shopped for, and outlasts the cooking of the first", async ({ app }) => {

@@ -1,6 +1,6 @@
 // What a day's sheet offers. An offer is `{summary, choice, reason}` or, for leftovers,
 // `{summary, cooking}`.
-import { unique } from "@arrowroot/recipe-rules/collections";
+import { sortedBy, unique } from "@arrowroot/recipe-rules/collections";
 import { recipeSummaryIn } from "../catalog/catalog";
 import { searchAmong } from "../finding/search";
 import { choiceFor } from "../household/choice";
@@ -29,8 +29,17 @@ export function searchOffers(planner, query) {
     .map((summary) => ownPick(summary, planner));
 }
 
+/** Mains first, and the latest first. */
+export function leftoverOffers({ catalog, queue }, day, cookings) {
+  const onThatDay = entriesOn(queue, day).map(({ recipeId }) => recipeId);
+  const offers = leftoversFor(day, cookings)
+    .map((cooking) => ({ summary: recipeSummaryIn(catalog, cooking.recipeId), cooking }))
+    .filter(({ summary }) => summary && !onThatDay.includes(summary.id));
+  return sortedBy(offers, ({ summary }) => isSide(summary));
+}
+
 /** Sections of `{title, offers}`. Once the day has its main, sides come first. */
-export function dayOffers(planner, day, cookings) {
+export function dayOffers(planner, day) {
   const { catalog, queue, favoriteIds } = planner;
   const summaryOf = (recipeId) => recipeSummaryIn(catalog, recipeId);
   const onThatDay = entriesOn(queue, day).map(({ recipeId }) => recipeId);
@@ -51,9 +60,6 @@ export function dayOffers(planner, day, cookings) {
       }));
   }
 
-  const leftovers = leftoversFor(day, cookings)
-    .filter(({ recipeId }) => summaryOf(recipeId) && !onThatDay.includes(recipeId))
-    .map((cooking) => ({ summary: summaryOf(cooking.recipeId), cooking }));
   const dinner = dinnerOn(queue, day, catalog);
   const hasSide = onThatDay.some((id) => isSide(summaryOf(id)));
 
@@ -65,6 +71,5 @@ export function dayOffers(planner, day, cookings) {
     { title: "To try", offers: picks(toTryIds) },
     { title: "Favorites", offers: picks([...favoriteIds].filter((id) => !toTryIds.includes(id))) },
     !dinner && { title: "Suggestions", offers: suggestions("main") },
-    { title: "Leftovers", offers: leftovers },
   ].filter((section) => section?.offers?.length > 0);
 }

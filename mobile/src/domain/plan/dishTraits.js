@@ -1,5 +1,6 @@
 // What a planner needs to know of a dish, read from its foods and tags.
 import { unique, weakMemo } from "@arrowroot/recipe-rules/collections";
+import { recipeIn } from "../catalog/catalog";
 
 const PROTEIN_AISLE = "Meat & Seafood";
 const PRODUCE_AISLE = "Produce";
@@ -61,8 +62,10 @@ function gramsOf({ qty, unitUS, qtyMetric, unitMetric, gramsEach = USUAL_GRAMS_E
   return [null, "head"].includes(unitUS) ? qty * gramsEach : 0;
 }
 
-/** A main with less than a helping of vegetables is not yet a dinner. This reads a whole Recipe. */
-export function needsSide({ title, ingredients, baseServings }) {
+/** As the recipe says or, if it does not, when it has less than a helping of vegetables. */
+export function needsSide(summary, catalog) {
+  if (summary.serveWith) return summary.serveWith.length > 0;
+  const { title, ingredients, baseServings } = recipeIn(catalog, summary.id);
   const grams = ingredients
     .filter(({ aisle, name }) => aisle === PRODUCE_AISLE && !SEASONINGS.test(name))
     .reduce((sum, line) => sum + gramsOf(line), 0);

@@ -1,5 +1,5 @@
 import { recipeSummaryIn } from "../catalog/catalog";
-import { entriesOn } from "./entries";
+import { entriesOn, isMeal } from "./entries";
 
 export const MEALTIMES = {
   breakfast: "Breakfast",
@@ -46,3 +46,12 @@ export const daysOfHeadStart = (meal, summary) =>
     0,
     Math.ceil((summary.totalMin - MINUTES_BEFORE[mealtimeOf(meal, summary)]) / MINUTES_PER_DAY),
   );
+
+/** The sides that would be left with no dinner if `entry` moved to another day. */
+export function sidesLeftBy(entry, queue, catalog) {
+  const others = entriesOn(queue, entry.day).filter(({ id }) => id !== entry.id);
+  const isTheDinner = entry.day !== null && dinnerOn([entry], entry.day, catalog);
+  return isTheDinner && !dinnerOn(others, entry.day, catalog)
+    ? forDinner(others, catalog).filter(isMeal)
+    : [];
+}

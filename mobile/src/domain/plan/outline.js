@@ -31,7 +31,7 @@ function entryRows(queue, today) {
 }
 
 /** A row for each meal that must be started on an earlier day, from today on. */
-export const remindersIn = (queue, today, catalog) =>
+const remindersIn = (queue, today, catalog) =>
   queue
     .filter((entry) => isMeal(entry) && isUpcoming(entry, today))
     .flatMap((entry) => {

@@ -1,7 +1,7 @@
 // Fill my week. A proposal is `{day, role, summary, choice, reason}`, its role "main" or "side".
 import { sortedBy } from "@arrowroot/recipe-rules/collections";
 import { daysApart, isWeekend } from "../calendar";
-import { recipeIn, recipeSummaryIn } from "../catalog/catalog";
+import { recipeSummaryIn } from "../catalog/catalog";
 import { candidatesOf, proposedChoice, timeCheckFor } from "./candidates";
 import { freshDaysOf, needsSide } from "./dishTraits";
 import { isSide } from "./mealtimes";
@@ -54,7 +54,7 @@ export function proposeWeek(planner, { days, shopDay = days[0], kept = [], passe
   bringDelicateForward(mains, shopDay, planner);
   for (const { day, summary } of mains) {
     const hasSide = planned.some((dish) => dish.day === day && isSide(dish.summary));
-    if (!hasSide && needsSide(recipeIn(planner.catalog, summary.id))) fill("side", day);
+    if (!hasSide && needsSide(summary, planner.catalog)) fill("side", day);
   }
 
   return sortedBy(week, ({ day, role }) => `${day} ${role}`).map((proposal, index, all) => {

@@ -2,7 +2,7 @@ import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
 import { useSelector } from "react-redux";
 import Button from "../../components/controls/Button";
 import { usePresent } from "../../components/overlays/overlayContext";
-import { isUpcoming } from "../../domain/plan/entries";
+import { isToTry, isUpcoming } from "../../domain/plan/entries";
 import { needsListing } from "../../domain/shopping/listStatus";
 import { selectAvailableMeals } from "../../store/plan";
 import { selectListStatus } from "../../store/shopping";
@@ -18,7 +18,9 @@ export default function AddAllButton() {
   const planned = meals.filter((meal) => isUpcoming(meal, today));
   const isMixed = planned.length > 0 && planned.length < meals.length;
   const isDue = useSelector((state) =>
-    (isMixed ? planned : meals).some((meal) => needsListing(selectListStatus(state, meal))),
+    (planned.length > 0 ? planned : meals.filter(isToTry)).some((meal) =>
+      needsListing(selectListStatus(state, meal)),
+    ),
   );
   if (meals.length === 0) return null;
 

@@ -5,13 +5,15 @@ import TextButton from "../../../components/controls/TextButton";
 import Card from "../../../components/layout/Card";
 import Labeled from "../../../components/layout/Labeled";
 import Text from "../../../components/Text";
-import { dayOffers, searchOffers } from "../../../domain/plan/dayOffers";
+import { dayOffers, leftoverOffers, searchOffers } from "../../../domain/plan/dayOffers";
 import { selectCookings, selectPlanner } from "../../../store/plan";
 import { RADIUS } from "../../../theme/metrics";
 import OfferLine from "./OfferLine";
 
 const SHOWN_AT_FIRST = 3;
 const SHOWN_PER_TAP = 10;
+const NO_MATCH = "Nothing matches. Try fewer letters.";
+const NO_LEFTOVERS = "Nothing is planned or cooked in the days before this one.";
 
 function Section({ title, offers, shownAtFirst = SHOWN_AT_FIRST, ...props }) {
   const [shown, setShown] = useState(shownAtFirst);
@@ -35,21 +37,23 @@ function Section({ title, offers, shownAtFirst = SHOWN_AT_FIRST, ...props }) {
   );
 }
 
-/** What could go on `day`, or what matches `query`. `onPlan` is handed the thunk that plans one. */
-export default function DayOffers({ query, ...props }) {
+/** What could go on `day`: recipes, or leftovers. `onPlan` is handed the thunk that plans one. */
+export default function DayOffers({ query, showsLeftovers, ...props }) {
   const planner = useSelector(selectPlanner);
   const cookings = useSelector(selectCookings);
-  if (query === "") {
-    return dayOffers(planner, props.day, cookings).map((section) => (
+  if (query === "" && !showsLeftovers) {
+    return dayOffers(planner, props.day).map((section) => (
       <Section key={section.title} {...section} {...props} />
     ));
   }
-  const offers = searchOffers(planner, query);
+  const [title, offers, whenEmpty] = query
+    ? ["Recipes", searchOffers(planner, query), NO_MATCH]
+    : ["Leftovers", leftoverOffers(planner, props.day, cookings), NO_LEFTOVERS];
   return offers.length > 0 ? (
-    <Section title="Recipes" offers={offers} shownAtFirst={SHOWN_PER_TAP} {...props} />
+    <Section title={title} offers={offers} shownAtFirst={SHOWN_PER_TAP} {...props} />
   ) : (
     <Text type="detail" tone="quiet" centered>
-      Nothing matches. Try fewer letters.
+      {whenEmpty}
     </Text>
   );
 }

@@ -1,7 +1,8 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import PencilLine from "lucide-react-native/icons/pencil-line";
+import Refrigerator from "lucide-react-native/icons/refrigerator";
 import { useDeferredValue, useState } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import Button from "../../../components/controls/Button";
 import Chip from "../../../components/controls/Chip";
@@ -15,9 +16,11 @@ import { entriesOn } from "../../../domain/plan/entries";
 import { swapDays } from "../../../store/planning";
 import { selectQueue } from "../../../store/queue";
 import { selectToday } from "../../../store/today";
+import { SPACE } from "../../../theme/metrics";
 import DayPickerSheet from "../../shared/plan/DayPickerSheet";
 import { usePlanChange } from "../../shared/plan/usePlanChange";
 import DayOffers from "./DayOffers";
+import HeadStarts from "./HeadStarts";
 import PlannedEntries from "./PlannedEntries";
 import PlanNoteSheet from "./PlanNoteSheet";
 
@@ -29,11 +32,13 @@ export default function DaySheet({ day }) {
   const today = useSelector(selectToday);
   const entries = entriesOn(useSelector(selectQueue), day);
   const [query, setQuery] = useState("");
+  const [showsLeftovers, setShowsLeftovers] = useState(false);
   const settledQuery = useDeferredValue(query);
 
   function plan(thunk) {
     Keyboard.dismiss();
     setQuery("");
+    setShowsLeftovers(false);
     changePlan(thunk, `Planned for ${dayPhrase(day, today)}`);
   }
 
@@ -57,17 +62,46 @@ export default function DaySheet({ day }) {
       title={dayTitle(day)}
       footer={entries.length > 0 && <Button label="Done" onPress={close} />}
     >
+      <HeadStarts day={day} />
       {entries.length > 0 && <PlannedEntries entries={entries} onOpenRecipe={close} />}
-      <Wrap>
-        <Chip
-          label="Type a line"
-          icon={PencilLine}
-          onPress={() => present(PlanNoteSheet, { note: { day } })}
+      <View style={styles.ways}>
+        <SearchBox
+          as={SheetInput}
+          label="Search all recipes"
+          value={query}
+          onChangeText={setQuery}
         />
-        {entries.length > 0 && <Chip label="Swap days" icon={ArrowLeftRight} onPress={swap} />}
-      </Wrap>
-      <SearchBox as={SheetInput} label="Search all recipes" value={query} onChangeText={setQuery} />
-      <DayOffers key={entries.length} day={day} query={settledQuery.trim()} onPlan={plan} />
+        <Wrap>
+          <Chip
+            small
+            label="Leftovers"
+            icon={Refrigerator}
+            isOn={showsLeftovers}
+            aria-expanded={showsLeftovers}
+            onPress={() => setShowsLeftovers(!showsLeftovers)}
+          />
+          <Chip
+            small
+            label="Type a line"
+            icon={PencilLine}
+            onPress={() => present(PlanNoteSheet, { note: { day } })}
+          />
+          {entries.length > 0 && (
+            <Chip small label="Swap days" icon={ArrowLeftRight} onPress={swap} />
+          )}
+        </Wrap>
+      </View>
+      <DayOffers
+        key={entries.length}
+        day={day}
+        query={settledQuery.trim()}
+        showsLeftovers={showsLeftovers}
+        onPlan={plan}
+      />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  ways: { gap: SPACE.xs },
+});

@@ -1,5 +1,6 @@
 import { useSelector } from "react-redux";
 import { dayPhrase } from "../../../domain/plan/dayText";
+import { isMain } from "../../../domain/plan/dishTraits";
 import { mealToMove } from "../../../domain/plan/entries";
 import { choiceFacts } from "../../../domain/plan/planText";
 import { durationText } from "../../../domain/wording";
@@ -17,14 +18,17 @@ export default function OfferLine({ offer: { summary, choice, reason, cooking },
         type="leftovers"
         summary={summary}
         fat={cooking.fat}
-        facts={[`From ${dayPhrase(cooking.day, today)}`, ...choiceFacts(summary, cooking)]}
+        facts={[
+          `${cooking.cookedOn ? "Cooked" : "Planned for"} ${dayPhrase(cooking.day, today)}`,
+          ...choiceFacts(summary, cooking),
+        ]}
         onPress={() => onPlan(planLeftovers(cooking, day))}
       />
     );
   }
 
-  // A frittata that is suggested for dinner is not to be taken for a breakfast.
-  const dish = { summary, choice, day, mealtime: reason ? "dinner" : null };
+  // A frittata that is picked here is not to be taken for a breakfast.
+  const dish = { summary, choice, day, mealtime: isMain(summary) ? "dinner" : null };
   const move =
     plannedDay && plannedDay !== day && `Moves here from ${dayPhrase(plannedDay, today)}`;
   return (

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useSelector } from "react-redux";
+import { showToast } from "../../../components/overlays/showToast";
 import { proposeWeek, replaceProposal } from "../../../domain/plan/weekProposal";
 import { selectPlanner } from "../../../store/plan";
 
@@ -14,13 +15,12 @@ export function useWeekProposal(allDays, servings) {
     const start = { days: allDays, shopDay: allDays[0], passedOver: [] };
     return { ...start, kept: proposeWeek(planner, start) };
   });
-  const [hasNoOther, setNoOther] = useState(false);
   const week = proposeWeek(planner, request);
 
   function replace(proposal) {
     const passedOver = [...request.passedOver, proposal.summary.id];
     const next = replaceProposal(planner, week, proposal, { ...request, passedOver });
-    setNoOther(next === null);
+    if (!next) showToast("Nothing else fits that day");
     // Once every dish has been passed over, they come round again.
     setRequest({ ...request, kept: next ?? week, passedOver: next ? passedOver : [] });
   }
@@ -35,5 +35,5 @@ export function useWeekProposal(allDays, servings) {
 
   const dinners = week.filter(({ role }) => role === "main").length;
   const daysLeft = request.days.filter((day) => day >= planner.today).length;
-  return { week, dinners, hasRunOut: hasNoOther || dinners < daysLeft, replace, skip };
+  return { week, dinners, hasRunOut: dinners < daysLeft, replace, skip };
 }

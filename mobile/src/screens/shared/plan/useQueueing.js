@@ -2,10 +2,11 @@ import { useStore } from "react-redux";
 import { usePresent } from "../../../components/overlays/overlayContext";
 import { dayPhrase } from "../../../domain/plan/dayText";
 import { isMeal, isToTry } from "../../../domain/plan/entries";
+import { sidesLeftBy } from "../../../domain/plan/mealtimes";
 import { entryTitle } from "../../../domain/plan/planText";
 import { selectCatalog } from "../../../store/catalog";
 import { cookAgain, moveEntry, queueDishes } from "../../../store/planning";
-import { selectQueuedMeals, selectQueueItem } from "../../../store/queue";
+import { selectQueue, selectQueuedMeals, selectQueueItem } from "../../../store/queue";
 import { selectToday } from "../../../store/today";
 import DayPickerSheet from "./DayPickerSheet";
 import { usePlanChange } from "./usePlanChange";
@@ -25,7 +26,12 @@ export function useQueueing() {
   function move(entry, day, beforeId) {
     const verb = isToTry(entry) ? "Planned for" : "Moved to";
     const message = day === null ? "Moved to To try" : `${verb} ${phrase(day)}`;
-    return changePlan(moveEntry({ id: entry.id, day, beforeId }), message);
+    const sides = sidesLeftBy(entry, selectQueue(getState()), selectCatalog(getState()));
+    const bringSides = sides.length > 0 && {
+      label: sides.length > 1 ? "Sides too" : "Side too",
+      onPress: () => sides.forEach((side) => move(side, day)),
+    };
+    return changePlan(moveEntry({ id: entry.id, day, beforeId }), message, bringSides);
   }
 
   async function pickDay(entry) {
