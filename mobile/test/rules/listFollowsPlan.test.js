@@ -46,6 +46,8 @@ test("Add all says what it did", async () => {
   expect(await addAll()).toBe("Already on your list. Nothing changed.");
   await app.queue("stew");
   expect(await addAll()).toBe("1 added and 1 already on your list");
+  for (const row of app.rows()) await app.removeRow(row);
+  expect(await addAll()).toBe("Already bought. Nothing changed.");
 });
 
 describe("a listed meal", () => {

@@ -11,6 +11,7 @@ import {
   isVegetableDish,
   perishablesOf,
   stylesOf,
+  suitsChildren,
 } from "./dishTraits";
 
 const WEEK_DAYS = 7;
@@ -34,6 +35,7 @@ const WEIGHTS = {
   recentness: -30,
   sameCenterpiece: -20,
   sameAsNextDay: -20,
+  acquiredTaste: -5,
   favorite: 25,
   sameStyle: 10,
   needsTheWeekend: 6,
@@ -59,6 +61,7 @@ export function ownTraits(summary, planner) {
     favorite: planner.favoriteIds.has(summary.id),
     notAVegetable: !isMain(summary) && !isVegetableDish(summary),
     forFamilies: planner.hasChildren && (hasTag(summary, "kids") || hasTag(summary, "family")),
+    acquiredTaste: !suitsChildren(summary),
     peakSeason: summary.seasons.includes(planner.season),
   };
 }

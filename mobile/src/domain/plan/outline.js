@@ -1,5 +1,4 @@
-// The Queue screen's one list: today, later days, then To try. Meals whose days have passed stand
-// apart from it.
+// The Queue screen's one list: today, the days gone by, later days, then To try.
 import { groupBy, moved, sortedBy } from "@arrowroot/recipe-rules/collections";
 import { daysAfter } from "../calendar";
 import { recipeSummaryIn } from "../catalog/catalog";
@@ -9,11 +8,12 @@ import { daysOfHeadStart } from "./mealtimes";
 /**
  * @typedef {object} OutlineRow
  * @property {string} key
- * @property {"heading" | "entry" | "reminder"} kind A reminder is to start a later day's meal.
+ * @property {"heading" | "entry" | "reminder" | "overdue"} kind A reminder is to start a later
+ * day's meal. The one overdue row holds all the meals whose days have passed.
  * @property {?string} day Null under To try.
  * @property {PlanEntry} [entry]
  * @property {number} [count] The rows under a heading, or the like meals that one row stands for.
- * @property {boolean} isToday
+ * @property {boolean} [isToday]
  * @property {boolean} [startsDay]
  * @property {boolean} [isFirst] With `isLast`, its place in its card.
  */
@@ -59,9 +59,11 @@ function cardOf(rows, { hasHeading, isToday = false }) {
 export function outlineOf(queue, today, catalog) {
   const rows = [...entryRows(queue, today), ...remindersIn(queue, today, catalog)];
   const ofToday = rows.filter(({ day }) => day === today);
+  const hasOverdue = queue.some((entry) => isMeal(entry) && isPast(entry, today));
   const later = rows.filter((row) => !isToTry(row) && row.day > today);
   return [
     ...cardOf(ofToday, { hasHeading: true, isToday: true }),
+    ...(hasOverdue ? [{ key: "overdue", kind: "overdue", day: today }] : []),
     ...cardOf(
       sortedBy(later, ({ day }) => day),
       { hasHeading: false },

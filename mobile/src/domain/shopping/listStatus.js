@@ -2,7 +2,7 @@
 import { fatName } from "../catalog/swaps";
 import { choiceFor } from "../household/choice";
 import { countOf, listOf } from "../wording";
-import { itemsOfMeal } from "./listItems";
+import { itemsOf, itemsOfMeal } from "./listItems";
 import { countToBuy } from "./pantry";
 
 function mismatchOf(meal, listed, { summary, diners }) {
@@ -31,7 +31,9 @@ export function additionText(count, before, after) {
   const added = changed.filter(({ id }) => !earlier.has(id)).length;
   const isOneEach = new Set(changed.map(({ recipeId }) => recipeId)).size === changed.length;
   const all = countOf(count, isOneEach ? "recipe" : "meal");
-  if (changed.length === 0) return "Already on your list. Nothing changed.";
+  if (changed.length === 0) {
+    return `Already ${itemsOf(after).length > 0 ? "on your list" : "bought"}. Nothing changed.`;
+  }
   if (added === count) return `Added ${all} to your list`;
   if (changed.length - added === count) return `Updated ${all} on your list`;
   const parts = Object.entries({

@@ -27,7 +27,7 @@ export default function DishLine({
   return (
     <View>
       <View style={styles.line}>
-        <Touchable onPress={onPress} style={styles.main}>
+        <Touchable onPress={onPress} style={[styles.main, children && styles.besideButtons]}>
           <DishPicture summary={summary} type={type} />
           <View style={styles.words}>
             <Text type="cardTitle" tone={summary ? "secondary" : "text"}>
@@ -50,7 +50,8 @@ export default function DishLine({
 
 const styles = StyleSheet.create({
   line: row(0),
-  main: { ...row(PADDING), flex: 1, padding: PADDING, paddingRight: 2 },
+  main: { ...row(PADDING), flex: 1, padding: PADDING },
+  besideButtons: { paddingRight: 2 },
   words: { flex: 1 },
   warnings: { marginHorizontal: PADDING, marginBottom: PADDING },
 });

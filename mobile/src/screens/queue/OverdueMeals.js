@@ -18,7 +18,7 @@ export default function OverdueMeals() {
   const meals = useSelector(selectOverdueMeals);
   const hasMealToday = useSelector((state) => selectTodaysMeals(state).length > 0);
   const [showsAll, setShowsAll] = useState(false);
-  // A week of unanswered days must not push today's dinner off the screen.
+  // A week of unanswered days must not bury a week that is under way.
   const shown = meals.filter(({ day }) => showsAll || !hasMealToday || day === meals.at(-1).day);
   const confirm = (cooked) => recordCooking(cooked, () => dispatch(confirmCooked(cooked)));
 
@@ -52,7 +52,7 @@ export default function OverdueMeals() {
 }
 
 const styles = StyleSheet.create({
-  section: { marginBottom: SPACE.snug },
+  section: { paddingBottom: SPACE.snug },
   all: { marginVertical: -6 },
   earlier: { justifyContent: "center", borderRadius: RADIUS.card },
 });

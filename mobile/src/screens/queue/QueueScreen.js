@@ -8,11 +8,10 @@ import Page from "../../components/layout/Page";
 import ScreenFooter from "../../components/layout/ScreenFooter";
 import { useTabClearance } from "../../components/layout/useTabClearance";
 import NothingHere from "../../components/NothingHere";
-import { selectOutline, selectOverdueMeals } from "../../store/plan";
+import { selectOutline } from "../../store/plan";
 import { column, SPACE } from "../../theme/metrics";
 import BrowseButton from "../shared/finding/BrowseButton";
 import AddAllButton from "./AddAllButton";
-import OverdueMeals from "./OverdueMeals";
 import QueueRows from "./QueueRows";
 import WeekOverview from "./WeekOverview";
 
@@ -21,7 +20,6 @@ export default function QueueScreen() {
   const [hasScrolled, setScrolled] = useState(false);
   const paddingBottom = useTabClearance();
   const hasRows = useSelector((state) => selectOutline(state).length > 0);
-  const hasOverdue = useSelector((state) => selectOverdueMeals(state).length > 0);
 
   return (
     <Page>
@@ -32,9 +30,8 @@ export default function QueueScreen() {
           contentContainerStyle={styles.content}
         >
           <WeekOverview />
-          {hasOverdue && <OverdueMeals />}
           {hasRows && <QueueRows scroller={scroller} hasScrolled={hasScrolled} />}
-          {!hasRows && !hasOverdue && (
+          {!hasRows && (
             <NothingHere icon={CalendarDays} message="Queue recipes you want to try this week.">
               <BrowseButton />
             </NothingHere>

@@ -1,5 +1,8 @@
+import Check from "lucide-react-native/icons/check";
+import { View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
-import Segments from "../../../components/controls/Segments";
+import Chip from "../../../components/controls/Chip";
+import Wrap from "../../../components/layout/Wrap";
 import MenuSheet from "../../../components/overlays/MenuSheet";
 import { recipeSummaryIn } from "../../../domain/catalog/catalog";
 import { dayTitle } from "../../../domain/plan/dayText";
@@ -10,14 +13,13 @@ import { selectCatalog } from "../../../store/catalog";
 import { entryEdited, selectEntry } from "../../../store/queue";
 import MealChoices from "./MealChoices";
 
-const MEALTIME_OPTIONS = Object.entries(MEALTIMES);
-
 /** An entry's choices, which are saved at once, over a menu. Closes with the item that was tapped. */
 export default function EntrySheet({ entry: opened, items }) {
   const dispatch = useDispatch();
   const catalog = useSelector(selectCatalog);
   const entry = useSelector((state) => selectEntry(state, opened.id)) ?? opened;
   const summary = recipeSummaryIn(catalog, entry.recipeId);
+  const chosen = mealtimeOf(entry, summary);
 
   return (
     <MenuSheet
@@ -27,12 +29,22 @@ export default function EntrySheet({ entry: opened, items }) {
     >
       {isMeal(entry) && summary && <MealChoices summary={summary} />}
       {!isToTry(entry) && (
-        <Segments
-          label="Meal"
-          options={MEALTIME_OPTIONS}
-          value={mealtimeOf(entry, summary)}
-          onChange={(mealtime) => dispatch(entryEdited({ id: entry.id, mealtime }))}
-        />
+        <View role="radiogroup" aria-label="Meal">
+          <Wrap tight>
+            {Object.entries(MEALTIMES).map(([mealtime, label]) => (
+              <Chip
+                key={mealtime}
+                small
+                role="radio"
+                label={label}
+                icon={mealtime === chosen && Check}
+                checked={mealtime === chosen}
+                isOn={mealtime === chosen}
+                onPress={() => dispatch(entryEdited({ id: entry.id, mealtime }))}
+              />
+            ))}
+          </Wrap>
+        </View>
       )}
     </MenuSheet>
   );

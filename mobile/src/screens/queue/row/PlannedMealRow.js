@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
 import SwipeRow from "../../../components/controls/SwipeRow";
-import Text from "../../../components/Text";
 import { mealFacts } from "../../../domain/plan/planText";
 import { titleOf } from "../../../domain/records/recipeSnapshot";
 import { countOf } from "../../../domain/wording";
@@ -10,6 +9,7 @@ import { selectMealChoice } from "../../../store/choices";
 import RecipeWarnings from "../../shared/household/RecipeWarnings";
 import { useGoTo } from "../../shared/routing/useGoTo";
 import DishPicture from "../DishPicture";
+import FactLine from "./FactLine";
 import ListStatus from "./ListStatus";
 import RowLayout from "./RowLayout";
 import { useEntryActions } from "./useEntryActions";
@@ -36,13 +36,7 @@ export default function PlannedMealRow({ meal, count, date }) {
           onPress={() => goTo.recipe(meal.recipeId)}
           onActions={showActions}
         >
-          <View style={styles.facts}>
-            <Text type="small" tone="quiet">
-              {facts.join(" · ")}
-              {summary && " ·"}
-            </Text>
-            {summary && <ListStatus meal={meal} />}
-          </View>
+          <FactLine facts={facts}>{summary && <ListStatus meal={meal} />}</FactLine>
         </RowLayout>
       </SwipeRow>
       {summary && <RecipeWarnings withSize summary={summary} style={styles.warnings} />}
@@ -51,6 +45,5 @@ export default function PlannedMealRow({ meal, count, date }) {
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: "row", flexWrap: "wrap", columnGap: 4, pointerEvents: "box-none" },
   warnings: { paddingHorizontal: 10, paddingBottom: 10 },
 });

@@ -7,6 +7,7 @@ import { selectTodaysDinner, selectTodaysMeals } from "../../../store/plan";
 import { themedStyles } from "../../../theme/appearance";
 import { RADIUS, SPACE } from "../../../theme/metrics";
 import StartCookingButton from "../../shared/plan/StartCookingButton";
+import OverdueMeals from "../OverdueMeals";
 import SectionHeading from "../SectionHeading";
 import ExtraRow from "./ExtraRow";
 import PlannedMealRow from "./PlannedMealRow";
@@ -28,6 +29,7 @@ function TodayHeading() {
 /** One OutlineRow. Rows are dragged one by one, so each draws its own slice of its card. */
 export default function QueueRow({ kind, day, entry, count, isToday, startsDay, isFirst, isLast }) {
   const styles = useStyles();
+  if (kind === "overdue") return <OverdueMeals />;
   if (kind === "heading" && isToday) return <TodayHeading />;
   if (kind === "heading") {
     return (
