@@ -74,10 +74,10 @@ function clashMessage({ words }, food, choices) {
 }
 
 /**
- * The food that `name` means, given the unit, the words around it and the clauses of the note. Gives
- * `{food, clauses}`, less any clause that the food's name now says, or `{problem}` for a contradiction.
+ * The food that a name means, given the unit, the words around it and the clauses of the note. Gives
+ * `{food, fullName, clauses}`, less any clause that went into the name, or else `{problem}`.
  */
-export function meantFood({ name, words, uses, unit, clauses }, foods) {
+export function meantFood({ name, typedName, words, uses, unit, clauses }, foods) {
   const free = words.filter((word) => !uses.includes(word));
   const phrases = [
     ...describingPhrases({ words, uses }),
@@ -90,11 +90,14 @@ export function meantFood({ name, words, uses, unit, clauses }, foods) {
   const stated = [...formsOfPieces(free), ...before, ...clauses.flatMap(formsIn)];
 
   const asNamed = foods.named(name);
-  const qualified = (qualifier) => foods.named(`${qualifier} ${name}`) ?? asNamed;
-  const qualifier = qualifiersOf({ unit, clauses, before, stated }, asNamed).find(
-    (each) => qualified(each) !== asNamed,
-  );
-  const food = qualifier ? qualified(qualifier) : asNamed;
+  const described = [...ofKind(free, "work").map(({ word }) => word), typedName].join(" ");
+  const qualified = (qualifier) =>
+    [described, typedName, name]
+      .map((each) => `${qualifier} ${each}`)
+      .find((each) => (foods.named(each) ?? asNamed) !== asNamed);
+  const qualifier = qualifiersOf({ unit, clauses, before, stated }, asNamed).find(qualified);
+  const fullName = qualifier ? qualified(qualifier) : typedName;
+  const food = qualifier ? foods.named(fullName) : asNamed;
 
   const misfits = (each, { word }) =>
     AS_BOUGHT.some((rule) => rule.words.test(word) && !rule.fits(each, unit));
@@ -102,7 +105,7 @@ export function meantFood({ name, words, uses, unit, clauses }, foods) {
     stated.find(({ form }) => !canHaveForm(each, form)) ??
     free.filter((word) => misfits(each, word)).map(({ typed }) => ({ words: typed }))[0];
   const clash = clashWith(food);
-  if (!clash) return { food, clauses: clauses.filter((clause) => clause !== qualifier) };
+  if (!clash) return { food, fullName, clauses: clauses.filter((clause) => clause !== qualifier) };
 
   const bareName = name.replace(/^(fresh|dried|ground) /i, "");
   const choices = foods.goingBy(bareName).filter((each) => !clashWith(each));

@@ -37,7 +37,7 @@ function readFood(text, quantities, foods) {
     { ...naming, unit, clauses: [naming.note, ...clauses].filter(Boolean) },
     foods,
   );
-  const problem = meant.problem ?? doubtAboutName({ ...naming, unit, clauses, food: meant.food });
+  const problem = meant.problem ?? doubtAboutName({ ...naming, ...meant, unit });
   if (problem) return { unread, problem };
   const second = secondFoodMessage(meant, foods);
   return second ? { unread: { phrase: text }, problem: second } : { ...meant, naming };

@@ -1,6 +1,8 @@
 // Names that the table knows, but that mean another food to some authors.
 import { ofKind } from "./lineWords.js";
 
+const OF_PEPPERCORNS = /^(cracked|crushed|milled|extra|optional|scant|level|heap\w+)$/;
+
 const says = (words, pattern) => words.some(({ word }) => pattern.test(word));
 const isSpooned = ({ unit }) => unit === "tsp" || unit === "tbsp";
 const isSeasoning = ({ unit, words }) => unit === "tsp" || ofKind(words, "trace").length > 0;
@@ -28,8 +30,17 @@ const UNCLEAR_NAMES = [
     choices: "ground chipotle, or the canned kind, which holds sugar",
   },
   {
+    name: /^(ground |cracked )?peppers?$/i,
+    when: ({ fullName, words, clauses }) =>
+      /s$/i.test(fullName) ||
+      ofKind(words, "quality", "work").some(({ word }) => !OF_PEPPERCORNS.test(word)) ||
+      clauses.some((clause) => /\b(hot|mild|sweet|red|green)\b/i.test(clause)),
+    choices: "black pepper, cayenne, a chili or a bell pepper",
+  },
+  {
     name: /^red (chil\w+ )?peppers?$/i,
-    when: (line) => isSeasoning(line) || line.unit === undefined,
+    when: (line) =>
+      isSeasoning(line) || line.unit === undefined || /crushed/i.test(line.clauses[0]),
     choices: "cayenne, red pepper flakes or red bell pepper",
   },
   {
@@ -48,8 +59,8 @@ const UNCLEAR_NAMES = [
   },
 ];
 
-/** A question about a line of `{typedName, unit, words, clauses, food}`, if its name is one of these. */
+/** A question about a line of `{fullName, unit, words, clauses, food}`, if its name is one of these. */
 export function doubtAboutName(line) {
-  const doubt = UNCLEAR_NAMES.find(({ name, when }) => name.test(line.typedName) && when(line));
-  return doubt && `'${line.typedName}' can be read two ways here. Did you mean ${doubt.choices}?`;
+  const doubt = UNCLEAR_NAMES.find(({ name, when }) => name.test(line.fullName) && when(line));
+  return doubt && `'${line.fullName}' can be read two ways here. Did you mean ${doubt.choices}?`;
 }
