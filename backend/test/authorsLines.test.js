@@ -91,6 +91,7 @@ for (const [typed, question] of [
   ["1 tsp hot pepper", /black pepper, cayenne/],
   ["Peppers, for serving", /a bell pepper/],
   ["1 tsp pepper (red)", /cayenne/],
+  ["Salt to taste and pepper to taste", /'Salt to taste' and 'pepper to taste'/],
   ["1 tsp ginger", /fresh ginger or ground ginger/],
   ["50 g stem ginger", /sugar syrup/],
   ["¼ tsp red pepper", /cayenne, red pepper flakes or red bell pepper/],

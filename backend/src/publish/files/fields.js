@@ -121,7 +121,7 @@ export function readFields({ value, place }, fields) {
   const record = {};
   for (const name of names) {
     const result = v.safeParse(fields[name], typed.get(name), { abortPipeEarly: true });
-    checkNothingIsCut(typed.get(name), fields[name], place.at(name));
+    if (typed.has(name)) checkNothingIsCut(typed.get(name), fields[name], place.at(name));
     if (result.success) record[name] = result.output;
     else if (!typed.get(name)) place.at(name).report(`'${name}' is missing. Add '${name}: …'.`);
     else {

@@ -37,13 +37,12 @@ function descriptionAndTags(page, recipe, tables) {
   const usual = count({});
   const soundOnes = (texts, name) =>
     texts.slice(0, MOST_TRIED).filter((text) => count({ [name]: text }) === usual);
+  const sentences = sentencesOf(page.description).filter((each) => !/\bfree\b/i.test(each));
   const keywords = new Set(
     page.keywords.map((each) => each.toLowerCase()).filter((each) => !CLAIM.test(each)),
   );
   return {
-    description: soundOnes(sentencesOf(page.description), "description")
-      .slice(0, MOST_SENTENCES)
-      .join(" "),
+    description: soundOnes(sentences, "description").slice(0, MOST_SENTENCES).join(" "),
     tags: unlessEmpty(soundOnes([...keywords], "tags")),
   };
 }

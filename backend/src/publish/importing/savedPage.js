@@ -107,7 +107,10 @@ export function readSavedPage(file, problems) {
   if (!recipe) return refuse(blocks.includes(null) ? UNREADABLE : NO_RECIPE);
 
   const page = {
-    title: textOf(recipe.name).replace(/ recipe$/i, ""),
+    title: textOf(recipe.name).replace(
+      / recipe$| \([^()]*(free|paleo|keto|whole ?30)[^()]*\)/gi,
+      "",
+    ),
     description: textOf(recipe.description),
     source: sourceOf(recipe, html),
     yields: textsIn(recipe.recipeYield),

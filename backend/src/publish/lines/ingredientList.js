@@ -39,7 +39,7 @@ function withIds(lines) {
   const sameness = (line) => [line.food.id, line.qty === null, purposeOf(line), line.group].join();
   return lines.map((line, index) => {
     const earlier = lines.slice(0, index).filter(({ food }) => food === line.food);
-    if (index > 0 && sameness(lines[index - 1]) === sameness(line)) {
+    if (index > 0 && line.qty && sameness(lines[index - 1]) === sameness(line)) {
       line.place.report(
         `This is a second line of ${line.food.name}. List it once with the note 'divided', or give each line a note such as 'for the glaze'.`,
       );

@@ -15,13 +15,17 @@ import { wordsNote } from "./wordsNote.js";
 const CUT_INTO = /^cut into \d+ (\p{L}+ )?(pieces|wedges|slices|chunks)$/iu;
 const IS_TO_TASTE = /salt$|^(black|white) pepper$/;
 
-/** In "dill, chives or chervil", what follows the comma is no note. */
-function secondFoodMessage({ food, clauses }, foods) {
-  const clause = clauses.find((each) => !restatementIn(each, food)) ?? "";
-  const [words] = clause.split(/ (?:or|and) /i);
-  const other =
+function foodIn(words, foods) {
+  const naming =
     takeWords(words).rest && findFoodName(words, { quantities: [], clauses: [] }, foods);
-  const second = foods.named(other ? other.name : `fresh ${words}`);
+  return foods.named(naming ? naming.name : `fresh ${words}`);
+}
+
+/** The rest is no note in "dill, chives or chervil", nor in "salt to taste and pepper". */
+function secondFoodMessage({ food, clauses }, foods) {
+  const clause = clauses.find((each) => !restatementIn(each, food));
+  const second =
+    clause && foodIn(clause.replace(/^to taste and /i, "").split(/ (?:or|and) /i)[0], foods);
   return second && second !== food ? oneFoodQuestion([food.name, second.name]) : undefined;
 }
 

@@ -14,7 +14,8 @@ export function linesOfEachFood(typed, foods) {
   // "1 tsp salt and pepper" does not say how much there is of each.
   if (!amount && takeOpeningAmount(line).quantities[0]?.unit) return null;
   const [, names = "", note = ""] = list.match(SHARED_NOTE) ?? [];
-  const lines = names.split(AND).map((name) => `${amount} ${name}${note}`.trim());
   const isRead = ({ food, problems, needsNote }) => food && (problems.length === 0 || needsNote);
-  return lines.length > 1 && lines.every((each) => isRead(readPart(each, foods))) ? lines : null;
+  return [names.split(AND).map((name) => name + note), list.split(/ and /i)]
+    .map((parts) => parts.map((part) => `${amount} ${part}`.trim()))
+    .find((lines) => lines.length > 1 && lines.every((each) => isRead(readPart(each, foods))));
 }
