@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { readStored, writeStored } from "../dev/browserStorage.js";
 import { SOUP } from "./support/recipes.js";
+import { editRecipe } from "./support/site.js";
 import { test } from "./support/test.js";
 
 const WAFFLES = { id: "plantain-waffles" };
@@ -92,4 +93,22 @@ test("a dozen sizes keep full targets, with the chosen one in view", async ({ ap
   expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
   await app.radio("1 serving").click();
   await expect(app.radio("1 serving")).toBeChecked();
+});
+
+test("ingredients stand under their headings, and a source is credited", async ({
+  app,
+  page,
+  site,
+}) => {
+  await site.release(
+    editRecipe(SOUP, (recipe) => {
+      recipe.source = { name: "example.com", url: "https://example.com/soup" };
+      recipe.ingredients.slice(-2).forEach((line) => (line.group = "To finish"));
+    }),
+  );
+  await app.visit(SOUP);
+  await expect(page.getByRole("heading", { name: "To finish" })).toBeVisible();
+  const group = page.getByRole("list", { name: "Ingredients: To finish" });
+  await expect(group.getByRole("listitem")).toHaveCount(2);
+  await expect(page.getByRole("link", { name: /Original recipe/ })).toContainText("example.com");
 });

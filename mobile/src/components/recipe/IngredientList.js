@@ -1,4 +1,6 @@
 import { keepAmountsWhole } from "@arrowroot/recipe-rules/amountText";
+import { groupBy } from "@arrowroot/recipe-rules/collections";
+import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../theme/metrics";
 import { TYPE } from "../../theme/typography";
@@ -16,16 +18,27 @@ export default function IngredientList({ label, lines, renderControl }) {
   const letters = Math.max(LEAST_AMOUNT_LETTERS, ...lines.map(({ amount }) => amount.length));
   const amountWidth = letters * LETTER_WIDTH_EM * TYPE.bodyBold.fontSize * textScale;
   return (
-    <Card role="list" aria-label={label}>
-      {lines.map((line) => (
-        <IngredientRow
-          key={line.id}
-          line={line}
-          amountWidth={amountWidth}
-          control={renderControl?.(line)}
-        />
+    <View style={styles.groups}>
+      {[...groupBy(lines, ({ group }) => group)].map(([group, members]) => (
+        <Fragment key={members[0].id}>
+          {group && (
+            <Text type="eyebrow" tone="secondary" heading={3} style={styles.heading}>
+              {group}
+            </Text>
+          )}
+          <Card role="list" aria-label={group ? `${label}: ${group}` : label}>
+            {members.map((line) => (
+              <IngredientRow
+                key={line.id}
+                line={line}
+                amountWidth={amountWidth}
+                control={renderControl?.(line)}
+              />
+            ))}
+          </Card>
+        </Fragment>
       ))}
-    </Card>
+    </View>
   );
 }
 
@@ -61,6 +74,8 @@ function IngredientRow({ line, amountWidth, control }) {
 }
 
 const styles = StyleSheet.create({
+  groups: { gap: SPACE.sm },
+  heading: { marginTop: SPACE.sm },
   // An amount never shrinks or wraps. Beside a very wide one, the food moves to the next line.
   row: {
     flexDirection: "row",

@@ -7,6 +7,7 @@ import { isSwap, replacementFor } from "./swaps";
 /**
  * @typedef {object} Line An ingredient at the chosen size, fat and units.
  * @property {string} id
+ * @property {string} [group] The heading that it stands under.
  * @property {string} amount Empty for salt to taste.
  * @property {?string} measure How to measure an awkward amount.
  * @property {string} name
@@ -68,6 +69,7 @@ export function ingredientLines(recipe, choice, units, preferredSwap = null) {
   }
   return ingredientsFor(recipe, choice).map((food, position) => ({
     id: food.id,
+    group: recipe.ingredients[position].group ?? undefined,
     ...wordsFor(food, units),
     swapText: swapText(recipe.ingredients[position], food),
   }));

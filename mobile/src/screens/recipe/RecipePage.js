@@ -10,6 +10,7 @@ import NoteCard from "./NoteCard";
 import PlanButtons from "./PlanButtons";
 import RecipeLayout from "./RecipeLayout";
 import RecipeOverview from "./RecipeOverview";
+import SourceCredit from "./SourceCredit";
 import Steps from "./Steps";
 
 export default function RecipePage({ summary }) {
@@ -40,6 +41,7 @@ export default function RecipePage({ summary }) {
           <NoteCard recipeId={recipe.id} />
           <Steps recipe={recipe} choice={choice} units={units} />
           <Keeping recipe={recipe} />
+          {recipe.source && <SourceCredit source={recipe.source} />}
         </>
       }
       footer={<PlanButtons recipe={recipe} choice={choice} queued={queued} />}
