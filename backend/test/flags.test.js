@@ -112,3 +112,8 @@ test("cautions come from the recipe and from its foods, once each", () => {
     "Honey is not safe for children under 12 months.",
   ]);
 });
+
+test("a live ferment says who should avoid it", () => {
+  const { recipe } = readIngredients(["1 tsp sea salt"], { cautions: ["live ferment"] });
+  assert.match(recipe.cautions.join(), /unpasteurized .* young children.* pregnant/);
+});

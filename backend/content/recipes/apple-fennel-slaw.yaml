@@ -4,10 +4,10 @@ description: A pale, very crunchy slaw in a lemon and mustard dressing, sharp en
 courses: [side]
 seasons: [autumn, winter]
 tags: coleslaw, salad, raw vegetables, no cook, barbecue, BBQ, picnic, potluck, vegetarian, vegan
-prep: 15
+prep: 20
 cook: 0
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 freezable: false
 portable: true
 ingredients:

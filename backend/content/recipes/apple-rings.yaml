@@ -1,13 +1,13 @@
 title: Apple Rings with Sunflower Butter
 author: small-forks
-description: Thin rounds of apple spread with cinnamon sunflower butter, for children to decorate with torn raspberries and a snowfall of coconut.
+description: A snack and something to do, all in one. You slice and spread, and they take charge of the raspberries and a snowfall of coconut. Expect faces.
 courses: [snack]
 seasons: [autumn]
 tags: apple slices, apple donuts, fruit, no cook, kids, kid-friendly, children, toddlers, lunchbox, after school, easy, vegetarian, vegan
-prep: 10
+prep: 12
 cook: 5
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [1, 2, 3, 4, 5, 6, 8]
 serving: about 4 rings
 freezable: false
 portable: true
@@ -15,7 +15,7 @@ ingredients:
   - 2 apples, sweet and crisp
   - 2 tsp lemon juice
   - 4 tbsp sunflower seed butter, smooth
-  - ¼ tsp ground cinnamon
+  - ½ tsp ground cinnamon
   - ½ cup raspberries, torn into small pieces
   - 1 tbsp shredded coconut, the fine kind
 steps:
@@ -24,4 +24,4 @@ steps:
   - Brush the apple rings with the lemon juice to keep them pale, and blot them dry so that the topping sticks.
   - Stir the sunflower butter with the cinnamon, adding warm water by drops if it is stiff. Spread it thinly on the rings; a thick blob is hard for a child to swallow.
   - Set out the raspberries and coconut, and let everyone top their own.
-keeping: Best on the day they are made. For a lunchbox, press the rings together in pairs, topping inward, and add an ice pack.
+keeping: Best eaten today. Off to school? Press the rings together in pairs, sticky sides in, and tuck in an ice pack.

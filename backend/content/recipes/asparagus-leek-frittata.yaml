@@ -4,11 +4,11 @@ description: Sweet, soft leeks and just-tender asparagus in eggs flecked with ta
 courses: [breakfast, main]
 seasons: [spring]
 tags: baked omelette, crustless quiche, egg bake, Italian, meatless, veggie, brunch, lunchbox, picnic, Easter, spring, one pan, vegetarian
-prep: 8
+prep: 15
 cook: 20
 wait: 2
 serves: 4
-sizes: [2, 4, 6]
+sizes: [2, 3, 4, 5, 6]
 pansForEverySize: true
 freezable: false
 portable: true
@@ -22,10 +22,11 @@ ingredients:
   - ¼ tsp black pepper
 steps:
   - Start the oven heating to 375°F. Thinly slice the pale parts of the leeks, rinse out any grit and shake them dry.
-  - Warm the butter in a well-seasoned 10-inch ovenproof skillet over medium heat until it {foams|shimmers}, tilting to coat the sides. Use an 8-inch skillet for the smallest batch, a 12-inch one for the largest.
+  - Warm the butter in a well-seasoned 10-inch ovenproof skillet over medium heat until it {foams|shimmers}, tilting to coat the sides. Use an 8-inch skillet for two or three servings, and a 12-inch one for five or six.
   - Add the leeks and half the salt. Cover and cook for 5 minutes, stirring once or twice, until soft but not browned.
   - Meanwhile, beat the eggs with the tarragon, black pepper and remaining salt.
   - Stir the asparagus into the leeks and cook uncovered for 2 minutes, until bright green.
   - Pour in the eggs. For 2 minutes, draw the setting edges toward the middle with a spatula, then shake the pan level.
   - Bake for 8 to 10 minutes, until the center is just set and reads 160°F. Rest for 2 minutes, then loosen the edge and cut into wedges. The handle stays very hot.
 keeping: Keeps 3 days in the fridge.
+serveWith: [green-salad, strawberry-arugula-salad, rosemary-olive-flatbread]

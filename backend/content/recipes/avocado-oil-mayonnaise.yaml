@@ -1,10 +1,10 @@
 title: Avocado Oil Mayonnaise
 author: arrowroot-kitchen
-description: Thick, glossy and mild, made with a bowl and a whisk in ten minutes. Patience with the first few spoonfuls of oil is the whole trick.
+description: Thick, glossy and mild, made with nothing but a bowl and a whisk. Patience with the first few spoonfuls of oil is the whole trick.
 courses: [condiment]
 seasons: [any]
 tags: like homemade mayo, sauce, spread, dressing, no cook, basics, vegetarian
-prep: 10
+prep: 13
 cook: 0
 serves: 16
 sizes: [8, 16, 24, 32]

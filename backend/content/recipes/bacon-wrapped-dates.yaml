@@ -8,7 +8,7 @@ prep: 15
 cook: 22
 wait: 5
 serves: 4
-sizes: [2, 4, 8, 12]
+sizes: [2, 4, 6, 8, 12]
 serving: 3 dates
 freezable: true
 portable: true
@@ -23,5 +23,8 @@ steps:
   - Slit each date down one side and take out the pit. Tuck in an almond with a little of the zest and pinch it shut.
   - Stretch each piece of bacon slightly and roll it snugly around a date. Pin with a wooden toothpick and set seam side down on the pan.
   - Bake for 12 minutes, turn, and bake until the bacon is browned and crisp, 8 to 10 minutes more.
-  - Drain on paper towels and let them cool for 5 minutes, as the centers are scalding. Pull out the toothpicks before serving them to children.
+  - Drain on paper towels and let them cool for 5 minutes, as the centers are scalding.
+  - Pull out the toothpicks for any child. For those under five, also take out the ~almond~ and chop the rest small, since a sticky mouthful can choke.
 keeping: Keeps 3 days in the fridge. Or freeze them unbaked for 1 month and bake from frozen, allowing about 8 minutes more.
+leftBehind:
+  fat from bacon: half

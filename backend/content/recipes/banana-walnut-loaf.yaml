@@ -1,10 +1,10 @@
 title: Banana Walnut Loaf
 author: honeycomb-bakehouse
-description: A tender loaf that slices cleanly and ~toasts~ well. Most of its sweetness comes from the bananas, so wait until their skins are more brown than yellow.
+description: A bronzed, split top; a close, tender crumb; walnuts in every slice. The bananas supply most of the sweetness, and they are ready when their skins are more brown than yellow.
 courses: [breakfast, snack]
 seasons: [any]
 tags: banana bread, banana cake, banana nut bread, baking, afternoon tea, morning tea, brunch, make ahead, vegetarian
-prep: 15
+prep: 20
 cook: 60
 wait: 90
 serves: 10
@@ -33,5 +33,5 @@ steps:
   - Peel the bananas and mash them almost smooth in a large bowl. Whisk in the eggs, butter, maple syrup and vinegar.
   - Stir in the dry mixture and most of the walnuts. Scrape into the pan right away and scatter the remaining walnuts on top.
   - Bake for 55 to 65 minutes, covering loosely with foil after 35 minutes. It is done when the crack on top looks dry and a skewer comes out clean, about 205°F in the center.
-  - Cool in the pan for 15 minutes, then on a rack for at least 75 minutes. It will be gummy if you slice it warm.
-keeping: Keeps 2 days wrapped on the counter or 6 days in the fridge. Freeze in slices for up to 3 months.
+  - Cool in the pan for 15 minutes, then on a rack for at least 75 minutes. The crumb is still setting, so keep the knife away until it is cold.
+keeping: Store well wrapped, for 2 days on the counter or 6 in the fridge. Slice before freezing, for up to 3 months.

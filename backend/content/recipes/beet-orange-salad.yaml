@@ -4,11 +4,11 @@ description: Roasted beets soak up a shallot dressing while they are warm, then 
 courses: [side]
 seasons: [winter, spring]
 tags: roasted beets, winter salad, citrus, vegetables, starter, appetizer, lunch, make ahead, Christmas, vegetarian, vegan
-prep: 20
+prep: 25
 cook: 55
 wait: 20
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 freezable: false
 portable: true
 ingredients:

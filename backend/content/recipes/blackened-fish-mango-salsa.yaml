@@ -1,13 +1,13 @@
 title: Blackened Snapper with Mango Salsa
 author: weeknight-table
-description: A Louisiana-style crust of paprika, thyme and cayenne, toasted nearly black in cast iron, with cold, sweet mango to answer the heat.
+description: Hot iron, Louisiana spice, cold mango. Open a window first.
 courses: [main]
 seasons: [spring, summer]
 tags: blackened fish, white fish, seafood, Cajun, spicy, pan fried, cast iron, skillet, pescatarian, weeknight, midweek, summer, taco filling
-prep: 15
+prep: 18
 cook: 15
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [1, 2, 3, 4, 5, 6, 8]
 freezable: false
 portable: false
 makes: [salsa]
@@ -28,6 +28,7 @@ steps:
   - Peel the mangoes and cut the flesh into ½-inch dice. Toss with the scallions, cilantro, lime juice and a quarter of the salt.
   - Mix the paprika, thyme, garlic powder, black pepper, cayenne and the rest of the salt.
   - Pat the snapper dry and brush it with half the ghee. Sprinkle the spice mixture over both sides and press it on.
-  - Turn on the fan, as there will be smoke. Heat a 12-inch cast-iron skillet over medium-high for 3 minutes, then add the rest of the ghee.
-  - Cook the snapper, in batches if it is crowded, for 2 to 3 minutes a side, moving it only to turn it. It is ready when the crust is the darkest brown and the flesh flakes, at 145°F.
-  - Serve at once, with the mango spooned alongside so that the crust stays dry.
+  - Fan on, as this smokes. Heat a 12-inch cast-iron skillet over medium-high for 3 minutes. Add the rest of the ghee.
+  - Cook the snapper for 2 to 3 minutes a side, in batches if crowded. No poking. You want the darkest brown crust and flesh that flakes, at 145°F.
+  - Serve now. Mango on the side, so the crust stays dry.
+serveWith: [cilantro-lime-cauliflower-rice, cassava-tortillas, sweet-potato-fries]

@@ -1,11 +1,11 @@
 title: Blueberry Pancakes
 author: small-forks
-description: Small, fluffy pancakes that are easy to flip and easy to hold. The blueberries are squashed first, so they cook into jammy pockets and none is left whole and round.
+description: Fluffy little pancakes, just the size for a small fist. Squashing the blueberries is a fine job for whoever is up first, and it turns them into jammy pockets with nothing whole and round to swallow.
 courses: [breakfast]
 seasons: [summer]
 tags: hotcakes, pikelets, drop scones, American pancakes, fluffy, brunch, weekend, kids, kid-friendly, children, toddlers, family, vegetarian, picky eaters, fussy eaters
 prep: 12
-cook: 15
+cook: 18
 wait: 3
 serves: 4
 sizes: [2, 4, 6, 8]
@@ -29,7 +29,7 @@ steps:
   - Whisk the cassava flour, coconut flour, cream of tartar, baking soda and salt in a large bowl, breaking up any lumps.
   - Add the eggs, coconut milk, maple syrup and vanilla and whisk until smooth, then whisk in half the butter.
   - Rest the batter for 3 minutes while you heat a large griddle, or two skillets, over medium-low. The batter should drop easily from a spoon; if not, loosen it with a splash of water.
-  - Squash the blueberries lightly with a fork, since whole ones can choke a small child.
+  - Hand a child a fork to squash the blueberries lightly. Check that none is missed, since whole ones can choke a small child.
   - Brush the pan with some of the remaining butter. Spoon in 3-inch rounds of batter, a little apart, and dot them with blueberries.
   - Cook for about 3 minutes, until the edges look dry and the undersides are golden. Flip and cook for 2 minutes more, until the middles spring back. Repeat with the rest, and serve once the fruit is no longer hot.
-keeping: Keeps 3 days in the fridge, or 2 months in the freezer with parchment between them. Reheat in a toaster oven.
+keeping: Make extra for school mornings. They are good for 3 days in the fridge, or 2 months in the freezer with parchment between them, and warm up in a toaster oven.

@@ -4,10 +4,10 @@ description: Sprouts cooked face down in the bacon pan until dark underneath and
 courses: [side]
 seasons: [autumn, winter]
 tags: crispy sprouts, pan fried, pan roasted, green vegetables, skillet, Christmas, Thanksgiving, holiday
-prep: 7
+prep: 13
 cook: 23
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 freezable: false
 portable: false
 ingredients:

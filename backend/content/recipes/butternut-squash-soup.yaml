@@ -4,12 +4,12 @@ description: Sage leaves are fried first, which flavors the whole pot and leaves
 courses: [soup]
 seasons: [autumn, winter]
 tags: like pumpkin soup, creamy, vegetable soup, lunch, starter, Thanksgiving, make ahead, autumn, fall
-prep: 15
+prep: 20
 cook: 45
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 freezable: true
-portable: false
+portable: true
 ingredients:
   - 2 ½ lb butternut squash
   - ¼ cup pumpkin seeds
@@ -30,4 +30,4 @@ steps:
   - Pour in the broth and crumble in half the sage. Bring to a boil, cover and simmer until the squash crushes against the side of the pot, 18 to 20 minutes.
   - Off the heat, add the coconut milk and purée with an immersion blender until smooth. Warm through, then stir in the vinegar and season with pepper.
   - Ladle into bowls and top with the pumpkin seeds and the rest of the sage.
-keeping: Keeps 4 days in the fridge, or 3 months in the freezer, without the topping.
+keeping: Keeps 4 days in the fridge, or 3 months in the freezer, without the topping. If it goes in a flask, carry the topping apart.

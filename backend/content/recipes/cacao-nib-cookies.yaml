@@ -1,10 +1,10 @@
 title: Chewy Cacao Nib Cookies
 author: honeycomb-bakehouse
-description: Crisp at the rim and chewy in the middle, with the deep sweetness of coconut crystals set against the bitter crunch of cacao nibs.
+description: Crisp at the rim, chewy at the heart, and freckled with bitter cacao nibs. Coconut crystals give the dough its dark, ~toffee~ sweetness. Pull them while they still look a minute short.
 courses: [dessert, snack]
 seasons: [any]
 tags: chocolate chip cookies, choc chip biscuits, baking, sweet treat, bake sale, kids, kid-friendly, vegetarian
-prep: 15
+prep: 20
 cook: 24
 wait: 55
 serves: 10
@@ -32,4 +32,4 @@ steps:
   - Roll into 1 ½-inch balls, 2 per serving, and set them 3 inches apart. Press them ½ inch thick, since they spread only a little.
   - Bake a sheet at a time for 10 to 12 minutes, until the edges are set and the centers are puffed and still look soft.
   - Rap the sheet on the counter to settle the cookies, then leave them on it for 10 minutes to firm up before moving them to a rack.
-keeping: Keeps 4 days in an airtight container. Freeze the shaped dough for up to 3 months and bake from frozen, adding 2 minutes.
+keeping: Store in a tight tin for 4 days. Better still, freeze the shaped dough for up to 3 months and bake from frozen, adding 2 minutes.

@@ -1,19 +1,19 @@
 title: Caramelized Onion Soup
 author: slow-hearth
-description: A potful of onions cooked down to mahogany, loosened with beef bone broth and finished with thyme sizzled in brown butter. That toasted flavor is the point, so there is no swap for it.
+description: There is no hurrying a potful of onions down to mahogany, so choose a day when you are glad to stay near the stove. Beef bone broth loosens them, and thyme sizzled in brown butter finishes the bowl, which is why no other fat will do.
 courses: [soup]
 seasons: [autumn, winter]
 tags: French onion soup, caramelised, slow cooked, starter, comfort food, winter
 prep: 20
 cook: 110
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 freezable: true
 portable: true
 ingredients:
-  - 8 yellow onions
+  - 3 lb yellow onions
   - 6 tbsp butter, divided
-  - 1 ½ tsp sea salt
+  - 1 ¼ tsp sea salt
   - 2 cloves garlic, minced
   - 6 cups beef broth, unsalted, made from bones
   - 2 bay leaves
@@ -28,4 +28,4 @@ steps:
   - Stir in the garlic for 1 minute. Add the broth, bay leaves and half the thyme, and simmer partly covered for 25 minutes.
   - Meanwhile, swirl the remaining butter in a small pan over medium heat until it is flecked brown and smells toasty, about 3 minutes. Off the heat, add the remaining thyme, which will spit.
   - Remove the bay leaves and season the soup with the vinegar and pepper. Ladle into bowls and spoon the brown butter on top.
-keeping: Keeps 4 days in the fridge or 3 months in the freezer. Brown the last of the butter just before serving.
+keeping: It will keep 4 days in the fridge, or 3 months in the freezer. The last of the butter is best browned on the day, and may be stirred in if the soup is to go in a flask.

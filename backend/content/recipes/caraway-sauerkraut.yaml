@@ -1,12 +1,12 @@
 title: Caraway Sauerkraut
 author: slow-hearth
-description: Cabbage, salt and three weeks in a cool corner make a sauerkraut that is crunchy, cleanly sour and fragrant with caraway. Weigh the cabbage, because the salt has to match it.
+description: Cabbage, salt and three weeks in a cool corner have seen many a household through the winter. Time does nearly all the work, and leaves it crunchy, cleanly sour and fragrant with caraway. Your part is to weigh the cabbage, for the salt has to match it.
 courses: [condiment]
 seasons: [autumn, winter]
 tags: fermented cabbage, pickled cabbage, probiotic, German, homemade, vegetarian, vegan
-prep: 40
+prep: 30
 cook: 0
-wait: 30240
+wait: 30255
 serves: 10
 sizes: [5, 10, 20]
 serving: about 2½ oz, drained
@@ -26,4 +26,6 @@ steps:
   - Cover loosely and stand on a plate out of the sun, at 65°F to 72°F. Check daily that the brine covers everything. If it runs low, top up with boiled, cooled water salted to 2.5 percent of its weight.
   - Bubbles and cloudiness are normal, and a flat white film can be skimmed off. Throw the whole batch away, without tasting, if it grows fuzzy or colored mold, turns pink or slimy, or smells rotten rather than sour.
   - Taste with a clean fork after 2 weeks. When it is fully sour and has stopped bubbling, usually at 3 weeks, remove the weight and leaf, close the jar and refrigerate.
-keeping: Keeps 4 months in the fridge, pressed under its brine.
+keeping: Pressed under its brine, it will keep 4 months in the fridge, growing a little more sour as it goes. It is a living food, so cook it through for anyone pregnant or with a weak immune system.
+leftBehind:
+  non-iodized sea salt: 1/4

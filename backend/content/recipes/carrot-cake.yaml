@@ -1,10 +1,10 @@
 title: Carrot Cake with Cashew Frosting
 author: honeycomb-bakehouse
-description: A moist, well-spiced cake full of carrot and raisins, under a thick swirl of cashew frosting made tangy with lemon.
+description: The celebration bake. A damp, dark, spiced crumb, threaded with carrot and plump raisins, under a thick swirl of lemon-sharp cashew frosting.
 courses: [dessert]
 seasons: [spring, autumn]
 tags: birthday cake, spice cake, icing, baking, celebration, party, afternoon tea, Easter, vegetarian
-prep: 30
+prep: 35
 cook: 45
 wait: 120
 serves: 12
@@ -40,5 +40,6 @@ steps:
   - In a large bowl, whisk the eggs and coconut crystals for 2 minutes, until foamy. Whisk in the butter and half the lemon juice, then fold in the dry mixture, carrots and raisins.
   - Scrape into the pan and bake for 40 to 50 minutes, until the center springs back and a toothpick comes out clean. Cover loosely with foil after 30 minutes.
   - While it bakes, drain the cashews and blend them with the coconut cream, maple syrup and the remaining lemon juice and salt until perfectly smooth, scraping down often. Chill for 2 hours, until spreadable.
-  - Cool the cake in its pan for 20 minutes, then on a rack until completely cold. Swirl the frosting over the top.
-keeping: Keeps 5 days, covered, in the fridge. Slices keep 2 months in the freezer, frosting and all.
+  - Cool the cake in its pan for 20 minutes, then on a rack until completely cold. Heap the frosting in the center and swirl it out to the edge with the back of a spoon.
+keeping: Store covered in the fridge for 5 days. Slices freeze for 2 months, frosting and all.
+leftBehind: nothing

@@ -1,19 +1,19 @@
 title: Carrot and Ginger Soup
 author: gentle-plate
-description: Browning the carrots first gives this smooth soup so much depth that water is all it needs. Ginger goes in twice, early for warmth and at the end for bite.
+description: A smooth, quiet soup made with plain water, so there is no label to read. Browned carrots give it depth, and ginger goes in twice, early for warmth and at the end for brightness.
 courses: [soup]
 seasons: [autumn, winter, spring]
 tags: vegetable soup, creamy, meatless, veggie, lunch, starter, one pot, make ahead, winter, vegetarian, vegan
-prep: 15
+prep: 20
 cook: 40
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 freezable: true
 portable: true
 ingredients:
   - 2 lb carrots, peeled
   - 2 tbsp coconut oil
-  - 2 tsp sea salt
+  - 1 ¼ tsp sea salt
   - 1 ½ oz fresh ginger, peeled and grated
   - 1 cup scallion greens, sliced
   - 2 tsp ground coriander
@@ -28,4 +28,4 @@ steps:
   - Pour in the water, scrape the pot clean and bring to a boil. Cover and simmer for about 18 minutes, until the carrots crush easily.
   - Add the remaining ginger and most of the coconut milk. Blend until very smooth, with an immersion blender or in small batches with the lid vented, thinning with hot water if needed.
   - Stir in the lime juice a little at a time, until the soup tastes bright rather than sweet. Top each bowl with the remaining coconut milk and scallion greens.
-keeping: Keeps 4 days in the fridge or 3 months in the freezer, and travels well in a vacuum flask.
+keeping: You can keep it for 4 days in the fridge, or freeze single servings for up to 3 months, ready for a day when cooking is too much. It travels well in a flask.

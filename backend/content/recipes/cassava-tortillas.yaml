@@ -4,11 +4,11 @@ description: Soft, freckled tortillas from four ingredients. A hot pan and a few
 courses: [side]
 seasons: [any]
 tags: wraps, tacos, flatbread, bread, Mexican, basics, roti, chapati
-prep: 10
+prep: 12
 cook: 23
 wait: 2
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 serving: 2 tortillas
 freezable: true
 portable: true

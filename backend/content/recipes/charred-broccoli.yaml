@@ -1,13 +1,13 @@
 title: Charred Broccoli with Lemon and Almonds
 author: weeknight-table
-description: Broccoli left alone in a hot skillet turns dark and sweet on one side and stays green on the other. Toasted almonds, garlic and lemon catch in the florets.
+description: Put it in a hot pan and leave it alone. Dark on one side, green on the other, with almonds, garlic and lemon on top.
 courses: [side]
 seasons: [autumn, winter, spring]
 tags: pan roasted, pan fried, sautéed, green vegetables, skillet, easy, vegetarian
-prep: 5
-cook: 10
+prep: 9
+cook: 11
 serves: 4
-sizes: [2, 4, 6]
+sizes: [2, 3, 4, 5, 6]
 freezable: false
 portable: true
 ingredients:
@@ -20,8 +20,8 @@ ingredients:
   - 1 lemon
 steps:
   - Cut the broccoli into large florets and halve each through the stem to give it a flat side. Set a 12-inch cast-iron skillet over medium-high heat until very hot.
-  - Add two thirds of the ghee and pack in the broccoli, flat sides down. Leave it for 4 minutes, until dark brown underneath.
+  - Add two thirds of the ghee. Pack in the broccoli, flat sides down, in batches if it won't fit. Leave it alone for 4 minutes, until dark brown underneath.
   - Sprinkle with the salt, add the water and cover at once, as it will spit. Steam for 2 minutes, until the stems are just tender, then tip onto a platter.
   - Turn off the heat; the iron holds plenty. Add the rest of the ghee with the almonds and garlic and stir for 1 to 2 minutes, just until golden.
   - Scrape the almonds and garlic over the broccoli at once. Grate the zest of the lemon on top and finish with a good squeeze of its juice.
-keeping: Keeps 3 days in the fridge, and is good at room temperature.
+keeping: Fridge, 3 days. No need to reheat.

@@ -4,7 +4,7 @@ description: Dark cherries baked in a thin almond batter that puffs at the rim a
 courses: [dessert]
 seasons: [spring, summer]
 tags: clafouti, baked custard, batter pudding, fruit, baking, French, summer, vegetarian
-prep: 20
+prep: 25
 cook: 40
 wait: 20
 serves: 6

@@ -1,10 +1,10 @@
 title: Chicken Bone Broth
 author: slow-hearth
-description: Roasted bones give this broth its color, and wings give it enough body to set in the fridge. The vegetables go in near the end, so it tastes fresh enough to drink from a mug.
+description: Begin in the morning, and let the pot murmur until evening. Roasted bones give the color and wings the body, while the vegetables are held back to the last two hours, so that it is still fresh enough to drink from a mug.
 courses: [soup]
 seasons: [any]
 tags: homemade stock, bouillon, slow cooked, batch cooking, basics, sick day
-prep: 20
+prep: 25
 cook: 550
 wait: 30
 serves: 12
@@ -32,4 +32,6 @@ steps:
   - Add the onions, carrots, celery, bay leaves and peppercorns and simmer for 2 hours more. Drop in the parsley for the last 10 minutes.
   - Lift out the solids and pour the rest through a fine sieve into a clean pot. Add salt to what you will drink, and leave what you will cook with unsalted.
   - Stand the pot in a sink of ice water and stir now and then until cool, about 30 minutes. Ladle into jars and refrigerate right away.
-keeping: Keeps 4 days in the fridge, or 3 months in the freezer in straight-sided jars with 1 inch of headroom. Bring it to a boil before serving.
+keeping: It will keep 4 days in the fridge, where it sets softly, or 3 months in the freezer in straight-sided jars with 1 inch of headroom. Bring it to a boil before serving.
+cooker: Roast the bones, then put everything in together with only enough water to cover. Give it 12 hours on low in a slow cooker. Or fill a pressure cooker no more than two-thirds, cook on high for 2 hours and let the pressure fall by itself.
+leftBehind: unknown

@@ -1,13 +1,13 @@
 title: Chicken Fajita Skillet
 author: weeknight-table
-description: Strips of cumin-rubbed chicken thigh with blistered peppers and onion, brought to the table in the pan with lime and cool avocado.
+description: Smoky chicken, blistered peppers, lime, avocado. Slice it all first, cook it fast and put the pan on the table.
 courses: [main]
 seasons: [summer, autumn]
 tags: fajitas, taco filling, Mexican, Tex-Mex, one pan, weeknight, midweek, family, meal prep, easy
-prep: 12
-cook: 18
+prep: 20
+cook: 20
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [1, 2, 3, 4, 5, 6, 8]
 freezable: true
 portable: true
 ingredients:
@@ -28,5 +28,6 @@ steps:
   - Sear the chicken in batches, in one layer, for 3 minutes on the first side and 2 to 3 minutes on the second, until dark at the edges and 165°F. Move it to a clean plate.
   - Turn the heat to high and add the bell peppers and onion with the rest of the oil and salt. Cook for 5 minutes, tossing now and then, until blistered but not limp. Add a splash of water if the bottom of the pan starts to scorch.
   - Return the chicken with its juices, squeeze in half the limes and toss for 1 minute, scraping the pan clean.
-  - Top with the avocados and cilantro, and serve with the rest of the limes.
-keeping: Without the avocado and cilantro, keeps 4 days in the fridge or 2 months in the freezer.
+  - Avocados and cilantro on top. The rest of the limes on the side.
+keeping: Fridge, 4 days. Freezer, 2 months. Leave off the avocado and cilantro.
+serveWith: [cassava-tortillas, cilantro-lime-cauliflower-rice, pickled-red-onions]

@@ -1,10 +1,10 @@
 title: Chicken Liver Pâté
 author: slow-hearth
-description: A smooth, rich pâté, mellowed with shallots and apple cooked until sweet. Spread it on more apple, sliced cold and crisp.
+description: The humblest thing at the butcher's counter becomes, after a few hours in the cold, the richest thing on the table. Shallots and apple are cooked until sweet to mellow it, and more apple, cold and crisp, is all it asks to be spread on.
 courses: [snack]
 seasons: [autumn, winter]
 tags: parfait, spread, dip, offal, organ meat, French, appetizer, starter, party, Christmas, make ahead
-prep: 20
+prep: 25
 cook: 18
 wait: 245
 serves: 8
@@ -31,4 +31,5 @@ steps:
   - Blend for 2 minutes, adding two-thirds of the remaining butter a spoonful at a time. For the silkiest pâté, press it through a fine sieve.
   - Smooth into 6-ounce ramekins. Melt the last of the butter and pour it over {the tops, leaving the white solids behind|the tops in a thin layer}. Cover and chill for about 4 hours, until set.
   - Core and slice the remaining apples just before serving, and spread the pâté on them.
-keeping: Keeps 4 days in the fridge or 2 months in the freezer. Thaw overnight in the fridge, and carry it with an ice pack.
+keeping: Under its seal it will keep 4 days in the fridge, or 2 months in the freezer. Let it thaw overnight in the fridge, and carry it with an ice pack.
+leftBehind: nothing

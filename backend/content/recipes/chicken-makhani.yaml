@@ -4,11 +4,11 @@ description: Spiced thighs, seared dark at the edges, finish cooking in a mild t
 courses: [main]
 seasons: [any]
 tags: like butter chicken, murgh makhani, tikka masala, mild curry, creamy, Indian, takeout, takeaway, family
-prep: 20
+prep: 25
 cook: 50
 wait: 30
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 freezable: true
 portable: false
 ingredients:
@@ -17,7 +17,7 @@ ingredients:
   - ½ tsp ground cardamom
   - ½ tsp ground cinnamon
   - ¼ tsp cayenne pepper
-  - 1 ½ tsp sea salt
+  - 1 tsp sea salt
   - 1 ½ lb boneless chicken thighs, cut into large bites
   - 1 tbsp lemon juice
   - 4 cloves garlic, grated, divided
@@ -35,3 +35,4 @@ steps:
   - Purée the sauce in a blender, with the lid vented and a towel held over it, until perfectly smooth. Pour it back into the pan.
   - Add the chicken and simmer on low, stirring often, until it reaches 165°F, 6 to 8 minutes. Stir in the rest of the ghee, and a splash of water if the sauce is too thick to pour.
 keeping: Keeps 4 days in the fridge, or 3 months in the freezer. Reheat gently with a little water.
+serveWith: [cilantro-lime-cauliflower-rice, cassava-tortillas, green-salad]

@@ -1,13 +1,13 @@
 title: Chicken Piccata
 author: weeknight-table
-description: Thin, golden cutlets in a sharp pan sauce of lemon and capers. A dusting of cassava flour browns the chicken and gives the sauce just enough body to cling.
+description: Thin cutlets cook fast. Fry them gold, hit the pan with lemon and capers, and there's your sauce.
 courses: [main]
 seasons: [spring]
 tags: lemon chicken, cutlets, escalopes, scaloppine, Italian, pan fried, skillet, one pan, weeknight, midweek
-prep: 10
-cook: 20
+prep: 16
+cook: 21
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [1, 2, 3, 4, 5, 6, 8]
 freezable: false
 portable: false
 ingredients:
@@ -25,9 +25,12 @@ ingredients:
 steps:
   - Juice half the lemons and cut the rest into wedges.
   - Slice each chicken breast through its middle into cutlets, and pound any thick parts to just under ½ inch. Season with the salt and pepper, coat in the cassava flour and shake off the excess.
-  - Heat half the avocado oil in a 12-inch skillet over medium-high heat. Fry half the chicken for about 3 minutes a side, until golden and 165°F inside, and move it to a plate. Repeat with the remaining avocado oil and chicken.
+  - Heat half the avocado oil in a 12-inch skillet over medium-high. Fry half the chicken for about 3 minutes a side, until golden and 165°F inside. Onto a plate. Repeat with the remaining avocado oil and chicken.
   - Lower the heat to medium and stir the garlic in the pan for 20 seconds. Add the broth and capers, scrape up the browned bits and boil for about 4 minutes, until reduced by half.
   - Add the lemon juice to the pan. Turn the chicken in the sauce for 1 minute, then lift it onto plates.
   - Take the pan off the heat and {swirl in the butter a few cubes at a time|whisk in the butter a little at a time|liquid=whisk in the butter in a thin stream}, until the sauce is glossy.
-  - Stir in the parsley and spoon the sauce over the chicken. Serve with the lemon wedges.
-keeping: Keeps 3 days in the fridge. Rewarm over low heat with a splash of water, since boiling splits the sauce.
+  - Stir in the parsley. Sauce over the chicken, lemon wedges on the side.
+keeping: Fridge, 3 days. Rewarm on low with a splash of water. Don't boil it, or the sauce splits.
+leftBehind:
+  cassava flour: 1/3
+serveWith: [cauliflower-mash, charred-broccoli, green-salad]

@@ -1,14 +1,14 @@
 title: Chicken, Spinach and Orange Salad
 author: gentle-plate
-description: Coriander-crusted chicken over spinach, orange and crisp radishes. The dressing is made in the skillet, so none of the browned flavor is left behind.
+description: A light supper that still fills you up. Warm, coriander-crusted chicken rests on spinach, orange and radishes, and chives take the place of ~raw onion~.
 courses: [main]
 seasons: [winter, spring]
 tags: warm salad, citrus, light lunch, packed lunch, healthy, weeknight, midweek
-prep: 15
+prep: 22
 cook: 12
 wait: 3
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [1, 2, 3, 4, 5, 6, 8]
 freezable: false
 portable: true
 ingredients:
@@ -30,4 +30,5 @@ steps:
   - Add a quarter of the oil and raise the heat to medium-high. Cook the chicken for 3 to 4 minutes a side, until golden and 165°F. Rest it on a board for 3 minutes.
   - Off the heat, pour the orange juice and vinegar into the skillet and scrape up the browned bits. Whisk in the remaining oil and salt.
   - Toss the spinach, radishes and chives with half the warm dressing. Top with the sliced chicken, orange segments and pumpkin seeds, and spoon on the rest.
-keeping: Keeps 2 days in the fridge if you cool the chicken and pack the dressing separately.
+keeping: You can keep it for 2 days in the fridge. Let the chicken cool first, and give the dressing its own jar.
+serveWith: nothing

@@ -1,10 +1,10 @@
 title: Chive and Caper Salsa Verde
 author: gentle-plate
-description: The Italian green sauce, salty and sharp, with a whole bunch of chives for its savory edge. Chopping by hand keeps it loose and bright.
+description: When plain food begins to feel dull, a spoonful of this helps. It is the salty, sharp green sauce of Italy, with chives where the ~garlic~ would be.
 courses: [condiment]
 seasons: [spring, summer]
 tags: green sauce, herb sauce, dressing, Italian, no cook
-prep: 15
+prep: 18
 cook: 0
 serves: 8
 sizes: [4, 8, 16]
@@ -26,4 +26,4 @@ steps:
   - Finely chop the parsley leaves and tender stems. Slice the chives as thinly as you can, in one pass, so they do not bruise.
   - Add the parsley and chives to the bowl and stir in the oil, lemon zest and pepper.
   - Just before serving, stir in half the lemon juice; added early, it dulls the color. Taste, then add salt and more juice until the sauce is lively.
-keeping: Keeps 3 days in the fridge, or 2 months frozen in an ice cube tray. Let it come to room temperature before serving.
+keeping: You can keep it for 3 days in the fridge, or for 2 months frozen in an ice cube tray. Give it time to lose its chill before serving.

@@ -4,10 +4,10 @@ description: A wide, hot pan and no lid keep this light and separate. The lime a
 courses: [side]
 seasons: [any]
 tags: cauli rice, riced, burrito bowl, vegetables, Mexican, low carb, easy, vegetarian
-prep: 8
-cook: 7
+prep: 13
+cook: 8
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 freezable: false
 portable: true
 ingredients:

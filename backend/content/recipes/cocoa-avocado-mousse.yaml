@@ -4,10 +4,10 @@ description: Dark, satiny and thick enough to eat as soon as it is made. Stirrin
 courses: [dessert]
 seasons: [any]
 tags: chocolate mousse, chocolate pudding, chocolate pots, no bake, sweet treat, Valentine's Day, easy, vegetarian, vegan
-prep: 12
+prep: 15
 cook: 2
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 freezable: false
 portable: false
 sweetener: texture

@@ -1,6 +1,6 @@
 title: Coconut Macaroons
 author: honeycomb-bakehouse
-description: Toasted outside, moist and chewy within. Warming the mixture first lets the coconut drink up the honey, so nothing puddles in the oven.
+description: Deep gold on the peaks, snow white and chewy within. The mixture is warmed before it is shaped, so the coconut drinks up the honey and every one bakes with a clean foot.
 courses: [dessert]
 seasons: [spring, winter]
 tags: cookies, biscuits, baking, flourless, sweet treat, Passover, Christmas, gift, vegetarian
@@ -26,4 +26,4 @@ steps:
   - With wet hands, pack the mixture firmly into 1 ¼-inch mounds, 2 per serving. Set them 1 inch apart and tuck in any stray shreds, which would scorch.
   - Bake in the upper part of the oven for 16 to 20 minutes, turning the sheet once, until deep gold on the peaks and around the base.
   - Cool on the sheet for 20 minutes. They are fragile while hot and firm up as they sit.
-keeping: Keeps 5 days in an airtight container, or 3 months in the freezer.
+keeping: Store in a tight tin for 5 days, with parchment between the layers, or freeze for 3 months.

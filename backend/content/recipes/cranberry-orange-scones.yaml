@@ -1,10 +1,10 @@
 title: Cranberry Orange Scones
 author: honeycomb-bakehouse
-description: Crumbly-edged almond scones scented with orange, with fresh cranberries that burst and soften as they bake.
+description: Sandy at the edges, tender in the middle, and streaked red where the cranberries burst. Orange zest perfumes the almond crumb. Keep everything cold, and they will hold their corners.
 courses: [breakfast]
 seasons: [autumn, winter]
 tags: baking, pastry, afternoon tea, morning tea, brunch, Christmas, holiday, vegetarian
-prep: 20
+prep: 25
 cook: 24
 wait: 30
 serves: 8
@@ -36,4 +36,4 @@ steps:
   - On a lined baking sheet, pat it into a round 1 inch thick, one for every 8 servings. Freeze for 15 minutes while the oven heats to 350°F.
   - Cut a wedge per serving and slide them 2 inches apart. Brush with a little juice from the orange and sprinkle with the coconut crystals.
   - Bake for 20 to 24 minutes, until golden and firm along the cut sides. Cool on the sheet for 15 minutes before lifting them.
-keeping: Best on the day, but they keep 3 days in the fridge. Freeze unbaked wedges for up to 2 months and bake from frozen, adding 5 minutes.
+keeping: At their peak the morning they are baked. Store in the fridge for 3 days, or freeze unbaked wedges for 2 months and bake from frozen, adding 5 minutes.

@@ -1,13 +1,13 @@
 title: Creamy Tomato Soup
 author: small-forks
-description: A smooth, mellow soup with no bits to pick out. Carrots take the sharp edge off the tomatoes, and coconut milk makes it velvety enough to sip from a mug.
+description: No bits! This is smooth all the way to the bottom of the mug. The carrots vanish into it and take the sharp edge off the tomatoes, and whether you mention them is up to you.
 courses: [soup]
 seasons: [autumn, winter]
 tags: cream of tomato, tomato bisque, vegetable soup, lunch, comfort food, one pot, kids, kid-friendly, children, family, easy, picky eaters, fussy eaters
-prep: 8
-cook: 22
+prep: 13
+cook: 24
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 freezable: true
 portable: true
 ingredients:
@@ -16,7 +16,7 @@ ingredients:
   - 2 carrots, coarsely grated
   - ½ tsp sea salt
   - 28 oz crushed tomatoes
-  - 2 cups chicken bone broth
+  - 2 cups chicken bone broth, unsalted
   - 2 sprigs fresh basil
   - ½ cup coconut milk
 steps:
@@ -25,4 +25,4 @@ steps:
   - Lower the heat and simmer, partly covered, for 10 minutes, until a shred of carrot mashes easily against the side of the pot.
   - Off the heat, take out the basil and pour in the coconut milk. Blend with an immersion blender for a full 2 minutes, until perfectly smooth, thinning with water if you like.
   - Ladle into mugs or bowls. Stir a child's portion and try it yourself first, as thick soup holds its heat.
-keeping: Keeps 4 days in the fridge, or 3 months in the freezer. For school, bring it to a simmer and pour it into an insulated jar warmed with boiling water.
+keeping: Good for 4 days in the fridge, or 3 months in the freezer. Off to school? Bring it to a simmer and pour it into an insulated jar warmed with boiling water.

@@ -4,7 +4,7 @@ description: The filling is beaten smooth with mustard, vinegar and oil right in
 courses: [snack]
 seasons: [spring, summer]
 tags: devilled eggs, stuffed eggs, hard boiled eggs, appetizer, starter, canapés, finger food, party, picnic, potluck, Easter, vegetarian
-prep: 15
+prep: 20
 cook: 15
 wait: 10
 serves: 6
@@ -27,3 +27,4 @@ steps:
   - Stir in the mustard, vinegar and salt, then beat in the oil a little at a time. Loosen with a small spoonful or two of water, until the filling is smooth and holds a soft peak.
   - Spoon or pipe the filling into the hollows. Dust with the paprika and top with the chives.
 keeping: Keeps 2 days, covered, in the fridge. To pack them, press the halves together in pairs and keep them cold.
+leftBehind: nothing

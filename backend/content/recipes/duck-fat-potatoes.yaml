@@ -4,10 +4,10 @@ description: Boiled, shaken until their edges fray and then roasted in hot duck 
 courses: [side]
 seasons: [any]
 tags: roasties, roasted potatoes, crispy, spuds, Sunday roast, Christmas, Thanksgiving, holiday
-prep: 10
+prep: 12
 cook: 75
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 freezable: false
 portable: false
 ingredients:
@@ -24,3 +24,6 @@ steps:
   - Roast undisturbed for 25 minutes. Turn, then roast until deep gold on all sides, about 20 minutes more.
   - Toss with the rosemary and give them a last 3 minutes in the oven. Sprinkle with the pepper and the rest of the salt, and serve uncovered so they stay crisp.
 keeping: Leftovers keep 3 days in the fridge and crisp up again in a hot oven.
+leftBehind:
+  sea salt: 60%
+  duck fat: 1/4

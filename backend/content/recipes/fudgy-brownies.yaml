@@ -1,12 +1,12 @@
 title: Fudgy Brownies
 author: honeycomb-bakehouse
-description: Dark, dense cocoa brownies, mixed in one saucepan with only enough cassava flour to hold a clean edge. They are even fudgier the next day.
+description: Nearly black, dense as ~fudge~, with just enough cassava flour to cut a sharp edge. One saucepan does the mixing, and one hard minute of beating makes the shine.
 courses: [dessert]
 seasons: [any]
 tags: chocolate brownies, chocolate fudge cake, chocolate slice, traybake, bars, baking, sweet treat, bake sale, party, birthday, kids, kid-friendly, vegetarian
 prep: 15
-cook: 30
-wait: 90
+cook: 32
+wait: 95
 serves: 16
 sizes: [8, 16, 32]
 pansForEverySize: true
@@ -31,4 +31,4 @@ steps:
   - Stir in the cassava flour until no streaks remain, and spread the batter into the corners of the pan.
   - Bake for 24 to 28 minutes, until the top is set and a toothpick in the center brings up damp crumbs. A clean toothpick means they have gone too far.
   - Cool in the pan for about 1 ½ hours, then lift out and cut into squares, wiping the knife between cuts.
-keeping: Keeps 3 days in an airtight container, a week in the fridge, or 3 months in the freezer.
+keeping: Fudgiest on the second day. Store in a tight tin for 3 days or the fridge for a week, or freeze for 3 months.

@@ -1,13 +1,13 @@
 title: Sizzling Garlic Shrimp
 author: weeknight-table
-description: Shrimp cooked the tapas-bar way, with plenty of sliced garlic and a little smoke, then poured over arugula that wilts in the hot juices.
+description: Lots of garlic, a little smoke, one pan. Buy the shrimp peeled and this is a tapas bar on a Tuesday. The arugula wilts by itself.
 courses: [main]
 seasons: [any]
 tags: shrimp scampi, gambas al ajillo, seafood, shellfish, Spanish, tapas, skillet, one pan, pescatarian, weeknight, midweek, easy
-prep: 7
-cook: 8
+prep: 10
+cook: 10
 serves: 4
-sizes: [2, 4, 6]
+sizes: [1, 2, 3, 4, 5, 6]
 freezable: false
 portable: false
 ingredients:
@@ -22,7 +22,8 @@ ingredients:
   - 6 sprigs parsley, chopped
 steps:
   - Pat the shrimp very dry and toss them with the salt. Spread the arugula on a platter.
-  - Warm the butter in a 12-inch skillet over medium heat until it {foams|shimmers}. Add the garlic and red pepper flakes and stir for about 1 minute, until fragrant but still pale.
-  - Raise the heat to medium-high and spread the shrimp in the pan. Cook for 4 to 5 minutes, turning them over twice, until opaque right through and curled into a loose C (145°F).
-  - Off the heat, stir in the paprika and parsley and squeeze in half the lemon.
-  - Pour the shrimp and all the juices over the arugula while they still sizzle. Serve at once with the rest of the lemon.
+  - Warm the butter in a 12-inch skillet over medium until it {foams|shimmers}. Stir in the garlic for about 1 minute, until pale gold. Scoop the slices onto a plate before they burn.
+  - Heat up to medium-high. Lay in the shrimp in one layer, in batches if they touch. Cook for 1 to 2 minutes a side, until opaque right through and curled into a loose C. Move each batch to the plate.
+  - Heat off. Tip everything back in, add the paprika, red pepper flakes and parsley, and squeeze in half the lemon.
+  - Pour it all over the arugula, still sizzling. The rest of the lemon goes on the side.
+serveWith: [rosemary-olive-flatbread, cilantro-lime-cauliflower-rice, duck-fat-potatoes]

@@ -4,11 +4,11 @@ description: The smooth Andalusian kind, blended with enough olive oil to turn i
 courses: [soup]
 seasons: [summer]
 tags: cold soup, chilled soup, raw vegetables, Spanish, no cook, meatless, starter, lunch, make ahead, summer, vegetarian, vegan
-prep: 20
+prep: 25
 cook: 0
 wait: 210
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 freezable: false
 portable: true
 ingredients:
@@ -27,3 +27,4 @@ steps:
   - Press through a sieve into a pitcher, cover and chill for at least 3 hours.
   - Stir, and thin with a little cold water if it is too thick to sip. Pour into cold bowls and finish with the diced vegetables and drops of the remaining oil.
 keeping: Keeps 3 days in the fridge and travels well in a chilled flask. Shake before pouring.
+leftBehind: nothing

@@ -27,3 +27,5 @@ steps:
   - Stir in the maple syrup, vinegar, salt and remaining water. It should taste a little too strong, since the ice will soften it.
   - Fill the glasses with ice, tuck in the lemon slices and pour.
 keeping: Keeps 5 days in a closed jar in the fridge. Shake before pouring, as the ginger settles.
+leftBehind:
+  fresh ginger: 3/4

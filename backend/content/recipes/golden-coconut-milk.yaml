@@ -4,7 +4,7 @@ description: A mellow, gingery mug for a cold evening. The turmeric is warmed in
 courses: [drink]
 seasons: [autumn, winter]
 tags: turmeric latte, turmeric tea, haldi doodh, hot drink, warm drink, bedtime, vegetarian
-prep: 4
+prep: 5
 cook: 9
 serves: 2
 sizes: [1, 2, 4, 6]
@@ -28,3 +28,5 @@ steps:
   - Off the heat, add the honey and whisk hard until frothy, with no fat floating on top.
   - Pour through a fine strainer into mugs. Wipe up drips right away, as turmeric stains.
 keeping: Keeps 3 days in the fridge. Reheat gently and whisk it back together.
+leftBehind:
+  fresh ginger: all

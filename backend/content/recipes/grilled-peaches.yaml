@@ -4,10 +4,10 @@ description: Warm, char-striped peaches with cardamom honey pooling in their hol
 courses: [dessert]
 seasons: [summer]
 tags: griddled, stone fruit, barbecue, BBQ, cookout, summer, easy, vegetarian
-prep: 8
+prep: 11
 cook: 7
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [1, 2, 3, 4, 6, 8]
 serving: 2 peach halves
 freezable: false
 portable: false

@@ -1,10 +1,10 @@
 title: Ham and Egg Cups
 author: small-forks
-description: A slice of ham makes a frilly case for soft baked egg dotted with sweet bell pepper. They can be eaten from the hand, warm at breakfast or cold at lunch.
+description: Breakfast in a frilly cup that you can eat, no fork needed. Small fingers are just right for tucking the ham into the pan, and the bell pepper looks like confetti.
 courses: [breakfast]
 seasons: [any]
 tags: egg muffins, egg bites, mini frittatas, mini quiches, baked eggs, kids, kid-friendly, children, toddlers, lunchbox, school, brunch, meal prep, make ahead
-prep: 12
+prep: 14
 cook: 20
 wait: 3
 serves: 4
@@ -22,8 +22,8 @@ ingredients:
   - 1 red bell pepper, small, very finely diced
 steps:
   - Heat the oven to 375°F. In a standard muffin pan, brush 2 wells per serving with the oil, right up to the rim.
-  - Press a slice of ham into each well, pleating it to fit, and share the bell pepper among them.
+  - Let a child press a slice of ham into each well, pleating it to fit, and share the bell pepper among them.
   - Beat the eggs, water and chives in a pitcher until no streaks remain. Pour into the ham cases, stopping ¼ inch below the top of the pan. The ham seasons them enough.
   - Bake for 17 to 20 minutes, until puffed, firm in the center and 160°F.
   - Cool for 3 minutes, then ease them out with a spoon. For children under four, trim off any hard, crisp edges of ~ham~ and cut the rest into ½-inch pieces.
-keeping: Keeps 3 days in the fridge, or 1 month in the freezer; thaw overnight in the fridge and blot dry. In a lunchbox, add an ice pack.
+keeping: Good for 3 days in the fridge, or 1 month in the freezer; thaw overnight in the fridge and blot dry. Off to school? Tuck in an ice pack.

@@ -29,3 +29,7 @@ steps:
   - Let them cool in the pan for 1 hour, turning once for an even color, then stand them in shallow bowls.
   - Boil the liquid over high heat for 15 to 20 minutes, until it coats a spoon. Let it cool a little and pour it over the pears.
 keeping: Keeps 4 days in the fridge. Store the pears in their poaching liquid and boil it down on the day.
+leftBehind:
+  dried hibiscus: all
+  cinnamon stick: all
+  star anise: all

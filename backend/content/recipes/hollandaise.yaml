@@ -4,8 +4,8 @@ description: Warm, airy and sharp with lemon, whisked over steam in the classic 
 courses: [condiment]
 seasons: [spring]
 tags: hollandaise sauce, eggs Benedict, French, brunch, vegetarian
-prep: 5
-cook: 10
+prep: 6
+cook: 12
 serves: 4
 sizes: [4, 6, 8]
 serving: about 3 tbsp

@@ -1,10 +1,10 @@
 title: Honey Lemon Bars
 author: honeycomb-bakehouse
-description: A sharp, silky lemon layer on a press-in almond crust. Choose a pale, mild honey so that the lemon comes first.
+description: Two clean layers. Below is a short, golden almond crust, and above it a satin lemon filling, sharp enough to make you blink. A pale, mild honey lets the lemon come first.
 courses: [dessert]
 seasons: [winter, spring]
 tags: lemon squares, lemon slice, lemon tart, lemon curd, citrus, traybake, baking, sweet treat, afternoon tea, make ahead, vegetarian
-prep: 20
+prep: 25
 cook: 45
 wait: 180
 serves: 16
@@ -35,4 +35,5 @@ steps:
   - Press any cracks in the hot crust shut with a spoon. Stir the filling and pour it on right away, so that it cannot seep underneath.
   - Bake for 22 to 27 minutes, until the center barely trembles and reads 175°F.
   - Cool for 1 hour, then chill for 2 hours. Lift out and cut into squares with a wet knife.
-keeping: Keeps 4 days in the fridge, or 1 month in the freezer. Thaw uncovered in the fridge.
+keeping: Store in one layer in the fridge for 4 days, or freeze for 1 month. Thaw uncovered in the fridge, so the tops stay dry.
+leftBehind: nothing

@@ -4,7 +4,7 @@ description: Rich and not too sweet, with plenty of cinnamon and a little arrowr
 courses: [drink]
 seasons: [winter]
 tags: hot chocolate, drinking chocolate, warm drink, kids, kid-friendly, Christmas, winter, vegetarian, vegan
-prep: 3
+prep: 4
 cook: 8
 serves: 4
 sizes: [2, 4, 6, 8]

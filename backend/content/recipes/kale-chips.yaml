@@ -4,7 +4,7 @@ description: Thin, salty and shatteringly crisp, with sesame caught in every cur
 courses: [snack]
 seasons: [any]
 tags: kale crisps, crispy kale, vegetable chips, oven baked, roasted, nibbles, savory, savoury, healthy, vegetarian, vegan
-prep: 12
+prep: 15
 cook: 20
 wait: 3
 serves: 4

@@ -1,10 +1,10 @@
 title: Kiwi Chia Pudding
 author: gentle-plate
-description: A light coconut pudding, sweetened with orange juice, that sets in the fridge and is topped with tart kiwi. Stir it together after dinner and breakfast is waiting.
+description: Stir it together after dinner, and a cool, light breakfast will be waiting. Orange juice is the only sweetness. The jars are small on purpose, since coconut milk and chia are gentlest in modest amounts.
 courses: [breakfast]
 seasons: [winter, spring]
 tags: overnight oats, chia pots, breakfast jars, fruit, no cook, make ahead, meal prep, healthy, vegetarian, vegan
-prep: 10
+prep: 13
 cook: 0
 wait: 250
 serves: 4
@@ -27,4 +27,4 @@ steps:
   - Whisk in the chia seeds. Leave for 10 minutes and whisk again, right to the bottom, to break up any clumps.
   - Divide among 8-ounce jars, one per serving. Cover and chill for at least 4 hours, until thick enough to mound on a spoon.
   - On the day you eat it, peel and dice the kiwis and toss with a good squeeze of the lime juice. Pile them into the jars and scatter with the pumpkin seeds.
-keeping: Keeps 4 days in the fridge without the topping.
+keeping: You can make the jars up to 4 days ahead and keep them in the fridge. Add the topping on the day.

@@ -1,30 +1,30 @@
 title: Lamb and Apricot Tagine
 author: slow-hearth
-description: Lamb shoulder simmered with saffron, ginger and cinnamon until the onions melt into a sauce. Dried apricots give all the sweetness it needs, and fried almonds the crunch.
+description: Over a low flame and a long afternoon, the onions melt into saffron, ginger and cinnamon until they are the sauce, and the lamb shoulder can be cut with a spoon. Dried apricots swell in it toward the end, and fried almonds go over last of all.
 courses: [main]
 seasons: [autumn, winter, spring]
 tags: lamb stew, casserole, tajine, braised, Moroccan, North African, slow cooked, one pot, dinner party, make ahead, winter
-prep: 20
+prep: 25
 cook: 150
 serves: 6
-sizes: [3, 6, 9, 12]
+sizes: [3, 4, 5, 6, 9, 12]
 freezable: true
 portable: false
 ingredients:
   - 3 lb lamb shoulder, boneless, trimmed
-  - 2 ½ tsp sea salt
+  - 2 tsp sea salt
   - 3 tbsp ghee -> 3 tbsp olive oil -> 3 tbsp avocado oil
-  - ½ cup slivered almonds
-  - 2 yellow onions, finely chopped
-  - 4 cloves garlic, minced
+  - 6 tbsp slivered almonds
+  - 3 yellow onions, small, finely chopped
+  - 6 cloves garlic, minced
   - 2 tsp ground ginger
   - 2 tsp ground cumin
-  - 1 tsp ground cinnamon
+  - 1 ½ tsp ground cinnamon
   - ¼ tsp saffron, crumbled
   - 2 cups chicken broth, unsalted, made from bones
   - 8 oz dried apricots
-  - 1 lemon, juiced
-  - ½ bunch cilantro, chopped
+  - 1 ½ lemons, small, juiced
+  - ¾ bunch cilantro, chopped
 steps:
   - Cut the lamb into 2-inch pieces, pat dry and toss with the salt.
   - Warm the ghee in a 5-quart Dutch oven over medium heat. Fry the almonds for about 2 minutes, until golden, and lift them out with a slotted spoon.
@@ -33,4 +33,8 @@ steps:
   - Return the lamb with the broth and saffron. Cover and simmer over low heat for 1 ½ hours, turning the pieces now and then, until nearly tender.
   - Skim the surface and add the apricots. Simmer uncovered for about 30 minutes, until they are plump, the lamb cuts with a spoon and the sauce coats it.
   - Add lemon juice by the spoonful until it balances the sweetness. Scatter with the almonds and cilantro.
-keeping: Keeps 4 days in the fridge or 3 months in the freezer. Store the almonds separately so they stay crisp.
+keeping: The spices settle overnight, and it will keep 4 days in the fridge or 3 months in the freezer. Put the almonds by in a jar of their own.
+cooker: Brown the lamb and onions as written, and use half the broth. Give it 7 hours on low in a slow cooker, or 30 minutes on high in a pressure cooker with the pressure left to fall. Then add the apricots and simmer uncovered on the stove.
+leftBehind:
+  fat from lamb shoulder: 1/4
+serveWith: [cilantro-lime-cauliflower-rice, dill-carrots, rosemary-olive-flatbread]

@@ -1,14 +1,14 @@
 title: Lemon and Oregano Chicken Skewers
 author: gentle-plate
-description: Souvlaki-style thighs with charred edges, dressed again with lemon and oregano as they come off the grill. Cucumber and olives underneath catch the juices.
+description: Charred, lemony chicken in the souvlaki style, over cucumber and olives. If you miss ~garlic~, this is one to try, since the infused oil carries its flavor and leaves its FODMAPs behind.
 courses: [main]
 seasons: [spring, summer]
 tags: souvlaki, kebabs, kabobs, grilled chicken, marinated, Greek, Mediterranean, barbecue, BBQ, cookout, summer
-prep: 20
+prep: 25
 cook: 12
 wait: 60
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 serving: 2 skewers
 freezable: true
 portable: true
@@ -28,4 +28,9 @@ steps:
   - Heat a grill or grill pan to medium-high. Thread the chicken onto 2 skewers per serving, folding thin pieces double, and discard the marinade.
   - Grill the chicken for 10 to 12 minutes, turning every 3 minutes, until charred at the edges and 165°F in the thickest piece.
   - Spread the cucumber and olives on a platter and lay the skewers on top. Spoon the reserved dressing over them while they are hot.
-keeping: Slide the cooked chicken off the skewers and keep it 4 days in the fridge or 2 months in the freezer, without the cucumber. It is good cold.
+keeping: You can keep the cooked chicken, off its skewers, for 4 days in the fridge or 2 months in the freezer. It is good cold, with freshly cut cucumber.
+leftBehind:
+  garlic-infused olive oil: 40%
+  lemon: 40%
+  sea salt: 1/4
+serveWith: [green-salad, rosemary-olive-flatbread, ratatouille]

@@ -1,13 +1,13 @@
 title: Liver with Bacon and Slow Onions
 author: slow-hearth
-description: The onions get more than half an hour and the liver only five minutes. It comes out tender and mild, under crisp bacon and a sweet-sharp sage sauce.
+description: An old supper, and a fine one when the patience is spent in the right place. The onions are given more than half an hour and the liver only five minutes, so that it comes out tender and mild beneath crisp bacon and a sweet-sharp sage sauce.
 courses: [main]
 seasons: [autumn, winter]
 tags: calves' liver, offal, organ meat, gravy, pan fried, British
 prep: 15
 cook: 60
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [1, 2, 3, 4, 5, 6, 8]
 freezable: false
 portable: false
 ingredients:
@@ -29,4 +29,7 @@ steps:
   - Pat the liver dry, turn it in the cassava flour and shake off the excess. Heat the ghee in the skillet over medium-high heat until it {shimmers|butter=foams}.
   - Fry the liver in uncrowded batches for 2 to 3 minutes a side. Take it out the moment it reaches 160°F, as it toughens quickly after that.
   - Serve right away on warm plates, with the onions spooned over and the bacon on top.
-keeping: The onions can be made 3 days ahead and kept in the fridge. Fry the liver just before eating.
+keeping: The onions may be made 3 days ahead and will wait in the fridge. The liver will not, so fry it when everyone is at the table.
+leftBehind:
+  cassava flour: 1/3
+serveWith: [mashed-potatoes, parsnip-mash, dill-carrots]

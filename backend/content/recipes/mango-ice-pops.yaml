@@ -1,6 +1,6 @@
 title: Mango Ice Pops
 author: small-forks
-description: Ripe mango, banana and coconut milk freeze into pops that are smooth and soft to bite. The fruit is all the sweetness they need.
+description: Sunshine on a stick, and soft enough for wobbly teeth. They are nothing but fruit and coconut milk, so this is an easy one to say yes to. Best eaten outside.
 courses: [dessert]
 seasons: [spring, summer]
 tags: popsicles, ice lollies, icy poles, ice blocks, paletas, ice cream, frozen treat, fruit, no cook, kids, kid-friendly, children, toddlers, summer, vegetarian, vegan
@@ -23,4 +23,5 @@ steps:
   - Squeeze in the lime a little at a time, tasting as you go. Stop while it is still a bit too sweet, since cold dulls sweetness.
   - Pour into 3-ounce pop molds, leaving ¼ inch at the top. Tap out the bubbles, add the sticks and freeze for 6 hours, until solid.
   - Dip the molds in warm water for 15 seconds and ease the pops out. Have children sit down to eat them; for a toddler, let one soften in a bowl and take out the stick.
-keeping: Keeps 2 months in the freezer, unmolded and wrapped one by one.
+keeping: Unmold them, wrap them one by one, and you are ready for hot afternoons for the next 2 months. Keep them at the back of the freezer.
+leftBehind: nothing

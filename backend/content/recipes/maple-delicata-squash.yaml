@@ -7,7 +7,7 @@ tags: like roast pumpkin, winter squash, roasted vegetables, glazed, sheet pan, 
 prep: 15
 cook: 30
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 freezable: false
 portable: true
 sweetener: glaze

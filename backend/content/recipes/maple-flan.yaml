@@ -4,7 +4,7 @@ description: Cool, silky little flans that turn out under their own sauce of dar
 courses: [dessert]
 seasons: [spring, autumn]
 tags: crème caramel, baked custard, caramel pudding, dinner party, make ahead, vegetarian
-prep: 15
+prep: 20
 cook: 50
 wait: 415
 serves: 6
@@ -33,3 +33,4 @@ steps:
   - Lift them out of the water and cool for 45 minutes, then cover and chill for at least 6 hours.
   - Dip each ramekin in hot water, run a thin knife around the edge and turn it out onto a plate, letting the sauce run down.
 keeping: Keeps 3 days in the fridge, covered, in the ramekins.
+leftBehind: nothing

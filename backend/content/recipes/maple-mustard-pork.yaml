@@ -1,14 +1,14 @@
 title: Maple-Mustard Pork Tenderloin with Parsnips
 author: gentle-plate
-description: Tenderloin roasted under a sharp, sticky glaze, on a pan of parsnips that caramelize at the tips. The rest of the glaze becomes a one-minute pan sauce.
+description: A Sunday roast with nothing to pick around. The pork is lean and mild, the parsnips caramelize at their tips, and a measured amount of maple makes both the glaze and the sauce.
 courses: [main]
 seasons: [autumn, winter]
 tags: roast pork, roasted, pork fillet, glazed, sheet pan, traybake, Sunday roast, autumn, fall, one pan
-prep: 15
+prep: 18
 cook: 35
 wait: 5
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 freezable: false
 portable: true
 sweetener: glaze
@@ -16,7 +16,7 @@ ingredients:
   - 1 ½ lb pork tenderloin, silver skin removed
   - 1 ½ lb parsnips, peeled
   - 3 tbsp olive oil, divided
-  - 1 ½ tsp sea salt, divided
+  - 1 tsp sea salt, divided
   - 6 sprigs fresh thyme
   - 3 tbsp maple syrup
   - 3 tbsp Dijon mustard, with no ~onion or garlic~
@@ -29,4 +29,5 @@ steps:
   - Turn the parsnips, lay the pork among them and brush it thickly with the glaze. Roast for 14 to 18 minutes, until the center reaches 145°F.
   - Rest the pork on a board for 5 minutes. Leave the parsnips in the oven if they need more color.
   - Pour the reserved glaze and a good splash of water into the skillet. Simmer for 1 minute, scraping the bottom clean, then slice the pork and spoon the sauce over it.
-keeping: Keeps 3 days in the fridge. Slice leftover pork thinly and eat it cold.
+keeping: You can keep it for 3 days in the fridge. Sliced thinly and eaten cold, the pork makes an easy lunch.
+serveWith: [green-salad, braised-red-cabbage, brussels-sprouts-bacon]

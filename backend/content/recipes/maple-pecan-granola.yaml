@@ -4,7 +4,7 @@ description: Big, salty-sweet clusters of pecans, almonds and coconut. Pressing 
 courses: [breakfast, snack]
 seasons: [any]
 tags: cereal, muesli, nut clusters, trail mix, make ahead, meal prep, gift, vegetarian
-prep: 10
+prep: 15
 cook: 35
 wait: 40
 serves: 10

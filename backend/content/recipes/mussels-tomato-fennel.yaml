@@ -1,13 +1,13 @@
 title: Mussels in Tomato and Fennel Broth
 author: weeknight-table
-description: Mussels steam open over sweet fennel and tomato, and their own liquor turns the pot into a broth to finish with a spoon.
+description: Cleaning the mussels is the only real work. After that it's one pot, fennel, tomato and a lid. They make their own broth.
 courses: [main]
 seasons: [autumn, winter]
 tags: steamed mussels, moules, seafood stew, shellfish, Mediterranean, one pot, pescatarian, romantic
-prep: 10
+prep: 25
 cook: 20
 serves: 4
-sizes: [2, 4, 6]
+sizes: [1, 2, 3, 4, 5, 6]
 freezable: false
 portable: false
 makes: [broth]
@@ -23,9 +23,11 @@ ingredients:
   - 1 lemon, halved
   - sea salt, to taste
 steps:
-  - Rinse the mussels under cold water and pull off any beards. Throw out those that are cracked or stay open when tapped.
+  - Clean the mussels first. Rinse under cold water and pull off any beards. Cracked, or still open after a tap? Throw it out.
   - Warm the butter in an 8-quart pot over medium heat until it {foams|shimmers}. Add the fennel bulb, cover and cook for 6 minutes, stirring now and then, until soft.
   - Stir the garlic, fennel seeds and red pepper flakes into the pot for 1 minute. Add the tomatoes and water and simmer, uncovered, for 4 minutes.
   - Turn the heat to high, add the mussels and cover. Steam for 5 to 7 minutes, stirring from the bottom once, until the shells gape and the meat is plump. Discard any that stay shut.
   - Scoop the mussels into wide bowls. Sharpen the broth with a squeeze of lemon, and taste it before adding salt, as it may need none.
   - Ladle the broth over the mussels and tear the saved fronds on top.
+leftBehind: nothing
+serveWith: [rosemary-olive-flatbread, sweet-potato-fries, green-salad]

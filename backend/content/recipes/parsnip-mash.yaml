@@ -4,10 +4,10 @@ description: The parsnips simmer in a little broth that is then mashed back in, 
 courses: [side]
 seasons: [winter, spring]
 tags: mashed parsnips, parsnip purée, root vegetables, comfort food, Sunday roast, Thanksgiving, Christmas, winter
-prep: 10
+prep: 15
 cook: 20
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 freezable: true
 portable: false
 ingredients:
@@ -24,3 +24,5 @@ steps:
   - Pour off and save the broth. Add the mustard, pepper and most of the butter, then mash well, or use an immersion blender for a smooth finish.
   - Beat in the saved broth a splash at a time until the mash drops softly from a spoon. Fold in the chives and {let the last of the butter melt|liquid=drizzle the last of the butter} on top.
 keeping: Keeps 4 days in the fridge, or 2 months in the freezer. Stir well as it reheats.
+leftBehind:
+  chicken bone broth: 1/4

@@ -4,10 +4,10 @@ description: A warm, creamy bowl of toasted coconut and cardamom. All its sweetn
 courses: [breakfast]
 seasons: [autumn, winter]
 tags: oatmeal, noatmeal, oats, hot cereal, warm breakfast, winter, vegetarian
-prep: 5
-cook: 10
+prep: 8
+cook: 11
 serves: 2
-sizes: [1, 2, 4, 6]
+sizes: [1, 2, 3, 4, 6]
 freezable: false
 portable: false
 ingredients:

@@ -1,10 +1,10 @@
 title: Brown Butter Pecan Sandies
 author: honeycomb-bakehouse
-description: Barely sweet cookies that crumble and melt, with toasted pecans both ground and chopped. They owe their flavor to browned butter, which no dairy-free fat can imitate.
+description: The shortest of cookies, barely sweet, which crumble at the first bite and then melt. Toasted pecans go in both ground and chopped. Browned butter is the whole perfume, and no dairy-free fat can imitate it.
 courses: [dessert]
 seasons: [autumn, winter]
 tags: shortbread, cookies, biscuits, baking, sweet treat, Christmas, holiday, afternoon tea, gift, vegetarian
-prep: 20
+prep: 25
 cook: 30
 wait: 60
 serves: 12
@@ -33,4 +33,4 @@ steps:
   - Whisk the maple syrup, vanilla and water into the butter. Stir in the ground mixture and the remaining pecans. If a squeezed handful falls apart, add a few more drops of water.
   - Chill the dough for 20 minutes while the oven heats to 325°F. Squeeze it into 1 ¼-inch balls, 2 per serving, and press them ½ inch thick on a large lined baking sheet, 1 inch apart.
   - Bake for 16 to 19 minutes, until dry on top and a shade darker at the edges. Cool on the sheet for 25 minutes, as they break if moved warm.
-keeping: Keeps a week in an airtight container, or 3 months in the freezer.
+keeping: Store in a tight tin for a week, stacked with care, or freeze for 3 months.

@@ -4,7 +4,7 @@ description: Crunchy, bright pink rings in the Yucatán style, with orange to ro
 courses: [condiment]
 seasons: [any]
 tags: quick pickle, pink onions, relish, taco topping, Mexican, make ahead, vegetarian, vegan
-prep: 10
+prep: 12
 cook: 5
 wait: 60
 serves: 12
@@ -29,3 +29,7 @@ steps:
   - Pack into a clean 1-quart jar (a 1-pint jar for the smallest batch, two large jars for the largest) and pour in the brine. Press the onions under; they sink further as they soften.
   - Leave until cool and pink all the way through, about 1 hour, then cover and refrigerate.
 keeping: Keeps 2 weeks in the fridge, under the brine. They are not for storing at room temperature.
+leftBehind:
+  apple cider vinegar: 2/3
+  sea salt: 2/3
+  orange: 2/3

@@ -1,10 +1,10 @@
 title: Pineapple and Lime Granita
 author: gentle-plate
-description: Ripe pineapple, lime and a little ginger, frozen and raked into crystals that melt on the tongue. It needs no churning, only a fork.
+description: A dessert that almost any table can share. It is only ripe pineapple, lime and a little ginger, frozen into crystals that melt on the tongue, and a fork does the work of a churn.
 courses: [dessert]
 seasons: [spring, summer]
 tags: sorbet, shaved ice, Italian ice, slushie, frozen dessert, tropical fruit, no cook, summer, vegetarian, vegan
-prep: 15
+prep: 22
 cook: 0
 wait: 210
 serves: 6
@@ -25,4 +25,6 @@ steps:
   - Pour into the cold pan and freeze for 45 minutes, until icy at the edges. Scrape the frozen parts into the middle with a fork.
   - Keep freezing, raking every 30 to 40 minutes, until it is all dry, fluffy crystals, about 3 ½ hours in all.
   - Spoon into chilled glasses without packing it down, and top with the mint.
-keeping: Keeps 2 weeks in the freezer, tightly covered. If it hardens, leave it out for 10 minutes and rake it again.
+keeping: You can keep it for 2 weeks in the freezer, tightly covered. If it hardens, no harm is done. Leave it out for 10 minutes and rake it again.
+leftBehind:
+  pineapple: 10%

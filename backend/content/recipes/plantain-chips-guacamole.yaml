@@ -4,7 +4,7 @@ description: Oven-baked chips sturdy enough to scoop a chunky guacamole. Choose 
 courses: [snack]
 seasons: [any]
 tags: tortilla chips, crisps, avocado dip, Mexican, baked, appetizer, starter, nibbles, party, game day, vegetarian, vegan
-prep: 20
+prep: 22
 cook: 25
 wait: 10
 serves: 4

@@ -7,7 +7,7 @@ tags: blender waffles, brunch, weekend, family, kids, kid-friendly, vegetarian
 prep: 15
 cook: 20
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 serving: 1 large waffle
 freezable: true
 portable: false

@@ -1,10 +1,10 @@
 title: Pumpkin Pie
 author: honeycomb-bakehouse
-description: Smooth maple pumpkin filling in a short cassava crust. A few minutes in a saucepan deepens the pumpkin and wakes up the spices.
+description: A burnished maple filling, smooth as satin, in a short, crimped cassava crust. The pumpkin is cooked with its spices before it is baked. Take it out on the wobble, and it will set as it cools.
 courses: [dessert]
 seasons: [autumn, winter]
 tags: pumpkin tart, pumpkin spice, pastry, pie crust, baking, American, Thanksgiving, Halloween, Christmas, holiday, make ahead, autumn, fall, vegetarian
-prep: 30
+prep: 35
 cook: 80
 wait: 260
 serves: 8
@@ -36,4 +36,4 @@ steps:
   - Off the heat, whisk in the coconut milk and maple syrup, then the eggs for the filling. Pour into the warm crust.
   - Bake for 45 to 55 minutes, until the rim is set and the center still wobbles a little and reads 175°F.
   - Cool on a rack for 2 hours, then chill for 2 hours before slicing.
-keeping: Keeps 4 days, loosely covered, in the fridge.
+keeping: Store loosely covered in the fridge for 4 days. A tight cover makes the top weep.

@@ -1,10 +1,10 @@
 title: Raspberry Coconut Flour Muffins
 author: honeycomb-bakehouse
-description: Soft, lemony muffins with tart pockets of raspberry. The amount of coconut flour looks too small, but it soaks up every one of the eggs.
+description: Golden domes with a soft, lemony crumb and tart pockets of raspberry. The coconut flour will look far too little. Measure it level and add no more, for it soaks up every one of the eggs.
 courses: [breakfast, snack]
 seasons: [spring, summer]
 tags: berry muffins, fruit muffins, little cakes, baking, lunchbox, kids, kid-friendly, brunch, morning tea, make ahead, vegetarian
-prep: 15
+prep: 20
 cook: 25
 wait: 30
 serves: 12
@@ -34,4 +34,4 @@ steps:
   - Divide the batter among the liners right away and press the remaining raspberries into the tops.
   - Bake for 22 to 26 minutes, until golden and springy and a toothpick comes out clean.
   - Leave in the pan for 5 minutes, then cool on a rack for 20 minutes so the crumb can set.
-keeping: Keeps 4 days in the fridge, or 2 months in the freezer.
+keeping: Store in the fridge for 4 days, on a paper towel so the tops stay dry, or freeze for 2 months.

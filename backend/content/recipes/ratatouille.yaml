@@ -4,11 +4,11 @@ description: The eggplant and zucchini are browned on their own before they meet
 courses: [side]
 seasons: [summer]
 tags: vegetable stew, French, Provençal, Mediterranean, meatless, veggie, one pot, batch cooking, make ahead, summer, vegetarian, vegan
-prep: 20
+prep: 25
 cook: 60
 wait: 10
 serves: 6
-sizes: [3, 6, 9, 12]
+sizes: [3, 4, 5, 6, 9, 12]
 freezable: true
 portable: true
 ingredients:
@@ -16,12 +16,12 @@ ingredients:
   - 1 lb zucchini
   - 1 ½ tsp sea salt, divided
   - 6 tbsp olive oil, divided
-  - 1 yellow onion, chopped
-  - 2 red bell peppers, cut into chunks
-  - 4 cloves garlic, sliced
+  - 6 oz yellow onion, chopped
+  - 3 red bell peppers, small, cut into chunks
+  - 3 cloves garlic, sliced
   - 1 ½ lb tomatoes, very ripe, chopped
-  - 4 sprigs fresh thyme
-  - ½ cup fresh basil, torn
+  - 3 sprigs fresh thyme
+  - ¾ cup fresh basil, torn
 steps:
   - Cut the eggplant and zucchini into 1-inch chunks, keeping them apart. Toss the eggplant with half the salt and leave it in a colander for 15 minutes.
   - Heat a quarter of the oil in a wide Dutch oven over medium-high heat. Brown the zucchini, about 6 minutes, and spoon it into a bowl while it is still firm.
@@ -31,3 +31,5 @@ steps:
   - Fold in the eggplant and zucchini. Cook uncovered over medium-low heat until everything is tender and no liquid pools, 20 to 25 minutes.
   - Remove the thyme, let the pot stand for 10 minutes and stir in the basil.
 keeping: Keeps 4 days in the fridge, or 3 months in the freezer.
+leftBehind:
+  sea salt: 1/4

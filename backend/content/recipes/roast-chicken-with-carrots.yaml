@@ -1,14 +1,14 @@
 title: Roast Chicken with Carrots
 author: slow-hearth
-description: Whole legs roast on top of carrots and shallots, so the skin crisps while the vegetables turn sweet in the drippings. Soft garlic and lemon make the pan juices a sauce.
+description: A Sunday dinner that looks after itself. The legs sit on top and grow crisp, the carrots and shallots lie beneath and grow sweet in the drippings, and by the end the garlic is soft enough to mash into a sauce.
 courses: [main]
 seasons: [any]
 tags: roasted chicken, oven baked chicken, vegetables, sheet pan, traybake, one pan, Sunday roast, Sunday lunch, comfort food, family, easy
-prep: 15
+prep: 18
 cook: 50
 wait: 5
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [1, 2, 3, 4, 5, 6, 8]
 serving: 1 leg with vegetables
 freezable: false
 portable: false
@@ -19,7 +19,7 @@ ingredients:
   - 4 shallots, peeled and halved
   - 6 cloves garlic, unpeeled
   - 8 sprigs fresh thyme
-  - 2 tsp sea salt, divided
+  - 1 ¼ tsp sea salt, divided
   - ½ tsp black pepper
   - 1 lemon, halved
 steps:
@@ -30,4 +30,5 @@ steps:
   - Roast for 20 to 25 minutes more, until the skin is crisp and deep gold. The chicken is safe at 165°F, but legs are most tender at about 185°F.
   - Rest the chicken on a platter with the carrots and shallots for 5 minutes.
   - Squeeze the garlic from its skins into the pan and mash it with a splash of hot water, scraping up the browned bits. Sharpen with juice from the roasted lemon and spoon it around the chicken.
-keeping: Keeps 4 days in the fridge. Reheat uncovered at 400°F for 15 to 20 minutes to crisp the skin.
+keeping: What is left will keep 4 days in the fridge, and 15 to 20 minutes uncovered at 400°F will make the skin crisp again.
+serveWith: [mashed-potatoes, green-salad, brussels-sprouts-bacon]

@@ -1,6 +1,6 @@
 title: Rosemary and Olive Flatbread
 author: honeycomb-bakehouse
-description: A thin cassava flatbread, crisp underneath and a little chewy, with olives pressed into its dimples. The dough is spread with a spoon and needs no rising.
+description: Thin and crackling underneath, a little chewy above, with olives and rosemary oil in every dimple. There is no kneading and no rise. The dough is spread with a spoon and baked on hot metal.
 courses: [side]
 seasons: [any]
 tags: focaccia, bread, pizza bianca, baking, Italian, Mediterranean, picnic, vegetarian
@@ -31,4 +31,4 @@ steps:
   - Dimple it with wet fingers and press in the olives. Toss the rosemary in the last of the oil and spoon it over.
   - Slide the parchment onto the hot baking sheet. Bake for 18 to 20 minutes, until golden at the edges, then pull out the paper and bake for 5 to 7 minutes more to crisp the underside.
   - Cool on a rack for 5 minutes so the crumb can set, then cut into strips.
-keeping: Keeps 3 days in the fridge, or 2 months in the freezer. Crisp it for 5 to 8 minutes at 400°F.
+keeping: Store wrapped in the fridge for 3 days, or freeze for 2 months. To bring back the crust, give it 5 to 8 minutes at 400°F.

@@ -4,7 +4,7 @@ description: Savory, a little hot and barely sweet, with just enough maple to ma
 courses: [snack]
 seasons: [autumn, winter]
 tags: spiced nuts, mixed nuts, bar nuts, savory, savoury, nibbles, appetizer, party, Christmas, holiday, gift, vegetarian, glazed
-prep: 10
+prep: 12
 cook: 15
 wait: 10
 serves: 12

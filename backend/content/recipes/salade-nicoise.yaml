@@ -4,10 +4,10 @@ description: Tuna, eggs, olives and anchovies on one big platter, with radishes 
 courses: [main]
 seasons: [spring, summer]
 tags: tuna salad, fish, French, Mediterranean, pescatarian, packed lunch, picnic, summer
-prep: 20
+prep: 25
 cook: 25
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [1, 2, 3, 4, 5, 6, 8]
 freezable: false
 portable: true
 ingredients:
@@ -31,3 +31,5 @@ steps:
   - Turn the lettuce in a spoonful of dressing and spread it over a platter. Salt the tomatoes lightly and arrange them on top in groups with the potatoes, radishes, eggs and large flakes of tuna.
   - Lay the remaining anchovies over the eggs, scatter with the olives and spoon on the rest of the dressing.
 keeping: Keeps 1 day in the fridge if the leaves are left undressed. For a packed lunch, keep it cold and carry the dressing in a jar.
+serveWith: nothing
+leftBehind: nothing

@@ -4,15 +4,15 @@ description: A Finnish-style bowl of big salmon flakes, leeks and plenty of dill
 courses: [soup]
 seasons: [winter, spring]
 tags: fish soup, fish stew, seafood chowder, lohikeitto, creamy, Finnish, Scandinavian, one pot, lunch, comfort food
-prep: 15
+prep: 20
 cook: 35
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 freezable: false
 portable: false
 ingredients:
   - 1 lb salmon fillets, skinned, pin bones removed
-  - 1 ¾ tsp sea salt, divided
+  - 1 ¼ tsp sea salt, divided
   - 1 lb Yukon Gold potatoes, peeled
   - 2 tbsp butter -> 2 tbsp olive oil -> 2 tbsp coconut oil -> 2 tbsp ghee
   - 2 leeks, white and pale green parts, sliced and rinsed

@@ -4,10 +4,10 @@ description: Mushrooms cooked hot and fast, spooned over eggs cooked low and slo
 courses: [breakfast]
 seasons: [any]
 tags: egg scramble, brunch, meatless, skillet, one pan, easy, vegetarian, cooked breakfast
-prep: 4
-cook: 11
+prep: 8
+cook: 13
 serves: 2
-sizes: [1, 2, 4]
+sizes: [1, 2, 3, 4]
 freezable: false
 portable: false
 ingredients:
@@ -22,5 +22,5 @@ steps:
   - Beat the eggs with half the salt until no streaks remain, and set them aside.
   - Heat half the ghee in a 10-inch nonstick or well-seasoned skillet over medium-high heat. Add the mushrooms and leave them for 3 minutes to brown, then stir and cook for 3 minutes more, until the pan is dry.
   - Toss with the thyme and remaining salt and tip into a warm bowl. Wipe the skillet and let it cool off the heat for a minute.
-  - Warm the remaining ghee over low heat and pour in the eggs. They should not sizzle. Sweep a spatula slowly through them for about 3 minutes, until they form soft, glossy folds with no liquid left (160°F).
+  - Warm the remaining ghee over low heat and pour in the eggs. They should not sizzle. Sweep a spatula slowly through them for about 3 minutes, until they form soft, glossy folds with no liquid left.
   - Slide onto plates right away. Spoon the mushrooms over and finish with the chives and black pepper.

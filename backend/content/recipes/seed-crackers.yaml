@@ -1,10 +1,10 @@
 title: Five-Seed Crackers
 author: honeycomb-bakehouse
-description: Thin, toasty crackers with a loud snap. Soaked chia and flax hold them together, so there is no ~dough~ to make.
+description: Thin, toasty and loud in the snap. Soaked chia and flax are all that bind them. Roll them dead level, and the middle of the sheet will bake as crisp as the edge.
 courses: [snack]
 seasons: [any]
 tags: seeded crackers, crispbread, savory, savoury biscuits, baking, nibbles, lunchbox, make ahead, vegetarian, vegan
-prep: 10
+prep: 15
 cook: 60
 wait: 50
 serves: 8
@@ -29,4 +29,4 @@ steps:
   - Bake for 30 minutes, then cut into 2-inch squares, pressing straight down with a long knife. Turn them over with a spatula.
   - Bake for 25 to 30 minutes more, until golden and hard. Take out the outer crackers as they are ready, and give any that still bend another 5 to 10 minutes.
   - Cool on a rack for 30 minutes before storing.
-keeping: Keeps 2 weeks in an airtight jar, or 3 months in the freezer. If they soften, give them 8 minutes at 300°F.
+keeping: Store stone cold in a tight tin for 2 weeks, or freeze for 3 months. To bring back the snap, give them 8 minutes at 300°F.

@@ -1,13 +1,13 @@
 title: Sesame-Seared Tuna with Cucumber Ribbons
 author: gentle-plate
-description: A crackling sesame crust around a cool, rare center, on cucumber dressed with ginger and lime. The tuna is in the pan for barely two minutes.
+description: Cool, clean and light, for an evening when you want nothing heavy. The tuna has a crackling sesame crust, and ginger and lime dress the cucumber without any ~soy~. Have it rare or cooked through, as suits you.
 courses: [main]
 seasons: [summer]
 tags: ahi, tataki, sesame crusted, fish, seafood, Japanese, Asian, pescatarian, romantic, summer
-prep: 12
-cook: 3
+prep: 16
+cook: 4
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [1, 2, 3, 4, 5, 6, 8]
 freezable: false
 portable: false
 cautions: [raw fish]
@@ -28,3 +28,4 @@ steps:
   - Heat the avocado oil in a 12-inch skillet over medium-high heat until it shimmers. Sear the tuna for 45 to 60 seconds a side, until the crust is golden and the center still raw, then lift it onto a board.
   - For young children or anyone else who avoids rare tuna, return their share to the skillet over medium-low heat for about 3 minutes more a side, to 145°F.
   - Slice the tuna ½ inch thick with your sharpest knife. Lay it on the cucumbers and spoon the dressing over both.
+serveWith: [sesame-spinach, cilantro-lime-cauliflower-rice]

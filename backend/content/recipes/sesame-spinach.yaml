@@ -1,13 +1,13 @@
 title: Korean-Style Sesame Spinach
 author: gentle-plate
-description: Sigeumchi namul is spinach barely blanched, squeezed and dressed by hand with sesame. An armful of leaves becomes a few cool, savory mounds.
+description: Korea's sigeumchi namul, with scallion greens in place of the ~garlic~. An armful of leaves is barely blanched and dressed by hand, and becomes a few soft, savory mounds.
 courses: [side]
 seasons: [spring, autumn]
 tags: sigeumchi namul, banchan, spinach salad, wilted greens, vegetables, Asian
-prep: 6
+prep: 13
 cook: 9
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 freezable: false
 portable: true
 ingredients:
@@ -23,4 +23,5 @@ steps:
   - Push the spinach under the boiling water for 30 seconds, just until the stems bend. Drain and rinse under cold water until cool.
   - Squeeze the spinach by handfuls until damp but no longer dripping, and cut it into 2-inch lengths.
   - Loosen the spinach into the bowl and work the dressing through with your fingers. Sprinkle with the remaining sesame seeds.
-keeping: Keeps 3 days in the fridge.
+keeping: You can make it up to 3 days ahead, and eat it straight from the fridge.
+leftBehind: nothing

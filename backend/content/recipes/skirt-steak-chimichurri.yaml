@@ -1,14 +1,14 @@
 title: Skirt Steak with Chimichurri
 author: weeknight-table
-description: Skirt steak takes a dark crust in minutes, and its open texture soaks up the Argentine sauce of parsley, oregano and garlic. Chopping the herbs with a knife keeps the sauce loose and bright.
+description: The fastest steak there is, done the Argentine way. Parsley, oregano and garlic go on after, so no marinating. No blender, either.
 courses: [main]
 seasons: [summer]
 tags: beef, churrasco, Argentinian, Argentine, pan seared, cast iron, weeknight, midweek, romantic, taco filling
-prep: 12
+prep: 15
 cook: 13
 wait: 5
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [1, 2, 3, 4, 5, 6, 8]
 freezable: false
 portable: true
 makes: [chimichurri]
@@ -27,7 +27,8 @@ steps:
   - Cut the steak into 5-inch lengths and pat it very dry. Season with the black pepper and two thirds of the salt.
   - Stir the garlic, vinegar, oregano, red pepper flakes and the rest of the salt in a bowl. Finely chop the parsley leaves and stir them in with the olive oil.
   - Set a 12-inch cast-iron skillet over high heat for 3 minutes, with the fan on. Add the tallow and tilt to coat the pan.
-  - Sear the steak, in batches if the pieces would touch, for 2 to 3 minutes a side, until deeply browned and 145°F in the thickest part.
-  - Rest the steak on a board for 5 minutes, then slice it thinly across the grain, cutting short the long fibers that would make it chewy.
+  - Sear the steak, in batches if the pieces touch, for 2 to 3 minutes a side. Pull it at 130°F for medium-rare. The USDA advises 145°F, so go on to that for young children, older adults and anyone pregnant or unwell.
+  - Rest it on a board for 5 minutes. Slice thin, across the grain, or it will be chewy.
   - Spoon half the chimichurri over the slices and pass the rest at the table.
-keeping: Meat and sauce keep 3 days in the fridge, packed apart, and are good cold. The sauce sets when chilled, so take it out 15 minutes ahead.
+keeping: Fridge, 3 days, meat and sauce apart. Good cold. The sauce sets, so take it out 15 minutes ahead.
+serveWith: [sweet-potato-fries, green-salad, charred-broccoli]

@@ -1,14 +1,14 @@
 title: Smashed Cucumber Salad
 author: weeknight-table
-description: Smashing cucumbers, as Chinese cooks do, leaves ragged edges that hold a garlic and sesame dressing far better than neat slices.
+description: Hit them with a rolling pin, as Chinese cooks do. Ragged edges grab the garlic and sesame. No stove.
 courses: [side]
 seasons: [summer]
 tags: smacked cucumbers, pai huang gua, raw vegetables, Chinese, Asian, no cook, summer, easy, vegetarian, vegan
-prep: 5
+prep: 8
 cook: 0
 wait: 10
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 freezable: false
 portable: true
 ingredients:
@@ -25,5 +25,7 @@ steps:
   - Trim the cucumbers and hit them along their length with a rolling pin until they split. Cut them on a slant into 1-inch pieces.
   - Toss the cucumbers with the salt in a colander and leave to drain for 10 minutes.
   - Meanwhile, mince the garlic and stir it in a serving bowl with the vinegar, coconut aminos, sesame oil and red pepper flakes. Roughly chop the cilantro.
-  - Shake the cucumbers dry, without rinsing, and toss them in the dressing. Top with the cilantro and sesame seeds and serve while cold and crunchy.
-keeping: Best within an hour of dressing. To pack it or make it a day ahead, chill the drained cucumbers and the dressing apart.
+  - Shake the cucumbers dry. Don't rinse. Toss in the dressing, top with the cilantro and sesame seeds, and eat cold.
+keeping: Eat within an hour of dressing. Making it ahead? Fridge, 1 day, cucumbers and dressing apart.
+leftBehind:
+  sea salt: half

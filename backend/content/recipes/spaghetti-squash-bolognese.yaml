@@ -7,7 +7,7 @@ tags: spag bol, bolognaise, ragù, meat sauce, pasta, Italian, family, comfort f
 prep: 20
 cook: 85
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 freezable: true
 portable: false
 makes: [bolognese]
@@ -17,7 +17,7 @@ ingredients:
   - 2 carrots, finely chopped
   - 2 stalks celery, finely chopped
   - 1 lb ground beef
-  - 1 ¼ tsp sea salt, divided
+  - ¾ tsp sea salt, divided
   - 2 tbsp tomato paste
   - 14 oz crushed tomatoes
   - 1 ½ cups beef bone broth, unsalted
@@ -32,3 +32,5 @@ steps:
   - Rub the rings with the oil and the rest of the salt. Roast on a sheet pan, turning once, until the strands part easily but keep a little bite, 35 to 40 minutes.
   - The sauce is ready when a spoon leaves a trail through it; if it is thin, boil it uncovered for a few minutes. Fork the squash into strands and spoon the sauce on top.
 keeping: Store the sauce and squash apart for 4 days in the fridge. The sauce freezes for 3 months.
+cooker: Once the beef is browned, add the tomato paste, tomatoes, nutmeg and only half the broth, and give the sauce 6 hours on low in a slow cooker. Roast the squash as written.
+serveWith: nothing

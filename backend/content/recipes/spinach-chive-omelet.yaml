@@ -1,11 +1,11 @@
 title: Spinach and Chive Omelet
 author: gentle-plate
-description: A pale, tender omelet flecked green with chives and folded around spinach seasoned with nutmeg and lemon zest.
+description: Soft, pale and easy to eat at any hour. Chives give the eggs a mild savor, and the spinach inside needs only nutmeg and a little lemon zest.
 courses: [breakfast]
 seasons: [spring]
 tags: omelette, French, meatless, veggie, brunch, light lunch, easy, vegetarian
-prep: 5
-cook: 8
+prep: 8
+cook: 9
 serves: 2
 sizes: [1, 2, 3, 4]
 pansForEverySize: true
@@ -27,4 +27,5 @@ steps:
   - Press the spinach dry in a sieve and grate a little lemon zest over it. Wipe out the skillet.
   - Make one omelet per serving. Film the skillet with more of the oil, pour in a share of the eggs and stir briskly for 30 seconds, until small curds form, then spread them level.
   - Lay a share of the spinach down the middle, cover and cook over low heat for 1 to 2 minutes, until the top is just set (160°F).
-  - Fold both sides over the filling and roll the omelet onto a plate. Finish with pepper and the last of the chives.
+  - Fold both sides over the filling and roll the omelet onto a plate. A tear will not show once it is seam side down. Finish with pepper and the last of the chives.
+leftBehind: nothing

@@ -1,13 +1,13 @@
 title: Beef Keema with Spinach
 author: weeknight-table
-description: Ground beef fried with ginger and warm spices until the tomato cooks down and clings, with a heap of spinach folded through. It tastes even better the next day.
+description: Ground beef, ginger, warm spices and a heap of spinach. One skillet. Make extra, because it's better tomorrow.
 courses: [main]
 seasons: [any]
 tags: beef curry, kheema, qeema, saag, palak, Indian, Pakistani, spicy, skillet, one pan, weeknight, midweek, meal prep, savory, savoury
-prep: 6
+prep: 15
 cook: 24
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [1, 2, 3, 4, 5, 6, 8]
 freezable: true
 portable: true
 ingredients:
@@ -27,9 +27,10 @@ ingredients:
   - 1 lime, cut into wedges
 steps:
   - Heat the ghee in a deep 12-inch skillet over medium-high heat and let the cumin seeds crackle for 20 seconds. Add the onion and fry for 5 minutes, stirring now and then, until golden at the edges.
-  - Stir in the garlic and ginger for 30 seconds.
+  - Garlic and ginger in. Stir for 30 seconds.
   - Turn the heat to high and add the beef and salt. Fry for 6 to 7 minutes, breaking the meat up finely, until it is cooked through (160°F), its liquid has gone and it sizzles.
   - Lower the heat to medium. Stir in the ground coriander, turmeric, cardamom and cayenne for 30 seconds, then the tomatoes and a splash of water.
   - Simmer for about 7 minutes, until the sauce is thick and glistens at the edge.
-  - Fold in the spinach by the handful until it wilts, about 2 minutes. Serve with the lime to squeeze over.
-keeping: Keeps 4 days in the fridge, or 3 months in the freezer. Reheat with a splash of water.
+  - Fold in the spinach by the handful until it wilts, about 2 minutes. Squeeze the lime over. Done.
+keeping: Fridge, 4 days. Freezer, 3 months. Reheat with a splash of water.
+serveWith: [cilantro-lime-cauliflower-rice, cassava-tortillas]

@@ -1,13 +1,13 @@
 title: Steamed Cod with Ginger and Scallion Greens
 author: gentle-plate
-description: Cod steamed the Cantonese way, until it slides apart in thick flakes. Hot oil poured on at the end wakes up the ginger and turns the seasonings into a sauce.
+description: Few ways of cooking are gentler than Cantonese steaming. The cod slides apart in thick flakes, and hot oil wakes up the ginger. Only the green of the scallion is used, as that is the part low in FODMAPs.
 courses: [main]
 seasons: [spring]
 tags: steamed fish, white fish, seafood, Chinese, Cantonese, Asian, pescatarian, light, healthy, weeknight, midweek
-prep: 15
+prep: 17
 cook: 12
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [1, 2, 3, 4, 5, 6, 8]
 freezable: false
 portable: false
 ingredients:
@@ -28,3 +28,6 @@ steps:
   - Lift the cod onto a warm heatproof platter, leaving the coins behind. Pile the ginger matchsticks and scallion greens on top.
   - Heat the avocado oil in a small saucepan until it shimmers, about 2 minutes. Stand back and pour it over the ginger, which should crackle.
   - Spoon the sauce around the cod, scatter with the cilantro and serve at once.
+serveWith: [sesame-spinach, cilantro-lime-cauliflower-rice, smashed-cucumbers]
+leftBehind:
+  fresh ginger: half

@@ -4,10 +4,10 @@ description: The softest strawberries are crushed into the dressing, which turns
 courses: [side]
 seasons: [spring, summer]
 tags: green salad, vinaigrette, starter, light lunch, spring, summer, easy, vegetarian, vegan
-prep: 10
+prep: 11
 cook: 3
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [1, 2, 3, 4, 5, 6, 8]
 freezable: false
 portable: false
 ingredients:

@@ -1,10 +1,10 @@
 title: Strawberry Gummy Stars
 author: small-forks
-description: Tender, wobbly stars that taste of ripe strawberries, set more softly than the chewy kind. They are for ages four and up, since any gummy can choke a younger child.
+description: Wobbly stars that taste of real strawberries, and popping them out of the molds is half the fun. Save them for ages four and up, since any gummy can choke a younger child.
 courses: [snack]
 seasons: [spring, summer]
 tags: gummies, fruit snacks, jelly sweets, jello, lollies, candy, treat, no bake, kids, kid-friendly, children, lunchbox, party
-prep: 15
+prep: 20
 cook: 5
 wait: 180
 serves: 8
@@ -26,4 +26,6 @@ steps:
   - Stand silicone molds with shallow 1 ½-inch stars on a tray. Skim off the foam and fill them from a pitcher. Without molds, pour a ½-inch layer into a parchment-lined dish.
   - Chill for 3 hours, until firm. Pull the edges of each mold away and push the stars out from below, or stamp them from the slab with a small cutter.
   - Have children sit down to eat them, one at a time. Do not give them to children under four.
-keeping: Keeps 5 days in the fridge, covered. They melt in a warm lunchbox, so pack them against an ice pack.
+keeping: Good for 5 days in the fridge, covered. Off to school? Tuck them right against the ice pack, or they will be a puddle by noon.
+leftBehind:
+  strawberries: 10%

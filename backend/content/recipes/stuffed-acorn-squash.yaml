@@ -4,10 +4,10 @@ description: Caramelized squash halves heaped with well-browned mushrooms, kale 
 courses: [main]
 seasons: [autumn, winter]
 tags: like stuffed pumpkin, roasted, baked, stuffing, vegetables, meatless, veggie, Thanksgiving, Christmas, holiday, autumn, fall, vegetarian
-prep: 20
+prep: 25
 cook: 55
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 serving: 1 squash half
 freezable: false
 portable: false
@@ -31,3 +31,4 @@ steps:
   - Scoop a few spoonfuls from each squash half, leaving a ½-inch wall. Mash this into the mushrooms to bind them, and fold in most of the pecans.
   - Heap the filling into the squash and bake until crisp on top, about 10 minutes. Scatter with the last of the pecans.
 keeping: Keeps 3 days in the fridge. Reheat, covered, in a moderate oven for about 25 minutes.
+serveWith: [braised-red-cabbage, apple-fennel-slaw, green-salad]

@@ -4,17 +4,17 @@ description: Cuban-style beef, salty with olives and sweet with raisins, baked i
 courses: [main]
 seasons: [summer, autumn]
 tags: baked peppers, Cuban, Latin American, family, meal prep, make ahead
-prep: 15
+prep: 18
 cook: 45
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 serving: 2 halves
 freezable: true
 portable: true
 ingredients:
   - 4 large red bell peppers, halved through the stem and seeded
   - 2 tbsp olive oil, divided
-  - 1 tsp sea salt, divided
+  - ½ tsp sea salt, divided
   - 1 yellow onion, finely chopped
   - 1 ¼ lb ground beef
   - 4 cloves garlic, minced
@@ -32,3 +32,5 @@ steps:
   - Turn the peppers over, tip out any liquid and pack them with the filling.
   - Bake until the tops are browned, a knife slips through the peppers and the filling reads 165°F, 15 to 20 minutes.
 keeping: Keeps 4 days in the fridge, or 3 months in the freezer, wrapped one by one. Thaw before reheating.
+leftBehind: nothing
+serveWith: [cilantro-lime-cauliflower-rice, green-salad, sweet-potato-fries]

@@ -1,6 +1,6 @@
 title: Sweet Potato Oven Fries
 author: small-forks
-description: Fries with browned, lightly crisp edges and soft middles. A thin coat of arrowroot and plenty of room on the pan keep them from going limp.
+description: A vegetable that nobody has to be talked into. These fries are brown at the tips, soft in the middle and made for dipping. Children can line them up on the pan, with one rule, which is no touching.
 courses: [side]
 seasons: [autumn, winter]
 tags: sweet potato chips, wedges, French fries, baked, roasted, crispy, vegetables, finger food, kids, kid-friendly, children, toddlers, vegetarian, vegan
@@ -8,7 +8,7 @@ prep: 15
 cook: 30
 wait: 5
 serves: 4
-sizes: [2, 4, 6]
+sizes: [2, 3, 4, 5, 6]
 freezable: true
 portable: false
 ingredients:
@@ -24,4 +24,4 @@ steps:
   - Lay the fries out so that none touch, and bake for 15 minutes.
   - Turn them, move the pans between the racks and bake for 10 to 15 minutes more, until brown at the edges and a little puffed.
   - Sprinkle with the salt only now, as it would soften them in the oven, and leave on the pans for 5 minutes to firm up. Give toddlers the softest fries, with any hard tips pinched off.
-keeping: Best fresh. Leftovers keep 3 days in the fridge, or 2 months in the freezer; reheat from frozen in a hot oven for about 12 minutes.
+keeping: Best straight away. Any that escape are good for 3 days in the fridge, or 2 months in the freezer; bake from frozen at 400°F for about 12 minutes.

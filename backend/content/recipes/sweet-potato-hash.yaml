@@ -4,10 +4,10 @@ description: Sweet potatoes steamed tender, then browned in the fat from the bac
 courses: [breakfast]
 seasons: [autumn, winter]
 tags: home fries, fry-up, skillet, one pan, brunch, meal prep, cooked breakfast
-prep: 5
+prep: 16
 cook: 30
 serves: 4
-sizes: [2, 4, 6]
+sizes: [2, 3, 4, 5, 6]
 freezable: false
 portable: true
 ingredients:
@@ -18,7 +18,7 @@ ingredients:
   - 4 oz kale, stemmed and thinly sliced
   - 4 sprigs fresh thyme, leaves only
   - 2 tsp apple cider vinegar
-  - ¼ tsp black pepper
+  - ½ tsp black pepper
 steps:
   - Put the bacon in a cold 12-inch cast-iron skillet and cook over medium heat for about 10 minutes, until crisp.
   - Lift the bacon onto a plate. Leave enough fat to coat the pan generously and spoon off the rest.
@@ -27,3 +27,5 @@ steps:
   - Fold in the kale and thyme and cook for 2 minutes, until wilted.
   - Off the heat, toss with the bacon, vinegar and black pepper.
 keeping: Keeps 4 days in the fridge. Reheat in a hot skillet to bring back the browned edges.
+leftBehind:
+  fat from bacon: 1/3

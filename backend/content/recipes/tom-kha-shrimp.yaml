@@ -1,13 +1,13 @@
 title: Coconut Soup with Shrimp and Mushrooms
 author: weeknight-table
-description: A soup after the Thai tom kha, rich with coconut and sour with lime. The shrimp poach for only the last few minutes, so they stay plump.
+description: Thai tom kha on a work night. Rich with coconut, sour with lime, all in one pot. Shrimp go in last.
 courses: [soup]
 seasons: [any]
 tags: tom kha, seafood, shellfish, Thai, Asian, hot and sour, spicy, one pot, weeknight, midweek
-prep: 8
+prep: 13
 cook: 22
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [1, 2, 3, 4, 5, 6, 8]
 freezable: false
 portable: false
 ingredients:
@@ -18,13 +18,17 @@ ingredients:
   - 2 Thai chilies, split lengthwise
   - 8 oz cremini mushrooms, thinly sliced
   - 1 ½ cups coconut milk
-  - 3 tbsp fish sauce, divided
+  - 2 tbsp fish sauce, divided
   - 1 lb shrimp, bought peeled and deveined, thawed if frozen
   - 8 sprigs cilantro, torn
 steps:
   - Bruise the lemongrass with the back of a knife and cut it into 2-inch lengths. Pare a wide strip of zest from each lime, leaving the bitter pith behind.
   - Put the lemongrass and zest in a 4-quart pot with the broth, ginger and chilies. Cover, bring to a boil and simmer for 7 minutes.
-  - Scoop the flavorings out with a slotted spoon. Add the mushrooms, coconut milk and two thirds of the fish sauce, and cook over medium heat for 5 minutes. Keep it to a gentle simmer, or it will split.
+  - Scoop the flavorings out with a slotted spoon. Add the mushrooms, coconut milk and two thirds of the fish sauce, and cook over medium heat for 5 minutes. Don't let it boil, or it splits.
   - Add the shrimp and poach for 2 to 3 minutes, until pink and opaque right through (145°F).
   - Off the heat, squeeze in the limes. Add the rest of the fish sauce a little at a time, until the soup is as salty as it is sour, and top with the cilantro.
-keeping: Keeps 2 days in the fridge. Reheat gently, without boiling.
+keeping: Fridge, 2 days. Reheat on low. Don't boil it.
+leftBehind:
+  lemongrass: all
+  fresh ginger: all
+  Thai chilies: all

@@ -32,3 +32,4 @@ steps:
   - Cook uncovered over medium-low heat, stirring often as it spits, for 30 to 35 minutes. It is ready when a spoonful on a cold plate stands up with no watery ring.
   - Stir in the last of the vinegar. Cool for 1 hour, then spoon into clean jars and refrigerate.
 keeping: Keeps 2 weeks in the fridge, or 6 months in the freezer. It is not a recipe for canning.
+leftBehind: nothing

@@ -1,13 +1,13 @@
 title: Turkey and Avocado Roll-Ups
 author: small-forks
-description: Sliced turkey rolled around mashed avocado and fine shreds of carrot and cucumber. The avocado holds everything in place until lunchtime.
+description: For the lunchbox that used to hold a ~sandwich~. Mashed avocado is the glue, the vegetables are shredded too fine to pick out, and anyone who can roll up a sleeping bag can help.
 courses: [snack]
 seasons: [any]
 tags: rollups, pinwheels, wraps, sandwich, finger food, no cook, kids, kid-friendly, children, lunchbox, packed lunch, school, easy
-prep: 12
+prep: 13
 cook: 0
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [1, 2, 3, 4, 5, 6, 8]
 serving: 2 roll-ups
 freezable: false
 portable: true
@@ -24,4 +24,5 @@ steps:
   - Lay out the turkey and pat it dry. Spread the avocado thinly over each slice, right to the far edge, where it will seal the roll.
   - Pile the carrot and cucumber along the near edge, roll up snugly and set seam side down.
   - Leave the rolls whole for older children. For those under four, quarter them lengthwise and chop them small, since round slices are a choking hazard.
-keeping: Keeps 1 day in the fridge, packed tightly in a small box. In a lunchbox, add an ice pack.
+keeping: You can roll them the night before, as they are good for 1 day in the fridge. Pack them tightly in a small box, and tuck in an ice pack.
+leftBehind: nothing

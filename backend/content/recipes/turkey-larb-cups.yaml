@@ -1,13 +1,13 @@
 title: Turkey Larb in Lettuce Cups
 author: gentle-plate
-description: A sour, salty, herb-heavy salad of warm turkey, after the larb of Laos. Ginger and white pepper bring the heat, and crushed sesame seeds the toasty crunch.
+description: All the sour, salty freshness of Laotian larb, without the ~chilies or shallots~. Ginger and white pepper give a milder warmth, and each person fills as many leaves as feels right.
 courses: [main]
 seasons: [spring, summer]
 tags: lettuce wraps, san choy bow, laab, warm salad, Thai, Laotian, Asian, weeknight, midweek, light lunch, low carb
-prep: 15
-cook: 12
+prep: 23
+cook: 13
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [1, 2, 3, 4, 5, 6, 8]
 freezable: false
 portable: true
 ingredients:
@@ -17,7 +17,7 @@ ingredients:
   - 1 tbsp avocado oil
   - 1 oz fresh ginger, peeled and minced
   - ½ tsp white pepper
-  - 3 tbsp fish sauce
+  - 2 ½ tbsp fish sauce
   - 2 limes, juiced
   - ½ cup scallion greens, thinly sliced
   - 1 bunch fresh mint, leaves torn
@@ -30,4 +30,5 @@ steps:
   - Add the turkey, white pepper and a splash of water. Cook for 6 to 8 minutes, breaking it into small crumbs, until it reaches 165°F but is still juicy and pale.
   - Off the heat, stir in the fish sauce and lime juice. Once the steam dies down, fold in the scallion greens, mint, cilantro and sesame seeds.
   - Spoon the warm larb into the lettuce leaves at the table, and eat with your hands.
-keeping: The filling keeps 3 days in the fridge and is good cold. Pack the lettuce separately.
+keeping: You can keep the filling for 3 days in the fridge, and it is good cold. The lettuce stays crisp in a box of its own.
+serveWith: [sesame-spinach, smashed-cucumbers, cilantro-lime-cauliflower-rice]

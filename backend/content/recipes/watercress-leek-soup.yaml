@@ -4,10 +4,10 @@ description: Sweet leeks and a little potato give this soup its body. The waterc
 courses: [soup]
 seasons: [spring]
 tags: green soup, vegetable soup, British, starter, light lunch, spring
-prep: 10
-cook: 25
+prep: 18
+cook: 24
 serves: 4
-sizes: [2, 4, 6, 8]
+sizes: [2, 3, 4, 5, 6, 8]
 freezable: true
 portable: false
 ingredients:

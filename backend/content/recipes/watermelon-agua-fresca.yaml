@@ -4,7 +4,7 @@ description: Cold watermelon blended thin with lime and poured over bruised mint
 courses: [drink]
 seasons: [summer]
 tags: fruit juice, cooler, mocktail, cold drink, Mexican, party, kids, kid-friendly, summer, vegetarian, vegan
-prep: 12
+prep: 15
 cook: 0
 serves: 4
 sizes: [2, 4, 6, 8]
@@ -25,3 +25,5 @@ steps:
   - Pour in the watermelon through a fine strainer, stirring to help it along. Taste, and squeeze in more lime if it seems flat.
   - Serve over ice, with any lime that is left cut into wedges.
 keeping: Keeps 2 days in the fridge with the mint taken out. It separates as it stands, so stir or shake before pouring.
+leftBehind:
+  watermelon: 10%

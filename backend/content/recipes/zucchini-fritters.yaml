@@ -4,7 +4,7 @@ description: Lacy-edged fritters in the Greek manner, full of mint and scallion.
 courses: [snack]
 seasons: [spring, summer]
 tags: vegetable fritters, veggie patties, savory pancakes, kolokithokeftedes, Greek, Mediterranean, meze, meatless, appetizer, starter, lunchbox, vegetarian
-prep: 15
+prep: 20
 cook: 25
 wait: 10
 serves: 4
@@ -31,3 +31,6 @@ steps:
   - Fry until deep golden and set in the middle (160°F), 3 to 4 minutes a side. Stir the batter and add some of the remaining ghee before each batch.
   - Drain on a rack so the undersides stay crisp, and serve with the lemon wedges.
 keeping: Keeps 3 days in the fridge, or 2 months in the freezer. Reheat on a rack in a hot oven.
+leftBehind:
+  sea salt: half
+  ghee: 1/4

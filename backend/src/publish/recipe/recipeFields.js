@@ -13,6 +13,7 @@ const AT_RISK = "young children, older adults, and anyone pregnant or with a wea
 export const CAUTIONS = {
   "raw egg": "Contains raw or undercooked egg. Use pasteurized eggs.",
   "raw fish": `Contains raw or undercooked fish. Cook it through for ${AT_RISK}.`,
+  "live ferment": `This is an unpasteurized home ferment. It is best avoided by ${AT_RISK}.`,
 };
 
 const minutes = field.wholeNumber(0, "whole minutes, such as 90");
