@@ -32,9 +32,9 @@ function copyOf(recipe, copy) {
 
 test("a thousand recipes fit on a phone with room to spare", (context) => {
   const { recipes, authors, resources } = readContent(DEFAULT_CONTENT_DIR);
-  const copies = Array.from({ length: Math.ceil(RECIPE_COUNT / recipes.length) }, (_, copy) =>
-    recipes.map((recipe) => copyOf(recipe, copy)),
-  ).flat();
+  const copies = Array.from({ length: RECIPE_COUNT }, (_, index) =>
+    copyOf(recipes[index % recipes.length], Math.floor(index / recipes.length)),
+  );
   const catalog = { recipes: copies, authors, resources };
   const manifest = { version: 1, publishedAt: "2027-01-04T09:00:00Z", recipeCount: copies.length };
 
