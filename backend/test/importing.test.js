@@ -125,6 +125,7 @@ for (const [fault, html, message] of [
     /no recipe/,
   ],
   ["an endless recipe", savedPage({ description: "Good. ".repeat(1e4) }), /over 50000 characters/],
+  ["an endless line", savedPage({ recipeIngredient: "1 ".repeat(2e4) }), /short lines/],
   ["over 10 MB", savedPage().padEnd(10_000_001), /over 10 MB/],
 ]) {
   test(`a page with ${fault} gets a message, and no draft`, (t) => {

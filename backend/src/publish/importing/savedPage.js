@@ -1,5 +1,7 @@
 // Finds the schema.org Recipe in a saved page. Nothing in the page is run or fetched.
 import { decodeHTML } from "entities";
+import * as v from "valibot";
+import { atLeast, linesOf, shortText } from "../files/fields.js";
 import { readSource } from "../files/sourceFiles.js";
 import { paragraphsOf, textOf } from "./pageText.js";
 
@@ -18,9 +20,12 @@ import { paragraphsOf, textOf } from "./pageText.js";
 
 const MAX_PAGE_MB = 10;
 const MAX_RECIPE_CHARACTERS = 50_000;
+const MAX_LINE_CHARACTERS = 500;
 
 const NO_RECIPE =
   "This page holds no recipe data (schema.org Recipe, as JSON-LD). Save the recipe's own page as HTML, or type the recipe in.";
+const NO_LIST =
+  "This page does not give its ingredients as a list of up to 100 short lines. Type the recipe in.";
 const UNREADABLE =
   "This page's data is damaged, and no recipe can be read from it. Save it again, or type the recipe in.";
 
@@ -124,9 +129,12 @@ export function readSavedPage(file, problems) {
     ingredients: textsIn(recipe.recipeIngredient ?? recipe.ingredients),
     steps: textsIn(recipe.recipeInstructions),
   };
-  return JSON.stringify(page).length <= MAX_RECIPE_CHARACTERS
+  if (JSON.stringify(page).length > MAX_RECIPE_CHARACTERS) {
+    return refuse(
+      `This page's recipe is over ${MAX_RECIPE_CHARACTERS} characters. Type in a shorter one.`,
+    );
+  }
+  return v.is(atLeast(1, linesOf(shortText(MAX_LINE_CHARACTERS))), page.ingredients)
     ? page
-    : refuse(
-        `This page's recipe is over ${MAX_RECIPE_CHARACTERS} characters. Type in a shorter one.`,
-      );
+    : refuse(NO_LIST);
 }

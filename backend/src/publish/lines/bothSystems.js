@@ -2,7 +2,7 @@
 import { amountText } from "@arrowroot/recipe-rules/amountText";
 import { unitFacts } from "@arrowroot/recipe-rules/units";
 import { BASE_SIZES, isWeight, ML_PER_CUP } from "../recipe/lineAmounts.js";
-import { isRange, rangeQuestion } from "./quantities.js";
+import { isRange, limitMessage, rangeQuestion } from "./quantities.js";
 
 // Authors round: 25 g is "1 oz". And a cup of anything chopped can weigh much or little.
 const LEEWAY = { ratio: 1.25, ratioByCupWeight: 4, gramsOrMl: 10 };
@@ -36,6 +36,7 @@ function disagree(pair, { cup }) {
 export function bothSystems(quantities, food) {
   const single = quantities.filter((each) => !isRange(each));
   if (single.length === 0) return { problem: rangeQuestion(quantities[0]) };
+  if (limitMessage(single[0])) return { problem: limitMessage(single[0]) };
   const metric = single.find(isMetric);
   const isLoose = (each) => metric && (each.isRough || differsInBritain(each));
   const us = single.find((each) => !isMetric(each) && !isLoose(each));

@@ -1,10 +1,6 @@
 import { NUMBER, UNCLEAR_FRACTION } from "@arrowroot/recipe-rules/numbers";
-import { unitFacts } from "@arrowroot/recipe-rules/units";
 import { firstRefusal } from "../firstRefusal.js";
-import { isRange, rangeQuestion, takeQuantities } from "./quantities.js";
-
-const MOST = 200;
-const MOST_METRIC = 20_000;
+import { isRange, limitMessage, rangeQuestion, takeQuantities } from "./quantities.js";
 
 const UNCLEAR_OPENINGS = [
   [
@@ -30,12 +26,9 @@ const legible = (line) =>
 const SECOND_AMOUNT = /^(?:to|[-–+/]|or|plus|and|minus|less)? ?(?=[\d¼-¾⅐-⅞])/i;
 
 function faultOf(quantity) {
-  const { qty, unit, figures } = quantity;
-  const most = unitFacts(unit).metric ? MOST_METRIC : MOST;
   if (isRange(quantity)) return rangeQuestion(quantity);
-  if (Number.isNaN(qty)) return `'${figures[0]}' ${UNCLEAR_FRACTION}`;
-  if (qty > 0 && qty <= most) return undefined;
-  return `'${figures[0]}' must be above zero and at most ${[most, unit].filter(Boolean).join(" ")}.`;
+  if (Number.isNaN(quantity.qty)) return `'${quantity.figures[0]}' ${UNCLEAR_FRACTION}`;
+  return limitMessage(quantity);
 }
 
 /** The `quantities` that a line opens with, the `rest` of it, and any `problem` with them. */

@@ -1,6 +1,6 @@
 // Figures with their units, as authors write them: "1 cup plus 2 tbsp", "500g/1lb 2oz".
 import { NUMBER, numberValue, RANGE_JOINER } from "@arrowroot/recipe-rules/numbers";
-import { isCounted, standardUnit, UNITS } from "@arrowroot/recipe-rules/units";
+import { isCounted, standardUnit, unitFacts, UNITS } from "@arrowroot/recipe-rules/units";
 import { countIn } from "../recipe/lineAmounts.js";
 
 /**
@@ -28,6 +28,9 @@ const OTHER_UNITS = new Map(
     [["cm"], 0.4, "inch"],
   ].flatMap(([words, times, unit]) => words.map((word) => [word, { word, times, unit }])),
 );
+
+const MOST = 200;
+const MOST_METRIC = 20_000;
 
 const FIGURES = new RegExp(`^(${NUMBER})(?:-?${RANGE_JOINER}(${NUMBER}))?`, "i");
 const UNIT = /^[- ]?(fl\.? ?oz|fluid[- ]ounces?|\p{L}+|["”″])\.?/iu;
@@ -78,6 +81,12 @@ export const isRange = ({ figures }) => figures.length > 1;
 
 export const rangeQuestion = ({ figures }) =>
   `'${figures.join("-")}' is a range. Which should be scaled and bought: ${figures.join(" or ")}?`;
+
+export function limitMessage({ qty, unit }) {
+  const most = unitFacts(unit).metric ? MOST_METRIC : MOST;
+  if (qty > 0 && qty <= most) return undefined;
+  return `The amount must be above zero and at most ${[most, unit].filter(Boolean).join(" ")}.`;
+}
 
 /** The Quantities that open the text, each another way to say the first, and the `rest` of it. */
 export function takeQuantities(text) {

@@ -64,6 +64,6 @@ export function withShownAmount(line, { serves = 1, sizes = [serves] }) {
     ...line,
     qty,
     unit,
-    metric: isConverted ? { qty: qtyMetric, unit: unitMetric } : undefined,
+    metric: isConverted ? { qty: Math.round(qtyMetric) || qtyMetric, unit: unitMetric } : undefined,
   };
 }
