@@ -3,7 +3,7 @@ import { eitherOf } from "../files/suggest.js";
 import { canHaveForm, COOKS_WORK, formOfUnit, formsIn } from "../foods/forms.js";
 import { isWeight } from "../recipe/lineAmounts.js";
 import { isCan, ofKind, takeWords } from "./lineWords.js";
-import { describingPhrases } from "./wordsNote.js";
+import { describingPhrases } from "./lineNote.js";
 
 // "Tomatoes, crushed" are fresh ones that the cook crushes, although a can has that name.
 const isPreparation = (clause) => takeWords(clause, ({ kind }) => kind === "work").rest === "";

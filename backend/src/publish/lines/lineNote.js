@@ -1,11 +1,14 @@
-// The part of a line's note that comes from the words around its food's name.
+// A line's note: the words around its food's name, and then its clauses.
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
+import { isCounted } from "@arrowroot/recipe-rules/units";
 import { inPhrases, isPlural, ofKind } from "./lineWords.js";
 
 const SHAPES = wordList(
   "slice, sprig, stick, strip, piece, chunk, cube, wedge, half, floret, ring, round, segment",
 );
 const GOES_WITHOUT_SAYING = /^(fresh|canned|tinned|lea(f|ves)|piece|chunk|meat)$/;
+const CUT_INTO = /^cut into \d+ (\p{L}+ )?(pieces|wedges|slices|chunks)$/iu;
+const IS_TO_TASTE = /salt$|^(black|white) pepper$/;
 const COUNTS = { 1: "a", 2: "two", 3: "three" };
 
 const textOf = (words) => words.map(({ word }) => word).join(" ");
@@ -25,7 +28,7 @@ function traceIn(words, count = 1) {
 }
 
 /** The opening clauses of the note. `count` is the line's first figure, and `unitWord` what it counts. */
-export function wordsNote({ words, uses, note }, { count, unitWord }) {
+function wordsNote({ words, uses, note }, { count, unitWord }) {
   const free = words.filter((word) => !uses.includes(word));
   const trace = traceIn(free, count);
   const phrases = describingPhrases({
@@ -40,4 +43,29 @@ export function wordsNote({ words, uses, note }, { count, unitWord }) {
   return [...phrases, ...(trace ? [trace.text] : pieces)].filter(
     (each) => !GOES_WITHOUT_SAYING.test(each),
   );
+}
+
+/** Gives the `note`, and `needsNote` if the line says neither how much it takes nor what for. */
+export function lineNote({ food, naming, clauses }, { count, amount, restatements }) {
+  const isRestatement = (clause) => restatements.some((each) => each.clause === clause);
+  const isOnePiece = amount.qty === 1 && isCounted(amount.unit);
+  function atEverySize(clause) {
+    if (isRestatement(clause)) return amount.note;
+    return isOnePiece ? clause.replace(CUT_INTO, "$& each") : clause;
+  }
+
+  const isBare =
+    amount.qty === null &&
+    clauses.every(isRestatement) &&
+    ofKind(naming.words, "trace", "work").length === 0;
+  const isToTaste = isBare && IS_TO_TASTE.test(food.name);
+  const parts = [
+    ...wordsNote(naming, { count, unitWord: amount.unitWord }),
+    ...clauses.map(atEverySize),
+    isToTaste && "to taste",
+  ];
+  return {
+    note: [...new Set(parts.filter(Boolean))].join(", ") || null,
+    needsNote: isBare && !isToTaste,
+  };
 }
