@@ -304,6 +304,9 @@ hazelnut-oil: 884, 0, 0, 0, 100, 0, SR 04532
 hazelnuts: 628, 14.9, 16.7, 9.7, 60.8, 0, SR 12120
 hearts-of-palm: 28, 2.5, 4.6, 2.4, 0.6, 426, SR 11961
 hemp-hearts: 553, 31.6, 8.7, 4, 48.8, 5, SR 12012
+homemade-barbecue-sauce: 145, 1.6, 32, 1.6, 2.6, 460, estimate
+homemade-caesar-dressing: 470, 6, 3, 0.8, 50, 790, estimate
+homemade-cassava-bun: 280, 4, 47, 4.5, 9, 310, estimate
 homemade-cassava-tortilla: 290, 0.6, 54, 3, 8, 500, estimate
 homemade-ketchup: 90, 2, 18, 2.5, 2, 450, estimate
 homemade-mayonnaise: 680, 1, 0.6, 0, 74.8, 635, like SR 04025

@@ -1053,6 +1053,52 @@
   buyVital: true
   caution: Homemade ranch dressing holds raw egg, so make it with pasteurized eggs.
 
+- name: homemade barbecue sauce
+  id: homemade-barbecue-sauce
+  spellings: [barbecue sauce]
+  aisle: Canned & Jarred
+  classes: [nightshade, sweetener, coconut]
+  families: [tomato]
+  hides: [allspice, apple, bell pepper, black pepper, chili, coconut, garlic, olive, onion, paprika, vinegar]
+  fodmap: high
+  cup: 280 g
+  staple: true
+  recipe: barbecue-sauce
+  buy: "Make our Smoky Barbecue Sauce: most bottles hold sugar or corn syrup"
+  buyVital: true
+
+- name: homemade Caesar dressing
+  id: homemade-caesar-dressing
+  spellings: [Caesar dressing]
+  short: [dressing]
+  aisle: Canned & Jarred
+  classes: [egg, fish, mustard]
+  hides: [anchovy, avocado, black pepper, egg, fish, garlic, lemon, mustard, vinegar, yeast]
+  fodmap: high
+  cup: 250 g
+  liquid: true
+  staple: true
+  perishable: true
+  recipe: caesar-dressing
+  buy: "Make our Caesar Dressing: most bottles hold cheese, soy and sugar"
+  buyVital: true
+  caution: Homemade mayonnaise holds raw egg, so make it with pasteurized eggs.
+
+- name: homemade cassava bun
+  id: homemade-cassava-bun
+  plural: homemade cassava buns
+  spellings: [grain-free bun]
+  aisle: Other
+  classes: [egg, sesame, sweetener]
+  families: [cassava]
+  hides: [arrowroot, egg, maple, olive, psyllium, sesame, yeast]
+  fodmap: high
+  each: 110 g
+  sold: piece
+  recipe: burger-buns
+  buy: "Make our Cassava Burger Buns: even gluten-free ones hold rice or corn"
+  buyVital: true
+
 - name: Champagne vinegar
   id: champagne-vinegar
   short: [vinegar]
