@@ -220,18 +220,28 @@ async function shopping({ page, app, stop }) {
   }
   await app.open("/shopping");
   await app
-    .checkbox(/asparagus(?!.*·)/)
+    .checkbox(/asparagus;/)
     .first()
     .click();
   // A checked row sinks after a pause, and overlaps the others on its way.
   await page
     .getByRole("checkbox")
     .first()
-    .filter({ hasNotText: /lb asparagus/ })
+    .filter({ hasNotText: /^Asparagus/ })
     .waitFor();
   await stop("shopping");
+  await app.press(/you may already have/);
+  await app.checkbox(/^Black pepper/).click();
+  await stop("already-have");
+  await app.choose("Close");
+  await app.press("Actions for garlic");
+  await app.press("More at home");
+  await stop("list-row");
+  await app.choose("Close");
+  await app.fromMenu("List menu", "Share");
+  await stop("share-list");
+  await app.choose("Close");
   await app.press("Actions for sea salt");
-  await stop("list-row-menu");
   await app.choose("I keep this at home");
   await app.press(/^Check your pantry/i);
   await app.checkbox(/sea salt/).scrollIntoViewIfNeeded();

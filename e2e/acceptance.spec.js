@@ -114,9 +114,9 @@ test("check 8: shopping list views", async ({ app }) => {
   await app.shopFor(SOUP, CHICKEN);
 
   await app.radio("By Aisle").click();
-  await expect(butter).toHaveText([/^4 tbsp butter/]);
+  await expect(butter).toHaveText([/^Butter4\stbsp/]);
   await app.radio("By Recipe").click();
-  await expect(butter).toHaveText([/^2 tbsp butter/, /^2 tbsp butter/]);
+  await expect(butter).toHaveText([/^Butter2\stbsp/, /^Butter2\stbsp/]);
 });
 
 test("check 9: e-mail", async ({ app }) => {
@@ -124,13 +124,13 @@ test("check 9: e-mail", async ({ app }) => {
   await app.shopFor(SOUP, CHICKEN);
 
   const byAisle = await app.mailBody();
-  expect(mailGroup(byAisle, "Eggs & Dairy")).toContain("4 tbsp butter");
-  expect(mailGroup(byAisle, "Produce")).toContain("butternut squash");
+  expect(mailGroup(byAisle, "Eggs & Dairy")).toContain("Butter: 4 tbsp");
+  expect(mailGroup(byAisle, "Produce")).toContain("Butternut squash");
 
   await app.radio("By Recipe").click();
   const byRecipe = await app.mailBody();
-  expect(mailGroup(byRecipe, SOUP.title)).toContain("2 tbsp butter");
-  expect(mailGroup(byRecipe, CHICKEN.title)).toContain("2 tbsp butter");
+  expect(mailGroup(byRecipe, SOUP.title)).toContain("Butter: 2 tbsp");
+  expect(mailGroup(byRecipe, CHICKEN.title)).toContain("Butter: 2 tbsp");
   expect(mailGroup(byRecipe, "Produce")).toBeUndefined();
 });
 

@@ -62,7 +62,7 @@ test("a removed recipe's rows still follow the units, into the e-mail", async ({
   await app.radio("Metric").click();
   await app.open("/shopping");
   await app.radio("By Recipe").click();
-  await expect(app.listRow("500 ml coconut milk")).toBeVisible();
+  await expect(app.listRow(/coconut milk$/)).toContainText("500 ml");
   expect(await app.mailBody()).toContain(`${REMOVED} (Was: ${SOUP.title})`);
 });
 

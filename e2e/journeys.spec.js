@@ -13,14 +13,14 @@ test("filter, double, queue, shop by aisle and e-mail, across a restart", async 
   await app.tab("Queue");
   await app.press("Add all to shopping list");
   await app.tab("Shopping");
-  await app.listRow("5 lb butternut squash").click();
+  await app.listRow("2 butternut squash").click();
 
   await app.restart();
   await expect(app.radio("By Aisle")).toBeChecked();
-  await expect(app.listRow("5 lb butternut squash")).toBeChecked();
+  await expect(app.listRow("2 butternut squash")).toBeChecked();
   const body = await app.mailBody();
-  expect(body).toContain("[x] 5 lb butternut squash\r\n");
-  expect(body).toContain("[ ] 2 cups coconut milk");
+  expect(body).toContain("[x] Butternut squash: 2 (5 lb)\r\n");
+  expect(body).toContain("[ ] Coconut milk: 2 cans (2 cups)");
   await app.tab("Queue");
   await expect(app.queueRow(SOUP)).toContainText(/8 servings.*to buy/);
   await app.tab("Browse");
@@ -85,6 +85,6 @@ test("one swapped and one unswapped recipe reach the e-mail as chosen", async ({
   await expect(app.listRow("2 tbsp butter")).toContainText(CHICKEN.title);
   await expect(app.listRow("2 tbsp coconut oil")).toContainText("Instead of butter");
   const body = await app.mailBody();
-  expect(mailGroup(body, "Eggs & Dairy")).toContain("2 tbsp butter");
-  expect(mailGroup(body, "Oils & Vinegars")).toContain("2 tbsp coconut oil — Instead of butter");
+  expect(mailGroup(body, "Eggs & Dairy")).toContain("Butter: 2 tbsp");
+  expect(mailGroup(body, "Oils & Vinegars")).toContain("Coconut oil: 2 tbsp — Instead of butter");
 });

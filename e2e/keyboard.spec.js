@@ -104,9 +104,9 @@ test("a checked row keeps the focus as it sinks", async ({ app, page }) => {
   const squash = app.listRow(/butternut squash$/);
   await app.open();
   await app.shopFor(SOUP);
-  await expect(app.listRows.first()).toContainText("lb butternut squash");
+  await expect(app.listRows.first()).toContainText("Butternut squash");
   await squash.press("Space");
-  await expect(app.listRows.first()).not.toContainText("lb butternut squash");
+  await expect(app.listRows.first()).not.toContainText("Butternut squash");
   await page.keyboard.press("Space");
   await expect(squash).not.toBeChecked();
 });

@@ -17,7 +17,7 @@ test("a checked row sinks within its group, and nothing else moves", async ({ ap
   const before = await headingTops();
 
   await pepper.click();
-  await expect(pepper.getByText(/black pepper/)).toHaveCSS("text-decoration-line", "line-through");
+  await expect(pepper.getByText("Black pepper")).toHaveCSS("text-decoration-line", "line-through");
   await expect.poll(async () => (await topOf(pepper)) - (await topOf(salt))).toBeGreaterThan(0);
   expect(await headingTops()).toEqual(before);
 
@@ -67,7 +67,7 @@ test("a food kept at home waits in a closed group from then on", async ({ app })
   await expect(pantry).toHaveAttribute("aria-expanded", "false");
   await expect(salt).toBeHidden();
   await pantry.click();
-  await expect(salt).toContainText(CHICKEN.title);
+  await expect(salt).toContainText("2 recipes");
 });
 
 test("the list follows the aisle order and units in Settings", async ({ app }) => {
@@ -87,7 +87,7 @@ test("the list follows the aisle order and units in Settings", async ({ app }) =
   await app.open("/shopping");
   await expect(app.groupHeadings.first()).toHaveText("Eggs & Dairy");
   await expect(app.listRow("30 g butter")).toBeVisible();
-  expect(await app.mailBody()).toMatch(/Eggs & Dairy\r\n\[ \] 30 g butter.*Produce/s);
+  expect(await app.mailBody()).toMatch(/Eggs & Dairy\r\n\[ \] Butter: 30 g.*Produce/s);
 });
 
 test("a free-text item is added, edited and deleted", async ({ app, page }) => {
@@ -138,14 +138,9 @@ test("every removal has Undo, and Clear all asks first", async ({ app }) => {
   await app.sees("Add ingredients from a recipe.");
 });
 
-test("Share downloads the e-mail's text, as does E-mail with no mail app", async ({
-  app,
-  page,
-}) => {
+test("with no mail app, E-mail downloads its text", async ({ app, page }) => {
   await app.shopFor(SOUP);
   const file = { name: "shopping-list.txt", text: await app.mailBody() };
-  expect(await app.fileSavedBy(() => app.fromMenu("List menu", "Share"))).toEqual(file);
-
   await page.evaluate(() => {
     window.open = () => {
       throw new Error("No mail app");

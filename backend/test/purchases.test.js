@@ -23,10 +23,10 @@ function needOf(typed, mealId) {
 // " | " parts the meals, and " & " the lines of one meal.
 const PURCHASES = [
   ["3¼ lb carrots | 24 oz carrots | 1½ carrots", "us", "5 lb", null],
-  ["3¼ lb carrots | 24 oz carrots | 1½ carrots", "metric", "2.35 kg", "2300 g"],
+  ["3¼ lb carrots | 24 oz carrots | 1½ carrots", "metric", "2.35 kg", "2.3 kg"],
   ["24 oz carrots", "us", "1 ½ lb", null],
   ["1½ carrots", "us", "2", "1 ½"],
-  ["24 almonds", "metric", "50 g", "24"],
+  ["24 almonds", "metric", "50 g", "24 almonds"],
   ["21 cloves garlic", "us", "2 heads", "21 cloves"],
   ["12 cloves garlic | 1 head garlic", "us", "3 heads", "22 cloves"],
   ["29 sprigs fresh thyme", "us", "2 bunches", "29 sprigs"],
@@ -40,6 +40,10 @@ const PURCHASES = [
   ["10 eggs | 2 egg whites & 2 egg yolks", "metric", "12", "10 whole + 2 whites + 2 yolks"],
   ["¾ cup scallion greens", "us", "1 bunch", "¾ cup greens"],
   ["1¾ cups coconut milk", "us", "1 can", "1 ¾ cup"],
+  ["3 cups chicken bone broth", "us", "1 carton", "3 cups"],
+  ["3 cups chicken bone broth", "metric", "2 cartons", "700 ml"],
+  ["1 bunch parsley | 2 sprigs parsley", "us", "1 bunch", null],
+  ["⅛ tsp cayenne | ¼ tsp cayenne", "us", "⅜ tsp", null],
   ["2 cups coconut milk", "metric", "2 cans", "500 ml"],
   ["1 tbsp arrowroot starch | 6 tsp arrowroot starch", "us", "3 tbsp", null],
   ["1 tbsp olive oil | 1 tsp olive oil", "metric", "4 tsp", null],

@@ -15,6 +15,12 @@ function readAndScrollOn(cards) {
   return { drawn: cards.map(({ ariaLabel }) => ariaLabel), isAtEnd };
 }
 
+/** A list row is spoken as "2 tbsp butter; Unsalted". This matches what precedes the semicolon. */
+function spokenFirst(line) {
+  const words = line.source ? `[^;]*${line.source}` : `${line.replace(/[.+()]/g, "\\$&")}$`;
+  return new RegExp(`^${words.replace(/\$$/, "(;|$$)")}`);
+}
+
 /** The driver, with the look-ups and errands that many tests share. */
 export function driveApp(page, url) {
   const driver = drive(page, url);
@@ -39,7 +45,7 @@ export function driveApp(page, url) {
     dialog: (name) => page.getByRole("dialog", { name }),
     queueRow: ({ title }) => page.getByRole("group", { name: title }),
     ingredient: (words) => app.ingredients.filter({ hasText: words }),
-    listRow: (line) => app.listRows.filter({ has: page.getByText(line, { exact: true }) }),
+    listRow: (line) => screen.getByRole("checkbox", { name: spokenFirst(line) }),
     sees: (words) => expect(text(words).first()).toBeVisible(),
     visit: ({ id }) => driver.open(`/recipe/${id}`),
 

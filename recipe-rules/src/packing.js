@@ -100,6 +100,7 @@ export function* packInSteps({ recipes, authors, resources, foods }, manifest) {
     authors,
     resources,
     foodTable: foods ?? [],
+    foodTableHash: crc32.str(JSON.stringify(foods ?? [])),
     lineFoods,
     summaries,
   });

@@ -66,13 +66,24 @@ export function unpackCatalog(text) {
 
   const { format, meta, pages } = packed;
   const index = READERS[format].upgradeIndex(decompress(packed.index));
-  const { pageSize, fieldsHash, authors, resources, summaries } = index;
+  const { pageSize, fieldsHash, foodTableHash, authors, resources, summaries } = index;
   const { lineFoods, foods } = joinFoods(index);
   summaries.forEach((summary, position) => {
     summary.position = position;
     summary.foods = summary.foods.map((foodPosition) => lineFoods[foodPosition]);
   });
-  return { format, meta, fieldsHash, authors, resources, foods, summaries, pages, pageSize };
+  return {
+    format,
+    meta,
+    fieldsHash,
+    foodTableHash,
+    authors,
+    resources,
+    foods,
+    summaries,
+    pages,
+    pageSize,
+  };
 }
 
 const inflatedPagesOf = weakMemo(() => []);

@@ -255,7 +255,7 @@
   fodmap: 6 g
   fodmapTypes: [oligosaccharides]
   cup: 140 g
-  sold: weight
+  staple: true
   buy: Hulled; for a nut allergy, labeled nut-free
   buyVital: true
 
@@ -269,7 +269,7 @@
   fodmap: 23 g
   fodmapTypes: [oligosaccharides]
   cup: 129 g
-  sold: weight
+  staple: true
   buy: Hulled; for a nut allergy, labeled nut-free
   buyVital: true
 

@@ -136,7 +136,7 @@
   each: 20 g
   edible: 30%
   sold: weight
-  buy: Alive and tightly shut; cook them within a day
+  buy: Live and tightly shut; cook them within a day
   buyVital: true
 
 - name: clams

@@ -28,6 +28,10 @@ export const entriesRemoved = createAction("entriesRemoved");
 /** `[{entry, mealId}]`: a new History entry, and the queued or listed meal that it uses up, if any. */
 export const cooked = createAction("cooked");
 
+/** The free-text list item that was added or edited. */
+export const itemTyped = createAction("itemTyped");
+export const itemEdited = createAction("itemEdited");
+
 export const dataDeleted = createAction("dataDeleted");
 
 /** `{recipeId}`: a dish in progress is given up, with its timers. */

@@ -1,14 +1,18 @@
 // What the cook does to the shopping list.
 import { pick } from "@arrowroot/recipe-rules/collections";
+import { OTHER_AISLE } from "@arrowroot/recipe-rules/vocabulary";
+import { foodIn } from "../domain/catalog/catalog";
 import { snapshotOf } from "../domain/records/recipeSnapshot";
 import { itemNameProblem } from "../domain/records/textLimits";
 import { typedItem } from "../domain/shopping/listedMeals";
-import { selectRecipeSummary } from "./catalog";
+import { keptAs } from "../domain/shopping/pantry";
+import { selectCatalog, selectRecipeSummary } from "./catalog";
+import { itemEdited, itemTyped } from "./events";
 import { selectQueue, selectQueueItem } from "./queue";
 import { ofRecipe, withId } from "./recordSlice";
 import { dispatchAndSave, refused, removeRecords, saveThenDispatch } from "./saving";
-import { selectPantry } from "./settings";
-import { selectList, shoppingSlice } from "./shopping";
+import { selectPantry, selectUnits } from "./settings";
+import { selectInStock, selectList, shoppingSlice } from "./shopping";
 import { readToday } from "./today";
 
 const events = shoppingSlice.actions;
@@ -48,20 +52,38 @@ export const addTypedItem =
   ({ name, aisle }) =>
   (dispatch, getState, { now, newId }) => {
     const item = typedItem({ id: newId(), name, aisle, addedAt: now().toISOString() });
-    return dispatch(saveTypedItem(name, events.itemTyped(item)));
+    return dispatch(saveTypedItem(name, itemTyped(item)));
   };
 
 export const editTypedItem = (id, { name, aisle }) =>
-  saveTypedItem(name, events.itemEdited({ id, name, aisle }));
+  saveTypedItem(name, itemEdited({ id, name, aisle }));
 
-export const checkItems = (ids, checked) =>
-  withToday(checked ? events.itemsChecked : events.itemsUnchecked, { ids });
+/** Puts the first of these foods that is kept at home on the list, once however often it is asked. */
+export const refill =
+  (foods) =>
+  (dispatch, getState, { now }) => {
+    const kept =
+      foods.map((food) => keptAs(food, selectPantry(getState()))).find(Boolean) ?? foods[0];
+    const { foodId } = kept;
+    const { name, plural, aisle = OTHER_AISLE } = foodIn(selectCatalog(getState()), foodId) ?? kept;
+    const fields = { id: `refill/${foodId}`, name: plural ?? name, aisle };
+    const item = { ...typedItem({ ...fields, addedAt: now().toISOString() }), foodId };
+    return dispatch(dispatchAndSave(events.ranOut(item), { undoable: true }));
+  };
+
+export const checkItems = (ids, checked) => (dispatch, getState) => {
+  const event = checked ? events.itemsChecked : events.itemsUnchecked;
+  return dispatch(withToday(event, { ids, units: selectUnits(getState()) }));
+};
+
+export const checkShares = (shares) =>
+  withToday(events.sharesChecked, { shares }, { undoable: true });
 
 export const removeItems = (ids) => withToday(events.itemsRemoved, { ids }, { undoable: true });
 
 export const clearChecked = () => (dispatch, getState) =>
   dispatch(
-    withToday(events.checkedCleared, { pantry: selectPantry(getState()) }, { undoable: true }),
+    withToday(events.checkedCleared, { pantry: selectInStock(getState()) }, { undoable: true }),
   );
 
 /** These two forget what was got. */

@@ -1,12 +1,15 @@
 import { toggled } from "@arrowroot/recipe-rules/collections";
-import { foldText } from "@arrowroot/recipe-rules/foldText";
 import { createSelector, createSlice, isAnyOf, original } from "@reduxjs/toolkit";
 import { seasonOn } from "../domain/calendar";
 import { KINDS } from "../domain/records/recordKinds";
+import { withFoodsKept } from "../domain/shopping/pantry";
+import { withItemRemembered } from "../domain/shopping/typedItems";
 import {
   catalogApplied,
   changeUndone,
   dataDeleted,
+  itemEdited,
+  itemTyped,
   recordsReplaced,
   storageLoaded,
 } from "./events";
@@ -26,9 +29,8 @@ export const settingsSlice = createSlice({
     neverSuggestToggled(settings, { payload: recipeId }) {
       settings.neverSuggest = toggled(settings.neverSuggest, recipeId);
     },
-    pantryToggled(settings, { payload: name }) {
-      const kept = settings.pantry.find((each) => foldText(each) === foldText(name));
-      settings.pantry = toggled(settings.pantry, kept ?? name);
+    foodsKept(settings, { payload }) {
+      settings.pantry = withFoodsKept(original(settings).pantry, payload);
     },
   },
   extraReducers: (builder) =>
@@ -38,6 +40,10 @@ export const settingsSlice = createSlice({
       )
       .addCase(dataDeleted, (settings) => {
         settings.restoredAt = null;
+        settings.typedBefore = [];
+      })
+      .addMatcher(isAnyOf(itemTyped, itemEdited), (settings, { payload }) => {
+        settings.typedBefore = withItemRemembered(original(settings).typedBefore, payload);
       })
       .addMatcher(
         isAnyOf(storageLoaded, recordsReplaced),
@@ -48,12 +54,13 @@ export const settingsSlice = createSlice({
       }),
 });
 
-export const { settingsChanged, pantryToggled } = settingsSlice.actions;
+export const { settingsChanged } = settingsSlice.actions;
 
 export const selectSettings = (state) => state.settings;
 export const selectUnits = (state) => state.settings.units;
 export const selectAppearance = (state) => state.settings.appearance;
 export const selectPantry = (state) => state.settings.pantry;
+export const selectTypedBefore = (state) => state.settings.typedBefore;
 export const selectNeverSuggest = (state) => state.settings.neverSuggest;
 export const selectAisleOrder = (state) => state.settings.aisleOrder;
 export const selectShoppingView = (state) => state.settings.shoppingView;
@@ -62,7 +69,8 @@ export const selectSeason = createSelector(
   seasonOn,
 );
 
-export const stopKeepingAtHome = (name) => dispatchAndSave(pantryToggled(name), { undoable: true });
+export const keepAtHome = (foods, isKept = true) =>
+  dispatchAndSave(settingsSlice.actions.foodsKept({ foods, isKept }), { undoable: true });
 
 export const toggleNeverSuggest = (recipeId) =>
   dispatchAndSave(settingsSlice.actions.neverSuggestToggled(recipeId), { undoable: true });

@@ -1,13 +1,19 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { checkItems, clearChecked, removeItems, uncheckItems } from "../domain/shopping/checking";
-import { groupList, progressOf } from "../domain/shopping/groups";
+import {
+  checkItems,
+  checkShares,
+  clearChecked,
+  removeItems,
+  uncheckItems,
+} from "../domain/shopping/checking";
+import { groupList, progressOf, whatIsLeft } from "../domain/shopping/groups";
 import { dropMeals, followChoice, listedMealsIn, listMeals } from "../domain/shopping/listedMeals";
 import { itemsOf, itemsOfMeal } from "../domain/shopping/listItems";
 import { listStatusOf } from "../domain/shopping/listStatus";
 import { withCurrentNeeds } from "../domain/shopping/needs";
-import { countToBuy } from "../domain/shopping/pantry";
+import { countToBuy, inStock, isStaple } from "../domain/shopping/pantry";
 import { selectCatalog, selectRecipeSummary } from "./catalog";
-import { cooked, entriesRemoved, mealsQueued } from "./events";
+import { cooked, entriesRemoved, itemEdited, itemTyped, mealsQueued } from "./events";
 import { selectDiners } from "./household";
 import { selectQueue } from "./queue";
 import { changeWhere, createRecordSlice, withId } from "./recordSlice";
@@ -21,12 +27,18 @@ export const shoppingSlice = createRecordSlice("shopping", {
     itemsUnchecked: uncheckItems,
     itemsRemoved: removeItems,
     checkedCleared: clearChecked,
-    itemTyped: (list, item) => [...list, item],
-    itemEdited: (list, change) => changeWhere(list, withId(change.id), change),
+    sharesChecked: checkShares,
+    ranOut: (list, refill) => [...list.filter(({ id }) => id !== refill.id), refill],
+    staplesReviewed: (list) =>
+      changeWhere(list, ({ recipeId, isReviewed }) => recipeId && !isReviewed, {
+        isReviewed: true,
+      }),
     correctionsRead: (list) =>
       changeWhere(list, ({ isCorrected }) => isCorrected, { isCorrected: false }),
   },
   events: {
+    [itemTyped]: (list, item) => [...list, item],
+    [itemEdited]: (list, change) => changeWhere(list, withId(change.id), change),
     [mealsQueued]: (list, additions) =>
       additions.reduce((result, { meal, mealIds }) => followChoice(result, mealIds, meal), list),
     [entriesRemoved]: dropMeals,
@@ -34,7 +46,7 @@ export const shoppingSlice = createRecordSlice("shopping", {
   },
 });
 
-export const { correctionsRead } = shoppingSlice.actions;
+export const { correctionsRead, staplesReviewed } = shoppingSlice.actions;
 
 /** The stored list: listed meals and typed items. */
 export const selectList = (state) => state.shopping;
@@ -59,8 +71,11 @@ export const selectMealsInView = createSelector([selectListedMeals], (meals) =>
 
 export const selectListItems = createSelector([selectList], itemsOf);
 
+/** The foods kept at home that have not run out. */
+export const selectInStock = createSelector([selectPantry, selectList], inStock);
+
 export const selectListLayout = createSelector(
-  [selectShoppingView, selectPantry, selectAisleOrder, selectCatalog, selectQueue],
+  [selectShoppingView, selectInStock, selectAisleOrder, selectCatalog, selectQueue],
   (view, pantry, aisleOrder, catalog, queue) => ({ view, pantry, aisleOrder, catalog, queue }),
 );
 
@@ -68,7 +83,31 @@ export const selectListGroups = createSelector([selectListItems, selectListLayou
 
 export const selectListProgress = createSelector([selectListGroups], progressOf);
 
-export const selectCountToBuy = createSelector([selectListItems, selectPantry], countToBuy);
+export const selectCountToBuy = createSelector([selectListItems, selectInStock], countToBuy);
+
+export const selectAislesLeft = createSelector(
+  [selectListItems, selectListLayout],
+  (items, layout) => whatIsLeft(groupList(items, { ...layout, view: "aisle" })),
+);
+
+/** By aisle, one row for each staple of the list, whether kept at home or not. */
+export const selectStapleGroups = createSelector(
+  [selectListItems, selectAisleOrder],
+  (items, aisleOrder) =>
+    groupList(items.filter(isStaple), {
+      view: "aisle",
+      pantry: [],
+      aisleOrder,
+      hasSunk: () => false,
+    }),
+);
+
+/** How many staples are yet to be asked about. Checked ones count, lest a check move the list. */
+export const selectStaplesToReview = createSelector(
+  [selectListedMeals, selectPantry],
+  (meals, pantry) =>
+    countToBuy(itemsOf(meals.filter(({ isReviewed }) => !isReviewed)).filter(isStaple), pantry),
+);
 
 const selectListedById = createSelector(
   [selectListedMeals],
@@ -82,5 +121,5 @@ export const selectListStatus = (state, meal) =>
   listStatusOf(meal, selectListedMeal(state, meal.id), {
     summary: selectRecipeSummary(state, meal.recipeId),
     diners: selectDiners(state),
-    pantry: selectPantry(state),
+    pantry: selectInStock(state),
   });

@@ -1,7 +1,7 @@
 // Kinds of fault that recipe and shopping apps are prone to.
 import { monthText } from "../../src/domain/calendar";
 import { historyRows } from "../../src/domain/records/history";
-import { mailtoLink } from "../../src/domain/shopping/mail";
+import { mailtoLink } from "../../src/domain/shopping/listText";
 import { queryTyped, selectResults } from "../../src/store/browse";
 import { selectCheck } from "../../src/store/catalog";
 import { selectHistory } from "../../src/store/history";
@@ -44,13 +44,13 @@ test("amounts are not joined as text after a restart", async () => {
 
 test("one food is not in two places", async () => {
   const app = await launchWithList([line("olive oil", "2 tbsp")], [line("olive oil", "1/4 cup")]);
-  expect(app.rows()).toEqual(["¼ cup + 2 tbsp olive oil"]);
+  expect(app.rows()).toEqual(["6 tbsp olive oil"]);
 });
 
 test("there are not several salt rows", async () => {
   const salted = [toTaste("salt")];
   const app = await launchWithList(salted, salted, salted, [line("salt", "1 tsp")]);
-  expect(app.rows()).toEqual(["1 tsp salt, plus to taste"]);
+  expect(app.rows()).toEqual(["1 tsp salt [plus to taste]"]);
 });
 
 test("a food twice in one recipe is summed", async () => {
@@ -122,13 +122,13 @@ test("the list does not hang on a weak signal", async () => {
 
 test("the sent list is merged as it is on screen", async () => {
   const app = await launchWithList([line("ghee", "1 tbsp")], [line("ghee", "1 tbsp")]);
-  expect(app.mail("aisle").match(/\d tbsp ghee/g)).toEqual(["2 tbsp ghee"]);
-  expect(app.mail("recipe").match(/\d tbsp ghee/g)).toEqual(["1 tbsp ghee", "1 tbsp ghee"]);
+  expect(app.mail("aisle").match(/Ghee: \d tbsp/g)).toEqual(["Ghee: 2 tbsp"]);
+  expect(app.mail("recipe").match(/Ghee: \d tbsp/g)).toEqual(["Ghee: 1 tbsp", "Ghee: 1 tbsp"]);
 });
 
 test("mail text does not break", async () => {
   const app = await launchWithList([line("olive oil", "1/2 cup")]);
   await app.type("100% cocoa");
   const body = new URL(mailtoLink(app.mail())).searchParams.get("body");
-  expect(body).toMatch(/Oils & Vinegars.*½ cup olive oil.*100% cocoa/s);
+  expect(body).toMatch(/Oils & Vinegars.*Olive oil: ½ cup.*100% cocoa/s);
 });

@@ -35,7 +35,7 @@ test("a meal is listed only on request, and its row follows the shopping", async
   await app.addAll();
   expect(statuses()).toEqual(["2 to buy"]);
   await app.tapRow("salmon");
-  await app.set({ pantry: ["Butter"] });
+  await app.keep("Butter");
   expect(statuses()).toEqual(["Bought"]);
 });
 
@@ -140,7 +140,7 @@ describe("a recipe listed from Recipe Detail", () => {
   });
 
   test("keeps its checks and its pantry when a food is renamed", async () => {
-    await app.set({ pantry: ["salmon"] });
+    await app.keep("salmon");
     await publish(recipe("fish", [{ ...SALMON, name: "salmon fillet", foodId: "salmon" }, BUTTER]));
     expect(app.sections().at(-1)).toEqual(["Check your pantry", "✓ 1 lb salmon fillet"]);
     expect(app.records().shopping[0].isCorrected).toBe(false);

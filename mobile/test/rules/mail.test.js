@@ -1,5 +1,7 @@
 import fc from "fast-check";
-import { mailtoLink } from "../../src/domain/shopping/mail";
+import { mailtoLink, messageText } from "../../src/domain/shopping/listText";
+import { selectListWarnings } from "../../src/store/listWarnings";
+import { selectAislesLeft } from "../../src/store/shopping";
 import { line } from "../fixtures/foods";
 import { BUTTER } from "../fixtures/recipes";
 import { launchApp, launchWithList } from "../support/device";
@@ -19,8 +21,8 @@ test.each([
     "us",
     [
       ["Shopping list, by aisle"],
-      ["Meat & Seafood", "[ ] 4 oz bacon — No sugar in the cure", "[x] 1 lb beef"],
-      ["Oils & Vinegars", "[ ] 1 ½ tbsp coconut oil — Instead of butter"],
+      ["Meat & Seafood", "[ ] Bacon: 4 oz — No sugar in the cure", "[x] Beef: 1 lb"],
+      ["Oils & Vinegars", "[ ] Coconut oil: 1 ½ tbsp — Instead of butter"],
       ["Other", "[ ] foil"],
     ],
   ],
@@ -29,8 +31,8 @@ test.each([
     "metric",
     [
       ["Shopping list, by recipe"],
-      ["dish 1", "[ ] 21 g coconut oil — Instead of butter", "[x] 450 g beef"],
-      ["dish 2", "[ ] 4 oz (US) bacon — No sugar in the cure"],
+      ["dish 1", "[ ] Coconut oil: 21 g — Instead of butter", "[x] Beef: 450 g"],
+      ["dish 2", "[ ] Bacon: 4 oz (US) — No sugar in the cure"],
       ["Other items", "[ ] foil"],
     ],
   ],
@@ -44,6 +46,20 @@ test.each([
   await app.tapRow("beef");
   await app.set({ units });
   expect(app.mail(view)).toBe(parts.map((lines) => `${lines.join("\r\n")}\r\n`).join("\r\n"));
+});
+
+test("a message has only what is left, and both carry the diet warnings", async () => {
+  const app = await launchWithList([line("beef", "1 lb"), line("lemon", "3/2"), BUTTER]);
+  await app.addPerson("Youngest", { avoid: ["lemon"] });
+  await app.tapRow("beef");
+  const wording = { units: "us", warnings: app.select(selectListWarnings) };
+  const [title, warning, ...aisles] = messageText(app.select(selectAislesLeft), wording).split(
+    "\n\n",
+  );
+  expect(title).toBe("Shopping list: 2 items");
+  expect(warning).toMatch(/^Warning: dish 1 — Not for Youngest: lemon/);
+  expect(aisles).toEqual(["Produce\n• Lemons: 2 (1 ½)", "Eggs & Dairy\n• Butter: 2 tbsp"]);
+  expect(app.mail()).toContain(`\r\n${warning}\r\n`);
 });
 
 test.each([

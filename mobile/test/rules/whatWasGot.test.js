@@ -154,7 +154,7 @@ describe("Undo", () => {
 
 test("Clear checked takes a meal's pantry rows once its shopping is done", async () => {
   const app = await launchWithList([EGGS, toTaste("salt")], [BUTTER, toTaste("salt")]);
-  await app.set({ pantry: ["salt"] });
+  await app.keep("salt");
   await app.tapRow("eggs");
   await app.dispatch(clearChecked());
   expect(app.sections("recipe")).toEqual([
@@ -167,7 +167,8 @@ test.each(["aisle", "recipe"])(
   "the tab counts each food once in the %s view",
   async (shoppingView) => {
     const app = await launchWithList([EGGS, BUTTER, toTaste("salt")], [BUTTER]);
-    await app.set({ shoppingView, pantry: ["salt"] });
+    await app.set({ shoppingView });
+    await app.keep("salt");
     expect(app.select(selectCountToBuy)).toBe(2);
   },
 );

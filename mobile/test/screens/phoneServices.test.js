@@ -4,7 +4,7 @@ import NetInfo from "@react-native-community/netinfo";
 import Constants from "expo-constants";
 import { getDocumentAsync } from "expo-document-picker";
 import { shareAsync } from "expo-sharing";
-import { Linking } from "react-native";
+import { Linking, Share } from "react-native";
 import { findCatalogUrl } from "../../src/api/catalogUrl";
 import { isKnownOffline } from "../../src/services/connectivity";
 import { storage } from "../../src/services/storage";
@@ -27,10 +27,16 @@ describe("the list", () => {
     expect(shareAsync).not.toHaveBeenCalled();
   });
 
-  test.each(["E-mail", "Share"])("with no mail app, %s shares it as a file", async (choice) => {
+  test("with no mail app, E-mail shares it as a file", async () => {
     Linking.openURL.mockRejectedValue(new Error("No app can open this link"));
-    await tap("List menu", choice);
-    expect(await sharedFile().text()).toContain("Produce\r\n[ ] ½ bunch cilantro");
+    await tap("List menu", "E-mail");
+    expect(await sharedFile().text()).toContain("Produce\r\n[ ] Cilantro: 1 bunch (½ bunch)");
+  });
+
+  test("Share sends the chosen aisles as a message", async () => {
+    const share = jest.spyOn(Share, "share").mockResolvedValue({});
+    await tap("List menu", "Share", "Share 3 items");
+    expect(share).toHaveBeenCalledWith({ message: expect.stringContaining("• Butter: 2 tbsp") });
   });
 });
 

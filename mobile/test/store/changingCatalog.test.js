@@ -43,7 +43,7 @@ test("a removed recipe keeps its records, and takes them up again when it return
   await app.set({ units: "metric" });
   await app.addAll();
   expect(app.mail("recipe")).toContain(
-    "Recipe no longer available (Was: Chicken Sauté)\r\n[ ] 450 g chicken\r\n[ ] 28 g butter",
+    "Recipe no longer available (Was: Chicken Sauté)\r\n[ ] Chicken: 450 g\r\n[ ] Butter: 28 g",
   );
   expect(await app.note("saute", "Still mine")).toMatchObject({ status: "saved" });
   expect(await app.markCooked("saute")).toMatchObject({ status: "saved" });

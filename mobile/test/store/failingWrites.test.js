@@ -128,7 +128,8 @@ describe("Delete my data", () => {
     [...disk.values].filter(([, text]) => text.includes('"soup"')).map(([key]) => key);
 
   test("removes the five kinds of record, and keeps recipes and settings", async () => {
-    await app.set({ units: "metric", pantry: ["salt"] });
+    await app.set({ units: "metric" });
+    await app.keep("salt");
     const { settings } = app.records();
     expect(await app.dispatch(deleteMyData())).toMatchObject({ status: "saved" });
 

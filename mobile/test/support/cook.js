@@ -3,7 +3,8 @@ import { avoidedByName } from "../../src/domain/household/avoiding";
 import { BACKED_UP_KINDS } from "../../src/domain/records/recordKinds";
 import { groupList, isRowChecked } from "../../src/domain/shopping/groups";
 import { additionText } from "../../src/domain/shopping/listStatus";
-import { listAsText } from "../../src/domain/shopping/mail";
+import { mailText } from "../../src/domain/shopping/listText";
+import { keptByName } from "../../src/domain/shopping/pantry";
 import { rowText } from "../../src/domain/shopping/rowText";
 import { selectRecipeSummary } from "../../src/store/catalog";
 import { checkForUpdates } from "../../src/store/catalogUpdate";
@@ -19,13 +20,14 @@ import {
   removeItems,
   selectMealToList,
 } from "../../src/store/listActions";
+import { selectListWarnings } from "../../src/store/listWarnings";
 import { saveNote, selectNote } from "../../src/store/notes";
 import { selectAvailableMeals } from "../../src/store/plan";
 import { queueDishes, removeEntries } from "../../src/store/planning";
 import { selectQueuedMeals } from "../../src/store/queue";
 import { selectRecipeSnapshot } from "../../src/store/recipeChanges";
 import { dispatchAndSave } from "../../src/store/saving";
-import { selectUnits, settingsChanged } from "../../src/store/settings";
+import { keepAtHome, selectUnits, settingsChanged } from "../../src/store/settings";
 import { selectListItems, selectListLayout } from "../../src/store/shopping";
 import { startTimer } from "../../src/store/timers";
 import { readToday } from "../../src/store/today";
@@ -46,9 +48,10 @@ export function createCook({ dispatch, getState }) {
     groupList(select(selectListItems), { ...select(selectListLayout), view });
 
   function readRow(row) {
-    const { amount, name, notes } = rowText(row, select(selectUnits));
-    const words = [isRowChecked(row) && "✓", amount, name, ...notes.map((note) => `[${note}]`)];
-    return words.filter(Boolean).join(" ");
+    const { amount, name, need, notes } = rowText(row, select(selectUnits));
+    const food = amount ? `${amount} ${name}` : [name, need].filter(Boolean).join(", ");
+    const beneath = [amount && need, ...notes].filter(Boolean).map((words) => `[${words}]`);
+    return [isRowChecked(row) && "✓", food, ...beneath].filter(Boolean).join(" ");
   }
 
   const rowWith = (words, view = "aisle") =>
@@ -70,6 +73,7 @@ export function createCook({ dispatch, getState }) {
     dispatch,
     select,
     groups,
+    rowWith,
     records: () => Object.fromEntries(BACKED_UP_KINDS.map((kind) => [kind, getState()[kind]])),
 
     favorite: (recipeId) => dispatch(addFavorite(recipeId)),
@@ -97,6 +101,7 @@ export function createCook({ dispatch, getState }) {
       return dispatch(checkItems(idsOf(row), !isRowChecked(row)));
     },
     removeRow: (words, view) => dispatch(removeItems(idsOf(rowWith(words, view)))),
+    keep: (name, isKept) => dispatch(keepAtHome([keptByName(name)], isKept)),
     set: (settings) => dispatch(dispatchAndSave(settingsChanged(settings))),
     person: (name) => select(selectPeople).find((each) => each.name === name),
     addPerson: (name, diet) => dispatch(saveDiet(dietOf(), dietOf({ name, ...diet }))),
@@ -126,7 +131,12 @@ export function createCook({ dispatch, getState }) {
     /** `[title, ...rows]` for each group. */
     sections: (view = "aisle") =>
       groups(view).map(({ title, rows }) => [title, ...rows.map(readRow)]),
-    mail: (view = "aisle") => listAsText(groups(view), { view, units: select(selectUnits) }),
+    mail: (view = "aisle") =>
+      mailText(groups(view), {
+        view,
+        units: select(selectUnits),
+        warnings: select(selectListWarnings),
+      }),
   };
   return cook;
 }

@@ -12,12 +12,12 @@ import { createMemoryDisk } from "./memoryDisk";
 export const comeToRest = () => setImmediate();
 
 /** All that is outside the app: the host with its `recipes`, a disk with what is `stored`, a clock. */
-export function createDevice({ recipes, stored, time } = {}) {
+export function createDevice({ recipes, foods, stored, time } = {}) {
   let lastId = 0;
   let running = null;
 
   const device = {
-    api: createFakeCatalogApi(recipes),
+    api: createFakeCatalogApi(recipes, foods),
     disk: createMemoryDisk(stored),
     clock: createClock(time),
     region: "US",

@@ -15,8 +15,8 @@ const FAULTS = {
 };
 
 /** Stands in for the catalog host. Set `fault` to a key of FAULTS, or to a fault of that form. */
-export function createFakeCatalogApi(recipes) {
-  let published = release(recipes);
+export function createFakeCatalogApi(recipes, foods) {
+  let published = release(recipes, 1, foods);
 
   async function answer(file, options) {
     api.requests.push(file);
@@ -28,8 +28,8 @@ export function createFakeCatalogApi(recipes) {
   const api = {
     fault: null,
     requests: [],
-    publish(nextRecipes) {
-      published = release(nextRecipes, published.manifest.version + 1);
+    publish(nextRecipes, nextFoods = foods) {
+      published = release(nextRecipes, published.manifest.version + 1, nextFoods);
     },
     fetchManifest: () => answer("manifest"),
     fetchCatalog: (version, options) =>

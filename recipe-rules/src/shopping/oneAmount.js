@@ -1,7 +1,8 @@
 // Several lines of one food as a single amount: 1 tbsp and 6 tsp are 3 tbsp.
 import { totalsByUnit } from "../amounts.js";
+import { groupBy, sortedBy } from "../collections.js";
 import { kindOf, totalIn } from "../conversion.js";
-import { isCounted, unitFacts } from "../units.js";
+import { isCounted, placeOfUnit, unitFacts } from "../units.js";
 
 // A converted sum takes the largest unit in which it comes close to a whole number of these steps.
 const STEPS = new Map([
@@ -9,6 +10,8 @@ const STEPS = new Map([
   [null, 1 / 4],
 ]);
 const CLOSE = 1.04;
+// A bunch and two sprigs are still a bunch.
+const SLIVER = 0.05;
 // Thirds do not add up exactly in binary.
 const NOISE = 1e-6;
 
@@ -20,7 +23,8 @@ export const measureIn = ({ qty, unitUS, qtyMetric, unitMetric }, system) =>
     ? { qty: qtyMetric, unit: unitMetric }
     : { qty, unit: unitUS };
 
-const lacksMetric = ({ unitUS, qtyMetric }) => qtyMetric === null && !isCounted(unitUS);
+const lacksMetric = ({ qty, unitUS, qtyMetric }) =>
+  qty !== null && qtyMetric === null && !isCounted(unitUS);
 
 function leadingUnit(measures) {
   const first = (matches) => measures.find(({ unit }) => matches(unit));
@@ -35,7 +39,9 @@ function tidySum(measures, unit, food) {
   const total = totalIn(measures, unit, food);
   if (total === null) return null;
   const { metric, smaller } = unitFacts(unit);
-  const qty = metric ? total : roundUp(total, STEPS.get(unit));
+  const qty = metric
+    ? total
+    : roundUp(unit === "bunch" ? total * (1 - SLIVER) : total, STEPS.get(unit));
   return smaller && qty > total * CLOSE ? tidySum(measures, smaller.unit, food) : { qty, unit };
 }
 
@@ -49,13 +55,23 @@ function joined(totals, food, system) {
   return { qty: sum.qty, unitUS: sum.unit, qtyMetric, unitMetric };
 }
 
+/** With a cup weight at hand, spoons are converted by it, not by a line's rounded grams. */
+function totalsOf(lines, food, system) {
+  if (system === "us" || !food?.gramsPerCup) return totalsByUnit(lines, system);
+  const byUnit = groupBy(lines, (line) => measureIn(line, system).unit);
+  return sortedBy([...byUnit], ([unit]) => placeOfUnit(unit)).flatMap(([, alike]) =>
+    totalsByUnit(alike, system),
+  );
+}
+
 /**
  * The sum of a food's lines, as a list of one amount. Equal units are summed as they are. Parts
  * that the food's weights cannot convert stand side by side.
  */
 export function sumOf(lines, food, system) {
   const sets = [];
-  for (const total of totalsByUnit(lines, system)) {
+  const staysUS = system === "metric" && lines.some(lacksMetric);
+  for (const total of totalsOf(lines, food, staysUS ? "us" : system)) {
     const set = sets.find((others) => joined([...others, total], food, system));
     if (set) set.push(total);
     else sets.push([total]);

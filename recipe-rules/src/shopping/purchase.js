@@ -14,7 +14,7 @@ import { measureIn, roundUp, sumOf } from "./oneAmount.js";
  * @property {?{qty: number, unit: ?string, used: number}} bought Null if `text` is the need alone.
  */
 
-const SMALLEST_SHARE_OF_NEED = 0.95;
+export const SMALLEST_SHARE_OF_NEED = 0.95;
 const WEIGHT_STEPS = { us: { unit: "lb", step: 1 / 4 }, metric: { unit: "g", step: 50 } };
 // Nobody counts out almonds in a shop.
 const LIGHTEST_COUNTED_GRAMS = 30;
@@ -25,6 +25,12 @@ const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const groupsOf = (items, keyOf) => [...groupBy(items, keyOf).values()];
 
 export const soldIn = (goods, system) => (system === "metric" && goods.soldMetric) || goods.sold;
+
+/** A carton is not the same size in both systems, so the shopper's own comes first. */
+const goodsIn = (goods, system) =>
+  soldIn(goods, system) === goods.sold
+    ? goods
+    : { ...goods, sold: goods.soldMetric, soldMetric: goods.sold };
 
 /** Within one meal, the same lemon gives both zest and juice. */
 function piecesFor(parts) {
@@ -45,6 +51,10 @@ function measuresOf(needs, system) {
   return parts.length > 0 ? [...wholes, { qty: piecesFor(parts), unit: null }] : wholes;
 }
 
+/** How many of `unit` the needs use, as bought. Null if their goods cannot tell. */
+export const usedIn = (needs, unit, system) =>
+  totalIn(measuresOf(needs.filter(isMeasured), system), unit, goodsIn(needs[0].goods, system));
+
 function byWeight(measures, goods, system) {
   const { unit, step } = WEIGHT_STEPS[system];
   const used = totalIn(measures, unit, goods);
@@ -64,8 +74,9 @@ function byCount(measures, unit, goods) {
 export function boughtFor(allNeeds, system) {
   const needs = allNeeds.filter(isMeasured);
   if (needs.length === 0) return null;
-  const [{ goods, qty, unitUS }] = needs;
-  const sold = soldIn(goods, system);
+  const [{ qty, unitUS }] = needs;
+  const goods = goodsIn(needs[0].goods, system);
+  const { sold } = goods;
   if (!sold) {
     const isCount = qty !== null && needs.every((need) => isCounted(need.unitUS));
     return isCount && !goods.staple ? byCount(measuresOf(needs, "us"), unitUS, goods) : null;
@@ -89,9 +100,7 @@ const textOf = (amounts, system) =>
   amounts.map((amount) => showAmount(amount, system).text).join(" + ");
 
 /** "6 tbsp juice", "2 yolks". */
-function partText(lines, system) {
-  const [{ name, plural }] = lines;
-  const amounts = sumOf(lines, {}, system);
+function namedText(amounts, { name, plural }, system) {
   return `${textOf(amounts, system)} ${lastWordOf(amounts[0].qty > 1 ? (plural ?? name) : name)}`;
 }
 
@@ -102,15 +111,22 @@ function needText(needs, bought, system) {
   const parts = groupsOf(
     needs.filter((need) => !isWhole(need)),
     ({ foodId }) => foodId,
-  ).map((lines) => partText(lines, system));
+  ).map((lines) => namedText(sumOf(lines, {}, system), lines[0], system));
   if (parts.length > 0) {
     const whole = amounts.at(-1)?.unitUS === null ? `${text} whole` : text;
     return [whole, ...parts].filter(Boolean).join(" + ");
   }
   const measures = amounts.map((amount) => measureIn(amount, system));
   const isAllOfIt = Math.abs(totalIn(measures, bought.unit, {}) / bought.qty - 1) < 0.001;
-  return isAllOfIt || text === boughtText(bought) ? null : text;
+  if (isAllOfIt || text === boughtText(bought)) return null;
+  const { unit, measure } = showAmount(amounts[0], system);
+  if (unit === null && bought.unit !== null) return namedText(amounts, goods, system);
+  const tidiest = (kindOf(unit) === "weight" && measure) || text;
+  return tidiest === boughtText(bought) ? null : tidiest;
 }
+
+// How to measure ⅜ tsp is for the kitchen.
+const isFewTeaspoons = ({ qty, unit }) => unit === "tsp" && qty < 6;
 
 function needAlone(needs, system) {
   const amounts = sumOf(needs, needs[0]?.goods, system);
@@ -121,7 +137,7 @@ function needAlone(needs, system) {
   const text = textOf(amounts.map(inWholes), system);
   const tidier = amounts
     .map((amount) => showAmount(amount, system))
-    .map((shown) => shown.measure ?? shown.text)
+    .map((shown) => (isFewTeaspoons(shown) ? shown.text : (shown.measure ?? shown.text)))
     .join(" + ");
   return { text, need: tidier === text ? null : tidier, bought: null };
 }

@@ -51,6 +51,10 @@ const summariesById = weakMemo(
 /** Undefined when the catalog has no such recipe. */
 export const recipeSummaryIn = (catalog, recipeId) => summariesById(catalog).get(recipeId);
 
+const foodsById = weakMemo(({ foods }) => new Map(foods.map((food) => [food.foodId, food])));
+
+export const foodIn = (catalog, foodId) => foodsById(catalog).get(foodId);
+
 const recipeOpener = weakMemo((catalog) => weakMemo((summary) => unpackRecipe(catalog, summary)));
 
 export function recipeIn(catalog, recipeId) {

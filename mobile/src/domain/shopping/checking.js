@@ -26,10 +26,13 @@ function changeItems(list, ids, { changeTyped, changeMeal }) {
 }
 
 /** The items are bought together, so there may be something to spare. */
-export function checkItems(list, { ids, today }) {
+export function checkItems(list, { ids, today, units }) {
   const state = { gotOn: today, isCleared: false };
   const open = itemsOf(list).filter(({ id, checked }) => ids.includes(id) && !checked);
-  const spares = sparesFrom(open.filter((item) => !isTyped(item)));
+  const spares = sparesFrom(
+    open.filter((item) => !isTyped(item)),
+    units,
+  );
   return changeItems(
     list,
     open.map(({ id }) => id),
@@ -43,6 +46,16 @@ export function checkItems(list, { ids, today }) {
     },
   );
 }
+
+/** The cook has these `shares` of the items, by id, at home. */
+export const checkShares = (list, { shares, today }) =>
+  changeItems(list, Object.keys(shares), {
+    changeMeal: (meal, items) =>
+      items
+        .map((item) => ({ ...portionOf(item), qty: portionOf(item).qty * shares[item.id] }))
+        .map((portion) => ({ ...portion, gotOn: today, isCleared: false }))
+        .reduce(withPortion, meal),
+  });
 
 /** Forgets all that was checked of the food, then notes again the lines of it that stay checked. */
 export const uncheckItems = (list, { ids, today }) =>

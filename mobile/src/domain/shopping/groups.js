@@ -3,13 +3,15 @@ import { groupBy, sortedBy, weakMemo } from "@arrowroot/recipe-rules/collections
 import { foldText } from "@arrowroot/recipe-rules/foldText";
 import { OTHER_AISLE } from "@arrowroot/recipe-rules/vocabulary";
 import { titleOf } from "../records/recipeSnapshot";
-import { isTyped } from "./listedMeals";
+import { purchaseKeyOf } from "./listItems";
 import { isKeptAtHome } from "./pantry";
 
 /**
  * @typedef {object} ListRow One line on screen or in the e-mail. rowText.js words it.
  * @property {string} key
  * @property {ListItem[]} items In By Aisle, all the open or all the checked parts of one food.
+ * @property {"purchase" | "line" | "kept"} shows What to pick up, a recipe's own line, or how much
+ * to look for at home.
  */
 
 export const VIEW_LABELS = { recipe: "By Recipe", aisle: "By Aisle" };
@@ -18,21 +20,30 @@ export const isRowChecked = (row) => row.items.every((item) => item.checked);
 
 const foldedName = weakMemo(({ name }) => foldText(name));
 
-const rowOf = (items) => ({ key: items[0].id, items });
+const rowOf = (items, shows) => ({ key: items[0].id, items, shows });
 
 /** One row for each food, A–Z. Its checked and unchecked parts make separate rows. */
-function mergedRows(items, hasSunk) {
-  const mergeKey = (item) => (isTyped(item) ? item.id : `${item.foodId}|${hasSunk(item)}`);
-  return [...groupBy(sortedBy(items, foldedName), mergeKey).values()].map(rowOf);
+function mergedRows(items, hasSunk, shows) {
+  const [foodOf, keyOf] =
+    shows === "kept"
+      ? [(item) => item, (item) => item.foodId]
+      : [(item) => item.goods ?? item, purchaseKeyOf];
+  const merged = groupBy(items, (item) => `${keyOf(item)}|${hasSunk(item)}`);
+  return sortedBy([...merged.values()], ([first]) => foldedName(foodOf(first))).map((own) =>
+    rowOf(own, shows),
+  );
 }
 
-const separateRows = (items) => items.map((item) => rowOf([item]));
+const separateRows = (items) => items.map((item) => rowOf([item], "line"));
 
 function aisleGroups(rows, { aisleOrder }) {
   const placeOf = (aisle) =>
     aisleOrder.includes(aisle) ? aisleOrder.indexOf(aisle) : aisleOrder.indexOf(OTHER_AISLE) - 0.5;
   const knownAisles = new Map(aisleOrder.map((aisle) => [aisle.toLowerCase(), aisle]));
-  const aisleOf = ({ items: [{ aisle }] }) => knownAisles.get(aisle.toLowerCase()) ?? aisle;
+  function aisleOf({ items: [first] }) {
+    const { aisle } = first.goods ?? first;
+    return knownAisles.get(aisle.toLowerCase()) ?? aisle;
+  }
   const groups = [...groupBy(rows, aisleOf)].map(([aisle, aisleRows]) => ({
     key: `aisle ${aisle}`,
     title: aisle,
@@ -59,12 +70,11 @@ function mealGroups(rows, { catalog, queue }) {
  * items belong at the bottom of their group; a row just tapped waits a moment before it moves.
  */
 export function groupList(items, { view, pantry, hasSunk = (item) => item.checked, ...layout }) {
-  const isAtHome = (row) => isKeptAtHome(row.items[0], pantry);
-  const allRows = view === "aisle" ? mergedRows(items, hasSunk) : separateRows(items);
-
-  const toBuy = allRows.filter((row) => !isAtHome(row));
+  const rowsOf = view === "aisle" ? mergedRows : separateRows;
+  const byPlace = groupBy(items, (item) => isKeptAtHome(item, pantry));
+  const toBuy = rowsOf(byPlace.get(false) ?? [], hasSunk, "purchase");
+  const atHome = rowsOf(byPlace.get(true) ?? [], hasSunk, "kept");
   const groups = view === "aisle" ? aisleGroups(toBuy, layout) : mealGroups(toBuy, layout);
-  const atHome = allRows.filter(isAtHome);
   if (atHome.length > 0) {
     groups.push({ key: "pantry", title: "Check your pantry", isPantry: true, rows: atHome });
   }
@@ -73,6 +83,12 @@ export function groupList(items, { view, pantry, hasSunk = (item) => item.checke
     rows: sortedBy(group.rows, (row) => hasSunk(row.items[0])),
   }));
 }
+
+/** The groups with only their open rows, and without those that have none. */
+export const whatIsLeft = (groups) =>
+  groups
+    .map((group) => ({ ...group, rows: group.rows.filter((row) => !isRowChecked(row)) }))
+    .filter(({ rows }) => rows.length > 0);
 
 /** How many rows are in the basket, of how many. Foods kept at home do not count. */
 export function progressOf(groups) {

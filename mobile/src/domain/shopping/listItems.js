@@ -1,8 +1,9 @@
 // The list is what the listed meals need, less what has been got.
 import { scaleAmount } from "@arrowroot/recipe-rules/amounts";
 import { weakMemo } from "@arrowroot/recipe-rules/collections";
+import { balanceOf } from "./balance";
 import { isTyped } from "./listedMeals";
-import { balanceOf, isSome } from "./portions";
+import { isSome } from "./portions";
 
 /**
  * @typedef {object} ListItem The open or the checked part of one need of one meal, with all the
@@ -13,9 +14,13 @@ import { balanceOf, isSome } from "./portions";
  * @property {boolean} checked
  * @property {?string} recipeId Null for a typed item, which has nothing more.
  * @property {string} [mealId]
- * @property {string} [foodId]
+ * @property {string} [foodId] Also on a typed item that refills the pantry.
+ * @property {Goods} [goods] What is bought for it.
  * @property {?number} [qty] With `unitUS`, `qtyMetric` and `unitMetric`.
  */
+
+/** Items with one key are bought together: lemons, their juice and their zest. */
+export const purchaseKeyOf = (item) => (item.goods ?? item).foodId ?? item.id;
 
 export const itemsOfMeal = weakMemo((meal) =>
   balanceOf(meal).lines.flatMap((line, index) => {

@@ -15,6 +15,7 @@ import { isRecent } from "./portions";
  * @property {?string} needsKey What they were worked out from. Null while that is still to do.
  * @property {boolean} isCorrected An update changed the needs, and the cook has yet to read so.
  * @property {boolean} isDropped It has left the queue, and the cook kept its rows.
+ * @property {boolean} [isReviewed] The cook has said which of its staples are at home.
  * @property {string} addedAt
  */
 

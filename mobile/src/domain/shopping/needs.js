@@ -1,7 +1,9 @@
 // A meal's needs follow from its recipe and its choice. They are stored with it, so that the list
 // opens without inflating a recipe, and outlasts one that is removed.
 import { pick } from "@arrowroot/recipe-rules/collections";
-import { recipeIn, recipeSummaryIn } from "../catalog/catalog";
+import { goodsFor } from "@arrowroot/recipe-rules/shopping/goods";
+import { shopWordsIn } from "@arrowroot/recipe-rules/shopping/shopWords";
+import { foodIn, recipeIn, recipeSummaryIn } from "../catalog/catalog";
 import { ingredientsFor } from "../catalog/recipeView";
 import { choiceFor } from "../household/choice";
 import { withMissingRowsGot } from "../records/format1/shopping";
@@ -12,7 +14,14 @@ import { takeSpares } from "./spares";
 
 const FOOD_AND_AMOUNT = ["foodId", "qty", "unitUS", "qtyMetric", "unitMetric"];
 
-const needOf = (line) => ({
+/** Those that the food's own buying note does not already say. */
+function shopWordsOf(note, { buyingNote }) {
+  const said = buyingNote?.toLowerCase() ?? "";
+  const words = shopWordsIn(note).filter((each) => !said.startsWith(each.toLowerCase()));
+  return words.length > 0 ? words : undefined;
+}
+
+const needOf = (line, catalog) => ({
   lineId: line.id,
   ...pick(line, [...FOOD_AND_AMOUNT, "name", "aisle"]),
   plural: line.plural ?? null,
@@ -22,6 +31,9 @@ const needOf = (line) => ({
   buyingNote: line.buyingNote ?? null,
   buyingNoteMetric: line.buyingNoteMetric ?? null,
   insteadOf: line.insteadOf?.name ?? null,
+  shopWords: shopWordsOf(line.note, line),
+  shopWordsMetric: shopWordsOf(line.noteMetric, line),
+  ...goodsFor(line, (foodId) => foodIn(catalog, foodId)),
 });
 
 const amountsOf = (needs) => needs.map((need) => pick(need, FOOD_AND_AMOUNT));
@@ -31,6 +43,8 @@ function refreshed(meal, catalog, diners) {
   if (!summary) return meal;
   const choice = choiceFor(summary, diners, meal);
   const needsKey = [
+    // How a food is sold can change while the recipe does not.
+    catalog.foodTableHash,
     summary.ingredientsHash,
     summary.baseServings,
     choice.servings,
@@ -40,7 +54,7 @@ function refreshed(meal, catalog, diners) {
 
   const needs = ingredientsFor(recipeIn(catalog, meal.recipeId), choice)
     .filter(({ neverBought }) => !neverBought)
-    .map(needOf);
+    .map((line) => needOf(line, catalog));
   const isSurprise = meal.needsKey !== null && !isSame(amountsOf(needs), amountsOf(meal.needs));
   return {
     ...withMissingRowsGot(meal, needs, summary),

@@ -1,24 +1,51 @@
-// The pantry is the names of the foods kept at home, which are checked there instead of bought.
+// The pantry is the foods kept at home, `{foodId, name}`, which are checked there instead of bought.
 import { groupBy, weakMemo } from "@arrowroot/recipe-rules/collections";
 import { foodIdOf } from "@arrowroot/recipe-rules/foodId";
 import { isTyped } from "./listedMeals";
+import { purchaseKeyOf } from "./listItems";
 
-const namesById = weakMemo((pantry) => new Map(pantry.map((name) => [foodIdOf(name), name])));
-const idOfName = weakMemo((item) => foodIdOf(item.name));
+// A food kept before the catalog had ids is known by its name, so either may match.
+const keysOf = weakMemo(({ foodId, name }) => [foodId, foodIdOf(name)]);
 
-/** The pantry's name for an item's food, if it is kept. A food's id is made from its first name. */
-export function nameInPantry(item, pantry) {
-  if (pantry.length === 0 || isTyped(item)) return undefined;
-  return namesById(pantry).get(item.foodId) ?? namesById(pantry).get(idOfName(item));
+const byKey = weakMemo(
+  (pantry) => new Map(pantry.flatMap((kept) => keysOf(kept).map((key) => [key, kept]))),
+);
+
+export const keptByName = (name) => ({ foodId: foodIdOf(name), name });
+
+/** The pantry's entry for a food, if it has one. */
+export function keptAs(food, pantry) {
+  if (pantry.length === 0) return undefined;
+  return byKey(pantry).get(food.foodId) ?? byKey(pantry).get(keysOf(food)[1]);
 }
 
-export const isKeptAtHome = (item, pantry) => nameInPantry(item, pantry) !== undefined;
+export function withFoodsKept(pantry, { foods, isKept }) {
+  const known = foods.map((food) => keptAs(food, pantry));
+  if (!isKept) return pantry.filter((kept) => !known.includes(kept));
+  const added = foods.filter((food, index) => !known[index]);
+  return [...pantry, ...added.map(({ foodId, name }) => ({ foodId, name }))];
+}
+
+/** A household may keep lemons, or only a bottle of their juice. */
+export const isKeptAtHome = (item, pantry) =>
+  !isTyped(item) && Boolean(keptAs(item.goods, pantry) ?? keptAs(item, pantry));
+
+/** The item that "Ran out" adds. */
+export const isRefill = (record) => isTyped(record) && record.foodId !== undefined;
+
+/** The pantry without what has run out. Those foods are bought until their refills are cleared. */
+export function inStock(pantry, list) {
+  const gone = list.filter(isRefill).map((refill) => keptAs(refill, pantry));
+  return gone.length > 0 ? pantry.filter((kept) => !gone.includes(kept)) : pantry;
+}
 
 /** How many different things are left to buy, whichever view is showing. */
 export function countToBuy(items, pantry) {
   const open = items.filter((item) => !item.checked && !isKeptAtHome(item, pantry));
-  return new Set(open.map((item) => item.foodId ?? item.id)).size;
+  return new Set(open.map(purchaseKeyOf)).size;
 }
+
+export const isStaple = ({ goods }) => Boolean(goods?.staple);
 
 /**
  * Tells whether an item is done with: checked, or kept at home for a meal whose shopping is done.

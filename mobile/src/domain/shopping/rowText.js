@@ -1,73 +1,114 @@
-import {
-  nameAfterAmount,
-  noteIn,
-  piecesToBuy,
-  showAmount,
-  totalsByUnit,
-} from "@arrowroot/recipe-rules/amounts";
-import { unique } from "@arrowroot/recipe-rules/collections";
-import { recipeSummaryIn } from "../catalog/catalog";
-import { REMOVED_TITLE } from "../records/recipeSnapshot";
-import { listOf } from "../wording";
+import { nameAfterAmount, noteIn, showAmount } from "@arrowroot/recipe-rules/amounts";
+import { groupBy, unique } from "@arrowroot/recipe-rules/collections";
+import { purchaseOf } from "@arrowroot/recipe-rules/shopping/purchase";
+import { titleOf } from "../records/recipeSnapshot";
+import { capitalize, countOf, listOf } from "../wording";
 import { isTyped } from "./listedMeals";
+import { isRefill } from "./pantry";
 
-const distinct = (items, field) => unique(items.map((item) => item[field]).filter(Boolean));
+/**
+ * @typedef {object} RowText
+ * @property {string} name As inside a sentence. `label` is how it starts a line.
+ * @property {string} amount Empty for salt to taste.
+ * @property {?string} need What stands beneath the amount: "21 cloves", "to taste".
+ * @property {string[]} notes What matters in the shop.
+ */
 
 const notesOf = (items, field, units) =>
   unique(items.map((item) => noteIn(item, field, units)).filter(Boolean));
 
-const sumText = (totals, units) => totals.map((total) => showAmount(total, units).text).join(" + ");
-
-/** The sum in kitchen measures, or null if it needs none. */
-function measureText(totals, units) {
-  const shown = totals.map((total) => showAmount(total, units));
-  if (shown.every(({ measure }) => measure === null)) return null;
-  return shown.map(({ text, measure }) => measure ?? text).join(" + ");
-}
-
-function unmeasuredText(items, hasAmount, units) {
+function unmeasuredText(items, amount, units) {
   const unmeasured = items.filter(({ qty, qtyMetric }) => qty === null && qtyMetric === null);
-  if (unmeasured.length === 0) return "";
+  if (unmeasured.length === 0) return null;
   const notes = listOf(notesOf(unmeasured, "note", units));
-  if (hasAmount) return `, plus ${notes || "extra"}`;
-  return notes && `, ${notes}`;
+  return amount ? `plus ${notes || "extra"}` : notes;
 }
 
-/** What covers a row that ends in a fractional count: " (buy 2)", " (buy 1 lb + 2)". */
-function buyText(totals, units) {
-  const count = totals.at(-1);
-  const qty = count && piecesToBuy(count);
-  if (!qty) return "";
-  // "½ can" needs only "1", but "200 ml" needs "1 can".
-  const unitUS = showAmount(count, units).unit === count.unitUS ? null : count.unitUS;
-  const wholes = [...totals.slice(0, -1), { qty, unitUS, qtyMetric: null }];
-  return ` (buy ${sumText(wholes, units)})`;
+function swapNote(items) {
+  const replaced = items.map(({ insteadOf }) => insteadOf).filter(Boolean);
+  const lead = replaced.length === items.length ? "Instead" : "Partly instead";
+  return replaced.length > 0 && `${lead} of ${listOf(unique(replaced))}`;
 }
 
-/** What a row reads: its `amount` ("¼ cup + 2 tbsp"), the `name` after it, and `notes` for the shop. */
-export function rowText({ items }, units) {
-  const [first] = items;
-  if (isTyped(first)) return { amount: "", name: first.name, notes: [] };
+export const shopWordsFor = (items, units) =>
+  unique(items.flatMap((item) => noteIn(item, "shopWords", units) ?? []));
 
-  const totals = totalsByUnit(items, units);
-  const last = totals.at(-1) ?? first;
-  const replaced = distinct(items, "insteadOf");
-  const isAllSwap = items.every(({ insteadOf }) => insteadOf);
-  const swapNote = `${isAllSwap ? "Instead" : "Partly instead"} of ${listOf(replaced)}`;
+/** "Very ripe" or, where only some of the row must be so, "Pasteurized: 2". */
+function lineNotes(items, amount, units) {
+  function partThatIs(words) {
+    const asking = items.filter((item) => shopWordsFor([item], units).includes(words));
+    const part = asking.length < items.length && purchaseOf(asking, units).text;
+    return part && part !== amount ? part : null;
+  }
+  return [...groupBy(shopWordsFor(items, units), partThatIs)].map(([part, words]) =>
+    capitalize(part ? `${words.join(", ")}: ${part}` : words.join(", ")),
+  );
+}
+
+function asPurchase(items, units) {
+  const { text, need } = purchaseOf(items, units);
+  const { name, plural } = items[0].goods;
+  return { name: text === "1" ? name : (plural ?? name), amount: text, need };
+}
+
+function asRecipeLine([item], units) {
+  const { text, measure } = showAmount(item, units);
+  return { name: nameAfterAmount(item, item), amount: text, need: measure };
+}
+
+/** At home there are no packs, and lemon juice is not lemons. */
+const asKept = (items, units) =>
+  asPurchase(
+    items.map((item) => {
+      const goods = item.foodId === item.goods.foodId ? item.goods : item;
+      return {
+        ...item,
+        part: null,
+        goods: { ...goods, sold: null, soldMetric: null, staple: true },
+      };
+    }),
+    units,
+  );
+
+const WORDINGS = { purchase: asPurchase, line: asRecipeLine, kept: asKept };
+
+/** @returns {RowText} */
+export function rowText({ items: allItems, shows }, units) {
+  const items = allItems.filter((item) => !isTyped(item));
+  const ranOut = allItems.some(isRefill) ? ["Ran out"] : [];
+  if (items.length === 0) {
+    const [{ name }] = allItems;
+    const label = ranOut.length > 0 ? capitalize(name) : name;
+    return { name, label, amount: "", need: null, notes: ranOut };
+  }
+
+  const { name, amount, need } = WORDINGS[shows](items, units);
   return {
-    amount: sumText(totals, units),
-    name:
-      nameAfterAmount(first, last) +
-      buyText(totals, units) +
-      unmeasuredText(items, totals.length > 0, units),
+    name,
+    label: capitalize(name),
+    amount,
+    need: [need, unmeasuredText(items, amount, units)].filter(Boolean).join(", ") || null,
     notes: [
-      measureText(totals, units),
-      replaced.length > 0 && swapNote,
+      ...ranOut,
+      swapNote(items),
+      ...lineNotes(items, amount, units),
       ...notesOf(items, "buyingNote", units),
     ].filter(Boolean),
   };
 }
 
-/** The titles of the recipes that need a row. */
-export const recipesNeeding = ({ items }, catalog) =>
-  distinct(items, "recipeId").map((id) => recipeSummaryIn(catalog, id)?.title ?? REMOVED_TITLE);
+/** The one recipe that needs a row, or how many do. Any that has been removed is named. */
+export function recipesText({ items }, catalog) {
+  const byRecipe = groupBy(
+    items.filter((item) => !isTyped(item)),
+    ({ recipeId }) => recipeId,
+  );
+  const titles = [...byRecipe.values()].map(([item]) => titleOf(item, catalog));
+  const named = titles.filter(({ was }) => was || titles.length === 1);
+  return [
+    titles.length > 1 && countOf(titles.length, "recipe"),
+    ...unique(named.flatMap(({ title, was }) => [title, was])),
+  ]
+    .filter(Boolean)
+    .join(" · ");
+}

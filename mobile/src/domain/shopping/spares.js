@@ -1,30 +1,27 @@
-// Shops sell whole limes. What a purchase holds beyond the need is a spare, which stays with the
-// meal that it was bought for until that meal, or another, needs it.
+// Shops sell whole limes and cans. What a purchase holds beyond the need is a spare, which stays
+// with the meal that it was bought for until that meal, or another, needs it.
 import { groupBy } from "@arrowroot/recipe-rules/collections";
-import { isCounted } from "@arrowroot/recipe-rules/units";
+import { kindOf } from "@arrowroot/recipe-rules/conversion";
+import { boughtFor } from "@arrowroot/recipe-rules/shopping/purchase";
+import { daysApart } from "../calendar";
+import { balanceOf } from "./balance";
 import { listedMealsIn } from "./listedMeals";
-import {
-  balanceOf,
-  isRecent,
-  isSameStuff,
-  isSome,
-  isSpare,
-  measureOf,
-  withPortion,
-} from "./portions";
+import { purchaseKeyOf } from "./listItems";
+import { isRecent, isSome, isSpare, withPortion } from "./portions";
+
+const PERISHABLE_DAYS = 5;
 
 /** What is left over when these list items are bought together, as `{mealId, spare}`. */
-export function sparesFrom(items) {
-  const counted = items.filter((item) => isCounted(measureOf(item).unit));
-  return [...groupBy(counted, (item) => `${item.foodId}/${measureOf(item).unit}`).values()]
-    .map((alike) => {
-      const [{ mealId, foodId }] = alike;
-      const need = alike.reduce((sum, item) => sum + measureOf(item).qty, 0);
-      const qty = isSome(need % 1) ? Math.ceil(need) - need : 0;
-      return { mealId, spare: { foodId, lineId: null, qty, unit: measureOf(alike[0]).unit } };
-    })
-    .filter(({ spare }) => isSome(spare.qty));
-}
+export const sparesFrom = (items, units) =>
+  [...groupBy(items, purchaseKeyOf)].flatMap(([foodId, alike]) => {
+    const { qty, unit, used } = boughtFor(alike, units) ?? {};
+    // The few grams that a weight is rounded up by are not worth counting on.
+    if (!isSome(qty - used) || kindOf(unit) === "weight") return [];
+    return {
+      mealId: alike[0].mealId,
+      spare: { foodId, lineId: null, qty: qty - used, unit, shops: units },
+    };
+  });
 
 const withLess = (meal, portionId, qty) => ({
   ...meal,
@@ -33,25 +30,26 @@ const withLess = (meal, portionId, qty) => ({
     .filter((portion) => isSome(portion.qty)),
 });
 
+/** How much of a spare the meal would use. */
+function wantedOf(spare, meal, today) {
+  const need = meal.needs.find(({ goods }) => goods.foodId === spare.foodId);
+  if (!need || !isRecent(spare, today)) return 0;
+  if (need.goods.perishable && daysApart(spare.gotOn, today) > PERISHABLE_DAYS) return 0;
+  const supplied = withPortion(meal, spare);
+  return spare.qty - balanceOf(supplied).unused.get(supplied.got.at(-1).id);
+}
+
 /** Hands the meal what others have to spare. It arrives as a checked row, which can be unchecked. */
 export function takeSpares(list, mealId, today) {
-  const taker = list.find(({ id }) => id === mealId);
-  const lacking = balanceOf(taker).lines.filter(({ open }) => isSome(open));
-  for (const giver of listedMealsIn(list).filter(({ got }) => got.some(isSpare))) {
-    for (const spare of balanceOf(giver).unused.filter(isSpare)) {
-      const line = lacking.find((each) => isSameStuff(each, spare));
-      if (!line || !isRecent(spare, today)) continue;
-      const qty = Math.min(line.open, spare.qty);
-      const changed = new Map([
-        [giver, withLess(giver, spare.id, qty)],
-        [taker, withPortion(taker, { ...spare, qty, isCleared: false })],
-      ]);
-      return takeSpares(
-        list.map((record) => changed.get(record) ?? record),
-        mealId,
-        today,
-      );
+  const meals = new Map(listedMealsIn(list).map((meal) => [meal.id, meal]));
+  for (const giver of [...meals.values()].filter(({ id }) => id !== mealId)) {
+    for (const spare of giver.got.filter(isSpare)) {
+      const offered = { ...spare, qty: balanceOf(giver).unused.get(spare.id), isCleared: false };
+      const qty = wantedOf(offered, meals.get(mealId), today);
+      if (!isSome(qty)) continue;
+      meals.set(giver.id, withLess(meals.get(giver.id), spare.id, qty));
+      meals.set(mealId, withPortion(meals.get(mealId), { ...offered, qty }));
     }
   }
-  return list;
+  return list.map((record) => meals.get(record.id) ?? record);
 }

@@ -1,8 +1,6 @@
-import Minus from "lucide-react-native/icons/minus";
-import Plus from "lucide-react-native/icons/plus";
 import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
-import RoundButton from "../../components/controls/RoundButton";
+import Stepper from "../../components/controls/Stepper";
 import Card from "../../components/layout/Card";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import Text from "../../components/Text";
@@ -29,32 +27,19 @@ export default function UsualServings() {
           Recipes open at this size
         </Text>
       </View>
-      <View style={styles.stepper}>
-        <RoundButton
-          repeatable
-          look="tint"
-          label="Fewer servings"
-          icon={Minus}
-          onPress={() => choose(servings ? servings - 1 : FIRST_FEWER)}
-        />
-        <Text
-          aria-live="polite"
-          type="section"
-          tone={servings ? "text" : "quiet"}
-          centered
-          style={styles.count}
-        >
-          {servings ?? "?"}
-        </Text>
-        <RoundButton
-          repeatable
-          look="tint"
-          label="More servings"
-          icon={Plus}
-          disabled={servings >= MOST_SERVINGS}
-          onPress={() => choose(servings ? servings + 1 : FIRST_MORE)}
-        />
-      </View>
+      <Stepper
+        value={servings}
+        placeholder="?"
+        less={{
+          label: "Fewer servings",
+          onPress: () => choose(servings ? servings - 1 : FIRST_FEWER),
+        }}
+        more={{
+          label: "More servings",
+          disabled: servings >= MOST_SERVINGS,
+          onPress: () => choose(servings ? servings + 1 : FIRST_MORE),
+        }}
+      />
     </Card>
   );
 }
@@ -62,6 +47,4 @@ export default function UsualServings() {
 const styles = StyleSheet.create({
   card: { ...row(SPACE.xs), flexWrap: "wrap", paddingVertical: SPACE.snug },
   words: { flexGrow: 1, flexShrink: 1 },
-  stepper: row(SPACE.xs),
-  count: { minWidth: 32, flexShrink: 0 },
 });

@@ -1,4 +1,7 @@
+import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
+import CheckCheck from "lucide-react-native/icons/check-check";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
+import House from "lucide-react-native/icons/house";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Mail from "lucide-react-native/icons/mail";
 import Share from "lucide-react-native/icons/share";
@@ -9,13 +12,14 @@ import Dialog from "../../components/overlays/Dialog";
 import { usePresent } from "../../components/overlays/overlayContext";
 import { showToast } from "../../components/overlays/showToast";
 import { useMenu } from "../../components/overlays/useMenu";
-import { listAsText, mailtoLink } from "../../domain/shopping/mail";
-import { openLink } from "../../services/links";
+import { isStaple } from "../../domain/shopping/pantry";
 import { clearChecked, clearList } from "../../store/listActions";
-import { selectShoppingView, selectUnits } from "../../store/settings";
-import { selectListGroups, selectListItems } from "../../store/shopping";
-import { offerFile } from "../shared/externalActions";
+import { selectListItems } from "../../store/shopping";
 import { useSaveWithToast } from "../shared/records/useSaveWithToast";
+import { useGoTo } from "../shared/routing/useGoTo";
+import AisleOrderSheet from "./AisleOrderSheet";
+import StaplesSheet from "./StaplesSheet";
+import { useListSending } from "./useListSending";
 
 const CLEAR_ALL = {
   icon: Trash,
@@ -33,22 +37,10 @@ export default function ListMenu() {
   const showMenu = useMenu();
   const present = usePresent();
   const saveWithToast = useSaveWithToast();
+  const goTo = useGoTo();
+  const { mail, share } = useListSending();
+  const hasStaples = useSelector((state) => selectListItems(state).some(isStaple));
   const isEmpty = useSelector((state) => selectListItems(state).length === 0);
-  if (isEmpty) return null;
-
-  function listText() {
-    const state = store.getState();
-    return listAsText(selectListGroups(state), {
-      view: selectShoppingView(state),
-      units: selectUnits(state),
-    });
-  }
-
-  const share = () => offerFile({ name: "shopping-list.txt", text: listText() });
-
-  async function mail() {
-    if (!(await openLink(mailtoLink(listText())))) share();
-  }
 
   function clearBasket() {
     if (selectListItems(store.getState()).some(isChecked)) {
@@ -63,10 +55,17 @@ export default function ListMenu() {
   }
 
   const items = [
-    { label: "E-mail", icon: Mail, onPress: mail },
-    { label: "Share", icon: Share, onPress: share },
-    { label: "Clear checked", icon: ListChecks, onPress: clearBasket },
-    { label: "Clear all", icon: Trash, tone: "danger", onPress: clearAll },
+    !isEmpty && { label: "E-mail", icon: Mail, onPress: mail },
+    !isEmpty && { label: "Share", icon: Share, onPress: share },
+    hasStaples && {
+      label: "Already have?",
+      icon: CheckCheck,
+      onPress: () => present(StaplesSheet),
+    },
+    { label: "Pantry", icon: House, onPress: () => goTo.screen("Pantry") },
+    { label: "Aisle order", icon: ArrowUpDown, onPress: () => present(AisleOrderSheet) },
+    !isEmpty && { label: "Clear checked", icon: ListChecks, onPress: clearBasket },
+    !isEmpty && { label: "Clear all", icon: Trash, tone: "danger", onPress: clearAll },
   ];
   return (
     <RoundButton

@@ -1,32 +1,33 @@
 import { keepAmountsWhole } from "@arrowroot/recipe-rules/amountText";
 import Check from "lucide-react-native/icons/check";
+import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import { memo } from "react";
 import { View } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
+import RoundButton from "../../components/controls/RoundButton";
 import Touchable from "../../components/controls/Touchable";
 import Icon from "../../components/Icon";
 import CardSlice from "../../components/layout/CardSlice";
 import Text from "../../components/Text";
 import { isRowChecked } from "../../domain/shopping/groups";
-import { recipesNeeding, rowText } from "../../domain/shopping/rowText";
-import { countOf } from "../../domain/wording";
+import { recipesText, rowText } from "../../domain/shopping/rowText";
 import { selectCatalog } from "../../store/catalog";
 import { selectUnits } from "../../store/settings";
 import { themedStyles } from "../../theme/appearance";
 import { disc, row, SPACE } from "../../theme/metrics";
-import RowMenu from "./RowMenu";
+import { useRowMenu } from "./useRowMenu";
 
-const MOST_NAMED_RECIPES = 2;
+const joined = (parts, separator) => parts.filter(Boolean).join(separator);
 
-function ListRow({ items, namesRecipes, isAtHome, isFirst, isLast, onCheck }) {
+function ListRow({ items, shows, namesRecipes, isAtHome, isFirst, isLast, onCheck }) {
   const styles = useStyles();
+  const openRow = useRowMenu();
   const units = useSelector(selectUnits);
   const catalog = useSelector(selectCatalog);
   const isChecked = isRowChecked({ items });
-  const { amount, name, notes } = rowText({ items }, units);
-  const recipes = recipesNeeding({ items }, catalog);
-  const recipesText =
-    recipes.length > MOST_NAMED_RECIPES ? countOf(recipes.length, "recipe") : recipes.join(" · ");
+  const text = rowText({ items, shows }, units);
+  const { name, label, amount, need, notes } = text;
+  const details = [need, namesRecipes && recipesText({ items }, catalog)];
   const tone = isChecked ? "quiet" : "text";
 
   return (
@@ -34,6 +35,7 @@ function ListRow({ items, namesRecipes, isAtHome, isFirst, isLast, onCheck }) {
       <Touchable
         testID="list-row"
         role="checkbox"
+        label={joined([joined([amount, name], " "), ...notes, ...details], "; ")}
         checked={isChecked}
         onPress={() => onCheck(items, !isChecked)}
         style={styles.target}
@@ -42,25 +44,34 @@ function ListRow({ items, namesRecipes, isAtHome, isFirst, isLast, onCheck }) {
           {isChecked && <Icon icon={Check} size={16} tone="onAccentFill" />}
         </View>
         <View style={styles.words}>
-          <Text tone={tone} style={isChecked && styles.struck}>
-            {amount ? (
-              <Text type="bodyBold" tone={tone}>{`${keepAmountsWhole(amount)} `}</Text>
-            ) : null}
-            {name}
-          </Text>
+          <View style={styles.headline}>
+            <Text type="bodyBold" tone={tone} style={isChecked && styles.struck}>
+              {label}
+            </Text>
+            {amount !== "" && (
+              <Text type="bodyBold" tone={tone} style={[styles.amount, isChecked && styles.struck]}>
+                {keepAmountsWhole(amount)}
+              </Text>
+            )}
+          </View>
           {notes.length > 0 && (
             <Text type="small" tone={isChecked ? "quiet" : "secondary"}>
               {keepAmountsWhole(notes.join(" · "))}
             </Text>
           )}
-          {namesRecipes && recipes.length > 0 && (
+          {details.some(Boolean) && (
             <Text type="small" tone="quiet">
-              {recipesText}
+              {keepAmountsWhole(joined(details, " · "))}
             </Text>
           )}
         </View>
       </Touchable>
-      <RowMenu items={items} recipes={recipes} isAtHome={isAtHome} />
+      <RoundButton
+        label={`Actions for ${name}`}
+        icon={EllipsisVertical}
+        look="bare"
+        onPress={() => openRow({ items, shows, isAtHome }, text)}
+      />
     </CardSlice>
   );
 }
@@ -83,5 +94,7 @@ const useStyles = themedStyles((palette) => ({
   box: { ...disc(26), borderWidth: 2, borderColor: palette.outline },
   boxChecked: { borderColor: palette.accentFill, backgroundColor: palette.accentFill },
   words: { flex: 1 },
+  headline: { flexDirection: "row", justifyContent: "space-between", gap: SPACE.snug },
+  amount: { maxWidth: "60%", flexShrink: 0, textAlign: "right" },
   struck: { textDecorationLine: "line-through" },
 }));

@@ -1,5 +1,6 @@
+import { toggled } from "@arrowroot/recipe-rules/collections";
 import { useIsFocused } from "@react-navigation/native";
-import { useDeferredValue, useState } from "react";
+import { useDeferredValue, useReducer } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { LinearTransition } from "react-native-reanimated";
 import { useSelector } from "react-redux";
@@ -10,6 +11,8 @@ import { column } from "../../theme/metrics";
 import GroupHeading from "./GroupHeading";
 import ListRow from "./ListRow";
 import ListWarnings from "./ListWarnings";
+import RecipeHeading from "./RecipeHeading";
+import StaplesBanner from "./StaplesBanner";
 import { useSinkingChecks } from "./useSinkingChecks";
 
 const SINKING = LinearTransition.duration(220);
@@ -17,15 +20,17 @@ const SINKING = LinearTransition.duration(220);
 // A week's list is drawn whole, so that a flick never outruns it. A longer one would slow each check.
 const screenfulsDrawn = (lines) => (lines.length > 80 ? 4 : 11);
 
-function linesOf({ key, rows, ...group }, isPantryOpen) {
+/** The pantry starts folded, and every other group open. */
+function linesOf({ key, rows, ...group }, toggledKeys) {
   const left = rows.filter((row) => !isRowChecked(row)).length;
-  const shown = group.isPantry && !isPantryOpen ? [] : rows;
+  const isOpen = toggledKeys.includes(key) === Boolean(group.isPantry);
   return [
-    { key, heading: { ...group, left } },
-    ...shown.map(({ key, items }, index) => ({
+    { key, heading: { ...group, groupKey: key, left, isOpen } },
+    ...(isOpen ? rows : []).map(({ key, items, shows }, index) => ({
       key,
       row: {
         items,
+        shows,
         namesRecipes: group.recipeId === undefined,
         isAtHome: group.isPantry,
         isFirst: index === 0,
@@ -47,17 +52,19 @@ export default function ShoppingList({ whenEmpty }) {
   const items = useListItems();
   const layout = useSelector(selectListLayout);
   const { setChecked, hasSunk } = useSinkingChecks();
-  const [isPantryOpen, setPantryOpen] = useState(false);
+  const [toggledKeys, toggle] = useReducer(toggled, []);
   const lines = groupList(items, { ...layout, hasSunk }).flatMap((group) =>
-    linesOf(group, isPantryOpen),
+    linesOf(group, toggledKeys),
   );
 
-  const renderLine = ({ item: { heading, row } }) =>
-    heading ? (
-      <GroupHeading {...heading} isOpen={isPantryOpen} onOpenChange={setPantryOpen} />
+  function renderLine({ item: { heading, row } }) {
+    if (row) return <ListRow {...row} onCheck={setChecked} />;
+    return heading.mealId ? (
+      <RecipeHeading {...heading} />
     ) : (
-      <ListRow {...row} onCheck={setChecked} />
+      <GroupHeading {...heading} onToggle={toggle} />
     );
+  }
 
   return (
     <Animated.FlatList
@@ -68,7 +75,12 @@ export default function ShoppingList({ whenEmpty }) {
       itemLayoutAnimation={SINKING}
       // Android would clip the last row for a frame as it slides up.
       removeClippedSubviews={false}
-      ListHeaderComponent={ListWarnings}
+      ListHeaderComponent={
+        <>
+          <ListWarnings />
+          <StaplesBanner />
+        </>
+      }
       ListEmptyComponent={whenEmpty}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     />

@@ -1,9 +1,11 @@
 // Format 1 stored a row for each recipe line, and deleted those that were cleared.
 import { groupBy, omit, pick } from "@arrowroot/recipe-rules/collections";
 import { foodIdOf } from "@arrowroot/recipe-rules/foodId";
+import { goodsFor } from "@arrowroot/recipe-rules/shopping/goods";
 import { dayOf } from "../../calendar";
+import { balanceOf } from "../../shopping/balance";
 import { isTyped, NEWLY_LISTED, typedItem } from "../../shopping/listedMeals";
-import { balanceOf, isSome, portionOf, withPortion } from "../../shopping/portions";
+import { isSome, portionOf, withPortion } from "../../shopping/portions";
 import { fatOf, mealIdOf, withSnapshot } from "./fields";
 
 const groupsOf = (rows, keyOf) => [...groupBy(rows, keyOf).values()];
@@ -12,7 +14,7 @@ const groupsOf = (rows, keyOf) => [...groupBy(rows, keyOf).values()];
 function needOf(rows) {
   const [row] = rows;
   const total = (field) => rows.reduce((sum, each) => sum + each[field], 0) || null;
-  return {
+  const need = {
     ...pick(row, ["name", "plural", "aisle", "unitMetric", "note", "buyingNote", "insteadOf"]),
     lineId: row.ingredientId,
     foodId: foodIdOf(row.name),
@@ -22,6 +24,7 @@ function needOf(rows) {
     noteMetric: null,
     buyingNoteMetric: null,
   };
+  return { ...need, ...goodsFor(need, () => undefined) };
 }
 
 function mealOf(rows) {

@@ -1,9 +1,10 @@
 import { AISLES, OTHER_AISLE } from "@arrowroot/recipe-rules/vocabulary";
 import * as v from "valibot";
 import { freeOfWord } from "../../household/diet";
+import { keptAs } from "../../shopping/pantry";
 import { countOf, listOf } from "../../wording";
 import { moment, text } from "../fields";
-import { fieldMerger, mergeSets } from "../merge";
+import { fieldMerger, listMerger, mergeSets } from "../merge";
 import {
   freeOfFilterShape,
   householdLosses,
@@ -20,7 +21,9 @@ const shape = v.object({
   hemisphere: v.optional(v.picklist(["north", "south"]), "north"),
   household: v.optional(householdShape, {}),
   freeOfFilter: v.optional(freeOfFilterShape, {}),
-  pantry: v.optional(v.array(text), []),
+  pantry: v.optional(v.array(v.object({ foodId: text, name: text })), []),
+  // Free-text list items, latest first.
+  typedBefore: v.optional(v.array(v.object({ name: text, aisle: text })), []),
   // The ids of recipes that are not to be proposed.
   neverSuggest: v.optional(v.array(text), []),
   aisleOrder: v.optional(v.pipe(v.array(text), v.includes(OTHER_AISLE)), AISLES),
@@ -40,7 +43,7 @@ const missingFrom = (theirs, ours) => ours.filter((each) => !theirs.includes(eac
 
 function losses(ours, theirs) {
   const flags = missingFrom(theirs.freeOfFilter.freeOf, ours.freeOfFilter.freeOf);
-  const foods = missingFrom(theirs.pantry, ours.pantry);
+  const foods = ours.pantry.filter((food) => !keptAs(food, theirs.pantry));
   return [
     foods.length > 0 && `${countOf(foods.length, "food")} kept at home`,
     flags.length > 0 && `${countOf(flags.length, "filter")} (${listOf(flags.map(freeOfWord))})`,
@@ -55,7 +58,8 @@ export const settings = {
   merge: fieldMerger({
     household: mergeHouseholds,
     freeOfFilter: mergeDiets,
-    pantry: mergeSets,
+    pantry: listMerger("foodId"),
+    typedBefore: listMerger("name"),
     neverSuggest: mergeSets,
   }),
   contents: () => ["its own settings and household diet"],

@@ -4,11 +4,26 @@ import { aboutRecipe, day, fat, maybeText, moment, quantity, servings, text } fr
 import { fieldMerger, listMerger, withoutDoubles } from "../merge";
 import { listKind } from "./listKind";
 
+const optionals = (fields, shape) => v.entriesFromList(fields, v.nullish(shape));
+
+const selling = v.object({ as: text, qty: v.nullish(quantity), unit: v.nullish(text) });
+
+const goods = v.object({
+  ...v.entriesFromList(["foodId", "name", "aisle"], text),
+  plural: v.nullish(text),
+  ...optionals(["sold", "soldMetric"], selling),
+  ...optionals(["staple", "perishable"], v.boolean()),
+  ...optionals(["gramsPerCup", "gramsEach", "edibleShare"], quantity),
+});
+
 const need = v.object({
   ...v.entriesFromList(["lineId", "foodId", "name", "aisle"], text),
   ...v.entriesFromList(["qty", "qtyMetric"], quantity),
   ...v.entriesFromList(["unitUS", "unitMetric", "plural", "insteadOf"], maybeText),
   ...v.entriesFromList(["note", "noteMetric", "buyingNote", "buyingNoteMetric"], maybeText),
+  ...optionals(["shopWords", "shopWordsMetric"], v.array(text)),
+  goods,
+  part: v.nullable(v.object({ name: text, perPiece: v.nonNullable(quantity) })),
 });
 
 const portion = v.object({
@@ -17,6 +32,7 @@ const portion = v.object({
   lineId: maybeText,
   qty: v.nonNullable(quantity),
   unit: maybeText,
+  shops: v.optional(text),
   gotOn: day,
   isCleared: v.boolean(),
 });
@@ -31,6 +47,7 @@ const listedMeal = v.object({
   needsKey: maybeText,
   isCorrected: v.boolean(),
   isDropped: v.boolean(),
+  isReviewed: v.optional(v.boolean()),
   addedAt: moment,
   // On a meal from release 1.0, until it has met a catalog: see format1/shopping.js.
   format1Hash: v.optional(v.number()),
@@ -39,6 +56,7 @@ const listedMeal = v.object({
 const typedItem = v.object({
   id: text,
   recipeId: v.null(),
+  foodId: v.optional(text),
   name: text,
   aisle: text,
   checked: v.boolean(),

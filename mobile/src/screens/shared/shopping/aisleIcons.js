@@ -3,6 +3,7 @@ import CakeSlice from "lucide-react-native/icons/cake-slice";
 import Carrot from "lucide-react-native/icons/carrot";
 import Droplet from "lucide-react-native/icons/droplet";
 import Egg from "lucide-react-native/icons/egg";
+import House from "lucide-react-native/icons/house";
 import Leaf from "lucide-react-native/icons/leaf";
 import Nut from "lucide-react-native/icons/nut";
 import Package from "lucide-react-native/icons/package";
@@ -21,4 +22,5 @@ const GLYPHS = new Map([
   ["Frozen", Snowflake],
 ]);
 
-export const iconOfAisle = (aisle) => GLYPHS.get(aisle) ?? ShoppingBag;
+export const iconOfGroup = ({ title, isPantry }) =>
+  isPantry ? House : (GLYPHS.get(title) ?? ShoppingBag);

@@ -1,0 +1,38 @@
+// What a row says once it is opened.
+import { nameAfterAmount, noteIn, showAmount } from "@arrowroot/recipe-rules/amounts";
+import { fractionText } from "@arrowroot/recipe-rules/amountText";
+import { groupBy, sortedBy } from "@arrowroot/recipe-rules/collections";
+import { lastWordOf } from "@arrowroot/recipe-rules/shopping/goods";
+import { boughtFor, soldIn } from "@arrowroot/recipe-rules/shopping/purchase";
+import { unitFacts } from "@arrowroot/recipe-rules/units";
+
+/** `{mealId, day, items}` for each meal that needs the items, soonest first. */
+export function mealsNeeding(items, queue) {
+  const days = new Map(queue.map(({ id, day }) => [id, day]));
+  const meals = [...groupBy(items, ({ mealId }) => mealId)].map(([mealId, own]) => ({
+    mealId,
+    day: days.get(mealId) ?? null,
+    items: own,
+  }));
+  return sortedBy(meals, ({ day }) => day ?? "~");
+}
+
+/** What one line of a meal takes: "3 cloves", "2 tbsp juice", "to taste". */
+export function portionText(item, units) {
+  const { text } = showAmount(item, units);
+  const part = item.foodId !== item.goods.foodId && lastWordOf(nameAfterAmount(item, item));
+  return [text, part, !text && noteIn(item, "note", units)].filter(Boolean).join(" ");
+}
+
+/** "A can holds about 400 ml. About ½ can will be left over." Null unless it comes in packs. */
+export function packText(items, units) {
+  const pack = soldIn(items[0].goods, units);
+  const bought = pack?.qty && boughtFor(items, units);
+  if (!bought) return null;
+  const contents = [pack.qty, unitFacts(pack.unit).plural ?? pack.unit].filter(Boolean).join(" ");
+  const quarters = Math.round((bought.qty - bought.used) * 4);
+  const rest = quarters > 3 ? "Most of one" : `About ${fractionText(quarters / 4)} ${pack.as}`;
+  return [`A ${pack.as} holds about ${contents}.`, quarters > 0 && `${rest} will be left over.`]
+    .filter(Boolean)
+    .join(" ");
+}
