@@ -33,5 +33,5 @@ steps:
   - With wet hands, shape one ball per serving and smooth away every crack, as the oven will not. Set them well apart on the sheet and press to 3½ inches across.
   - Cover with an upturned roasting pan and leave somewhere warm for 45 to 50 minutes, until puffy and half as big again. Near the end, heat the oven to 375°F.
   - Brush gently with the remaining egg and sprinkle with the sesame seeds. Bake for 28 to 32 minutes, until golden and 205°F in the center.
-  - Cool on a rack for 45 minutes before splitting, so that the crumb can set.
+  - Cool on a rack for 45 minutes. Split any sooner, the crumb will not have set.
 keeping: Best on the day, or split and toasted on the next. Store any others in the freezer, for 3 months.

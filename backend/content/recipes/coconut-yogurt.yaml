@@ -13,6 +13,7 @@ pansForEverySize: true
 serving: about 4 oz
 freezable: false
 portable: false
+cautions: [live ferment]
 ingredients:
   - 3 cups coconut milk, from freshly opened cans
   - 2 tbsp tapioca starch
@@ -25,4 +26,4 @@ steps:
   - Pull the probiotic capsules apart and whisk in their powder. Fill the jars and set the lids on loosely.
   - Hold at about 108°F (42°C) for 18 hours, in a ~yogurt~ maker or a multicooker on that setting. It should then smell clean and sour. For more tang, let it go up to 24 hours in all.
   - Stir, close the jars and chill for 6 hours, in which time it thickens. Stir again if it has settled into layers.
-keeping: It will keep 5 days in the fridge. Throw out a batch that has not soured, or that is pink, gray, fuzzy or foul-smelling. Home ferments are best avoided in pregnancy, by babies and by anyone with weak immunity.
+keeping: It will keep 5 days in the fridge. Throw out a batch that has not soured, or that is pink, gray, fuzzy or foul-smelling.

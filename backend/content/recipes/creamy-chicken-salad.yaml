@@ -10,7 +10,7 @@ serves: 4
 sizes: [1, 2, 3, 4, 5, 6, 8]
 freezable: false
 portable: true
-serveWith: [sandwich-bread, seed-crackers, carrot-ginger-soup]
+serveWith: [sandwich-bread, carrot-ginger-soup, roasted-parsnip-soup]
 ingredients:
   - 8 tbsp homemade mayonnaise
   - 4 tsp lemon juice

@@ -19,7 +19,7 @@ ingredients:
   - 2 tbsp fresh dill, chopped
 steps:
   - Put the carrots, water, oil and salt in a skillet that holds them about two deep, and bring to a boil.
-  - Cover and simmer over medium heat for 6 minutes, until a knife meets only a little resistance. Add a splash more if the pan dries early.
+  - Cover and simmer over medium heat for 6 minutes, until a knife meets only a little resistance. Add a splash of ~water~ if the pan dries early.
   - Uncover, raise the heat to medium-high and cook for 3 to 4 minutes, shaking the pan, until the liquid has gone and the carrots are tender and glossy.
   - Take off the heat and toss with the lemon juice and dill.
 keeping: You can keep them for 4 days in the fridge, and they are good cold.

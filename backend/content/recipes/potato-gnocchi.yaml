@@ -11,7 +11,7 @@ serves: 4
 sizes: [1, 2, 3, 4, 5, 6]
 freezable: true
 portable: false
-serveWith: [green-salad, charred-broccoli, basil-pesto]
+serveWith: [green-salad, charred-broccoli]
 makes: [gnocchi]
 leftBehind: nothing
 ingredients:

@@ -11,7 +11,7 @@ sizes: [1, 2, 3, 4, 5, 6]
 serving: 2 halves
 freezable: false
 portable: false
-serveWith: [green-salad, seed-crackers, gazpacho]
+serveWith: [green-salad, gazpacho]
 leftBehind: nothing
 ingredients:
   - 4 avocados, ripe, halved and pitted
