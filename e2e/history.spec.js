@@ -17,10 +17,10 @@ test("History is newest first by month, and filters by recipe", async ({ app, pa
     .poll(() => app.textsFromTop(app.groupHeadings.or(app.meals.getByText(/ · /))))
     .toEqual([
       "January 2027",
-      "Wed, Jan 13 · 4 servings",
-      "Sat, Jan 2 · 4 servings",
+      "Wed, Jan 13 · 4 servings · butter",
+      "Sat, Jan 2 · 4 servings · butter",
       "December 2026",
-      "Thu, Dec 24 · 4 servings",
+      "Thu, Dec 24 · 4 servings · butter",
     ]);
 
   await app.press("Filter by recipe: All recipes");

@@ -20,8 +20,8 @@ const dishAt = (step, way, recipe = BRAISE) => ({
 });
 
 const read = (rows) =>
-  rows.map(({ amount, name, note, shareText, warning }) =>
-    [amount, name, note, shareText, warning].filter(Boolean).join(" | "),
+  rows.map(({ amount, name, note, hint, warning }) =>
+    [amount, name, note, hint, warning].filter(Boolean).join(" | "),
   );
 
 test("a step lists its own shares, as a kitchen measures them", () => {

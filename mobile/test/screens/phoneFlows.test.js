@@ -33,7 +33,7 @@ describe("Mark Cooked", () => {
 
       await pickDay("2027-01-01");
       await tap("Save", "Cooked 1 time, last on Jan 1");
-      expectShown("January 2027", "Fri, Jan 1 · 4 servings");
+      expectShown("January 2027", "Fri, Jan 1 · 4 servings · butter");
     },
   );
 

@@ -1,3 +1,4 @@
+import { stepRows } from "../../src/domain/cooking/stepRows";
 import { readBackup } from "../../src/domain/records/backup";
 import {
   finishDish,
@@ -10,9 +11,10 @@ import { selectReadErrors } from "../../src/store/storageHealth";
 import { selectTimers } from "../../src/store/timers";
 import { createBackup, deleteMyData, restoreBackup } from "../../src/store/userData";
 import { BRAISE } from "../fixtures/cooking";
+import FIRST_RELEASE from "../fixtures/format1/storage.json";
 import { SOUP } from "../fixtures/recipes";
 import { recipeIdsOf } from "../support/cook";
-import { launchApp } from "../support/device";
+import { createDevice, launchApp } from "../support/device";
 
 let app, device;
 
@@ -99,4 +101,16 @@ test("a dish whose copy of the recipe is damaged is set aside whole", async () =
   const next = await device.launch();
   expect(recipeIdsOf(next.select(selectDishes))).toEqual(["soup"]);
   expect(next.select(selectReadErrors)).toEqual({ cooking: "damaged" });
+});
+
+test("a catalog that release 1.0 stored can be cooked from", async () => {
+  const phone = createDevice({ stored: FIRST_RELEASE });
+  phone.goOffline();
+  await (
+    await phone.launch()
+  ).startCooking("soup", { servings: 4, fat: null, units: "us", step: 2 });
+  const dish = (await phone.launch()).select(selectDish, "soup");
+  expect(stepRows(dish, [])).toContainEqual(
+    expect.objectContaining({ amount: "2 tbsp", name: "butter" }),
+  );
 });

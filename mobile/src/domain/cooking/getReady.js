@@ -11,6 +11,7 @@ export function readyRows(dish, diets) {
   const rows = ingredientsFor(recipeOf(dish), dish).map((food, position) => ({
     ...rowOf(dish, { food, position }, diets),
     key: `ingredient ${position}`,
+    hint: dish.recipe.ingredients[position].group,
   }));
   const needsWork = ({ note }) => WORK.test(note ?? "");
   return { toPrepare: rows.filter(needsWork), toSetOut: rows.filter((row) => !needsWork(row)) };
@@ -23,5 +24,5 @@ export function ovenRow(dish) {
   const setting = stepText(dish.recipe.steps[index].oven, dish, dish.units);
   return index === 0
     ? { key: "oven", name: `Heat it to ${setting}` }
-    : { key: "oven", name: setting, shareText: `Step ${index + 1} says when to heat it` };
+    : { key: "oven", name: setting, hint: `Step ${index + 1} says when to heat it` };
 }

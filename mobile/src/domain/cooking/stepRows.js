@@ -15,7 +15,7 @@ import { recipeOf } from "./dishes";
  * @property {string} name
  * @property {?string} note
  * @property {?string} warning
- * @property {?string} [shareText] What becomes of the rest of it.
+ * @property {?string} [hint] What it is for, or what becomes of the rest of it.
  */
 
 /** Older and plainer catalogs tell only which ingredients a step names. */
@@ -77,7 +77,7 @@ export function stepRows(dish, diets) {
       // A third of a tablespoon is 1 tsp, and only nearly ⅜ tbsp.
       ...(use.share && row.measure && { amount: row.measure, measure: null }),
       key: `use ${index}`,
-      shareText: row.amount ? shareText(use, usesByLine.get(use.id)) : null,
+      hint: row.amount ? shareText(use, usesByLine.get(use.id)) : null,
     };
   });
 }

@@ -20,7 +20,7 @@ export default function CookingStep({ dish }) {
   const diets = useSelector(selectDiets);
   const words = stepText(recipe.steps[step - 1], dish, units);
   const offers = timersOnOffer(dish);
-  const heading = knowsShares(recipe) ? "Goes in now" : "Named in this step";
+  const heading = knowsShares(recipe) ? "Goes in now" : "Whole recipe's amounts";
   useAnnouncement(words);
 
   return (

@@ -7,7 +7,7 @@ import Text from "../../components/Text";
 import { RADIUS, row, SPACE } from "../../theme/metrics";
 
 export default function TickRow({ item, amountWidth, hasLargeNote, isTicked, onPress }) {
-  const { amount, measure, name, note, shareText, warning } = item;
+  const { amount, measure, name, note, hint, warning } = item;
   const line = (words, type, tone) =>
     words ? (
       <Text type={type} tone={isTicked ? "quiet" : tone}>
@@ -19,7 +19,7 @@ export default function TickRow({ item, amountWidth, hasLargeNote, isTicked, onP
   return (
     <Touchable
       role="checkbox"
-      label={[food, measure, note, shareText, warning].filter(Boolean).join(", ")}
+      label={[food, measure, note, hint, warning].filter(Boolean).join(", ")}
       checked={isTicked}
       onPress={onPress}
       style={styles.row}
@@ -36,7 +36,7 @@ export default function TickRow({ item, amountWidth, hasLargeNote, isTicked, onP
           {line(name, "cookingLine", "text")}
           <View style={styles.notes}>
             {hasLargeNote ? line(note, "subtitle", "secondary") : line(note, "detail", "quiet")}
-            {line(shareText, "chip", "secondary")}
+            {line(hint, "chip", "secondary")}
           </View>
           {warning && <WarningLine message={warning} />}
         </View>
