@@ -9,7 +9,7 @@ import { compress } from "./compression.js";
 import { foldText } from "./foldText.js";
 import { checksumOf, PACKED_FORMAT } from "./unpacking.js";
 
-const RECIPES_PER_PAGE = 8;
+const RECIPES_PER_PAGE = 16;
 
 // These fields go in the index. Every other field of a recipe or an ingredient goes in its page.
 const SUMMARY_FIELDS = [
