@@ -1,12 +1,11 @@
 import { keepAmountsWhole } from "@arrowroot/recipe-rules/amountText";
-import Check from "lucide-react-native/icons/check";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import { memo } from "react";
 import { View } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
 import RoundButton from "../../components/controls/RoundButton";
+import TickBox from "../../components/controls/TickBox";
 import Touchable from "../../components/controls/Touchable";
-import Icon from "../../components/Icon";
 import CardSlice from "../../components/layout/CardSlice";
 import Text from "../../components/Text";
 import { isRowChecked } from "../../domain/shopping/groups";
@@ -14,7 +13,7 @@ import { recipesText, rowText } from "../../domain/shopping/rowText";
 import { selectCatalog } from "../../store/catalog";
 import { selectUnits } from "../../store/settings";
 import { themedStyles } from "../../theme/appearance";
-import { disc, row, SPACE } from "../../theme/metrics";
+import { row, SPACE } from "../../theme/metrics";
 import { useRowMenu } from "./useRowMenu";
 
 const joined = (parts, separator) => parts.filter(Boolean).join(separator);
@@ -40,9 +39,7 @@ function ListRow({ items, shows, namesRecipes, isAtHome, isFirst, isLast, onChec
         onPress={() => onCheck(items, !isChecked)}
         style={styles.target}
       >
-        <View style={[styles.box, isChecked && styles.boxChecked]}>
-          {isChecked && <Icon icon={Check} size={16} tone="onAccentFill" />}
-        </View>
+        <TickBox isTicked={isChecked} />
         <View style={styles.words}>
           <View style={styles.headline}>
             <Text type="bodyBold" tone={tone} style={isChecked && styles.struck}>
@@ -91,8 +88,6 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: SPACE.sm,
     paddingLeft: 14,
   },
-  box: { ...disc(26), borderWidth: 2, borderColor: palette.outline },
-  boxChecked: { borderColor: palette.accentFill, backgroundColor: palette.accentFill },
   words: { flex: 1 },
   headline: { flexDirection: "row", justifyContent: "space-between", gap: SPACE.snug },
   amount: { maxWidth: "60%", flexShrink: 0, textAlign: "right" },
