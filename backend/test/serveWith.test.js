@@ -58,6 +58,13 @@ test("coverage names the mains that say nothing of sides, and braises with no co
   assert.equal(countCoverage(recipes).Sizes["% of their sides for 3 and 5"], 50);
 });
 
+test("coverage does not ask a condiment for sizes of 3 and 5", (t) => {
+  const desk = deskWithSides(t, ["carrot-soup", "parsnip-mash", "pickle"]);
+  desk.writeRecipe("pickle", { courses: ["condiment"] });
+  const { recipes } = gatherContent(desk.contentDir, []);
+  assert.equal(countCoverage(recipes).Sizes["% of their sides for 3 and 5"], 50);
+});
+
 test("the cooker line is held to the rules of any other text", () => {
   assert.match(read({ cooker: "Hold at 200°F." }).recipe.cookerNote, /200°F.*°C/);
   assert.match(read({ cooker: "Add some cream." }).messages, /cream/);

@@ -32,7 +32,8 @@ const countEach = (recipes, keys, testFor) =>
 export function countCoverage(recipes) {
   const mains = recipes.filter(is("main"));
   const sideIds = new Set(mains.flatMap(({ serveWith = [] }) => serveWith));
-  const sides = recipes.filter(({ id }) => sideIds.has(id));
+  // A condiment is made by the jar, whatever the size of the household.
+  const sides = recipes.filter((recipe) => sideIds.has(recipe.id) && !is("condiment")(recipe));
   const lowFodmap = recipes.filter(({ freeOf }) => freeOf.fodmap);
   const gentle = lowFodmap.filter(({ freeOf }) => freeOf.nut && freeOf.dairy);
   const plain = recipes.filter((each) => each.freeOf.egg && each.freeOf.nut && !keepsDairy(each));
