@@ -11,3 +11,8 @@ export const PANCAKES = { id: "blueberry-pancakes", title: "Blueberry Pancakes" 
 
 /** Has nuts. */
 export const LOAF = { id: "banana-walnut-loaf", title: "Banana Walnut Loaf" };
+
+/** Has broth, and butter (or less olive oil). Its sides: MASH, a salad, and one with nuts. */
+export const PICCATA = { id: "chicken-piccata", title: "Chicken Piccata" };
+
+export const MASH = { id: "parsnip-mash", title: "Parsnip Mash with Chives" };

@@ -4,6 +4,8 @@ const both = {
   dangerFill: "#C8102E",
   onDangerFill: "#FFFFFF",
   knob: "#FFFFFF",
+  fatFill: "#F2C14E",
+  starchFill: "#B0703F",
 };
 
 export const PALETTES = {

@@ -4,6 +4,7 @@ import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../theme/metrics";
 import { TYPE } from "../../theme/typography";
+import Touchable from "../controls/Touchable";
 import Card from "../layout/Card";
 import { useBreakpoints } from "../layout/useBreakpoints";
 import Text from "../Text";
@@ -42,6 +43,22 @@ export default function IngredientList({ label, lines, renderControl }) {
   );
 }
 
+/** A food that one of our recipes makes is a link, by the line's `openRecipe`. */
+function Name({ line: { name, note, openRecipe } }) {
+  const words = (
+    <Text type={openRecipe ? "bodyBold" : "body"} tone={openRecipe ? "accent" : "text"}>
+      {name}
+      {note && <Text type="detail" tone="quiet">{`, ${keepAmountsWhole(note)}`}</Text>}
+    </Text>
+  );
+  if (!openRecipe) return words;
+  return (
+    <Touchable role="link" onPress={openRecipe} style={styles.link}>
+      {words}
+    </Touchable>
+  );
+}
+
 function IngredientRow({ line, amountWidth, control }) {
   const aside = (text, tone, style) =>
     text && (
@@ -51,18 +68,13 @@ function IngredientRow({ line, amountWidth, control }) {
     );
   return (
     // A phone's screen reader cannot reach a control inside a row that it reads as one.
-    <View role="listitem" accessible={!control} style={styles.row}>
+    <View role="listitem" accessible={!control && !line.openRecipe} style={styles.row}>
       <View style={{ minWidth: amountWidth }}>
         <Text type="bodyBold">{`${line.amount} `}</Text>
         {aside(line.measure && `${line.measure} `, "quiet", { maxWidth: amountWidth })}
       </View>
       <View style={styles.food}>
-        <Text>
-          {line.name}
-          {line.note && (
-            <Text type="detail" tone="quiet">{`, ${keepAmountsWhole(line.note)}`}</Text>
-          )}
-        </Text>
+        <Name line={line} />
         {line.warning && <WarningLine message={line.warning} />}
         {aside(line.buyingNote, "secondary")}
         {aside(line.swapText, "secondary")}
@@ -85,4 +97,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   food: { flexGrow: 1, flexBasis: "50%" },
+  link: { marginVertical: -11, paddingVertical: 11, zIndex: 1 },
 });

@@ -68,6 +68,7 @@ export default function AboutScreen() {
           ))}
         </Card>
       </Labeled>
+      <Topic label="Nutrition" paragraphs={about.NUTRITION} />
       <Topic label="Contributors" paragraphs={about.PROVENANCE}>
         <Card>
           {authors.map(({ id, displayName }) => (

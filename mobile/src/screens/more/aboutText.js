@@ -31,6 +31,11 @@ export const KEEPING_MEANINGS = {
     "Travels well in a lunchbox or a jar. Anything perishable needs an ice pack or a preheated flask.",
 };
 
+export const NUTRITION = [
+  "Nutrition is an estimate for one serving, with the fat that you choose. Bones, peel and what is poured off are left out. Where that cannot be judged, a recipe shows no figures.",
+  "The figures for most foods come from the U.S. Department of Agriculture (USDA): its National Nutrient Database, release 28, and FoodData Central. Foods and brands vary, so do not rely on them for medical needs.",
+];
+
 export const PROVENANCE = [
   "The launch recipes are model-written under these bylines and not yet kitchen-tested. The pictures are illustrations.",
 ];

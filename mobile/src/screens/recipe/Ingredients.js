@@ -16,6 +16,7 @@ import FatChoice from "../shared/plan/FatChoice";
 import ServingSegments from "../shared/plan/ServingSegments";
 import { UNIT_OPTIONS } from "../shared/unitOptions";
 import StandIns from "./StandIns";
+import { useRecipeLinks } from "./useRecipeLinks";
 
 const UNITS_WIDTH = 132;
 
@@ -25,7 +26,7 @@ const renderStandIns = (line) =>
 export default function Ingredients({ recipe, choice, units, onChoose, onUnits }) {
   const { textScale } = useBreakpoints();
   const diets = useSelector(selectDiets);
-  const lines = markedLines(recipe, choice, units, diets);
+  const lines = useRecipeLinks(recipe, markedLines(recipe, choice, units, diets));
   return (
     <View style={styles.section}>
       <View style={styles.tight}>

@@ -7,9 +7,11 @@ import { selectUnits } from "../../store/settings";
 import Ingredients from "./Ingredients";
 import Keeping from "./Keeping";
 import NoteCard from "./NoteCard";
+import Nutrition from "./Nutrition";
 import PlanButtons from "./PlanButtons";
 import RecipeLayout from "./RecipeLayout";
 import RecipeOverview from "./RecipeOverview";
+import ServeWith from "./ServeWith";
 import SourceCredit from "./SourceCredit";
 import Steps from "./Steps";
 
@@ -40,6 +42,8 @@ export default function RecipePage({ summary }) {
         <>
           <NoteCard recipeId={recipe.id} />
           <Steps recipe={recipe} choice={choice} units={units} />
+          <ServeWith recipe={recipe} choice={choice} />
+          <Nutrition recipe={recipe} choice={choice} />
           <Keeping recipe={recipe} />
           {recipe.source && <SourceCredit source={recipe.source} />}
         </>

@@ -1,5 +1,8 @@
+import CookingPot from "lucide-react-native/icons/cooking-pot";
 import Scale from "lucide-react-native/icons/scale";
 import { View } from "react-native";
+import MenuRow from "../../components/controls/MenuRow";
+import Card from "../../components/layout/Card";
 import Notice from "../../components/Notice";
 import Text from "../../components/Text";
 import { sizeCaveat, stepText } from "../../domain/catalog/recipeView";
@@ -27,6 +30,11 @@ export default function Steps({ recipe, choice, units }) {
           </View>
         ))}
       </View>
+      {recipe.cookerNote && (
+        <Card>
+          <MenuRow icon={CookingPot} label="Slow or pressure cooker" detail={recipe.cookerNote} />
+        </Card>
+      )}
     </View>
   );
 }

@@ -7,6 +7,8 @@ export function useGoTo() {
     tab,
     screen: (name, params) => navigation.navigate(name, params),
     recipe: (id) => navigation.navigate("Recipe", { id }),
+    // From one recipe to another, so that Back returns to the first.
+    linkedRecipe: (id) => navigation.dispatch(StackActions.push("Recipe", { id })),
     back: () =>
       navigation.canGoBack()
         ? navigation.goBack()

@@ -1,0 +1,70 @@
+import { StyleSheet, View } from "react-native";
+import Badge from "../../components/Badge";
+import Card from "../../components/layout/Card";
+import { useBreakpoints } from "../../components/layout/useBreakpoints";
+import Text from "../../components/Text";
+import { nutritionOf } from "../../domain/catalog/nutrition";
+import { usePalette } from "../../theme/appearance";
+import { disc, row, SPACE } from "../../theme/metrics";
+import EnergyRing from "./EnergyRing";
+
+const ROWS = {
+  protein: { label: "Protein", tone: "accentFill" },
+  fat: { label: "Fat", tone: "fatFill" },
+  carbohydrate: { label: "Carbs", tone: "starchFill" },
+  fiber: { label: "of which fiber" },
+  sodium: { label: "Sodium" },
+};
+const LEAST_LIST_WIDTH = 128;
+
+export default function Nutrition({ recipe, choice }) {
+  const palette = usePalette();
+  const { textScale } = useBreakpoints();
+  const nutrition = nutritionOf(recipe, choice);
+  if (!nutrition) return null;
+  const { figures, energySources, basis, omission } = nutrition;
+  const parts = energySources.map(({ name, share }) => ({ share, tone: ROWS[name].tone }));
+
+  return (
+    <View role="group" aria-label="Nutrition" style={styles.section}>
+      <View>
+        <View style={styles.title}>
+          <Text type="section" heading={2}>
+            Nutrition
+          </Text>
+          <Badge label="Estimate" tone="quiet" />
+        </View>
+        <Text type="small" tone="quiet">
+          {basis}
+        </Text>
+      </View>
+      <Card padded style={styles.card}>
+        <EnergyRing energy={figures.energy} parts={parts} />
+        <View role="list" style={[styles.list, { flexBasis: LEAST_LIST_WIDTH * textScale }]}>
+          {Object.entries(ROWS).map(([name, { label, tone }]) => (
+            <View key={name} role="listitem" accessible style={styles.row}>
+              <View style={[styles.dot, tone && { backgroundColor: palette[tone] }]} />
+              <Text type="detail" tone={name === "fiber" ? "quiet" : "text"} style={styles.label}>
+                {`${label} `}
+              </Text>
+              <Text type="cardTitle">{`${figures[name].number} ${figures[name].unit}`}</Text>
+            </View>
+          ))}
+        </View>
+      </Card>
+      <Text type="small" tone="quiet">
+        {["Worked out from USDA figures for the ingredients.", omission].filter(Boolean).join(" ")}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACE.sm },
+  title: { ...row(SPACE.sm), flexWrap: "wrap" },
+  card: { ...row(SPACE.md), flexWrap: "wrap", justifyContent: "space-evenly" },
+  list: { flexGrow: 1, maxWidth: 320, gap: 5 },
+  row: row(6),
+  dot: disc(9),
+  label: { flex: 1 },
+});
