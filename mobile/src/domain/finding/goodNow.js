@@ -13,9 +13,9 @@ const TIME_MERIT = [
 ];
 const LUCK = 2.5;
 
-// What it costs to share a course, or a kitchen, with the card one, two and three places back.
-const REPEAT_COSTS = [2, 1.2, 0.6];
-const LOOK_AHEAD = 16;
+// What it costs to share a course, or a kitchen, with each of the last few cards, nearest first.
+const REPEAT_COSTS = [2, 1.2, 0.6, 0.6, 0.6];
+const LOOK_AHEAD = 24;
 // Few scroll further, and this is worked out at every start.
 const VARIED_CARDS = 150;
 
