@@ -1,5 +1,5 @@
 import { selectCatalog } from "../../src/store/catalog";
-import { moveEntry } from "../../src/store/planning";
+import { cookAgain, moveEntry } from "../../src/store/planning";
 import { deleteMyData } from "../../src/store/userData";
 import { SOUP } from "../fixtures/recipes";
 import { recipeIdsOf } from "../support/cook";
@@ -79,6 +79,14 @@ describe("before either has heard of the other's change", () => {
       { recipeId: "soup", position: 1 },
       { recipeId: "stew", position: 2, servings: 8 },
     ]);
+  });
+
+  test("a date added in one takes the size chosen in the other", async () => {
+    device.clock.passHours(1);
+    await first.dispatch(cookAgain(first.meals("stew")[0], "2027-01-11"));
+    await second.queue("stew", { servings: 8 });
+    await agreedRecords();
+    expect(first.meals("stew").map(({ servings }) => servings)).toEqual([8, 8]);
   });
 
   test("what each removed stays removed", async () => {

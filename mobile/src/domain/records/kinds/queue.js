@@ -1,6 +1,6 @@
 import { sortedBy } from "@arrowroot/recipe-rules/collections";
 import * as v from "valibot";
-import { inPlanOrder, isMeal, mealsByRecipe } from "../../plan/entries";
+import { inPlanOrder, isMeal, mealsByRecipe, mealsOf } from "../../plan/entries";
 import { MEALTIMES } from "../../plan/mealtimes";
 import { countOf } from "../../wording";
 import { aboutRecipe, day, fat, moment, servings, text } from "../fields";
@@ -17,10 +17,18 @@ const entry = (type, fields) =>
     ...fields,
   });
 
+/** One side may have added a date while the other changed the size. The oldest meal has the change. */
+const withOneChoice = (queue) =>
+  queue.map((each) => {
+    if (!isMeal(each)) return each;
+    const [oldest] = sortedBy(mealsOf(queue, each.recipeId), ({ addedAt }) => addedAt);
+    return { ...each, servings: oldest.servings, fat: oldest.fat };
+  });
+
 function mergeQueues(versions) {
   const queues = withoutDoubles(versions, (each) => isMeal(each) && each.recipeId);
   const unnumbered = queues.map((queue) => queue.map((each) => ({ ...each, position: null })));
-  const merged = listMerger("id")(unnumbered);
+  const merged = withOneChoice(listMerger("id")(unnumbered));
   const [baseIds, ourIds] = queues.map((queue) => queue.map(({ id }) => id));
   const sharedWith = (others, ids) => ids.filter((id) => others.includes(id));
   const hasOurOrder = !isSame(sharedWith(ourIds, baseIds), sharedWith(baseIds, ourIds));
