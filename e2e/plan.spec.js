@@ -206,21 +206,22 @@ test.describe("Fill my week", () => {
     await expect(app.screen).not.toContainText(/no longer available|Did you cook this/i);
   });
 
-  test("gives a family without nuts, eggs or dairy four different weeks", async ({ app }) => {
+  test("gives a family without nuts, eggs or dairy four different weeks", async ({ app, site }) => {
     test.slow();
     await app.open("/settings/diet");
     await app.addPerson("Youngest", "Nut-free", "Egg-free", "Dairy-free");
     await app.open("/queue");
+    const titles = site.catalog.recipes.map(({ title }) => title);
     const weeks = [];
     for (let week = 0; week < 4; week += 1) {
       await app.fromMenu("Fill my week", "Add 7 dinners to the queue");
       await app.sees("7 of 7 days planned");
       const days = await app.button(/ \d+: /).evaluateAll((all) => all.map((day) => day.ariaLabel));
-      weeks.push(days.map((day) => day.split(/: | and /)[1]));
+      weeks.push(titles.filter((title) => days.some((day) => day.includes(`: ${title}`))));
       await app.returnAfter(7 * 24 * 60 * 60 * 1000);
       await app.fromMenu("Cooked all", "Yes");
     }
-    expect(new Set(weeks.map((week) => week.toSorted().join())).size).toBe(4);
+    expect(new Set(weeks.map((week) => week.join())).size).toBe(4);
     for (const [index, week] of weeks.slice(1).entries()) {
       expect(week.filter((dinner) => weeks[index].includes(dinner))).toEqual([]);
     }
