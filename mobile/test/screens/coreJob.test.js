@@ -108,7 +108,7 @@ test("a checked row sinks after a pause", async () => {
   await tap("By Recipe", "1 lb salmon");
   expect(firstRow()).toBeChecked();
   await wait(1000);
-  expect(firstRow()).toHaveTextContent("1 lemon");
+  expect(firstRow()).toHaveAccessibleName("1 lemon");
 });
 
 test("a typed item goes to the aisle chosen in the system's picker", async () => {
