@@ -10,7 +10,7 @@ import { selectFavoriteIds } from "./favorites";
 import { selectHistoryByRecipe } from "./history";
 import { selectDiets, selectHousehold } from "./household";
 import { selectQueue } from "./queue";
-import { selectNeverSuggest, selectSeason } from "./settings";
+import { selectNeverSuggest, selectSeason, selectUnits } from "./settings";
 import { selectToday } from "./today";
 
 const selectStoredHistory = (state) => state.history;
@@ -59,6 +59,7 @@ const PLANNER = {
   servings: (state) => selectHousehold(state).servings,
   weeknightMinutes: (state) => selectHousehold(state).weeknightMinutes,
   hasChildren: (state) => selectHousehold(state).hasChildren,
+  units: selectUnits,
   today: selectToday,
   season: selectSeason,
   lastCooked: selectLastCooked,

@@ -83,6 +83,13 @@ describe("what was bought whole", () => {
     expect(app.rows()).toEqual(rows);
   });
 
+  test("is forgotten when its row is unchecked", async () => {
+    const app = await launchWith([[JUICE, ZEST]]);
+    await app.tapRow("lemon");
+    await app.tapRow("lemon juice", "recipe");
+    expect(app.rows("recipe")).toEqual(["1 ½ tbsp lemon juice", "✓ ½ tbsp lemon zest"]);
+  });
+
   test("is not given twice", async () => {
     const app = await launchWith([[garlic(4)], [garlic(5)], [garlic(3)]], "a");
     await app.tapRow("garlic");

@@ -10,12 +10,15 @@ const DEGREE = anyOf("very, just, fully, slightly, not too, preferably, ideally,
 const QUALITY = anyOf(`
   ripe, overripe, unripe, underripe, firm, freckled, green, starting to yellow, tart, sweet, crisp,
   seedless, curly, flat-leaf, crowns, small, large, jumbo, baby, thick, thin, thin spears,
-  skinless, boneless, bone[- ]in, skin[- ]on, shell[- ]on, lean, well marbled, dark meat, live,
+  skinless, boneless, bone[- ]in, on the bone, skin[- ]on, shell[- ]on, lean, well marbled, dark meat, live,
   (?:thick|thin|cross|center)-cut, (?:un|cold-|hot-)?smoked, uncured, dry-packed, dry-roasted, raw,
   unsalted, low-sodium, unsweetened, unwaxed, full-fat, smooth, fine, the fine kind, wild,
   (?:un)?pasteuri[sz]ed, with (?:its|their) (?:fronds|tops), pin bones removed`);
 
-const QUALITIES = new RegExp(`^(?:${DEGREE}[ -])*${QUALITY}(?: but (?:still )?${QUALITY})?$`, "i");
+const QUALITIES = new RegExp(
+  `^(?:${DEGREE}[ -])*${QUALITY}(?: but (?:still )?${QUALITY})?(?: if possible)?$`,
+  "i",
+);
 // "About 6 oz each", "1 inch thick", "20% fat".
 const SIZE = /^(about )?[\d¼½¾].*( each| thick|% fat|% lean)$/i;
 const ABOUT_BUYING = /\b(bought|sold|labell?ed|ask for|with no|sushi|sashimi|eat(ing|en) raw)\b/i;

@@ -14,6 +14,7 @@ import { daysOfHeadStart, isSide } from "./mealtimes";
  * @property {PlanEntry[]} queue
  * @property {object[]} diets Everyone's, and the free-of filters.
  * @property {?number} servings With `weeknightMinutes` and `hasChildren`, from the household.
+ * @property {string} units Which say whose shops sell the packs.
  * @property {string} today With the `season`.
  * @property {Map<string, string>} lastCooked From recipe id to day.
  * @property {Set<string>} favoriteIds

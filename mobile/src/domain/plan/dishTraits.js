@@ -1,5 +1,5 @@
 // What a planner needs to know of a dish, read from its foods and tags.
-import { unique, weakMemo } from "@arrowroot/recipe-rules/collections";
+import { weakMemo } from "@arrowroot/recipe-rules/collections";
 import { recipeIn } from "../catalog/catalog";
 
 const PROTEIN_AISLE = "Meat & Seafood";
@@ -41,14 +41,6 @@ export const suitsChildren = weakMemo(
       hasTag(summary, "spicy") ||
       summary.foods.some(({ aisle, name }) => aisle === PROTEIN_AISLE && ACQUIRED_TASTES.test(name))
     ),
-);
-
-export const perishablesOf = weakMemo(({ foods }) =>
-  unique(
-    foods
-      .filter(({ perishable, aisle }) => perishable && aisle !== PROTEIN_AISLE)
-      .map(({ name, plural }) => plural ?? name),
-  ),
 );
 
 /** Its tags that are names, such as "Mexican" or "Sunday roast": dishes that share one go together. */

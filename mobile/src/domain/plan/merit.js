@@ -2,17 +2,18 @@
 import { groupBy } from "@arrowroot/recipe-rules/collections";
 import { daysApart } from "../calendar";
 import { isInSeason } from "../finding/filters";
-import { isQueued } from "./candidates";
+import { PERISHABLE_DAYS } from "../shopping/spares";
+import { isQueued, proposedChoice } from "./candidates";
 import {
   centerpieceOf,
   freshDaysOf,
   hasTag,
   isMain,
   isVegetableDish,
-  perishablesOf,
   stylesOf,
   suitsChildren,
 } from "./dishTraits";
+import { basketOf } from "./unusedPacks";
 
 const WEEK_DAYS = 7;
 const LATELY_DAYS = 14;
@@ -39,7 +40,8 @@ const WEIGHTS = {
   favorite: 25,
   sameStyle: 10,
   needsTheWeekend: 6,
-  sharesPerishable: 4,
+  packsSaved: 10,
+  packsWasted: -3,
   forFamilies: 4,
   peakSeason: 1,
 };
@@ -66,20 +68,28 @@ export function ownTraits(summary, planner) {
   };
 }
 
+/** A dish that is not yet planned is cooked as it would be proposed. */
+export const withChoice = (dish, planner) => ({
+  ...dish,
+  choice: dish.choice ?? proposedChoice(dish.summary, planner),
+});
+
 /** What `traitsAmid` needs to know of a day and of the `dishes` around it, worked out once. */
-export function surroundingsOf({ day, dishes, shopDay = day }, { today, weeknightMinutes }) {
-  const within = (days) =>
-    dishes.filter((dish) => Math.abs(daysApart(dish.day, day)) <= days).map((dish) => dish.summary);
+export function surroundingsOf({ day, dishes, shopDay = day }, planner) {
+  const { catalog, today, weeknightMinutes } = planner;
+  const near = (days) => dishes.filter((dish) => Math.abs(daysApart(dish.day, day)) <= days);
+  const within = (days) => near(days).map((dish) => dish.summary);
   const [sameDay, nextDays, week] = [0, 1, WEEK_DAYS - 1].map(within);
-  const perishables = groupBy(week.flatMap(perishablesOf), (name) => name);
   return {
     centerpieces: groupBy(week.filter(isMain), centerpieceOf),
     nextCenterpieces: nextDays.filter(isMain).map(centerpieceOf),
     styles: sameDay.flatMap(stylesOf),
     namedSides: sameDay.flatMap(({ serveWith }) => serveWith ?? []),
     foodIds: sameDay.flatMap(({ foods }) => foods.map(({ foodId }) => foodId)),
-    // If two dishes use a bunch of herbs already, none of it is left for a third.
-    hasRest: (name) => perishables.get(name)?.length === 1,
+    basket: basketOf(
+      near(PERISHABLE_DAYS).map((dish) => withChoice(dish, planner)),
+      catalog,
+    ),
     isToday: day === today,
     weeknightMinutes: weeknightMinutes ?? Infinity,
     daysAfterShop: daysApart(shopDay, day),
@@ -102,5 +112,4 @@ export const traitsAmid = (summary, around) => ({
   slowForToday: around.isToday && summary.totalMin > SLOW_MINUTES,
   needsTheWeekend: summary.totalMin > around.weeknightMinutes,
   pastItsBest: around.daysAfterShop > freshDaysOf(summary),
-  sharesPerishable: perishablesOf(summary).some(around.hasRest),
 });

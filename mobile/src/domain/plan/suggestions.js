@@ -2,12 +2,15 @@
 import { sortedBy, weakMemo } from "@arrowroot/recipe-rules/collections";
 import { recipeSummaryIn } from "../catalog/catalog";
 import { dailyLuck } from "../dailyLuck";
+import { choiceFor } from "../household/choice";
 import { candidatesOf, timeCheckFor } from "./candidates";
-import { perishablesOf } from "./dishTraits";
 import { isMeal, isUpcoming } from "./entries";
-import { ownTraits, surroundingsOf, traitsAmid, weigh } from "./merit";
+import { ownTraits, surroundingsOf, traitsAmid, weigh, withChoice } from "./merit";
+import { changesTo, packTraits, usingUpText } from "./unusedPacks";
 
 const QUICK_MINUTES = 30;
+// Packs are weighed only for the best few, since that reads their whole recipes.
+const SHORTLIST = 12;
 
 const meritsOf = weakMemo((planner) =>
   weakMemo(
@@ -16,11 +19,16 @@ const meritsOf = weakMemo((planner) =>
 );
 
 /** The queue's meals from today on, as dishes. */
-export const plannedDishes = ({ queue, catalog, today }) =>
+export const plannedDishes = ({ queue, catalog, today, ...diners }) =>
   queue
     .filter((entry) => isMeal(entry) && isUpcoming(entry, today))
-    .map(({ day, recipeId }) => ({ day, summary: recipeSummaryIn(catalog, recipeId) }))
-    .filter(({ summary }) => summary);
+    .flatMap((meal) => {
+      const summary = recipeSummaryIn(catalog, meal.recipeId);
+      return summary ? { day: meal.day, summary, choice: choiceFor(summary, diners, meal) } : [];
+    });
+
+const packChanges = (summary, { basket }, planner) =>
+  changesTo(basket, [withChoice({ summary }, planner)], planner);
 
 /** The summaries that could fill `role` ("main" or "side") on `day`, best first. */
 export function suggest(planner, { role, passedOver = [], ...slot }) {
@@ -29,7 +37,13 @@ export function suggest(planner, { role, passedOver = [], ...slot }) {
   const taken = new Set([...slot.dishes.map(({ summary }) => summary.id), ...passedOver]);
   const open = candidatesOf(planner)[role].filter((each) => !taken.has(each.id) && hasTime(each));
   const meritOf = meritsOf(planner);
-  return sortedBy(open, (summary) => -meritOf(summary) - weigh(traitsAmid(summary, around)));
+  const rankOf = (summary) => -meritOf(summary) - weigh(traitsAmid(summary, around));
+  const thriftOf = (summary) => weigh(packTraits(packChanges(summary, around, planner)));
+  const ranked = sortedBy(open, rankOf);
+  return [
+    ...sortedBy(ranked.slice(0, SHORTLIST), (summary) => rankOf(summary) - thriftOf(summary)),
+    ...ranked.slice(SHORTLIST),
+  ];
 }
 
 /** Why a dish is proposed. A compromise says that it is one. */
@@ -42,9 +56,8 @@ export function reasonFor(summary, planner, slot) {
   if (traits.toTry) return "You wanted to try it";
   if (traits.favorite) return "One of your favorites";
   if (traits.outOfSeason) return "Out of season, for a change";
-  if (traits.sharesPerishable) {
-    return `Uses the rest of the ${perishablesOf(summary).find(around.hasRest)}`;
-  }
+  const usingUp = usingUpText(packChanges(summary, around, planner));
+  if (usingUp) return usingUp;
   if (traits.forFamilies) return "Good with children";
   if (traits.peakSeason) return `At its best in ${planner.season}`;
   if (summary.totalMin <= QUICK_MINUTES) return "Quick enough for a busy evening";

@@ -1,14 +1,16 @@
 // What checking, unchecking and removing list items do to the stored list.
 import { isTyped, mapRecords } from "./listedMeals";
-import { itemsOf, itemsOfMeal } from "./listItems";
+import { itemsOf, itemsOfMeal, purchaseKeyOf } from "./listItems";
 import { doneWithIn } from "./pantry";
-import { portionOf, withPortion } from "./portions";
+import { isSpare, portionOf, withPortion } from "./portions";
 import { sparesFrom } from "./spares";
 
 const withItemsGot = (meal, items, state) =>
   items.map((item) => ({ ...portionOf(item), ...state })).reduce(withPortion, meal);
 
-const isOfFoodIn = (items) => (other) => items.some(({ foodId }) => foodId === other.foodId);
+/** Tells whether a portion or item is of these items' foods. A spare lemon goes with lemon juice. */
+const isOfFoodIn = (items) => (other) =>
+  items.some((item) => other.foodId === (isSpare(other) ? item.goods : item).foodId);
 
 const cleared = (meal, matches) => ({
   ...meal,
@@ -62,7 +64,10 @@ export const uncheckItems = (list, { ids, today }) =>
   changeItems(list, ids, {
     changeTyped: (item) => ({ ...item, checked: false }),
     changeMeal(meal, items) {
-      const isAffected = isOfFoodIn(items);
+      const keys = items.map(purchaseKeyOf);
+      const isAffected = isOfFoodIn(
+        meal.needs.filter((need) => keys.includes(purchaseKeyOf(need))),
+      );
       const got = meal.got.filter((portion) => portion.isCleared || !isAffected(portion));
       const staying = itemsOfMeal(meal).filter(
         (item) => item.checked && isAffected(item) && !items.includes(item),

@@ -36,6 +36,11 @@ const needOf = (line, catalog) => ({
   ...goodsFor(line, (foodId) => foodIn(catalog, foodId)),
 });
 
+export const needsOf = ({ id }, choice, catalog) =>
+  ingredientsFor(recipeIn(catalog, id), choice)
+    .filter(({ neverBought }) => !neverBought)
+    .map((line) => needOf(line, catalog));
+
 const amountsOf = (needs) => needs.map((need) => pick(need, FOOD_AND_AMOUNT));
 
 function refreshed(meal, catalog, diners) {
@@ -52,9 +57,7 @@ function refreshed(meal, catalog, diners) {
   ].join();
   if (needsKey === meal.needsKey) return meal;
 
-  const needs = ingredientsFor(recipeIn(catalog, meal.recipeId), choice)
-    .filter(({ neverBought }) => !neverBought)
-    .map((line) => needOf(line, catalog));
+  const needs = needsOf(summary, choice, catalog);
   const isSurprise = meal.needsKey !== null && !isSame(amountsOf(needs), amountsOf(meal.needs));
   return {
     ...withMissingRowsGot(meal, needs, summary),

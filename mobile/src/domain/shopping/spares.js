@@ -9,7 +9,7 @@ import { listedMealsIn } from "./listedMeals";
 import { purchaseKeyOf } from "./listItems";
 import { isRecent, isSome, isSpare, withPortion } from "./portions";
 
-const PERISHABLE_DAYS = 5;
+export const PERISHABLE_DAYS = 5;
 
 /** What is left over when these list items are bought together, as `{mealId, spare}`. */
 export const sparesFrom = (items, units) =>
