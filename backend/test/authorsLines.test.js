@@ -2,7 +2,7 @@ import { scaleAmount, showAmount } from "@arrowroot/recipe-rules/amounts";
 import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
-import { amountOf } from "../src/publish/recipe/lineAmounts.js";
+import { amountOf } from "../src/publish/amounts/metricAmount.js";
 import { readRealLine, realFoods } from "./support/foods.js";
 import { readWithRealFoods } from "./support/realFoods.js";
 

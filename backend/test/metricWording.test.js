@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { findMeasures } from "../src/publish/prose/measures.js";
-import { bothWordings, metricWording } from "../src/publish/prose/metricWording.js";
-import { reword } from "../src/publish/prose/spans.js";
+import { findMeasures } from "../src/publish/measures/measures.js";
+import { bothWordings, metricWording } from "../src/publish/measures/metricWording.js";
+import { reword } from "../src/publish/text/spans.js";
 
 const usWording = (text) => reword(text, findMeasures(text), ({ us }) => us);
 

@@ -1,7 +1,7 @@
 import { NUTRIENTS } from "@arrowroot/recipe-rules/vocabulary";
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { readTables } from "../src/publish/files/tables.js";
+import { readTables } from "../src/publish/readTables.js";
 import { describeReading } from "../src/publish/report/describeReading.js";
 import { createDesk } from "./support/content.js";
 import { readWithRealFoods } from "./support/realFoods.js";

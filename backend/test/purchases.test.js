@@ -2,11 +2,11 @@ import { goodsFor } from "@arrowroot/recipe-rules/shopping/goods";
 import { purchaseOf } from "@arrowroot/recipe-rules/shopping/purchase";
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { checkPurchase } from "../src/publish/amounts/checkPurchase.js";
+import { eatenGramsOf } from "../src/publish/amounts/eatenGrams.js";
 import { publishedFoods } from "../src/publish/foods/publishedFoods.js";
 import { checkSelling } from "../src/publish/foods/selling.js";
-import { checkPurchase } from "../src/publish/recipe/checkPurchase.js";
-import { eatenGramsOf } from "../src/publish/recipe/eatenGrams.js";
-import { measuredFood } from "../src/publish/recipe/ingredients.js";
+import { measuredFood } from "../src/publish/recipe/publishedIngredient.js";
 import { readFoods, readRealLine, realFoods } from "./support/foods.js";
 import { readWithRealFoods } from "./support/realFoods.js";
 

@@ -1,11 +1,11 @@
 import path from "node:path";
 import { refuseIfAny } from "./ContentError.js";
-import { checkRecipeLinks } from "./diet/recipeLinks.js";
 import { ID_PATTERN } from "./files/fields.js";
 import { isPicture, matchPictures } from "./files/pictureFiles.js";
-import { readTables } from "./files/tables.js";
 import { isYaml, listFiles, readSource } from "./files/sourceFiles.js";
+import { checkRecipeLinks } from "./foods/recipeLinks.js";
 import { lostSignatures } from "./output/authorPicture.js";
+import { readTables } from "./readTables.js";
 import { readRecipe, recipeIdOf } from "./recipe/readRecipe.js";
 import { checkServeWith } from "./recipe/serveWith.js";
 

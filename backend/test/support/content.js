@@ -4,8 +4,8 @@ import path from "node:path";
 import { fileURLToPath } from "node:url";
 import sharp from "sharp";
 import { stringify } from "yaml";
-import { readTables } from "../../src/publish/files/tables.js";
 import { publishCatalog } from "../../src/publish/publishCatalog.js";
+import { readTables } from "../../src/publish/readTables.js";
 import { readRecipe } from "../../src/publish/recipe/readRecipe.js";
 
 const fromHere = (relative) => fileURLToPath(new URL(relative, import.meta.url));

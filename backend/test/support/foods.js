@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { stringify } from "yaml";
 import { DEFAULT_CONTENT_DIR } from "../../src/folders.js";
-import { readFoodTable } from "../../src/publish/files/foodTable.js";
+import { readFoodTable } from "../../src/publish/foods/foodTable.js";
 import { parseIngredientLine } from "../../src/publish/lines/ingredientLine.js";
 
 export const realFoods = readFoodTable(path.join(DEFAULT_CONTENT_DIR, "foods"), []);

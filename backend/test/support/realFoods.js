@@ -1,5 +1,5 @@
 import { DEFAULT_CONTENT_DIR } from "../../src/folders.js";
-import { readTables } from "../../src/publish/files/tables.js";
+import { readTables } from "../../src/publish/readTables.js";
 import { readRecipe } from "../../src/publish/recipe/readRecipe.js";
 import { recipeText } from "./content.js";
 

@@ -1,9 +1,9 @@
 // The kinds of field in the editor's files. Each starts from the text as typed.
 import { foldText } from "@arrowroot/recipe-rules/foldText";
 import * as v from "valibot";
+import { suggestAmong } from "../text/suggest.js";
 import { checkNothingIsCut } from "./cutText.js";
 import { readSource } from "./sourceFiles.js";
-import { suggestAmong } from "./suggest.js";
 import { parseYaml } from "./yamlFile.js";
 
 const MAX_TEXT_LENGTH = 1000;

@@ -1,6 +1,6 @@
 import { findBannedFoods, isButterOrGhee } from "@arrowroot/recipe-rules/dietRules";
-import { checkBoughtFood } from "../diet/checkBoughtFoods.js";
 import { findBannedFoods as bannedByFirstRelease } from "../validator-1.0/dietRules.js";
+import { checkBoughtFood } from "./checkBoughtFoods.js";
 import { classesInName } from "./classWords.js";
 import { FOOD_CLASSES } from "./foodEntry.js";
 

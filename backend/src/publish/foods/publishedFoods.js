@@ -1,7 +1,7 @@
 // The food table as the catalog holds it.
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { ALLERGENS } from "@arrowroot/recipe-rules/vocabulary";
-import { metricWording } from "../prose/metricWording.js";
+import { metricWording } from "../measures/metricWording.js";
 import { sellingFactsOf } from "./selling.js";
 
 const isFilled = ([, value]) => Boolean(value) && value.length !== 0;

@@ -1,5 +1,5 @@
+import { trySizes } from "../amounts/sizes.js";
 import { parseIngredientLine } from "../lines/ingredientLine.js";
-import { trySizes } from "../recipe/sizes.js";
 
 const HOUSEHOLDS = [2, 3, 4, 5, 6, 8];
 const BATCHES = [1 / 2, 1, 3 / 2, 2];

@@ -3,9 +3,9 @@ import path from "node:path";
 import { refuseIfAny } from "../ContentError.js";
 import { idFrom } from "../files/fields.js";
 import { listFiles } from "../files/sourceFiles.js";
-import { suggestAmong } from "../files/suggest.js";
-import { readTables } from "../files/tables.js";
+import { readTables } from "../readTables.js";
 import { readRecipe, recipeIdOf } from "../recipe/readRecipe.js";
+import { suggestAmong } from "../text/suggest.js";
 import { draftRecipe } from "./draftRecipe.js";
 import { readSavedPage } from "./savedPage.js";
 

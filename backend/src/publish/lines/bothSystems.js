@@ -1,7 +1,7 @@
 // An author may give one amount in several ways: "1 cup (8 oz/225 g)".
 import { amountText } from "@arrowroot/recipe-rules/amountText";
 import { unitFacts } from "@arrowroot/recipe-rules/units";
-import { BASE_SIZES, isWeight, ML_PER_CUP } from "../recipe/lineAmounts.js";
+import { BASE_SIZES, isWeight, ML_PER_CUP } from "../amounts/metricAmount.js";
 import { isRange, limitMessage, rangeQuestion } from "./quantities.js";
 
 // Authors round: 25 g is "1 oz". And a cup of anything chopped can weigh much or little.

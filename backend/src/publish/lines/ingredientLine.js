@@ -1,5 +1,5 @@
 // An ingredient line is one part, and perhaps swaps for it: `part [-> part]...`.
-import { withShownAmount } from "../recipe/shownAmount.js";
+import { withShownAmount } from "../amounts/shownAmount.js";
 import { readPart } from "./readPart.js";
 import { linesOfEachFood } from "./twoFoods.js";
 
@@ -12,7 +12,7 @@ import { linesOfEachFood } from "./twoFoods.js";
  * @property {string} typedName What its author calls the food, as their steps will too.
  * @property {string|null} note
  * @property {boolean} isUnclear Its amount has been asked about.
- * @property {boolean} [isSavory] With `isFixed`, how it scales. See recipe/sizes.js.
+ * @property {boolean} [isSavory] With `isFixed`, how it scales. See amounts/sizes.js.
  * @property {Line[]} alternatives
  */
 

@@ -1,8 +1,8 @@
 // A recipe's list of ingredients: its lines, under any headings.
 import * as v from "valibot";
+import { fitToSizes } from "../amounts/sizes.js";
 import * as field from "../files/fields.js";
 import { purposeOf } from "../prose/listedFoods.js";
-import { fitToSizes } from "../recipe/sizes.js";
 import { parseIngredientLine } from "./ingredientLine.js";
 
 const MAX_HEADING_LENGTH = 60;

@@ -2,7 +2,7 @@
 import { amountText } from "@arrowroot/recipe-rules/amountText";
 import { roundTo } from "@arrowroot/recipe-rules/numbers";
 import { isCounted } from "@arrowroot/recipe-rules/units";
-import { BASE_SIZES, isWeight } from "../recipe/lineAmounts.js";
+import { BASE_SIZES, isWeight } from "../amounts/metricAmount.js";
 import { bothSystems } from "./bothSystems.js";
 import { isPlural, ofKind } from "./lineWords.js";
 import { measureOf } from "./ownMeasures.js";

@@ -1,9 +1,9 @@
 // A line's unit, words or note can change its food: "1 bunch coriander" is not the ground spice.
-import { eitherOf } from "../files/suggest.js";
+import { isWeight } from "../amounts/metricAmount.js";
 import { canHaveForm, COOKS_WORK, formOfUnit, formsIn } from "../foods/forms.js";
-import { isWeight } from "../recipe/lineAmounts.js";
-import { isCan, ofKind, takeWords } from "./lineWords.js";
+import { eitherOf } from "../text/suggest.js";
 import { describingPhrases } from "./lineNote.js";
+import { isCan, ofKind, takeWords } from "./lineWords.js";
 
 // "Tomatoes, crushed" are fresh ones that the cook crushes, although a can has that name.
 const isPreparation = (clause) => takeWords(clause, ({ kind }) => kind === "work").rest === "";

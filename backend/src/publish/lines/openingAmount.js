@@ -1,5 +1,5 @@
 import { NUMBER, UNCLEAR_FRACTION } from "@arrowroot/recipe-rules/numbers";
-import { firstRefusal } from "../firstRefusal.js";
+import { firstRefusal } from "../text/firstRefusal.js";
 import { isRange, limitMessage, rangeQuestion, takeQuantities } from "./quantities.js";
 
 const UNCLEAR_OPENINGS = [

@@ -1,6 +1,6 @@
 // Measures that mean something only for certain foods.
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
-import { unitNamed } from "../recipe/unitWords.js";
+import { unitNamed } from "../amounts/unitWords.js";
 
 const BARE_COUNT = "count";
 

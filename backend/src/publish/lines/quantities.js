@@ -1,7 +1,7 @@
 // Figures with their units, as authors write them: "1 cup plus 2 tbsp", "500g/1lb 2oz".
 import { NUMBER, numberValue, RANGE_JOINER } from "@arrowroot/recipe-rules/numbers";
 import { isCounted, standardUnit, unitFacts, UNITS } from "@arrowroot/recipe-rules/units";
-import { countIn } from "../recipe/lineAmounts.js";
+import { countIn } from "../amounts/metricAmount.js";
 
 /**
  * @typedef {object} Quantity

@@ -2,10 +2,10 @@
 // to follow: a guess that looks alike ("tahini" for Tajín) would put the wrong flags on a recipe.
 import { findBannedFoods } from "@arrowroot/recipe-rules/dietRules";
 import { NUMBER } from "@arrowroot/recipe-rules/numbers";
-import { hiddenIn } from "../diet/checkBoughtFoods.js";
-import { eitherOf, slipFor } from "../files/suggest.js";
+import { hiddenIn } from "../foods/checkBoughtFoods.js";
 import { formsIn } from "../foods/forms.js";
 import { bannedMessage } from "../prose/strayMessages.js";
+import { eitherOf, slipFor } from "../text/suggest.js";
 import { ofKind, takeWords } from "./lineWords.js";
 
 const MOST_CHOICES = 6;

@@ -1,7 +1,7 @@
 // While a line's food is unknown, a step that names that food is not at fault. Any other food is, and
 // the editor hears of it now rather than after mending the line.
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
-import { isSlip } from "../files/suggest.js";
+import { isSlip } from "../text/suggest.js";
 
 /** Gives a test of whether a food in a text, as `{words, foods?}`, may be that of an unread line. */
 export function createUnreadTest(unread, foods) {

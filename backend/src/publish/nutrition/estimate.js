@@ -1,8 +1,8 @@
 // What one serving holds, with the fat as written and with each other that a cook can choose.
 import { roundTo } from "@arrowroot/recipe-rules/numbers";
 import { NUTRIENTS } from "@arrowroot/recipe-rules/vocabulary";
-import { trimmedGramsOf } from "../recipe/eatenGrams.js";
-import { fatsOf } from "../recipe/swaps.js";
+import { trimmedGramsOf } from "../amounts/eatenGrams.js";
+import { fatsOf } from "../swaps/fats.js";
 import { doubtsAbout } from "./doubts.js";
 import { lossesOf } from "./leftBehind.js";
 

@@ -1,8 +1,8 @@
+import { scalingAmounts } from "../measures/scalingAmounts.js";
+import { unclearMeasures } from "../measures/unclearMeasures.js";
 import { isWatched } from "./foodWords.js";
 import { hasBrokenMark, withoutMarks } from "./notEaten.js";
-import { scalingAmounts } from "./strayAmounts.js";
 import { strayMessage } from "./strayMessages.js";
-import { unclearMeasures } from "./unclearMeasures.js";
 
 const BROKEN_MARK = "Put a ~ on each side of a few words that are not eaten: 'like ~wet sugar~'.";
 const WATCHED_EMOJI = /[🥜🌰🥚🍳🧀🥛🧈🥥🐟🦐🍤🦀🦞🦪🦑🍞🥖🍚🍝🌽🍅🌶🥔🍆🍯🧄🧅]/u;

@@ -2,7 +2,7 @@
 import { ALLERGEN_WORDS } from "@arrowroot/recipe-rules/diet/allergenWords";
 import { BANNED_FOODS } from "@arrowroot/recipe-rules/diet/bannedFoods";
 import { createPhraseFinder, phraseKey } from "@arrowroot/recipe-rules/phrases";
-import { BOUGHT_FOODS } from "../diet/boughtFoods.js";
+import { BOUGHT_FOODS } from "../foods/boughtFoods.js";
 import { NIGHTSHADE_WORDS, SWEETENER_WORDS } from "../foods/classWords.js";
 import { findNearMisses } from "./nearMisses.js";
 import { createSpeller } from "./spelling.js";

@@ -1,12 +1,12 @@
 // No grammar is read here. A food in a text is the recipe's own, harmless, marked, or a stray.
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
+import { covers } from "../text/spans.js";
 import { classesOf } from "./foodWords.js";
 import { harmlessIn } from "./harmlessPhrases.js";
 import { createListedFinder, likeliestLines, linesYielding } from "./listedFoods.js";
 import { canBeMade, keysMadeHere } from "./madeHere.js";
 import { markedSpans } from "./notEaten.js";
-import { covers } from "./spans.js";
 
 // "The flour" is the recipe's almond flour. "Flour" and "the plain flour" may be wheat.
 const POINTS_BACK = /\b(the|each|every|this|these|remaining|reserved) $/i;

@@ -1,5 +1,5 @@
 // FODMAPs of one type add up in the gut, whichever foods they came from.
-import { eatenGramsOf } from "./eatenGrams.js";
+import { eatenGramsOf } from "../amounts/eatenGrams.js";
 
 export const FODMAP_TYPES = ["oligosaccharides", "fructose", "polyols"];
 

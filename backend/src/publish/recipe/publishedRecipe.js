@@ -1,8 +1,8 @@
 import { FREE_OF_FLAGS, INTEGRITY_FLAGS, SEASONS } from "@arrowroot/recipe-rules/vocabulary";
 import { cautionsOfLine } from "../foods/cautions.js";
-import { bothWordings } from "../prose/metricWording.js";
+import { bothWordings } from "../measures/metricWording.js";
 import { allergensOf, flagCausesOf } from "./flags.js";
-import { publishedIngredient } from "./ingredients.js";
+import { publishedIngredient } from "./publishedIngredient.js";
 import { CAUTIONS } from "./recipeFields.js";
 import { servingNoteOf } from "./servingNote.js";
 import { publishedTags } from "./tags.js";

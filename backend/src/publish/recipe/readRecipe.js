@@ -1,23 +1,23 @@
 import path from "node:path";
+import { checkAmounts } from "../amounts/checkAmounts.js";
+import { checkPurchase } from "../amounts/checkPurchase.js";
 import { idFrom, readFields } from "../files/fields.js";
 import { parseYaml } from "../files/yamlFile.js";
-import { estimateNutrition } from "../nutrition/estimate.js";
-import { checkLeftBehind } from "../nutrition/leftBehind.js";
 import { readIngredientList } from "../lines/ingredientList.js";
 import { createUnreadTest } from "../lines/unreadLines.js";
+import { estimateNutrition } from "../nutrition/estimate.js";
+import { checkLeftBehind } from "../nutrition/leftBehind.js";
 import * as prose from "../prose/checkProse.js";
 import { createMentionReader } from "../prose/mentions.js";
 import { withoutMarks } from "../prose/notEaten.js";
-import { checkAmounts } from "./checkAmounts.js";
-import { checkPurchase } from "./checkPurchase.js";
+import { readSteps } from "../steps/readSteps.js";
+import { checkSwaps, fatsOf } from "../swaps/fats.js";
+import { withStandIns } from "../swaps/standIns.js";
+import { checkSweetener } from "../swaps/sweetenerField.js";
 import { obstaclesToFlags } from "./flags.js";
 import { publishedRecipe } from "./publishedRecipe.js";
 import { checkFacts, RECIPE_FIELDS } from "./recipeFields.js";
 import { checkServing } from "./servingNote.js";
-import { withStandIns } from "./standIns.js";
-import { readSteps } from "./steps.js";
-import { checkSwaps, fatsOf } from "./swaps.js";
-import { checkSweetener } from "./sweetenerField.js";
 import { checkTags } from "./tags.js";
 
 function checkProse(typed, { reader, fats, headings, unread }, place) {

@@ -2,12 +2,12 @@
 import { ANY_SEASON, COURSES, SEASONS } from "@arrowroot/recipe-rules/vocabulary";
 import * as v from "valibot";
 import * as field from "../files/fields.js";
-import { suggestAmong } from "../files/suggest.js";
-import { LEFT_BEHIND } from "../nutrition/leftBehind.js";
 import { INGREDIENT_ITEM } from "../lines/ingredientList.js";
+import { LEFT_BEHIND } from "../nutrition/leftBehind.js";
+import { ROLES } from "../swaps/sweeteners.js";
+import { suggestAmong } from "../text/suggest.js";
 import { WITHHOLDABLE_FLAGS } from "./flags.js";
 import { SERVE_WITH } from "./serveWith.js";
-import { ROLES } from "./sweeteners.js";
 
 const AT_RISK = "young children, older adults, and anyone pregnant or with a weak immune system";
 export const CAUTIONS = {

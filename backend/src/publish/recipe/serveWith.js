@@ -1,7 +1,7 @@
 // A recipe's `serveWith` field: the recipes that complete the meal.
 import * as v from "valibot";
 import { idFrom, setOf, text } from "../files/fields.js";
-import { nearestTo } from "../files/suggest.js";
+import { nearestTo } from "../text/suggest.js";
 
 const WHOLE_MEAL = "nothing";
 

@@ -1,7 +1,7 @@
-import { bothWordings } from "../prose/metricWording.js";
-import { millilitersOf } from "./lineAmounts.js";
 import { NUMBER, numberValue } from "@arrowroot/recipe-rules/numbers";
-import { unitNamed } from "./unitWords.js";
+import { millilitersOf } from "../amounts/metricAmount.js";
+import { unitNamed } from "../amounts/unitWords.js";
+import { bothWordings } from "../measures/metricWording.js";
 
 const VOLUME = new RegExp(`(${NUMBER}) ?(cups?|tbsps?|tablespoons?)\\b`, "i");
 const POURED_COURSES = ["drink", "soup"];

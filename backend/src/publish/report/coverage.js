@@ -1,6 +1,6 @@
 // What a household would find in the catalog, for the editor to hold against coverageGoals.js.
 import { COURSES, FREE_OF_FLAGS, NAMED_SEASONS } from "@arrowroot/recipe-rules/vocabulary";
-import { nutritionNotices } from "./nutrition.js";
+import { nutritionNotices } from "./describeNutrition.js";
 
 const MEAT_AND_FISH = ["meat", "seafood"];
 const BRAISE = /\b(braised?|stew|casserole|pot roast|tagine)\b/i;

@@ -1,9 +1,9 @@
 import { nameAfterAmount, showAmount } from "@arrowroot/recipe-rules/amounts";
 import { secondsText } from "@arrowroot/recipe-rules/durationText";
 import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
+import { trySizes } from "../amounts/sizes.js";
 import { flagLabel } from "../recipe/flags.js";
-import { trySizes } from "../recipe/sizes.js";
-import { describeNutrition } from "./nutrition.js";
+import { describeNutrition } from "./describeNutrition.js";
 
 const HOUSEHOLDS = [3, 5, 1];
 const OTHER_SIZES = [2, 4, 6, 8, 10, 12];

@@ -1,5 +1,5 @@
 // Words in square brackets are read with the step but not published: "Add [a third of] the oil".
-import { covers, reword, spanOf } from "../prose/spans.js";
+import { covers, reword, spanOf } from "../text/spans.js";
 import { claimIn } from "./claims.js";
 
 const ASIDE = /\[[^[\]]*\] (?=[\p{L}\d])| ?\[[^[\]]*\]/gu;

@@ -1,10 +1,10 @@
 // How much of a food the words before its name ask for.
-import { isCounted } from "@arrowroot/recipe-rules/units";
-import { inCaseOf } from "../prose/spans.js";
-import { isPerPiece } from "../prose/strayAmounts.js";
-import { countIn } from "../recipe/lineAmounts.js";
 import { NUMBER, NUMBER_WORD, numberValue } from "@arrowroot/recipe-rules/numbers";
-import { unitNamed } from "../recipe/unitWords.js";
+import { isCounted } from "@arrowroot/recipe-rules/units";
+import { countIn } from "../amounts/metricAmount.js";
+import { unitNamed } from "../amounts/unitWords.js";
+import { isPerPiece } from "../measures/scalingAmounts.js";
+import { inCaseOf } from "../text/spans.js";
 import { isWhole, PART_NAMES, shareInWords } from "./fractions.js";
 
 /**

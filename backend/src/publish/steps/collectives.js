@@ -1,7 +1,7 @@
 // Words that stand for several lines at once: "all the ingredients", "the spices".
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { purposeOf } from "../prose/listedFoods.js";
-import { spanOf } from "../prose/spans.js";
+import { spanOf } from "../text/spans.js";
 
 const COLLECTIVE =
   /\b(?:(?<sort>(?!the |all |remaining |other |of )[\p{L}-]+) )?ingredients(?: for the (?<purpose>[\p{L}-]+))?|(?<=\b(?:add|blend|combine|mix|place|put|stir|toss|whisk) )everything|(?<=\b(?:the|remaining|other) )(?<noun>spices|seasonings|herbs|vegetables|veggies)\b/giu;

@@ -1,6 +1,6 @@
 // Each place where a step names its ingredients, with how much of them it asks for.
 import { sortedBy } from "@arrowroot/recipe-rules/collections";
-import { byPosition, covers, overlaps, spanOf } from "../prose/spans.js";
+import { byPosition, covers, overlaps, spanOf } from "../text/spans.js";
 import { findAsides, withoutBrackets } from "./asides.js";
 import { amountBefore, claimIn, DESCRIBED } from "./claims.js";
 import { findCollectives } from "./collectives.js";

@@ -1,8 +1,8 @@
 // A step is read into parts, and each of its wordings is put together from them.
 import { findTimes } from "@arrowroot/recipe-rules/stepTimes";
-import { findMeasures } from "../prose/measures.js";
-import { withoutOverlaps } from "../prose/spans.js";
-import { wordsWithFat } from "../prose/swapWording.js";
+import { findMeasures } from "../measures/measures.js";
+import { wordsWithFat } from "../swaps/swapWording.js";
+import { withoutOverlaps } from "../text/spans.js";
 import { findAsides } from "./asides.js";
 import { readMentions } from "./stepMentions.js";
 

@@ -1,5 +1,5 @@
 // How a step reads with another fat in the place of its butter or ghee.
-import { inCaseOf } from "./spans.js";
+import { inCaseOf } from "../text/spans.js";
 
 // In these, § stands for the fat's name.
 const NAMED_TWICE = /§(,| and| with| in) (the )?§/;

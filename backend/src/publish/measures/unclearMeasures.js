@@ -1,9 +1,9 @@
 // Measures that would come out wrong, or not at all, in metric.
-import { firstRefusal } from "../firstRefusal.js";
 import { NUMBER, UNCLEAR_FRACTION } from "@arrowroot/recipe-rules/numbers";
+import { firstRefusal } from "../text/firstRefusal.js";
+import { reword } from "../text/spans.js";
 import { findMeasures } from "./measures.js";
 import { metricWording, withoutSizes } from "./metricWording.js";
-import { reword } from "./spans.js";
 
 const IN_FIGURES = "cannot be converted. Give the size in figures, such as 1½ inches.";
 

@@ -2,7 +2,7 @@ import { kindOf } from "@arrowroot/recipe-rules/conversion";
 import { goodsFor } from "@arrowroot/recipe-rules/shopping/goods";
 import { boughtFor } from "@arrowroot/recipe-rules/shopping/purchase";
 import { sellingFactsOf } from "../foods/selling.js";
-import { amountOf } from "./lineAmounts.js";
+import { amountOf } from "./metricAmount.js";
 
 const asInCatalog = (food) => food && { foodId: food.id, name: food.name, ...sellingFactsOf(food) };
 

@@ -1,7 +1,7 @@
 // What keeps a line from being offered at a size. The app scales it, and rounds US amounts to ⅛.
 import { showAmount } from "@arrowroot/recipe-rules/amounts";
 import { isCounted } from "@arrowroot/recipe-rules/units";
-import { countIn } from "./lineAmounts.js";
+import { countIn } from "./metricAmount.js";
 
 export const MOST_ROUNDING_ERROR = 0.05;
 const MOST_SAVORY_ERROR = 0.12;

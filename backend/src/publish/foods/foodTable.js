@@ -1,12 +1,12 @@
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import path from "node:path";
-import { cautionsOfFood } from "../foods/cautions.js";
-import { checkFood } from "../foods/checkFood.js";
-import { withAllFamilies } from "../foods/families.js";
-import { completeEntry, FOOD_FIELDS } from "../foods/foodEntry.js";
+import { readEntries } from "../files/fields.js";
+import { isYaml, listFiles } from "../files/sourceFiles.js";
 import { createFoodFinder, groupByPhrase } from "../prose/foodWords.js";
-import { readEntries } from "./fields.js";
-import { isYaml, listFiles } from "./sourceFiles.js";
+import { cautionsOfFood } from "./cautions.js";
+import { checkFood } from "./checkFood.js";
+import { withAllFamilies } from "./families.js";
+import { completeEntry, FOOD_FIELDS } from "./foodEntry.js";
 
 // These have several spellings, and a dozen foods hold each.
 const keyOf = (name) =>

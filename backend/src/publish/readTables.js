@@ -1,10 +1,18 @@
 import path from "node:path";
 import * as v from "valibot";
-import { checkSelling } from "../foods/selling.js";
-import { readNutrientTable } from "../nutrition/nutrientTable.js";
-import { createTagFoodFinder } from "../recipe/tags.js";
-import { color, identifier, idFrom, readEntries, shortText, text, webAddress } from "./fields.js";
-import { readFoodTable } from "./foodTable.js";
+import {
+  color,
+  identifier,
+  idFrom,
+  readEntries,
+  shortText,
+  text,
+  webAddress,
+} from "./files/fields.js";
+import { readFoodTable } from "./foods/foodTable.js";
+import { checkSelling } from "./foods/selling.js";
+import { readNutrientTable } from "./nutrition/nutrientTable.js";
+import { createTagFoodFinder } from "./recipe/tags.js";
 
 const AUTHOR_FIELDS = {
   id: identifier,

@@ -1,6 +1,6 @@
 // Notes and other short texts, with their measures reworded. A step is worded from its parts.
+import { reword } from "../text/spans.js";
 import { findMeasures } from "./measures.js";
-import { reword } from "./spans.js";
 
 const rewordMeasures = (wordingOf) => (text) => reword(text, findMeasures(text), wordingOf);
 

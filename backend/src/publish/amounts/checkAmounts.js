@@ -1,4 +1,4 @@
-import { amountOf } from "./lineAmounts.js";
+import { amountOf } from "./metricAmount.js";
 import { faultAtSize } from "./sizeFaults.js";
 
 /** Checks that a line has a metric value, and can be used at every offered size. */

@@ -1,6 +1,6 @@
 // After a dairy line's arrows come its alternatives: non-dairy swaps, best first, and perhaps the
 // other dairy fat (ghee for butter, or butter for ghee).
-import { flagLabel, obstaclesToFlags } from "./flags.js";
+import { flagLabel, obstaclesToFlags } from "../recipe/flags.js";
 
 const MAX_SWAPS = 3;
 

@@ -1,7 +1,7 @@
 // The app rounds US amounts to ⅛. A line is published in a unit in which that keeps it true.
 import { roundTo } from "@arrowroot/recipe-rules/numbers";
 import { unitFacts } from "@arrowroot/recipe-rules/units";
-import { amountOf, BASE_SIZES, isWeight, ML_PER_CUP } from "./lineAmounts.js";
+import { amountOf, BASE_SIZES, isWeight, ML_PER_CUP } from "./metricAmount.js";
 import { faultAtSize, isNear, MOST_ROUNDING_ERROR } from "./sizeFaults.js";
 
 // In a unit that the author did not choose: ⅓ cup is 16 tsp, and not quite 5 ⅜ tbsp.

@@ -1,11 +1,11 @@
 import { stepProblems } from "../prose/checkProse.js";
-import { chooseWording, hasBrokenChoice, unusedWordings } from "../prose/choices.js";
-import { byPosition } from "../prose/spans.js";
-import { awkwardWordings } from "../prose/swapWording.js";
-import { asideProblems } from "../steps/asides.js";
-import { asFraction, isWhole } from "../steps/fractions.js";
-import { readUses } from "../steps/shares.js";
-import { readParts, wordingOf } from "../steps/stepParts.js";
+import { chooseWording, hasBrokenChoice, unusedWordings } from "../swaps/choices.js";
+import { awkwardWordings } from "../swaps/swapWording.js";
+import { byPosition } from "../text/spans.js";
+import { asideProblems } from "./asides.js";
+import { asFraction, isWhole } from "./fractions.js";
+import { readUses } from "./shares.js";
+import { readParts, wordingOf } from "./stepParts.js";
 
 const inBothSystems = ({ parts, fat }) => ({
   textUS: wordingOf(parts, { system: "us", fat }),

@@ -1,6 +1,5 @@
 // Temperatures, lengths and vessel sizes in running text.
 import { fractionText } from "@arrowroot/recipe-rules/amountText";
-import { countIn, GRAMS_PER_OUNCE, ML_PER_CUP, tidyMetric } from "../recipe/lineAmounts.js";
 import {
   NUMBER,
   NUMBER_WORD,
@@ -8,9 +7,10 @@ import {
   RANGE_JOINER,
   roundTo,
 } from "@arrowroot/recipe-rules/numbers";
-import { unitNamed } from "../recipe/unitWords.js";
+import { countIn, GRAMS_PER_OUNCE, ML_PER_CUP, tidyMetric } from "../amounts/metricAmount.js";
+import { unitNamed } from "../amounts/unitWords.js";
+import { reword, spanOf, withoutOverlaps } from "../text/spans.js";
 import { findLoneMetric, withOwnMetric } from "./ownMetric.js";
-import { reword, spanOf, withoutOverlaps } from "./spans.js";
 import { celsius, dialCelsius, fanWording, isOvenSetting } from "./temperatures.js";
 
 /**

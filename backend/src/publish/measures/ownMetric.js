@@ -1,7 +1,7 @@
 // Metric figures that an author gave, beside the US ones ("165°F/74°C") or alone.
 import { fractionText } from "@arrowroot/recipe-rules/amountText";
 import { roundTo } from "@arrowroot/recipe-rules/numbers";
-import { spanOf } from "./spans.js";
+import { spanOf } from "../text/spans.js";
 import { exactFahrenheit, isOvenSetting } from "./temperatures.js";
 
 // Further from our own figure than this, one of the author's two is a slip.

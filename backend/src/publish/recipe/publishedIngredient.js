@@ -1,8 +1,8 @@
+import { amountOf } from "../amounts/metricAmount.js";
 import { buyingNotesOf } from "../foods/publishedFoods.js";
-import { bothWordings, metricWording } from "../prose/metricWording.js";
+import { bothWordings, metricWording } from "../measures/metricWording.js";
+import { otherDairyOf, swapsOf } from "../swaps/fats.js";
 import { allergensOf } from "./flags.js";
-import { amountOf } from "./lineAmounts.js";
-import { otherDairyOf, swapsOf } from "./swaps.js";
 
 const leavesNoneOver = ({ qty, unit }) => ["bunch", "head"].includes(unit) && Number.isInteger(qty);
 
