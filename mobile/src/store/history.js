@@ -1,6 +1,6 @@
 import { groupBy } from "@arrowroot/recipe-rules/collections";
+import { fatName } from "@arrowroot/recipe-rules/dish/swaps";
 import { createSelector } from "@reduxjs/toolkit";
-import { fatName } from "../domain/catalog/swaps";
 import { recipeOf } from "../domain/cooking/dishes";
 import { mealCookedBy } from "../domain/plan/changes";
 import { cookedOnProblem, newestFirst } from "../domain/records/history";

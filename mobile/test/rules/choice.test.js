@@ -1,5 +1,5 @@
-import { ingredientsFor, stepText } from "../../src/domain/catalog/recipeView";
-import { ANY_SWAP } from "../../src/domain/catalog/swaps";
+import { ingredientsFor, stepText } from "@arrowroot/recipe-rules/dish/recipeView";
+import { ANY_SWAP } from "@arrowroot/recipe-rules/dish/swaps";
 import { choiceFor, fatOptions, withdrawnText } from "../../src/domain/household/choice";
 import { pickedIn } from "../../src/screens/shared/routing/choiceParams";
 import { opened, plain } from "../fixtures/catalogs";

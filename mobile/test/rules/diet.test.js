@@ -1,4 +1,4 @@
-import { containsText } from "../../src/domain/household/badges";
+import { containsText } from "@arrowroot/recipe-rules/dish/claimWords";
 import { fits } from "../../src/domain/household/fit";
 import { verdictOn } from "../../src/domain/household/verdict";
 import { lineWarning } from "../../src/domain/household/warnings";

@@ -1,8 +1,8 @@
 // The household's rules against a plain table of who cannot eat what, which shares no code with them.
+import { containsText } from "@arrowroot/recipe-rules/dish/claimWords";
+import { ingredientsFor } from "@arrowroot/recipe-rules/dish/recipeView";
 import fc from "fast-check";
 import { recipeIn } from "../../src/domain/catalog/catalog";
-import { ingredientsFor } from "../../src/domain/catalog/recipeView";
-import { containsText } from "../../src/domain/household/badges";
 import { choiceFor, fatOptions } from "../../src/domain/household/choice";
 import { fits } from "../../src/domain/household/fit";
 import { verdictOn } from "../../src/domain/household/verdict";

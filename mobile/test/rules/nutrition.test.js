@@ -1,4 +1,4 @@
-import { nutritionOf } from "../../src/domain/catalog/nutrition";
+import { nutritionOf } from "@arrowroot/recipe-rules/dish/nutrition";
 import { opened } from "../fixtures/catalogs";
 import { SOUP } from "../fixtures/recipes";
 

@@ -1,10 +1,10 @@
 // Shopping lists from the editor's own content. No recipe is named, so any may come or go.
 import { groupBy } from "@arrowroot/recipe-rules/collections";
+import { ingredientsFor } from "@arrowroot/recipe-rules/dish/recipeView";
+import { fatsOf } from "@arrowroot/recipe-rules/dish/swaps";
 import { AISLES } from "@arrowroot/recipe-rules/vocabulary";
 import fc from "fast-check";
 import { foodIn, recipeIn } from "../../src/domain/catalog/catalog";
-import { ingredientsFor } from "../../src/domain/catalog/recipeView";
-import { fatsOf } from "../../src/domain/catalog/swaps";
 import { groupList } from "../../src/domain/shopping/groups";
 import { NEWLY_LISTED } from "../../src/domain/shopping/listedMeals";
 import { itemsOf } from "../../src/domain/shopping/listItems";

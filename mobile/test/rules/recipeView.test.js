@@ -1,4 +1,3 @@
-import { webAddress } from "../../src/domain/catalog/catalog";
 import {
   courseAndSeasonText,
   footnotes,
@@ -6,8 +5,9 @@ import {
   prepAndCookText,
   sizeCaveat,
   stepText,
-} from "../../src/domain/catalog/recipeView";
-import { durationText } from "../../src/domain/wording";
+} from "@arrowroot/recipe-rules/dish/recipeView";
+import { durationText } from "@arrowroot/recipe-rules/wording";
+import { webAddress } from "../../src/domain/catalog/catalog";
 import { CATALOG_URL, opened, plain } from "../fixtures/catalogs";
 import { line } from "../fixtures/foods";
 import { BUTTER, recipe, SOUP } from "../fixtures/recipes";

@@ -1,6 +1,6 @@
 // The files in fixtures/format1 are what release 1.0 left on phones. Never regenerate them: a later
 // format gets a folder of its own, and these must still open.
-import { ingredientLines, stepText } from "../../src/domain/catalog/recipeView";
+import { ingredientLines, stepText } from "@arrowroot/recipe-rules/dish/recipeView";
 import { selectCatalog, selectRecipe } from "../../src/store/catalog";
 import { selectChangeText } from "../../src/store/recipeChanges";
 import { exportSetAside, selectReadErrors } from "../../src/store/storageHealth";

@@ -1,5 +1,5 @@
+import { ANY_SWAP } from "@arrowroot/recipe-rules/dish/swaps";
 import { ALLERGENS, FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
-import { ANY_SWAP } from "../../src/domain/catalog/swaps";
 import { selectRecipeSummary } from "../../src/store/catalog";
 import { acknowledgeChange, selectChangeText } from "../../src/store/recipeChanges";
 import { plain } from "../fixtures/catalogs";

@@ -1,4 +1,4 @@
-import { ingredientLines } from "../../src/domain/catalog/recipeView";
+import { ingredientLines } from "@arrowroot/recipe-rules/dish/recipeView";
 import { opened } from "../fixtures/catalogs";
 
 /** A recipe's ingredients as its page words them. */

@@ -1,6 +1,6 @@
+import { freeOfWord } from "@arrowroot/recipe-rules/dish/claimWords";
 import { foodIdOf } from "@arrowroot/recipe-rules/foodId";
 import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
-import { flagLabel } from "../recipe/flags.js";
 
 export const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
@@ -16,7 +16,7 @@ function lossesOf(before, after) {
     fatsOn(oldLines.get(line.id)).some((fat) => !fatsOn(line).includes(fat));
   return [
     ...FREE_OF_FLAGS.filter((flag) => before.freeOf[flag] && !after.freeOf[flag]).map(
-      (flag) => `No longer ${flagLabel(flag)}`,
+      (flag) => `No longer ${freeOfWord(flag)}`,
     ),
     ...after.allergens
       .filter((allergen) => !before.allergens.includes(allergen))

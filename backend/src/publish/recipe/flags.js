@@ -31,5 +31,3 @@ export const flagCausesOf = (obstacles) =>
 
 export const allergensOf = (lines) =>
   ALLERGENS.filter((allergen) => lines.some(({ food }) => food.classes.includes(allergen)));
-
-export const flagLabel = (flag) => `${flag === "fodmap" ? "FODMAP" : flag}-free`;

@@ -1,8 +1,8 @@
+import { freeOfWord } from "@arrowroot/recipe-rules/dish/claimWords";
 import { nameAfterAmount, showAmount } from "@arrowroot/recipe-rules/amounts";
 import { secondsText } from "@arrowroot/recipe-rules/durationText";
 import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
 import { trySizes } from "../amounts/sizes.js";
-import { flagLabel } from "../recipe/flags.js";
 import { describeNutrition } from "./describeNutrition.js";
 
 const HOUSEHOLDS = [3, 5, 1];
@@ -15,7 +15,7 @@ function describeFood(food) {
 }
 
 function describeStandIn(standIn) {
-  const losses = standIn.loses?.map((flag) => ` · not ${flagLabel(flag)}`) ?? [];
+  const losses = standIn.loses?.map((flag) => ` · not ${freeOfWord(flag)}`) ?? [];
   return `      or: ${describeFood({ ...standIn, note: null })}${losses.join("")}`;
 }
 
@@ -73,8 +73,8 @@ export function describeReading({ recipe, typed, lines, obstacles, doubts }) {
     `  Serves ${recipe.baseServings}; sizes ${recipe.servingOptions.join(", ")}`,
     describeSizes(lines, typed),
     recipe.servingNote && `  ${recipe.servingNote}`,
-    `  Flags: ${held.map(flagLabel).join(", ") || "none"}`,
-    lacked.map((flag) => `  Not ${flagLabel(flag)}: ${reasonsAgainst(flag)}`),
+    `  Flags: ${held.map(freeOfWord).join(", ") || "none"}`,
+    lacked.map((flag) => `  Not ${freeOfWord(flag)}: ${reasonsAgainst(flag)}`),
     `  Allergens: ${recipe.allergens.join(", ") || "none"}`,
     recipe.cautions?.map((caution) => `  Caution: ${caution}`),
     describeNutrition(recipe, doubts),

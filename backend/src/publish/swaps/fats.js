@@ -1,6 +1,7 @@
 // After a dairy line's arrows come its alternatives: non-dairy swaps, best first, and perhaps the
 // other dairy fat (ghee for butter, or butter for ghee).
-import { flagLabel, obstaclesToFlags } from "../recipe/flags.js";
+import { freeOfWord } from "@arrowroot/recipe-rules/dish/claimWords";
+import { obstaclesToFlags } from "../recipe/flags.js";
 
 const MAX_SWAPS = 3;
 
@@ -85,7 +86,7 @@ function checkFlagsHold(fat, lines, facts) {
     if (!obstacle) continue;
     const { place } = [...fat.replacements.values()].find(({ food }) => food === fat.food);
     place.report(
-      `The recipe is ${flagLabel(flag)}, but not with ${obstacle.reason}. Choose another swap.`,
+      `The recipe is ${freeOfWord(flag)}, but not with ${obstacle.reason}. Choose another swap.`,
     );
   }
 }

@@ -1,7 +1,7 @@
 import { toggled } from "@arrowroot/recipe-rules/collections";
+import { capitalize } from "@arrowroot/recipe-rules/wording";
 import Check from "lucide-react-native/icons/check";
 import { StyleSheet } from "react-native";
-import { capitalize } from "../../domain/wording";
 import { useBreakpoints } from "../layout/useBreakpoints";
 import Wrap from "../layout/Wrap";
 import Chip from "./Chip";

@@ -1,6 +1,6 @@
+import { withCommas } from "@arrowroot/recipe-rules/wording";
 import { TextInput } from "react-native";
 import { lengthOf, lengthProblem } from "../../domain/records/textLimits";
-import { withCommas } from "../../domain/wording";
 import { themedStyles, usePalette } from "../../theme/appearance";
 import { SPACE } from "../../theme/metrics";
 import { TYPE } from "../../theme/typography";

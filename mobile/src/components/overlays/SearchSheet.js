@@ -1,5 +1,5 @@
+import { withCommas } from "@arrowroot/recipe-rules/wording";
 import { useState } from "react";
-import { withCommas } from "../../domain/wording";
 import SearchBox from "../inputs/SearchBox";
 import SheetInput from "../inputs/SheetInput";
 import Card from "../layout/Card";

@@ -1,10 +1,10 @@
+import { durationText } from "@arrowroot/recipe-rules/wording";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Clock from "lucide-react-native/icons/clock";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { memo } from "react";
 import { View } from "react-native";
-import { durationText } from "../../domain/wording";
 import { themedStyles } from "../../theme/appearance";
 import { disc, RADIUS, row, SPACE, TOUCH_TARGET } from "../../theme/metrics";
 import Badge from "../Badge";

@@ -1,6 +1,6 @@
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import { format } from "date-fns/format";
 import { momentText } from "../calendar";
-import { countOf } from "../wording";
 
 const CHECK_INTERVAL_MS = 24 * 60 * 60 * 1000;
 

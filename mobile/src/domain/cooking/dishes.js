@@ -1,7 +1,7 @@
 import { omit, sortedBy, weakMemo } from "@arrowroot/recipe-rules/collections";
-import { fatName } from "../catalog/swaps";
+import { fatName } from "@arrowroot/recipe-rules/dish/swaps";
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import { snapshotOf } from "../records/recipeSnapshot";
-import { countOf } from "../wording";
 
 /**
  * @typedef {object} Dish A recipe that is being cooked. It also serves as its own Choice.

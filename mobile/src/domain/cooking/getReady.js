@@ -1,5 +1,5 @@
 // What to do before step 1.
-import { ingredientsFor, stepText } from "../catalog/recipeView";
+import { ingredientsFor, stepText } from "@arrowroot/recipe-rules/dish/recipeView";
 import { recipeOf } from "./dishes";
 import { rowOf } from "./stepRows";
 

@@ -1,10 +1,10 @@
 // What cook mode lists under a step.
 import { scaleAmount } from "@arrowroot/recipe-rules/amounts";
 import { groupBy, sortedBy, unique } from "@arrowroot/recipe-rules/collections";
-import { ingredientsFor, wordsFor } from "../catalog/recipeView";
+import { ingredientsFor, wordsFor } from "@arrowroot/recipe-rules/dish/recipeView";
+import { listOf } from "@arrowroot/recipe-rules/wording";
 import { verdictOn } from "../household/verdict";
 import { lineWarning } from "../household/warnings";
-import { listOf } from "../wording";
 import { recipeOf } from "./dishes";
 
 /**

@@ -1,7 +1,7 @@
 // A chip names one active filter. Its `change` is what turns that filter off.
 import { toggled } from "@arrowroot/recipe-rules/collections";
-import { freeOfLabel } from "../household/badges";
-import { capitalize } from "../wording";
+import { freeOfLabel } from "@arrowroot/recipe-rules/dish/claimWords";
+import { capitalize } from "@arrowroot/recipe-rules/wording";
 import { NO_FILTERS } from "./filters";
 
 export const SWITCH_LABELS = {

@@ -1,5 +1,5 @@
 import { groupBy, weakMemo } from "@arrowroot/recipe-rules/collections";
-import { countOf } from "../wording";
+import { countOf } from "@arrowroot/recipe-rules/wording";
 
 /**
  * @typedef {object} Kitchen An author of the catalog, with their recipes.

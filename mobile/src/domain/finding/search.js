@@ -1,5 +1,5 @@
 import { sortedBy, unique } from "@arrowroot/recipe-rules/collections";
-import { capitalize, listOf } from "../wording";
+import { capitalize, listOf } from "@arrowroot/recipe-rules/wording";
 import { readQuery } from "./query";
 import { foodTermsByStem, matchTerm, termsOf } from "./terms";
 import { splitWords, wordsOfName } from "./words";

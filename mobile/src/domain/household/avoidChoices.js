@@ -2,8 +2,8 @@
 import { groupBy, sortedBy, unique, weakMemo } from "@arrowroot/recipe-rules/collections";
 import { foldText } from "@arrowroot/recipe-rules/foldText";
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
+import { listOf } from "@arrowroot/recipe-rules/wording";
 import { findByName } from "../finding/words";
-import { listOf } from "../wording";
 import { avoidedByName, familiesOf } from "./avoiding";
 
 /**

@@ -1,7 +1,13 @@
 // The one rule for the size and the fat that a recipe is cooked with.
 import { isButterOrGhee } from "@arrowroot/recipe-rules/dietRules";
-import { ANY_SWAP, dairyLinesOf, fatName, fatsOf, isSwap } from "../catalog/swaps";
-import { countOf } from "../wording";
+import {
+  ANY_SWAP,
+  dairyLinesOf,
+  fatName,
+  fatsOf,
+  isSwap,
+} from "@arrowroot/recipe-rules/dish/swaps";
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import { conflictsAt, conflictsOf } from "./conflicts";
 import { isDairyFree } from "./diet";
 import { offerWarning } from "./warnings";

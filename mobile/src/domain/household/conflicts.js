@@ -1,8 +1,8 @@
-// The one rule for what is in a dish and who cannot eat it. Fit, warnings, badges and the
-// "Contains" line are all read from it.
-import { sortedBy, unique, weakMemo } from "@arrowroot/recipe-rules/collections";
+// The one rule for who cannot eat a dish. Fit and warnings are both read from it.
+import { sortedBy, weakMemo } from "@arrowroot/recipe-rules/collections";
+import { belongsTo, dishHas } from "@arrowroot/recipe-rules/dish/contents";
+import { foodsOf } from "@arrowroot/recipe-rules/dish/swaps";
 import { ALLERGENS, FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
-import { foodsOf, isSwap } from "../catalog/swaps";
 import { avoidedMatcher } from "./avoiding";
 
 /**
@@ -21,16 +21,6 @@ const ALLERGENS_AS_FOODS = ALLERGENS.map((name) => ({ name, families: [], allerg
 const avoidedAllergens = weakMemo((avoided) =>
   ALLERGENS_AS_FOODS.filter(avoidedMatcher(avoided)).map(({ name }) => name),
 );
-
-const belongsTo = (kind) => (food) =>
-  food.allergens?.includes(kind) || food.classes?.includes(kind);
-
-/** Whether the dish has an allergen, or what a flag is about. Any one sign of it is enough. */
-export function dishHas(summary, kind, fat) {
-  const isDeclared = summary.freeOf[kind] === false || summary.allergens?.includes(kind);
-  const isSwappedOut = kind === "dairy" && isSwap(summary, fat);
-  return (isDeclared && !isSwappedOut) || foodsOf(summary, fat).some(belongsTo(kind));
-}
 
 const hasAvoided = (summary, avoided, fat) =>
   foodsOf(summary, fat).some(avoidedMatcher(avoided)) ||
@@ -85,9 +75,3 @@ export const conflictsAt = (conflicts, lines) =>
       lines: conflict.lines.filter((line) => lines.includes(line)),
     }))
     .filter((conflict) => conflict.lines.length > 0);
-
-/** Every allergen in the dish, with any that a later catalog adds after the known ones. */
-export function allergensIn(summary, fat) {
-  const named = [summary, ...foodsOf(summary, fat)].flatMap((each) => each.allergens ?? []);
-  return unique([...ALLERGENS, ...named]).filter((allergen) => dishHas(summary, allergen, fat));
-}

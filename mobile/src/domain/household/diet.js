@@ -1,4 +1,5 @@
 import { toggled } from "@arrowroot/recipe-rules/collections";
+import { freeOfWord } from "@arrowroot/recipe-rules/dish/claimWords";
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
 
@@ -15,8 +16,6 @@ export const NO_FREE_OF_FILTER = { freeOf: [], includeSwaps: false };
 
 /** @type {Diet} */
 export const NO_DIET = { ...NO_FREE_OF_FILTER, avoid: [] };
-
-export const freeOfWord = (flag) => `${flag === "fodmap" ? "FODMAP" : flag}-free`;
 
 export const isDairyFree = ({ freeOf }) => freeOf.includes("dairy");
 

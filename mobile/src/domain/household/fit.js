@@ -1,5 +1,5 @@
 import { weakMemo } from "@arrowroot/recipe-rules/collections";
-import { fatsOf } from "../catalog/swaps";
+import { fatsOf } from "@arrowroot/recipe-rules/dish/swaps";
 import { suits } from "./conflicts";
 import { isDairyFree, takeSwaps } from "./diet";
 

@@ -1,11 +1,8 @@
 // A recipe's ingredient lines as one household should read them.
-import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
-import { ingredientLines, sized, spelledOut, swapUnder, wordsFor } from "../catalog/recipeView";
-import { listOf } from "../wording";
-import { allergenWord } from "./badges";
+import { ingredientLines, standInWords, swapUnder } from "@arrowroot/recipe-rules/dish/recipeView";
 import { swapToOffer } from "./choice";
-import { allergensIn, conflictsAt, conflictsOf } from "./conflicts";
-import { freeOfWord, hasRestrictions } from "./diet";
+import { conflictsAt, conflictsOf } from "./conflicts";
+import { hasRestrictions } from "./diet";
 import { verdictOn } from "./verdict";
 import { lineWarning, offerWarning } from "./warnings";
 
@@ -30,23 +27,12 @@ function dishWith(recipe, position, food) {
   };
 }
 
-function costText({ loses, allergens }, dishAllergens) {
-  const lost = FREE_OF_FLAGS.filter((flag) => loses?.includes(flag)).map(freeOfWord);
-  const added = allergens.filter((each) => !dishAllergens.includes(each)).map(allergenWord);
-  return [
-    lost.length > 0 && `No longer ${listOf(lost, "or")}.`,
-    added.length > 0 && `Adds ${listOf(added)}.`,
-  ]
-    .filter(Boolean)
-    .join(" ");
-}
-
 /**
  * Each Line with the `warning` that it earns, a `swapWarning` if the swap named under it does not
  * suit either, and a sweetener's `standIns` and `standInNote`.
  */
 export function markedLines(recipe, choice, units, diets) {
-  const { servings, fat } = choice;
+  const { fat } = choice;
   const preferredSwap = swapToOffer(recipe, diets);
 
   return ingredientLines(recipe, choice, units, preferredSwap).map((line, position) => {
@@ -56,13 +42,9 @@ export function markedLines(recipe, choice, units, diets) {
 
     /** @returns {StandIn} */
     function describeStandIn(food) {
-      const { note, buyingNote } = wordsFor(food, units);
       const conflicts = conflictsWith({ ...food, classes: ["sweetener"] });
       return {
-        name: food.name,
-        text: spelledOut(sized(recipe, servings, ingredient, food), units),
-        advice: [buyingNote && `${buyingNote}.`, note].filter(Boolean).join(" "),
-        cost: costText(food, allergensIn(recipe, fat)),
+        ...standInWords(recipe, choice, units, ingredient, food),
         warning: ownWarning(conflicts),
         fitsEveryone: conflicts.length === 0 && diets.some(hasRestrictions),
       };

@@ -1,6 +1,6 @@
 import { foldText } from "@arrowroot/recipe-rules/foldText";
+import { capitalize, listOf } from "@arrowroot/recipe-rules/wording";
 import { lengthProblem, TEXT_LIMITS } from "../records/textLimits";
-import { capitalize, listOf } from "../wording";
 import { dietText, restrictionsBeyond, restrictionWords } from "./diet";
 
 export const EVERYONE = "Everyone";

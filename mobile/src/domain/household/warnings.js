@@ -1,9 +1,9 @@
 // Conflicts in words.
 import { groupBy, unique } from "@arrowroot/recipe-rules/collections";
+import { freeOfWord } from "@arrowroot/recipe-rules/dish/claimWords";
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
-import { listOf } from "../wording";
+import { listOf } from "@arrowroot/recipe-rules/wording";
 import { conflictsAt } from "./conflicts";
-import { freeOfWord } from "./diet";
 
 const FLAG_CAUSES = { nut: "tree nut", fodmap: "high FODMAP" };
 const BROTH = /\b(broth|stock)$/;

@@ -1,9 +1,9 @@
 // The plan in words.
 import { unique } from "@arrowroot/recipe-rules/collections";
+import { fatName } from "@arrowroot/recipe-rules/dish/swaps";
+import { countOf, listOf } from "@arrowroot/recipe-rules/wording";
 import { recipeSummaryIn } from "../catalog/catalog";
-import { fatName } from "../catalog/swaps";
 import { titleOf } from "../records/recipeSnapshot";
-import { countOf, listOf } from "../wording";
 import { dayPhrase, dayTitle, rangeText } from "./dayText";
 import { entriesOn, isToTry } from "./entries";
 import { daysOfHeadStart, isSide, mealtimeOf, MEALTIMES } from "./mealtimes";

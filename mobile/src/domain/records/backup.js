@@ -1,7 +1,7 @@
 import { pick } from "@arrowroot/recipe-rules/collections";
 import { parseJson } from "@arrowroot/recipe-rules/parseJson";
+import { listOf } from "@arrowroot/recipe-rules/wording";
 import { dayOf, isMoment } from "../calendar";
-import { listOf } from "../wording";
 import { hasKind, isKnownFormat, isNewerFormat, migrate, RECORDS_FORMAT } from "./migrate";
 import { KINDS, BACKED_UP_KINDS } from "./recordKinds";
 

@@ -1,8 +1,8 @@
 import { groupBy, sortedBy } from "@arrowroot/recipe-rules/collections";
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import { isDay, shortDateText } from "../calendar";
 import { recipeSummaryIn } from "../catalog/catalog";
 import { findByName } from "../finding/words";
-import { countOf } from "../wording";
 
 /** Why a meal cannot be recorded on `day`, or null if it can. */
 export function cookedOnProblem(day, today) {

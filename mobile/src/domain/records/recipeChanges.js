@@ -1,11 +1,10 @@
 // What an update has changed about a recipe since a record of it was made.
 import { unique } from "@arrowroot/recipe-rules/collections";
+import { allergenWord, freeOfWord } from "@arrowroot/recipe-rules/dish/claimWords";
 import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
+import { listOf } from "@arrowroot/recipe-rules/wording";
 import { recipeSummaryIn } from "../catalog/catalog";
-import { allergenWord } from "../household/badges";
 import { choiceFor } from "../household/choice";
-import { freeOfWord } from "../household/diet";
-import { listOf } from "../wording";
 import { snapshotOf, SWAP_CLAIM } from "./recipeSnapshot";
 
 /**

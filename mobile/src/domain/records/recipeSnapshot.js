@@ -1,7 +1,7 @@
 import { unique, weakMemo } from "@arrowroot/recipe-rules/collections";
+import { fatsOf, foodsOf, isSwappable } from "@arrowroot/recipe-rules/dish/swaps";
 import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
 import { recipeSummaryIn } from "../catalog/catalog";
-import { fatsOf, foodsOf, isSwappable } from "../catalog/swaps";
 
 /**
  * @typedef {object} RecipeSnapshot The recipe as it was when a record about it was made. Comparing

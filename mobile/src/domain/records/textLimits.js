@@ -1,4 +1,4 @@
-import { countOf } from "../wording";
+import { countOf } from "@arrowroot/recipe-rules/wording";
 
 export const TEXT_LIMITS = {
   note: 5000,

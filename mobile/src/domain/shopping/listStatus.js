@@ -1,7 +1,7 @@
 // How the list stands with the queue's meals, in words.
-import { fatName } from "../catalog/swaps";
+import { fatName } from "@arrowroot/recipe-rules/dish/swaps";
+import { countOf, listOf } from "@arrowroot/recipe-rules/wording";
 import { choiceFor } from "../household/choice";
-import { countOf, listOf } from "../wording";
 import { itemsOf, itemsOfMeal } from "./listItems";
 import { countToBuy } from "./pantry";
 

@@ -1,6 +1,6 @@
 // The list as plain text: whole for an e-mail, and what is left of it for a message.
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import { weekdayAndDateText } from "../calendar";
-import { countOf } from "../wording";
 import { isRowChecked, VIEW_LABELS } from "./groups";
 import { rowText } from "./rowText";
 

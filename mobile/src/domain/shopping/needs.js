@@ -1,10 +1,10 @@
 // A meal's needs follow from its recipe and its choice. They are stored with it, so that the list
 // opens without inflating a recipe, and outlasts one that is removed.
 import { pick } from "@arrowroot/recipe-rules/collections";
+import { ingredientsFor } from "@arrowroot/recipe-rules/dish/recipeView";
 import { goodsFor } from "@arrowroot/recipe-rules/shopping/goods";
 import { shopWordsIn } from "@arrowroot/recipe-rules/shopping/shopWords";
 import { foodIn, recipeIn, recipeSummaryIn } from "../catalog/catalog";
-import { ingredientsFor } from "../catalog/recipeView";
 import { choiceFor } from "../household/choice";
 import { withMissingRowsGot } from "../records/format1/shopping";
 import { isSame } from "../records/merge";

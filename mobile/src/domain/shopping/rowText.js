@@ -1,8 +1,8 @@
 import { nameAfterAmount, noteIn, showAmount } from "@arrowroot/recipe-rules/amounts";
 import { groupBy, unique } from "@arrowroot/recipe-rules/collections";
 import { purchaseOf } from "@arrowroot/recipe-rules/shopping/purchase";
+import { capitalize, countOf, listOf } from "@arrowroot/recipe-rules/wording";
 import { titleOf } from "../records/recipeSnapshot";
-import { capitalize, countOf, listOf } from "../wording";
 import { isTyped } from "./listedMeals";
 import { isRefill } from "./pantry";
 

@@ -1,3 +1,4 @@
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,7 +9,6 @@ import TopBar from "../../components/layout/TopBar";
 import Text from "../../components/Text";
 import { kitchensOf } from "../../domain/finding/kitchens";
 import { fits } from "../../domain/household/fit";
-import { countOf } from "../../domain/wording";
 import { selectCatalog } from "../../store/catalog";
 import { selectDiets, selectHouseholdDiets } from "../../store/household";
 import { usePalette } from "../../theme/appearance";

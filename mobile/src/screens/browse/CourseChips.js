@@ -1,12 +1,12 @@
 import { toggled } from "@arrowroot/recipe-rules/collections";
 import { COURSES } from "@arrowroot/recipe-rules/vocabulary";
+import { capitalize } from "@arrowroot/recipe-rules/wording";
 import X from "lucide-react-native/icons/x";
 import { useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import Chip from "../../components/controls/Chip";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
-import { capitalize } from "../../domain/wording";
 import { filtersChanged, selectFilters } from "../../store/browse";
 import { SPACE } from "../../theme/metrics";
 

@@ -1,4 +1,5 @@
 import { COURSES, NAMED_SEASONS } from "@arrowroot/recipe-rules/vocabulary";
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import { useDispatch, useSelector } from "react-redux";
 import Button from "../../components/controls/Button";
 import ChipChoices from "../../components/controls/ChipChoices";
@@ -9,7 +10,6 @@ import Sheet from "../../components/overlays/Sheet";
 import Text from "../../components/Text";
 import { SWITCH_LABELS } from "../../domain/finding/filterChips";
 import { TIME_LIMITS } from "../../domain/finding/filters";
-import { countOf } from "../../domain/wording";
 import {
   filtersChanged,
   selectActiveCount,

@@ -1,8 +1,8 @@
+import { freeOfWord } from "@arrowroot/recipe-rules/dish/claimWords";
+import { listOf } from "@arrowroot/recipe-rules/wording";
 import ShieldPlus from "lucide-react-native/icons/shield-plus";
 import { useDispatch, useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
-import { freeOfWord } from "../../domain/household/diet";
-import { listOf } from "../../domain/wording";
 import { selectSwapExtras } from "../../store/browse";
 import {
   freeOfFilterChanged,

@@ -1,3 +1,4 @@
+import { countOf, listOf } from "@arrowroot/recipe-rules/wording";
 import SearchX from "lucide-react-native/icons/search-x";
 import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
@@ -5,7 +6,6 @@ import Button from "../../components/controls/Button";
 import TextButton from "../../components/controls/TextButton";
 import NothingHere from "../../components/NothingHere";
 import Text from "../../components/Text";
-import { countOf, listOf } from "../../domain/wording";
 import {
   filtersChanged,
   queryTyped,

@@ -1,3 +1,4 @@
+import { countOf, withCommas } from "@arrowroot/recipe-rules/wording";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
@@ -5,7 +6,6 @@ import TextButton from "../../components/controls/TextButton";
 import { useMenu } from "../../components/overlays/useMenu";
 import Text from "../../components/Text";
 import { orderLabels } from "../../domain/finding/order";
-import { countOf, withCommas } from "../../domain/wording";
 import { orderChosen, selectOrder } from "../../store/browse";
 import { selectCatalog } from "../../store/catalog";
 import { row, SPACE } from "../../theme/metrics";

@@ -1,8 +1,8 @@
+import { countOf, withCommas } from "@arrowroot/recipe-rules/wording";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import { StyleSheet, View } from "react-native";
 import Icon from "../../components/Icon";
 import Text from "../../components/Text";
-import { countOf, withCommas } from "../../domain/wording";
 import { row, SPACE, TOUCH_TARGET } from "../../theme/metrics";
 
 /** Counts the recipes that a diet rules out. Its children are buttons at the right. */

@@ -1,13 +1,13 @@
 import { sortedBy } from "@arrowroot/recipe-rules/collections";
+import { ANY_SWAP, isSwap } from "@arrowroot/recipe-rules/dish/swaps";
+import { durationText } from "@arrowroot/recipe-rules/wording";
 import { useSelector } from "react-redux";
 import { useClose } from "../../components/overlays/overlayContext";
 import SearchSheet from "../../components/overlays/SearchSheet";
-import { ANY_SWAP, isSwap } from "../../domain/catalog/swaps";
 import { choiceText, recipeOf } from "../../domain/cooking/dishes";
 import { searchAmong } from "../../domain/finding/search";
 import { choiceFor } from "../../domain/household/choice";
 import { fits } from "../../domain/household/fit";
-import { durationText } from "../../domain/wording";
 import { selectCatalog } from "../../store/catalog";
 import { selectDishes } from "../../store/cooking";
 import { selectDiets } from "../../store/household";

@@ -1,10 +1,10 @@
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import { useDispatch, useSelector } from "react-redux";
 import Segments from "../../components/controls/Segments";
 import Sheet from "../../components/overlays/Sheet";
 import IngredientList from "../../components/recipe/IngredientList";
 import { recipeOf } from "../../domain/cooking/dishes";
 import { markedLines } from "../../domain/household/markedLines";
-import { countOf } from "../../domain/wording";
 import { adjustDish, selectDish } from "../../store/cooking";
 import { selectDiets } from "../../store/household";
 import FatChoice from "../shared/plan/FatChoice";

@@ -1,14 +1,14 @@
 import { keepAmountsWhole } from "@arrowroot/recipe-rules/amountText";
+import { stepText } from "@arrowroot/recipe-rules/dish/recipeView";
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import Wrap from "../../components/layout/Wrap";
 import Text from "../../components/Text";
 import { useAnnouncement } from "../../components/useAnnouncement";
-import { stepText } from "../../domain/catalog/recipeView";
 import { earlierTexts, knowsShares, stepRows } from "../../domain/cooking/stepRows";
 import { timersOnOffer } from "../../domain/cooking/timers";
-import { countOf } from "../../domain/wording";
 import { selectDiets } from "../../store/household";
 import { SPACE } from "../../theme/metrics";
 import TickList from "./TickList";

@@ -1,8 +1,8 @@
 import { unique } from "@arrowroot/recipe-rules/collections";
+import { fatName } from "@arrowroot/recipe-rules/dish/swaps";
 import { useDispatch, useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
 import Notice from "../../components/Notice";
-import { fatName } from "../../domain/catalog/swaps";
 import { recipeOf } from "../../domain/cooking/dishes";
 import { verdictOn } from "../../domain/household/verdict";
 import { selectRecipeSummary } from "../../store/catalog";

@@ -1,12 +1,12 @@
+import { sizeCaveat } from "@arrowroot/recipe-rules/dish/recipeView";
+import { durationText } from "@arrowroot/recipe-rules/wording";
 import Scale from "lucide-react-native/icons/scale";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 import Notice from "../../components/Notice";
 import Text from "../../components/Text";
-import { sizeCaveat } from "../../domain/catalog/recipeView";
 import { choiceText } from "../../domain/cooking/dishes";
 import { ovenRow, readyRows } from "../../domain/cooking/getReady";
-import { durationText } from "../../domain/wording";
 import { selectDishes } from "../../store/cooking";
 import { selectDiets } from "../../store/household";
 import NoteCard from "../recipe/NoteCard";

@@ -1,3 +1,4 @@
+import { stepText } from "@arrowroot/recipe-rules/dish/recipeView";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleStop from "lucide-react-native/icons/circle-stop";
 import ListOrdered from "lucide-react-native/icons/list-ordered";
@@ -5,7 +6,6 @@ import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import { useDispatch } from "react-redux";
 import { usePresent } from "../../components/overlays/overlayContext";
 import { useMenu } from "../../components/overlays/useMenu";
-import { stepText } from "../../domain/catalog/recipeView";
 import { choiceText, placeText } from "../../domain/cooking/dishes";
 import { goToStep, startDish, stopDish } from "../../store/cooking";
 import { useOpenDish } from "../shared/cooking/useOpenDish";

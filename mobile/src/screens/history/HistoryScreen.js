@@ -1,3 +1,4 @@
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import { useNavigation, useRoute } from "@react-navigation/native";
 import History from "lucide-react-native/icons/history";
 import { useEffect, useRef } from "react";
@@ -13,7 +14,6 @@ import RecycledList from "../../components/RecycledList";
 import Text from "../../components/Text";
 import { monthText } from "../../domain/calendar";
 import { historyRows } from "../../domain/records/history";
-import { countOf } from "../../domain/wording";
 import { selectHistory, selectMealsOf } from "../../store/history";
 import { SPACE, WIDTH } from "../../theme/metrics";
 import BrowseButton from "../shared/finding/BrowseButton";

@@ -1,3 +1,4 @@
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import PencilLine from "lucide-react-native/icons/pencil-line";
@@ -11,7 +12,6 @@ import { showToast } from "../../components/overlays/showToast";
 import { useMenu } from "../../components/overlays/useMenu";
 import { weekdayAndDateText } from "../../domain/calendar";
 import { titleOf } from "../../domain/records/recipeSnapshot";
-import { countOf } from "../../domain/wording";
 import { selectCatalog, selectRecipeSummary } from "../../store/catalog";
 import { removeMeal } from "../../store/history";
 import { selectQueueItem } from "../../store/queue";

@@ -1,3 +1,4 @@
+import { capitalize } from "@arrowroot/recipe-rules/wording";
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
 import Chip from "../../components/controls/Chip";
@@ -5,7 +6,6 @@ import Labeled from "../../components/layout/Labeled";
 import Wrap from "../../components/layout/Wrap";
 import { usePresent } from "../../components/overlays/overlayContext";
 import { withAvoidToggled } from "../../domain/household/diet";
-import { capitalize } from "../../domain/wording";
 import DraftAvoidSheet from "./DraftAvoidSheet";
 
 export default function AvoidChoices({ diet, onChange }) {

@@ -1,10 +1,10 @@
+import { countOf, withCommas } from "@arrowroot/recipe-rules/wording";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import Icon from "../../components/Icon";
 import Text from "../../components/Text";
 import { fits } from "../../domain/household/fit";
-import { countOf, withCommas } from "../../domain/wording";
 import { selectCatalog } from "../../store/catalog";
 import { row, SPACE } from "../../theme/metrics";
 

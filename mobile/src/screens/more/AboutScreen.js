@@ -1,4 +1,12 @@
+import {
+  KEEPING_MEANINGS,
+  LABELS_CAVEAT,
+  PROVENANCE,
+  freeOfLabel,
+  SWAP_BADGE_LABEL,
+} from "@arrowroot/recipe-rules/dish/claimWords";
 import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import Constants from "expo-constants";
 import ChefHat from "lucide-react-native/icons/chef-hat";
 import Info from "lucide-react-native/icons/info";
@@ -10,8 +18,6 @@ import Card from "../../components/layout/Card";
 import Labeled from "../../components/layout/Labeled";
 import Notice from "../../components/Notice";
 import Text from "../../components/Text";
-import { freeOfLabel, SWAP_BADGE_LABEL } from "../../domain/household/badges";
-import { countOf } from "../../domain/wording";
 import { selectCatalog } from "../../store/catalog";
 import { SPACE } from "../../theme/metrics";
 import ScreenRow from "../shared/routing/ScreenRow";
@@ -57,19 +63,19 @@ export default function AboutScreen() {
       <Topic label="Sweeteners" paragraphs={about.SWEETENERS} />
       <Topic label="Dairy" paragraphs={about.DAIRY} />
       <Labeled label="What the badges mean">
-        <Notice icon={Info} message={about.LABELS_CAVEAT} />
+        <Notice icon={Info} message={LABELS_CAVEAT} />
         <Card>
           {FREE_OF_FLAGS.map((flag) => (
             <Meaning key={flag} label={freeOfLabel(flag)} meaning={about.FREE_OF_MEANINGS[flag]} />
           ))}
           <Meaning label={SWAP_BADGE_LABEL} tone="secondary" meaning={about.SWAP_MEANING} />
-          {Object.entries(about.KEEPING_MEANINGS).map(([label, meaning]) => (
+          {Object.entries(KEEPING_MEANINGS).map(([label, meaning]) => (
             <Meaning key={label} label={label} tone="secondary" meaning={meaning} />
           ))}
         </Card>
       </Labeled>
       <Topic label="Nutrition" paragraphs={about.NUTRITION} />
-      <Topic label="Contributors" paragraphs={about.PROVENANCE}>
+      <Topic label="Contributors" paragraphs={PROVENANCE}>
         <Card>
           {authors.map(({ id, displayName }) => (
             <ScreenRow

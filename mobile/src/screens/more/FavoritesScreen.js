@@ -1,11 +1,11 @@
+import { SWAP_BADGE_LABEL } from "@arrowroot/recipe-rules/dish/claimWords";
+import { isSwap } from "@arrowroot/recipe-rules/dish/swaps";
+import { durationText } from "@arrowroot/recipe-rules/wording";
 import Star from "lucide-react-native/icons/star";
 import { useSelector } from "react-redux";
 import Card from "../../components/layout/Card";
 import NothingHere from "../../components/NothingHere";
 import StarButton from "../../components/recipe/StarButton";
-import { isSwap } from "../../domain/catalog/swaps";
-import { SWAP_BADGE_LABEL } from "../../domain/household/badges";
-import { durationText } from "../../domain/wording";
 import { selectRecipeSummary } from "../../store/catalog";
 import { selectChoice } from "../../store/choices";
 import { selectFavorites } from "../../store/favorites";

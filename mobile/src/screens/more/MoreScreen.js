@@ -1,3 +1,4 @@
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import Info from "lucide-react-native/icons/info";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Settings from "lucide-react-native/icons/settings";
@@ -13,7 +14,6 @@ import PageTitle from "../../components/layout/PageTitle";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import { useTabClearance } from "../../components/layout/useTabClearance";
 import Text from "../../components/Text";
-import { countOf } from "../../domain/wording";
 import { selectFavorites } from "../../store/favorites";
 import { selectNotes } from "../../store/notes";
 import { themedStyles } from "../../theme/appearance";

@@ -1,4 +1,5 @@
 import { groupBy } from "@arrowroot/recipe-rules/collections";
+import { capitalize } from "@arrowroot/recipe-rules/wording";
 import Store from "lucide-react-native/icons/store";
 import { useState } from "react";
 import { View } from "react-native";
@@ -9,7 +10,6 @@ import Labeled from "../../components/layout/Labeled";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import NothingHere from "../../components/NothingHere";
 import Text from "../../components/Text";
-import { capitalize } from "../../domain/wording";
 import { selectCatalog } from "../../store/catalog";
 import { themedStyles } from "../../theme/appearance";
 import { RADIUS, SPACE } from "../../theme/metrics";

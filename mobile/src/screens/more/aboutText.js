@@ -25,20 +25,7 @@ export const FREE_OF_MEANINGS = {
 
 export const SWAP_MEANING = "Has butter or ghee, and is dairy-free only when you use its swap.";
 
-export const KEEPING_MEANINGS = {
-  Freezable: "Can be made ahead and frozen.",
-  Portable:
-    "Travels well in a lunchbox or a jar. Anything perishable needs an ice pack or a preheated flask.",
-};
-
 export const NUTRITION = [
   "Nutrition is an estimate for one serving, with the fat that you choose. Bones, peel and what is poured off are left out. Where that cannot be judged, a recipe shows no figures.",
   "The figures for most foods come from the U.S. Department of Agriculture (USDA): its National Nutrient Database, release 28, and FoodData Central. Foods and brands vary, so do not rely on them for medical needs.",
 ];
-
-export const PROVENANCE = [
-  "The launch recipes are model-written under these bylines and not yet kitchen-tested. The pictures are illustrations.",
-];
-
-export const LABELS_CAVEAT =
-  "Badges describe the listed ingredients, so labels still need reading.";

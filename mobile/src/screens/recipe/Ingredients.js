@@ -1,3 +1,5 @@
+import { containsText } from "@arrowroot/recipe-rules/dish/claimWords";
+import { footnotes } from "@arrowroot/recipe-rules/dish/recipeView";
 import Info from "lucide-react-native/icons/info";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
@@ -7,8 +9,6 @@ import Wrap from "../../components/layout/Wrap";
 import Notice from "../../components/Notice";
 import IngredientList from "../../components/recipe/IngredientList";
 import Text from "../../components/Text";
-import { footnotes } from "../../domain/catalog/recipeView";
-import { containsText } from "../../domain/household/badges";
 import { markedLines } from "../../domain/household/markedLines";
 import { selectDiets } from "../../store/household";
 import { SPACE } from "../../theme/metrics";

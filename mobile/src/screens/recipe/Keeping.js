@@ -1,9 +1,9 @@
+import { KEEPING_MEANINGS } from "@arrowroot/recipe-rules/dish/claimWords";
 import Backpack from "lucide-react-native/icons/backpack";
 import Refrigerator from "lucide-react-native/icons/refrigerator";
 import Snowflake from "lucide-react-native/icons/snowflake";
 import MenuRow from "../../components/controls/MenuRow";
 import Card from "../../components/layout/Card";
-import { KEEPING_MEANINGS } from "../more/aboutText";
 
 export default function Keeping({ recipe: { keeping, freezable, portable } }) {
   if (!keeping && !freezable && !portable) return null;

@@ -1,20 +1,20 @@
+import { omit } from "@arrowroot/recipe-rules/collections";
+import {
+  NUTRIENT_LABELS,
+  NUTRITION_SOURCE,
+  nutritionOf,
+} from "@arrowroot/recipe-rules/dish/nutrition";
 import { StyleSheet, View } from "react-native";
 import Badge from "../../components/Badge";
 import Card from "../../components/layout/Card";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import Text from "../../components/Text";
-import { nutritionOf } from "../../domain/catalog/nutrition";
 import { usePalette } from "../../theme/appearance";
 import { disc, row, SPACE } from "../../theme/metrics";
 import EnergyRing from "./EnergyRing";
 
-const ROWS = {
-  protein: { label: "Protein", tone: "accentFill" },
-  fat: { label: "Fat", tone: "fatFill" },
-  carbohydrate: { label: "Carbs", tone: "starchFill" },
-  fiber: { label: "of which fiber" },
-  sodium: { label: "Sodium" },
-};
+const ROWS = Object.entries(omit(NUTRIENT_LABELS, ["energy"]));
+const TONES = { protein: "accentFill", fat: "fatFill", carbohydrate: "starchFill" };
 const LEAST_LIST_WIDTH = 128;
 
 export default function Nutrition({ recipe, choice }) {
@@ -23,7 +23,7 @@ export default function Nutrition({ recipe, choice }) {
   const nutrition = nutritionOf(recipe, choice);
   if (!nutrition) return null;
   const { figures, energySources, basis, omission } = nutrition;
-  const parts = energySources.map(({ name, share }) => ({ share, tone: ROWS[name].tone }));
+  const parts = energySources.map(({ name, share }) => ({ share, tone: TONES[name] }));
 
   return (
     <View role="group" aria-label="Nutrition" style={styles.section}>
@@ -41,9 +41,9 @@ export default function Nutrition({ recipe, choice }) {
       <Card padded style={styles.card}>
         <EnergyRing energy={figures.energy} parts={parts} />
         <View role="list" style={[styles.list, { flexBasis: LEAST_LIST_WIDTH * textScale }]}>
-          {Object.entries(ROWS).map(([name, { label, tone }]) => (
+          {ROWS.map(([name, label]) => (
             <View key={name} role="listitem" accessible style={styles.row}>
-              <View style={[styles.dot, tone && { backgroundColor: palette[tone] }]} />
+              <View style={[styles.dot, { backgroundColor: palette[TONES[name]] }]} />
               <Text type="detail" tone={name === "fiber" ? "quiet" : "text"} style={styles.label}>
                 {`${label} `}
               </Text>
@@ -53,7 +53,7 @@ export default function Nutrition({ recipe, choice }) {
         </View>
       </Card>
       <Text type="small" tone="quiet">
-        {["Worked out from USDA figures for the ingredients.", omission].filter(Boolean).join(" ")}
+        {[NUTRITION_SOURCE, omission].filter(Boolean).join(" ")}
       </Text>
     </View>
   );

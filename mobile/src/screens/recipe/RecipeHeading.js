@@ -1,11 +1,11 @@
+import { courseAndSeasonText, prepAndCookText } from "@arrowroot/recipe-rules/dish/recipeView";
+import { durationText } from "@arrowroot/recipe-rules/wording";
 import Clock from "lucide-react-native/icons/clock";
 import { StyleSheet, View } from "react-native";
 import TextButton from "../../components/controls/TextButton";
 import Icon from "../../components/Icon";
 import Wrap from "../../components/layout/Wrap";
 import Text from "../../components/Text";
-import { courseAndSeasonText, prepAndCookText } from "../../domain/catalog/recipeView";
-import { durationText } from "../../domain/wording";
 import { row, SPACE } from "../../theme/metrics";
 import { useGoTo } from "../shared/routing/useGoTo";
 

@@ -1,10 +1,10 @@
+import { isSwappable } from "@arrowroot/recipe-rules/dish/swaps";
 import { useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Page from "../../components/layout/Page";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import RecipePicture from "../../components/recipe/RecipePicture";
-import { isSwappable } from "../../domain/catalog/swaps";
 import { themedStyles } from "../../theme/appearance";
 import { column, RADIUS, SPACE, TOP_BAR_HEIGHT, WIDTH } from "../../theme/metrics";
 import RecipeBar from "./RecipeBar";

@@ -1,3 +1,5 @@
+import { fatName } from "@arrowroot/recipe-rules/dish/swaps";
+import { countOf, durationText } from "@arrowroot/recipe-rules/wording";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import { StyleSheet, View } from "react-native";
@@ -6,9 +8,7 @@ import RoundButton from "../../components/controls/RoundButton";
 import Card from "../../components/layout/Card";
 import RecipeLine from "../../components/recipe/RecipeLine";
 import Text from "../../components/Text";
-import { fatName } from "../../domain/catalog/swaps";
 import { dayPhrase } from "../../domain/plan/dayText";
-import { countOf, durationText } from "../../domain/wording";
 import { selectChoice } from "../../store/choices";
 import { selectFittingLinked, selectLinked, selectNextMeal } from "../../store/linkedRecipes";
 import { selectQueuedMeals } from "../../store/queue";

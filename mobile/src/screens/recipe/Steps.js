@@ -1,3 +1,4 @@
+import { COOKER_LABEL, sizeCaveat, stepText } from "@arrowroot/recipe-rules/dish/recipeView";
 import CookingPot from "lucide-react-native/icons/cooking-pot";
 import Scale from "lucide-react-native/icons/scale";
 import { View } from "react-native";
@@ -5,7 +6,6 @@ import MenuRow from "../../components/controls/MenuRow";
 import Card from "../../components/layout/Card";
 import Notice from "../../components/Notice";
 import Text from "../../components/Text";
-import { sizeCaveat, stepText } from "../../domain/catalog/recipeView";
 import { themedStyles } from "../../theme/appearance";
 import { disc, SPACE } from "../../theme/metrics";
 
@@ -32,7 +32,7 @@ export default function Steps({ recipe, choice, units }) {
       </View>
       {recipe.cookerNote && (
         <Card>
-          <MenuRow icon={CookingPot} label="Slow or pressure cooker" detail={recipe.cookerNote} />
+          <MenuRow icon={CookingPot} label={COOKER_LABEL} detail={recipe.cookerNote} />
         </Card>
       )}
     </View>

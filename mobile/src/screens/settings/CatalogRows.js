@@ -1,3 +1,4 @@
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import BookOpen from "lucide-react-native/icons/book-open";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useState } from "react";
@@ -9,7 +10,6 @@ import Text from "../../components/Text";
 import { useAnnouncement } from "../../components/useAnnouncement";
 import { useOnForeground } from "../../components/useOnForeground";
 import { editionText, lastCheckLines } from "../../domain/catalog/updates";
-import { countOf } from "../../domain/wording";
 import { selectCatalog, selectCheck, selectProgress } from "../../store/catalog";
 import { checkForUpdates } from "../../store/catalogUpdate";
 import { selectSettings } from "../../store/settings";

@@ -1,3 +1,4 @@
+import { capitalize } from "@arrowroot/recipe-rules/wording";
 import { useDispatch, useSelector } from "react-redux";
 import Button from "../../components/controls/Button";
 import CheckRow from "../../components/controls/CheckRow";
@@ -6,7 +7,6 @@ import SearchSheet from "../../components/overlays/SearchSheet";
 import { findByName } from "../../domain/finding/words";
 import { keptAs } from "../../domain/shopping/pantry";
 import { foodsToKeep } from "../../domain/shopping/pantryFoods";
-import { capitalize } from "../../domain/wording";
 import { selectCatalog } from "../../store/catalog";
 import { keepAtHome, selectPantry } from "../../store/settings";
 

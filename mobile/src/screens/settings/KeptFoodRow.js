@@ -1,3 +1,4 @@
+import { capitalize } from "@arrowroot/recipe-rules/wording";
 import X from "lucide-react-native/icons/x";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
@@ -5,7 +6,6 @@ import Chip from "../../components/controls/Chip";
 import RoundButton from "../../components/controls/RoundButton";
 import Text from "../../components/Text";
 import { isRefill } from "../../domain/shopping/pantry";
-import { capitalize } from "../../domain/wording";
 import { refill } from "../../store/listActions";
 import { keepAtHome } from "../../store/settings";
 import { selectList } from "../../store/shopping";

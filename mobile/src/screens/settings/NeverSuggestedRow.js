@@ -1,10 +1,10 @@
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { useSelector } from "react-redux";
 import MenuRow from "../../components/controls/MenuRow";
 import { useMenu } from "../../components/overlays/useMenu";
 import { recipeSummaryIn } from "../../domain/catalog/catalog";
-import { countOf } from "../../domain/wording";
 import { selectCatalog } from "../../store/catalog";
 import { selectNeverSuggest, toggleNeverSuggest } from "../../store/settings";
 import { useSaveWithToast } from "../shared/records/useSaveWithToast";

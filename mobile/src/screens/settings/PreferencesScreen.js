@@ -1,3 +1,4 @@
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import House from "lucide-react-native/icons/house";
 import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
@@ -5,7 +6,6 @@ import Segments from "../../components/controls/Segments";
 import InputFrame from "../../components/inputs/InputFrame";
 import Card from "../../components/layout/Card";
 import Labeled from "../../components/layout/Labeled";
-import { countOf } from "../../domain/wording";
 import { selectPantry, selectSettings, settingsChanged } from "../../store/settings";
 import { SPACE } from "../../theme/metrics";
 import HouseholdRow from "../shared/household/HouseholdRow";

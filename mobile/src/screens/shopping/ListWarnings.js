@@ -1,11 +1,11 @@
 import { groupBy, unique } from "@arrowroot/recipe-rules/collections";
+import { shortListOf } from "@arrowroot/recipe-rules/wording";
 import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
 import Notice from "../../components/Notice";
 import { recipeSummaryIn } from "../../domain/catalog/catalog";
 import { titleOf } from "../../domain/records/recipeSnapshot";
-import { shortListOf } from "../../domain/wording";
 import { selectCatalog } from "../../store/catalog";
 import { correctionsRead, selectMealsInView } from "../../store/shopping";
 import { SPACE } from "../../theme/metrics";

@@ -1,4 +1,5 @@
 import { keepAmountsWhole } from "@arrowroot/recipe-rules/amountText";
+import { capitalize } from "@arrowroot/recipe-rules/wording";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import Card from "../../components/layout/Card";
@@ -9,7 +10,6 @@ import { dayPhrase } from "../../domain/plan/dayText";
 import { titleOf } from "../../domain/records/recipeSnapshot";
 import { mealsNeeding, packText, portionText } from "../../domain/shopping/rowDetails";
 import { shopWordsFor } from "../../domain/shopping/rowText";
-import { capitalize } from "../../domain/wording";
 import { selectCatalog } from "../../store/catalog";
 import { selectQueue } from "../../store/queue";
 import { selectUnits } from "../../store/settings";

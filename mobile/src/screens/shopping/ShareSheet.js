@@ -1,4 +1,5 @@
 import { toggled } from "@arrowroot/recipe-rules/collections";
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import Share from "lucide-react-native/icons/share";
 import { useState } from "react";
 import Button from "../../components/controls/Button";
@@ -7,7 +8,6 @@ import TextButton from "../../components/controls/TextButton";
 import Card from "../../components/layout/Card";
 import { useClose } from "../../components/overlays/overlayContext";
 import Sheet from "../../components/overlays/Sheet";
-import { countOf } from "../../domain/wording";
 import { iconOfGroup } from "../shared/shopping/aisleIcons";
 
 /** Closes with those of the `groups` that are to be sent. */

@@ -1,3 +1,4 @@
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import House from "lucide-react-native/icons/house";
 import { useSelector } from "react-redux";
@@ -5,7 +6,6 @@ import Touchable from "../../components/controls/Touchable";
 import Icon from "../../components/Icon";
 import { usePresent } from "../../components/overlays/overlayContext";
 import Text from "../../components/Text";
-import { countOf } from "../../domain/wording";
 import { selectStaplesToReview } from "../../store/shopping";
 import { themedStyles } from "../../theme/appearance";
 import { RADIUS, row, SPACE, TOUCH_TARGET } from "../../theme/metrics";

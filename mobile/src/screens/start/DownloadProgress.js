@@ -1,8 +1,8 @@
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import ProgressBar from "../../components/ProgressBar";
 import Text from "../../components/Text";
-import { countOf } from "../../domain/wording";
 import { selectProgress } from "../../store/catalog";
 import { usePalette } from "../../theme/appearance";
 import { SPACE } from "../../theme/metrics";

@@ -1,4 +1,4 @@
-import { ANY_SWAP } from "../../catalog/swaps";
+import { ANY_SWAP } from "@arrowroot/recipe-rules/dish/swaps";
 
 // Format 1 did not note allergens. They are filled in from the first catalog that the record meets.
 export const withSnapshot = ({ seen, ...record }) => ({

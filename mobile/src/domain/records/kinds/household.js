@@ -1,8 +1,8 @@
 // The part of the settings that says whom the cook feeds.
 import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
+import { listOf } from "@arrowroot/recipe-rules/wording";
 import * as v from "valibot";
 import { NO_DIET, restrictionsBeyond, restrictionWords } from "../../household/diet";
-import { listOf } from "../../wording";
 import { servings, text } from "../fields";
 import { fieldMerger, listMerger, mergeSets } from "../merge";
 

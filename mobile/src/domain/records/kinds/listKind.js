@@ -1,6 +1,6 @@
 import { omit } from "@arrowroot/recipe-rules/collections";
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import * as v from "valibot";
-import { countOf } from "../../wording";
 import { isSame, listMerger } from "../merge";
 
 // The app keeps these up by itself, so a difference in them is no loss to the cook.

@@ -1,8 +1,8 @@
 import { sortedBy } from "@arrowroot/recipe-rules/collections";
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import * as v from "valibot";
 import { inPlanOrder, isMeal, mealsByRecipe, mealsOf } from "../../plan/entries";
 import { MEALTIMES } from "../../plan/mealtimes";
-import { countOf } from "../../wording";
 import { aboutRecipe, day, fat, moment, servings, text } from "../fields";
 import { isSame, listMerger, withoutDoubles } from "../merge";
 import { listKind } from "./listKind";

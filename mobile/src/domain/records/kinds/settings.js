@@ -1,8 +1,8 @@
+import { freeOfWord } from "@arrowroot/recipe-rules/dish/claimWords";
 import { AISLES, OTHER_AISLE } from "@arrowroot/recipe-rules/vocabulary";
+import { countOf, listOf } from "@arrowroot/recipe-rules/wording";
 import * as v from "valibot";
-import { freeOfWord } from "../../household/diet";
 import { keptAs } from "../../shopping/pantry";
-import { countOf, listOf } from "../../wording";
 import { moment, text } from "../fields";
 import { fieldMerger, listMerger, mergeSets } from "../merge";
 import {

@@ -1,9 +1,9 @@
+import { durationText } from "@arrowroot/recipe-rules/wording";
 import { useSelector } from "react-redux";
 import { dayPhrase } from "../../../domain/plan/dayText";
 import { isMain } from "../../../domain/plan/dishTraits";
 import { mealToMove } from "../../../domain/plan/entries";
 import { choiceFacts } from "../../../domain/plan/planText";
-import { durationText } from "../../../domain/wording";
 import { queueDishes, planLeftovers } from "../../../store/planning";
 import { selectQueue } from "../../../store/queue";
 import { selectToday } from "../../../store/today";

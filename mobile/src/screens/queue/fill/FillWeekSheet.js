@@ -1,4 +1,5 @@
 import { groupBy, sortedBy, unique } from "@arrowroot/recipe-rules/collections";
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import Info from "lucide-react-native/icons/info";
 import { useState } from "react";
 import { useSelector } from "react-redux";
@@ -9,7 +10,6 @@ import Notice from "../../../components/Notice";
 import { useClose } from "../../../components/overlays/overlayContext";
 import Sheet from "../../../components/overlays/Sheet";
 import { dayTitle } from "../../../domain/plan/dayText";
-import { countOf } from "../../../domain/wording";
 import { selectHousehold } from "../../../store/household";
 import { queueDishes } from "../../../store/planning";
 import ServingSegments from "../../shared/plan/ServingSegments";

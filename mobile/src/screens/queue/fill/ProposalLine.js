@@ -1,3 +1,4 @@
+import { durationText } from "@arrowroot/recipe-rules/wording";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
@@ -6,7 +7,6 @@ import { useBreakpoints } from "../../../components/layout/useBreakpoints";
 import { usePresent } from "../../../components/overlays/overlayContext";
 import { weekdayOf } from "../../../domain/calendar";
 import { choiceFacts } from "../../../domain/plan/planText";
-import { durationText } from "../../../domain/wording";
 import DishLine from "../DishLine";
 import ProposalSheet from "./ProposalSheet";
 

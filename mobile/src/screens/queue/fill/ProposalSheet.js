@@ -1,3 +1,4 @@
+import { durationText } from "@arrowroot/recipe-rules/wording";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
@@ -9,7 +10,6 @@ import RecipePicture from "../../../components/recipe/RecipePicture";
 import Text from "../../../components/Text";
 import { markedLines } from "../../../domain/household/markedLines";
 import { choiceFacts } from "../../../domain/plan/planText";
-import { durationText } from "../../../domain/wording";
 import { selectRecipe } from "../../../store/catalog";
 import { selectDiets } from "../../../store/household";
 import { selectUnits, toggleNeverSuggest } from "../../../store/settings";

@@ -1,9 +1,9 @@
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import { StyleSheet, View } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
 import SwipeRow from "../../../components/controls/SwipeRow";
 import { mealFacts } from "../../../domain/plan/planText";
 import { titleOf } from "../../../domain/records/recipeSnapshot";
-import { countOf } from "../../../domain/wording";
 import { selectCatalog, selectRecipeSummary } from "../../../store/catalog";
 import { selectMealChoice } from "../../../store/choices";
 import RecipeWarnings from "../../shared/household/RecipeWarnings";

@@ -1,8 +1,8 @@
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 import Text from "../../../components/Text";
 import { isMeal } from "../../../domain/plan/entries";
-import { countOf } from "../../../domain/wording";
 import { selectTodaysDinner, selectTodaysMeals } from "../../../store/plan";
 import { themedStyles } from "../../../theme/appearance";
 import { RADIUS, SPACE } from "../../../theme/metrics";

@@ -1,10 +1,10 @@
+import { durationText } from "@arrowroot/recipe-rules/wording";
 import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import Icon from "../../../components/Icon";
 import Text from "../../../components/Text";
 import { dayPhrase } from "../../../domain/plan/dayText";
-import { durationText } from "../../../domain/wording";
 import { selectRecipeSummary } from "../../../store/catalog";
 import { selectToday } from "../../../store/today";
 import { useGoTo } from "../../shared/routing/useGoTo";

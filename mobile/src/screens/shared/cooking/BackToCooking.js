@@ -1,3 +1,4 @@
+import { listOf } from "@arrowroot/recipe-rules/wording";
 import ChefHat from "lucide-react-native/icons/chef-hat";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
@@ -7,7 +8,6 @@ import Icon from "../../../components/Icon";
 import Text from "../../../components/Text";
 import { placeText } from "../../../domain/cooking/dishes";
 import { endTimeText } from "../../../domain/cooking/timers";
-import { listOf } from "../../../domain/wording";
 import { ofRecipe } from "../../../store/recordSlice";
 import { selectTimers } from "../../../store/timers";
 import { selectToday } from "../../../store/today";

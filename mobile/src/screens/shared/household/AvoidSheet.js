@@ -1,3 +1,4 @@
+import { capitalize } from "@arrowroot/recipe-rules/wording";
 import { useSelector } from "react-redux";
 import Button from "../../../components/controls/Button";
 import CheckRow from "../../../components/controls/CheckRow";
@@ -5,7 +6,6 @@ import { useClose } from "../../../components/overlays/overlayContext";
 import SearchSheet from "../../../components/overlays/SearchSheet";
 import { coverText, findAvoidChoices } from "../../../domain/household/avoidChoices";
 import { isAvoiding, withAvoidToggled } from "../../../domain/household/diet";
-import { capitalize } from "../../../domain/wording";
 import { selectCatalog } from "../../../store/catalog";
 
 /** Picks the foods that a diet avoids. */

@@ -1,10 +1,10 @@
+import { capitalize } from "@arrowroot/recipe-rules/wording";
 import Users from "lucide-react-native/icons/users";
 import { View } from "react-native";
 import MenuRow from "../../../components/controls/MenuRow";
 import Text from "../../../components/Text";
 import { dietText } from "../../../domain/household/diet";
 import { EVERYONE } from "../../../domain/household/people";
-import { capitalize } from "../../../domain/wording";
 import { themedStyles } from "../../../theme/appearance";
 import { disc } from "../../../theme/metrics";
 

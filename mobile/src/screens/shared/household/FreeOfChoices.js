@@ -1,9 +1,9 @@
+import { freeOfLabel } from "@arrowroot/recipe-rules/dish/claimWords";
 import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
 import ChipChoices from "../../../components/controls/ChipChoices";
 import SwapSwitch from "../../../components/controls/SwapSwitch";
 import Labeled from "../../../components/layout/Labeled";
 import Text from "../../../components/Text";
-import { freeOfLabel } from "../../../domain/household/badges";
 import { isDairyFree } from "../../../domain/household/diet";
 
 /** The free-of toggles of a diet or of the filters, and the opt-in that adds `swapExtras` recipes. */

@@ -1,7 +1,7 @@
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import Users from "lucide-react-native/icons/users";
 import { useSelector } from "react-redux";
 import { dietLines } from "../../../domain/household/people";
-import { countOf } from "../../../domain/wording";
 import { selectHousehold, selectHouseholdDiets } from "../../../store/household";
 import ScreenRow from "../routing/ScreenRow";
 

@@ -1,3 +1,4 @@
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useDispatch, useSelector } from "react-redux";
 import Button from "../../../components/controls/Button";
@@ -7,7 +8,6 @@ import Card from "../../../components/layout/Card";
 import { useClose } from "../../../components/overlays/overlayContext";
 import Sheet from "../../../components/overlays/Sheet";
 import { hasRestrictions } from "../../../domain/household/diet";
-import { countOf } from "../../../domain/wording";
 import { selectResults } from "../../../store/browse";
 import { eatingToggled, selectHousehold, selectPeopleNotEating } from "../../../store/household";
 import DietRow from "./DietRow";

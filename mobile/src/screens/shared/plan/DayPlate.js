@@ -1,3 +1,4 @@
+import { listOf } from "@arrowroot/recipe-rules/wording";
 import Plus from "lucide-react-native/icons/plus";
 import Utensils from "lucide-react-native/icons/utensils";
 import { View } from "react-native";
@@ -11,7 +12,6 @@ import { recipeSummaryIn } from "../../../domain/catalog/catalog";
 import { dayNumber, dayTitle, shortWeekday } from "../../../domain/plan/dayText";
 import { dinnerOn } from "../../../domain/plan/mealtimes";
 import { entryTitle } from "../../../domain/plan/planText";
-import { listOf } from "../../../domain/wording";
 import { selectCatalog } from "../../../store/catalog";
 import { themedStyles } from "../../../theme/appearance";
 import { disc, RADIUS, SPACE } from "../../../theme/metrics";

@@ -1,3 +1,5 @@
+import { isSwap, isSwappable } from "@arrowroot/recipe-rules/dish/swaps";
+import { capitalize } from "@arrowroot/recipe-rules/wording";
 import Check from "lucide-react-native/icons/check";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { View } from "react-native";
@@ -6,9 +8,7 @@ import Chip from "../../../components/controls/Chip";
 import SwapSwitch from "../../../components/controls/SwapSwitch";
 import WarningLine from "../../../components/recipe/WarningLine";
 import Text from "../../../components/Text";
-import { isSwap, isSwappable } from "../../../domain/catalog/swaps";
 import { fatOptions, swapToOffer } from "../../../domain/household/choice";
-import { capitalize } from "../../../domain/wording";
 import { selectDiets } from "../../../store/household";
 import { themedStyles } from "../../../theme/appearance";
 import { RADIUS, row, SPACE } from "../../../theme/metrics";

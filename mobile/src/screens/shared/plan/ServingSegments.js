@@ -1,9 +1,9 @@
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import { useEffect, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import Segments from "../../../components/controls/Segments";
 import { useBreakpoints } from "../../../components/layout/useBreakpoints";
 import Text from "../../../components/Text";
-import { countOf } from "../../../domain/wording";
 import { RADIUS, row, SPACE, TOUCH_TARGET } from "../../../theme/metrics";
 
 /** Where the sizes do not all fit in `room`, half of one shows at the edge as a sign of more. */

@@ -1,4 +1,5 @@
 import { sortedBy } from "@arrowroot/recipe-rules/collections";
+import { listOf } from "@arrowroot/recipe-rules/wording";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 import Touchable from "../../../components/controls/Touchable";
@@ -7,7 +8,6 @@ import RecipePicture from "../../../components/recipe/RecipePicture";
 import Text from "../../../components/Text";
 import { recipeSummaryIn } from "../../../domain/catalog/catalog";
 import { isSide } from "../../../domain/plan/mealtimes";
-import { listOf } from "../../../domain/wording";
 import { selectCatalog } from "../../../store/catalog";
 import { themedStyles } from "../../../theme/appearance";
 import { RADIUS, row, SPACE } from "../../../theme/metrics";

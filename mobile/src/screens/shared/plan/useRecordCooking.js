@@ -1,11 +1,11 @@
 import { unique } from "@arrowroot/recipe-rules/collections";
+import { shortListOf } from "@arrowroot/recipe-rules/wording";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import { useStore } from "react-redux";
 import Dialog from "../../../components/overlays/Dialog";
 import { usePresent } from "../../../components/overlays/overlayContext";
 import { stillQueuedText } from "../../../domain/plan/planText";
 import { listEffectText, withListEffect } from "../../../domain/shopping/listStatus";
-import { shortListOf } from "../../../domain/wording";
 import { selectQueuedMeals } from "../../../store/queue";
 import { saveChanges, withEarlierUndo } from "../../../store/saving";
 import { selectListItems } from "../../../store/shopping";

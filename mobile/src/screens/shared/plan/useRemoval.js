@@ -1,9 +1,9 @@
 import { unique } from "@arrowroot/recipe-rules/collections";
+import { shortListOf } from "@arrowroot/recipe-rules/wording";
 import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
 import { useStore } from "react-redux";
 import Dialog from "../../../components/overlays/Dialog";
 import { usePresent } from "../../../components/overlays/overlayContext";
-import { shortListOf } from "../../../domain/wording";
 import { removeEntries } from "../../../store/planning";
 import { selectListItems } from "../../../store/shopping";
 

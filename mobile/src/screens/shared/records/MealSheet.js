@@ -1,3 +1,4 @@
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import DateInput from "../../../components/inputs/DateInput";
@@ -6,7 +7,6 @@ import SheetInput from "../../../components/inputs/SheetInput";
 import TextBox from "../../../components/inputs/TextBox";
 import FormSheet from "../../../components/overlays/FormSheet";
 import { TEXT_LIMITS } from "../../../domain/records/textLimits";
-import { countOf } from "../../../domain/wording";
 import { saveMeal } from "../../../store/history";
 import { selectRecipeSnapshot } from "../../../store/recipeChanges";
 import { readToday, selectToday } from "../../../store/today";

@@ -1,5 +1,5 @@
 // A Choice in a screen's address.
-import { ANY_SWAP } from "../../../domain/catalog/swaps";
+import { ANY_SWAP } from "@arrowroot/recipe-rules/dish/swaps";
 
 // An address cannot hold null, and a missing fat means the household's usual one.
 const AS_WRITTEN = "as-written";

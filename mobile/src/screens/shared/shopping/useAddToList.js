@@ -1,10 +1,10 @@
+import { listOf } from "@arrowroot/recipe-rules/wording";
 import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
 import { useStore } from "react-redux";
 import Dialog from "../../../components/overlays/Dialog";
 import { usePresent } from "../../../components/overlays/overlayContext";
 import { foodsInDoubt } from "../../../domain/shopping/listedMeals";
 import { additionText } from "../../../domain/shopping/listStatus";
-import { listOf } from "../../../domain/wording";
 import { addToList, selectMealToList } from "../../../store/listActions";
 import { selectList, selectListedMeal } from "../../../store/shopping";
 import { readToday } from "../../../store/today";

@@ -1,7 +1,7 @@
 // A `fat` says what a recipe's butter or ghee is cooked with: null for as written, or the food id
 // of a non-dairy swap or of the other dairy.
-import { unique, weakMemo } from "@arrowroot/recipe-rules/collections";
-import { listOf } from "../wording";
+import { unique, weakMemo } from "../collections.js";
+import { listOf } from "../wording.js";
 
 /** The fat of a record or link from release 1.0, which said that the swap was on but not which. */
 export const ANY_SWAP = "any-swap";

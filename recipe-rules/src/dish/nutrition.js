@@ -1,9 +1,20 @@
 // A recipe's estimated nutrition, in the words that its page shows.
-import { unique } from "@arrowroot/recipe-rules/collections";
-import { NUTRIENT_UNITS, NUTRIENTS } from "@arrowroot/recipe-rules/vocabulary";
-import { listOf, withCommas } from "../wording";
-import { ingredientsFor } from "./recipeView";
-import { fatName } from "./swaps";
+import { unique } from "../collections.js";
+import { NUTRIENT_UNITS, NUTRIENTS } from "../vocabulary.js";
+import { listOf, withCommas } from "../wording.js";
+import { ingredientsFor } from "./recipeView.js";
+import { fatName } from "./swaps.js";
+
+export const NUTRIENT_LABELS = {
+  energy: "Energy",
+  protein: "Protein",
+  fat: "Fat",
+  carbohydrate: "Carbs",
+  fiber: "of which fiber",
+  sodium: "Sodium",
+};
+
+export const NUTRITION_SOURCE = "Worked out from USDA figures for the ingredients.";
 
 const KCAL_PER_GRAM = { protein: 4, fat: 9, carbohydrate: 4 };
 

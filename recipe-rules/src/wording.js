@@ -1,4 +1,4 @@
-import { secondsText } from "@arrowroot/recipe-rules/durationText";
+import { secondsText } from "./durationText.js";
 
 export const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 

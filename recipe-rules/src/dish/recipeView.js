@@ -1,8 +1,11 @@
-// A recipe in the words that its page and cook mode show.
-import { nameAfterAmount, noteIn, scaleAmount, showAmount } from "@arrowroot/recipe-rules/amounts";
-import { ANY_SEASON } from "@arrowroot/recipe-rules/vocabulary";
-import { countOf, durationText } from "../wording";
-import { isSwap, replacementFor } from "./swaps";
+// A recipe in the words that the app and the published pages show.
+import { nameAfterAmount, noteIn, scaleAmount, showAmount } from "../amounts.js";
+import { groupBy } from "../collections.js";
+import { ANY_SEASON } from "../vocabulary.js";
+import { countOf, durationText } from "../wording.js";
+import { costText } from "./claimWords.js";
+import { allergensIn } from "./contents.js";
+import { fatName, isSwap, replacementFor } from "./swaps.js";
 
 /**
  * @typedef {object} Line An ingredient at the chosen size, fat and units.
@@ -15,6 +18,8 @@ import { isSwap, replacementFor } from "./swaps";
  * @property {?string} buyingNote Only one that a badge or safety depends on.
  * @property {?string} swapText
  */
+
+export const COOKER_LABEL = "Slow or pressure cooker";
 
 /** An ingredient, or a `food` that takes its place, for `servings`. */
 export const sized = (recipe, servings, ingredient, food = ingredient) =>
@@ -74,6 +79,34 @@ export function ingredientLines(recipe, choice, units, preferredSwap = null) {
     swapText: swapText(recipe.ingredients[position], food),
   }));
 }
+
+/** Each Line as `textOf` words it, with each heading as a line of its own: "For the sauce:". */
+export const withHeadings = (lines, textOf) =>
+  [...groupBy(lines, ({ group }) => group)].flatMap(([group, members]) => [
+    ...(group ? [`${group}:`] : []),
+    ...members.map(textOf),
+  ]);
+
+/** "⅜ cup (6 tbsp) cassava flour, sifted" */
+export function lineText({ amount, measure, name, note }) {
+  const food = [amount, measure && `(${measure})`, name].filter(Boolean).join(" ");
+  return note ? `${food}, ${note}` : food;
+}
+
+/** Another sweetener, `food`, in the place of an ingredient. */
+export function standInWords(recipe, { servings, fat }, units, ingredient, food) {
+  const { note, buyingNote } = wordsFor(food, units);
+  return {
+    name: food.name,
+    text: spelledOut(sized(recipe, servings, ingredient, food), units),
+    advice: [buyingNote && `${buyingNote}.`, note].filter(Boolean).join(" "),
+    cost: costText(food, allergensIn(recipe, fat)),
+  };
+}
+
+/** "Serves 6, made with olive oil" */
+export const servesText = (recipe, { servings, fat }) =>
+  fat ? `Serves ${servings}, made with ${fatName(recipe, fat)}` : `Serves ${servings}`;
 
 export const stepText = (step, { fat }, units) =>
   (step.fatTexts?.[fat] ?? step)[units === "metric" ? "textMetric" : "textUS"];
