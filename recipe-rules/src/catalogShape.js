@@ -187,6 +187,8 @@ export const catalogShape = v.object({
   resources: v.array(resourceShape),
   version: optional(wholeNumber(1)),
   foods: optional(v.array(foodShape)),
+  // The address of any recipe's page, with "{id}" in the place of its id.
+  recipePageUrl: optional(text),
 });
 
 function fieldNamesIn(shape) {

@@ -81,7 +81,7 @@ const pageEntryOf = ({ ingredients, ...recipe }) => ({
 });
 
 /** Yields after each page, so that a phone can answer taps in between, and last of all the result. */
-export function* packInSteps({ recipes, authors, resources, foods }, manifest) {
+export function* packInSteps({ recipes, authors, resources, foods, recipePageUrl }, manifest) {
   const ordered = sortedBy(recipes, ({ title }) => foldText(title));
   const complete = recipeCompleter(recipes);
   const { lineFoods, positionOf } = createLineFoods();
@@ -99,6 +99,7 @@ export function* packInSteps({ recipes, authors, resources, foods }, manifest) {
     fieldsHash: catalogFieldsHash(),
     authors,
     resources,
+    recipePageUrl,
     foodTable: foods ?? [],
     foodTableHash: crc32.str(JSON.stringify(foods ?? [])),
     lineFoods,

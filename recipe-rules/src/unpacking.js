@@ -79,6 +79,7 @@ export function unpackCatalog(text) {
     foodTableHash,
     authors,
     resources,
+    recipePageUrl: index.recipePageUrl,
     foods,
     summaries,
     pages,
