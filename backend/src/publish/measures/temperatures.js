@@ -8,6 +8,8 @@ const DONENESS_F = { from: 100, to: 190 };
 
 const OVEN = String.raw`(?<!Dutch )\boven\b`;
 const SETS_OVEN = new RegExp(`${OVEN}( \\w+){0,2} (to|at)( about| between)? $`, "i");
+// In "reheat in a moderate oven to 165°F", the figure is the food's.
+const WARMS_FOOD_IN_OVEN = /\bin the oven\b|\bin( \S+){0,4} oven( \w+){0,2} to( \w+)? $/i;
 const USES_OVEN = new RegExp(
   `${OVEN}|\\b(p?reheat|bak(e|ing)|roast(ing)?|braise|(minutes|hours?) at)\\b`,
   "i",
@@ -25,7 +27,7 @@ export function isOvenSetting(fahrenheit, before, after) {
   if (NAMES_FAN.test(sentence)) return false;
   if (/^ oven\b/i.test(after)) return true;
   if (MEASURES_SOMETHING_ELSE.test(clause) || /^ (inside|in the center)/.test(after)) return false;
-  if (SETS_OVEN.test(clause) && !/\bin the oven\b/i.test(clause)) return true;
+  if (SETS_OVEN.test(clause) && !WARMS_FOOD_IN_OVEN.test(clause)) return true;
   return fahrenheit >= LOWEST_SETTING_F && USES_OVEN.test(sentence);
 }
 
