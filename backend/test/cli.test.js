@@ -7,7 +7,7 @@ import { savedPage } from "./support/savedPage.js";
 /** Runs the tool as npm would for an editor who is in the desk's folder. */
 const run = (desk, ...args) =>
   spawnSync(process.execPath, [CLI, ...args, "--content", "content"], {
-    env: { ...process.env, INIT_CWD: desk.root },
+    env: { ...process.env, INIT_CWD: desk.root, CATALOG_CACHE_DIR: "cache" },
     encoding: "utf8",
   });
 

@@ -1,16 +1,15 @@
 import fc from "fast-check";
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DEFAULT_CONTENT_DIR } from "../src/folders.js";
 import { tidyMetric } from "../src/publish/amounts/metricAmount.js";
 import { buyingNotesOf, publishedFoods } from "../src/publish/foods/publishedFoods.js";
-import { readContent } from "../src/publish/readContent.js";
 import { measuredFood } from "../src/publish/recipe/publishedIngredient.js";
 import { readRealLine } from "./support/foods.js";
+import { readRealContent } from "./support/realContent.js";
 
 const THREE_DAYS = 3 * 24 * 60;
 
-const { recipes, foods } = readContent(DEFAULT_CONTENT_DIR);
+const { recipes, foods } = readRealContent();
 const ingredients = recipes.flatMap((recipe) => recipe.ingredients);
 const measured = (typed) => measuredFood(readRealLine(typed).line);
 

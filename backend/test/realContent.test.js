@@ -3,10 +3,9 @@ import { packCatalog } from "@arrowroot/recipe-rules/packing";
 import { unpackCatalog } from "@arrowroot/recipe-rules/unpacking";
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DEFAULT_CONTENT_DIR } from "../src/folders.js";
-import { readContent } from "../src/publish/readContent.js";
+import { readRealContent } from "./support/realContent.js";
 
-const { recipes, authors, resources } = readContent(DEFAULT_CONTENT_DIR);
+const { recipes, authors, resources } = readRealContent();
 
 test("no two recipes share a title", () => {
   assert.equal(new Set(recipes.map(({ title }) => title)).size, recipes.length);

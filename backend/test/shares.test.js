@@ -1,8 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DEFAULT_CONTENT_DIR } from "../src/folders.js";
-import { readContent } from "../src/publish/readContent.js";
 import { read } from "./support/content.js";
+import { readRealContent } from "./support/realContent.js";
 
 /** "1/2 olive-oil, lemon < carrot": what goes in, then what went in earlier. */
 function listOf({ uses = [], earlierIds }) {
@@ -157,7 +156,7 @@ test("the first oven setting and every timer are published", () => {
 });
 
 test("every line of the real catalog adds up to its whole", () => {
-  for (const recipe of readContent(DEFAULT_CONTENT_DIR).recipes) {
+  for (const recipe of readRealContent().recipes) {
     const uses = recipe.steps.flatMap((step) => step.uses ?? []);
     for (const { id } of recipe.ingredients) {
       const total = uses

@@ -1,8 +1,7 @@
 import { scaleAmount, showAmount } from "@arrowroot/recipe-rules/amounts";
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DEFAULT_CONTENT_DIR } from "../src/folders.js";
-import { readContent } from "../src/publish/readContent.js";
+import { readRealContent } from "./support/realContent.js";
 import { readWithRealFoods } from "./support/realFoods.js";
 
 function linesOf(lines, sweetener, fields) {
@@ -104,7 +103,7 @@ for (const [line, sweetener, message] of [
 }
 
 test("every stand-in of the catalog can be measured at every size, in both systems", () => {
-  const { recipes } = readContent(DEFAULT_CONTENT_DIR);
+  const { recipes } = readRealContent();
   for (const { id, ingredients, servingOptions, baseServings } of recipes) {
     for (const standIn of ingredients.flatMap(({ qty, standIns }) => (qty && standIns) || [])) {
       for (const size of servingOptions) {

@@ -2,9 +2,8 @@ import { packCatalog } from "@arrowroot/recipe-rules/packing";
 import { MAX_DOWNLOAD_BYTES, MAX_STORED_BYTES } from "@arrowroot/recipe-rules/storageLimit";
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DEFAULT_CONTENT_DIR } from "../src/folders.js";
 import { hashOf } from "../src/publish/hashOf.js";
-import { readContent } from "../src/publish/readContent.js";
+import { readRealContent } from "./support/realContent.js";
 
 const RECIPE_COUNT = 1000;
 const MOST_OF_THE_LIMIT = 0.8;
@@ -31,7 +30,7 @@ function copyOf(recipe, copy) {
 }
 
 test("a thousand recipes fit on a phone with room to spare", (context) => {
-  const { recipes, authors, resources } = readContent(DEFAULT_CONTENT_DIR);
+  const { recipes, authors, resources } = readRealContent();
   const copies = Array.from({ length: RECIPE_COUNT }, (_, index) =>
     copyOf(recipes[index % recipes.length], Math.floor(index / recipes.length)),
   );

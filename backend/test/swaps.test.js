@@ -1,8 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DEFAULT_CONTENT_DIR } from "../src/folders.js";
-import { readContent } from "../src/publish/readContent.js";
 import { createDesk, readIngredients } from "./support/content.js";
+import { readRealContent } from "./support/realContent.js";
 
 const lineOf = (...fats) => fats.map((fat) => `2 tbsp ${fat}`).join(" -> ");
 
@@ -75,7 +74,7 @@ test("publishing names a recipe that withdraws any one of its fats", async (t) =
   assert.equal(await losesSwap("olive oil"), true);
 });
 
-const swapLines = readContent(DEFAULT_CONTENT_DIR).recipes.flatMap((recipe) =>
+const swapLines = readRealContent().recipes.flatMap((recipe) =>
   recipe.ingredients.filter(({ swaps }) => swaps).map(({ swaps }) => ({ recipe, swaps })),
 );
 const idsWhere = (isFaulty) => swapLines.filter(isFaulty).map(({ recipe }) => recipe.id);

@@ -1,7 +1,9 @@
 import { Option, program } from "commander";
 import path from "node:path";
-import { DEFAULT_CONTENT_DIR, DEFAULT_PUBLISHED_DIR } from "../folders.js";
+import { DEFAULT_CACHE_DIR, DEFAULT_CONTENT_DIR, DEFAULT_PUBLISHED_DIR } from "../folders.js";
+import { openCache } from "./cache/cache.js";
 import { ContentError, refuseIfAny } from "./ContentError.js";
+import { checkPictures } from "./output/pictures.js";
 import { PublishError } from "./PublishError.js";
 import { gatherContent, readRecipeFiles } from "./readContent.js";
 import { checkAsJson } from "./report/checkAsJson.js";
@@ -16,6 +18,8 @@ const NO_ROOM_CODES = ["ENOSPC", "EDQUOT", "EFBIG"];
 const typedFrom = process.env.INIT_CWD ?? process.cwd();
 const resolveTyped = (typed) => path.resolve(typedFrom, typed);
 
+const cache = openCache(resolveTyped(process.env.CATALOG_CACHE_DIR || DEFAULT_CACHE_DIR));
+
 const folderOption = (flags, description, folder) =>
   new Option(flags, description)
     .argParser(resolveTyped)
@@ -28,17 +32,16 @@ const liveOption = new Option(
 
 async function readEverything(contentDir) {
   const problems = [];
-  const content = gatherContent(contentDir, problems);
-  // Loaded here, so that the other commands do not wait for the picture library.
-  const { checkPictures } = await import("./output/pictures.js");
-  problems.push(...(await checkPictures(content?.pictures ?? [])));
+  const content = gatherContent(contentDir, problems, cache);
+  const shelf = cache.shelfFor(path.join(contentDir, "pictures"));
+  problems.push(...(await checkPictures(content?.pictures ?? [], shelf)));
   return { content, readings: content?.readings ?? [], problems };
 }
 
 async function check(files, { content: contentDir, json }) {
   const { content, readings, problems } =
     files.length > 0
-      ? readRecipeFiles(contentDir, files.map(resolveTyped))
+      ? readRecipeFiles(contentDir, files.map(resolveTyped), cache)
       : await readEverything(contentDir);
   if (json) {
     process.exitCode = problems.length > 0 ? 1 : 0;
@@ -53,7 +56,7 @@ async function check(files, { content: contentDir, json }) {
 
 async function importSaved(files, { content: contentDir, author }) {
   const { importPages } = await import("./importing/importPages.js");
-  const { drafts, problems } = importPages(files.map(resolveTyped), { author, contentDir });
+  const { drafts, problems } = importPages(files.map(resolveTyped), { author, contentDir, cache });
   drafts.forEach((draft) => console.log(describeDraft(draft, typedFrom)));
   refuseIfAny(problems);
 }
@@ -67,7 +70,14 @@ async function publish({ content: contentDir, out: outDir, live: liveUrl, ...opt
     shownAt = Date.now();
     console.log(`Preparing pictures: ${done} of ${total} done`);
   };
-  const result = await publishCatalog({ contentDir, outDir, liveUrl, onProgress, ...options });
+  const result = await publishCatalog({
+    contentDir,
+    outDir,
+    liveUrl,
+    cache,
+    onProgress,
+    ...options,
+  });
   console.log(messages.describePublishing(result, options));
 }
 

@@ -26,18 +26,20 @@ export async function publishCatalog({
   liveUrl,
   now = new Date(),
   limits,
+  cache,
   onProgress = () => {},
 } = {}) {
   const refuse = (messages) =>
     refuseIfAny(messages.map((message) => ({ file: contentDir, message })));
   const highestAtStart = highestVersionIn(outDir);
-  const contentAtStart = readContent(contentDir);
+  const contentAtStart = readContent(contentDir, cache);
 
   const folder = await openPublishedFolder(outDir);
   try {
     const highestHere = highestVersionIn(outDir);
     // A run that overtook this one may have published later edits of the same files.
-    const content = highestHere === highestAtStart ? contentAtStart : readContent(contentDir);
+    const content =
+      highestHere === highestAtStart ? contentAtStart : readContent(contentDir, cache);
     const { notices } = content;
     const here = await folder.readCurrent();
     const live = liveUrl ? await fetchLiveRelease(liveUrl) : null;

@@ -1,24 +1,21 @@
 import path from "node:path";
+import { NO_CACHE } from "./cache/cache.js";
 import { refuseIfAny } from "./ContentError.js";
 import { ID_PATTERN } from "./files/fields.js";
 import { isPicture, matchPictures } from "./files/pictureFiles.js";
-import { isYaml, listFiles, readSource } from "./files/sourceFiles.js";
+import { isYaml, listFiles } from "./files/sourceFiles.js";
 import { checkRecipeLinks } from "./foods/recipeLinks.js";
 import { lostSignatures } from "./output/authorPicture.js";
 import { readTables } from "./readTables.js";
-import { readRecipe, recipeIdOf } from "./recipe/readRecipe.js";
+import { recipeIdOf } from "./recipe/readRecipe.js";
+import { readInBrief, readInFull } from "./recipe/readRecipes.js";
 import { checkServeWith } from "./recipe/serveWith.js";
 
-const readRecipes = (files, tables, problems) =>
-  files
-    .flatMap((file) => readSource(file, problems) ?? [])
-    .flatMap((source) => readRecipe(source, tables, problems) ?? []);
-
 /** What is read from the given recipe files, and their problems and the tables'. */
-export function readRecipeFiles(contentDir, files) {
+export function readRecipeFiles(contentDir, files, cache) {
   const problems = [];
-  const tables = readTables(contentDir, problems);
-  const readings = tables ? readRecipes(files, tables, problems) : [];
+  const tables = readTables(contentDir, problems, cache);
+  const readings = tables ? readInFull(files, tables, problems) : [];
   const ids = [...listFiles(path.join(contentDir, "recipes")), ...files].map(recipeIdOf);
   readings.forEach((reading) => checkServeWith(reading, ids));
   return { readings, problems };
@@ -41,8 +38,8 @@ function checkFileNames(files, problems) {
  * What can be read of the content: the tables, `recipes`, `pictures` (recipe id → file),
  * `orphanedPictures`, and `notices`, which block nothing. Null if the tables cannot be read.
  */
-export function gatherContent(contentDir, problems) {
-  const tables = readTables(contentDir, problems);
+export function gatherContent(contentDir, problems, cache = NO_CACHE) {
+  const tables = readTables(contentDir, problems, cache);
   if (!tables) return null;
   const folder = path.join(contentDir, "recipes");
   const files = listFiles(folder);
@@ -50,7 +47,7 @@ export function gatherContent(contentDir, problems) {
   checkFileNames(files, problems);
 
   const recipeFiles = files.filter(isYaml);
-  const readings = readRecipes(recipeFiles, tables, problems);
+  const readings = readInBrief(recipeFiles, tables, problems, cache.shelfFor(folder));
   const recipes = readings.map(({ recipe }) => recipe);
   const ids = recipeFiles.map(recipeIdOf);
   checkRecipeLinks(tables.foods, readings, ids);
@@ -72,9 +69,9 @@ export function gatherContent(contentDir, problems) {
 }
 
 /** All the content, or a ContentError that holds every problem. */
-export function readContent(contentDir) {
+export function readContent(contentDir, cache) {
   const problems = [];
-  const content = gatherContent(contentDir, problems);
+  const content = gatherContent(contentDir, problems, cache);
   refuseIfAny(problems);
   return content;
 }

@@ -1,18 +1,10 @@
 import path from "node:path";
 import * as v from "valibot";
-import {
-  color,
-  identifier,
-  idFrom,
-  readEntries,
-  shortText,
-  text,
-  webAddress,
-} from "./files/fields.js";
+import { color, identifier, idFrom, shortText, text, webAddress } from "./files/fields.js";
+import { readEntries } from "./files/records.js";
 import { readFoodTable } from "./foods/foodTable.js";
 import { checkSelling } from "./foods/selling.js";
 import { readNutrientTable } from "./nutrition/nutrientTable.js";
-import { createTagFoodFinder } from "./recipe/tags.js";
 
 const AUTHOR_FIELDS = {
   id: identifier,
@@ -49,9 +41,9 @@ function checkColorIsRead({ color, place }) {
  * The foods, nutrients, authors and resources. Null when the foods or authors cannot be read, since
  * every recipe would then seem wrong and bury the real problem.
  */
-export function readTables(contentDir, problems) {
+export function readTables(contentDir, problems, cache) {
   const read = (name, fields) => readEntries(path.join(contentDir, name), fields, problems);
-  const foods = readFoodTable(path.join(contentDir, "foods"), problems);
+  const foods = readFoodTable(path.join(contentDir, "foods"), problems, cache);
   const authors = read("authors.yaml", AUTHOR_FIELDS)?.filter(({ id }) => id);
   const resources = (read("resources.yaml", RESOURCE_FIELDS) ?? [])
     .filter(({ name }) => name)
@@ -62,5 +54,5 @@ export function readTables(contentDir, problems) {
   foods?.all.forEach((food) => checkSelling(food, foods.withId));
   if (!foods || !authors) return null;
   const nutrients = readNutrientTable(path.join(contentDir, "nutrients.yaml"), foods, problems);
-  return { foods, nutrients, authors, resources, findFoodsInTag: createTagFoodFinder(foods.all) };
+  return { foods, nutrients, authors, resources };
 }

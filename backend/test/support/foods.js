@@ -2,11 +2,11 @@ import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { stringify } from "yaml";
-import { DEFAULT_CONTENT_DIR } from "../../src/folders.js";
 import { readFoodTable } from "../../src/publish/foods/foodTable.js";
 import { parseIngredientLine } from "../../src/publish/lines/ingredientLine.js";
+import { realTables } from "./realContent.js";
 
-export const realFoods = readFoodTable(path.join(DEFAULT_CONTENT_DIR, "foods"), []);
+export const realFoods = realTables.foods;
 
 /** The text of a food file. Each entry gains an aisle and a rating if it has none. */
 export const foodsText = (...entries) =>

@@ -1,14 +1,11 @@
-import { DEFAULT_CONTENT_DIR } from "../../src/folders.js";
-import { readTables } from "../../src/publish/readTables.js";
 import { readRecipe } from "../../src/publish/recipe/readRecipe.js";
 import { recipeText } from "./content.js";
-
-const tables = readTables(DEFAULT_CONTENT_DIR, []);
+import { realTables } from "./realContent.js";
 
 function read(fields) {
   const problems = [];
-  const text = recipeText({ title: "Supper", author: tables.authors[0].id, ...fields });
-  const reading = readRecipe({ file: "supper.yaml", text }, tables, problems);
+  const text = recipeText({ title: "Supper", author: realTables.authors[0].id, ...fields });
+  const reading = readRecipe({ file: "supper.yaml", text }, realTables, problems);
   return { ...reading, messages: problems.map(({ message }) => message).join("\n") };
 }
 

@@ -2,9 +2,6 @@
 import { foldText } from "@arrowroot/recipe-rules/foldText";
 import * as v from "valibot";
 import { suggestAmong } from "../text/suggest.js";
-import { checkNothingIsCut } from "./cutText.js";
-import { readSource } from "./sourceFiles.js";
-import { parseYaml } from "./yamlFile.js";
 
 const MAX_TEXT_LENGTH = 1000;
 const MAX_LIST_LENGTH = 100;
@@ -14,7 +11,8 @@ export const ID_PATTERN = /^[a-z0-9]+(-[a-z0-9]+)*$/;
 
 export const idFrom = (name) => (foldText(name).match(/[\p{L}\d]+/gu) ?? []).join("-");
 
-const isRecord = (value) => typeof value === "object" && value !== null && !Array.isArray(value);
+export const isRecord = (value) =>
+  typeof value === "object" && value !== null && !Array.isArray(value);
 
 const tidy = (typed) =>
   typed
@@ -101,50 +99,3 @@ export const oneOrEachOf = (choices) =>
   v.lazy((typed) => (isRecord(typed) ? v.record(text, oneOf(choices)) : oneOf(choices)));
 
 export const atLeast = (count, list) => v.pipe(list, v.minLength(count, `Give ${count} or more.`));
-
-/** Reads each field on its own, so one bad field (left undefined) hides no other problem. */
-export function readFields({ value, place }, fields) {
-  const names = Object.keys(fields);
-  if (!isRecord(value)) {
-    place.report(`Expected fields here, starting with '${names[0]}: …'.`);
-    return {};
-  }
-
-  const typed = new Map();
-  for (const [key, content] of Object.entries(value)) {
-    const name = names.find((each) => each.toLowerCase() === key.toLowerCase());
-    if (!name) place.at(key).report(`Unknown field '${key}'. ${suggestAmong(key, names)}`);
-    else if (typed.has(name)) place.at(key).report(`'${name}' is given twice. Keep one.`);
-    else typed.set(name, content || undefined);
-  }
-
-  const record = {};
-  for (const name of names) {
-    const result = v.safeParse(fields[name], typed.get(name), { abortPipeEarly: true });
-    if (typed.has(name)) checkNothingIsCut(typed.get(name), fields[name], place.at(name));
-    if (result.success) record[name] = result.output;
-    else if (!typed.get(name)) place.at(name).report(`'${name}' is missing. Add '${name}: …'.`);
-    else {
-      for (const { path = [], message } of result.issues) {
-        place.at(name, ...path.map(({ key }) => key)).report(`${name}: ${message}`);
-      }
-    }
-  }
-  return record;
-}
-
-/** The entries of a file that is a list of records, each with its `place`. Null if unreadable. */
-export function readEntries(file, fields, problems) {
-  const source = readSource(file, problems);
-  const read = source && parseYaml(source, problems);
-  if (!read) return null;
-  if (!read.value) return [];
-  if (!Array.isArray(read.value)) {
-    read.place.report("Expected a list, with each entry starting with '- '.");
-    return null;
-  }
-  return read.value.map((value, index) => {
-    const place = read.place.at(index);
-    return { ...readFields({ value, place }, fields), place };
-  });
-}

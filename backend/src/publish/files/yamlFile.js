@@ -84,3 +84,16 @@ export function parseYaml({ file, text }, problems) {
   });
   return { value: document.toJS(), place: placeAt([]) };
 }
+
+/** The place of a source that is known to be YAML. It is parsed only if the place is used. */
+export function placeOf(source, problems) {
+  let parsed;
+  const find = (keys) => (parsed ??= parseYaml(source, problems)).place.at(...keys);
+  const placeAt = (keys) => ({
+    file: source.file,
+    at: (...more) => placeAt([...keys, ...more]),
+    report: (message) => find(keys).report(message),
+    commentedValues: () => find(keys).commentedValues(),
+  });
+  return placeAt([]);
+}

@@ -1,6 +1,8 @@
+import { weakMemo } from "@arrowroot/recipe-rules/collections";
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import path from "node:path";
-import { readEntries } from "../files/fields.js";
+import { NO_CACHE } from "../cache/cache.js";
+import { readEntries } from "../files/records.js";
 import { isYaml, listFiles } from "../files/sourceFiles.js";
 import { createFoodFinder, groupByPhrase } from "../prose/foodWords.js";
 import { cautionsOfFood } from "./cautions.js";
@@ -8,7 +10,7 @@ import { checkFood } from "./checkFood.js";
 import { withAllFamilies } from "./families.js";
 import { completeEntry, FOOD_FIELDS } from "./foodEntry.js";
 
-// These have several spellings, and a dozen foods hold each.
+// "Chili" and "fillet" have several spellings each, and stand in the names of many foods.
 const keyOf = (name) =>
   phraseKey(name)
     .replace(/\bchil(e|l?i)( pepper$)?\b/g, "chili")
@@ -36,10 +38,12 @@ function indexFoods(foods) {
 }
 
 /** Every file of the folder as one table, or null if part of it cannot be read. */
-export function readFoodTable(folder, problems) {
+export function readFoodTable(folder, problems, cache = NO_CACHE) {
+  const shelf = cache.shelfFor(folder);
   const entries = listFiles(folder)
     .filter(isYaml)
-    .flatMap((file) => readEntries(file, FOOD_FIELDS, problems));
+    .flatMap((file) => readEntries(file, FOOD_FIELDS, problems, shelf));
+  shelf.save();
   if (entries.length === 0) problems.push({ file: folder, message: "There are no foods here." });
   if (entries.length === 0 || entries.includes(null)) return null;
   const foods = withAllFamilies(entries.filter((food) => food.name).map(completeEntry)).map(
@@ -53,5 +57,7 @@ export function readFoodTable(folder, problems) {
   const byLooseName = groupByPhrase(foods, ({ short, otherNames }) => [...short, ...otherNames]);
   /** The foods that people call by these words, which do not settle which one is meant. */
   const goingBy = (words) => byLooseName.get(phraseKey(words))?.[1] ?? [];
-  return { all: foods, named, withId, goingBy, findIn: createFoodFinder(foods) };
+  // Built on first use, since a run that finds every recipe in the cache reads no text.
+  const finderOf = weakMemo(createFoodFinder);
+  return { all: foods, named, withId, goingBy, findIn: (text) => finderOf(foods)(text) };
 }

@@ -11,9 +11,9 @@ import { readSavedPage } from "./savedPage.js";
 
 const MOST_ID_WORDS = 8;
 
-function readTablesFor(author, contentDir) {
+function readTablesFor(author, contentDir, cache) {
   const problems = [];
-  const tables = readTables(contentDir, problems);
+  const tables = readTables(contentDir, problems, cache);
   const ids = tables?.authors.map(({ id }) => id);
   if (ids && !ids.includes(author)) {
     const message = `Unknown author '${author}'. Add a new contributor here first. ${suggestAmong(author, ids)}`;
@@ -36,9 +36,9 @@ function freeId(title, author, contentDir) {
  * Writes a draft of each saved page to the content's `drafts` folder, which publishing never reads.
  * Gives `drafts`, as `{file, remarks, problems}`, and the `problems` of pages that gave none.
  */
-export function importPages(pageFiles, { author: typedAuthor, contentDir }) {
+export function importPages(pageFiles, { author: typedAuthor, contentDir, cache }) {
   const author = idFrom(typedAuthor);
-  const tables = readTablesFor(author, contentDir);
+  const tables = readTablesFor(author, contentDir, cache);
   const [drafts, problems] = [[], []];
   for (const pageFile of pageFiles) {
     const page = readSavedPage(pageFile, problems);

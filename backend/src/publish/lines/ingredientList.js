@@ -12,8 +12,7 @@ const HEADING =
 // To YAML, "- For the sauce:" is a field. Its lines may follow it, or be indented under it.
 const headed = v.record(field.text, v.union([v.literal(""), v.null(), field.linesOf(field.text)]));
 const isHeaded = (typed) =>
-  typed?.constructor === Object &&
-  Object.values(typed).every((each) => !each || Array.isArray(each));
+  field.isRecord(typed) && Object.values(typed).every((each) => !each || Array.isArray(each));
 
 export const INGREDIENT_ITEM = v.lazy((typed) => (isHeaded(typed) ? headed : field.text));
 

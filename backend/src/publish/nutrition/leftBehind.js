@@ -2,7 +2,8 @@
 import { NUMBER, numberValue } from "@arrowroot/recipe-rules/numbers";
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import * as v from "valibot";
-import { oneOf, text } from "../files/fields.js";
+import { isRecord, oneOf, text } from "../files/fields.js";
+import { holdsPhrase } from "../text/holdsPhrase.js";
 
 export const NOTHING = "nothing";
 export const UNKNOWN = "unknown";
@@ -27,13 +28,13 @@ const share = v.pipe(
 );
 
 export const LEFT_BEHIND = v.lazy((typed) =>
-  typed?.constructor === Object ? v.record(text, share) : oneOf([NOTHING, UNKNOWN]),
+  isRecord(typed) ? v.record(text, share) : oneOf([NOTHING, UNKNOWN]),
 );
 
-const holds = (words, phrase) => ` ${phraseKey(words ?? "")} `.includes(` ${phraseKey(phrase)} `);
-
 const isFor = ({ note, group }, purpose) =>
-  holds(group, purpose) || holds(note, `for ${purpose}`) || holds(note, `for the ${purpose}`);
+  holdsPhrase(group, purpose) ||
+  holdsPhrase(note, `for ${purpose}`) ||
+  holdsPhrase(note, `for the ${purpose}`);
 
 /** The lines that a label means: those of a food, or all that are for one thing, as a marinade. */
 function linesMeant(label, lines) {

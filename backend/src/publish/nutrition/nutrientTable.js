@@ -1,6 +1,7 @@
 // nutrients.yaml: what 100 g of each food holds.
 import { NUTRIENTS } from "@arrowroot/recipe-rules/vocabulary";
 import { existsSync } from "node:fs";
+import { isRecord } from "../files/fields.js";
 import { readSource } from "../files/sourceFiles.js";
 import { parseYaml } from "../files/yamlFile.js";
 
@@ -33,7 +34,7 @@ function readRow(row, place) {
 export function readNutrientTable(file, foods, problems) {
   const source = existsSync(file) && readSource(file, problems);
   const { value, place } = (source && parseYaml(source, problems)) || {};
-  if (value && value.constructor !== Object) {
+  if (value && !isRecord(value)) {
     place.report("Start each line with a food's id and a colon.");
     return new Map();
   }

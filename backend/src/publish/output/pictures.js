@@ -1,4 +1,4 @@
-import { readFile } from "node:fs/promises";
+import { readFileSync } from "node:fs";
 import { availableParallelism } from "node:os";
 import pLimit from "p-limit";
 import { refuseIfAny } from "../ContentError.js";
@@ -17,7 +17,15 @@ function refuseAsUnreadable(error) {
   throw new UnfitPicture(`This picture cannot be read (${cause}). Export it again.`);
 }
 
-/** Opens a file or its bytes upright, and refuses a picture that the app would have to enlarge. */
+function bytesOf(file) {
+  try {
+    return readFileSync(file);
+  } catch (error) {
+    return refuseAsUnreadable(error);
+  }
+}
+
+/** Opens a picture's bytes upright, and refuses one that the app would have to enlarge. */
 async function open(source) {
   // Loaded here, so that a publish with no new picture does not wait for it.
   const { default: sharp } = await import("sharp");
@@ -44,7 +52,7 @@ async function resize(source, { width, quality }) {
 }
 
 async function publishPicture(id, file, folder, onWork) {
-  const source = await readFile(file).catch(refuseAsUnreadable);
+  const source = bytesOf(file);
   const sourceHash = hashOf(source);
   const addresses = {};
   for (const [field, size] of Object.entries(SIZES)) {
@@ -76,7 +84,14 @@ async function problemsFrom(pictures, work) {
 }
 
 /** The problems that the pictures' headers show, which is far quicker than decoding them. */
-export const checkPictures = (pictures) => problemsFrom(pictures, (_id, file) => open(file));
+export async function checkPictures(pictures, shelf) {
+  const problems = await problemsFrom(pictures, async (_id, file) => {
+    const source = bytesOf(file);
+    shelf.entryFor(source).value ??= Boolean(await open(source));
+  });
+  shelf.save();
+  return problems;
+}
 
 /** Writes both sizes of each picture. Gives a map of recipe id → `{imageUrl, thumbnailUrl}`. */
 export async function publishPictures(pictures, folder, onProgress) {

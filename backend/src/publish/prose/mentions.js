@@ -1,6 +1,7 @@
 // No grammar is read here. A food in a text is the recipe's own, harmless, marked, or a stray.
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
+import { holdsPhrase } from "../text/holdsPhrase.js";
 import { covers } from "../text/spans.js";
 import { classesOf } from "./foodWords.js";
 import { harmlessIn } from "./harmlessPhrases.js";
@@ -16,12 +17,10 @@ const STAPLES = new Set(
   wordList("flour, bread, rice, noodle, pasta, milk, cream, cheese, yogurt").map(phraseKey),
 );
 
-const holds = (phrase, key) => ` ${phraseKey(phrase)} `.includes(` ${key} `);
-
 /** Whether the word only names what a listed food is or is made of: "almond", for almond flour. */
 const describes = ({ key, classes }, food) =>
   classes.every((each) => classesOf(food).includes(each)) &&
-  [...food.names, ...food.families, ...food.classes].some((name) => holds(name, key));
+  [...food.names, ...food.families, ...food.classes].some((name) => holdsPhrase(name, key));
 
 /**
  * Reads the foods in one recipe's texts. `read(text)` gives mentions (`{words, start, end}`):
@@ -61,7 +60,8 @@ export function createMentionReader({ lines, mayBeListed, title = "", makes = []
 
   const asStray = (food, named) => ({
     ...food,
-    canBeMade: canBeMade(food, ownClasses) && (food.kind || food.isMade || holds(title, food.key)),
+    canBeMade:
+      canBeMade(food, ownClasses) && (food.kind || food.isMade || holdsPhrase(title, food.key)),
     isAkin: addsNothing(food) && lines.some((line) => describes(food, line.food)),
     mayMean: named.find((name) => covers(name, food))?.value[0].food.name,
   });
