@@ -1,5 +1,5 @@
 import { createSlice, isAnyOf, original } from "@reduxjs/toolkit";
-import { withKnownAllergens } from "../domain/records/recipeSnapshot";
+import { completeRecords } from "../domain/records/format1/completeRecords";
 import { KINDS, mergeRecords } from "../domain/records/recordKinds";
 import {
   catalogApplied,
@@ -44,7 +44,7 @@ export function createRecordSlice(kind, { reducers, events, arrange = (records) 
 
   function load(current, { records, catalog }) {
     const loaded = records?.[kind] ?? current;
-    return catalog ? withKnownAllergens(loaded, catalog) : loaded;
+    return catalog ? completeRecords(loaded, catalog) : loaded;
   }
 
   const allEvents = {

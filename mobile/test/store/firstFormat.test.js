@@ -19,7 +19,7 @@ function expectTheHousehold(app) {
     ],
     notes: [{ recipeId: "soup", text: "More ginger 🥕\nLess salt" }],
     queue: [
-      { recipeId: "soup", servings: 6, fat: "any-swap", day: "2027-01-11" },
+      { recipeId: "soup", servings: 6, fat: "coconut-oil", day: "2027-01-11" },
       { recipeId: "soup", type: "leftovers", day: "2027-01-12" },
       { recipeId: "stew", servings: 4, fat: null, day: null },
     ],

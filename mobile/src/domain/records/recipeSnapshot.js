@@ -43,18 +43,6 @@ export function renewedSnapshot(earlier, current) {
   return isSame ? earlier : { ...earlier, claims, allergens };
 }
 
-/** The records, with the allergens of this catalog in each snapshot that does not know its own. */
-export function withKnownAllergens(records, catalog) {
-  const completed = records.map((record) => {
-    const isUnknown = record.recipeSnapshot?.allergens === null;
-    const summary = isUnknown && recipeSummaryIn(catalog, record.recipeId);
-    if (!summary) return record;
-    const { title, claims } = record.recipeSnapshot;
-    return { ...record, recipeSnapshot: { ...snapshotOf(summary), title, claims } };
-  });
-  return completed.some((record, index) => record !== records[index]) ? completed : records;
-}
-
 /** The heading for a record: today's title, or what the recipe was before it was removed. */
 export function titleOf({ recipeId, recipeSnapshot }, catalog) {
   const known = catalog.isMissing ? recipeSnapshot : recipeSummaryIn(catalog, recipeId);

@@ -1,6 +1,6 @@
 import { ANY_SWAP } from "@arrowroot/recipe-rules/dish/swaps";
 
-// Format 1 did not note allergens. They are filled in from the first catalog that the record meets.
+// Format 1 did not note allergens. completeRecords.js fills them in.
 export const withSnapshot = ({ seen, ...record }) => ({
   ...record,
   recipeSnapshot: { ...seen, allergens: null },

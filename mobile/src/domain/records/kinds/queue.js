@@ -41,7 +41,7 @@ function contents(entries) {
   const others = entries.filter((each) => !isMeal(each)).length;
   return [
     recipes > 0 && countOf(recipes, "queued recipe"),
-    others > 0 && `${countOf(others, "other line")} of the plan`,
+    others > 0 && countOf(others, "day note"),
   ].filter(Boolean);
 }
 
