@@ -109,6 +109,9 @@ async function recipe({ page, app, stop }) {
   await app.press(/^Other sweeteners/);
   await page.getByText(/^Contains/).scrollIntoViewIfNeeded();
   await stop("sweeteners");
+  await app.open("/recipe/chicken-piccata");
+  await page.getByRole("group", { name: "Nutrition" }).scrollIntoViewIfNeeded();
+  await stop("sides-and-nutrition");
   await app.open("/favorites");
   await stop("favorites");
   await app.open("/notes");

@@ -7,7 +7,7 @@ import { test } from "./support/test.js";
 const PLAN_MASH = `Plan ${MASH.title} on the same day`;
 
 const sidesOn = (page) => page.getByRole("group", { name: "Serve with" });
-const brothLink = (page) => page.getByRole("link", { name: /^chicken bone broth/ });
+const brothLink = (page) => page.getByRole("button", { name: /^chicken bone broth.*recipe$/ });
 
 test("a side joins its main's day and size in one tap, and leaves in another", async ({ app }) => {
   await app.plan([PICCATA, "Friday, Jan 15"]);
@@ -53,7 +53,7 @@ test("only the sides that fit the household are shown", async ({ app, page }) =>
 test("a side and an ingredient open their recipes, and Back returns", async ({ app, page }) => {
   await app.visit(PICCATA);
   await app.radio("6 servings").click();
-  await brothLink(page).click();
+  await brothLink(page).press("Enter");
   await expect(app.heading("Chicken Bone Broth")).toBeVisible();
   await app.press("Back");
   await sidesOn(page).getByRole("button", { name: MASH.title }).click();

@@ -307,11 +307,11 @@ hemp-hearts: 553, 31.6, 8.7, 4, 48.8, 5, SR 12012
 homemade-barbecue-sauce: 145, 1.6, 32, 1.6, 2.6, 460, estimate
 homemade-caesar-dressing: 470, 6, 3, 0.8, 50, 790, estimate
 homemade-cassava-bun: 280, 4, 47, 4.5, 9, 310, estimate
-homemade-cassava-tortilla: 290, 0.6, 54, 3, 8, 500, estimate
-homemade-ketchup: 90, 2, 18, 2.5, 2, 450, estimate
+homemade-cassava-tortilla: 350, 0.6, 57, 3.2, 12.5, 375, estimate
+homemade-ketchup: 147, 3, 29, 4, 3, 770, estimate
 homemade-mayonnaise: 680, 1, 0.6, 0, 74.8, 635, like SR 04025
-homemade-pesto: 520, 4, 5, 1.5, 55, 500, estimate
-homemade-ranch-dressing: 520, 2, 3, 0, 57, 500, estimate
+homemade-pesto: 600, 4, 6, 1.5, 63, 570, estimate
+homemade-ranch-dressing: 480, 2, 3, 0, 53, 510, estimate
 honey: 304, 0.3, 82.4, 0.2, 0, 4, SR 19296
 honeydew-melon: 36, 0.5, 9.1, 0.8, 0.1, 18, SR 09184
 hot-paprika: 282, 14.1, 54, 34.9, 12.9, 68, like SR 02028

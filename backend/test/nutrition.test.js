@@ -19,6 +19,13 @@ for (const [what, ingredients, leftBehind, expected] of [
   ["eggs without their shells", ["8 eggs"], undefined, { energy: 140, protein: 13 }],
   ["mussels without their shells", ["4 lb mussels"], undefined, { energy: 120, protein: 16 }],
   ["a chicken without its bones", ["4 lb whole chicken"], undefined, { energy: 660 }],
+  [
+    "no bones, however it is bought",
+    ["4 lb whole chicken, bought as one bird"],
+    undefined,
+    { energy: 660 },
+  ],
+  ["no bones in trimmed meat", ["4 lb whole chicken, bought trimmed"], undefined, { energy: 660 }],
   ["bananas without their peel", ["2 lb bananas"], undefined, { carbohydrate: 33, fiber: 4 }],
   ["no peel twice", ["2 lb bananas, weighed after peeling"], undefined, { carbohydrate: 52 }],
   [

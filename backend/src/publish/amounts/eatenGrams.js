@@ -1,8 +1,12 @@
 import { convert, kindOf } from "@arrowroot/recipe-rules/conversion";
 import { sellingFactsOf } from "../foods/selling.js";
 
-const WEIGHED_READY =
-  /\b(weighed (after|once|without)|(peeled|trimmed|prepared) weight|bought (peeled|trimmed|shelled|shredded|riced|cubed|cut|as))\b/i;
+const WEIGHED_READY = /\b(weighed (after|once|without)|peeled weight|bought (peeled|shelled))\b/i;
+// Only of produce: a trimmed rack still has its bones.
+const BOUGHT_READY = /\bbought (trimmed|shredded|riced|cubed)\b/i;
+
+const isWeighedReady = ({ note, food }) =>
+  WEIGHED_READY.test(note) || (food.aisle === "Produce" && BOUGHT_READY.test(note));
 
 /**
  * The grams of a line that are eaten, or null when the food table cannot tell. A weighed line
@@ -17,6 +21,6 @@ export function eatenGramsOf({ qty, unit, metric, food }) {
 /** The likeliest weight eaten: a weighed line loses its bone or peel too, unless its note says not. */
 export function trimmedGramsOf(line) {
   const grams = eatenGramsOf(line);
-  const isWeighedWhole = kindOf(line.unit) === "weight" && !WEIGHED_READY.test(line.note);
+  const isWeighedWhole = kindOf(line.unit) === "weight" && !isWeighedReady(line);
   return isWeighedWhole ? grams * (line.food.edible ?? 1) : grams;
 }

@@ -52,8 +52,9 @@ function Name({ line: { name, note, openRecipe } }) {
     </Text>
   );
   if (!openRecipe) return words;
+  const label = `${[name, note].filter(Boolean).join(", ")}: open its recipe`;
   return (
-    <Touchable role="link" onPress={openRecipe} style={styles.link}>
+    <Touchable label={label} onPress={openRecipe} style={styles.link}>
       {words}
     </Touchable>
   );
