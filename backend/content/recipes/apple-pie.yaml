@@ -27,12 +27,12 @@ ingredients:
   - ½ cup tapioca starch
   - 1 tbsp psyllium husk powder
   - ¾ tsp sea salt
-  - 1 cup butter, cold and diced -> 14 tbsp palm shortening, cold -> 14 tbsp ghee, chilled until firm
-  - 11 tbsp water, very cold
+  - 1 cup butter, cold and diced -> 1 cup palm shortening, cold -> 14 tbsp ghee, chilled until firm
+  - ¾ cup water, very cold
 steps:
   - Cook the apples, maple syrup and cinnamon in a wide, covered pot over medium heat for 10 minutes, stirring now and then, until the slices bend. Mix the tapioca starch for the filling with the lemon juice, stir it in until the juices thicken, and spread on a tray to cool for 40 minutes.
   - Meanwhile, whisk the cassava flour, the tapioca starch for the crust, the psyllium and the salt. Rub in the butter until the largest pieces are pea-sized.
-  - Stir in the water by the spoonful and knead briefly, until as pliable as clay. Shape two disks for each pie, one a little larger, wrap them and chill for 20 minutes. Any colder, and they crack when rolled.
+  - Stir in the water by the spoonful and knead briefly, stopping as soon as it is as pliable as clay. {You may have a little left|Expect to need it all}. Shape two disks for each pie, one a little larger, wrap them and chill for 20 minutes. Any colder, and they crack when rolled.
   - Heat the oven to 400°F, with a rimmed baking sheet on a low rack. Take a 9-inch pie plate, a 7-inch one for the smallest batch or two 9-inch plates for the largest.
   - Roll the larger disk between sheets of parchment until 3 inches wider than the plate. Peel off the top sheet, flip the dough in, peel off the other and press any tears closed. Pack in the apples and level them.
   - Roll the second disk and flip it on top in the same way. Trim, pinch the edges together and cut five slits.

@@ -3,7 +3,7 @@ author: slow-hearth
 description: Rubbed with spice, wrapped up and forgotten in a low oven until the bones loosen, then lacquered under the broiler. There is ample time to make the sauce while they cook.
 courses: [main]
 seasons: [summer, autumn]
-tags: BBQ ribs, sticky ribs, pork ribs, American, slow cooked, slow cooker, Instant Pot, cookout, game day, finger food, family
+tags: BBQ ribs, sticky ribs, pork ribs, American, slow cooked, slow cooker, pressure cooker, Instant Pot, cookout, game day, finger food, family
 prep: 15
 cook: 175
 wait: 5

@@ -27,10 +27,10 @@ ingredients:
   - 28 oz crushed tomatoes
   - 2 cups beef bone broth, unsalted
   - 1 ½ cups cassava flour, spooned and leveled
-  - ¾ cup tapioca starch
+  - ½ cup tapioca starch
   - 2 tsp psyllium husk powder
   - 4 large eggs
-  - 2 cups water, for blending
+  - 1 ½ cups water, for blending
   - 4 tbsp nutritional yeast
   - 4 tsp lemon juice
   - ¼ tsp ground nutmeg
@@ -41,8 +41,8 @@ steps:
   - Add the tomatoes and broth and simmer with the lid ajar for 30 minutes. Keep the sauce a little loose, as the sheets will drink from it.
   - Meanwhile, whisk the cassava flour, tapioca starch and psyllium. Work in the eggs and the rest of the oil and knead until it feels like smooth clay, wetting your hands if it cracks. Cover tightly and rest for 15 minutes.
   - Drain the cashews. Blend them with the water, nutritional yeast, lemon juice, nutmeg and remaining salt until perfectly smooth.
-  - Heat the oven to 375°F. Take a 9x13-inch dish for the largest batch, 7x11-inch for the middle one or an 8-inch square for the smallest. Cut the dough in three, and roll each piece between sheets of parchment to the size of the dish.
-  - Spread a ladleful of the meat sauce in the dish. Make three layers, each of one sheet, the meat sauce and then the blended cashews, being most generous with these on top. Leave no edge of dough bare.
+  - Heat the oven to 375°F. Take a deep 9x13-inch dish for the largest batch, 7x11-inch for the middle one or an 8-inch square for the smallest. Cut the dough in three, and roll each piece between sheets of parchment to the size of the dish.
+  - Spread a ladleful of the meat sauce in the dish. Make three layers, each of one sheet, the meat sauce and then the blended cashews, being most generous with these on top. Flip each sheet in on its paper, then peel that away. Leave no edge of dough bare, or it will bake hard.
   - Cover with parchment and foil and bake for 25 minutes. Uncover and bake for 20 minutes more, until browned in spots, bubbling and 165°F in the center.
   - Let it stand for 20 minutes so that it cuts cleanly, then scatter with the basil.
 keeping: Keeps 4 days in the fridge, or 3 months in the freezer in portions. Thaw, then reheat, covered, to 165°F.

@@ -1,10 +1,10 @@
 title: Soft Beef Tacos
 author: small-forks
-description: Gently spiced beef, with a carrot grated in where nobody will find it, and bowls of toppings to pass around. The time assumes that the tortillas are already made.
+description: Gently spiced beef, with a carrot grated in where nobody will find it, and bowls of toppings to pass around. Make the tortillas first, or raid the freezer, as the time here leaves them out.
 courses: [main]
 seasons: [any]
 tags: taco night, taco meat, mince, wraps, Mexican, Tex-Mex, kids, kid-friendly, children, family, hidden vegetables, finger food, weeknight, midweek
-prep: 10
+prep: 13
 cook: 17
 serves: 4
 sizes: [1, 2, 3, 4, 5, 6, 8]
@@ -33,4 +33,4 @@ steps:
   - Stir in the tomato paste, paprika, cumin, onion powder, garlic powder and salt, then the water. Simmer over low heat for 6 minutes, until it is sticky enough to stay on a spoon.
   - While it simmers, warm the tortillas in a dry pan for 20 seconds a side and wrap them in a towel. Cold ones crack.
   - Put the beef on the table with the lettuce, tomatoes, avocado and lime, and let everyone fill their own. Small hands manage best with half as much in each.
-keeping: The beef alone keeps 3 days in the fridge or 3 months in the freezer.
+keeping: Any beef left over is good for 3 days in the fridge or 3 months in the freezer.

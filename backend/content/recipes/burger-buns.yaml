@@ -29,9 +29,9 @@ ingredients:
 steps:
   - Stir the water, maple syrup and yeast in a large bowl and leave for 5 minutes, until frothy. Line a baking sheet with parchment, or two for the largest batch.
   - Whisk the cassava flour, arrowroot, psyllium and salt in another bowl.
-  - Set aside a spoonful of the [none of the] beaten egg. Add the oil and [7/8 of] the eggs to the large bowl, tip in the dry mixture and beat hard for 2 minutes. Rest for 10 minutes, while it firms from a batter to a soft, sticky dough.
+  - Add the oil and all but a spoonful of the eggs to the large bowl. Tip in the dry mixture and beat hard for 2 minutes. Rest for 10 minutes, while it firms from a batter to a soft, sticky dough. Brands differ, so if a spoonful still slumps, chill it until one stands.
   - With wet hands, shape one ball per serving and smooth away every crack, as the oven will not. Set them well apart on the sheet and press to 3½ inches across.
   - Cover with an upturned roasting pan and leave somewhere warm for 45 to 50 minutes, until puffy and half as big again. Near the end, heat the oven to 375°F.
   - Brush gently with the remaining egg and sprinkle with the sesame seeds. Bake for 28 to 32 minutes, until golden and 205°F in the center.
   - Cool on a rack for 45 minutes. Split any sooner, the crumb will not have set.
-keeping: Best on the day, or split and toasted on the next. Store any others in the freezer, for 3 months.
+keeping: The crumb is softest on the day, and wants toasting on the next. To store them longer, split them and freeze for 3 months.

@@ -25,7 +25,7 @@ ingredients:
   - 5 tbsp butter, cold and diced -> 4 tbsp palm shortening, cold -> 4 tbsp refined coconut oil, solid -> 4 tbsp ghee, chilled until firm
   - 2 large eggs, cold, beaten
 steps:
-  - Heat the oven to 400°F, with a rack above the middle. Line a large baking sheet with parchment.
+  - Heat the oven to 400°F, with a rack above the middle. Line a large baking sheet with parchment, or two for the largest batch.
   - Whisk the almond flour, arrowroot, cream of tartar, baking soda and salt. Rub in the butter until the largest pieces are pea-sized.
   - Stir in the eggs with a fork to make a soft, tacky dough. Chill it in the freezer for 10 minutes.
   - Pat the dough 1 inch thick on a piece of parchment. Cut one round per serving with a wet 2-inch cutter, pressing straight down, and gather the scraps for the last ones.

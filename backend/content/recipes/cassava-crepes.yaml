@@ -16,7 +16,7 @@ sweetener: topping
 makes: [crêpes]
 ingredients:
   - 4 large eggs
-  - ¾ cup coconut milk, well stirred
+  - 1 cup coconut milk, well stirred
   - 1 cup water
   - 1 cup cassava flour, spooned and leveled
   - ⅛ tsp sea salt
@@ -25,7 +25,7 @@ ingredients:
   - 4 tbsp maple syrup
   - 1 lemon, cut into wedges
 steps:
-  - Blend the eggs, coconut milk, water, cassava flour, salt and half the butter until smooth. Rest for 10 minutes. It should pour like thin ~cream~, so add a splash of ~water~ if it has thickened.
+  - Blend or whisk the eggs, coconut milk, water, cassava flour, salt and half the butter until smooth. Rest for 10 minutes. It should pour like thin ~cream~, so add a splash of ~water~ if it has thickened.
   - Set a 10-inch nonstick skillet over medium heat, and wipe it with the remaining butter on a paper towel, now and between crêpes.
   - Stir the batter, as it settles. Pour in a small ladleful and tilt the pan at once to coat the base.
   - Cook for about 1 minute, until the top is dry and the edges lift. Turn it over for 30 seconds, then slide it onto a plate and cover with a towel. Make 3 per serving.

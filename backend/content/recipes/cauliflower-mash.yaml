@@ -1,11 +1,11 @@
 title: Cauliflower Mash
 author: arrowroot-kitchen
-description: Smooth, rich and stiff enough to hold a well. The florets are steamed and then dried in the hot pot, so the mash is never watery.
+description: Smooth, rich and stiff enough to hold a pool of ~gravy~. The florets are steamed and then dried in the hot pot, so the mash is never watery.
 courses: [side]
 seasons: [autumn, winter]
 tags: mashed cauliflower, cauliflower purée, like mashed potatoes, basics, low carb, comfort food, Thanksgiving, Sunday roast, vegetarian
-prep: 8
-cook: 19
+prep: 11
+cook: 21
 serves: 4
 sizes: [2, 3, 4, 5, 6, 8]
 freezable: true

@@ -1,10 +1,10 @@
 title: Chicken Caesar Salad
 author: weeknight-table
-description: Hot seared chicken on cold romaine, with shards of crisp prosciutto for crunch. Have the dressing made and the rest is one skillet.
+description: Hot seared chicken on cold romaine, with shards of crisp prosciutto for crunch. Make the dressing first. It is not in the time. The rest is one skillet.
 courses: [main]
 seasons: [spring, summer]
 tags: main course salad, dinner salad, grilled chicken salad, lunch, low carb, skillet, one pan, weeknight, midweek
-prep: 9
+prep: 12
 cook: 15
 wait: 3
 serves: 4

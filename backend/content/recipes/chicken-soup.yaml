@@ -3,9 +3,9 @@ author: gentle-plate
 description: The clear, golden soup for a cold day or a tender stomach. Chicken legs flavor the water as they cook, so there is no carton to buy and no label to read.
 courses: [soup]
 seasons: [autumn, winter]
-tags: chicken and vegetable soup, like chicken noodle soup, classic, sick day, comfort food, one pot, slow cooker, Instant Pot, batch cooking, family, kids
+tags: chicken and vegetable soup, like chicken noodle soup, classic, sick day, comfort food, one pot, slow cooker, pressure cooker, Instant Pot, batch cooking, family, kids
 prep: 20
-cook: 80
+cook: 90
 serves: 4
 sizes: [2, 3, 4, 5, 6, 8]
 freezable: true

@@ -33,9 +33,9 @@ ingredients:
   - 1 ½ tsp baking soda
   - ½ tsp sea salt
   - For the frosting
-  - 10 tbsp coconut milk, well stirred
-  - ¾ cup maple syrup
-  - 6 oz unsweetened chocolate, finely chopped
+  - ¾ cup coconut milk, well stirred
+  - 1 cup maple syrup
+  - 8 oz unsweetened chocolate, finely chopped
 steps:
   - Heat the oven to 350°F. Line the bases and sides of two 8-inch round pans with parchment. Use two 6-inch pans for the smallest batch, or three 8-inch pans for the largest.
   - In a large bowl, whisk the cocoa, water and oil to a glossy paste. Whisk in the coconut milk for the cake and the coconut crystals, then the eggs, vinegar and vanilla.

@@ -5,7 +5,7 @@ courses: [main]
 seasons: [any]
 tags: like fried rice, stir-fry, Chinese, Asian, takeout, takeaway, wok, skillet, one pan, budget, low carb, weeknight, midweek, kids, meatless, veggie, vegetarian
 prep: 9
-cook: 18
+cook: 20
 serves: 4
 sizes: [1, 2, 3, 4, 5, 6]
 freezable: false

@@ -16,15 +16,15 @@ sweetener: crumb
 serveWith: [green-salad, ranch-dressing]
 makes: [pizza]
 ingredients:
-  - 1 ¼ cups water, at about 105°F
+  - 1 cup (240 ml) water, at about 105°F
   - 2 tsp maple syrup
   - 2 tsp instant yeast
-  - 2 cups cassava flour, spooned and leveled
+  - 1 ½ cups (210 g) cassava flour, spooned and leveled
   - ½ cup arrowroot starch
   - 4 tsp psyllium husk powder
   - 1 tsp sea salt
   - 6 tbsp olive oil, divided
-  - 1 cup tomato purée
+  - 1 cup tomato purée, the pourable kind sold as passata
   - 2 tbsp tomato paste
   - 1 tsp dried oregano
   - ½ tsp garlic powder
@@ -35,8 +35,8 @@ ingredients:
 steps:
   - Stir the water, maple syrup and yeast in a big bowl. Leave for 5 minutes and watch for the bubbles.
   - Whisk the cassava flour, arrowroot, psyllium and salt together. Tip them in with two-thirds of the oil and squeeze into a dough as soft as modeling clay, adding a splash of ~water~ if it cracks. Cover and leave somewhere warm for 40 minutes. It will puff but not double.
-  - Meanwhile, heat the oven to 425°F, with a baking sheet inside for every two pizzas. Stir together the tomato purée, tomato paste, oregano and garlic powder.
-  - Give each person a ball of dough on a square of parchment. Pat it into an 8-inch round with a little rim, and prick it all over with a fork. No nibbling until it is baked.
+  - Meanwhile, heat the oven to 425°F, with one or two large baking sheets inside. Each holds two pizzas, so a bigger crowd bakes in turns. Stir together the tomato purée, tomato paste, oregano and garlic powder.
+  - Give each person a ball of dough on a square of parchment. Pat it into a thin 8-inch round with a little rim, as a thick one stays gummy, and prick it all over with a fork. No nibbling until it is baked.
   - An adult slides the bases, on their paper, onto the hot sheets. Bake for 12 minutes, until dry and firm, and slide them off again.
   - Spread with the tomato mixture. Toss the bell pepper, mushrooms and olives in the rest of the oil and let everyone arrange their own.
   - Bake for 10 to 12 minutes more, until the rims are crisp. Add the basil for those who like it, and cool a little before cutting.

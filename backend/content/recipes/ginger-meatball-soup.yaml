@@ -23,7 +23,7 @@ ingredients:
   - ½ tsp sea salt
   - ¼ tsp white pepper
   - 8 oz baby bok choy, sliced
-  - 2 tsp fish sauce
+  - 4 tsp fish sauce
   - 2 tsp toasted sesame oil
 steps:
   - Put the broth, carrots and half the ginger in a wide pot and bring to a simmer.

@@ -19,7 +19,7 @@ ingredients:
   - 1 tbsp pumpkin seeds
   - 4 tbsp coconut flakes
 steps:
-  - Halve the papaya lengthwise and scoop out its black center. Take a thin slice off the underside of each half so that it sits steady.
+  - Halve the papaya lengthwise and scoop out its black ~seeds~. Take a thin slice off the underside of each half so that it sits steady.
   - Sprinkle the flesh with the lime juice, and fill the hollows with the kiwi and strawberries.
   - Scatter with the pumpkin seeds and coconut flakes, and eat with a spoon, leaving the skin.
 keeping: Best freshly made. A spare half keeps 2 days in the fridge, covered and unfilled.

@@ -17,7 +17,7 @@ ingredients:
   - ½ tsp ground cinnamon
   - ⅛ tsp ground nutmeg
   - ⅛ tsp sea salt
-  - ¾ cup coconut milk
+  - ½ cup coconut milk
   - 2 tbsp maple syrup
   - 1 tsp vanilla extract
   - 6 oz strawberries, hulled and sliced

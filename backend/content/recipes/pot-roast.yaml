@@ -3,7 +3,7 @@ author: slow-hearth
 description: A whole piece of chuck, left in a low oven for the afternoon until it can be served with two spoons. The onions melt into the juices, and the carrots and potatoes make it a full supper.
 courses: [main]
 seasons: [autumn, winter]
-tags: Yankee pot roast, braised beef, chuck roast, American, one pot, Dutch oven, slow cooker, crockpot, Instant Pot, Sunday lunch, comfort food, family, make ahead
+tags: Yankee pot roast, braised beef, chuck roast, American, one pot, Dutch oven, slow cooker, crockpot, pressure cooker, Instant Pot, Sunday lunch, comfort food, family, make ahead
 prep: 20
 cook: 235
 serves: 6
@@ -11,7 +11,7 @@ sizes: [3, 4, 5, 6, 8]
 freezable: false
 portable: false
 serveWith: nothing
-cooker: Brown the beef and onions, and use half the broth. Slow-cook with the vegetables on low for 8 to 9 hours. Or pressure-cook on high for 60 minutes, release naturally, then add the carrots and potatoes for 5 minutes more at pressure.
+cooker: Brown the beef and onions, and use half the broth. Slow-cook with the vegetables on low for 8 to 9 hours. Or pressure-cook on high for 60 minutes, release naturally, then add the carrots and potatoes for 5 minutes more at pressure. Never give a pressure cooker less liquid than its maker asks.
 leftBehind:
   fat from beef chuck: 1/3
 ingredients:

@@ -17,7 +17,7 @@ ingredients:
   - 4 oz leek greens, the tender inner ones, rinsed and finely sliced
   - 2 lb Yukon Gold potatoes, peeled and cut into ¾-inch cubes
   - 4 cups onion-free chicken broth
-  - ½ tsp sea salt
+  - ¾ tsp sea salt
   - 1 tsp apple cider vinegar
   - ¼ tsp black pepper
   - 4 tbsp chives, snipped

@@ -27,7 +27,7 @@ ingredients:
 steps:
   - Cover the potatoes with water, bring to a boil and simmer for 12 minutes, until soft. Drain well, mash with nothing added and spread out to cool for 10 minutes.
   - Flake the salmon with your fingers, feeling for bones and taking them out. Mix it into the potato with the chives, the zest of the lemon, the salt and half the cassava flour.
-  - Press into 3 cakes per serving, each ¾ inch thick, and pat both sides with the remaining cassava flour.
+  - Call a helper to squash it into 3 cakes per serving, each ¾ inch thick, and pat both sides with the remaining cassava flour.
   - Heat half the oil in a large nonstick skillet over medium heat. Fry half the cakes for 4 minutes a side, turning only once, until golden and hot right through. Repeat with the rest of the oil.
   - Let them cool a little, and serve with the wedges for squeezing.
-keeping: Good for 3 days in the fridge or 2 months in the freezer. Reheat from frozen in a moderate oven to 165°F. In a lunchbox, add an ice pack.
+keeping: Good for 3 days in the fridge or 2 months in the freezer. Warm them from frozen in a moderate oven. The middles should reach 165°F. In a lunchbox, add an ice pack.

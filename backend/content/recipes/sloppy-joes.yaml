@@ -1,6 +1,6 @@
 title: Turkey ~Sloppy Joes~
 author: small-forks
-description: Sweet, saucy and meant to be messy, with the vegetables chopped too small to pick out. It is quick on a night when the buns and the ketchup are already made.
+description: Sweet, saucy and meant to be messy, with the vegetables chopped too small to pick out. Make the buns and the ketchup on an earlier day, as the time here leaves them out.
 courses: [main]
 seasons: [any]
 tags: sandwiches, like burgers, mince, American, skillet, hidden vegetables, kids, kid-friendly, children, family, weeknight, midweek, picky eaters, fussy eaters
@@ -21,7 +21,7 @@ ingredients:
   - ½ tsp sea salt
   - 8 tbsp homemade ketchup
   - 2 tbsp tomato paste
-  - ¾ cup water
+  - ½ cup water
   - 4 homemade cassava buns, split
 steps:
   - Heat the oil in a large skillet over medium-high heat. Add the turkey, bell pepper and carrot and cook for 8 minutes, breaking the meat up finely, until no pink is left (165°F).
@@ -29,4 +29,4 @@ steps:
   - Simmer over medium-low heat for 8 to 10 minutes, until the vegetables are soft and a spoonful holds its shape.
   - Meanwhile, toast the buns, cut side down, in a dry pan for 2 minutes.
   - Pile the filling inside and hand out napkins. Toddlers do better with it in a bowl, and toasted strips for dipping.
-keeping: The filling keeps 3 days in the fridge or 3 months in the freezer. Store the buns apart.
+keeping: The filling is good for 3 days in the fridge or 3 months in the freezer. Store the buns apart.

@@ -10,6 +10,7 @@ serves: 2
 sizes: [1, 2, 3, 4, 5, 6]
 freezable: false
 portable: false
+cautions: [raw fish]
 ingredients:
   - 4 large eggs
   - 1 tbsp olive oil
@@ -21,6 +22,6 @@ ingredients:
 steps:
   - Beat the eggs until no streaks remain. Warm the oil in a nonstick skillet over medium-low heat.
   - Pour in the eggs. Draw a spatula slowly through them for 3 minutes, until they lie in soft folds.
-  - Fold in the salmon and chives and cook for 30 seconds more, until nothing runs. For anyone pregnant or with weak immunity, go on until the fish is opaque and steaming hot.
+  - Fold in the salmon and chives and cook for 30 seconds more, until nothing runs. The fish is cured but not cooked, so for anyone who avoids it raw, go on until it is opaque and steaming hot.
   - Spoon onto plates beside the arugula. Sprinkle the leaves with the lemon juice, and everything with the pepper.
 keeping: Best eaten at once.

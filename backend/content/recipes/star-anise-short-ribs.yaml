@@ -3,15 +3,15 @@ author: gentle-plate
 description: A rich, fragrant braise for people who thought they had to give those up. Well-browned beef and plenty of ginger give it depth, and the daikon soaks up the juices.
 courses: [main]
 seasons: [autumn, winter]
-tags: braised beef, beef stew, casserole, Vietnamese, Asian, slow cooked, slow cooker, crockpot, Instant Pot, one pot, make ahead, dinner party, comfort food
+tags: braised beef, beef stew, casserole, Vietnamese, Asian, slow cooked, slow cooker, crockpot, pressure cooker, Instant Pot, one pot, make ahead, dinner party, comfort food
 prep: 20
-cook: 205
+cook: 210
 serves: 4
 sizes: [2, 3, 4, 5, 6, 8]
 freezable: true
 portable: false
 serveWith: [sesame-spinach, green-salad, mashed-potatoes]
-cooker: Brown the ribs and ginger, and use half the water. Slow-cook with the vegetables on low for 8 hours. Or pressure-cook on high for 45 minutes, release naturally, then simmer the vegetables in the open pot until tender.
+cooker: Brown the ribs and ginger, and use half the water. Slow-cook with the vegetables on low for 8 hours. Or pressure-cook on high for 45 minutes, release naturally, then simmer the vegetables in the open pot until tender. A small batch may need topping up to your pressure cooker's minimum.
 leftBehind:
   fat from beef short ribs: half
   fresh ginger: all
@@ -31,7 +31,7 @@ ingredients:
 steps:
   - Heat the oven to 325°F. Dry the ribs and sprinkle them with the salt.
   - Heat the oil in a Dutch oven over medium-high heat and brown the ribs on every meaty side, about 15 minutes in all. Take your time, since most of the flavor begins here.
-  - Pour off the fat. Add the ginger and let it color for 2 minutes, then add the water, fish sauce, star anise and cinnamon stick.
+  - Lift out the ribs and pour off all but a film of the fat. Add the ginger and let it color for 2 minutes, then return the ribs with the water, fish sauce, star anise and cinnamon stick.
   - Bring to a simmer, cover and braise in the oven for 2 hours.
   - Tuck in the carrots and daikon, cover and cook for 1 hour more, until the meat is leaving the bones.
   - Discard the ginger and whole spices, and skim the surface well, as a lot of fat can trouble a sensitive stomach. If the juices are thin, boil them for 5 minutes.

@@ -3,7 +3,7 @@ author: gentle-plate
 description: All the comfort of a mild ~curry~, from ginger, turmeric and coriander. Crushed parsnips thicken the pot, so a modest amount of coconut milk is enough to make it creamy.
 courses: [main]
 seasons: [autumn, winter]
-tags: mild chicken curry, like korma, casserole, one pot, slow cooker, crockpot, Instant Pot, batch cooking, make ahead, comfort food, family, kids
+tags: mild chicken curry, like korma, casserole, one pot, slow cooker, crockpot, pressure cooker, Instant Pot, batch cooking, make ahead, comfort food, family, kids
 prep: 20
 cook: 43
 serves: 4
@@ -11,7 +11,7 @@ sizes: [1, 2, 3, 4, 5, 6, 8]
 freezable: true
 portable: true
 serveWith: nothing
-cooker: Brown the chicken and spices, and use half the water. Slow-cook with the roots on low for 5 hours, or pressure-cook on high for 5 minutes with a natural release. Add the coconut milk afterward.
+cooker: Brown the chicken and spices, and use half the water. Slow-cook with the roots on low for 5 hours, or pressure-cook on high for 5 minutes with a natural release. Add the coconut milk afterward. A small batch may need topping up to your pressure cooker's minimum.
 ingredients:
   - 2 tbsp avocado oil
   - 1 ½ lb boneless chicken thighs, cut into 2-inch pieces
@@ -23,7 +23,7 @@ ingredients:
   - 2 cups water
   - 12 oz carrots, peeled and thickly sliced
   - 1 lb parsnips, peeled and cut into 1-inch chunks
-  - ¾ cup coconut milk
+  - 1 cup coconut milk
   - 4 tsp lime juice
   - 4 tbsp cilantro, chopped
 steps:

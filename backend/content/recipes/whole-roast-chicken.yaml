@@ -15,7 +15,7 @@ serveWith: [mashed-potatoes, dill-carrots, everyday-gravy]
 leftBehind:
   fat from whole chicken: 1/3
 ingredients:
-  - 5 lb whole chicken, bought as one bird, giblets removed
+  - 5 lb whole chicken, sold as a single bird
   - 1 ¾ tsp sea salt
   - ½ tsp black pepper
   - 10 oz yellow onions, cut into thick rings
@@ -24,10 +24,10 @@ ingredients:
   - 10 tbsp water
   - 5 tsp lemon juice
 steps:
-  - Heat the oven to 425°F. Dry the chicken with paper towels, but do not rinse it. Rub it inside and out with the salt and pepper.
+  - Heat the oven to 425°F. Take out any ~giblets~ and dry the chicken with paper towels, but do not rinse it. Rub it inside and out with the salt and pepper.
   - Lay the onions in a roasting pan not much bigger than the bird, add the water and sit the chicken on top, breast up. Tuck the wing tips under and leave the legs untied, so that the heat can reach the thighs.
-  - Mix the butter with the thyme and {smear|liquid=brush} it over the skin.
-  - Roast for 70 to 80 minutes, until the thickest parts of breast and thigh both read at least 165°F. The smallest bird needs only two-thirds as long. Add a splash of ~water~ to the pan whenever it dries.
+  - Loosen the skin over the breast with a finger and push the thyme beneath it, where it cannot burn. {Smear|liquid=Brush} the butter all over the outside.
+  - Roast for 70 to 80 minutes, until the thickest parts of breast and thigh both read at least 165°F. The smallest bird needs only two-thirds as long, and the largest a little longer. Add a splash of ~water~ to the pan whenever it dries.
   - Tip the juices from inside the bird into the pan, and rest it on a board, uncovered, for 15 minutes.
   - Spoon off most of the fat. Bring the pan to a bubble on the stove, stir in the lemon juice, and serve these juices and the onions over the carved meat.
 keeping: Take the meat off the bones within 2 hours. It will keep 4 days in the fridge or 3 months in the freezer.
