@@ -28,5 +28,5 @@ steps:
   - Stir the asparagus into the leeks and cook uncovered for 2 minutes, until bright green.
   - Pour in the eggs. For 2 minutes, draw the setting edges toward the middle with a spatula, then shake the pan level.
   - Bake for 8 to 10 minutes, until the center is just set and reads 160°F. Rest for 2 minutes, then loosen the edge and cut into wedges. The handle stays very hot.
-keeping: Keeps 3 days in the fridge.
+keeping: Keeps 3 days in the fridge. Carry it with an ice pack.
 serveWith: [green-salad, strawberry-arugula-salad, rosemary-olive-flatbread]

@@ -25,6 +25,6 @@ steps:
   - Bake for 12 minutes, turn, and bake until the bacon is browned and crisp, 8 to 10 minutes more.
   - Drain on paper towels and let them cool for 5 minutes, as the centers are scalding.
   - Pull out the toothpicks for any child. For those under five, also take out the ~almond~ and chop the rest small, since a sticky mouthful can choke.
-keeping: Keeps 3 days in the fridge. Or freeze them unbaked for 1 month and bake from frozen, allowing about 8 minutes more.
+keeping: Keeps 3 days in the fridge. Or freeze them unbaked for 1 month and bake from frozen, allowing about 8 minutes more. Carry them with an ice pack.
 leftBehind:
   fat from bacon: half

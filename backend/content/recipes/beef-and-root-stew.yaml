@@ -3,7 +3,7 @@ author: slow-hearth
 description: Put this in the oven after lunch on a cold day, and let the house fill with thyme while the chuck slowly gives way. The roots wait their turn until the last hour or so, and come to the table still tasting of themselves.
 courses: [main]
 seasons: [autumn, winter]
-tags: casserole, braised beef, hotpot, root vegetables, slow cooked, one pot, Dutch oven, comfort food, batch cooking, make ahead, family, winter
+tags: casserole, braised beef, hotpot, root vegetables, slow cooked, slow cooker, crockpot, pressure cooker, Instant Pot, one pot, Dutch oven, comfort food, batch cooking, make ahead, family, winter
 prep: 30
 cook: 190
 serves: 6
@@ -19,7 +19,7 @@ ingredients:
   - 3 yellow onions, small, chopped
   - 6 cloves garlic, chopped
   - 3 tbsp tomato paste
-  - 4 cups beef broth, unsalted, made from bones
+  - 4 cups beef bone broth, unsalted
   - 6 sprigs fresh thyme
   - 1 lb carrots, peeled and cut into 1½-inch chunks
   - 1 lb parsnips, peeled and cut into 1½-inch chunks

@@ -29,5 +29,5 @@ steps:
   - Heat two-thirds of the avocado oil in a wok or 12-inch skillet over high heat. Sear the steak in uncrowded batches for about 1 minute a side, until browned with no red showing, and move it to a plate.
   - Add the remaining avocado oil and stir-fry the carrots for 2 minutes. Add the ginger and bok choy stems and toss for 1 to 2 minutes, until crisp-tender.
   - Return the steak with the bok choy leaves and scallion greens. Stir the sauce, pour it in and toss for about 30 seconds. Take it off the heat as soon as it turns glossy, since long boiling thins it again.
-keeping: You can keep it for 3 days in the fridge. A moment in a hot pan is all it needs.
+keeping: You can keep it for 3 days in the fridge. A moment in a hot pan is all it needs. If you take it with you, add an ice pack.
 serveWith: [sesame-spinach, cilantro-lime-cauliflower-rice, smashed-cucumbers]

@@ -3,7 +3,7 @@ author: slow-hearth
 description: The shank has the pot to itself for most of an afternoon, giving up its marrow, before the cabbage goes in. The beets are stewed apart with vinegar, as Ukrainian cooks have long done, and so the soup comes to the table a deep ruby.
 courses: [soup]
 seasons: [autumn, winter]
-tags: borsch, borshch, Ukrainian, Eastern European, slow cooked, batch cooking, make ahead, winter
+tags: borsch, borshch, Ukrainian, Eastern European, slow cooked, slow cooker, crockpot, pressure cooker, Instant Pot, batch cooking, make ahead, winter
 prep: 30
 cook: 190
 wait: 15
@@ -33,6 +33,6 @@ steps:
   - Lift out the beef and discard the bay leaves. Add the cabbage to the pot and simmer for 15 minutes while you shred the meat and chop the marrow.
   - Add the meat, marrow and stewed beets, with more water if the pot is too thick to stir easily. Simmer very gently for 5 minutes; a hard boil turns the color brown.
   - Off the heat, stir in the garlic and half the dill. Cover and leave for 15 minutes, then sharpen to taste with the remaining vinegar and serve with the rest of the dill. It is lightly seasoned, so let the ~salt~ go around the table.
-keeping: Tomorrow's bowl is always the deeper one. It will keep 4 days in the fridge, or 3 months in the freezer.
+keeping: Tomorrow's bowl is always the deeper one. It will keep 4 days in the fridge, or 3 months in the freezer. If it is to travel, let it go piping hot into a warmed flask.
 cooker: The shank can have its long simmer in a slow cooker, 8 hours on low, or in a pressure cooker no more than two-thirds full, 45 minutes on high with the pressure left to fall. Use a quarter less water, and finish on the stove.
 leftBehind: nothing

@@ -27,7 +27,7 @@ steps:
   - Put the sauerkraut and ginger in the jar and pile the beets on top.
   - Dissolve the salt in the water and pour it in, leaving at least 1 inch of headroom. Hold everything under the brine with a fermenting weight and put the lid on loosely, so gas can escape.
   - Stand the jar on a plate, out of the sun, at 65°F to 72°F for about 5 days. Check daily that nothing has surfaced, and skim off any flat white film. If you see fuzzy mold, or it is slimy or smells rotten, throw it all out.
-  - It is ready when deep purple, faintly fizzy and clearly sour, with a pH below 4.2 if you have test strips. A cool room may need 2 days more. If it has not soured by then, do not drink it.
+  - It is ready when deep purple, faintly fizzy and clearly sour, with a pH below 4.2 if you have test strips. A cool room may need up to 2 days more. If it has not soured by then, do not drink it.
   - Strain into clean bottles and chill for 2 hours. Serve as it is, or with cold water for a milder drink.
 keeping: Keeps 1 month in the fridge. Loosen the caps once a week to let out any pressure.
 leftBehind: unknown

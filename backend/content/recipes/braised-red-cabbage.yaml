@@ -3,7 +3,7 @@ author: slow-hearth
 description: An hour and more at the back of the stove turns a hard red cabbage glossy and soft, in the old German way. The apples melt away altogether, leaving only their sweetness and a breath of clove.
 courses: [side]
 seasons: [autumn, winter]
-tags: Rotkohl, sweet and sour cabbage, spiced, vegetables, German, slow cooked, Christmas, holiday, make ahead, winter, vegetarian
+tags: Rotkohl, sweet and sour cabbage, spiced, vegetables, German, slow cooked, slow cooker, crockpot, Christmas, holiday, make ahead, winter, vegetarian
 prep: 20
 cook: 85
 serves: 6

@@ -15,7 +15,7 @@ ingredients:
   - 6 tbsp butter, divided
   - 1 ¼ tsp sea salt
   - 2 cloves garlic, minced
-  - 6 cups beef broth, unsalted, made from bones
+  - 6 cups beef bone broth, unsalted
   - 2 bay leaves
   - 8 sprigs fresh thyme, leaves picked
   - 2 tsp apple cider vinegar

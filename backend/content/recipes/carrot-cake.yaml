@@ -39,7 +39,7 @@ steps:
   - Whisk together the almond flour, arrowroot, cinnamon, ginger, baking soda and all but a good pinch of the salt.
   - In a large bowl, whisk the eggs and coconut crystals for 2 minutes, until foamy. Whisk in the butter and half the lemon juice, then fold in the dry mixture, carrots and raisins.
   - Scrape into the pan and bake for 40 to 50 minutes, until the center springs back and a toothpick comes out clean. Cover loosely with foil after 30 minutes.
-  - While it bakes, drain the cashews and blend them with the coconut cream, maple syrup and the remaining lemon juice and salt until perfectly smooth, scraping down often. Chill for 2 hours, until spreadable.
+  - While it bakes, drain the cashews and blend them with the coconut cream, maple syrup and the remaining lemon juice and salt until perfectly smooth, scraping down often. The smallest batch needs a small blender jar. Chill for 2 hours, until spreadable.
   - Cool the cake in its pan for 20 minutes, then on a rack until completely cold. Heap the frosting in the center and swirl it out to the edge with the back of a spoon.
 keeping: Store covered in the fridge for 5 days. Slices freeze for 2 months, frosting and all.
 leftBehind: nothing

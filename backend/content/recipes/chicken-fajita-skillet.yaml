@@ -29,5 +29,5 @@ steps:
   - Turn the heat to high and add the bell peppers and onion with the rest of the oil and salt. Cook for 5 minutes, tossing now and then, until blistered but not limp. Add a splash of water if the bottom of the pan starts to scorch.
   - Return the chicken with its juices, squeeze in half the limes and toss for 1 minute, scraping the pan clean.
   - Avocados and cilantro on top. The rest of the limes on the side.
-keeping: Fridge, 4 days. Freezer, 2 months. Leave off the avocado and cilantro.
+keeping: Fridge, 4 days. Freezer, 2 months. Leave off the avocado and cilantro. Taking it to work? Ice pack.
 serveWith: [cassava-tortillas, cilantro-lime-cauliflower-rice, pickled-red-onions]

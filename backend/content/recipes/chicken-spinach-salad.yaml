@@ -30,5 +30,5 @@ steps:
   - Add a quarter of the oil and raise the heat to medium-high. Cook the chicken for 3 to 4 minutes a side, until golden and 165°F. Rest it on a board for 3 minutes.
   - Off the heat, pour the orange juice and vinegar into the skillet and scrape up the browned bits. Whisk in the remaining oil and salt.
   - Toss the spinach, radishes and chives with half the warm dressing. Top with the sliced chicken, orange segments and pumpkin seeds, and spoon on the rest.
-keeping: You can keep it for 2 days in the fridge. Let the chicken cool first, and give the dressing its own jar.
+keeping: You can keep it for 2 days in the fridge. Let the chicken cool first, and give the dressing its own jar. If you take it with you, add an ice pack.
 serveWith: nothing

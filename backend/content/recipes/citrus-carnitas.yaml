@@ -3,7 +3,7 @@ author: slow-hearth
 description: For three hours the pork shoulder lies in a low oven with lard, orange and cinnamon, and wants nothing from you at all. Only at the end does it meet the broiler, where the edges crackle, and then raw onion, cilantro and lime to wake it.
 courses: [main]
 seasons: [any]
-tags: pulled pork, shredded pork, roast pork, taco filling, Mexican, slow cooked, crowd, party, batch cooking, make ahead
+tags: pulled pork, shredded pork, roast pork, taco filling, Mexican, slow cooked, slow cooker, crockpot, pressure cooker, Instant Pot, crowd, party, batch cooking, make ahead
 prep: 20
 cook: 205
 serves: 8
@@ -33,7 +33,7 @@ steps:
   - Lift the pork onto a rimmed baking sheet and break it into rough pieces. Strain the cooking liquid, then spoon enough from the top over the meat to make it glisten.
   - Broil the pork 4 inches from the heat for 4 to 5 minutes, until crisp on top. Turn the pieces and broil for 4 minutes more.
   - Moisten with a little more of the liquid. Serve with the onion relish and the remaining limes, cut into wedges.
-keeping: Left in its own juices, the pork will keep 4 days in the fridge or 3 months in the freezer, and a hot skillet will make it crisp again.
+keeping: Left in its own juices, the pork will keep 4 days in the fridge or 3 months in the freezer, and a hot skillet will make it crisp again. If it is to travel, send it cold, with an ice pack.
 cooker: In place of the oven, give it 8 hours on low in a slow cooker. Or add a mugful of water, pressure-cook on high for 40 minutes and let the pressure fall by itself. Either way, finish under the broiler.
 serveWith: [cassava-tortillas, cilantro-lime-cauliflower-rice, pickled-red-onions]
 leftBehind:

@@ -5,7 +5,7 @@ courses: [main]
 seasons: [any]
 tags: shrimp scampi, gambas al ajillo, seafood, shellfish, Spanish, tapas, skillet, one pan, pescatarian, weeknight, midweek, easy
 prep: 10
-cook: 10
+cook: 12
 serves: 4
 sizes: [1, 2, 3, 4, 5, 6]
 freezable: false
@@ -23,7 +23,7 @@ ingredients:
 steps:
   - Pat the shrimp very dry and toss them with the salt. Spread the arugula on a platter.
   - Warm the butter in a 12-inch skillet over medium until it {foams|shimmers}. Stir in the garlic for about 1 minute, until pale gold. Scoop the slices onto a plate before they burn.
-  - Heat up to medium-high. Lay in the shrimp in one layer, in batches if they touch. Cook for 1 to 2 minutes a side, until opaque right through and curled into a loose C. Move each batch to the plate.
+  - Heat {stays at medium, or the pan scorches|up to medium-high}. Lay in the shrimp in one layer, in batches if they touch. Cook for about 2 minutes a side, until opaque right through and curled into a loose C. Move each batch to the plate.
   - Heat off. Tip everything back in, add the paprika, red pepper flakes and parsley, and squeeze in half the lemon.
   - Pour it all over the arugula, still sizzling. The rest of the lemon goes on the side.
 serveWith: [rosemary-olive-flatbread, cilantro-lime-cauliflower-rice, duck-fat-potatoes]

@@ -31,5 +31,5 @@ steps:
   - Stir in the chicken and cook for 2 minutes. Add the fish sauce, water and the rest of the coconut milk, and bring to a simmer.
   - Add the zucchini and simmer over medium heat for 5 to 6 minutes, until it is just tender and the chicken reaches 165°F.
   - Stir in the rest of the paste and let it bubble for 1 minute. Off the heat, tear in the basil leaves and squeeze in lime until the sauce tastes lively. Bowls and spoons.
-keeping: Fridge, 3 days. Freezer, 2 months. It loses some color and the zucchini softens. Still good.
+keeping: Fridge, 3 days. Freezer, 2 months. It loses some color and the zucchini softens. Still good. Taking it to work? Ice pack, or piping hot in a warmed flask.
 serveWith: [cilantro-lime-cauliflower-rice, smashed-cucumbers, sesame-spinach]

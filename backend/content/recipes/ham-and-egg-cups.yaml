@@ -21,7 +21,7 @@ ingredients:
   - 1 tbsp chives, finely snipped
   - 1 red bell pepper, small, very finely diced
 steps:
-  - Heat the oven to 375°F. In a standard muffin pan, brush 2 wells per serving with the oil, right up to the rim.
+  - Heat the oven to 375°F. In a standard muffin pan, or two for the largest batch, brush 2 wells per serving with the oil, right up to the rim.
   - Let a child press a slice of ham into each well, pleating it to fit, and share the bell pepper among them.
   - Beat the eggs, water and chives in a pitcher until no streaks remain. Pour into the ham cases, stopping ¼ inch below the top of the pan. The ham seasons them enough.
   - Bake for 17 to 20 minutes, until puffed, firm in the center and 160°F.

@@ -22,7 +22,7 @@ ingredients:
   - 1 ½ cups coconut milk
   - 1 tsp vanilla extract
 steps:
-  - In a cold saucepan, whisk the cocoa powder, arrowroot, salt and most of the cinnamon. Add the maple syrup and a splash of the water and work it to a smooth paste.
+  - In a cold saucepan, whisk the cocoa powder, arrowroot, salt and most of the cinnamon. Add the maple syrup and a splash [an eighth] of the water and work it to a smooth paste.
   - Gradually whisk in the rest of the water and the coconut milk.
   - Set over medium heat and whisk often for 6 to 8 minutes, until it thickens slightly and the first bubbles appear. Take it off before it boils, which would thin it again.
   - Add the vanilla and whisk briskly to raise a froth. Pour into mugs and dust with the remaining cinnamon.

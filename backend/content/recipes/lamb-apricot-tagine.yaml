@@ -3,7 +3,7 @@ author: slow-hearth
 description: Over a low flame and a long afternoon, the onions melt into saffron, ginger and cinnamon until they are the sauce, and the lamb shoulder can be cut with a spoon. Dried apricots swell in it toward the end, and fried almonds go over last of all.
 courses: [main]
 seasons: [autumn, winter, spring]
-tags: lamb stew, casserole, tajine, braised, Moroccan, North African, slow cooked, one pot, dinner party, make ahead, winter
+tags: lamb stew, casserole, tajine, braised, Moroccan, North African, slow cooked, slow cooker, crockpot, pressure cooker, Instant Pot, one pot, dinner party, make ahead, winter
 prep: 25
 cook: 150
 serves: 6
@@ -21,7 +21,7 @@ ingredients:
   - 2 tsp ground cumin
   - 1 ½ tsp ground cinnamon
   - ¼ tsp saffron, crumbled
-  - 2 cups chicken broth, unsalted, made from bones
+  - 2 cups chicken bone broth, unsalted
   - 8 oz dried apricots
   - 1 ½ lemons, small, juiced
   - ¾ bunch cilantro, chopped
@@ -34,7 +34,7 @@ steps:
   - Skim the surface and add the apricots. Simmer uncovered for about 30 minutes, until they are plump, the lamb cuts with a spoon and the sauce coats it.
   - Add lemon juice by the spoonful until it balances the sweetness. Scatter with the almonds and cilantro.
 keeping: The spices settle overnight, and it will keep 4 days in the fridge or 3 months in the freezer. Put the almonds by in a jar of their own.
-cooker: Brown the lamb and onions as written, and use half the broth. Give it 7 hours on low in a slow cooker, or 30 minutes on high in a pressure cooker with the pressure left to fall. Then add the apricots and simmer uncovered on the stove.
+cooker: Brown the lamb and onions as written, and use half the broth. Give it 7 hours on low in a slow cooker, or 30 minutes on high in a pressure cooker with the pressure left to fall. Then add the apricots and simmer uncovered on the stove. Never give a pressure cooker less liquid than its maker asks.
 leftBehind:
   fat from lamb shoulder: 1/4
-serveWith: [cilantro-lime-cauliflower-rice, dill-carrots, rosemary-olive-flatbread]
+serveWith: [cilantro-lime-cauliflower-rice, green-salad, rosemary-olive-flatbread]

@@ -31,7 +31,7 @@ steps:
   - Broil for 8 to 10 minutes, turning once, until well browned and 160°F in the center.
   - Meanwhile, whisk the tahini with the lemon juice, garlic and the rest of the salt. It will seize. Keep going, and whisk in the water bit by bit until it pours.
   - Spread the sauce on plates, lay the kofta and cucumber on it and scatter with the rest of the parsley.
-keeping: Cooked kofta, 3 days in the fridge or 3 months in the freezer. Sauce, 4 days in the fridge. Loosen it with water.
+keeping: Cooked kofta, 3 days in the fridge or 3 months in the freezer. Sauce, 4 days in the fridge. Loosen it with water. Taking it to work? Ice pack.
 serveWith: [cassava-tortillas, cilantro-lime-cauliflower-rice, pickled-red-onions]
 leftBehind:
   fat from ground lamb: 1/3

@@ -28,7 +28,7 @@ steps:
   - Heat a grill or grill pan to medium-high. Thread the chicken onto 2 skewers per serving, folding thin pieces double, and discard the marinade.
   - Grill the chicken for 10 to 12 minutes, turning every 3 minutes, until charred at the edges and 165°F in the thickest piece.
   - Spread the cucumber and olives on a platter and lay the skewers on top. Spoon the reserved dressing over them while they are hot.
-keeping: You can keep the cooked chicken, off its skewers, for 4 days in the fridge or 2 months in the freezer. It is good cold, with freshly cut cucumber.
+keeping: You can keep the cooked chicken, off its skewers, for 4 days in the fridge or 2 months in the freezer. It is good cold, with freshly cut cucumber. If you take it with you, add an ice pack.
 leftBehind:
   garlic-infused olive oil: 40%
   lemon: 40%

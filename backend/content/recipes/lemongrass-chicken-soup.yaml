@@ -30,7 +30,7 @@ steps:
   - Meanwhile, cut the daikon and carrots into long strands with a spiralizer or julienne peeler.
   - Strain the soup and return it to the pot. Simmer the daikon and carrots in it for 3 to 4 minutes, until they bend but keep a little bite, then add the chicken to heat through.
   - Off the heat, add the juice of half the limes, then the fish sauce a little at a time, stopping when it tastes right to you. Ladle into bowls, top with the scallion greens and cilantro, and serve with the remaining lime in wedges.
-keeping: You can keep it for 3 days in the fridge. The strained soup and chicken freeze for 3 months, and fresh vegetables can go in as you reheat it.
+keeping: You can keep it for 3 days in the fridge. The strained soup and chicken freeze for 3 months, and fresh vegetables can go in as you reheat it. If you take it with you, pour it piping hot into a warmed flask.
 leftBehind:
   fresh ginger: all
   star anise: all

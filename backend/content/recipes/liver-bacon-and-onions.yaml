@@ -16,7 +16,7 @@ ingredients:
   - 3 yellow onions, thinly sliced
   - ¾ tsp sea salt, divided
   - 2 sprigs fresh sage, leaves shredded
-  - 1 cup beef broth, unsalted, made from bones
+  - 1 cup beef bone broth, unsalted
   - 1 tbsp apple cider vinegar
   - 3 tbsp cassava flour
   - ½ tsp black pepper

@@ -29,5 +29,5 @@ steps:
   - Turn the parsnips, lay the pork among them and brush it thickly with the glaze. Roast for 14 to 18 minutes, until the center reaches 145°F.
   - Rest the pork on a board for 5 minutes. Leave the parsnips in the oven if they need more color.
   - Pour the reserved glaze and a good splash of water into the skillet. Simmer for 1 minute, scraping the bottom clean, then slice the pork and spoon the sauce over it.
-keeping: You can keep it for 3 days in the fridge. Sliced thinly and eaten cold, the pork makes an easy lunch.
+keeping: You can keep it for 3 days in the fridge. Sliced thinly and eaten cold, the pork makes an easy lunch. If you take it with you, add an ice pack.
 serveWith: [green-salad, braised-red-cabbage, brussels-sprouts-bacon]

@@ -1,6 +1,6 @@
 title: Parsnip Mash with Chives
 author: arrowroot-kitchen
-description: The parsnips simmer in a little broth that is then mashed back in, so none of their flavor goes down the drain. Mustard and chives balance the sweetness.
+description: The parsnips simmer in a little broth that is then mashed back in, so little of their flavor goes down the drain. Mustard and chives balance the sweetness.
 courses: [side]
 seasons: [winter, spring]
 tags: mashed parsnips, parsnip purée, root vegetables, comfort food, Sunday roast, Thanksgiving, Christmas, winter

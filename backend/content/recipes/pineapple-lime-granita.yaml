@@ -23,7 +23,7 @@ steps:
   - Blend the pineapple, ginger, water, salt and half the lime juice for a full minute, until smooth.
   - Press through a coarse sieve and stir in the lime zest. Add the remaining juice only if the mixture needs sharpening, since it will taste less sweet frozen.
   - Pour into the cold pan and freeze for 45 minutes, until icy at the edges. Scrape the frozen parts into the middle with a fork.
-  - Keep freezing, raking every 30 to 40 minutes, until it is all dry, fluffy crystals, about 3 ½ hours in all.
+  - Keep freezing, raking every 30 to 40 minutes, until it is all dry, fluffy crystals, about 2 ¾ hours more.
   - Spoon into chilled glasses without packing it down, and top with the mint.
 keeping: You can keep it for 2 weeks in the freezer, tightly covered. If it hardens, no harm is done. Leave it out for 10 minutes and rake it again.
 leftBehind:

@@ -29,5 +29,5 @@ steps:
   - Add the carrots, ginger and the pale parts of the scallions. Stir for 1 minute. Scoop it all onto the plate. The drippings stay in the pan.
   - Heat to high. Fry the cauliflower in batches no more than 1 inch deep, 4 to 5 minutes each. Toss only now and then. You want brown flecks and a little bite.
   - Everything back in. Pour the coconut aminos and fish sauce around the edge and toss until dry. Off the heat, add the sesame oil and the dark parts of the scallions.
-keeping: Fridge, 3 days. Reheat in a hot, dry skillet. That's lunch.
+keeping: Fridge, 3 days. Reheat in a hot, dry skillet. That's lunch. Taking it to work? Ice pack.
 serveWith: nothing

@@ -27,9 +27,8 @@ ingredients:
   - 2 tbsp parsley, finely chopped
   - ½ tsp black pepper
 steps:
-  - Put the yolks in a tall jar just wider than the head of an immersion blender. The smallest batch would sit below the blades, so use a bowl for that. Add the vinegar, onion powder, garlic powder and salt.
-  - In a jar, pour the oil on top and let it settle. Hold the blender flat on the bottom and run it until the lower half is thick and pale, about 20 seconds, then draw it slowly upward.
-  - In a bowl, whisk in the ~oil~ by hand instead, by drops until it thickens and then in a thin stream.
+  - Put the yolks in a tall jar just wider than the head of an immersion blender. Add the vinegar, onion powder, garlic powder and salt. The smallest batch would sit below the blades, so start that one in a bowl.
+  - In a bowl, whisk in the oil by drops until it thickens, then in a thin stream. In the jar, simply pour it all on top and let it settle. Hold the blender flat on the bottom and run it until the lower half is thick and pale, about 20 seconds, then draw it slowly upward.
   - With a spoon, stir in the lemon juice, then the coconut milk a little at a time until the dressing pours thickly.
   - Stir in the chives, dill, parsley and pepper. Use right away, or cover and refrigerate.
 keeping: Keeps 4 days in the fridge. Loosen with a spoonful of water to make it pour again.

@@ -27,7 +27,7 @@ ingredients:
   - ¾ tsp baking soda
   - 6 oz raspberries, fresh or still frozen
 steps:
-  - Heat the oven to 350°F and set a parchment liner per serving in a muffin pan. Plain paper liners stick.
+  - Heat the oven to 350°F and set a parchment liner per serving in a muffin pan, or two pans for more than a dozen. Plain paper liners stick.
   - Whisk the eggs, maple syrup, butter, coconut milk and vanilla with the zest and juice of the lemon.
   - Sift in the coconut flour and salt and whisk until smooth. Let the batter stand for 5 minutes, until it has thickened enough to spoon.
   - Mix the tapioca starch with the baking soda and stir them in briskly. Fold in half the raspberries.

@@ -30,5 +30,5 @@ steps:
   - Roast for 20 to 25 minutes more, until the skin is crisp and deep gold. The chicken is safe at 165°F, but legs are most tender at about 185°F.
   - Rest the chicken on a platter with the carrots and shallots for 5 minutes.
   - Squeeze the garlic from its skins into the pan and mash it with a splash of hot water, scraping up the browned bits. Sharpen with juice from the roasted lemon and spoon it around the chicken.
-keeping: What is left will keep 4 days in the fridge, and 15 to 20 minutes uncovered at 400°F will make the skin crisp again.
+keeping: What is left will keep 4 days in the fridge, and 15 to 20 minutes uncovered in a 400°F oven will make the skin crisp again.
 serveWith: [mashed-potatoes, green-salad, brussels-sprouts-bacon]

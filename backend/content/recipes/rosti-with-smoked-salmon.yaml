@@ -7,7 +7,7 @@ tags: hash browns, hashbrowns, potato pancake, potato cake, latkes, lox, fish, S
 prep: 18
 cook: 27
 serves: 4
-sizes: [2, 4, 8]
+sizes: [2, 4, 6, 8]
 freezable: false
 portable: false
 cautions: [raw fish]

@@ -7,7 +7,7 @@ tags: breakfast sausage, sausage patties, homemade sausages, rissoles, brunch, m
 prep: 12
 cook: 16
 serves: 4
-sizes: [2, 3, 4, 5, 8, 12]
+sizes: [2, 3, 4, 5, 6, 8, 12]
 serving: 2 patties
 freezable: true
 portable: true
@@ -25,4 +25,4 @@ steps:
   - Put the pork in a bowl with the fennel seeds, sage, salt, pepper, nutmeg and water. Knead for 1 minute, until the mixture is tacky and clings to the bowl.
   - With wet hands, shape 2 patties per serving, each ½ inch thick. Press a dimple into the centers so they stay flat.
   - Melt the lard in the skillet over medium-high heat. Fry the patties, in batches if they would touch, for 3 to 4 minutes a side, until deeply browned and 160°F inside.
-keeping: You can keep cooked patties for 4 days in the fridge, or for 2 months in the freezer between squares of parchment. From frozen, they need about 8 minutes in a covered skillet over medium-low heat.
+keeping: You can keep cooked patties for 4 days in the fridge, or for 2 months in the freezer between squares of parchment. From frozen, they need about 8 minutes in a covered skillet over medium-low heat. If you take them with you, add an ice pack.

@@ -26,7 +26,7 @@ ingredients:
   - 8 large eggs, pasteurized
   - ½ bunch cilantro, roughly chopped
 steps:
-  - Choose a skillet with a lid. An 8-inch one holds one or two servings, a 10-inch one holds three and a 12-inch one holds four. For more, use a pair of 10-inch skillets.
+  - Choose a skillet with a lid. An 8-inch one holds one serving, a 10-inch one holds two or three and a 12-inch one holds four. For more, use a pair of 10-inch skillets.
   - Heat the olive oil over medium-high heat. Add the onion, bell peppers and most of the salt and cook for 8 minutes, stirring now and then, until soft and browned in spots.
   - Add the garlic, paprika, cumin and red pepper flakes and stir for 1 minute.
   - Pour in the tomatoes and simmer over medium heat for 7 minutes, until a spoon leaves a trail.

@@ -27,8 +27,8 @@ steps:
   - Cut the steak into 5-inch lengths and pat it very dry. Season with the black pepper and two thirds of the salt.
   - Stir the garlic, vinegar, oregano, red pepper flakes and the rest of the salt in a bowl. Finely chop the parsley leaves and stir them in with the olive oil.
   - Set a 12-inch cast-iron skillet over high heat for 3 minutes, with the fan on. Add the tallow and tilt to coat the pan.
-  - Sear the steak, in batches if the pieces touch, for 2 to 3 minutes a side. Pull it at 130°F for medium-rare. The USDA advises 145°F, so go on to that for young children, older adults and anyone pregnant or unwell.
+  - Sear the steak, in batches if the pieces touch, for 2 to 3 minutes a side. Pull it at 130°F for medium-rare. Feeding young children, older adults, anyone pregnant or unwell? Go on to the USDA's 145°F.
   - Rest it on a board for 5 minutes. Slice thin, across the grain, or it will be chewy.
   - Spoon half the chimichurri over the slices and pass the rest at the table.
-keeping: Fridge, 3 days, meat and sauce apart. Good cold. The sauce sets, so take it out 15 minutes ahead.
+keeping: Fridge, 3 days, meat and sauce apart. Good cold. The sauce sets, so take it out 15 minutes ahead. Taking it to work? Ice pack.
 serveWith: [sweet-potato-fries, green-salad, charred-broccoli]

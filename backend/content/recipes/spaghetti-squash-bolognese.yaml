@@ -3,7 +3,7 @@ author: arrowroot-kitchen
 description: A slow beef and bacon ragù, cooked down until it clings. Roasting the squash in rings gives longer, drier strands that do not water down the sauce.
 courses: [main]
 seasons: [autumn, winter]
-tags: spag bol, bolognaise, ragù, meat sauce, pasta, Italian, family, comfort food, batch cooking
+tags: spag bol, bolognaise, ragù, meat sauce, pasta, Italian, family, comfort food, batch cooking, slow cooker, crockpot
 prep: 20
 cook: 85
 serves: 4

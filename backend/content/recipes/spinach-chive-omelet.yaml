@@ -26,6 +26,6 @@ steps:
   - Warm a third of the oil in a 10-inch nonstick or well-seasoned skillet over medium heat. Wilt the spinach with the nutmeg and remaining salt, 1 to 2 minutes.
   - Press the spinach dry in a sieve and grate a little lemon zest over it. Wipe out the skillet.
   - Make one omelet per serving. Film the skillet with more of the oil, pour in a share of the eggs and stir briskly for 30 seconds, until small curds form, then spread them level.
-  - Lay a share of the spinach down the middle, cover and cook over low heat for 1 to 2 minutes, until the top is just set (160°F).
+  - Lay a share of the spinach down the middle, cover and cook over low heat for 1 to 2 minutes, until the top is just set and nothing runs.
   - Fold both sides over the filling and roll the omelet onto a plate. A tear will not show once it is seam side down. Finish with pepper and the last of the chives.
 leftBehind: nothing

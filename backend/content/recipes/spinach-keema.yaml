@@ -32,5 +32,5 @@ steps:
   - Lower the heat to medium. Stir in the ground coriander, turmeric, cardamom and cayenne for 30 seconds, then the tomatoes and a splash of water.
   - Simmer for about 7 minutes, until the sauce is thick and glistens at the edge.
   - Fold in the spinach by the handful until it wilts, about 2 minutes. Squeeze the lime over. Done.
-keeping: Fridge, 4 days. Freezer, 3 months. Reheat with a splash of water.
+keeping: Fridge, 4 days. Freezer, 3 months. Reheat with a splash of water. Taking it to work? Ice pack, or piping hot in a warmed flask.
 serveWith: [cilantro-lime-cauliflower-rice, cassava-tortillas]

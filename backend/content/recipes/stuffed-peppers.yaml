@@ -31,6 +31,6 @@ steps:
   - Add the tomatoes, olives and raisins. Simmer over medium-low heat until the mixture mounds on a spoon, about 10 minutes, then stir in the vinegar.
   - Turn the peppers over, tip out any liquid and pack them with the filling.
   - Bake until the tops are browned, a knife slips through the peppers and the filling reads 165°F, 15 to 20 minutes.
-keeping: Keeps 4 days in the fridge, or 3 months in the freezer, wrapped one by one. Thaw before reheating.
+keeping: Keeps 4 days in the fridge, or 3 months in the freezer, wrapped one by one. Thaw before reheating. Carry them with an ice pack.
 leftBehind: nothing
 serveWith: [cilantro-lime-cauliflower-rice, green-salad, sweet-potato-fries]

@@ -30,5 +30,5 @@ steps:
   - Add the turkey, white pepper and a splash of water. Cook for 6 to 8 minutes, breaking it into small crumbs, until it reaches 165°F but is still juicy and pale.
   - Off the heat, stir in the fish sauce and lime juice. Once the steam dies down, fold in the scallion greens, mint, cilantro and sesame seeds.
   - Spoon the warm larb into the lettuce leaves at the table, and eat with your hands.
-keeping: You can keep the filling for 3 days in the fridge, and it is good cold. The lettuce stays crisp in a box of its own.
+keeping: You can keep the filling for 3 days in the fridge, and it is good cold. The lettuce stays crisp in a box of its own. If you take it with you, add an ice pack.
 serveWith: [sesame-spinach, smashed-cucumbers, cilantro-lime-cauliflower-rice]

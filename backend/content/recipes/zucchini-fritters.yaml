@@ -28,9 +28,9 @@ steps:
   - Beat the eggs with the almond flour and arrowroot. Stir in the zucchini, scallions, mint, pepper and the zest of the lemon.
   - Heat half the ghee in a 12-inch skillet over medium heat, until a drop of batter sizzles.
   - Working in batches, spoon in mounds of batter, 3 per serving, and flatten them to 3-inch rounds.
-  - Fry until deep golden and set in the middle (160°F), 3 to 4 minutes a side. Stir the batter and add some of the remaining ghee before each batch.
+  - Fry until deep golden and firm in the middle, 3 to 4 minutes a side. Stir the batter and add some of the remaining ghee before each batch.
   - Drain on a rack so the undersides stay crisp, and serve with the lemon wedges.
-keeping: Keeps 3 days in the fridge, or 2 months in the freezer. Reheat on a rack in a hot oven.
+keeping: Keeps 3 days in the fridge, or 2 months in the freezer. Reheat on a rack in a hot oven. Carry them with an ice pack.
 leftBehind:
   sea salt: half
   ghee: 1/4
