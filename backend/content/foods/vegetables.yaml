@@ -740,8 +740,8 @@
   families: [cauliflower]
   fodmap: high
   cup: 107 g
-  each: 1500 g
-  edible: 39%
+  each: 900 g
+  edible: 65%
   sold: head
 
 - name: cauliflower florets
