@@ -123,10 +123,3 @@ export function nameAfterAmount({ name, plural }, { qty, unitUS }) {
 /** A line's `note` or `buyingNote`, as it is worded for `system`. */
 export const noteIn = (line, field, system) =>
   (system === "metric" && line[`${field}Metric`]) || line[field] || null;
-
-/** How many whole pieces cover a fractional count, or null when the amount can be bought as is. */
-export function piecesToBuy({ qty, unitUS }) {
-  if (qty === null || !isCounted(unitUS)) return null;
-  const count = trusted(exact(qty));
-  return count.isInteger() ? null : count.integerValue(BigNumber.ROUND_CEIL).toNumber();
-}

@@ -2,7 +2,6 @@ import assert from "node:assert/strict";
 import { describe, it } from "node:test";
 import {
   nameAfterAmount,
-  piecesToBuy,
   scaleAmount,
   shortfall,
   showAmount,
@@ -155,19 +154,5 @@ describe("nameAfterAmount", () => {
     it(`is "${name}" after ${qty} ${unit}`, () => {
       assert.equal(nameAfterAmount(food, amount(qty, unit)), name);
     });
-  }
-});
-
-describe("piecesToBuy", () => {
-  for (const [qty, unit, pieces] of [
-    [1.5, null, 2],
-    [0.25, "head", 1],
-    [2, null, null],
-    [2.0000000000000004, null, null],
-    [1.5, "cup", null],
-    [null, null, null],
-  ]) {
-    it(`is ${pieces} for ${qty} ${unit}`, () =>
-      assert.equal(piecesToBuy(amount(qty, unit)), pieces));
   }
 });
