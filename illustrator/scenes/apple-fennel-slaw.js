@@ -10,7 +10,7 @@ export default {
   vessel: { color: 0x1f3f5c, rim: 0x4c7090 },
   base: [
     { food: "pool", of: "Dijon mustard", color: 0xd8dc8c, spread: 0.82 },
-    { food: "shaved-fennel", place: "ring", count: 40, spread: 1.44, size: 1.15, turn: 18, jitter: 14 },
+    { food: "shaved-fennel", place: "ring", count: 40, spread: 1.36, size: 1.15, turn: -68, jitter: 14 },
     { food: "shaved-fennel", place: "heap", count: 100, spread: 0.96, size: 1.15 },
   ],
   pieces: [

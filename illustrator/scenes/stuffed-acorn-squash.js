@@ -5,8 +5,8 @@ const HALVES = [
 ];
 const HOLLOWS = HALVES.map(({ size, ...spot }) => ({ ...spot, width: 0.5 * size, height: 0.62 * size }));
 const FILLING = [
-  { food: "browned-mushroom", size: 1.4, share: 5 },
-  { food: "curly-kale", size: 0.72, breadth: 0.4, share: 3 },
+  { food: "mushroom-slice", colors: [0x8c4a1c, 0xc6883c, 0xe8c078], browning: 0.6, size: 1.05, share: 5 },
+  { food: "curly-kale", size: 0.72, share: 3 },
   { food: "dice", of: "shallot", color: 0xecc498, skin: 0xa8506c, size: 0.55 },
 ];
 

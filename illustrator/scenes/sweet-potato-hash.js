@@ -8,7 +8,7 @@ export default {
     {
       mix: [
         { ...SWEET_POTATO, share: 2 },
-        { food: "curly-kale", breadth: 0.3, size: 0.92 },
+        { food: "curly-kale", size: 0.92 },
         { food: "bacon", length: 92, width: 46 },
         { food: "dice", of: "red onion", color: 0xb8688c, skin: 0x70204c, browning: 0.2, size: 0.72 },
       ],

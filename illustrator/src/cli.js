@@ -6,7 +6,7 @@ import { InvalidArgumentError, program } from "commander";
 import Tinypool from "tinypool";
 import { PICTURES_FOLDER, SHEETS_FOLDER } from "./folders.js";
 import { STAGE } from "./paint/canvas.js";
-import { namesOf } from "./scene/library.js";
+import { sceneIds } from "./scene/library.js";
 import { writePreview, writeSheets } from "./sheets.js";
 
 function parseJobs(text) {
@@ -68,7 +68,7 @@ async function run(ids, options) {
   // Drafts stay out of the catalog.
   const folder =
     options.out ?? (options.draft ? path.join(SHEETS_FOLDER, "drafts") : PICTURES_FOLDER);
-  const wanted = (ids.length > 0 ? ids : namesOf("scene")).map((id) => ({
+  const wanted = (ids.length > 0 ? ids : sceneIds()).map((id) => ({
     id,
     file: path.join(folder, `${id}.webp`),
   }));

@@ -9,7 +9,7 @@ const OVERSAMPLING = 1.5;
 
 /** A scene as WebP bytes. */
 export async function drawPicture(scene, width) {
-  const canvas = await compose(scene, width * OVERSAMPLING);
+  const canvas = compose(scene, width * OVERSAMPLING);
   return sharp(light(canvas), { raw: { width: canvas.width, height: canvas.height, channels: 3 } })
     .resize(width)
     .sharpen({ sigma: 0.7, m1: 0.4, m2: 0.8 })

@@ -2,15 +2,16 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { drawPicture } from "../src/picture.js";
 import { compose } from "../src/scene/compose.js";
-import { load, namesOf } from "../src/scene/library.js";
+import { layersOf } from "../src/scene/layers.js";
+import { LIBRARY } from "../src/scene/library.js";
 
 const WIDTH = 160;
 const BARE = { id: "sample", layout: "plate", surface: "marble" };
 const BERRIES = { food: "blueberry", count: 6, zone: "right", spread: 0.6 };
 
 /** The columns of the pixels whose color or height differs between two scenes. */
-async function changedColumns(before, after) {
-  const [first, second] = await Promise.all([before, after].map((scene) => compose(scene, WIDTH)));
+function changedColumns(before, after) {
+  const [first, second] = [before, after].map((scene) => compose(scene, WIDTH));
   return [...first.colors.keys()]
     .filter(
       (index) =>
@@ -37,8 +38,8 @@ const EDITS = {
 };
 
 for (const [edit, layers] of Object.entries(EDITS)) {
-  test(`${edit} on the left of the plate leaves the right alone`, async () => {
-    const columns = await changedColumns(
+  test(`${edit} on the left of the plate leaves the right alone`, () => {
+    const columns = changedColumns(
       { ...BARE, pieces: [WALNUTS, BERRIES] },
       { ...BARE, pieces: [...layers, BERRIES] },
     );
@@ -47,26 +48,32 @@ for (const [edit, layers] of Object.entries(EDITS)) {
   });
 }
 
-test("pieces stay inside a jar of any size", async () => {
+test("pieces stay inside a jar of any size", () => {
   for (const size of [0.5, 1]) {
     const jar = { ...BARE, layout: "upright", vessel: { size } };
     const pieces = [{ food: "lemon-slice", count: 60, spread: 2 }];
-    const columns = await changedColumns(jar, { ...jar, pieces });
+    const columns = changedColumns(jar, { ...jar, pieces });
     const share = (Math.max(...columns) - Math.min(...columns)) / WIDTH / size;
     assert.ok(share > 0.36 && share < 0.42, `they span ${share} of the picture`);
   }
 });
 
-test("every layout draws in each of its crops", async () => {
-  for (const name of namesOf("layout")) {
-    for (const crop of Object.keys((await load("layout", name)).default.crops)) {
-      const { heights } = await compose({ ...BARE, layout: { name, crop, mirror: true } }, 40);
+test("every layout draws in each of its crops", () => {
+  for (const [name, { crops }] of LIBRARY.layout) {
+    for (const crop of Object.keys(crops)) {
+      const { heights } = compose({ ...BARE, layout: { name, crop, mirror: true } }, 40);
       assert.ok(
         heights.every((height) => height > 0),
         `${name}, ${crop}`,
       );
     }
   }
+});
+
+test("a scene overrides the settings of a part", () => {
+  const slant = (layer) =>
+    layersOf({ ...BARE, pieces: [{ food: "round-slice", ...layer }] }).layers.at(-1).settings.slant;
+  assert.deepEqual([slant({}), slant({ slant: 2 })], [1, 2]);
 });
 
 const MISTAKES = [
@@ -77,7 +84,7 @@ const MISTAKES = [
   { change: { garnishes: [] }, message: /no field "garnishes"/ },
 ];
 
-test("a mistake in a scene is named", async () => {
+test("a mistake in a scene is named", () => {
   for (const { change, message } of MISTAKES)
-    await assert.rejects(compose({ ...BARE, ...change }, 40), message);
+    assert.throws(() => compose({ ...BARE, ...change }, 40), message);
 });

@@ -5,7 +5,7 @@ import sharp from "sharp";
 import { parse } from "yaml";
 import { PICTURES_FOLDER, RECIPES_FOLDER } from "../src/folders.js";
 import { STAGE } from "../src/paint/canvas.js";
-import { loadLayers } from "../src/scene/layers.js";
+import { layersOf } from "../src/scene/layers.js";
 
 // "Lemon juice" holds lemon, but "olive oil" holds no olive and "almond flour" no almond to draw.
 const CUTS = "juice|zest|leaf|half|floret|fillet|bulb";
@@ -44,9 +44,9 @@ export async function ingredientLinesOf(id) {
 }
 
 /** A sentence for each food that a scene shows and the ingredient lines lack. */
-export async function untruthsOf(scene, lines) {
+export function untruthsOf(scene, lines) {
   const isHeld = (name) => lines.some((line) => lineHolds(line, name));
-  const { layers } = await loadLayers(scene);
+  const { layers } = layersOf(scene);
   const foods = layers.flatMap((layer) => layer.members).filter((member) => member.kind === "food");
   return foods.flatMap(({ name, part, settings }) => {
     const claimed = [settings.of ?? []].flat();

@@ -1,12 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { loadScene, namesOf } from "../src/scene/library.js";
+import { loadScene, sceneIds } from "../src/scene/library.js";
 import { ingredientLinesOf, isInUse, lineHolds, untruthsOf } from "./truth.js";
 
-for (const id of namesOf("scene")) {
+for (const id of sceneIds()) {
   const skip = !(await isInUse(id)) && "the catalog does not show this drawing";
   test(`${id} shows only foods that its recipe holds`, { skip }, async () => {
-    assert.deepEqual(await untruthsOf(await loadScene(id), await ingredientLinesOf(id)), []);
+    assert.deepEqual(untruthsOf(await loadScene(id), await ingredientLinesOf(id)), []);
   });
 }
 
@@ -33,7 +33,7 @@ for (const { line, name, holds } of MATCHES) {
   });
 }
 
-test("a stray food is found in a base, in a mix and among the props", async () => {
+test("a stray food is found in a base, in a mix and among the props", () => {
   const scene = {
     layout: "bowl",
     surface: "marble",
@@ -48,7 +48,7 @@ test("a stray food is found in a base, in a mix and among the props", async () =
     ],
     props: [{ food: "walnut", of: "carrot", in: "lower" }],
   };
-  assert.deepEqual(await untruthsOf(scene, ["1 lb carrots, peeled"]), [
+  assert.deepEqual(untruthsOf(scene, ["1 lb carrots, peeled"]), [
     'puree needs "of" to say what it shows',
     "dice shows ham, which the recipe lacks",
     "walnut shows walnut, which the recipe lacks",

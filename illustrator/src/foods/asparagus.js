@@ -1,23 +1,21 @@
+import { paintStain } from "../forms/baking.js";
 import { mix, ramp } from "../paint/color.js";
-import { dome, ease } from "../paint/curves.js";
+import { bevel, dome, ease } from "../paint/curves.js";
 import { clouds, noise } from "../paint/noise.js";
 import { line } from "../paint/paths.js";
-
-export const depicts = ["asparagus"];
+import { part } from "../scene/part.js";
 
 const STALK = [0xc3cf78, 0x7fae32, 0x5a9426, 0x457c20];
 
 function paintScale(brush, { tip, ...shape }) {
-  brush.blob(
-    { ...shape, taper: (along) => 0.8 - 0.5 * along, gloss: 0.5, translucency: 0.3 },
-    (pixel) => {
-      pixel.height = 5 * dome(pixel.radial) + pixel.along * 2;
-      pixel.color = mix(0x6fa22e, tip, pixel.along * 0.6 + 0.5);
-    },
-  );
+  const outline = { ...shape, taper: (along) => 0.8 - 0.5 * along, gloss: 0.5, translucency: 0.3 };
+  brush.blob(outline, (pixel) => {
+    pixel.height = 5 * dome(pixel.radial) + pixel.along * 2;
+    pixel.color = mix(0x6fa22e, tip, pixel.along * 0.6 + 0.5);
+  });
 }
 
-export function draw(brush, { length = 470 }) {
+export const asparagus = part({ depicts: ["asparagus"] }, (brush, { length = 470 }) => {
   const { random } = brush;
   const path = line({
     length: length * random.between(0.94, 1.06),
@@ -73,4 +71,22 @@ export function draw(brush, { length = 470 }) {
       tip: 0x3d4524,
     });
   }
-}
+});
+
+const BAKED_SKIN = [0x86b838, 0x549426, 0x36701c];
+
+/** A short length, cut on the slant and half sunk in what it was baked in. */
+export const bakedAsparagus = part({ depicts: ["asparagus"], vary: 0.12 }, (brush) => {
+  paintStain(brush, { radius: 44, color: 0xf4cc58 });
+  const bounds = { radiusX: 52, radiusY: 15, corner: 1 };
+  brush.blob({ ...bounds, rest: 0.5, gloss: 0.75, translucency: 0.4 }, (pixel) => {
+    const fromCut = 42 - Math.abs(pixel.x + pixel.y * 0.6);
+    pixel.opacity = fromCut;
+    pixel.height = 13 * dome(pixel.across) * bevel(fromCut, 9);
+    pixel.color = mix(
+      ramp(BAKED_SKIN, 0.3 + pixel.across ** 2 * 0.5 + noise(pixel, 60, 5) * 0.2),
+      0xd4e494,
+      ease(9, 6, fromCut),
+    );
+  });
+});

@@ -1,9 +1,7 @@
 import { mix, ramp } from "../paint/color.js";
 import { bell, bevel, distance, dome, ease } from "../paint/curves.js";
 import { clouds, noise } from "../paint/noise.js";
-
-export const depicts = ["egg"];
-export const defaults = { of: "maple syrup" };
+import { part } from "../scene/part.js";
 
 const CUSTARD = [0xffefb8, 0xfad884, 0xe4a444];
 const CARAMEL = [0xeaa232, 0xc06812, 0x7e3408];
@@ -72,7 +70,7 @@ function shadeTop(pixel) {
 }
 
 /** A custard turned out under its sauce, tipped back to show its side. */
-export function draw(brush) {
+export const flan = part({ depicts: ["egg"], of: "maple syrup" }, (brush) => {
   const wet = { gloss: 1, translucency: 0.85 };
   const pool = { y: 28, radiusX: 305, radiusY: 285, wobble: 0.04, wobbleRate: 0.6 };
   brush.blob({ ...pool, ...wet, coat: true }, shadePool);
@@ -83,4 +81,4 @@ export function draw(brush) {
     { ...wet, radiusX: TOP_RADIUS + 2, radiusY: TOP_RADIUS * TILT + 2, level, lift: 54 },
     shadeTop,
   );
-}
+});

@@ -3,11 +3,9 @@ import { mix, ramp } from "../paint/color.js";
 import { bearingOf, bell, bevel, dome, ease } from "../paint/curves.js";
 import { cells, noise } from "../paint/noise.js";
 import { arc } from "../paint/paths.js";
-import { draw as drawLettuceCup } from "./lettuce-cup.js";
-import { draw as drawSoftenedOnion } from "./softened-onion.js";
-
-export const depicts = ["ground beef"];
-export const defaults = { of: ["lettuce", "tomato", "pickles", "onion"] };
+import { part } from "../scene/part.js";
+import { lettuceCup } from "./salad-leaves.js";
+import { softenedOnion } from "./slices-and-rings.js";
 
 const ICEBERG = [0xf0f8d4, 0xc4e484, 0x8cca4a, 0x58a630];
 
@@ -27,86 +25,80 @@ function paintPatty(brush) {
 }
 
 function paintTomato(brush) {
-  brush.blob(
-    { radiusX: 128, radiusY: 84, rest: 1, lift: 10, gloss: 0.95, translucency: 0.8 },
-    (pixel) => {
-      pixel.height = 2 + 12 * bevel(pixel.inset, 14);
-      pixel.color = mix(
-        0xd42414,
-        0xf45c3c,
-        ease(14, 18, pixel.inset) * (0.8 + noise(pixel, 12) * 0.2),
-      );
-    },
-  );
+  const shape = { radiusX: 128, radiusY: 84, rest: 1, lift: 10, gloss: 0.95, translucency: 0.8 };
+  brush.blob(shape, (pixel) => {
+    pixel.height = 2 + 12 * bevel(pixel.inset, 14);
+    pixel.color = mix(
+      0xd42414,
+      0xf45c3c,
+      ease(14, 18, pixel.inset) * (0.8 + noise(pixel, 12) * 0.2),
+    );
+  });
 }
 
 function paintPickle(brush) {
-  brush.blob(
-    { radiusX: 56, radiusY: 40, wobble: 0.04, rest: 0.95, gloss: 0.85, translucency: 0.7 },
-    (pixel) => {
-      const seed = bell(pixel.radial - 0.4, 0.13) * ease(0.3, 0.8, Math.cos(pixel.bearing * 7));
-      pixel.height = 2 + 6 * bevel(pixel.inset, 5) + Math.sin(pixel.x / 3) * 0.7;
-      pixel.color = mix(
-        ramp([0xc4c060, 0xb4b44c, 0x9ca438, 0x40601a], pixel.radial ** 2),
-        0xeee6a8,
-        seed,
-      );
-    },
-  );
+  const shape = { radiusX: 56, radiusY: 40, wobble: 0.04 };
+  brush.blob({ ...shape, rest: 0.95, gloss: 0.85, translucency: 0.7 }, (pixel) => {
+    const seed = bell(pixel.radial - 0.4, 0.13) * ease(0.3, 0.8, Math.cos(pixel.bearing * 7));
+    pixel.height = 2 + 6 * bevel(pixel.inset, 5) + Math.sin(pixel.x / 3) * 0.7;
+    pixel.color = mix(
+      ramp([0xc4c060, 0xb4b44c, 0x9ca438, 0x40601a], pixel.radial ** 2),
+      0xeee6a8,
+      seed,
+    );
+  });
 }
 
 function paintFoldedLeaf(brush) {
-  brush.blob(
-    {
-      radiusX: 238,
-      radiusY: 132,
-      wobble: 0.04,
-      wobbleRate: 2,
-      rest: 0.95,
-      gloss: 0.6,
-      translucency: 0.7,
-    },
-    (pixel) => {
-      const fan = bearingOf(pixel.y + 170, pixel.x) + noise(pixel, 70) * 0.06;
-      const ruffle =
-        Math.sin(pixel.bearing * 19 + noise(pixel, 60) * 3) * ease(0.65, 1, pixel.radial);
-      const fromVein = Math.abs(Math.sin(fan * 9));
-      const vein =
-        Math.max(ease(0.3, 0, fromVein) * 0.5, bell(fan, 0.09)) * ease(1, 0.2, pixel.across);
-      pixel.opacity = pixel.inset - 5 + ruffle * 5;
-      pixel.height =
-        12 +
-        44 * dome(pixel.radial) +
-        ruffle * 5 +
-        fromVein * 2 -
-        cells(pixel, 24).fromCenter ** 2 * 2.4;
-      pixel.color = mix(
-        ramp(ICEBERG, 0.42 + pixel.across * 0.22 + pixel.radial ** 3 * 0.2),
-        ICEBERG[0],
-        vein,
-      );
-    },
-  );
+  const shape = { radiusX: 238, radiusY: 132, wobble: 0.04, wobbleRate: 2 };
+  brush.blob({ ...shape, rest: 0.95, gloss: 0.6, translucency: 0.7 }, (pixel) => {
+    const fan = bearingOf(pixel.y + 170, pixel.x) + noise(pixel, 70) * 0.06;
+    const ruffle =
+      Math.sin(pixel.bearing * 19 + noise(pixel, 60) * 3) * ease(0.65, 1, pixel.radial);
+    const fromVein = Math.abs(Math.sin(fan * 9));
+    const vein =
+      Math.max(ease(0.3, 0, fromVein) * 0.5, bell(fan, 0.09)) * ease(1, 0.2, pixel.across);
+    pixel.opacity = pixel.inset - 5 + ruffle * 5;
+    pixel.height =
+      12 +
+      44 * dome(pixel.radial) +
+      ruffle * 5 +
+      fromVein * 2 -
+      cells(pixel, 24).fromCenter ** 2 * 2.4;
+    pixel.color = mix(
+      ramp(ICEBERG, 0.42 + pixel.across * 0.22 + pixel.radial ** 3 * 0.2),
+      ICEBERG[0],
+      vein,
+    );
+  });
 }
 
 /** A double burger in its leaves, seen from the front and a little above, so each layer shows. */
-export function draw(brush) {
-  const { random } = brush;
-  for (const angle of [-0.1, 3.24, 0.75, 2.4, 1.57]) {
-    drawLettuceCup(
-      brush.at({ x: Math.cos(angle) * 150, y: 50 + Math.sin(angle) * 70, angle, size: 0.92 }),
-      { colors: ICEBERG, frill: 1.4 },
-    );
-  }
-  for (const x of [-104, 104]) paintTomato(brush.at({ x, y: 124, angle: -x / 420 }));
-  for (const x of [-170, 170, -50, 50])
-    paintPickle(brush.at({ x, y: 152 - (x * x) / 640, angle: -x / 400 }));
-  paintPatty(brush.at({ y: 20, angle: 0.02 }));
-  for (const spot of arc({ radiusX: 180, radiusY: 104, from: 0.2, to: 2.94, steps: 13 })) {
-    drawSoftenedOnion(
-      brush.at({ x: spot.x, y: spot.y - 40, angle: random.within(0.7) - spot.x / 300, size: 0.85 }),
-    );
-  }
-  paintPatty(brush.at({ y: -72, angle: -0.03 }));
-  paintFoldedLeaf(brush.at({ y: -152 }));
-}
+export const lettuceBurger = part(
+  { depicts: ["ground beef"], of: ["lettuce", "tomato", "pickles", "onion"] },
+  (brush) => {
+    const { random } = brush;
+    for (const angle of [-0.1, 3.24, 0.75, 2.4, 1.57]) {
+      lettuceCup.draw(
+        brush.at({ x: Math.cos(angle) * 150, y: 50 + Math.sin(angle) * 70, angle, size: 0.92 }),
+        { colors: ICEBERG, frill: 1.4 },
+      );
+    }
+    for (const x of [-104, 104]) paintTomato(brush.at({ x, y: 124, angle: -x / 420 }));
+    for (const x of [-170, 170, -50, 50])
+      paintPickle(brush.at({ x, y: 152 - (x * x) / 640, angle: -x / 400 }));
+    paintPatty(brush.at({ y: 20, angle: 0.02 }));
+    for (const spot of arc({ radiusX: 180, radiusY: 104, from: 0.2, to: 2.94, steps: 13 })) {
+      softenedOnion.draw(
+        brush.at({
+          x: spot.x,
+          y: spot.y - 40,
+          angle: random.within(0.7) - spot.x / 300,
+          size: 0.85,
+        }),
+      );
+    }
+    paintPatty(brush.at({ y: -72, angle: -0.03 }));
+    paintFoldedLeaf(brush.at({ y: -152 }));
+  },
+);

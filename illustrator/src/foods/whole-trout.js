@@ -3,8 +3,7 @@ import { mix, ramp } from "../paint/color.js";
 import { bell, distance, dome, ease } from "../paint/curves.js";
 import { cells, clouds, noise } from "../paint/noise.js";
 import { line } from "../paint/paths.js";
-
-export const depicts = ["trout"];
+import { part } from "../scene/part.js";
 
 const LENGTH = 600;
 const BACK_TO_BELLY = [0x4a5236, 0x737a50, 0xa8a888, 0xe09c8c, 0xd8d6cc, 0xf0ece0, 0xf6eeda];
@@ -52,7 +51,7 @@ function shadeBody(pixel) {
 }
 
 /** A baked fish on its side with three slashes, head to the right, about 720 long. */
-export function draw(brush) {
+export const wholeTrout = part({ depicts: ["trout"] }, (brush) => {
   const level = brush.levelUnder({ radiusX: LENGTH * 0.65, radiusY: 70, rest: 1 }) + 12;
   for (const fin of FINS) paintFin(brush.at(fin), level);
   const radius = (along) =>
@@ -65,4 +64,4 @@ export function draw(brush) {
     pixel.height = 3 * dome(pixel.radial);
     pixel.color = mix(0x3e382c, 0xc8b47c, ease(5, 6.5, distance(pixel.x, pixel.y)));
   });
-}
+});

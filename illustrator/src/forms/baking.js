@@ -7,14 +7,14 @@ export const BAKED_GOLD = [0xfdeec2, 0xf5cf82, 0xe0a04a, 0xb86c28, 0x7c3e16];
 export const COOKED_EGG = [0xfff0a8, 0xfcdc62, 0xf6c23c, 0xdc942e, 0xa85c1e];
 
 /** A baked surface, from pale at a `tone` of 0 to dark at 1, split by paler `cracks`. */
-export function shadeCrust(pixel, { tone, cracks = 0 }) {
+export function shadeCrust(pixel, { tone, cracks = 0, colors = BAKED_GOLD }) {
   const swell = clouds(pixel, 46);
   const grain = noise(pixel, 4.5);
   const opening = cracks * ease(-0.45, 0.5, noise(pixel, 80));
   const crack =
     opening > 0 ? opening * ease(0.17, 0.02, cells(pixel, 64, 52, swell * 0.2).fromBorder) : 0;
   pixel.height += swell * 1.8 + grain * 0.3 - crack * 4;
-  pixel.color = ramp(BAKED_GOLD, tone + swell * 0.09 + grain * 0.035 - crack * 0.2);
+  pixel.color = ramp(colors, tone + swell * 0.09 + grain * 0.035 - crack * 0.2);
 }
 
 /** The dent and the ring of juice around something that was baked in. */

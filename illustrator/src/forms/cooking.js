@@ -1,5 +1,5 @@
 import { deepen, mix, ramp, tint } from "../paint/color.js";
-import { dome, ease } from "../paint/curves.js";
+import { ease } from "../paint/curves.js";
 import { clouds } from "../paint/noise.js";
 
 const SEAR = [0xd8902e, 0x9a4e16, 0x4a200c];
@@ -26,23 +26,4 @@ export function brown(pixel, amount) {
 export function brownEdges(pixel, browning) {
   if (browning > 0)
     brown(pixel, browning * ease(0.2, 1.15, pixel.radial + clouds(pixel, 30) * 0.55));
-}
-
-/** Paints a thin ring, such as a slice of scallion, onion or chili. */
-export function paintRing(brush, { radius, thickness, color, inner }) {
-  brush.blob(
-    {
-      radiusX: radius * brush.random.between(1, 1.25),
-      radiusY: radius,
-      wobble: 0.04,
-      rest: 0.85,
-      gloss: 0.7,
-      translucency: 0.7,
-    },
-    (pixel) => {
-      pixel.opacity = thickness - pixel.inset;
-      pixel.height = 4 + 3 * dome((2 * pixel.inset) / thickness - 1) + pixel.along * 2;
-      pixel.color = mix(color, inner, ease(0.3, 0.8, pixel.inset / thickness));
-    },
-  );
 }

@@ -73,21 +73,23 @@ export function paintLobedLeaf(brush, { lobeRadius, colors }) {
 /** Paints a stem along the x axis, and returns the position and level of each of its nodes. */
 export function paintStem(brush, { length, nodes, radius, color }) {
   const path = line({ length, bow: brush.random.within(length * 0.09), steps: nodes });
-  const levels = brush.tube({ path, radius, stiffness: 30, lift: 3 }, (pixel) => {
-    pixel.color = color;
-  });
+  const levels = brush.tube({ path, radius, stiffness: 30, lift: 3 }, color);
   return path.map((point, index) => ({ ...point, level: levels[index] }));
 }
 
-/** A small plain leaf that grows from a stem's node. */
-export function paintLeaflet(brush, { node, angle, radiusX, radiusY, color }) {
-  const leaflet = brush.at({ x: node.x, y: node.y, angle }).at({ x: radiusX });
-  const level = Math.max(node.level, leaflet.levelAt()) + brush.random.between(0, 3);
-  leaflet.blob(
-    { radiusX, radiusY, level, wobble: 0.04, gloss: 0.4, translucency: 0.2 },
-    (pixel) => {
+/** Small plain leaves on the `sides` of a stem's node. `lean` and `reach` are a least and a most. */
+export function paintLeaflets(brush, { node, sides, lean, reach, radiusY, colors }) {
+  const { random } = brush;
+  for (const side of sides) {
+    const angle = side * random.between(...lean);
+    const radiusX = random.between(...reach);
+    const color = random.pick(colors);
+    const leaflet = brush.at({ x: node.x, y: node.y, angle }).at({ x: radiusX });
+    const level = Math.max(node.level, leaflet.levelAt()) + random.between(0, 3);
+    const shape = { radiusX, radiusY, level, wobble: 0.04, gloss: 0.4, translucency: 0.2 };
+    leaflet.blob(shape, (pixel) => {
       pixel.height = 1 + 3 * dome(pixel.radial) + pixel.along * 2;
       pixel.color = lighten(color, bell(pixel.y, 0.8) * 0.16);
-    },
-  );
+    });
+  }
 }

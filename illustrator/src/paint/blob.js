@@ -19,7 +19,7 @@ function outlineReach({ squareness = 2, wobble = 0, wobbleRate = 0.8, ragged = 0
 }
 
 /** How far a point lies inside a box with rounded corners. */
-function boxInset(point, radiusX, radiusY, corner) {
+export function boxInset(point, radiusX, radiusY, corner) {
   const beyondX = Math.abs(point.x) - radiusX + corner;
   const beyondY = Math.abs(point.y) - radiusY + corner;
   if (beyondX > 0 && beyondY > 0) return corner - distance(beyondX, beyondY);

@@ -57,8 +57,9 @@ export class Brush {
     return level;
   }
 
-  /** Paints a strand along `path` and returns the level of each of its points. */
-  tube(options, shade) {
+  /** Paints a strand along `path`, shaded or of one color, and returns the level of each point. */
+  tube(options, look) {
+    const shade = typeof look === "function" ? look : (pixel) => (pixel.color = look);
     const { path, radius, level, lift = 0, stiffness = 20 } = options;
     if (!(path?.length > 1 && radius)) throw new Error("A tube needs a path and a radius.");
     const placed = this.at(options);

@@ -2,7 +2,7 @@ import { Brush } from "../paint/brush.js";
 import { Canvas } from "../paint/canvas.js";
 import { createRandom } from "../paint/random.js";
 import { arrange, choose, narrow, ontoStage } from "./areas.js";
-import { loadLayers, withName } from "./layers.js";
+import { layersOf, withName } from "./layers.js";
 import { deal, place } from "./placements.js";
 
 const BEHIND_GLASS = ["vessel", "base", "pieces"];
@@ -39,8 +39,8 @@ function paintLayer(canvas, areas, layer) {
 }
 
 /** Paints a scene on a new canvas, `width` pixels wide, ready to be lit. */
-export async function compose(scene, width) {
-  const { layout, layers } = await loadLayers(scene);
+export function compose(scene, width) {
+  const { layout, layers } = layersOf(scene);
   const { camera, areas } = arrange(layout, withName(scene.layout));
   const canvas = new Canvas({ width, camera });
   const fronts = [];

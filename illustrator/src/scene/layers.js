@@ -1,4 +1,4 @@
-import { load } from "./library.js";
+import { find } from "./library.js";
 
 const KINDS = ["food", "prop", "vessel", "surface"];
 const LISTS = ["base", "pieces", "garnish", "props"];
@@ -20,17 +20,17 @@ function single(kind, entry) {
   return { group: kind, settings: { [kind]: name, ...settings } };
 }
 
-async function loadMember(settings, group) {
+function memberOf(settings, group) {
   const kind = KINDS.find((candidate) => candidate in settings);
   if (!kind) throw new Error(`A layer of ${group} names no food, prop or vessel.`);
-  const part = await load(kind, settings[kind]);
+  const part = find(kind, settings[kind]);
   return { kind, name: settings[kind], part, settings: { ...part.defaults, ...settings } };
 }
 
 /** A scene's layers in painting order. Each has a seed and one member, or several in a `mix`. */
-export async function loadLayers(scene) {
+export function layersOf(scene) {
   checkScene(scene);
-  const { default: layout } = await load("layout", withName(scene.layout).name);
+  const layout = find("layout", withName(scene.layout).name);
   const entries = [
     single("surface", scene.surface),
     single("vessel", { name: layout.vessel, ...withName(scene.vessel) }),
@@ -39,9 +39,7 @@ export async function loadLayers(scene) {
 
   const layers = [];
   for (const { group, settings } of entries) {
-    const members = await Promise.all(
-      (settings.mix ?? [settings]).map((member) => loadMember(member, group)),
-    );
+    const members = (settings.mix ?? [settings]).map((member) => memberOf(member, group));
     // A layer's seed ignores its position in the list, so that adding a layer moves no other.
     const identity = [
       scene.id,

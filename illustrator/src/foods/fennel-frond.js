@@ -1,3 +1,0 @@
-export { draw } from "./dill.js";
-
-export const depicts = ["fennel"];

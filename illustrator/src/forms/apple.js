@@ -1,2 +1,0 @@
-export const APPLE_FLESH = [0xf1dfa4, 0xfbf1cc, 0xfffae4];
-export const APPLE_SKIN = [0xa8121e, 0xd42a28, 0xea6238, 0xf0c050];
