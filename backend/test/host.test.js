@@ -59,6 +59,26 @@ test("no spelling of the manifest's address may be kept by a cache", async (t) =
   }
 });
 
+test("a recipe's page is checked every time, even if its id ends like a hash", async (t) => {
+  const desk = createDesk(t);
+  const host = await serve(t, desk);
+  const id = "stew-0123456789ab";
+  const ask = (folder = "recipes") =>
+    host.get(`/catalog/${folder}/${id}.html`).expect("Cache-Control", "no-cache");
+  desk.writeRecipe(id, { title: "Old Stew" });
+  await desk.publish();
+  const { headers } = await ask()
+    .expect("Content-Type", /html/)
+    .expect(200, /Old Stew/);
+  await ask("/recipes").expect(200);
+  await ask().set("If-None-Match", headers.etag).expect(304);
+  desk.writeRecipe(id, { title: "New Stew" });
+  await desk.publish();
+  await ask()
+    .set("If-None-Match", headers.etag)
+    .expect(200, /New Stew/);
+});
+
 test("all else is immutable, and open to a web app on another origin", async (t) => {
   const { desk, host } = await publishAndServe(t);
   const { recipes, authors } = desk.catalog();
@@ -66,6 +86,7 @@ test("all else is immutable, and open to a web app on another origin", async (t)
     [desk.catalogAddress(), /^application\/json/],
     [recipes[0].thumbnailUrl, "image/webp"],
     [authors[0].siteUrl, /^text\/html/],
+    [desk.page("carrot-soup").match(/\/catalog\/fonts\/[^)]+/)[0], "font/woff2"],
   ]) {
     await host
       .get(address)

@@ -8,8 +8,11 @@ import { test } from "node:test";
 import sharp from "sharp";
 import { CLI, createDesk, picture } from "./support/content.js";
 
-// Two pictures, an author's page, three forms of the catalog, and the manifest.
-const FILES = [1, 2, 3, 4, 5, 6, 7];
+// Two pictures, an author's page, three forms of the catalog, a notice, and the manifest.
+const FILES = [1, 2, 3, 4, 5, 6, 7, 8];
+const MANIFEST = FILES.at(-1);
+const RECIPE_PAGE = MANIFEST + 1;
+const UPDATING = "This recipe is being updated";
 const PRELOAD = new URL("support/mishap.js", import.meta.url).href;
 
 /** Starts the real command. No file of its own may pass `blocks` of 512 bytes. */
@@ -48,11 +51,12 @@ async function takeOver(desk, title) {
   return desk.publish();
 }
 
-async function assertServedWhole(desk, title) {
+async function assertServedWhole(desk, title, pageTitle = title) {
   const catalog = desk.catalog();
   const [recipe] = catalog.recipes;
   assert.deepEqual(checkCatalog(catalog, desk.manifest()), []);
   assert.equal(recipe.title, title);
+  assert.match(desk.page(recipe.id), new RegExp(`<title>${pageTitle} ·.*</html>`, "s"));
   assert.match(String(desk.published(catalog.authors[0].siteUrl)), /<\/html>\n$/);
   for (const address of [recipe.imageUrl, recipe.thumbnailUrl]) {
     await assert.doesNotReject(sharp(desk.published(address)).raw().toBuffer());
@@ -64,7 +68,7 @@ for (const AT_FILE of FILES) {
     const desk = await deskMidEdit(t);
     const { signal } = await startPublisher(t, desk, { MISHAP: "kill", AT_FILE }).ended;
     assert.equal(signal, "SIGKILL");
-    await assertServedWhole(desk, "red");
+    await assertServedWhole(desk, "red", AT_FILE === MANIFEST ? UPDATING : "red");
 
     const leftBehind = filesOf(desk);
     const { manifest } = await takeOver(desk, "blue");
@@ -88,6 +92,29 @@ for (const AT_FILE of FILES) {
     await assertServedWhole(desk, "blue");
   });
 }
+
+for (const [AT_FILE, title] of [
+  [MANIFEST, "red"],
+  [RECIPE_PAGE, "green"],
+]) {
+  test(`killed at file ${AT_FILE}, a publisher's notice goes even if nothing changes`, async (t) => {
+    const desk = await deskMidEdit(t);
+    await startPublisher(t, desk, { MISHAP: "kill", AT_FILE }).ended;
+    await assertServedWhole(desk, title, UPDATING);
+    assert.equal((await takeOver(desk, title)).isNewVersion, false);
+    await assertServedWhole(desk, title);
+  });
+}
+
+test("overtaken after its manifest, a publisher lands no older page", async (t) => {
+  const desk = await deskMidEdit(t);
+  const { child, ended } = startPublisher(t, desk, { MISHAP: "pause", AT_FILE: RECIPE_PAGE });
+  await once(child.stderr, "data");
+  await takeOver(desk, "blue");
+  child.stdin.end();
+  assert.match((await ended).stderr, /published, but not all of its pages\. Someone else took/);
+  await assertServedWhole(desk, "blue");
+});
 
 test("a publisher that was overtaken while it waited does not undo later edits", async (t) => {
   const desk = await deskMidEdit(t);

@@ -71,6 +71,7 @@ test("publishing tells what was added, removed and lost", async (t) => {
       "Lost a swap: carrot-soup",
       "Added recipes: mash",
       "Removed recipes: stew",
+      "Changed authors: corner-kitchen",
     ],
   );
 });

@@ -8,8 +8,9 @@ import { STATUS_CODES } from "node:http";
 import path from "node:path";
 
 const FOREVER = "public, max-age=31536000, immutable";
-// A file that is named after its version, or after a hash of its content.
-const NEVER_CHANGES = /^v\d+\.json(\.gz|\.br)?$|-[0-9a-f]{12}\.\w+$/;
+// A file that is named after its version, or after a hash of its content. A recipe's page is
+// neither, even where its id ends like a hash.
+const NEVER_CHANGES = /^v\d+\.json(\.gz|\.br)?$|^(images|fonts|authors)\b.*-[0-9a-f]{12}\.\w+$/;
 const STALL_MS = 30_000;
 const PRECOMPRESSED = { br: ".br", gzip: ".gz" };
 const FILE_HEADERS = ["Content-Encoding", "Content-Type", "ETag", "Last-Modified"];
@@ -22,6 +23,7 @@ const securityHeaders = helmet({
     directives: {
       defaultSrc: "'none'",
       imgSrc: ["'self'", "data:"],
+      fontSrc: "'self'",
       styleSrc: "'unsafe-inline'",
       baseUri: "'none'",
       formAction: "'none'",
@@ -29,11 +31,6 @@ const securityHeaders = helmet({
     },
   },
 });
-
-/** Goes by the file that was found, since many spellings of an address lead to the same one. */
-function setCaching(response, file) {
-  response.set("Cache-Control", NEVER_CHANGES.test(path.basename(file)) ? FOREVER : "no-cache");
-}
 
 function refuse(response, status) {
   FILE_HEADERS.forEach((header) => response.removeHeader(header));
@@ -58,10 +55,17 @@ export function createHost({ publishedDir, stallMs = STALL_MS }) {
     next();
   }
 
-  // Read whole: a stream could take its length from one manifest and its bytes from the next.
-  async function sendManifest(_request, response) {
-    const manifest = await readFile(path.join(root, "manifest.json"));
-    response.set("Cache-Control", "no-cache").type("json").send(manifest);
+  // Goes by the file that was found, since many spellings of an address lead to the same one.
+  function setCaching(response, file) {
+    const isLasting = NEVER_CHANGES.test(path.relative(root, file));
+    response.set("Cache-Control", isLasting ? FOREVER : "no-cache");
+  }
+
+  // Read whole: a stream could take its length from one version and its bytes from the next.
+  async function sendChanging(request, response) {
+    const name = request.params[0].toLowerCase();
+    const content = await readFile(path.join(root, name));
+    response.set("Cache-Control", "no-cache").type(path.extname(name)).send(content);
   }
 
   function sendPrecompressed(request, response, next) {
@@ -78,7 +82,7 @@ export function createHost({ publishedDir, stallMs = STALL_MS }) {
   return express()
     .use(dropIfStalled)
     .use(securityHeaders, cors({ methods: ["GET", "HEAD"], maxAge: 86_400 }), compression())
-    .get("/catalog/manifest.json", sendManifest)
+    .get(/^\/catalog\/(manifest\.json|recipes\/[a-z\d-]{1,250}\.html)\/?$/i, sendChanging)
     .get(/^\/catalog\/(v\d+\.json)$/, sendPrecompressed)
     .use(
       "/catalog",

@@ -29,6 +29,10 @@ const liveOption = new Option(
   "--live <origin>",
   "follow on from the catalog that is online there",
 ).env("LIVE_CATALOG_URL");
+const originOption = new Option(
+  "--origin <origin>",
+  "where the catalog will be served, if not at the live origin",
+).env("EXPO_PUBLIC_CATALOG_URL");
 
 async function readEverything(contentDir) {
   const problems = [];
@@ -112,6 +116,7 @@ program
   .addOption(contentOption)
   .addOption(folderOption("--out <dir>", "where to write catalog/", DEFAULT_PUBLISHED_DIR))
   .addOption(liveOption)
+  .addOption(originOption)
   .option("--allow-removals", "publish although many recipes or resources are gone")
   .action(publish);
 program

@@ -80,6 +80,7 @@ export function createDesk(t) {
     remove: (name) => rmSync(path.join(contentDir, name), { recursive: true }),
     publish: (options) => publishCatalog({ contentDir, outDir, now: MONDAY, ...options }),
     published,
+    page: (id) => String(published(`/catalog/recipes/${id}.html`)),
     manifest,
     catalogAddress,
     catalog: () => JSON.parse(published(catalogAddress())),

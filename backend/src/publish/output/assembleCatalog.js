@@ -1,6 +1,8 @@
 import { publishedFoods } from "../foods/publishedFoods.js";
 import { hashOf } from "../hashOf.js";
-import { authorPage } from "./authorPage.js";
+import { pageAddressOf } from "../pages/addresses.js";
+import { authorPage } from "../pages/authorPage.js";
+import { FONT_FILES } from "../pages/typeface.js";
 import { authorPicture } from "./authorPicture.js";
 import { indexById, isSame } from "./changes.js";
 import { publishPictures } from "./pictures.js";
@@ -40,17 +42,19 @@ function publishedResource({ id, category, name, description, where, url = null 
 }
 
 /**
- * The content as a catalog with no version yet, after adding its pictures and pages to `folder`.
- * A recipe that is as it was in the `earlier` catalog keeps its date.
+ * The content as a catalog with no version yet, after adding its pictures, fonts and authors' pages
+ * to `folder`. A recipe that is as it was in the `earlier` catalog keeps its date.
  */
 export async function assembleCatalog(content, { folder, earlier, publishedAt, onProgress }) {
   const { authors, resources, pictures } = content;
   const addresses = await publishPictures(pictures, folder, onProgress);
+  for (const [name, bytes] of FONT_FILES) await folder.addOnce(name, () => bytes);
   const recipes = datedRecipes(content.recipes, addresses, earlier?.recipes ?? [], publishedAt);
   return {
     recipes,
     authors: await Promise.all(authors.map((author) => publishAuthor(author, recipes, folder))),
     resources: resources.map(publishedResource),
     foods: publishedFoods(content.foods),
+    recipePageUrl: pageAddressOf("{id}"),
   };
 }

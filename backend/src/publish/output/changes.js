@@ -2,7 +2,13 @@ import { freeOfWord } from "@arrowroot/recipe-rules/dish/claimWords";
 import { foodIdOf } from "@arrowroot/recipe-rules/foodId";
 import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
 
-export const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+export const isSame = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
+
+/** Goes recipe by recipe, which is quick, since an unchanged one is the same object in both. */
+export const isSameCatalog = (a, b) =>
+  a.recipes.length === b.recipes.length &&
+  a.recipes.every((recipe, position) => isSame(recipe, b.recipes[position])) &&
+  isSame({ ...a, recipes: null }, { ...b, recipes: null });
 
 export const indexById = (records) => new Map(records.map((record) => [record.id, record]));
 

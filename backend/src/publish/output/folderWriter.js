@@ -3,7 +3,6 @@ import { existsSync } from "node:fs";
 import { mkdir, readdir, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import lockfile from "proper-lockfile";
-import { hashOf } from "../hashOf.js";
 import { PublishError } from "../PublishError.js";
 
 // A killed or paused publisher leaves its lock behind. The next takes it over once it is stale.
@@ -42,18 +41,19 @@ export async function openWriter(folder) {
     if (isAnothers) await discard(path.join(folder, name));
   }
 
-  async function write(name, content) {
-    const staged = path.join(staging, hashOf(name));
-    try {
-      await writeFile(staged, content, { flush: true });
-      await rename(staged, path.join(folder, name));
-    } catch (error) {
-      if (existsSync(staging)) throw error;
-      throw new PublishError(
-        "Someone else took over this folder while this run was paused. Get their changes, and publish again.",
-      );
-    }
+  function explain(error) {
+    if (existsSync(staging)) throw error;
+    throw new PublishError(
+      "Someone else took over this folder while this run was paused. Get their changes, and publish again.",
+    );
   }
 
-  return { write, close: () => discard(staging).finally(unlock) };
+  /** Writes a file out of sight, and gives the function that lands it. */
+  async function stage(name, content) {
+    const staged = path.join(staging, randomUUID());
+    await writeFile(staged, content, { flush: true }).catch(explain);
+    return () => rename(staged, path.join(folder, name)).catch(explain);
+  }
+
+  return { stage, close: () => discard(staging).finally(unlock) };
 }

@@ -1,20 +1,12 @@
-// Every file lands whole, and none but the manifest ever changes. The manifest lands last, so
-// whenever publishing stops, it names a version that is complete.
-import { existsSync } from "node:fs";
+import { closeSync, existsSync, openSync, readSync, statSync } from "node:fs";
 import { mkdir, readFile } from "node:fs/promises";
 import path from "node:path";
-import { promisify } from "node:util";
-import zlib from "node:zlib";
 import { ContentError } from "../ContentError.js";
 import { listFiles } from "../files/sourceFiles.js";
 import { openWriter } from "./folderWriter.js";
 import { readRelease } from "./readRelease.js";
 
-// The two levels above this take many times as long.
-const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
-
-const gzip = promisify(zlib.gzip);
-const brotli = promisify(zlib.brotliCompress);
+const SUBFOLDERS = ["images", "fonts", "authors", "recipes"];
 
 const catalogIn = (outDir) => path.join(outDir, "catalog");
 
@@ -27,8 +19,8 @@ export function highestVersionIn(outDir) {
 /** Opens `outDir/catalog` for one publisher at a time. Call `close` when done. */
 export async function openPublishedFolder(outDir) {
   const pathOf = (name) => path.join(catalogIn(outDir), name);
-  for (const name of ["images", "authors"]) await mkdir(pathOf(name), { recursive: true });
-  const { write, close } = await openWriter(catalogIn(outDir));
+  for (const name of SUBFOLDERS) await mkdir(pathOf(name), { recursive: true });
+  const { stage, close } = await openWriter(catalogIn(outDir));
 
   function damaged(name, cause) {
     const message = `This published file cannot be read (${cause}). Restore it, or delete manifest.json to publish afresh.`;
@@ -43,17 +35,27 @@ export async function openPublishedFolder(outDir) {
 
   /** Makes a content-named file unless it is already there, and gives its address. */
   async function addOnce(name, makeContent) {
-    if (!existsSync(pathOf(name))) await write(name, await makeContent());
+    if (!existsSync(pathOf(name))) {
+      const land = await stage(name, await makeContent());
+      await land();
+    }
     return `/catalog/${name}`;
   }
 
-  async function release({ manifest, catalog }) {
-    const [name, json] = [`v${manifest.version}.json`, JSON.stringify(catalog)];
-    await write(name, json);
-    await write(`${name}.gz`, await gzip(json, { level: 9 }));
-    await write(`${name}.br`, await brotli(json, BROTLI));
-    await write("manifest.json", JSON.stringify(manifest));
+  const pageIds = () =>
+    listFiles(pathOf("recipes"))
+      .filter((file) => file.endsWith(".html"))
+      .map((file) => path.basename(file, ".html"));
+
+  /** The last `length` bytes of a file, or null if there is no such file. */
+  function endingOf(name, length) {
+    const size = statSync(pathOf(name), { throwIfNoEntry: false })?.size;
+    if (size === undefined) return null;
+    const [file, bytes] = [openSync(pathOf(name)), Buffer.alloc(length)];
+    readSync(file, bytes, { position: Math.max(0, size - length) });
+    closeSync(file);
+    return String(bytes);
   }
 
-  return { readCurrent, addOnce, release, close };
+  return { pathOf, readCurrent, pageIds, endingOf, addOnce, stage, close };
 }

@@ -48,11 +48,18 @@ export function describeContent({ recipes, foods, authors, resources }) {
   return [totals.join(", "), ...groups, ...coverageGaps(recipes).map(describeNotice)].join("\n");
 }
 
-export function describePublishing({ manifest, isNewVersion, changes, notices }, { isDraft }) {
+function describePages({ written, origin }) {
+  const advice = " Other recipe apps may miss their pictures until you publish with --origin.";
+  return `Wrote ${counted(written, "recipe page")}.${origin ? "" : advice}`;
+}
+
+export function describePublishing(result, { isDraft }) {
+  const { manifest, isNewVersion, changes, notices, pages } = result;
   const kind = isDraft ? "draft" : "version";
   const version = `${kind} ${manifest.version}, with ${counted(manifest.recipeCount, "recipe")}`;
   return [
     ...[...notices, ...changes].map(describeNotice),
     isNewVersion ? `Published ${version}.` : `Nothing changed. Still ${version}.`,
+    ...(pages.written > 0 && !isDraft ? [describePages(pages)] : []),
   ].join("\n");
 }
