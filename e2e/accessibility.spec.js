@@ -1,18 +1,7 @@
-import AxeBuilder from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 import { SETTLE_MS, TOUR } from "../dev/tour.js";
+import { violationsOn } from "./support/axe.js";
 import { FAILED_REQUEST, test } from "./support/test.js";
-
-const WCAG_A_AND_AA = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
-
-async function violationsOn(page) {
-  // The app has no frames, and the other mode opens a second page for each run.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ["violations"] });
-  const { violations } = await axe.withTags(WCAG_A_AND_AA).analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
-  );
-}
 
 /** Words and controls that reach past either side, except in a strip that scrolls sideways. */
 function findOverflow() {

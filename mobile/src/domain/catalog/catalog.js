@@ -40,6 +40,7 @@ export function openCatalog(storedText, catalogUrl) {
     author.imageUrl = webAddress(author.imageUrl, catalogUrl);
   }
   for (const resource of catalog.resources) resource.url = webAddress(resource.url, catalogUrl);
+  catalog.recipePageUrl = webAddress(catalog.recipePageUrl, catalogUrl);
   // Frozen at the top, so that the store does not walk every recipe to freeze it.
   return Object.freeze(catalog);
 }
@@ -50,6 +51,10 @@ const summariesById = weakMemo(
 
 /** Undefined when the catalog has no such recipe. */
 export const recipeSummaryIn = (catalog, recipeId) => summariesById(catalog).get(recipeId);
+
+/** The address of a recipe's page on the web. Null when the catalog publishes none. */
+export const recipePageIn = ({ recipePageUrl }, recipeId) =>
+  recipePageUrl?.replace("{id}", encodeURIComponent(recipeId)) ?? null;
 
 const foodsById = weakMemo(({ foods }) => new Map(foods.map((food) => [food.foodId, food])));
 

@@ -1,14 +1,16 @@
+import Share from "lucide-react-native/icons/share";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import RoundButton from "../../components/controls/RoundButton";
 import TopBar from "../../components/layout/TopBar";
 import StarButton from "../../components/recipe/StarButton";
 import { themedStyles } from "../../theme/appearance";
-import { WIDTH } from "../../theme/metrics";
+import { row, SPACE, WIDTH } from "../../theme/metrics";
 import { useFavorite } from "../shared/records/useFavorite";
 import { useGoTo } from "../shared/routing/useGoTo";
 
 /** Its `look` follows the scroll: "floating" on the picture, then "solid", then "titled". */
-export default function RecipeBar({ summary, look }) {
+export default function RecipeBar({ summary, look, onShare }) {
   const styles = useStyles();
   const goTo = useGoTo();
   const { top } = useSafeAreaInsets();
@@ -21,7 +23,10 @@ export default function RecipeBar({ summary, look }) {
         onBack={goTo.back}
         style={styles.bar}
       >
-        <StarButton label="Favorite" isOn={isFavorite} onPress={toggleFavorite} />
+        <View style={styles.buttons}>
+          <RoundButton label="Share" icon={Share} onPress={onShare} />
+          <StarButton label="Favorite" isOn={isFavorite} onPress={toggleFavorite} />
+        </View>
       </TopBar>
     </View>
   );
@@ -44,4 +49,5 @@ const useStyles = themedStyles((palette) => ({
   // Keeps the clock readable over a picture of any color.
   statusBarGround: { backgroundColor: palette.page, opacity: 0.7 },
   bar: { maxWidth: WIDTH.wide },
+  buttons: row(SPACE.sm),
 }));

@@ -16,7 +16,7 @@ const PICTURE_SHARE = { plain: 0.3, swappable: 0.25 };
 const TITLE_HEIGHT = 64;
 
 /** A recipe's picture and title, and a place for each other part, where its arrival moves nothing. */
-export default function RecipeLayout({ summary, overview, ingredients, method, footer }) {
+export default function RecipeLayout({ summary, overview, ingredients, method, footer, onShare }) {
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const { isWide } = useBreakpoints();
@@ -36,7 +36,7 @@ export default function RecipeLayout({ summary, overview, ingredients, method, f
 
   return (
     <Page fullBleed>
-      <RecipeBar summary={summary} look={barLook} />
+      <RecipeBar summary={summary} look={barLook} onShare={onShare} />
       <ScrollView
         scrollEventThrottle={32}
         onScroll={followScroll}

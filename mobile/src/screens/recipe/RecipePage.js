@@ -14,6 +14,7 @@ import RecipeOverview from "./RecipeOverview";
 import ServeWith from "./ServeWith";
 import SourceCredit from "./SourceCredit";
 import Steps from "./Steps";
+import { useRecipeSharing } from "./useRecipeSharing";
 
 export default function RecipePage({ summary }) {
   // The first frame has only what the summary knows. The rest is inflated and built behind it.
@@ -23,11 +24,13 @@ export default function RecipePage({ summary }) {
   const [picked, setPicked] = useState(queued);
   const [units, setUnits] = useState(useSelector(selectUnits));
   const choice = useSelector((state) => selectChoice(state, summary, picked), shallowEqual);
-  if (!recipe) return <RecipeLayout summary={summary} />;
+  const share = useRecipeSharing(summary.id, choice, units);
+  if (!recipe) return <RecipeLayout summary={summary} onShare={share} />;
 
   return (
     <RecipeLayout
       summary={summary}
+      onShare={share}
       overview={<RecipeOverview recipe={recipe} choice={choice} units={units} />}
       ingredients={
         <Ingredients
