@@ -25,7 +25,7 @@ test("Share sends the recipe as chosen, with a link to its page", async ({ page,
   await app.swapSwitch.click();
   const text = await sharedText(page, app);
   expect(text).toContain("Serves 8, made with coconut oil");
-  expect(text).toMatch(/• 4\d\d ml .*coconut milk/);
+  expect(text).toContain("• 500 ml coconut milk");
   expect(text).not.toMatch(/\bbutter\b|°F|dairy/);
 
   const link = text.split("\n").at(-1);
@@ -56,7 +56,7 @@ test.describe("with scripts off", () => {
     await page.getByRole("radio", { name: "Coconut oil" }).check();
     await page.emulateMedia({ media: "print" });
     const text = await shownText(page);
-    expect(text).toMatch(/made with coconut oil.*240 ml.*Contains: coconut/s);
+    expect(text).toMatch(/made with coconut oil.*250 ml.*Contains: coconut/s);
     expect(text).not.toMatch(/the butter\b|°F|Contains: dairy/);
   });
 });

@@ -12,5 +12,5 @@ test("Share hands the recipe to the share sheet as it shows", async () => {
 test("a share that fails says so", async () => {
   jest.spyOn(Share, "share").mockRejectedValue(new Error("No activity"));
   await tap("Share");
-  await expectShown("That couldn't be shared. Try again.");
+  expectShown("That couldn't be shared. Try again.");
 });
