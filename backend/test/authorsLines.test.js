@@ -78,6 +78,16 @@ for (const [typed, reading] of [
   ["¼ cup plus 2 tbsp water", "6 tbsp [90 ml] water"],
   ["1 quart water", "4 cups [1000 ml] water"],
   ["¼ cup mayonnaise", "¼ cup [60 g] homemade mayonnaise"],
+  ["Scant teaspoon ground cumin", "1 tsp ground cumin, scant"],
+  ["2 carrots thinly sliced crosswise", "2 carrot, thinly sliced crosswise"],
+  ["Seeds from 5 cardamom pods", "5 cardamom pod, seeds only"],
+  ["10 sage leaves, 2 chopped", "10 fresh sage leaf, 2 chopped"],
+  ["2 red apples", "2 apple, red"],
+  ["2 ripe but firm Conference pears", "2 pear, ripe but firm, Conference"],
+  ["5-pound chicken", "1 whole chicken, about 5 lb each"],
+  ["10 black peppercorns", "10 black peppercorns"],
+  ["1 tsp pepper corns", "1 tsp black peppercorns"],
+  ["2 (14-ounce or 400-g) cans diced tomatoes (28 oz)", "28 oz [800 g] canned diced tomatoes"],
   ["2 red peppers, roasted", "2 red bell pepper, roasted"],
   ["2 apples, such as Gala, Granny Smith, or Fuji", "2 apple, such as Gala, Granny Smith, or Fuji"],
 ]) {
@@ -99,7 +109,7 @@ for (const [typed, question] of [
   ["a handful of parsley", /How much parsley is it, in cups/],
   ["2 cans tomatoes", /'cans' comes in many sizes/],
   ["2 x 400g chopped tomatoes", /canned diced tomatoes/],
-  ["2 tbsp store-bought mayonnaise", /usually hides .* a recipe for 'homemade mayonnaise'/],
+  ["2 tbsp store-bought mayonnaise", /Only homemade mayonnaise.*Remove 'store-bought'/],
   ["4 lemon wedges", /'wedges' cannot be scaled/],
   ["2 cups chicken or beef broth", /chicken broth or beef broth\?/],
   ["2 tbsp parsley, chives or chervil", /parsley or chives\?/],
@@ -110,12 +120,20 @@ for (const [typed, question] of [
   ["2 1/2-pound sweet potatoes", /a count and a size/],
   ["1 pork loin (3 to 4 lb)", /is a range/],
   ["2 cups cooked spinach", /'cooked' does not fit spinach/],
-  ["1 cup ground walnuts", /'ground' does not fit walnuts/],
+  ["1 cup ground pistachios", /'ground' does not fit pistachios/],
   ["2 cups beet leaves", /'leaves' does not fit beet/],
   ["1 cup sweetened shredded coconut", /'sweetened' does not fit/],
   ["2 chicken stock cubes", /'cubes' does not fit/],
   ["1 tsp Tajín", /^Unknown food 'Tajín'\. Add it to the food table\.$/],
   ["2 tbsp macadamia butter", /^Unknown food 'macadamia butter'\. Add it to the food table\.$/],
+  ["4 oz (2 tbsp) butter", /not the same amount/],
+  ["1 tsp pink salt", /'pink' does not fit sea salt/],
+  ["2 red and green peppers", /'red' does not fit green bell pepper/],
+  ["2 tsp fresh tarragon, or ½ tsp dried", /Which is it: fresh tarragon or ½ tsp dried/],
+
+  ["1 tbsp ketchup, from a bottle", /Only homemade ketchup/],
+  ["1 tbsp ketchup, such as Heinz", /Only homemade ketchup/],
+  ["2 tbsp bourbon", /usually hides wheat or another grain/],
   ["1 cup chopped peanuts", /The diet rules out 'peanuts'/],
 ]) {
   test(`'${typed}' gets one question`, () => assertOneQuestion(typed, question));
@@ -143,6 +161,26 @@ for (const typed of [
     assert.match(readWithRealFoods([typed]).messages, /walnuts|peanuts|almond|honey|soy/);
   });
 }
+
+test("a weight of about one bird is not published as several", () => {
+  const nameAfter = (weight) =>
+    readWithRealFoods([`${weight} whole chicken`]).recipe.ingredients[0].plural;
+  assert.deepEqual(["5 lb", "12 lb"].map(nameAfter), ["whole chicken", "whole chickens"]);
+});
+
+test("thirds of a cup are published as whole teaspoons", () => {
+  const { ingredients } = readWithRealFoods(["⅓ cup olive oil", "⅔ cup water"]).recipe;
+  assert.deepEqual(
+    ingredients.map(({ qty }) => qty),
+    [16, 32],
+  );
+});
+
+test("a note may give examples from its food's own family, and from no other", () => {
+  assert.equal(readWithRealFoods(["1 lb white fish fillets, such as cod"]).messages, "");
+  assert.match(readWithRealFoods(["1 lb white fish fillets, such as shrimp"]).messages, /shrimp/);
+  assert.match(readWithRealFoods(["1 cup almonds (walnuts work too)"]).messages, /walnuts/);
+});
 
 for (const third of ["⅓ cup", "⅔ cup", "1 ⅓ cup", "1 ⅔ cup", "2 ⅓ cups"]) {
   test(`${third} shows truly at every size, and is measured as a third`, () => {

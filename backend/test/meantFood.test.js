@@ -48,7 +48,7 @@ for (const [typed, message] of [
   ["1 cup cranberries, rinsed, dried", /dried cranberries\? .* write 'then dried'/],
   ["1 cup cherries, pitted and dried", /^'dried'/],
   ["1 tbsp parsley, preferably dried", /^'dried'/],
-  ["1 cup strawberries, freeze-dried", /^'dried'/],
+  ["1 cup blackberries, freeze-dried", /^'dried'/],
   ["1 lb kale, frozen", /^'frozen'/],
   ["6 oz clams, from a can", /^'from a can'/],
   ["2 peaches, canned", /^'canned'/],

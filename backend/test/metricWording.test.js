@@ -100,6 +100,7 @@ for (const [typed, ...expected] of [
   ["Bake at 375°F until it reads 160°F.", "190°C (170°C fan)", "72°C"],
   ["Reheat at 350°F for 40 minutes, to 165°F.", "180°C (160°C fan)", "75°C"],
   ["Bake for an hour, to 205°F.", "95°C"],
+  ["Reheat in a moderate oven to 165°F.", "75°C"],
   ["Heat the oil in a Dutch oven to 350°F.", "180°C"],
   ["While they roast, heat the lard to 375°F.", "190°C"],
   ["Fry for 3 minutes at 350°F.", "180°C"],

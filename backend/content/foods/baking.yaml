@@ -27,8 +27,7 @@
 
 - name: hazelnut flour
   id: hazelnut-flour
-  spellings: [hazelnut meal]
-  otherNames: [ground hazelnuts]
+  spellings: [hazelnut meal, ground hazelnuts]
   short: [flour]
   aisle: Baking
   classes: [nut]
@@ -95,7 +94,7 @@
 
 - name: baking soda
   id: baking-soda
-  spellings: [bicarbonate of soda, bicarb soda]
+  spellings: [bicarbonate of soda, bicarb soda, bicarbonate soda]
   otherNames: [bicarb, sodium bicarbonate]
   short: [soda]
   aisle: Baking
@@ -133,10 +132,11 @@
   fodmap: low
   exact: true
   cup: 80 g
+  buy: Blond, as darker kinds can bake purple
 
 - name: cocoa powder
   id: cocoa-powder
-  spellings: [unsweetened cocoa powder, cocoa, cacao powder, dark cocoa powder, black cocoa powder]
+  spellings: [unsweetened cocoa powder, cocoa, cacao powder, dark cocoa powder, black cocoa powder, baking cocoa, Dutch cocoa]
   otherNames: [cacao]
   aisle: Baking
   classes: none
@@ -213,7 +213,7 @@
 
 - name: almond extract
   id: almond-extract
-  otherNames: [almond essence]
+  spellings: [almond essence]
   short: [extract]
   aisle: Baking
   classes: [nut]
@@ -287,8 +287,8 @@
 
 - name: coconut crystals
   id: coconut-crystals
-  spellings: [coconut sugar]
-  otherNames: [coconut palm sugar, coconut blossom sugar]
+  spellings: [coconut sugar, coconut palm sugar]
+  otherNames: [coconut blossom sugar]
   short: [crystals]
   aisle: Baking
   classes: [sweetener, coconut]
@@ -334,7 +334,7 @@
 
 - name: active dry yeast
   id: active-dry-yeast
-  spellings: [dried yeast, dry yeast, dried active yeast, dry active yeast]
+  spellings: [dried yeast, dry yeast, dried active yeast, dry active yeast, active dried yeast]
   short: [yeast]
   aisle: Baking
   classes: none
@@ -347,7 +347,7 @@
 
 - name: instant yeast
   id: instant-yeast
-  spellings: [instant dry yeast, fast-action yeast, fast-action dried yeast, rapid-rise yeast, quick-rise yeast, easy-blend yeast, easy-blend dried yeast]
+  spellings: [instant dry yeast, fast-action yeast, fast-action dried yeast, rapid-rise yeast, quick-rise yeast, easy-blend yeast, easy-blend dried yeast, instant dried yeast, quick-rising dry yeast]
   short: [yeast]
   aisle: Baking
   classes: none
@@ -369,6 +369,7 @@
   exact: true
   cup: 150 g
   weighed: true
+  buy: Blond, as darker kinds can bake purple
 
 - name: grain-free baking powder
   id: grain-free-baking-powder
@@ -514,6 +515,7 @@
 
 - name: coffee extract
   id: coffee-extract
+  spellings: [coffee essence]
   short: [extract]
   aisle: Baking
   classes: none
@@ -546,4 +548,43 @@
   cup: 208 g
   liquid: true
   buy: No sugar or corn syrup
+  buyVital: true
+
+- name: chestnut flour
+  id: chestnut-flour
+  short: [flour]
+  aisle: Baking
+  classes: [nut]
+  families: [chestnuts]
+  fodmap: high
+  cup: 100 g
+
+- name: ground walnuts
+  id: ground-walnuts
+  spellings: [walnut meal]
+  aisle: Baking
+  classes: [nut]
+  families: [walnuts]
+  fodmap: high
+  cup: 80 g
+
+- name: ground pecans
+  id: ground-pecans
+  spellings: [pecan meal]
+  aisle: Baking
+  classes: [nut]
+  families: [pecans]
+  fodmap: high
+  cup: 95 g
+
+- name: tapioca pearls
+  id: tapioca-pearls
+  spellings: [pearl tapioca]
+  short: [tapioca]
+  aisle: Baking
+  classes: none
+  families: [cassava]
+  fodmap: high
+  cup: 152 g
+  buy: Only tapioca, with no sugar
   buyVital: true

@@ -45,7 +45,7 @@
 
 - name: butter
   id: butter
-  spellings: [unsalted butter]
+  spellings: [unsalted butter, sweet butter]
   aisle: Eggs & Dairy
   classes: [dairy]
   families: [dairy]
@@ -177,8 +177,8 @@
 
 - name: beef tallow
   id: beef-tallow
-  spellings: [tallow]
-  otherNames: [dripping, beef dripping, beef fat]
+  spellings: [tallow, beef dripping]
+  otherNames: [dripping, beef fat]
   short: [fat]
   aisle: Oils & Vinegars
   classes: none
@@ -245,6 +245,7 @@
 
 - name: sunflower oil
   id: sunflower-oil
+  spellings: [sunflower seed oil]
   otherNames: [neutral oil, cooking oil]
   short: [oil]
   aisle: Oils & Vinegars

@@ -93,7 +93,7 @@
 
 - name: orange juice
   id: orange-juice
-  spellings: [fresh orange juice]
+  spellings: [fresh orange juice, blood orange juice]
   short: [orange, juice]
   aisle: Produce
   classes: none
@@ -149,7 +149,7 @@
 - name: Granny Smith apple
   id: granny-smith-apple
   plural: Granny Smith apples
-  spellings: [green apple]
+  spellings: [green apple, tart apple]
   otherNames: [cooking apple]
   short: [apple, fruit]
   aisle: Produce
@@ -204,6 +204,7 @@
 - name: plum
   id: plum
   plural: plums
+  spellings: [prune plum]
   short: [fruit]
   aisle: Produce
   classes: none
@@ -216,6 +217,7 @@
 
 - name: cherries
   id: cherries
+  plural: cherries
   spellings: [sweet cherries]
   short: [fruit]
   aisle: Produce
@@ -223,6 +225,7 @@
   families: [cherries, stone fruit]
   fodmap: high
   cup: 154 g
+  each: 9 g
   edible: 92%
   sold: weight
 
@@ -331,6 +334,7 @@
 
 - name: watermelon
   id: watermelon
+  plural: watermelon
   spellings: [seedless watermelon]
   otherNames: [melon]
   short: [melon, fruit]
@@ -378,6 +382,7 @@
 
 - name: blueberries
   id: blueberries
+  plural: blueberries
   short: [berries, fruit]
   aisle: Produce
   classes: none
@@ -385,12 +390,14 @@
   fodmap: 40 g
   fodmapTypes: [oligosaccharides]
   cup: 148 g
+  each: 1.4 g
   sold: pack of 6 oz
   soldMetric: pack of 150 g
   perishable: true
 
 - name: raspberries
   id: raspberries
+  plural: raspberries
   short: [berries, fruit]
   aisle: Produce
   classes: none
@@ -398,11 +405,13 @@
   fodmap: 58 g
   fodmapTypes: [oligosaccharides, fructose]
   cup: 123 g
+  each: 4 g
   sold: pack of 6 oz
   soldMetric: pack of 150 g
 
 - name: blackberries
   id: blackberries
+  plural: blackberries
   otherNames: [brambles]
   short: [berries, fruit]
   aisle: Produce
@@ -410,6 +419,7 @@
   families: [berries, blackberries]
   fodmap: high
   cup: 144 g
+  each: 6 g
   sold: pack of 6 oz
   soldMetric: pack of 150 g
 
@@ -470,6 +480,7 @@
 
 - name: raisins
   id: raisins
+  spellings: [dark raisins]
   otherNames: [dried grapes]
   short: [fruit]
   aisle: Baking
@@ -482,7 +493,7 @@
 
 - name: golden raisins
   id: golden-raisins
-  spellings: [sultanas]
+  spellings: [sultanas, white raisins, yellow raisins]
   short: [raisins, fruit]
   aisle: Baking
   forms: [dried]
@@ -507,7 +518,7 @@
 - name: prune
   id: prune
   plural: prunes
-  otherNames: [dried plum]
+  spellings: [dried plum]
   short: [fruit]
   aisle: Baking
   forms: [dried]
@@ -599,7 +610,7 @@
 - name: fresh fig
   id: fresh-fig
   plural: fresh figs
-  spellings: [fig]
+  spellings: [fig, black fig, Black Mission fig]
   short: [fruit]
   aisle: Produce
   classes: none
@@ -921,7 +932,7 @@
 
 - name: coconut meat
   id: coconut-meat
-  spellings: [coconut flesh, fresh grated coconut, grated fresh coconut, freshly grated coconut]
+  spellings: [coconut flesh, fresh grated coconut, grated fresh coconut, freshly grated coconut, fresh coconut]
   short: [coconut]
   aisle: Produce
   classes: [coconut]
@@ -930,3 +941,242 @@
   fodmapTypes: [polyols]
   cup: 80 g
   sold: weight
+
+- name: frozen blackberries
+  id: frozen-blackberries
+  short: [blackberries, berries]
+  aisle: Frozen
+  classes: none
+  families: [blackberries]
+  fodmap: high
+  cup: 151 g
+  sold: weight
+
+- name: frozen cranberries
+  id: frozen-cranberries
+  short: [cranberries, berries]
+  aisle: Frozen
+  classes: none
+  families: [cranberries]
+  fodmap: high
+  cup: 100 g
+  sold: weight
+
+- name: frozen peaches
+  id: frozen-peaches
+  short: [peaches]
+  aisle: Frozen
+  classes: none
+  families: [peach]
+  fodmap: high
+  cup: 154 g
+  sold: weight
+  buy: With no added sugar
+  buyVital: true
+
+- name: Asian pear
+  id: asian-pear
+  plural: Asian pears
+  spellings: [nashi pear]
+  short: [pear]
+  aisle: Produce
+  classes: none
+  families: [pear]
+  fodmap: high
+  cup: 140 g
+  each: 250 g
+  edible: 91%
+  sold: piece
+
+- name: crab apple
+  id: crab-apple
+  plural: crab apples
+  short: [apple]
+  aisle: Produce
+  classes: none
+  families: [apple]
+  fodmap: high
+  cup: 110 g
+  each: 25 g
+  sold: weight
+
+- name: lychee
+  id: lychee
+  plural: lychees
+  aisle: Produce
+  classes: none
+  families: [lychee]
+  fodmap: high
+  cup: 190 g
+  each: 16 g
+  edible: 60%
+  sold: weight
+
+- name: guava
+  id: guava
+  plural: guavas
+  aisle: Produce
+  classes: none
+  families: [guava]
+  fodmap: high
+  cup: 165 g
+  each: 70 g
+  sold: piece
+
+- name: sour cherries
+  id: sour-cherries
+  spellings: [morello cherries, tart cherries]
+  short: [cherries]
+  aisle: Produce
+  classes: none
+  families: [cherries]
+  fodmap: high
+  cup: 155 g
+  edible: 90%
+  sold: weight
+
+- name: physalis
+  id: physalis
+  plural: physalis
+  spellings: [cape gooseberries]
+  aisle: Produce
+  classes: [nightshade]
+  families: [physalis]
+  fodmap: high
+  cup: 140 g
+  each: 5 g
+  sold: weight
+
+- name: Galia melon
+  id: galia-melon
+  plural: Galia melons
+  short: [melon]
+  aisle: Produce
+  classes: none
+  families: [melon]
+  fodmap: high
+  cup: 170 g
+  each: 1000 g
+  edible: 50%
+  sold: piece
+
+- name: white currants
+  id: white-currants
+  spellings: [whitecurrants]
+  aisle: Produce
+  classes: none
+  families: [currants]
+  fodmap: high
+  cup: 112 g
+  sold: weight
+
+- name: dried mango
+  id: dried-mango
+  short: [mango]
+  aisle: Baking
+  classes: none
+  families: [mango, dried fruit]
+  fodmap: high
+  cup: 120 g
+  sold: weight
+  buy: With no added sugar
+  buyVital: true
+
+- name: dried peaches
+  id: dried-peaches
+  short: [peaches]
+  aisle: Baking
+  classes: none
+  families: [peach, dried fruit]
+  fodmap: high
+  cup: 160 g
+  sold: weight
+  buy: With no added sugar
+  buyVital: true
+
+- name: dried apple
+  id: dried-apple
+  short: [apple]
+  aisle: Baking
+  classes: none
+  families: [apple, dried fruit]
+  fodmap: high
+  cup: 86 g
+  sold: weight
+  buy: With no added sugar
+  buyVital: true
+
+- name: dried blueberries
+  id: dried-blueberries
+  short: [blueberries]
+  aisle: Baking
+  classes: none
+  families: [blueberries, dried fruit]
+  fodmap: high
+  cup: 160 g
+  sold: weight
+  buy: With no added sugar
+  buyVital: true
+
+- name: goji berries
+  id: goji-berries
+  spellings: [dried goji berries]
+  short: [berries]
+  aisle: Baking
+  classes: [nightshade]
+  families: [goji, dried fruit]
+  fodmap: high
+  cup: 90 g
+  sold: weight
+  buy: With no added sugar
+  buyVital: true
+
+- name: freeze-dried strawberries
+  id: freeze-dried-strawberries
+  short: [strawberries]
+  aisle: Baking
+  classes: none
+  families: [strawberries, dried fruit]
+  fodmap: high
+  cup: 20 g
+  sold: weight
+  buy: With no added sugar
+  buyVital: true
+
+- name: freeze-dried raspberries
+  id: freeze-dried-raspberries
+  short: [raspberries]
+  aisle: Baking
+  classes: none
+  families: [raspberries, dried fruit]
+  fodmap: high
+  cup: 25 g
+  sold: weight
+  buy: With no added sugar
+  buyVital: true
+
+- name: star fruit
+  id: star-fruit
+  plural: star fruit
+  spellings: [carambola]
+  aisle: Produce
+  classes: none
+  families: [star fruit]
+  fodmap: high
+  cup: 132 g
+  each: 90 g
+  sold: piece
+  caution: Star fruit is not safe for anyone with kidney disease.
+
+- name: mixed dried fruit
+  id: mixed-dried-fruit
+  spellings: [dried mixed fruit]
+  short: [fruit]
+  aisle: Baking
+  classes: none
+  families: [apple, apricot, fig, grape, plum, dried fruit]
+  fodmap: high
+  cup: 150 g
+  sold: weight
+  buy: With no added sugar, candied peel or nuts
+  buyVital: true

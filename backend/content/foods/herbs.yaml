@@ -1,6 +1,6 @@
 - name: parsley
   id: parsley
-  spellings: [fresh parsley, flat-leaf parsley, Italian parsley, flatleaf parsley, curly parsley, Italian flat-leaf parsley, flat-leaf Italian parsley, flat-leaved parsley]
+  spellings: [fresh parsley, flat-leaf parsley, Italian parsley, flatleaf parsley, curly parsley, Italian flat-leaf parsley, flat-leaf Italian parsley, flat-leaved parsley, flat parsley, curly-leaved parsley]
   otherNames: [continental parsley]
   short: [herbs]
   aisle: Produce
@@ -15,7 +15,7 @@
 
 - name: cilantro
   id: cilantro
-  spellings: [fresh cilantro, fresh coriander]
+  spellings: [fresh cilantro, fresh coriander, coriander cress, micro coriander]
   otherNames: [coriander, coriander leaves]
   short: [herbs]
   aisle: Produce
@@ -59,6 +59,7 @@
 
 - name: fresh mint
   id: fresh-mint
+  spellings: [fresh peppermint, fresh spearmint]
   otherNames: [spearmint, garden mint]
   short: [mint, herbs]
   aisle: Produce
@@ -73,6 +74,7 @@
 
 - name: fresh dill
   id: fresh-dill
+  spellings: [fresh dill weed]
   otherNames: [dill weed]
   short: [dill, herbs]
   aisle: Produce
@@ -205,6 +207,7 @@
   otherNames: [laurel leaf]
   short: [bay]
   aisle: Spices
+  forms: [fresh]
   classes: none
   families: [bay]
   fodmap: low
@@ -454,3 +457,102 @@
   families: [summer savory]
   fodmap: low
   cup: 45 g
+
+- name: lemon balm
+  id: lemon-balm
+  short: [herbs]
+  aisle: Produce
+  classes: none
+  families: [lemon balm]
+  fodmap: high
+  cup: 30 g
+  each: 1 g
+  sold: bunch of 25 g
+  perishable: true
+
+- name: lemon verbena
+  id: lemon-verbena
+  short: [herbs]
+  aisle: Produce
+  classes: none
+  families: [lemon verbena]
+  fodmap: high
+  cup: 30 g
+  each: 1 g
+  sold: bunch of 25 g
+  perishable: true
+
+- name: lovage
+  id: lovage
+  short: [herbs]
+  aisle: Produce
+  classes: [celery]
+  families: [lovage]
+  fodmap: high
+  cup: 30 g
+  each: 1 g
+  sold: bunch of 25 g
+  perishable: true
+
+- name: fresh savory
+  id: fresh-savory
+  spellings: [fresh summer savory]
+  short: [herbs]
+  aisle: Produce
+  classes: none
+  families: [savory]
+  fodmap: high
+  cup: 30 g
+  each: 1 g
+  sold: bunch of 25 g
+  perishable: true
+
+- name: holy basil
+  id: holy-basil
+  short: [basil, herbs]
+  aisle: Produce
+  classes: none
+  families: [basil]
+  fodmap: high
+  cup: 30 g
+  each: 1 g
+  sold: bunch of 25 g
+  perishable: true
+
+- name: Vietnamese mint
+  id: vietnamese-mint
+  spellings: [Vietnamese coriander]
+  short: [mint, herbs]
+  aisle: Produce
+  classes: none
+  families: [Vietnamese mint]
+  fodmap: high
+  cup: 30 g
+  each: 1 g
+  sold: bunch of 25 g
+  perishable: true
+
+- name: garlic chives
+  id: garlic-chives
+  spellings: [Chinese chives]
+  short: [chives, herbs]
+  aisle: Produce
+  classes: none
+  families: [chives, garlic]
+  fodmap: high
+  cup: 30 g
+  each: 1 g
+  sold: bunch of 25 g
+  perishable: true
+
+- name: epazote
+  id: epazote
+  short: [herbs]
+  aisle: Produce
+  classes: none
+  families: [epazote]
+  fodmap: high
+  cup: 30 g
+  each: 1 g
+  sold: bunch of 25 g
+  perishable: true

@@ -1,7 +1,7 @@
 - name: whole chicken
   id: whole-chicken
   plural: whole chickens
-  spellings: [roasting chicken]
+  spellings: [roasting chicken, frying chicken, fryer chicken, broiling chicken, spring chicken]
   otherNames: [chook]
   short: [chicken, bird, meat]
   aisle: Meat & Seafood
@@ -226,7 +226,7 @@
 
 - name: beef chuck
   id: beef-chuck
-  spellings: [chuck roast, stewing beef, beef chuck roast, chuck steak, beef stew meat, braising steak, stewing steak]
+  spellings: [chuck roast, stewing beef, beef chuck roast, chuck steak, beef stew meat, braising steak, stewing steak, beef chuck steak, braising beef, beef stewing steak, beef stewing meat]
   otherNames: [stew meat]
   short: [beef, chuck, meat]
   aisle: Meat & Seafood
@@ -238,7 +238,8 @@
 
 - name: beef shank
   id: beef-shank
-  otherNames: [shin of beef, beef shin, gravy beef]
+  spellings: [shin beef, shin of beef]
+  otherNames: [beef shin, gravy beef]
   short: [beef, shank, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -266,6 +267,7 @@
 
 - name: skirt steak
   id: skirt-steak
+  spellings: [beef skirt steak]
   otherNames: [beef skirt, beef steak]
   short: [steak, beef, meat]
   aisle: Meat & Seafood
@@ -276,6 +278,7 @@
 
 - name: flank steak
   id: flank-steak
+  spellings: [beef flank steak]
   otherNames: [bavette, beef flank, beef steak]
   short: [steak, beef, meat]
   aisle: Meat & Seafood
@@ -286,13 +289,15 @@
 
 - name: sirloin steak
   id: sirloin-steak
-  spellings: [sirloin]
+  plural: sirloin steaks
+  spellings: [sirloin, beef sirloin, beef sirloin steak]
   otherNames: [rump steak, beef steak]
   short: [steak, beef, meat]
   aisle: Meat & Seafood
   classes: none
   families: [beef]
   fodmap: low
+  each: 340 g
   sold: weight
 
 - name: beef liver
@@ -343,7 +348,8 @@
 
 - name: pork shoulder
   id: pork-shoulder
-  spellings: [pork butt, Boston butt, pork shoulder roast]
+  plural: pork shoulder
+  spellings: [pork butt, Boston butt, pork shoulder roast, shoulder of pork]
   otherNames: [pork neck]
   short: [pork, meat]
   aisle: Meat & Seafood
@@ -351,6 +357,7 @@
   classes: none
   families: [pork]
   fodmap: low
+  each: 2300 g
   sold: weight
 
 - name: pork tenderloin
@@ -371,7 +378,7 @@
 - name: bone-in pork chop
   id: bone-in-pork-chop
   plural: bone-in pork chops
-  spellings: [pork chop]
+  spellings: [pork chop, pork rib chop, loin pork chop]
   otherNames: [pork cutlet, pork loin chop]
   short: [pork, chop, meat]
   aisle: Meat & Seafood
@@ -418,7 +425,7 @@
 
 - name: prosciutto
   id: prosciutto
-  spellings: [Parma ham]
+  spellings: [Parma ham, serrano ham, prosciutto di Parma, Ibérico ham]
   short: [ham]
   aisle: Meat & Seafood
   forms: [cured]
@@ -446,7 +453,7 @@
 
 - name: kielbasa
   id: kielbasa
-  spellings: [smoked sausage, smoked kielbasa]
+  spellings: [smoked sausage, smoked kielbasa, kielbasa sausage]
   otherNames: [sausage, Polish sausage]
   short: [sausage, meat]
   aisle: Meat & Seafood
@@ -462,7 +469,8 @@
 
 - name: pork rinds
   id: pork-rinds
-  otherNames: [pork scratchings, pork crackling, chicharrones]
+  spellings: [pork scratchings, chicharrones]
+  otherNames: [pork crackling]
   short: [rinds]
   aisle: Other
   classes: none
@@ -488,19 +496,21 @@
 
 - name: lamb shoulder
   id: lamb-shoulder
-  spellings: [boneless lamb shoulder, shoulder of lamb]
+  plural: lamb shoulder
+  spellings: [boneless lamb shoulder, shoulder of lamb, lamb stew meat]
   otherNames: [stewing lamb]
   short: [lamb, meat]
   aisle: Meat & Seafood
   classes: none
   families: [lamb]
   fodmap: low
+  each: 2000 g
   sold: weight
 
 - name: lamb loin chop
   id: lamb-loin-chop
   plural: lamb loin chops
-  spellings: [lamb chop]
+  spellings: [lamb chop, loin lamb chop]
   short: [lamb, chop, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -598,6 +608,7 @@
 - name: whole duck
   id: whole-duck
   plural: whole ducks
+  spellings: [duckling]
   short: [duck, bird, duck fat, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -661,8 +672,8 @@
 
 - name: beef tenderloin
   id: beef-tenderloin
-  spellings: [beef fillet, fillet of beef]
-  otherNames: [eye fillet, filet mignon, fillet steak]
+  spellings: [beef fillet, fillet of beef, beef tenderloin steak, beef tenderloin roast, fillet steak]
+  otherNames: [eye fillet, filet mignon]
   short: [beef, tenderloin, fillet, meat]
   aisle: Meat & Seafood
   forms: [boneless]
@@ -719,7 +730,7 @@
 
 - name: venison
   id: venison
-  spellings: [venison loin, loin of venison]
+  spellings: [venison loin, loin of venison, venison shoulder]
   short: [meat]
   aisle: Meat & Seafood
   classes: none
@@ -729,7 +740,7 @@
 
 - name: baby back ribs
   id: baby-back-ribs
-  spellings: [baby back pork ribs, pork back ribs]
+  spellings: [baby back pork ribs, pork back ribs, pork baby back ribs]
   otherNames: [pork ribs, loin ribs]
   short: [ribs, pork, meat]
   aisle: Meat & Seafood
@@ -782,7 +793,7 @@
 
 - name: pork belly
   id: pork-belly
-  spellings: [belly pork]
+  spellings: [belly pork, belly of pork]
   short: [pork, belly, meat]
   aisle: Meat & Seafood
   classes: none
@@ -793,7 +804,7 @@
 - name: Italian sausage
   id: italian-sausage
   plural: Italian sausages
-  spellings: [sweet Italian sausage, hot Italian sausage]
+  spellings: [sweet Italian sausage, hot Italian sausage, spicy Italian sausage, Italian pork sausage, sweet Italian pork sausage]
   otherNames: [sausage]
   short: [sausage, meat]
   aisle: Meat & Seafood
@@ -811,7 +822,7 @@
 - name: pork sausage
   id: pork-sausage
   plural: pork sausages
-  spellings: [pork breakfast sausage, pork sausage meat, sausage meat]
+  spellings: [pork breakfast sausage, pork sausage meat, sausage meat, sausagemeat]
   otherNames: [breakfast sausage, sausage, banger, snag]
   short: [sausage, meat]
   aisle: Meat & Seafood
@@ -914,7 +925,7 @@
 - name: rack of lamb
   id: rack-of-lamb
   plural: racks of lamb
-  spellings: [lamb rack]
+  spellings: [lamb rack, rack lamb]
   short: [lamb, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -1032,7 +1043,7 @@
 
 - name: lamb neck
   id: lamb-neck
-  spellings: [neck of lamb]
+  spellings: [neck of lamb, neck fillet of lamb]
   short: [lamb, meat]
   aisle: Meat & Seafood
   classes: none
@@ -1061,4 +1072,545 @@
   cup: 150 g
   sold: weight
   buy: No sugar or dextrose in the cure
+  buyVital: true
+
+- name: T-bone steak
+  id: t-bone-steak
+  plural: T-bone steaks
+  spellings: [porterhouse steak]
+  short: [steak, beef, meat]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [beef]
+  fodmap: low
+  each: 550 g
+  edible: 80%
+  sold: weight
+
+- name: beef cheek
+  id: beef-cheek
+  plural: beef cheeks
+  spellings: [ox cheek]
+  short: [beef, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [beef]
+  fodmap: low
+  each: 350 g
+  sold: weight
+
+- name: beef tongue
+  id: beef-tongue
+  plural: beef tongues
+  spellings: [ox tongue]
+  short: [beef, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [beef, organ meat]
+  fodmap: low
+  each: 1300 g
+  sold: weight
+
+- name: beef heart
+  id: beef-heart
+  spellings: [ox heart]
+  short: [beef, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [beef, organ meat]
+  fodmap: low
+  sold: weight
+
+- name: beef tripe
+  id: beef-tripe
+  spellings: [tripe, ox tripe]
+  aisle: Meat & Seafood
+  classes: none
+  families: [beef, organ meat]
+  fodmap: low
+  sold: weight
+
+- name: beef suet
+  id: beef-suet
+  spellings: [suet]
+  aisle: Meat & Seafood
+  classes: none
+  families: [beef]
+  fodmap: low
+  cup: 120 g
+  sold: weight
+  buy: From the butcher, as packet suet is coated in flour
+  buyVital: true
+
+- name: bone marrow
+  id: bone-marrow
+  aisle: Meat & Seafood
+  classes: none
+  families: [beef]
+  fodmap: low
+  sold: weight
+
+- name: veal chop
+  id: veal-chop
+  plural: veal chops
+  spellings: [veal loin chop, veal rib chop]
+  short: [veal, chop, meat]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [veal, beef]
+  fodmap: low
+  each: 250 g
+  edible: 75%
+  sold: weight
+
+- name: veal shank
+  id: veal-shank
+  plural: veal shanks
+  spellings: [veal shin]
+  short: [veal, shank, meat]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [veal, beef]
+  fodmap: low
+  each: 340 g
+  edible: 65%
+  sold: weight
+
+- name: veal shoulder
+  id: veal-shoulder
+  spellings: [veal stew meat]
+  short: [veal, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [veal, beef]
+  fodmap: low
+  sold: weight
+
+- name: veal bones
+  id: veal-bones
+  short: [bones]
+  aisle: Meat & Seafood
+  classes: none
+  families: [veal, beef]
+  fodmap: low
+  sold: weight
+
+- name: veal kidney
+  id: veal-kidney
+  plural: veal kidneys
+  short: [kidney]
+  aisle: Meat & Seafood
+  classes: none
+  families: [veal, beef, organ meat]
+  fodmap: low
+  each: 300 g
+  sold: weight
+
+- name: sweetbreads
+  id: sweetbreads
+  spellings: [veal sweetbreads]
+  aisle: Meat & Seafood
+  classes: none
+  families: [veal, beef, organ meat]
+  fodmap: low
+  sold: weight
+
+- name: lamb kidney
+  id: lamb-kidney
+  plural: lamb kidneys
+  spellings: [lamb's kidney]
+  short: [kidney]
+  aisle: Meat & Seafood
+  classes: none
+  families: [lamb, organ meat]
+  fodmap: low
+  each: 60 g
+  sold: weight
+
+- name: lamb liver
+  id: lamb-liver
+  short: [liver]
+  aisle: Meat & Seafood
+  classes: none
+  families: [lamb, organ meat]
+  fodmap: low
+  sold: weight
+  caution: liver
+
+- name: lamb leg steak
+  id: lamb-leg-steak
+  plural: lamb leg steaks
+  spellings: [lamb steak]
+  short: [lamb, steak, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [lamb]
+  fodmap: low
+  each: 170 g
+  sold: weight
+
+- name: lamb rump
+  id: lamb-rump
+  plural: lamb rumps
+  spellings: [lamb chump, lamb rump steak, rump of lamb]
+  short: [lamb, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [lamb]
+  fodmap: low
+  each: 250 g
+  sold: weight
+
+- name: lamb breast
+  id: lamb-breast
+  spellings: [breast of lamb]
+  short: [lamb, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [lamb]
+  fodmap: low
+  sold: weight
+
+- name: lamb bones
+  id: lamb-bones
+  short: [bones]
+  aisle: Meat & Seafood
+  classes: none
+  families: [lamb]
+  fodmap: low
+  sold: weight
+
+- name: goat meat
+  id: goat-meat
+  short: [goat, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [goat]
+  fodmap: low
+  sold: weight
+
+- name: pork bones
+  id: pork-bones
+  spellings: [pork neck bones]
+  short: [bones]
+  aisle: Meat & Seafood
+  classes: none
+  families: [pork]
+  fodmap: low
+  sold: weight
+
+- name: pork liver
+  id: pork-liver
+  spellings: [pig's liver]
+  short: [liver]
+  aisle: Meat & Seafood
+  classes: none
+  families: [pork, organ meat]
+  fodmap: low
+  sold: weight
+  caution: liver
+
+- name: pork cheek
+  id: pork-cheek
+  plural: pork cheeks
+  spellings: [pig's cheek]
+  short: [pork, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [pork]
+  fodmap: low
+  each: 100 g
+  sold: weight
+
+- name: gammon
+  id: gammon
+  spellings: [gammon joint]
+  aisle: Meat & Seafood
+  forms: [smoked, unsmoked, cured]
+  classes: none
+  families: [pork]
+  fodmap: low
+  sold: weight
+  buy: No sugar or dextrose in the cure
+  buyVital: true
+
+- name: Canadian bacon
+  id: canadian-bacon
+  short: [bacon]
+  aisle: Meat & Seafood
+  forms: [smoked, cured]
+  classes: none
+  families: [pork]
+  fodmap: low
+  each: 25 g
+  sold: weight
+  buy: No sugar or dextrose in the cure
+  buyVital: true
+
+- name: guanciale
+  id: guanciale
+  aisle: Meat & Seafood
+  forms: [cured]
+  classes: none
+  families: [pork]
+  hides: [black pepper, garlic]
+  fodmap: high
+  cup: 150 g
+  sold: weight
+  buy: No sugar or dextrose in the cure
+  buyVital: true
+
+- name: duck liver
+  id: duck-liver
+  plural: duck livers
+  short: [liver]
+  aisle: Meat & Seafood
+  classes: none
+  families: [duck, organ meat]
+  fodmap: low
+  each: 45 g
+  sold: weight
+  caution: liver
+
+- name: turkey wing
+  id: turkey-wing
+  plural: turkey wings
+  short: [turkey, wing]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [turkey]
+  fodmap: low
+  each: 380 g
+  edible: 65%
+  sold: weight
+
+- name: turkey bones
+  id: turkey-bones
+  spellings: [turkey carcass]
+  short: [bones]
+  aisle: Meat & Seafood
+  classes: none
+  families: [turkey]
+  fodmap: low
+  sold: weight
+
+- name: whole goose
+  id: whole-goose
+  plural: whole geese
+  short: [goose, bird]
+  aisle: Meat & Seafood
+  classes: none
+  families: [goose]
+  fodmap: low
+  each: 5000 g
+  edible: 70%
+  sold: weight
+
+- name: pheasant
+  id: pheasant
+  plural: pheasants
+  short: [bird]
+  aisle: Meat & Seafood
+  classes: none
+  families: [pheasant]
+  fodmap: low
+  each: 900 g
+  edible: 75%
+  sold: weight
+
+- name: guinea fowl
+  id: guinea-fowl
+  plural: guinea fowl
+  spellings: [guinea hen]
+  short: [bird]
+  aisle: Meat & Seafood
+  classes: none
+  families: [guinea fowl]
+  fodmap: low
+  each: 1200 g
+  edible: 75%
+  sold: weight
+
+- name: partridge
+  id: partridge
+  plural: partridges
+  short: [bird]
+  aisle: Meat & Seafood
+  classes: none
+  families: [partridge, poultry]
+  fodmap: low
+  each: 300 g
+  edible: 75%
+  sold: weight
+
+- name: grouse
+  id: grouse
+  plural: grouse
+  short: [bird]
+  aisle: Meat & Seafood
+  classes: none
+  families: [grouse, poultry]
+  fodmap: low
+  each: 350 g
+  edible: 75%
+  sold: weight
+
+- name: pigeon breast
+  id: pigeon-breast
+  plural: pigeon breasts
+  spellings: [squab breast, wood pigeon breast]
+  short: [pigeon, breast]
+  aisle: Meat & Seafood
+  classes: none
+  families: [pigeon, poultry]
+  fodmap: low
+  each: 50 g
+  sold: weight
+
+- name: rabbit leg
+  id: rabbit-leg
+  plural: rabbit legs
+  short: [rabbit, leg]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [rabbit]
+  fodmap: low
+  each: 200 g
+  edible: 75%
+  sold: weight
+
+- name: flat iron steak
+  id: flat-iron-steak
+  plural: flat iron steaks
+  spellings: [feather blade steak]
+  short: [steak, beef, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [beef]
+  fodmap: low
+  each: 250 g
+  sold: weight
+
+- name: beef rib roast
+  id: beef-rib-roast
+  plural: beef rib roast
+  spellings: [standing rib roast, rib of beef]
+  short: [beef, meat]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [beef]
+  fodmap: low
+  each: 3000 g
+  edible: 84%
+  sold: weight
+
+- name: veal breast
+  id: veal-breast
+  spellings: [breast of veal]
+  short: [veal, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [veal, beef]
+  fodmap: low
+  sold: weight
+
+- name: turkey thigh
+  id: turkey-thigh
+  plural: turkey thighs
+  short: [turkey, thigh]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [turkey]
+  fodmap: low
+  each: 500 g
+  edible: 80%
+  sold: weight
+
+- name: chicken gizzard
+  id: chicken-gizzard
+  plural: chicken gizzards
+  short: [gizzard]
+  aisle: Meat & Seafood
+  classes: none
+  families: [chicken, organ meat]
+  fodmap: low
+  each: 25 g
+  sold: weight
+
+- name: squab
+  id: squab
+  plural: squabs
+  spellings: [wood pigeon]
+  short: [pigeon, bird]
+  aisle: Meat & Seafood
+  classes: none
+  families: [pigeon, poultry]
+  fodmap: low
+  each: 400 g
+  edible: 75%
+  sold: weight
+
+- name: pig's foot
+  id: pigs-foot
+  plural: pig's feet
+  spellings: [pig's trotter]
+  aisle: Meat & Seafood
+  classes: none
+  families: [pork]
+  fodmap: low
+  each: 400 g
+  edible: 55%
+  sold: weight
+
+- name: pork fatback
+  id: pork-fatback
+  spellings: [fatback, pork back fat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [pork]
+  fodmap: low
+  cup: 150 g
+  sold: weight
+
+- name: ham bone
+  id: ham-bone
+  plural: ham bones
+  short: [bone]
+  aisle: Meat & Seafood
+  forms: [smoked, cured]
+  classes: none
+  families: [pork]
+  fodmap: low
+  each: 500 g
+  sold: weight
+  buy: No sugar or dextrose in the cure
+  buyVital: true
+
+- name: mutton
+  id: mutton
+  short: [meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [mutton, lamb]
+  fodmap: low
+  sold: weight
+
+- name: bresaola
+  id: bresaola
+  aisle: Meat & Seafood
+  forms: [cured]
+  classes: none
+  families: [beef]
+  hides: [black pepper, garlic]
+  fodmap: high
+  each: 5 g
+  sold: weight
+  buy: No sugar, dextrose or lactose in the cure
   buyVital: true

@@ -27,6 +27,7 @@
 
 - name: slivered almonds
   id: slivered-almonds
+  spellings: [almond slivers]
   short: [almonds, nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -121,6 +122,7 @@
 
 - name: hazelnuts
   id: hazelnuts
+  plural: hazelnuts
   otherNames: [filberts, cobnuts]
   short: [nuts]
   aisle: Nuts & Seeds
@@ -129,6 +131,7 @@
   fodmap: 15 g
   fodmapTypes: [oligosaccharides]
   cup: 135 g
+  each: 1.4 g
   sold: weight
   caution: whole nuts
 
@@ -147,6 +150,7 @@
 
 - name: pine nuts
   id: pine-nuts
+  spellings: [pinenuts, pignoli nuts]
   otherNames: [pine kernels, pignoli]
   short: [nuts]
   aisle: Nuts & Seeds
@@ -200,7 +204,7 @@
 
 - name: tahini
   id: tahini
-  spellings: [tahini paste]
+  spellings: [tahini paste, sesame tahini]
   otherNames: [sesame paste, tahina]
   aisle: Nuts & Seeds
   classes: [sesame]
@@ -261,7 +265,7 @@
 
 - name: pumpkin seeds
   id: pumpkin-seeds
-  spellings: [pepitas]
+  spellings: [pepitas, pumpkinseeds]
   short: [seeds]
   aisle: Nuts & Seeds
   classes: none
@@ -287,7 +291,7 @@
 
 - name: ground flaxseed
   id: ground-flaxseed
-  spellings: [flaxseed meal, ground flax, ground flax seeds, flax meal, ground linseed]
+  spellings: [flaxseed meal, ground flax, ground flax seeds, flax meal, ground linseed, flax seed meal]
   otherNames: [linseed, linseed meal]
   short: [flax, flaxseed]
   aisle: Nuts & Seeds
@@ -300,7 +304,7 @@
 
 - name: flaxseeds
   id: flaxseeds
-  spellings: [whole flaxseeds, flax seeds]
+  spellings: [whole flaxseeds, flax seeds, golden linseeds]
   otherNames: [linseeds]
   short: [flax, seeds]
   aisle: Nuts & Seeds
@@ -313,7 +317,7 @@
 
 - name: hemp hearts
   id: hemp-hearts
-  spellings: [hemp seeds]
+  spellings: [hemp seeds, hempseeds]
   otherNames: [hulled hemp seeds]
   short: [hemp, seeds]
   aisle: Nuts & Seeds
@@ -337,6 +341,7 @@
 
 - name: blanched almonds
   id: blanched-almonds
+  plural: blanched almonds
   short: [almonds, nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -344,6 +349,7 @@
   fodmap: 12 g
   fodmapTypes: [oligosaccharides]
   cup: 145 g
+  each: 1.2 g
   sold: weight
   caution: whole nuts
 
@@ -361,6 +367,7 @@
 
 - name: cooked chestnuts
   id: cooked-chestnuts
+  plural: cooked chestnuts
   spellings: [chestnuts]
   short: [nuts]
   aisle: Nuts & Seeds
@@ -370,6 +377,21 @@
   fodmap: 80 g
   fodmapTypes: [oligosaccharides]
   cup: 143 g
+  each: 8 g
   sold: weight
   buy: Peeled and unsweetened
+  caution: whole nuts
+
+- name: mixed tree nuts
+  id: mixed-tree-nuts
+  otherNames: [mixed nuts]
+  short: [nuts]
+  aisle: Nuts & Seeds
+  classes: [nut]
+  families: [almonds, brazil nuts, cashews, hazelnuts, macadamia nuts, pecans, pistachios, walnuts]
+  fodmap: high
+  cup: 135 g
+  sold: weight
+  buy: Tree nuts only, with no peanuts
+  buyVital: true
   caution: whole nuts

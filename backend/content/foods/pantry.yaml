@@ -203,7 +203,7 @@
 
 - name: tomato purée
   id: tomato-puree
-  spellings: [passata]
+  spellings: [passata, tomato passata]
   otherNames: [sieved tomatoes, strained tomatoes]
   short: [tomatoes, purée]
   aisle: Canned & Jarred
@@ -236,9 +236,10 @@
 - name: sun-dried tomato
   id: sun-dried-tomato
   plural: sun-dried tomatoes
-  spellings: [sundried tomato]
+  spellings: [sundried tomato, sun-blushed tomato, sunblush tomato, semi-dried tomato]
   short: [tomatoes]
   aisle: Canned & Jarred
+  forms: [pickled]
   classes: [nightshade]
   families: [tomato]
   fodmap: 8 g
@@ -270,7 +271,7 @@
 
 - name: pumpkin purée
   id: pumpkin-puree
-  spellings: [canned pumpkin]
+  spellings: [canned pumpkin, puréed pumpkin]
   otherNames: [tinned pumpkin, mashed pumpkin]
   short: [pumpkin, purée]
   aisle: Canned & Jarred
@@ -316,7 +317,7 @@
 
 - name: Dijon mustard
   id: dijon-mustard
-  spellings: [mustard]
+  spellings: [mustard, Dijon-style mustard]
   otherNames: [French mustard]
   short: [Dijon]
   aisle: Canned & Jarred
@@ -332,7 +333,7 @@
 
 - name: coarse mustard
   id: coarse-mustard
-  spellings: [stone-ground mustard, whole-grain mustard, wholegrain mustard, grainy mustard, whole-grain Dijon mustard, coarse-grain mustard]
+  spellings: [stone-ground mustard, whole-grain mustard, wholegrain mustard, grainy mustard, whole-grain Dijon mustard, coarse-grain mustard, grain mustard, grainy Dijon mustard]
   otherNames: [seeded mustard]
   short: [mustard]
   aisle: Canned & Jarred
@@ -376,7 +377,7 @@
 - name: Kalamata olive
   id: kalamata-olive
   plural: Kalamata olives
-  spellings: [black olive]
+  spellings: [black olive, black Kalamata olive, Calamata olive]
   short: [olive]
   aisle: Canned & Jarred
   forms: [cured]
@@ -413,7 +414,7 @@
 - name: green olive
   id: green-olive
   plural: green olives
-  spellings: [Castelvetrano olive]
+  spellings: [Castelvetrano olive, Picholine olive]
   short: [olive]
   aisle: Canned & Jarred
   forms: [cured]
@@ -465,6 +466,7 @@
 
 - name: artichoke hearts
   id: artichoke-hearts
+  plural: artichoke hearts
   otherNames: [globe artichokes]
   short: [artichoke]
   aisle: Canned & Jarred
@@ -472,6 +474,7 @@
   families: [artichoke]
   fodmap: high
   cup: 168 g
+  each: 30 g
   sold: can of 14 oz
   soldMetric: can of 400 g
   buy: In water, not marinated
@@ -513,6 +516,7 @@
 
 - name: red wine vinegar
   id: red-wine-vinegar
+  spellings: [Cabernet Sauvignon vinegar]
   short: [vinegar]
   aisle: Oils & Vinegars
   classes: none
@@ -524,6 +528,7 @@
 
 - name: white wine vinegar
   id: white-wine-vinegar
+  spellings: [Chardonnay vinegar]
   short: [vinegar]
   aisle: Oils & Vinegars
   classes: none
@@ -535,6 +540,7 @@
 
 - name: sherry vinegar
   id: sherry-vinegar
+  spellings: [sherry wine vinegar]
   short: [vinegar]
   aisle: Oils & Vinegars
   classes: none
@@ -628,7 +634,7 @@
 
 - name: water
   id: water
-  spellings: [filtered water, tap water]
+  spellings: [filtered water, tap water, spring water, mineral water]
   aisle: Other
   classes: none
   fodmap: low
@@ -647,8 +653,7 @@
 
 - name: sparkling water
   id: sparkling-water
-  spellings: [soda water, club soda, seltzer]
-  otherNames: [fizzy water]
+  spellings: [soda water, club soda, seltzer, fizzy water, sparkling mineral water, seltzer water]
   short: [water]
   aisle: Other
   classes: none
@@ -764,8 +769,8 @@
 
 - name: hot sauce
   id: hot-sauce
-  spellings: [hot pepper sauce]
-  otherNames: [chilli sauce, Tabasco]
+  spellings: [hot pepper sauce, Tabasco, Tabasco sauce, red pepper sauce, Louisiana hot sauce]
+  otherNames: [chilli sauce]
   aisle: Canned & Jarred
   classes: [nightshade]
   families: [chili]
@@ -820,6 +825,7 @@
 
 - name: kimchi
   id: kimchi
+  spellings: [cabbage kimchi, napa cabbage kimchi]
   aisle: Canned & Jarred
   forms: [pickled]
   classes: [nightshade, fish, shellfish, sesame]
@@ -1151,7 +1157,7 @@
 
 - name: red wine
   id: red-wine
-  spellings: [dry red wine, full-bodied red wine, hearty red wine]
+  spellings: [dry red wine, full-bodied red wine, hearty red wine, claret, Cabernet Sauvignon, Pinot Noir, Chianti]
   short: [wine]
   aisle: Other
   classes: none
@@ -1167,7 +1173,7 @@
 
 - name: white wine
   id: white-wine
-  spellings: [dry white wine]
+  spellings: [dry white wine, Chardonnay, Sauvignon Blanc]
   short: [wine]
   aisle: Other
   classes: none
@@ -1183,7 +1189,7 @@
 
 - name: dry sherry
   id: dry-sherry
-  spellings: [sherry, fino sherry]
+  spellings: [sherry, fino sherry, amontillado sherry, dry sherry wine]
   aisle: Other
   classes: none
   families: [wine, alcohol, grape]
@@ -1196,7 +1202,7 @@
 
 - name: brandy
   id: brandy
-  spellings: [cognac]
+  spellings: [cognac, Armagnac]
   aisle: Other
   classes: none
   families: [alcohol, grape]
@@ -1209,7 +1215,7 @@
 
 - name: brewed coffee
   id: brewed-coffee
-  spellings: [black coffee, brewed espresso]
+  spellings: [black coffee, brewed espresso, espresso coffee, strong coffee]
   short: [coffee]
   aisle: Other
   classes: none
@@ -1222,7 +1228,7 @@
 
 - name: kombu
   id: kombu
-  spellings: [dried kelp]
+  spellings: [dried kelp, konbu]
   otherNames: [seaweed]
   short: [kelp]
   aisle: Other
@@ -1268,6 +1274,7 @@
 
 - name: veal stock
   id: veal-stock
+  spellings: [veal broth]
   otherNames: [stock]
   short: [broth, stock]
   aisle: Canned & Jarred
@@ -1412,7 +1419,7 @@
 
 - name: rum
   id: rum
-  spellings: [dark rum, white rum, light rum]
+  spellings: [dark rum, white rum, light rum, amber rum, gold rum, golden rum]
   aisle: Other
   classes: none
   families: [alcohol]
@@ -1425,6 +1432,7 @@
 
 - name: tequila
   id: tequila
+  spellings: [silver tequila, blanco tequila]
   aisle: Other
   classes: none
   families: [alcohol]
@@ -1437,7 +1445,7 @@
 
 - name: port wine
   id: port-wine
-  spellings: [ruby port, tawny port, port]
+  spellings: [ruby port, tawny port, port, white port]
   aisle: Other
   classes: none
   families: [wine, alcohol, grape]
@@ -1476,7 +1484,7 @@
 
 - name: hard cider
   id: hard-cider
-  spellings: [dry cider]
+  spellings: [dry cider, hard apple cider]
   otherNames: [cider]
   short: [cider]
   aisle: Other
@@ -1488,4 +1496,602 @@
   sold: bottle of 500 ml
   perishable: true
   buy: Dry, with no added sugar
+  buyVital: true
+
+- name: safflower oil
+  id: safflower-oil
+  short: [oil]
+  aisle: Oils & Vinegars
+  classes: none
+  families: [safflower]
+  fodmap: low
+  cup: 218 g
+  liquid: true
+
+- name: flaxseed oil
+  id: flaxseed-oil
+  spellings: [linseed oil]
+  short: [oil]
+  aisle: Oils & Vinegars
+  classes: none
+  families: [flax]
+  fodmap: low
+  cup: 218 g
+  liquid: true
+
+- name: almond oil
+  id: almond-oil
+  short: [oil]
+  aisle: Oils & Vinegars
+  classes: [nut]
+  families: [almonds]
+  fodmap: low
+  cup: 218 g
+  liquid: true
+
+- name: pumpkin seed oil
+  id: pumpkin-seed-oil
+  short: [oil]
+  aisle: Oils & Vinegars
+  classes: none
+  families: [pumpkin seeds]
+  fodmap: low
+  cup: 218 g
+  liquid: true
+
+- name: red palm oil
+  id: red-palm-oil
+  spellings: [palm oil]
+  short: [oil]
+  aisle: Oils & Vinegars
+  classes: none
+  families: [palm]
+  fodmap: low
+  cup: 216 g
+  liquid: true
+
+- name: mustard oil
+  id: mustard-oil
+  short: [oil]
+  aisle: Oils & Vinegars
+  classes: [mustard]
+  families: [mustard]
+  fodmap: low
+  cup: 218 g
+  liquid: true
+
+- name: chili oil
+  id: chili-oil
+  short: [oil]
+  aisle: Oils & Vinegars
+  classes: [nightshade, sesame]
+  families: [chili]
+  hides: [garlic, sesame]
+  fodmap: high
+  cup: 218 g
+  liquid: true
+  buy: Made with olive or sesame oil, and no soy or peanuts
+  buyVital: true
+
+- name: tarragon vinegar
+  id: tarragon-vinegar
+  short: [vinegar]
+  aisle: Oils & Vinegars
+  classes: none
+  families: [vinegar, tarragon, grape]
+  fodmap: high
+  cup: 239 g
+  liquid: true
+  buy: Made with wine vinegar
+  buyVital: true
+
+- name: piquillo pepper
+  id: piquillo-pepper
+  plural: piquillo peppers
+  short: [pepper]
+  aisle: Canned & Jarred
+  classes: [nightshade]
+  families: [bell pepper]
+  fodmap: high
+  cup: 190 g
+  each: 25 g
+  sold: jar of 220 g
+  buy: With no added sugar
+  buyVital: true
+
+- name: pepperoncini
+  id: pepperoncini
+  plural: pepperoncini
+  spellings: [peperoncini]
+  aisle: Canned & Jarred
+  forms: [pickled]
+  classes: [nightshade]
+  families: [chili]
+  fodmap: high
+  cup: 120 g
+  each: 10 g
+  sold: jar of 340 g
+  buy: In wine or cider vinegar, with no sugar
+  buyVital: true
+
+- name: canned cherry tomatoes
+  id: canned-cherry-tomatoes
+  short: [tomatoes]
+  aisle: Canned & Jarred
+  classes: [nightshade]
+  families: [tomato]
+  fodmap: high
+  cup: 240 g
+  sold: can of 14 oz
+  soldMetric: can of 400 g
+
+- name: sun-dried tomato paste
+  id: sun-dried-tomato-paste
+  short: [paste]
+  aisle: Canned & Jarred
+  classes: [nightshade]
+  families: [tomato]
+  hides: [garlic]
+  fodmap: high
+  cup: 250 g
+  sold: jar of 190 g
+  buy: With no sugar, nuts or cheese
+  buyVital: true
+
+- name: caper berry
+  id: caper-berry
+  plural: caper berries
+  spellings: [caperberry]
+  aisle: Canned & Jarred
+  forms: [pickled]
+  classes: none
+  families: [capers]
+  fodmap: high
+  cup: 140 g
+  each: 5 g
+  staple: true
+  buy: In brine or wine vinegar
+  buyVital: true
+
+- name: oil-cured olive
+  id: oil-cured-olive
+  plural: oil-cured olives
+  spellings: [oil-cured black olive]
+  short: [olive]
+  aisle: Canned & Jarred
+  classes: none
+  families: [olive]
+  fodmap: low
+  cup: 135 g
+  each: 3 g
+  staple: true
+
+- name: grape leaf
+  id: grape-leaf
+  plural: grape leaves
+  spellings: [vine leaf]
+  aisle: Canned & Jarred
+  classes: none
+  families: [grape]
+  fodmap: high
+  each: 4 g
+  sold: jar of 230 g
+
+- name: straw mushrooms
+  id: straw-mushrooms
+  short: [mushroom]
+  aisle: Canned & Jarred
+  classes: none
+  families: [mushroom]
+  fodmap: high
+  cup: 182 g
+  sold: can of 15 oz
+  soldMetric: can of 425 g
+
+- name: canned crabmeat
+  id: canned-crabmeat
+  short: [crab, crabmeat]
+  aisle: Canned & Jarred
+  classes: [shellfish]
+  families: [shellfish, crustaceans]
+  fodmap: low
+  cup: 135 g
+  sold: can of 6 oz
+  soldMetric: can of 170 g
+  buy: With no added sugar
+  buyVital: true
+
+- name: spicy brown mustard
+  id: spicy-brown-mustard
+  spellings: [Creole mustard]
+  short: [mustard]
+  aisle: Canned & Jarred
+  classes: [mustard, nightshade]
+  families: [mustard]
+  hides: [garlic, paprika, vinegar]
+  fodmap: high
+  cup: 250 g
+  staple: true
+  buy: Made with cider or wine vinegar, and no sugar or flour
+  buyVital: true
+
+- name: carrot juice
+  id: carrot-juice
+  short: [juice]
+  aisle: Other
+  classes: none
+  families: [carrot]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  sold: bottle of 1 l
+
+- name: grape juice
+  id: grape-juice
+  spellings: [white grape juice]
+  short: [juice]
+  aisle: Other
+  classes: none
+  families: [grape]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  sold: bottle of 1 l
+  buy: With no added sugar
+  buyVital: true
+
+- name: yuzu juice
+  id: yuzu-juice
+  short: [juice]
+  aisle: Other
+  classes: none
+  families: [yuzu, citrus]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  staple: true
+  buy: With no added sugar
+  buyVital: true
+
+- name: verjuice
+  id: verjuice
+  spellings: [verjus]
+  aisle: Other
+  classes: none
+  families: [grape]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  staple: true
+
+- name: dashi
+  id: dashi
+  spellings: [dashi stock]
+  aisle: Other
+  classes: [fish]
+  families: [fish, seaweed]
+  hides: [mushroom]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  buy: Only kombu, bonito and shiitake. Instant kinds hold sugar or soy
+  buyVital: true
+
+- name: shellfish stock
+  id: shellfish-stock
+  spellings: [prawn stock, shrimp stock, lobster stock]
+  short: [stock, broth]
+  aisle: Other
+  classes: [shellfish, fish, celery, nightshade]
+  families: [shellfish, crustaceans]
+  hides: [carrot, celery, fish, garlic, onion, tomato]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  sold: carton of 32 fl oz
+  soldMetric: carton of 1 l
+  buy: With no sugar, starch, soy or dairy
+  buyVital: true
+
+- name: rosé wine
+  id: rose-wine
+  spellings: [dry rosé wine]
+  short: [wine]
+  aisle: Other
+  classes: none
+  families: [wine, alcohol, grape]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  sold: bottle of 750 ml
+  buy: Marked vegan, since others may be fined with egg, milk or fish
+  buyVital: true
+
+- name: sparkling wine
+  id: sparkling-wine
+  spellings: [Champagne, prosecco, cava, dry sparkling wine, sparkling white wine]
+  short: [wine]
+  aisle: Other
+  classes: none
+  families: [wine, alcohol, grape]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  sold: bottle of 750 ml
+  buy: Brut nature, which has no added sugar, and marked vegan
+  buyVital: true
+
+- name: Calvados
+  id: calvados
+  spellings: [apple brandy]
+  short: [brandy]
+  aisle: Other
+  classes: none
+  families: [alcohol, apple]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  staple: true
+  buy: No added sugar or caramel
+  buyVital: true
+
+- name: kirsch
+  id: kirsch
+  aisle: Other
+  classes: none
+  families: [alcohol, cherries]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  staple: true
+  buy: The clear spirit, with no added sugar
+  buyVital: true
+
+- name: mezcal
+  id: mezcal
+  aisle: Other
+  classes: none
+  families: [alcohol]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  staple: true
+  buy: With no added sugar
+  buyVital: true
+
+- name: matcha
+  id: matcha
+  spellings: [matcha powder]
+  aisle: Other
+  forms: [dried]
+  classes: none
+  families: [tea]
+  fodmap: high
+  cup: 96 g
+  staple: true
+  buy: Only green tea
+  buyVital: true
+
+- name: black tea leaves
+  id: black-tea-leaves
+  spellings: [Earl Grey tea leaves]
+  aisle: Other
+  forms: [dried]
+  classes: none
+  families: [tea]
+  fodmap: high
+  cup: 64 g
+  staple: true
+
+- name: wakame
+  id: wakame
+  spellings: [wakame seaweed]
+  short: [seaweed]
+  aisle: Other
+  forms: [dried]
+  classes: none
+  families: [seaweed]
+  fodmap: high
+  cup: 40 g
+  staple: true
+
+- name: dulse
+  id: dulse
+  spellings: [dulse flakes]
+  short: [seaweed]
+  aisle: Other
+  forms: [dried]
+  classes: none
+  families: [seaweed]
+  fodmap: high
+  cup: 40 g
+  staple: true
+
+- name: dried shiitake mushroom
+  id: dried-shiitake-mushroom
+  plural: dried shiitake mushrooms
+  spellings: [dried shiitake, dried Chinese mushroom, dried black mushroom]
+  short: [mushroom]
+  aisle: Other
+  forms: [dried]
+  classes: none
+  families: [mushroom]
+  fodmap: high
+  cup: 30 g
+  each: 3.6 g
+  staple: true
+
+- name: dried morels
+  id: dried-morels
+  spellings: [dried morel mushrooms]
+  short: [mushroom]
+  aisle: Other
+  forms: [dried]
+  classes: none
+  families: [mushroom]
+  fodmap: high
+  cup: 25 g
+  staple: true
+  caution: Morels are poisonous raw. Cook them through.
+
+- name: ground coffee
+  id: ground-coffee
+  spellings: [ground espresso]
+  short: [coffee]
+  aisle: Other
+  forms: [dried]
+  classes: none
+  families: [coffee]
+  fodmap: high
+  cup: 85 g
+  staple: true
+
+- name: ginger juice
+  id: ginger-juice
+  short: [juice]
+  aisle: Other
+  classes: none
+  families: [ginger]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  staple: true
+  buy: Only ginger
+  buyVital: true
+
+- name: cherry juice
+  id: cherry-juice
+  short: [juice]
+  aisle: Other
+  classes: none
+  families: [cherries]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  sold: bottle of 1 l
+  buy: With no added sugar
+  buyVital: true
+
+- name: prune juice
+  id: prune-juice
+  short: [juice]
+  aisle: Other
+  classes: none
+  families: [plum]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  sold: bottle of 1 l
+  buy: With no added sugar
+  buyVital: true
+
+- name: pork stock
+  id: pork-stock
+  spellings: [ham stock]
+  short: [stock, broth]
+  aisle: Other
+  classes: [celery]
+  families: [pork]
+  hides: [carrot, celery, garlic, onion]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  sold: carton of 32 fl oz
+  soldMetric: carton of 1 l
+  buy: With no sugar, starch, soy or tomato
+  buyVital: true
+
+- name: duck stock
+  id: duck-stock
+  short: [stock, broth]
+  aisle: Other
+  classes: [celery]
+  families: [duck]
+  hides: [carrot, celery, garlic, onion]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  sold: carton of 32 fl oz
+  soldMetric: carton of 1 l
+  buy: With no sugar, starch, soy or tomato
+  buyVital: true
+
+- name: mushroom broth
+  id: mushroom-broth
+  spellings: [mushroom stock]
+  short: [stock, broth]
+  aisle: Other
+  classes: [celery, nightshade]
+  families: [mushroom]
+  hides: [carrot, celery, garlic, onion, tomato]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  sold: carton of 32 fl oz
+  soldMetric: carton of 1 l
+  buy: With no sugar, starch or soy
+  buyVital: true
+
+- name: liquid smoke
+  id: liquid-smoke
+  aisle: Other
+  classes: none
+  fodmap: low
+  cup: 240 g
+  liquid: true
+  staple: true
+  buy: Only water and smoke
+  buyVital: true
+
+- name: pisco
+  id: pisco
+  aisle: Other
+  classes: none
+  families: [alcohol, grape]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  staple: true
+  buy: With no added sugar
+  buyVital: true
+
+- name: grappa
+  id: grappa
+  aisle: Other
+  classes: none
+  families: [alcohol, grape]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  staple: true
+  buy: With no added sugar
+  buyVital: true
+
+- name: pimento
+  id: pimento
+  plural: pimentos
+  spellings: [pimiento]
+  aisle: Canned & Jarred
+  classes: [nightshade]
+  families: [bell pepper]
+  fodmap: high
+  cup: 192 g
+  each: 66 g
+  sold: jar of 4 oz
+  soldMetric: jar of 110 g
+  buy: With no added sugar
+  buyVital: true
+
+- name: pickled chili
+  id: pickled-chili
+  plural: pickled chilies
+  short: [chili, chile]
+  aisle: Canned & Jarred
+  classes: [nightshade]
+  families: [chili]
+  fodmap: high
+  cup: 136 g
+  each: 10 g
+  sold: jar of 340 g
+  buy: In wine or cider vinegar, with no sugar
   buyVital: true

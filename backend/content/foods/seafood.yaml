@@ -32,7 +32,7 @@
 - name: cod fillet
   id: cod-fillet
   plural: cod fillets
-  spellings: [cod]
+  spellings: [cod, cod loin]
   otherNames: [white fish, fish]
   short: [fish, fillet]
   aisle: Meat & Seafood
@@ -90,7 +90,7 @@
 - name: tuna steak
   id: tuna-steak
   plural: tuna steaks
-  spellings: [fresh tuna, ahi tuna]
+  spellings: [fresh tuna, ahi tuna, tuna loin]
   otherNames: [fish, yellowfin tuna]
   short: [tuna, fish, steak]
   aisle: Meat & Seafood
@@ -115,7 +115,7 @@
 - name: sea scallop
   id: sea-scallop
   plural: sea scallops
-  spellings: [scallop]
+  spellings: [scallop, king scallop]
   aisle: Meat & Seafood
   classes: [shellfish]
   families: [shellfish, mollusks]
@@ -142,7 +142,7 @@
 - name: clams
   id: clams
   plural: clams
-  spellings: [littleneck clams]
+  spellings: [littleneck clams, cherrystone clams, Manila clams]
   otherNames: [vongole, pipis]
   aisle: Meat & Seafood
   classes: [shellfish]
@@ -155,7 +155,7 @@
 
 - name: crabmeat
   id: crabmeat
-  spellings: [crab, crab meat, lump crabmeat, lump crab meat, white crabmeat, white crab meat]
+  spellings: [crab, crab meat, lump crabmeat, lump crab meat, white crabmeat, white crab meat, brown crabmeat, brown crab meat, claw crabmeat]
   aisle: Meat & Seafood
   forms: [precooked]
   classes: [shellfish]
@@ -198,7 +198,7 @@
 - name: anchovy fillet
   id: anchovy-fillet
   plural: anchovy fillets
-  spellings: [anchovy]
+  spellings: [anchovy, flat anchovy fillet]
   aisle: Canned & Jarred
   forms: [cured]
   classes: [fish]
@@ -212,8 +212,7 @@
 
 - name: fish sauce
   id: fish-sauce
-  spellings: [Asian fish sauce]
-  otherNames: [nam pla, nuoc mam]
+  spellings: [Asian fish sauce, nam pla, nuoc mam]
   aisle: Canned & Jarred
   classes: [fish]
   families: [fish]
@@ -301,7 +300,7 @@
 - name: sole fillet
   id: sole-fillet
   plural: sole fillets
-  spellings: [flounder fillet]
+  spellings: [flounder fillet, lemon sole fillet, Dover sole fillet]
   otherNames: [plaice, white fish, fish]
   short: [fish, fillet, sole, flounder]
   aisle: Meat & Seafood
@@ -357,6 +356,7 @@
 - name: trout fillet
   id: trout-fillet
   plural: trout fillets
+  spellings: [sea trout fillet]
   otherNames: [fish]
   short: [trout, fish, fillet]
   aisle: Meat & Seafood
@@ -382,12 +382,14 @@
 
 - name: squid
   id: squid
+  plural: squid
   spellings: [calamari, squid tubes]
   aisle: Meat & Seafood
   classes: [shellfish]
   families: [shellfish, mollusks]
   fodmap: low
   cup: 225 g
+  each: 100 g
   sold: weight
   buy: Cleaned and plain, not breaded
   buyVital: true
@@ -467,6 +469,7 @@
 
 - name: clam juice
   id: clam-juice
+  spellings: [clam broth]
   short: [juice]
   aisle: Canned & Jarred
   classes: [shellfish]
@@ -509,6 +512,7 @@
 
 - name: smoked haddock
   id: smoked-haddock
+  spellings: [smoked haddock fillet]
   otherNames: [fish]
   short: [haddock, fish]
   aisle: Meat & Seafood
@@ -567,3 +571,459 @@
   fodmap: low
   each: 30 g
   sold: weight
+
+- name: plaice fillet
+  id: plaice-fillet
+  plural: plaice fillets
+  otherNames: [fish]
+  short: [plaice, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 140 g
+  sold: weight
+
+- name: turbot fillet
+  id: turbot-fillet
+  plural: turbot fillets
+  otherNames: [fish]
+  short: [turbot, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 170 g
+  sold: weight
+
+- name: sea bream fillet
+  id: sea-bream-fillet
+  plural: sea bream fillets
+  spellings: [bream fillet]
+  otherNames: [fish]
+  short: [bream, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 140 g
+  sold: weight
+
+- name: red mullet fillet
+  id: red-mullet-fillet
+  plural: red mullet fillets
+  spellings: [mullet fillet]
+  otherNames: [fish]
+  short: [mullet, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 100 g
+  sold: weight
+
+- name: pollock fillet
+  id: pollock-fillet
+  plural: pollock fillets
+  spellings: [pollack fillet, coley fillet]
+  otherNames: [fish]
+  short: [pollock, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 170 g
+  sold: weight
+
+- name: whiting fillet
+  id: whiting-fillet
+  plural: whiting fillets
+  otherNames: [fish]
+  short: [whiting, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 120 g
+  sold: weight
+
+- name: catfish fillet
+  id: catfish-fillet
+  plural: catfish fillets
+  otherNames: [fish]
+  short: [catfish, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 160 g
+  sold: weight
+
+- name: herring fillet
+  id: herring-fillet
+  plural: herring fillets
+  otherNames: [fish]
+  short: [herring, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 90 g
+  sold: weight
+
+- name: striped bass fillet
+  id: striped-bass-fillet
+  plural: striped bass fillets
+  otherNames: [fish]
+  short: [bass, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 160 g
+  sold: weight
+
+- name: black cod fillet
+  id: black-cod-fillet
+  plural: black cod fillets
+  spellings: [sablefish fillet]
+  otherNames: [fish]
+  short: [cod, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 170 g
+  sold: weight
+
+- name: Arctic char fillet
+  id: arctic-char-fillet
+  plural: Arctic char fillets
+  otherNames: [fish]
+  short: [fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 170 g
+  sold: weight
+
+- name: halibut steak
+  id: halibut-steak
+  plural: halibut steaks
+  otherNames: [fish]
+  short: [halibut, fish, steak]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 200 g
+  sold: weight
+
+- name: skate wing
+  id: skate-wing
+  plural: skate wings
+  otherNames: [fish]
+  short: [skate, fish, wing]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 300 g
+  edible: 60%
+  sold: weight
+
+- name: whole mackerel
+  id: whole-mackerel
+  plural: whole mackerel
+  otherNames: [fish]
+  short: [mackerel, fish]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 350 g
+  edible: 55%
+  sold: weight
+
+- name: whole sea bass
+  id: whole-sea-bass
+  plural: whole sea bass
+  spellings: [whole branzino]
+  otherNames: [fish]
+  short: [sea bass, bass, fish]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 500 g
+  edible: 45%
+  sold: weight
+
+- name: whole sea bream
+  id: whole-sea-bream
+  plural: whole sea bream
+  otherNames: [fish]
+  short: [bream, fish]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 450 g
+  edible: 45%
+  sold: weight
+
+- name: whole snapper
+  id: whole-snapper
+  plural: whole snappers
+  spellings: [whole red snapper]
+  otherNames: [fish]
+  short: [snapper, fish]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 900 g
+  edible: 45%
+  sold: weight
+
+- name: whole red mullet
+  id: whole-red-mullet
+  plural: whole red mullet
+  otherNames: [fish]
+  short: [mullet, fish]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 250 g
+  edible: 50%
+  sold: weight
+
+- name: salt cod
+  id: salt-cod
+  spellings: [bacalao]
+  otherNames: [fish]
+  short: [cod, fish]
+  aisle: Meat & Seafood
+  forms: [dried, salted, cured]
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  sold: weight
+
+- name: kipper
+  id: kipper
+  plural: kippers
+  spellings: [kipper fillet]
+  otherNames: [fish]
+  short: [fish]
+  aisle: Meat & Seafood
+  forms: [smoked]
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 80 g
+  sold: weight
+  buy: Undyed, with only fish and salt
+  buyVital: true
+
+- name: fish bones
+  id: fish-bones
+  spellings: [white fish bones]
+  otherNames: [fish]
+  short: [bones]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  sold: weight
+
+- name: salmon roe
+  id: salmon-roe
+  spellings: [trout roe, salmon caviar, red caviar]
+  otherNames: [fish]
+  short: [roe]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  cup: 240 g
+  sold: weight
+  buy: Only roe and salt
+  buyVital: true
+
+- name: cockles
+  id: cockles
+  aisle: Meat & Seafood
+  classes: [shellfish]
+  families: [shellfish, mollusks]
+  fodmap: low
+  edible: 20%
+  sold: weight
+
+- name: razor clam
+  id: razor-clam
+  plural: razor clams
+  short: [clam]
+  aisle: Meat & Seafood
+  classes: [shellfish]
+  families: [shellfish, mollusks]
+  fodmap: low
+  each: 60 g
+  edible: 50%
+  sold: weight
+
+- name: bay scallop
+  id: bay-scallop
+  plural: bay scallops
+  spellings: [queen scallop]
+  short: [scallop]
+  aisle: Meat & Seafood
+  classes: [shellfish]
+  families: [shellfish, mollusks]
+  fodmap: low
+  each: 6 g
+  sold: weight
+
+- name: cuttlefish
+  id: cuttlefish
+  aisle: Meat & Seafood
+  classes: [shellfish]
+  families: [shellfish, mollusks]
+  fodmap: low
+  sold: weight
+
+- name: whole crab
+  id: whole-crab
+  plural: whole crabs
+  short: [crab]
+  aisle: Meat & Seafood
+  forms: [precooked]
+  classes: [shellfish]
+  families: [shellfish, crustaceans]
+  fodmap: low
+  each: 900 g
+  edible: 25%
+  sold: weight
+
+- name: brown shrimp
+  id: brown-shrimp
+  short: [shrimp]
+  aisle: Meat & Seafood
+  forms: [precooked]
+  classes: [shellfish]
+  families: [shellfish, crustaceans]
+  fodmap: low
+  sold: weight
+
+- name: dried shrimp
+  id: dried-shrimp
+  aisle: Other
+  classes: [shellfish]
+  families: [shellfish, crustaceans]
+  fodmap: low
+  cup: 90 g
+  staple: true
+  buy: Only shrimp and salt
+  buyVital: true
+
+- name: bonito flakes
+  id: bonito-flakes
+  spellings: [katsuobushi]
+  aisle: Other
+  forms: [dried]
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  cup: 12 g
+  staple: true
+
+- name: bluefish fillet
+  id: bluefish-fillet
+  plural: bluefish fillets
+  otherNames: [fish]
+  short: [bluefish, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 150 g
+  sold: weight
+
+- name: grouper fillet
+  id: grouper-fillet
+  plural: grouper fillets
+  otherNames: [fish]
+  short: [grouper, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 200 g
+  sold: weight
+
+- name: shad fillet
+  id: shad-fillet
+  plural: shad fillets
+  otherNames: [fish]
+  short: [shad, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 180 g
+  sold: weight
+
+- name: caviar
+  id: caviar
+  spellings: [black caviar]
+  otherNames: [fish]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  cup: 256 g
+  sold: weight
+  buy: Only roe and salt
+  buyVital: true
+
+- name: whole sole
+  id: whole-sole
+  plural: whole sole
+  spellings: [whole Dover sole, whole lemon sole]
+  otherNames: [fish]
+  short: [sole, fish]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 450 g
+  edible: 50%
+  sold: weight
+
+- name: whole plaice
+  id: whole-plaice
+  plural: whole plaice
+  otherNames: [fish]
+  short: [plaice, fish]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 500 g
+  edible: 50%
+  sold: weight
+
+- name: lumpfish roe
+  id: lumpfish-roe
+  otherNames: [fish]
+  short: [roe]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  cup: 240 g
+  sold: weight
+  buy: Only roe and salt
+  buyVital: true

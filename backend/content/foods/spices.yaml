@@ -9,7 +9,7 @@
 
 - name: flaky sea salt
   id: flaky-sea-salt
-  spellings: [flaky salt, sea salt flakes, flaked sea salt, salt flakes, Maldon salt, Maldon sea salt, fleur de sel, finishing salt, flakey salt, flakey sea salt]
+  spellings: [flaky salt, sea salt flakes, flaked sea salt, salt flakes, Maldon salt, Maldon sea salt, fleur de sel, finishing salt, flakey salt, flakey sea salt, flake salt]
   short: [salt]
   aisle: Spices
   classes: none
@@ -18,7 +18,7 @@
 
 - name: coarse sea salt
   id: coarse-sea-salt
-  spellings: [coarse salt, rock salt]
+  spellings: [coarse salt, rock salt, sea salt crystals]
   short: [salt]
   aisle: Spices
   classes: none
@@ -53,13 +53,15 @@
 
 - name: black peppercorns
   id: black-peppercorns
-  spellings: [peppercorns, whole black peppercorns]
+  plural: black peppercorns
+  spellings: [peppercorns, whole black peppercorns, pepper corns, black pepper corns]
   short: [pepper]
   aisle: Spices
   classes: none
   families: [black pepper]
   fodmap: low
   cup: 140 g
+  each: 0.05 g
 
 - name: white pepper
   id: white-pepper
@@ -83,7 +85,7 @@
 
 - name: paprika
   id: paprika
-  spellings: [sweet paprika, paprika powder]
+  spellings: [sweet paprika, paprika powder, sweet Hungarian paprika, sweet Spanish paprika]
   aisle: Spices
   forms: [ground]
   classes: [nightshade]
@@ -93,6 +95,7 @@
 
 - name: smoked paprika
   id: smoked-paprika
+  spellings: [pimentón de la Vera]
   otherNames: [pimentón]
   short: [paprika]
   aisle: Spices
@@ -114,7 +117,7 @@
 
 - name: red pepper flakes
   id: red-pepper-flakes
-  spellings: [chili flakes, chile flakes, crushed red pepper, red chili flakes, crushed red pepper flakes, hot red pepper flakes]
+  spellings: [chili flakes, chile flakes, crushed red pepper, red chili flakes, crushed red pepper flakes, hot red pepper flakes, chili pepper flakes]
   otherNames: [chilli flakes, crushed chillies]
   short: [pepper flakes]
   aisle: Spices
@@ -225,7 +228,7 @@
 
 - name: ground turmeric
   id: ground-turmeric
-  spellings: [turmeric powder]
+  spellings: [turmeric powder, powdered turmeric]
   otherNames: [haldi]
   short: [turmeric]
   aisle: Spices
@@ -236,7 +239,7 @@
 
 - name: ground ginger
   id: ground-ginger
-  spellings: [ginger powder]
+  spellings: [ginger powder, powdered ginger]
   short: [ginger]
   aisle: Spices
   classes: none
@@ -256,6 +259,7 @@
 - name: cinnamon stick
   id: cinnamon-stick
   plural: cinnamon sticks
+  spellings: [cinnamon bark, cassia bark, canela stick]
   otherNames: [cinnamon quill]
   short: [cinnamon]
   aisle: Spices
@@ -268,6 +272,7 @@
   id: ground-nutmeg
   spellings: [nutmeg, nutmeg powder]
   aisle: Spices
+  forms: [fresh]
   classes: none
   families: [nutmeg]
   fodmap: low
@@ -377,7 +382,7 @@
 
 - name: mustard seeds
   id: mustard-seeds
-  spellings: [yellow mustard seeds]
+  spellings: [yellow mustard seeds, golden mustard seeds]
   short: [seeds]
   aisle: Spices
   classes: [mustard]
@@ -387,7 +392,7 @@
 
 - name: mustard powder
   id: mustard-powder
-  spellings: [dry mustard, ground mustard, powdered mustard, English mustard powder]
+  spellings: [dry mustard, ground mustard, powdered mustard, English mustard powder, dry English mustard]
   short: [mustard]
   aisle: Spices
   classes: [mustard]
@@ -429,6 +434,7 @@
 
 - name: kosher salt
   id: kosher-salt
+  spellings: [coarse kosher salt]
   short: [salt]
   aisle: Spices
   forms: [coarse]
@@ -498,7 +504,7 @@
 
 - name: Aleppo pepper
   id: aleppo-pepper
-  spellings: [Aleppo pepper flakes, pul biber]
+  spellings: [Aleppo pepper flakes, pul biber, Aleppo chili flakes]
   short: [pepper flakes]
   aisle: Spices
   classes: [nightshade]
@@ -509,7 +515,7 @@
 
 - name: gochugaru
   id: gochugaru
-  spellings: [Korean chili flakes, Korean red pepper flakes]
+  spellings: [Korean chili flakes, Korean red pepper flakes, Korean red chili powder, Korean chili powder]
   short: [chili flakes]
   aisle: Spices
   classes: [nightshade]
@@ -534,7 +540,7 @@
 - name: dried ancho chili
   id: dried-ancho-chili
   plural: dried ancho chilies
-  spellings: [ancho chili]
+  spellings: [ancho chili, chili ancho]
   short: [ancho, chili, chile]
   aisle: Spices
   classes: [nightshade]
@@ -545,7 +551,7 @@
 - name: dried guajillo chili
   id: dried-guajillo-chili
   plural: dried guajillo chilies
-  spellings: [guajillo chili]
+  spellings: [guajillo chili, chili guajillo]
   short: [guajillo, chili, chile]
   aisle: Spices
   classes: [nightshade]
@@ -629,6 +635,7 @@
 
 - name: ras el hanout
   id: ras-el-hanout
+  spellings: [ras el hanout spice mix]
   aisle: Spices
   forms: [ground]
   classes: [nightshade, mustard]
@@ -706,7 +713,7 @@
 
 - name: nigella seeds
   id: nigella-seeds
-  spellings: [kalonji]
+  spellings: [kalonji, black onion seeds]
   short: [nigella, seeds]
   aisle: Spices
   classes: none
@@ -737,7 +744,8 @@
 
 - name: Sichuan peppercorns
   id: sichuan-peppercorns
-  spellings: [Szechuan peppercorns, Sichuan pepper]
+  plural: Sichuan peppercorns
+  spellings: [Szechuan peppercorns, Sichuan pepper, Szechuan pepper]
   short: [peppercorns]
   aisle: Spices
   classes: none
@@ -745,15 +753,18 @@
   fodmap: 2 g
   fodmapTypes: [oligosaccharides]
   cup: 70 g
+  each: 0.02 g
 
 - name: white peppercorns
   id: white-peppercorns
+  plural: white peppercorns
   short: [pepper, peppercorns]
   aisle: Spices
   classes: none
   families: [black pepper]
   fodmap: low
   cup: 140 g
+  each: 0.05 g
 
 - name: ground star anise
   id: ground-star-anise
@@ -791,7 +802,7 @@
 
 - name: tandoori masala
   id: tandoori-masala
-  spellings: [tandoori spice]
+  spellings: [tandoori spice, tandoori masala powder]
   aisle: Spices
   forms: [ground]
   classes: [nightshade, mustard, celery]
@@ -834,3 +845,219 @@
   families: [chili]
   fodmap: high
   each: 7 g
+
+- name: whole nutmeg
+  id: whole-nutmeg
+  plural: whole nutmegs
+  short: [nutmeg]
+  aisle: Spices
+  forms: [fresh]
+  classes: none
+  families: [nutmeg]
+  fodmap: low
+  each: 5 g
+
+- name: mace blade
+  id: mace-blade
+  plural: mace blades
+  spellings: [blade mace, blade of mace]
+  short: [mace]
+  aisle: Spices
+  classes: none
+  families: [mace]
+  fodmap: low
+  each: 0.5 g
+
+- name: cardamom seeds
+  id: cardamom-seeds
+  short: [cardamom, seeds]
+  aisle: Spices
+  classes: none
+  families: [cardamom]
+  fodmap: low
+  cup: 110 g
+
+- name: green peppercorns
+  id: green-peppercorns
+  short: [peppercorns]
+  aisle: Spices
+  classes: none
+  families: [black pepper]
+  fodmap: low
+  cup: 100 g
+
+- name: ajwain seeds
+  id: ajwain-seeds
+  spellings: [ajwain, carom seeds]
+  aisle: Spices
+  classes: none
+  families: [ajwain]
+  fodmap: high
+  cup: 100 g
+
+- name: dill seeds
+  id: dill-seeds
+  aisle: Spices
+  classes: none
+  families: [dill]
+  fodmap: low
+  cup: 105 g
+
+- name: fennel pollen
+  id: fennel-pollen
+  aisle: Spices
+  classes: none
+  families: [fennel]
+  fodmap: high
+  cup: 80 g
+
+- name: annatto seeds
+  id: annatto-seeds
+  spellings: [achiote seeds]
+  aisle: Spices
+  classes: none
+  families: [annatto]
+  fodmap: high
+  cup: 160 g
+
+- name: grains of paradise
+  id: grains-of-paradise
+  aisle: Spices
+  classes: none
+  families: [grains of paradise]
+  fodmap: high
+  cup: 130 g
+
+- name: bouquet garni
+  id: bouquet-garni
+  plural: bouquets garnis
+  aisle: Spices
+  forms: [fresh]
+  classes: [celery]
+  families: [bay leaf, parsley, thyme]
+  hides: [celery, leek]
+  fodmap: high
+  each: 3 g
+
+- name: dried orange peel
+  id: dried-orange-peel
+  aisle: Spices
+  classes: none
+  families: [orange]
+  fodmap: high
+  cup: 96 g
+
+- name: onion flakes
+  id: onion-flakes
+  spellings: [dried onion, dried minced onion]
+  short: [onion]
+  aisle: Spices
+  classes: none
+  families: [onion]
+  fodmap: high
+  cup: 80 g
+
+- name: Urfa pepper
+  id: urfa-pepper
+  spellings: [Urfa biber]
+  aisle: Spices
+  forms: [ground]
+  classes: [nightshade]
+  families: [chili]
+  fodmap: high
+  cup: 110 g
+
+- name: Espelette pepper
+  id: espelette-pepper
+  spellings: [piment d'Espelette]
+  aisle: Spices
+  forms: [ground]
+  classes: [nightshade]
+  families: [chili]
+  fodmap: high
+  cup: 110 g
+
+- name: dried chipotle chili
+  id: dried-chipotle-chili
+  plural: dried chipotle chilies
+  spellings: [dried chipotle]
+  short: [chipotle, chili, chile]
+  aisle: Spices
+  forms: [smoked]
+  classes: [nightshade]
+  families: [chili]
+  fodmap: high
+  each: 4 g
+
+- name: apple pie spice
+  id: apple-pie-spice
+  aisle: Spices
+  forms: [ground]
+  classes: none
+  families: [allspice, cinnamon, nutmeg]
+  fodmap: low
+  cup: 100 g
+  buy: Only spices
+  buyVital: true
+
+- name: black salt
+  id: black-salt
+  spellings: [kala namak]
+  short: [salt]
+  aisle: Spices
+  classes: none
+  fodmap: low
+  cup: 280 g
+
+- name: asafoetida
+  id: asafoetida
+  spellings: [asafetida, asafoetida powder, asafetida powder]
+  aisle: Spices
+  forms: [ground]
+  classes: none
+  families: [asafoetida]
+  fodmap: high
+  cup: 140 g
+  buy: The pure resin. Most powders are cut with wheat or rice flour
+  buyVital: true
+
+- name: onion salt
+  id: onion-salt
+  aisle: Spices
+  classes: none
+  families: [onion]
+  fodmap: high
+  cup: 230 g
+  buy: Only salt and onion
+  buyVital: true
+
+- name: dried chervil
+  id: dried-chervil
+  short: [herbs]
+  aisle: Spices
+  classes: none
+  families: [chervil]
+  fodmap: low
+  cup: 30 g
+
+- name: baharat
+  id: baharat
+  aisle: Spices
+  forms: [ground]
+  classes: [nightshade]
+  families: [allspice, black pepper, cardamom, cinnamon, clove, coriander, cumin, nutmeg]
+  hides: [paprika]
+  fodmap: high
+  cup: 100 g
+  buy: Only spices
+  buyVital: true
+
+- name: dried rose petals
+  id: dried-rose-petals
+  aisle: Spices
+  classes: none
+  families: [rose]
+  fodmap: high
+  cup: 15 g
+  buy: Sold for eating
+  buyVital: true

@@ -16,7 +16,8 @@
 - name: red onion
   id: red-onion
   plural: red onions
-  otherNames: [purple onion, Spanish onion]
+  spellings: [purple onion, Bermuda onion]
+  otherNames: [Spanish onion]
   short: [onion]
   aisle: Produce
   classes: none
@@ -57,8 +58,7 @@
 - name: scallion
   id: scallion
   plural: scallions
-  spellings: [green onion, spring onion]
-  otherNames: [salad onion]
+  spellings: [green onion, spring onion, salad onion]
   short: [scallion whites, scallion greens, greens]
   aisle: Produce
   classes: none
@@ -305,6 +305,7 @@
 - name: sweet potato
   id: sweet-potato
   plural: sweet potatoes
+  spellings: [garnet yam]
   otherNames: [kumara, yam]
   short: [potato, fries]
   aisle: Produce
@@ -320,7 +321,7 @@
 - name: russet potato
   id: russet-potato
   plural: russet potatoes
-  spellings: [potato, baking potato, floury potato, Idaho potato, Maris Piper potato, King Edward potato, white potato]
+  spellings: [potato, baking potato, floury potato, Idaho potato, Maris Piper potato, King Edward potato, white potato, jacket potato, Idaho baking potato, starchy potato, mashing potato]
   otherNames: [spud]
   short: [potato, russet]
   aisle: Produce
@@ -335,8 +336,8 @@
 - name: Yukon Gold potato
   id: yukon-gold-potato
   plural: Yukon Gold potatoes
-  spellings: [yellow potato, gold potato]
-  otherNames: [all-purpose potato, spud]
+  spellings: [yellow potato, gold potato, boiling potato, all-purpose potato, yellow-fleshed potato]
+  otherNames: [spud]
   short: [potato]
   aisle: Produce
   classes: [nightshade]
@@ -349,8 +350,8 @@
 - name: new potato
   id: new-potato
   plural: new potatoes
-  spellings: [baby potato, Jersey Royal potato]
-  otherNames: [salad potato, chat potato, waxy potato, spud]
+  spellings: [baby potato, Jersey Royal potato, salad potato]
+  otherNames: [chat potato, waxy potato, spud]
   short: [potato]
   aisle: Produce
   classes: [nightshade]
@@ -455,8 +456,7 @@
 - name: yellow squash
   id: yellow-squash
   plural: yellow squash
-  spellings: [summer squash]
-  otherNames: [yellow courgette, yellow zucchini]
+  spellings: [summer squash, yellow courgette, yellow zucchini]
   short: [squash]
   aisle: Produce
   classes: none
@@ -470,6 +470,7 @@
 - name: cucumber
   id: cucumber
   plural: cucumbers
+  spellings: [Kirby cucumber, pickling cucumber]
   aisle: Produce
   classes: none
   families: [cucumber]
@@ -496,8 +497,7 @@
 - name: Persian cucumber
   id: persian-cucumber
   plural: Persian cucumbers
-  spellings: [mini cucumber, baby cucumber]
-  otherNames: [Lebanese cucumber]
+  spellings: [mini cucumber, baby cucumber, Lebanese cucumber]
   short: [cucumber]
   aisle: Produce
   classes: none
@@ -511,6 +511,7 @@
 - name: tomato
   id: tomato
   plural: tomatoes
+  spellings: [beef tomato]
   aisle: Produce
   classes: [nightshade]
   families: [tomato]
@@ -630,7 +631,7 @@
 - name: poblano
   id: poblano
   plural: poblanos
-  spellings: [poblano pepper, poblano chili]
+  spellings: [poblano pepper, poblano chili, chili poblano]
   otherNames: [chili, chilli, chile]
   short: [pepper, chili, chile]
   aisle: Produce
@@ -646,7 +647,7 @@
 - name: jalapeño
   id: jalapeno
   plural: jalapeños
-  spellings: [jalapeño pepper, jalapeño chili, red jalapeño, green jalapeño]
+  spellings: [jalapeño pepper, jalapeño chili, red jalapeño, green jalapeño, chili jalapeño]
   otherNames: [chili, chilli, chile, green chilli, hot pepper]
   short: [chili, chile]
   aisle: Produce
@@ -694,7 +695,7 @@
 - name: Thai chili
   id: thai-chili
   plural: Thai chilies
-  spellings: [Thai chile, bird's eye chili, Thai green chili, Thai red chili, green Thai chili, red Thai chili]
+  spellings: [Thai chile, bird's eye chili, Thai green chili, Thai red chili, green Thai chili, red Thai chili, bird chili, bird's-eye red chili]
   otherNames: [chilli, chile, bird's eye chilli, hot pepper]
   short: [chili, chile]
   aisle: Produce
@@ -722,6 +723,7 @@
 
 - name: broccoli florets
   id: broccoli-florets
+  spellings: [broccoli flowerets]
   short: [broccoli, florets]
   aisle: Produce
   classes: none
@@ -810,7 +812,8 @@
 
 - name: napa cabbage
   id: napa-cabbage
-  otherNames: [Chinese cabbage, Chinese leaf, wombok]
+  spellings: [Chinese cabbage, Chinese leaf]
+  otherNames: [wombok]
   short: [cabbage]
   aisle: Produce
   classes: none
@@ -870,8 +873,8 @@
 
 - name: lacinato kale
   id: lacinato-kale
-  spellings: [Tuscan kale, cavolo nero]
-  otherNames: [black kale, dinosaur kale]
+  spellings: [Tuscan kale, cavolo nero, black kale]
+  otherNames: [dinosaur kale]
   short: [kale, greens]
   aisle: Produce
   classes: none
@@ -1046,6 +1049,7 @@
 
 - name: asparagus
   id: asparagus
+  spellings: [asparagus tips]
   short: [spears]
   aisle: Produce
   classes: none
@@ -1218,7 +1222,7 @@
 - name: red potato
   id: red-potato
   plural: red potatoes
-  spellings: [red-skinned potato, waxy potato]
+  spellings: [red-skinned potato, waxy potato, Red Bliss potato]
   otherNames: [Desiree potato, spud]
   short: [potato]
   aisle: Produce
@@ -1385,7 +1389,7 @@
 
 - name: broccoli rabe
   id: broccoli-rabe
-  spellings: [rapini]
+  spellings: [rapini, broccoli raab]
   short: [greens, rabe]
   aisle: Produce
   classes: none
@@ -1443,7 +1447,7 @@
 
 - name: mixed salad greens
   id: mixed-salad-greens
-  spellings: [mixed greens, salad greens, salad leaves, mixed salad leaves, spring mix, mesclun]
+  spellings: [mixed greens, salad greens, salad leaves, mixed salad leaves, spring mix, mesclun, mixed salad, mesclun greens, mixed baby salad leaves]
   short: [greens, lettuce]
   aisle: Produce
   classes: [mustard]
@@ -1499,7 +1503,7 @@
 
 - name: leaf lettuce
   id: leaf-lettuce
-  spellings: [green leaf lettuce, red leaf lettuce]
+  spellings: [green leaf lettuce, red leaf lettuce, oak-leaf lettuce, lollo rossa lettuce, loose-leaf lettuce]
   short: [lettuce]
   aisle: Produce
   classes: none
@@ -1525,6 +1529,7 @@
 
 - name: radicchio
   id: radicchio
+  spellings: [Treviso radicchio, Treviso chicory]
   short: [greens]
   aisle: Produce
   classes: none
@@ -1538,6 +1543,7 @@
 - name: Belgian endive
   id: belgian-endive
   plural: Belgian endives
+  spellings: [white chicory, yellow chicory, red chicory]
   otherNames: [chicory, witloof]
   short: [endive]
   aisle: Produce
@@ -1579,8 +1585,7 @@
 - name: portobello mushroom
   id: portobello-mushroom
   plural: portobello mushrooms
-  spellings: [portobello, portobello mushroom cap, portabella mushroom, field mushroom]
-  otherNames: [flat mushroom]
+  spellings: [portobello, portobello mushroom cap, portabella mushroom, field mushroom, flat mushroom, portabello mushroom]
   short: [mushroom]
   aisle: Produce
   classes: none
@@ -1711,7 +1716,7 @@
 
 - name: chanterelle mushrooms
   id: chanterelle-mushrooms
-  spellings: [chanterelles, girolles]
+  spellings: [chanterelles, girolles, girolle mushrooms]
   short: [mushroom]
   aisle: Produce
   classes: none
@@ -1729,4 +1734,287 @@
   families: [mushroom]
   fodmap: high
   cup: 65 g
+  sold: weight
+
+- name: chayote
+  id: chayote
+  plural: chayotes
+  aisle: Produce
+  classes: none
+  families: [chayote]
+  fodmap: high
+  cup: 132 g
+  each: 200 g
+  sold: weight
+
+- name: lotus root
+  id: lotus-root
+  aisle: Produce
+  classes: none
+  families: [lotus root]
+  fodmap: high
+  cup: 120 g
+  edible: 79%
+  sold: weight
+
+- name: green papaya
+  id: green-papaya
+  plural: green papayas
+  short: [papaya]
+  aisle: Produce
+  classes: none
+  families: [papaya]
+  fodmap: high
+  cup: 140 g
+  each: 700 g
+  edible: 70%
+  sold: weight
+
+- name: baby artichoke
+  id: baby-artichoke
+  plural: baby artichokes
+  spellings: [violet artichoke]
+  short: [artichoke]
+  aisle: Produce
+  classes: none
+  families: [artichoke]
+  fodmap: high
+  each: 60 g
+  edible: 55%
+  sold: weight
+
+- name: pointed cabbage
+  id: pointed-cabbage
+  spellings: [hispi cabbage, sweetheart cabbage]
+  short: [cabbage]
+  aisle: Produce
+  classes: none
+  families: [cabbage]
+  fodmap: high
+  cup: 89 g
+  each: 600 g
+  edible: 80%
+  sold: head
+
+- name: turnip greens
+  id: turnip-greens
+  spellings: [turnip tops]
+  short: [greens]
+  aisle: Produce
+  classes: none
+  families: [turnip]
+  fodmap: high
+  cup: 55 g
+  sold: bunch of 300 g
+
+- name: lamb's lettuce
+  id: lambs-lettuce
+  spellings: [mâche]
+  short: [lettuce, greens]
+  aisle: Produce
+  classes: none
+  families: [lettuce]
+  fodmap: low
+  cup: 56 g
+  sold: weight
+
+- name: garden cress
+  id: garden-cress
+  spellings: [mustard cress]
+  short: [cress, greens]
+  aisle: Produce
+  classes: [mustard]
+  families: [watercress]
+  fodmap: high
+  cup: 50 g
+  sold: weight
+
+- name: purslane
+  id: purslane
+  short: [greens]
+  aisle: Produce
+  classes: none
+  families: [purslane]
+  fodmap: high
+  cup: 43 g
+  sold: weight
+
+- name: water spinach
+  id: water-spinach
+  spellings: [morning glory]
+  short: [greens]
+  aisle: Produce
+  classes: none
+  families: [water spinach]
+  fodmap: high
+  cup: 56 g
+  sold: weight
+
+- name: celery leaves
+  id: celery-leaves
+  short: [leaves]
+  aisle: Produce
+  classes: [celery]
+  families: [celery]
+  fodmap: high
+  cup: 30 g
+  sold: weight
+
+- name: ramps
+  id: ramps
+  spellings: [wild leeks]
+  aisle: Produce
+  classes: none
+  families: [garlic, leek]
+  fodmap: high
+  cup: 50 g
+  sold: bunch of 100 g
+
+- name: zucchini blossom
+  id: zucchini-blossom
+  plural: zucchini blossoms
+  spellings: [courgette flower,  zucchini flower]
+  aisle: Produce
+  classes: none
+  families: [zucchini]
+  fodmap: high
+  each: 5 g
+  sold: piece
+
+- name: morel mushroom
+  id: morel-mushroom
+  plural: morel mushrooms
+  spellings: [morel]
+  short: [mushroom]
+  aisle: Produce
+  classes: none
+  families: [mushroom]
+  fodmap: high
+  cup: 66 g
+  each: 13 g
+  sold: weight
+  caution: Morels are poisonous raw. Cook them through.
+
+- name: shimeji mushrooms
+  id: shimeji-mushrooms
+  spellings: [beech mushrooms]
+  short: [mushroom]
+  aisle: Produce
+  classes: none
+  families: [mushroom]
+  fodmap: high
+  cup: 70 g
+  sold: weight
+
+- name: banana pepper
+  id: banana-pepper
+  plural: banana peppers
+  short: [pepper]
+  aisle: Produce
+  classes: [nightshade]
+  families: [chili]
+  fodmap: high
+  cup: 124 g
+  each: 46 g
+  sold: weight
+
+- name: frozen broccoli
+  id: frozen-broccoli
+  spellings: [frozen broccoli florets]
+  short: [broccoli]
+  aisle: Frozen
+  classes: none
+  families: [broccoli]
+  fodmap: high
+  cup: 156 g
+  sold: weight
+
+- name: frozen okra
+  id: frozen-okra
+  short: [okra]
+  aisle: Frozen
+  classes: none
+  families: [okra]
+  fodmap: high
+  cup: 130 g
+  sold: weight
+
+- name: parsley root
+  id: parsley-root
+  plural: parsley roots
+  aisle: Produce
+  classes: none
+  families: [parsley]
+  fodmap: high
+  cup: 133 g
+  each: 90 g
+  edible: 85%
+  sold: weight
+
+- name: pattypan squash
+  id: pattypan-squash
+  plural: pattypan squash
+  short: [squash]
+  aisle: Produce
+  classes: none
+  families: [zucchini, squash]
+  fodmap: high
+  cup: 130 g
+  each: 80 g
+  sold: weight
+
+- name: garlic scape
+  id: garlic-scape
+  plural: garlic scapes
+  short: [scape]
+  aisle: Produce
+  classes: none
+  families: [garlic]
+  fodmap: high
+  cup: 100 g
+  each: 12 g
+  sold: weight
+
+- name: fresh porcini
+  id: fresh-porcini
+  spellings: [fresh porcini mushrooms, fresh ceps]
+  short: [mushroom]
+  aisle: Produce
+  classes: none
+  families: [mushroom]
+  fodmap: high
+  cup: 70 g
+  sold: weight
+
+- name: black truffle
+  id: black-truffle
+  plural: black truffles
+  spellings: [winter truffle]
+  aisle: Produce
+  classes: none
+  families: [mushroom]
+  fodmap: high
+  each: 25 g
+  sold: weight
+
+- name: cherry pepper
+  id: cherry-pepper
+  plural: cherry peppers
+  short: [pepper]
+  aisle: Produce
+  classes: [nightshade]
+  families: [chili]
+  fodmap: high
+  each: 20 g
+  sold: weight
+
+- name: gai lan
+  id: gai-lan
+  spellings: [kai lan, Chinese broccoli]
+  short: [greens]
+  aisle: Produce
+  classes: none
+  families: [broccoli]
+  fodmap: high
+  cup: 88 g
   sold: weight

@@ -13,7 +13,7 @@ pansForEverySize: true
 serving: 1 bun
 freezable: true
 portable: true
-sweetener: crumb
+sweetener: ferment
 makes: [buns]
 ingredients:
   - 10 tbsp water, at about 105°F

@@ -14,6 +14,7 @@ serving: about 4 oz
 freezable: false
 portable: false
 cautions: [live ferment]
+sweetener: ferment
 ingredients:
   - 3 cups coconut milk, from freshly opened cans
   - 2 tbsp tapioca starch

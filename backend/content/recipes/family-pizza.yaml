@@ -12,7 +12,7 @@ sizes: [1, 2, 3, 4, 5, 6]
 serving: 1 small pizza
 freezable: true
 portable: true
-sweetener: crumb
+sweetener: ferment
 serveWith: [green-salad, ranch-dressing]
 makes: [pizza]
 ingredients:

@@ -40,8 +40,9 @@ function fromMetric({ metric, food }) {
 function inSmallerUnits({ qty, unit }) {
   const { smaller } = unitFacts(unit);
   if (!smaller) return [];
-  const next = { qty: Number((qty * smaller.per).toFixed(9)), unit: smaller.unit };
-  const further = inSmallerUnits(next);
+  const exact = qty * smaller.per;
+  const next = { qty: Number(exact.toFixed(9)), unit: smaller.unit };
+  const further = inSmallerUnits({ ...next, qty: exact });
   const isExact = isNear(roundTo(next.qty, 1 / 8), next.qty, MOST_ERROR_AS_WRITTEN);
   return isExact || further.length === 0 ? [next, ...further] : further;
 }

@@ -38,5 +38,5 @@ export function toolHash() {
     JSON.stringify(process.versions),
     ...files.flatMap((file) => [file, readFileSync(file)]),
   );
-  return files.some((file) => statSync(file).ctimeMs > performance.timeOrigin) ? null : hash;
+  return files.some((file) => statSync(file).mtimeMs > performance.timeOrigin) ? null : hash;
 }

@@ -15,7 +15,7 @@ const BAKED = wordList(`
   vegan sausage, ginger snap, turnover, tater tot, angel food, financier, florentines, subs,
   sliders, bao, bannock, puri, injera, dosa, idli, hushpuppy, hush puppy, angel hair, lo mein,
   chow mein, pad thai, pilaf, pilau, biryani, paella, porridge, succotash, ritz, triscuit, biscoff,
-  cheerios, doritos, fritos, cheetos, marmite, vegemite, guinness, ipa, ovaltine`);
+  cheerios, doritos, fritos, cheetos, marmite, vegemite, guinness, ipa, ovaltine, bourbon, whisky, whiskey, vodka, gin`);
 
 const SWEETS = wordList(`
   jam, jelly, marmalade, preserves, conserve, compote, lemon curd, chutney, relish, membrillo,
@@ -23,7 +23,8 @@ const SWEETS = wordList(`
   gianduja, frangipane, almond paste, halva, halvah, meringue, gummies, licorice, liquorice,
   pudding, custard, mousse, flan, trifle, tiramisu, sorbet, sherbet, popsicle, whipped topping,
   milkshake, eggnog, latte, cappuccino, lemonade, limeade, soda pop, tonic water, cordial, liqueur,
-  amaretto, frangelico, triple sec, cointreau, grand marnier, kahlua, baileys, limoncello,
+  amaretto, frangelico, triple sec, cointreau, grand marnier, kahlua, baileys,
+  vermouth, campari, pernod, drambuie, limoncello,
   trail mix, coconut milk powder, protein powder, protein bar, energy bar, sweet pickle,
   bread and butter pickle, pickled ginger, nougatine, torrone, turron, dacquoise, chantilly, froyo,
   soft serve, apple butter, mincemeat, fruit cocktail, juice cocktail, imitation vanilla, coke,
@@ -71,10 +72,10 @@ export const MIXTURES = wordList(`
 
 /** Names that sound like the above, but are single foods, or are easily bought without the fault. */
 export const PLAIN_WHEN_BOUGHT = [
-  ...pairs(wordList("fish, apple, tomato, marinara, hot, pepper, aminos"), ["sauce"]),
+  ...pairs(wordList("fish, apple, tomato, marinara, hot, pepper, tabasco, aminos"), ["sauce"]),
   ...pairs(wordList("salad, spring, slaw, coleslaw, herb, spice, berry"), ["mix"]),
   ...wordList(`
     palm shortening, avocado oil mayonnaise, unsweetened chocolate, unsweetened baking chocolate,
     chocolate mint, pie spice, pie pumpkin, custard apple, tart cherry, tart apple, licorice root,
-    lettuce wrap, coconut wrap, soup bone, sandwich steak, pizza seasoning`),
+    lettuce wrap, coconut wrap, soup bone, sandwich steak, pizza seasoning, bourbon vanilla`),
 ];

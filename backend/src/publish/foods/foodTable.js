@@ -5,6 +5,7 @@ import { NO_CACHE } from "../cache/cache.js";
 import { readEntries } from "../files/records.js";
 import { isYaml, listFiles } from "../files/sourceFiles.js";
 import { createFoodFinder, groupByPhrase } from "../prose/foodWords.js";
+import { memoByText } from "../text/memoByText.js";
 import { cautionsOfFood } from "./cautions.js";
 import { checkFood } from "./checkFood.js";
 import { withAllFamilies } from "./families.js";
@@ -53,7 +54,7 @@ export function readFoodTable(folder, problems, cache = NO_CACHE) {
 
   const { byKey, byId } = indexFoods(foods);
   const withId = (id) => byId.get(id);
-  const named = (name) => byKey.get(keyOf(name));
+  const named = memoByText((name) => byKey.get(keyOf(name)));
   const byLooseName = groupByPhrase(foods, ({ short, otherNames }) => [...short, ...otherNames]);
   /** The foods that people call by these words, which do not settle which one is meant. */
   const goingBy = (words) => byLooseName.get(phraseKey(words))?.[1] ?? [];

@@ -17,7 +17,7 @@ const FORMS = {
   },
   dried: { words: "dry, dehydrated, desiccated", aisles: ["Spices"], isDistinct: true },
   canned: {
-    words: `tinned, jarred, from a can, from a tin, from a jar, in brine, in syrup, oil-packed,
+    words: `tinned, jarred, bottled, from a can, from a tin, from a jar, in brine, in syrup, oil-packed,
       1 can, oz can, ounce can`,
     aisles: ["Canned & Jarred"],
     isDistinct: true,
@@ -61,6 +61,7 @@ export const COOKS_WORK = wordList("dried, frozen, ground, pickled, salted, smok
 const STATES_NO_FORM = [
   ...pairs(["then", "to be"], COOKS_WORK),
   ...pairs(wordList("washed, rinsed, scrubbed, drained, cleaned, wiped"), ["and dried"]),
+  ...pairs(["washed,", "rinsed,", "washed well,", "rinsed well,"], ["dried", "and dried"]),
   ...pairs(["dried"], wordList("well, thoroughly, on a, on paper, with a, with paper, in a")),
   ...pairs(wordList("well, thoroughly"), ["dried"]),
   ...pairs(wordList("patted, spun, shaken, squeezed, wiped, wrung, blotted, very"), ["dry"]),
@@ -70,7 +71,8 @@ const STATES_NO_FORM = [
   ...pairs(["not", "never"], Object.keys(FORMS)),
   ...wordList(`
     fresh or frozen, fresh or still frozen, frozen or fresh, thawed if frozen, frozen overnight,
-    fresh cracked, whole-grain, frozen is fine, frozen is ok, frozen works`),
+    fresh cracked, whole-grain, in a dry,
+    frozen is fine, frozen is ok, frozen works`),
 ];
 
 export const FORM_NAMES = Object.keys(FORMS);

@@ -5,7 +5,7 @@ import { BASE_SIZES, isWeight, ML_PER_CUP } from "../amounts/metricAmount.js";
 import { isRange, limitMessage, rangeQuestion } from "./quantities.js";
 
 // Authors round: 25 g is "1 oz". And a cup of anything chopped can weigh much or little.
-const LEEWAY = { ratio: 1.25, ratioByCupWeight: 4, gramsOrMl: 10 };
+const LEEWAY = { ratio: 1.25, byCup: 4, byCupOfFat: 1.5, gramsOrMl: 10 };
 // A scale or jug cannot show less, so a spoon serves better.
 const LEAST_METRIC = 5;
 
@@ -14,7 +14,7 @@ const differsInBritain = ({ word }) => /^(pint|pt|floz|fluidounce)$/.test(word);
 const textOf = ({ figures, word, qty, unit }) =>
   word ? `${figures[0]} ${word}` : amountText(qty, unit);
 
-function disagree(pair, { cup }) {
+function disagree(pair, { cup, aisle }) {
   const isMixed = isWeight(pair[0].unit) !== isWeight(pair[1].unit);
   if (isMixed && !cup) return false;
   const [less, more] = pair
@@ -23,10 +23,9 @@ function disagree(pair, { cup }) {
         qty * BASE_SIZES[unit] * (isMixed && !isWeight(unit) ? cup / ML_PER_CUP : 1),
     )
     .sort((a, b) => a - b);
-  return (
-    more - less >= LEEWAY.gramsOrMl &&
-    more / less > (isMixed ? LEEWAY.ratioByCupWeight : LEEWAY.ratio)
-  );
+  const byCup =
+    aisle === "Eggs & Dairy" || aisle === "Oils & Vinegars" ? LEEWAY.byCupOfFat : LEEWAY.byCup;
+  return more - less >= LEEWAY.gramsOrMl && more / less > (isMixed ? byCup : LEEWAY.ratio);
 }
 
 /**

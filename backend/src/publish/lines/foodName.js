@@ -4,7 +4,7 @@ import { isCan, isPlural, ofKind, takeWords } from "./lineWords.js";
 
 const MOST_WORDS_BEFORE = 8;
 const OPENS_NOTE =
-  /^(?:$|(?:for|to|as|if|at|in|into|with|without|from|plus|about|such as|like|preferably|ideally|only|garnish|or (?:more|less|to|as)|\+ (?:more|extra))\b)/i;
+  /^(?:$|(?:for|to|as|if|at|in|into|with|without|from|on the|including|weighing|(?:cross|length)(?:wise|ways)|diagonally|plus|about|such as|like|preferably|ideally|only|garnish|or (?:more|less|to|as)|\+ (?:more|extra))\b)/i;
 const KNIFE_WORK =
   /\b(chopped|minced|diced|sliced|grated|shredded|torn|snipped|peeled|lea(f|ves)|garnish)\b/i;
 

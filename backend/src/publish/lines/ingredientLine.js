@@ -1,5 +1,7 @@
 // An ingredient line is one part, and perhaps swaps for it: `part [-> part]...`.
+import { weakMemo } from "@arrowroot/recipe-rules/collections";
 import { withShownAmount } from "../amounts/shownAmount.js";
+import { memoByText } from "../text/memoByText.js";
 import { readPart } from "./readPart.js";
 import { linesOfEachFood } from "./twoFoods.js";
 
@@ -18,8 +20,11 @@ import { linesOfEachFood } from "./twoFoods.js";
 
 export const SWAP_ARROW = / ?(?:[-–—=]+>|→) ?/;
 
+// Recipes repeat one another's lines: "1 tsp sea salt".
+const partReaderOf = weakMemo((foods) => memoByText((typed) => readPart(typed, foods)));
+
 function parsePart(typed, foods, place) {
-  const { problems, qty, unit, metric, food, typedName, note, unread } = readPart(typed, foods);
+  const { problems, qty, unit, metric, food, typedName, note, unread } = partReaderOf(foods)(typed);
   const lines = !food && linesOfEachFood(typed, foods);
   if (lines) place.report(`Give each food its own line: '${lines.join("' and '")}'.`);
   else problems.forEach((message) => place.report(message));

@@ -46,7 +46,9 @@ function questionAbout(word, food) {
 /** Cans, handfuls and joints of meat are as much as the size that the line gives for them. */
 function bySize(count, word, restatements, food) {
   const isOfOne = ({ isEach, isTotal }) => isEach || (word?.kind === "pack" && !isTotal);
-  const sizes = restatements.flatMap(({ quantities }) => quantities);
+  // "3 (14 oz) cans (42 oz)" gives both the size of one and the total.
+  const ofEach = restatements.filter(({ isEach }) => isEach);
+  const sizes = (ofEach.length > 0 ? ofEach : restatements).flatMap(({ quantities }) => quantities);
   if (sizes.length === 0) return { problem: questionAbout(word, food) };
   const total = bothSystems(times(restatements.some(isOfOne) ? count : 1, sizes), food);
   const isInPieces = !word && count > 1 && food.aisle === "Meat & Seafood";

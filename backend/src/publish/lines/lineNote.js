@@ -15,7 +15,7 @@ const textOf = (words) => words.map(({ word }) => word).join(" ");
 
 /** "Large", "finely chopped": each phrase that says more than the food's name does. */
 export const describingPhrases = ({ words, uses }) =>
-  inPhrases(ofKind(words, "size", "quality", "work", "form", "manner"))
+  inPhrases(ofKind(words, "size", "quality", "variety", "work", "form", "manner"))
     .filter((phrase) => phrase.some((word) => !uses.includes(word)))
     .map(textOf);
 

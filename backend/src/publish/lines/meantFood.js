@@ -1,9 +1,10 @@
 // A line's unit, words or note can change its food: "1 bunch coriander" is not the ground spice.
-import { isWeight } from "../amounts/metricAmount.js";
 import { canHaveForm, COOKS_WORK, formOfUnit, formsIn } from "../foods/forms.js";
 import { eitherOf } from "../text/suggest.js";
 import { describingPhrases } from "./lineNote.js";
 import { isCan, ofKind, takeWords } from "./lineWords.js";
+import { oneFoodQuestion } from "./unknownFood.js";
+import { wordFits } from "./wordFits.js";
 
 // "Tomatoes, crushed" are fresh ones that the cook crushes, although a can has that name.
 const isPreparation = (clause) => takeWords(clause, ({ kind }) => kind === "work").rest === "";
@@ -11,34 +12,10 @@ const isPreparation = (clause) => takeWords(clause, ({ kind }) => kind === "work
 // "Apples, such as Fuji, Granny Smith or Gala" are any apples.
 const OFFERS_CHOICE = /\b(or|such as|like|any|either)\b/i;
 
+const OFFERS_OTHER = /^(or use|or substitute|or|substitute) /i;
+
 // Nobody cooks with a cup of ground coriander, or chops it.
 const BULK_UNITS = ["cup", "oz", "lb"];
-
-const isLeafy = ({ short, name }) =>
-  /lettuce|spinach|cabbage|cress|arugula|kale/.test(name) ||
-  short.includes("herbs") ||
-  short.includes("greens");
-
-const keepsItsWeight = ({ families }, unit) =>
-  isWeight(unit) && families.some((family) => /potato|beet|carrot|squash/.test(family));
-
-/** Beside a name, these say what is bought or measured, so they fit only a food that is sold so. */
-const AS_BOUGHT = [
-  {
-    words: /^(ground|powdered)$/,
-    fits: (food) => food.forms.includes("ground") || food.aisle === "Spices",
-  },
-  {
-    words: /^(cooked|boiled|steamed)$/,
-    fits: (food, unit) =>
-      !unit || food.liquid || food.forms.includes("precooked") || keepsItsWeight(food, unit),
-  },
-  // Beet leaves are not beets.
-  { words: /^leaf$/, fits: isLeafy },
-  { words: /^(rib|stem|head|cap)$/, fits: (food) => food.aisle === "Produce" },
-  { words: /^(jar|bottle)$/, fits: (food) => food.liquid || !food.forms.includes("fresh") },
-  { words: /^cube$/, fits: (food) => !food.liquid },
-];
 
 const formsOfPieces = (words) =>
   ofKind(words, "piece").flatMap(({ word }) =>
@@ -99,14 +76,14 @@ export function meantFood({ name, typedName, words, uses, unit, clauses }, foods
   const fullName = qualifier ? qualified(qualifier) : typedName;
   const food = qualifier ? foods.named(fullName) : asNamed;
 
-  const misfits = (each, { word }) =>
-    AS_BOUGHT.some((rule) => rule.words.test(word) && !rule.fits(each, unit));
   const clashWith = (each) =>
     stated.find(({ form }) => !canHaveForm(each, form)) ??
-    free.filter((word) => misfits(each, word)).map(({ typed }) => ({ words: typed }))[0];
+    free.filter((word) => !wordFits(word, each, unit)).map(({ typed }) => ({ words: typed }))[0];
   const clash = clashWith(food);
   if (!clash) return { food, fullName, clauses: clauses.filter((clause) => clause !== qualifier) };
 
+  const offer = clauses.find((clause) => OFFERS_OTHER.test(clause) && clause.includes(clash.words));
+  if (offer) return { problem: oneFoodQuestion([food.name, offer.replace(OFFERS_OTHER, "")]) };
   const bareName = name.replace(/^(fresh|dried|ground) /i, "");
   const choices = foods.goingBy(bareName).filter((each) => !clashWith(each));
   return { problem: clashMessage(clash, food, choices) };

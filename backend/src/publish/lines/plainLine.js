@@ -5,15 +5,15 @@ const pattern = (source) => new RegExp(source, "i");
 
 const FIGURES = `${NUMBER}(?:-?${RANGE_JOINER}${NUMBER})?`;
 const SIZE = String.raw`${FIGURES}[- ]?(?:(?:fl\.? ?)?oz|ounce|lb|pound|k?g|gram|gr|gm|ml)s?\b\.?`;
-const SIZES = `${SIZE}(?: ?[/;,]? ?${SIZE})*`;
+const SIZES = `${SIZE}(?:(?: ?[/;,]? ?| or )${SIZE})*`;
 const LENGTH = String.raw`${FIGURES}[- ]?(?:inch|in\b\.?|cm|["”″])(?:[- ]long)?`;
 const SPOON = String.raw`(?:cup|c|tablespoon|tbsp?|teaspoon|tsp)s?\b\.?`;
 const FULLNESS =
-  "heap(?:ed|ing)|rounded|level|scant|generous|(?:(?:firm|tight|light|loose)ly )?packed";
+  "heap(?:ed|ing)|rounded|level|scant|generous|good|small|(?:(?:firm|tight|light|loose)ly )?packed";
 const LINK =
   "(?:plus|and|about|around|approx|approximately|roughly|from|with|into|each|make|yield|least|need|use|reserve|lbs|pounds?)";
 const SIZE_WORDS = { s: "small", m: "medium", l: "large" };
-const CUT = "(?:(?:fine|fresh)ly )?(?:grated |squeezed |fresh |pared )?";
+const CUT = "(?:(?:fine|fresh)ly )?(?:grated |squeezed |fresh |pared |strained )?";
 const CITRUS_PART = `${CUT}(juice|zest|rind)`;
 
 function asWholeFruit(_, firstPart, secondPart, fruit) {
@@ -29,6 +29,7 @@ const REWRITES = [
   [/\(s\)/gi, "s"],
   [/\b(?:sm|md|med|lg|lrg)\b\.?/gi, (short) => SIZE_WORDS[short[0].toLowerCase()]],
   [/(?<=[\d¼-¾⅐-⅞])in\b/gi, "-inch"],
+  [/(?<=[\d¼-¾⅐-⅞])-to /g, " to "],
   [pattern(`(?<=[a-z] )(${NUMBER}) ?([cm]m)/(${NUMBER}-inch)`), "$3 ($1 $2)"],
   [/\b(80|85|90|93)\/(?:20|15|10|7)\b/, "$1% lean"],
   [/\b\d\d% lean/i, "($&)"],
@@ -44,7 +45,10 @@ const REWRITES = [
     ),
     asWholeFruit,
   ],
-  [/^leaves (?:of|from) ([^,(]*[^,( ])/i, "$1, leaves only"],
+  [
+    /^(leaves|seeds) (?:of|from) ([^,(]*[^,( ])/i,
+    (_, part, food) => `${food}, ${part.toLowerCase()} only`,
+  ],
   // "About half a lemon", "two eggs", "an onion"
   [/^(?:about|approximately|approx\.?|roughly) |^~(?=\d)/i, ""],
   [/^(?:a )?half (?!and |&)/i, "½ "],
@@ -52,9 +56,18 @@ const REWRITES = [
   [pattern(`^${NUMBER_WORD}(?= (?!spice))`), numberValue],
   [/^an? (?!few|little|couple)/i, "1 "],
   [pattern(`^(${NUMBER}) (?:a )?dozen`), (_, dozens) => 12 * numberValue(dozens)],
+  // "Scant teaspoon", "1 tsp teaspoon"
+  [pattern(`^((?:(?:${FULLNESS}) )?(?:cup|tablespoon|teaspoon) )`), "1 $1"],
+  [/\b(tsp) teaspoons?\b|\b(tbsp) tablespoons?\b|\b(c) cups?\b/i, "$1$2$3"],
   // "Scant 1 cup", "1 heaped tbsp", "1 (240 ml) cup"
   [pattern(`^(${FULLNESS}) (${FIGURES} ?${SPOON})`), "$2 $1"],
   [pattern(String.raw`^(${FIGURES}) (${FULLNESS}|\(${SIZE}\)) (${SPOON})`), "$1 $3 $2"],
+  // "2-inch cinnamon stick", "5-pound chicken"
+  [pattern(`^(${LENGTH})(?= (?:cinnamon )?stick)`), "1 ($1)"],
+  [
+    pattern(`^(${NUMBER}-(?:pound|lb))(?= (?:whole )?(?:chicken|turkey|duck|goose)(?:$|,| \\())`),
+    "1 ($1)",
+  ],
   // "1 (2-inch) piece ginger", "1 3-inch cinnamon stick"
   [pattern(String.raw`^1 (?![¼-¾]|\d/)\(?(${LENGTH})\)?(?= (?:piece|knob|chunk))`), "$1"],
   [pattern(String.raw`^(\d+) (?![¼-¾]|\d/)(${LENGTH})(?= )`), "$1 ($2)"],

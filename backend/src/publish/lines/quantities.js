@@ -15,6 +15,7 @@ import { countIn } from "../amounts/metricAmount.js";
 const OTHER_UNITS = new Map(
   [
     [["tb"], 1, "tbsp"],
+    [["dessertspoon", "dsp"], 2, "tsp"],
     [["floz", "fluidounce"], 2, "tbsp"],
     [["pint", "pt"], 2, "cup"],
     [["quart", "qt"], 4, "cup"],

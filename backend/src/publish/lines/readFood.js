@@ -1,3 +1,4 @@
+import { isHomemade } from "../foods/checkBoughtFoods.js";
 import { splitClauses } from "./clauses.js";
 import { findFoodName } from "./foodName.js";
 import { takeWords } from "./lineWords.js";
@@ -5,6 +6,15 @@ import { meantFood } from "./meantFood.js";
 import { restatementIn } from "./restatements.js";
 import { doubtAboutName } from "./unclearNames.js";
 import { oneFoodQuestion, unknownFoodMessage } from "./unknownFood.js";
+
+const SAYS_BOUGHT = /\b(bought|ready-made|bottled?|jarred|a jar|brand)\b|\b(such as|like) \p{Lu}/u;
+
+/** "Ketchup" is read as our own, so its line must not send the cook for a bottle. */
+function boughtMessage({ food, clauses }, { words }) {
+  const said = [...words.map(({ typed }) => typed), ...clauses];
+  const clause = isHomemade(food.name) && said.find((each) => SAYS_BOUGHT.test(each));
+  return clause ? `Only ${food.name} is known to fit the diet. Remove '${clause}'.` : undefined;
+}
 
 function foodIn(words, foods) {
   const naming =
@@ -36,7 +46,8 @@ export function readFood(text, quantities, foods) {
     { ...naming, unit, clauses: [naming.note, ...clauses].filter(Boolean) },
     foods,
   );
-  const problem = meant.problem ?? doubtAboutName({ ...naming, ...meant, unit });
+  const problem =
+    meant.problem ?? boughtMessage(meant, naming) ?? doubtAboutName({ ...naming, ...meant, unit });
   if (problem) return { unread, problem };
   const second = secondFoodMessage(meant, foods);
   return second ? { unread: { phrase: text }, problem: second } : { ...meant, naming };

@@ -46,8 +46,9 @@ export function restatementIn(clause, food) {
     !isAbout(food, rest)
   )
     return null;
-  // Figures alone may be a grade: "shrimp (16/20)".
-  if (!first.unit && !lead && !rest) return null;
+  // A bare count may be a grade or a part: "shrimp (16/20)", "10 sage leaves, 2 chopped".
+  const afterWork = takeWords(rest, ({ kind }) => ["work", "manner"].includes(kind)).rest;
+  if (!first.unit && !lead && !afterWork) return null;
   const isRough = lead.replace(EACH, "").trim() !== "";
   return {
     clause,

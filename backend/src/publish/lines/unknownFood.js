@@ -88,13 +88,13 @@ export function unknownFoodMessage(phrase, foods) {
   }
   const withWords = (...kinds) =>
     [...ofKind(words, ...kinds).map(({ typed }) => typed), rest].join(" ");
-  const name = withWords("form");
+  const name = withWords("variety", "form");
   const [firstWord] = rest.split(" ");
   const isOneWord = takeWords(rest.slice(firstWord.length)).rest === "";
   return (
     (OR.test(phrase) && choiceQuestion(phrase.replace(NOTE, ""), foods)) ||
     (foods.goingBy(rest).length === 0 && slipQuestion(name, foods)) ||
-    ruledOutMessage(withWords("quality", "form"), foods) ||
+    ruledOutMessage(withWords("quality", "variety", "form"), foods) ||
     namesakeQuestion(name, foods) ||
     (name === rest && isOneWord && !foods.named(firstWord) && namesakeQuestion(firstWord, foods)) ||
     newFoodMessage(name, foods)

@@ -9,6 +9,7 @@ import {
 } from "@arrowroot/recipe-rules/numbers";
 import { countIn, GRAMS_PER_OUNCE, ML_PER_CUP, tidyMetric } from "../amounts/metricAmount.js";
 import { unitNamed } from "../amounts/unitWords.js";
+import { memoByText } from "../text/memoByText.js";
 import { reword, spanOf, withoutOverlaps } from "../text/spans.js";
 import { findLoneMetric, withOwnMetric } from "./ownMetric.js";
 import { celsius, dialCelsius, fanWording, isOvenSetting } from "./temperatures.js";
@@ -165,7 +166,8 @@ const measuresInWords = (text) =>
   );
 
 /** The Measures of a text, in order. */
-export const findMeasures = (text) =>
+export const findMeasures = memoByText((text) =>
   MAY_HOLD_MEASURE.test(text)
     ? withoutOverlaps([...measuresInFigures(text), ...measuresInWords(text)])
-    : [];
+    : [],
+);

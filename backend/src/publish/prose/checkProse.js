@@ -13,32 +13,48 @@ function foodProblems(text, strays) {
   return [...strays.map(strayMessage), ...(emoji ? [`Write ${emoji} in words.`] : [])];
 }
 
+// "With the sauce" is the recipe's own. Nothing says what is in "with a poke sauce".
+const SERVED_MIXTURE =
+  /\bserve\b[^.;]*\bwith ((?:(?!(?:the|its|their|this|more|extra|remaining|pan|and|of|little)\b)[\p{L}-]+ ){1,4}(sauce|dressing|dip|relish)s?)\b/iu;
+
+function unknownMixtures(text, reader) {
+  const [, words, mixture] = text.match(SERVED_MIXTURE) ?? [];
+  const { listed, strays } = reader.read(words ?? "");
+  if (!words || listed.length + strays.length > 0) return [];
+  return [
+    `'${words}' could hide an allergen. If this recipe makes it, write 'the ${mixture}'. If not, list it.`,
+  ];
+}
+
 function numberProblems(text, reader) {
   const unclear = unclearMeasures(text);
   return unclear.length > 0 ? unclear : scalingAmounts(text, reader.findListed);
 }
 
 /** Outside the steps, a text may name other foods, but none that puts a flag in doubt. */
-export function titleProblems(text, reader) {
-  const isFault = (stray) => isWatched(stray) && (stray.meant || !stray.isAkin);
+export function titleProblems(text, reader, isExcused = ({ isAkin }) => isAkin) {
+  const isFault = (stray) => isWatched(stray) && (stray.meant || !isExcused(stray));
   return foodProblems(text, reader.read(text).strays.filter(isFault));
 }
 
 /** For a description, and for how a dish is served or kept. */
 export const adviceProblems = (text, reader) => [
   ...titleProblems(text, reader),
+  ...unknownMixtures(text, reader),
   ...unclearMeasures(withoutMarks(text)),
 ];
 
+/** A note may also give examples of its food: "white fish, such as cod". */
 export const noteProblems = (text, reader) => [
-  ...titleProblems(text, reader),
+  ...titleProblems(text, reader, ({ isAkin, isOfListedFamily }) => isAkin || isOfListedFamily),
   ...numberProblems(withoutMarks(text), reader),
 ];
 
-export const stepProblems = (text, reader, { strays } = reader.read(text)) => [
+export const stepProblems = (text, reader) => [
+  ...unknownMixtures(text, reader),
   ...foodProblems(
     text,
-    strays.filter(({ foods }) => !foods.some((food) => food.neverBought)),
+    reader.read(text).strays.filter(({ foods }) => !foods.some((food) => food.neverBought)),
   ),
   ...numberProblems(withoutMarks(text), reader),
 ];

@@ -14,7 +14,8 @@ const TOOLS = [
     ~ice cream~ scoop, ~cookie~ scoop, ~cookie~ sheet, ~pastry~ brush, ~pastry~ blender,
     ~pastry~ bag, ~pizza~ stone, ~tortilla~ press, ~waffle~ iron, ~fish~ spatula, ~nut milk~ bag,
     ~apple~ corer, ~melon~ baller, ~pepper~ mill, ~candy~ thermometer, plastic ~wrap~,
-    kitchen ~roll~`),
+    kitchen ~roll~, ~rice~ cooker,
+    ~jelly roll~ pan, ~coffee~ cup, ~coffee~ filter, ~coffee~ grinder`),
 ];
 
 const FATS = wordList("butter, ghee, fat, lard, coconut oil, refined coconut oil, palm shortening");
@@ -27,7 +28,7 @@ const VERBS = [
   ...pairs(["~wrap~"], wordList("in, tightly, well")),
   ...wordList(`
     to ~roll~, to ~wrap~, ~toast~ for 0, ~toast~ for about, ~toast~ in a dry, ~fish~ out the,
-    ~sweetened~ with, ~sweetened~ only with, ~sweetened~ by`),
+    ~sweetened~ with, ~sweetened~ only with, ~sweetened~ by, ~sandwich~ between two sheets`),
 ];
 
 const DESCRIPTIONS = [
@@ -35,6 +36,8 @@ const DESCRIPTIONS = [
   ...pairs(marked("pea, walnut"), wordList("size, sized")),
   ...pairs(wordList("honey, maple, date, fruit"), ["~sweetened~"]),
   ...wordList("size of ~peas~, size of a ~pea~, size of a ~walnut~, the ~grain~ runs"),
+  "~roe~ removed",
+  "~wafer~ thin",
 ];
 
 const findPhrases = createPhraseFinder(

@@ -2,6 +2,7 @@
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { holdsPhrase } from "../text/holdsPhrase.js";
+import { memoByText } from "../text/memoByText.js";
 import { covers } from "../text/spans.js";
 import { classesOf } from "./foodWords.js";
 import { harmlessIn } from "./harmlessPhrases.js";
@@ -58,11 +59,16 @@ export function createMentionReader({ lines, mayBeListed, title = "", makes = []
     return isListed || isMadeHere || isFormOfListed(food);
   }
 
+  const isOfListedFamily = ({ families }) =>
+    families.length > 0 && lines.some(({ food }) => food.families.join() === families.join());
+
   const asStray = (food, named) => ({
     ...food,
     canBeMade:
       canBeMade(food, ownClasses) && (food.kind || food.isMade || holdsPhrase(title, food.key)),
     isAkin: addsNothing(food) && lines.some((line) => describes(food, line.food)),
+    isOfListedFamily:
+      addsNothing(food) && food.foods.length > 0 && food.foods.every(isOfListedFamily),
     mayMean: named.find((name) => covers(name, food))?.value[0].food.name,
   });
 
@@ -88,5 +94,5 @@ export function createMentionReader({ lines, mayBeListed, title = "", makes = []
     return { listed: listed.sort((a, b) => a.start - b.start), strays };
   }
 
-  return { lines, read, findListed };
+  return { lines, read: memoByText(read), findListed };
 }

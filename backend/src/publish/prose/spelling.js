@@ -3,6 +3,8 @@ import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { foldText } from "@arrowroot/recipe-rules/foldText";
 import { distance } from "fastest-levenshtein";
 import { createRequire } from "node:module";
+import { memoByText } from "../text/memoByText.js";
+import { isAnagram } from "../text/suggest.js";
 
 // Cooks' words and proper names that the dictionary lacks, and that lie near a food.
 const MORE_WORDS = wordList(`
@@ -38,7 +40,6 @@ function isAmong(sorted, word) {
 const isEnglish = (word) => (sortedLists ??= englishWords()).some((list) => isAmong(list, word));
 
 const pluralOf = (word) => word.replace(/(?<![aeiou])y$/, "ie").replace(/s?$/, "s");
-const lettersOf = (word) => [...word].sort().join("");
 
 /** Roughly how a word is said, so that "pistashyo" and "pistachio" are equal. */
 const soundOf = (word) =>
@@ -59,7 +60,7 @@ function isSlipFor(typed, word) {
   if (typed.length === SHORT_WORD) return edits === 1 && soundsAlike;
   return (
     edits <= (word.length < LONG_WORD ? 1 : 2) ||
-    lettersOf(typed) === lettersOf(word) ||
+    isAnagram(typed, word) ||
     (soundsAlike && word.length > 4)
   );
 }
@@ -89,10 +90,5 @@ export function createSpeller(phrases) {
     return [...slips, ...splitsOf(word), word.replace(/\d/g, "")];
   }
 
-  // A catalog repeats a few thousand words a great many times.
-  const known = new Map();
-  return (typed) => {
-    if (!known.has(typed)) known.set(typed, respell(typed));
-    return known.get(typed);
-  };
+  return memoByText(respell);
 }

@@ -5,7 +5,8 @@ import { pairs, wordList } from "@arrowroot/recipe-rules/diet/wordList";
 export const HIDING_FOODS = {
   nut: wordList(`
     pesto, romesco, dukkah, muhammara, picada, tarator, korma, amandine, almondine, orgeat, waldorf,
-    mortadella, mole, skordalia, horchata, nut butter, seed butter`),
+    mortadella, mole, skordalia, horchata, nut butter, seed butter, ferrero, tikka masala,
+    crumble topping`),
   egg: wordList(`
     hollandaise, bearnaise, omelet, omelette, frittata, souffle, carbonara, sabayon, zabaglione,
     gribiche, rouille, pavlova, tamago, sunny-side up, latke`),

@@ -1,10 +1,14 @@
-import { amountOf } from "../amounts/metricAmount.js";
+import { amountOf, gramsOf, isWeight } from "../amounts/metricAmount.js";
 import { buyingNotesOf } from "../foods/publishedFoods.js";
 import { bothWordings, metricWording } from "../measures/metricWording.js";
 import { otherDairyOf, swapsOf } from "../swaps/fats.js";
 import { allergensOf } from "./flags.js";
 
 const leavesNoneOver = ({ qty, unit }) => ["bunch", "head"].includes(unit) && Number.isInteger(qty);
+
+/** The app writes `plural` after any weight, but "5 lb whole chicken" is one bird. */
+const weighsOnePiece = (line) =>
+  line.food.aisle === "Meat & Seafood" && isWeight(line.unit) && gramsOf(line) < 2 * line.food.each;
 
 // `note` holds both systems, since the first release of the app shows it in either.
 function notesOf(typed) {
@@ -21,7 +25,7 @@ export function measuredFood(line) {
     ...amountOf(line),
     aisle,
     ...(line.note && notesOf(line.note)),
-    ...(plural && { plural }),
+    ...(plural && { plural: weighsOnePiece(line) ? name : plural }),
     ...buyingNotesOf(line.food),
     ...(buyVital && { isNoteVital: true }),
     ...(allergens.length > 0 && { allergens }),

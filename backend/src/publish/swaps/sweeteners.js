@@ -36,6 +36,7 @@ export const ROLES = {
   binder: { browns: true, note: "With stevia this would fall apart." },
   glaze: { browns: true, note: "Stevia cannot make a glaze: it neither clings nor browns." },
   topping: { note: "Stevia is far too strong to use as a topping." },
+  ferment: { note: "Stevia cannot feed yeast or a culture." },
   caramel: { forms: [], note: "The others boil down differently, and stevia makes no caramel." },
 };
 

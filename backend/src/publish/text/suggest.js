@@ -24,10 +24,12 @@ export function suggestAmong(typed, choices) {
 
 const sortedLetters = (word) => [...word].sort().join("");
 
+export const isAnagram = (a, b) => sortedLetters(a) === sortedLetters(b);
+
 /** Whether a word is another with one letter wrong, missing, extra or out of turn; two if long. */
 export function isSlip(typed, word) {
   if (typed[0] !== word[0] || Math.max(typed.length, word.length) < 5) return false;
-  const mayBeTwo = word.length >= 8 || sortedLetters(typed) === sortedLetters(word);
+  const mayBeTwo = word.length >= 8 || isAnagram(typed, word);
   return distance(typed, word) <= (mayBeTwo ? 2 : 1);
 }
 
