@@ -1,4 +1,5 @@
-// Reads back the catalog that packing.js, or an earlier release of it, stored.
+// The catalog as screens use it, from its parts: those that packing.js, or an earlier release of
+// it, stored, or those of a download that is yet to be packed.
 import crc32 from "crc-32";
 import { weakMemo } from "./collections.js";
 import { decompress } from "./compression.js";
@@ -59,15 +60,10 @@ function joinFoods({ foodTable, lineFoods }) {
   return { lineFoods: lineFoods.map(join), foods: [...foodsById.values()] };
 }
 
-/** The catalog with its `summaries` A–Z, or null if the text is damaged or in a newer format. */
-export function unpackCatalog(text) {
-  const packed = parseJson(text);
-  if (!READERS[packed?.format] || packed.checksum !== checksumOf(packed)) return null;
-
-  const { format, meta, pages } = packed;
-  const index = READERS[format].upgradeIndex(decompress(packed.index));
-  const { pageSize, fieldsHash, foodTableHash, authors, resources, summaries } = index;
-  const { lineFoods, foods } = joinFoods(index);
+function joinParts({ meta, index, pages }, format) {
+  const upgraded = READERS[format].upgradeIndex(index);
+  const { pageSize, fieldsHash, foodTableHash, authors, resources, summaries } = upgraded;
+  const { lineFoods, foods } = joinFoods(upgraded);
   summaries.forEach((summary, position) => {
     summary.position = position;
     summary.foods = summary.foods.map((foodPosition) => lineFoods[foodPosition]);
@@ -87,7 +83,24 @@ export function unpackCatalog(text) {
   };
 }
 
-const inflatedPagesOf = weakMemo(() => []);
+/** The catalog with its `summaries` A–Z, or null if the text is damaged or in a newer format. */
+export function unpackCatalog(text) {
+  const packed = parseJson(text);
+  if (!READERS[packed?.format] || packed.checksum !== checksumOf(packed)) return null;
+  const pages = packed.pages.map((page) => () => decompress(page));
+  return joinParts({ meta: packed.meta, index: decompress(packed.index), pages }, packed.format);
+}
+
+const asIfStored = (part) => JSON.parse(JSON.stringify(part));
+
+/** Just what unpackCatalog will give once these CatalogParts are packed. It shares nothing with them. */
+export const joinCatalog = ({ pages, ...parts }) =>
+  joinParts(
+    { ...asIfStored(parts), pages: pages.map((readPage) => () => asIfStored(readPage())) },
+    PACKED_FORMAT,
+  );
+
+const entriesOn = weakMemo((readPage) => readPage());
 
 const withAmounts = (food, line) => ({
   ...food,
@@ -98,8 +111,7 @@ const withAmounts = (food, line) => ({
 
 /** The whole Recipe behind a summary of an unpacked catalog. */
 export function unpackRecipe({ format, pages, pageSize }, summary) {
-  const pageNumber = Math.floor(summary.position / pageSize);
-  const page = (inflatedPagesOf(pages)[pageNumber] ??= decompress(pages[pageNumber]));
+  const page = entriesOn(pages[Math.floor(summary.position / pageSize)]);
   const entry = READERS[format].upgradePageEntry(page[summary.position % pageSize], summary);
   const { lines, ...details } = entry;
   const ingredients = lines.map((line, position) => withAmounts(summary.foods[position], line));

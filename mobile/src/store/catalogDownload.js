@@ -1,11 +1,30 @@
 import { readCatalog } from "@arrowroot/recipe-rules";
+import { splitCatalog } from "@arrowroot/recipe-rules/splitCatalog";
+import { catalogFrom, NO_CATALOG } from "../domain/catalog/catalog";
 import { CatalogFailure } from "../domain/catalog/updates";
-import { recipesArrived } from "./catalog";
+import { recipesArrived, selectCatalog } from "./catalog";
 import { catalogApplied } from "./events";
 import { storeCatalog } from "./persistence/storedCatalog";
 
 const BAD_ANSWERS = ["server", "malformed", "oversized", "invalid"];
 const MINUTE_MS = 60_000;
+
+/**
+ * An update shows only once it is stored. With no recipes to show meanwhile, these show while they
+ * are packed, and are withdrawn if they cannot be stored.
+ */
+const applyCatalog = (parts) => async (dispatch, getState, services) => {
+  const catalog = catalogFrom(parts, services.catalogUrl);
+  const isShown = () => selectCatalog(getState()) === catalog;
+  if (selectCatalog(getState()).isMissing) dispatch(catalogApplied({ catalog }));
+  try {
+    await storeCatalog(services, parts);
+  } catch (error) {
+    if (isShown()) dispatch(catalogApplied({ catalog: NO_CATALOG }));
+    throw error;
+  }
+  if (!isShown()) dispatch(catalogApplied({ catalog }));
+};
 
 /** Fetches, checks, stores and shows the catalog that `manifest` names, or changes nothing. */
 export const downloadCatalog = (manifest) => async (dispatch, getState, services) => {
@@ -23,5 +42,5 @@ export const downloadCatalog = (manifest) => async (dispatch, getState, services
     // A cache may hold that answer for a year. Phones share the minute's key, which spares the host.
     return fetchChecked(Math.floor(services.now().getTime() / MINUTE_MS));
   });
-  dispatch(catalogApplied({ catalog: await storeCatalog(services, catalog, manifest) }));
+  await dispatch(applyCatalog(splitCatalog(catalog, manifest)));
 };

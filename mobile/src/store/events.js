@@ -4,7 +4,7 @@ import { createAction } from "@reduxjs/toolkit";
 /** `{catalog, records}`: everything that was in storage at launch. */
 export const storageLoaded = createAction("storageLoaded");
 
-/** `{catalog}`: a downloaded catalog has been stored. */
+/** `{catalog}`: the screens are to use this one from now on. */
 export const catalogApplied = createAction("catalogApplied");
 
 /** `{records, catalog?}`: whole values for some kinds, from a backup or from another browser tab. */

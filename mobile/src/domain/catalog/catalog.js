@@ -1,5 +1,5 @@
 import { weakMemo } from "@arrowroot/recipe-rules/collections";
-import { unpackCatalog, unpackRecipe } from "@arrowroot/recipe-rules/unpacking";
+import { joinCatalog, unpackCatalog, unpackRecipe } from "@arrowroot/recipe-rules/unpacking";
 
 /** Stands in until a catalog is downloaded, so that the cook's records can be shown without one. */
 export const NO_CATALOG = Object.freeze({
@@ -22,13 +22,7 @@ export function webAddress(address, catalogUrl) {
   return namesSchemeOrHost ? null : `${catalogUrl}/${trimmed.replace(/^\//, "")}`;
 }
 
-/**
- * The stored catalog, ready for the screens. A summary is what browsing and planning need of a
- * recipe; `recipeIn` adds the amounts and steps. NO_CATALOG if the text is damaged.
- */
-export function openCatalog(storedText, catalogUrl) {
-  const catalog = unpackCatalog(storedText);
-  if (catalog === null) return NO_CATALOG;
+function readyForScreens(catalog, catalogUrl) {
   const authorNames = new Map(catalog.authors.map(({ id, displayName }) => [id, displayName]));
   for (const summary of catalog.summaries) {
     summary.authorName = authorNames.get(summary.authorId);
@@ -44,6 +38,18 @@ export function openCatalog(storedText, catalogUrl) {
   // Frozen at the top, so that the store does not walk every recipe to freeze it.
   return Object.freeze(catalog);
 }
+
+/**
+ * The stored catalog, ready for the screens. A summary is what browsing and planning need of a
+ * recipe; `recipeIn` adds the amounts and steps. NO_CATALOG if the text is damaged.
+ */
+export function openCatalog(storedText, catalogUrl) {
+  const catalog = unpackCatalog(storedText);
+  return catalog === null ? NO_CATALOG : readyForScreens(catalog, catalogUrl);
+}
+
+/** The same, straight from the CatalogParts of a download. */
+export const catalogFrom = (parts, catalogUrl) => readyForScreens(joinCatalog(parts), catalogUrl);
 
 const summariesById = weakMemo(
   ({ summaries }) => new Map(summaries.map((summary) => [summary.id, summary])),

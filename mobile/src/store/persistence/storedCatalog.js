@@ -16,13 +16,11 @@ export async function loadCatalog({ storage, catalogUrl, reportError }) {
 }
 
 /** One write to one key, so the phone holds either the old catalog or the new one. */
-export async function storeCatalog({ storage, catalogUrl, yieldToUi }, catalog, manifest) {
+export async function storeCatalog({ storage, yieldToUi }, parts) {
   let text;
-  for (text of packInSteps(catalog, manifest)) await yieldToUi();
+  for (text of packInSteps(parts)) await yieldToUi();
   if (!fitsInStorage(text)) throw new CatalogFailure("oversized");
-  const opened = openCatalog(text, catalogUrl);
   await storage.write({ [CATALOG_KEY]: text }).catch((cause) => {
     throw new CatalogFailure("storage", { cause });
   });
-  return opened;
 }
