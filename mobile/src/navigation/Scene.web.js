@@ -2,7 +2,7 @@
 // place, and the tabs would leave theirs within reach of the Tab key. Here a covered screen keeps
 // its layout but is neither drawn nor focusable.
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { ScreenFocusContext } from "../components/layout/screenFocus";
 import { themedStyles } from "../theme/appearance";
@@ -12,6 +12,8 @@ export const STACK_PRESENTATION = "transparentModal";
 export default function Scene({ children }) {
   const styles = useStyles();
   const isOnTop = useIsFocused();
+  const [wasShown, setShown] = useState(isOnTop);
+  if (isOnTop && !wasShown) setShown(true);
   const keyboardFocus = useRef(null);
 
   useEffect(() => {
@@ -25,13 +27,20 @@ export default function Scene({ children }) {
   }
 
   return (
-    <View onFocus={noteFocus} style={[styles.scene, !isOnTop && styles.covered]}>
+    <View
+      onFocus={noteFocus}
+      style={[styles.scene, !isOnTop && (wasShown ? styles.covered : styles.waiting)]}
+    >
       <ScreenFocusContext value={isOnTop}>{children}</ScreenFocusContext>
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  scene: { flex: 1, contain: "strict", backgroundColor: palette.page },
-  covered: { visibility: "hidden" },
+  // The tabs switch pointer events on and off above this, and every element that inherited the change
+  // would be restyled.
+  scene: { flex: 1, contain: "strict", pointerEvents: "auto", backgroundColor: palette.page },
+  // A tab that is built ahead must be laid out, to measure itself. Once shown, it is kept as it is.
+  waiting: { visibility: "hidden" },
+  covered: { contentVisibility: "hidden" },
 }));

@@ -1,18 +1,19 @@
 import { unique } from "@arrowroot/recipe-rules/collections";
 import { Image } from "expo-image";
 import Soup from "lucide-react-native/icons/soup";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { themedStyles } from "../../theme/appearance";
 import { CENTERED, FILL_PARENT, RADIUS } from "../../theme/metrics";
 import { motionMs } from "../../theme/motion";
 import Icon from "../Icon";
 import { usePictureLayers } from "./usePictureLayers";
 
-const FADE_MS = 160;
+// In a browser each fade would cost two more renders and a layer, also for a cached picture.
+const FADE_MS = Platform.OS === "web" ? 0 : 160;
 
 /**
  * A recipe's picture in a frame of fixed size, so nothing shifts when it arrives. The `full` size
- * fades in over the small one, which is usually cached. With neither, an empty plate shows.
+ * is drawn over the small one, which is usually cached. With neither, an empty plate shows.
  */
 export default function RecipePicture({ summary, full = false, iconSize = 20, style, children }) {
   const styles = useStyles();
@@ -35,6 +36,7 @@ export default function RecipePicture({ summary, full = false, iconSize = 20, st
           accessibilityLabel=""
           cachePolicy="memory-disk"
           transition={motionMs(FADE_MS)}
+          loading="eager"
           draggable={false}
           style={styles.layer}
         />
