@@ -17,7 +17,7 @@ function navigationTheme(palette) {
 }
 
 /** `startsAtHome` sets aside the address that the app was opened at. */
-export default function AppNavigation({ startsAtHome }) {
+export default function AppNavigation({ startsAtHome, onReady }) {
   const palette = usePalette();
   const dismissOverlays = useDismissOverlays();
   return (
@@ -26,6 +26,7 @@ export default function AppNavigation({ startsAtHome }) {
       initialState={startsAtHome ? HOME : undefined}
       theme={navigationTheme(palette)}
       documentTitle={DOCUMENT_TITLE}
+      onReady={onReady}
       // The browser's Back or a link can leave a screen while its sheet is open.
       onStateChange={dismissOverlays}
     >

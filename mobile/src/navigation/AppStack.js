@@ -1,17 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import AuthorScreen from "../screens/browse/AuthorScreen";
-import CookScreen from "../screens/cook/CookScreen";
-import HouseholdScreen from "../screens/household/HouseholdScreen";
-import AboutScreen from "../screens/more/AboutScreen";
-import FavoritesScreen from "../screens/more/FavoritesScreen";
-import MyNotesScreen from "../screens/more/MyNotesScreen";
-import ResourcesScreen from "../screens/more/ResourcesScreen";
-import NoteScreen from "../screens/recipe/NoteScreen";
-import RecipeScreen from "../screens/recipe/RecipeScreen";
-import PantryScreen from "../screens/settings/PantryScreen";
-import PreferencesScreen from "../screens/settings/PreferencesScreen";
 import UnderCookingBar from "../screens/shared/cooking/UnderCookingBar";
-import NotFoundScreen from "../screens/shared/routing/NotFoundScreen";
+import LaterScreen from "./LaterScreen";
 import MainTabs from "./MainTabs";
 import Scene, { STACK_PRESENTATION } from "./Scene";
 
@@ -24,7 +13,6 @@ const screenLayout = ({ route, children }) => (
 // A link to another recipe must not inherit this one's typing.
 const onePerRecipe = ({ params }) => params.id;
 
-// getComponent, with Metro's inline requires, leaves a screen's code unread until it is opened.
 export default function AppStack() {
   return (
     <Navigator
@@ -32,27 +20,27 @@ export default function AppStack() {
       screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }}
     >
       <Route name="Tabs" component={MainTabs} />
-      <Route name="Recipe" getComponent={() => RecipeScreen} />
+      <Route name="Recipe" component={LaterScreen} />
       <Route
         name="Note"
         getId={onePerRecipe}
-        getComponent={() => NoteScreen}
+        component={LaterScreen}
         options={{ title: "Notes" }}
       />
       <Route
         name="Cook"
-        getComponent={() => CookScreen}
+        component={LaterScreen}
         options={{ title: "Cooking", gestureEnabled: false }}
       />
-      <Route name="Author" getComponent={() => AuthorScreen} />
-      <Route name="Favorites" getComponent={() => FavoritesScreen} />
-      <Route name="MyNotes" getComponent={() => MyNotesScreen} options={{ title: "My notes" }} />
-      <Route name="Resources" getComponent={() => ResourcesScreen} />
-      <Route name="Settings" getComponent={() => PreferencesScreen} />
-      <Route name="Household" getComponent={() => HouseholdScreen} />
-      <Route name="Pantry" getComponent={() => PantryScreen} />
-      <Route name="About" getComponent={() => AboutScreen} />
-      <Route name="NotFound" getComponent={() => NotFoundScreen} options={{ title: "Not found" }} />
+      <Route name="Author" component={LaterScreen} />
+      <Route name="Favorites" component={LaterScreen} />
+      <Route name="MyNotes" component={LaterScreen} options={{ title: "My notes" }} />
+      <Route name="Resources" component={LaterScreen} />
+      <Route name="Settings" component={LaterScreen} />
+      <Route name="Household" component={LaterScreen} />
+      <Route name="Pantry" component={LaterScreen} />
+      <Route name="About" component={LaterScreen} />
+      <Route name="NotFound" component={LaterScreen} options={{ title: "Not found" }} />
     </Navigator>
   );
 }

@@ -18,5 +18,5 @@ export default function TabScene({ place, children }) {
     return () => clearTimeout(timer);
   }, [place]);
 
-  return <Scene>{isBuilt && children()}</Scene>;
+  return <Scene>{isBuilt && children}</Scene>;
 }

@@ -57,15 +57,24 @@ function SaveFailureBanner({ problem }) {
   );
 }
 
-/** Puts news of failed updates and failing storage above every screen. */
-export default function Banners({ children }) {
+/** Only in a browser. Reloading also helps when the host has moved on to a newer release. */
+function MissingScreensBanner() {
+  return (
+    <Notice role="alert" icon={CloudOff} message="The rest of Arrowroot hasn't downloaded yet.">
+      <TextButton label="Reload" tone="warning" onPress={() => window.location.reload()} />
+    </Notice>
+  );
+}
+
+/** Puts news of failed downloads and failing storage above every screen. */
+export default function Banners({ lacksScreens, children }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const updateFailed = useSelector(selectHasUpdateBanner);
   const saveProblem = useSelector(selectSaveProblem);
   const readErrors = Object.entries(useSelector(selectReadErrors));
-  const hasNews = updateFailed || saveProblem !== null || readErrors.length > 0;
+  const hasNews = lacksScreens || updateFailed || saveProblem !== null || readErrors.length > 0;
 
   return (
     <View style={styles.app}>
@@ -75,6 +84,7 @@ export default function Banners({ children }) {
           {readErrors.slice(0, MOST_READ_ERRORS).map(([kind, readError]) => (
             <ReadErrorBanner key={kind} kind={kind} readError={readError} />
           ))}
+          {lacksScreens && <MissingScreensBanner />}
           {updateFailed && (
             <Notice
               role="status"

@@ -1,8 +1,9 @@
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import CrashGuard from "../components/CrashGuard";
+import { LaterPartsContext } from "../components/Later";
 import OverlayHost from "../components/overlays/OverlayHost";
 import AppNavigation from "../navigation/AppNavigation";
 import TimerWatch from "../screens/shared/cooking/TimerWatch";
@@ -14,6 +15,7 @@ import { selectHasRecords } from "../store/userData";
 import { FONT_FILES } from "../theme/typography";
 import Banners from "./Banners";
 import OfflinePictures from "./OfflinePictures";
+import { useLaterParts } from "./useLaterParts";
 import { useLifecycle } from "./useLifecycle";
 
 /** Waits for storage and fonts, then shows the app or, with nothing to show yet, the download. */
@@ -25,6 +27,8 @@ export default function Shell() {
     (state) => selectCatalog(state).isMissing && !selectHasRecords(state),
   );
   const isReady = isLoaded && (hasFonts || fontError !== null);
+  const [isFirstScreenUp, setFirstScreenUp] = useState(false);
+  const later = useLaterParts(isFirstScreenUp);
   useLifecycle(isLoaded);
 
   useEffect(() => {
@@ -36,14 +40,16 @@ export default function Shell() {
   return (
     <CrashGuard onError={(error) => dispatch(reportError(error))}>
       {(isRestart) => (
-        <OfflinePictures>
-          <OverlayHost>
-            <TimerWatch />
-            <Banners>
-              <AppNavigation startsAtHome={isRestart} />
-            </Banners>
-          </OverlayHost>
-        </OfflinePictures>
+        <LaterPartsContext value={later.parts}>
+          <OfflinePictures>
+            <OverlayHost>
+              <TimerWatch />
+              <Banners lacksScreens={later.hasFailed}>
+                <AppNavigation startsAtHome={isRestart} onReady={() => setFirstScreenUp(true)} />
+              </Banners>
+            </OverlayHost>
+          </OfflinePictures>
+        </LaterPartsContext>
       )}
     </CrashGuard>
   );

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from "react";
 import { AccessibilityInfo, Animated } from "react-native";
 
 const GLIDE_MS = 160;
+export const SLIDE_MS = 180;
 
 let isMotionReduced = false;
 const noteMotionSetting = (isReduced) => {

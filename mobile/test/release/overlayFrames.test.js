@@ -38,7 +38,7 @@ test("whatever is presented is such a sheet or dialog", () => {
 
 test.each([
   ["Modal", "OverlayLayer.web"],
-  ["BottomSheet", "Sheet"],
+  ["BottomSheet", "SheetFrame"],
 ])("a %s is drawn only by %s", (component, owner) => {
   expect(namesOf(files.filter((file) => draws(file, component)))).toEqual([owner]);
 });

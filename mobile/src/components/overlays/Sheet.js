@@ -1,42 +1,13 @@
-import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { createContext, useContext, useEffect, useRef, useState } from "react";
-import { Platform, useWindowDimensions, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { Easing } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { themedStyles } from "../../theme/appearance";
-import { RADIUS, row, SPACE } from "../../theme/metrics";
-import { motionMs } from "../../theme/motion";
+import { StyleSheet, View } from "react-native";
+import { row, SPACE } from "../../theme/metrics";
+import { motionMs, SLIDE_MS } from "../../theme/motion";
 import RoundButton from "../controls/RoundButton";
-import ActionBar from "../layout/ActionBar";
+import Later from "../Later";
 import Text from "../Text";
 import { useClose, useExit } from "./overlayContext";
 import OverlayLayer from "./OverlayLayer";
 import Scrim from "./Scrim";
-
-const SLIDE = { duration: 180, easing: Easing.out(Easing.cubic) };
-const MAX_WIDTH = 560;
-const FULL_HEIGHT = ["100%"];
-
-// A browser scrolls even a hidden overflow to reach the focus, and would shove a sheet that is still
-// sliding in out of place. A detached sheet has no such overflow, and ours is clipped instead.
-const IS_BROWSER = Platform.OS === "web";
-
-// The library takes its footer as a component, and a new component on each render would lose focus.
-const FooterContext = createContext(null);
-
-function Footer(props) {
-  return <BottomSheetFooter {...props}>{useContext(FooterContext)}</BottomSheetFooter>;
-}
-
-function Ground({ style }) {
-  return <View style={[style, useStyles().ground]} />;
-}
-
-function Grip() {
-  return <View style={useStyles().grip} />;
-}
 
 /**
  * A bottom sheet, as high as its content unless `tall`. `action` stands beside the title and `footer`
@@ -53,113 +24,47 @@ export default function Sheet({
   onDismiss,
   children,
 }) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
-  const [footerHeight, setFooterHeight] = useState(81);
-  const sheet = useRef(null);
-  const hasOpened = useRef(false);
   const close = useClose();
-  const isClosing = useExit(motionMs(SLIDE.duration), { outlastsScreen: Boolean(onDismiss) });
+  const isClosing = useExit(motionMs(SLIDE_MS), { outlastsScreen: Boolean(onDismiss) });
 
   function dismiss() {
     if (!isClosing) (onDismiss ?? close)();
   }
 
-  useEffect(() => {
-    if (isClosing) sheet.current?.forceClose();
-  }, [isClosing]);
-
-  function noteRest(index) {
-    if (index === 0 && !hasOpened.current && !isClosing) onOpened?.();
-    hasOpened.current = true;
-  }
-
-  const footerBar = footer ? (
-    <ActionBar onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
-      {footer}
-    </ActionBar>
-  ) : null;
-
   return (
     <OverlayLayer label={title} onDismiss={dismiss}>
-      {/* On Android the gestures' root ignores pointerEvents. */}
-      <View style={[styles.stage, isClosing && styles.leaving]}>
-        <GestureHandlerRootView>
-          <Scrim onPress={dismiss} />
-          <FooterContext value={footerBar}>
-            <BottomSheet
-              ref={sheet}
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-              animationConfigs={SLIDE}
-              snapPoints={tall ? FULL_HEIGHT : undefined}
-              enableDynamicSizing={!tall}
-              detached={IS_BROWSER}
-              enableContentPanningGesture={!pullsByGripOnly}
-              enableOverDrag={false}
-              enablePanDownToClose={!onDismiss}
-              keyboardBlurBehavior="restore"
-              topInset={insets.top + SPACE.lg}
-              onChange={noteRest}
-              onClose={() => close()}
-              backgroundComponent={Ground}
-              handleComponent={Grip}
-              footerComponent={Footer}
-              style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
-            >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View
-                  style={[
-                    styles.content,
-                    { paddingBottom: SPACE.md + (footer ? footerHeight : insets.bottom) },
-                  ]}
-                >
-                  <View style={styles.head}>
-                    <View style={styles.titles}>
-                      <Text type="section" heading={1}>
-                        {title}
-                      </Text>
-                      {subtitle ? (
-                        <Text type="small" tone="quiet">
-                          {subtitle}
-                        </Text>
-                      ) : null}
-                    </View>
-                    {action}
-                    <RoundButton label="Close" icon={X} onPress={dismiss} />
-                  </View>
-                  {children}
-                </View>
-              </BottomSheetScrollView>
-            </BottomSheet>
-          </FooterContext>
-        </GestureHandlerRootView>
-      </View>
+      <Later
+        part="SheetFrame"
+        meanwhile={<Scrim onPress={dismiss} />}
+        footer={footer}
+        tall={tall}
+        pullsByGripOnly={pullsByGripOnly}
+        pullsAway={!onDismiss}
+        isClosing={isClosing}
+        onOpened={onOpened}
+        onDismiss={dismiss}
+      >
+        <View style={styles.head}>
+          <View style={styles.titles}>
+            <Text type="section" heading={1}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text type="small" tone="quiet">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {action}
+          <RoundButton label="Close" icon={X} onPress={dismiss} />
+        </View>
+        {children}
+      </Later>
     </OverlayLayer>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  stage: { flex: 1, overflow: IS_BROWSER ? "clip" : "hidden" },
-  leaving: { pointerEvents: "box-only" },
-  ground: {
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: palette.page,
-    boxShadow: palette.floatShadow,
-    pointerEvents: "none",
-  },
-  grip: {
-    alignSelf: "center",
-    width: 48,
-    height: 5,
-    marginVertical: 10,
-    borderRadius: RADIUS.pill,
-    backgroundColor: palette.edge,
-  },
-  content: { gap: SPACE.snug, paddingHorizontal: SPACE.md },
+const styles = StyleSheet.create({
   head: row(SPACE.snug),
   titles: { flex: 1 },
-}));
+});

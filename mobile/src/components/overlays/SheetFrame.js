@@ -1,0 +1,134 @@
+import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { createContext, useContext, useEffect, useRef, useState } from "react";
+import { Platform, useWindowDimensions, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Easing } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { themedStyles } from "../../theme/appearance";
+import { RADIUS, SPACE } from "../../theme/metrics";
+import { SLIDE_MS } from "../../theme/motion";
+import ActionBar from "../layout/ActionBar";
+import { useClose } from "./overlayContext";
+import Scrim from "./Scrim";
+
+const SLIDE = { duration: SLIDE_MS, easing: Easing.out(Easing.cubic) };
+const MAX_WIDTH = 560;
+const FULL_HEIGHT = ["100%"];
+
+// A browser scrolls even a hidden overflow to reach the focus, and would shove a sheet that is still
+// sliding in out of place. A detached sheet has no such overflow, and ours is clipped instead.
+const IS_BROWSER = Platform.OS === "web";
+
+// The library takes its footer as a component, and a new component on each render would lose focus.
+const FooterContext = createContext(null);
+
+function Footer(props) {
+  return <BottomSheetFooter {...props}>{useContext(FooterContext)}</BottomSheetFooter>;
+}
+
+function Ground({ style }) {
+  return <View style={[style, useStyles().ground]} />;
+}
+
+function Grip() {
+  return <View style={useStyles().grip} />;
+}
+
+/** The part of a Sheet that slides, scrolls and is pulled. */
+export default function SheetFrame({
+  footer,
+  tall,
+  pullsByGripOnly,
+  pullsAway,
+  isClosing,
+  onOpened,
+  onDismiss,
+  children,
+}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const [footerHeight, setFooterHeight] = useState(81);
+  const sheet = useRef(null);
+  const hasOpened = useRef(false);
+  const close = useClose();
+
+  useEffect(() => {
+    if (isClosing) sheet.current?.forceClose();
+  }, [isClosing]);
+
+  function noteRest(index) {
+    if (index === 0 && !hasOpened.current && !isClosing) onOpened?.();
+    hasOpened.current = true;
+  }
+
+  const footerBar = footer ? (
+    <ActionBar onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+      {footer}
+    </ActionBar>
+  ) : null;
+
+  return (
+    // On Android the gestures' root ignores pointerEvents.
+    <View style={[styles.stage, isClosing && styles.leaving]}>
+      <GestureHandlerRootView>
+        <Scrim onPress={onDismiss} />
+        <FooterContext value={footerBar}>
+          <BottomSheet
+            ref={sheet}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animationConfigs={SLIDE}
+            snapPoints={tall ? FULL_HEIGHT : undefined}
+            enableDynamicSizing={!tall}
+            detached={IS_BROWSER}
+            enableContentPanningGesture={!pullsByGripOnly}
+            enableOverDrag={false}
+            enablePanDownToClose={pullsAway}
+            keyboardBlurBehavior="restore"
+            topInset={insets.top + SPACE.lg}
+            onChange={noteRest}
+            onClose={() => close()}
+            backgroundComponent={Ground}
+            handleComponent={Grip}
+            footerComponent={Footer}
+            style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View
+                style={[
+                  styles.content,
+                  { paddingBottom: SPACE.md + (footer ? footerHeight : insets.bottom) },
+                ]}
+              >
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </FooterContext>
+      </GestureHandlerRootView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  stage: { flex: 1, overflow: IS_BROWSER ? "clip" : "hidden" },
+  leaving: { pointerEvents: "box-only" },
+  ground: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: palette.page,
+    boxShadow: palette.floatShadow,
+    pointerEvents: "none",
+  },
+  grip: {
+    alignSelf: "center",
+    width: 48,
+    height: 5,
+    marginVertical: 10,
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.edge,
+  },
+  content: { gap: SPACE.snug, paddingHorizontal: SPACE.md },
+}));
