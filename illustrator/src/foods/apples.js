@@ -74,10 +74,8 @@ export const appleWedge = part({ depicts: ["apple"], vary: 0.07 }, (brush, { bro
     const peel = ease(13, 11, pixel.inset + Math.abs(pixel.along) * 6);
     pixel.opacity = fromCore;
     pixel.height = 4 + (4 + fromCore * 0.36) * bevel(pixel.inset, 12) + noise(pixel, 4) * 0.12;
-    pixel.color = ramp(
-      WEDGE_FLESH,
-      0.15 + ease(0.55, 0.9, pixel.radial) * 0.5 + bell(fromCore, 7) * 0.5,
-    );
+    const tone = 0.15 + ease(0.55, 0.9, pixel.radial) * 0.5 + bell(fromCore, 7) * 0.5;
+    pixel.color = ramp(WEDGE_FLESH, tone);
     brown(pixel, browning * (0.45 + clouds(pixel, 44, 26) * 0.5 + bell(fromCore, 9) * 0.4));
     const blush = mix(WEDGE_SKIN, 0xf0b040, ease(0.1, 1, noise(pixel, 40, 6)) * 0.45);
     pixel.color = mix(pixel.color, blush, peel);

@@ -101,10 +101,8 @@ export const fennelBulb = part({ depicts: ["fennel"] }, (brush) => {
     brush.tube(strand, (pixel) => {
       const rib = Math.sin(pixel.across * 15);
       pixel.height = pixel.height * 0.6 + rib * 0.35;
-      pixel.color = ramp(
-        ROOT_TO_STALK,
-        0.2 + pixel.along * 0.85 + rib * 0.04 + pixel.radial ** 4 * 0.14,
-      );
+      const tone = 0.2 + pixel.along * 0.85 + rib * 0.04 + pixel.radial ** 4 * 0.14;
+      pixel.color = ramp(ROOT_TO_STALK, tone);
     });
   }
 });

@@ -43,9 +43,7 @@ export const hamCup = part({ depicts: ["ham"], of: "egg" }, (brush, { area }) =>
   brush.blob({ ...egg, level, lift: 10, gloss: 0.55, translucency: 0.8 }, (pixel) => {
     const puff = clouds(pixel, 44);
     pixel.height = 5 + 18 * dome(pixel.radial) + puff * 2.5;
-    pixel.color = ramp(
-      COOKED_EGG,
-      0.14 + ease(-0.3, 0.9, puff) * 0.34 + ease(0.7, 1, pixel.radial) * 0.25,
-    );
+    const tone = 0.14 + ease(-0.3, 0.9, puff) * 0.34 + ease(0.7, 1, pixel.radial) * 0.25;
+    pixel.color = ramp(COOKED_EGG, tone);
   });
 });

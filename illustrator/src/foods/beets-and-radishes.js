@@ -45,10 +45,8 @@ export const wholeBeet = part({ depicts: ["beet"] }, (brush) => {
   brush.blob({ radius: 74, wobble: 0.03, level, gloss: 0.45, translucency: 0.5 }, (pixel) => {
     const wrinkle = noiseAt((pixel.x + 22 * dome(pixel.across)) / 4, pixel.y / 50);
     pixel.height = 8 + 42 * dome(pixel.radial) + wrinkle * 0.35;
-    pixel.color = ramp(
-      BEET_SKIN,
-      0.55 - pixel.along * 0.2 + clouds(pixel, 40) * 0.2 + wrinkle * 0.15,
-    );
+    const tone = 0.55 - pixel.along * 0.2 + clouds(pixel, 40) * 0.2 + wrinkle * 0.15;
+    pixel.color = ramp(BEET_SKIN, tone);
   });
 });
 

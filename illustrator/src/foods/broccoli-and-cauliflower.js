@@ -28,10 +28,8 @@ function paintBuds(brush, { level, char, ...spot }) {
 
 function shadeStalk(pixel, char) {
   pixel.height = 15 + 8 * bevel(pixel.inset, 6);
-  pixel.color = ramp(
-    STALK,
-    0.85 - pixel.radial ** 2 * 0.5 - pixel.along * 0.35 + noise(pixel, 40, 4) * 0.1,
-  );
+  const tone = 0.85 - pixel.radial ** 2 * 0.5 - pixel.along * 0.35 + noise(pixel, 40, 4) * 0.1;
+  pixel.color = ramp(STALK, tone);
   brown(pixel, char * ease(-0.35, 0.75, clouds(pixel, 60, 34)) * ease(1.25, 0.6, pixel.radial));
 }
 

@@ -88,10 +88,8 @@ export const ribRack = part({ depicts: ["rib"] }, (brush, { bones }) => {
     const path = line({ length: brush.random.between(355, 380), bow: -8 });
     const shape = { x: bone * RIB_PITCH - radiusX - 4, angle: TURN / 4, path, radius: 16 };
     brush.tube({ ...shape, y: 10, level, lift: 8 }, (pixel) => {
-      pixel.color = ramp(
-        PORK_BONE,
-        3.6 - Math.abs(pixel.along - 0.5) * 6.6 + noise(pixel, 14) * 0.15,
-      );
+      const tone = 3.6 - Math.abs(pixel.along - 0.5) * 6.6 + noise(pixel, 14) * 0.15;
+      pixel.color = ramp(PORK_BONE, tone);
     });
   }
   brush.blob({ radiusX, radiusY: 172, corner: 26, rough: 5, level }, (pixel) => {

@@ -34,10 +34,8 @@ function shadeCutFace(pixel, fruit) {
     ease(0.81, 0.77, radial + 0.06 * ease(0.1, 0, fromMembrane)) *
     ease(0.07, 0.12, radial);
   const pulp = noiseAt(pixel.bearing * 9 + pixel.seed, radial * 4);
-  const flesh = ramp(
-    fruit.flesh,
-    0.5 + pulp * 0.35 + noiseAt(Math.floor(segment), pixel.seed) * 0.2,
-  );
+  const tone = 0.5 + pulp * 0.35 + noiseAt(Math.floor(segment), pixel.seed) * 0.2;
+  const flesh = ramp(fruit.flesh, tone);
   pixel.height += isFlesh * (pulp * 0.45 - 1);
   pixel.color = mix(mix(fruit.pith, flesh, isFlesh), fruit.peel, ease(0.88, 0.94, radial));
 }

@@ -37,10 +37,8 @@ export const wiltedSpinach = part({ depicts: ["spinach"], vary: 0.2 }, (brush) =
   brush.tube({ path, radius, stiffness: 14, gloss: 0.6, translucency: 0.4 }, (pixel) => {
     const crease = Math.abs(noise(pixel, 60, 22));
     pixel.height = 2 + 5 * bevel(pixel.inset, 8) + crease * 5;
-    pixel.color = ramp(
-      [0x1c4a16, 0x347a22, 0x7cb044],
-      0.25 + crease * 0.4 + bell(pixel.y, 2) * 0.45,
-    );
+    const tone = 0.25 + crease * 0.4 + bell(pixel.y, 2) * 0.45;
+    pixel.color = ramp([0x1c4a16, 0x347a22, 0x7cb044], tone);
   });
 });
 
@@ -50,10 +48,9 @@ function paintBokChoyLeaf(brush) {
     const fromVein = Math.abs(Math.sin((pixel.x - Math.abs(pixel.y) * 1.1) / 12));
     const rib = bell(pixel.y, 7 - pixel.along * 5.5);
     pixel.height = 7 + 8 * dome(pixel.radial) + noise(pixel, 44) * 5 + fromVein * 1.6 + rib * 3;
-    pixel.color = ramp(
-      [0x16501a, 0x2c7c24, 0x7cb850, 0xe0f0bc],
-      0.24 + noise(pixel, 40) * 0.14 + Math.max(rib * 0.75, ease(0.24, 0, fromVein) * 0.3),
-    );
+    const tone =
+      0.24 + noise(pixel, 40) * 0.14 + Math.max(rib * 0.75, ease(0.24, 0, fromVein) * 0.3);
+    pixel.color = ramp([0x16501a, 0x2c7c24, 0x7cb850, 0xe0f0bc], tone);
   });
 }
 

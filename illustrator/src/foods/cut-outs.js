@@ -26,10 +26,8 @@ export const gummyStar = part({}, (brush, { colors }) => {
     const inset = starInset(pixel);
     pixel.opacity = inset * 1.5;
     pixel.height = 6 + 12 * bevel(inset, 15) + 4 * ease(1, 0, pixel.radial);
-    pixel.color = ramp(
-      colors,
-      0.95 - 0.55 * ease(0, 16, inset) - 0.25 * ease(0.7, 0, pixel.radial),
-    );
+    const tone = 0.95 - 0.55 * ease(0, 16, inset) - 0.25 * ease(0.7, 0, pixel.radial);
+    pixel.color = ramp(colors, tone);
   });
 });
 

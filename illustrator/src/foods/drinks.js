@@ -18,10 +18,8 @@ export const liquid = part({}, (brush, look) => {
     const fromCenter = distance(surfaceX, surfaceY);
     const grain = specks === undefined ? 0 : noise(pixel, 4) * 0.06;
     const lowerLight = 0.16 * ease(150, 330, aboveBase + Math.sin(side * 3 + pixel.seed) * 30);
-    const body = ramp(
-      colors,
-      0.46 - side * 0.16 + clouds(pixel, 130, 90) * 0.05 + grain + lowerLight,
-    );
+    const tone = 0.46 - side * 0.16 + clouds(pixel, 130, 90) * 0.05 + grain + lowerLight;
+    const body = ramp(colors, tone);
     const top = ramp(
       colors,
       0.8 +

@@ -18,10 +18,8 @@ export const duckLeg = part({ depicts: ["duck leg"] }, (brush) => {
     radius: (along) => 10 + 8 * ease(0.7, 1, along),
   };
   brush.tube({ ...bone, level, lift: 16, gloss: 0.5, translucency: 0.4 }, (pixel) => {
-    pixel.color = ramp(
-      [0x6e3414, 0xe8cc9c, 0xf2e0b8, 0xb87438],
-      pixel.along * 0.85 + clouds(pixel, 16) * 0.12,
-    );
+    const tone = pixel.along * 0.85 + clouds(pixel, 16) * 0.12;
+    pixel.color = ramp([0x6e3414, 0xe8cc9c, 0xf2e0b8, 0xb87438], tone);
   });
   const taper = (along) => 1.05 - 0.74 * ease(-0.1, 0.8, along);
   const shape = { x: 22, radiusX: 140, radiusY: 98, squareness: 2.6, taper, wobble: 0.06 };
@@ -118,10 +116,9 @@ export const turkeyRollUp = part(
         46 * dome(pixel.across * 0.97) * bevel(pixel.inset, 9) +
         ease(1, -1, fromSeam) * 4 +
         grain * 0.6;
-      const meat = ramp(
-        TURKEY,
-        0.42 + clouds(pixel, 50) * 0.3 + grain * 0.14 + ease(0.5, 1, Math.abs(pixel.across)) * 0.2,
-      );
+      const tone =
+        0.42 + clouds(pixel, 50) * 0.3 + grain * 0.14 + ease(0.5, 1, Math.abs(pixel.across)) * 0.2;
+      const meat = ramp(TURKEY, tone);
       pixel.color = mix(meat, ROASTED_EDGE, roasting * (0.85 + clouds(pixel, 12) * 0.2));
     });
     paintOpenEnd(brush.at({ x: 66 }), level);

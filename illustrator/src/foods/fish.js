@@ -66,10 +66,8 @@ export const anchovy = part({ depicts: ["anchovy"], vary: 0.08 }, (brush) => {
   const radius = (along) => 4 + 13 * dome(along * 1.3 - 0.3);
   const level = brush.levelUnder({ radiusX: 70, radiusY: 18, rest: 1 });
   brush.tube({ path, radius, level, lift: 2, gloss: 0.9, translucency: 0.4 }, (pixel) => {
-    const flesh = ramp(
-      tonesOf(0xa87450),
-      0.6 + noise(pixel, 40, 6) * 0.2 - bell(pixel.y, 1.6) * 0.6,
-    );
+    const tone = 0.6 + noise(pixel, 40, 6) * 0.2 - bell(pixel.y, 1.6) * 0.6;
+    const flesh = ramp(tonesOf(0xa87450), tone);
     pixel.opacity = pixel.x + pixel.y * 0.4;
     pixel.height = 3 + 3 * bevel(pixel.inset, 5);
     pixel.color = mix(

@@ -59,14 +59,9 @@ function shadeSide(pixel) {
 function shadeTop(pixel) {
   const glint = bell(pixel.radial - 0.76, 0.06) * bell(pixel.bearing + 2.2, 0.45);
   pixel.height = 8 * bevel(pixel.inset, 16) + noise(pixel, 120) * 1.5;
-  pixel.color = mix(
-    ramp(
-      CARAMEL,
-      0.52 + ease(0, 50, pixel.inset) * 0.3 + pixel.along * 0.14 + clouds(pixel, 130) * 0.1,
-    ),
-    0xfff4dc,
-    glint * 0.75,
-  );
+  const tone =
+    0.52 + ease(0, 50, pixel.inset) * 0.3 + pixel.along * 0.14 + clouds(pixel, 130) * 0.1;
+  pixel.color = mix(ramp(CARAMEL, tone), 0xfff4dc, glint * 0.75);
 }
 
 /** A custard turned out under its sauce, tipped back to show its side. */

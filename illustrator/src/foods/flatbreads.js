@@ -1,9 +1,10 @@
 import { paintStain, shadeCrust } from "../forms/baking.js";
 import { paintSeed } from "../forms/specks.js";
 import { mix, ramp } from "../paint/color.js";
-import { bevel, distance, dome, ease } from "../paint/curves.js";
+import { bevel, distance, ease } from "../paint/curves.js";
 import { cells, clouds, noise, noiseAt } from "../paint/noise.js";
 import { part } from "../scene/part.js";
+import { olive } from "./tomatoes-and-olives.js";
 
 const HALF_LENGTH = 420;
 const HALF_WIDTH = 255;
@@ -33,11 +34,7 @@ function shadeBread(pixel, { from, to }) {
 
 function paintOlive(brush) {
   paintStain(brush, { radius: 42, color: 0xc08a38 });
-  const taper = (along) => 0.96 - 0.12 * along;
-  brush.blob({ radiusX: 32, radiusY: 22, taper, gloss: 0.95, translucency: 0.3 }, (pixel) => {
-    pixel.height = 1 + 16 * dome(pixel.radial);
-    pixel.color = ramp([0x6c3046, 0x301220], pixel.radial + clouds(pixel, 30) * 0.3);
-  });
+  olive.draw(brush);
 }
 
 /** A dimpled oval with olive halves pressed in, cut into strips at one end. */
@@ -88,10 +85,8 @@ export const cracker = part({}, (brush) => {
   const level = brush.blob({ ...outline, rest: 1, lift: 2, translucency: 0.35 }, (pixel) => {
     const grain = noise(pixel, 6);
     pixel.height = 3 + 5 * bevel(pixel.inset, 4) + grain * 0.6;
-    pixel.color = ramp(
-      CRACKER,
-      0.35 + clouds(pixel, 50) * 0.2 + grain * 0.14 + ease(20, 0, pixel.inset) * 0.4,
-    );
+    const tone = 0.35 + clouds(pixel, 50) * 0.2 + grain * 0.14 + ease(20, 0, pixel.inset) * 0.4;
+    pixel.color = ramp(CRACKER, tone);
   });
   for (const seed of SEEDS) pressIn(brush, level, seed);
 });

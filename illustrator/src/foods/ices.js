@@ -25,10 +25,9 @@ export const granita = part({}, (brush, { area: { glass }, colors, heaped = fals
     pixel.height = heaped
       ? pixel.opacity * ((9 - pixel.floor) / glass.frame.size + drift * 2 + shade * 1.2)
       : 0;
-    const ice = ramp(
-      colors,
-      0.5 + rise / 600 - side * 0.22 + drift * 0.14 + (shade - 0.5) * 0.36 - fromBorder * 0.2,
-    );
+    const tone =
+      0.5 + rise / 600 - side * 0.22 + drift * 0.14 + (shade - 0.5) * 0.36 - fromBorder * 0.2;
+    const ice = ramp(colors, tone);
     const glitter =
       ease(0.9, 0.96, cells(pixel, 6).shade) * 0.6 + ease(0.12, 0.02, fromBorder) * shade * 0.8;
     pixel.color = mix(ice, WHITE, glitter * (heaped ? 1 : 0.45));

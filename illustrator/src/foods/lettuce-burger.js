@@ -5,9 +5,11 @@ import { cells, noise } from "../paint/noise.js";
 import { arc } from "../paint/paths.js";
 import { part } from "../scene/part.js";
 import { lettuceCup } from "./salad-leaves.js";
-import { softenedOnion } from "./slices-and-rings.js";
+import { roundSlice, softenedOnion } from "./slices-and-rings.js";
 
 const ICEBERG = [0xf0f8d4, 0xc4e484, 0x8cca4a, 0x58a630];
+const TOMATO = { color: 0xf04c2c, skin: 0xd42414, slant: 1.46, thickness: 5, rest: 1 };
+const PICKLE = { color: 0xb0b048, core: 0xd4cc78, skin: 0x40601a, slant: 1.35, thickness: 6 };
 
 function paintPatty(brush) {
   const outline = {
@@ -21,31 +23,6 @@ function paintPatty(brush) {
   brush.blob({ ...outline, rest: 0.95 }, (pixel) => {
     pixel.height = 4 + 16 * bevel(pixel.inset, 22);
     shadeMince(pixel, SEARED_RED_MEAT, 0.42 + ease(20, 0, pixel.inset) * 0.3);
-  });
-}
-
-function paintTomato(brush) {
-  const shape = { radiusX: 128, radiusY: 84, rest: 1, lift: 10, gloss: 0.95, translucency: 0.8 };
-  brush.blob(shape, (pixel) => {
-    pixel.height = 2 + 12 * bevel(pixel.inset, 14);
-    pixel.color = mix(
-      0xd42414,
-      0xf45c3c,
-      ease(14, 18, pixel.inset) * (0.8 + noise(pixel, 12) * 0.2),
-    );
-  });
-}
-
-function paintPickle(brush) {
-  const shape = { radiusX: 56, radiusY: 40, wobble: 0.04 };
-  brush.blob({ ...shape, rest: 0.95, gloss: 0.85, translucency: 0.7 }, (pixel) => {
-    const seed = bell(pixel.radial - 0.4, 0.13) * ease(0.3, 0.8, Math.cos(pixel.bearing * 7));
-    pixel.height = 2 + 6 * bevel(pixel.inset, 5) + Math.sin(pixel.x / 3) * 0.7;
-    pixel.color = mix(
-      ramp([0xc4c060, 0xb4b44c, 0x9ca438, 0x40601a], pixel.radial ** 2),
-      0xeee6a8,
-      seed,
-    );
   });
 }
 
@@ -84,9 +61,10 @@ export const lettuceBurger = part(
         { colors: ICEBERG, frill: 1.4 },
       );
     }
-    for (const x of [-104, 104]) paintTomato(brush.at({ x, y: 124, angle: -x / 420 }));
+    for (const x of [-104, 104])
+      roundSlice.draw(brush.at({ x, y: 124, angle: -x / 420, size: 2.3 }), TOMATO);
     for (const x of [-170, 170, -50, 50])
-      paintPickle(brush.at({ x, y: 152 - (x * x) / 640, angle: -x / 400 }));
+      roundSlice.draw(brush.at({ x, y: 152 - (x * x) / 640, angle: -x / 400, size: 1.1 }), PICKLE);
     paintPatty(brush.at({ y: 20, angle: 0.02 }));
     for (const spot of arc({ radiusX: 180, radiusY: 104, from: 0.2, to: 2.94, steps: 13 })) {
       softenedOnion.draw(

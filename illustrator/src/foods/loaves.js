@@ -24,10 +24,8 @@ export const bananaLoaf = part({ depicts: ["banana"] }, (brush) => {
       lumps * 1.8 -
       split * 9 +
       crumb * (0.22 + split * 0.8);
-    const crust = ramp(
-      BANANA_CRUST,
-      0.36 + lumps * 0.2 + ease(60, 0, pixel.inset) * 0.42 + crumb * 0.06,
-    );
+    const tone = 0.36 + lumps * 0.2 + ease(60, 0, pixel.inset) * 0.42 + crumb * 0.06;
+    const crust = ramp(BANANA_CRUST, tone);
     pixel.color = mix(crust, mix(0xf4d28c, 0xd8a050, 0.4 + crumb * 0.5), split);
   });
 });
@@ -54,10 +52,8 @@ export const walnutLoafSlice = part({ depicts: ["walnut"] }, (brush) => {
       pixel.along * 5 +
       (noise(pixel, 3.5) * 0.45 - hole * 2.4) * (1 - nut) +
       nut;
-    const crumb = ramp(
-      BANANA_CRUMB,
-      0.3 + clouds(pixel, 34) * 0.2 + hole * 0.35 + ease(0.6, 1, pixel.radial) * 0.2,
-    );
+    const tone = 0.3 + clouds(pixel, 34) * 0.2 + hole * 0.35 + ease(0.6, 1, pixel.radial) * 0.2;
+    const crumb = ramp(BANANA_CRUMB, tone);
     const flecked = mix(crumb, 0x5c3416, ease(0.72, 0.9, noise(pixel, 2.6, 5)) * 0.6);
     pixel.color = mix(
       mix(flecked, mix(0xb47a3e, 0x5e3014, 0.5 + noise(pixel, 11) * 0.6), nut),

@@ -3,10 +3,11 @@ import { paintSlab, sliceOutline } from "../forms/slab.js";
 import { paintFleck } from "../forms/specks.js";
 import { ramp } from "../paint/color.js";
 import { bevel, dome, ease } from "../paint/curves.js";
-import { clouds, noise, noiseAt } from "../paint/noise.js";
+import { clouds, noiseAt } from "../paint/noise.js";
 import { polar } from "../paint/paths.js";
 import { part } from "../scene/part.js";
 import { raspberry } from "./berries.js";
+import { plumpedFruit } from "./cooked-fruit.js";
 
 const LINER = [0xfffaf0, 0xf2dfb8, 0xd2a462];
 const MUFFIN_BERRIES = [
@@ -65,10 +66,7 @@ const SCONE_BERRIES = [
 
 function paintCranberry(brush) {
   paintStain(brush, { radius: 26, color: 0xc83050 });
-  brush.blob({ radiusX: 20, radiusY: 17, wobble: 0.07, gloss: 0.9, translucency: 0.7 }, (pixel) => {
-    pixel.height = 1 + 8 * dome(pixel.radial) + noise(pixel, 30, 16);
-    pixel.color = ramp([0xc41830, 0x740a20], pixel.radial ** 2);
-  });
+  plumpedFruit.draw(brush.at({ size: 0.44 }), { color: 0xb4142c });
 }
 
 /** A craggy wedge with its tip at the origin. Its side shows toward the bottom, however it turns. */

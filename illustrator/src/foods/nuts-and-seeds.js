@@ -64,10 +64,8 @@ export const pecan = part({ depicts: ["pecan"], vary: 0.08 }, (brush) => {
     const furrow = bell(offCenter - 0.14 - 0.24 * dome(pixel.along), 0.11);
     const wrinkle = ease(0.2, 0.8, noise(pixel, 9, 30)) * ease(0.45, 0.9, offCenter);
     pixel.height = 9 * bevel(pixel.inset, 8) + 6 * dome(pixel.radial) - furrow * 4 - wrinkle;
-    pixel.color = ramp(
-      PECAN_SKIN,
-      0.7 + toast - furrow * 0.6 - wrinkle * 0.22 - bell(offCenter, 0.05) * 0.15,
-    );
+    const tone = 0.7 + toast - furrow * 0.6 - wrinkle * 0.22 - bell(offCenter, 0.05) * 0.15;
+    pixel.color = ramp(PECAN_SKIN, tone);
   });
 });
 
@@ -105,9 +103,7 @@ export const coconutFlake = part({ depicts: ["coconut flakes"], vary: 0.2 }, (br
   const radius = (along) => 3 + 12 * dome(along * 1.8 - 0.8);
   brush.tube({ path, radius, gloss: 0.25, translucency: 0.7 }, (pixel) => {
     pixel.height = 3 + 2 * bevel(pixel.inset, 2) + 3 * pixel.across ** 2;
-    pixel.color = ramp(
-      TOASTING,
-      toast * (0.12 + ease(-0.6, 1.1, pixel.across + noise(pixel, 30) * 0.3)),
-    );
+    const tone = toast * (0.12 + ease(-0.6, 1.1, pixel.across + noise(pixel, 30) * 0.3));
+    pixel.color = ramp(TOASTING, tone);
   });
 });

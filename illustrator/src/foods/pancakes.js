@@ -42,10 +42,8 @@ export const pancakeStack = part({}, (brush) => {
           mottle * 0.3 * ease(0.5, 0.8, radial);
         const browning =
           0.52 + clouds(pixel, 90) * 0.18 + mottle * 0.15 + bell(radial - 0.76, 0.06) * 0.14;
-        pixel.color = ramp(
-          GRIDDLED,
-          0.1 + ease(1, 0.82, radial + mottle * 0.05) * browning + bubble * 0.2,
-        );
+        const tone = 0.1 + ease(1, 0.82, radial + mottle * 0.05) * browning + bubble * 0.2;
+        pixel.color = ramp(GRIDDLED, tone);
       },
     );
   }

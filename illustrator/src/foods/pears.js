@@ -64,10 +64,9 @@ export const poachedPear = part({ depicts: ["pear"] }, (brush) => {
   paintPear(brush.at({ angle: -TURN / 4 }), { thickness: 16, gloss: 0.6 }, (pixel, bulge) => {
     const side = pixel.across / (0.15 + 0.85 * dome(pixel.along * 0.95));
     const paring = noiseAt(side * 5 + pixel.seed, pixel.along * 0.6);
-    const flesh = ramp(
-      GARNET,
-      0.3 + bulge * 0.3 - side * 0.24 + pixel.along * 0.2 + paring * 0.08 + noise(pixel, 2) * 0.03,
-    );
+    const tone =
+      0.3 + bulge * 0.3 - side * 0.24 + pixel.along * 0.2 + paring * 0.08 + noise(pixel, 2) * 0.03;
+    const flesh = ramp(GARNET, tone);
     const glint =
       ease(0.13, 0.04, Math.abs(side + 0.5 + noise(pixel, 14, 5) * 0.03)) *
       (bell(pixel.along + 0.2, 0.24) + bell(pixel.along - 0.68, 0.14));

@@ -1,8 +1,9 @@
 import { mix, ramp } from "../paint/color.js";
-import { bell, bevel, dome, ease } from "../paint/curves.js";
+import { bell, bevel, ease } from "../paint/curves.js";
 import { clouds, noise } from "../paint/noise.js";
 import { line, sunflower, trace } from "../paint/paths.js";
 import { part } from "../scene/part.js";
+import { plumpedFruit } from "./cooked-fruit.js";
 import { groundMeat } from "./ground-meat.js";
 import { ring } from "./slices-and-rings.js";
 
@@ -60,13 +61,6 @@ function paintShell(brush) {
   });
 }
 
-function paintRaisin(brush) {
-  brush.blob({ radiusX: 13, radiusY: 9, wobble: 0.12, gloss: 0.85, translucency: 0.3 }, (pixel) => {
-    pixel.height = 3 + 8 * dome(pixel.radial) + noise(pixel, 14, 3);
-    pixel.color = 0x3c1618;
-  });
-}
-
 /** Half a red pepper with its stem on the left, heaped with picadillo. */
 export const stuffedPepper = part(
   { depicts: ["bell pepper"], vary: 0.03, of: ["ground beef", "green olives", "raisins"] },
@@ -94,7 +88,7 @@ export const stuffedPepper = part(
         color: random.pick([0x8e4a24, 0xa4602e, 0x9a5022]),
       });
     overFilling(8, 0.9).forEach((spot, index) => {
-      if (index % 2) paintRaisin(spot);
+      if (index % 2) plumpedFruit.draw(spot.at({ size: 0.3 }), { color: 0x3c1618, wrinkles: 3 });
       else ring.draw(spot, { radius: 19, thickness: 11, color: 0x7c9426, inner: 0xc4c860 });
     });
   },

@@ -54,10 +54,8 @@ export const lettuceCup = part(
         rib * 4 +
         fromVein * 1.5 -
         pucker * pucker * 2;
-      const green = ramp(
-        colors,
-        0.26 + radial * radial * 0.42 + along * 0.2 + clouds(pixel, 70) * 0.1,
-      );
+      const tone = 0.26 + radial * radial * 0.42 + along * 0.2 + clouds(pixel, 70) * 0.1;
+      const green = ramp(colors, tone);
       pixel.color = mix(green, colors[0], Math.max(rib * 0.9, vein * 0.45));
     });
   },

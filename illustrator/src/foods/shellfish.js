@@ -81,10 +81,8 @@ export const shrimp = part({ depicts: ["shrimp"], vary: 0.06 }, (brush, { browni
     const band = bell(segment - 0.62, 0.24);
     const back = ease(0.9, -0.7, pixel.across);
     pixel.height = 7 + pixel.height * 0.8 - joint * 2 - bell(pixel.across + 0.68, 0.08) * 1.5;
-    pixel.color = ramp(
-      CORAL,
-      0.06 + back * 0.36 + band * (0.16 + back * 0.2) + noise(pixel, 5) * 0.05,
-    );
+    const tone = 0.06 + back * 0.36 + band * (0.16 + back * 0.2) + noise(pixel, 5) * 0.05;
+    pixel.color = ramp(CORAL, tone);
     brown(pixel, browning * ease(0, 0.8, clouds(pixel, 30)));
   });
 });

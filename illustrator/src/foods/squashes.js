@@ -24,10 +24,8 @@ function shadeSkin(pixel) {
   const inset = pixel.inset - 13 * (1 - rib);
   pixel.opacity = inset;
   pixel.height = 22 + 30 * bevel(inset, 28);
-  pixel.color = ramp(
-    ACORN_SKIN,
-    0.15 + rib * 0.5 + clouds(pixel, 30) * 0.2 + ease(0.7, 1, noise(pixel, 4)) * 0.4,
-  );
+  const tone = 0.15 + rib * 0.5 + clouds(pixel, 30) * 0.2 + ease(0.7, 1, noise(pixel, 4)) * 0.4;
+  pixel.color = ramp(ACORN_SKIN, tone);
 }
 
 function shadeFlesh(pixel) {

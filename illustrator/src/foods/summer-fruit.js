@@ -37,10 +37,8 @@ export const pomegranateSeed = part(
     };
     brush.blob({ ...outline, gloss: 1, translucency: 0.8 }, (pixel) => {
       pixel.height = 2 + 10 * dome(pixel.radial);
-      pixel.color = ramp(
-        [0x940820, 0xcc1432, 0xf0707c],
-        0.4 + pixel.along * 0.25 + ease(0.6, 1, pixel.along) * 0.4,
-      );
+      const tone = 0.4 + pixel.along * 0.25 + ease(0.6, 1, pixel.along) * 0.4;
+      pixel.color = ramp([0x940820, 0xcc1432, 0xf0707c], tone);
     });
   },
 );

@@ -14,10 +14,8 @@ export const wholeTomato = part({ depicts: ["tomato"] }, (brush, { plumpness = 1
   brush.blob(shape, (pixel) => {
     const dimple = bell(distance(pixel.x, pixel.y - STALK.y), 24);
     pixel.height = 2 + plumpness * (56 * dome(pixel.radial) - 5 * dimple);
-    pixel.color = ramp(
-      [0xc8180c, 0xe83418, 0xf87828],
-      0.45 - pixel.across * 0.2 + dimple * 0.4 + noise(pixel, 70) * 0.1,
-    );
+    const tone = 0.45 - pixel.across * 0.2 + dimple * 0.4 + noise(pixel, 70) * 0.1;
+    pixel.color = ramp([0xc8180c, 0xe83418, 0xf87828], tone);
   });
   for (let sepal = 0; sepal < SEPALS; sepal++) {
     paintLeaf(brush.at({ ...STALK, angle: (sepal / SEPALS) * TURN }).at({ x: 19, size: 0.42 }), {

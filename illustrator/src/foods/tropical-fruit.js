@@ -72,10 +72,8 @@ export const papayaHalf = part({ depicts: ["papaya"] }, (brush) => {
   const taper = (along) => 1.03 - 0.3 * ease(-0.3, 0.8, along);
   const outline = { radiusX: 240, radiusY: 130, squareness: 2.15, taper };
   brush.blob({ ...outline, gloss: 0.65, translucency: 0.8 }, (pixel) => {
-    const flesh = ramp(
-      [0xe04814, 0xf8682c, 0xfc8434, 0xfcc050],
-      pixel.radial ** 2 + noise(pixel, 30) * 0.06,
-    );
+    const tone = pixel.radial ** 2 + noise(pixel, 30) * 0.06;
+    const flesh = ramp([0xe04814, 0xf8682c, 0xfc8434, 0xfcc050], tone);
     pixel.height = 10 + 8 * bevel(pixel.inset, 6) + 24 * ease(0.4, 0.64, pixel.radial);
     pixel.color = mix(flesh, 0x6c9c24, ease(9, 5, pixel.inset));
   });
@@ -100,10 +98,8 @@ function paintCrown(brush, level) {
       };
       brush.at({ angle: lean - TURN / 4 }).tube(leaf, (pixel) => {
         pixel.height = 2 + 2 * pixel.radial - Math.abs(lean);
-        pixel.color = ramp(
-          [0x1c4c24, 0x3c8438, 0x8cbc5c],
-          0.2 + pixel.along * 0.6 - pixel.across * 0.2,
-        );
+        const tone = 0.2 + pixel.along * 0.6 - pixel.across * 0.2;
+        pixel.color = ramp([0x1c4c24, 0x3c8438, 0x8cbc5c], tone);
       });
     }
   });

@@ -36,10 +36,8 @@ function shadeBody(pixel) {
   const mouth = bell(pixel.y - 3 - (LENGTH - pixel.x) * 0.22, 1.8) * ease(548, 560, pixel.x);
   const crease = Math.max(bell(pastGill, 2.6), mouth);
   pixel.height = 5 + pixel.height * 0.5 + scales * 0.05 - crease * 2 + noise(pixel, 30) * 0.5;
-  pixel.color = ramp(
-    BACK_TO_BELLY,
-    0.5 + pixel.across * 0.5 + noise(pixel, 40) * 0.04 + scales * 0.02,
-  );
+  const tone = 0.5 + pixel.across * 0.5 + noise(pixel, 40) * 0.04 + scales * 0.02;
+  pixel.color = ramp(BACK_TO_BELLY, tone);
   brown(pixel, ease(-0.5, 0.8, clouds(pixel, 90, 50)) * 0.45);
   pixel.color = mix(pixel.color, 0x2e281c, Math.max(spot * 0.85, crease * 0.7));
 

@@ -28,14 +28,12 @@ export function onGlass(glass, { x, y }) {
 /** Coats the silhouette of a glass; `shade` also gets the pixel's place on it. */
 export function coatGlass(brush, glass, shade) {
   const framed = new Brush({ ...brush, frame: glass.frame, clip: null });
-  framed.blob(
-    { radiusX: 230, radiusY: 320, corner: 1, coat: true, gloss: 0.3, translucency: 0.6 },
-    (pixel) => {
-      const place = onGlass(glass, pixel);
-      pixel.opacity = place.inset;
-      if (place.inset > 0) shade(pixel, place);
-    },
-  );
+  const shape = { radiusX: 230, radiusY: 320, corner: 1 };
+  framed.blob({ ...shape, coat: true, gloss: 0.3, translucency: 0.6 }, (pixel) => {
+    const place = onGlass(glass, pixel);
+    pixel.opacity = place.inset;
+    if (place.inset > 0) shade(pixel, place);
+  });
 }
 
 export const uprightBrush = (brush, area) =>
@@ -113,22 +111,17 @@ export function paintGlassFront(brush, profile) {
 /** A short solid cylinder from the side, such as a lid or a cork, whose top is at `y`. */
 export function paintCap(brush, { y, radius, depth, colors }) {
   const level = 22;
-  brush.blob(
-    { y, radiusX: radius, radiusY: depth + radius * TILT, corner: 1, level, gloss: 0.4 },
-    (pixel) => {
-      const drop = pixel.y - dome(pixel.along) * radius * TILT;
-      pixel.opacity = Math.min(pixel.y, depth - drop);
-      pixel.color = ramp(
-        colors,
-        0.45 - pixel.along * 0.2 + bell(pixel.along + 0.5, 0.2) * 0.4 + Math.sin(drop / 2.6) * 0.06,
-      );
-    },
-  );
-  brush.blob(
-    { y, radiusX: radius, radiusY: radius * TILT, level, lift: 1, gloss: 0.4 },
-    (pixel) => {
-      pixel.height = 1.5 * ease(0.8, 0.86, pixel.radial);
-      pixel.color = ramp(colors, 0.75 - pixel.along * 0.15);
-    },
-  );
+  const shape = { y, radiusX: radius, radiusY: depth + radius * TILT, corner: 1 };
+  brush.blob({ ...shape, level, gloss: 0.4 }, (pixel) => {
+    const drop = pixel.y - dome(pixel.along) * radius * TILT;
+    pixel.opacity = Math.min(pixel.y, depth - drop);
+    const tone =
+      0.45 - pixel.along * 0.2 + bell(pixel.along + 0.5, 0.2) * 0.4 + Math.sin(drop / 2.6) * 0.06;
+    pixel.color = ramp(colors, tone);
+  });
+  const outline = { y, radiusX: radius, radiusY: radius * TILT, level, lift: 1, gloss: 0.4 };
+  brush.blob(outline, (pixel) => {
+    pixel.height = 1.5 * ease(0.8, 0.86, pixel.radial);
+    pixel.color = ramp(colors, 0.75 - pixel.along * 0.15);
+  });
 }

@@ -19,17 +19,15 @@ export function paintLeaf(
 ) {
   const taper = (along) =>
     (1 - 0.3 * along - point * ease(0.4, 1, along)) * (toothed ? 1 + 0.1 * fraction(along * 6) : 1);
-  return brush.blob(
-    { radiusX: 52, radiusY: 52 * breadth, taper, rest, gloss, translucency: 0.35 },
-    (pixel) => {
-      const fromMidrib = Math.abs(pixel.across);
-      const fromVein = Math.abs(Math.sin((pixel.along - fromMidrib * 0.55) * 8));
-      const vein = Math.max(bell(pixel.y, 1.1), ease(0.2, 0, fromVein) * 0.5);
-      pixel.height =
-        2.5 + 8 * dome(pixel.radial) + 3 * Math.sqrt(fromMidrib) + fromVein * 0.9 + pixel.along * 3;
-      pixel.color = ramp(colors, 0.42 + noise(pixel, 30) * 0.18 + vein * 0.42 + pixel.across * 0.1);
-    },
-  );
+  const shape = { radiusX: 52, radiusY: 52 * breadth, taper, rest, gloss, translucency: 0.35 };
+  return brush.blob(shape, (pixel) => {
+    const fromMidrib = Math.abs(pixel.across);
+    const fromVein = Math.abs(Math.sin((pixel.along - fromMidrib * 0.55) * 8));
+    const vein = Math.max(bell(pixel.y, 1.1), ease(0.2, 0, fromVein) * 0.5);
+    pixel.height =
+      2.5 + 8 * dome(pixel.radial) + 3 * Math.sqrt(fromMidrib) + fromVein * 0.9 + pixel.along * 3;
+    pixel.color = ramp(colors, 0.42 + noise(pixel, 30) * 0.18 + vein * 0.42 + pixel.across * 0.1);
+  });
 }
 
 const ROSETTE = [

@@ -11,10 +11,8 @@ export function shadeSeared(pixel, colors, sear) {
   const crust = clouds(pixel, 17, 12);
   const crease = ease(0.16, 0, Math.abs(noise(pixel, 110, 44))) * ease(-0.2, 0.5, noise(pixel, 70));
   pixel.height += patch * 3 + crust * 0.85 - crease * 1.1;
-  pixel.color = ramp(
-    colors,
-    sear + patch * 0.2 + crust * 0.12 + noise(pixel, 4) * 0.04 - crease * 0.12,
-  );
+  const tone = sear + patch * 0.2 + crust * 0.12 + noise(pixel, 4) * 0.04 - crease * 0.12;
+  pixel.color = ramp(colors, tone);
   pixel.gloss = 0.75;
   pixel.translucency = 0.4;
 }

@@ -10,16 +10,14 @@ export const CREAM_GLAZE = { color: 0xf6f1e7, rim: 0xb08c62 };
 export function paintDish(brush, { area, color, rim, depth, flat }) {
   const { radiusX, radiusY } = area.outline;
   const glaze = { color, rim, lip: Math.max(5, radiusY * 0.028) };
-  return brush.blob(
-    { radiusX, radiusY, level: standingLevel(brush), lift: -3, wobble: 0.004 },
-    (pixel) => {
-      pixel.height =
-        4 +
-        depth * ease(flat, 1.02, pixel.radial) +
-        glaze.lip * (bevel(pixel.inset, glaze.lip) - 0.5);
-      shadeGlaze(pixel, glaze);
-    },
-  );
+  const shape = { radiusX, radiusY, level: standingLevel(brush), lift: -3, wobble: 0.004 };
+  return brush.blob(shape, (pixel) => {
+    pixel.height =
+      4 +
+      depth * ease(flat, 1.02, pixel.radial) +
+      glaze.lip * (bevel(pixel.inset, glaze.lip) - 0.5);
+    shadeGlaze(pixel, glaze);
+  });
 }
 
 /** The height of a steep-sided vessel: a rounded lip, then a wall that falls by `depth`. */
@@ -32,14 +30,12 @@ export function paintLoopHandle(
   { x, level, reach = 58, span = 100, thickness = 25 },
   shade,
 ) {
-  brush.blob(
-    { x, radiusX: reach, radiusY: span, corner: reach * 0.8, level, gloss: 0.7 },
-    (pixel) => {
-      pixel.opacity = thickness - pixel.inset;
-      pixel.height = 10 * dome((2 * pixel.inset) / thickness - 1);
-      shade(pixel);
-    },
-  );
+  const shape = { x, radiusX: reach, radiusY: span, corner: reach * 0.8, level, gloss: 0.7 };
+  brush.blob(shape, (pixel) => {
+    pixel.opacity = thickness - pixel.inset;
+    pixel.height = 10 * dome((2 * pixel.inset) / thickness - 1);
+    shade(pixel);
+  });
 }
 
 /** A steep-sided vessel. It cuts off whatever part of a handle reaches inside it. */

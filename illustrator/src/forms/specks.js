@@ -19,17 +19,15 @@ export function paintFleck(brush, { radius, colors, thickness = 1.2 }) {
 /** A drop-shaped seed, paler toward its tip. */
 export function paintSeed(brush, { length, width, color, tip = lighten(color, 0.3) }) {
   const taper = (along) => 0.95 - 0.35 * along;
-  brush.blob(
-    { radiusX: length / 2, radiusY: width / 2, taper, gloss: 0.6, translucency: 0.1 },
-    (pixel) => {
-      pixel.height = 1.5 + width * 0.21 * dome(pixel.radial);
-      pixel.color = mix(
-        color,
-        tip,
-        ease(0.3, 1.2, pixel.along) * 0.7 +
-          noise(pixel, 14, 2) * 0.15 +
-          ease(0.75, 1, pixel.radial) * 0.25,
-      );
-    },
-  );
+  const shape = { radiusX: length / 2, radiusY: width / 2, taper, gloss: 0.6, translucency: 0.1 };
+  brush.blob(shape, (pixel) => {
+    pixel.height = 1.5 + width * 0.21 * dome(pixel.radial);
+    pixel.color = mix(
+      color,
+      tip,
+      ease(0.3, 1.2, pixel.along) * 0.7 +
+        noise(pixel, 14, 2) * 0.15 +
+        ease(0.75, 1, pixel.radial) * 0.25,
+    );
+  });
 }

@@ -53,10 +53,9 @@ export const knife = part({ in: "cutlery" }, (brush, { wood = "walnut" }) => {
   lengthwise.blob(shape, (pixel) => {
     pixel.opacity = Math.min(pixel.y, -pixel.x);
     pixel.height = 1 + 3 * ease(0, 12, pixel.inset);
-    pixel.color = ramp(
-      METALS.steel,
-      0.6 + 0.15 * Math.sin(pixel.along * 6 + pixel.across) + ease(10, 7, pixel.inset) * 0.25,
-    );
+    const tone =
+      0.6 + 0.15 * Math.sin(pixel.along * 6 + pixel.across) + ease(10, 7, pixel.inset) * 0.25;
+    pixel.color = ramp(METALS.steel, tone);
   });
   lengthwise.blob({ x: 132, radiusX: 100, radiusY: 20, corner: 14, level, gloss: 0.4 }, (pixel) => {
     pixel.height = 4 + 10 * bevel(pixel.inset, 12);

@@ -5,7 +5,7 @@ import { mix } from "../paint/color.js";
 import { bell, bevel, distance, ease, fraction, TURN } from "../paint/curves.js";
 import { part } from "../scene/part.js";
 
-export const bowl = part({ ...CREAM_GLAZE }, (brush, options) => {
+export const bowl = part(CREAM_GLAZE, (brush, options) => {
   const { radiusX, radiusY } = options.area.outline;
   const depth = radiusY * 0.2;
   const level = paintDish(brush, { ...options, depth, flat: 0.62 });
@@ -23,7 +23,7 @@ const MOTIFS = {
 };
 
 /** A bowl with a `motif` painted in `accent` inside its rim, filled to just below the paint. */
-export const paintedBowl = part({ ...CREAM_GLAZE }, (brush, options) => {
+export const paintedBowl = part(CREAM_GLAZE, (brush, options) => {
   const { area, accent, motif } = options;
   const inside = bowl.draw(brush, options);
   brush.blob({ ...area.outline, coat: true, gloss: 0.6 }, (pixel) => {
@@ -42,14 +42,14 @@ export const pinchBowl = part({ ...CREAM_GLAZE, in: "side" }, (brush, options) =
   return { radius: options.area.outline.radiusY * 0.82, level: level + 19 };
 });
 
-export const plate = part({ ...CREAM_GLAZE }, (brush, options) => {
+export const plate = part(CREAM_GLAZE, (brush, options) => {
   const { outline } = options.area;
   paintDish(brush, { ...options, depth: 24, flat: 0.72 });
   return { ...shrink(outline, outline.radiusY * 0.15), level: brush.levelAt() + 4 };
 });
 
 /** An oval with a flat, lined rim. */
-export const platter = part({ ...CREAM_GLAZE }, (brush, { area, color, rim }) => {
+export const platter = part(CREAM_GLAZE, (brush, { area, color, rim }) => {
   const { radiusX, radiusY } = area.outline;
   const glaze = { color, rim, lip: 9 };
   const shape = { radiusX, radiusY, squareness: 2.25, level: standingLevel(brush), wobble: 0.003 };

@@ -53,7 +53,7 @@ export const sauceBoat = part({}, (brush, { area, color = LINING }) => {
 const BOWL_RIM = { y: 115, radiusX: 340, radiusY: 118 };
 
 /** A wide, low bowl from the side. */
-export const shallowBowl = part({ ...CREAM_GLAZE }, (brush, { area, color, rim }) => {
+export const shallowBowl = part(CREAM_GLAZE, (brush, { area, color, rim }) => {
   const upright = uprightBrush(brush, area);
   paintFootShadow(upright, { y: 205, radius: 290 });
   upright.blob({ ...BOWL_RIM, radiusY: 165, level: GLASS_LEVEL }, (pixel) => {
