@@ -23,6 +23,7 @@ const comparable = (text) =>
   (text.toLowerCase().match(/\p{L}+/gu) ?? [])
     .map(singular)
     .join(" ")
+    .replace("bone broth", "broth")
     .replace(FALSE_FRIENDS, (words) => words.replace(" ", "-"));
 
 /** Whether the food of an ingredient line, without its note and swap, ends in `name`. */

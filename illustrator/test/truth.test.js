@@ -22,6 +22,8 @@ const MATCHES = [
   { line: "2 lb sweet potatoes", name: "potato", holds: false },
   { line: "2 tbsp olive oil", name: "olive", holds: false },
   { line: "¼ cup sunflower seed butter", name: "butter", holds: false },
+  { line: "2 cups beef bone broth", name: "beef broth", holds: true },
+  { line: "2 cups chicken bone broth", name: "beef broth", holds: false },
   { line: "1 pineapple", name: "apple", holds: false },
   { line: "1 cup pecans, or walnuts", name: "walnut", holds: false },
   { line: "2 tbsp butter -> 2 tbsp coconut oil", name: "coconut oil", holds: false },
