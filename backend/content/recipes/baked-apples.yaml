@@ -17,7 +17,7 @@ sweetener: glaze
 ingredients:
   - 4 apples, large and firm
   - 4 tbsp raisins, chopped
-  - 2 tbsp butter, soft -> 2 tbsp coconut oil, soft -> 4 tsp olive oil, mild -> 2 tbsp ghee, soft
+  - 2 tbsp butter, soft -> 4 tsp olive oil, mild -> 2 tbsp coconut oil, soft -> 2 tbsp ghee, soft
   - 1 tsp ground cinnamon
   - 1 tsp orange zest
   - ⅛ tsp sea salt

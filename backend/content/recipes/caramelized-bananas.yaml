@@ -13,7 +13,7 @@ freezable: false
 portable: false
 sweetener: glaze
 ingredients:
-  - 2 tbsp butter -> 2 tbsp coconut oil -> 4 tsp avocado oil -> 2 tbsp ghee
+  - 2 tbsp butter -> 4 tsp avocado oil -> 2 tbsp coconut oil -> 2 tbsp ghee
   - 4 bananas, small, ripe but firm, peeled and split lengthwise
   - 4 tbsp maple syrup
   - ½ tsp ground cinnamon
