@@ -16,10 +16,11 @@ const UPDATING = "This recipe is being updated";
 const PRELOAD = new URL("support/mishap.js", import.meta.url).href;
 
 /** Starts the real command. No file of its own may pass `blocks` of 512 bytes. */
-function startPublisher(t, { contentDir, outDir }, { blocks = "unlimited", ...mishap }) {
+function startPublisher(t, { root, contentDir, outDir }, { blocks = "unlimited", ...mishap }) {
   const command = ["--import", PRELOAD, CLI, "publish", "--content", contentDir, "--out", outDir];
   const limited = ["-c", `ulimit -f ${blocks}; exec "$0" "$@"`, process.execPath, ...command];
-  const child = spawn("sh", limited, { env: { ...process.env, ...mishap } });
+  const env = { ...process.env, CATALOG_CACHE_DIR: path.join(root, "cache"), ...mishap };
+  const child = spawn("sh", limited, { env });
   t.after(() => child.kill("SIGKILL"));
   let stderr = "";
   child.stderr.on("data", (text) => (stderr += text));

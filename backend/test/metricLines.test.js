@@ -70,7 +70,7 @@ test("notes and buying notes follow the units", () => {
   assert.equal(measured("2 cod fillets, about 6 oz each").noteMetric, "about 170 g each");
   assert.equal("noteMetric" in measured("2 cod fillets, skinned"), false);
   assert.equal(buyingNotesOf({ buy: "About 6 oz each" }).buyingNoteMetric, "About 170 g each");
-  for (const food of [...ingredients, ...publishedFoods(foods)]) {
+  for (const food of [...ingredients, ...publishedFoods(foods, recipes)]) {
     const notes = [food.noteMetric ?? food.note, food.buyingNoteMetric ?? food.buyingNote];
     assert.doesNotMatch(notes.join(" "), /\b(cups?|oz|ounces?|lb|pounds?|inch(es)?)\b/);
   }

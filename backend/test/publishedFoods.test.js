@@ -1,10 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { publishedFoods } from "../src/publish/foods/publishedFoods.js";
+import { publishedFood, publishedFoods } from "../src/publish/foods/publishedFoods.js";
 import { createDesk } from "./support/content.js";
 import { foodsText, readFoods, realFoods } from "./support/foods.js";
+import { readWithRealFoods } from "./support/realFoods.js";
 
-const published = publishedFoods(realFoods);
+const published = publishedFoods(realFoods, []);
 const idsWhere = (isWanted) => published.filter(isWanted).map(({ id }) => id);
 
 async function publishWith(desk, entry) {
@@ -31,7 +32,7 @@ test("a food is published with its names, classes, families and weights", () => 
     perishable: false,
   });
   assert.equal(messages, "");
-  assert.deepEqual(publishedFoods(foods), [
+  assert.deepEqual(foods.all.map(publishedFood), [
     {
       id: "pork-sausage",
       name: "pork sausage",
@@ -54,6 +55,17 @@ test("a food is published with its names, classes, families and weights", () => 
       gramsEach: 75,
     },
   ]);
+});
+
+test("how a food is bought is published only if a line, its swap or its whole needs it", () => {
+  const { recipe } = readWithRealFoods(["2 tbsp lemon juice", "2 tbsp butter -> 2 tbsp olive oil"]);
+  const weighed = publishedFoods(realFoods, [recipe]).filter(
+    (food) => food.gramsPerCup || food.gramsEach,
+  );
+  assert.deepEqual(
+    weighed.map(({ id }) => id),
+    ["butter", "lemon", "lemon-juice", "olive-oil"],
+  );
 });
 
 test("a renamed food keeps its id, in the table and on its lines", async (t) => {

@@ -4,14 +4,14 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { checkPurchase } from "../src/publish/amounts/checkPurchase.js";
 import { eatenGramsOf } from "../src/publish/amounts/eatenGrams.js";
-import { publishedFoods } from "../src/publish/foods/publishedFoods.js";
+import { publishedFood } from "../src/publish/foods/publishedFoods.js";
 import { checkSelling } from "../src/publish/foods/selling.js";
 import { measuredFood } from "../src/publish/recipe/publishedIngredient.js";
 import { readFoods, readRealLine, realFoods } from "./support/foods.js";
 import { readWithRealFoods } from "./support/realFoods.js";
 
 const foods = new Map(
-  publishedFoods(realFoods).map((food) => [food.id, { ...food, foodId: food.id }]),
+  realFoods.all.map(publishedFood).map((food) => [food.id, { ...food, foodId: food.id }]),
 );
 
 function needOf(typed, mealId) {

@@ -2,6 +2,7 @@ import { packCatalog } from "@arrowroot/recipe-rules/packing";
 import { MAX_DOWNLOAD_BYTES, MAX_STORED_BYTES } from "@arrowroot/recipe-rules/storageLimit";
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { publishedFoods } from "../src/publish/foods/publishedFoods.js";
 import { hashOf } from "../src/publish/hashOf.js";
 import { readRealContent } from "./support/realContent.js";
 
@@ -30,11 +31,11 @@ function copyOf(recipe, copy) {
 }
 
 test("a thousand recipes fit on a phone with room to spare", (context) => {
-  const { recipes, authors, resources } = readRealContent();
+  const { recipes, authors, resources, foods } = readRealContent();
   const copies = Array.from({ length: RECIPE_COUNT }, (_, index) =>
     copyOf(recipes[index % recipes.length], Math.floor(index / recipes.length)),
   );
-  const catalog = { recipes: copies, authors, resources };
+  const catalog = { recipes: copies, authors, resources, foods: publishedFoods(foods, recipes) };
   const manifest = { version: 1, publishedAt: "2027-01-04T09:00:00Z", recipeCount: copies.length };
 
   const bytes = Buffer.byteLength(packCatalog(catalog, manifest));

@@ -5,5 +5,5 @@ import { publishedFoods } from "../../../backend/src/publish/foods/publishedFood
 import { readContent } from "../../../backend/src/publish/readContent.js";
 
 const { recipes, foods } = readContent(DEFAULT_CONTENT_DIR);
-const catalog = { recipes, foods: publishedFoods(foods), authors: [], resources: [] };
+const catalog = { recipes, foods: publishedFoods(foods, recipes), authors: [], resources: [] };
 process.stdout.write(packCatalog(catalog, {}));

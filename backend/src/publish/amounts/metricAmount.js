@@ -1,21 +1,16 @@
-import { isCounted, unitFacts } from "@arrowroot/recipe-rules/units";
+import { convert, kindOf } from "@arrowroot/recipe-rules/conversion";
 import { roundTo } from "@arrowroot/recipe-rules/numbers";
+import { isCounted, unitFacts } from "@arrowroot/recipe-rules/units";
 
-export const GRAMS_PER_OUNCE = 28.3495;
-export const ML_PER_CUP = 240;
+export const isWeight = (unit) => kindOf(unit) === "weight";
+
+const baseSizeOf = (unit) => convert({ qty: 1, unit }, isWeight(unit) ? "g" : "ml", {});
 
 /** Each unit of weight in grams, and each of volume in milliliters. */
-export const BASE_SIZES = {
-  g: 1,
-  oz: GRAMS_PER_OUNCE,
-  lb: 16 * GRAMS_PER_OUNCE,
-  ml: 1,
-  tsp: 5,
-  tbsp: 15,
-  cup: ML_PER_CUP,
-};
-
-export const isWeight = (unit) => ["g", "oz", "lb"].includes(unit);
+export const BASE_SIZES = Object.fromEntries(
+  ["g", "oz", "lb", "ml", "tsp", "tbsp", "cup"].map((unit) => [unit, baseSizeOf(unit)]),
+);
+export const { oz: GRAMS_PER_OUNCE, cup: ML_PER_CUP } = BASE_SIZES;
 
 const ROUND_STEPS = [1000, 500, 100, 50, 10, 5];
 const MOST_TABLESPOONS = 3;

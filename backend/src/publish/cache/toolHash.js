@@ -1,13 +1,11 @@
-import { existsSync, readdirSync, readFileSync, statSync } from "node:fs";
+import { existsSync, readFileSync, statSync } from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { fullHashOf } from "../hashOf.js";
+import { codeFilesIn, RULES_CODE } from "./codeFiles.js";
 
-const SOURCE_FOLDERS = [
-  new URL("../..", import.meta.url),
-  new URL(".", import.meta.resolve("@arrowroot/recipe-rules")),
-].map((url) => fileURLToPath(url));
+const SOURCE_FOLDERS = [new URL("../..", import.meta.url), RULES_CODE];
 
 /** The package.json of each library that a package depends on, as it is installed. */
 function librariesOf(packageFile) {
@@ -21,11 +19,8 @@ function librariesOf(packageFile) {
 }
 
 const filesOf = (folder) => [
-  ...readdirSync(folder, { recursive: true })
-    .filter((name) => /\.js(on)?$/.test(name))
-    .sort()
-    .map((name) => path.join(folder, name)),
-  ...librariesOf(path.join(folder, "../package.json")),
+  ...codeFilesIn(folder),
+  ...librariesOf(fileURLToPath(new URL("../package.json", folder))),
 ];
 
 /**

@@ -17,7 +17,7 @@ export const NIGHTSHADE_WORDS = wordList(`
   kimchi, marinara, nduja, andouille, merguez, old bay, pepperoni, pico de gallo, ras el hanout,
   romesco, salsa, sambal, sriracha, tabasco, taco seasoning, tajin, tandoori, togarashi, zhug`);
 
-export const NOT_NIGHTSHADES = [
+const NOT_NIGHTSHADES = [
   ...pairs(wordList("black, white, pink, cracked, lemon, long, Sichuan, Szechuan"), ["pepper"]),
   ...pairs(wordList("sansho, Jamaica, cubeb, Tellicherry, ground, salt and"), ["pepper"]),
   ...wordList("pepper corn, sweet potato, curry leaf, serrano ham, jamon serrano"),

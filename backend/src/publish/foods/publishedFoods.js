@@ -1,8 +1,16 @@
 // The food table as the catalog holds it.
+import { omit, sortedBy, unique } from "@arrowroot/recipe-rules/collections";
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { ALLERGENS } from "@arrowroot/recipe-rules/vocabulary";
 import { metricWording } from "../measures/metricWording.js";
 import { sellingFactsOf } from "./selling.js";
+
+// A food that no recipe uses can be avoided, kept in the pantry or typed on the list, but the app
+// never works out a purchase of it. Phones read the table at every start, so it goes without these.
+const FOR_BUYING = [
+  ...["buyingNote", "buyingNoteMetric", "perishable", "madeBy", "sold", "soldMetric", "partOf"],
+  ...["gramsPerCup", "gramsEach", "edibleShare"],
+];
 
 const isFilled = ([, value]) => Boolean(value) && value.length !== 0;
 
@@ -19,7 +27,7 @@ export function buyingNotesOf({ buy, buyMetric }) {
   return { buyingNote: buy, ...(metric !== buy && { buyingNoteMetric: metric }) };
 }
 
-function publishedFood(food) {
+export function publishedFood(food) {
   const fields = {
     id: food.id,
     name: food.name,
@@ -39,9 +47,20 @@ function publishedFood(food) {
   return Object.fromEntries(Object.entries(fields).filter(isFilled));
 }
 
+function idsUsedBy(recipes, foods) {
+  const ids = recipes
+    .flatMap(({ ingredients }) => ingredients)
+    .flatMap((line) => [line, line.otherDairy ?? [], line.swaps ?? [], line.standIns ?? []].flat())
+    .map(({ foodId }) => foodId);
+  return new Set(unique(ids).flatMap((id) => [id, foods.withId(id).partOf]));
+}
+
 /** In order of id, so that moving an entry between files makes no new version. */
-export const publishedFoods = (foods) =>
-  foods.all.map(publishedFood).sort((a, b) => (a.id < b.id ? -1 : 1));
+export function publishedFoods(foods, recipes) {
+  const usedIds = idsUsedBy(recipes, foods);
+  const published = sortedBy(foods.all, ({ id }) => id).map(publishedFood);
+  return published.map((food) => (usedIds.has(food.id) ? food : omit(food, FOR_BUYING)));
+}
 
 /**
  * An entry with no written id takes a new one when it is renamed, and households that avoid it

@@ -29,7 +29,7 @@ const findCourses = createPhraseFinder(
   ),
 );
 
-export const hasHeat = ({ steps }) => steps.some((step) => HEAT.test(step));
+const hasHeat = ({ steps }) => steps.some((step) => HEAT.test(step));
 
 function minutesOf(duration) {
   const [, days = 0, hours = 0, minutes = 0, seconds = 0] = duration.match(DURATION) ?? [];

@@ -90,7 +90,7 @@ export function findFoodName(phrase, line, foods) {
       const others = words.filter((word) => !uses.includes(word));
       const clues = cluesIn(context, others);
       const name = foods.named(typedName) ? typedName : impliedName(typedName, clues, foods);
-      // Leaves are a food of their own only so that they can be counted.
+      // "Fresh sage leaf" is in the table only for lines that count leaves.
       if (!name || (/^fresh .* leaf$/.test(foods.named(name).name) && !clues.isCount)) continue;
       return { name, typedName, words, uses, note: cut.note };
     }

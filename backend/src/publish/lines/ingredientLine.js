@@ -18,7 +18,7 @@ import { linesOfEachFood } from "./twoFoods.js";
  * @property {Line[]} alternatives
  */
 
-export const SWAP_ARROW = / ?(?:[-–—=]+>|→) ?/;
+const SWAP_ARROW = / ?(?:[-–—=]+>|→) ?/;
 
 // Recipes repeat one another's lines: "1 tsp sea salt".
 const partReaderOf = weakMemo((foods) => memoByText((typed) => readPart(typed, foods)));

@@ -11,7 +11,7 @@ export function createUnreadTest(unread, foods) {
     phraseKey(words)
       .split(" ")
       .some((stem) => stems.some((each) => each === stem || isSlip(each, stem)));
-  // "The fish" may be the wahoo.
+  // A step may call an unknown kind of fish "the fish".
   const isKindOf = (food, each) =>
     each.classes.includes(phraseKey(food.words)) ||
     each.foods.some((one) => food.foods?.includes(one));

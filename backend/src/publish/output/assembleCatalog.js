@@ -54,7 +54,7 @@ export async function assembleCatalog(content, { folder, earlier, publishedAt, o
     recipes,
     authors: await Promise.all(authors.map((author) => publishAuthor(author, recipes, folder))),
     resources: resources.map(publishedResource),
-    foods: publishedFoods(content.foods),
+    foods: publishedFoods(content.foods, recipes),
     recipePageUrl: pageAddressOf("{id}"),
   };
 }

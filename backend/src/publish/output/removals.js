@@ -1,5 +1,5 @@
 // A lost or half-copied folder reads as sound content, and would empty every household's phone.
-import { counted } from "../report/messages.js";
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import { indexById } from "./changes.js";
 
 const ALWAYS_ALLOWED = 2;
@@ -23,8 +23,8 @@ function signsOfRemoval({ recipes, authors, resources, orphanedPictures }) {
   const orphans = orphanedPictures.length;
   const missing = (what) => `Recipes seem to be missing: ${what} have none.`;
   return [
-    isLargePart(orphans, orphans + recipes.length) && missing(counted(orphans, "picture")),
-    isLargePart(idle, authors.length) && missing(counted(idle, "author")),
+    isLargePart(orphans, orphans + recipes.length) && missing(countOf(orphans, "picture")),
+    isLargePart(idle, authors.length) && missing(countOf(idle, "author")),
     resources.length === 0 && "There are no resources.",
   ].filter(Boolean);
 }

@@ -2,7 +2,8 @@
 // making it again.
 import { pick, unique } from "@arrowroot/recipe-rules/collections";
 import { recipeCompleter } from "@arrowroot/recipe-rules/completeRecipe";
-import { readdirSync, readFileSync } from "node:fs";
+import { readFileSync } from "node:fs";
+import { codeFilesIn, RULES_CODE } from "../cache/codeFiles.js";
 import { hashOf } from "../hashOf.js";
 import { indexById, isSame } from "../output/changes.js";
 import { pageNameOf } from "./addresses.js";
@@ -18,17 +19,8 @@ import { FONT_FACES } from "./typeface.js";
  * @property {?string} interim What to show meanwhile, where the old page's claims may not hold.
  */
 
-const sourcesIn = (folder) =>
-  readdirSync(folder, { recursive: true })
-    .filter((name) => /\.(js|css)$/.test(name))
-    .sort()
-    .map((name) => readFileSync(new URL(name, folder)));
-
-const CODE_HASH = hashOf(
-  FONT_FACES,
-  ...sourcesIn(new URL(".", import.meta.url)),
-  ...sourcesIn(new URL(".", import.meta.resolve("@arrowroot/recipe-rules"))),
-);
+const PAGE_CODE = [new URL(".", import.meta.url), RULES_CODE].flatMap(codeFilesIn);
+const CODE_HASH = hashOf(FONT_FACES, ...PAGE_CODE.map((file) => readFileSync(file)));
 
 /**
  * The PageUpdates that `folder` needs to go from the catalog that it has `served` to `catalog`.

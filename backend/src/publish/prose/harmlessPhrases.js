@@ -1,5 +1,5 @@
-// The closed list of phrases that need no mark. Each is written with the mark that it saves, and
-// excuses only that word. A phrase belongs here only if it can never put the food on the plate.
+// The closed list of phrases that need no mark. In each, tildes show the one word that
+// it excuses. A phrase belongs here only if it can never put the food on the plate.
 import { pairs, wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { createPhraseFinder } from "@arrowroot/recipe-rules/phrases";
 import { markedSpans, withoutMarks } from "./notEaten.js";

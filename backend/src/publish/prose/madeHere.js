@@ -18,7 +18,7 @@ const IMITABLE = keysOf([
     teriyaki, toffee, tzatziki, wafer`),
 ]);
 
-// Nobody buys these to cook with, so a title that ends in one says what the recipe makes.
+// These are seldom bought to cook with, so a title that ends in one says what the recipe makes.
 const WHOLE_DISHES = keysOf(
   wordList(`
     biscotti, blondie, broth, brownie, cake, cheesecake, chutney, cobbler, compote, cookie, cracker,

@@ -1,4 +1,5 @@
-// No grammar is read here. A food in a text is the recipe's own, harmless, marked, or a stray.
+// Finds the foods in a recipe's texts, by their words alone. Each is one of the recipe's own, part of
+// a harmless phrase, marked as not eaten, or else a "stray", which the editor must settle.
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { holdsPhrase } from "../text/holdsPhrase.js";

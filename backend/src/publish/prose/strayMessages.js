@@ -1,9 +1,8 @@
 // What the editor is told about a food that a text names and the recipe does not list.
-
-const BOTH = new Intl.ListFormat("en");
+import { listOf } from "@arrowroot/recipe-rules/wording";
 
 const classWords = (classes) =>
-  BOTH.format(classes.map((each) => ({ fodmap: "FODMAPs", nut: "nuts" })[each] ?? each));
+  listOf(classes.map((each) => ({ fodmap: "FODMAPs", nut: "nuts" })[each] ?? each));
 
 const ruledOut = ({ words, kind }) => `The diet rules out '${words}' (${kind.replace("-", " ")}).`;
 

@@ -1,4 +1,5 @@
-import { counted, listProblems, shownPath } from "./messages.js";
+import { countOf } from "@arrowroot/recipe-rules/wording";
+import { listProblems, shownPath } from "./messages.js";
 
 // Servings and sizes are one thing to find out, as are the two times.
 const topicOf = (message) => message.replace(/sizes/g, "serves").replace(/cook/g, "prep");
@@ -30,6 +31,6 @@ export function describeDraft({ file, remarks, problems }, from) {
     `Wrote ${shownPath(file, from)}`,
     ...remarks.map((remark) => `  ${remark}`),
     ...questions.map(describe),
-    `${counted(questions.length, "question")}. Once the draft passes catalog:check and reads well, move it to the recipes folder.\n`,
+    `${countOf(questions.length, "question")}. Once the draft passes catalog:check and reads well, move it to the recipes folder.\n`,
   ].join("\n");
 }

@@ -1,8 +1,7 @@
+import { countOf } from "@arrowroot/recipe-rules/wording";
 import path from "node:path";
 import { countCoverage, coverageGaps } from "./coverage.js";
 import { COVERAGE_GOALS } from "./coverageGoals.js";
-
-export const counted = (count, noun) => `${count} ${noun}${count === 1 ? "" : "s"}`;
 
 export function shownPath(file, from) {
   const relative = path.relative(from, file) || ".";
@@ -20,7 +19,7 @@ export function describeProblems(problems, from) {
   const lines = listProblems(problems, from).map(
     ({ file, line, message }) => `${file}${line ? `:${line}` : ""}: ${message}`,
   );
-  return [...lines, `${counted(problems.length, "problem")}.`].join("\n");
+  return [...lines, `${countOf(problems.length, "problem")}.`].join("\n");
 }
 
 export const describeNotice = ({ title, names }) =>
@@ -33,10 +32,10 @@ function describeCount(kind, count, goal) {
 
 export function describeContent({ recipes, foods, authors, resources }) {
   const totals = [
-    counted(recipes.length, "recipe"),
-    counted(foods.all.length, "food"),
-    counted(authors.length, "author"),
-    counted(resources.length, "resource"),
+    countOf(recipes.length, "recipe"),
+    countOf(foods.all.length, "food"),
+    countOf(authors.length, "author"),
+    countOf(resources.length, "resource"),
   ];
   const groups = Object.entries(countCoverage(recipes)).map(([group, counts]) => {
     const goals = COVERAGE_GOALS[group];
@@ -50,13 +49,13 @@ export function describeContent({ recipes, foods, authors, resources }) {
 
 function describePages({ written, origin }) {
   const advice = " Other recipe apps may miss their pictures until you publish with --origin.";
-  return `Wrote ${counted(written, "recipe page")}.${origin ? "" : advice}`;
+  return `Wrote ${countOf(written, "recipe page")}.${origin ? "" : advice}`;
 }
 
 export function describePublishing(result, { isDraft }) {
   const { manifest, isNewVersion, changes, notices, pages } = result;
   const kind = isDraft ? "draft" : "version";
-  const version = `${kind} ${manifest.version}, with ${counted(manifest.recipeCount, "recipe")}`;
+  const version = `${kind} ${manifest.version}, with ${countOf(manifest.recipeCount, "recipe")}`;
   return [
     ...[...notices, ...changes].map(describeNotice),
     isNewVersion ? `Published ${version}.` : `Nothing changed. Still ${version}.`,
