@@ -133,3 +133,27 @@ describe("with no match", () => {
     expect([idsOf(near), idsOf(hidden)]).toEqual(["", "pancakes"]);
   });
 });
+
+describe("leaving a food out", () => {
+  const { summaries } = catalogOf([
+    recipe("bake", [line("almond flour", "1 cup"), line("coconut oil", "1 tbsp")]),
+    recipe("curry", [line("coconut milk", "1 cup"), line("sweet potato", "1")]),
+    recipe("mash", [line("potato", "2"), line("butter", "1 tbsp")], { allergens: ["celery"] }),
+    recipe("salad", [line("celery", "1"), line("olive oil", "1 tbsp")]),
+  ]);
+
+  test.each([
+    ["no tree nuts", "curry mash salad"],
+    ["tree-nut-free", "curry mash salad"],
+    ["no milk", "bake curry salad"],
+    ["milk and nut free", "curry salad"],
+    ["without coconut milk", "bake mash salad"],
+    ["coconut milk free", "bake mash salad"],
+    ["no sweet potatoes or olive oil", "bake mash"],
+    ["no celery", "bake curry"],
+    ["sweet potato", "curry"],
+  ])("%j finds: %s", (query, ids) => {
+    const { found, near } = browse(query, {}, summaries);
+    expect(idsOf([...found, ...near])).toBe(ids);
+  });
+});

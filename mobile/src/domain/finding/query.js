@@ -17,6 +17,7 @@ const setOf = (words) => new Set(words.split(/\s+/));
 const FILLER = setOf(`a an and or the of in on for to with my some what how do can i use up using
   something recipe recipes dish dishes meals course idea ideas best good homemade leftover leftovers
   paleo`);
+const NEGATIONS = setOf("no non without");
 const NEVER_USED = setOf("gluten grain wheat corn soy legume peanut");
 // Tags use one word for each of these.
 const TAG_WORDS = new Map(
@@ -34,7 +35,8 @@ const TAG_WORDS = new Map(
 const FLAG_WORDS = new Map([
   ...FREE_OF_FLAGS.map((flag) => [phraseKey(flag), flag]),
   ["sugar", "sweetener"],
-  ["lactose", "dairy"],
+  ["tree nut", "nut"],
+  ...["milk", "lactose", "casein"].map((word) => [word, "dairy"]),
 ]);
 
 const FREE_IN_ONE_WORD = /\b(egg|nut|dairy|sugar|gluten|grain)(?:less|free)\b/gi;
@@ -42,6 +44,19 @@ const TIME_LIMIT = /(?:(?:under|within|less than) )?(\d+)[ -]?min(?:ute)?s?\b/i;
 
 const isJoiner = ({ text }) => text === "and" || text === "or";
 const isDiet = ({ stem }) => FLAG_WORDS.has(stem) || NEVER_USED.has(stem);
+
+/** Two words that name one thing become one, with its `parts`: "no coconut milk" spares the oil. */
+function joinPairs(words, isFood) {
+  const phrases = [];
+  for (let at = 0; at < words.length; at += 1) {
+    const parts = words.slice(at, at + 2).filter((word) => !isJoiner(word) && word.text !== "free");
+    const pair = { stem: parts.map(({ stem }) => stem).join(" "), parts };
+    const isOneThing = parts.length === 2 && (isDiet(pair) || isFood(pair.stem));
+    phrases.push(isOneThing ? pair : words[at]);
+    if (isOneThing) at += 1;
+  }
+  return phrases;
+}
 
 /** The list of diets and foods that `words` open with: "eggs or onion", "nut egg dairy". */
 function leadingList(words, isFood) {
@@ -57,7 +72,7 @@ function ruledOutAt(typed, at, isFood) {
   const { text } = typed[at];
   if (text === "free") return leadingList(typed.slice(0, at).reverse(), isFood);
   const isLowFodmap = text === "low" && typed[at + 1]?.stem === "fodmap";
-  const opensList = isLowFodmap || ["no", "non", "without"].includes(text);
+  const opensList = isLowFodmap || NEGATIONS.has(text);
   return opensList ? leadingList(typed.slice(at + 1), isFood) : [];
 }
 
@@ -72,15 +87,18 @@ function asInTags(word) {
  */
 export function readQuery(text, isFood) {
   const typed = splitWords(text.replace(TIME_LIMIT, " ").replace(FREE_IN_ONE_WORD, "$1 free"));
-  const lists = typed.map((_, at) => ruledOutAt(typed, at, isFood));
+  const rulesOut = typed.some(({ text: word }) => word === "free" || NEGATIONS.has(word));
+  const phrases = rulesOut ? joinPairs(typed, isFood) : typed;
+  const lists = phrases.map((_, at) => ruledOutAt(phrases, at, isFood));
   const ruledOut = lists.flat();
-  const telling = typed.filter(
-    (word, at) => lists[at].length === 0 && !ruledOut.includes(word) && !FILLER.has(word.text),
-  );
+  const wanted = phrases
+    .filter((phrase, at) => lists[at].length === 0 && !ruledOut.includes(phrase))
+    .flatMap((phrase) => phrase.parts ?? phrase)
+    .filter((word) => !FILLER.has(word.text));
   // Alone, "to" is the start of "tomato".
   const isJustBegun = typed.length === 1 && typed[0].text.length <= 3;
   return {
-    words: isJustBegun ? typed : telling.flatMap(asInTags),
+    words: isJustBegun ? typed : wanted.flatMap(asInTags),
     freeOf: ruledOut.flatMap(({ stem }) => FLAG_WORDS.get(stem) ?? []),
     without: ruledOut.filter((word) => !isDiet(word)).map(({ stem }) => stem),
     maxMinutes: Number(TIME_LIMIT.exec(text)?.[1] ?? Infinity),

@@ -1,7 +1,7 @@
 import { sortedBy, unique } from "@arrowroot/recipe-rules/collections";
 import { capitalize, listOf } from "@arrowroot/recipe-rules/wording";
 import { readQuery } from "./query";
-import { foodTermsByStem, matchTerm, termsOf } from "./terms";
+import { matchTerm, recipesByFoodKey, termsOf } from "./terms";
 import { splitWords, wordsOfName } from "./words";
 
 /**
@@ -65,7 +65,7 @@ function hitsByRecipe(summaries, words) {
 /** @returns {?Search} Null if nothing is typed. */
 export function searchCatalog(summaries, text) {
   if (text.trim() === "") return null;
-  const isFood = (stem) => foodTermsByStem(summaries).has(stem);
+  const isFood = (key) => recipesByFoodKey(summaries).has(key);
   const { words, freeOf, without, maxMinutes } = readQuery(text, isFood);
   const asksForAny = words.length === 0 && splitWords(text).length > 0;
   const found = asksForAny
@@ -79,8 +79,8 @@ export function searchCatalog(summaries, text) {
     const score = hits.reduce((sum, hit) => sum + (hit?.points ?? 0), headStart);
     matches.set(summary, { hits, score });
   }
-  for (const { uses } of without.flatMap((stem) => [...foodTermsByStem(summaries).get(stem)])) {
-    uses.forEach(({ summary }) => matches.delete(summary));
+  for (const key of without) {
+    for (const summary of recipesByFoodKey(summaries).get(key)) matches.delete(summary);
   }
   return { text, summaries, words, matches };
 }

@@ -42,16 +42,26 @@ export function matchTerm(words, { kind, names }) {
     : matches;
 }
 
-/** For leaving a food out, which goes by family too: the food terms under each word's stem. */
-export const foodTermsByStem = weakMemo((summaries) => {
-  const byStem = new Map();
-  for (const term of termsOf(summaries).filter(({ kind }) => kind === "food")) {
-    const { name, otherNames, families, allergens } = term.names;
-    const oneWordNames = otherNames?.filter((other) => wordsOfName(other).length === 1);
-    const names = [name, oneWordNames, families, allergens].flat().filter(Boolean);
-    for (const { stem } of names.flatMap(wordsOfName)) {
-      byStem.set(stem, (byStem.get(stem) ?? new Set()).add(term));
+/** Each stem of a name, and each two that stand together: "sweet", "potato", "sweet potato". */
+function keysOfName(name) {
+  const stems = wordsOfName(name).map(({ stem }) => stem);
+  return [...stems, ...stems.slice(1).map((stem, at) => `${stems[at]} ${stem}`)];
+}
+
+/** For leaving a food out, which goes by family and allergen too: the recipes under each key. */
+export const recipesByFoodKey = weakMemo((summaries) => {
+  const byKey = new Map();
+  function add(names, uses) {
+    for (const key of names.flat().filter(Boolean).flatMap(keysOfName)) {
+      if (!byKey.has(key)) byKey.set(key, new Set());
+      for (const { summary } of uses) byKey.get(key).add(summary);
     }
   }
-  return byStem;
+
+  for (const { names, uses } of termsOf(summaries).filter(({ kind }) => kind === "food")) {
+    const oneWordNames = names.otherNames?.filter((other) => wordsOfName(other).length === 1);
+    add([names.name, oneWordNames, names.families, names.allergens], uses);
+  }
+  for (const summary of summaries) add([summary.allergens], [{ summary }]);
+  return byKey;
 });
