@@ -1,4 +1,4 @@
-import { weekFrom } from "../../src/domain/calendar";
+import { daysAfter, weekFrom } from "../../src/domain/calendar";
 import { dayPhrase, rangeText } from "../../src/domain/plan/dayText";
 import { leftoversFor, leftoversSource } from "../../src/domain/plan/leftovers";
 import { dinnerOn } from "../../src/domain/plan/mealtimes";
@@ -160,13 +160,8 @@ test("today stays planned once its dinner is cooked", async () => {
 });
 
 describe("leftovers and typed lines", () => {
-  const source = () =>
-    leftoversSource(
-      app.records().queue.find(({ type }) => type === "leftovers"),
-      "curry",
-      app.select(selectCookings),
-      THU,
-    ).text;
+  const leftovers = () => app.records().queue.find(({ type }) => type === "leftovers");
+  const source = () => leftoversSource(leftovers(), "curry", app.select(selectCookings), THU).text;
 
   beforeEach(async () => {
     await app.dispatch(planLeftovers(meal("curry"), SUN));
@@ -187,6 +182,31 @@ describe("leftovers and typed lines", () => {
     await app.queue("curry", { day: MON });
     expect(source()).toBe("curry isn't cooked until Monday");
     await app.unqueue("curry");
+    expect(source()).toBe("curry isn't cooked yet");
+  });
+
+  test.each([
+    ["the same day", 0],
+    ["two days later", 2],
+    ["ten days later, from the freezer", 10],
+  ])("eaten %s keep the fat that their dish was cooked with", async (_, days) => {
+    await app.dispatch(removeEntries([leftovers()]));
+    await app.dispatch(planLeftovers(meal("soup"), daysAfter(THU, days)));
+    await app.markCooked("soup", { fat: "coconut-oil" });
+    await app.unqueue("soup");
+    await restartAfter(days);
+    const { fat, isDoubtful } = leftoversSource(leftovers(), "soup", app.select(selectCookings));
+    expect([fat, isDoubtful]).toEqual(["coconut-oil", undefined]);
+  });
+
+  test("of a meal whose fat was not noted count as having its dairy", async () => {
+    await app.markCooked("soup");
+    expect(leftoversFor(FRI, app.select(selectCookings))).toMatchObject([{ fat: null }]);
+  });
+
+  test("do not come from a meal of long before they were planned", async () => {
+    await app.unqueue("curry");
+    await app.markCooked("curry", { cookedOn: daysAfter(THU, -20) });
     expect(source()).toBe("curry isn't cooked yet");
   });
 

@@ -6,10 +6,12 @@ import { usePresent } from "../../../components/overlays/overlayContext";
 import { recipeSummaryIn } from "../../../domain/catalog/catalog";
 import { choiceFor } from "../../../domain/household/choice";
 import { isMeal } from "../../../domain/plan/entries";
+import { cookingBehind } from "../../../domain/plan/leftovers";
 import { entryTitle, mealFacts } from "../../../domain/plan/planText";
 import { titleOf } from "../../../domain/records/recipeSnapshot";
 import { selectCatalog } from "../../../store/catalog";
 import { selectDiners } from "../../../store/household";
+import { selectCookings } from "../../../store/plan";
 import { useQueueing } from "../../shared/plan/useQueueing";
 import DishLine from "../DishLine";
 import PlanNoteSheet from "./PlanNoteSheet";
@@ -19,6 +21,7 @@ export default function PlannedEntries({ entries, onOpenRecipe }) {
   const { remove } = useQueueing();
   const catalog = useSelector(selectCatalog);
   const diners = useSelector(selectDiners);
+  const cookings = useSelector(selectCookings);
 
   function renderEntry(entry) {
     const summary = recipeSummaryIn(catalog, entry.recipeId);
@@ -30,6 +33,7 @@ export default function PlannedEntries({ entries, onOpenRecipe }) {
         type={entry.type}
         summary={summary}
         heading={heading}
+        fat={entry.type === "leftovers" ? cookingBehind(entry, cookings)?.fat : entry.fat}
         facts={hasFacts ? mealFacts(entry, summary, choiceFor(summary, diners, entry)) : []}
         onPress={() =>
           entry.recipeId ? onOpenRecipe(entry.recipeId) : present(PlanNoteSheet, { note: entry })
