@@ -1,6 +1,7 @@
 import { omit, sortedBy, weakMemo } from "@arrowroot/recipe-rules/collections";
-import { fatName } from "@arrowroot/recipe-rules/dish/swaps";
+import { fatName, isSwap } from "@arrowroot/recipe-rules/dish/swaps";
 import { countOf } from "@arrowroot/recipe-rules/wording";
+import { choiceFor, suitableSwap } from "../household/choice";
 import { snapshotOf } from "../records/recipeSnapshot";
 
 /**
@@ -38,6 +39,16 @@ const withFoods = weakMemo((recipe) => ({ ...recipe, foods: recipe.ingredients }
 
 /** The Recipe that a dish is cooked from. */
 export const recipeOf = (dish) => withFoods(dish.recipe);
+
+/** The Choice for a recipe that joins a `dish`: the same table, and swapped if that is. */
+export function choiceBeside(dish, summary, diets, queuedMeal) {
+  const swap = isSwap(recipeOf(dish), dish.fat) && suitableSwap(summary, diets);
+  return choiceFor(
+    summary,
+    { servings: dish.servings, diets },
+    queuedMeal ?? { fat: swap || undefined },
+  );
+}
 
 export const longestFirst = (dishes) => sortedBy(dishes, ({ recipe }) => -recipe.totalMin);
 

@@ -1,13 +1,12 @@
 import { sortedBy } from "@arrowroot/recipe-rules/collections";
-import { ANY_SWAP, isSwap } from "@arrowroot/recipe-rules/dish/swaps";
 import { durationText } from "@arrowroot/recipe-rules/wording";
 import { useSelector } from "react-redux";
 import { useClose } from "../../components/overlays/overlayContext";
 import SearchSheet from "../../components/overlays/SearchSheet";
-import { choiceText, recipeOf } from "../../domain/cooking/dishes";
+import { choiceBeside, choiceText } from "../../domain/cooking/dishes";
 import { searchAmong } from "../../domain/finding/search";
-import { choiceFor } from "../../domain/household/choice";
 import { fits } from "../../domain/household/fit";
+import { mealsByRecipe } from "../../domain/plan/entries";
 import { selectCatalog } from "../../store/catalog";
 import { selectDishes } from "../../store/cooking";
 import { selectDiets } from "../../store/household";
@@ -21,9 +20,8 @@ export default function AddDishSheet({ beside }) {
   const { summaries } = useSelector(selectCatalog);
   const diets = useSelector(selectDiets);
   const dishes = useSelector(selectDishes);
-  const queued = new Map(useSelector(selectQueue).map((meal) => [meal.recipeId, meal]));
+  const queued = mealsByRecipe(useSelector(selectQueue));
 
-  const fat = isSwap(recipeOf(beside), beside.fat) ? ANY_SWAP : undefined;
   const wantedCourse = beside.recipe.courses.includes("main") ? "side" : "main";
   const rankOf = (summary) =>
     [queued.has(summary.id), fits(summary, diets), summary.courses.includes(wantedCourse)]
@@ -37,12 +35,12 @@ export default function AddDishSheet({ beside }) {
 
   function renderMatch(summary) {
     const { id: recipeId, totalMin } = summary;
-    const diners = { servings: beside.servings, diets };
-    const choice = choiceFor(summary, diners, queued.get(recipeId) ?? { fat });
+    const choice = choiceBeside(beside, summary, diets, queued.get(recipeId)?.[0]);
     const facts = [choiceText(choice, summary), durationText(totalMin)];
     return (
       <WarnedRecipeLine
         key={recipeId}
+        fat={choice.fat}
         record={{ recipeId }}
         detail={(queued.has(recipeId) ? ["Queued", ...facts] : facts).join(" · ")}
         onPress={() => close({ recipeId, choice })}

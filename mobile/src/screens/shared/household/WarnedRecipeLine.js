@@ -7,14 +7,14 @@ import { selectCatalog } from "../../../store/catalog";
 import { SPACE } from "../../../theme/metrics";
 import RecipeWarnings from "./RecipeWarnings";
 
-/** The recipe that a `record` is about, as a row with its warnings. */
-export default function WarnedRecipeLine({ record, ...props }) {
+/** The recipe that a `record` is about, as a row with its warnings for `fat`, if given. */
+export default function WarnedRecipeLine({ record, fat, ...props }) {
   const catalog = useSelector(selectCatalog);
   const summary = recipeSummaryIn(catalog, record.recipeId);
   return (
     <>
       <RecipeLine summary={summary} heading={titleOf(record, catalog)} {...props} />
-      {summary && <RecipeWarnings summary={summary} style={styles.warnings} />}
+      {summary && <RecipeWarnings summary={summary} fat={fat} style={styles.warnings} />}
     </>
   );
 }
