@@ -63,6 +63,10 @@ export function phraseKey(text) {
     .join(" ");
 }
 
+/** Whether the text has the phrase as whole words, compared as by `phraseKey`. */
+export const hasPhrase = (text, phrase) =>
+  ` ${phraseKey(text)} `.includes(` ${phraseKey(phrase)} `);
+
 const newNode = () => ({ next: new Map(), endsPhrase: false, mayFollowPause: false });
 
 function buildWordTree(entries) {

@@ -4,12 +4,13 @@ import { seasonOn } from "../../src/domain/calendar";
 import { isInSeason } from "../../src/domain/finding/filters";
 import { findRecipes } from "../../src/domain/finding/findings";
 import { goodNow } from "../../src/domain/finding/goodNow";
+import { avoidedByName, avoidedMatcher } from "../../src/domain/household/avoiding";
 import { criteriaFor, idsOf } from "../support/browsing";
 import { openRealCatalog } from "../support/realCatalog";
 
 const FIRST_CARDS = 4;
 
-const { summaries } = openRealCatalog();
+const { summaries, foods } = openRealCatalog();
 
 function cardsFor(query) {
   const { found, near } = findRecipes(summaries, criteriaFor(summaries, { query }));
@@ -103,3 +104,25 @@ describe.each(["2027-01-09", "2027-04-20", "2027-07-31", "2027-10-04"])(
     });
   },
 );
+
+test.each([
+  ["sesame seeds", true, "toasted sesame seeds"],
+  ["sesame seeds", true, "homemade cassava bun"],
+  ["red onions", false, "chicken bone broth"],
+  ["mustard seeds", true, "black mustard seeds"],
+  ["clams", true, "clam juice"],
+  ["coconut oil", true, "refined coconut oil"],
+  ["olive oil", true, "garlic-infused olive oil"],
+  ["butter", true, "salted butter"],
+  ["bacon", true, "bacon fat"],
+  ["flaxseeds", true, "ground flaxseed"],
+  ["green cabbage", true, "cabbage leaf"],
+  ["butter", false, "butter lettuce"],
+  ["cherries", false, "cherry tomato"],
+  ["oysters", false, "oyster mushroom"],
+  ["potato", false, "sweet potato"],
+  ["onion", false, "onion-free chicken broth"],
+])("avoiding %s, it is %s that %s is avoided", (avoided, isCovered, name) => {
+  const food = foods.find((each) => each.name === name);
+  expect(avoidedMatcher(avoidedByName(avoided))(food)).toBe(isCovered);
+});

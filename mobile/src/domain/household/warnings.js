@@ -1,7 +1,7 @@
 // Conflicts in words.
 import { groupBy, unique } from "@arrowroot/recipe-rules/collections";
 import { freeOfWord } from "@arrowroot/recipe-rules/dish/claimWords";
-import { phraseKey } from "@arrowroot/recipe-rules/phrases";
+import { hasPhrase, phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { listOf } from "@arrowroot/recipe-rules/wording";
 import { conflictsAt } from "./conflicts";
 
@@ -25,7 +25,7 @@ function causeText(conflict) {
   if (foods.every(({ hides }) => hides?.some(isCause))) {
     return `${cause}, in the ${listNames(foods, shortNameOf)}`;
   }
-  const isPlain = foods.every(({ name }) => ` ${phraseKey(name)} `.includes(` ${key} `));
+  const isPlain = foods.every(({ name }) => hasPhrase(name, cause));
   return isPlain ? listNames(foods) : `${listNames(foods)} (${cause})`;
 }
 
