@@ -17,7 +17,7 @@ for (const [timezoneId, startTime, today, tomorrow] of MOMENTS) {
       await app.visit(SOUP);
       await app.markCooked();
       await app.open("/history");
-      await app.sees(`${today} · 4 servings`);
+      await app.sees(`${today} · 4 servings · butter`);
 
       await app.fromMenu(/^Actions for/, "Edit date or comment");
       await expect(app.textbox("Date")).toHaveValue(startTime.split("T")[0]);

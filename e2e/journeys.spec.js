@@ -59,7 +59,7 @@ test("a nut-free, dairy-free week and its list take at most 12 taps", async ({
   // The e-mail holds every row, also those below the screen. After the dash come a row's notes.
   const foods = (await app.mailBody()).match(/^\[ \][^—\r]+/gm);
   const unwanted =
-    /\b(butter|ghee|nut|almond|cashew|hazelnut|macadamia|pecan|pistachio|walnut)s?\b/i;
+    /\b(butter(?! lettuce)|ghee|nut|almond|cashew|hazelnut|macadamia|pecan|pistachio|walnut)s?\b/i;
   await app.sees(`0 of ${foods.length} in the basket`);
   expect(foods.filter((food) => unwanted.test(food))).toEqual([]);
 });

@@ -55,7 +55,7 @@ test("the core job can be done by keyboard alone", async ({ app, page }) => {
   await reachAndPress(app.listRow("4 tbsp butter"), "Space");
   await reachAndPress(app.button("List menu"));
   const link = await app.linkOpenedBy(() => reachAndPress(app.button("E-mail")));
-  expect(link.searchParams.get("body")).toContain("[x] 4 tbsp butter");
+  expect(link.searchParams.get("body")).toContain("[x] Butter: 4 tbsp");
 });
 
 for (const [path, opener] of [

@@ -23,7 +23,8 @@ const picturesOn = (app) =>
 const expectPictures = (app, paths) =>
   expect.poll(() => picturesOn(app)).toEqual(expect.arrayContaining(paths));
 
-const cardPictures = (site) => site.catalog.recipes.map(({ thumbnailUrl }) => thumbnailUrl);
+const cardPictures = (site) =>
+  site.catalog.recipes.flatMap(({ thumbnailUrl }) => thumbnailUrl ?? []);
 
 /** The type of what the service worker keeps for each path, or null where it keeps nothing. */
 const keptTypes = (page, paths) =>

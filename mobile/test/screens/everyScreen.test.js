@@ -24,7 +24,7 @@ const openAfterUpdate = (path, recipes) =>
 test.each([
   ["", ["5 of 6 recipes", "Hunter's Stew"]],
   ["queue", ["Butternut Squash Soup", "4 to buy"]],
-  ["shopping", ["Butternut Squash Soup", "2 tbsp butter"]],
+  ["shopping", ["Butternut Squash Soup", "Butter", "2 tbsp"]],
   ["history", ["January 2027", "Butternut Squash Soup"]],
   ["more", ["1 recipe", "1 note"]],
   ["recipe/soup", ["Non-dairy swap: 2 tbsp coconut oil", "Contains: dairy", "Less salt."]],

@@ -56,5 +56,5 @@ test("a week's list of over 4,000 characters reaches the mail app whole", async 
   expect(link).toMatch(/^mailto:\?subject=[\w%]+&body=[\w%.!~*'()-]+$/);
   const body = new URL(link).searchParams.get("body");
   expect(names.filter((name) => !body.includes(`${name}\r\n`))).toEqual([]);
-  expect(body).toContain("butternut squash");
+  expect(body).toContain("[ ] Butternut squash: 2 lb");
 });
