@@ -11,6 +11,12 @@ export function groupBy(items, keyOf) {
 
 export const unique = (values) => [...new Set(values)];
 
+/** `changed`, or the very same `items` if nothing in them has changed. */
+export const unlessSame = (changed, items) =>
+  changed.length === items.length && changed.every((each, index) => each === items[index])
+    ? items
+    : changed;
+
 export const toggled = (values, value) =>
   values.includes(value) ? values.filter((each) => each !== value) : [...values, value];
 

@@ -1,3 +1,4 @@
+import { unlessSame } from "@arrowroot/recipe-rules/collections";
 import { createSlice, isAnyOf, original } from "@reduxjs/toolkit";
 import { completeRecords } from "../domain/records/format1/completeRecords";
 import { KINDS, mergeRecords } from "../domain/records/recordKinds";
@@ -34,7 +35,10 @@ export const undoIn = (kind, current, { before, after }) =>
 export function createRecordSlice(kind, { reducers, events, arrange = (records) => records }) {
   const { key, empty } = KINDS[kind];
   // Plain arrays, not drafts: these lists run to thousands of records.
-  const onRecords = (reduce) => (draft, action) => arrange(reduce(original(draft), action.payload));
+  const onRecords = (reduce) => (draft, action) => {
+    const records = original(draft);
+    return unlessSame(arrange(reduce(records, action.payload)), records);
+  };
 
   function remove(records, removal) {
     if (removal.kind !== kind || removal.keys.length === 0) return records;

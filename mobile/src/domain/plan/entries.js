@@ -1,5 +1,5 @@
 // The queue is one list of plan entries, stored in the order of the screen: by day, then To try.
-import { groupBy, sortedBy, weakMemo } from "@arrowroot/recipe-rules/collections";
+import { groupBy, sortedBy, weakMemo, unlessSame } from "@arrowroot/recipe-rules/collections";
 
 /**
  * @typedef {object} PlanEntry
@@ -47,5 +47,5 @@ export function inPlanOrder(queue) {
   const ordered = sortedBy(queue, ({ day }) => day ?? AFTER_EVERY_DAY).map((entry, position) =>
     entry.position === position ? entry : { ...entry, position },
   );
-  return ordered.every((entry, index) => entry === queue[index]) ? queue : ordered;
+  return unlessSame(ordered, queue);
 }

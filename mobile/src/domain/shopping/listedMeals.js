@@ -1,5 +1,5 @@
 // The shopping list stores meals and typed items, never rows: listItems.js derives those.
-import { unique } from "@arrowroot/recipe-rules/collections";
+import { unique, unlessSame } from "@arrowroot/recipe-rules/collections";
 import { isSame } from "../records/merge";
 import { renewedSnapshot } from "../records/recipeSnapshot";
 import { isRecent } from "./portions";
@@ -46,12 +46,11 @@ const withChoice = (meal, { servings, fat }) =>
     : { ...meal, servings, fat, needsKey: null };
 
 /** The list with `change` made to each record: the very same list if that changes none. */
-export function mapRecords(list, change) {
-  const changed = list.flatMap((record) => change(record) ?? []);
-  const isUnchanged =
-    changed.length === list.length && changed.every((each, at) => each === list[at]);
-  return isUnchanged ? list : changed;
-}
+export const mapRecords = (list, change) =>
+  unlessSame(
+    list.flatMap((record) => change(record) ?? []),
+    list,
+  );
 
 /** The meals of `mealIds` take the size and fat that the queue has just been given. */
 export const followChoice = (list, mealIds, choice) =>
