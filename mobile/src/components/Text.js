@@ -1,5 +1,6 @@
 import { Text as NativeText, StyleSheet } from "react-native";
 import { themedStyles } from "../theme/appearance";
+import { BROWSER_TEXT_SCALE, enlarged } from "../theme/textScale";
 import { TYPE } from "../theme/typography";
 import LiveText from "./LiveText";
 
@@ -20,11 +21,14 @@ const TONES = [
 export default function Text({ type = "body", tone = "text", heading, centered, style, ...props }) {
   const tones = useTones();
   const Words = props["aria-live"] ? LiveText : NativeText;
+  const look = [faces[type], tones[tone], centered && faces.centered, style];
+  const size =
+    BROWSER_TEXT_SCALE > 1 && enlarged(StyleSheet.flatten(look), props.maxFontSizeMultiplier);
   return (
     <Words
       role={heading && "heading"}
       aria-level={heading}
-      style={[faces[type], tones[tone], centered && faces.centered, style]}
+      style={size ? [look, size] : look}
       {...props}
     />
   );

@@ -44,7 +44,7 @@ export default function SwipeRow({ actions, testID, children }) {
             }}
           >
             <Icon icon={icon} tone={tone} />
-            <Text type="smallBold" tone={tone} centered>
+            <Text type="smallBold" tone={tone} maxFontSizeMultiplier={1.1} centered>
               {label}
             </Text>
           </Touchable>

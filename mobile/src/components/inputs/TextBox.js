@@ -3,6 +3,7 @@ import { TextInput } from "react-native";
 import { lengthOf, lengthProblem } from "../../domain/records/textLimits";
 import { themedStyles, usePalette } from "../../theme/appearance";
 import { SPACE } from "../../theme/metrics";
+import { enlarged } from "../../theme/textScale";
 import { TYPE } from "../../theme/typography";
 import InputFrame from "./InputFrame";
 import { inputFrame, inputText } from "./inputStyles";
@@ -42,7 +43,7 @@ const useStyles = themedStyles((palette) => ({
     height: 96,
     paddingTop: SPACE.snug,
     paddingBottom: SPACE.snug,
-    lineHeight: TYPE.body.lineHeight,
+    lineHeight: enlarged(TYPE.body).lineHeight,
     textAlignVertical: "top",
   },
   fills: { flex: 1 },

@@ -1,4 +1,5 @@
 import { RADIUS, SPACE } from "../../theme/metrics";
+import { enlarged } from "../../theme/textScale";
 import { TYPE } from "../../theme/typography";
 
 export const inputFrame = (palette) => ({
@@ -13,6 +14,6 @@ export const inputFrame = (palette) => ({
 // No line height: iOS sets a one-line field's text too low with one.
 export const inputText = (palette) => ({
   fontFamily: TYPE.body.fontFamily,
-  fontSize: TYPE.body.fontSize,
+  fontSize: enlarged(TYPE.body).fontSize,
   color: palette.text,
 });

@@ -12,7 +12,13 @@ export default function TopBar({ title, middle, onBack, style, children }) {
       <View style={[styles.middle, !middle && styles.title]}>
         {middle ||
           (title ? (
-            <Text type="subtitle" heading={1} numberOfLines={2} centered>
+            <Text
+              type="subtitle"
+              heading={1}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.2}
+              centered
+            >
               {title}
             </Text>
           ) : null)}

@@ -1,10 +1,11 @@
 import { useWindowDimensions } from "react-native";
 import { WIDTH } from "../../theme/metrics";
+import { BROWSER_TEXT_SCALE } from "../../theme/textScale";
 
 /** Large text leaves a screen as little room as a small phone does. */
 export function useBreakpoints() {
   const { width, fontScale } = useWindowDimensions();
-  const textScale = Math.max(1, fontScale);
+  const textScale = Math.max(BROWSER_TEXT_SCALE, fontScale);
   const room = width / textScale;
   return { width, textScale, isCramped: room < WIDTH.cramped, isWide: room >= WIDTH.tablet };
 }

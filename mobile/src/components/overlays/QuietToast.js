@@ -3,10 +3,15 @@ import { themedStyles } from "../../theme/appearance";
 import { column, RADIUS, row, SPACE } from "../../theme/metrics";
 import { useGlide } from "../../theme/motion";
 import TextButton from "../controls/TextButton";
+import { useBreakpoints } from "../layout/useBreakpoints";
 import Text from "../Text";
+
+const MOST_LINES = 3;
+const ACTION_WIDTH = 140;
 
 export default function QuietToast({ text1: message, props: { actions }, isVisible, hide }) {
   const styles = useStyles();
+  const { isCramped, textScale } = useBreakpoints();
   const opacity = useGlide(isVisible ? 1 : 0);
 
   function choose(action) {
@@ -18,10 +23,15 @@ export default function QuietToast({ text1: message, props: { actions }, isVisib
   return (
     <View style={styles.stage}>
       <Animated.View
-        style={[styles.toast, actions.length === 0 && styles.untouchable, { opacity }]}
+        style={[
+          styles.toast,
+          isCramped && styles.wrapping,
+          actions.length === 0 && styles.untouchable,
+          { opacity },
+        ]}
       >
         <View style={styles.message}>
-          <Text type="chip" tone="onToast" numberOfLines={3}>
+          <Text type="chip" tone="onToast" numberOfLines={Math.ceil(MOST_LINES * textScale)}>
             {message}
           </Text>
         </View>
@@ -31,7 +41,7 @@ export default function QuietToast({ text1: message, props: { actions }, isVisib
             label={action.label}
             tone="toastAction"
             onPress={() => choose(action)}
-            style={styles.action}
+            style={[styles.action, { maxWidth: ACTION_WIDTH * textScale }]}
           />
         ))}
       </Animated.View>
@@ -49,7 +59,8 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.toast,
     boxShadow: palette.floatShadow,
   },
+  wrapping: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: 0 },
   untouchable: { pointerEvents: "none" },
-  message: { flexShrink: 1, paddingVertical: SPACE.snug },
-  action: { maxWidth: 140, justifyContent: "center" },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.snug },
+  action: { justifyContent: "center" },
 }));

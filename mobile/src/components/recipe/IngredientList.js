@@ -12,12 +12,14 @@ import WarningLine from "./WarningLine";
 
 const LEAST_AMOUNT_LETTERS = 8;
 const LETTER_WIDTH_EM = 0.52;
+const LEAST_FOOD_PERCENT = 50;
 
 /** `lines` as markedLines gives them. `renderControl(line)` may put a control under a line's name. */
 export default function IngredientList({ label, lines, renderControl }) {
   const { textScale } = useBreakpoints();
   const letters = Math.max(LEAST_AMOUNT_LETTERS, ...lines.map(({ amount }) => amount.length));
   const amountWidth = letters * LETTER_WIDTH_EM * TYPE.bodyBold.fontSize * textScale;
+  const foodWidth = `${Math.min(100, LEAST_FOOD_PERCENT * textScale)}%`;
   return (
     <View style={styles.groups}>
       {[...groupBy(lines, ({ group }) => group)].map(([group, members]) => (
@@ -33,6 +35,7 @@ export default function IngredientList({ label, lines, renderControl }) {
                 key={line.id}
                 line={line}
                 amountWidth={amountWidth}
+                foodWidth={foodWidth}
                 control={renderControl?.(line)}
               />
             ))}
@@ -60,7 +63,7 @@ function Name({ line: { name, note, openRecipe } }) {
   );
 }
 
-function IngredientRow({ line, amountWidth, control }) {
+function IngredientRow({ line, amountWidth, foodWidth, control }) {
   const aside = (text, tone, style) =>
     text && (
       <Text type="small" tone={tone} style={style}>
@@ -71,10 +74,10 @@ function IngredientRow({ line, amountWidth, control }) {
     // A phone's screen reader cannot reach a control inside a row that it reads as one.
     <View role="listitem" accessible={!control && !line.openRecipe} style={styles.row}>
       <View style={{ minWidth: amountWidth }}>
-        <Text type="bodyBold">{`${line.amount} `}</Text>
+        {line.amount ? <Text type="bodyBold">{`${line.amount} `}</Text> : null}
         {aside(line.measure && `${line.measure} `, "quiet", { maxWidth: amountWidth })}
       </View>
-      <View style={styles.food}>
+      <View style={{ flexGrow: 1, flexBasis: foodWidth }}>
         <Name line={line} />
         {line.warning && <WarningLine message={line.warning} />}
         {aside(line.buyingNote, "secondary")}
@@ -97,6 +100,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  food: { flexGrow: 1, flexBasis: "50%" },
   link: { marginVertical: -11, paddingVertical: 11, zIndex: 1 },
 });

@@ -17,7 +17,13 @@ export default function FactLine({ facts, children }) {
       {[...texts, children].filter(Boolean).map((part, index) => (
         <View key={index} style={styles.part}>
           {index > 0 && (
-            <Text aria-hidden type="small" tone="quiet" allowFontScaling={false} style={styles.dot}>
+            <Text
+              aria-hidden
+              type="small"
+              tone="quiet"
+              maxFontSizeMultiplier={1}
+              style={styles.dot}
+            >
               {" · "}
             </Text>
           )}

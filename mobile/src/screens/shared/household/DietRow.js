@@ -13,7 +13,7 @@ function Initial({ name }) {
   const [letter] = name;
   return (
     <View aria-hidden style={styles.initial}>
-      <Text type="cardTitle" tone="secondary" allowFontScaling={false}>
+      <Text type="cardTitle" tone="secondary" maxFontSizeMultiplier={1}>
         {letter.toUpperCase()}
       </Text>
     </View>
