@@ -18,3 +18,26 @@ function inDatabase({ key, values }) {
 export const readStored = (page, key) => page.evaluate(inDatabase, { key, values: {} });
 
 export const writeStored = (page, values) => page.evaluate(inDatabase, { key: "", values });
+
+/** Waits for the write that is under way, and for the one that the app holds back behind it. */
+export async function untilStored(page) {
+  await writeStored(page, {});
+  await writeStored(page, {});
+}
+
+function refuseWrites() {
+  const { put } = IDBObjectStore.prototype;
+  window.makeRoom = () => void (IDBObjectStore.prototype.put = put);
+  // As a browser does that finds no room.
+  IDBObjectStore.prototype.put = function putThenAbort(...entry) {
+    const request = put.apply(this, entry);
+    request.addEventListener("success", () => this.transaction.abort());
+    return request;
+  };
+}
+
+/** Gives the function that makes room again. */
+export async function fillStorage(page) {
+  await page.evaluate(refuseWrites);
+  return () => page.evaluate(() => window.makeRoom());
+}

@@ -1,4 +1,5 @@
-// npm run screenshots [-- --width 320 --scheme dark PART...]: pictures of the release web build.
+// npm run screenshots [-- --width 320 --scheme dark --text 200 PART...]:
+// pictures of the release web build.
 import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { parseArgs } from "node:util";
@@ -6,11 +7,11 @@ import { chromium } from "@playwright/test";
 import sharp from "sharp";
 import { DRAFTS_DIR } from "../backend/src/folders.js";
 import { publishCatalog } from "../backend/src/publish/publishCatalog.js";
-import { CHROMIUM, PHONE } from "./chromium.js";
+import { CHROMIUM, PHONE, PLACE, setTextSize, START_TIME } from "./chromium.js";
 import { drive } from "./driver.js";
 import { writeSampleContent } from "./sampleContent.js";
 import { serveRelease } from "./serveRelease.js";
-import { SETTLE_MS, TOUR } from "./tour.js";
+import { TOUR } from "./tour/parts.js";
 
 const README_STRIP = ["browse", "recipe", "queue", "shopping"];
 
@@ -20,6 +21,7 @@ const { values, positionals } = parseArgs({
     width: { type: "string", default: String(PHONE.width) },
     height: { type: "string", default: String(PHONE.height) },
     scheme: { type: "string", default: "light" },
+    text: { type: "string", default: "100" },
     scale: { type: "string", default: "1" },
   },
 });
@@ -38,20 +40,24 @@ const pictures = new Map();
 
 for (const part of positionals.length > 0 ? positionals : Object.keys(TOUR)) {
   const page = await browser.newPage({
+    ...PLACE,
     viewport,
     colorScheme: values.scheme,
     deviceScaleFactor: Number(values.scale),
     serviceWorkers: "block",
   });
   page.on("pageerror", (error) => console.error(error));
+  await setTextSize(page, Number(values.text));
+  await page.clock.install({ time: START_TIME });
+  const app = drive(page, server.url);
   const ofThisPart = [];
   async function stop(name) {
-    await page.waitForTimeout(SETTLE_MS);
+    await app.settle();
     pictures.set(name, await page.screenshot());
     ofThisPart.push(pictures.get(name));
     await writeFile(path.join(folder, `${name}.png`), pictures.get(name));
   }
-  await TOUR[part]({ page, app: drive(page, server.url), stop });
+  await TOUR[part]({ page, app, stop });
   await sideBySide(ofThisPart, viewport.width > 1000 ? 3 : 4).toFile(
     path.join(folder, `all-${part}.png`),
   );

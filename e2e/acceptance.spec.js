@@ -12,7 +12,8 @@ async function expectCards(app, site, matches) {
   const isWanted = (name) => wanted.some(({ title }) => name.startsWith(`${title}, `));
   // The count changes first, and the cards follow.
   await expect.poll(async () => (await app.drawnCards()).every(isWanted)).toBe(true);
-  const names = await app.everyCard(wanted.length);
+  const names = await app.everyCard();
+  expect(names).toHaveLength(wanted.length);
   expect(names.filter((name) => !isWanted(name))).toEqual([]);
   return names;
 }

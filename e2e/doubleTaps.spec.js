@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { doubleTap, tapQuickly } from "./support/gestures.js";
+import { doubleTap, tapQuickly } from "../dev/gestures.js";
 import { CHICKEN, SOUP } from "./support/recipes.js";
 import { test } from "./support/test.js";
 

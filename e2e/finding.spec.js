@@ -51,13 +51,14 @@ test("the credit opens the author's page, and the author is a filter", async ({ 
   await app.sees(author.introduction);
   const link = await app.linkOpenedBy(() => app.press(`Visit ${author.siteName}`));
   expect(link.href).toBe(site.url + author.siteUrl);
-  const onTheirPage = await app.everyCard(own.length);
+  const onTheirPage = await app.everyCard();
+  expect(onTheirPage).toHaveLength(own.length);
 
   await app.open();
   await app.setFilters(author.displayName);
   await expect(app.resultCount).toHaveText(`${own.length} of ${recipes.length} recipes`);
   await expect(app.cards.filter({ hasNotText: author.displayName })).toHaveCount(0);
-  expect(new Set(await app.everyCard(own.length))).toEqual(new Set(onTheirPage));
+  expect(new Set(await app.everyCard())).toEqual(new Set(onTheirPage));
 });
 
 test("a slip shows what was meant at once, and things to use up find a use", async ({

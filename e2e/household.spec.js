@@ -76,7 +76,8 @@ test("an author's page marks the recipes that someone cannot eat", async ({ app,
   const own = site.catalog.recipes.filter((recipe) => recipe.authorId === authorId);
   await setUp(app, ["Youngest", "Egg-free"]);
   await app.open(`/author/${authorId}`);
-  const cards = await app.everyCard(own.length);
+  const cards = await app.everyCard();
+  expect(cards).toHaveLength(own.length);
   expect(cards.filter((card) => card.includes("Not for Youngest: "))).toHaveLength(
     own.filter(({ freeOf }) => !freeOf.egg).length,
   );

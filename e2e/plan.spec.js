@@ -1,6 +1,6 @@
 // The clock starts on Wednesday, January 13.
 import { expect } from "@playwright/test";
-import { drag } from "./support/gestures.js";
+import { drag } from "../dev/gestures.js";
 import { CHICKEN, SOUP } from "./support/recipes.js";
 import { removeRecipe } from "./support/site.js";
 import { test } from "./support/test.js";

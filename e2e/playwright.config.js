@@ -1,5 +1,5 @@
 import { defineConfig } from "@playwright/test";
-import { CHROMIUM, PHONE } from "../dev/chromium.js";
+import { CHROMIUM, PHONE, PLACE } from "../dev/chromium.js";
 
 // Should the app ever ask for another address, the test fails and the request goes nowhere.
 const LOOPBACK_ONLY = [
@@ -24,16 +24,15 @@ export default defineConfig({
   outputDir: ".output/results",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes only when retried is listed as flaky in the report.
-  retries: process.env.CI ? 2 : 0,
+  // A second try would hide a fault that shows only now and then.
+  retries: 0,
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
     launchOptions: { ...CHROMIUM, args },
     viewport: PHONE,
-    locale: "en-US",
-    timezoneId: "America/New_York",
+    ...PLACE,
     serviceWorkers: "block",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",

@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { drag, POINTERS, swipeLeft } from "./support/gestures.js";
+import { drag, POINTERS, swipeLeft } from "../dev/gestures.js";
 import { CHICKEN, SOUP } from "./support/recipes.js";
 import { test } from "./support/test.js";
 

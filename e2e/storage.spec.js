@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { chromium, expect } from "@playwright/test";
-import { readStored, writeStored } from "../dev/browserStorage.js";
+import { fillStorage, readStored, writeStored } from "../dev/browserStorage.js";
 import { driveApp } from "./support/app.js";
 import { CHICKEN, SOUP } from "./support/recipes.js";
 import { editRecipe } from "./support/site.js";
@@ -9,23 +9,6 @@ import { test } from "./support/test.js";
 const NOTES_KEY = "arrowroot.notes";
 
 const FORMAT_1 = new URL("../mobile/test/fixtures/format1/storage.json", import.meta.url);
-
-function refuseWrites() {
-  const { put } = IDBObjectStore.prototype;
-  window.makeRoom = () => void (IDBObjectStore.prototype.put = put);
-  // As a browser does that finds no room.
-  IDBObjectStore.prototype.put = function putThenAbort(...entry) {
-    const request = put.apply(this, entry);
-    request.addEventListener("success", () => this.transaction.abort());
-    return request;
-  };
-}
-
-/** Gives the function that makes room again. */
-async function fillStorage(page) {
-  await page.evaluate(refuseWrites);
-  return () => page.evaluate(() => window.makeRoom());
-}
 
 const store = (page, key, text) => writeStored(page, { [key]: text });
 

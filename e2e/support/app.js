@@ -2,18 +2,9 @@ import { readFile } from "node:fs/promises";
 import { expect } from "@playwright/test";
 import { readStored } from "../../dev/browserStorage.js";
 import { drive } from "../../dev/driver.js";
+import { everyCard } from "./everyCard.js";
 
 const RECORD_KINDS = ["favorites", "notes", "queue", "history", "shopping"];
-
-/** Names the cards that are drawn, then scrolls on, or from the end back to the top. */
-function readAndScrollOn(cards) {
-  let list = cards[0];
-  while (getComputedStyle(list).overflowY !== "auto") list = list.parentElement;
-  const isAtEnd = list.scrollTop + list.clientHeight >= list.scrollHeight - 1;
-  // Half a screen, so that a row which is late to draw is still there at the next look.
-  list.scrollTop = isAtEnd ? 0 : list.scrollTop + list.clientHeight / 2;
-  return { drawn: cards.map(({ ariaLabel }) => ariaLabel), isAtEnd };
-}
 
 /** A list row is spoken as "2 tbsp butter; Unsalted". This matches what precedes the semicolon. */
 function spokenFirst(line) {
@@ -48,11 +39,6 @@ export function driveApp(page, url) {
     listRow: (line) => screen.getByRole("checkbox", { name: spokenFirst(line) }),
     sees: (words) => expect(text(words).first()).toBeVisible(),
     visit: ({ id }) => driver.open(`/recipe/${id}`),
-
-    async restart() {
-      await page.reload();
-      await screen.waitFor();
-    },
 
     /** A launch at which a check for updates is due. */
     async restartNextDay() {
@@ -169,17 +155,7 @@ export function driveApp(page, url) {
 
     drawnCards: () =>
       app.cards.getByRole("button").evaluateAll((cards) => cards.map((card) => card.ariaLabel)),
-
-    /** The spoken name of every card. Only those near the screen exist, so it scrolls to the end. */
-    async everyCard(count) {
-      const names = new Set();
-      await expect(async () => {
-        const { drawn, isAtEnd } = await app.cards.getByRole("button").evaluateAll(readAndScrollOn);
-        drawn.forEach((name) => names.add(name));
-        expect({ found: names.size, isAtEnd }).toEqual({ found: count, isAtEnd: true });
-      }).toPass({ intervals: [100], timeout: 60_000 });
-      return [...names];
-    },
+    everyCard: () => everyCard(app.cards),
   };
   return app;
 }

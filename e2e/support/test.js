@@ -1,4 +1,5 @@
 import { test as base, expect } from "@playwright/test";
+import { START_TIME } from "../../dev/chromium.js";
 import { driveApp } from "./app.js";
 import { startSite } from "./site.js";
 
@@ -17,8 +18,7 @@ function turnOnDataSaver() {
 }
 
 export const test = base.extend({
-  /** The browser's clock runs on from here: a Wednesday morning in winter. */
-  startTime: ["2027-01-13T10:00:00-05:00", { option: true }],
+  startTime: [START_TIME, { option: true }],
 
   /** A pattern for the console errors that a test brings about on purpose. */
   expectedErrors: [null, { option: true }],

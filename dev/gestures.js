@@ -1,8 +1,9 @@
-import { SETTLE_MS } from "../../dev/tour.js";
+import { untilStored } from "./browserStorage.js";
+import { untilStill } from "./stillness.js";
 
 const STEPS = 12;
-const STEP_MS = 25;
-const HOLD_MS = 300;
+
+const nextFrame = (page) => page.evaluate(() => new Promise(requestAnimationFrame));
 
 async function finger(page) {
   const session = await page.context().newCDPSession(page);
@@ -26,21 +27,21 @@ function mouse(page) {
 
 export const POINTERS = { touch: finger, mouse };
 
-/** Drags from the middle of `target` by `right` and `down`, at a person's pace. */
+/** Drags from the middle of `target` by `right` and `down`, a step to a frame. */
 export async function drag(target, pointerName, { right = 0, down = 0 }) {
   const page = target.page();
   const pointer = await POINTERS[pointerName](page);
-  await page.waitForTimeout(SETTLE_MS);
+  await untilStill(page);
   await target.hover({ trial: true });
   const { x, y, width, height } = await target.boundingBox();
   const pointAt = (part) => ({ x: x + width / 2 + right * part, y: y + height / 2 + down * part });
 
   await pointer.down(pointAt(0));
   for (let step = 1; step <= STEPS; step += 1) {
-    await page.waitForTimeout(STEP_MS);
+    await nextFrame(page);
     await pointer.move(pointAt(step / STEPS));
   }
-  await page.waitForTimeout(HOLD_MS);
+  await untilStill(page);
   await pointer.up();
 }
 
@@ -55,7 +56,7 @@ const TICK_MS = 40;
  */
 export async function tapQuickly(...targets) {
   const page = targets[0].page();
-  await page.waitForTimeout(SETTLE_MS);
+  await untilStill(page);
   await targets[0].tap({ trial: true });
   const boxes = await Promise.all(targets.map((target) => target.boundingBox()));
 
@@ -63,7 +64,7 @@ export async function tapQuickly(...targets) {
   for (const { x, y, width, height } of boxes) {
     await page.touchscreen.tap(x + width / 2, y + height / 2);
     for (let passed = 0; passed < TAP_GAP_MS; passed += TICK_MS) {
-      await page.waitForTimeout(TICK_MS);
+      await untilStored(page);
       await page.clock.runFor(TICK_MS);
     }
   }
