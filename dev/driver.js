@@ -1,21 +1,8 @@
-import { untilStored } from "./browserStorage.js";
-import { untilStill } from "./stillness.js";
-
 /** Works the app in a Playwright page as a person would: by the roles and names of its controls. */
 export function drive(page, url) {
   const control = (role) => (name) => page.getByRole(role, { name, exact: true });
   const button = control("button");
   const overlay = () => page.getByRole("dialog").last();
-
-  let isRunning = false;
-
-  // A script can leave within a millisecond of a tap, before the browser has stored it.
-  async function launch(load) {
-    if (isRunning) await untilStored(page);
-    await load();
-    await page.getByRole("button").first().waitFor();
-    isRunning = true;
-  }
 
   /** Presses a control of the top sheet or dialog, and waits for that to leave. */
   async function choose(name, role = "button") {
@@ -43,13 +30,10 @@ export function drive(page, url) {
     tab,
     search,
     press: (name) => button(name).click(),
-    open: (path = "/") => launch(() => page.goto(url + path)),
-    restart: () => launch(() => page.reload()),
 
-    /** Waits until all that the last action set off is stored and drawn. */
-    async settle() {
-      await untilStored(page);
-      await untilStill(page);
+    async open(path = "/") {
+      await page.goto(url + path);
+      await page.getByRole("button").first().waitFor();
     },
 
     async openRecipe(title) {

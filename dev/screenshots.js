@@ -8,9 +8,9 @@ import sharp from "sharp";
 import { DRAFTS_DIR } from "../backend/src/folders.js";
 import { publishCatalog } from "../backend/src/publish/publishCatalog.js";
 import { CHROMIUM, PHONE, PLACE, setTextSize, START_TIME } from "./chromium.js";
-import { drive } from "./driver.js";
 import { writeSampleContent } from "./sampleContent.js";
 import { serveRelease } from "./serveRelease.js";
+import { driveSteadily } from "./steadyDriver.js";
 import { TOUR } from "./tour/parts.js";
 
 const README_STRIP = ["browse", "recipe", "queue", "shopping"];
@@ -49,7 +49,7 @@ for (const part of positionals.length > 0 ? positionals : Object.keys(TOUR)) {
   page.on("pageerror", (error) => console.error(error));
   await setTextSize(page, Number(values.text));
   await page.clock.install({ time: START_TIME });
-  const app = drive(page, server.url);
+  const app = driveSteadily(page, server.url);
   const ofThisPart = [];
   async function stop(name) {
     await app.settle();

@@ -73,12 +73,14 @@ test("check 5: notes", async ({ app }) => {
   await app.visit(SOUP);
   await app.writeNote("Roast the squash first.");
   await app.restart();
-  await app.sees("Roast the squash first.");
+  await expect(app.button(/^My note/i)).toContainText("Roast the squash first.");
 
   await app.writeNote("");
   await app.restart();
-  await expect(app.heading(SOUP.title)).toBeVisible();
+  await expect(app.steps.first()).toBeVisible();
   await expect(app.button(/^My note/i)).toBeHidden();
+  await app.press("Notes");
+  await expect(app.textbox("Your note")).toHaveValue("");
 });
 
 test("check 6: queue duplicates", async ({ app }) => {
@@ -175,5 +177,6 @@ test("check 12: failed update", async ({ app, site }) => {
   await app.restartNextDay();
 
   await expect(app.updateBanner).toBeVisible();
+  expect(site.requests).toContain(`/catalog/v${site.version}.json`);
   await expectCards(app, site, () => true);
 });

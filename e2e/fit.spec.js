@@ -21,7 +21,6 @@ test.describe("everything fits with text at 200%", () => {
 
   test("which is the browser's own setting", async ({ app, page }) => {
     await app.open();
-    await app.restart();
     await expect(page.getByRole("searchbox")).toHaveCSS("font-size", "32px");
     await expect(app.checkbox("Main").getByText("Main")).toHaveCSS("font-size", "28px");
   });

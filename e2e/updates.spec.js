@@ -1,8 +1,8 @@
 import { readFile } from "node:fs/promises";
-import { setTimeout as pause } from "node:timers/promises";
 import { MAX_DOWNLOAD_BYTES } from "@arrowroot/recipe-rules/storageLimit";
 import { expect } from "@playwright/test";
 import { readStored } from "../dev/browserStorage.js";
+import { untilStill } from "../dev/stillness.js";
 import { SOUP } from "./support/recipes.js";
 import { dropConnection, editRecipe } from "./support/site.js";
 import { FAILED_REQUEST, test } from "./support/test.js";
@@ -135,8 +135,8 @@ test("a first launch at 5 KB a second finishes, and shows that it is getting on"
   for (let sent = 0; sent < body.length; sent += 5000) {
     await page.clock.fastForward(1000);
     for (const count of await app.text(/^Received \d+ of/).allTextContents()) counts.add(count);
-    response.write(body.subarray(sent, sent + 5000));
-    await pause(50);
+    await new Promise((resolve) => response.write(body.subarray(sent, sent + 5000), resolve));
+    await untilStill(page);
   }
   response.end();
   await expect(app.cards.first()).toBeVisible();

@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { expect } from "@playwright/test";
 import { readStored } from "../../dev/browserStorage.js";
-import { drive } from "../../dev/driver.js";
+import { driveSteadily } from "../../dev/steadyDriver.js";
 import { everyCard } from "./everyCard.js";
 
 const RECORD_KINDS = ["favorites", "notes", "queue", "history", "shopping"];
@@ -14,7 +14,7 @@ function spokenFirst(line) {
 
 /** The driver, with the look-ups and errands that many tests share. */
 export function driveApp(page, url) {
-  const driver = drive(page, url);
+  const driver = driveSteadily(page, url);
   const screen = page.getByRole("main");
   const text = (words) => page.getByText(words, { exact: true }).filter({ visible: true });
 
