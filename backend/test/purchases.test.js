@@ -1,4 +1,4 @@
-import { goodsFor } from "@arrowroot/recipe-rules/shopping/goods";
+import { productFor } from "@arrowroot/recipe-rules/shopping/product";
 import { purchaseOf } from "@arrowroot/recipe-rules/shopping/purchase";
 import assert from "node:assert/strict";
 import { test } from "node:test";
@@ -17,7 +17,7 @@ const foods = new Map(
 function needOf(typed, mealId) {
   const published = measuredFood(readRealLine(typed).line);
   const line = { ...foods.get(published.foodId), ...published };
-  return { ...line, ...goodsFor(line, (id) => foods.get(id)), mealId };
+  return { ...line, ...productFor(line, (id) => foods.get(id)), mealId };
 }
 
 // " | " parts the meals, and " & " the lines of one meal.

@@ -7,6 +7,9 @@ export const withCommas = (number) => String(number).replace(/\B(?=(\d{3})+$)/g,
 export const countOf = (count, one, many = `${one}s`) =>
   `${withCommas(count)} ${count === 1 ? one : many}`;
 
+/** A food as it is named with no amount: "onions", "butter". */
+export const foodName = ({ name, plural }) => plural ?? name;
+
 /** "a", "a and b", "a, b and c". */
 export const listOf = (words, joiner = "and") =>
   words.length < 2 ? words.join("") : `${words.slice(0, -1).join(", ")} ${joiner} ${words.at(-1)}`;

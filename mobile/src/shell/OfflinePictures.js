@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { shallowEqual, useSelector, useStore } from "react-redux";
 import { PictureContext } from "../components/recipe/pictureContext";
-import { createPictureKeeper, picturesOf } from "../domain/catalog/pictures";
+import { createPrefetcher, picturesOf } from "../domain/catalog/pictures";
 import { isSavingData, onChanceToRetry } from "../services/connectivity";
 import { dropPicturesExcept, keepPicture, sourceOf } from "../services/keptPictures";
 import { selectCatalog } from "../store/catalog";
@@ -18,7 +18,7 @@ export default function OfflinePictures({ children }) {
   const store = useStore();
   const catalog = useSelector(selectCatalog);
   const ownPictures = useSelector(selectOwnPictures, shallowEqual);
-  const [keepAll] = useState(() => createPictureKeeper(keepPicture));
+  const [keepAll] = useState(() => createPrefetcher(keepPicture));
   const [retries, setRetries] = useState(0);
 
   useEffect(() => {

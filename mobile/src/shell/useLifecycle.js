@@ -3,7 +3,7 @@ import { useDispatch } from "react-redux";
 import { useOnForeground } from "../components/useOnForeground";
 import { keepTime, resume } from "../store/launch";
 
-const CLOCK_GLANCE_MS = 60_000;
+const CLOCK_TICK_MS = 60_000;
 
 /** Tells the store when the app returns to the foreground, and when the day changes. */
 export function useLifecycle(isLoaded) {
@@ -11,7 +11,7 @@ export function useLifecycle(isLoaded) {
   useOnForeground(() => dispatch(resume()), isLoaded);
   useEffect(() => {
     if (!isLoaded) return undefined;
-    const glance = setInterval(() => dispatch(keepTime()), CLOCK_GLANCE_MS);
-    return () => clearInterval(glance);
+    const interval = setInterval(() => dispatch(keepTime()), CLOCK_TICK_MS);
+    return () => clearInterval(interval);
   }, [dispatch, isLoaded]);
 }

@@ -1,4 +1,4 @@
-import { cardsWithinBudget, createPictureKeeper } from "../../src/domain/catalog/pictures";
+import { cardsWithinBudget, createPrefetcher } from "../../src/domain/catalog/pictures";
 
 const numbered = (count, make) => Array.from({ length: count }, (_, index) => make(index));
 const { signal } = new AbortController();
@@ -15,7 +15,7 @@ test.each([
 test("pictures are fetched in order, two at a time, and once", async () => {
   const finishers = [];
   const keep = jest.fn(() => new Promise((resolve) => finishers.push(resolve)));
-  const keepAll = createPictureKeeper(keep);
+  const keepAll = createPrefetcher(keep);
   const firstRound = new AbortController();
   const first = keepAll(["a", "b", "c", "x"], firstRound.signal);
   firstRound.abort();
@@ -30,13 +30,13 @@ test("pictures are fetched in order, two at a time, and once", async () => {
 
 test("with no network a round soon stops", async () => {
   const keep = jest.fn(async () => false);
-  expect(await createPictureKeeper(keep)(numbered(200, String), signal)).toBe(false);
+  expect(await createPrefetcher(keep)(numbered(200, String), signal)).toBe(false);
   expect(keep.mock.calls.length).toBeLessThan(6);
 });
 
 test("broken pictures do not hold up the others for good", async () => {
   const kept = new Set();
-  const keepAll = createPictureKeeper(async (url) => url >= 12 && Boolean(kept.add(url)));
+  const keepAll = createPrefetcher(async (url) => url >= 12 && Boolean(kept.add(url)));
   for (let round = 0; round < 4; round += 1) await keepAll(numbered(20, Number), signal);
   expect(kept.size).toBe(8);
 });

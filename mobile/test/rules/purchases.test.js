@@ -1,4 +1,4 @@
-import { homeScaleOf, sharesCovered } from "../../src/domain/shopping/havingSome";
+import { homeScaleOf, sharesCovered } from "../../src/domain/shopping/partlyAtHome";
 import { packText } from "../../src/domain/shopping/rowDetails";
 import { selectCatalog } from "../../src/store/catalog";
 import { checkShares, clearChecked, refill } from "../../src/store/listActions";

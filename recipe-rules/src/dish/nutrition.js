@@ -1,7 +1,7 @@
 // A recipe's estimated nutrition, in the words that its page shows.
 import { unique } from "../collections.js";
 import { NUTRIENT_UNITS, NUTRIENTS } from "../vocabulary.js";
-import { listOf, withCommas } from "../wording.js";
+import { foodName, listOf, withCommas } from "../wording.js";
 import { ingredientsFor } from "./recipeView.js";
 import { fatName } from "./swaps.js";
 
@@ -42,7 +42,7 @@ export function nutritionOf(recipe, choice) {
   const figureOf = (name) => ({ number: withCommas(values[name]), unit: NUTRIENT_UNITS[name] });
   const unmeasured = ingredientsFor(recipe, choice)
     .filter(({ qty, neverBought }) => qty === null && !neverBought)
-    .map(({ name, plural }) => plural ?? name);
+    .map(foodName);
   return {
     figures: Object.fromEntries(NUTRIENTS.map((name) => [name, figureOf(name)])),
     energySources: energySourcesOf(values),

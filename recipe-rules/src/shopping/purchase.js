@@ -4,7 +4,7 @@ import { amountText } from "../amountText.js";
 import { groupBy } from "../collections.js";
 import { kindOf, totalIn, withTrimmings } from "../conversion.js";
 import { isCounted, unitFacts } from "../units.js";
-import { lastWordOf } from "./goods.js";
+import { lastWordOf } from "./product.js";
 import { measureIn, roundUp, sumOf } from "./oneAmount.js";
 
 /**
@@ -20,17 +20,18 @@ const WEIGHT_STEPS = { us: { unit: "lb", step: 1 / 4 }, metric: { unit: "g", ste
 const LIGHTEST_COUNTED_GRAMS = 30;
 
 const isMeasured = ({ qty, qtyMetric }) => qty !== null || qtyMetric !== null;
-const isWhole = ({ foodId, goods }) => foodId === goods.foodId;
+const isWhole = ({ foodId, product }) => foodId === product.foodId;
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const groupsOf = (items, keyOf) => [...groupBy(items, keyOf).values()];
 
-export const soldIn = (goods, system) => (system === "metric" && goods.soldMetric) || goods.sold;
+export const soldIn = (product, system) =>
+  (system === "metric" && product.soldMetric) || product.sold;
 
 /** A carton is not the same size in both systems, so the shopper's own comes first. */
-const goodsIn = (goods, system) =>
-  soldIn(goods, system) === goods.sold
-    ? goods
-    : { ...goods, sold: goods.soldMetric, soldMetric: goods.sold };
+const productIn = (product, system) =>
+  soldIn(product, system) === product.sold
+    ? product
+    : { ...product, sold: product.soldMetric, soldMetric: product.sold };
 
 /** Within one meal, the same lemon gives both zest and juice. */
 function piecesFor(parts) {
@@ -42,7 +43,7 @@ function piecesFor(parts) {
 function measureAsBought(need, system) {
   const { qty, unit } = measureIn(need, system);
   const isWeighedCup = kindOf(need.unitUS) === "volume" && kindOf(unit) === "weight";
-  return { qty: isWeighedCup ? withTrimmings(qty, need.goods) : qty, unit };
+  return { qty: isWeighedCup ? withTrimmings(qty, need.product) : qty, unit };
 }
 
 function measuresOf(needs, system) {
@@ -51,19 +52,19 @@ function measuresOf(needs, system) {
   return parts.length > 0 ? [...wholes, { qty: piecesFor(parts), unit: null }] : wholes;
 }
 
-/** How many of `unit` the needs use, as bought. Null if their goods cannot tell. */
+/** How many of `unit` the needs use, as bought. Null if their product cannot tell. */
 export const usedIn = (needs, unit, system) =>
-  totalIn(measuresOf(needs.filter(isMeasured), system), unit, goodsIn(needs[0].goods, system));
+  totalIn(measuresOf(needs.filter(isMeasured), system), unit, productIn(needs[0].product, system));
 
-function byWeight(measures, goods, system) {
+function byWeight(measures, product, system) {
   const { unit, step } = WEIGHT_STEPS[system];
-  const used = totalIn(measures, unit, goods);
+  const used = totalIn(measures, unit, product);
   return used && { qty: roundUp(used, step), unit, used };
 }
 
 /** A pack may be a little short, but not of what the recipes count in that very unit. */
-function byCount(measures, unit, goods) {
-  const used = totalIn(measures, unit, goods);
+function byCount(measures, unit, product) {
+  const used = totalIn(measures, unit, product);
   if (!used) return null;
   const counted = sum(measures.filter((each) => each.unit === unit).map(({ qty }) => qty));
   const isEnough = Math.floor(used) >= Math.max(counted, used * SMALLEST_SHARE_OF_NEED);
@@ -75,18 +76,18 @@ export function boughtFor(allNeeds, system) {
   const needs = allNeeds.filter(isMeasured);
   if (needs.length === 0) return null;
   const [{ qty, unitUS }] = needs;
-  const goods = goodsIn(needs[0].goods, system);
-  const { sold } = goods;
+  const product = productIn(needs[0].product, system);
+  const { sold } = product;
   if (!sold) {
     const isCount = qty !== null && needs.every((need) => isCounted(need.unitUS));
-    return isCount && !goods.staple ? byCount(measuresOf(needs, "us"), unitUS, goods) : null;
+    return isCount && !product.staple ? byCount(measuresOf(needs, "us"), unitUS, product) : null;
   }
   const measures = measuresOf(needs, system);
-  if (sold.as !== "weight") return byCount(measures, sold.as === "piece" ? null : sold.as, goods);
+  if (sold.as !== "weight") return byCount(measures, sold.as === "piece" ? null : sold.as, product);
   const isCountedOut =
     measures.every(({ unit }) => unit === null) &&
-    (goods.gramsEach ?? Infinity) >= LIGHTEST_COUNTED_GRAMS;
-  return isCountedOut ? byCount(measures, null, goods) : byWeight(measures, goods, system);
+    (product.gramsEach ?? Infinity) >= LIGHTEST_COUNTED_GRAMS;
+  return isCountedOut ? byCount(measures, null, product) : byWeight(measures, product, system);
 }
 
 /** "2 cans", "1 ¼ lb", "2.6 kg". */
@@ -105,8 +106,8 @@ function namedText(amounts, { name, plural }, system) {
 }
 
 function needText(needs, bought, system) {
-  const [{ goods }] = needs;
-  const amounts = sumOf(needs.filter(isWhole), goods, system);
+  const [{ product }] = needs;
+  const amounts = sumOf(needs.filter(isWhole), product, system);
   const text = textOf(amounts, system);
   const parts = groupsOf(
     needs.filter((need) => !isWhole(need)),
@@ -120,7 +121,7 @@ function needText(needs, bought, system) {
   const isAllOfIt = Math.abs(totalIn(measures, bought.unit, {}) / bought.qty - 1) < 0.001;
   if (isAllOfIt || text === boughtText(bought)) return null;
   const { unit, measure } = showAmount(amounts[0], system);
-  if (unit === null && bought.unit !== null) return namedText(amounts, goods, system);
+  if (unit === null && bought.unit !== null) return namedText(amounts, product, system);
   const tidiest = (kindOf(unit) === "weight" && measure) || text;
   return tidiest === boughtText(bought) ? null : tidiest;
 }
@@ -129,7 +130,7 @@ function needText(needs, bought, system) {
 const isFewTeaspoons = ({ qty, unit }) => unit === "tsp" && qty < 6;
 
 function needAlone(needs, system) {
-  const amounts = sumOf(needs, needs[0]?.goods, system);
+  const amounts = sumOf(needs, needs[0]?.product, system);
   const inWholes = (amount) =>
     amount.qty !== null && isCounted(amount.unitUS)
       ? { qty: roundUp(amount.qty), unitUS: amount.unitUS, qtyMetric: null }
@@ -144,7 +145,7 @@ function needAlone(needs, system) {
 
 /**
  * The Purchase that covers `needs` in the shops of `system`. Each need is an ingredient line with
- * the `goods` and `part` that goodsFor gives, and a `mealId`. All have the same goods.
+ * the `product` and `part` that productFor gives, and a `mealId`. All have the same product.
  */
 export function purchaseOf(allNeeds, system) {
   const needs = allNeeds.filter(isMeasured);

@@ -1,5 +1,5 @@
 import { kindOf } from "@arrowroot/recipe-rules/conversion";
-import { goodsFor } from "@arrowroot/recipe-rules/shopping/goods";
+import { productFor } from "@arrowroot/recipe-rules/shopping/product";
 import { boughtFor } from "@arrowroot/recipe-rules/shopping/purchase";
 import { sellingFactsOf } from "../foods/selling.js";
 import { amountOf } from "./metricAmount.js";
@@ -24,7 +24,7 @@ export function checkPurchase(line, foods) {
   const { food, place } = line;
   if (line.qty === null || !(food.sold || food.partOf)) return;
   const joined = { ...asInCatalog(food), ...amountOf(line) };
-  const need = { ...joined, ...goodsFor(joined, (id) => asInCatalog(foods.withId(id))) };
+  const need = { ...joined, ...productFor(joined, (id) => asInCatalog(foods.withId(id))) };
   if (boughtFor([need], "us") && boughtFor([need], "metric")) return;
   const fix = fixFor(line, foods.withId(food.partOf));
   place.report(`The shopping list cannot tell how much ${food.name} to buy for this. ${fix}`);

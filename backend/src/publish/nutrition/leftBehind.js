@@ -1,9 +1,8 @@
 // A recipe's `leftBehind` field: the share of a line, or of its fat, that nobody eats.
 import { NUMBER, numberValue } from "@arrowroot/recipe-rules/numbers";
-import { phraseKey } from "@arrowroot/recipe-rules/phrases";
+import { hasPhrase, phraseKey } from "@arrowroot/recipe-rules/phrases";
 import * as v from "valibot";
 import { isRecord, oneOf, text } from "../files/fields.js";
-import { holdsPhrase } from "../text/holdsPhrase.js";
 
 export const NOTHING = "nothing";
 export const UNKNOWN = "unknown";
@@ -32,9 +31,9 @@ export const LEFT_BEHIND = v.lazy((typed) =>
 );
 
 const isFor = ({ note, group }, purpose) =>
-  holdsPhrase(group, purpose) ||
-  holdsPhrase(note, `for ${purpose}`) ||
-  holdsPhrase(note, `for the ${purpose}`);
+  hasPhrase(group ?? "", purpose) ||
+  hasPhrase(note ?? "", `for ${purpose}`) ||
+  hasPhrase(note ?? "", `for the ${purpose}`);
 
 /** The lines that a label means: those of a food, or all that are for one thing, as a marinade. */
 function linesMeant(label, lines) {

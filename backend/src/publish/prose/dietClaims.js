@@ -1,8 +1,7 @@
 // A recipe's own words must not promise what its ingredients deny: "Dairy-Free Soup", with ghee.
 import { pairs, wordList } from "@arrowroot/recipe-rules/diet/wordList";
-import { createPhraseFinder, phraseKey } from "@arrowroot/recipe-rules/phrases";
+import { hasPhrase, createPhraseFinder, phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { obstaclesToFlags } from "../recipe/flags.js";
-import { holdsPhrase } from "../text/holdsPhrase.js";
 import { absenceAt } from "./absentFoods.js";
 import { withoutMarks } from "./notEaten.js";
 
@@ -92,7 +91,7 @@ export function untrueClaims(typed, lines, facts, { isDirection = false } = {}) 
       const words = text.slice(start, end);
       if (DENIES.test(text.slice(0, start)) || IS_AN_OFFER.test(text.slice(end))) return [];
       // In a step, "the onion-free broth" is only the name of a line.
-      if (isDirection && lines.some(({ food }) => holdsPhrase(food.names.join(), words))) return [];
+      if (isDirection && lines.some(({ food }) => hasPhrase(food.names.join(), words))) return [];
       const obstacle = kinds.map((kind) => obstacleTo(kind, lines, facts)).find(Boolean);
       return obstacle
         ? `'${words}' is untrue with ${obstacle}. Reword it, or change the recipe.`

@@ -1,8 +1,7 @@
 // Finds the foods in a recipe's texts, by their words alone. Each is one of the recipe's own, part of
 // a harmless phrase, marked as not eaten, or else a "stray", which the editor must settle.
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
-import { phraseKey } from "@arrowroot/recipe-rules/phrases";
-import { holdsPhrase } from "../text/holdsPhrase.js";
+import { hasPhrase, phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { memoByText } from "../text/memoByText.js";
 import { covers } from "../text/spans.js";
 import { classesOf } from "./foodWords.js";
@@ -22,7 +21,7 @@ const STAPLES = new Set(
 /** Whether the word only names what a listed food is or is made of: "almond", for almond flour. */
 const describes = ({ key, classes }, food) =>
   classes.every((each) => classesOf(food).includes(each)) &&
-  [...food.names, ...food.families, ...food.classes].some((name) => holdsPhrase(name, key));
+  [...food.names, ...food.families, ...food.classes].some((name) => hasPhrase(name, key));
 
 /**
  * Reads the foods in one recipe's texts. `read(text)` gives mentions (`{words, start, end}`):
@@ -66,7 +65,7 @@ export function createMentionReader({ lines, mayBeListed, title = "", makes = []
   const asStray = (food, named) => ({
     ...food,
     canBeMade:
-      canBeMade(food, ownClasses) && (food.kind || food.isMade || holdsPhrase(title, food.key)),
+      canBeMade(food, ownClasses) && (food.kind || food.isMade || hasPhrase(title ?? "", food.key)),
     isAkin: addsNothing(food) && lines.some((line) => describes(food, line.food)),
     isOfListedFamily:
       addsNothing(food) && food.foods.length > 0 && food.foods.every(isOfListedFamily),

@@ -1,7 +1,6 @@
 // Tags are words for search. Searching for a food must find only the recipes that have it.
 import { weakMemo } from "@arrowroot/recipe-rules/collections";
-import { createPhraseFinder, phraseKey } from "@arrowroot/recipe-rules/phrases";
-import { holdsPhrase } from "../text/holdsPhrase.js";
+import { hasPhrase, createPhraseFinder, phraseKey } from "@arrowroot/recipe-rules/phrases";
 
 /** Marks a dish that this one stands in for: "like butter chicken". */
 const LIKE = /^like /i;
@@ -24,7 +23,7 @@ export function checkTags({ tags = [], title = "" }, { lines, foods, mayBeListed
     ...lines.flatMap(({ food }) => [...food.names, ...food.short, ...food.otherNames]),
   ];
   const isOwn = ({ value }) =>
-    mayBeListed({ words: value }) || ownNames.some((name) => holdsPhrase(name, value));
+    mayBeListed({ words: value }) || ownNames.some((name) => hasPhrase(name, value));
 
   for (const tag of tags) {
     const lacked = !LIKE.test(tag) && findFoods(tag).find((match) => !isOwn(match));

@@ -1,4 +1,4 @@
-import { weakMemo } from "@arrowroot/recipe-rules/collections";
+import { groupBy, sortedBy, weakMemo } from "@arrowroot/recipe-rules/collections";
 import { joinCatalog, unpackCatalog, unpackRecipe } from "@arrowroot/recipe-rules/unpacking";
 
 /** Stands in until a catalog is downloaded, so that the cook's records can be shown without one. */
@@ -65,6 +65,14 @@ export const recipePageIn = ({ recipePageUrl }, recipeId) =>
 const foodsById = weakMemo(({ foods }) => new Map(foods.map((food) => [food.foodId, food])));
 
 export const foodIn = (catalog, foodId) => foodsById(catalog).get(foodId);
+
+/** Every food that is bought, those that most recipes use first. */
+export const foodsByUse = weakMemo(({ foods, summaries }) => {
+  const lines = summaries.flatMap((summary) => summary.foods);
+  const uses = groupBy(lines, ({ foodId }) => foodId);
+  const bought = foods.filter(({ neverBought }) => !neverBought);
+  return sortedBy(bought, ({ foodId }) => -(uses.get(foodId)?.length ?? 0));
+});
 
 const recipeOpener = weakMemo((catalog) => weakMemo((summary) => unpackRecipe(catalog, summary)));
 

@@ -28,7 +28,7 @@ export function cardsWithinBudget(summaries) {
  * Gives `keepAll(urls, signal)`, which works through `urls` until `signal` aborts, and resolves to
  * whether all are kept. `keep(url)` resolves to whether one is.
  */
-export function createPictureKeeper(keep) {
+export function createPrefetcher(keep) {
   const attempts = new Map();
   // In the order of their last failure, so that broken ones cannot hold up the rest for good.
   const failed = new Set();

@@ -32,7 +32,7 @@ export function isCheckDue(lastCheckedAt, now) {
 }
 
 /** "126 recipes, published Jan 9, 2027", which tells a cook more than a version does. */
-export const editionText = ({ recipeCount, publishedAt }) =>
+export const publicationText = ({ recipeCount, publishedAt }) =>
   `${countOf(recipeCount, "recipe")}, published ${format(new Date(publishedAt), "MMM d, yyyy")}`;
 
 export function lastCheckLines(lastCheckedAt, failedCheck) {

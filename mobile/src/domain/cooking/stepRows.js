@@ -50,7 +50,7 @@ export function rowOf(dish, { food, position }, diets) {
   };
 }
 
-function shareText(use, usesOfLine) {
+function shareHint(use, usesOfLine) {
   if (!use.share) {
     const steps = stepsOf(usesOfLine);
     return steps.length > 1 ? `In all, for ${stepsText(steps)}` : null;
@@ -77,7 +77,7 @@ export function stepRows(dish, diets) {
       // A third of a tablespoon is 1 tsp, and only nearly ⅜ tbsp.
       ...(use.share && row.measure && { amount: row.measure, measure: null }),
       key: `use ${index}`,
-      hint: row.amount ? shareText(use, usesByLine.get(use.id)) : null,
+      hint: row.amount ? shareHint(use, usesByLine.get(use.id)) : null,
     };
   });
 }

@@ -19,7 +19,7 @@ import { bestFirst, withEveryWord } from "./search";
  * @property {object[]} near The nearest, when nothing has every typed word.
  * @property {object[]} hidden The matches that only the household's diets rule out.
  * @property {?import("./search").Search} search The one that gave these.
- * @property {?string} meant What was typed, with its slips mended, if it had any.
+ * @property {?string} meant What was typed, with its typos corrected, if it had any.
  */
 
 const filtered = (summaries, { filters, favoriteIds }) =>

@@ -1,17 +1,17 @@
 // Browse's first order: in season, doable, and varied in course and kitchen.
 import { ANY_SEASON } from "@arrowroot/recipe-rules/vocabulary";
-import { dailyLuck } from "../dailyLuck";
+import { dailyJitter } from "../dailyJitter";
 
-const SEASON_MERIT = { peak: 1, any: 0, out: -8 };
-const COURSE_MERIT = { main: 1, drink: -1, condiment: -2 };
-const TIME_MERIT = [
-  { upToMinutes: 45, merit: 0 },
-  { upToMinutes: 75, merit: -0.7 },
-  { upToMinutes: 120, merit: -2.5 },
-  { upToMinutes: 300, merit: -4 },
-  { upToMinutes: Infinity, merit: -6 },
+const SEASON_SCORES = { peak: 1, any: 0, out: -8 };
+const COURSE_SCORES = { main: 1, drink: -1, condiment: -2 };
+const TIME_SCORES = [
+  { upToMinutes: 45, score: 0 },
+  { upToMinutes: 75, score: -0.7 },
+  { upToMinutes: 120, score: -2.5 },
+  { upToMinutes: 300, score: -4 },
+  { upToMinutes: Infinity, score: -6 },
 ];
-const LUCK = 2.5;
+const JITTER = 2.5;
 
 // What it costs to share a course, or a kitchen, with each of the last few cards, nearest first.
 const REPEAT_COSTS = [2, 1.2, 0.6, 0.6, 0.6];
@@ -20,15 +20,15 @@ const LOOK_AHEAD = 24;
 const VARIED_CARDS = 150;
 
 function seasonMerit({ seasons }, season) {
-  if (seasons.includes(season)) return SEASON_MERIT.peak;
-  return seasons.includes(ANY_SEASON) ? SEASON_MERIT.any : SEASON_MERIT.out;
+  if (seasons.includes(season)) return SEASON_SCORES.peak;
+  return seasons.includes(ANY_SEASON) ? SEASON_SCORES.any : SEASON_SCORES.out;
 }
 
-const meritOf = (summary, season, today) =>
+const scoreOf = (summary, season, today) =>
   seasonMerit(summary, season) +
-  (COURSE_MERIT[summary.courses[0]] ?? 0) +
-  TIME_MERIT.find(({ upToMinutes }) => summary.totalMin <= upToMinutes).merit +
-  LUCK * dailyLuck(summary.id, today);
+  (COURSE_SCORES[summary.courses[0]] ?? 0) +
+  TIME_SCORES.find(({ upToMinutes }) => summary.totalMin <= upToMinutes).score +
+  JITTER * dailyJitter(summary.id, today);
 
 const repeatCost = ({ courses, authorId }, before) =>
   before.reduce(
@@ -40,15 +40,15 @@ const repeatCost = ({ courses, authorId }, before) =>
 
 export function goodNow(summaries, season, today) {
   const waiting = summaries
-    .map((summary) => ({ summary, merit: meritOf(summary, season, today) }))
-    .sort((a, b) => b.merit - a.merit);
+    .map((summary) => ({ summary, score: scoreOf(summary, season, today) }))
+    .sort((a, b) => b.score - a.score);
   const placed = [];
   while (waiting.length > 0 && placed.length < VARIED_CARDS) {
     const before = placed.slice(-REPEAT_COSTS.length).reverse();
-    const worths = waiting
+    const netScores = waiting
       .slice(0, LOOK_AHEAD)
-      .map(({ summary, merit }) => merit - repeatCost(summary, before));
-    const [best] = waiting.splice(worths.indexOf(Math.max(...worths)), 1);
+      .map(({ summary, score }) => score - repeatCost(summary, before));
+    const [best] = waiting.splice(netScores.indexOf(Math.max(...netScores)), 1);
     placed.push(best.summary);
   }
   return [...placed, ...waiting.map(({ summary }) => summary)];

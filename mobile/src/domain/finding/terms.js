@@ -11,7 +11,7 @@ import { MATCH, matchNames, wordsOfName } from "./words";
  */
 
 // A recipe's first few tags name the dish, and the rest are in no order.
-const TELLING_TAGS = 3;
+const RANKED_TAGS = 3;
 
 /** @type {(summaries: object[]) => Term[]} */
 export const termsOf = weakMemo((summaries) => {
@@ -24,7 +24,7 @@ export const termsOf = weakMemo((summaries) => {
     };
     add("title", summary.title, 0);
     summary.courses.forEach((course, place) => add("course", course, place));
-    summary.tags?.forEach((tag, place) => add("tag", tag, Math.min(place, TELLING_TAGS)));
+    summary.tags?.forEach((tag, place) => add("tag", tag, Math.min(place, RANKED_TAGS)));
     const title = summary.title.toLowerCase();
     summary.foods.forEach((food, line) =>
       add("food", food.name, title.includes(food.name) ? 0 : line + 1, food),

@@ -2,7 +2,8 @@
 import { groupBy, sortedBy, unique, weakMemo } from "@arrowroot/recipe-rules/collections";
 import { foldText } from "@arrowroot/recipe-rules/foldText";
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
-import { listOf } from "@arrowroot/recipe-rules/wording";
+import { foodName, listOf } from "@arrowroot/recipe-rules/wording";
+import { foodsByUse } from "../catalog/catalog";
 import { findByName } from "../finding/words";
 import { avoidedByName, familiesOf } from "./avoiding";
 
@@ -30,11 +31,9 @@ const OFTEN_AVOIDED = [
 
 const MOST_NAMED = 3;
 
-const nameOf = ({ name, plural }) => plural ?? name;
-
 function choiceOf(key, members) {
   const own = members.find(({ family }) => !family)?.food;
-  const name = members.find(({ family }) => family)?.family ?? nameOf(own);
+  const name = members.find(({ family }) => family)?.family ?? foodName(own);
   const isHiddenIn = ({ hides }) => Boolean(hides?.includes(name));
   return {
     key,
@@ -47,13 +46,11 @@ function choiceOf(key, members) {
 }
 
 // Foods that no recipe uses are offered too, since the next catalog may use them.
-const choicesIn = weakMemo(({ foods, summaries }) => {
-  const lines = summaries.flatMap((summary) => summary.foods);
-  const uses = groupBy(lines, ({ foodId }) => foodId);
-  const bought = foods.filter(({ neverBought }) => !neverBought);
-  const members = sortedBy(bought, ({ foodId }) => -(uses.get(foodId)?.length ?? 0)).flatMap(
-    (food) => [{ food }, ...familiesOf(food).map((family) => ({ food, family }))],
-  );
+const choicesIn = weakMemo((catalog) => {
+  const members = foodsByUse(catalog).flatMap((food) => [
+    { food },
+    ...familiesOf(food).map((family) => ({ food, family })),
+  ]);
   const groups = groupBy(members, ({ food, family }) => phraseKey(family ?? food.name));
   const choices = [...groups].map(([key, group]) => choiceOf(key, group));
   return sortedBy(choices, (choice) => -choice.foods.length);
@@ -84,7 +81,7 @@ export function findAvoidChoices(catalog, query) {
 
 /** "Covers almonds, pecans, walnuts and 9 more", or a single food's other names. Null if neither. */
 export function coverText({ key, foods, otherNames }) {
-  const others = foods.filter(({ name }) => phraseKey(name) !== key).map(nameOf);
+  const others = foods.filter(({ name }) => phraseKey(name) !== key).map(foodName);
   if (others.length === 0) {
     const synonyms = otherNames.filter((name) => !phraseKey(name).includes(key));
     return synonyms.length > 0

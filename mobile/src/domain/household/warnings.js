@@ -2,16 +2,15 @@
 import { groupBy, unique } from "@arrowroot/recipe-rules/collections";
 import { freeOfWord } from "@arrowroot/recipe-rules/dish/claimWords";
 import { hasPhrase, phraseKey } from "@arrowroot/recipe-rules/phrases";
-import { listOf } from "@arrowroot/recipe-rules/wording";
+import { foodName, listOf } from "@arrowroot/recipe-rules/wording";
 import { conflictsAt } from "./conflicts";
 
 const FLAG_CAUSES = { nut: "tree nut", fodmap: "high FODMAP" };
 const BROTH = /\b(broth|stock)$/;
 
 const causeOf = ({ flag, avoided }) => avoided ?? FLAG_CAUSES[flag] ?? flag;
-const nameOf = ({ name, plural }) => plural ?? name;
-const shortNameOf = (food) => BROTH.exec(food.name)?.[0] ?? nameOf(food);
-const listNames = (foods, naming = nameOf) => listOf(unique(foods.map(naming)));
+const shortNameOf = (food) => BROTH.exec(food.name)?.[0] ?? foodName(food);
+const listNames = (foods, naming = foodName) => listOf(unique(foods.map(naming)));
 
 /** "egg", "red onions", "almonds (tree nut)", "onion, in the broth" */
 function causeText(conflict) {

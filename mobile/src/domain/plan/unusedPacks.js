@@ -1,6 +1,7 @@
 // What a set of dishes, each `{summary, choice}`, leaves unused of the perishables bought for it.
 import { groupBy, sortedBy, weakMemo } from "@arrowroot/recipe-rules/collections";
 import { boughtFor } from "@arrowroot/recipe-rules/shopping/purchase";
+import { foodName } from "@arrowroot/recipe-rules/wording";
 import { needsOf } from "../shopping/needs";
 
 // As shares of one pack.
@@ -17,7 +18,7 @@ function perishableNeeds({ summary, choice }, catalog) {
   if (!known.has(key)) {
     known.set(
       key,
-      needsOf(summary, choice, catalog).filter(({ goods }) => goods.perishable),
+      needsOf(summary, choice, catalog).filter(({ product }) => product.perishable),
     );
   }
   return known.get(key);
@@ -32,18 +33,18 @@ function packsFor(needs, units) {
 export const basketOf = (dishes, catalog) =>
   groupBy(
     dishes.flatMap((dish) => perishableNeeds(dish, catalog)),
-    ({ goods }) => goods.foodId,
+    ({ product }) => product.foodId,
   );
 
 /**
- * For each perishable of the dishes, its `goods`, and `{packs, unused}` for the dishes `alone` and
+ * For each perishable of the dishes, its `product`, and `{packs, unused}` for the dishes `alone` and
  * for the basket `before` and `after` they join it.
  */
 export const changesTo = (basket, dishes, { catalog, units }) =>
   [...basketOf(dishes, catalog)].map(([foodId, needs]) => {
     const earlier = basket.get(foodId) ?? [];
     return {
-      goods: needs[0].goods,
+      product: needs[0].product,
       alone: packsFor(needs, units),
       before: packsFor(earlier, units),
       after: packsFor([...earlier, ...needs], units),
@@ -66,8 +67,8 @@ export function usingUpText(changes) {
   );
   const [best] = sortedBy(savings, ({ after }) => after.unused);
   if (!best) return null;
-  const { goods, before, after } = best;
-  const name = goods.plural ?? goods.name;
+  const { product, before, after } = best;
+  const name = foodName(product);
   if (after.unused > SLIVER) return `Uses some of the spare ${name}`;
   return `Uses the ${Math.abs(before.unused - HALF) < SLIVER ? "other half" : "rest"} of the ${name}`;
 }

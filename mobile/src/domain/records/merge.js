@@ -25,7 +25,7 @@ function mergeMaps(maps, settle) {
   return [...merged].filter(([, value]) => value !== undefined);
 }
 
-export const keepOurs = ([, ours]) => ours;
+const keepOurs = ([, ours]) => ours;
 
 export const mergeSets = ([base = [], ours, theirs]) =>
   unique([...theirs, ...ours]).filter(
@@ -51,12 +51,12 @@ export const listMerger =
 
 /**
  * Each side may have added the same recipe under an id of its own. This leaves only ours.
- * `recipeOf` gives a record's recipe id, or nothing for a record that cannot be a double.
+ * `recipeOf` gives a record's recipe id, or nothing for a record that cannot be a duplicate.
  */
-export function withoutDoubles([base = [], ours, theirs], recipeOf) {
+export function withoutDuplicates([base = [], ours, theirs], recipeOf) {
   const [inBase, inOurs] = [base, ours].map((records) => new Set(records.map(recipeOf)));
   const ourIds = new Set(ours.map(({ id }) => id));
-  const isDouble = (record, recipeId = recipeOf(record)) =>
+  const isDuplicate = (record, recipeId = recipeOf(record)) =>
     recipeId && inOurs.has(recipeId) && !inBase.has(recipeId) && !ourIds.has(record.id);
-  return [base, ours, theirs.filter((record) => !isDouble(record))];
+  return [base, ours, theirs.filter((record) => !isDuplicate(record))];
 }

@@ -14,7 +14,7 @@ function drawExact(portion, line) {
 
 /** A spare is counted as it was bought, in cans or lemons, and a line in cups or zest. */
 function drawSpare(spare, line, need) {
-  const whole = spare.foodId === need.goods.foodId && usedIn([need], spare.unit, spare.shops);
+  const whole = spare.foodId === need.product.foodId && usedIn([need], spare.unit, spare.shops);
   if (!whole) return 0;
   const rate = whole / line.qty;
   // A lemon that gave its juice still has its zest.

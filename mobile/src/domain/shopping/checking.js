@@ -10,7 +10,7 @@ const withItemsGot = (meal, items, state) =>
 
 /** Tells whether a portion or item is of these items' foods. A spare lemon goes with lemon juice. */
 const isOfFoodIn = (items) => (other) =>
-  items.some((item) => other.foodId === (isSpare(other) ? item.goods : item).foodId);
+  items.some((item) => other.foodId === (isSpare(other) ? item.product : item).foodId);
 
 const cleared = (meal, matches) => ({
   ...meal,

@@ -27,7 +27,7 @@ function mergedRows(items, hasSunk, shows) {
   const [foodOf, keyOf] =
     shows === "kept"
       ? [(item) => item, (item) => item.foodId]
-      : [(item) => item.goods ?? item, purchaseKeyOf];
+      : [(item) => item.product ?? item, purchaseKeyOf];
   const merged = groupBy(items, (item) => `${keyOf(item)}|${hasSunk(item)}`);
   return sortedBy([...merged.values()], ([first]) => foldedName(foodOf(first))).map((own) =>
     rowOf(own, shows),
@@ -41,7 +41,7 @@ function aisleGroups(rows, { aisleOrder }) {
     aisleOrder.includes(aisle) ? aisleOrder.indexOf(aisle) : aisleOrder.indexOf(OTHER_AISLE) - 0.5;
   const knownAisles = new Map(aisleOrder.map((aisle) => [aisle.toLowerCase(), aisle]));
   function aisleOf({ items: [first] }) {
-    const { aisle } = first.goods ?? first;
+    const { aisle } = first.product ?? first;
     return knownAisles.get(aisle.toLowerCase()) ?? aisle;
   }
   const groups = [...groupBy(rows, aisleOf)].map(([aisle, aisleRows]) => ({

@@ -15,12 +15,12 @@ import { isSome } from "./portions";
  * @property {?string} recipeId Null for a typed item, which has nothing more.
  * @property {string} [mealId]
  * @property {string} [foodId] Also on a typed item that refills the pantry.
- * @property {Goods} [goods] What is bought for it.
+ * @property {Product} [product] What is bought for it.
  * @property {?number} [qty] With `unitUS`, `qtyMetric` and `unitMetric`.
  */
 
 /** Items with one key are bought together: lemons, their juice and their zest. */
-export const purchaseKeyOf = (item) => (item.goods ?? item).foodId ?? item.id;
+export const purchaseKeyOf = (item) => (item.product ?? item).foodId ?? item.id;
 
 export const itemsOfMeal = weakMemo((meal) =>
   balanceOf(meal).lines.flatMap((line, index) => {

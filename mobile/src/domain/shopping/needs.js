@@ -2,7 +2,7 @@
 // opens without inflating a recipe, and outlasts one that is removed.
 import { pick } from "@arrowroot/recipe-rules/collections";
 import { ingredientsFor } from "@arrowroot/recipe-rules/dish/recipeView";
-import { goodsFor } from "@arrowroot/recipe-rules/shopping/goods";
+import { productFor } from "@arrowroot/recipe-rules/shopping/product";
 import { shopWordsIn } from "@arrowroot/recipe-rules/shopping/shopWords";
 import { foodIn, recipeIn, recipeSummaryIn } from "../catalog/catalog";
 import { choiceFor } from "../household/choice";
@@ -33,7 +33,7 @@ const needOf = (line, catalog) => ({
   insteadOf: line.insteadOf?.name ?? null,
   shopWords: shopWordsOf(line.note, line),
   shopWordsMetric: shopWordsOf(line.noteMetric, line),
-  ...goodsFor(line, (foodId) => foodIn(catalog, foodId)),
+  ...productFor(line, (foodId) => foodIn(catalog, foodId)),
 });
 
 export const needsOf = ({ id }, choice, catalog) =>
@@ -58,12 +58,12 @@ function refreshed(meal, catalog, diners) {
   if (needsKey === meal.needsKey) return meal;
 
   const needs = needsOf(summary, choice, catalog);
-  const isSurprise = meal.needsKey !== null && !isSame(amountsOf(needs), amountsOf(meal.needs));
+  const hasNewAmounts = meal.needsKey !== null && !isSame(amountsOf(needs), amountsOf(meal.needs));
   return {
     ...withMissingRowsGot(meal, needs, summary),
     needs,
     needsKey,
-    isCorrected: meal.isCorrected || isSurprise,
+    isCorrected: meal.isCorrected || hasNewAmounts,
   };
 }
 

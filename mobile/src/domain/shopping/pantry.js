@@ -28,7 +28,7 @@ export function withFoodsKept(pantry, { foods, isKept }) {
 
 /** A household may keep lemons, or only a bottle of their juice. */
 export const isKeptAtHome = (item, pantry) =>
-  !isTyped(item) && Boolean(keptAs(item.goods, pantry) ?? keptAs(item, pantry));
+  !isTyped(item) && Boolean(keptAs(item.product, pantry) ?? keptAs(item, pantry));
 
 /** The item that "Ran out" adds. */
 export const isRefill = (record) => isTyped(record) && record.foodId !== undefined;
@@ -45,7 +45,7 @@ export function countToBuy(items, pantry) {
   return new Set(open.map(purchaseKeyOf)).size;
 }
 
-export const isStaple = ({ goods }) => Boolean(goods?.staple);
+export const isStaple = ({ product }) => Boolean(product?.staple);
 
 /**
  * Tells whether an item is done with: checked, or kept at home for a meal whose shopping is done.

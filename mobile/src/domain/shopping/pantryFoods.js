@@ -1,7 +1,7 @@
 // The foods that the pantry page shows and offers.
-import { groupBy, sortedBy, weakMemo } from "@arrowroot/recipe-rules/collections";
+import { sortedBy, weakMemo } from "@arrowroot/recipe-rules/collections";
 import { foldText } from "@arrowroot/recipe-rules/foldText";
-import { foodIn } from "../catalog/catalog";
+import { foodIn, foodsByUse } from "../catalog/catalog";
 
 /** A–Z, under the names that they have today. */
 export const pantryFoods = (pantry, catalog) =>
@@ -11,10 +11,6 @@ export const pantryFoods = (pantry, catalog) =>
   );
 
 /** Staples first, and among them those that most recipes use. */
-export const foodsToKeep = weakMemo(({ foods, summaries }) => {
-  const lines = summaries.flatMap((summary) => summary.foods);
-  const uses = groupBy(lines, ({ foodId }) => foodId);
-  const bought = foods.filter(({ neverBought }) => !neverBought);
-  const byUse = sortedBy(bought, ({ foodId }) => -(uses.get(foodId)?.length ?? 0));
-  return sortedBy(byUse, ({ staple }) => !staple);
-});
+export const foodsToKeep = weakMemo((catalog) =>
+  sortedBy(foodsByUse(catalog), ({ staple }) => !staple),
+);

@@ -2,7 +2,7 @@
 import { nameAfterAmount, noteIn, showAmount } from "@arrowroot/recipe-rules/amounts";
 import { fractionText } from "@arrowroot/recipe-rules/amountText";
 import { groupBy, sortedBy } from "@arrowroot/recipe-rules/collections";
-import { lastWordOf } from "@arrowroot/recipe-rules/shopping/goods";
+import { lastWordOf } from "@arrowroot/recipe-rules/shopping/product";
 import { boughtFor, soldIn } from "@arrowroot/recipe-rules/shopping/purchase";
 import { unitFacts } from "@arrowroot/recipe-rules/units";
 
@@ -20,13 +20,13 @@ export function mealsNeeding(items, queue) {
 /** What one line of a meal takes: "3 cloves", "2 tbsp juice", "to taste". */
 export function portionText(item, units) {
   const { text } = showAmount(item, units);
-  const part = item.foodId !== item.goods.foodId && lastWordOf(nameAfterAmount(item, item));
+  const part = item.foodId !== item.product.foodId && lastWordOf(nameAfterAmount(item, item));
   return [text, part, !text && noteIn(item, "note", units)].filter(Boolean).join(" ");
 }
 
 /** "A can holds about 400 ml. About ½ can will be left over." Null unless it comes in packs. */
 export function packText(items, units) {
-  const pack = soldIn(items[0].goods, units);
+  const pack = soldIn(items[0].product, units);
   const bought = pack?.qty && boughtFor(items, units);
   if (!bought) return null;
   const contents = [pack.qty, unitFacts(pack.unit).plural ?? pack.unit].filter(Boolean).join(" ");

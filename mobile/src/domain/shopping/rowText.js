@@ -47,7 +47,7 @@ function lineNotes(items, amount, units) {
 
 function asPurchase(items, units) {
   const { text, need } = purchaseOf(items, units);
-  const { name, plural } = items[0].goods;
+  const { name, plural } = items[0].product;
   return { name: text === "1" ? name : (plural ?? name), amount: text, need };
 }
 
@@ -60,11 +60,11 @@ function asRecipeLine([item], units) {
 const asKept = (items, units) =>
   asPurchase(
     items.map((item) => {
-      const goods = item.foodId === item.goods.foodId ? item.goods : item;
+      const product = item.foodId === item.product.foodId ? item.product : item;
       return {
         ...item,
         part: null,
-        goods: { ...goods, sold: null, soldMetric: null, staple: true },
+        product: { ...product, sold: null, soldMetric: null, staple: true },
       };
     }),
     units,

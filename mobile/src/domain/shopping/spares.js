@@ -32,9 +32,9 @@ const withLess = (meal, portionId, qty) => ({
 
 /** How much of a spare the meal would use. */
 function wantedOf(spare, meal, today) {
-  const need = meal.needs.find(({ goods }) => goods.foodId === spare.foodId);
+  const need = meal.needs.find(({ product }) => product.foodId === spare.foodId);
   if (!need || !isRecent(spare, today)) return 0;
-  if (need.goods.perishable && daysApart(spare.gotOn, today) > PERISHABLE_DAYS) return 0;
+  if (need.product.perishable && daysApart(spare.gotOn, today) > PERISHABLE_DAYS) return 0;
   const supplied = withPortion(meal, spare);
   return spare.qty - balanceOf(supplied).unused.get(supplied.got.at(-1).id);
 }

@@ -9,7 +9,7 @@ import Card from "../../components/layout/Card";
 import Text from "../../components/Text";
 import { useAnnouncement } from "../../components/useAnnouncement";
 import { useOnForeground } from "../../components/useOnForeground";
-import { editionText, lastCheckLines } from "../../domain/catalog/updates";
+import { publicationText, lastCheckLines } from "../../domain/catalog/updates";
 import { selectCatalog, selectCheck, selectProgress } from "../../store/catalog";
 import { checkForUpdates } from "../../store/catalogUpdate";
 import { selectSettings } from "../../store/settings";
@@ -45,7 +45,7 @@ export default function CatalogRows() {
         <MenuRow
           testID="catalog-version"
           icon={BookOpen}
-          label={isMissing ? "No recipes downloaded" : editionText(meta)}
+          label={isMissing ? "No recipes downloaded" : publicationText(meta)}
           detail={!isMissing && `Catalog version ${meta.version}`}
         />
         <MenuRow

@@ -1,4 +1,4 @@
-import { capitalize } from "@arrowroot/recipe-rules/wording";
+import { foodName, capitalize } from "@arrowroot/recipe-rules/wording";
 import { useDispatch, useSelector } from "react-redux";
 import Button from "../../components/controls/Button";
 import CheckRow from "../../components/controls/CheckRow";
@@ -24,7 +24,7 @@ export default function KeepFoodsSheet() {
       renderMatch={(food) => (
         <CheckRow
           key={food.foodId}
-          label={capitalize(food.plural ?? food.name)}
+          label={capitalize(foodName(food))}
           checked={Boolean(keptAs(food, pantry))}
           onPress={() => dispatch(keepAtHome([food], !keptAs(food, pantry)))}
         />

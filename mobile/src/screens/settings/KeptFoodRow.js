@@ -1,4 +1,4 @@
-import { capitalize } from "@arrowroot/recipe-rules/wording";
+import { foodName, capitalize } from "@arrowroot/recipe-rules/wording";
 import X from "lucide-react-native/icons/x";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
@@ -19,7 +19,7 @@ export default function KeptFoodRow({ food }) {
       (item) => isRefill(item) && item.foodId === food.foodId && !item.checked,
     ),
   );
-  const name = food.plural ?? food.name;
+  const name = foodName(food);
   return (
     <View role="listitem" style={styles.row}>
       <Text type="label" style={styles.name}>

@@ -7,7 +7,7 @@ import Stepper from "../../components/controls/Stepper";
 import Card from "../../components/layout/Card";
 import { useClose } from "../../components/overlays/overlayContext";
 import Text from "../../components/Text";
-import { homeScaleOf, itemsLeft, sharesCovered } from "../../domain/shopping/havingSome";
+import { homeScaleOf, itemsLeft, sharesCovered } from "../../domain/shopping/partlyAtHome";
 import { checkShares } from "../../store/listActions";
 import { selectUnits } from "../../store/settings";
 import { row, SPACE } from "../../theme/metrics";

@@ -11,7 +11,7 @@ import { rowText } from "../../domain/shopping/rowText";
 import { keepAtHome, selectPantry, selectUnits } from "../../store/settings";
 import { selectStapleGroups, staplesReviewed } from "../../store/shopping";
 
-const goodsOf = ({ items }) => items[0].goods;
+const productOf = ({ items }) => items[0].product;
 
 /** Ticks the list's staples into the pantry. */
 export default function StaplesSheet() {
@@ -20,8 +20,8 @@ export default function StaplesSheet() {
   const units = useSelector(selectUnits);
   const pantry = useSelector(selectPantry);
   const groups = useSelector(selectStapleGroups);
-  const staples = groups.flatMap(({ rows }) => rows.map(goodsOf));
-  const isKept = (goods) => Boolean(keptAs(goods, pantry));
+  const staples = groups.flatMap(({ rows }) => rows.map(productOf));
+  const isKept = (product) => Boolean(keptAs(product, pantry));
 
   function finish() {
     dispatch(staplesReviewed());
@@ -30,14 +30,14 @@ export default function StaplesSheet() {
 
   function renderRow(row) {
     const { label, amount, need, notes } = rowText(row, units);
-    const goods = goodsOf(row);
+    const product = productOf(row);
     return (
       <CheckRow
         key={row.key}
         label={label}
         detail={[amount || need, ...notes].filter(Boolean).join(" · ")}
-        checked={isKept(goods)}
-        onPress={() => dispatch(keepAtHome([goods], !isKept(goods)))}
+        checked={isKept(product)}
+        onPress={() => dispatch(keepAtHome([product], !isKept(product)))}
       />
     );
   }

@@ -27,11 +27,11 @@ export function useRowMenu() {
   const pantryActions = (need, isAtHome) =>
     isAtHome
       ? [
-          saving("Ran out", ShoppingBasket, refill([need.goods, need]), "Added to your list"),
+          saving("Ran out", ShoppingBasket, refill([need.product, need]), "Added to your list"),
           saving(
             "I don't keep this at home",
             House,
-            keepAtHome([need.goods, need], false),
+            keepAtHome([need.product, need], false),
             "Back among the things to buy",
           ),
         ]
@@ -39,7 +39,7 @@ export function useRowMenu() {
           saving(
             "I keep this at home",
             House,
-            keepAtHome([need.goods]),
+            keepAtHome([need.product]),
             "Moved to “Check your pantry”",
           ),
         ];

@@ -1,7 +1,7 @@
 // Format 1 stored a row for each recipe line, and deleted those that were cleared.
 import { groupBy, omit, pick } from "@arrowroot/recipe-rules/collections";
 import { foodIdOf } from "@arrowroot/recipe-rules/foodId";
-import { goodsFor } from "@arrowroot/recipe-rules/shopping/goods";
+import { productFor } from "@arrowroot/recipe-rules/shopping/product";
 import { dayOf } from "../../calendar";
 import { balanceOf } from "../../shopping/balance";
 import { isTyped, NEWLY_LISTED, typedItem } from "../../shopping/listedMeals";
@@ -24,7 +24,7 @@ function needOf(rows) {
     noteMetric: null,
     buyingNoteMetric: null,
   };
-  return { ...need, ...goodsFor(need, () => undefined) };
+  return { ...need, ...productFor(need, () => undefined) };
 }
 
 function mealOf(rows) {

@@ -3,8 +3,8 @@ import { countOf } from "@arrowroot/recipe-rules/wording";
 import * as v from "valibot";
 import { isSame, listMerger } from "../merge";
 
-// The app keeps these up by itself, so a difference in them is no loss to the cook.
-const cooksPart = (record) => omit(record, ["recipeSnapshot", "position"]);
+// The app maintains these fields itself, so a difference in them is no loss to the cook.
+const userFields = (record) => omit(record, ["recipeSnapshot", "position"]);
 
 /** A RecordKind that is a list of `record`s, each called a `noun` and told apart by its `key`. */
 export const listKind = ({ label, noun, key, record, merge = listMerger(key) }) => ({
@@ -16,8 +16,8 @@ export const listKind = ({ label, noun, key, record, merge = listMerger(key) }) 
   contents: (records) => (records.length > 0 ? [countOf(records.length, noun)] : []),
 
   losses(ours, theirs) {
-    const theirsByKey = new Map(theirs.map((each) => [each[key], cooksPart(each)]));
-    const lost = ours.filter((each) => !isSame(cooksPart(each), theirsByKey.get(each[key])));
+    const theirsByKey = new Map(theirs.map((each) => [each[key], userFields(each)]));
+    const lost = ours.filter((each) => !isSame(userFields(each), theirsByKey.get(each[key])));
     return this.contents(lost);
   },
 });

@@ -4,7 +4,7 @@ import * as v from "valibot";
 import { inPlanOrder, isMeal, mealsByRecipe, mealsOf } from "../../plan/entries";
 import { MEALTIMES } from "../../plan/mealtimes";
 import { aboutRecipe, day, fat, moment, servings, text } from "../fields";
-import { isSame, listMerger, withoutDoubles } from "../merge";
+import { isSame, listMerger, withoutDuplicates } from "../merge";
 import { listKind } from "./listKind";
 
 const entry = (type, fields) =>
@@ -26,7 +26,7 @@ const withOneChoice = (queue) =>
   });
 
 function mergeQueues(versions) {
-  const queues = withoutDoubles(versions, (each) => isMeal(each) && each.recipeId);
+  const queues = withoutDuplicates(versions, (each) => isMeal(each) && each.recipeId);
   const unnumbered = queues.map((queue) => queue.map((each) => ({ ...each, position: null })));
   const merged = withOneChoice(listMerger("id")(unnumbered));
   const [baseIds, ourIds] = queues.map((queue) => queue.map(({ id }) => id));

@@ -1,14 +1,14 @@
 import * as v from "valibot";
 import { itemsOf } from "../../shopping/listItems";
 import { aboutRecipe, day, fat, maybeText, moment, quantity, servings, text } from "../fields";
-import { fieldMerger, listMerger, withoutDoubles } from "../merge";
+import { fieldMerger, listMerger, withoutDuplicates } from "../merge";
 import { listKind } from "./listKind";
 
 const optionals = (fields, shape) => v.entriesFromList(fields, v.nullish(shape));
 
 const selling = v.object({ as: text, qty: v.nullish(quantity), unit: v.nullish(text) });
 
-const goods = v.object({
+const product = v.object({
   ...v.entriesFromList(["foodId", "name", "aisle"], text),
   plural: v.nullish(text),
   ...optionals(["sold", "soldMetric"], selling),
@@ -22,7 +22,7 @@ const need = v.object({
   ...v.entriesFromList(["unitUS", "unitMetric", "plural", "insteadOf"], maybeText),
   ...v.entriesFromList(["note", "noteMetric", "buyingNote", "buyingNoteMetric"], maybeText),
   ...optionals(["shopWords", "shopWordsMetric"], v.array(text)),
-  goods,
+  product,
   part: v.nullable(v.object({ name: text, perPiece: v.nonNullable(quantity) })),
 });
 
@@ -70,7 +70,7 @@ const records = listKind({
   noun: "list item",
   key: "id",
   record: v.union([listedMeal, typedItem]),
-  merge: (versions) => mergeRecords(withoutDoubles(versions, ({ recipeId }) => recipeId)),
+  merge: (versions) => mergeRecords(withoutDuplicates(versions, ({ recipeId }) => recipeId)),
 });
 
 // The cook knows the list by its items, not by the meals that are stored.

@@ -1,5 +1,5 @@
 import { unique } from "@arrowroot/recipe-rules/collections";
-import { shortListOf } from "@arrowroot/recipe-rules/wording";
+import { foodName, shortListOf } from "@arrowroot/recipe-rules/wording";
 import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
 import { useStore } from "react-redux";
 import Dialog from "../../../components/overlays/Dialog";
@@ -24,7 +24,7 @@ export function useRemoval() {
     const takesOff = await present(Dialog, {
       icon: ShoppingBasket,
       title: "Take the ingredients off your list?",
-      message: `Still unchecked: ${shortListOf(unique(open.map((item) => item.plural ?? item.name)))}.`,
+      message: `Still unchecked: ${shortListOf(unique(open.map(foodName)))}.`,
       yes: "Take off",
       no: "Keep them",
     });

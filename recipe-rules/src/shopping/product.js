@@ -3,7 +3,7 @@ import { pick } from "../collections.js";
 import { convert } from "../conversion.js";
 
 /**
- * @typedef {object} Goods A food as shops have it. Only the first three fields are always there.
+ * @typedef {object} Product A food as shops have it. Only the first three fields are always there.
  * @property {string} foodId
  * @property {string} name
  * @property {string} aisle
@@ -13,7 +13,7 @@ import { convert } from "../conversion.js";
  * @property {number} [gramsEach] As bought. With `gramsPerCup` and `edibleShare`.
  */
 
-const GOODS_FIELDS = [
+const PRODUCT_FIELDS = [
   ...["foodId", "name", "plural", "aisle", "sold", "soldMetric", "staple", "perishable"],
   ...["gramsPerCup", "gramsEach", "edibleShare"],
 ];
@@ -26,19 +26,22 @@ const PARTS_BY_NOTE = [
 export const lastWordOf = (name) => name.split(" ").at(-1);
 
 /**
- * The `goods` of a line that is joined with its food. If it takes only a `part` of them, that has a
+ * The `product` of a line that is joined with its food. If it takes only a `part` of it, that has a
  * `name`, and how many of the line's unit one piece gives, `perPiece`.
  */
-export function goodsFor(line, foodWithId) {
+export function productFor(line, foodWithId) {
   const { partOf, unitUS, qty, note } = line;
   const whole = partOf && foodWithId(partOf.foodId);
   const perPiece = whole && (qty === null ? 1 : convert(partOf, unitUS, line));
   if (perPiece) {
-    return { goods: pick(whole, GOODS_FIELDS), part: { name: lastWordOf(line.name), perPiece } };
+    return {
+      product: pick(whole, PRODUCT_FIELDS),
+      part: { name: lastWordOf(line.name), perPiece },
+    };
   }
   const [name] = (unitUS === null && PARTS_BY_NOTE.find(([, words]) => words.test(note))) || [];
   return {
-    goods: pick(foodWithId(line.foodId) ?? line, GOODS_FIELDS),
+    product: pick(foodWithId(line.foodId) ?? line, PRODUCT_FIELDS),
     part: name ? { name, perPiece: 1 } : null,
   };
 }

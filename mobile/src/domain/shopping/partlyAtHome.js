@@ -26,7 +26,7 @@ function stepFor(total, unit) {
 /** The HomeScale of a row's items, or null if they have no one amount. */
 export function homeScaleOf(items, units) {
   const wholes = items.filter(({ part }) => !part);
-  const [needed] = sumOf(wholes, items[0].goods, units).map((sum) => measureIn(sum, units));
+  const [needed] = sumOf(wholes, items[0].product, units).map((sum) => measureIn(sum, units));
   const isInPieces = needed && kindOf(needed.unit) === "piece";
   const { unit } = (isInPieces ? needed : (boughtFor(items, units) ?? needed)) ?? {};
   const total = usedIn(items, unit, units);

@@ -1,16 +1,16 @@
-// Mends one typing slip a word, with the words that the catalog's recipes use.
+// Corrects one typo a word, with the words that the catalog's recipes use.
 import { weakMemo } from "@arrowroot/recipe-rules/collections";
 import { termsOf } from "./terms";
 import { splitWords, wordsOfName } from "./words";
 
-// One letter away from a shorter word lies another word, not a slip.
-const SHORTEST_MENDED = 4;
+// One letter away from a shorter word lies another word, not a typo.
+const SHORTEST_CORRECTED = 4;
 
-// Which letters are doubled is a matter of spelling, and no slip: "brocolli", "fritatta".
+// Doubling the wrong letters does not count as an edit: "brocolli", "fritatta".
 const undoubled = (text) => text.replace(/(.)\1/g, "$1");
 
 /** Whether one letter added, dropped or changed, or two swapped, would make them equal. */
-function isWithinOneSlip(a, b) {
+function isWithinOneEdit(a, b) {
   if (Math.abs(a.length - b.length) > 1) return false;
   let at = 0;
   while (at < a.length && a[at] === b[at]) at += 1;
@@ -37,9 +37,9 @@ function meantBy({ text, stem }, vocabulary) {
   const plain = undoubled(text);
   const near = vocabulary.filter(
     (word) =>
-      isWithinOneSlip(text, word.text) ||
-      (plain.length > SHORTEST_MENDED && isWithinOneSlip(plain, word.plain)) ||
-      (stem.length > SHORTEST_MENDED && isWithinOneSlip(stem, word.stem)),
+      isWithinOneEdit(text, word.text) ||
+      (plain.length > SHORTEST_CORRECTED && isWithinOneEdit(plain, word.plain)) ||
+      (stem.length > SHORTEST_CORRECTED && isWithinOneEdit(stem, word.stem)),
   );
   const likeliest =
     near.find((word) => word.plain === plain) ??
@@ -49,16 +49,16 @@ function meantBy({ text, stem }, vocabulary) {
 }
 
 /** The text of a Search, with each word that it found nowhere respelled, or null if none can be. */
-export function mendSlips({ text, summaries, words, matches }) {
+export function correctTypos({ text, summaries, words, matches }) {
   const all = [...matches.values()];
-  const mended = new Map();
+  const corrections = new Map();
   words.forEach((word, at) => {
-    if (word.text.length < SHORTEST_MENDED || all.some(({ hits }) => hits[at])) return;
+    if (word.text.length < SHORTEST_CORRECTED || all.some(({ hits }) => hits[at])) return;
     const meant = meantBy(word, vocabularyOf(summaries));
-    if (meant && meant !== word.text) mended.set(word.text, meant);
+    if (meant && meant !== word.text) corrections.set(word.text, meant);
   });
-  if (mended.size === 0) return null;
+  if (corrections.size === 0) return null;
   return splitWords(text)
-    .map((word) => mended.get(word.text) ?? word.text)
+    .map((word) => corrections.get(word.text) ?? word.text)
     .join(" ");
 }

@@ -74,8 +74,8 @@ export const withChoice = (dish, planner) => ({
   choice: dish.choice ?? proposedChoice(dish.summary, planner),
 });
 
-/** What `traitsAmid` needs to know of a day and of the `dishes` around it, worked out once. */
-export function surroundingsOf({ day, dishes, shopDay = day }, planner) {
+/** What `dayTraits` needs to know of a day and of the `dishes` around it, worked out once. */
+export function dayContextOf({ day, dishes, shopDay = day }, planner) {
   const { catalog, today, weeknightMinutes } = planner;
   const near = (days) => dishes.filter((dish) => Math.abs(daysApart(dish.day, day)) <= days);
   const within = (days) => near(days).map((dish) => dish.summary);
@@ -96,20 +96,20 @@ export function surroundingsOf({ day, dishes, shopDay = day }, planner) {
   };
 }
 
-const mainTraits = (centerpiece, around) => ({
-  sameCenterpiece: around.centerpieces.get(centerpiece)?.length ?? 0,
-  sameAsNextDay: around.nextCenterpieces.includes(centerpiece),
+const mainTraits = (centerpiece, context) => ({
+  sameCenterpiece: context.centerpieces.get(centerpiece)?.length ?? 0,
+  sameAsNextDay: context.nextCenterpieces.includes(centerpiece),
 });
 
-const sideTraits = (summary, around) => ({
-  namedByTheMain: around.namedSides.includes(summary.id),
-  repeatsTheMain: around.foodIds.includes(summary.foods[0]?.foodId),
-  sameStyle: stylesOf(summary).some((style) => around.styles.includes(style)),
+const sideTraits = (summary, context) => ({
+  namedByTheMain: context.namedSides.includes(summary.id),
+  repeatsTheMain: context.foodIds.includes(summary.foods[0]?.foodId),
+  sameStyle: stylesOf(summary).some((style) => context.styles.includes(style)),
 });
 
-export const traitsAmid = (summary, around) => ({
-  ...(isMain(summary) ? mainTraits(centerpieceOf(summary), around) : sideTraits(summary, around)),
-  slowForToday: around.isToday && summary.totalMin > SLOW_MINUTES,
-  needsTheWeekend: summary.totalMin > around.weeknightMinutes,
-  pastItsBest: around.daysAfterShop > freshDaysOf(summary),
+export const dayTraits = (summary, context) => ({
+  ...(isMain(summary) ? mainTraits(centerpieceOf(summary), context) : sideTraits(summary, context)),
+  slowForToday: context.isToday && summary.totalMin > SLOW_MINUTES,
+  needsTheWeekend: summary.totalMin > context.weeknightMinutes,
+  pastItsBest: context.daysAfterShop > freshDaysOf(summary),
 });
