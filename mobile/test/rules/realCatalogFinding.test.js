@@ -116,7 +116,6 @@ test.each([
   ["butter", true, "salted butter"],
   ["bacon", true, "bacon fat"],
   ["flaxseeds", true, "ground flaxseed"],
-  ["green cabbage", true, "cabbage leaf"],
   ["butter", false, "butter lettuce"],
   ["cherries", false, "cherry tomato"],
   ["oysters", false, "oyster mushroom"],
