@@ -1,7 +1,7 @@
 import { homeScaleOf, sharesCovered } from "../../src/domain/shopping/partlyAtHome";
 import { packText } from "../../src/domain/shopping/rowDetails";
 import { selectCatalog } from "../../src/store/catalog";
-import { checkShares, clearChecked, refill } from "../../src/store/listActions";
+import { checkItems, checkShares, clearChecked, refill } from "../../src/store/listActions";
 import { selectPantry } from "../../src/store/settings";
 import { selectCountToBuy, selectStaplesToReview, staplesReviewed } from "../../src/store/shopping";
 import { line, toTaste } from "../fixtures/foods";
@@ -158,4 +158,16 @@ describe("the pantry", () => {
     await app.keep("lemon juice");
     expect(app.rows()).toEqual(["1 lemon", "1 ½ tbsp lemon juice"]);
   });
+});
+
+test.each([
+  ["garlic", garlic(3), garlic(9), "1 head garlic [5 cloves]"],
+  ["lemon", line("lemon", "1/2"), line("lemon", "1"), "1 lemon"],
+])("%s that is checked meal by meal counts as bought once", async (food, little, more, left) => {
+  const app = await launchWith([[little], [little], [more]], "ab");
+  for (const { rows } of app.groups("recipe")) {
+    await app.dispatch(checkItems([rows[0].items[0].id], true));
+  }
+  await app.list("c");
+  expect(app.rows()[0]).toBe(left);
 });

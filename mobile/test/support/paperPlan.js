@@ -121,8 +121,14 @@ export function createPaperPlan(book, today) {
       const buyers = list.filter((listed) => spend(listed, food).lacking > 0);
       const total = tidy(sum(buyers.map((listed) => spend(listed, food).lacking)));
       for (const listed of buyers) note(listed, food, spend(listed, food).lacking);
-      if (SOLD_WHOLE.includes(food))
-        note(buyers[0], food, Math.ceil(total) - total, { isSpare: true });
+      if (!SOLD_WHOLE.includes(food) || Number.isInteger(total)) return;
+      let short = total;
+      for (const { part, used } of list.flatMap((listed) => spend(listed, food).parts)) {
+        const amount = part.isSpare && part.on === today ? Math.min(short, part.amount - used) : 0;
+        part.amount -= amount;
+        short -= amount;
+      }
+      note(buyers[0], food, Math.ceil(short) - short, { isSpare: true });
     },
     uncheck(food) {
       for (const listed of list) {

@@ -3,7 +3,7 @@ import { isTyped, mapRecords } from "./listedMeals";
 import { itemsOf, itemsOfMeal, purchaseKeyOf } from "./listItems";
 import { doneWithIn } from "./pantry";
 import { isSpare, portionOf, withPortion } from "./portions";
-import { sparesFrom } from "./spares";
+import { addSpares } from "./spares";
 
 const withItemsGot = (meal, items, state) =>
   items.map((item) => ({ ...portionOf(item), ...state })).reduce(withPortion, meal);
@@ -29,24 +29,14 @@ function changeItems(list, ids, { changeTyped, changeMeal }) {
 
 /** The items are bought together, so there may be something to spare. */
 export function checkItems(list, { ids, today, units }) {
-  const state = { gotOn: today, isCleared: false };
   const open = itemsOf(list).filter(({ id, checked }) => ids.includes(id) && !checked);
-  const spares = sparesFrom(
-    open.filter((item) => !isTyped(item)),
-    units,
-  );
-  return changeItems(
-    list,
-    open.map(({ id }) => id),
-    {
-      changeTyped: (item) => ({ ...item, checked: true }),
-      changeMeal: (meal, items) =>
-        spares
-          .filter(({ mealId }) => mealId === meal.id)
-          .map(({ spare }) => ({ ...spare, ...state }))
-          .reduce(withPortion, withItemsGot(meal, items, state)),
-    },
-  );
+  const needs = open.filter((item) => !isTyped(item));
+  const openIds = open.map(({ id }) => id);
+  const checked = changeItems(list, openIds, {
+    changeTyped: (item) => ({ ...item, checked: true }),
+    changeMeal: (meal, items) => withItemsGot(meal, items, { gotOn: today, isCleared: false }),
+  });
+  return addSpares(checked, needs, { today, units });
 }
 
 /** The cook has these `shares` of the items, by id, at home. */

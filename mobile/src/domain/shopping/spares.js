@@ -1,27 +1,16 @@
 // Shops sell whole limes and cans. What a purchase holds beyond the need is a spare, which stays
 // with the meal that it was bought for until that meal, or another, needs it.
-import { groupBy } from "@arrowroot/recipe-rules/collections";
+import { groupBy, pick } from "@arrowroot/recipe-rules/collections";
 import { kindOf } from "@arrowroot/recipe-rules/conversion";
 import { boughtFor } from "@arrowroot/recipe-rules/shopping/purchase";
 import { daysApart } from "../calendar";
+import { isSame } from "../records/merge";
 import { balanceOf } from "./balance";
-import { listedMealsIn } from "./listedMeals";
+import { listedMealsIn, mapRecords } from "./listedMeals";
 import { purchaseKeyOf } from "./listItems";
-import { isRecent, isSome, isSpare, withPortion } from "./portions";
+import { isRecent, isSome, isSpare, TOLERANCE, withPortion } from "./portions";
 
 export const PERISHABLE_DAYS = 5;
-
-/** What is left over when these list items are bought together, as `{mealId, spare}`. */
-export const sparesFrom = (items, units) =>
-  [...groupBy(items, purchaseKeyOf)].flatMap(([foodId, alike]) => {
-    const { qty, unit, used } = boughtFor(alike, units) ?? {};
-    // The few grams that a weight is rounded up by are not worth counting on.
-    if (!isSome(qty - used) || kindOf(unit) === "weight") return [];
-    return {
-      mealId: alike[0].mealId,
-      spare: { foodId, lineId: null, qty: qty - used, unit, shops: units },
-    };
-  });
 
 const withLess = (meal, portionId, qty) => ({
   ...meal,
@@ -29,6 +18,44 @@ const withLess = (meal, portionId, qty) => ({
     .map((portion) => (portion.id === portionId ? { ...portion, qty: portion.qty - qty } : portion))
     .filter((portion) => isSome(portion.qty)),
 });
+
+/** Uses up to `wanted` of what is unused of the spares that match. Gives the list, and what is `short`. */
+function spendSpares(list, matches, wanted) {
+  let short = wanted;
+  const rest = mapRecords(list, (record) =>
+    (record.got ?? []).filter(matches).reduce((meal, { id }) => {
+      const qty = Math.min(short, balanceOf(record).unused.get(id));
+      short -= qty;
+      return isSome(qty) ? withLess(meal, id, qty) : meal;
+    }, record),
+  );
+  return { list: rest, short };
+}
+
+/** Notes what is left over when `items` of one product are bought together. */
+function withSpare(list, items, { today, units }) {
+  const { qty, unit, used } = boughtFor(items, units) ?? {};
+  // The few grams that a weight is rounded up by are not worth counting on.
+  if (!isSome(qty - used) || kindOf(unit) === "weight") return list;
+  const spare = { foodId: purchaseKeyOf(items[0]), lineId: null, unit, shops: units, gotOn: today };
+
+  // Garlic that is checked under three recipes in turn is one head, not three.
+  const isOfThisShop = (portion) => isSame(pick(portion, Object.keys(spare)), spare);
+  const { list: rest, short } = spendSpares(list, isOfThisShop, used);
+  const over = Math.ceil(short - TOLERANCE) - short;
+  return mapRecords(rest, (meal) =>
+    meal.id === items[0].mealId && isSome(over)
+      ? withPortion(meal, { ...spare, qty: over, isCleared: false })
+      : meal,
+  );
+}
+
+/** The list with what buying these items leaves over. */
+export const addSpares = (list, items, shop) =>
+  [...groupBy(items, purchaseKeyOf).values()].reduce(
+    (result, alike) => withSpare(result, alike, shop),
+    list,
+  );
 
 /** How much of a spare the meal would use. */
 function wantedOf(spare, meal, today) {
