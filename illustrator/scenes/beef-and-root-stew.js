@@ -2,7 +2,7 @@ export default {
   layout: "pot",
   surface: { name: "planks", wood: "whitewashed" },
   vessel: { color: 0x1f5a78 },
-  base: [{ food: "broth", of: "beef bone broth", color: 0x8a3e14, fat: 0xc8701e }],
+  base: [{ food: "broth", of: "beef broth", color: 0x8a3e14, fat: 0xc8701e }],
   pieces: [
     {
       place: "heap",
@@ -15,7 +15,7 @@ export default {
         { food: "chunk", of: "rutabaga", color: 0xf0bc54, length: 74 },
       ],
     },
-    { food: "broth", of: "beef bone broth", color: 0x8a3e14, fat: 0xc8701e, depth: 11 },
+    { food: "broth", of: "beef broth", color: 0x8a3e14, fat: 0xc8701e, depth: 11 },
   ],
   garnish: [
     {

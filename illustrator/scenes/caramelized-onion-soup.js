@@ -1,4 +1,4 @@
-const broth = { food: "broth", of: "beef bone broth", color: 0x7c340a, fat: 0xdc9428 };
+const broth = { food: "broth", of: "beef broth", color: 0x7c340a, fat: 0xdc9428 };
 const onions = { food: "melted-slice", of: "yellow onion", colors: [0x4c1a06, 0xc87420, 0xfcd078], width: 26, radius: 64, size: 1.05 };
 
 export default {

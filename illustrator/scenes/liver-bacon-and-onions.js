@@ -2,7 +2,7 @@ export default {
   layout: { name: "plate", crop: "close" },
   surface: { name: "planks", color: 0x2f5444 },
   vessel: { rim: 0x2c4c80 },
-  base: [{ food: "juices", of: "beef bone broth", color: 0xf0bc68 }],
+  base: [{ food: "juices", of: "beef broth", color: 0xf0bc68 }],
   pieces: [
     {
       food: "cutlet",

@@ -5,7 +5,7 @@ export default {
   surface: { name: "planks", wood: "charred" },
   vessel: { rim: 0x2e6c50, corner: 110, handles: true },
   base: [
-    { food: "sauce", of: "beef bone broth", color: 0x7c3a16, oil: 0xa85418, lumps: 0 },
+    { food: "sauce", of: "beef broth", color: 0x7c3a16, oil: 0xa85418, lumps: 0 },
     {
       mix: [
         { food: "ground-meat", of: "ground lamb", color: 0x8a4a24, size: 1.2, share: 4 },
