@@ -70,6 +70,14 @@ for (const [damage, spoil] of Object.entries({
   });
 }
 
+test("a food whose classes were refused, and then left out, is still asked for them", (t) => {
+  const { desk, cache } = warmDesk(t);
+  zingWith({ classes: "eg" })(desk);
+  outcomeOf(desk, cache);
+  zingWith({ classes: undefined })(desk);
+  assert.match(outcomeOf(desk, cache).problems[0].message, /State the classes of zing/);
+});
+
 test("a sound file is read once, and a faulty one every time", (t) => {
   const cache = openCache(cacheDirOf(createDesk(t)));
   const [read, problems] = [[], []];

@@ -162,3 +162,8 @@ test("an unknown author is asked for first", (t) => {
     /authors\.yaml: Unknown author/,
   );
 });
+
+test("a draft's id repeats no claim of its title", (t) => {
+  const { file } = draftOf(t, { name: "Vegan Egg-Free Carrot Fritters" });
+  assert.equal(path.basename(file), "carrot-fritters.yaml");
+});

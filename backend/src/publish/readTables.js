@@ -1,5 +1,6 @@
 import path from "node:path";
 import * as v from "valibot";
+import { NO_CACHE } from "./cache/cache.js";
 import { color, identifier, idFrom, shortText, text, webAddress } from "./files/fields.js";
 import { readEntries } from "./files/records.js";
 import { readFoodTable } from "./foods/foodTable.js";
@@ -41,9 +42,10 @@ function checkColorIsRead({ color, place }) {
  * The foods, nutrients, authors and resources. Null when the foods or authors cannot be read, since
  * every recipe would then seem wrong and bury the real problem.
  */
-export function readTables(contentDir, problems, cache) {
-  const read = (name, fields) => readEntries(path.join(contentDir, name), fields, problems);
-  const foods = readFoodTable(path.join(contentDir, "foods"), problems, cache);
+export function readTables(contentDir, problems, cache = NO_CACHE) {
+  const shelf = cache.shelfFor(contentDir);
+  const read = (name, fields) => readEntries(path.join(contentDir, name), fields, problems, shelf);
+  const foods = readFoodTable(path.join(contentDir, "foods"), problems, shelf);
   const authors = read("authors.yaml", AUTHOR_FIELDS)?.filter(({ id }) => id);
   const resources = (read("resources.yaml", RESOURCE_FIELDS) ?? [])
     .filter(({ name }) => name)
@@ -53,6 +55,12 @@ export function readTables(contentDir, problems, cache) {
   checkUnique(resources);
   foods?.all.forEach((food) => checkSelling(food, foods.withId));
   if (!foods || !authors) return null;
-  const nutrients = readNutrientTable(path.join(contentDir, "nutrients.yaml"), foods, problems);
+  const nutrients = readNutrientTable(
+    path.join(contentDir, "nutrients.yaml"),
+    foods,
+    problems,
+    shelf,
+  );
+  shelf.save();
   return { foods, nutrients, authors, resources };
 }

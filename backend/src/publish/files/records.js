@@ -56,7 +56,7 @@ export function readEntries(file, fields, problems, shelf = NO_CACHE.shelfFor())
   const source = readSource(file, problems);
   if (!source) return null;
   const parse = () => parseEntries(source, fields, problems);
-  const entries = readThrough(shelf.entryFor(source.text), problems, parse);
+  const entries = readThrough(shelf.entryFor(file, source.text), problems, parse);
   const place = placeOf(source, problems);
   return entries && entries.map((entry, index) => ({ ...entry, place: place.at(index) }));
 }

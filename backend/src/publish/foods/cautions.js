@@ -42,7 +42,7 @@ export function cautionsOfFood(food) {
   return [
     ...STANDARD_CAUTIONS.filter((caution) => caution === stated || caution.isShownBy(food)),
     ...(food.caution && !stated ? [{ text: food.caution }] : []),
-  ];
+  ].map(({ text, liftedBy }) => ({ text, liftedBy }));
 }
 
 export const cautionsOfLine = ({ food, note }) =>

@@ -1,7 +1,7 @@
 import { weakMemo } from "@arrowroot/recipe-rules/collections";
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import path from "node:path";
-import { NO_CACHE } from "../cache/cache.js";
+import { NO_CACHE, readThrough } from "../cache/cache.js";
 import { readEntries } from "../files/records.js";
 import { isYaml, listFiles } from "../files/sourceFiles.js";
 import { createFoodFinder, groupByPhrase } from "../prose/foodWords.js";
@@ -38,19 +38,34 @@ function indexFoods(foods) {
   return { byKey, byId };
 }
 
+/** The entries as TableFoods, each checked by itself. A `place` cannot be kept on the shelf. */
+function foodsOf(entries, problems, shelf) {
+  function complete() {
+    const foods = withAllFamilies(entries.map(completeEntry));
+    foods.forEach(checkFood);
+    return foods.map((food) => ({ ...food, cautions: cautionsOfFood(food), place: null }));
+  }
+  // As pairs, since JSON would lose the difference between a field left out and one refused.
+  const kept = shelf.entryFor(JSON.stringify(entries.map(Object.entries)));
+  return readThrough(kept, problems, complete).map((food, index) => ({
+    ...food,
+    place: entries[index].place,
+  }));
+}
+
 /** Every file of the folder as one table, or null if part of it cannot be read. */
-export function readFoodTable(folder, problems, cache = NO_CACHE) {
-  const shelf = cache.shelfFor(folder);
+export function readFoodTable(folder, problems, shelf = NO_CACHE.shelfFor()) {
   const entries = listFiles(folder)
     .filter(isYaml)
     .flatMap((file) => readEntries(file, FOOD_FIELDS, problems, shelf));
-  shelf.save();
+
   if (entries.length === 0) problems.push({ file: folder, message: "There are no foods here." });
   if (entries.length === 0 || entries.includes(null)) return null;
-  const foods = withAllFamilies(entries.filter((food) => food.name).map(completeEntry)).map(
-    (food) => ({ ...food, cautions: cautionsOfFood(food) }),
+  const foods = foodsOf(
+    entries.filter(({ name }) => name),
+    problems,
+    shelf,
   );
-  foods.forEach(checkFood);
 
   const { byKey, byId } = indexFoods(foods);
   const withId = (id) => byId.get(id);

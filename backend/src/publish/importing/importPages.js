@@ -10,6 +10,8 @@ import { draftRecipe } from "./draftRecipe.js";
 import { readSavedPage } from "./savedPage.js";
 
 const MOST_ID_WORDS = 8;
+// An id stands in the page's address for good, so it must claim nothing that an edit could undo.
+const DIET_CLAIM = /\b([a-z]+-free(?!-range)|vegan|eggless|low-fodmap)\b/g;
 
 function readTablesFor(author, contentDir, cache) {
   const problems = [];
@@ -26,7 +28,9 @@ function readTablesFor(author, contentDir, cache) {
 /** An id that no recipe has, so that moving the draft among them replaces nothing. */
 function freeId(title, author, contentDir) {
   const taken = listFiles(path.join(contentDir, "recipes")).map(recipeIdOf);
-  const words = idFrom(title).match(/[a-z\d]{1,20}/g) ?? ["recipe"];
+  const words = idFrom(title)
+    .replace(DIET_CLAIM, "")
+    .match(/[a-z\d]{1,20}/g) ?? ["recipe"];
   let id = words.slice(0, MOST_ID_WORDS).join("-");
   while (taken.includes(id)) id += `-${author}`;
   return id;

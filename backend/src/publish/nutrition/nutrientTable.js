@@ -1,6 +1,7 @@
 // nutrients.yaml: what 100 g of each food holds.
 import { NUTRIENTS } from "@arrowroot/recipe-rules/vocabulary";
 import { existsSync } from "node:fs";
+import { readThrough } from "../cache/cache.js";
 import { isRecord } from "../files/fields.js";
 import { readSource } from "../files/sourceFiles.js";
 import { parseYaml } from "../files/yamlFile.js";
@@ -30,18 +31,25 @@ function readRow(row, place) {
   return nutrients;
 }
 
-/** Nutrients by food id. Content with no such file is published without nutrition. */
-export function readNutrientTable(file, foods, problems) {
-  const source = existsSync(file) && readSource(file, problems);
-  const { value, place } = (source && parseYaml(source, problems)) || {};
+function parseTable(source, ids, problems) {
+  const { value, place } = parseYaml(source, problems) ?? {};
   if (value && !isRecord(value)) {
     place.report("Start each line with a food's id and a colon.");
     return new Map();
   }
   return new Map(
     Object.entries(value || {}).map(([id, row]) => {
-      if (!foods.withId(id)) place.at(id).report(`No food has the id '${id}'. Mend or remove it.`);
+      if (!ids.includes(id)) place.at(id).report(`No food has the id '${id}'. Mend or remove it.`);
       return [id, readRow(row, place.at(id))];
     }),
   );
+}
+
+/** Nutrients by food id. Content with no such file is published without nutrition. */
+export function readNutrientTable(file, foods, problems, shelf) {
+  const source = existsSync(file) && readSource(file, problems);
+  if (!source) return new Map();
+  const ids = foods.all.map(({ id }) => id);
+  const entry = shelf.entryFor(file, source.text, ids.join());
+  return readThrough(entry, problems, () => parseTable(source, ids, problems));
 }
