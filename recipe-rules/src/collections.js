@@ -9,6 +9,12 @@ export function groupBy(items, keyOf) {
   return groups;
 }
 
+/** In order. The last group may be smaller. */
+export const inGroupsOf = (size, items) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, group) =>
+    items.slice(group * size, (group + 1) * size),
+  );
+
 export const unique = (values) => [...new Set(values)];
 
 /** `changed`, or the very same `items` if nothing in them has changed. */
@@ -41,8 +47,15 @@ export function weakMemo(derive) {
   };
 }
 
-export const pick = (object, fields) =>
-  Object.fromEntries(fields.map((field) => [field, object[field]]));
+// Loops, since these two run for every ingredient line of a download.
+export function pick(object, fields) {
+  const picked = {};
+  for (const field of fields) picked[field] = object[field];
+  return picked;
+}
 
-export const omit = (object, fields) =>
-  Object.fromEntries(Object.entries(object).filter(([field]) => !fields.includes(field)));
+export function omit(object, fields) {
+  const kept = {};
+  for (const field in object) if (!fields.includes(field)) kept[field] = object[field];
+  return kept;
+}

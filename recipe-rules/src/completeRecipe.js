@@ -85,15 +85,18 @@ export function recipeCompleter(recipes) {
     return factsByName.get(name);
   }
 
-  const completeFood = (food) => ({
-    ...food,
-    foodId: food.foodId ?? factsOf(food.name).foodId,
-    allergens: food.allergens ?? factsOf(food.name).allergens,
+  const knownOf = ({ name, foodId, allergens }) => ({
+    foodId: foodId ?? factsOf(name).foodId,
+    allergens: allergens ?? factsOf(name).allergens,
   });
+  const completeFood = (food) => ({ ...food, ...knownOf(food) });
 
   return (recipe) => {
     const ingredients = recipe.ingredients.map((ingredient) => ({
-      ...completeFood(omit(ingredient, ["swap", "dairySwap"])),
+      ...ingredient,
+      ...knownOf(ingredient),
+      swap: undefined,
+      dairySwap: undefined,
       neverBought: ingredient.neverBought ?? (TAP_WATER.test(ingredient.name) || undefined),
       swaps: swapsOf(ingredient, aisles)?.map(completeFood),
       otherDairy: ingredient.otherDairy && completeFood(ingredient.otherDairy),

@@ -3,7 +3,7 @@
 // with the catalog. packing.js stores the parts, and unpacking.js joins them for the screens.
 import crc32 from "crc-32";
 import { catalogFieldsHash } from "./catalogShape.js";
-import { omit, pick, sortedBy } from "./collections.js";
+import { inGroupsOf, omit, pick, sortedBy } from "./collections.js";
 import { recipeCompleter } from "./completeRecipe.js";
 import { foldText } from "./foldText.js";
 
@@ -89,11 +89,7 @@ const pageEntryOf = ({ ingredients, ...recipe }) => ({
 export function splitCatalog({ recipes, authors, resources, foods }, manifest) {
   const completed = sortedBy(recipes, ({ title }) => foldText(title)).map(recipeCompleter(recipes));
   const { lineFoods, positionOf } = createLineFoods();
-  const pages = [];
-  for (let first = 0; first < completed.length; first += RECIPES_PER_PAGE) {
-    const onPage = completed.slice(first, first + RECIPES_PER_PAGE);
-    pages.push(() => onPage.map(pageEntryOf));
-  }
+  const pages = inGroupsOf(RECIPES_PER_PAGE, completed).map((page) => () => page.map(pageEntryOf));
 
   const index = {
     pageSize: RECIPES_PER_PAGE,
