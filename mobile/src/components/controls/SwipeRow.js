@@ -22,12 +22,21 @@ function useClickGuard(isOn) {
   return view;
 }
 
-/** A row that slides left to show `actions`, each `{label, icon, tone, onPress}`. */
-export default function SwipeRow({ actions, testID, children }) {
+/**
+ * A row that slides left to show `actions`, each `{label, icon, tone, onPress}`. A list may reuse it
+ * for another `itemId`.
+ */
+export default function SwipeRow({ itemId, actions, testID, children }) {
   const styles = useStyles();
   const swipeable = useRef(null);
   // Closed, a row has no action buttons for the keyboard or a screen reader to stumble on.
   const [isAjar, setAjar] = useState(false);
+  // Building the gestures anew is slow, so only a row that was left open starts afresh.
+  const [shown, setShown] = useState({ itemId, key: 0 });
+  if (shown.itemId !== itemId) {
+    setShown({ itemId, key: shown.key + Number(isAjar) });
+    setAjar(false);
+  }
   const content = useClickGuard(isAjar);
   const close = () => swipeable.current.close();
 
@@ -54,6 +63,7 @@ export default function SwipeRow({ actions, testID, children }) {
 
   return (
     <Swipeable
+      key={shown.key}
       ref={swipeable}
       testID={testID}
       overshootRight={false}

@@ -62,8 +62,7 @@ export default function MealRow({ entry }) {
   ];
 
   return (
-    // The key keeps a reused row from arriving already swiped open.
-    <SwipeRow key={entry.id} testID={`swipe-${entry.id}`} actions={[remove]}>
+    <SwipeRow itemId={entry.id} testID={`swipe-${entry.id}`} actions={[remove]}>
       <View testID="history-entry" style={styles.row}>
         <WarnedRecipeLine
           record={entry}
@@ -79,7 +78,7 @@ export default function MealRow({ entry }) {
             onPress={() => showMenu({ title, subtitle: date, items })}
           />
         </WarnedRecipeLine>
-        {entry.comment ? <MealComment comment={entry.comment} /> : null}
+        {entry.comment ? <MealComment key={entry.id} comment={entry.comment} /> : null}
       </View>
     </SwipeRow>
   );
