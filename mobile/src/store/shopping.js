@@ -71,6 +71,15 @@ export const selectMealsInView = createSelector([selectListedMeals], (meals) =>
 
 export const selectListItems = createSelector([selectList], itemsOf);
 
+const selectChecks = createSelector(
+  [selectListItems],
+  (items) => new Map(items.map(({ id, checked }) => [id, checked])),
+);
+
+/** As of now, though `items` may be a moment old. */
+export const selectAreChecked = (state, items) =>
+  items.every(({ id, checked }) => selectChecks(state).get(id) ?? checked);
+
 /** The foods kept at home that have not run out. */
 export const selectInStock = createSelector([selectPantry, selectList], inStock);
 

@@ -1,5 +1,4 @@
 import { toggled } from "@arrowroot/recipe-rules/collections";
-import { useIsFocused } from "@react-navigation/native";
 import { useDeferredValue, useReducer } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { LinearTransition } from "react-native-reanimated";
@@ -40,17 +39,11 @@ function linesOf({ key, rows, ...group }, toggledKeys) {
   ];
 }
 
-/** While another screen is adding to the list, this one catches up in the background. */
-function useListItems() {
-  const items = useSelector(selectListItems);
-  const unhurried = useDeferredValue(items);
-  return useIsFocused() ? items : unhurried;
-}
-
 export default function ShoppingList({ whenEmpty }) {
   const paddingBottom = useTabClearance();
-  const items = useListItems();
-  const layout = useSelector(selectListLayout);
+  // Regrouping can wait for a frame: a row shows its own check at once.
+  const items = useDeferredValue(useSelector(selectListItems));
+  const layout = useDeferredValue(useSelector(selectListLayout));
   const { setChecked, hasSunk } = useSinkingChecks();
   const [toggledKeys, toggle] = useReducer(toggled, []);
   const lines = groupList(items, { ...layout, hasSunk }).flatMap((group) =>

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 import { useDispatch } from "react-redux";
 import { tapLightly } from "../../services/haptics";
 import { checkItems } from "../../store/listActions";
@@ -22,10 +22,12 @@ export function useSinkingChecks() {
 
   function setChecked(items, checked) {
     tapLightly();
-    const places = Object.fromEntries(items.map((item) => [item.id, item.checked]));
-    setHeld((earlier) => ({ ...places, ...earlier }));
-    dispatch(checkItems(Object.keys(places), checked));
+    const before = Object.fromEntries(items.map((item) => [item.id, item.checked]));
+    setHeld((earlier) => ({ ...before, ...earlier }));
+    dispatch(checkItems(Object.keys(before), checked));
   }
 
-  return { setChecked, hasSunk: (item) => held?.[item.id] ?? item.checked };
+  // In step with the list's items, which are deferred too.
+  const places = useDeferredValue(held);
+  return { setChecked, hasSunk: (item) => places?.[item.id] ?? item.checked };
 }
