@@ -1,7 +1,7 @@
-// A day is a local calendar day, "YYYY-MM-DD". It never passes through UTC.
+// A day is a local calendar day, "YYYY-MM-DD". It is never read off a time in UTC.
 import { NAMED_SEASONS } from "@arrowroot/recipe-rules/vocabulary";
 import { addDays } from "date-fns/addDays";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { millisecondsInDay } from "date-fns/constants";
 import { format } from "date-fns/format";
 import { formatISO } from "date-fns/formatISO";
 import { isExists } from "date-fns/isExists";
@@ -32,8 +32,9 @@ export const isMoment = (value) =>
   /^\d{4}-\d\d-\d\d[T ]/.test(value) &&
   !Number.isNaN(Date.parse(value));
 
+/** Counted between two midnights of UTC, where no clock change makes a day longer or shorter. */
 export const daysApart = (earlier, later) =>
-  differenceInCalendarDays(dateOf(later), dateOf(earlier));
+  (Date.parse(later) - Date.parse(earlier)) / millisecondsInDay;
 
 export const daysAfter = (day, count) => dayOf(addDays(dateOf(day), count));
 

@@ -8,6 +8,7 @@ import Labeled from "../../components/layout/Labeled";
 import { useClose } from "../../components/overlays/overlayContext";
 import Sheet from "../../components/overlays/Sheet";
 import Text from "../../components/Text";
+import Unhurried from "../../components/Unhurried";
 import { SWITCH_LABELS } from "../../domain/finding/filterChips";
 import { TIME_LIMITS } from "../../domain/finding/filters";
 import {
@@ -17,6 +18,7 @@ import {
   selectResults,
 } from "../../store/browse";
 import { selectCatalog } from "../../store/catalog";
+import { motionMs, SLIDE_MS } from "../../theme/motion";
 import ClearFilters from "./ClearFilters";
 import FreeOfFilters from "./FreeOfFilters";
 import HouseholdSummary from "./HouseholdSummary";
@@ -61,32 +63,34 @@ export default function FilterSheet({ onOpenHousehold }) {
           onChange={(maxMinutes) => change({ maxMinutes })}
         />
       </Labeled>
-      <Labeled label="Season">
-        <ChipChoices
-          values={NAMED_SEASONS}
-          chosen={filters.seasons}
-          onChange={(seasons) => change({ seasons })}
-        />
-      </Labeled>
-      <Labeled label="Only">
-        <ChipChoices
-          values={SWITCHES}
-          chosen={SWITCHES.filter((field) => filters[field])}
-          labelOf={(field) => SWITCH_LABELS[field]}
-          onChange={(chosen) => change(switchesFrom(chosen))}
-        />
-        <Text type="small" tone="quiet">
-          Portable: travels well in a lunchbox or a jar.
-        </Text>
-      </Labeled>
-      <Labeled label="Author">
-        <ChipChoices
-          values={authors.map(({ id }) => id)}
-          chosen={filters.authorIds}
-          labelOf={(authorId) => authors.find(({ id }) => id === authorId).displayName}
-          onChange={(authorIds) => change({ authorIds })}
-        />
-      </Labeled>
+      <Unhurried afterMs={motionMs(SLIDE_MS)}>
+        <Labeled label="Season">
+          <ChipChoices
+            values={NAMED_SEASONS}
+            chosen={filters.seasons}
+            onChange={(seasons) => change({ seasons })}
+          />
+        </Labeled>
+        <Labeled label="Only">
+          <ChipChoices
+            values={SWITCHES}
+            chosen={SWITCHES.filter((field) => filters[field])}
+            labelOf={(field) => SWITCH_LABELS[field]}
+            onChange={(chosen) => change(switchesFrom(chosen))}
+          />
+          <Text type="small" tone="quiet">
+            Portable: travels well in a lunchbox or a jar.
+          </Text>
+        </Labeled>
+        <Labeled label="Author">
+          <ChipChoices
+            values={authors.map(({ id }) => id)}
+            chosen={filters.authorIds}
+            labelOf={(authorId) => authors.find(({ id }) => id === authorId).displayName}
+            onChange={(authorIds) => change({ authorIds })}
+          />
+        </Labeled>
+      </Unhurried>
     </Sheet>
   );
 }

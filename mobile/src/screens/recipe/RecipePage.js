@@ -1,5 +1,6 @@
 import { useDeferredValue, useState } from "react";
 import { shallowEqual, useSelector } from "react-redux";
+import Unhurried from "../../components/Unhurried";
 import { selectRecipe } from "../../store/catalog";
 import { selectChoice } from "../../store/choices";
 import { selectQueueItem } from "../../store/queue";
@@ -42,14 +43,14 @@ export default function RecipePage({ summary }) {
         />
       }
       method={
-        <>
+        <Unhurried>
           <NoteCard recipeId={recipe.id} />
           <Steps recipe={recipe} choice={choice} units={units} />
           <ServeWith recipe={recipe} choice={choice} />
           <Nutrition recipe={recipe} choice={choice} />
           <Keeping recipe={recipe} />
           {recipe.source && <SourceCredit source={recipe.source} />}
-        </>
+        </Unhurried>
       }
       footer={<PlanButtons recipe={recipe} choice={choice} queued={queued} />}
     />

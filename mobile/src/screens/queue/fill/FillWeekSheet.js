@@ -9,16 +9,19 @@ import Labeled from "../../../components/layout/Labeled";
 import Notice from "../../../components/Notice";
 import { useClose } from "../../../components/overlays/overlayContext";
 import Sheet from "../../../components/overlays/Sheet";
+import Unhurried from "../../../components/Unhurried";
 import { dayTitle } from "../../../domain/plan/dayText";
 import { selectHousehold } from "../../../store/household";
 import { queueDishes } from "../../../store/planning";
+import { motionMs, SLIDE_MS } from "../../../theme/motion";
 import ServingSegments from "../../shared/plan/ServingSegments";
 import { usePlanChange } from "../../shared/plan/usePlanChange";
 import ProposalLine from "./ProposalLine";
 import { useWeekProposal } from "./useWeekProposal";
 
-const COMMON_SIZES = [2, 4, 6, 8];
+const COMMON_SIZES = [2, 3, 4, 5, 6, 8];
 const FIRST_GUESS = 4;
+const DAYS_ON_SCREEN = 3;
 
 export default function FillWeekSheet({ days }) {
   const close = useClose();
@@ -34,8 +37,24 @@ export default function FillWeekSheet({ days }) {
     changePlan(queueDishes(dishes), `Added ${dinnersText} to your queue`);
   }
 
+  const dayCards = [...groupBy(week, ({ day }) => day)].map(([day, proposals]) => (
+    <Labeled key={day} label={dayTitle(day)}>
+      <Card>
+        {proposals.map((proposal) => (
+          <ProposalLine
+            key={proposal.role}
+            proposal={proposal}
+            onReplace={() => replace(proposal)}
+            onSkip={() => skip(proposal)}
+          />
+        ))}
+      </Card>
+    </Labeled>
+  ));
+
   return (
     <Sheet
+      tall={days.length > DAYS_ON_SCREEN}
       title="Fill my week"
       subtitle="Dinners that suit your household. Tap one for a look."
       footer={dinners > 0 && <Button label={`Add ${dinnersText} to the queue`} onPress={accept} />}
@@ -53,20 +72,8 @@ export default function FillWeekSheet({ days }) {
           message="Nothing else fits your household's diet and time. A day can also take leftovers."
         />
       )}
-      {[...groupBy(week, ({ day }) => day)].map(([day, proposals]) => (
-        <Labeled key={day} label={dayTitle(day)}>
-          <Card>
-            {proposals.map((proposal) => (
-              <ProposalLine
-                key={proposal.role}
-                proposal={proposal}
-                onReplace={() => replace(proposal)}
-                onSkip={() => skip(proposal)}
-              />
-            ))}
-          </Card>
-        </Labeled>
-      ))}
+      {dayCards.slice(0, DAYS_ON_SCREEN)}
+      <Unhurried afterMs={motionMs(SLIDE_MS)}>{dayCards.slice(DAYS_ON_SCREEN)}</Unhurried>{" "}
     </Sheet>
   );
 }
