@@ -14,6 +14,7 @@ import { selectQueuedIds } from "../store/queue";
 import { selectCountToBuy } from "../store/shopping";
 import { themedStyles } from "../theme/appearance";
 import { CENTERED, column, FLOATING_TABS, RADIUS, SPACE } from "../theme/metrics";
+import { releaseTab, touchTab } from "./touchedTab";
 
 const GLYPHS = {
   Browse: BookOpen,
@@ -51,6 +52,9 @@ function TabButton({ route, isCurrent, navigation }) {
       label={count > 0 ? `${name}, ${count} ${COUNTS[name].noun}` : name}
       aria-selected={isCurrent}
       repeatable
+      delayPressIn={0}
+      onPressIn={() => touchTab(name)}
+      onPressOut={releaseTab}
       onPress={press}
       style={styles.tab}
     >

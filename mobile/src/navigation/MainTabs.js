@@ -6,6 +6,7 @@ import { selectCatalog } from "../store/catalog";
 import FloatingTabs from "./FloatingTabs";
 import LaterScreen from "./LaterScreen";
 import TabScene from "./TabScene";
+import TabsLayout from "./TabsLayout";
 
 const { Navigator, Screen: Tab } = createBottomTabNavigator();
 
@@ -16,9 +17,12 @@ function BrowseTab() {
 }
 
 const renderTabs = (props) => <FloatingTabs {...props} />;
+const layout = (props) => <TabsLayout {...props} />;
 
 const screenLayout = ({ route, children }) => (
-  <TabScene place={TABS.indexOf(route.name)}>{children}</TabScene>
+  <TabScene name={route.name} place={TABS.indexOf(route.name)}>
+    {children}
+  </TabScene>
 );
 
 export default function MainTabs() {
@@ -26,6 +30,7 @@ export default function MainTabs() {
     <Navigator
       tabBar={renderTabs}
       backBehavior="history"
+      layout={layout}
       screenLayout={screenLayout}
       screenOptions={{ headerShown: false, lazy: false }}
     >

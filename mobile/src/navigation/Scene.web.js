@@ -9,7 +9,8 @@ import { themedStyles } from "../theme/appearance";
 
 export const STACK_PRESENTATION = "transparentModal";
 
-export default function Scene({ children }) {
+/** One that `isExpected` on top is drawn already, under the screen that covers it. */
+export default function Scene({ isExpected, children }) {
   const styles = useStyles();
   const isOnTop = useIsFocused();
   const [wasShown, setShown] = useState(isOnTop);
@@ -29,7 +30,10 @@ export default function Scene({ children }) {
   return (
     <View
       onFocus={noteFocus}
-      style={[styles.scene, !isOnTop && (wasShown ? styles.covered : styles.waiting)]}
+      style={[
+        styles.scene,
+        !isOnTop && !isExpected && (wasShown ? styles.covered : styles.waiting),
+      ]}
     >
       <ScreenFocusContext value={isOnTop}>{children}</ScreenFocusContext>
     </View>
@@ -37,9 +41,7 @@ export default function Scene({ children }) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  // The tabs switch pointer events on and off above this, and every element that inherited the change
-  // would be restyled.
-  scene: { flex: 1, contain: "strict", pointerEvents: "auto", backgroundColor: palette.page },
+  scene: { flex: 1, contain: "strict", backgroundColor: palette.page },
   // A tab that is built ahead must be laid out, to measure itself. Once shown, it is kept as it is.
   waiting: { visibility: "hidden" },
   covered: { contentVisibility: "hidden" },
