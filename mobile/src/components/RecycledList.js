@@ -1,5 +1,5 @@
 import { FlashList, useFlashListContext } from "@shopify/flash-list";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import { useReadingOrder } from "./useReadingOrder";
 
@@ -20,15 +20,17 @@ function Cell({ ref, index, onLayout, ...props }) {
   );
 }
 
-/** FlashList, as this app uses it. */
-export default function RecycledList(props) {
+/** FlashList, as this app uses it. Until it is scrolled, it draws `aheadAtTop` beyond the screen. */
+export default function RecycledList({ aheadAtTop = 0, ...props }) {
+  // The list adds what it cannot draw above to what it draws below.
+  const atTop = useDeferredValue(aheadAtTop, 0) / 2;
   const [isAtTop, setAtTop] = useState(true);
   return (
     <FlashList
       maintainVisibleContentPosition={STAY_PUT}
       CellRendererComponent={Cell}
       // Filters are changed at the top, where drawing ahead would only slow each change down.
-      drawDistance={isAtTop ? 0 : DRAW_AHEAD}
+      drawDistance={isAtTop ? atTop : DRAW_AHEAD}
       onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y <= 0)}
       {...props}
     />

@@ -44,7 +44,11 @@ const selectOrderedSummaries = createSelector(
   orderSummaries,
 );
 
-const selectSearch = createSelector([selectSummaries, selectQuery], searchCatalog, ONLY_THE_LATEST);
+const selectSearch = createSelector(
+  [selectSummaries, (state, query = selectQuery(state)) => query],
+  searchCatalog,
+  ONLY_THE_LATEST,
+);
 
 const selectCriteria = createSelector(
   [
@@ -69,6 +73,7 @@ const selectCriteria = createSelector(
 
 const fromCriteria = (derive) => createSelector([selectOrderedSummaries, selectCriteria], derive);
 
+/** Of what is typed, unless it is given another query. */
 export const selectFindings = fromCriteria(findRecipes);
 export const selectResults = (state) => selectFindings(state).found;
 export const selectSwapExtras = fromCriteria(countSwapExtras);

@@ -1,13 +1,12 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { useDeferredValue, useEffect, useRef, useState } from "react";
+import { useDeferredValue, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
 import Page from "../../components/layout/Page";
 import { useTabClearance } from "../../components/layout/useTabClearance";
-import { selectActiveCount, selectFindings } from "../../store/browse";
+import { selectActiveCount, selectFindings, selectQuery } from "../../store/browse";
 import { selectTodaysDinner } from "../../store/plan";
-import { motionMs } from "../../theme/motion";
 import RecipeGrid from "../shared/finding/RecipeGrid";
 import TodaysDinner from "../shared/plan/TodaysDinner";
 import BrowseControls from "./BrowseControls";
@@ -17,34 +16,30 @@ import NoMatches from "./NoMatches";
 import ResultsLine from "./ResultsLine";
 import UnfitHeading from "./UnfitHeading";
 
+// About the room that dinner and the kitchens take. The cards that will fill it at the first letter
+// or filter are built beforehand.
+const EXTRAS_HEIGHT = 330;
+
 export default function BrowseScreen() {
   const grid = useRef(null);
   useScrollToTop(grid);
   const dinner = useSelector(selectTodaysDinner);
   const clearance = useTabClearance();
   // Deferred, so that a typed letter or a tapped chip shows before the cards are drawn.
-  const findings = useDeferredValue(useSelector(selectFindings));
+  const query = useDeferredValue(useSelector(selectQuery));
+  const findings = useDeferredValue(useSelector((state) => selectFindings(state, query)));
   const isFiltered = useDeferredValue(useSelector((state) => selectActiveCount(state) > 0));
   // Any new search or filter hides them again.
   const [revealedIn, setRevealedIn] = useState(null);
   const isRevealed = revealedIn === findings;
   const { found, near, hidden, search } = findings;
   const summaries = found.length > 0 ? found : near;
-
-  useEffect(() => {
-    if (!isRevealed || summaries.length === 0) return;
-    // Their heading was the last row, so they have appeared below the screen.
-    grid.current.scrollToIndex({
-      index: summaries.length,
-      viewPosition: 0.35,
-      animated: motionMs(1) > 0,
-    });
-  }, [isRevealed, summaries]);
+  const isUnnarrowed = !search && !isFiltered;
 
   const header = (
     <>
       <BrowseControls />
-      {!search && !isFiltered && (
+      {isUnnarrowed && (
         <>
           {dinner.length > 0 ? <TodaysDinner meals={dinner} /> : <Invitation />}
           <Kitchens />
@@ -75,6 +70,7 @@ export default function BrowseScreen() {
         more={isRevealed ? hidden : []}
         search={search}
         header={header}
+        aheadAtTop={isUnnarrowed ? EXTRAS_HEIGHT : 0}
         clearance={clearance}
       />
     </Page>

@@ -1,3 +1,5 @@
+import { inGroupsOf } from "@arrowroot/recipe-rules/collections";
+import { useEffect } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { useBreakpoints } from "../../../components/layout/useBreakpoints";
@@ -7,6 +9,7 @@ import { shareText } from "../../../domain/finding/nearMatches";
 import { matchNote } from "../../../domain/finding/search";
 import { selectCardMarks } from "../../../store/cards";
 import { SPACE, WIDTH } from "../../../theme/metrics";
+import { motionMs } from "../../../theme/motion";
 import { useQueueing } from "../plan/useQueueing";
 import { useFavoriteToggle } from "../records/useFavorite";
 import { useGoTo } from "../routing/useGoTo";
@@ -17,12 +20,7 @@ const LEAST_COLUMN_WIDTH = { phone: 160, tablet: 240 };
 const KEYBOARD_DISMISSAL = Platform.OS === "web" ? "none" : "on-drag";
 const DIVIDER = {};
 
-const keyOf = (item) => (item === DIVIDER ? "divider" : `recipe ${item.id}`);
-const typeOf = (item) => (item === DIVIDER ? "divider" : "card");
-
-function spanDivider(layout, item, index, columns) {
-  layout.span = item === DIVIDER ? columns : 1;
-}
+const typeOf = (row) => (row === DIVIDER ? "divider" : "cards");
 
 const notesOn = (summary, search) =>
   search && [shareText(summary, search), matchNote(summary, search)].filter(Boolean).join("\n");
@@ -41,9 +39,18 @@ function useCardActions() {
 
 /**
  * Cards for `summaries`, in as many columns as fit, then a `divider`, if given, and cards for
- * `more`. Each says how it answers the `search`, if there is one.
+ * `more`, which are scrolled to. Each says how it answers the `search`, if there is one.
  */
-export default function RecipeGrid({ ref, summaries, divider, more, search, header, clearance }) {
+export default function RecipeGrid({
+  ref,
+  summaries,
+  divider,
+  more,
+  search,
+  header,
+  clearance,
+  aheadAtTop,
+}) {
   const actions = useCardActions();
   const marksOf = useSelector(selectCardMarks);
   const { width, textScale, isWide } = useBreakpoints();
@@ -52,28 +59,49 @@ export default function RecipeGrid({ ref, summaries, divider, more, search, head
   const columns = Math.max(1, Math.floor(gridWidth / (columnWidth * textScale)));
   const paddingHorizontal = (width - gridWidth) / 2 + SPACE.md - CARD_MARGIN;
 
-  const renderItem = ({ item }) =>
-    item === DIVIDER ? (
+  const cell = { width: `${100 / columns}%` };
+
+  // Rows, not the list's own columns, which it lays out again and again to level their heights.
+  const rows = inGroupsOf(columns, summaries);
+  const dividerIndex = rows.length;
+  const hasMore = more?.length > 0;
+
+  useEffect(() => {
+    if (!hasMore || dividerIndex === 0) return;
+    // The divider was the last row, so they have appeared below the screen.
+    ref.current.scrollToIndex({
+      index: dividerIndex,
+      viewPosition: 0.35,
+      animated: motionMs(1) > 0,
+    });
+  }, [ref, hasMore, dividerIndex]);
+
+  const renderRow = ({ item: row }) =>
+    row === DIVIDER ? (
       <View style={styles.fullWidth}>{divider}</View>
     ) : (
-      <RecipeCard
-        summary={item}
-        notes={notesOn(item, search)}
-        {...marksOf(item)}
-        isRoomy={isWide}
-        actions={actions}
-      />
+      <View style={styles.row}>
+        {row.map((summary, column) => (
+          <View key={column} style={cell}>
+            <RecipeCard
+              summary={summary}
+              notes={notesOn(summary, search)}
+              {...marksOf(summary)}
+              isRoomy={isWide}
+              actions={actions}
+            />
+          </View>
+        ))}
+      </View>
     );
 
   return (
     <RecycledList
       ref={ref}
-      data={divider ? [...summaries, DIVIDER, ...more] : summaries}
-      renderItem={renderItem}
-      keyExtractor={keyOf}
+      data={divider ? [...rows, DIVIDER, ...inGroupsOf(columns, more)] : rows}
+      renderItem={renderRow}
       getItemType={typeOf}
-      overrideItemLayout={spanDivider}
-      numColumns={columns}
+      aheadAtTop={aheadAtTop}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.fullWidth}
       contentContainerStyle={{ paddingHorizontal, paddingBottom: clearance }}
@@ -84,5 +112,6 @@ export default function RecipeGrid({ ref, summaries, divider, more, search, head
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: "row" },
   fullWidth: { paddingHorizontal: CARD_MARGIN },
 });
