@@ -42,6 +42,16 @@
       :is(input, textarea, select):focus-visible {
         outline-color: light-dark(#4f7d00, #a5d66a);
       }
+      /* For SheetFrame.js: from below its container until the two end together. */
+      @keyframes sheet-in {
+        from {
+          transform: translateY(100cqh);
+          animation-timing-function: cubic-bezier(0.33, 1, 0.68, 1);
+        }
+        to {
+          transform: translateY(max(0px, 100cqh - 100%));
+        }
+      }
     </style>
   </head>
   <body>

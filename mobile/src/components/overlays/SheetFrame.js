@@ -6,12 +6,15 @@ import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../theme/appearance";
 import { RADIUS, SPACE } from "../../theme/metrics";
-import { SLIDE_MS } from "../../theme/motion";
+import { motionMs, SLIDE_MS } from "../../theme/motion";
 import ActionBar from "../layout/ActionBar";
 import { useClose } from "./overlayContext";
 import Scrim from "./Scrim";
 
 const SLIDE = { duration: SLIDE_MS, easing: Easing.out(Easing.cubic) };
+const AT_ONCE = { ...SLIDE, duration: 1 };
+// The slide starts this far in, or its first frame would show nothing.
+const FRAME_MS = 17;
 const MAX_WIDTH = 560;
 const FULL_HEIGHT = ["100%"];
 
@@ -21,6 +24,16 @@ const IS_BROWSER = Platform.OS === "web";
 
 // The library takes its footer as a component, and a new component on each render would lose focus.
 const FooterContext = createContext(null);
+
+/**
+ * In a browser the library takes several frames to measure and place a sheet. The keyframes in
+ * index.html slide it in from the first, and hold it there until it `isPlaced`.
+ */
+const slidingIn = (tall, isPlaced) => ({
+  minHeight: tall ? "100%" : undefined,
+  justifyContent: "flex-end",
+  animation: `sheet-in ${motionMs(SLIDE_MS)}ms -${FRAME_MS}ms ${isPlaced ? "backwards" : "both"}`,
+});
 
 function Footer(props) {
   return <BottomSheetFooter {...props}>{useContext(FooterContext)}</BottomSheetFooter>;
@@ -50,7 +63,8 @@ export default function SheetFrame({
   const { width } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(81);
   const sheet = useRef(null);
-  const hasOpened = useRef(false);
+  const [isPlaced, setPlaced] = useState(false);
+  const isHeld = IS_BROWSER && !isPlaced;
   const close = useClose();
 
   useEffect(() => {
@@ -58,14 +72,16 @@ export default function SheetFrame({
   }, [isClosing]);
 
   function noteRest(index) {
-    if (index === 0 && !hasOpened.current && !isClosing) onOpened?.();
-    hasOpened.current = true;
+    if (index === 0 && !isPlaced && !isClosing) onOpened?.();
+    setPlaced(true);
   }
 
   const footerBar = footer ? (
-    <ActionBar onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
-      {footer}
-    </ActionBar>
+    <View style={isHeld && styles.unplaced}>
+      <ActionBar onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+        {footer}
+      </ActionBar>
+    </View>
   ) : null;
 
   return (
@@ -79,7 +95,7 @@ export default function SheetFrame({
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
-            animationConfigs={SLIDE}
+            animationConfigs={isHeld ? AT_ONCE : SLIDE}
             snapPoints={tall ? FULL_HEIGHT : undefined}
             enableDynamicSizing={!tall}
             detached={IS_BROWSER}
@@ -93,7 +109,11 @@ export default function SheetFrame({
             backgroundComponent={Ground}
             handleComponent={Grip}
             footerComponent={Footer}
-            style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+            containerStyle={IS_BROWSER && styles.container}
+            style={[
+              { marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) },
+              IS_BROWSER && !isClosing && slidingIn(tall, isPlaced),
+            ]}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View
@@ -114,6 +134,8 @@ export default function SheetFrame({
 
 const useStyles = themedStyles((palette) => ({
   stage: { flex: 1, overflow: IS_BROWSER ? "clip" : "hidden" },
+  container: { containerType: "size" },
+  unplaced: { visibility: "hidden" },
   leaving: { pointerEvents: "box-only" },
   ground: {
     borderTopLeftRadius: RADIUS.sheet,
