@@ -35,6 +35,7 @@ test("Browse is where it was left after a look at a recipe", async ({ app, page 
   const [firstName] = await app.drawnCards();
   await page.mouse.wheel(0, 3000);
   await expect(app.button(firstName)).toBeHidden();
+  await app.settle();
   const card = app.button((await app.drawnCards())[0]);
   await card.click();
 

@@ -9,11 +9,11 @@ test("a toast moves clear of the next screen's main button", async ({ app }) => 
   await app.checkbox(`Favorite ${SOUP.title}`).dblclick();
   await app.sees("Removed from Favorites");
   await app.tab("Queue");
+  await app.button("Add all to shopping list").waitFor();
+  await app.settle();
   const button = await app.button("Add all to shopping list").boundingBox();
-  await expect(async () => {
-    const undo = await app.button("Undo").boundingBox();
-    expect(undo.y + undo.height).toBeLessThan(button.y);
-  }).toPass();
+  const undo = await app.button("Undo").boundingBox();
+  expect(undo.y + undo.height).toBeLessThan(button.y);
 });
 
 test("the browser's Back does not take a typed comment with it", async ({ app, page }) => {
@@ -53,6 +53,7 @@ for (const [way, press] of Object.entries(WAYS_TO_PRESS)) {
     await app.visit(SOUP);
     await app.checkbox("Favorite").dblclick();
     await app.press("Mark Cooked");
+    await app.settle();
     await press(app.dialog("Mark Cooked").getByRole("button", { name: "Undo" }));
     await app.choose("Close");
     await expect(app.checkbox("Favorite")).toBeChecked();

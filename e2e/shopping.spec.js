@@ -13,6 +13,7 @@ test("a checked row sinks within its group, and nothing else moves", async ({ ap
   await app.shopFor(SOUP, CHICKEN);
   await pepper.evaluate((row) => row.scrollIntoView({ block: "center" }));
   await expect(app.heading("Produce")).not.toBeInViewport();
+  await app.settle();
   expect(await topOf(pepper)).toBeLessThan(await topOf(salt));
   const before = await headingTops();
 
