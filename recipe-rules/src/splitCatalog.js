@@ -86,7 +86,7 @@ const pageEntryOf = ({ ingredients, ...recipe }) => ({
 });
 
 /** @returns {CatalogParts} */
-export function splitCatalog({ recipes, authors, resources, foods }, manifest) {
+export function splitCatalog({ recipes, authors, resources, foods, recipePageUrl }, manifest) {
   const completed = sortedBy(recipes, ({ title }) => foldText(title)).map(recipeCompleter(recipes));
   const { lineFoods, positionOf } = createLineFoods();
   const pages = inGroupsOf(RECIPES_PER_PAGE, completed).map((page) => () => page.map(pageEntryOf));
@@ -96,6 +96,7 @@ export function splitCatalog({ recipes, authors, resources, foods }, manifest) {
     fieldsHash: catalogFieldsHash(),
     authors,
     resources,
+    recipePageUrl,
     foodTable: foods ?? [],
     foodTableHash: crc32.str(JSON.stringify(foods ?? [])),
     lineFoods,
