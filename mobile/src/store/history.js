@@ -18,7 +18,11 @@ import { readToday } from "./today";
 
 export const historySlice = createRecordSlice("history", {
   reducers: {
-    entryEdited: (history, entry) => changeWhere(history, withId(entry.id), entry),
+    // Another browser tab may have deleted it while it was edited.
+    entryEdited: (history, entry) =>
+      history.some(withId(entry.id))
+        ? changeWhere(history, withId(entry.id), entry)
+        : [...history, entry],
   },
   events: {
     [cooked]: (history, dishes) => [...history, ...dishes.map(({ entry }) => entry)],
@@ -63,7 +67,7 @@ export const saveMeal = (meal) => async (dispatch, getState, services) => {
   if (problems.cookedOn || problems.comment) return refused(problems);
 
   const fields = { ...meal, comment: meal.comment.trim() };
-  if (before) return dispatch(saveThenDispatch(historySlice.actions.entryEdited(fields)));
+  if (meal.id) return dispatch(saveThenDispatch(historySlice.actions.entryEdited(fields)));
   const state = getState();
   const entry = newEntry(state, fields, services);
   const waiting = [...selectQueuedMeals(state, meal.recipeId), ...selectListedMeals(state)];

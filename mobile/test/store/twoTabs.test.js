@@ -1,4 +1,5 @@
 import { selectCatalog } from "../../src/store/catalog";
+import { removeMeal, saveMeal } from "../../src/store/history";
 import { cookAgain, moveEntry } from "../../src/store/planning";
 import { deleteMyData } from "../../src/store/userData";
 import { SOUP } from "../fixtures/recipes";
@@ -125,4 +126,17 @@ describe("before either has heard of the other's change", () => {
     await second.queue("salmon");
     expect(recipeIdsOf((await agreedRecords()).queue)).toEqual(["salmon"]);
   });
+});
+
+test("an entry that is edited while the other tab deletes it returns, and uses up no meal", async () => {
+  await first.markCooked("soup");
+  await first.queue("soup", { day: "2027-01-09" });
+  await first.addAll();
+  const { history, queue, shopping } = await agreedRecords();
+  await second.dispatch(removeMeal(history[0].id));
+  await letTabsHear();
+  await first.dispatch(saveMeal({ ...history[0], comment: "Good" }));
+  const records = await agreedRecords();
+  expect(records.history).toEqual([{ ...history[0], comment: "Good" }]);
+  expect([records.queue, records.shopping]).toEqual([queue, shopping]);
 });
