@@ -52,7 +52,7 @@ export const { correctionsRead, staplesReviewed } = shoppingSlice.actions;
 export const selectList = (state) => state.shopping;
 
 const selectCurrentList = createSelector(
-  [selectList, selectCatalog, selectDiners, selectToday],
+  [selectList, selectCatalog, selectDiners, selectToday, selectQueue],
   withCurrentNeeds,
 );
 

@@ -171,3 +171,14 @@ test.each([
   await app.list("c");
   expect(app.rows()[0]).toBe(left);
 });
+
+test.each([
+  ["2027-01-10", 0],
+  ["2027-01-20", 1],
+])("the rest of a can opened today leaves a meal on %s with %i to buy", async (day, count) => {
+  const app = await launchWith([[milk("1/2")], [milk("1/2")]], "a");
+  await app.tapRow("coconut milk");
+  await app.queue("b", { day });
+  await app.addAll();
+  expect(app.select(selectCountToBuy)).toBe(count);
+});

@@ -40,6 +40,8 @@ export const mealsOf = (queue, recipeId) => mealsByRecipe(queue).get(recipeId) ?
 export const mealToMove = (queue, recipeId) =>
   mealsOf(queue, recipeId).find(isToTry) ?? mealsOf(queue, recipeId)[0];
 
+export const daysByEntryId = weakMemo((queue) => new Map(queue.map(({ id, day }) => [id, day])));
+
 export const entriesOn = (queue, day) => queue.filter((entry) => entry.day === day);
 
 /** Sorted by day and numbered. A queue that is so already is given back as it is. */

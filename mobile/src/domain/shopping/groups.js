@@ -2,6 +2,7 @@
 import { groupBy, sortedBy, weakMemo } from "@arrowroot/recipe-rules/collections";
 import { foldText } from "@arrowroot/recipe-rules/foldText";
 import { OTHER_AISLE } from "@arrowroot/recipe-rules/vocabulary";
+import { daysByEntryId } from "../plan/entries";
 import { titleOf } from "../records/recipeSnapshot";
 import { purchaseKeyOf } from "./listItems";
 import { isKeptAtHome } from "./pantry";
@@ -55,7 +56,7 @@ function aisleGroups(rows, { aisleOrder }) {
 
 /** A group for each meal, in the order of the plan. */
 function mealGroups(rows, { catalog, queue }) {
-  const days = new Map(queue.map(({ id, day }) => [id, day]));
+  const days = daysByEntryId(queue);
   const groups = [...groupBy(rows, ({ items }) => items[0].mealId)].map(([mealId, ownRows]) => {
     if (!mealId) return { key: "other", title: "Other items", rows: ownRows };
     const [item] = ownRows[0].items;

@@ -6,6 +6,7 @@ import { productFor } from "@arrowroot/recipe-rules/shopping/product";
 import { shopWordsIn } from "@arrowroot/recipe-rules/shopping/shopWords";
 import { foodIn, recipeIn, recipeSummaryIn } from "../catalog/catalog";
 import { choiceFor } from "../household/choice";
+import { daysByEntryId } from "../plan/entries";
 import { withMissingRowsGot } from "../records/format1/shopping";
 import { isSame } from "../records/merge";
 import { mapRecords } from "./listedMeals";
@@ -68,10 +69,13 @@ function refreshed(meal, catalog, diners) {
 }
 
 /** The list with every meal's needs up to date: the very same list if they were. */
-export function withCurrentNeeds(list, catalog, diners, today) {
+export function withCurrentNeeds(list, catalog, diners, today, queue) {
   const current = mapRecords(list, (record) => refreshed(record, catalog, diners));
   if (!list.some(({ got }) => got?.some(isSpare))) return current;
   return current
     .filter((meal, index) => meal !== list[index])
-    .reduce((result, { id }) => takeSpares(result, id, today), current);
+    .reduce(
+      (result, { id }) => takeSpares(result, id, { today, day: daysByEntryId(queue).get(id) }),
+      current,
+    );
 }

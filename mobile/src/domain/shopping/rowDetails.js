@@ -5,10 +5,11 @@ import { groupBy, sortedBy } from "@arrowroot/recipe-rules/collections";
 import { lastWordOf } from "@arrowroot/recipe-rules/shopping/product";
 import { boughtFor, soldIn } from "@arrowroot/recipe-rules/shopping/purchase";
 import { unitFacts } from "@arrowroot/recipe-rules/units";
+import { daysByEntryId } from "../plan/entries";
 
 /** `{mealId, day, items}` for each meal that needs the items, soonest first. */
 export function mealsNeeding(items, queue) {
-  const days = new Map(queue.map(({ id, day }) => [id, day]));
+  const days = daysByEntryId(queue);
   const meals = [...groupBy(items, ({ mealId }) => mealId)].map(([mealId, own]) => ({
     mealId,
     day: days.get(mealId) ?? null,

@@ -57,22 +57,23 @@ export const addSpares = (list, items, shop) =>
     list,
   );
 
-/** How much of a spare the meal would use. */
-function wantedOf(spare, meal, today) {
+/** How much of a spare the meal would use, on the `day` that it is planned for, if any. */
+function wantedOf(spare, meal, { today, day }) {
   const need = meal.needs.find(({ product }) => product.foodId === spare.foodId);
   if (!need || !isRecent(spare, today)) return 0;
-  if (need.product.perishable && daysApart(spare.gotOn, today) > PERISHABLE_DAYS) return 0;
+  const usedOn = day > today ? day : today;
+  if (need.product.perishable && daysApart(spare.gotOn, usedOn) > PERISHABLE_DAYS) return 0;
   const supplied = withPortion(meal, spare);
   return spare.qty - balanceOf(supplied).unused.get(supplied.got.at(-1).id);
 }
 
 /** Hands the meal what others have to spare. It arrives as a checked row, which can be unchecked. */
-export function takeSpares(list, mealId, today) {
+export function takeSpares(list, mealId, dates) {
   const meals = new Map(listedMealsIn(list).map((meal) => [meal.id, meal]));
   for (const giver of [...meals.values()].filter(({ id }) => id !== mealId)) {
     for (const spare of giver.got.filter(isSpare)) {
       const offered = { ...spare, qty: balanceOf(giver).unused.get(spare.id), isCleared: false };
-      const qty = wantedOf(offered, meals.get(mealId), today);
+      const qty = wantedOf(offered, meals.get(mealId), dates);
       if (!isSome(qty)) continue;
       meals.set(giver.id, withLess(meals.get(giver.id), spare.id, qty));
       meals.set(mealId, withPortion(meals.get(mealId), { ...offered, qty }));
