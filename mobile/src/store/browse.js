@@ -1,8 +1,8 @@
 import { createSelector, createSlice, lruMemoize } from "@reduxjs/toolkit";
 import { countActive, dietChips, filterChips } from "../domain/finding/filterChips";
 import { NO_FILTERS } from "../domain/finding/filters";
-import { countSwapExtras, findRecipes, helpfulRemovals } from "../domain/finding/findings";
 import { orderSummaries } from "../domain/finding/order";
+import { countSwapExtras, findRecipes, helpfulRemovals } from "../domain/finding/results";
 import { searchCatalog } from "../domain/finding/search";
 import { selectCatalog } from "./catalog";
 import { selectFavoriteIds } from "./favorites";
@@ -74,8 +74,8 @@ const selectCriteria = createSelector(
 const fromCriteria = (derive) => createSelector([selectOrderedSummaries, selectCriteria], derive);
 
 /** Of what is typed, unless it is given another query. */
-export const selectFindings = fromCriteria(findRecipes);
-export const selectResults = (state) => selectFindings(state).found;
+export const selectBrowseResults = fromCriteria(findRecipes);
+export const selectFoundRecipes = (state) => selectBrowseResults(state).found;
 export const selectSwapExtras = fromCriteria(countSwapExtras);
 export const selectHelpfulRemovals = fromCriteria(helpfulRemovals);
 

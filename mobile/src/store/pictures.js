@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { recipeSummaryIn } from "../domain/catalog/catalog";
 import { cardsWithinBudget, picturesOf } from "../domain/catalog/pictures";
-import { selectResults } from "./browse";
+import { selectFoundRecipes } from "./browse";
 import { selectCatalog } from "./catalog";
 import { selectFavoriteIds } from "./favorites";
 import { selectQueuedIds } from "./queue";
@@ -20,5 +20,8 @@ export const selectOwnPictures = createSelector(
 /** Browse's, from the top: the authors', the cards', then those that a diet or filter hides. */
 export function selectCardPictures(state) {
   const { authors, summaries } = selectCatalog(state);
-  return [...picturesOf(authors), ...cardsWithinBudget([...selectResults(state), ...summaries])];
+  return [
+    ...picturesOf(authors),
+    ...cardsWithinBudget([...selectFoundRecipes(state), ...summaries]),
+  ];
 }

@@ -2,7 +2,7 @@
 import { monthText } from "../../src/domain/calendar";
 import { historyRows } from "../../src/domain/records/history";
 import { mailtoLink } from "../../src/domain/shopping/listText";
-import { queryTyped, selectResults } from "../../src/store/browse";
+import { queryTyped, selectFoundRecipes } from "../../src/store/browse";
 import { selectCheck } from "../../src/store/catalog";
 import { selectHistory } from "../../src/store/history";
 import { line, toTaste, withSwap } from "../fixtures/foods";
@@ -106,7 +106,7 @@ test("a date does not slide back a day", async () => {
 test("the phone's curly apostrophe finds a straight one", async () => {
   const app = await launchApp();
   app.dispatch(queryTyped("hunter’s"));
-  expect(app.select(selectResults)).toMatchObject([{ title: "Hunter's Stew" }]);
+  expect(app.select(selectFoundRecipes)).toMatchObject([{ title: "Hunter's Stew" }]);
 });
 
 test("the list does not hang on a weak signal", async () => {

@@ -1,8 +1,8 @@
 import { countActive, dietChips, filterChips } from "../../src/domain/finding/filterChips";
 import { NO_FILTERS } from "../../src/domain/finding/filters";
-import { countSwapExtras, findRecipes, helpfulRemovals } from "../../src/domain/finding/findings";
 import { kitchensOf } from "../../src/domain/finding/kitchens";
 import { orderSummaries } from "../../src/domain/finding/order";
+import { countSwapExtras, findRecipes, helpfulRemovals } from "../../src/domain/finding/results";
 import { CATALOG_URL, catalogOf } from "../fixtures/catalogs";
 import { criteriaFor, idsOf } from "../support/browsing";
 

@@ -2,8 +2,8 @@
 import { readFileSync } from "node:fs";
 import { seasonOn } from "../../src/domain/calendar";
 import { isInSeason } from "../../src/domain/finding/filters";
-import { findRecipes } from "../../src/domain/finding/findings";
 import { goodNow } from "../../src/domain/finding/goodNow";
+import { findRecipes } from "../../src/domain/finding/results";
 import { avoidedByName, avoidedMatcher } from "../../src/domain/household/avoiding";
 import { criteriaFor, idsOf } from "../support/browsing";
 import { openRealCatalog } from "../support/realCatalog";

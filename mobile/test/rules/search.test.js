@@ -1,5 +1,5 @@
-import { findRecipes } from "../../src/domain/finding/findings";
-import { shareText } from "../../src/domain/finding/nearMatches";
+import { wordCountText } from "../../src/domain/finding/nearMatches";
+import { findRecipes } from "../../src/domain/finding/results";
 import { searchAmong } from "../../src/domain/finding/search";
 import { catalogOf, plain } from "../fixtures/catalogs";
 import { line } from "../fixtures/foods";
@@ -121,7 +121,7 @@ describe("with no match", () => {
 
   test("each thing to use up gets a recipe, and the one with most comes first", () => {
     const { near, search } = browse("lamb squash shrimp");
-    expect(near.map((each) => [each.id, shareText(each, search)])).toEqual([
+    expect(near.map((each) => [each.id, wordCountText(each, search)])).toEqual([
       ["curry", "Has 2 of your 3"],
       ["stew", "Has 1 of your 3"],
     ]);

@@ -1,6 +1,6 @@
 import { NO_FREE_OF_FILTER, withFlags } from "../../src/domain/household/diet";
 import { lossText } from "../../src/domain/records/backup";
-import { selectResults } from "../../src/store/browse";
+import { selectFoundRecipes } from "../../src/store/browse";
 import { selectRecipeSummary } from "../../src/store/catalog";
 import { selectChoice, selectVerdict } from "../../src/store/choices";
 import { removePerson, saveDiet } from "../../src/store/diets";
@@ -24,7 +24,7 @@ import { createDevice, launchApp } from "../support/device";
 
 let app;
 const tap = (event) => app.dispatch(dispatchAndSave(event));
-const found = () => app.select(selectResults).length;
+const found = () => app.select(selectFoundRecipes).length;
 const summaryOf = (id) => app.select(selectRecipeSummary, id);
 
 describe("with a household", () => {

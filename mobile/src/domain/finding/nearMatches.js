@@ -47,7 +47,7 @@ export function nearMatches(candidates, asTyped) {
 }
 
 /** "Has 2 of your 3", or null for a recipe that has every word. */
-export function shareText(summary, search) {
+export function wordCountText(summary, search) {
   if (search.matches.get(summary).hits.every(Boolean)) return null;
   return `Has ${matchedWords(summary, search).length} of your ${search.words.length}`;
 }

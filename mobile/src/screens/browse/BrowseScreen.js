@@ -5,7 +5,7 @@ import { useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
 import Page from "../../components/layout/Page";
 import { useTabClearance } from "../../components/layout/useTabClearance";
-import { selectActiveCount, selectFindings, selectQuery } from "../../store/browse";
+import { selectActiveCount, selectBrowseResults, selectQuery } from "../../store/browse";
 import { selectTodaysDinner } from "../../store/plan";
 import RecipeGrid from "../shared/finding/RecipeGrid";
 import TodaysDinner from "../shared/plan/TodaysDinner";
@@ -27,12 +27,12 @@ export default function BrowseScreen() {
   const clearance = useTabClearance();
   // Deferred, so that a typed letter or a tapped chip shows before the cards are drawn.
   const query = useDeferredValue(useSelector(selectQuery));
-  const findings = useDeferredValue(useSelector((state) => selectFindings(state, query)));
+  const results = useDeferredValue(useSelector((state) => selectBrowseResults(state, query)));
   const isFiltered = useDeferredValue(useSelector((state) => selectActiveCount(state) > 0));
   // Any new search or filter hides them again.
   const [revealedIn, setRevealedIn] = useState(null);
-  const isRevealed = revealedIn === findings;
-  const { found, near, hidden, search } = findings;
+  const isRevealed = revealedIn === results;
+  const { found, near, hidden, search } = results;
   const summaries = found.length > 0 ? found : near;
   const isUnnarrowed = !search && !isFiltered;
 
@@ -46,7 +46,7 @@ export default function BrowseScreen() {
         </>
       )}
       <ResultsLine count={found.length} isSearching={Boolean(search)} />
-      {found.length === 0 && <NoMatches findings={findings} />}
+      {found.length === 0 && <NoMatches results={results} />}
     </>
   );
 
@@ -55,7 +55,7 @@ export default function BrowseScreen() {
       <TextButton
         label={isRevealed ? "Hide" : "Show"}
         spokenLabel={`${isRevealed ? "Hide" : "Show"} recipes that don't fit`}
-        onPress={() => setRevealedIn(isRevealed ? null : findings)}
+        onPress={() => setRevealedIn(isRevealed ? null : results)}
         style={styles.reveal}
       />
     </UnfitHeading>

@@ -15,7 +15,7 @@ import {
   filtersChanged,
   selectActiveCount,
   selectFilters,
-  selectResults,
+  selectFoundRecipes,
 } from "../../store/browse";
 import { selectCatalog } from "../../store/catalog";
 import { motionMs, SLIDE_MS } from "../../theme/motion";
@@ -34,7 +34,7 @@ export default function FilterSheet({ onOpenHousehold }) {
   const close = useClose();
   const filters = useSelector(selectFilters);
   const activeCount = useSelector(selectActiveCount);
-  const found = useSelector((state) => selectResults(state).length);
+  const found = useSelector((state) => selectFoundRecipes(state).length);
   const { authors } = useSelector(selectCatalog);
   const change = (fields) => dispatch(filtersChanged(fields));
 

@@ -34,7 +34,7 @@ function RemovalButtons() {
 }
 
 /** Takes only a few lines when near or hidden matches follow, so that they are in view. */
-export default function NoMatches({ findings: { near, hidden, search, meant } }) {
+export default function NoMatches({ results: { near, hidden, search, meant } }) {
   const dispatch = useDispatch();
   const searchFor = (text) => dispatch(queryTyped(text));
 

@@ -5,7 +5,7 @@ import { useSelector } from "react-redux";
 import { useBreakpoints } from "../../../components/layout/useBreakpoints";
 import RecipeCard from "../../../components/recipe/RecipeCard";
 import RecycledList from "../../../components/RecycledList";
-import { shareText } from "../../../domain/finding/nearMatches";
+import { wordCountText } from "../../../domain/finding/nearMatches";
 import { matchNote } from "../../../domain/finding/search";
 import { selectCardMarks } from "../../../store/cards";
 import { SPACE, WIDTH } from "../../../theme/metrics";
@@ -23,7 +23,7 @@ const DIVIDER = {};
 const typeOf = (row) => (row === DIVIDER ? "divider" : "cards");
 
 const notesOn = (summary, search) =>
-  search && [shareText(summary, search), matchNote(summary, search)].filter(Boolean).join("\n");
+  search && [wordCountText(summary, search), matchNote(summary, search)].filter(Boolean).join("\n");
 
 function useCardActions() {
   const goTo = useGoTo();

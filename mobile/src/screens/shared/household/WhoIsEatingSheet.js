@@ -8,7 +8,7 @@ import Card from "../../../components/layout/Card";
 import { useClose } from "../../../components/overlays/overlayContext";
 import Sheet from "../../../components/overlays/Sheet";
 import { hasRestrictions } from "../../../domain/household/diet";
-import { selectResults } from "../../../store/browse";
+import { selectFoundRecipes } from "../../../store/browse";
 import { eatingToggled, selectHousehold, selectPeopleNotEating } from "../../../store/household";
 import DietRow from "./DietRow";
 
@@ -17,7 +17,7 @@ export default function WhoIsEatingSheet({ onOpenHousehold }) {
   const close = useClose();
   const { everyone, people } = useSelector(selectHousehold);
   const notEating = useSelector(selectPeopleNotEating);
-  const found = useSelector((state) => selectResults(state).length);
+  const found = useSelector((state) => selectFoundRecipes(state).length);
   return (
     <Sheet
       title="Who is eating?"

@@ -14,7 +14,7 @@ import { bestFirst, withEveryWord } from "./search";
  */
 
 /**
- * @typedef {object} Findings
+ * @typedef {object} BrowseResults
  * @property {object[]} found The summaries that meet all of the Criteria.
  * @property {object[]} near The nearest, when nothing has every typed word.
  * @property {object[]} hidden The matches that only the household's diets rule out.
@@ -33,7 +33,7 @@ const fitting = (summaries, { diets }) => summaries.filter((summary) => fits(sum
 const hiddenAmong = (summaries, { diets, filterDiets }) =>
   summaries.filter((summary) => !fits(summary, diets) && fits(summary, filterDiets));
 
-/** @returns {Findings} `summaries` come in the chosen order. */
+/** @returns {BrowseResults} `summaries` come in the chosen order. */
 export function findRecipes(summaries, criteria) {
   const matches = matching(summaries, criteria);
   const ranked = criteria.order === "best" ? bestFirst(matches, criteria.search) : matches;
