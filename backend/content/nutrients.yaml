@@ -599,7 +599,7 @@ redcurrants: 56, 1.4, 13.8, 4.3, 0.2, 1, SR 09084
 refined-coconut-oil: 892, 0, 0, 0, 99.1, 0, SR 04047
 rhubarb: 21, 0.9, 4.5, 1.8, 0.2, 4, SR 09307
 rib-eye-steak: 228, 19.3, 0.1, 0, 16.7, 52, SR 23230
-roast-turkey-breast: 147, 30.1, 0, 0, 2.1, 99, like SR 05220
+roast-turkey-breast: 106, 14.8, 2.2, 0, 3.8, 898, like SR 07081
 roasted-red-pepper: 18, 0.8, 3.9, 1.2, 0.3, 1369, like SR 11916
 romaine-heart: 17, 1.2, 3.3, 2.1, 0.3, 8, SR 11251
 romaine-lettuce: 17, 1.2, 3.3, 2.1, 0.3, 8, SR 11251
