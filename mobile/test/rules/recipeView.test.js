@@ -5,6 +5,7 @@ import {
   prepAndCookText,
   sizeCaveat,
   stepText,
+  wordsFor,
 } from "@arrowroot/recipe-rules/dish/recipeView";
 import { durationText } from "@arrowroot/recipe-rules/wording";
 import { webAddress } from "../../src/domain/catalog/catalog";
@@ -132,6 +133,15 @@ describe("a line's small print", () => {
   test("says how to measure the swap too", () => {
     expect(halved("us")[2].swapText).toBe("Non-dairy swap: ¾ tbsp coconut oil (2 ¼ tsp)");
   });
+});
+
+test.each([
+  ["unsalted, cold", "Unsalted, with no sugar, wheat or tomato", "With no sugar, wheat or tomato"],
+  ["unsalted", "Unsalted", null],
+  ["cold", "Unsalted, with no sugar", "Unsalted, with no sugar"],
+])("under the note %p, a buying note says nothing twice", (note, buyingNote, shown) => {
+  const broth = { ...line("broth", "1 cup"), note, buyingNote, isNoteVital: true };
+  expect(wordsFor(broth, "us")).toMatchObject({ note, buyingNote: shown });
 });
 
 test.each([

@@ -2,7 +2,7 @@
 import { nameAfterAmount, noteIn, scaleAmount, showAmount } from "../amounts.js";
 import { groupBy } from "../collections.js";
 import { ANY_SEASON } from "../vocabulary.js";
-import { countOf, durationText } from "../wording.js";
+import { capitalize, countOf, durationText } from "../wording.js";
 import { costText } from "./claimWords.js";
 import { allergensIn } from "./contents.js";
 import { fatName, isSwap, replacementFor } from "./swaps.js";
@@ -39,14 +39,23 @@ export function ingredientsFor(recipe, { servings, fat }) {
   });
 }
 
+/** A buying note, less the clauses that the line's own `note` has just said. */
+function unsaid(buyingNote, note) {
+  if (!buyingNote || !note) return buyingNote;
+  const said = note.toLowerCase().split(", ");
+  const rest = buyingNote.split(", ").filter((clause) => !said.includes(clause.toLowerCase()));
+  return rest.length > 0 ? capitalize(rest.join(", ")) : null;
+}
+
 export function wordsFor(food, units) {
   const { text, measure } = showAmount(food, units);
+  const note = noteIn(food, "note", units);
   return {
     amount: text,
     measure,
     name: nameAfterAmount(food, food),
-    note: noteIn(food, "note", units),
-    buyingNote: food.isNoteVital ? noteIn(food, "buyingNote", units) : null,
+    note,
+    buyingNote: food.isNoteVital ? unsaid(noteIn(food, "buyingNote", units), note) : null,
   };
 }
 
@@ -118,14 +127,19 @@ export function sizeCaveat({ baseServings, cookMin, fitsEverySize }, { servings 
   return `Times and pan sizes are for ${countOf(baseServings, "serving")}. ${advice}, and go by the signs of doneness.`;
 }
 
+/** What a metric cook must know of the tablespoons in `lines`, or null. */
+export function spoonNote(lines, units) {
+  const hasTablespoons = lines.some(({ amount, measure }) => /tbsp/.test([amount, measure].join()));
+  return units === "metric" && hasTablespoons
+    ? "A tbsp is 15 ml, or 3 tsp. An Australian one is 20 ml."
+    : null;
+}
+
 /** The small print under a recipe's `lines`. */
 export function footnotes(recipe, lines, units) {
-  const hasTablespoons = lines.some(({ amount, measure }) => /tbsp/.test([amount, measure].join()));
   return [
     recipe.freeOf.fodmap && "FODMAP-free means low in FODMAPs at one serving.",
-    units === "metric" &&
-      hasTablespoons &&
-      "A tbsp is 15 ml, or 3 tsp. An Australian one is larger.",
+    spoonNote(lines, units),
   ].filter(Boolean);
 }
 

@@ -6,12 +6,17 @@ import Text from "../Text";
 import SwitchTrack from "./SwitchTrack";
 import Touchable from "./Touchable";
 
-/** A switch about the non-dairy swap. The whole row is the target. */
-export default function SwapSwitch({ label, isOn, onChange }) {
+/** A switch about the non-dairy swap. The whole row is the target. A `bare` one has no panel. */
+export default function SwapSwitch({ label, isOn, bare, onChange }) {
   const styles = useStyles();
   return (
-    <Touchable role="switch" checked={isOn} onPress={() => onChange(!isOn)} style={styles.row}>
-      <Icon icon={Repeat} size={17} tone="secondary" />
+    <Touchable
+      role="switch"
+      checked={isOn}
+      onPress={() => onChange(!isOn)}
+      style={[styles.row, !bare && styles.panel]}
+    >
+      {!bare && <Icon icon={Repeat} size={17} tone="secondary" />}
       <Text type="chip" tone="secondary" style={styles.label}>
         {label}
       </Text>
@@ -23,11 +28,12 @@ export default function SwapSwitch({ label, isOn, onChange }) {
 const useStyles = themedStyles((palette) => ({
   row: {
     ...row(SPACE.sm),
+    flexGrow: 1,
     minHeight: 48,
-    paddingHorizontal: SPACE.snug,
+    maxWidth: "100%",
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.control,
-    backgroundColor: palette.secondaryTint,
   },
-  label: { flex: 1 },
+  panel: { paddingHorizontal: SPACE.snug, backgroundColor: palette.secondaryTint },
+  label: { flexGrow: 1, flexShrink: 1 },
 }));

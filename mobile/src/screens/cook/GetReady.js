@@ -1,4 +1,4 @@
-import { sizeCaveat } from "@arrowroot/recipe-rules/dish/recipeView";
+import { sizeCaveat, spoonNote } from "@arrowroot/recipe-rules/dish/recipeView";
 import { durationText } from "@arrowroot/recipe-rules/wording";
 import Scale from "lucide-react-native/icons/scale";
 import { View } from "react-native";
@@ -17,6 +17,7 @@ export default function GetReady({ dish }) {
   const isOneOfSeveral = useSelector((state) => selectDishes(state).length > 1);
   const oven = ovenRow(dish);
   const caveat = sizeCaveat(dish.recipe, dish);
+  const spoons = spoonNote([...toPrepare, ...toSetOut], dish.units);
   return (
     <>
       <View>
@@ -28,6 +29,11 @@ export default function GetReady({ dish }) {
       {oven && <TickList dish={dish} label="Oven" rows={[oven]} />}
       <TickList dish={dish} label="Chop and prepare" rows={toPrepare} hasLargeNotes />
       <TickList dish={dish} label="Set out" rows={toSetOut} />
+      {spoons && (
+        <Text type="detail" tone="quiet">
+          {spoons}
+        </Text>
+      )}
     </>
   );
 }

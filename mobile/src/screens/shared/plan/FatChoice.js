@@ -13,7 +13,7 @@ import { selectDiets } from "../../../store/household";
 import { themedStyles } from "../../../theme/appearance";
 import { RADIUS, row, SPACE } from "../../../theme/metrics";
 
-/** The swap's switch, over chips for the swaps while it is on, and for butter and ghee while off. */
+/** The swap's switch: off, a quiet line beside butter and ghee; on, a panel over the swaps. */
 export default function FatChoice({ summary, value, onChange }) {
   const styles = useStyles();
   const diets = useSelector(selectDiets);
@@ -24,19 +24,24 @@ export default function FatChoice({ summary, value, onChange }) {
   if (!hasSwitch && !hasChips) return null;
 
   return (
-    <View style={styles.panel}>
+    <View style={isOn ? styles.panel : styles.line}>
       {hasSwitch && (
         <SwapSwitch
           label="Use non-dairy swap"
           isOn={isOn}
+          bare={!isOn}
           onChange={(turnsOn) => onChange(turnsOn ? swapToOffer(summary, diets) : null)}
         />
       )}
       {hasChips && (
-        <View role="radiogroup" aria-label="Fat" style={styles.chips}>
-          {!isOn && (
+        <View
+          role="radiogroup"
+          aria-label="Fat"
+          style={[styles.chips, isOn ? styles.inset : styles.beside]}
+        >
+          {!hasSwitch && (
             <Text type="chip" tone="secondary">
-              {hasSwitch ? "Or cook with" : "Cook with"}
+              Cook with
             </Text>
           )}
           {options.map(({ fat, name, warning }) => (
@@ -58,7 +63,7 @@ export default function FatChoice({ summary, value, onChange }) {
       {options
         .filter(({ fat, warning }) => warning && fat !== value)
         .map(({ name, warning }) => (
-          <View key={name} style={styles.warning}>
+          <View key={name} style={[styles.warning, isOn && styles.inset]}>
             <WarningLine message={warning} />
           </View>
         ))}
@@ -68,12 +73,10 @@ export default function FatChoice({ summary, value, onChange }) {
 
 const useStyles = themedStyles((palette) => ({
   panel: { borderRadius: RADIUS.control, backgroundColor: palette.secondaryTint },
-  chips: {
-    ...row(0),
-    flexWrap: "wrap",
-    columnGap: 6,
-    paddingHorizontal: SPACE.snug,
-    paddingBottom: 2,
-  },
-  warning: { paddingHorizontal: SPACE.snug, paddingBottom: SPACE.sm },
+  // Reversed, so that the switch stays under the finger as it turns on and off.
+  line: { flexDirection: "row-reverse", flexWrap: "wrap", columnGap: SPACE.sm },
+  chips: { ...row(0), flexWrap: "wrap", columnGap: 6, alignContent: "center" },
+  beside: { flexGrow: 100, maxWidth: "100%" },
+  inset: { paddingHorizontal: SPACE.snug, marginBottom: 2 },
+  warning: { width: "100%", paddingBottom: 6 },
 }));

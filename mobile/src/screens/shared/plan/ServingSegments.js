@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import Segments from "../../../components/controls/Segments";
 import { useBreakpoints } from "../../../components/layout/useBreakpoints";
 import Text from "../../../components/Text";
-import { RADIUS, row, SPACE, TOUCH_TARGET } from "../../../theme/metrics";
+import { RADIUS, row, TOUCH_TARGET } from "../../../theme/metrics";
 
 /** Where the sizes do not all fit in `room`, half of one shows at the edge as a sign of more. */
 function segmentWidth(count, room, least) {
@@ -31,7 +31,7 @@ export default function ServingSegments({ sizes, value, onChange, style }) {
   return (
     <View style={[styles.row, style]}>
       <Text type="smallBold" tone="quiet">
-        Servings
+        Serves
       </Text>
       <ScrollView
         ref={scroller}
@@ -58,7 +58,8 @@ export default function ServingSegments({ sizes, value, onChange, style }) {
 }
 
 const styles = StyleSheet.create({
-  row: row(SPACE.sm),
+  // With the short label, this leaves room for seven sizes at 390 points.
+  row: row(6),
   scroller: { flex: 1, borderRadius: RADIUS.dialog },
   track: { minWidth: "100%" },
   segments: { flex: 1 },
