@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { MASH, PICCATA } from "./support/recipes.js";
 import { editRecipe, removeRecipe } from "./support/site.js";
 import { test } from "./support/test.js";
 
@@ -93,6 +94,19 @@ test("starting a recipe at another size asks before it gives up the one in progr
   await expect(app.button("Start cooking")).toBeVisible();
   await app.press("Undo");
   await expect(app.button(/^Back to cooking/)).toBeVisible();
+});
+
+test("cook mode leaves an Undo behind, and offers the dish's own sides first", async ({ app }) => {
+  await app.visit(PICCATA);
+  await app.press("Add to Queue");
+  await expect(app.button("Undo")).toBeVisible();
+  await app.press("Start cooking");
+  await app.press("Add a dish");
+  const sides = app.overlay().getByRole("group", { name: "Goes well with it" });
+  await expect(sides.getByRole("button")).toHaveCount(3);
+  expect(await app.button("Undo").count()).toBe(0);
+  await sides.getByRole("button", { name: MASH.title }).click();
+  await expect(app.screen.getByRole("radio")).toHaveCount(2);
 });
 
 test("Start cooking on today opens all of its dishes, the longest first", async ({ app }) => {

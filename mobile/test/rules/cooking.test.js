@@ -83,6 +83,14 @@ test.each([
   expect(endedText(started({ seconds: 0 }, 0), seconds * 1000)).toBe(text);
 });
 
+test.each([
+  ["Teriyaki Chicken and Broccoli", "Chicken"],
+  ["Beef and Root Stew", "Stew"],
+  ["Potato, Bacon and Chive Soup", "Soup"],
+])("a cook calls %s the %s", (title, name) => {
+  expect(shortName(title, [title])).toBe(name);
+});
+
 test("dishes go by one word, unless two would share it", () => {
   const titles = ["Squash Soup with Sage", "Chicken Makhani", "Egg Drop Soup"];
   expect(titles.map((title) => shortName(title, titles))).toEqual([

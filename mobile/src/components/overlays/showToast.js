@@ -11,6 +11,11 @@ export function forgetToast() {
   current = null;
 }
 
+export function dismissToast() {
+  forgetToast();
+  Toast.hide();
+}
+
 /** Shows the current toast in the newest ToastPlace, for the time that it has left. */
 export function resumeToast() {
   if (current === null) return;

@@ -68,7 +68,7 @@ export const choiceText = (dish, summary = recipeOf(dish)) =>
 
 const headWord = (title) =>
   title
-    .split(/ (?:with|in|on) |[,:(]/i)[0]
+    .split(/ (?:with|in|on) | and \S+$|[:(]/i)[0]
     .trim()
     .split(" ")
     .pop();

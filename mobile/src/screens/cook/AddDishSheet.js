@@ -14,6 +14,8 @@ import { selectQueue } from "../../store/queue";
 import { ofRecipe } from "../../store/recordSlice";
 import WarnedRecipeLine from "../shared/household/WarnedRecipeLine";
 
+const HEADINGS = { paired: "Goes well with it", queued: "In your queue", other: "More recipes" };
+
 /** Closes with `{recipeId, choice}`: as it is queued, or else for the same table as the dish `beside`. */
 export default function AddDishSheet({ beside }) {
   const close = useClose();
@@ -23,8 +25,19 @@ export default function AddDishSheet({ beside }) {
   const queued = mealsByRecipe(useSelector(selectQueue));
 
   const wantedCourse = beside.recipe.courses.includes("main") ? "side" : "main";
+  const isPaired = (summary) =>
+    (beside.recipe.serveWith?.includes(summary.id) ||
+      summary.serveWith?.includes(beside.recipeId)) &&
+    fits(summary, diets);
+  const groupOf = (summary) =>
+    isPaired(summary) ? "paired" : queued.has(summary.id) ? "queued" : "other";
   const rankOf = (summary) =>
-    [queued.has(summary.id), fits(summary, diets), summary.courses.includes(wantedCourse)]
+    [
+      isPaired(summary),
+      queued.has(summary.id),
+      fits(summary, diets),
+      summary.courses.includes(wantedCourse),
+    ]
       .map((holds) => Number(!holds))
       .join("");
   const others = summaries.filter(({ id }) => !dishes.some(ofRecipe(id)));
@@ -42,7 +55,7 @@ export default function AddDishSheet({ beside }) {
         key={recipeId}
         fat={choice.fat}
         record={{ recipeId }}
-        detail={(queued.has(recipeId) ? ["Queued", ...facts] : facts).join(" · ")}
+        detail={facts.join(" · ")}
         onPress={() => close({ recipeId, choice })}
       />
     );
@@ -54,6 +67,7 @@ export default function AddDishSheet({ beside }) {
       subtitle={`To cook with ${beside.recipe.title}`}
       searchLabel="Search recipes"
       find={find}
+      headingOf={(summary) => HEADINGS[groupOf(summary)]}
       renderMatch={renderMatch}
     />
   );

@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
 import { useSelector, useStore } from "react-redux";
+import { dismissToast } from "../../components/overlays/showToast";
 import { keepAwake } from "../../services/keepAwake";
 import { selectRecipeSummary } from "../../store/catalog";
 import { finishDish, selectDish, selectDishes, startDish } from "../../store/cooking";
@@ -43,6 +44,11 @@ export default function CookScreen({ route: { params } }) {
   }, [id, hasDish, isFocused]);
 
   useEffect(() => (hasDish && isFocused ? keepAwake() : undefined), [hasDish, isFocused]);
+
+  // An Undo from the screen before would sit over the step, where a wet hand finds it.
+  useEffect(() => {
+    if (isFocused) dismissToast();
+  }, [isFocused]);
 
   async function finish() {
     setFinishing(dish);

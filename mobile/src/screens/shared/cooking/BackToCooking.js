@@ -6,7 +6,7 @@ import { useSelector } from "react-redux";
 import Touchable from "../../../components/controls/Touchable";
 import Icon from "../../../components/Icon";
 import Text from "../../../components/Text";
-import { placeText } from "../../../domain/cooking/dishes";
+import { placeText, shortName } from "../../../domain/cooking/dishes";
 import { endTimeText } from "../../../domain/cooking/timers";
 import { ofRecipe } from "../../../store/recordSlice";
 import { selectTimers } from "../../../store/timers";
@@ -23,12 +23,13 @@ export default function BackToCooking({ dishes, isNarrow }) {
   const today = useSelector(selectToday);
   const wait = useSelector(selectTimers).find(ofRecipe(first.recipeId));
   const place = wait ? `Until ${endTimeText(wait, today)}` : placeText(first);
-  const titles = listOf(dishes.map(({ recipe }) => recipe.title));
-  const detail = dishes.length > 1 ? titles : `${place} · ${titles}`;
+  const titles = dishes.map(({ recipe }) => recipe.title);
+  const names = listOf(titles.map((title) => shortName(title, titles)));
+  const detail = dishes.length > 1 ? names : `${place} · ${names}`;
 
   return (
     <Touchable
-      label={`Back to cooking: ${titles}`}
+      label={`Back to cooking: ${listOf(titles)}`}
       onPress={() => openDish((dishes.find(ofRecipe(lastOpenedId.get())) ?? first).recipeId)}
       style={[styles.button, isNarrow ? styles.narrow : styles.fill]}
     >
