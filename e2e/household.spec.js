@@ -147,6 +147,20 @@ test("a person can be renamed, and removed with Undo", async ({ app }) => {
   await expect(app.button("Eldest Dairy-free with swaps")).toBeVisible();
 });
 
+test("several warnings fold into one line above the shopping list", async ({ app }) => {
+  for (const recipe of [PANCAKES, LOAF]) {
+    await app.visit(recipe);
+    await app.press("Add to Shopping List");
+  }
+  await setUp(app, ["Youngest", "Egg-free"]);
+  await app.tab("Shopping");
+  await app.sees("2 recipes don't fit your household");
+  const warnings = app.screen.getByText(/Not for Youngest: egg/);
+  await expect(warnings).toHaveCount(0);
+  await app.press("Show the warnings");
+  await expect(warnings).toHaveCount(2);
+});
+
 test("a recipe warns wherever it was kept before the allergy was known", async ({ app }) => {
   await app.recordEverything(PANCAKES);
   await setUp(app, ["Youngest", "Egg-free"]);

@@ -22,8 +22,7 @@ export default function PantryScreen() {
     <SubPage title="Pantry and aisle order">
       <Labeled label="Kept at home">
         <Text type="detail" tone="quiet">
-          A food that you keep waits under “Check your pantry” on your list, until you say that it
-          ran out.
+          Your list sets these foods aside, under “Check your pantry”. Tap Ran out to buy one again.
         </Text>
         {!catalog.isMissing && (
           <Button

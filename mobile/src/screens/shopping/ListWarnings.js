@@ -1,4 +1,4 @@
-import { groupBy, unique } from "@arrowroot/recipe-rules/collections";
+import { unique } from "@arrowroot/recipe-rules/collections";
 import { shortListOf } from "@arrowroot/recipe-rules/wording";
 import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
@@ -9,7 +9,7 @@ import { titleOf } from "../../domain/records/recipeSnapshot";
 import { selectCatalog } from "../../store/catalog";
 import { correctionsRead, selectMealsInView } from "../../store/shopping";
 import { SPACE } from "../../theme/metrics";
-import RecipeWarnings from "../shared/household/RecipeWarnings";
+import MealWarnings from "./MealWarnings";
 
 export default function ListWarnings() {
   const dispatch = useDispatch();
@@ -30,15 +30,7 @@ export default function ListWarnings() {
           </Notice>
         </View>
       )}
-      {[...groupBy(meals, ({ recipeId, fat }) => `${recipeId}/${fat}`)].map(([key, [meal]]) => (
-        <RecipeWarnings
-          key={key}
-          named
-          summary={recipeSummaryIn(catalog, meal.recipeId)}
-          fat={meal.fat}
-          style={styles.warnings}
-        />
-      ))}
+      <MealWarnings meals={meals} style={styles.warnings} />
     </>
   );
 }

@@ -49,7 +49,7 @@ export default function ShoppingScreen() {
           <RoundButton
             label="Add an item"
             icon={Plus}
-            look="main"
+            look={progress.total > 0 ? "main" : "tint"}
             onPress={() => present(ItemSheet)}
           />
         </View>

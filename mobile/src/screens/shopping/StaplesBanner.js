@@ -4,6 +4,7 @@ import House from "lucide-react-native/icons/house";
 import { useSelector } from "react-redux";
 import Touchable from "../../components/controls/Touchable";
 import Icon from "../../components/Icon";
+import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import { usePresent } from "../../components/overlays/overlayContext";
 import Text from "../../components/Text";
 import { selectStaplesToReview } from "../../store/shopping";
@@ -14,6 +15,7 @@ import StaplesSheet from "./StaplesSheet";
 export default function StaplesBanner() {
   const styles = useStyles();
   const present = usePresent();
+  const { isCramped } = useBreakpoints();
   const count = useSelector(selectStaplesToReview);
   if (count === 0) return null;
   return (
@@ -22,9 +24,11 @@ export default function StaplesBanner() {
       <Text type="smallBold" tone="secondary" style={styles.words}>
         {`${countOf(count, "staple")} you may already have`}
       </Text>
-      <Text type="smallBold" tone="secondary">
-        Review
-      </Text>
+      {!isCramped && (
+        <Text type="smallBold" tone="secondary">
+          Review
+        </Text>
+      )}
       <Icon icon={ChevronRight} size={16} tone="secondary" />
     </Touchable>
   );
