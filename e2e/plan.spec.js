@@ -113,7 +113,7 @@ test("a day's sheet builds a dinner, leftovers and a night out, which can be sha
   await section(app, "Leftovers").getByRole("button", { name: CHICKEN.title }).click();
   await app.choose("Done");
   await dayButton(app, "Friday").click();
-  await app.press("Type a line");
+  await app.press("Add a note");
   await app.textbox("Plan").fill("Eating out");
   await app.choose("Save");
   await app.choose("Done");
@@ -154,10 +154,29 @@ test("a second date is shopped for, and outlasts the cooking of the first", asyn
   await expect(app.queueRows).toHaveText([/ to buy$/]);
 });
 
+test("a dish's menu plans its leftovers, on a later day only", async ({ app }) => {
+  await app.plan([SOUP, "Thursday, Jan 14"]);
+  await app.fromMenu(`Actions for ${SOUP.title}`, "Leftovers on…");
+  await expect(app.overlay().getByRole("button", { name: /^Today/ })).toBeDisabled();
+  await app.choose(/^Friday, Jan 15/);
+  await expect(app.button(`Friday, Jan 15: Leftovers of ${SOUP.title}`)).toBeVisible();
+});
+
 test("dragging a dish onto another day moves it there", async ({ app }) => {
   await app.plan([SOUP, "Thursday, Jan 14"], [CHICKEN, "Saturday, Jan 16"]);
   await drag(app.queueRow(SOUP).getByTestId("drag-handle"), "mouse", { down: 110 });
   await expect(app.button(`Saturday, Jan 16: ${CHICKEN.title} and ${SOUP.title}`)).toBeVisible();
+});
+
+test("dropping a dish on the strip moves it to a day that has no row", async ({ app }) => {
+  await app.plan([SOUP, "Thursday, Jan 14"], [CHICKEN, "Saturday, Jan 16"]);
+  const handle = app.queueRow(CHICKEN).getByTestId("drag-handle");
+  await handle.hover();
+  const from = await handle.boundingBox();
+  const to = await dayButton(app, "Monday, Jan 18").boundingBox();
+  await drag(handle, "mouse", { right: to.x - from.x, down: to.y - from.y });
+  await expect(app.button(`Monday, Jan 18: ${CHICKEN.title}`)).toBeVisible();
+  await expect(app.button(`Thursday, Jan 14: ${SOUP.title}`)).toBeVisible();
 });
 
 test.describe("Fill my week", () => {

@@ -23,7 +23,7 @@ export async function planning({ page, app, stop }) {
   await stop("day-planned");
   await app.choose("Done");
   await app.press(/^Friday/);
-  await app.press("Type a line");
+  await app.press("Add a note");
   await app.press("Eating out");
   await stop("typed-line");
   await app.choose("Save");

@@ -7,7 +7,14 @@ import RoundButton from "../controls/RoundButton";
 import Icon from "../Icon";
 import { inputFrame, inputText } from "./inputStyles";
 
-export default function SearchBox({ as: Input = TextInput, label, value, onChangeText, style }) {
+export default function SearchBox({
+  as: Input = TextInput,
+  label,
+  placeholder = label,
+  value,
+  onChangeText,
+  style,
+}) {
   const styles = useStyles();
   const palette = usePalette();
   return (
@@ -15,7 +22,7 @@ export default function SearchBox({ as: Input = TextInput, label, value, onChang
       <Input
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         placeholderTextColor={palette.quiet}
         keyboardAppearance={palette.scheme}
         value={value}

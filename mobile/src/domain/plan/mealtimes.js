@@ -5,7 +5,7 @@ export const MEALTIMES = {
   breakfast: "Breakfast",
   lunch: "Lunch",
   dinner: "Dinner",
-  none: "No meal",
+  none: "Other",
 };
 
 const MEALTIME_OF_COURSE = {

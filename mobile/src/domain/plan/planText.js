@@ -50,8 +50,9 @@ export function queueUpdateLabel(summary, queued, choice) {
 /** What answering No to "Remove from queue?" leaves, given the `meals` that are still queued. */
 export function stillQueuedText(meals, today) {
   const days = unique(meals.filter((meal) => !isToTry(meal)).map(({ day }) => day)).sort();
-  if (days.length === 0) return `No keeps ${meals.length > 1 ? "them" : "it"} under To try.`;
-  return `Also planned for ${listOf(days.map((day) => dayPhrase(day, today)))}. No keeps that.`;
+  if (days.length === 0)
+    return `Choose No to keep ${meals.length > 1 ? "them" : "it"} for another day.`;
+  return `Also planned for ${listOf(days.map((day) => dayPhrase(day, today)))}. Choose No to keep that plan.`;
 }
 
 /** These days of the plan as plain text, a day a line. */

@@ -11,6 +11,7 @@ import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import { usePresent } from "../../components/overlays/overlayContext";
 import Text from "../../components/Text";
 import { queryTyped, selectActiveCount, selectQuery } from "../../store/browse";
+import { selectTodaysDinner } from "../../store/plan";
 import { themedStyles } from "../../theme/appearance";
 import { RADIUS, row, SPACE } from "../../theme/metrics";
 import HouseholdChip from "../shared/household/HouseholdChip";
@@ -27,6 +28,9 @@ export default function BrowseControls() {
   const { isCramped } = useBreakpoints();
   const query = useSelector(selectQuery);
   const activeCount = useSelector(selectActiveCount);
+  // With a dinner to cook, the screen's green button is Start cooking.
+  const isQuiet = useSelector((state) => selectTodaysDinner(state).length > 0);
+  const tone = isQuiet ? "accent" : "onAccentFill";
 
   return (
     <View>
@@ -43,6 +47,7 @@ export default function BrowseControls() {
       <View style={styles.searchRow}>
         <SearchBox
           label="Search recipes or ingredients"
+          placeholder={isCramped ? "Recipe or ingredient" : undefined}
           value={query}
           onChangeText={(text) => dispatch(queryTyped(text))}
           style={styles.search}
@@ -50,11 +55,11 @@ export default function BrowseControls() {
         <Touchable
           label={activeCount > 0 ? `Filters, ${activeCount} active` : "Filters"}
           onPress={() => present(FilterSheet, { onOpenHousehold: () => goTo.screen("Household") })}
-          style={styles.filters}
+          style={[styles.filters, isQuiet && styles.quiet]}
         >
-          <Icon icon={SlidersHorizontal} tone="onAccentFill" />
+          <Icon icon={SlidersHorizontal} tone={tone} />
           {activeCount > 0 && (
-            <Text type="cardTitle" tone="onAccentFill">
+            <Text type="cardTitle" tone={tone}>
               {activeCount}
             </Text>
           )}
@@ -79,4 +84,5 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.control,
     backgroundColor: palette.accentFill,
   },
+  quiet: { backgroundColor: palette.accentTint },
 }));

@@ -2,13 +2,12 @@ import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
 import { useSelector } from "react-redux";
 import Button from "../../components/controls/Button";
 import { usePresent } from "../../components/overlays/overlayContext";
-import { isToTry, isUpcoming } from "../../domain/plan/entries";
-import { needsListing } from "../../domain/shopping/listStatus";
+import { isUpcoming } from "../../domain/plan/entries";
 import { selectAvailableMeals } from "../../store/plan";
-import { selectListStatus } from "../../store/shopping";
 import { selectToday } from "../../store/today";
 import { useAddToList } from "../shared/shopping/useAddToList";
 import AddAllSheet from "./AddAllSheet";
+import { selectIsShoppingNext } from "./nextStep";
 
 export default function AddAllButton() {
   const present = usePresent();
@@ -17,11 +16,7 @@ export default function AddAllButton() {
   const meals = useSelector(selectAvailableMeals);
   const planned = meals.filter((meal) => isUpcoming(meal, today));
   const isMixed = planned.length > 0 && planned.length < meals.length;
-  const isDue = useSelector((state) =>
-    (planned.length > 0 ? planned : meals.filter(isToTry)).some((meal) =>
-      needsListing(selectListStatus(state, meal)),
-    ),
-  );
+  const isNext = useSelector(selectIsShoppingNext);
   if (meals.length === 0) return null;
 
   async function addAll() {
@@ -33,7 +28,7 @@ export default function AddAllButton() {
     <Button
       label="Add all to shopping list"
       icon={ShoppingBasket}
-      look={isDue ? "main" : "soft"}
+      look={isNext ? "main" : "soft"}
       onPress={addAll}
     />
   );

@@ -2,12 +2,14 @@ import { startTransition, useEffect, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import Sortable from "react-native-sortables";
 import { useSelector, useStore } from "react-redux";
+import { useSharedState } from "../../components/sharedState";
 import { isMeal } from "../../domain/plan/entries";
 import { moveByDrag } from "../../domain/plan/outline";
 import { tapLightly } from "../../services/haptics";
 import { selectOutline } from "../../store/plan";
 import { entryMoved } from "../../store/queue";
 import { useQueueing } from "../shared/plan/useQueueing";
+import { dayDrop, endDayDrop, followFinger, startDayDrop } from "./dayDrop";
 import QueueRow from "./row/QueueRow";
 
 const ROWS_AT_A_TIME = 5;
@@ -40,11 +42,13 @@ export default function QueueRows({ scroller, hasScrolled }) {
   const [isDragging, setDragging] = useState(false);
   // The grid keeps a dropped order until its data changes, so a drop that was refused remounts it.
   const [refusals, setRefusals] = useState(0);
+  const isOverStrip = Boolean(useSharedState(dayDrop)?.day);
 
   function drop({ fromIndex, toIndex }) {
-    if (fromIndex === toIndex) return;
+    const day = endDayDrop();
+    if (!day && fromIndex === toIndex) return;
     const { entry } = rows[fromIndex];
-    const wanted = moveByDrag(rows, fromIndex, toIndex);
+    const wanted = day ? { id: entry.id, day } : moveByDrag(rows, fromIndex, toIndex);
     if (wanted.day === entry.day) dispatch(entryMoved(wanted));
     else if (wanted.day || isMeal(entry)) move(entry, wanted.day, wanted.beforeId);
     if (orderOf(selectOutline(getState())) !== orderOf(rows)) return;
@@ -63,6 +67,7 @@ export default function QueueRows({ scroller, hasScrolled }) {
       dragActivationDelay={0}
       dragActivationFailOffset={100}
       activeItemScale={1.02}
+      activeItemOpacity={isOverStrip ? 0.08 : 1}
       enableActiveItemSnap={false}
       inactiveItemOpacity={1}
       itemEntering={null}
@@ -72,8 +77,10 @@ export default function QueueRows({ scroller, hasScrolled }) {
       autoScrollEnabled={isDragging}
       onDragStart={() => {
         tapLightly();
+        startDayDrop();
         setDragging(true);
       }}
+      onDragMove={followFinger}
       onDragEnd={drop}
       onActiveItemDropped={() => setDragging(false)}
     />

@@ -4,10 +4,10 @@ import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import RoundButton from "../../components/controls/RoundButton";
 import TextButton from "../../components/controls/TextButton";
-import Card from "../../components/layout/Card";
 import PageTitle from "../../components/layout/PageTitle";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import { usePresent } from "../../components/overlays/overlayContext";
+import { useSharedState } from "../../components/sharedState";
 import { weekFrom } from "../../domain/calendar";
 import { dinnerOn } from "../../domain/plan/mealtimes";
 import { selectCatalog } from "../../store/catalog";
@@ -17,6 +17,7 @@ import { RADIUS, SPACE } from "../../theme/metrics";
 import WeekStrip from "../shared/plan/WeekStrip";
 import { useGoTo } from "../shared/routing/useGoTo";
 import DaySheet from "./day/DaySheet";
+import { dayDrop, strip } from "./dayDrop";
 import FillWeekSheet from "./fill/FillWeekSheet";
 import QueueMenu from "./QueueMenu";
 
@@ -27,6 +28,7 @@ export default function WeekOverview() {
   const { isCramped } = useBreakpoints();
   const catalog = useSelector(selectCatalog);
   const calendar = useSelector(selectCalendar);
+  const drop = useSharedState(dayDrop);
   const [week, setWeek] = useState(0);
   const days = weekFrom(useSelector(selectToday), week);
   const openDays = days.filter((day) => !dinnerOn(calendar, day, catalog));
@@ -54,10 +56,16 @@ export default function WeekOverview() {
         {canFill && !spellsOutFill && <RoundButton {...fill} tone="accent" />}
         <QueueMenu days={days} />
       </PageTitle>
-      <Card style={styles.card}>
-        <WeekStrip week={week} onWeek={setWeek} onDay={openDay} />
+      <WeekStrip
+        ref={strip}
+        drop={drop}
+        week={week}
+        onWeek={setWeek}
+        onDay={openDay}
+        style={styles.card}
+      >
         {canFill && spellsOutFill && <TextButton {...fill} style={styles.fill} />}
-      </Card>
+      </WeekStrip>
     </>
   );
 }

@@ -21,7 +21,6 @@ export function useSidePlanning(main, choice) {
     present(DayPickerSheet, {
       title: "Pick a day for both",
       subtitle: `${main.title} and ${side.title}`,
-      takenDays: [],
     });
 
   return async function planSide(side) {

@@ -46,7 +46,7 @@ export default function DaySheet({ day }) {
     const other = await present(DayPickerSheet, {
       title: "Swap with",
       subtitle: dayTitle(day),
-      takenDays: [day],
+      isTaken: (each) => each === day,
     });
     if (!other) return;
     close();
@@ -82,7 +82,7 @@ export default function DaySheet({ day }) {
           />
           <Chip
             small
-            label="Type a line"
+            label="Add a note"
             icon={PencilLine}
             onPress={() => present(PlanNoteSheet, { note: { day } })}
           />

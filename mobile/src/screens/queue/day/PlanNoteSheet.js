@@ -27,7 +27,7 @@ export default function PlanNoteSheet({ note: { id, day, text: saved = "" } }) {
   return (
     <FormSheet
       ref={form}
-      title={id ? "Edit line" : "Type a line"}
+      title={id ? "Edit note" : "Add a note"}
       subtitle={dayTitle(day)}
       hasTypedText={text.trim() !== saved}
       onOpened={() => field.current?.focus()}

@@ -1,4 +1,3 @@
-import Check from "lucide-react-native/icons/check";
 import { View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import Chip from "../../../components/controls/Chip";
@@ -37,7 +36,6 @@ export default function EntrySheet({ entry: opened, items }) {
                 small
                 role="radio"
                 label={label}
-                icon={mealtime === chosen && Check}
                 checked={mealtime === chosen}
                 isOn={mealtime === chosen}
                 onPress={() => dispatch(entryEdited({ id: entry.id, mealtime }))}

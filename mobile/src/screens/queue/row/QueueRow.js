@@ -7,6 +7,7 @@ import { selectTodaysDinner, selectTodaysMeals } from "../../../store/plan";
 import { themedStyles } from "../../../theme/appearance";
 import { RADIUS, SPACE } from "../../../theme/metrics";
 import StartCookingButton from "../../shared/plan/StartCookingButton";
+import { selectIsShoppingNext } from "../nextStep";
 import OverdueMeals from "../OverdueMeals";
 import SectionHeading from "../SectionHeading";
 import ExtraRow from "./ExtraRow";
@@ -19,9 +20,12 @@ function TodayHeading() {
   const styles = useStyles();
   const meals = useSelector(selectTodaysMeals);
   const dinner = useSelector(selectTodaysDinner);
+  const isShoppingNext = useSelector(selectIsShoppingNext);
   return (
     <SectionHeading title="Today" tone="accent" style={[styles.slice, styles.today, styles.top]}>
-      {meals.length > 0 && <StartCookingButton meals={dinner.length > 0 ? dinner : meals} />}
+      {meals.length > 0 && (
+        <StartCookingButton meals={dinner.length > 0 ? dinner : meals} isNext={!isShoppingNext} />
+      )}
     </SectionHeading>
   );
 }

@@ -4,6 +4,7 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import PencilLine from "lucide-react-native/icons/pencil-line";
+import Refrigerator from "lucide-react-native/icons/refrigerator";
 import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
 import Star from "lucide-react-native/icons/star";
 import Trash from "lucide-react-native/icons/trash";
@@ -47,6 +48,8 @@ export function useEntryActions(entry) {
   }
 
   const mealItems = () => [
+    !isToTry(entry) &&
+      action("Leftovers on…", Refrigerator, () => queueing.pickLeftoversDay(entry)),
     !isToTry(entry) &&
       action("Cook again on…", CalendarPlus, () => queueing.pickFurtherDay(current())),
     selectListStatus(getState(), entry).stage === "bought" &&

@@ -17,7 +17,7 @@ import { themedStyles } from "../../../theme/appearance";
 import { disc, RADIUS, SPACE } from "../../../theme/metrics";
 
 /** A day and its dinner. A dot marks a day that has `entries` but no dinner yet. */
-export default function DayPlate({ day, entries, isToday, ...props }) {
+export default function DayPlate({ day, entries, isToday, isMarked, ...props }) {
   const styles = useStyles();
   const { isCramped } = useBreakpoints();
   const catalog = useSelector(selectCatalog);
@@ -29,7 +29,7 @@ export default function DayPlate({ day, entries, isToday, ...props }) {
   return (
     <Touchable
       label={`${isToday ? "Today, " : ""}${dayTitle(day)}: ${titles || "nothing planned"}`}
-      style={styles.day}
+      style={[styles.day, isMarked && styles.marked]}
       {...props}
     >
       <Text
@@ -66,6 +66,7 @@ const useStyles = themedStyles((palette) => ({
     paddingBottom: 10,
     borderRadius: RADIUS.control,
   },
+  marked: { backgroundColor: palette.accentTint, boxShadow: `0 0 0 2px ${palette.accent}` },
   name: { fontSize: 12, lineHeight: 15 },
   plate: disc(36),
   empty: { borderWidth: 1, borderStyle: "dashed", borderColor: palette.outline },

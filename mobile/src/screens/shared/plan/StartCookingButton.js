@@ -1,13 +1,20 @@
 import ChefHat from "lucide-react-native/icons/chef-hat";
+import { useSelector } from "react-redux";
 import Chip from "../../../components/controls/Chip";
+import { selectDish } from "../../../store/cooking";
 import { useStartCooking } from "../cooking/useStartCooking";
 
-export default function StartCookingButton({ meals, hasIcon = true }) {
+/** Green while it `isNext`. Once the meals are under way, the bar above the screen is. */
+export default function StartCookingButton({ meals, hasIcon = true, isNext = true }) {
   const startCooking = useStartCooking();
+  const isCooking = useSelector((state) =>
+    meals.every(({ recipeId }) => selectDish(state, recipeId)),
+  );
   return (
     <Chip
-      isOn
-      label="Start cooking"
+      isOn={isNext && !isCooking}
+      tint="accent"
+      label={isCooking ? "Keep cooking" : "Start cooking"}
       icon={hasIcon ? ChefHat : null}
       onPress={() => startCooking(meals)}
     />

@@ -33,11 +33,11 @@ export default function TodaysDinner({ meals }) {
             <Text type="eyebrow" tone="accent">
               Tonight
             </Text>
-            <Text type="cardTitle" tone="secondary" numberOfLines={2}>
+            <Text type="cardTitle" tone="secondary">
               {main.title}
             </Text>
             {others.length > 0 && (
-              <Text type="small" tone="quiet" numberOfLines={1}>
+              <Text type="small" tone="quiet">
                 with {listOf(others.map(({ title }) => title))}
               </Text>
             )}

@@ -5,7 +5,7 @@ import { isMeal, isToTry } from "../../../domain/plan/entries";
 import { sidesLeftBy } from "../../../domain/plan/mealtimes";
 import { entryTitle } from "../../../domain/plan/planText";
 import { selectCatalog } from "../../../store/catalog";
-import { cookAgain, moveEntry, queueDishes } from "../../../store/planning";
+import { cookAgain, moveEntry, planLeftovers, queueDishes } from "../../../store/planning";
 import { selectQueue, selectQueuedMeals, selectQueueItem } from "../../../store/queue";
 import { selectToday } from "../../../store/today";
 import DayPickerSheet from "./DayPickerSheet";
@@ -37,7 +37,7 @@ export function useQueueing() {
   async function pickDay(entry) {
     const day = await askForDay(entry, {
       title: isToTry(entry) ? "Pick a day" : "Move to",
-      takenDays: [entry.day],
+      isTaken: (each) => each === entry.day,
       offersToTry: isMeal(entry) && !isToTry(entry),
     });
     if (day !== undefined) move(entry, day);
@@ -45,8 +45,19 @@ export function useQueueing() {
 
   async function pickFurtherDay(meal) {
     const takenDays = selectQueuedMeals(getState(), meal.recipeId).map(({ day }) => day);
-    const day = await askForDay(meal, { title: "Cook again on", takenDays });
+    const day = await askForDay(meal, {
+      title: "Cook again on",
+      isTaken: (each) => takenDays.includes(each),
+    });
     if (day) changePlan(cookAgain(meal, day), `Also planned for ${phrase(day)}`);
+  }
+
+  async function pickLeftoversDay(meal) {
+    const day = await askForDay(meal, {
+      title: "Leftovers on",
+      isTaken: (each) => each <= meal.day,
+    });
+    if (day) changePlan(planLeftovers(meal, day), `Leftovers planned for ${phrase(day)}`);
   }
 
   function addToQueue(summary, choice) {
@@ -67,5 +78,5 @@ export function useQueueing() {
 
   const removeFromQueue = (recipeId) => remove(selectQueuedMeals(getState(), recipeId));
 
-  return { addToQueue, removeFromQueue, move, pickDay, pickFurtherDay, remove };
+  return { addToQueue, removeFromQueue, move, pickDay, pickFurtherDay, pickLeftoversDay, remove };
 }
