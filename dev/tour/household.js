@@ -29,7 +29,8 @@ export async function household({ page, app, stop }) {
   await app.checkbox("FODMAP-free").click();
   await stop("household-filters");
   await app.choose(/^Show /);
-  await app.search("zucchini");
+  await app.press("Remove filter: FODMAP-free");
+  await app.search("Banana Walnut Loaf");
   await app.press("Show recipes that don't fit");
   await stop("unfit");
   await app.open("/recipe/banana-walnut-loaf");

@@ -6,12 +6,14 @@ import { AccessibilityInfo, DeviceEventEmitter, Platform } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import Button from "../../src/components/controls/Button";
 import TapShield from "../../src/components/controls/TapShield";
+import { LaterPartsContext } from "../../src/components/Later";
 import ActionBar from "../../src/components/layout/ActionBar";
 import { ScreenFocusContext } from "../../src/components/layout/screenFocus";
 import Dialog from "../../src/components/overlays/Dialog";
 import { usePresent } from "../../src/components/overlays/overlayContext";
 import OverlayHost from "../../src/components/overlays/OverlayHost";
 import Sheet from "../../src/components/overlays/Sheet";
+import SheetFrame from "../../src/components/overlays/SheetFrame";
 import { showToast } from "../../src/components/overlays/showToast";
 import Text from "../../src/components/Text";
 import {
@@ -26,6 +28,7 @@ import {
 } from "../support/phone";
 
 const INSETS = { top: 40, right: 0, bottom: 24, left: 0 };
+const LATER_PARTS = { SheetFrame: (props) => <SheetFrame {...props} /> };
 const presenter = createRef();
 
 function Presenter() {
@@ -36,10 +39,12 @@ function Presenter() {
 
 const stage = (children, { isInView = true } = {}) => (
   <SafeAreaInsetsContext value={INSETS}>
-    <OverlayHost>
-      <Presenter />
-      <ScreenFocusContext value={isInView}>{children}</ScreenFocusContext>
-    </OverlayHost>
+    <LaterPartsContext value={LATER_PARTS}>
+      <OverlayHost>
+        <Presenter />
+        <ScreenFocusContext value={isInView}>{children}</ScreenFocusContext>
+      </OverlayHost>
+    </LaterPartsContext>
     <TapShield />
   </SafeAreaInsetsContext>
 );
