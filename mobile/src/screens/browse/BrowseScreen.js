@@ -68,6 +68,7 @@ export default function BrowseScreen() {
         summaries={summaries}
         divider={divider}
         more={isRevealed ? hidden : []}
+        scrollsToMore={isRevealed}
         search={search}
         header={header}
         aheadAtTop={isUnnarrowed ? EXTRAS_HEIGHT : 0}

@@ -39,13 +39,14 @@ function useCardActions() {
 
 /**
  * Cards for `summaries`, in as many columns as fit, then a `divider`, if given, and cards for
- * `more`, which are scrolled to. Each says how it answers the `search`, if there is one.
+ * `more`. Each says how it answers the `search`, if there is one. `scrollsToMore` needs a `ref`.
  */
 export default function RecipeGrid({
   ref,
   summaries,
   divider,
   more,
+  scrollsToMore,
   search,
   header,
   clearance,
@@ -64,17 +65,16 @@ export default function RecipeGrid({
   // Rows, not the list's own columns, which it lays out again and again to level their heights.
   const rows = inGroupsOf(columns, summaries);
   const dividerIndex = rows.length;
-  const hasMore = more?.length > 0;
 
   useEffect(() => {
-    if (!hasMore || dividerIndex === 0) return;
+    if (!scrollsToMore || dividerIndex === 0) return;
     // The divider was the last row, so they have appeared below the screen.
     ref.current.scrollToIndex({
       index: dividerIndex,
       viewPosition: 0.35,
       animated: motionMs(1) > 0,
     });
-  }, [ref, hasMore, dividerIndex]);
+  }, [ref, scrollsToMore, dividerIndex]);
 
   const renderRow = ({ item: row }) =>
     row === DIVIDER ? (
