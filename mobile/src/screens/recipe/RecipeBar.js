@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import RoundButton from "../../components/controls/RoundButton";
 import TopBar from "../../components/layout/TopBar";
+import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import StarButton from "../../components/recipe/StarButton";
 import { themedStyles } from "../../theme/appearance";
 import { row, SPACE, WIDTH } from "../../theme/metrics";
@@ -14,12 +15,13 @@ export default function RecipeBar({ summary, look, onShare }) {
   const styles = useStyles();
   const goTo = useGoTo();
   const { top } = useSafeAreaInsets();
+  const { isCramped } = useBreakpoints();
   const { isFavorite, toggleFavorite } = useFavorite(summary.id);
   return (
     <View style={[styles.floating, look !== "floating" && styles.solid]}>
       <View style={[styles.statusBarGround, { height: top }]} />
       <TopBar
-        title={look === "titled" ? summary.title : null}
+        title={look === "titled" && !isCramped ? summary.title : null}
         onBack={goTo.back}
         style={styles.bar}
       >
