@@ -3,7 +3,19 @@ import { Image } from "expo-image";
 
 export const sourceOf = (url) => url;
 
+// A page that is served over plain http has no caches.
+async function listKept() {
+  const requests = await (await window.caches?.open("pictures"))?.keys();
+  return new Set(requests?.map(({ url }) => url));
+}
+
+// Listed once, or every start would load each card's picture again only to find it there.
+let keptAtStart;
+
 /** Resolves to whether the picture is now on the device. */
-export const keepPicture = (url) => Image.prefetch(url);
+export async function keepPicture(url) {
+  keptAtStart ??= listKept().catch(() => new Set());
+  return (await keptAtStart).has(url) || Image.prefetch(url);
+}
 
 export async function dropPicturesExcept() {}
