@@ -14,7 +14,7 @@ function cardVerdict(summary, diners, queued) {
   return verdict.warning || fits(summary, diets) ? verdict : verdictOn(summary, diets, null);
 }
 
-/** Gives `marksOf(summary)`, so that a grid listens to the store once and not once a card. */
+/** Gives `marksOf(summary)`, so that a row listens to the store once and not once a card. */
 export const selectCardMarks = createSelector(
   [selectDiners, selectQueue, selectFavoriteIds],
   (diners, queue, favoriteIds) => {

@@ -1,7 +1,7 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { useDeferredValue, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
-import { useSelector } from "react-redux";
+import { shallowEqual, useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
 import Page from "../../components/layout/Page";
 import { useTabClearance } from "../../components/layout/useTabClearance";
@@ -23,7 +23,7 @@ const EXTRAS_HEIGHT = 330;
 export default function BrowseScreen() {
   const grid = useRef(null);
   useScrollToTop(grid);
-  const dinner = useSelector(selectTodaysDinner);
+  const dinner = useSelector(selectTodaysDinner, shallowEqual);
   const clearance = useTabClearance();
   // Deferred, so that a typed letter or a tapped chip shows before the cards are drawn.
   const query = useDeferredValue(useSelector(selectQuery));

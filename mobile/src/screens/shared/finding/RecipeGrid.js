@@ -1,18 +1,14 @@
 import { inGroupsOf } from "@arrowroot/recipe-rules/collections";
 import { useEffect } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { useSelector } from "react-redux";
 import { useBreakpoints } from "../../../components/layout/useBreakpoints";
-import RecipeCard from "../../../components/recipe/RecipeCard";
 import RecycledList from "../../../components/RecycledList";
-import { wordCountText } from "../../../domain/finding/nearMatches";
-import { matchNote } from "../../../domain/finding/search";
-import { selectCardMarks } from "../../../store/cards";
 import { SPACE, WIDTH } from "../../../theme/metrics";
 import { motionMs } from "../../../theme/motion";
 import { useQueueing } from "../plan/useQueueing";
 import { useFavoriteToggle } from "../records/useFavorite";
 import { useGoTo } from "../routing/useGoTo";
+import CardRow from "./CardRow";
 
 const CARD_MARGIN = SPACE.snug / 2;
 const LEAST_COLUMN_WIDTH = { phone: 160, tablet: 240 };
@@ -21,9 +17,6 @@ const KEYBOARD_DISMISSAL = Platform.OS === "web" ? "none" : "on-drag";
 const DIVIDER = {};
 
 const typeOf = (row) => (row === DIVIDER ? "divider" : "cards");
-
-const notesOn = (summary, search) =>
-  search && [wordCountText(summary, search), matchNote(summary, search)].filter(Boolean).join("\n");
 
 function useCardActions() {
   const goTo = useGoTo();
@@ -53,14 +46,11 @@ export default function RecipeGrid({
   aheadAtTop,
 }) {
   const actions = useCardActions();
-  const marksOf = useSelector(selectCardMarks);
   const { width, textScale, isWide } = useBreakpoints();
   const gridWidth = Math.min(width, WIDTH.wide);
   const columnWidth = LEAST_COLUMN_WIDTH[isWide ? "tablet" : "phone"];
   const columns = Math.max(1, Math.floor(gridWidth / (columnWidth * textScale)));
   const paddingHorizontal = (width - gridWidth) / 2 + SPACE.md - CARD_MARGIN;
-
-  const cell = { width: `${100 / columns}%` };
 
   // Rows, not the list's own columns, which it lays out again and again to level their heights.
   const rows = inGroupsOf(columns, summaries);
@@ -80,19 +70,13 @@ export default function RecipeGrid({
     row === DIVIDER ? (
       <View style={styles.fullWidth}>{divider}</View>
     ) : (
-      <View style={styles.row}>
-        {row.map((summary, column) => (
-          <View key={column} style={cell}>
-            <RecipeCard
-              summary={summary}
-              notes={notesOn(summary, search)}
-              {...marksOf(summary)}
-              isRoomy={isWide}
-              actions={actions}
-            />
-          </View>
-        ))}
-      </View>
+      <CardRow
+        summaries={row}
+        columns={columns}
+        search={search}
+        isRoomy={isWide}
+        actions={actions}
+      />
     );
 
   return (
@@ -112,6 +96,5 @@ export default function RecipeGrid({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row" },
   fullWidth: { paddingHorizontal: CARD_MARGIN },
 });
