@@ -45,7 +45,7 @@ export async function planning({ page, app, stop }) {
   await app.choose("Remove");
   await stop("drop-rows");
   await app.open("/queue");
-  await swipeLeft(app.button("Banana Walnut Loaf"), "mouse");
+  await swipeLeft(page.getByTestId("queue-row").first().getByRole("button").first(), "mouse");
   await stop("swiped-row");
   await app.open();
   await stop("tonight");

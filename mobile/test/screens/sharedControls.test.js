@@ -98,7 +98,7 @@ test("a closing sheet turns taps away on a plain View, as Android needs", async 
   render(stage());
   await present(Sheet, { title: "Choices" });
   fireEvent.press(find("Close"));
-  const [frame] = overlays()[0].children;
+  const [frame] = screen.UNSAFE_getByType(SheetFrame).children;
   expect(frame.type.displayName).toBe("View");
   expect(frame.props.style).toContainEqual({ pointerEvents: "box-only" });
 });
