@@ -109,6 +109,13 @@ test("cook mode leaves an Undo behind, and offers the dish's own sides first", a
   await expect(app.screen.getByRole("radio")).toHaveCount(2);
 });
 
+test("a later day's dinner can be cooked ahead, from its sheet", async ({ app }) => {
+  await app.plan([PICCATA, "Friday, Jan 15"], [MASH, "Friday, Jan 15"]);
+  await app.fromMenu(/^Friday, Jan 15/, "Start cooking");
+  await expect(app.screen.getByRole("radio")).toHaveCount(2);
+  await expect(app.button("Next step")).toBeVisible();
+});
+
 test("Start cooking on today opens all of its dishes, the longest first", async ({ app }) => {
   await app.open();
   for (const { title } of [SIDE, MAIN]) {

@@ -14,6 +14,7 @@ import { selectCatalog } from "../../store/catalog";
 import { selectCalendar } from "../../store/plan";
 import { selectToday } from "../../store/today";
 import { RADIUS, SPACE } from "../../theme/metrics";
+import { useStartCooking } from "../shared/cooking/useStartCooking";
 import WeekStrip from "../shared/plan/WeekStrip";
 import { useGoTo } from "../shared/routing/useGoTo";
 import DaySheet from "./day/DaySheet";
@@ -25,6 +26,7 @@ import QueueMenu from "./QueueMenu";
 export default function WeekOverview() {
   const goTo = useGoTo();
   const present = usePresent();
+  const startCooking = useStartCooking();
   const { isCramped } = useBreakpoints();
   const catalog = useSelector(selectCatalog);
   const calendar = useSelector(selectCalendar);
@@ -43,8 +45,9 @@ export default function WeekOverview() {
   };
 
   async function openDay(day) {
-    const recipeId = await present(DaySheet, { day });
+    const { recipeId, meals } = (await present(DaySheet, { day })) ?? {};
     if (recipeId) goTo.recipe(recipeId);
+    if (meals) startCooking(meals);
   }
 
   return (

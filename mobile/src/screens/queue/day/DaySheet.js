@@ -24,7 +24,7 @@ import HeadStarts from "./HeadStarts";
 import PlannedEntries from "./PlannedEntries";
 import PlanNoteSheet from "./PlanNoteSheet";
 
-/** What one day holds, and what it could. Closes with the id of a recipe to open, if any. */
+/** What one day holds, and what it could. May close with `{recipeId}` to open or `{meals}` to cook. */
 export default function DaySheet({ day }) {
   const close = useClose();
   const present = usePresent();
@@ -60,10 +60,16 @@ export default function DaySheet({ day }) {
     <Sheet
       tall
       title={dayTitle(day)}
-      footer={entries.length > 0 && <Button label="Done" onPress={close} />}
+      footer={entries.length > 0 && <Button label="Done" onPress={() => close()} />}
     >
       <HeadStarts day={day} />
-      {entries.length > 0 && <PlannedEntries entries={entries} onOpenRecipe={close} />}
+      {entries.length > 0 && (
+        <PlannedEntries
+          entries={entries}
+          onOpenRecipe={(recipeId) => close({ recipeId })}
+          onCook={(meals) => close({ meals })}
+        />
+      )}
       <View style={styles.ways}>
         <SearchBox
           as={SheetInput}

@@ -12,6 +12,7 @@ import { useStore } from "react-redux";
 import { usePresent } from "../../../components/overlays/overlayContext";
 import { isMeal, isToTry } from "../../../domain/plan/entries";
 import { moveByStep } from "../../../domain/plan/outline";
+import { selectRecipeSummary } from "../../../store/catalog";
 import { selectMealChoice } from "../../../store/choices";
 import { selectOutline } from "../../../store/plan";
 import { entryMoved, selectEntry } from "../../../store/queue";
@@ -52,7 +53,8 @@ export function useEntryActions(entry) {
       action("Leftovers on…", Refrigerator, () => queueing.pickLeftoversDay(entry)),
     !isToTry(entry) &&
       action("Cook again on…", CalendarPlus, () => queueing.pickFurtherDay(current())),
-    selectListStatus(getState(), entry).stage === "bought" &&
+    selectRecipeSummary(getState(), entry.recipeId) &&
+      selectListStatus(getState(), entry).stage === "bought" &&
       action("Shop for it again", ShoppingBasket, () => listAgain(current())),
     cooked,
     favorite,
