@@ -85,11 +85,19 @@ const pageEntryOf = ({ ingredients, ...recipe }) => ({
   lines: ingredients.map((ingredient) => partOf(ingredient, amountPart)),
 });
 
-/** @returns {CatalogParts} */
-export function splitCatalog({ recipes, authors, resources, foods, recipePageUrl }, manifest) {
-  const completed = sortedBy(recipes, ({ title }) => foldText(title)).map(recipeCompleter(recipes));
+/** Yields after each page, so that a phone can answer taps in between, and last the CatalogParts. */
+export function* splitInSteps({ recipes, authors, resources, foods, recipePageUrl }, manifest) {
+  const ordered = sortedBy(recipes, ({ title }) => foldText(title));
+  const complete = recipeCompleter(recipes);
   const { lineFoods, positionOf } = createLineFoods();
-  const pages = inGroupsOf(RECIPES_PER_PAGE, completed).map((page) => () => page.map(pageEntryOf));
+  const summaries = [];
+  const pages = [];
+  for (const page of inGroupsOf(RECIPES_PER_PAGE, ordered)) {
+    const completed = page.map(complete);
+    summaries.push(...completed.map((recipe) => summaryOf(recipe, positionOf)));
+    pages.push(() => completed.map(pageEntryOf));
+    yield;
+  }
 
   const index = {
     pageSize: RECIPES_PER_PAGE,
@@ -100,7 +108,10 @@ export function splitCatalog({ recipes, authors, resources, foods, recipePageUrl
     foodTable: foods ?? [],
     foodTableHash: crc32.str(JSON.stringify(foods ?? [])),
     lineFoods,
-    summaries: completed.map((recipe) => summaryOf(recipe, positionOf)),
+    summaries,
   };
-  return { meta: pick(manifest, ["version", "publishedAt", "recipeCount"]), index, pages };
+  yield { meta: pick(manifest, ["version", "publishedAt", "recipeCount"]), index, pages };
 }
+
+/** @returns {CatalogParts} */
+export const splitCatalog = (catalog, manifest) => [...splitInSteps(catalog, manifest)].at(-1);

@@ -4,8 +4,9 @@ import { test } from "node:test";
 import { catalogFieldsHash } from "../src/catalogShape.js";
 import { compress, decompress } from "../src/compression.js";
 import { packCatalog } from "../src/packing.js";
+import { splitCatalog } from "../src/splitCatalog.js";
 import { fitsInStorage } from "../src/storageLimit.js";
-import { checksumOf, unpackCatalog, unpackRecipe } from "../src/unpacking.js";
+import { checksumOf, joinCatalog, unpackCatalog, unpackRecipe } from "../src/unpacking.js";
 import { plainCatalog, swapFor } from "./fixtures/plainCatalog.js";
 import { forAll } from "./forAll.js";
 
@@ -111,6 +112,15 @@ test("recipes come A–Z, each with its own amounts, across pages", () => {
   packed.index = compress({ ...decompress(packed.index), pageSize: recipes.length });
   const text = JSON.stringify({ ...packed, checksum: checksumOf(packed) });
   assert.deepEqual(recipesIn(text).map(summary), recipes.map(summary));
+});
+
+test("a download reads just the same before it is packed as after", () => {
+  const foods = [{ id: "carrot", name: "carrot", plural: "carrots", aisle: "Produce" }];
+  const joined = joinCatalog(splitCatalog({ ...catalog, foods }, manifest));
+  assert.deepEqual(
+    joined.summaries.map((summary) => unpackRecipe(joined, summary)),
+    throughStorage(catalog.recipes, foods),
+  );
 });
 
 test("a stored catalog that is cut or changed anywhere is refused", () => {

@@ -1,9 +1,10 @@
 import { readCatalog } from "@arrowroot/recipe-rules";
-import { splitCatalog } from "@arrowroot/recipe-rules/splitCatalog";
+import { splitCatalog, splitInSteps } from "@arrowroot/recipe-rules/splitCatalog";
 import { catalogFrom, NO_CATALOG } from "../domain/catalog/catalog";
 import { CatalogFailure } from "../domain/catalog/updates";
 import { recipesArrived, selectCatalog } from "./catalog";
 import { catalogApplied } from "./events";
+import { inSteps } from "./inSteps";
 import { storeCatalog } from "./persistence/storedCatalog";
 
 const BAD_ANSWERS = ["server", "malformed", "oversized", "invalid"];
@@ -13,10 +14,14 @@ const MINUTE_MS = 60_000;
  * An update shows only once it is stored. With no recipes to show meanwhile, these show while they
  * are packed, and are withdrawn if they cannot be stored.
  */
-const applyCatalog = (parts) => async (dispatch, getState, services) => {
+const applyCatalog = (checked, manifest) => async (dispatch, getState, services) => {
+  const isFirst = selectCatalog(getState()).isMissing;
+  const parts = isFirst
+    ? splitCatalog(checked, manifest)
+    : await inSteps(splitInSteps(checked, manifest), services);
   const catalog = catalogFrom(parts, services.catalogUrl);
   const isShown = () => selectCatalog(getState()) === catalog;
-  if (selectCatalog(getState()).isMissing) dispatch(catalogApplied({ catalog }));
+  if (isFirst) dispatch(catalogApplied({ catalog }));
   try {
     await storeCatalog(services, parts);
   } catch (error) {
@@ -42,5 +47,5 @@ export const downloadCatalog = (manifest) => async (dispatch, getState, services
     // A cache may hold that answer for a year. Phones share the minute's key, which spares the host.
     return fetchChecked(Math.floor(services.now().getTime() / MINUTE_MS));
   });
-  await dispatch(applyCatalog(splitCatalog(catalog, manifest)));
+  await dispatch(applyCatalog(catalog, manifest));
 };

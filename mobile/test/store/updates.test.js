@@ -22,6 +22,17 @@ describe("the first launch", () => {
     expect(app.select(selectActiveCount)).toBe(0);
   });
 
+  test("shows the recipes before they are stored, and withdraws them if they cannot be", async () => {
+    const device = createDevice();
+    device.disk.fillUp();
+    const app = device.start();
+    const versions = new Set();
+    app.store.subscribe(() => versions.add(versionOf(app)));
+    await app.dispatch(launch());
+    expect([...versions]).toEqual([0, 1]);
+    expect([versionOf(app), failureOf(app)]).toEqual([0, "storage"]);
+  });
+
   test("while offline fails, and a return to the app tries again at once", async () => {
     const device = createDevice();
     device.goOffline();
