@@ -28,7 +28,8 @@ export default function Shell() {
   );
   const isReady = isLoaded && (hasFonts || fontError !== null);
   const [isFirstScreenUp, setFirstScreenUp] = useState(false);
-  const later = useLaterParts(isFirstScreenUp);
+  // The first download promises that the app works offline afterwards, so it brings these too.
+  const later = useLaterParts(isFirstScreenUp || (isReady && isEmpty));
   useLifecycle(isLoaded);
 
   useEffect(() => {

@@ -1,18 +1,18 @@
 import { useEffect, useState } from "react";
 import { onChanceToRetry } from "../services/connectivity";
 
-/** Fetches the rest of the app once the first screen is drawn, and keeps trying if it `hasFailed`. */
-export function useLaterParts(isFirstScreenUp) {
+/** Fetches the rest of the app a frame after it `isWanted`, and keeps trying if it `hasFailed`. */
+export function useLaterParts(isWanted) {
   const [parts, setParts] = useState(null);
   const [failures, setFailures] = useState(0);
 
   useEffect(() => {
-    if (!isFirstScreenUp || parts) return undefined;
+    if (!isWanted || parts) return undefined;
     const load = () => importParts().then(setParts, () => setFailures(failures + 1));
     if (failures > 0) return onChanceToRetry(load, failures - 1);
     const frame = requestAnimationFrame(() => setTimeout(load));
     return () => cancelAnimationFrame(frame);
-  }, [isFirstScreenUp, parts, failures]);
+  }, [isWanted, parts, failures]);
 
   return { parts, hasFailed: !parts && failures > 0 };
 }
