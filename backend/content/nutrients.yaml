@@ -34,6 +34,7 @@ baby-artichoke: 47, 3.3, 10.5, 5.4, 0.1, 94, SR 11007
 baby-back-ribs: 224, 19.1, 0, 0, 16.3, 87, SR 10192
 baby-bok-choy: 13, 1.5, 2.2, 1, 0.2, 65, like SR 11116
 baby-spinach: 23, 2.9, 3.6, 2.2, 0.4, 79, like SR 11457
+back-bacon: 110, 20.3, 1.3, 0, 2.6, 751, like SR 10130
 bacon: 417, 12.6, 1.3, 0, 39.7, 662, SR 10123
 bacon-fat: 897, 0, 0, 0, 99.5, 150, SR 04609
 baking-soda: 0, 0, 0, 0, 0, 27360, SR 18372
@@ -48,6 +49,7 @@ beef-brisket: 277, 17.9, 0, 0, 22.2, 59, SR 13805
 beef-cheek: 128, 21.8, 0, 0, 3.9, 63, like SR 13227
 beef-chuck: 180, 19.2, 0, 0, 11.5, 81, SR 13786
 beef-heart: 112, 17.7, 0.1, 0, 3.9, 98, SR 13321
+beef-kidney: 99, 17.4, 0.3, 0, 3.1, 182, SR 13323
 beef-liver: 135, 20.4, 3.9, 0, 3.6, 69, SR 13325
 beef-rib-roast: 306, 16.5, 0, 0, 26.1, 55, SR 13824
 beef-round-roast: 166, 21.5, 0, 0, 8.2, 58, SR 13877
@@ -61,16 +63,19 @@ beef-tripe: 85, 12.1, 0, 0, 3.7, 97, SR 13341
 beet: 43, 1.6, 9.6, 2.8, 0.2, 78, SR 11080
 beet-greens: 22, 2.2, 4.3, 3.7, 0.1, 226, SR 11086
 belgian-endive: 17, 0.9, 4, 3.1, 0.1, 2, SR 11151
+bitter-melon: 17, 1, 3.7, 2.8, 0.2, 5, SR 11024
 black-cod-fillet: 195, 13.4, 0, 0, 15.3, 56, SR 15074
 black-mustard-seeds: 508, 26.1, 28.1, 12.2, 36.2, 13, like SR 02024
 black-pepper: 251, 10.4, 64, 25.3, 3.3, 20, SR 02030
 black-peppercorns: 251, 10.4, 64, 25.3, 3.3, 20, SR 02030
 black-salt: 0, 0, 0, 0, 0, 38758, like SR 02047
 black-sesame-seeds: 573, 17.7, 23.4, 11.8, 49.7, 11, like SR 12023
+black-trumpet-mushrooms: 38, 1.5, 6.9, 3.8, 0.5, 9, like SR 11239
 blackberries: 43, 1.4, 9.6, 5.3, 0.5, 1, SR 09042
 blackcurrants: 63, 1.4, 15.4, 0, 0.4, 2, SR 09083
 blanched-almonds: 590, 21.4, 18.7, 9.9, 52.5, 19, SR 12062
 blood-orange: 47, 0.9, 11.8, 2.4, 0.1, 0, like SR 09200
+blue-crab: 87, 18.1, 0, 0, 1.1, 293, SR 15139
 blueberries: 57, 0.7, 14.5, 2.4, 0.3, 1, SR 09050
 bluefish-fillet: 124, 20, 0, 0, 4.2, 60, SR 15005
 bok-choy: 13, 1.5, 2.2, 1, 0.2, 65, SR 11116
@@ -86,6 +91,7 @@ brandy: 231, 0, 0, 0, 0, 1, SR 14037
 brazil-nuts: 659, 14.3, 11.7, 7.5, 67.1, 3, SR 12078
 bresaola: 153, 31.1, 2.8, 0, 1.9, 2790, like SR 13350
 brewed-coffee: 1, 0.1, 0, 0, 0, 2, SR 14209
+brill-fillet: 95, 16.1, 0, 0, 3, 150, like SR 15129
 broccoli: 34, 2.8, 6.6, 2.6, 0.4, 33, SR 11090
 broccoli-florets: 34, 2.8, 6.6, 2.6, 0.4, 33, SR 11090
 broccoli-rabe: 22, 3.2, 2.9, 2.7, 0.5, 33, SR 11096
@@ -120,6 +126,7 @@ capers: 23, 2.4, 4.9, 3.2, 0.9, 2348, SR 02054
 caraway-seeds: 333, 19.8, 49.9, 38, 14.6, 17, SR 02005
 cardamom-pod: 311, 10.8, 68.5, 28, 6.7, 18, like SR 02006
 cardamom-seeds: 311, 10.8, 68.5, 28, 6.7, 18, SR 02006
+carp-fillet: 127, 17.8, 0, 0, 5.6, 49, SR 15008
 carrot: 41, 0.9, 9.6, 2.8, 0.2, 69, SR 11124
 carrot-juice: 40, 0.9, 9.3, 0.8, 0.1, 66, SR 11655
 cashew-butter: 587, 17.6, 27.6, 2, 49.4, 15, SR 12088
@@ -128,12 +135,14 @@ cashews: 553, 18.2, 30.2, 3.3, 43.9, 12, SR 12087
 cassava-flour: 359, 0.9, 87.3, 4.8, 0.5, 13, FDC 2512377
 cassava-root: 160, 1.4, 38.1, 1.8, 0.3, 14, SR 11134
 catfish-fillet: 119, 15.2, 0, 0, 5.9, 98, SR 15234
+caul-fat: 632, 9.3, 0, 0, 65.7, 47, like SR 10006
 cauliflower: 25, 1.9, 5, 2, 0.3, 30, SR 11135
 cauliflower-florets: 25, 1.9, 5, 2, 0.3, 30, SR 11135
 cauliflower-rice: 25, 1.9, 5, 2, 0.3, 30, SR 11135
 caviar: 264, 24.6, 4, 0, 17.9, 1500, SR 15012
 cayenne: 318, 12, 56.6, 27.2, 17.3, 30, SR 02031
 celery: 16, 0.7, 3, 1.6, 0.2, 80, SR 11143
+celery-heart: 16, 0.7, 3, 1.6, 0.2, 80, like SR 11143
 celery-leaves: 16, 0.7, 3, 1.6, 0.2, 80, like SR 11143
 celery-root: 42, 1.5, 9.2, 1.8, 0.3, 100, SR 11141
 celery-salt: 100, 4.5, 10, 3, 6, 29000, estimate
@@ -149,16 +158,21 @@ chestnut-flour: 369, 5, 78.4, 0, 3.9, 37, like SR 12100
 chia-seeds: 486, 16.5, 42.1, 34.4, 30.7, 16, SR 12006
 chicken-bone-broth: 16, 2, 1.2, 0, 0.6, 30, like SR 06970
 chicken-breast: 120, 22.5, 0, 0, 2.6, 45, SR 05062
+chicken-cutlet: 120, 22.5, 0, 0, 2.6, 45, SR 05062
 chicken-drumstick: 161, 18.1, 0.1, 0, 9.2, 106, SR 05066
 chicken-fat: 900, 0, 0, 0, 99.8, 0, SR 04542
 chicken-feet: 215, 19.4, 0.2, 0, 14.6, 67, like SR 05335
 chicken-gizzard: 94, 17.7, 0, 0, 2.1, 69, SR 05023
+chicken-heart: 153, 15.6, 0.7, 0, 9.3, 74, SR 05025
 chicken-liver: 119, 16.9, 0.7, 0, 4.8, 71, SR 05027
+chicken-neck: 297, 14.1, 0, 0, 26.2, 64, SR 05084
 chicken-tender: 120, 22.5, 0, 0, 2.6, 45, like SR 05062
 chicken-wing: 191, 17.5, 0, 0, 12.8, 84, SR 05100
 chili-oil: 884, 0, 0, 0, 100, 2, like SR 04053
 chili-powder-blend: 282, 13.5, 49.7, 34.8, 14.3, 2867, SR 02009
+chinese-celery: 16, 0.7, 3, 1.6, 0.2, 80, like SR 11143
 chives: 30, 3.3, 4.3, 2.5, 0.7, 3, SR 11156
+choy-sum: 13, 1.5, 2.2, 1, 0.2, 65, like SR 11116
 cilantro: 23, 2.1, 3.7, 2.8, 0.5, 46, SR 11165
 cinnamon-stick: 247, 4, 80.6, 53.1, 1.2, 10, like SR 02010
 clam-juice: 2, 0.4, 0.1, 0, 0, 215, like SR 15162
@@ -186,6 +200,7 @@ coleslaw-mix: 25, 1.3, 5.8, 2.5, 0.1, 18, like SR 11109
 collard-greens: 32, 3, 5.4, 4, 0.6, 17, SR 11161
 cooked-chestnuts: 245, 3.2, 53, 5.1, 2.2, 2, SR 12167
 cooked-chicken: 190, 28.9, 0, 0, 7.4, 86, SR 05013
+cooked-lobster-meat: 89, 19, 0, 0, 0.9, 486, SR 15148
 cooked-shrimp: 99, 24, 0.2, 0, 0.3, 111, SR 15271
 coriander-seeds: 298, 12.4, 55, 41.9, 17.8, 35, SR 02013
 cornichon: 12, 0.5, 2.4, 1, 0.3, 809, like SR 11937
@@ -194,10 +209,12 @@ crab-apple: 76, 0.4, 19.9, 0, 0.3, 1, SR 09077
 crabmeat: 83, 17.9, 0, 0, 0.7, 563, like SR 15141
 cranberries: 46, 0.5, 12, 3.6, 0.1, 2, SR 09078
 cranberry-juice: 46, 0.4, 12.2, 0.1, 0.1, 2, SR 43382
+crayfish-tails: 72, 14.8, 0, 0, 1, 62, SR 15242
 cream-of-tartar: 258, 0, 61.5, 0.2, 0, 52, SR 18373
 cremini-mushroom: 22, 2.5, 4.3, 0.6, 0.1, 6, SR 11266
 crushed-tomatoes: 32, 1.6, 7.3, 1.9, 0.3, 186, SR 11693
 cucumber: 15, 0.7, 3.6, 0.5, 0.1, 2, SR 11205
+cucumber-juice: 12, 0.6, 2.2, 0.7, 0.2, 2, like SR 11206
 cumin-seeds: 375, 17.8, 44.2, 10.5, 22.3, 168, SR 02014
 cured-chorizo: 455, 24.1, 1.9, 0, 38.3, 1235, SR 07019
 curry-powder: 325, 14.3, 55.8, 53.2, 14, 52, SR 02015
@@ -213,6 +230,7 @@ dried-ancho-chili: 281, 11.9, 51.4, 21.6, 8.2, 43, SR 11978
 dried-apple: 243, 0.9, 65.9, 8.7, 0.3, 87, SR 09011
 dried-apricot: 241, 3.4, 62.6, 7.3, 0.5, 10, SR 09032
 dried-basil: 233, 23, 47.8, 37.7, 4.1, 76, SR 02003
+dried-cascabel-chili: 324, 10.6, 69.9, 28.7, 5.8, 91, like SR 11962
 dried-cherries: 299, 3.1, 79.2, 3.7, 0.5, 11, like SR 09298
 dried-chervil: 237, 23.2, 49.1, 11.3, 3.9, 83, SR 02008
 dried-chipotle-chili: 324, 10.6, 69.9, 28.7, 5.8, 91, like SR 11962
@@ -227,6 +245,7 @@ dried-mint: 285, 19.9, 52, 29.8, 6, 344, SR 02066
 dried-oregano: 265, 9, 68.9, 42.5, 4.3, 25, SR 02027
 dried-parsley: 292, 26.6, 50.6, 26.7, 5.5, 452, SR 02029
 dried-peaches: 239, 3.6, 61.3, 8.2, 0.8, 7, SR 09246
+dried-pears: 262, 1.9, 69.7, 7.5, 0.6, 6, SR 09259
 dried-porcini: 296, 9.6, 75.4, 11.5, 1, 13, like SR 11268
 dried-red-chili: 324, 10.6, 69.9, 28.7, 5.8, 91, SR 11962
 dried-rosemary: 331, 4.9, 64.1, 42.6, 15.2, 50, SR 02036
@@ -238,6 +257,7 @@ dried-thyme: 276, 9.1, 63.9, 37, 7.4, 55, SR 02042
 dry-marsala: 152, 0.2, 11.7, 0, 0, 9, like SR 14536
 dry-sherry: 82, 0.1, 2.6, 0, 0, 5, like SR 14106
 duck-breast: 404, 11.5, 0, 0, 39.3, 63, like SR 05139
+duck-egg: 185, 12.8, 1.4, 0, 13.8, 146, SR 01138
 duck-fat: 882, 0, 0, 0, 99.8, 0, SR 04574
 duck-leg: 404, 11.5, 0, 0, 39.3, 63, like SR 05139
 duck-liver: 136, 18.7, 3.5, 0, 4.6, 140, SR 05143
@@ -331,6 +351,7 @@ grapefruit-zest: 97, 1.5, 25, 10.6, 0.2, 3, like SR 09216
 grapes: 69, 0.7, 18.1, 0.9, 0.2, 2, SR 09132
 grapeseed-oil: 884, 0, 0, 0, 100, 0, SR 04517
 grappa: 231, 0, 0, 0, 0, 1, like SR 14037
+gray-mullet-fillet: 117, 19.4, 0, 0, 3.8, 65, SR 15055
 green-bell-pepper: 20, 0.9, 4.6, 1.7, 0.2, 3, SR 11333
 green-cabbage: 25, 1.3, 5.8, 2.5, 0.1, 18, SR 11109
 green-mango: 60, 0.8, 15, 1.6, 0.4, 1, like SR 09176
@@ -342,6 +363,7 @@ ground-allspice: 263, 6.1, 72.1, 21.6, 8.7, 77, SR 02001
 ground-ancho-chili: 281, 11.9, 51.4, 21.6, 8.2, 43, like SR 11978
 ground-beef: 254, 17.2, 0, 0, 20, 66, SR 23572
 ground-bison: 223, 18.7, 0, 0, 15.9, 66, SR 17330
+ground-caraway: 333, 19.8, 49.9, 38, 14.6, 17, SR 02005
 ground-cardamom: 311, 10.8, 68.5, 28, 6.7, 18, SR 02006
 ground-chicken: 143, 17.4, 0, 0, 8.1, 60, SR 05332
 ground-chipotle: 318, 12, 56.6, 27.2, 17.3, 30, like SR 02031
@@ -366,6 +388,8 @@ grouse: 133, 23.6, 0, 0, 3.6, 37, like SR 05154
 guanciale: 748, 5, 0, 0, 80.5, 2684, like SR 10165
 guava: 68, 2.5, 14.3, 5.4, 0.9, 2, SR 09139
 guinea-fowl: 158, 23.4, 0, 0, 6.5, 67, SR 05151
+guinea-fowl-breast: 158, 23.4, 0, 0, 6.5, 67, like SR 05151
+gurnard-fillet: 90, 18.4, 0, 0, 1.3, 74, like SR 15070
 habanero: 40, 1.9, 8.8, 1.5, 0.4, 9, like SR 11819
 haddock-fillet: 74, 16.3, 0, 0, 0.5, 213, SR 15033
 hake-fillet: 90, 18.3, 0, 0, 1.3, 72, like SR 15132
@@ -393,6 +417,7 @@ honey: 304, 0.3, 82.4, 0.2, 0, 4, SR 19296
 honeydew-melon: 36, 0.5, 9.1, 0.8, 0.1, 18, SR 09184
 hot-paprika: 282, 14.1, 54, 34.9, 12.9, 68, like SR 02028
 hot-sauce: 11, 0.5, 1.8, 0.3, 0.4, 2643, SR 06168
+huckleberries: 57, 0.7, 14.5, 2.4, 0.3, 1, like SR 09050
 ice: 0, 0, 0, 0, 0, 4, SR 14411
 iceberg-lettuce: 14, 0.9, 3, 1.2, 0.1, 10, SR 11252
 instant-yeast: 325, 40.4, 41.2, 26.9, 7.6, 51, like SR 18375
@@ -400,12 +425,14 @@ italian-sausage: 346, 14.2, 0.7, 0, 31.3, 731, SR 07036
 jalapeno: 29, 0.9, 6.5, 2.8, 0.4, 3, SR 11979
 jerusalem-artichoke: 73, 2, 17.4, 1.6, 0, 4, SR 11226
 jicama: 38, 0.7, 8.8, 4.9, 0.1, 4, SR 11603
+john-dory-fillet: 70, 12.4, 0, 0, 1.9, 296, like SR 15028
 kabocha-squash: 34, 0.9, 8.6, 1.5, 0.1, 4, like SR 11643
 kalamata-olive: 145, 1, 3.8, 3.3, 15.3, 1556, like SR 09195
 kale: 49, 4.3, 8.8, 3.6, 0.9, 38, SR 11233
 kashmiri-chili-powder: 282, 14.1, 54, 34.9, 12.9, 68, like SR 02028
 kielbasa: 325, 10.8, 3.7, 0, 29.6, 928, SR 07970
 kimchi: 15, 1.1, 2.4, 1.6, 0.5, 498, SR 11118
+king-oyster-mushroom: 33, 3.3, 6.1, 2.3, 0.4, 18, like SR 11987
 kipper: 217, 24.6, 0, 0, 12.4, 918, SR 15042
 kirsch: 231, 0, 0, 0, 0, 1, like SR 14037
 kiwi: 61, 1.1, 14.7, 3, 0.5, 3, SR 09148
@@ -424,6 +451,7 @@ lamb-rib-chop: 342, 15.3, 0, 0, 30.7, 58, SR 17239
 lamb-rump: 272, 16.9, 0, 0, 22.1, 56, SR 17019
 lamb-shank: 201, 18.9, 0, 0, 13.4, 72, SR 17228
 lamb-shoulder: 244, 17.1, 0, 0, 19, 63, SR 17242
+lamb-shoulder-chop: 264, 16.6, 0, 0, 21.4, 61, SR 17035
 lamb-stock: 16, 2, 1.2, 0, 0.6, 30, like SR 06970
 lambs-lettuce: 21, 2, 3.6, 0, 0.4, 4, SR 11190
 langoustine: 77, 16.5, 0, 0, 0.8, 423, like SR 15147
@@ -457,6 +485,8 @@ madeira: 152, 0.2, 11.7, 0, 0, 9, like SR 14536
 mahi-mahi-fillet: 85, 18.5, 0, 0, 0.7, 88, SR 15023
 maitake-mushrooms: 31, 1.9, 7, 2.7, 0.2, 1, SR 11993
 mango: 60, 0.8, 15, 1.6, 0.4, 1, SR 09176
+mango-juice: 60, 0.8, 15, 1.6, 0.4, 1, like SR 09176
+mango-puree: 60, 0.8, 15, 1.6, 0.4, 1, like SR 09176
 maple-syrup: 260, 0, 67, 0, 0.1, 12, SR 19353
 marinara-sauce: 50, 1.4, 7.4, 1.8, 1.6, 437, SR 06931
 medjool-date: 277, 1.8, 75, 6.7, 0.1, 1, SR 09421
@@ -507,7 +537,10 @@ parsley: 36, 3, 6.3, 3.3, 0.8, 56, SR 11297
 parsley-root: 75, 1.2, 18, 4.9, 0.3, 10, like SR 11298
 parsnip: 75, 1.2, 18, 4.9, 0.3, 10, SR 11298
 partridge: 181, 22.7, 0, 0, 9.3, 40, like SR 05153
+partridge-breast: 133, 24.4, 0, 0, 3.3, 33, like SR 05155
 passion-fruit: 97, 2.2, 23.4, 10.4, 0.7, 28, SR 09231
+passion-fruit-juice: 51, 0.4, 13.6, 0.2, 0.1, 6, SR 09232
+passion-fruit-puree: 51, 0.4, 13.6, 0.2, 0.1, 6, like SR 09232
 pattypan-squash: 18, 1.2, 3.8, 1.2, 0.2, 1, SR 11475
 peach: 39, 0.9, 9.5, 1.5, 0.2, 0, SR 09236
 pear: 57, 0.4, 15.2, 3.1, 0.1, 1, SR 09252
@@ -517,20 +550,24 @@ pecans: 691, 9.2, 13.9, 9.6, 72, 0, SR 12142
 peppermint-extract: 288, 0.1, 12.7, 0, 0.1, 9, like SR 02050
 pepperoncini: 27, 0.9, 4.7, 2.6, 0.9, 1671, like SR 11632
 pepperoni: 504, 19.2, 1.2, 0, 46.3, 1582, SR 07057
+perch-fillet: 91, 19.4, 0, 0, 0.9, 62, SR 15060
 persian-cucumber: 15, 0.7, 3.6, 0.5, 0.1, 2, like SR 11205
 persimmon: 70, 0.6, 18.6, 3.6, 0.2, 1, SR 09263
 pheasant: 181, 22.7, 0, 0, 9.3, 40, SR 05153
+pheasant-breast: 133, 24.4, 0, 0, 3.3, 33, SR 05155
 physalis: 53, 1.9, 11.2, 0, 0.7, 0, SR 09138
 pickled-chili: 27, 0.9, 4.7, 2.6, 0.9, 1671, like SR 11632
 pickled-jalapenos: 27, 0.9, 4.7, 2.6, 0.9, 1671, SR 11632
 pigeon-breast: 134, 21.8, 0, 0, 4.5, 55, SR 05162
 pigs-foot: 212, 23.2, 0, 0, 12.6, 132, SR 10102
+pike-fillet: 88, 19.3, 0, 0, 0.7, 39, SR 15062
 pimento: 23, 1.1, 5.1, 1.9, 0.3, 14, SR 11943
 pine-nuts: 673, 13.7, 13.1, 3.7, 68.4, 2, SR 12147
 pineapple: 50, 0.5, 13.1, 1.4, 0.1, 1, SR 09266
 pineapple-juice: 53, 0.4, 12.9, 0.2, 0.1, 2, SR 09273
 piquillo-pepper: 23, 1.1, 5.1, 1.9, 0.3, 14, like SR 11943
 pisco: 231, 0, 0, 0, 0, 1, like SR 14037
+pistachio-oil: 884, 0, 0, 0, 100, 0, like SR 04529
 pistachios: 560, 20.2, 27.2, 10.6, 45.3, 1, SR 12151
 plaice-fillet: 70, 12.4, 0, 0, 1.9, 296, SR 15028
 plum: 46, 0.7, 11.4, 1.4, 0.3, 0, SR 09279
@@ -573,6 +610,7 @@ pumpkin-seeds: 559, 30.2, 10.7, 6, 49, 7, SR 12014
 pure-ground-chili: 318, 12, 56.6, 27.2, 17.3, 30, like SR 02031
 purslane: 20, 2, 3.4, 0, 0.4, 45, SR 11427
 quail: 192, 19.6, 0, 0, 12.1, 53, SR 05157
+quail-egg: 158, 13.1, 0.4, 0, 11.1, 141, SR 01140
 quince: 57, 0.4, 15.3, 1.9, 0.1, 4, SR 09296
 rabbit: 136, 20.1, 0, 0, 5.5, 41, SR 17177
 rabbit-leg: 136, 20.1, 0, 0, 5.5, 41, SR 17177
@@ -583,6 +621,7 @@ raisins: 299, 3.1, 79.2, 3.7, 0.5, 11, SR 09298
 ramps: 61, 1.5, 14.2, 1.8, 0.3, 20, like SR 11246
 ras-el-hanout: 325, 14.3, 55.8, 53.2, 14, 52, like SR 02015
 raspberries: 52, 1.2, 11.9, 6.5, 0.7, 1, SR 09302
+raspberry-puree: 52, 1.2, 11.9, 6.5, 0.7, 1, like SR 09302
 raspberry-vinegar: 19, 0, 0.3, 0, 0, 8, like SR 02068
 razor-clam: 86, 14.7, 3.6, 0, 1, 601, like SR 15157
 red-bell-pepper: 31, 1, 6, 2.1, 0.3, 4, SR 11821
@@ -601,10 +640,13 @@ rhubarb: 21, 0.9, 4.5, 1.8, 0.2, 4, SR 09307
 rib-eye-steak: 228, 19.3, 0.1, 0, 16.7, 52, SR 23230
 roast-turkey-breast: 106, 14.8, 2.2, 0, 3.8, 898, like SR 07081
 roasted-red-pepper: 18, 0.8, 3.9, 1.2, 0.3, 1369, like SR 11916
+rockfish-fillet: 90, 18.4, 0, 0, 1.3, 74, SR 15070
 romaine-heart: 17, 1.2, 3.3, 2.1, 0.3, 8, SR 11251
 romaine-lettuce: 17, 1.2, 3.3, 2.1, 0.3, 8, SR 11251
+romanesco: 25, 1.9, 5, 2, 0.3, 30, like SR 11135
 rose-wine: 82, 0.1, 2.6, 0, 0, 5, like SR 14106
 rum: 231, 0, 0, 0, 0, 1, SR 14037
+rump-steak: 201, 20.3, 0, 0, 12.7, 52, like SR 13929
 russet-potato: 79, 2.1, 18.1, 1.3, 0.1, 5, SR 11353
 rutabaga: 37, 1.1, 8.6, 2.3, 0.2, 12, SR 11435
 safflower-oil: 884, 0, 0, 0, 100, 0, SR 04511
@@ -648,6 +690,7 @@ smoked-paprika: 282, 14.1, 54, 34.9, 12.9, 68, like SR 02028
 smoked-salmon: 117, 18.3, 0, 0, 4.3, 672, SR 15077
 smoked-sea-salt: 0, 0, 0, 0, 0, 38758, SR 02047
 snapper-fillet: 100, 20.5, 0, 0, 1.3, 64, SR 15101
+soft-shell-crab: 87, 18.1, 0, 0, 1.1, 293, like SR 15139
 sole-fillet: 70, 12.4, 0, 0, 1.9, 296, SR 15028
 sorrel: 22, 2, 3.2, 2.9, 0.7, 4, like SR 11616
 sour-cherries: 50, 1, 12.2, 1.6, 0.3, 3, SR 09063
@@ -656,12 +699,14 @@ sparkling-water: 0, 0, 0, 0, 0, 21, like SR 14121
 sparkling-wine: 82, 0.1, 2.6, 0, 0, 5, like SR 14106
 spicy-brown-mustard: 60, 3.7, 5.8, 4, 3.3, 1104, like SR 02046
 spinach: 23, 2.9, 3.6, 2.2, 0.4, 79, SR 11457
+spring-greens: 32, 3, 5.4, 4, 0.6, 17, like SR 11161
 squab: 294, 18.5, 0, 0, 23.8, 54, SR 05160
 squid: 92, 15.6, 3.1, 0, 1.4, 44, SR 15175
 star-fruit: 31, 1, 6.7, 2.8, 0.3, 2, SR 09060
 stevia: 0, 0, 100, 0, 0, 0, like SR 19918
 straw-mushrooms: 32, 3.8, 4.6, 2.5, 0.7, 384, SR 11989
 strawberries: 32, 0.7, 7.7, 2, 0.3, 1, SR 09316
+strawberry-puree: 32, 0.7, 7.7, 2, 0.3, 1, like SR 09316
 strip-steak: 228, 20.6, 0, 0, 15.5, 52, SR 13909
 striped-bass-fillet: 97, 17.7, 0, 0, 2.3, 69, SR 15004
 sun-dried-tomato: 258, 14.1, 55.8, 12.3, 3, 107, SR 11955
@@ -677,10 +722,12 @@ swiss-chard: 19, 1.8, 3.7, 1.6, 0.2, 213, SR 11147
 swordfish: 144, 19.7, 0, 0, 6.7, 81, SR 15110
 t-bone-steak: 228, 20, 0, 0, 15.8, 35, SR 13907
 tahini: 595, 17, 21.2, 9.3, 53.8, 115, SR 12166
+tangerine-juice: 43, 0.5, 10.1, 0.2, 0.2, 1, SR 09221
 tapioca-pearls: 358, 0.2, 88.7, 0.9, 0, 1, SR 20068
 tapioca-starch: 358, 0.2, 88.7, 0.9, 0, 1, like SR 20068
 taro-root: 112, 1.5, 26.5, 4.1, 0.2, 11, SR 11518
 tarragon-vinegar: 19, 0, 0.3, 0, 0, 8, like SR 02068
+tatsoi: 13, 1.5, 2.2, 1, 0.2, 65, like SR 11116
 tequila: 231, 0, 0, 0, 0, 1, SR 14037
 thai-basil: 23, 3.1, 2.6, 1.6, 0.6, 4, like SR 02044
 thai-chili: 40, 1.9, 8.8, 1.5, 0.4, 9, like SR 11819
@@ -702,7 +749,9 @@ truffle-oil: 884, 0, 0, 0, 100, 2, like SR 04053
 tuna-steak: 109, 24.4, 0, 0, 0.5, 45, SR 15127
 turbot-fillet: 95, 16.1, 0, 0, 3, 150, SR 15129
 turkey-breast: 157, 21.9, 0, 0, 7, 59, SR 05191
+turkey-cutlet: 114, 23.7, 0.1, 0, 1.5, 113, SR 05219
 turkey-leg: 144, 19.5, 0, 0, 6.7, 74, SR 05193
+turkey-neck: 125, 16.5, 0, 0, 6, 233, SR 05179
 turkey-stock: 16, 2, 1.2, 0, 0.6, 30, like SR 06970
 turkey-thigh: 161, 19.5, 0, 0, 9.2, 75, SR 05742
 turkey-wing: 197, 20.2, 0, 0, 12.3, 55, SR 05195
@@ -715,6 +764,7 @@ veal-breast: 208, 17.5, 0, 0, 14.8, 71, SR 17271
 veal-chop: 177, 20.1, 0.1, 0, 10.1, 98, SR 17104
 veal-cutlet: 107, 21.3, 0, 0, 1.8, 64, SR 17099
 veal-kidney: 99, 15.8, 0.8, 0, 3.1, 178, SR 17197
+veal-loin: 177, 20.1, 0.1, 0, 10.1, 98, SR 17104
 veal-shank: 113, 19.1, 0, 0, 3.5, 84, SR 17276
 veal-shoulder: 130, 19.3, 0, 0, 5.3, 91, SR 17116
 veal-stock: 16, 2, 1.2, 0, 0.6, 30, like SR 06970
@@ -728,6 +778,7 @@ water-chestnuts: 50, 0.9, 12.3, 2.5, 0.1, 8, SR 11590
 water-spinach: 19, 2.6, 3.1, 2.1, 0.2, 113, SR 11503
 watercress: 11, 2.3, 1.3, 0.5, 0.1, 41, SR 11591
 watermelon: 30, 0.6, 7.5, 0.4, 0.1, 1, SR 09326
+watermelon-juice: 30, 0.6, 7.5, 0.4, 0.1, 1, like SR 09326
 white-balsamic-vinegar: 88, 0.5, 17, 0, 0, 23, like SR 02069
 white-currants: 56, 1.4, 13.8, 4.3, 0.2, 1, SR 09084
 white-fish-fillet: 82, 17.8, 0, 0, 0.7, 54, like SR 15015
@@ -737,6 +788,7 @@ white-pepper: 296, 10.4, 68.6, 26.2, 2.1, 5, SR 02032
 white-peppercorns: 296, 10.4, 68.6, 26.2, 2.1, 5, SR 02032
 white-wine: 82, 0.1, 2.6, 0, 0, 5, SR 14106
 white-wine-vinegar: 19, 0, 0.3, 0, 0, 8, like SR 02068
+whitebait: 97, 17.6, 0, 0, 2.4, 60, like SR 15099
 whiting-fillet: 90, 18.3, 0, 0, 1.3, 72, SR 15132
 whole-chicken: 215, 18.6, 0, 0, 15.1, 70, SR 05006
 whole-chicken-leg: 214, 16.4, 0.2, 0, 15.9, 84, SR 05075
@@ -755,6 +807,7 @@ whole-snapper: 100, 20.5, 0, 0, 1.3, 64, SR 15101
 whole-sole: 70, 12.4, 0, 0, 1.9, 296, SR 15028
 whole-trout: 141, 19.9, 0, 0, 6.2, 51, SR 15240
 whole-turkey: 143, 21.6, 0.1, 0, 5.6, 112, SR 05165
+winter-melon: 13, 0.4, 3, 2.9, 0.2, 111, SR 11593
 yellow-bell-pepper: 27, 1, 6.3, 0.9, 0.2, 2, SR 11951
 yellow-mustard: 60, 3.7, 5.8, 4, 3.3, 1104, SR 02046
 yellow-onion: 40, 1.1, 9.3, 1.7, 0.1, 4, SR 11282

@@ -136,7 +136,7 @@
 
 - name: cocoa powder
   id: cocoa-powder
-  spellings: [unsweetened cocoa powder, cocoa, cacao powder, dark cocoa powder, black cocoa powder, baking cocoa, Dutch cocoa]
+  spellings: [unsweetened cocoa powder, cocoa, cacao powder, dark cocoa powder, black cocoa powder, baking cocoa, Dutch cocoa, dark cocoa, dark unsweetened cocoa powder]
   otherNames: [cacao]
   aisle: Baking
   classes: none
@@ -264,7 +264,7 @@
 
 - name: honey
   id: honey
-  spellings: [raw honey, runny honey, clear honey, liquid honey]
+  spellings: [raw honey, runny honey, clear honey, liquid honey, dark honey, blossom honey, heather honey, light-colored honey, thyme honey, lavender honey, manuka honey]
   aisle: Baking
   classes: [sweetener]
   families: [honey]
@@ -274,7 +274,7 @@
 
 - name: maple syrup
   id: maple-syrup
-  spellings: [pure maple syrup]
+  spellings: [pure maple syrup, dark maple syrup, amber maple syrup]
   short: [maple, syrup]
   aisle: Baking
   classes: [sweetener]
@@ -347,7 +347,7 @@
 
 - name: instant yeast
   id: instant-yeast
-  spellings: [instant dry yeast, fast-action yeast, fast-action dried yeast, rapid-rise yeast, quick-rise yeast, easy-blend yeast, easy-blend dried yeast, instant dried yeast, quick-rising dry yeast]
+  spellings: [instant dry yeast, fast-action yeast, fast-action dried yeast, rapid-rise yeast, quick-rise yeast, easy-blend yeast, easy-blend dried yeast, instant dried yeast, quick-rising dry yeast, quick-rising yeast, rapid-rising yeast]
   short: [yeast]
   aisle: Baking
   classes: none

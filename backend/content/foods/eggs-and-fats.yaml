@@ -67,7 +67,7 @@
 
 - name: olive oil
   id: olive-oil
-  spellings: [extra-virgin olive oil, EVOO, virgin olive oil]
+  spellings: [extra-virgin olive oil, EVOO, virgin olive oil, extravirgin olive oil]
   short: [oil]
   aisle: Oils & Vinegars
   classes: none
@@ -112,6 +112,7 @@
 
 - name: refined coconut oil
   id: refined-coconut-oil
+  spellings: [unscented coconut oil]
   otherNames: [odourless coconut oil]
   short: [oil, coconut oil]
   aisle: Oils & Vinegars
@@ -122,7 +123,7 @@
 
 - name: toasted sesame oil
   id: toasted-sesame-oil
-  spellings: [sesame oil, roasted sesame oil, dark sesame oil, Asian sesame oil, sesame seed oil]
+  spellings: [sesame oil, roasted sesame oil, dark sesame oil, Asian sesame oil, sesame seed oil, dark sesame seed oil, Chinese sesame oil, Asian dark sesame oil, Oriental sesame oil]
   short: [oil]
   aisle: Oils & Vinegars
   classes: [sesame]
@@ -154,6 +155,7 @@
 
 - name: lard
   id: lard
+  spellings: [pork lard]
   otherNames: [pork fat, pork dripping]
   short: [fat]
   aisle: Oils & Vinegars
@@ -197,7 +199,7 @@
 
 - name: chicken fat
   id: chicken-fat
-  otherNames: [schmaltz]
+  spellings: [schmaltz]
   short: [fat]
   aisle: Oils & Vinegars
   classes: none
@@ -298,3 +300,30 @@
   families: [goose]
   fodmap: low
   cup: 205 g
+
+- name: quail egg
+  id: quail-egg
+  plural: quail eggs
+  spellings: [quails' egg, quail's egg, quails egg]
+  short: [egg]
+  aisle: Eggs & Dairy
+  classes: [egg]
+  families: [egg]
+  fodmap: low
+  each: 9 g
+  whole: true
+  edible: 88%
+  sold: piece
+
+- name: duck egg
+  id: duck-egg
+  plural: duck eggs
+  short: [egg]
+  aisle: Eggs & Dairy
+  classes: [egg]
+  families: [egg]
+  fodmap: low
+  each: 70 g
+  whole: true
+  edible: 88%
+  sold: piece

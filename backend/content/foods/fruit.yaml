@@ -218,7 +218,7 @@
 - name: cherries
   id: cherries
   plural: cherries
-  spellings: [sweet cherries]
+  spellings: [sweet cherries, black cherries, dark cherries]
   short: [fruit]
   aisle: Produce
   classes: none
@@ -246,8 +246,7 @@
 - name: green plantain
   id: green-plantain
   plural: green plantains
-  spellings: [plantain]
-  otherNames: [cooking banana]
+  spellings: [plantain, cooking banana]
   short: [plantain]
   aisle: Produce
   classes: none
@@ -278,6 +277,7 @@
 - name: avocado
   id: avocado
   plural: avocados
+  spellings: [Haas avocado]
   otherNames: [avo]
   aisle: Produce
   classes: none
@@ -480,7 +480,7 @@
 
 - name: raisins
   id: raisins
-  spellings: [dark raisins]
+  spellings: [dark raisins, black raisins]
   otherNames: [dried grapes]
   short: [fruit]
   aisle: Baking
@@ -1179,4 +1179,38 @@
   cup: 150 g
   sold: weight
   buy: With no added sugar, candied peel or nuts
+  buyVital: true
+
+- name: huckleberries
+  id: huckleberries
+  short: [berries]
+  aisle: Produce
+  classes: none
+  families: [huckleberries, berries]
+  fodmap: high
+  cup: 148 g
+  sold: weight
+
+- name: dried pears
+  id: dried-pears
+  short: [pear]
+  aisle: Baking
+  classes: none
+  families: [pear, dried fruit]
+  fodmap: high
+  cup: 180 g
+  sold: weight
+  buy: With no added sugar
+  buyVital: true
+
+- name: dried barberries
+  id: dried-barberries
+  spellings: [barberries]
+  aisle: Baking
+  classes: none
+  families: [barberries, dried fruit]
+  fodmap: high
+  cup: 100 g
+  sold: weight
+  buy: With no added sugar
   buyVital: true

@@ -15,7 +15,7 @@
 
 - name: cilantro
   id: cilantro
-  spellings: [fresh cilantro, fresh coriander, coriander cress, micro coriander]
+  spellings: [fresh cilantro, fresh coriander, coriander cress, micro coriander, Chinese parsley]
   otherNames: [coriander, coriander leaves]
   short: [herbs]
   aisle: Produce
@@ -30,6 +30,7 @@
 
 - name: fresh basil
   id: fresh-basil
+  spellings: [opal basil]
   otherNames: [sweet basil]
   short: [basil, herbs]
   aisle: Produce

@@ -139,8 +139,8 @@
 
 - name: chicken bones
   id: chicken-bones
-  spellings: [chicken backs]
-  otherNames: [chicken carcass, chicken frames]
+  spellings: [chicken backs, chicken carcass]
+  otherNames: [chicken frames]
   short: [chicken, bones]
   aisle: Meat & Seafood
   classes: none
@@ -226,7 +226,7 @@
 
 - name: beef chuck
   id: beef-chuck
-  spellings: [chuck roast, stewing beef, beef chuck roast, chuck steak, beef stew meat, braising steak, stewing steak, beef chuck steak, braising beef, beef stewing steak, beef stewing meat]
+  spellings: [chuck roast, stewing beef, beef chuck roast, chuck steak, beef stew meat, braising steak, stewing steak, beef chuck steak, braising beef, beef stewing steak, beef stewing meat, stew beef]
   otherNames: [stew meat]
   short: [beef, chuck, meat]
   aisle: Meat & Seafood
@@ -325,7 +325,7 @@
 
 - name: beef bones
   id: beef-bones
-  spellings: [marrow bones]
+  spellings: [marrow bones, beef marrow bones]
   otherNames: [soup bones]
   short: [bones]
   aisle: Meat & Seafood
@@ -391,7 +391,7 @@
 
 - name: bacon
   id: bacon
-  spellings: [thick-cut bacon, streaky bacon]
+  spellings: [thick-cut bacon, streaky bacon, streaky smoked bacon, smoky bacon]
   otherNames: [rashers]
   short: [bacon fat]
   aisle: Meat & Seafood
@@ -410,7 +410,7 @@
 
 - name: ham
   id: ham
-  spellings: [cooked ham, sliced ham]
+  spellings: [cooked ham, sliced ham, baked ham, country ham]
   otherNames: [leg ham, deli ham]
   aisle: Meat & Seafood
   forms: [smoked, unsmoked, cured, precooked]
@@ -469,7 +469,7 @@
 
 - name: pork rinds
   id: pork-rinds
-  spellings: [pork scratchings, chicharrones]
+  spellings: [pork scratchings, chicharrones, fried pork rinds]
   otherNames: [pork crackling]
   short: [rinds]
   aisle: Other
@@ -622,7 +622,7 @@
 - name: beef brisket
   id: beef-brisket
   plural: beef briskets
-  spellings: [brisket]
+  spellings: [brisket, brisket of beef]
   short: [beef, meat]
   aisle: Meat & Seafood
   forms: [boneless]
@@ -661,7 +661,8 @@
 
 - name: hanger steak
   id: hanger-steak
-  otherNames: [onglet, beef steak]
+  spellings: [onglet steak, onglet]
+  otherNames: [beef steak]
   short: [steak, beef, meat]
   aisle: Meat & Seafood
   forms: [boneless]
@@ -684,7 +685,7 @@
 
 - name: beef round roast
   id: beef-round-roast
-  spellings: [top round roast, eye of round, rump roast]
+  spellings: [top round roast, eye of round, rump roast, beef eye of round]
   otherNames: [topside, silverside]
   short: [beef, meat]
   aisle: Meat & Seafood
@@ -696,6 +697,7 @@
 
 - name: oxtail
   id: oxtail
+  spellings: [beef oxtail]
   short: [beef, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -781,8 +783,7 @@
 - name: boneless pork chop
   id: boneless-pork-chop
   plural: boneless pork chops
-  spellings: [boneless pork loin chop]
-  otherNames: [pork loin steak]
+  spellings: [boneless pork loin chop, pork loin steak]
   short: [pork chop, chop, pork, meat]
   aisle: Meat & Seafood
   classes: none
@@ -996,7 +997,7 @@
 - name: Cornish hen
   id: cornish-hen
   plural: Cornish hens
-  spellings: [Cornish game hen, poussin]
+  spellings: [Cornish game hen, poussin, Rock Cornish game hen]
   short: [bird, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -1031,7 +1032,7 @@
 - name: veal cutlet
   id: veal-cutlet
   plural: veal cutlets
-  spellings: [veal escalope]
+  spellings: [veal escalope, veal scaloppine]
   short: [veal, cutlet, meat]
   aisle: Meat & Seafood
   forms: [boneless]
@@ -1077,7 +1078,7 @@
 - name: T-bone steak
   id: t-bone-steak
   plural: T-bone steaks
-  spellings: [porterhouse steak]
+  spellings: [porterhouse steak, beef T-bone steak, beef porterhouse steak]
   short: [steak, beef, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -1154,7 +1155,7 @@
 - name: veal chop
   id: veal-chop
   plural: veal chops
-  spellings: [veal loin chop, veal rib chop]
+  spellings: [veal loin chop, veal rib chop, loin veal chop]
   short: [veal, chop, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -1181,7 +1182,7 @@
 
 - name: veal shoulder
   id: veal-shoulder
-  spellings: [veal stew meat]
+  spellings: [veal stew meat, stewing veal]
   short: [veal, meat]
   aisle: Meat & Seafood
   classes: none
@@ -1191,6 +1192,7 @@
 
 - name: veal bones
   id: veal-bones
+  spellings: [veal marrow bones, veal knuckle bones]
   short: [bones]
   aisle: Meat & Seafood
   classes: none
@@ -1499,7 +1501,7 @@
 - name: beef rib roast
   id: beef-rib-roast
   plural: beef rib roast
-  spellings: [standing rib roast, rib of beef]
+  spellings: [standing rib roast, rib of beef, beef standing rib roast]
   short: [beef, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -1547,7 +1549,7 @@
 - name: squab
   id: squab
   plural: squabs
-  spellings: [wood pigeon]
+  spellings: [wood pigeon, squab pigeon]
   short: [pigeon, bird]
   aisle: Meat & Seafood
   classes: none
@@ -1614,3 +1616,164 @@
   sold: weight
   buy: No sugar, dextrose or lactose in the cure
   buyVital: true
+
+- name: back bacon
+  id: back-bacon
+  short: [bacon]
+  aisle: Meat & Seafood
+  forms: [smoked, unsmoked, cured]
+  classes: none
+  families: [pork]
+  fodmap: low
+  each: 30 g
+  sold: weight
+  buy: No sugar, dextrose, onion, garlic, celery or "spices" in the cure
+  buyVital: true
+
+- name: rump steak
+  id: rump-steak
+  plural: rump steaks
+  spellings: [beef rump steak]
+  short: [steak, beef, meat]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: none
+  families: [beef]
+  fodmap: low
+  each: 225 g
+  sold: weight
+
+- name: pheasant breast
+  id: pheasant-breast
+  plural: pheasant breasts
+  short: [pheasant, breast]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: none
+  families: [pheasant]
+  fodmap: low
+  each: 130 g
+  sold: weight
+
+- name: partridge breast
+  id: partridge-breast
+  plural: partridge breasts
+  short: [partridge, breast]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: none
+  families: [partridge]
+  fodmap: low
+  each: 60 g
+  sold: weight
+
+- name: guinea fowl breast
+  id: guinea-fowl-breast
+  plural: guinea fowl breasts
+  short: [guinea fowl, breast]
+  aisle: Meat & Seafood
+  classes: none
+  families: [guinea fowl]
+  fodmap: low
+  each: 150 g
+  sold: weight
+
+- name: chicken heart
+  id: chicken-heart
+  plural: chicken hearts
+  aisle: Meat & Seafood
+  classes: none
+  families: [chicken, organ meat]
+  fodmap: low
+  each: 6 g
+  sold: weight
+
+- name: beef kidney
+  id: beef-kidney
+  spellings: [ox kidney]
+  short: [kidney]
+  aisle: Meat & Seafood
+  classes: none
+  families: [beef, organ meat]
+  fodmap: low
+  sold: weight
+
+- name: turkey neck
+  id: turkey-neck
+  plural: turkey necks
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [turkey]
+  fodmap: low
+  each: 250 g
+  edible: 55%
+  sold: weight
+
+- name: caul fat
+  id: caul-fat
+  aisle: Meat & Seafood
+  classes: none
+  families: [pork]
+  fodmap: low
+  sold: weight
+
+- name: chicken cutlet
+  id: chicken-cutlet
+  plural: chicken cutlets
+  short: [chicken]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: none
+  families: [chicken]
+  fodmap: low
+  each: 115 g
+  sold: weight
+
+- name: turkey cutlet
+  id: turkey-cutlet
+  plural: turkey cutlets
+  short: [turkey]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: none
+  families: [turkey]
+  fodmap: low
+  each: 115 g
+  sold: weight
+
+- name: chicken neck
+  id: chicken-neck
+  plural: chicken necks
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [chicken]
+  fodmap: low
+  each: 80 g
+  edible: 60%
+  sold: weight
+
+- name: lamb shoulder chop
+  id: lamb-shoulder-chop
+  plural: lamb shoulder chops
+  spellings: [shoulder lamb chop]
+  short: [lamb, chop, meat]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [lamb]
+  fodmap: low
+  each: 225 g
+  edible: 78%
+  sold: weight
+
+- name: veal loin
+  id: veal-loin
+  spellings: [loin of veal]
+  short: [veal, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [veal, beef]
+  fodmap: low
+  sold: weight

@@ -15,7 +15,7 @@
 
 - name: sliced almonds
   id: sliced-almonds
-  spellings: [flaked almonds]
+  spellings: [flaked almonds, almond flakes]
   short: [almonds, nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -265,7 +265,7 @@
 
 - name: pumpkin seeds
   id: pumpkin-seeds
-  spellings: [pepitas, pumpkinseeds]
+  spellings: [pepitas, pumpkinseeds, green pumpkin seeds]
   short: [seeds]
   aisle: Nuts & Seeds
   classes: none
@@ -304,7 +304,7 @@
 
 - name: flaxseeds
   id: flaxseeds
-  spellings: [whole flaxseeds, flax seeds, golden linseeds]
+  spellings: [whole flaxseeds, flax seeds, golden linseeds, brown flaxseeds]
   otherNames: [linseeds]
   short: [flax, seeds]
   aisle: Nuts & Seeds
@@ -368,7 +368,7 @@
 - name: cooked chestnuts
   id: cooked-chestnuts
   plural: cooked chestnuts
-  spellings: [chestnuts]
+  spellings: [chestnuts, pre-cooked chestnuts]
   short: [nuts]
   aisle: Nuts & Seeds
   forms: [precooked]

@@ -64,11 +64,11 @@
 
 - name: chicken bone broth
   id: chicken-bone-broth
-  spellings: [chicken broth, chicken stock, brown chicken stock, white chicken stock]
+  spellings: [chicken broth, chicken stock, brown chicken stock, white chicken stock, dark chicken stock, brown chicken broth, clear chicken stock]
   otherNames: [stock]
   short: [broth, stock]
   aisle: Canned & Jarred
-  forms: [unsalted]
+  forms: [fresh, unsalted]
   classes: [celery]
   families: [chicken]
   hides: [carrot, celery, garlic, onion]
@@ -103,11 +103,11 @@
 
 - name: beef bone broth
   id: beef-bone-broth
-  spellings: [beef broth, beef stock]
+  spellings: [beef broth, beef stock, dark beef stock, brown beef stock]
   otherNames: [stock]
   short: [broth, stock]
   aisle: Canned & Jarred
-  forms: [unsalted]
+  forms: [fresh, unsalted]
   classes: [celery]
   families: [beef]
   hides: [carrot, celery, garlic, onion]
@@ -126,7 +126,7 @@
   otherNames: [stock, veggie stock]
   short: [broth, stock]
   aisle: Canned & Jarred
-  forms: [unsalted]
+  forms: [fresh, unsalted]
   classes: [nightshade, celery]
   hides: [carrot, celery, garlic, mushroom, onion, tomato]
   fodmap: high
@@ -143,7 +143,7 @@
   spellings: [fish broth]
   short: [broth, stock]
   aisle: Canned & Jarred
-  forms: [unsalted]
+  forms: [fresh, unsalted]
   classes: [fish, celery]
   families: [fish]
   hides: [carrot, celery, garlic, onion]
@@ -271,7 +271,7 @@
 
 - name: pumpkin purée
   id: pumpkin-puree
-  spellings: [canned pumpkin, puréed pumpkin]
+  spellings: [canned pumpkin, puréed pumpkin, solid pack pumpkin purée]
   otherNames: [tinned pumpkin, mashed pumpkin]
   short: [pumpkin, purée]
   aisle: Canned & Jarred
@@ -302,9 +302,10 @@
 
 - name: apple juice
   id: apple-juice
-  spellings: [apple cider]
+  spellings: [apple cider, clear apple juice]
   short: [juice, cider]
   aisle: Canned & Jarred
+  forms: [fresh]
   classes: none
   families: [apple]
   fodmap: high
@@ -333,7 +334,7 @@
 
 - name: coarse mustard
   id: coarse-mustard
-  spellings: [stone-ground mustard, whole-grain mustard, wholegrain mustard, grainy mustard, whole-grain Dijon mustard, coarse-grain mustard, grain mustard, grainy Dijon mustard]
+  spellings: [stone-ground mustard, whole-grain mustard, wholegrain mustard, grainy mustard, whole-grain Dijon mustard, coarse-grain mustard, grain mustard, grainy Dijon mustard, grained mustard, coarse-grained mustard]
   otherNames: [seeded mustard]
   short: [mustard]
   aisle: Canned & Jarred
@@ -365,6 +366,7 @@
 
 - name: capers
   id: capers
+  spellings: [Lilliput capers, nonpareille capers, non-pareil capers, salt-cured capers]
   aisle: Canned & Jarred
   forms: [pickled]
   classes: none
@@ -377,7 +379,7 @@
 - name: Kalamata olive
   id: kalamata-olive
   plural: Kalamata olives
-  spellings: [black olive, black Kalamata olive, Calamata olive]
+  spellings: [black olive, black Kalamata olive, Calamata olive, black pitted olive]
   short: [olive]
   aisle: Canned & Jarred
   forms: [cured]
@@ -396,6 +398,7 @@
 - name: Niçoise olive
   id: nicoise-olive
   plural: Niçoise olives
+  spellings: [black Niçoise olive]
   otherNames: [black olive]
   short: [olive]
   aisle: Canned & Jarred
@@ -579,7 +582,7 @@
 
 - name: dried porcini
   id: dried-porcini
-  spellings: [dried porcini mushrooms, dried mushrooms, dried ceps]
+  spellings: [dried porcini mushrooms, dried mushrooms, dried ceps, dried cepes]
   otherNames: [ceps, mushrooms]
   short: [porcini, mushrooms]
   aisle: Other
@@ -592,6 +595,7 @@
 
 - name: nori
   id: nori
+  spellings: [nori seaweed]
   otherNames: [seaweed, laver]
   short: [seaweed]
   aisle: Other
@@ -653,7 +657,7 @@
 
 - name: sparkling water
   id: sparkling-water
-  spellings: [soda water, club soda, seltzer, fizzy water, sparkling mineral water, seltzer water]
+  spellings: [soda water, club soda, seltzer, fizzy water, sparkling mineral water, seltzer water, carbonated mineral water]
   short: [water]
   aisle: Other
   classes: none
@@ -769,7 +773,7 @@
 
 - name: hot sauce
   id: hot-sauce
-  spellings: [hot pepper sauce, Tabasco, Tabasco sauce, red pepper sauce, Louisiana hot sauce]
+  spellings: [hot pepper sauce, Tabasco, Tabasco sauce, red pepper sauce, Louisiana hot sauce, Tabasco red pepper sauce, Louisiana-style hot sauce]
   otherNames: [chilli sauce]
   aisle: Canned & Jarred
   classes: [nightshade]
@@ -784,7 +788,7 @@
 
 - name: harissa
   id: harissa
-  spellings: [harissa paste]
+  spellings: [harissa paste, rose harissa, rose harissa paste]
   aisle: Canned & Jarred
   classes: [nightshade]
   families: [chili]
@@ -943,6 +947,7 @@
   id: pineapple-juice
   short: [juice]
   aisle: Canned & Jarred
+  forms: [fresh]
   classes: none
   families: [pineapple]
   fodmap: high
@@ -958,6 +963,7 @@
   id: pomegranate-juice
   short: [juice]
   aisle: Canned & Jarred
+  forms: [fresh]
   classes: none
   families: [pomegranate]
   fodmap: high
@@ -984,7 +990,7 @@
 
 - name: light coconut milk
   id: light-coconut-milk
-  spellings: [lite coconut milk, low-fat coconut milk]
+  spellings: [lite coconut milk, low-fat coconut milk, reduced-fat coconut milk]
   short: [coconut milk]
   aisle: Canned & Jarred
   classes: [coconut]
@@ -1189,7 +1195,7 @@
 
 - name: dry sherry
   id: dry-sherry
-  spellings: [sherry, fino sherry, amontillado sherry, dry sherry wine]
+  spellings: [sherry, fino sherry, amontillado sherry, dry sherry wine, dry oloroso sherry]
   aisle: Other
   classes: none
   families: [wine, alcohol, grape]
@@ -1228,7 +1234,7 @@
 
 - name: kombu
   id: kombu
-  spellings: [dried kelp, konbu]
+  spellings: [dried kelp, konbu, kombu seaweed]
   otherNames: [seaweed]
   short: [kelp]
   aisle: Other
@@ -1256,11 +1262,11 @@
 
 - name: lamb stock
   id: lamb-stock
-  spellings: [lamb broth]
+  spellings: [lamb broth, brown lamb stock]
   otherNames: [stock]
   short: [broth, stock]
   aisle: Canned & Jarred
-  forms: [unsalted]
+  forms: [fresh, unsalted]
   classes: [celery]
   families: [lamb]
   hides: [carrot, celery, garlic, onion]
@@ -1274,11 +1280,11 @@
 
 - name: veal stock
   id: veal-stock
-  spellings: [veal broth]
+  spellings: [veal broth, brown veal stock, dark veal stock]
   otherNames: [stock]
   short: [broth, stock]
   aisle: Canned & Jarred
-  forms: [unsalted]
+  forms: [fresh, unsalted]
   classes: [celery, nightshade]
   families: [veal, beef]
   hides: [carrot, celery, garlic, onion, tomato]
@@ -1323,6 +1329,7 @@
 
 - name: garlic paste
   id: garlic-paste
+  spellings: [garlic purée]
   short: [garlic, paste]
   aisle: Canned & Jarred
   classes: none
@@ -1432,7 +1439,7 @@
 
 - name: tequila
   id: tequila
-  spellings: [silver tequila, blanco tequila]
+  spellings: [silver tequila, blanco tequila, reposado tequila]
   aisle: Other
   classes: none
   families: [alcohol]
@@ -1531,6 +1538,7 @@
 
 - name: pumpkin seed oil
   id: pumpkin-seed-oil
+  spellings: [pumpkinseed oil]
   short: [oil]
   aisle: Oils & Vinegars
   classes: none
@@ -1602,7 +1610,7 @@
 - name: pepperoncini
   id: pepperoncini
   plural: pepperoncini
-  spellings: [peperoncini]
+  spellings: [peperoncini, pepperoncini pepper]
   aisle: Canned & Jarred
   forms: [pickled]
   classes: [nightshade]
@@ -1656,7 +1664,7 @@
 - name: oil-cured olive
   id: oil-cured-olive
   plural: oil-cured olives
-  spellings: [oil-cured black olive]
+  spellings: [oil-cured black olive, salt-cured black olive, salt-cured olive, dry-cured black olive, black oil-cured olive]
   short: [olive]
   aisle: Canned & Jarred
   classes: none
@@ -1809,7 +1817,7 @@
 
 - name: sparkling wine
   id: sparkling-wine
-  spellings: [Champagne, prosecco, cava, dry sparkling wine, sparkling white wine]
+  spellings: [Champagne, prosecco, cava, dry sparkling wine, sparkling white wine, brut Champagne]
   short: [wine]
   aisle: Other
   classes: none
@@ -1837,6 +1845,7 @@
 
 - name: kirsch
   id: kirsch
+  spellings: [kirschwasser]
   aisle: Other
   classes: none
   families: [alcohol, cherries]
@@ -1861,7 +1870,7 @@
 
 - name: matcha
   id: matcha
-  spellings: [matcha powder]
+  spellings: [matcha powder, green tea powder]
   aisle: Other
   forms: [dried]
   classes: none
@@ -1910,7 +1919,7 @@
 - name: dried shiitake mushroom
   id: dried-shiitake-mushroom
   plural: dried shiitake mushrooms
-  spellings: [dried shiitake, dried Chinese mushroom, dried black mushroom]
+  spellings: [dried shiitake, dried Chinese mushroom, dried black mushroom, dried Chinese black mushroom, Chinese dried black mushroom]
   short: [mushroom]
   aisle: Other
   forms: [dried]
@@ -2034,6 +2043,7 @@
 
 - name: liquid smoke
   id: liquid-smoke
+  spellings: [liquid smoke flavoring]
   aisle: Other
   classes: none
   fodmap: low
@@ -2095,3 +2105,141 @@
   sold: jar of 340 g
   buy: In wine or cider vinegar, with no sugar
   buyVital: true
+
+- name: mango purée
+  id: mango-puree
+  aisle: Other
+  classes: none
+  families: [mango]
+  fodmap: high
+  cup: 250 g
+  liquid: true
+  buy: Only fruit, with no added sugar
+  buyVital: true
+
+- name: strawberry purée
+  id: strawberry-puree
+  aisle: Other
+  classes: none
+  families: [strawberries]
+  fodmap: high
+  cup: 250 g
+  liquid: true
+  buy: Only fruit, with no added sugar
+  buyVital: true
+
+- name: raspberry purée
+  id: raspberry-puree
+  aisle: Other
+  classes: none
+  families: [raspberries]
+  fodmap: high
+  cup: 250 g
+  liquid: true
+  buy: Only fruit, with no added sugar
+  buyVital: true
+
+- name: mango juice
+  id: mango-juice
+  short: [juice]
+  aisle: Other
+  classes: none
+  families: [mango]
+  fodmap: high
+  cup: 250 g
+  liquid: true
+  buy: Only fruit, with no added sugar
+  buyVital: true
+
+- name: passion fruit juice
+  id: passion-fruit-juice
+  short: [juice]
+  aisle: Other
+  classes: none
+  families: [passion fruit]
+  fodmap: high
+  cup: 250 g
+  liquid: true
+  buy: Only fruit, with no added sugar
+  buyVital: true
+
+- name: tangerine juice
+  id: tangerine-juice
+  spellings: [clementine juice, mandarin juice]
+  short: [juice]
+  aisle: Other
+  classes: none
+  families: [orange]
+  fodmap: high
+  cup: 250 g
+  liquid: true
+  buy: Only fruit, with no added sugar
+  buyVital: true
+
+- name: beet juice
+  id: beet-juice
+  spellings: [beetroot juice]
+  short: [juice]
+  aisle: Other
+  classes: none
+  families: [beet]
+  fodmap: high
+  cup: 250 g
+  liquid: true
+  buy: Only beets
+  buyVital: true
+
+- name: celery juice
+  id: celery-juice
+  short: [juice]
+  aisle: Other
+  classes: [celery]
+  families: [celery]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  buy: Only celery
+  buyVital: true
+
+- name: watermelon juice
+  id: watermelon-juice
+  short: [juice]
+  aisle: Other
+  classes: none
+  families: [watermelon]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  buy: Only fruit, with no added sugar
+  buyVital: true
+
+- name: cucumber juice
+  id: cucumber-juice
+  short: [juice]
+  aisle: Other
+  classes: none
+  families: [cucumber]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+
+- name: passion fruit purée
+  id: passion-fruit-puree
+  aisle: Other
+  classes: none
+  families: [passion fruit]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  buy: Only fruit, with no added sugar
+  buyVital: true
+
+- name: pistachio oil
+  id: pistachio-oil
+  short: [oil]
+  aisle: Oils & Vinegars
+  classes: [nut]
+  families: [pistachios]
+  fodmap: high
+  cup: 218 g
+  liquid: true

@@ -1,7 +1,7 @@
 - name: salmon fillet
   id: salmon-fillet
   plural: salmon fillets
-  spellings: [salmon]
+  spellings: [salmon, king salmon fillet]
   otherNames: [fish]
   short: [fish, fillet]
   aisle: Meat & Seafood
@@ -103,7 +103,7 @@
 - name: shrimp
   id: shrimp
   plural: shrimp
-  spellings: [prawn, king prawn, tiger prawn]
+  spellings: [prawn, king prawn, tiger prawn, spot prawn, rock shrimp]
   aisle: Meat & Seafood
   classes: [shellfish]
   families: [shellfish, shrimp, crustaceans]
@@ -115,7 +115,7 @@
 - name: sea scallop
   id: sea-scallop
   plural: sea scallops
-  spellings: [scallop, king scallop]
+  spellings: [scallop, king scallop, diver scallop]
   aisle: Meat & Seafood
   classes: [shellfish]
   families: [shellfish, mollusks]
@@ -142,7 +142,7 @@
 - name: clams
   id: clams
   plural: clams
-  spellings: [littleneck clams, cherrystone clams, Manila clams]
+  spellings: [littleneck clams, cherrystone clams, Manila clams, chowder clams, hard-shelled clams, surf clams, steamer clams, quahog clams]
   otherNames: [vongole, pipis]
   aisle: Meat & Seafood
   classes: [shellfish]
@@ -155,7 +155,7 @@
 
 - name: crabmeat
   id: crabmeat
-  spellings: [crab, crab meat, lump crabmeat, lump crab meat, white crabmeat, white crab meat, brown crabmeat, brown crab meat, claw crabmeat]
+  spellings: [crab, crab meat, lump crabmeat, lump crab meat, white crabmeat, white crab meat, brown crabmeat, brown crab meat, claw crabmeat, Dungeness crabmeat, spider crab meat]
   aisle: Meat & Seafood
   forms: [precooked]
   classes: [shellfish]
@@ -198,7 +198,7 @@
 - name: anchovy fillet
   id: anchovy-fillet
   plural: anchovy fillets
-  spellings: [anchovy, flat anchovy fillet]
+  spellings: [anchovy, flat anchovy fillet, flat anchovy]
   aisle: Canned & Jarred
   forms: [cured]
   classes: [fish]
@@ -405,6 +405,7 @@
 - name: oyster
   id: oyster
   plural: oysters
+  spellings: [rock oyster, Pacific oyster]
   aisle: Meat & Seafood
   classes: [shellfish]
   families: [shellfish, mollusks]
@@ -512,7 +513,7 @@
 
 - name: smoked haddock
   id: smoked-haddock
-  spellings: [smoked haddock fillet]
+  spellings: [smoked haddock fillet, finnan haddie]
   otherNames: [fish]
   short: [haddock, fish]
   aisle: Meat & Seafood
@@ -540,6 +541,7 @@
 
 - name: smoked trout
   id: smoked-trout
+  spellings: [smoked trout fillet]
   otherNames: [fish]
   short: [trout, fish]
   aisle: Meat & Seafood
@@ -897,6 +899,7 @@
 - name: whole crab
   id: whole-crab
   plural: whole crabs
+  spellings: [Dungeness crab, brown crab]
   short: [crab]
   aisle: Meat & Seafood
   forms: [precooked]
@@ -977,7 +980,7 @@
 
 - name: caviar
   id: caviar
-  spellings: [black caviar]
+  spellings: [black caviar, sevruga caviar, osetra caviar, beluga caviar]
   otherNames: [fish]
   aisle: Meat & Seafood
   classes: [fish]
@@ -1027,3 +1030,157 @@
   sold: weight
   buy: Only roe and salt
   buyVital: true
+
+- name: gray mullet fillet
+  id: gray-mullet-fillet
+  plural: gray mullet fillets
+  spellings: [grey mullet fillet]
+  otherNames: [fish]
+  short: [mullet, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 150 g
+  sold: weight
+
+- name: rockfish fillet
+  id: rockfish-fillet
+  plural: rockfish fillets
+  spellings: [rock cod fillet]
+  otherNames: [fish]
+  short: [rockfish, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 190 g
+  sold: weight
+
+- name: John Dory fillet
+  id: john-dory-fillet
+  plural: John Dory fillets
+  otherNames: [fish]
+  short: [fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 120 g
+  sold: weight
+
+- name: brill fillet
+  id: brill-fillet
+  plural: brill fillets
+  otherNames: [fish]
+  short: [brill, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 150 g
+  sold: weight
+
+- name: perch fillet
+  id: perch-fillet
+  plural: perch fillets
+  otherNames: [fish]
+  short: [perch, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 60 g
+  sold: weight
+
+- name: pike fillet
+  id: pike-fillet
+  plural: pike fillets
+  otherNames: [fish]
+  short: [pike, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 200 g
+  sold: weight
+
+- name: gurnard fillet
+  id: gurnard-fillet
+  plural: gurnard fillets
+  otherNames: [fish]
+  short: [gurnard, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 100 g
+  sold: weight
+
+- name: whitebait
+  id: whitebait
+  otherNames: [fish]
+  short: [fish]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  sold: weight
+
+- name: cooked lobster meat
+  id: cooked-lobster-meat
+  short: [lobster]
+  aisle: Meat & Seafood
+  forms: [precooked]
+  classes: [shellfish]
+  families: [shellfish, crustaceans]
+  fodmap: low
+  cup: 145 g
+  sold: weight
+
+- name: soft-shell crab
+  id: soft-shell-crab
+  plural: soft-shell crabs
+  spellings: [softshell crab]
+  short: [crab]
+  aisle: Meat & Seafood
+  classes: [shellfish]
+  families: [shellfish, crustaceans]
+  fodmap: low
+  each: 85 g
+  sold: weight
+
+- name: carp fillet
+  id: carp-fillet
+  plural: carp fillets
+  otherNames: [fish]
+  short: [carp, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 220 g
+  sold: weight
+
+- name: blue crab
+  id: blue-crab
+  plural: blue crabs
+  short: [crab]
+  aisle: Meat & Seafood
+  classes: [shellfish]
+  families: [shellfish, crustaceans]
+  fodmap: low
+  each: 150 g
+  edible: 15%
+  sold: weight
+
+- name: crayfish tails
+  id: crayfish-tails
+  spellings: [crawfish tails]
+  short: [crayfish]
+  aisle: Meat & Seafood
+  classes: [shellfish]
+  families: [shellfish, crustaceans]
+  fodmap: low
+  cup: 145 g
+  sold: weight

@@ -9,7 +9,7 @@
 
 - name: flaky sea salt
   id: flaky-sea-salt
-  spellings: [flaky salt, sea salt flakes, flaked sea salt, salt flakes, Maldon salt, Maldon sea salt, fleur de sel, finishing salt, flakey salt, flakey sea salt, flake salt]
+  spellings: [flaky salt, sea salt flakes, flaked sea salt, salt flakes, Maldon salt, Maldon sea salt, fleur de sel, finishing salt, flakey salt, flakey sea salt, flake salt, flake sea salt]
   short: [salt]
   aisle: Spices
   classes: none
@@ -54,7 +54,7 @@
 - name: black peppercorns
   id: black-peppercorns
   plural: black peppercorns
-  spellings: [peppercorns, whole black peppercorns, pepper corns, black pepper corns]
+  spellings: [peppercorns, whole black peppercorns, pepper corns, black pepper corns, Tellicherry peppercorns]
   short: [pepper]
   aisle: Spices
   classes: none
@@ -382,7 +382,7 @@
 
 - name: mustard seeds
   id: mustard-seeds
-  spellings: [yellow mustard seeds, golden mustard seeds]
+  spellings: [yellow mustard seeds, golden mustard seeds, white mustard seeds]
   short: [seeds]
   aisle: Spices
   classes: [mustard]
@@ -415,7 +415,7 @@
 
 - name: saffron
   id: saffron
-  spellings: [saffron threads, saffron strands]
+  spellings: [saffron threads, saffron strands, strands of saffron, strands saffron]
   aisle: Spices
   classes: none
   families: [saffron]
@@ -424,7 +424,7 @@
 
 - name: ground sumac
   id: ground-sumac
-  spellings: [sumac]
+  spellings: [sumac, sumac powder]
   aisle: Spices
   classes: none
   families: [sumac]
@@ -561,7 +561,7 @@
 
 - name: curry powder
   id: curry-powder
-  spellings: [Madras curry powder, yellow curry powder]
+  spellings: [Madras curry powder, yellow curry powder, Madras-style curry powder]
   aisle: Spices
   classes: [nightshade, mustard, celery]
   hides: [black pepper, celery, chili, cinnamon, coriander, cumin, fennel, fenugreek, garlic, ginger, mustard, onion, turmeric]
@@ -745,7 +745,7 @@
 - name: Sichuan peppercorns
   id: sichuan-peppercorns
   plural: Sichuan peppercorns
-  spellings: [Szechuan peppercorns, Sichuan pepper, Szechuan pepper]
+  spellings: [Szechuan peppercorns, Sichuan pepper, Szechuan pepper, Sichuanese peppercorns]
   short: [peppercorns]
   aisle: Spices
   classes: none
@@ -814,7 +814,7 @@
 
 - name: shichimi togarashi
   id: shichimi-togarashi
-  spellings: [togarashi]
+  spellings: [togarashi, shichimi]
   aisle: Spices
   forms: [ground]
   classes: [nightshade, sesame]
@@ -870,6 +870,7 @@
 
 - name: cardamom seeds
   id: cardamom-seeds
+  spellings: [decorticated cardamom]
   short: [cardamom, seeds]
   aisle: Spices
   classes: none
@@ -931,6 +932,7 @@
 - name: bouquet garni
   id: bouquet-garni
   plural: bouquets garnis
+  spellings: [herb bouquet]
   aisle: Spices
   forms: [fresh]
   classes: [celery]
@@ -949,7 +951,7 @@
 
 - name: onion flakes
   id: onion-flakes
-  spellings: [dried onion, dried minced onion]
+  spellings: [dried onion, dried minced onion, dehydrated onion flakes, dehydrated onion, kibbled onion]
   short: [onion]
   aisle: Spices
   classes: none
@@ -959,7 +961,7 @@
 
 - name: Urfa pepper
   id: urfa-pepper
-  spellings: [Urfa biber]
+  spellings: [Urfa biber, Urfa chile flakes]
   aisle: Spices
   forms: [ground]
   classes: [nightshade]
@@ -1061,3 +1063,23 @@
   cup: 15 g
   buy: Sold for eating
   buyVital: true
+
+- name: dried cascabel chili
+  id: dried-cascabel-chili
+  plural: dried cascabel chilies
+  spellings: [cascabel chili]
+  short: [chili]
+  aisle: Spices
+  classes: [nightshade]
+  families: [chili]
+  fodmap: high
+  each: 4 g
+
+- name: ground caraway
+  id: ground-caraway
+  short: [caraway]
+  aisle: Spices
+  classes: none
+  families: [caraway]
+  fodmap: high
+  cup: 107 g

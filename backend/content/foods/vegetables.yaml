@@ -152,7 +152,7 @@
 
 - name: galangal
   id: galangal
-  spellings: [fresh galangal]
+  spellings: [fresh galangal, Siamese ginger]
   otherNames: [Thai ginger]
   aisle: Produce
   classes: none
@@ -289,8 +289,8 @@
 - name: daikon
   id: daikon
   plural: daikon
-  spellings: [daikon radish]
-  otherNames: [mooli, white radish]
+  spellings: [daikon radish, mooli, mooli radish]
+  otherNames: [white radish]
   short: [radish, noodles, daikon noodles]
   aisle: Produce
   classes: none
@@ -483,6 +483,7 @@
 - name: English cucumber
   id: english-cucumber
   plural: English cucumbers
+  spellings: [European cucumber, hothouse cucumber]
   otherNames: [continental cucumber, telegraph cucumber]
   short: [cucumber]
   aisle: Produce
@@ -555,6 +556,7 @@
 - name: tomatillo
   id: tomatillo
   plural: tomatillos
+  spellings: [tomate verde]
   otherNames: [husk tomato]
   aisle: Produce
   classes: [nightshade]
@@ -568,7 +570,7 @@
 - name: eggplant
   id: eggplant
   plural: eggplant
-  spellings: [aubergine]
+  spellings: [aubergine, Asian eggplant]
   otherNames: [brinjal]
   aisle: Produce
   classes: [nightshade]
@@ -873,8 +875,7 @@
 
 - name: lacinato kale
   id: lacinato-kale
-  spellings: [Tuscan kale, cavolo nero, black kale]
-  otherNames: [dinosaur kale]
+  spellings: [Tuscan kale, cavolo nero, black kale, dinosaur kale]
   short: [kale, greens]
   aisle: Produce
   classes: none
@@ -1064,7 +1065,7 @@
 - name: cremini mushroom
   id: cremini-mushroom
   plural: cremini mushrooms
-  spellings: [mushroom, crimini mushroom, chestnut mushroom, baby bella mushroom]
+  spellings: [mushroom, crimini mushroom, chestnut mushroom, baby bella mushroom, brown mushroom, portabellini mushroom]
   otherNames: [Swiss brown mushroom, baby bella]
   short: [mushroom, cremini]
   aisle: Produce
@@ -1132,8 +1133,7 @@
 - name: pearl onion
   id: pearl-onion
   plural: pearl onions
-  spellings: [baby onion, button onion, boiler onion]
-  otherNames: [pickling onion]
+  spellings: [baby onion, button onion, boiler onion, pickling onion, cipolline onion, cipollini onion]
   short: [onion]
   aisle: Produce
   classes: none
@@ -1222,7 +1222,7 @@
 - name: red potato
   id: red-potato
   plural: red potatoes
-  spellings: [red-skinned potato, waxy potato, Red Bliss potato]
+  spellings: [red-skinned potato, waxy potato, Red Bliss potato, new red potato]
   otherNames: [Desiree potato, spud]
   short: [potato]
   aisle: Produce
@@ -1447,7 +1447,7 @@
 
 - name: mixed salad greens
   id: mixed-salad-greens
-  spellings: [mixed greens, salad greens, salad leaves, mixed salad leaves, spring mix, mesclun, mixed salad, mesclun greens, mixed baby salad leaves]
+  spellings: [mixed greens, salad greens, salad leaves, mixed salad leaves, spring mix, mesclun, mixed salad, mesclun greens, mixed baby salad leaves, field greens]
   short: [greens, lettuce]
   aisle: Produce
   classes: [mustard]
@@ -1474,7 +1474,7 @@
 
 - name: microgreens
   id: microgreens
-  spellings: [micro greens]
+  spellings: [micro greens, micro cress, micro salad, micro herbs]
   short: [greens]
   aisle: Produce
   classes: [mustard]
@@ -1517,6 +1517,7 @@
 - name: romaine heart
   id: romaine-heart
   plural: romaine hearts
+  spellings: [romaine lettuce heart]
   otherNames: [cos heart]
   short: [romaine, lettuce]
   aisle: Produce
@@ -1727,7 +1728,7 @@
 
 - name: enoki mushrooms
   id: enoki-mushrooms
-  spellings: [enoki]
+  spellings: [enoki, enokitake mushrooms]
   short: [mushroom]
   aisle: Produce
   classes: none
@@ -2017,4 +2018,157 @@
   families: [broccoli]
   fodmap: high
   cup: 88 g
+  sold: weight
+
+- name: spring greens
+  id: spring-greens
+  short: [greens]
+  aisle: Produce
+  classes: none
+  families: [cabbage]
+  fodmap: high
+  cup: 36 g
+  sold: weight
+
+- name: king oyster mushroom
+  id: king-oyster-mushroom
+  plural: king oyster mushrooms
+  spellings: [king trumpet mushroom]
+  short: [mushroom]
+  aisle: Produce
+  classes: none
+  families: [mushroom]
+  fodmap: high
+  cup: 86 g
+  each: 80 g
+  sold: weight
+
+- name: black garlic
+  id: black-garlic
+  aisle: Produce
+  classes: none
+  families: [garlic]
+  fodmap: high
+  cup: 140 g
+  each: 3 g
+  sold: weight
+
+- name: Chinese celery
+  id: chinese-celery
+  short: [celery]
+  aisle: Produce
+  classes: [celery]
+  families: [celery]
+  fodmap: high
+  cup: 100 g
+  each: 15 g
+  sold: weight
+
+- name: choy sum
+  id: choy-sum
+  spellings: [choi sum]
+  short: [greens]
+  aisle: Produce
+  classes: none
+  families: [cabbage]
+  fodmap: high
+  cup: 70 g
+  sold: weight
+
+- name: tatsoi
+  id: tatsoi
+  short: [greens]
+  aisle: Produce
+  classes: none
+  families: [cabbage]
+  fodmap: high
+  cup: 30 g
+  sold: weight
+
+- name: cilantro root
+  id: cilantro-root
+  plural: cilantro roots
+  spellings: [coriander root]
+  aisle: Produce
+  classes: none
+  families: [cilantro]
+  fodmap: high
+  cup: 90 g
+  each: 4 g
+  sold: weight
+
+- name: bitter melon
+  id: bitter-melon
+  plural: bitter melons
+  spellings: [bitter gourd, karela]
+  aisle: Produce
+  classes: none
+  families: [bitter melon]
+  fodmap: high
+  cup: 93 g
+  each: 125 g
+  sold: weight
+
+- name: celery heart
+  id: celery-heart
+  plural: celery hearts
+  short: [celery]
+  aisle: Produce
+  classes: [celery]
+  families: [celery]
+  fodmap: high
+  cup: 100 g
+  each: 200 g
+  sold: piece
+
+- name: pandan leaf
+  id: pandan-leaf
+  plural: pandan leaves
+  aisle: Produce
+  classes: none
+  families: [pandan]
+  fodmap: high
+  each: 5 g
+  sold: weight
+
+- name: romanesco
+  id: romanesco
+  spellings: [romanesco broccoli, romanesco cauliflower]
+  aisle: Produce
+  classes: none
+  families: [cauliflower]
+  fodmap: high
+  cup: 107 g
+  each: 600 g
+  sold: weight
+
+- name: winter melon
+  id: winter-melon
+  aisle: Produce
+  classes: none
+  families: [winter melon]
+  fodmap: high
+  cup: 132 g
+  sold: weight
+
+- name: black trumpet mushrooms
+  id: black-trumpet-mushrooms
+  short: [mushroom]
+  aisle: Produce
+  classes: none
+  families: [mushroom]
+  fodmap: high
+  cup: 54 g
+  sold: weight
+
+- name: white truffle
+  id: white-truffle
+  plural: white truffles
+  short: [truffle]
+  aisle: Produce
+  classes: none
+  families: [mushroom]
+  fodmap: high
+  cup: 100 g
+  each: 30 g
   sold: weight

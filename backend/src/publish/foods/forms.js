@@ -61,6 +61,7 @@ export const COOKS_WORK = wordList("dried, frozen, ground, pickled, salted, smok
 const STATES_NO_FORM = [
   ...pairs(["then", "to be"], COOKS_WORK),
   ...pairs(wordList("washed, rinsed, scrubbed, drained, cleaned, wiped"), ["and dried"]),
+  ...pairs(wordList("trimmed, stemmed, washed well, rinsed well"), ["and dried"]),
   ...pairs(["washed,", "rinsed,", "washed well,", "rinsed well,"], ["dried", "and dried"]),
   ...pairs(["dried"], wordList("well, thoroughly, on a, on paper, with a, with paper, in a")),
   ...pairs(wordList("well, thoroughly"), ["dried"]),

@@ -16,7 +16,8 @@ const WORDS = {
     small, medium, large, extra-large, big, jumbo, tiny, mini, medium-size, medium-sized,
     medium-large, small-medium, small to medium, medium to large, good-sized, thick, thin, good,
     generous, hefty, long, short, plump, even-sized, paper-thin, pencil-thin, quarter-size,
-    miniature, slender, wafer-thin`,
+    miniature, slender, wafer-thin, slim, smallish, largish, longish, giant, huge, colossal,
+    good-size, large-size, large-sized, small-size, small-sized, average-size, medium-small`,
   quality: `
     ripe, overripe, firm, soft, tender, crisp, young, baby, juicy, mild, hot, strong, cold, cool,
     ice, iced, ice-cold, warm, lukewarm, tepid, boiling, room-temperature, room-temp, lean,
@@ -36,7 +37,12 @@ const WORDS = {
     refrigerated, unripe, untrimmed, unhulled, European-style, Himalayan, pink Himalayan,
     Himalayan pink, Celtic, Diamond Crystal, Morton, bite-size, bite-sized, paleo, prepared,
     over-ripe, fine-grain, top-quality, heaped, heaping, rounded, level, scant, packed, optional,
-    extra, additional, fresh or frozen`,
+    extra, additional, fresh or frozen, local, seasonal, homegrown, home-made, cultivated, best,
+    highest-quality, excellent-quality, premium, unblemished, fragrant, robust, full-bodied,
+    floral, simmering, prewashed, pre-washed, pasteurised, expeller-pressed, unfiltered, unroasted,
+    nitrate-free, nitrite-free, sashimi-grade, hand-dived, headless, head-on, firm-fleshed,
+    English, British, Welsh, Irish, Mediterranean, California, Florida, Maine, Alaskan, Atlantic,
+    Pacific, Gulf, Madagascan, Gressingham`,
   // Only of fruit, vegetables and herbs. Pink salt and green peppercorns are other foods.
   variety: `
     red, green, yellow, white, golden, purple, pink, ruby, rainbow, sweet, mixed, assorted,
@@ -44,7 +50,8 @@ const WORDS = {
     Bramley, Cox, Honeycrisp, Fuji, Gala, Braeburn, Golden Delicious, McIntosh, Pink Lady, Pippin,
     Conference, Comice, Bartlett, Anjou, Williams, Bing, Victoria, Meyer, Seville, Valencia, Key,
     Hass, Desiree, King Edward, Charlotte, Ratte, Chantenay, Tuscan, Red Delicious, Seckel,
-    Concord`,
+    Concord, Eureka, Chioggia, Estima, Jersey, Okinawan, cooking, dessert, baking, roasting,
+    chipping, mealy, breakfast, globe, garden, tart, sharp, hard, pale, inner, outer`,
   work: `
     chopped, minced, diced, sliced, grated, shredded, crushed, cubed, halved, quartered, slivered,
     torn, snipped, shaved, julienned, spiralized, riced, mashed, smashed, pressed, cracked,
@@ -54,7 +61,8 @@ const WORDS = {
     roasted, blanched, soaked, cooked, boiled, steamed, hard-boiled, soft-boiled, hard-cooked,
     juiced, zested, divided, cut, browned, boned, broiled, clarified, grilled, de-seeded,
     de-veined, shucked, scrubbed, broken, bruised, separated, sieved, split, filleted, pin-boned,
-    scaled, gutted, butterflied, poached, chargrilled, griddled, rough-chopped`,
+    scaled, gutted, butterflied, poached, chargrilled, griddled, rough-chopped, hand-torn,
+    scraped, debearded, destemmed, unstemmed, pounded, frenched`,
   // These are held against the forms that the food is sold in.
   form: `
     fresh, dried, dry, canned, tinned, jarred, bottled, oil-packed, frozen, thawed, pickled,
@@ -64,7 +72,8 @@ const WORDS = {
   // These belong to the word after them.
   manner: `
     finely, thinly, thickly, roughly, coarsely, freshly, lightly, loosely, firmly, tightly,
-    slightly, very, just, well, fully, deeply, extremely, and, but`,
+    slightly, very, just, well, fully, deeply, extremely, densely, fairly, gently, carefully,
+    thoroughly, evenly, diagonally, and, but`,
   piece: `
     clove, slice, sprig, stalk, bunch, head, sheet, drop, stick, rib, stem, spear, rasher, strip,
     bulb, leaf, pod, fillet, filet, link, cap, piece, chunk, cube, wedge, half, floret, ring,

@@ -35,7 +35,8 @@ function faultOf(quantity) {
 export function takeOpeningAmount(line) {
   const { quantities, rest } = takeQuantities(legible(line));
   if (quantities.length === 0) return { quantities, rest };
-  const problem = firstRefusal(UNCLEAR_OPENINGS, line) ?? faultOf(quantities[0]);
+  const judged = quantities.find(({ qty }) => Number.isNaN(qty)) ?? quantities[0];
+  const problem = firstRefusal(UNCLEAR_OPENINGS, line) ?? faultOf(judged);
   if (!SECOND_AMOUNT.test(rest)) return { quantities, rest, problem };
   return {
     quantities,

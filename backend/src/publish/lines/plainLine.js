@@ -27,6 +27,7 @@ const REWRITES = [
   // What comes along when a line is copied from a web page.
   [/^(?:[▢☐•·]|[-–] ) ?|[*†™®\p{Cf}]|\(\$[\d.]+\)/gu, ""],
   [/\(s\)/gi, "s"],
+  [/(?<=[\d¼-¾⅐-⅞])(?: -|- )(?=ounce|pound|inch)/gi, "-"],
   [/\b(?:sm|md|med|lg|lrg)\b\.?/gi, (short) => SIZE_WORDS[short[0].toLowerCase()]],
   [/(?<=[\d¼-¾⅐-⅞])in\b/gi, "-inch"],
   [/(?<=[\d¼-¾⅐-⅞])-to /g, " to "],
@@ -56,6 +57,10 @@ const REWRITES = [
   [pattern(`^${NUMBER_WORD}(?= (?!spice))`), numberValue],
   [/^an? (?!few|little|couple)/i, "1 "],
   [pattern(`^(${NUMBER}) (?:a )?dozen`), (_, dozens) => 12 * numberValue(dozens)],
+  // "12 little onions" are small, where "a little oil" is no amount.
+  [pattern(`^(${NUMBER}) little (?!gem|neck)`), "$1 small "],
+  [/\bfat (?=(?:garlic )?cloves?\b)/i, "large "],
+  [/\bfresh (?=black pepper\b)/i, "freshly ground "],
   // "Scant teaspoon", "1 tsp teaspoon"
   [pattern(`^((?:(?:${FULLNESS}) )?(?:cup|tablespoon|teaspoon) )`), "1 $1"],
   [/\b(tsp) teaspoons?\b|\b(tbsp) tablespoons?\b|\b(c) cups?\b/i, "$1$2$3"],

@@ -4,7 +4,11 @@ import { ofKind } from "./lineWords.js";
 const OF_PEPPERCORNS = /^(cracked|crushed|milled|extra|optional|scant|level|heap\w+)$/;
 
 const says = (words, pattern) => words.some(({ word }) => pattern.test(word));
+const mentions = ({ words, clauses }, pattern) =>
+  says(words, pattern) || clauses.some((clause) => pattern.test(clause));
 const isSpooned = ({ unit }) => unit === "tsp" || unit === "tbsp";
+const isTakenAsDried = ({ food, words }) =>
+  food.aisle === "Spices" && ofKind(words, "form").length === 0;
 const isSeasoning = ({ unit, words }) => unit === "tsp" || ofKind(words, "trace").length > 0;
 
 const UNCLEAR_NAMES = [
@@ -14,11 +18,39 @@ const UNCLEAR_NAMES = [
     choices: "tomato paste, as in Britain, or passata",
   },
   { name: /^fennel$/i, when: isSeasoning, choices: "fennel seeds, ground fennel or fennel bulb" },
+  // Custom makes a spoonful of cumin or allspice ground, but these are spooned both ways.
+  {
+    name: /^(cloves?|star anise)$/i,
+    when: (line) => isSpooned(line) && !mentions(line, /\b(ground|powdered|whole)\b/i),
+    choices: "the ground spice or the whole one",
+  },
+  {
+    name: /^green chil\w+( peppers?)?$/i,
+    when: (line) => line.food.aisle === "Produce" && mentions(line, /^mild\b/i),
+    choices: "Anaheim chili, poblano or serrano chili",
+  },
+  {
+    name: /^(?!.*fill?et)/i,
+    when: (line) =>
+      line.food.aisle === "Meat & Seafood" &&
+      line.food.name.endsWith("fillet") &&
+      mentions(line, /^(whole|gutted|head-on)\b/i) &&
+      !mentions(line, /fill?et/i),
+    choices: "its fillets, or the whole fish, which the food table must have",
+  },
+  {
+    name: /^chicken$/i,
+    when: ({ food, words }) =>
+      !food.forms.includes("precooked") && ofKind(words, "piece").length > 0,
+    choices: "chicken breast, boneless chicken thigh, cooked chicken or whole chicken",
+  },
   {
     name: /^ginger$/i,
-    when: ({ food, words }) => food.aisle === "Spices" && ofKind(words, "form").length === 0,
+    when: isTakenAsDried,
     choices: "fresh ginger or ground ginger",
   },
+  { name: /^minced onions?$/i, when: isTakenAsDried, choices: "yellow onion or onion flakes" },
+  { name: /^orange peel$/i, when: isTakenAsDried, choices: "orange zest or dried orange peel" },
   {
     name: /^ginger$/i,
     when: ({ words }) => says(words, /^stem$/),

@@ -26,7 +26,7 @@ const AS_BOUGHT = [
   { words: /^leaf$/, fits: isLeafy },
   { words: /^(rib|stem|head|cap)$/, fits: (food) => food.aisle === "Produce" },
   { words: /^(jar|bottle)$/, fits: (food) => food.liquid || !food.forms.includes("fresh") },
-
+  { words: /^(piece|chunk)$/, fits: (food) => !food.name.startsWith("ground ") },
   { words: /^cube$/, fits: (food) => !food.liquid },
 ];
 
