@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useSelector } from "react-redux";
 import BrowseScreen from "../screens/browse/BrowseScreen";
 import DownloadScreen from "../screens/start/DownloadScreen";
-import { selectCatalog } from "../store/catalog";
+import { selectCatalog } from "../store/catalog/catalog";
 import FloatingTabs from "./FloatingTabs";
 import LaterScreen from "./LaterScreen";
 import TabScene from "./TabScene";

@@ -9,14 +9,14 @@ import Notice from "../components/Notice";
 import { KINDS } from "../domain/records/recordKinds";
 import { offerFile } from "../screens/shared/externalActions";
 import { useSaveWithToast } from "../screens/shared/records/useSaveWithToast";
-import { failureDismissed, selectHasUpdateBanner } from "../store/catalog";
-import { saveChanges } from "../store/saving";
+import { failureDismissed, selectHasUpdateBanner } from "../store/catalog/catalog";
+import { saveChanges } from "../store/records/saving";
 import {
   dismissReadError,
   exportSetAside,
   selectReadErrors,
   selectSaveProblem,
-} from "../store/storageHealth";
+} from "../store/records/storageHealth";
 import { themedStyles } from "../theme/appearance";
 import { column, SPACE } from "../theme/metrics";
 

@@ -4,9 +4,9 @@ import { PictureContext } from "../components/recipe/pictureContext";
 import { createPrefetcher, picturesOf } from "../domain/catalog/pictures";
 import { isSavingData, onChanceToRetry } from "../services/connectivity";
 import { dropPicturesExcept, keepPicture, sourceOf } from "../services/keptPictures";
-import { selectCatalog } from "../store/catalog";
+import { selectCatalog } from "../store/catalog/catalog";
+import { selectCardPictures, selectOwnPictures } from "../store/catalog/pictures";
 import { reportError } from "../store/errors";
-import { selectCardPictures, selectOwnPictures } from "../store/pictures";
 
 // The pictures on screen go first.
 const HEAD_START_MS = 1000;

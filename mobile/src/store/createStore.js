@@ -1,17 +1,17 @@
 import { combineSlices, configureStore } from "@reduxjs/toolkit";
-import { browseSlice } from "./browse";
-import { catalogSlice } from "./catalog";
-import { cookingSlice } from "./cooking";
-import { favoritesSlice } from "./favorites";
-import { historySlice } from "./history";
-import { notEatingSlice } from "./household";
-import { notesSlice } from "./notes";
+import { catalogSlice } from "./catalog/catalog";
+import { cookingSlice } from "./cooking/cooking";
+import { timersSlice } from "./cooking/timers";
+import { browseSlice } from "./finding/browse";
+import { notEatingSlice } from "./household/household";
 import { createPersistor } from "./persistence/persistor";
-import { queueSlice } from "./queue";
+import { queueSlice } from "./plan/queue";
+import { favoritesSlice } from "./records/favorites";
+import { historySlice } from "./records/history";
+import { notesSlice } from "./records/notes";
+import { storageHealthSlice } from "./records/storageHealth";
 import { settingsSlice } from "./settings";
-import { shoppingSlice, withCurrentList } from "./shopping";
-import { storageHealthSlice } from "./storageHealth";
-import { timersSlice } from "./timers";
+import { shoppingSlice, withCurrentList } from "./shopping/shopping";
 import { todaySlice } from "./today";
 
 const slices = combineSlices(

@@ -1,12 +1,12 @@
 import { KINDS, RECORD_KINDS } from "../domain/records/recordKinds";
 import { settingsForRegion } from "../domain/region";
-import { selectCatalog } from "./catalog";
-import { checkForUpdates } from "./catalogUpdate";
-import { forgetOldCooking } from "./cooking";
+import { selectCatalog } from "./catalog/catalog";
+import { checkForUpdates } from "./catalog/catalogUpdate";
+import { forgetOldCooking } from "./cooking/cooking";
 import { catalogApplied, storageLoaded } from "./events";
 import { CATALOG_KEY, loadCatalog } from "./persistence/storedCatalog";
+import { selectReadErrors } from "./records/storageHealth";
 import { settingsChanged } from "./settings";
-import { selectReadErrors } from "./storageHealth";
 import { readToday } from "./today";
 
 const followOtherTab = (key) => async (dispatch, getState, services) => {

@@ -13,9 +13,9 @@ import {
   recordsReplaced,
   storageLoaded,
 } from "./events";
-import { householdReducers } from "./householdReducers";
-import { undoIn } from "./recordSlice";
-import { dispatchAndSave } from "./saving";
+import { householdReducers } from "./household/householdReducers";
+import { undoIn } from "./records/recordSlice";
+import { dispatchAndSave } from "./records/saving";
 import { selectToday } from "./today";
 
 export const settingsSlice = createSlice({

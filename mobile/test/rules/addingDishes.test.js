@@ -1,8 +1,8 @@
 import { choiceBeside } from "../../src/domain/cooking/dishes";
-import { selectRecipeSummary } from "../../src/store/catalog";
-import { selectDish } from "../../src/store/cooking";
-import { selectDiets } from "../../src/store/household";
-import { planLeftovers } from "../../src/store/planning";
+import { selectRecipeSummary } from "../../src/store/catalog/catalog";
+import { selectDish } from "../../src/store/cooking/cooking";
+import { selectDiets } from "../../src/store/household/household";
+import { planLeftovers } from "../../src/store/plan/planActions";
 import { BUTTER, recipe, SAUTE, SOUP } from "../fixtures/recipes";
 import { launchApp } from "../support/device";
 

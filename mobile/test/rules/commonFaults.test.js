@@ -2,9 +2,9 @@
 import { monthText } from "../../src/domain/calendar";
 import { historyRows } from "../../src/domain/records/history";
 import { mailtoLink } from "../../src/domain/shopping/listText";
-import { queryTyped, selectFoundRecipes } from "../../src/store/browse";
-import { selectCheck } from "../../src/store/catalog";
-import { selectHistory } from "../../src/store/history";
+import { selectCheck } from "../../src/store/catalog/catalog";
+import { queryTyped, selectFoundRecipes } from "../../src/store/finding/browse";
+import { selectHistory } from "../../src/store/records/history";
 import { line, toTaste, withSwap } from "../fixtures/foods";
 import { recipe } from "../fixtures/recipes";
 import { travelHome, travelTo } from "../support/clock";

@@ -1,13 +1,13 @@
 import { seasonOn } from "../../src/domain/calendar";
 import { cookedText, findCookedRecipes, historyRows } from "../../src/domain/records/history";
-import { selectCatalog } from "../../src/store/catalog";
+import { selectCatalog } from "../../src/store/catalog/catalog";
 import {
   removeMeal,
   selectHistory,
   selectHistoryByRecipe,
   selectMealsOf,
-} from "../../src/store/history";
-import { selectNote } from "../../src/store/notes";
+} from "../../src/store/records/history";
+import { selectNote } from "../../src/store/records/notes";
 import { recipeIdsOf } from "../support/cook";
 import { launchApp } from "../support/device";
 

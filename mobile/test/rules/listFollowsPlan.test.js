@@ -1,7 +1,7 @@
 import { listEffectText } from "../../src/domain/shopping/listStatus";
-import { clearChecked } from "../../src/store/listActions";
-import { cookAgain, moveEntry } from "../../src/store/planning";
-import { selectListItems, selectListStatus } from "../../src/store/shopping";
+import { cookAgain, moveEntry } from "../../src/store/plan/planActions";
+import { clearChecked } from "../../src/store/shopping/listActions";
+import { selectListItems, selectListStatus } from "../../src/store/shopping/shopping";
 import { line } from "../fixtures/foods";
 import { BUTTER, recipe, STEW } from "../fixtures/recipes";
 import { launchApp } from "../support/device";

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { mailtoLink, messageText } from "../../src/domain/shopping/listText";
-import { selectListWarnings } from "../../src/store/listWarnings";
-import { selectAislesLeft } from "../../src/store/shopping";
+import { selectListWarnings } from "../../src/store/shopping/listWarnings";
+import { selectAislesLeft } from "../../src/store/shopping/shopping";
 import { line } from "../fixtures/foods";
 import { BUTTER } from "../fixtures/recipes";
 import { launchApp, launchWithList } from "../support/device";

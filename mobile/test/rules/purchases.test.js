@@ -1,9 +1,18 @@
 import { homeScaleOf, sharesCovered } from "../../src/domain/shopping/partlyAtHome";
 import { packText } from "../../src/domain/shopping/rowDetails";
-import { selectCatalog } from "../../src/store/catalog";
-import { checkItems, checkShares, clearChecked, refill } from "../../src/store/listActions";
+import { selectCatalog } from "../../src/store/catalog/catalog";
 import { selectPantry } from "../../src/store/settings";
-import { selectCountToBuy, selectStaplesToReview, staplesReviewed } from "../../src/store/shopping";
+import {
+  checkItems,
+  checkShares,
+  clearChecked,
+  refill,
+} from "../../src/store/shopping/listActions";
+import {
+  selectCountToBuy,
+  selectStaplesToReview,
+  staplesReviewed,
+} from "../../src/store/shopping/shopping";
 import { line, toTaste } from "../fixtures/foods";
 import { BUTTER, recipe } from "../fixtures/recipes";
 import { SHOP_FOODS } from "../fixtures/shopFoods";

@@ -4,14 +4,7 @@ import { leftoversFor, leftoversSource } from "../../src/domain/plan/leftovers";
 import { dinnerOn } from "../../src/domain/plan/mealtimes";
 import { moveByDrag, moveByStep } from "../../src/domain/plan/outline";
 import { stillQueuedText, weekAsText } from "../../src/domain/plan/planText";
-import { selectCatalog } from "../../src/store/catalog";
-import { confirmCooked } from "../../src/store/history";
-import {
-  selectCalendar,
-  selectCookings,
-  selectOutline,
-  selectOverdueMeals,
-} from "../../src/store/plan";
+import { selectCatalog } from "../../src/store/catalog/catalog";
 import {
   cookAgain,
   moveEntry,
@@ -19,7 +12,14 @@ import {
   removeEntries,
   savePlanNote,
   swapDays,
-} from "../../src/store/planning";
+} from "../../src/store/plan/planActions";
+import {
+  selectCalendar,
+  selectCookings,
+  selectOutline,
+  selectOverdueMeals,
+} from "../../src/store/plan/planSelectors";
+import { confirmCooked } from "../../src/store/records/history";
 import { line } from "../fixtures/foods";
 import { recipe, RECIPES } from "../fixtures/recipes";
 import { recipeIdsOf } from "../support/cook";

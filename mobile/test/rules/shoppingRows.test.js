@@ -1,8 +1,8 @@
 import { AISLES } from "@arrowroot/recipe-rules/vocabulary";
 import { groupList, progressOf } from "../../src/domain/shopping/groups";
 import { recipesText } from "../../src/domain/shopping/rowText";
-import { selectCatalog } from "../../src/store/catalog";
-import { selectListItems, selectListLayout } from "../../src/store/shopping";
+import { selectCatalog } from "../../src/store/catalog/catalog";
+import { selectListItems, selectListLayout } from "../../src/store/shopping/shopping";
 import { plain } from "../fixtures/catalogs";
 import { line, toTaste } from "../fixtures/foods";
 import { BUTTER, recipe } from "../fixtures/recipes";

@@ -1,9 +1,9 @@
 import { AISLES } from "@arrowroot/recipe-rules/vocabulary";
 import { guessAisle, itemsToOffer } from "../../src/domain/shopping/typedItems";
-import { selectCatalog } from "../../src/store/catalog";
+import { selectCatalog } from "../../src/store/catalog/catalog";
+import { deleteMyData } from "../../src/store/records/userData";
 import { selectTypedBefore } from "../../src/store/settings";
-import { selectList } from "../../src/store/shopping";
-import { deleteMyData } from "../../src/store/userData";
+import { selectList } from "../../src/store/shopping/shopping";
 import { SHOP_FOODS } from "../fixtures/shopFoods";
 import { launchApp } from "../support/device";
 

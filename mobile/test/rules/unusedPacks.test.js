@@ -1,5 +1,5 @@
 import { proposeWeek } from "../../src/domain/plan/weekProposal";
-import { selectPlanner } from "../../src/store/plan";
+import { selectPlanner } from "../../src/store/plan/planSelectors";
 import { line } from "../fixtures/foods";
 import { recipe } from "../fixtures/recipes";
 import { SHOP_FOODS } from "../fixtures/shopFoods";

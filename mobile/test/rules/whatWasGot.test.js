@@ -1,6 +1,6 @@
 import { foodsInDoubt } from "../../src/domain/shopping/listedMeals";
-import { clearChecked, clearList } from "../../src/store/listActions";
-import { selectCountToBuy } from "../../src/store/shopping";
+import { clearChecked, clearList } from "../../src/store/shopping/listActions";
+import { selectCountToBuy } from "../../src/store/shopping/shopping";
 import { readToday } from "../../src/store/today";
 import { line, toTaste } from "../fixtures/foods";
 import { BUTTER, recipe } from "../fixtures/recipes";

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { AppState, Vibration } from "react-native";
-import { selectDishes } from "../../src/store/cooking";
+import { selectDishes } from "../../src/store/cooking/cooking";
 import { BRAISE } from "../fixtures/cooking";
 import { line } from "../fixtures/foods";
 import { SOUP } from "../fixtures/recipes";

@@ -1,7 +1,7 @@
 import { RECORDS_FORMAT } from "../../src/domain/records/migrate";
 import { RECORD_KINDS } from "../../src/domain/records/recordKinds";
-import { selectReadErrors } from "../../src/store/storageHealth";
-import { deleteMyData, restoreBackup, undoRestore } from "../../src/store/userData";
+import { selectReadErrors } from "../../src/store/records/storageHealth";
+import { deleteMyData, restoreBackup, undoRestore } from "../../src/store/records/userData";
 import backup from "../fixtures/format1/backup.json";
 import format1 from "../fixtures/format1/storage.json";
 import { readAsBackup } from "../support/backupFile";

@@ -1,7 +1,12 @@
 import { Buffer } from "node:buffer";
 import { contentsText, lossText, readBackupFile } from "../../src/domain/records/backup";
-import { selectReadErrors } from "../../src/store/storageHealth";
-import { createBackup, deleteMyData, restoreBackup, undoRestore } from "../../src/store/userData";
+import { selectReadErrors } from "../../src/store/records/storageHealth";
+import {
+  createBackup,
+  deleteMyData,
+  restoreBackup,
+  undoRestore,
+} from "../../src/store/records/userData";
 import backup from "../fixtures/format1/backup.json";
 import { RECIPES } from "../fixtures/recipes";
 import { readAsBackup as read } from "../support/backupFile";

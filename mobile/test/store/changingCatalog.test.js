@@ -1,12 +1,12 @@
 import { withdrawnText } from "../../src/domain/household/choice";
 import { titleOf } from "../../src/domain/records/recipeSnapshot";
-import { selectCatalog, selectRecipeSummary } from "../../src/store/catalog";
-import { selectDiners } from "../../src/store/household";
+import { selectCatalog, selectRecipeSummary } from "../../src/store/catalog/catalog";
+import { selectDiners } from "../../src/store/household/household";
 import {
   acknowledgeChange,
   selectChangeText,
   selectRecipeSnapshot,
-} from "../../src/store/recipeChanges";
+} from "../../src/store/records/recipeChanges";
 import { line } from "../fixtures/foods";
 import { recipe, SAUTE, STEW } from "../fixtures/recipes";
 import { launchApp } from "../support/device";

@@ -6,10 +6,10 @@ import {
   selectDishes,
   stopDish,
   toggleTick,
-} from "../../src/store/cooking";
-import { selectReadErrors } from "../../src/store/storageHealth";
-import { selectTimers } from "../../src/store/timers";
-import { createBackup, deleteMyData, restoreBackup } from "../../src/store/userData";
+} from "../../src/store/cooking/cooking";
+import { selectTimers } from "../../src/store/cooking/timers";
+import { selectReadErrors } from "../../src/store/records/storageHealth";
+import { createBackup, deleteMyData, restoreBackup } from "../../src/store/records/userData";
 import { BRAISE } from "../fixtures/cooking";
 import FIRST_RELEASE from "../fixtures/format1/storage.json";
 import { SOUP } from "../fixtures/recipes";

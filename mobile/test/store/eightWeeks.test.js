@@ -1,7 +1,12 @@
 import fc from "fast-check";
-import { checkItems, clearChecked, clearList, removeItems } from "../../src/store/listActions";
-import { selectOverdueMeals } from "../../src/store/plan";
-import { cookAgain, moveEntry, removeEntries, swapDays } from "../../src/store/planning";
+import { cookAgain, moveEntry, removeEntries, swapDays } from "../../src/store/plan/planActions";
+import { selectOverdueMeals } from "../../src/store/plan/planSelectors";
+import {
+  checkItems,
+  clearChecked,
+  clearList,
+  removeItems,
+} from "../../src/store/shopping/listActions";
 import { readToday } from "../../src/store/today";
 import { line, toTaste, withSwap } from "../fixtures/foods";
 import { recipe } from "../fixtures/recipes";

@@ -5,7 +5,7 @@ import {
   selectCatalog,
   selectFailure,
   selectHasUpdateBanner,
-} from "../../src/store/catalog";
+} from "../../src/store/catalog/catalog";
 import { resume } from "../../src/store/launch";
 import stored from "../fixtures/format1/storage.json";
 import { RECIPES } from "../fixtures/recipes";

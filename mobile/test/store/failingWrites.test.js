@@ -3,11 +3,11 @@ import { MAX_STORED_BYTES } from "@arrowroot/recipe-rules/storageLimit";
 import { MAX_BACKUP_MEGABYTES } from "../../src/domain/records/backup";
 import { RECORD_KINDS } from "../../src/domain/records/recordKinds";
 import { MAX_KIND_BYTES } from "../../src/domain/records/storedValue";
-import { selectCatalog } from "../../src/store/catalog";
+import { selectCatalog } from "../../src/store/catalog/catalog";
 import { recordsReplaced } from "../../src/store/events";
-import { dispatchAndSave, saveChanges } from "../../src/store/saving";
-import { selectSaveProblem, selectReadErrors } from "../../src/store/storageHealth";
-import { createBackup, deleteMyData, restoreBackup } from "../../src/store/userData";
+import { dispatchAndSave, saveChanges } from "../../src/store/records/saving";
+import { selectSaveProblem, selectReadErrors } from "../../src/store/records/storageHealth";
+import { createBackup, deleteMyData, restoreBackup } from "../../src/store/records/userData";
 import { readAsBackup } from "../support/backupFile";
 import { launchApp } from "../support/device";
 

@@ -1,10 +1,10 @@
 // The files in fixtures/format1 are what release 1.0 left on phones. Never regenerate them: a later
 // format gets a folder of its own, and these must still open.
 import { ingredientLines, stepText } from "@arrowroot/recipe-rules/dish/recipeView";
-import { selectCatalog, selectRecipe } from "../../src/store/catalog";
-import { selectChangeText } from "../../src/store/recipeChanges";
-import { exportSetAside, selectReadErrors } from "../../src/store/storageHealth";
-import { restoreBackup } from "../../src/store/userData";
+import { selectCatalog, selectRecipe } from "../../src/store/catalog/catalog";
+import { selectChangeText } from "../../src/store/records/recipeChanges";
+import { exportSetAside, selectReadErrors } from "../../src/store/records/storageHealth";
+import { restoreBackup } from "../../src/store/records/userData";
 import backup from "../fixtures/format1/backup.json";
 import stored from "../fixtures/format1/storage.json";
 import { RECIPES } from "../fixtures/recipes";

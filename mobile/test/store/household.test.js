@@ -1,14 +1,14 @@
 import { NO_FREE_OF_FILTER, withFlags } from "../../src/domain/household/diet";
 import { lossText } from "../../src/domain/records/backup";
-import { selectFoundRecipes } from "../../src/store/browse";
-import { selectRecipeSummary } from "../../src/store/catalog";
-import { selectChoice, selectVerdict } from "../../src/store/choices";
-import { removePerson, saveDiet } from "../../src/store/diets";
+import { selectRecipeSummary } from "../../src/store/catalog/catalog";
+import { selectFoundRecipes } from "../../src/store/finding/browse";
+import { selectChoice, selectVerdict } from "../../src/store/household/choices";
+import { removePerson, saveDiet } from "../../src/store/household/dietActions";
 import {
   freeOfFilterChanged,
   keepFilterForHousehold,
   selectFreeOfFilter,
-} from "../../src/store/freeOfFilter";
+} from "../../src/store/household/freeOfFilter";
 import {
   dismissInvitation,
   eatingToggled,
@@ -16,8 +16,8 @@ import {
   selectEveryone,
   selectPeople,
   selectShowsInvitation,
-} from "../../src/store/household";
-import { dispatchAndSave } from "../../src/store/saving";
+} from "../../src/store/household/household";
+import { dispatchAndSave } from "../../src/store/records/saving";
 import { dietOf } from "../fixtures/diets";
 import stored from "../fixtures/format1/storage.json";
 import { createDevice, launchApp } from "../support/device";

@@ -1,11 +1,11 @@
 import fc from "fast-check";
-import { selectCatalog } from "../../src/store/catalog";
-import { removeFavorite } from "../../src/store/favorites";
-import { removeMeal } from "../../src/store/history";
-import { clearChecked } from "../../src/store/listActions";
-import { swapDays } from "../../src/store/planning";
-import { selectReadErrors } from "../../src/store/storageHealth";
-import { deleteMyData } from "../../src/store/userData";
+import { selectCatalog } from "../../src/store/catalog/catalog";
+import { swapDays } from "../../src/store/plan/planActions";
+import { removeFavorite } from "../../src/store/records/favorites";
+import { removeMeal } from "../../src/store/records/history";
+import { selectReadErrors } from "../../src/store/records/storageHealth";
+import { deleteMyData } from "../../src/store/records/userData";
+import { clearChecked } from "../../src/store/shopping/listActions";
 import { RECIPES } from "../fixtures/recipes";
 import { comeToRest, createDevice, launchApp } from "../support/device";
 import { forAll } from "../support/forAll";

@@ -1,7 +1,7 @@
 import { ANY_SWAP } from "@arrowroot/recipe-rules/dish/swaps";
 import { ALLERGENS, FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
-import { selectRecipeSummary } from "../../src/store/catalog";
-import { acknowledgeChange, selectChangeText } from "../../src/store/recipeChanges";
+import { selectRecipeSummary } from "../../src/store/catalog/catalog";
+import { acknowledgeChange, selectChangeText } from "../../src/store/records/recipeChanges";
 import { plain } from "../fixtures/catalogs";
 import { line } from "../fixtures/foods";
 import { recipe } from "../fixtures/recipes";

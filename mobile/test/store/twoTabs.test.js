@@ -1,7 +1,7 @@
-import { selectCatalog } from "../../src/store/catalog";
-import { removeMeal, saveMeal } from "../../src/store/history";
-import { cookAgain, moveEntry } from "../../src/store/planning";
-import { deleteMyData } from "../../src/store/userData";
+import { selectCatalog } from "../../src/store/catalog/catalog";
+import { cookAgain, moveEntry } from "../../src/store/plan/planActions";
+import { removeMeal, saveMeal } from "../../src/store/records/history";
+import { deleteMyData } from "../../src/store/records/userData";
 import { SOUP } from "../fixtures/recipes";
 import { recipeIdsOf } from "../support/cook";
 import { comeToRest, createDevice } from "../support/device";

@@ -1,7 +1,11 @@
 import { BACKED_UP_KINDS } from "../../src/domain/records/recordKinds";
 import { launch } from "../../src/store/launch";
+import {
+  dismissReadError,
+  exportSetAside,
+  selectReadErrors,
+} from "../../src/store/records/storageHealth";
 import { settingsChanged } from "../../src/store/settings";
-import { dismissReadError, exportSetAside, selectReadErrors } from "../../src/store/storageHealth";
 import { recipeIdsOf } from "../support/cook";
 import { comeToRest, launchApp } from "../support/device";
 

@@ -1,8 +1,13 @@
-import { queryTyped, selectActiveCount, selectQuery, filtersChanged } from "../../src/store/browse";
-import { selectCatalog, selectCheck, selectFailure } from "../../src/store/catalog";
-import { freeOfFilterChanged } from "../../src/store/freeOfFilter";
+import { selectCatalog, selectCheck, selectFailure } from "../../src/store/catalog/catalog";
+import {
+  queryTyped,
+  selectActiveCount,
+  selectQuery,
+  filtersChanged,
+} from "../../src/store/finding/browse";
+import { freeOfFilterChanged } from "../../src/store/household/freeOfFilter";
 import { launch, resume } from "../../src/store/launch";
-import { dispatchAndSave } from "../../src/store/saving";
+import { dispatchAndSave } from "../../src/store/records/saving";
 import { line } from "../fixtures/foods";
 import { recipe, RECIPES, SOUP, STEW } from "../fixtures/recipes";
 import { comeToRest, createDevice, launchApp } from "../support/device";

@@ -6,30 +6,30 @@ import { additionText } from "../../src/domain/shopping/listStatus";
 import { mailText } from "../../src/domain/shopping/listText";
 import { keptByName } from "../../src/domain/shopping/pantry";
 import { rowText } from "../../src/domain/shopping/rowText";
-import { selectRecipeSummary } from "../../src/store/catalog";
-import { checkForUpdates } from "../../src/store/catalogUpdate";
-import { goToStep, selectDish, startDish } from "../../src/store/cooking";
-import { changeDiet, saveDiet } from "../../src/store/diets";
-import { addFavorite } from "../../src/store/favorites";
-import { saveMeal } from "../../src/store/history";
-import { selectEveryone, selectPeople } from "../../src/store/household";
+import { selectRecipeSummary } from "../../src/store/catalog/catalog";
+import { checkForUpdates } from "../../src/store/catalog/catalogUpdate";
+import { goToStep, selectDish, startDish } from "../../src/store/cooking/cooking";
+import { startTimer } from "../../src/store/cooking/timers";
+import { changeDiet, saveDiet } from "../../src/store/household/dietActions";
+import { selectEveryone, selectPeople } from "../../src/store/household/household";
+import { queueDishes, removeEntries } from "../../src/store/plan/planActions";
+import { selectAvailableMeals } from "../../src/store/plan/planSelectors";
+import { selectQueuedMeals } from "../../src/store/plan/queue";
+import { addFavorite } from "../../src/store/records/favorites";
+import { saveMeal } from "../../src/store/records/history";
+import { saveNote, selectNote } from "../../src/store/records/notes";
+import { selectRecipeSnapshot } from "../../src/store/records/recipeChanges";
+import { dispatchAndSave } from "../../src/store/records/saving";
+import { keepAtHome, selectUnits, settingsChanged } from "../../src/store/settings";
 import {
   addToList,
   addTypedItem,
   checkItems,
   removeItems,
   selectMealToList,
-} from "../../src/store/listActions";
-import { selectListWarnings } from "../../src/store/listWarnings";
-import { saveNote, selectNote } from "../../src/store/notes";
-import { selectAvailableMeals } from "../../src/store/plan";
-import { queueDishes, removeEntries } from "../../src/store/planning";
-import { selectQueuedMeals } from "../../src/store/queue";
-import { selectRecipeSnapshot } from "../../src/store/recipeChanges";
-import { dispatchAndSave } from "../../src/store/saving";
-import { keepAtHome, selectUnits, settingsChanged } from "../../src/store/settings";
-import { selectListItems, selectListLayout } from "../../src/store/shopping";
-import { startTimer } from "../../src/store/timers";
+} from "../../src/store/shopping/listActions";
+import { selectListWarnings } from "../../src/store/shopping/listWarnings";
+import { selectListItems, selectListLayout } from "../../src/store/shopping/shopping";
 import { readToday } from "../../src/store/today";
 import { dietOf } from "../fixtures/diets";
 

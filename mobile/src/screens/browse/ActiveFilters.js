@@ -2,8 +2,8 @@ import X from "lucide-react-native/icons/x";
 import { useDispatch, useSelector } from "react-redux";
 import Chip from "../../components/controls/Chip";
 import Wrap from "../../components/layout/Wrap";
-import { filtersChanged, selectDietChips, selectFilterChips } from "../../store/browse";
-import { freeOfFilterChanged } from "../../store/freeOfFilter";
+import { filtersChanged, selectDietChips, selectFilterChips } from "../../store/finding/browse";
+import { freeOfFilterChanged } from "../../store/household/freeOfFilter";
 
 /** A removable chip for each active filter but the courses, which have chips of their own. */
 export default function ActiveFilters() {

@@ -3,8 +3,8 @@ import { useSelector, useStore } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
 import { NO_FILTERS } from "../../domain/finding/filters";
 import { NO_FREE_OF_FILTER } from "../../domain/household/diet";
-import { filtersChanged, selectActiveCount, selectFilters } from "../../store/browse";
-import { freeOfFilterChanged, selectFreeOfFilter } from "../../store/freeOfFilter";
+import { filtersChanged, selectActiveCount, selectFilters } from "../../store/finding/browse";
+import { freeOfFilterChanged, selectFreeOfFilter } from "../../store/household/freeOfFilter";
 
 /** Clears every filter and never the household. It then turns into Undo where the thumb already is. */
 export default function ClearFilters() {

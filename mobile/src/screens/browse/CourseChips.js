@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import Chip from "../../components/controls/Chip";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
-import { filtersChanged, selectFilters } from "../../store/browse";
+import { filtersChanged, selectFilters } from "../../store/finding/browse";
 import { SPACE } from "../../theme/metrics";
 
 /**

@@ -1,7 +1,7 @@
 import { useSelector } from "react-redux";
 import { looseningText } from "../../domain/household/people";
-import { changeDiet } from "../../store/diets";
-import { selectEveryone } from "../../store/household";
+import { changeDiet } from "../../store/household/dietActions";
+import { selectEveryone } from "../../store/household/household";
 import AvoidSheet from "../shared/household/AvoidSheet";
 import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 

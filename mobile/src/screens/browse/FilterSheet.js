@@ -11,13 +11,13 @@ import Text from "../../components/Text";
 import Unhurried from "../../components/Unhurried";
 import { SWITCH_LABELS } from "../../domain/finding/filterChips";
 import { TIME_LIMITS } from "../../domain/finding/filters";
+import { selectCatalog } from "../../store/catalog/catalog";
 import {
   filtersChanged,
   selectActiveCount,
   selectFilters,
   selectFoundRecipes,
-} from "../../store/browse";
-import { selectCatalog } from "../../store/catalog";
+} from "../../store/finding/browse";
 import { motionMs, SLIDE_MS } from "../../theme/motion";
 import ClearFilters from "./ClearFilters";
 import FreeOfFilters from "./FreeOfFilters";

@@ -3,13 +3,13 @@ import { listOf } from "@arrowroot/recipe-rules/wording";
 import ShieldPlus from "lucide-react-native/icons/shield-plus";
 import { useDispatch, useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
-import { selectSwapExtras } from "../../store/browse";
+import { selectSwapExtras } from "../../store/finding/browse";
 import {
   freeOfFilterChanged,
   keepFilterForHousehold,
   selectFreeOfFilter,
-} from "../../store/freeOfFilter";
-import { selectEatersTakeSwaps } from "../../store/household";
+} from "../../store/household/freeOfFilter";
+import { selectEatersTakeSwaps } from "../../store/household/household";
 import FreeOfChoices from "../shared/household/FreeOfChoices";
 import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 

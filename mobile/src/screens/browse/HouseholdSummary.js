@@ -9,7 +9,7 @@ import Icon from "../../components/Icon";
 import Card from "../../components/layout/Card";
 import { usePresent } from "../../components/overlays/overlayContext";
 import { dietLines } from "../../domain/household/people";
-import { selectHouseholdDiets, selectPeopleNotEating } from "../../store/household";
+import { selectHouseholdDiets, selectPeopleNotEating } from "../../store/household/household";
 import { SPACE } from "../../theme/metrics";
 import EveryoneAvoidsSheet from "./EveryoneAvoidsSheet";
 

@@ -7,7 +7,7 @@ import Touchable from "../../components/controls/Touchable";
 import Icon from "../../components/Icon";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import Text from "../../components/Text";
-import { dismissInvitation, selectShowsInvitation } from "../../store/household";
+import { dismissInvitation, selectShowsInvitation } from "../../store/household/household";
 import { themedStyles } from "../../theme/appearance";
 import { disc, RADIUS, row, SPACE } from "../../theme/metrics";
 import { useGoTo } from "../shared/routing/useGoTo";

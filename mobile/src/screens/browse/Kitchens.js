@@ -4,7 +4,7 @@ import Touchable from "../../components/controls/Touchable";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import Text from "../../components/Text";
 import { kitchensOf } from "../../domain/finding/kitchens";
-import { selectCatalog } from "../../store/catalog";
+import { selectCatalog } from "../../store/catalog/catalog";
 import { RADIUS, row, SPACE } from "../../theme/metrics";
 import { useGoTo } from "../shared/routing/useGoTo";
 import KitchenPicture from "./KitchenPicture";

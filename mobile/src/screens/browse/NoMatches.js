@@ -11,7 +11,7 @@ import {
   queryTyped,
   selectFilterChips,
   selectHelpfulRemovals,
-} from "../../store/browse";
+} from "../../store/finding/browse";
 import { SPACE } from "../../theme/metrics";
 
 const MESSAGE = "No recipes match — clear a filter.";

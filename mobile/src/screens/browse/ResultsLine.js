@@ -6,8 +6,8 @@ import TextButton from "../../components/controls/TextButton";
 import { useMenu } from "../../components/overlays/useMenu";
 import Text from "../../components/Text";
 import { orderLabels } from "../../domain/finding/order";
-import { orderChosen, selectOrder } from "../../store/browse";
-import { selectCatalog } from "../../store/catalog";
+import { selectCatalog } from "../../store/catalog/catalog";
+import { orderChosen, selectOrder } from "../../store/finding/browse";
 import { row, SPACE } from "../../theme/metrics";
 
 export default function ResultsLine({ count, isSearching }) {

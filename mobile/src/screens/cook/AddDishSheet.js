@@ -7,11 +7,11 @@ import { choiceBeside, choiceText } from "../../domain/cooking/dishes";
 import { searchAmong } from "../../domain/finding/search";
 import { fits } from "../../domain/household/fit";
 import { mealsByRecipe } from "../../domain/plan/entries";
-import { selectCatalog } from "../../store/catalog";
-import { selectDishes } from "../../store/cooking";
-import { selectDiets } from "../../store/household";
-import { selectQueue } from "../../store/queue";
-import { ofRecipe } from "../../store/recordSlice";
+import { selectCatalog } from "../../store/catalog/catalog";
+import { selectDishes } from "../../store/cooking/cooking";
+import { selectDiets } from "../../store/household/household";
+import { selectQueue } from "../../store/plan/queue";
+import { ofRecipe } from "../../store/records/recordSlice";
 import WarnedRecipeLine from "../shared/household/WarnedRecipeLine";
 
 const HEADINGS = { paired: "Goes well with it", queued: "In your queue", other: "More recipes" };

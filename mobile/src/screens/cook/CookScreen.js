@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "re
 import { useSelector, useStore } from "react-redux";
 import { dismissToast } from "../../components/overlays/showToast";
 import { keepAwake } from "../../services/keepAwake";
-import { selectRecipeSummary } from "../../store/catalog";
-import { finishDish, selectDish, selectDishes, startDish } from "../../store/cooking";
+import { selectRecipeSummary } from "../../store/catalog/catalog";
+import { finishDish, selectDish, selectDishes, startDish } from "../../store/cooking/cooking";
 import RemovedRecipe from "../recipe/RemovedRecipe";
 import { useOpenDish } from "../shared/cooking/useOpenDish";
 import { useMarkCooked } from "../shared/records/useMarkCooked";

@@ -9,7 +9,7 @@ import Text from "../../components/Text";
 import { useAnnouncement } from "../../components/useAnnouncement";
 import { earlierTexts, knowsShares, stepRows } from "../../domain/cooking/stepRows";
 import { timersOnOffer } from "../../domain/cooking/timers";
-import { selectDiets } from "../../store/household";
+import { selectDiets } from "../../store/household/household";
 import { SPACE } from "../../theme/metrics";
 import TickList from "./TickList";
 import TimerButton from "./TimerButton";

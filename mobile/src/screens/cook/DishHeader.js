@@ -10,7 +10,7 @@ import { usePresent } from "../../components/overlays/overlayContext";
 import ProgressBar from "../../components/ProgressBar";
 import Text from "../../components/Text";
 import { placeText } from "../../domain/cooking/dishes";
-import { selectDishes } from "../../store/cooking";
+import { selectDishes } from "../../store/cooking/cooking";
 import { column, row, SPACE } from "../../theme/metrics";
 import { useGoTo } from "../shared/routing/useGoTo";
 import AllIngredientsSheet from "./AllIngredientsSheet";

@@ -5,9 +5,9 @@ import TextButton from "../../components/controls/TextButton";
 import Notice from "../../components/Notice";
 import { recipeOf } from "../../domain/cooking/dishes";
 import { verdictOn } from "../../domain/household/verdict";
-import { selectRecipeSummary } from "../../store/catalog";
-import { selectDiets } from "../../store/household";
-import { acknowledgeChange, selectChangeText } from "../../store/recipeChanges";
+import { selectRecipeSummary } from "../../store/catalog/catalog";
+import { selectDiets } from "../../store/household/household";
+import { acknowledgeChange, selectChangeText } from "../../store/records/recipeChanges";
 
 /** Judges the recipe as it is being cooked, and as it now stands: an update may be a correction. */
 export default function DishWarnings({ dish }) {

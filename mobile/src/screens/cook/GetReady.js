@@ -7,8 +7,8 @@ import Notice from "../../components/Notice";
 import Text from "../../components/Text";
 import { choiceText } from "../../domain/cooking/dishes";
 import { ovenRow, readyRows } from "../../domain/cooking/getReady";
-import { selectDishes } from "../../store/cooking";
-import { selectDiets } from "../../store/household";
+import { selectDishes } from "../../store/cooking/cooking";
+import { selectDiets } from "../../store/household/household";
 import NoteCard from "../recipe/NoteCard";
 import TickList from "./TickList";
 

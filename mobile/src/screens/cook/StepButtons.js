@@ -6,7 +6,7 @@ import { useDispatch } from "react-redux";
 import Button from "../../components/controls/Button";
 import ActionBar from "../../components/layout/ActionBar";
 import { GET_READY } from "../../domain/cooking/dishes";
-import { goToStep } from "../../store/cooking";
+import { goToStep } from "../../store/cooking/cooking";
 import { SPACE } from "../../theme/metrics";
 
 export default function StepButtons({ dish: { recipeId, recipe, step }, onFinish }) {

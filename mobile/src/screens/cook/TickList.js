@@ -5,7 +5,7 @@ import Labeled from "../../components/layout/Labeled";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import Text from "../../components/Text";
 import { tapLightly } from "../../services/haptics";
-import { toggleTick } from "../../store/cooking";
+import { toggleTick } from "../../store/cooking/cooking";
 import { SPACE } from "../../theme/metrics";
 import TickRow from "./TickRow";
 

@@ -7,7 +7,7 @@ import { useDispatch } from "react-redux";
 import { usePresent } from "../../components/overlays/overlayContext";
 import { useMenu } from "../../components/overlays/useMenu";
 import { choiceText, placeText } from "../../domain/cooking/dishes";
-import { goToStep, startDish, stopDish } from "../../store/cooking";
+import { goToStep, startDish, stopDish } from "../../store/cooking/cooking";
 import { useOpenDish } from "../shared/cooking/useOpenDish";
 import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 import { useGoTo } from "../shared/routing/useGoTo";

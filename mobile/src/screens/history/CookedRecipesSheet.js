@@ -4,8 +4,8 @@ import SearchSheet from "../../components/overlays/SearchSheet";
 import RecipeLine from "../../components/recipe/RecipeLine";
 import { cookedText, findCookedRecipes } from "../../domain/records/history";
 import { titleOf } from "../../domain/records/recipeSnapshot";
-import { selectCatalog } from "../../store/catalog";
-import { selectHistoryByRecipe } from "../../store/history";
+import { selectCatalog } from "../../store/catalog/catalog";
+import { selectHistoryByRecipe } from "../../store/records/history";
 import { selectToday } from "../../store/today";
 
 /** Closes with the id of the recipe that was tapped. */

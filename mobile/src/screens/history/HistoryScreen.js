@@ -14,7 +14,7 @@ import RecycledList from "../../components/RecycledList";
 import Text from "../../components/Text";
 import { monthText } from "../../domain/calendar";
 import { historyRows } from "../../domain/records/history";
-import { selectHistory, selectMealsOf } from "../../store/history";
+import { selectHistory, selectMealsOf } from "../../store/records/history";
 import { SPACE, WIDTH } from "../../theme/metrics";
 import BrowseButton from "../shared/finding/BrowseButton";
 import MealRow from "./MealRow";

@@ -5,7 +5,7 @@ import TextButton from "../../components/controls/TextButton";
 import Wrap from "../../components/layout/Wrap";
 import { usePresent } from "../../components/overlays/overlayContext";
 import { REMOVED_TITLE } from "../../domain/records/recipeSnapshot";
-import { selectRecipeSnapshot } from "../../store/recipeChanges";
+import { selectRecipeSnapshot } from "../../store/records/recipeChanges";
 import CookedRecipesSheet from "./CookedRecipesSheet";
 
 export default function RecipeFilter({ recipeId, onChange }) {

@@ -7,7 +7,7 @@ import Card from "../../components/layout/Card";
 import Labeled from "../../components/layout/Labeled";
 import { usePresent } from "../../components/overlays/overlayContext";
 import { NO_DIET } from "../../domain/household/diet";
-import { selectHousehold, selectHouseholdDiets } from "../../store/household";
+import { selectHousehold, selectHouseholdDiets } from "../../store/household/household";
 import { SPACE } from "../../theme/metrics";
 import DietRow from "../shared/household/DietRow";
 import DietSheet from "./DietSheet";

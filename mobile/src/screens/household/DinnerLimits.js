@@ -7,7 +7,7 @@ import InputFrame from "../../components/inputs/InputFrame";
 import Card from "../../components/layout/Card";
 import Labeled from "../../components/layout/Labeled";
 import Text from "../../components/Text";
-import { householdChanged, selectHousehold } from "../../store/household";
+import { householdChanged, selectHousehold } from "../../store/household/household";
 import { row, SPACE, TOUCH_TARGET } from "../../theme/metrics";
 
 const TIME_LABEL = "Time on a weeknight";

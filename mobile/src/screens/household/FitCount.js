@@ -5,7 +5,7 @@ import { useSelector } from "react-redux";
 import Icon from "../../components/Icon";
 import Text from "../../components/Text";
 import { fits } from "../../domain/household/fit";
-import { selectCatalog } from "../../store/catalog";
+import { selectCatalog } from "../../store/catalog/catalog";
 import { row, SPACE } from "../../theme/metrics";
 
 /** "112 of 174 recipes fit everyone" */

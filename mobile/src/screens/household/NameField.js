@@ -6,7 +6,7 @@ import TextBox from "../../components/inputs/TextBox";
 import Wrap from "../../components/layout/Wrap";
 import { nameProblem } from "../../domain/household/people";
 import { TEXT_LIMITS } from "../../domain/records/textLimits";
-import { selectPeople } from "../../store/household";
+import { selectPeople } from "../../store/household/household";
 
 const READY_NAMES = ["Me", "Partner", "Child", "Youngest", "Eldest"];
 

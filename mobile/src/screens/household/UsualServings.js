@@ -4,7 +4,7 @@ import Stepper from "../../components/controls/Stepper";
 import Card from "../../components/layout/Card";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import Text from "../../components/Text";
-import { householdChanged, selectHousehold } from "../../store/household";
+import { householdChanged, selectHousehold } from "../../store/household/household";
 import { row, SPACE } from "../../theme/metrics";
 
 const MOST_SERVINGS = 20;

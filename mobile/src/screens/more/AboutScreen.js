@@ -18,7 +18,7 @@ import Card from "../../components/layout/Card";
 import Labeled from "../../components/layout/Labeled";
 import Notice from "../../components/Notice";
 import Text from "../../components/Text";
-import { selectCatalog } from "../../store/catalog";
+import { selectCatalog } from "../../store/catalog/catalog";
 import { SPACE } from "../../theme/metrics";
 import ScreenRow from "../shared/routing/ScreenRow";
 import SubPage from "../shared/routing/SubPage";

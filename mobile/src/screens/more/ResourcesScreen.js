@@ -10,7 +10,7 @@ import Labeled from "../../components/layout/Labeled";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import NothingHere from "../../components/NothingHere";
 import Text from "../../components/Text";
-import { selectCatalog } from "../../store/catalog";
+import { selectCatalog } from "../../store/catalog/catalog";
 import { themedStyles } from "../../theme/appearance";
 import { RADIUS, SPACE } from "../../theme/metrics";
 import BrowseButton from "../shared/finding/BrowseButton";

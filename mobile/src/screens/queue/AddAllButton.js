@@ -3,7 +3,7 @@ import { useSelector } from "react-redux";
 import Button from "../../components/controls/Button";
 import { usePresent } from "../../components/overlays/overlayContext";
 import { isUpcoming } from "../../domain/plan/entries";
-import { selectAvailableMeals } from "../../store/plan";
+import { selectAvailableMeals } from "../../store/plan/planSelectors";
 import { selectToday } from "../../store/today";
 import { useAddToList } from "../shared/shopping/useAddToList";
 import AddAllSheet from "./AddAllSheet";

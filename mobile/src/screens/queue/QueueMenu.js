@@ -7,8 +7,8 @@ import RoundButton from "../../components/controls/RoundButton";
 import { useMenu } from "../../components/overlays/useMenu";
 import { isToTry } from "../../domain/plan/entries";
 import { weekAsText } from "../../domain/plan/planText";
-import { selectCatalog } from "../../store/catalog";
-import { selectShownEntries } from "../../store/plan";
+import { selectCatalog } from "../../store/catalog/catalog";
+import { selectShownEntries } from "../../store/plan/planSelectors";
 import { offerText } from "../shared/externalActions";
 import { useQueueing } from "../shared/plan/useQueueing";
 

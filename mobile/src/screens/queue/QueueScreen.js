@@ -8,7 +8,7 @@ import Page from "../../components/layout/Page";
 import ScreenFooter from "../../components/layout/ScreenFooter";
 import { useTabClearance } from "../../components/layout/useTabClearance";
 import NothingHere from "../../components/NothingHere";
-import { selectOutline } from "../../store/plan";
+import { selectOutline } from "../../store/plan/planSelectors";
 import { column, SPACE } from "../../theme/metrics";
 import BrowseButton from "../shared/finding/BrowseButton";
 import AddAllButton from "./AddAllButton";

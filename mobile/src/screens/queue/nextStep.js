@@ -1,7 +1,7 @@
 import { isToTry, isUpcoming } from "../../domain/plan/entries";
 import { needsListing } from "../../domain/shopping/listStatus";
-import { selectAvailableMeals, selectTodaysMeals } from "../../store/plan";
-import { selectListStatus } from "../../store/shopping";
+import { selectAvailableMeals, selectTodaysMeals } from "../../store/plan/planSelectors";
+import { selectListStatus } from "../../store/shopping/shopping";
 import { selectToday } from "../../store/today";
 
 /**

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
 import { cookedText } from "../../domain/records/history";
-import { selectMealsOf } from "../../store/history";
+import { selectMealsOf } from "../../store/records/history";
 import { selectToday } from "../../store/today";
 import { useGoTo } from "../shared/routing/useGoTo";
 

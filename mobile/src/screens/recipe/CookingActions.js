@@ -8,7 +8,7 @@ import Icon from "../../components/Icon";
 import Card from "../../components/layout/Card";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import Text from "../../components/Text";
-import { selectDish } from "../../store/cooking";
+import { selectDish } from "../../store/cooking/cooking";
 import { CENTERED, RADIUS, SPACE, TOUCH_TARGET } from "../../theme/metrics";
 import { useStartCooking } from "../shared/cooking/useStartCooking";
 import { useMarkCooked } from "../shared/records/useMarkCooked";

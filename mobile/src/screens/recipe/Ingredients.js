@@ -10,7 +10,7 @@ import Notice from "../../components/Notice";
 import IngredientList from "../../components/recipe/IngredientList";
 import Text from "../../components/Text";
 import { markedLines } from "../../domain/household/markedLines";
-import { selectDiets } from "../../store/household";
+import { selectDiets } from "../../store/household/household";
 import { SPACE } from "../../theme/metrics";
 import FatChoice from "../shared/plan/FatChoice";
 import ServingSegments from "../shared/plan/ServingSegments";

@@ -4,7 +4,7 @@ import { useSelector } from "react-redux";
 import Touchable from "../../components/controls/Touchable";
 import Icon from "../../components/Icon";
 import Text from "../../components/Text";
-import { selectNote } from "../../store/notes";
+import { selectNote } from "../../store/records/notes";
 import { themedStyles } from "../../theme/appearance";
 import { RADIUS, row, SPACE } from "../../theme/metrics";
 import { useGoTo } from "../shared/routing/useGoTo";

@@ -10,7 +10,7 @@ import TopBar from "../../components/layout/TopBar";
 import { showToast } from "../../components/overlays/showToast";
 import Text from "../../components/Text";
 import { TEXT_LIMITS } from "../../domain/records/textLimits";
-import { saveNote, selectNote } from "../../store/notes";
+import { saveNote, selectNote } from "../../store/records/notes";
 import { column, SPACE } from "../../theme/metrics";
 import { useGoTo } from "../shared/routing/useGoTo";
 import { useLeaveGuard } from "./useLeaveGuard";

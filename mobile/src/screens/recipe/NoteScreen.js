@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useSelector } from "react-redux";
 import { REMOVED_TITLE } from "../../domain/records/recipeSnapshot";
-import { selectRecipeSnapshot } from "../../store/recipeChanges";
+import { selectRecipeSnapshot } from "../../store/records/recipeChanges";
 import NotFoundScreen from "../shared/routing/NotFoundScreen";
 import NoteEditor from "./NoteEditor";
 

@@ -6,7 +6,7 @@ import { useSelector } from "react-redux";
 import Button from "../../components/controls/Button";
 import ActionBar from "../../components/layout/ActionBar";
 import { queueUpdateLabel } from "../../domain/plan/planText";
-import { selectChoice } from "../../store/choices";
+import { selectChoice } from "../../store/household/choices";
 import { SPACE } from "../../theme/metrics";
 import { useQueueing } from "../shared/plan/useQueueing";
 import { useAddToList } from "../shared/shopping/useAddToList";

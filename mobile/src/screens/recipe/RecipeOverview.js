@@ -2,7 +2,7 @@ import { useSelector } from "react-redux";
 import Wrap from "../../components/layout/Wrap";
 import DietBadge from "../../components/recipe/DietBadge";
 import Text from "../../components/Text";
-import { selectVerdict } from "../../store/choices";
+import { selectVerdict } from "../../store/household/choices";
 import RecipeWarnings from "../shared/household/RecipeWarnings";
 import CookedLink from "./CookedLink";
 import CookingActions from "./CookingActions";

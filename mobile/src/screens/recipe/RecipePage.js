@@ -1,9 +1,9 @@
 import { useDeferredValue, useState } from "react";
 import { shallowEqual, useSelector } from "react-redux";
 import Unhurried from "../../components/Unhurried";
-import { selectRecipe } from "../../store/catalog";
-import { selectChoice } from "../../store/choices";
-import { selectQueueItem } from "../../store/queue";
+import { selectRecipe } from "../../store/catalog/catalog";
+import { selectChoice } from "../../store/household/choices";
+import { selectQueueItem } from "../../store/plan/queue";
 import { selectUnits } from "../../store/settings";
 import Ingredients from "./Ingredients";
 import Keeping from "./Keeping";

@@ -1,5 +1,5 @@
 import { useSelector } from "react-redux";
-import { selectRecipeSummary } from "../../store/catalog";
+import { selectRecipeSummary } from "../../store/catalog/catalog";
 import RecipePage from "./RecipePage";
 import RemovedRecipe from "./RemovedRecipe";
 

@@ -9,9 +9,13 @@ import Card from "../../components/layout/Card";
 import RecipeLine from "../../components/recipe/RecipeLine";
 import Text from "../../components/Text";
 import { dayPhrase } from "../../domain/plan/dayText";
-import { selectChoice } from "../../store/choices";
-import { selectFittingLinked, selectLinked, selectNextMeal } from "../../store/linkedRecipes";
-import { selectQueuedMeals } from "../../store/queue";
+import {
+  selectFittingLinked,
+  selectLinked,
+  selectNextMeal,
+} from "../../store/catalog/linkedRecipes";
+import { selectChoice } from "../../store/household/choices";
+import { selectQueuedMeals } from "../../store/plan/queue";
 import { selectToday } from "../../store/today";
 import { SPACE } from "../../theme/metrics";
 import { useQueueing } from "../shared/plan/useQueueing";

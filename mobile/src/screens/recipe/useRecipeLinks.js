@@ -1,5 +1,5 @@
 import { shallowEqual, useSelector } from "react-redux";
-import { selectFittingLinked } from "../../store/linkedRecipes";
+import { selectFittingLinked } from "../../store/catalog/linkedRecipes";
 import { useGoTo } from "../shared/routing/useGoTo";
 
 /** The recipe's `lines`, with `openRecipe` on each that a recipe fit for the household makes. */

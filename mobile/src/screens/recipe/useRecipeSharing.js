@@ -1,7 +1,7 @@
 import { useSelector } from "react-redux";
 import { recipeIn, recipePageIn } from "../../domain/catalog/catalog";
 import { recipeMessage } from "../../domain/catalog/recipeMessage";
-import { selectCatalog } from "../../store/catalog";
+import { selectCatalog } from "../../store/catalog/catalog";
 import { offerText } from "../shared/externalActions";
 
 /** Gives the function that offers the recipe to another app, as it now shows. */

@@ -6,8 +6,8 @@ import { useDispatch, useSelector } from "react-redux";
 import MenuRow from "../../components/controls/MenuRow";
 import Card from "../../components/layout/Card";
 import { momentText } from "../../domain/calendar";
-import { exportSetAside, selectHasSetAside } from "../../store/storageHealth";
-import { createBackup } from "../../store/userData";
+import { exportSetAside, selectHasSetAside } from "../../store/records/storageHealth";
+import { createBackup } from "../../store/records/userData";
 import { offerFile } from "../shared/externalActions";
 import { useRestore } from "./useRestore";
 

@@ -10,8 +10,8 @@ import Text from "../../components/Text";
 import { useAnnouncement } from "../../components/useAnnouncement";
 import { useOnForeground } from "../../components/useOnForeground";
 import { publicationText, lastCheckLines } from "../../domain/catalog/updates";
-import { selectCatalog, selectCheck, selectProgress } from "../../store/catalog";
-import { checkForUpdates } from "../../store/catalogUpdate";
+import { selectCatalog, selectCheck, selectProgress } from "../../store/catalog/catalog";
+import { checkForUpdates } from "../../store/catalog/catalogUpdate";
 import { selectSettings } from "../../store/settings";
 import { SPACE } from "../../theme/metrics";
 

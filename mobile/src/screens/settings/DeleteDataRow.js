@@ -2,7 +2,7 @@ import Trash from "lucide-react-native/icons/trash";
 import MenuRow from "../../components/controls/MenuRow";
 import Dialog from "../../components/overlays/Dialog";
 import { usePresent } from "../../components/overlays/overlayContext";
-import { deleteMyData } from "../../store/userData";
+import { deleteMyData } from "../../store/records/userData";
 import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 
 const CONFIRMATION = {

@@ -7,7 +7,7 @@ import SearchSheet from "../../components/overlays/SearchSheet";
 import { findByName } from "../../domain/finding/words";
 import { keptAs } from "../../domain/shopping/pantry";
 import { foodsToKeep } from "../../domain/shopping/pantryFoods";
-import { selectCatalog } from "../../store/catalog";
+import { selectCatalog } from "../../store/catalog/catalog";
 import { keepAtHome, selectPantry } from "../../store/settings";
 
 export default function KeepFoodsSheet() {

@@ -6,9 +6,9 @@ import Chip from "../../components/controls/Chip";
 import RoundButton from "../../components/controls/RoundButton";
 import Text from "../../components/Text";
 import { isRefill } from "../../domain/shopping/pantry";
-import { refill } from "../../store/listActions";
 import { keepAtHome } from "../../store/settings";
-import { selectList } from "../../store/shopping";
+import { refill } from "../../store/shopping/listActions";
+import { selectList } from "../../store/shopping/shopping";
 import { row, SPACE } from "../../theme/metrics";
 import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 

@@ -5,7 +5,7 @@ import { useSelector } from "react-redux";
 import MenuRow from "../../components/controls/MenuRow";
 import { useMenu } from "../../components/overlays/useMenu";
 import { recipeSummaryIn } from "../../domain/catalog/catalog";
-import { selectCatalog } from "../../store/catalog";
+import { selectCatalog } from "../../store/catalog/catalog";
 import { selectNeverSuggest, toggleNeverSuggest } from "../../store/settings";
 import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 

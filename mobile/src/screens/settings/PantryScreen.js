@@ -6,7 +6,7 @@ import Labeled from "../../components/layout/Labeled";
 import { usePresent } from "../../components/overlays/overlayContext";
 import Text from "../../components/Text";
 import { pantryFoods } from "../../domain/shopping/pantryFoods";
-import { selectCatalog } from "../../store/catalog";
+import { selectCatalog } from "../../store/catalog/catalog";
 import { selectPantry } from "../../store/settings";
 import SubPage from "../shared/routing/SubPage";
 import AisleOrder from "../shared/shopping/AisleOrder";

@@ -7,8 +7,8 @@ import { momentText } from "../../domain/calendar";
 import { contentsText, lossText, readBackupFile } from "../../domain/records/backup";
 import { pickFile } from "../../services/pickFile";
 import { reportError } from "../../store/errors";
+import { readReplacedRecords, restoreBackup, undoRestore } from "../../store/records/userData";
 import { selectSettings } from "../../store/settings";
-import { readReplacedRecords, restoreBackup, undoRestore } from "../../store/userData";
 import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 
 const refusal = (problem) => ({

@@ -8,8 +8,8 @@ import Card from "../../components/layout/Card";
 import { useClose } from "../../components/overlays/overlayContext";
 import Text from "../../components/Text";
 import { homeScaleOf, itemsLeft, sharesCovered } from "../../domain/shopping/partlyAtHome";
-import { checkShares } from "../../store/listActions";
 import { selectUnits } from "../../store/settings";
+import { checkShares } from "../../store/shopping/listActions";
 import { row, SPACE } from "../../theme/metrics";
 import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 

@@ -11,11 +11,11 @@ import { showToast } from "../../components/overlays/showToast";
 import Text from "../../components/Text";
 import { itemNameProblem, TEXT_LIMITS } from "../../domain/records/textLimits";
 import { guessAisle, itemsToOffer } from "../../domain/shopping/typedItems";
-import { selectCatalog } from "../../store/catalog";
-import { addTypedItem, editTypedItem } from "../../store/listActions";
-import { SAVED } from "../../store/saving";
+import { selectCatalog } from "../../store/catalog/catalog";
+import { SAVED } from "../../store/records/saving";
 import { selectAisleOrder, selectTypedBefore } from "../../store/settings";
-import { selectList } from "../../store/shopping";
+import { addTypedItem, editTypedItem } from "../../store/shopping/listActions";
+import { selectList } from "../../store/shopping/shopping";
 import { row, SPACE, TOUCH_TARGET } from "../../theme/metrics";
 import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 

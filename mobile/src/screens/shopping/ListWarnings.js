@@ -6,8 +6,8 @@ import TextButton from "../../components/controls/TextButton";
 import Notice from "../../components/Notice";
 import { recipeSummaryIn } from "../../domain/catalog/catalog";
 import { titleOf } from "../../domain/records/recipeSnapshot";
-import { selectCatalog } from "../../store/catalog";
-import { correctionsRead, selectMealsInView } from "../../store/shopping";
+import { selectCatalog } from "../../store/catalog/catalog";
+import { correctionsRead, selectMealsInView } from "../../store/shopping/shopping";
 import { SPACE } from "../../theme/metrics";
 import MealWarnings from "./MealWarnings";
 

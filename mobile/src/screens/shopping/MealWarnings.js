@@ -8,9 +8,9 @@ import { shallowEqual, useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
 import Notice from "../../components/Notice";
 import { recipeSummaryIn } from "../../domain/catalog/catalog";
-import { selectCatalog } from "../../store/catalog";
-import { selectVerdict } from "../../store/choices";
-import { selectChangeText } from "../../store/recipeChanges";
+import { selectCatalog } from "../../store/catalog/catalog";
+import { selectVerdict } from "../../store/household/choices";
+import { selectChangeText } from "../../store/records/recipeChanges";
 import RecipeWarnings from "../shared/household/RecipeWarnings";
 
 function selectCounts(state, dishes) {

@@ -5,7 +5,7 @@ import Animated, { LinearTransition } from "react-native-reanimated";
 import { useSelector } from "react-redux";
 import { useTabClearance } from "../../components/layout/useTabClearance";
 import { groupList, isRowChecked } from "../../domain/shopping/groups";
-import { selectListItems, selectListLayout } from "../../store/shopping";
+import { selectListItems, selectListLayout } from "../../store/shopping/shopping";
 import { column } from "../../theme/metrics";
 import GroupHeading from "./GroupHeading";
 import ListRow from "./ListRow";

@@ -11,7 +11,7 @@ import { usePresent } from "../../components/overlays/overlayContext";
 import ProgressBar from "../../components/ProgressBar";
 import { VIEW_LABELS } from "../../domain/shopping/groups";
 import { selectShoppingView, settingsChanged } from "../../store/settings";
-import { selectListProgress } from "../../store/shopping";
+import { selectListProgress } from "../../store/shopping/shopping";
 import { column, row, SPACE } from "../../theme/metrics";
 import BrowseButton from "../shared/finding/BrowseButton";
 import ItemSheet from "./ItemSheet";

@@ -7,7 +7,7 @@ import Icon from "../../components/Icon";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import { usePresent } from "../../components/overlays/overlayContext";
 import Text from "../../components/Text";
-import { selectStaplesToReview } from "../../store/shopping";
+import { selectStaplesToReview } from "../../store/shopping/shopping";
 import { themedStyles } from "../../theme/appearance";
 import { RADIUS, row, SPACE, TOUCH_TARGET } from "../../theme/metrics";
 import StaplesSheet from "./StaplesSheet";

@@ -9,7 +9,7 @@ import Sheet from "../../components/overlays/Sheet";
 import { keptAs } from "../../domain/shopping/pantry";
 import { rowText } from "../../domain/shopping/rowText";
 import { keepAtHome, selectPantry, selectUnits } from "../../store/settings";
-import { selectStapleGroups, staplesReviewed } from "../../store/shopping";
+import { selectStapleGroups, staplesReviewed } from "../../store/shopping/shopping";
 
 const productOf = ({ items }) => items[0].product;
 

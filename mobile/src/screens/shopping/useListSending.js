@@ -3,9 +3,9 @@ import { usePresent } from "../../components/overlays/overlayContext";
 import { showToast } from "../../components/overlays/showToast";
 import { mailText, mailtoLink, messageText } from "../../domain/shopping/listText";
 import { openLink } from "../../services/links";
-import { selectListWarnings } from "../../store/listWarnings";
 import { selectShoppingView, selectUnits } from "../../store/settings";
-import { selectAislesLeft, selectListGroups } from "../../store/shopping";
+import { selectListWarnings } from "../../store/shopping/listWarnings";
+import { selectAislesLeft, selectListGroups } from "../../store/shopping/shopping";
 import { offerFile, offerText } from "../shared/externalActions";
 import ShareSheet from "./ShareSheet";
 

@@ -1,7 +1,7 @@
 import { useDeferredValue, useEffect, useState } from "react";
 import { useDispatch } from "react-redux";
 import { tapLightly } from "../../services/haptics";
-import { checkItems } from "../../store/listActions";
+import { checkItems } from "../../store/shopping/listActions";
 
 const PAUSE_MS = 900;
 

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import ProgressBar from "../../components/ProgressBar";
 import Text from "../../components/Text";
-import { selectProgress } from "../../store/catalog";
+import { selectProgress } from "../../store/catalog/catalog";
 import { usePalette } from "../../theme/appearance";
 import { SPACE } from "../../theme/metrics";
 

@@ -7,8 +7,8 @@ import Page from "../../components/layout/Page";
 import Text from "../../components/Text";
 import { useAnnouncement } from "../../components/useAnnouncement";
 import { FAILURE_CAUSES } from "../../domain/catalog/updates";
-import { selectCheck, selectFailure } from "../../store/catalog";
-import { checkForUpdates } from "../../store/catalogUpdate";
+import { selectCheck, selectFailure } from "../../store/catalog/catalog";
+import { checkForUpdates } from "../../store/catalog/catalogUpdate";
 import { column, SPACE } from "../../theme/metrics";
 import DownloadProgress from "./DownloadProgress";
 

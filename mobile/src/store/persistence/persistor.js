@@ -3,7 +3,7 @@ import { createJobQueue } from "../../domain/jobQueue";
 import { changedKinds, mergeRecords, RECORD_KINDS } from "../../domain/records/recordKinds";
 import { SaveFailure } from "../../domain/records/saveFailure";
 import { recordsReplaced } from "../events";
-import { kindRead, saveEnded, selectIsLoaded, selectSaveProblem } from "../storageHealth";
+import { kindRead, saveEnded, selectIsLoaded, selectSaveProblem } from "../records/storageHealth";
 import { createRecordStorage } from "./recordStorage";
 
 const joined = (parts, field) => Object.assign({}, ...parts.map((part) => part[field]));

@@ -2,7 +2,7 @@ import { packInSteps } from "@arrowroot/recipe-rules/packing";
 import { fitsInStorage } from "@arrowroot/recipe-rules/storageLimit";
 import { NO_CATALOG, openCatalog } from "../../domain/catalog/catalog";
 import { CatalogFailure } from "../../domain/catalog/updates";
-import { inSteps } from "../inSteps";
+import { inSteps } from "../catalog/inSteps";
 
 export const CATALOG_KEY = "arrowroot.catalog";
 

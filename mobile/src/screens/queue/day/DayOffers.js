@@ -6,7 +6,7 @@ import Card from "../../../components/layout/Card";
 import Labeled from "../../../components/layout/Labeled";
 import Text from "../../../components/Text";
 import { dayOffers, leftoverOffers, searchOffers } from "../../../domain/plan/dayOffers";
-import { selectCookings, selectPlanner } from "../../../store/plan";
+import { selectCookings, selectPlanner } from "../../../store/plan/planSelectors";
 import { RADIUS } from "../../../theme/metrics";
 import OfferLine from "./OfferLine";
 

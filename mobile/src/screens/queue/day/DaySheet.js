@@ -13,8 +13,8 @@ import { useClose, usePresent } from "../../../components/overlays/overlayContex
 import Sheet from "../../../components/overlays/Sheet";
 import { dayPhrase, dayTitle } from "../../../domain/plan/dayText";
 import { entriesOn } from "../../../domain/plan/entries";
-import { swapDays } from "../../../store/planning";
-import { selectQueue } from "../../../store/queue";
+import { swapDays } from "../../../store/plan/planActions";
+import { selectQueue } from "../../../store/plan/queue";
 import { selectToday } from "../../../store/today";
 import { SPACE } from "../../../theme/metrics";
 import DayPickerSheet from "../../shared/plan/DayPickerSheet";

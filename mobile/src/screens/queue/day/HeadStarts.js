@@ -3,8 +3,8 @@ import { useSelector } from "react-redux";
 import Notice from "../../../components/Notice";
 import { dayPhrase } from "../../../domain/plan/dayText";
 import { entryTitle } from "../../../domain/plan/planText";
-import { selectCatalog } from "../../../store/catalog";
-import { selectOutline } from "../../../store/plan";
+import { selectCatalog } from "../../../store/catalog/catalog";
+import { selectOutline } from "../../../store/plan/planSelectors";
 import { selectToday } from "../../../store/today";
 
 /** The later days' meals that have to be started on `day`. */

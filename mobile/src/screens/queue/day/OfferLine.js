@@ -4,8 +4,8 @@ import { dayPhrase } from "../../../domain/plan/dayText";
 import { isMain } from "../../../domain/plan/dishTraits";
 import { mealToMove } from "../../../domain/plan/entries";
 import { choiceFacts } from "../../../domain/plan/planText";
-import { queueDishes, planLeftovers } from "../../../store/planning";
-import { selectQueue } from "../../../store/queue";
+import { queueDishes, planLeftovers } from "../../../store/plan/planActions";
+import { selectQueue } from "../../../store/plan/queue";
 import { selectToday } from "../../../store/today";
 import DishLine from "../DishLine";
 

@@ -7,7 +7,7 @@ import Wrap from "../../../components/layout/Wrap";
 import FormSheet from "../../../components/overlays/FormSheet";
 import { dayTitle } from "../../../domain/plan/dayText";
 import { planNoteProblem, TEXT_LIMITS } from "../../../domain/records/textLimits";
-import { savePlanNote } from "../../../store/planning";
+import { savePlanNote } from "../../../store/plan/planActions";
 
 const COMMON_LINES = ["Eating out", "From the freezer", "Away"];
 

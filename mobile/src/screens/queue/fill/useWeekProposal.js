@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useSelector } from "react-redux";
 import { showToast } from "../../../components/overlays/showToast";
 import { proposeWeek, replaceProposal } from "../../../domain/plan/weekProposal";
-import { selectPlanner } from "../../../store/plan";
+import { selectPlanner } from "../../../store/plan/planSelectors";
 
 /**
  * A proposal for `allDays`, and the ways to change it. Only the cook's decisions are state, so an

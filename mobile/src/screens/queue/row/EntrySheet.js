@@ -8,8 +8,8 @@ import { dayTitle } from "../../../domain/plan/dayText";
 import { isMeal, isToTry } from "../../../domain/plan/entries";
 import { mealtimeOf, MEALTIMES } from "../../../domain/plan/mealtimes";
 import { entryTitle } from "../../../domain/plan/planText";
-import { selectCatalog } from "../../../store/catalog";
-import { entryEdited, selectEntry } from "../../../store/queue";
+import { selectCatalog } from "../../../store/catalog/catalog";
+import { entryEdited, selectEntry } from "../../../store/plan/queue";
 import MealChoices from "./MealChoices";
 
 /** An entry's choices, which are saved at once, over a menu. Closes with the item that was tapped. */

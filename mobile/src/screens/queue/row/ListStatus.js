@@ -3,7 +3,7 @@ import { shallowEqual, useSelector } from "react-redux";
 import Touchable from "../../../components/controls/Touchable";
 import Text from "../../../components/Text";
 import { needsListing } from "../../../domain/shopping/listStatus";
-import { selectListStatus } from "../../../store/shopping";
+import { selectListStatus } from "../../../store/shopping/shopping";
 import { useAddToList } from "../../shared/shopping/useAddToList";
 
 const TONES = { unlisted: "accent", different: "warning", open: "warning", bought: "accent" };

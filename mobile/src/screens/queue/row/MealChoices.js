@@ -1,5 +1,5 @@
 import { shallowEqual, useSelector } from "react-redux";
-import { selectChoice } from "../../../store/choices";
+import { selectChoice } from "../../../store/household/choices";
 import FatChoice from "../../shared/plan/FatChoice";
 import ServingSegments from "../../shared/plan/ServingSegments";
 import { useQueueing } from "../../shared/plan/useQueueing";

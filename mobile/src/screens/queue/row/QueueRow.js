@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useSelector } from "react-redux";
 import Text from "../../../components/Text";
 import { isMeal } from "../../../domain/plan/entries";
-import { selectTodaysDinner, selectTodaysMeals } from "../../../store/plan";
+import { selectTodaysDinner, selectTodaysMeals } from "../../../store/plan/planSelectors";
 import { themedStyles } from "../../../theme/appearance";
 import { RADIUS, SPACE } from "../../../theme/metrics";
 import StartCookingButton from "../../shared/plan/StartCookingButton";

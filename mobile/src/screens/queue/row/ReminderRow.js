@@ -5,7 +5,7 @@ import { useSelector } from "react-redux";
 import Icon from "../../../components/Icon";
 import Text from "../../../components/Text";
 import { dayPhrase } from "../../../domain/plan/dayText";
-import { selectRecipeSummary } from "../../../store/catalog";
+import { selectRecipeSummary } from "../../../store/catalog/catalog";
 import { selectToday } from "../../../store/today";
 import { useGoTo } from "../../shared/routing/useGoTo";
 import { PICTURE_SIZE } from "../DishPicture";

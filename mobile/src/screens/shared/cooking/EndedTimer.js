@@ -4,7 +4,7 @@ import Button from "../../../components/controls/Button";
 import Text from "../../../components/Text";
 import { useAnnouncement } from "../../../components/useAnnouncement";
 import { endedText, timerName, timerPurpose } from "../../../domain/cooking/timers";
-import { addMinute, removeTimer } from "../../../store/timers";
+import { addMinute, removeTimer } from "../../../store/cooking/timers";
 import { SPACE } from "../../../theme/metrics";
 import { useClock } from "./useClock";
 

@@ -3,7 +3,7 @@ import { useSelector } from "react-redux";
 import { usePresent } from "../../../components/overlays/overlayContext";
 import { countsDown, hasEnded } from "../../../domain/cooking/timers";
 import { keepAwake } from "../../../services/keepAwake";
-import { selectTimers } from "../../../store/timers";
+import { selectTimers } from "../../../store/cooking/timers";
 import TimesUpDialog from "./TimesUpDialog";
 import { useClock } from "./useClock";
 

@@ -9,7 +9,7 @@ import OverlayLayer from "../../../components/overlays/OverlayLayer";
 import Text from "../../../components/Text";
 import { hasEnded, soonestFirst } from "../../../domain/cooking/timers";
 import { keepVibrating } from "../../../services/vibration";
-import { removeTimer, selectTimers } from "../../../store/timers";
+import { removeTimer, selectTimers } from "../../../store/cooking/timers";
 import { themedStyles } from "../../../theme/appearance";
 import { RADIUS, row, SPACE } from "../../../theme/metrics";
 import EndedTimer from "./EndedTimer";

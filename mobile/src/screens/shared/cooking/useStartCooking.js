@@ -3,9 +3,9 @@ import { useStore } from "react-redux";
 import Dialog from "../../../components/overlays/Dialog";
 import { usePresent } from "../../../components/overlays/overlayContext";
 import { choiceText, placeText } from "../../../domain/cooking/dishes";
-import { selectMealChoice } from "../../../store/choices";
-import { selectDish, selectDishes, startDish, stopDish } from "../../../store/cooking";
-import { ofRecipe } from "../../../store/recordSlice";
+import { selectDish, selectDishes, startDish, stopDish } from "../../../store/cooking/cooking";
+import { selectMealChoice } from "../../../store/household/choices";
+import { ofRecipe } from "../../../store/records/recordSlice";
 import { useOpenDish } from "./useOpenDish";
 
 const isCookedAs = (dish, { servings, fat, units = dish.units }) =>

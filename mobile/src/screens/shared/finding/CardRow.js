@@ -3,7 +3,7 @@ import { useSelector } from "react-redux";
 import RecipeCard from "../../../components/recipe/RecipeCard";
 import { wordCountText } from "../../../domain/finding/nearMatches";
 import { matchNote } from "../../../domain/finding/search";
-import { selectCardMarks } from "../../../store/cards";
+import { selectCardMarks } from "../../../store/finding/cards";
 
 const notesOn = (summary, search) =>
   search && [wordCountText(summary, search), matchNote(summary, search)].filter(Boolean).join("\n");

@@ -6,7 +6,7 @@ import { useClose } from "../../../components/overlays/overlayContext";
 import SearchSheet from "../../../components/overlays/SearchSheet";
 import { coverText, findAvoidChoices } from "../../../domain/household/avoidChoices";
 import { isAvoiding, withAvoidToggled } from "../../../domain/household/diet";
-import { selectCatalog } from "../../../store/catalog";
+import { selectCatalog } from "../../../store/catalog/catalog";
 
 /** Picks the foods that a diet avoids. */
 export default function AvoidSheet({ diet, onChange }) {

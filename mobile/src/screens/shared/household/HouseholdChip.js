@@ -5,7 +5,7 @@ import { useSelector } from "react-redux";
 import Chip from "../../../components/controls/Chip";
 import { usePresent } from "../../../components/overlays/overlayContext";
 import { eatingLabel } from "../../../domain/household/people";
-import { selectHouseholdDiets, selectPeopleNotEating } from "../../../store/household";
+import { selectHouseholdDiets, selectPeopleNotEating } from "../../../store/household/household";
 import { useGoTo } from "../routing/useGoTo";
 import WhoIsEatingSheet from "./WhoIsEatingSheet";
 

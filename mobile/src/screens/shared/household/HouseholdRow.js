@@ -2,7 +2,7 @@ import { countOf } from "@arrowroot/recipe-rules/wording";
 import Users from "lucide-react-native/icons/users";
 import { useSelector } from "react-redux";
 import { dietLines } from "../../../domain/household/people";
-import { selectHousehold, selectHouseholdDiets } from "../../../store/household";
+import { selectHousehold, selectHouseholdDiets } from "../../../store/household/household";
 import ScreenRow from "../routing/ScreenRow";
 
 /** Sums up the household, and opens its screen. */

@@ -3,11 +3,11 @@ import { shallowEqual, useDispatch, useSelector } from "react-redux";
 import TextButton from "../../../components/controls/TextButton";
 import Notice from "../../../components/Notice";
 import { withdrawnText } from "../../../domain/household/choice";
-import { selectVerdict } from "../../../store/choices";
-import { selectDiners } from "../../../store/household";
-import { acceptOfferedChoice } from "../../../store/planning";
-import { selectQueueItem } from "../../../store/queue";
-import { acknowledgeChange, selectChangeText } from "../../../store/recipeChanges";
+import { selectVerdict } from "../../../store/household/choices";
+import { selectDiners } from "../../../store/household/household";
+import { acceptOfferedChoice } from "../../../store/plan/planActions";
+import { selectQueueItem } from "../../../store/plan/queue";
+import { acknowledgeChange, selectChangeText } from "../../../store/records/recipeChanges";
 import { SPACE } from "../../../theme/metrics";
 
 function selectWarnings(state, summary, fat) {

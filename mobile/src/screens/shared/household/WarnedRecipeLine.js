@@ -3,7 +3,7 @@ import { useSelector } from "react-redux";
 import RecipeLine from "../../../components/recipe/RecipeLine";
 import { recipeSummaryIn } from "../../../domain/catalog/catalog";
 import { titleOf } from "../../../domain/records/recipeSnapshot";
-import { selectCatalog } from "../../../store/catalog";
+import { selectCatalog } from "../../../store/catalog/catalog";
 import { SPACE } from "../../../theme/metrics";
 import RecipeWarnings from "./RecipeWarnings";
 

@@ -8,8 +8,12 @@ import Card from "../../../components/layout/Card";
 import { useClose } from "../../../components/overlays/overlayContext";
 import Sheet from "../../../components/overlays/Sheet";
 import { hasRestrictions } from "../../../domain/household/diet";
-import { selectFoundRecipes } from "../../../store/browse";
-import { eatingToggled, selectHousehold, selectPeopleNotEating } from "../../../store/household";
+import { selectFoundRecipes } from "../../../store/finding/browse";
+import {
+  eatingToggled,
+  selectHousehold,
+  selectPeopleNotEating,
+} from "../../../store/household/household";
 import DietRow from "./DietRow";
 
 export default function WhoIsEatingSheet({ onOpenHousehold }) {

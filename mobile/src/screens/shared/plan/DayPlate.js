@@ -12,7 +12,7 @@ import { recipeSummaryIn } from "../../../domain/catalog/catalog";
 import { dayNumber, dayTitle, shortWeekday } from "../../../domain/plan/dayText";
 import { dinnerOn } from "../../../domain/plan/mealtimes";
 import { entryTitle } from "../../../domain/plan/planText";
-import { selectCatalog } from "../../../store/catalog";
+import { selectCatalog } from "../../../store/catalog/catalog";
 import { themedStyles } from "../../../theme/appearance";
 import { disc, RADIUS, SPACE } from "../../../theme/metrics";
 

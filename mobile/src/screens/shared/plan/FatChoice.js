@@ -9,7 +9,7 @@ import SwapSwitch from "../../../components/controls/SwapSwitch";
 import WarningLine from "../../../components/recipe/WarningLine";
 import Text from "../../../components/Text";
 import { fatOptions, swapToOffer } from "../../../domain/household/choice";
-import { selectDiets } from "../../../store/household";
+import { selectDiets } from "../../../store/household/household";
 import { themedStyles } from "../../../theme/appearance";
 import { RADIUS, row, SPACE } from "../../../theme/metrics";
 

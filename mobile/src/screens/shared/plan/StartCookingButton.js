@@ -1,7 +1,7 @@
 import ChefHat from "lucide-react-native/icons/chef-hat";
 import { useSelector } from "react-redux";
 import Chip from "../../../components/controls/Chip";
-import { selectDish } from "../../../store/cooking";
+import { selectDish } from "../../../store/cooking/cooking";
 import { useStartCooking } from "../cooking/useStartCooking";
 
 /** Green while it `isNext`. Once the meals are under way, the bar above the screen is. */

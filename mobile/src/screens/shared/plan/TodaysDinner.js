@@ -8,7 +8,7 @@ import RecipePicture from "../../../components/recipe/RecipePicture";
 import Text from "../../../components/Text";
 import { recipeSummaryIn } from "../../../domain/catalog/catalog";
 import { isSide } from "../../../domain/plan/mealtimes";
-import { selectCatalog } from "../../../store/catalog";
+import { selectCatalog } from "../../../store/catalog/catalog";
 import { themedStyles } from "../../../theme/appearance";
 import { RADIUS, row, SPACE } from "../../../theme/metrics";
 import RecipeWarnings from "../household/RecipeWarnings";

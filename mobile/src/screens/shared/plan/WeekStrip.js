@@ -10,7 +10,7 @@ import Text from "../../../components/Text";
 import { weekFrom } from "../../../domain/calendar";
 import { dayTitle, rangeText } from "../../../domain/plan/dayText";
 import { entriesOn, WEEKS_AHEAD } from "../../../domain/plan/entries";
-import { selectCalendar } from "../../../store/plan";
+import { selectCalendar } from "../../../store/plan/planSelectors";
 import { selectToday } from "../../../store/today";
 import { row, SPACE, WIDTH } from "../../../theme/metrics";
 import DayPlate from "./DayPlate";

@@ -1,6 +1,6 @@
 import { useStore } from "react-redux";
 import { withListEffect } from "../../../domain/shopping/listStatus";
-import { selectListItems } from "../../../store/shopping";
+import { selectListItems } from "../../../store/shopping/shopping";
 import { useSaveWithToast } from "../records/useSaveWithToast";
 
 /** As useSaveWithToast, and the message goes on to say what the change did to the shopping list. */

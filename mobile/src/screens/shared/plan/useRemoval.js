@@ -4,8 +4,8 @@ import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
 import { useStore } from "react-redux";
 import Dialog from "../../../components/overlays/Dialog";
 import { usePresent } from "../../../components/overlays/overlayContext";
-import { removeEntries } from "../../../store/planning";
-import { selectListItems } from "../../../store/shopping";
+import { removeEntries } from "../../../store/plan/planActions";
+import { selectListItems } from "../../../store/shopping/shopping";
 
 /**
  * Gives `removalOf(entries)`, which asks about any unchecked rows of theirs. It resolves to the

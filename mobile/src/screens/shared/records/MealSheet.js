@@ -7,8 +7,8 @@ import SheetInput from "../../../components/inputs/SheetInput";
 import TextBox from "../../../components/inputs/TextBox";
 import FormSheet from "../../../components/overlays/FormSheet";
 import { TEXT_LIMITS } from "../../../domain/records/textLimits";
-import { saveMeal } from "../../../store/history";
-import { selectRecipeSnapshot } from "../../../store/recipeChanges";
+import { saveMeal } from "../../../store/records/history";
+import { selectRecipeSnapshot } from "../../../store/records/recipeChanges";
 import { readToday, selectToday } from "../../../store/today";
 
 /** The date and comment of a new or recorded meal. Closes with its SaveResult. */

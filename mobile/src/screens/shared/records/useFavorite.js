@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from "react-redux";
 import { tapLightly } from "../../../services/haptics";
-import { addFavorite, removeFavorite, selectFavoriteIds } from "../../../store/favorites";
+import { addFavorite, removeFavorite, selectFavoriteIds } from "../../../store/records/favorites";
 import { useSaveWithToast } from "./useSaveWithToast";
 
 /** One toggle for all the stars of a list. `confirm` says so in words, where no star is in view. */

@@ -1,6 +1,6 @@
 import { useStore } from "react-redux";
 import { usePresent } from "../../../components/overlays/overlayContext";
-import { selectRecipeSnapshot } from "../../../store/recipeChanges";
+import { selectRecipeSnapshot } from "../../../store/records/recipeChanges";
 import { readToday } from "../../../store/today";
 import { useRecordCooking } from "../plan/useRecordCooking";
 import MealSheet from "./MealSheet";

@@ -5,8 +5,8 @@ import Dialog from "../../../components/overlays/Dialog";
 import { usePresent } from "../../../components/overlays/overlayContext";
 import { foodsInDoubt } from "../../../domain/shopping/listedMeals";
 import { additionText } from "../../../domain/shopping/listStatus";
-import { addToList, selectMealToList } from "../../../store/listActions";
-import { selectList, selectListedMeal } from "../../../store/shopping";
+import { addToList, selectMealToList } from "../../../store/shopping/listActions";
+import { selectList, selectListedMeal } from "../../../store/shopping/shopping";
 import { readToday } from "../../../store/today";
 import { useSaveWithToast } from "../records/useSaveWithToast";
 

@@ -1,9 +1,9 @@
 // The recipes that a recipe points to: its sides, and those that make its ingredients.
-import { isUpcoming } from "../domain/plan/entries";
+import { isUpcoming } from "../../domain/plan/entries";
+import { selectVerdict } from "../household/choices";
+import { selectQueuedMeals } from "../plan/queue";
+import { selectToday } from "../today";
 import { selectRecipeSummary } from "./catalog";
-import { selectVerdict } from "./choices";
-import { selectQueuedMeals } from "./queue";
-import { selectToday } from "./today";
 
 /** The summaries of those `recipeIds` that the catalog holds. */
 export const selectLinked = (state, recipeIds) =>

@@ -1,6 +1,6 @@
 // The filter sheet's free-of toggles. They outlast a restart, and are not the household's diet.
-import { dispatchAndSave } from "./saving";
-import { settingsSlice } from "./settings";
+import { dispatchAndSave } from "../records/saving";
+import { settingsSlice } from "../settings";
 
 export const { freeOfFilterChanged } = settingsSlice.actions;
 

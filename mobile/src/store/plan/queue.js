@@ -1,8 +1,8 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { addEntry, consumeMeal, moveEntry, queueMeal, swapDays } from "../domain/plan/changes";
-import { inPlanOrder, mealsByRecipe, mealsOf } from "../domain/plan/entries";
-import { cooked, entriesRemoved, mealsQueued } from "./events";
-import { changeWhere, createRecordSlice, withId } from "./recordSlice";
+import { addEntry, consumeMeal, moveEntry, queueMeal, swapDays } from "../../domain/plan/changes";
+import { inPlanOrder, mealsByRecipe, mealsOf } from "../../domain/plan/entries";
+import { cooked, entriesRemoved, mealsQueued } from "../events";
+import { changeWhere, createRecordSlice, withId } from "../records/recordSlice";
 
 export const queueSlice = createRecordSlice("queue", {
   reducers: {

@@ -1,8 +1,8 @@
 // How the household and the free-of filters change. Both are part of the settings.
 import { unique } from "@arrowroot/recipe-rules/collections";
 import { current } from "@reduxjs/toolkit";
-import { isDairyFree, NO_FREE_OF_FILTER, takeSwaps } from "../domain/household/diet";
-import { mergeDiets } from "../domain/records/kinds/household";
+import { isDairyFree, NO_FREE_OF_FILTER, takeSwaps } from "../../domain/household/diet";
+import { mergeDiets } from "../../domain/records/kinds/household";
 
 export const householdReducers = {
   householdChanged({ household }, { payload }) {

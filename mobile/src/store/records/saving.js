@@ -1,7 +1,7 @@
 // The two ways to change a record. Every thunk that changes one resolves to a SaveResult.
 import { pick } from "@arrowroot/recipe-rules/collections";
-import { changedKinds, KINDS } from "../domain/records/recordKinds";
-import { changeUndone, recordsRemoved } from "./events";
+import { changedKinds, KINDS } from "../../domain/records/recordKinds";
+import { changeUndone, recordsRemoved } from "../events";
 
 /**
  * @typedef {object} SaveResult

@@ -1,9 +1,9 @@
-import { isLongPast } from "../domain/cooking/dishes";
-import { endOf, started, withMinuteMore } from "../domain/cooking/timers";
-import { cookingStopped } from "./events";
-import { createRecordSlice } from "./recordSlice";
-import { dispatchAndSave, removeRecords } from "./saving";
-import { readClock } from "./today";
+import { isLongPast } from "../../domain/cooking/dishes";
+import { endOf, started, withMinuteMore } from "../../domain/cooking/timers";
+import { cookingStopped } from "../events";
+import { createRecordSlice } from "../records/recordSlice";
+import { dispatchAndSave, removeRecords } from "../records/saving";
+import { readClock } from "../today";
 
 export const timersSlice = createRecordSlice("timers", {
   reducers: {

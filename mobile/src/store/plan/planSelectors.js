@@ -1,17 +1,17 @@
 // What the screens derive from the queue.
 import { createSelector } from "@reduxjs/toolkit";
-import { recipeSummaryIn } from "../domain/catalog/catalog";
-import { entriesOn, isMeal, isPast } from "../domain/plan/entries";
-import { cookingsIn } from "../domain/plan/leftovers";
-import { forDinner } from "../domain/plan/mealtimes";
-import { outlineOf } from "../domain/plan/outline";
-import { selectCatalog } from "./catalog";
-import { selectFavoriteIds } from "./favorites";
-import { selectHistoryByRecipe } from "./history";
-import { selectDiets, selectHousehold } from "./household";
+import { recipeSummaryIn } from "../../domain/catalog/catalog";
+import { entriesOn, isMeal, isPast } from "../../domain/plan/entries";
+import { cookingsIn } from "../../domain/plan/leftovers";
+import { forDinner } from "../../domain/plan/mealtimes";
+import { outlineOf } from "../../domain/plan/outline";
+import { selectCatalog } from "../catalog/catalog";
+import { selectDiets, selectHousehold } from "../household/household";
+import { selectFavoriteIds } from "../records/favorites";
+import { selectHistoryByRecipe } from "../records/history";
+import { selectNeverSuggest, selectSeason, selectUnits } from "../settings";
+import { selectToday } from "../today";
 import { selectQueue } from "./queue";
-import { selectNeverSuggest, selectSeason, selectUnits } from "./settings";
-import { selectToday } from "./today";
 
 const selectStoredHistory = (state) => state.history;
 

@@ -1,7 +1,7 @@
 import { unlessSame } from "@arrowroot/recipe-rules/collections";
 import { createSlice, isAnyOf, original } from "@reduxjs/toolkit";
-import { completeRecords } from "../domain/records/format1/completeRecords";
-import { KINDS, mergeRecords } from "../domain/records/recordKinds";
+import { completeRecords } from "../../domain/records/format1/completeRecords";
+import { KINDS, mergeRecords } from "../../domain/records/recordKinds";
 import {
   catalogApplied,
   changeAcknowledged,
@@ -10,7 +10,7 @@ import {
   recordsRemoved,
   recordsReplaced,
   storageLoaded,
-} from "./events";
+} from "../events";
 
 export const changeWhere = (records, matches, change) =>
   records.some(matches)

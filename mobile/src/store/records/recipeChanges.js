@@ -1,10 +1,10 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { changesIn, changeText } from "../domain/records/recipeChanges";
-import { snapshotOf } from "../domain/records/recipeSnapshot";
-import { LIST_KINDS } from "../domain/records/recordKinds";
-import { selectCatalog, selectRecipeSummary } from "./catalog";
-import { changeAcknowledged } from "./events";
-import { selectDiners } from "./household";
+import { changesIn, changeText } from "../../domain/records/recipeChanges";
+import { snapshotOf } from "../../domain/records/recipeSnapshot";
+import { LIST_KINDS } from "../../domain/records/recordKinds";
+import { selectCatalog, selectRecipeSummary } from "../catalog/catalog";
+import { changeAcknowledged } from "../events";
+import { selectDiners } from "../household/household";
 import { ofRecipe } from "./recordSlice";
 import { dispatchAndSave } from "./saving";
 

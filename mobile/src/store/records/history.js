@@ -1,20 +1,20 @@
 import { groupBy } from "@arrowroot/recipe-rules/collections";
 import { fatName } from "@arrowroot/recipe-rules/dish/swaps";
 import { createSelector } from "@reduxjs/toolkit";
-import { recipeOf } from "../domain/cooking/dishes";
-import { mealCookedBy } from "../domain/plan/changes";
-import { cookedOnProblem, newestFirst } from "../domain/records/history";
-import { lengthProblem, TEXT_LIMITS } from "../domain/records/textLimits";
-import { selectRecipeSummary } from "./catalog";
-import { selectMealChoice } from "./choices";
-import { selectDish } from "./cooking";
-import { cooked } from "./events";
-import { selectQueuedMeals } from "./queue";
+import { recipeOf } from "../../domain/cooking/dishes";
+import { mealCookedBy } from "../../domain/plan/changes";
+import { cookedOnProblem, newestFirst } from "../../domain/records/history";
+import { lengthProblem, TEXT_LIMITS } from "../../domain/records/textLimits";
+import { selectRecipeSummary } from "../catalog/catalog";
+import { selectDish } from "../cooking/cooking";
+import { cooked } from "../events";
+import { selectMealChoice } from "../household/choices";
+import { selectQueuedMeals } from "../plan/queue";
+import { selectListedMeals } from "../shopping/shopping";
+import { readToday } from "../today";
 import { selectRecipeSnapshot } from "./recipeChanges";
 import { changeWhere, createRecordSlice, ofRecipe, withId } from "./recordSlice";
 import { dispatchAndSave, refused, removeRecords, saveThenDispatch } from "./saving";
-import { selectListedMeals } from "./shopping";
-import { readToday } from "./today";
 
 export const historySlice = createRecordSlice("history", {
   reducers: {

@@ -1,7 +1,7 @@
 import { unique } from "@arrowroot/recipe-rules/collections";
-import { selectRecipeSummary } from "./catalog";
-import { selectVerdict } from "./choices";
-import { selectChangeText } from "./recipeChanges";
+import { selectRecipeSummary } from "../catalog/catalog";
+import { selectVerdict } from "../household/choices";
+import { selectChangeText } from "../records/recipeChanges";
 import { selectMealsInView } from "./shopping";
 
 /** The diet warnings that stand over the list, each as a line of text that names its recipe. */

@@ -1,11 +1,11 @@
 import { readCatalog } from "@arrowroot/recipe-rules";
 import { splitCatalog, splitInSteps } from "@arrowroot/recipe-rules/splitCatalog";
-import { catalogFrom, NO_CATALOG } from "../domain/catalog/catalog";
-import { CatalogFailure } from "../domain/catalog/updates";
+import { catalogFrom, NO_CATALOG } from "../../domain/catalog/catalog";
+import { CatalogFailure } from "../../domain/catalog/updates";
+import { catalogApplied } from "../events";
+import { storeCatalog } from "../persistence/storedCatalog";
 import { recipesArrived, selectCatalog } from "./catalog";
-import { catalogApplied } from "./events";
 import { inSteps } from "./inSteps";
-import { storeCatalog } from "./persistence/storedCatalog";
 
 const BAD_ANSWERS = ["server", "malformed", "oversized", "invalid"];
 const MINUTE_MS = 60_000;

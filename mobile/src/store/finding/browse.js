@@ -1,15 +1,15 @@
 import { createSelector, createSlice, lruMemoize } from "@reduxjs/toolkit";
-import { countActive, dietChips, filterChips } from "../domain/finding/filterChips";
-import { NO_FILTERS } from "../domain/finding/filters";
-import { orderSummaries } from "../domain/finding/order";
-import { countSwapExtras, findRecipes, helpfulRemovals } from "../domain/finding/results";
-import { searchCatalog } from "../domain/finding/search";
-import { selectCatalog } from "./catalog";
-import { selectFavoriteIds } from "./favorites";
-import { selectFreeOfFilter } from "./freeOfFilter";
-import { selectEatingDiets, selectFilterDiets } from "./household";
-import { selectSeason } from "./settings";
-import { selectToday } from "./today";
+import { countActive, dietChips, filterChips } from "../../domain/finding/filterChips";
+import { NO_FILTERS } from "../../domain/finding/filters";
+import { orderSummaries } from "../../domain/finding/order";
+import { countSwapExtras, findRecipes, helpfulRemovals } from "../../domain/finding/results";
+import { searchCatalog } from "../../domain/finding/search";
+import { selectCatalog } from "../catalog/catalog";
+import { selectFreeOfFilter } from "../household/freeOfFilter";
+import { selectEatingDiets, selectFilterDiets } from "../household/household";
+import { selectFavoriteIds } from "../records/favorites";
+import { selectSeason } from "../settings";
+import { selectToday } from "../today";
 
 // The default would keep the results of every search ever typed.
 const ONLY_THE_LATEST = { memoize: lruMemoize };

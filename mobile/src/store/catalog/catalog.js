@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf } from "@reduxjs/toolkit";
-import { NO_CATALOG, recipeIn, recipeSummaryIn } from "../domain/catalog/catalog";
-import { catalogApplied, storageLoaded } from "./events";
+import { NO_CATALOG, recipeIn, recipeSummaryIn } from "../../domain/catalog/catalog";
+import { catalogApplied, storageLoaded } from "../events";
 
 // What outlasts a restart is among the settings: `lastCheckedAt` and `failedCheck`.
 const initialState = {

@@ -1,19 +1,19 @@
 // What the cook does to the shopping list.
 import { pick } from "@arrowroot/recipe-rules/collections";
 import { OTHER_AISLE } from "@arrowroot/recipe-rules/vocabulary";
-import { foodIn } from "../domain/catalog/catalog";
-import { snapshotOf } from "../domain/records/recipeSnapshot";
-import { itemNameProblem } from "../domain/records/textLimits";
-import { typedItem } from "../domain/shopping/listedMeals";
-import { keptAs } from "../domain/shopping/pantry";
-import { selectCatalog, selectRecipeSummary } from "./catalog";
-import { itemEdited, itemTyped } from "./events";
-import { selectQueue, selectQueueItem } from "./queue";
-import { ofRecipe, withId } from "./recordSlice";
-import { dispatchAndSave, refused, removeRecords, saveThenDispatch } from "./saving";
-import { selectPantry, selectUnits } from "./settings";
+import { foodIn } from "../../domain/catalog/catalog";
+import { snapshotOf } from "../../domain/records/recipeSnapshot";
+import { itemNameProblem } from "../../domain/records/textLimits";
+import { typedItem } from "../../domain/shopping/listedMeals";
+import { keptAs } from "../../domain/shopping/pantry";
+import { selectCatalog, selectRecipeSummary } from "../catalog/catalog";
+import { itemEdited, itemTyped } from "../events";
+import { selectQueue, selectQueueItem } from "../plan/queue";
+import { ofRecipe, withId } from "../records/recordSlice";
+import { dispatchAndSave, refused, removeRecords, saveThenDispatch } from "../records/saving";
+import { selectPantry, selectUnits } from "../settings";
+import { readToday } from "../today";
 import { selectInStock, selectList, shoppingSlice } from "./shopping";
-import { readToday } from "./today";
 
 const events = shoppingSlice.actions;
 

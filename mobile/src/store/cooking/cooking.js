@@ -1,13 +1,13 @@
 import { toggled } from "@arrowroot/recipe-rules/collections";
 import { createSelector } from "@reduxjs/toolkit";
-import { dayOf } from "../domain/calendar";
-import { isAbandoned, longestFirst, newDish } from "../domain/cooking/dishes";
-import { selectRecipe } from "./catalog";
-import { selectChoice } from "./choices";
-import { cooked, cookingStopped } from "./events";
-import { createRecordSlice, ofRecipe } from "./recordSlice";
-import { dispatchAndSave, removeRecords } from "./saving";
-import { selectUnits } from "./settings";
+import { dayOf } from "../../domain/calendar";
+import { isAbandoned, longestFirst, newDish } from "../../domain/cooking/dishes";
+import { selectRecipe } from "../catalog/catalog";
+import { cooked, cookingStopped } from "../events";
+import { selectChoice } from "../household/choices";
+import { createRecordSlice, ofRecipe } from "../records/recordSlice";
+import { dispatchAndSave, removeRecords } from "../records/saving";
+import { selectUnits } from "../settings";
 import { forgetOldTimers, selectTimers } from "./timers";
 
 const changeDish = (changeOf) => (dishes, payload) =>

@@ -1,9 +1,9 @@
 import { toggled } from "@arrowroot/recipe-rules/collections";
 import { createSelector, createSlice } from "@reduxjs/toolkit";
-import { hasRestrictions, NO_DIET, takeSwaps } from "../domain/household/diet";
+import { hasRestrictions, NO_DIET, takeSwaps } from "../../domain/household/diet";
+import { dispatchAndSave } from "../records/saving";
+import { settingsSlice } from "../settings";
 import { selectFreeOfFilter } from "./freeOfFilter";
-import { dispatchAndSave } from "./saving";
-import { settingsSlice } from "./settings";
 
 // The ids of the people whom Browse leaves out. Not stored, so that a restart covers everyone again.
 export const notEatingSlice = createSlice({

@@ -1,10 +1,10 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { recipeSummaryIn } from "../domain/catalog/catalog";
-import { cardsWithinBudget, picturesOf } from "../domain/catalog/pictures";
-import { selectFoundRecipes } from "./browse";
+import { recipeSummaryIn } from "../../domain/catalog/catalog";
+import { cardsWithinBudget, picturesOf } from "../../domain/catalog/pictures";
+import { selectFoundRecipes } from "../finding/browse";
+import { selectQueuedIds } from "../plan/queue";
+import { selectFavoriteIds } from "../records/favorites";
 import { selectCatalog } from "./catalog";
-import { selectFavoriteIds } from "./favorites";
-import { selectQueuedIds } from "./queue";
 
 /** Both sizes, for the queued recipes and the favorites. */
 export const selectOwnPictures = createSelector(

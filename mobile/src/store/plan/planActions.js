@@ -1,14 +1,14 @@
 // What the cook does to the plan.
 import { pick, unique } from "@arrowroot/recipe-rules/collections";
-import { snapshotOf } from "../domain/records/recipeSnapshot";
-import { planNoteProblem } from "../domain/records/textLimits";
-import { mealToAdopt } from "../domain/shopping/listedMeals";
-import { selectChoice } from "./choices";
-import { entriesRemoved, mealsQueued } from "./events";
+import { snapshotOf } from "../../domain/records/recipeSnapshot";
+import { planNoteProblem } from "../../domain/records/textLimits";
+import { mealToAdopt } from "../../domain/shopping/listedMeals";
+import { entriesRemoved, mealsQueued } from "../events";
+import { selectChoice } from "../household/choices";
+import { dispatchAndSave, refused, saveThenDispatch } from "../records/saving";
+import { selectList } from "../shopping/shopping";
+import { readToday } from "../today";
 import { daysSwapped, entryAdded, entryEdited, entryMoved, selectQueuedMeals } from "./queue";
-import { dispatchAndSave, refused, saveThenDispatch } from "./saving";
-import { selectList } from "./shopping";
-import { readToday } from "./today";
 
 const withUndo = (event) => dispatchAndSave(event, { undoable: true });
 

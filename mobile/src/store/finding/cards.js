@@ -1,11 +1,11 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { choiceFor } from "../domain/household/choice";
-import { fits } from "../domain/household/fit";
-import { verdictOn } from "../domain/household/verdict";
-import { mealsByRecipe } from "../domain/plan/entries";
-import { selectFavoriteIds } from "./favorites";
-import { selectDiners } from "./household";
-import { selectQueue } from "./queue";
+import { choiceFor } from "../../domain/household/choice";
+import { fits } from "../../domain/household/fit";
+import { verdictOn } from "../../domain/household/verdict";
+import { mealsByRecipe } from "../../domain/plan/entries";
+import { selectDiners } from "../household/household";
+import { selectQueue } from "../plan/queue";
+import { selectFavoriteIds } from "../records/favorites";
 
 /** As the recipe would open or, if that hides why it does not fit, as written. */
 function cardVerdict(summary, diners, queued) {

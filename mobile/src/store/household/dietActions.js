@@ -1,8 +1,8 @@
 // Changing the household's diets. Each takes the diet as it was shown, and as the cook left it.
-import { nameProblem } from "../domain/household/people";
+import { nameProblem } from "../../domain/household/people";
+import { dispatchAndSave, refused, saveThenDispatch } from "../records/saving";
+import { settingsSlice } from "../settings";
 import { selectPeople } from "./household";
-import { dispatchAndSave, refused, saveThenDispatch } from "./saving";
-import { settingsSlice } from "./settings";
 
 const { dietEdited, personRemoved } = settingsSlice.actions;
 

@@ -1,5 +1,5 @@
-import { mergeTexts } from "../domain/records/kinds/notes";
-import { lengthProblem, TEXT_LIMITS } from "../domain/records/textLimits";
+import { mergeTexts } from "../../domain/records/kinds/notes";
+import { lengthProblem, TEXT_LIMITS } from "../../domain/records/textLimits";
 import { changeWhere, createRecordSlice, ofRecipe } from "./recordSlice";
 import { refused, removeRecords, saveThenDispatch } from "./saving";
 

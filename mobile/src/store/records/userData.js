@@ -2,14 +2,14 @@
 import { pick } from "@arrowroot/recipe-rules/collections";
 import { compress, decompress } from "@arrowroot/recipe-rules/compression";
 import { fitsInStorage } from "@arrowroot/recipe-rules/storageLimit";
-import { backupFile, backupOf, readBackup } from "../domain/records/backup";
-import { DEVICE_SETTINGS } from "../domain/records/kinds/settings";
-import { LIST_KINDS, RECORD_KINDS } from "../domain/records/recordKinds";
-import { SaveFailure } from "../domain/records/saveFailure";
-import { selectCatalog } from "./catalog";
-import { dataDeleted, recordsReplaced } from "./events";
+import { backupFile, backupOf, readBackup } from "../../domain/records/backup";
+import { DEVICE_SETTINGS } from "../../domain/records/kinds/settings";
+import { LIST_KINDS, RECORD_KINDS } from "../../domain/records/recordKinds";
+import { SaveFailure } from "../../domain/records/saveFailure";
+import { selectCatalog } from "../catalog/catalog";
+import { dataDeleted, recordsReplaced } from "../events";
+import { selectSettings } from "../settings";
 import { refused, saveThenDispatch } from "./saving";
-import { selectSettings } from "./settings";
 
 // A compressed backup of what the last restore replaced.
 const REPLACED_KEY = "arrowroot.replaced";

@@ -1,6 +1,7 @@
 import { catalogFieldsHash, manifestShape } from "@arrowroot/recipe-rules/catalogShape";
 import * as v from "valibot";
-import { CatalogFailure, isCheckDue } from "../domain/catalog/updates";
+import { CatalogFailure, isCheckDue } from "../../domain/catalog/updates";
+import { selectSettings, settingsChanged } from "../settings";
 import {
   checkEnded,
   checkWanted,
@@ -10,7 +11,6 @@ import {
   selectHasReachedHost,
 } from "./catalog";
 import { downloadCatalog } from "./catalogDownload";
-import { selectSettings, settingsChanged } from "./settings";
 
 /**
  * @typedef {object} CheckResult

@@ -1,6 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
-import { LIST_KINDS } from "../domain/records/recordKinds";
-import { dataDeleted, storageLoaded } from "./events";
+import { LIST_KINDS } from "../../domain/records/recordKinds";
+import { dataDeleted, storageLoaded } from "../events";
 
 export const storageHealthSlice = createSlice({
   name: "storageHealth",

@@ -1,8 +1,8 @@
-import { choiceFor } from "../domain/household/choice";
-import { verdictOn } from "../domain/household/verdict";
-import { selectRecipeSummary } from "./catalog";
+import { choiceFor } from "../../domain/household/choice";
+import { verdictOn } from "../../domain/household/verdict";
+import { selectRecipeSummary } from "../catalog/catalog";
+import { selectQueueItem } from "../plan/queue";
 import { selectDiets, selectDiners } from "./household";
-import { selectQueueItem } from "./queue";
 
 /** The size and fat: what the cook has `picked`, else what is queued, else the household's usual. */
 export function selectChoice(state, summary, picked) {

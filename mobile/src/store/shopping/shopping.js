@@ -5,20 +5,25 @@ import {
   clearChecked,
   removeItems,
   uncheckItems,
-} from "../domain/shopping/checking";
-import { groupList, progressOf, whatIsLeft } from "../domain/shopping/groups";
-import { dropMeals, followChoice, listedMealsIn, listMeals } from "../domain/shopping/listedMeals";
-import { itemsOf, itemsOfMeal } from "../domain/shopping/listItems";
-import { listStatusOf } from "../domain/shopping/listStatus";
-import { withCurrentNeeds } from "../domain/shopping/needs";
-import { countToBuy, inStock, isStaple } from "../domain/shopping/pantry";
-import { selectCatalog, selectRecipeSummary } from "./catalog";
-import { cooked, entriesRemoved, itemEdited, itemTyped, mealsQueued } from "./events";
-import { selectDiners } from "./household";
-import { selectQueue } from "./queue";
-import { changeWhere, createRecordSlice, withId } from "./recordSlice";
-import { selectAisleOrder, selectPantry, selectShoppingView } from "./settings";
-import { selectToday } from "./today";
+} from "../../domain/shopping/checking";
+import { groupList, progressOf, whatIsLeft } from "../../domain/shopping/groups";
+import {
+  dropMeals,
+  followChoice,
+  listedMealsIn,
+  listMeals,
+} from "../../domain/shopping/listedMeals";
+import { itemsOf, itemsOfMeal } from "../../domain/shopping/listItems";
+import { listStatusOf } from "../../domain/shopping/listStatus";
+import { withCurrentNeeds } from "../../domain/shopping/needs";
+import { countToBuy, inStock, isStaple } from "../../domain/shopping/pantry";
+import { selectCatalog, selectRecipeSummary } from "../catalog/catalog";
+import { cooked, entriesRemoved, itemEdited, itemTyped, mealsQueued } from "../events";
+import { selectDiners } from "../household/household";
+import { selectQueue } from "../plan/queue";
+import { changeWhere, createRecordSlice, withId } from "../records/recordSlice";
+import { selectAisleOrder, selectPantry, selectShoppingView } from "../settings";
+import { selectToday } from "../today";
 
 export const shoppingSlice = createRecordSlice("shopping", {
   reducers: {
