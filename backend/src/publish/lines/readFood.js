@@ -19,7 +19,8 @@ function boughtMessage({ food, clauses }, { words }) {
 function foodIn(words, foods) {
   const naming =
     takeWords(words).rest && findFoodName(words, { quantities: [], clauses: [] }, foods);
-  return foods.named(naming ? naming.name : `fresh ${words}`);
+  const names = naming ? [naming.name] : [`fresh ${words}`, `whole ${words}`];
+  return names.map(foods.named).find(Boolean);
 }
 
 /** The rest is no note in "dill, chives or chervil", nor in "salt to taste and pepper". */

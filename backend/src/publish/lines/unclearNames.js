@@ -17,6 +17,11 @@ const UNCLEAR_NAMES = [
     when: isSpooned,
     choices: "tomato paste, as in Britain, or passata",
   },
+  {
+    name: /^(sea )?salt$/i,
+    when: (line) => isSpooned(line) && mentions(line, /\b(Maldon|fleur de sel|flak\w+|coarse)\b/i),
+    choices: "sea salt, coarse sea salt or flaky sea salt",
+  },
   { name: /^fennel$/i, when: isSeasoning, choices: "fennel seeds, ground fennel or fennel bulb" },
   // Custom makes a spoonful of cumin or allspice ground, but these are spooned both ways.
   {
@@ -57,9 +62,9 @@ const UNCLEAR_NAMES = [
     choices: "fresh ginger, or the kind in sugar syrup, which the diet rules out",
   },
   {
-    name: /^chipotles?$/i,
+    name: /^chipotles?( chil\w+)?( peppers?)?$/i,
     when: ({ words }) => ofKind(words, "form").length === 0,
-    choices: "ground chipotle, or the canned kind, which holds sugar",
+    choices: "ground chipotle, dried chipotle chili, or the canned kind, which holds sugar",
   },
   {
     name: /^(ground |cracked )?peppers?$/i,
