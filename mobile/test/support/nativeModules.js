@@ -1,5 +1,5 @@
 // Only what needs a phone is replaced. Navigation, lists, sheets and gestures run their own code.
-import { NativeModules } from "react-native";
+import { NativeModules, Share } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
@@ -32,6 +32,7 @@ jest.mock("expo-keep-awake", () => ({
 }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.spyOn(Share, "share").mockResolvedValue({ action: Share.sharedAction });
 
 for (const dialog of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
   NativeModules[`RNC${dialog}Picker`] = { open: jest.fn() };
