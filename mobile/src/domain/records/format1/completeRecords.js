@@ -1,5 +1,6 @@
 // Format 1 noted neither a recipe's allergens nor which swap was chosen. An upgraded record takes
 // both from the first catalog that it meets, so that later updates are compared with those.
+import { unlessSame } from "@arrowroot/recipe-rules/collections";
 import { ANY_SWAP, fatsOf } from "@arrowroot/recipe-rules/dish/swaps";
 import { recipeSummaryIn } from "../../catalog/catalog";
 import { snapshotOf } from "../recipeSnapshot";
@@ -20,5 +21,5 @@ export function completeRecords(records, catalog) {
     const summary = isIncomplete && recipeSummaryIn(catalog, record.recipeId);
     return summary ? completeRecord(record, summary) : record;
   });
-  return completed.some((record, index) => record !== records[index]) ? completed : records;
+  return unlessSame(completed, records);
 }
