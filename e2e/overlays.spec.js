@@ -16,6 +16,27 @@ test("a toast moves clear of the next screen's main button", async ({ app }) => 
   expect(undo.y + undo.height).toBeLessThan(button.y);
 });
 
+test("a toast's two actions stay side by side on a small phone", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.visit(SOUP);
+  await app.press("Add to Queue");
+  const day = await app.button("Pick a day").boundingBox();
+  const undo = await app.button("Undo").boundingBox();
+  expect(undo.y).toBe(day.y);
+});
+
+test("a sheet's title and Close stay put while it scrolls", async ({ app }) => {
+  await app.open();
+  await app.press("Filters");
+  await app.settle();
+  const places = () =>
+    Promise.all([app.heading("Filters"), app.button("Close")].map((each) => each.boundingBox()));
+  const before = await places();
+  await app.checkbox("Slow Hearth").scrollIntoViewIfNeeded();
+  await expect(app.checkbox("Nut-free")).not.toBeInViewport();
+  expect(await places()).toEqual(before);
+});
+
 test("the browser's Back does not take a typed comment with it", async ({ app, page }) => {
   await app.open();
   await app.openRecipe(SOUP.title);

@@ -10,6 +10,8 @@ export async function finding({ page, app, stop }) {
   await app.checkbox(/^Coconut Covers/).click();
   await stop("avoid");
   await app.choose("Done");
+  await app.checkbox("Slow Hearth").scrollIntoViewIfNeeded();
+  await stop("filters-scrolled");
   await app.choose(/^Show /);
   await app.search("lemon");
   await stop("results");

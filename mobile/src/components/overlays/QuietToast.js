@@ -35,15 +35,19 @@ export default function QuietToast({ text1: message, props: { actions }, isVisib
             {message}
           </Text>
         </View>
-        {actions.map((action) => (
-          <TextButton
-            key={action.label}
-            label={action.label}
-            tone="toastAction"
-            onPress={() => choose(action)}
-            style={[styles.action, { maxWidth: ACTION_WIDTH * textScale }]}
-          />
-        ))}
+        {actions.length > 0 && (
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <TextButton
+                key={action.label}
+                label={action.label}
+                tone="toastAction"
+                onPress={() => choose(action)}
+                style={[styles.action, { maxWidth: ACTION_WIDTH * textScale }]}
+              />
+            ))}
+          </View>
+        )}
       </Animated.View>
     </View>
   );
@@ -52,7 +56,7 @@ export default function QuietToast({ text1: message, props: { actions }, isVisib
 const useStyles = themedStyles((palette) => ({
   stage: { ...column(480), alignItems: "center", pointerEvents: "box-none" },
   toast: {
-    ...row(SPACE.md),
+    ...row(SPACE.snug),
     maxWidth: "100%",
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.card,
@@ -62,5 +66,6 @@ const useStyles = themedStyles((palette) => ({
   wrapping: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: 0 },
   untouchable: { pointerEvents: "none" },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.snug },
-  action: { justifyContent: "center" },
+  actions: { ...row(SPACE.snug), maxWidth: "100%" },
+  action: { flexShrink: 1, justifyContent: "center" },
 }));

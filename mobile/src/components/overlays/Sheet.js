@@ -31,11 +31,29 @@ export default function Sheet({
     if (!isClosing) (onDismiss ?? close)();
   }
 
+  const head = (
+    <View style={styles.head}>
+      <View style={styles.titles}>
+        <Text type="section" heading={1}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text type="small" tone="quiet">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {action}
+      <RoundButton label="Close" icon={X} onPress={dismiss} />
+    </View>
+  );
+
   return (
     <OverlayLayer label={title} onDismiss={dismiss}>
       <Later
         part="SheetFrame"
         meanwhile={<Scrim onPress={dismiss} />}
+        head={head}
         footer={footer}
         tall={tall}
         pullsByGripOnly={pullsByGripOnly}
@@ -44,20 +62,6 @@ export default function Sheet({
         onOpened={onOpened}
         onDismiss={dismiss}
       >
-        <View style={styles.head}>
-          <View style={styles.titles}>
-            <Text type="section" heading={1}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text type="small" tone="quiet">
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
-          {action}
-          <RoundButton label="Close" icon={X} onPress={dismiss} />
-        </View>
         {children}
       </Later>
     </OverlayLayer>

@@ -47,8 +47,9 @@ function Grip() {
   return <View style={useStyles().grip} />;
 }
 
-/** The part of a Sheet that slides, scrolls and is pulled. */
+/** The part of a Sheet that slides and is pulled. Its children scroll between `head` and `footer`. */
 export default function SheetFrame({
+  head,
   footer,
   tall,
   pullsByGripOnly,
@@ -115,7 +116,13 @@ export default function SheetFrame({
               IS_BROWSER && !isClosing && slidingIn(tall, isPlaced),
             ]}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            {/* As the library's handle, the head would be read out last. */}
+            <BottomSheetScrollView
+              stickyHeaderIndices={[0]}
+              keyboardShouldPersistTaps="handled"
+              style={IS_BROWSER && styles.focusClearance}
+            >
+              <View style={styles.head}>{head}</View>
               <View
                 style={[
                   styles.content,
@@ -152,5 +159,14 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: palette.edge,
   },
-  content: { gap: SPACE.snug, paddingHorizontal: SPACE.md },
+  // Tab would otherwise stop on a control that lies under the head or the footer.
+  focusClearance: { scrollPaddingBlock: "6rem" },
+  head: {
+    paddingHorizontal: SPACE.md,
+    paddingBottom: SPACE.sm,
+    borderTopLeftRadius: RADIUS.control,
+    borderTopRightRadius: RADIUS.control,
+    backgroundColor: palette.page,
+  },
+  content: { gap: SPACE.snug, paddingHorizontal: SPACE.md, paddingTop: SPACE.xs },
 }));
