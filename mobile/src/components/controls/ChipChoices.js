@@ -6,11 +6,24 @@ import { useBreakpoints } from "../layout/useBreakpoints";
 import Wrap from "../layout/Wrap";
 import Chip from "./Chip";
 
-/** Chips of which any number may be on. `inPairs`, none moves when another is ticked. */
-export default function ChipChoices({ values, chosen, labelOf = capitalize, inPairs, onChange }) {
+const ticked = (isOn) => ({ icon: isOn ? Check : null });
+
+/**
+ * Chips of which any number may be on. `chipProps(isOn)` says how each shows that.
+ * `inPairs`, none moves when another is ticked.
+ */
+export default function ChipChoices({
+  as: Row = Wrap,
+  values,
+  chosen,
+  labelOf = capitalize,
+  chipProps = ticked,
+  inPairs,
+  onChange,
+}) {
   const { isCramped } = useBreakpoints();
   return (
-    <Wrap>
+    <Row>
       {values.map((value) => {
         const isOn = chosen.includes(value);
         return (
@@ -18,15 +31,15 @@ export default function ChipChoices({ values, chosen, labelOf = capitalize, inPa
             key={value}
             role="checkbox"
             label={labelOf(value)}
-            icon={isOn ? Check : null}
             checked={isOn}
             isOn={isOn}
             style={inPairs && !isCramped && styles.half}
             onPress={() => onChange(toggled(chosen, value))}
+            {...chipProps(isOn)}
           />
         );
       })}
-    </Wrap>
+    </Row>
   );
 }
 

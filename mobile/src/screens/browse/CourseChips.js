@@ -1,11 +1,9 @@
-import { toggled } from "@arrowroot/recipe-rules/collections";
 import { COURSES } from "@arrowroot/recipe-rules/vocabulary";
-import { capitalize } from "@arrowroot/recipe-rules/wording";
 import X from "lucide-react-native/icons/x";
-import { useRef } from "react";
+import { Fragment, useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
-import Chip from "../../components/controls/Chip";
+import ChipChoices from "../../components/controls/ChipChoices";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import { filtersChanged, selectFilters } from "../../store/finding/browse";
 import { SPACE } from "../../theme/metrics";
@@ -27,6 +25,11 @@ export default function CourseChips({ children }) {
     if (x !== scrolled.current) strip.current?.scrollTo({ x, animated: false });
   }
 
+  const removable = (isOn) => ({
+    endIcon: isOn ? X : null,
+    onLayout: ({ nativeEvent }) => isOn && bringIntoView(nativeEvent.layout),
+  });
+
   return (
     <ScrollView
       ref={strip}
@@ -39,21 +42,13 @@ export default function CourseChips({ children }) {
       contentContainerStyle={[styles.chips, (isWide || courses.length > 1) && styles.wrapped]}
     >
       {children}
-      {COURSES.map((course) => {
-        const isOn = courses.includes(course);
-        return (
-          <Chip
-            key={course}
-            role="checkbox"
-            label={capitalize(course)}
-            endIcon={isOn ? X : null}
-            checked={isOn}
-            isOn={isOn}
-            onLayout={({ nativeEvent }) => isOn && bringIntoView(nativeEvent.layout)}
-            onPress={() => dispatch(filtersChanged({ courses: toggled(courses, course) }))}
-          />
-        );
-      })}
+      <ChipChoices
+        as={Fragment}
+        values={COURSES}
+        chosen={courses}
+        chipProps={removable}
+        onChange={(chosen) => dispatch(filtersChanged({ courses: chosen }))}
+      />
     </ScrollView>
   );
 }
