@@ -157,6 +157,7 @@ test("matches that someone cannot eat are counted, and a tap shows them marked",
   await app.press("Show recipes that don't fit");
   await expect(marked.first()).toBeInViewport({ ratio: 1 });
   await app.search(LOAF.title);
-  await app.sees("1 recipe doesn't fit your household");
+  await app.sees(NO_MATCH);
+  await app.sees("Found 1 recipe, but it doesn't fit your household");
   await expect(app.cards).toHaveCount(0);
 });

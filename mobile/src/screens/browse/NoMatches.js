@@ -46,9 +46,11 @@ export default function NoMatches({ results: { near, hidden, search, meant } }) 
       </NothingHere>
     );
   }
+  // With no near matches the cause is the household, and the heading that follows says so.
+  const look = near.length > 0 ? { type: "bodyBold" } : { type: "detail", tone: "quiet" };
   return (
     <View style={styles.brief}>
-      <Text type="bodyBold">{MESSAGE}</Text>
+      <Text {...look}>{MESSAGE}</Text>
       <RemovalButtons />
       {meant && (
         <TextButton

@@ -5,14 +5,18 @@ import Icon from "../../components/Icon";
 import Text from "../../components/Text";
 import { row, SPACE, TOUCH_TARGET } from "../../theme/metrics";
 
+function wording(count, followsCards) {
+  if (followsCards) return `${withCommas(count)} more ${count === 1 ? "doesn't" : "don't"} fit`;
+  return `Found ${countOf(count, "recipe")}, but ${count === 1 ? "it doesn't" : "they don't"} fit`;
+}
+
 /** Counts the recipes that a diet rules out. Its children are buttons at the right. */
 export default function UnfitHeading({ count, followsCards, ruledOutBy = "household", children }) {
-  const recipes = followsCards ? `${withCommas(count)} more` : countOf(count, "recipe");
   return (
     <View style={styles.line}>
       <Icon icon={ShieldAlert} size={18} tone="danger" />
       <Text type="cardTitle" heading={2} style={styles.words}>
-        {`${recipes} ${count === 1 ? "doesn't" : "don't"} fit your ${ruledOutBy}`}
+        {`${wording(count, followsCards)} your ${ruledOutBy}`}
       </Text>
       {children}
     </View>
