@@ -73,7 +73,7 @@ export default function FillWeekSheet({ days }) {
         />
       )}
       {dayCards.slice(0, DAYS_ON_SCREEN)}
-      <Unhurried afterMs={motionMs(SLIDE_MS)}>{dayCards.slice(DAYS_ON_SCREEN)}</Unhurried>{" "}
+      <Unhurried afterMs={motionMs(SLIDE_MS)}>{dayCards.slice(DAYS_ON_SCREEN)}</Unhurried>
     </Sheet>
   );
 }
