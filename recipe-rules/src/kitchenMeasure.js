@@ -44,14 +44,16 @@ function measureWith(tools, whole) {
   });
   // A miss that no cook could see counts as none, so that 0.33 cup is a third.
   const isTrue = Math.abs(rest) < Math.min(whole / 90, 1 / 5);
-  return { parts, miss: isTrue ? 0 : Number(Math.abs(rest).toFixed(6)) };
+  return { parts, shortBy: isTrue ? 0 : Number(rest.toFixed(6)) };
 }
 
 function truestParts(ways, whole) {
   const usable = ways
     .map((tools) => measureWith(tools, whole))
     .filter(({ parts }) => parts.every(({ qty, limit }) => qty > 0 && qty < limit));
-  const [{ parts }] = sortedBy(usable, ({ miss }) => miss);
+  // A tie goes up, as it does in the amount that this stands under.
+  const fullestFirst = sortedBy(usable, ({ shortBy }) => shortBy);
+  const [{ parts }] = sortedBy(fullestFirst, ({ shortBy }) => Math.abs(shortBy));
   return parts.map(({ qty, unit }) => amountText(qty, unit));
 }
 
