@@ -1,6 +1,10 @@
 import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
 import { NO_CATALOG } from "../../src/domain/catalog/catalog";
-import { coverText, findAvoidChoices } from "../../src/domain/household/avoidChoices";
+import {
+  alreadyCoveredText,
+  coverText,
+  findAvoidChoices,
+} from "../../src/domain/household/avoidChoices";
 import { isAvoiding, NO_DIET, withAvoidToggled } from "../../src/domain/household/diet";
 import { fits } from "../../src/domain/household/fit";
 import { catalogOf, plain } from "../fixtures/catalogs";
@@ -10,6 +14,13 @@ import { openRealCatalog } from "../support/realCatalog";
 
 const catalog = openRealCatalog();
 const bestFor = (query, within = catalog) => findAvoidChoices(within, query)[0];
+
+/** Those of `unwanted` that are in a recipe which fits the `diets`. */
+function stillServed(unwanted, diets) {
+  const left = catalog.summaries.filter((summary) => fits(summary, diets));
+  const leftIds = new Set(left.flatMap(({ foods }) => foods.map(({ foodId }) => foodId)));
+  return unwanted.filter(({ foodId }) => leftIds.has(foodId));
+}
 
 test.each([
   ["nuts", "nuts", "almond flour"],
@@ -32,12 +43,32 @@ test("a food leads to its families, and a family to its foods", () => {
   expect(namesFor("nuts")).toEqual(expect.arrayContaining(["almonds", "cashews"]));
 });
 
+test.each([
+  ["coconut", "coconut milk", "Already covered by “no coconut”"],
+  ["seafood", "shellfish", "Already covered by “no seafood”"],
+  ["nuts", "pecans", "Already covered by “nut-free”"],
+  ["shellfish", "seafood", null],
+  ["coconut", "cocoa", null],
+  ["coconut", "coconut", null],
+])("with %s avoided, %s says %s", (avoided, query, text) => {
+  expect(alreadyCoveredText(bestFor(query), withAvoidToggled(NO_DIET, bestFor(avoided)))).toBe(
+    text,
+  );
+});
+
+test.each(["nuts", "egg", "nightshades", "celery"])("what %s is said to cover is gone", (query) => {
+  const diets = [withAvoidToggled(NO_DIET, bestFor(query))];
+  const covered = findAvoidChoices(catalog, query)
+    .filter((choice) => alreadyCoveredText(choice, diets[0]))
+    .flatMap(({ foods }) => foods);
+  expect(covered).not.toEqual([]);
+  expect(stillServed(covered, diets)).toEqual([]);
+});
+
 test("whatever is picked, no recipe with a food that it covers is left", () => {
   for (const choice of findAvoidChoices(catalog, "")) {
     const diets = [{ ...withAvoidToggled(NO_DIET, choice), includeSwaps: false }];
-    const left = catalog.summaries.filter((summary) => fits(summary, diets));
-    const leftIds = new Set(left.flatMap(({ foods }) => foods.map(({ foodId }) => foodId)));
-    expect(choice.foods.filter(({ foodId }) => leftIds.has(foodId))).toEqual([]);
+    expect(stillServed(choice.foods, diets)).toEqual([]);
   }
 });
 

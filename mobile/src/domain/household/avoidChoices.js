@@ -1,11 +1,14 @@
 // What "Avoid an ingredient" offers.
 import { groupBy, sortedBy, unique, weakMemo } from "@arrowroot/recipe-rules/collections";
+import { freeOfWord } from "@arrowroot/recipe-rules/dish/claimWords";
+import { belongsTo } from "@arrowroot/recipe-rules/dish/contents";
 import { foldText } from "@arrowroot/recipe-rules/foldText";
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { foodName, listOf } from "@arrowroot/recipe-rules/wording";
 import { foodsByUse } from "../catalog/catalog";
 import { findByName } from "../finding/words";
-import { avoidedByName, familiesOf } from "./avoiding";
+import { avoidedByName, avoidedMatcher, familiesOf } from "./avoiding";
+import { isAvoiding } from "./diet";
 
 /**
  * @typedef {object} AvoidChoice A food or a family. Where the two share a name, they are one.
@@ -90,4 +93,13 @@ export function coverText({ key, foods, otherNames }) {
   }
   const unnamed = others.length - MOST_NAMED;
   return `Covers ${listOf(unnamed > 1 ? [...others.slice(0, MOST_NAMED), `${unnamed} more`] : others)}`;
+}
+
+/** For a choice that is not ticked, though a wider restriction of the diet rules it out. Else null. */
+export function alreadyCoveredText(choice, diet) {
+  if (isAvoiding(diet, choice)) return null;
+  const flag = diet.freeOf.find((each) => choice.foods.every(belongsTo(each)));
+  const avoided = diet.avoid.find((each) => choice.foods.every(avoidedMatcher(each)));
+  if (!flag && !avoided) return null;
+  return `Already covered by “${flag ? freeOfWord(flag) : `no ${avoided.name}`}”`;
 }

@@ -4,7 +4,11 @@ import Button from "../../../components/controls/Button";
 import CheckRow from "../../../components/controls/CheckRow";
 import { useClose } from "../../../components/overlays/overlayContext";
 import SearchSheet from "../../../components/overlays/SearchSheet";
-import { coverText, findAvoidChoices } from "../../../domain/household/avoidChoices";
+import {
+  alreadyCoveredText,
+  coverText,
+  findAvoidChoices,
+} from "../../../domain/household/avoidChoices";
 import { isAvoiding, withAvoidToggled } from "../../../domain/household/diet";
 import { selectCatalog } from "../../../store/catalog/catalog";
 
@@ -23,7 +27,7 @@ export default function AvoidSheet({ diet, onChange }) {
         <CheckRow
           key={choice.key}
           label={capitalize(choice.name)}
-          detail={coverText(choice)}
+          detail={alreadyCoveredText(choice, diet) ?? coverText(choice)}
           checked={isAvoiding(diet, choice)}
           onPress={() => onChange(withAvoidToggled(diet, choice))}
         />
