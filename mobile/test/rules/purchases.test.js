@@ -1,5 +1,5 @@
 import { homeScaleOf, sharesCovered } from "../../src/domain/shopping/partlyAtHome";
-import { packText } from "../../src/domain/shopping/rowDetails";
+import { packText, portionText } from "../../src/domain/shopping/rowDetails";
 import { selectCatalog } from "../../src/store/catalog/catalog";
 import { selectPantry } from "../../src/store/settings";
 import {
@@ -43,6 +43,12 @@ test("a part is bought as its whole, and keeps its own line in By Recipe", async
     "✓ ½ tbsp lemon zest",
     "✓ 1 ½ lemons",
   ]);
+});
+
+test("an opened row says what each meal's number is of", async () => {
+  const app = await launchWith([[JUICE], [line("lemon", "1/4")], [line("lemon", "2")]]);
+  const portions = app.rowWith("lemons").items.map((item) => portionText(item, "us"));
+  expect(portions).toEqual(["1 ½ tbsp juice", "¼ lemon", "2 lemons"]);
 });
 
 test("a note says how much of the row it is for", async () => {

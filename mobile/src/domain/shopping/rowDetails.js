@@ -18,11 +18,12 @@ export function mealsNeeding(items, queue) {
   return sortedBy(meals, ({ day }) => day ?? "~");
 }
 
-/** What one line of a meal takes: "3 cloves", "2 tbsp juice", "to taste". */
+/** What one line of a meal takes: "3 cloves", "2 tbsp juice", "¼ carrot", "to taste". */
 export function portionText(item, units) {
-  const { text } = showAmount(item, units);
-  const part = item.foodId !== item.product.foodId && lastWordOf(nameAfterAmount(item, item));
-  return [text, part, !text && noteIn(item, "note", units)].filter(Boolean).join(" ");
+  const { text, unit } = showAmount(item, units);
+  const needsNoun = item.foodId !== item.product.foodId || (text && !unit);
+  const noun = needsNoun && lastWordOf(nameAfterAmount(item, item));
+  return [text, noun, !text && noteIn(item, "note", units)].filter(Boolean).join(" ");
 }
 
 /** "A can holds about 400 ml. About ½ can will be left over." Null unless it comes in packs. */
