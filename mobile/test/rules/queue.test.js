@@ -1,9 +1,14 @@
 import { daysAfter, weekFrom } from "../../src/domain/calendar";
 import { dayPhrase, rangeText } from "../../src/domain/plan/dayText";
-import { leftoversFor, leftoversSource } from "../../src/domain/plan/leftovers";
+import {
+  leftoversFor,
+  leftoversSource,
+  sizeForMoreLeftovers,
+} from "../../src/domain/plan/leftovers";
 import { dinnerOn } from "../../src/domain/plan/mealtimes";
 import { moveByDrag, moveByStep } from "../../src/domain/plan/outline";
 import { stillQueuedText, weekAsText } from "../../src/domain/plan/planText";
+import { contentsText } from "../../src/domain/records/backup";
 import { selectCatalog } from "../../src/store/catalog/catalog";
 import {
   cookAgain,
@@ -18,6 +23,7 @@ import {
   selectCookings,
   selectOutline,
   selectOverdueMeals,
+  selectPlanner,
 } from "../../src/store/plan/planSelectors";
 import { confirmCooked } from "../../src/store/records/history";
 import { line } from "../fixtures/foods";
@@ -161,7 +167,8 @@ test("today stays planned once its dinner is cooked", async () => {
 
 describe("leftovers and typed lines", () => {
   const leftovers = () => app.records().queue.find(({ type }) => type === "leftovers");
-  const source = () => leftoversSource(leftovers(), "curry", app.select(selectCookings), THU).text;
+  const source = () =>
+    leftoversSource(leftovers(), { title: "curry" }, app.select(selectCookings), THU).text;
 
   beforeEach(async () => {
     await app.dispatch(planLeftovers(meal("curry"), SUN));
@@ -195,8 +202,42 @@ describe("leftovers and typed lines", () => {
     await app.markCooked("soup", { fat: "coconut-oil" });
     await app.unqueue("soup");
     await restartAfter(days);
-    const { fat, isDoubtful } = leftoversSource(leftovers(), "soup", app.select(selectCookings));
+    const { fat, isDoubtful } = leftoversSource(
+      leftovers(),
+      { title: "soup", freezable: true },
+      app.select(selectCookings),
+    );
     expect([fat, isDoubtful]).toEqual(["coconut-oil", undefined]);
+  });
+
+  test.each([
+    [4, false, "Saturday's curry", undefined],
+    [5, false, "curry, 5 days old", true],
+    [5, true, "curry, from the freezer", undefined],
+    [30, true, "curry, from the freezer", undefined],
+  ])("after %i days, of a dish that freezes (%s), read %s", (days, freezable, ...expected) => {
+    const entry = { ...leftovers(), day: daysAfter(SAT, days) };
+    const curry = { title: "curry", freezable };
+    const { text, isDoubtful } = leftoversSource(entry, curry, app.select(selectCookings), THU);
+    expect([text, isDoubtful]).toEqual(expected);
+  });
+
+  test.each([
+    ["soup", 1, 2, null],
+    ["soup", 2, 2, 4],
+    ["soup", 5, 6, 8],
+    ["soup", 5, 8, null],
+    ["soup", null, 2, null],
+    ["curry", 1, 2, 4],
+    ["curry", 2, 4, 6],
+  ])("of the %s for %s, queued at %i, call for the size %s", async (id, usual, servings, size) => {
+    await app.queue(id, { servings });
+    const planner = { ...app.select(selectPlanner), servings: usual };
+    expect(sizeForMoreLeftovers(meal(id), app.select(selectCookings), planner)).toBe(size);
+  });
+
+  test("are told apart in what a backup holds", () => {
+    expect(contentsText(app.records())).toContain("1 meal of leftovers, 1 day note");
   });
 
   test("of a meal whose fat was not noted count as having its dairy", async () => {

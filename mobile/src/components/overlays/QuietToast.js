@@ -25,7 +25,7 @@ export default function QuietToast({ text1: message, props: { actions }, isVisib
       <Animated.View
         style={[
           styles.toast,
-          isCramped && styles.wrapping,
+          (isCramped || actions.length > 1) && styles.wrapping,
           actions.length === 0 && styles.untouchable,
           { opacity },
         ]}

@@ -32,7 +32,7 @@ const isBatch = ({ courses, baseServings }) =>
   baseServings >= LEAST_BATCH_SERVINGS && !courses.includes("main");
 
 /** The smallest offered size that feeds `servings`, else the largest. */
-const sizeFeeding = ({ servingOptions }, servings) =>
+export const sizeFeeding = ({ servingOptions }, servings) =>
   servingOptions.find((size) => size >= servings) ?? servingOptions.at(-1);
 
 function usualSize(summary, servings) {

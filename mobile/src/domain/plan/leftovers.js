@@ -1,10 +1,13 @@
 // Leftovers come from a dish that is cooked or still to be, never from one whose day passed by.
 import { groupBy, sortedBy } from "@arrowroot/recipe-rules/collections";
-import { dayOf, daysAfter, weekdayOf } from "../calendar";
+import { dayOf, daysAfter, daysApart, weekdayOf } from "../calendar";
+import { recipeSummaryIn } from "../catalog/catalog";
+import { sizeFeeding } from "../household/choice";
 import { dayPhrase } from "./dayText";
 import { isMeal, isUpcoming } from "./entries";
 
 const DAYS_BACK = 6;
+const FRIDGE_DAYS = 4;
 
 /** The earliest day whose dishes were on offer when a leftovers entry was planned. */
 const earliestSourceDay = ({ addedAt }) => daysAfter(dayOf(new Date(addedAt)), -DAYS_BACK);
@@ -45,13 +48,33 @@ export function cookingBehind(entry, cookings) {
 }
 
 /** Where a leftovers entry comes from, as `{text, fat, isDoubtful}`: "Tuesday's Beef Stew". */
-export function leftoversSource(entry, title, cookings, today) {
+export function leftoversSource(entry, { title, freezable }, cookings, today) {
   const source = cookingBehind(entry, cookings);
   if (source) {
-    const isOfThatWeek = leftoversFor(entry.day, [source]).length > 0;
-    return { text: isOfThatWeek ? `${weekdayOf(source.day)}'s ${title}` : title, fat: source.fat };
+    const { day, fat } = source;
+    const age = daysApart(day, entry.day);
+    if (age === 0) return { text: title, fat };
+    if (age <= FRIDGE_DAYS) return { text: `${weekdayOf(day)}'s ${title}`, fat };
+    return freezable
+      ? { text: `${title}, from the freezer`, fat }
+      : { text: `${title}, ${age} days old`, fat, isDoubtful: true };
   }
   const next = possibleSources(entry, cookings).at(-1);
   const when = next ? `until ${dayPhrase(next.day, today)}` : "yet";
   return { text: `${title} isn't cooked ${when}`, isDoubtful: true };
+}
+
+/**
+ * The size at which a cooking feeds the household, its planned leftovers and one more meal of them.
+ * Null unless it is still to be cooked, and at a smaller size.
+ */
+export function sizeForMoreLeftovers({ id }, cookings, { queue, catalog, servings }) {
+  const meal = queue.find((entry) => entry.id === id);
+  const summary = meal && recipeSummaryIn(catalog, meal.recipeId);
+  if (!summary || !servings) return null;
+  const planned = queue.filter(
+    (entry) => entry.type === "leftovers" && cookingBehind(entry, cookings) === meal,
+  );
+  const size = sizeFeeding(summary, servings * (planned.length + 2));
+  return size > meal.servings ? size : null;
 }

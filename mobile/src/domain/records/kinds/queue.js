@@ -38,10 +38,12 @@ function mergeQueues(versions) {
 
 function contents(entries) {
   const recipes = mealsByRecipe(entries).size;
-  const others = entries.filter((each) => !isMeal(each)).length;
+  const leftovers = entries.filter(({ type }) => type === "leftovers").length;
+  const notes = entries.filter(({ type }) => type === "note").length;
   return [
     recipes > 0 && countOf(recipes, "queued recipe"),
-    others > 0 && countOf(others, "day note"),
+    leftovers > 0 && countOf(leftovers, "meal of leftovers", "meals of leftovers"),
+    notes > 0 && countOf(notes, "day note"),
   ].filter(Boolean);
 }
 

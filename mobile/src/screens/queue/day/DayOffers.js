@@ -37,7 +37,7 @@ function Section({ title, offers, shownAtFirst = SHOWN_AT_FIRST, ...props }) {
   );
 }
 
-/** What could go on `day`: recipes, or leftovers. `onPlan` is handed the thunk that plans one. */
+/** What could go on `day`: recipes, or leftovers. `onPlan` is handed `{dish}` or `{cooking}`. */
 export default function DayOffers({ query, showsLeftovers, ...props }) {
   const planner = useSelector(selectPlanner);
   const cookings = useSelector(selectCookings);

@@ -13,11 +13,12 @@ import { useClose, usePresent } from "../../../components/overlays/overlayContex
 import Sheet from "../../../components/overlays/Sheet";
 import { dayPhrase, dayTitle } from "../../../domain/plan/dayText";
 import { entriesOn } from "../../../domain/plan/entries";
-import { swapDays } from "../../../store/plan/planActions";
+import { queueDishes, swapDays } from "../../../store/plan/planActions";
 import { selectQueue } from "../../../store/plan/queue";
 import { selectToday } from "../../../store/today";
 import { SPACE } from "../../../theme/metrics";
 import DayPickerSheet from "../../shared/plan/DayPickerSheet";
+import { useLeftovers } from "../../shared/plan/useLeftovers";
 import { usePlanChange } from "../../shared/plan/usePlanChange";
 import DayOffers from "./DayOffers";
 import HeadStarts from "./HeadStarts";
@@ -29,17 +30,19 @@ export default function DaySheet({ day }) {
   const close = useClose();
   const present = usePresent();
   const changePlan = usePlanChange();
+  const addLeftovers = useLeftovers();
   const today = useSelector(selectToday);
   const entries = entriesOn(useSelector(selectQueue), day);
   const [query, setQuery] = useState("");
   const [showsLeftovers, setShowsLeftovers] = useState(false);
   const settledQuery = useDeferredValue(query);
 
-  function plan(thunk) {
+  function plan({ dish, cooking }) {
     Keyboard.dismiss();
     setQuery("");
     setShowsLeftovers(false);
-    changePlan(thunk, `Planned for ${dayPhrase(day, today)}`);
+    if (cooking) addLeftovers(cooking, day);
+    else changePlan(queueDishes([dish]), `Planned for ${dayPhrase(day, today)}`);
   }
 
   async function swap() {

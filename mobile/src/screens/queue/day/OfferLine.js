@@ -4,7 +4,6 @@ import { dayPhrase } from "../../../domain/plan/dayText";
 import { isMain } from "../../../domain/plan/dishTraits";
 import { mealToMove } from "../../../domain/plan/entries";
 import { choiceFacts } from "../../../domain/plan/planText";
-import { queueDishes, planLeftovers } from "../../../store/plan/planActions";
 import { selectQueue } from "../../../store/plan/queue";
 import { selectToday } from "../../../store/today";
 import DishLine from "../DishLine";
@@ -22,7 +21,7 @@ export default function OfferLine({ offer: { summary, choice, reason, cooking },
           `${cooking.cookedOn ? "Cooked" : "Planned for"} ${dayPhrase(cooking.day, today)}`,
           ...choiceFacts(summary, cooking),
         ]}
-        onPress={() => onPlan(planLeftovers(cooking, day))}
+        onPress={() => onPlan({ cooking })}
       />
     );
   }
@@ -37,7 +36,7 @@ export default function OfferLine({ offer: { summary, choice, reason, cooking },
       fat={choice.fat}
       facts={[durationText(summary.totalMin), ...choiceFacts(summary, choice)]}
       remark={move || reason}
-      onPress={() => onPlan(queueDishes([dish]))}
+      onPress={() => onPlan({ dish })}
     />
   );
 }

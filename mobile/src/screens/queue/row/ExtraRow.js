@@ -25,7 +25,7 @@ export default function ExtraRow({ entry, date }) {
   const name = entryTitle(entry, catalog);
   const source =
     entry.type === "leftovers"
-      ? leftoversSource(entry, (summary ?? entry.recipeSnapshot).title, cookings, today)
+      ? leftoversSource(entry, summary ?? entry.recipeSnapshot, cookings, today)
       : null;
   const facts = [mealtimeText(entry, summary), source?.text].filter(Boolean);
 

@@ -5,10 +5,11 @@ import { isMeal, isToTry } from "../../../domain/plan/entries";
 import { sidesLeftBy } from "../../../domain/plan/mealtimes";
 import { entryTitle } from "../../../domain/plan/planText";
 import { selectCatalog } from "../../../store/catalog/catalog";
-import { cookAgain, moveEntry, planLeftovers, queueDishes } from "../../../store/plan/planActions";
+import { cookAgain, moveEntry, queueDishes } from "../../../store/plan/planActions";
 import { selectQueue, selectQueuedMeals, selectQueueItem } from "../../../store/plan/queue";
 import { selectToday } from "../../../store/today";
 import DayPickerSheet from "./DayPickerSheet";
+import { useLeftovers } from "./useLeftovers";
 import { usePlanChange } from "./usePlanChange";
 import { useRemoval } from "./useRemoval";
 
@@ -18,6 +19,7 @@ export function useQueueing() {
   const present = usePresent();
   const changePlan = usePlanChange();
   const removalOf = useRemoval();
+  const addLeftovers = useLeftovers();
   const phrase = (day) => dayPhrase(day, selectToday(getState()));
 
   const askForDay = (entry, props) =>
@@ -57,7 +59,7 @@ export function useQueueing() {
       title: "Leftovers on",
       isTaken: (each) => each <= meal.day,
     });
-    if (day) changePlan(planLeftovers(meal, day), `Leftovers planned for ${phrase(day)}`);
+    if (day) addLeftovers(meal, day);
   }
 
   function addToQueue(summary, choice) {
