@@ -162,6 +162,19 @@ test("a dish's menu plans its leftovers, on a later day only", async ({ app }) =
   await expect(app.button(`Friday, Jan 15: Leftovers of ${SOUP.title}`)).toBeVisible();
 });
 
+test("leftovers of a dish that is too small come with the offer of a larger size", async ({
+  app,
+}) => {
+  await app.open("/settings/diet");
+  await app.press("Fewer servings");
+  await app.plan([SOUP, "Thursday, Jan 14"]);
+  await expect(app.queueRow(SOUP)).toContainText("2 servings");
+  await app.fromMenu(`Actions for ${SOUP.title}`, "Leftovers on…");
+  await app.choose(/^Friday, Jan 22/);
+  await app.press("Cook 4 servings");
+  await expect(app.queueRows).toContainText(["4 servings", `${SOUP.title}, from the freezer`]);
+});
+
 test("dragging a dish onto another day moves it there", async ({ app }) => {
   await app.plan([SOUP, "Thursday, Jan 14"], [CHICKEN, "Saturday, Jan 16"]);
   await drag(app.queueRow(SOUP).getByTestId("drag-handle"), "mouse", { down: 110 });
@@ -211,7 +224,7 @@ test.describe("Fill my week", () => {
     await app.choose("Add 7 dinners to the queue");
     await app.openFromMore("Settings");
     await app.fromMenu(/^Never suggested/, title);
-    await expect(app.button(/^Never suggested/)).toContainText("0 recipes");
+    await expect(app.button(/^Never suggested/)).toBeHidden();
   });
 
   test("drops a dish that an update removes while it is open", async ({ app, site }) => {

@@ -3,9 +3,6 @@ export async function more({ page, app, stop }) {
     await app.open(`/${path}`);
     await stop(path);
   }
-  await app.press(/^Never suggested/);
-  await stop("never-suggested");
-  await app.choose("Close");
   await page.route("**/catalog/manifest.json", (route) => route.abort());
   await app.press("Check for updates");
   await page.getByText("Update failed").waitFor();

@@ -14,6 +14,8 @@ export async function planning({ page, app, stop }) {
   await section("Monday").getByRole("button").first().click();
   await stop("proposal");
   await app.choose("Close");
+  await section("Sunday").getByRole("button").first().click();
+  await app.choose("Never suggest this");
   for (const day of ["Wednesday", "Friday", "Saturday", "Sunday"]) await app.press(`Skip ${day}`);
   await app.choose(/^Add \d dinners/);
   await app.press(/^Wednesday/);
@@ -52,4 +54,7 @@ export async function planning({ page, app, stop }) {
   await goToDay("2027-01-18");
   await app.open("/queue");
   await stop("did-you-cook");
+  await app.open("/settings");
+  await app.press(/^Never suggested/);
+  await stop("never-suggested");
 }

@@ -27,7 +27,7 @@ export default function SearchSheet({ searchLabel, find, renderMatch, headingOf,
       <SearchBox as={SheetInput} label={searchLabel} value={query} onChangeText={setQuery} />
       {[...groups].map(([heading, members]) => {
         const card = <Card key="matches">{members.map(renderMatch)}</Card>;
-        return heading ? (
+        return groups.size > 1 ? (
           <Labeled key={heading} label={heading}>
             {card}
           </Labeled>

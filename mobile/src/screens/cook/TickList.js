@@ -9,8 +9,8 @@ import { toggleTick } from "../../store/cooking/cooking";
 import { SPACE } from "../../theme/metrics";
 import TickRow from "./TickRow";
 
-const LETTER_WIDTH = 10;
-const MOST_LETTERS = 10;
+const LETTER_WIDTH = 11;
+const MOST_LETTERS = 9;
 
 /** A dish's `rows` to tick off under a `label`, and quiet `footnotes` beneath them. */
 export default function TickList({ dish, label, rows, footnotes = [], hasLargeNotes = false }) {

@@ -10,6 +10,7 @@ import { selectNeverSuggest, toggleNeverSuggest } from "../../store/settings";
 import { useSaveWithToast } from "../shared/records/useSaveWithToast";
 
 const TITLE = "Never suggested";
+const SUBTITLE = "Tap a recipe to have it suggested again.";
 
 export default function NeverSuggestedRow() {
   const showMenu = useMenu();
@@ -21,10 +22,7 @@ export default function NeverSuggestedRow() {
       label: title,
       onPress: () => saveWithToast(toggleNeverSuggest(id), `${title} can be suggested again`),
     }));
-  const subtitle =
-    items.length > 0
-      ? "Tap a recipe to have it suggested again."
-      : "In Fill my week, open a dish and choose “Never suggest this”.";
+  if (items.length === 0) return null;
 
   return (
     <MenuRow
@@ -32,7 +30,7 @@ export default function NeverSuggestedRow() {
       label={TITLE}
       detail={countOf(items.length, "recipe")}
       endIcon={ChevronRight}
-      onPress={() => showMenu({ title: TITLE, subtitle, items })}
+      onPress={() => showMenu({ title: TITLE, subtitle: SUBTITLE, items })}
     />
   );
 }

@@ -5,11 +5,14 @@ import { dietLines } from "../../../domain/household/people";
 import { selectHousehold, selectHouseholdDiets } from "../../../store/household/household";
 import ScreenRow from "../routing/ScreenRow";
 
+const MOST_DIETS = 2;
+
 /** Sums up the household, and opens its screen. */
 export default function HouseholdRow() {
   const { servings } = useSelector(selectHousehold);
   const diets = useSelector(selectHouseholdDiets);
-  const facts = [servings && countOf(servings, "serving"), ...dietLines(diets)].filter(Boolean);
+  const dietFacts = diets.length > MOST_DIETS ? [countOf(diets.length, "diet")] : dietLines(diets);
+  const facts = [servings && countOf(servings, "serving"), ...dietFacts].filter(Boolean);
   return (
     <ScreenRow
       screen="Household"
