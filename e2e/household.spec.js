@@ -147,6 +147,21 @@ test("a person can be renamed, and removed with Undo", async ({ app }) => {
   await expect(app.button("Eldest Dairy-free with swaps")).toBeVisible();
 });
 
+for (const width of [320, 390]) {
+  test(`ticking an allergy moves no other, at ${width} wide`, async ({ app, page }) => {
+    await page.setViewportSize({ width, height: 844 });
+    await app.open("/settings/diet");
+    await app.press(/^Everyone/);
+    await app.checkbox("Nut-free").waitFor();
+    await app.settle();
+    const chips = await app.checkbox(/-free$/).all();
+    const places = () => Promise.all(chips.map((chip) => chip.boundingBox()));
+    const before = await places();
+    for (const chip of chips) await chip.check();
+    expect(await places()).toEqual(before);
+  });
+}
+
 test("several warnings fold into one line above the shopping list", async ({ app }) => {
   for (const recipe of [PANCAKES, LOAF]) {
     await app.visit(recipe);

@@ -1,27 +1,20 @@
 import { toggled } from "@arrowroot/recipe-rules/collections";
 import { capitalize } from "@arrowroot/recipe-rules/wording";
 import Check from "lucide-react-native/icons/check";
-import { StyleSheet } from "react-native";
-import { useBreakpoints } from "../layout/useBreakpoints";
 import Wrap from "../layout/Wrap";
 import Chip from "./Chip";
 
 const ticked = (isOn) => ({ icon: isOn ? Check : null });
 
-/**
- * Chips of which any number may be on. `chipProps(isOn)` says how each shows that.
- * `inPairs`, none moves when another is ticked.
- */
+/** Chips of which any number may be on. `chipProps(isOn)` says how each shows that. */
 export default function ChipChoices({
   as: Row = Wrap,
   values,
   chosen,
   labelOf = capitalize,
   chipProps = ticked,
-  inPairs,
   onChange,
 }) {
-  const { isCramped } = useBreakpoints();
   return (
     <Row>
       {values.map((value) => {
@@ -33,7 +26,6 @@ export default function ChipChoices({
             label={labelOf(value)}
             checked={isOn}
             isOn={isOn}
-            style={inPairs && !isCramped && styles.half}
             onPress={() => onChange(toggled(chosen, value))}
             {...chipProps(isOn)}
           />
@@ -42,7 +34,3 @@ export default function ChipChoices({
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  half: { flexBasis: "40%", flexGrow: 1 },
-});

@@ -1,17 +1,26 @@
 import { freeOfLabel } from "@arrowroot/recipe-rules/dish/claimWords";
 import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
+import Check from "lucide-react-native/icons/check";
+import Plus from "lucide-react-native/icons/plus";
 import ChipChoices from "../../../components/controls/ChipChoices";
 import SwapSwitch from "../../../components/controls/SwapSwitch";
 import Labeled from "../../../components/layout/Labeled";
+import { useBreakpoints } from "../../../components/layout/useBreakpoints";
 import Text from "../../../components/Text";
 import { isDairyFree } from "../../../domain/household/diet";
 
+// Neither look changes width with its tick, so the next allergy never moves from under the thumb.
+const HALF = { flexBasis: "40%", flexGrow: 1 };
+const inPairs = (isOn) => ({ icon: isOn ? Check : null, style: HALF });
+const alwaysMarked = (isOn) => ({ icon: isOn ? Check : Plus });
+
 /** The free-of toggles of a diet or of the filters, and the opt-in that adds `swapExtras` recipes. */
 export default function FreeOfChoices({ diet, swapExtras, onFlags, onIncludeSwaps, children }) {
+  const { isCramped } = useBreakpoints();
   return (
     <Labeled label="Free of">
       <ChipChoices
-        inPairs
+        chipProps={isCramped ? alwaysMarked : inPairs}
         values={FREE_OF_FLAGS}
         chosen={diet.freeOf}
         labelOf={freeOfLabel}
