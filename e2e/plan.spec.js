@@ -217,6 +217,14 @@ test.describe("Fill my week", () => {
     await expect(app.button(/nothing planned$/)).toHaveText(["Sat 16"]);
   });
 
+  test("gives a dish's size only where it is not the one asked for", async ({ app }) => {
+    await app.open("/queue");
+    await app.press("Fill my week");
+    await expect(app.radio("4 servings")).toBeChecked();
+    await expect(proposal(app, "Thursday, Jan 14")).toContainText("min");
+    await expect(app.overlay()).not.toContainText("4 servings");
+  });
+
   test("leaves out a dish for good, until Settings undoes that", async ({ app }) => {
     const title = await lookAtThursday(app);
     await app.choose("Never suggest this");

@@ -25,9 +25,11 @@ function headStartText(meal, summary) {
   return days > 0 && `start ${days === 1 ? "the day" : `${days} days`} before`;
 }
 
-/** "6 servings", and the fat unless it is as written. */
-export const choiceFacts = (summary, { servings, fat }) =>
-  [countOf(servings, "serving"), fat && fatName(summary, fat)].filter(Boolean);
+/** "6 servings" unless that is the `knownSize`, and the fat unless it is as written. */
+export const choiceFacts = (summary, { servings, fat }, knownSize) =>
+  [servings !== knownSize && countOf(servings, "serving"), fat && fatName(summary, fat)].filter(
+    Boolean,
+  );
 
 /** What a row says under a meal's title. `count` is how many like meals it stands for. */
 export const mealFacts = (meal, summary, choice, count = 1) =>

@@ -44,6 +44,7 @@ export default function FillWeekSheet({ days }) {
           <ProposalLine
             key={proposal.role}
             proposal={proposal}
+            askedSize={servings}
             onReplace={() => replace(proposal)}
             onSkip={() => skip(proposal)}
           />

@@ -10,7 +10,7 @@ import { choiceFacts } from "../../../domain/plan/planText";
 import DishLine from "../DishLine";
 import ProposalSheet from "./ProposalSheet";
 
-export default function ProposalLine({ proposal, onReplace, onSkip }) {
+export default function ProposalLine({ proposal, askedSize, onReplace, onSkip }) {
   const present = usePresent();
   const { isCramped } = useBreakpoints();
   const { day, role, summary, choice, reason } = proposal;
@@ -21,7 +21,11 @@ export default function ProposalLine({ proposal, onReplace, onSkip }) {
     <DishLine
       summary={summary}
       fat={choice.fat}
-      facts={[isSide && "Side", durationText(summary.totalMin), ...choiceFacts(summary, choice)]}
+      facts={[
+        isSide && "Side",
+        durationText(summary.totalMin),
+        ...choiceFacts(summary, choice, askedSize),
+      ]}
       remark={isSide ? null : reason}
       onPress={() => present(ProposalSheet, { summary, choice })}
     >
