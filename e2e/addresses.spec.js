@@ -34,7 +34,7 @@ test("cook mode falls back to the recipe's own size when its address is nonsense
 }) => {
   await app.open(`/recipe/${SOUP.id}/cook?servings=many&units=stones&swapped=maybe`);
   await app.press("All ingredients");
-  await expect(app.overlay()).toContainText(/4 servings.*2 tbsp butter/);
+  await expect(app.overlay()).toContainText(/4\sservings.*2 tbsp butter/);
 });
 
 test("the browser's Back closes an open sheet, and Forward returns", async ({ app, page }) => {

@@ -6,8 +6,9 @@ const FRACTIONS = { 3: "⅛", 6: "¼", 8: "⅓", 9: "⅜", 12: "½", 15: "⅝", 
 
 const FRACTION = `[${Object.values(FRACTIONS).join("")}]`;
 const UNIT = [...UNITS].flatMap(([unit, { plural }]) => (plural ? [plural, unit] : unit)).join("|");
+const OTHER_UNIT = "[cm]m|L|h|min|(second|minute|hour|serving)s?";
 const AMOUNT = new RegExp(
-  `(\\d+ ${FRACTION}|\\d+|${FRACTION})( (${UNIT}|[cm]m|L)\\b( \\(US\\))?)?`,
+  `(\\d+ ${FRACTION}|\\d+|${FRACTION})( (${UNIT}|${OTHER_UNIT})\\b( \\(US\\))?)?`,
   "g",
 );
 

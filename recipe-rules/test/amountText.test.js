@@ -10,6 +10,8 @@ describe("keepAmountsWhole", () => {
     "2~cups~(US) broth",
     "A can holds 1¾~cups, or 400~ml",
     "1~½ onions",
+    "4~servings · 1~h 15~min",
+    "Stir 2 handfuls in for 3~minutes",
     "Put 2 large lemons in 4 glasses",
   ]) {
     it(`gives "${marked}"`, () => {

@@ -1,3 +1,4 @@
+import { keepAmountsWhole } from "@arrowroot/recipe-rules/amountText";
 import X from "lucide-react-native/icons/x";
 import { StyleSheet, View } from "react-native";
 import { row, SPACE } from "../../theme/metrics";
@@ -39,7 +40,7 @@ export default function Sheet({
         </Text>
         {subtitle ? (
           <Text type="small" tone="quiet">
-            {subtitle}
+            {keepAmountsWhole(subtitle)}
           </Text>
         ) : null}
       </View>

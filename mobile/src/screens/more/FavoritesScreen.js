@@ -1,3 +1,4 @@
+import { keepAmountsWhole } from "@arrowroot/recipe-rules/amountText";
 import { SWAP_BADGE_LABEL } from "@arrowroot/recipe-rules/dish/claimWords";
 import { isSwap } from "@arrowroot/recipe-rules/dish/swaps";
 import { durationText } from "@arrowroot/recipe-rules/wording";
@@ -27,7 +28,9 @@ function FavoriteCard({ recipeId, recipeSnapshot }) {
     <Card role="group" aria-label={title}>
       <WarnedRecipeLine
         record={{ recipeId, recipeSnapshot }}
-        detail={summary && `${summary.authorName} · ${durationText(summary.totalMin)}`}
+        detail={
+          summary && `${summary.authorName} · ${keepAmountsWhole(durationText(summary.totalMin))}`
+        }
         remark={isSwapped ? SWAP_BADGE_LABEL : null}
         onPress={() => goTo.recipe(recipeId)}
       >
