@@ -1,13 +1,15 @@
 import { Platform, StyleSheet, View } from "react-native";
 import { SPACE } from "../theme/metrics";
 import IconTile from "./IconTile";
+import { useBreakpoints } from "./layout/useBreakpoints";
 import Text from "./Text";
 
-/** Stands in for missing content. Its children are the ways forward. */
+/** Stands in for missing content. Its children are the ways forward, to which the icon gives way. */
 export default function NothingHere({ icon, message, detail, children }) {
+  const { isShort } = useBreakpoints();
   return (
-    <View style={styles.block}>
-      <IconTile icon={icon} size={72} square />
+    <View style={[styles.block, isShort && styles.short]}>
+      {!isShort && <IconTile icon={icon} size={72} square />}
       <View style={styles.words}>
         <Text type="subtitle" centered textBreakStrategy="balanced" style={styles.balanced}>
           {message}
@@ -33,6 +35,7 @@ const styles = StyleSheet.create({
     paddingTop: 56,
     paddingBottom: SPACE.lg,
   },
+  short: { paddingTop: SPACE.lg },
   words: { gap: SPACE.sm, alignSelf: "stretch" },
   balanced: Platform.select({ web: { textWrap: "balance" }, default: {} }),
   actions: { gap: SPACE.sm, alignSelf: "stretch", marginTop: SPACE.xs },

@@ -8,29 +8,34 @@ import Text from "../Text";
 
 const MOST_LINES = 3;
 const ACTION_WIDTH = 140;
+const LETTER_WIDTH = 7;
 
 export default function QuietToast({ text1: message, props: { actions }, isVisible, hide }) {
   const styles = useStyles();
   const { isCramped, textScale } = useBreakpoints();
   const opacity = useGlide(isVisible ? 1 : 0);
+  if (!isVisible) return null;
+
+  const isCrowded = actions.length > (isCramped ? 0 : 1);
+  // The actions go beneath words that would take more than two lines beside them.
+  const twoLines = { flexBasis: (message.length * LETTER_WIDTH * textScale) / 2 };
 
   function choose(action) {
     hide();
     action.onPress();
   }
 
-  if (!isVisible) return null;
   return (
     <View style={styles.stage}>
       <Animated.View
         style={[
           styles.toast,
-          (isCramped || actions.length > 1) && styles.wrapping,
+          isCrowded && styles.wrapping,
           actions.length === 0 && styles.untouchable,
           { opacity },
         ]}
       >
-        <View style={styles.message}>
+        <View style={[styles.message, isCrowded && twoLines]}>
           <Text type="chip" tone="onToast" numberOfLines={Math.ceil(MOST_LINES * textScale)}>
             {message}
           </Text>
@@ -63,7 +68,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.toast,
     boxShadow: palette.floatShadow,
   },
-  wrapping: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: 0 },
+  wrapping: { width: "100%", flexWrap: "wrap", justifyContent: "flex-end", rowGap: 0 },
   untouchable: { pointerEvents: "none" },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.snug },
   actions: { ...row(SPACE.snug), maxWidth: "100%" },

@@ -65,6 +65,7 @@ export default function SheetFrame({
   const [footerHeight, setFooterHeight] = useState(81);
   const sheet = useRef(null);
   const [isPlaced, setPlaced] = useState(false);
+  const [isScrolled, setScrolled] = useState(false);
   const isHeld = IS_BROWSER && !isPlaced;
   const close = useClose();
 
@@ -120,9 +121,10 @@ export default function SheetFrame({
             <BottomSheetScrollView
               stickyHeaderIndices={[0]}
               keyboardShouldPersistTaps="handled"
+              onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
               style={IS_BROWSER && styles.focusClearance}
             >
-              <View style={styles.head}>{head}</View>
+              <View style={[styles.head, isScrolled && styles.ruled]}>{head}</View>
               <View
                 style={[
                   styles.content,
@@ -168,5 +170,6 @@ const useStyles = themedStyles((palette) => ({
     borderTopRightRadius: RADIUS.control,
     backgroundColor: palette.page,
   },
+  ruled: { boxShadow: `0 1px 0 ${palette.hairline}` },
   content: { gap: SPACE.snug, paddingHorizontal: SPACE.md, paddingTop: SPACE.xs },
 }));

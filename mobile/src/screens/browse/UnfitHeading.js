@@ -25,5 +25,5 @@ export default function UnfitHeading({ count, followsCards, ruledOutBy = "househ
 
 const styles = StyleSheet.create({
   line: { ...row(SPACE.sm), minHeight: TOUCH_TARGET, marginTop: SPACE.xs },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: SPACE.sm },
 });

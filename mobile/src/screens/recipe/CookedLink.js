@@ -8,7 +8,7 @@ import { selectMealsOf } from "../../store/records/history";
 import { selectToday } from "../../store/today";
 import { useGoTo } from "../shared/routing/useGoTo";
 
-export default function CookedLink({ recipeId }) {
+export default function CookedLink({ recipeId, centered }) {
   const goTo = useGoTo();
   const today = useSelector(selectToday);
   const meals = useSelector((state) => selectMealsOf(state, recipeId));
@@ -20,11 +20,12 @@ export default function CookedLink({ recipeId }) {
       icon={History}
       endIcon={ChevronRight}
       onPress={() => goTo.tab("History", { recipe: recipeId })}
-      style={styles.link}
+      style={centered ? styles.centered : styles.link}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  centered: { alignSelf: "center" },
   link: { alignSelf: "flex-start", marginVertical: -10 },
 });

@@ -24,9 +24,9 @@ export default function RemovedRecipe({ recipeId }) {
         detail={was ?? "Connect to the internet to download this recipe again."}
       >
         <BrowseButton />
+        <CookedLink centered recipeId={recipeId} />
       </NothingHere>
       <NoteCard recipeId={recipeId} />
-      <CookedLink recipeId={recipeId} />
     </SubPage>
   );
 }
