@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { findMeasures } from "../src/publish/measures/measures.js";
 import { bothWordings, metricWording } from "../src/publish/measures/metricWording.js";
 import { reword } from "../src/publish/text/spans.js";
+import { readWithRealFoods } from "./support/realFoods.js";
 
 const usWording = (text) => reword(text, findMeasures(text), ({ us }) => us);
 
@@ -118,4 +119,21 @@ test("text that both systems share has the fan figure too", () => {
     bothWordings("Give them 8 minutes at 300°F, in a ½-inch layer."),
     "Give them 8 minutes at 300°F (150°C, 130°C fan), in a ½-inch (1 cm) layer.",
   );
+});
+
+test("a metric cook grills what a US cook broils", () => {
+  const { recipe } = readWithRealFoods(["4 carrots"], {
+    steps: ["Heat the broiler. Broil the carrots for 5 minutes."],
+    keeping: "Reheat under the broiler.",
+  });
+  const [{ textUS, textMetric, timers }] = recipe.steps;
+  assert.equal(textUS, "Heat the broiler. Broil the carrots for 5 minutes.");
+  assert.equal(textMetric, "Heat the grill. Grill the carrots for 5 minutes.");
+  assert.deepEqual(timers, [{ seconds: 300, action: "Broil (grill)" }]);
+  assert.equal(recipe.keeping, "Reheat under the broiler (grill).");
+});
+
+test("a London broil and a broiler chicken keep their names", () => {
+  const text = "as for London broil or a broiler chicken";
+  assert.equal(metricWording(text), text);
 });

@@ -1,3 +1,4 @@
+import { bothWordings } from "../measures/metricWording.js";
 import { stepProblems } from "../prose/checkProse.js";
 import { chooseWording, hasBrokenChoice, unusedWordings } from "../swaps/choices.js";
 import { awkwardWordings } from "../swaps/swapWording.js";
@@ -61,7 +62,7 @@ function listsOf(parts, index, { lines, uses }) {
     earlierIds: [...new Set(earlier.map(({ line }) => line.id))],
     timers: parts
       .filter(({ kind }) => kind === "timer")
-      .map(({ seconds, action }) => ({ seconds, ...(action && { action }) })),
+      .map(({ seconds, action }) => ({ seconds, ...(action && { action: bothWordings(action) }) })),
   };
   return Object.fromEntries(Object.entries(lists).filter(([, list]) => list.length > 0));
 }

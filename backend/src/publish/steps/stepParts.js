@@ -1,5 +1,6 @@
 // A step is read into parts, and each of its wordings is put together from them.
 import { findTimes } from "@arrowroot/recipe-rules/stepTimes";
+import { findKitchenWords } from "../measures/kitchenWords.js";
 import { findMeasures } from "../measures/measures.js";
 import { wordsWithFat } from "../swaps/swapWording.js";
 import { withoutOverlaps } from "../text/spans.js";
@@ -7,8 +8,8 @@ import { findAsides } from "./asides.js";
 import { readMentions } from "./stepMentions.js";
 
 /**
- * @typedef {object} Part A Mention, a Measure or a StepTime, or the text between them.
- * @property {"text"|"aside"|"share"|"ingredient"|"timer"|"temperature"|"size"|"amount"} kind
+ * @typedef {object} Part A Mention, a Measure, a kitchen word or a StepTime, or the text between them.
+ * @property {"text"|"word"|"aside"|"share"|"ingredient"|"timer"|"temperature"|"size"|"amount"} kind
  * @property {string} words As typed, unless they would be wrong for the cook in either system.
  * @property {string} [us]
  * @property {string} [metric]
@@ -28,6 +29,7 @@ export function readParts(text, reader) {
     ...findMeasures(text),
     ...ofKind("ingredient", mentions),
     ...ofKind("timer", findTimes(text)),
+    ...ofKind("word", findKitchenWords(text)),
   ]);
   const textBefore = (index) => ({
     kind: "text",
