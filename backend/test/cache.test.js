@@ -38,6 +38,10 @@ for (const [change, make] of Object.entries({
   },
   "a copy of a recipe under another id": (desk) => desk.writeRecipe("bisque"),
   "a food's new class": zingWith({ classes: "nut" }),
+  "a food's new caution": zingWith({ caution: "Mind the spines." }),
+  "a food's new FODMAP cap": zingWith({ fodmap: "1 g" }),
+  "a new food that a step names": (desk) =>
+    desk.write("foods/new.yaml", foodsText({ name: "warm", classes: "nut" })),
   "a food's new link to a recipe": zingWith({ recipe: "carrot-soup" }),
   "a fault in a food": zingWith({ aisle: "Nowhere" }),
   "new nutrients": (desk) => desk.write("nutrients.yaml", "zing: 40, 1, 9, 2, 0, 5, estimate"),
@@ -88,6 +92,21 @@ test("a sound file is read once, and a faulty one every time", (t) => {
     save();
   }
   assert.deepEqual([...read, ...problems], ["sound 1", "faulty 1", "faulty 2"]);
+});
+
+test("a food's new weight has only the recipes that use it read again", (t) => {
+  const { desk } = warmDesk(t);
+  const entries = new Map();
+  const entryFor = (...inputs) =>
+    entries.get(`${inputs}`) ?? entries.set(`${inputs}`, {}).get(`${inputs}`);
+  const inMemory = { shelfFor: () => ({ entryFor, save() {} }) };
+  const before = outcomeOf(desk, inMemory).recipes;
+  zingWith({ cup: "90 g" })(desk);
+  const readAgain = outcomeOf(desk, inMemory).recipes.filter((each) => !before.includes(each));
+  assert.deepEqual(
+    readAgain.map(({ id }) => id),
+    ["mash"],
+  );
 });
 
 test("a picture that passed is checked again once it is replaced", async (t) => {

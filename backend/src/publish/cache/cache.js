@@ -60,7 +60,7 @@ function openShelf(file, tool) {
 
   function save() {
     const values = [...entries].flatMap(([key, { value }]) => (value ? [[key, value]] : []));
-    if (values.every(([key]) => stored.has(key))) return;
+    if (values.every(([key, value]) => stored.get(key) === value)) return;
     unlessDiskFails(() => {
       store(file, tool, new Map(values));
       dropOldShelves(path.dirname(file));

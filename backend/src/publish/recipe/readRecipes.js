@@ -1,7 +1,7 @@
 import { readThrough } from "../cache/cache.js";
+import { foodIdsOf, tableHashes } from "../cache/tableHashes.js";
 import { readSource } from "../files/sourceFiles.js";
 import { placeOf } from "../files/yamlFile.js";
-import { fullHashOf } from "../hashOf.js";
 import { fodmapObstacles } from "./fodmap.js";
 import { readRecipe } from "./readRecipe.js";
 
@@ -21,15 +21,21 @@ export const readInFull = (files, tables, problems) =>
 /** The BriefReading of each file that can be read. Only what is not on the `shelf` is read anew. */
 export function readInBrief(files, { foods, nutrients, authors }, problems, shelf) {
   // A recipe is handed only the tables that are in its key.
-  const tablesHash = fullHashOf(JSON.stringify([foods.all, [...nutrients], authors]));
+  const tables = { foods, nutrients, authors };
+  const hashes = tableHashes(tables);
   function read(source) {
-    const { recipe, lines } = readRecipe(source, { foods, nutrients, authors }, problems) ?? {};
-    return recipe && { recipe, isLowFodmapInFull: fodmapObstacles(lines, 1).length === 0 };
+    const { recipe, lines } = readRecipe(source, tables, problems) ?? {};
+    if (!recipe) return undefined;
+    const foodIds = foodIdsOf(lines);
+    const reading = { recipe, isLowFodmapInFull: fodmapObstacles(lines, 1).length === 0 };
+    return { reading, foodIds, foodsHash: hashes.ofFoods(foodIds) };
   }
+  const isStale = ({ foodIds, foodsHash }) => hashes.ofFoods(foodIds) !== foodsHash;
 
   const readings = sourcesOf(files, problems).flatMap((source) => {
-    const entry = shelf.entryFor(tablesHash, source.file, source.text);
-    const reading = readThrough(entry, problems, () => read(source));
+    const entry = shelf.entryFor(hashes.everyRecipe, source.file, source.text);
+    if (entry.value && isStale(entry.value)) entry.value = undefined;
+    const { reading } = readThrough(entry, problems, () => read(source)) ?? {};
     return reading ? { ...reading, place: placeOf(source, problems) } : [];
   });
   shelf.save();
