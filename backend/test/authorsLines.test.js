@@ -2,6 +2,7 @@ import { scaleAmount, showAmount } from "@arrowroot/recipe-rules/amounts";
 import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
+import { eatenGramsOf } from "../src/publish/amounts/eatenGrams.js";
 import { amountOf } from "../src/publish/amounts/metricAmount.js";
 import { readRealLine, realFoods } from "./support/foods.js";
 import { readWithRealFoods } from "./support/realFoods.js";
@@ -84,8 +85,60 @@ for (const [typed, reading] of [
   ["Scant teaspoon ground cumin", "1 tsp ground cumin, scant"],
   ["2 carrots thinly sliced crosswise", "2 carrot, thinly sliced crosswise"],
   ["Seeds from 5 cardamom pods", "5 cardamom pod, seeds only"],
-  ["10 sage leaves, 2 chopped", "10 fresh sage leaf, 2 chopped"],
+  ["10 sage leaves, 2 chopped", "10 fresh sage leaf, 1/5 of them chopped"],
+  ["5 lime wedges", "5 wedges lime"],
+  ["7 radicchio leaves", "7 leaves radicchio"],
+  ["3 strips lemon peel", "3 strips lemon zest"],
+  ["15 strands of saffron", "15 threads saffron"],
+  ["5 round tomatoes", "5 tomato, round"],
+  ["7 dashes hot sauce", "hot sauce, seven dashes"],
+  ["Several grinds of pepper", "black pepper, several grinds"],
+  ["½ lemon, cut into 3 wedges", "½ lemon, cut into 3 wedges per half"],
+  ["150 g/3 eggs", "5 ¼ oz [150 g] egg"],
   ["2 red apples", "2 apple, red"],
+  ["A generous ¾ teaspoon sea salt", "¾ tsp sea salt, generous"],
+  ["1 x 50cl bottle dry cider", "2 cups [500 ml] hard cider"],
+  ["1 bottle Merlot", "3 ¼ cups [750 ml] red wine"],
+  ["Two 7 oz (200 g) jars capers", "14 oz [400 g] capers"],
+  ["One ½-pint basket blueberries", "1 cup [150 g] blueberries"],
+  ["½ of a 28-ounce can crushed tomatoes", "14 oz [400 g] crushed tomatoes"],
+  ["¼ cup (½ stick) plus 1 tbsp butter", "5 tbsp [70 g] butter"],
+  ["3 oz (¾ stick/85 g) butter", "3 oz [85 g] butter"],
+  ["2 envelopes gelatin (about 5 tsp)", "5 tsp gelatin"],
+  ["2 cans (14 oz) crushed tomatoes", "28 oz [800 g] crushed tomatoes"],
+  ["3 zucchini (12 oz)", "3 zucchini"],
+  ["3 leeks (7 oz)", "3 leek"],
+  ["10 g/⅓ oz shallot", "⅜ oz [10 g] shallot"],
+  ["2 tsp grated or minced ginger", "2 tsp fresh ginger, grated or minced"],
+  ["Clarified butter or ghee, for frying", "ghee, for frying"],
+  ["3 fist-sized beets", "3 beet, fist-sized"],
+  ["2 white fish fillets (cod or hake)", "2 white fish fillet, cod or hake"],
+  ["2 tbsp water, to cover the dried figs", "2 tbsp water, to cover the dried figs"],
+  ["One 6-ounce blackberries", "6 oz [170 g] blackberries"],
+  ["5 chicken thighs with skin and bone", "5 bone-in chicken thigh, with skin and bone"],
+  ["30 grinds of pepper", "black pepper, many grinds"],
+  ["3 T-bone steaks", "3 T-bone steak"],
+  ["4 thin slices ginger", "4 slices fresh ginger, thin"],
+  ["1 piece ginger (2 inches), grated", "2 tbsp fresh ginger, grated"],
+  ["3-inch piece of cinnamon", "1 cinnamon stick, 3-inch"],
+  ["3 eggs, yolks only", "3 egg yolk"],
+  ["Whites of 5 large eggs", "5 egg white, large"],
+  ["3 breasts of duck", "3 duck breast"],
+  ["1 cantaloupe melon", "1 cantaloupe"],
+  ["1 tbsp Bragg cider vinegar", "1 tbsp apple cider vinegar, Bragg"],
+  ["3 skinny Cornish leeks", "3 leek, skinny, Cornish"],
+  [
+    "1 lb cod, cut into 4 portions",
+    "1 lb [450 g] cod fillet, cut into portions of about 4 oz each",
+  ],
+  ["3 pears, cut into 4 wedges", "3 pear, cut into 4 wedges each"],
+  ["1 egg, beaten with 2 tsp water", "1 egg, beaten with 2 tsp water each"],
+  ["1 head romaine, washed, dried, torn", "1 head romaine lettuce, washed, dried, torn"],
+  ["2 oz wild garlic", "2 oz [60 g] wild garlic"],
+  ["9 Thai basil leaves", "9 leaves Thai basil"],
+  ["7 ready-to-eat apricots", "7 dried apricot"],
+  ["6 chicken breast tenders", "6 chicken tender"],
+  ["2 tbsp chopped fennel fronds", "2 tbsp fennel fronds, chopped"],
   ["2 ripe but firm Conference pears", "2 pear, ripe but firm, Conference"],
   ["5-pound chicken", "1 whole chicken, about 5 lb each"],
   ["10 black peppercorns", "10 black peppercorns"],
@@ -126,7 +179,7 @@ for (const [typed, question] of [
   ["2 cans tomatoes", /'cans' comes in many sizes/],
   ["2 x 400g chopped tomatoes", /canned diced tomatoes/],
   ["2 tbsp store-bought mayonnaise", /Only homemade mayonnaise.*Remove 'store-bought'/],
-  ["4 lemon wedges", /'wedges' cannot be scaled/],
+  ["4 pineapple chunks", /'chunks' cannot be scaled/],
   ["2 cups chicken or beef broth", /chicken broth or beef broth\?/],
   ["2 tbsp parsley, chives or chervil", /parsley or chives\?/],
   ["Parsley, dill and chervil sprigs", /parsley or fresh dill\?/],
@@ -143,6 +196,32 @@ for (const [typed, question] of [
   ["1 tsp Tajín", /^Unknown food 'Tajín'\. Add it to the food table\.$/],
   ["2 tbsp macadamia butter", /^Unknown food 'macadamia butter'\. Add it to the food table\.$/],
   ["4 oz (2 tbsp) butter", /not the same amount/],
+  ["5 1/4-inch slices ginger", /a count and a thickness/],
+  ["3 1/2-pound pieces of cod", /a count and a size/],
+  ["½ can (7 oz) crushed tomatoes", /Add 'each' or 'in total'/],
+  ["3 cans (about 6 cups) beef broth", /Add 'each' or 'in total'/],
+  ["1 tsp hot sesame oil", /'hot' does not fit toasted sesame oil/],
+  ["1 cup hot cocoa", /'hot' does not fit cocoa powder/],
+  ["9 lb fresh ham", /cured ham, or leg of pork/],
+  ["1 lb duck fillets", /duck breast/],
+  ["8 oz grilled lamb shoulder", /'grilled' does not fit/],
+  ["4 oz marinated mushrooms", /'marinated' does not fit/],
+  ["3 salted duck eggs", /'salted' does not fit/],
+  ["1 (14 oz) can Mexican diced tomatoes", /'mexican' does not fit/],
+  ["3 lime twists", /Unknown food/],
+  ["¾ cup toasted coconut", /shredded coconut, coconut flakes or fresh coconut/],
+  ["1 lb sardines", /fresh sardines or canned sardines/],
+  ["3 crabs (about 2 lb each)", /whole crab or crabmeat/],
+  ["50 g coriander, rinsed", /cilantro, coriander seeds or ground coriander/],
+  ["6 grilled artichokes, drained", /artichoke hearts from a jar/],
+  ["4 oz pork rind, parboiled", /pork skin/],
+  ["2 cups beef stock, from cubes", /usually hide wheat/],
+  ["2 x 500g sea bass", /its fillets, or the whole fish/],
+  ["2 duck crowns (3 lb each)", /duck/],
+  ["2 cups pineapple, drained", /fresh fruit or the canned one/],
+  ["2 tbsp olive", /olives or olive oil/],
+  ["3 tbsp light mayonnaise", /Only homemade mayonnaise/],
+  ["1 tsp McCormick curry powder", /'mccormick' does not fit/],
   ["1 tsp pink salt", /'pink' does not fit sea salt/],
   ["2 red and green peppers", /'red' does not fit green bell pepper/],
   ["2 tsp fresh tarragon, or ½ tsp dried", /Which is it: fresh tarragon or ½ tsp dried/],
@@ -177,6 +256,36 @@ for (const typed of [
     assert.match(readWithRealFoods([typed]).messages, /walnuts|peanuts|almond|honey|soy/);
   });
 }
+
+for (const typed of ["3 eggs plus one yolk", "2 chicken breasts, cut into 8 pieces"]) {
+  test(`'${typed}' is not published for every size`, () => {
+    const { messages } = readWithRealFoods([typed], { sizes: [4, 8, 12] });
+    assert.match(messages, /would be wrong at other sizes/);
+  });
+}
+
+for (const [size, metric] of [
+  ["1.5cm/½in", "1.5 cm"],
+  ["2½cm/1in", "2.5 cm"],
+  ["½ in (13mm)", "13 mm"],
+  ["3-4mm", "3-4 mm"],
+]) {
+  test(`a note's '${size}' keeps its author's metric figure`, () => {
+    const { recipe } = readWithRealFoods([`4 carrots, cut into ${size} slices`]);
+    assert.equal(recipe.ingredients[0].noteMetric, `cut into ${metric} slices`);
+  });
+}
+
+test("eight slices of a tomato weigh as much as one tomato", () => {
+  const [sliced, whole] = ["8 slices tomato", "1 tomato"].map((typed) => readRealLine(typed).line);
+  assert.equal(eatenGramsOf(sliced), eatenGramsOf(whole));
+});
+
+test("a step may call a listed meat cooked, but no other", () => {
+  const messagesOf = (step) => readWithRealFoods(["1 lb ground beef"], { steps: [step] }).messages;
+  assert.equal(messagesOf("Stir in the cooked beef."), "");
+  assert.match(messagesOf("Stir in the cooked pork."), /'cooked pork' is not among/);
+});
 
 test("a weight of about one bird is not published as several", () => {
   const nameAfter = (weight) =>

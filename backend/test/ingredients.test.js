@@ -86,7 +86,7 @@ for (const [line, message] of [
   ["1 cup almond four", /^Unknown food 'almond four'\. Did you mean almond flour\?$/],
   ["1 cup almnd flour", /Did you mean almond flour\?/],
   ["1 tbsp mint", /Did you mean fresh mint or dried mint\?/],
-  ["2 Amalfi lemons", /If it is lemon, move the other words after a comma/],
+  ["2 Sorrento lemons", /If it is lemon, move the other words after a comma/],
   ["2 kohlrabi", /Add it to the food table/],
   ["1 cup brown rice", /The diet rules out 'brown rice' \(grain\)/],
   ["1 cup carrots", /no cup weight for carrot/],

@@ -38,7 +38,7 @@ for (const [typed, name, note] of [
 }
 
 for (const [typed, message] of [
-  ["1 lb anchovies, fresh", /^'fresh' does not fit anchovy fillet.* food table if it is new\.$/],
+  ["1 lb bamboo shoots, fresh", /^'fresh' does not fit bamboo shoots.* food table if it is new\.$/],
   ["1 bunch ground coriander", /^'bunch'/],
   ["2 sheets gelatin powder", /^'sheet'/],
   ["1 tsp cumin, whole", /Did you mean cumin seeds\?/],
@@ -50,15 +50,15 @@ for (const [typed, message] of [
   ["1 tbsp parsley, preferably dried", /^'dried'/],
   ["1 cup blackberries, freeze-dried", /^'dried'/],
   ["1 lb kale, frozen", /^'frozen'/],
-  ["6 oz clams, from a can", /^'from a can'/],
-  ["2 peaches, canned", /^'canned'/],
+  ["6 oz mussels, from a can", /^'from a can'/],
+  ["2 plums, canned", /^'canned'/],
   ["1 lb beets, pickled", /^'pickled'/],
   ["2 trout, hot-smoked", /^'smoked'/],
-  ["1 lb beef chuck, ground", /^'ground'/],
+  ["1 lb beef brisket, ground", /^'ground'/],
   ["2 lb cod, bone-in", /^'bone-in'/],
   ["4 lamb shanks, boneless", /^'boneless'/],
   ["1 cup shredded coconut, honey-sweetened", /^'sweetened'/],
-  ["1 tsp sea salt, kosher", /^'kosher'/],
+  ["1 tsp flaky sea salt, kosher", /^'kosher'/],
   ["1 lb cod, salted", /^'salted'/],
   ["1 cup scallion greens, white and green parts", /^'white'/],
   ["1 lb mussels, precooked", /^'precooked'/],

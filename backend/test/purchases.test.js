@@ -63,7 +63,7 @@ for (const [meals, system, text, need] of PURCHASES) {
 }
 
 test("a line that cannot be bought is refused, with what to add", () => {
-  assert.match(readWithRealFoods(["1 bunch parsnips"]).messages, /write 'sold: bunch of … g'/);
+  assert.match(readWithRealFoods(["3 drops parsnip"]).messages, /Give a weight or a volume/);
   const messagesFor = (entry) => {
     const table = readFoods({ name: "quandong", classes: "none", cup: "150 g", ...entry }).foods;
     const messages = [];

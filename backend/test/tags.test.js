@@ -19,7 +19,7 @@ test("a quick, freezable main is tagged so without being told", () => {
 
 for (const [tag, line, message] of [
   ["squash", "2 zucchini", /names squash, which the recipe does not list/],
-  ["Winter Squashes", "2 carrots", /names Squashes/],
+  ["Autumn Squashes", "2 carrots", /names Squashes/],
   ["lamb stew", "1 lb beef chuck", /names lamb/],
   ["butter chicken", "1 lb chicken breasts", /write 'like butter chicken'/],
   ["vegetarian", "1 tbsp fish sauce", /untrue with fish sauce/],

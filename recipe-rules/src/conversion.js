@@ -2,12 +2,13 @@
 // by the food's own weights between them. A unit of null counts pieces.
 
 const GRAMS_PER_OUNCE = 28.3495;
+const PARTS_OF_A_WHOLE = { leaf: 16, slice: 8, strip: 8, wedge: 6 };
 
 // In teaspoons, grams and pieces.
 const SIZES = {
   volume: { cup: 48, "fl oz": 6, tbsp: 3, tsp: 1, l: 200, ml: 0.2 },
   weight: { lb: 16 * GRAMS_PER_OUNCE, oz: GRAMS_PER_OUNCE, kg: 1000, g: 1 },
-  piece: { clove: 1, head: 1, sheet: 1, slice: 1, sprig: 1, stalk: 1 },
+  piece: { clove: 1, head: 1, leaf: 1, sheet: 1, slice: 1, sprig: 1, stalk: 1, strip: 1, wedge: 1 },
 };
 
 const SCALES = new Map([
@@ -26,7 +27,9 @@ export const withTrimmings = (grams, { edibleShare }) => grams / (edibleShare ??
 function gramsIn(unit, food) {
   const { kind, size } = SCALES.get(unit) ?? {};
   if (kind === "weight") return size;
-  if (kind === "piece") return food.gramsEach;
+  // A lemon or a lettuce weighs `gramsEach` whole, where bacon weighs that by the slice.
+  const isWhole = food.plural || food.sold?.as === "head";
+  if (kind === "piece") return food.gramsEach / ((isWhole && PARTS_OF_A_WHOLE[unit]) || 1);
   return kind && withTrimmings((food.gramsPerCup * size) / SIZES.volume.cup, food);
 }
 

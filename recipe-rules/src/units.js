@@ -26,10 +26,14 @@ export const UNITS = new Map(
     clove: { plural: "cloves", counted: true },
     drop: { plural: "drops", counted: true },
     head: { plural: "heads", counted: true },
+    leaf: { plural: "leaves", counted: true },
     sheet: { plural: "sheets", counted: true },
     slice: { plural: "slices", counted: true },
     sprig: { plural: "sprigs", counted: true },
     stalk: { plural: "stalks", counted: true },
+    strip: { plural: "strips", counted: true },
+    thread: { plural: "threads", counted: true },
+    wedge: { plural: "wedges", counted: true },
   }),
 );
 

@@ -1,6 +1,6 @@
 - name: almond flour
   id: almond-flour
-  spellings: [blanched almond flour, ground almonds]
+  spellings: [blanched almond flour, ground almonds, ground blanched almonds]
   otherNames: [almond meal]
   short: [flour]
   aisle: Baking
@@ -224,7 +224,7 @@
 
 - name: shredded coconut
   id: shredded-coconut
-  spellings: [unsweetened shredded coconut, desiccated coconut]
+  spellings: [unsweetened shredded coconut, desiccated coconut, dessicated coconut, dried coconut]
   otherNames: [grated coconut]
   short: [coconut]
   aisle: Baking
@@ -238,8 +238,7 @@
 
 - name: coconut flakes
   id: coconut-flakes
-  spellings: [unsweetened coconut flakes, flaked coconut]
-  otherNames: [coconut chips]
+  spellings: [unsweetened coconut flakes, flaked coconut, coconut chips]
   short: [coconut]
   aisle: Baking
   forms: [dried]
@@ -347,7 +346,7 @@
 
 - name: instant yeast
   id: instant-yeast
-  spellings: [instant dry yeast, fast-action yeast, fast-action dried yeast, rapid-rise yeast, quick-rise yeast, easy-blend yeast, easy-blend dried yeast, instant dried yeast, quick-rising dry yeast, quick-rising yeast, rapid-rising yeast]
+  spellings: [instant dry yeast, fast-action yeast, fast-action dried yeast, rapid-rise yeast, quick-rise yeast, easy-blend yeast, easy-blend dried yeast, instant dried yeast, quick-rising dry yeast, quick-rising yeast, rapid-rising yeast, quick yeast, fast-acting yeast, fast-rising yeast, quick-action yeast, fast-acting dried yeast, quick-action dried yeast]
   short: [yeast]
   aisle: Baking
   classes: none
@@ -420,7 +419,7 @@
 
 - name: espresso powder
   id: espresso-powder
-  spellings: [instant espresso powder, instant espresso, instant coffee, instant coffee granules, instant coffee powder]
+  spellings: [instant espresso powder, instant espresso, instant espresso coffee, instant espresso coffee powder]
   short: [espresso, coffee]
   aisle: Baking
   classes: none
@@ -445,7 +444,7 @@
 
 - name: peppermint extract
   id: peppermint-extract
-  spellings: [mint extract]
+  spellings: [mint extract, peppermint essence]
   short: [extract, peppermint]
   aisle: Baking
   classes: none
@@ -458,6 +457,7 @@
 
 - name: lemon extract
   id: lemon-extract
+  spellings: [lemon essence]
   short: [extract]
   aisle: Baking
   classes: none
@@ -503,6 +503,7 @@
 
 - name: fresh yeast
   id: fresh-yeast
+  spellings: [compressed yeast]
   exact: true
   short: [yeast]
   aisle: Baking
@@ -528,6 +529,7 @@
 
 - name: orange extract
   id: orange-extract
+  spellings: [orange essence]
   short: [extract]
   aisle: Baking
   classes: none
@@ -579,7 +581,7 @@
 
 - name: tapioca pearls
   id: tapioca-pearls
-  spellings: [pearl tapioca]
+  spellings: [pearl tapioca, quick-cooking tapioca, instant tapioca]
   short: [tapioca]
   aisle: Baking
   classes: none
@@ -588,3 +590,39 @@
   cup: 152 g
   buy: Only tapioca, with no sugar
   buyVital: true
+
+- name: instant coffee
+  id: instant-coffee
+  spellings: [instant coffee granules, instant coffee powder, instant coffee crystals, coffee granules]
+  short: [coffee]
+  aisle: Baking
+  forms: [dried, ground]
+  classes: none
+  families: [coffee]
+  fodmap: 4 g
+  cup: 48 g
+  buy: Only coffee, with no chicory or barley
+  buyVital: true
+
+- name: anise extract
+  id: anise-extract
+  short: [extract]
+  aisle: Baking
+  classes: none
+  families: [anise]
+  fodmap: low
+  cup: 208 g
+  liquid: true
+  buy: No sugar or corn syrup
+  buyVital: true
+
+- name: agar flakes
+  id: agar-flakes
+  spellings: [agar-agar flakes]
+  short: [agar]
+  aisle: Baking
+  classes: none
+  families: [seaweed]
+  fodmap: low
+  cup: 40 g
+  buy: Unsweetened

@@ -1,7 +1,7 @@
 - name: egg
   id: egg
   plural: eggs
-  spellings: [whole egg]
+  spellings: [whole egg, brown egg]
   otherNames: [hen's egg]
   short: [yolk, egg yolk, egg white]
   aisle: Eggs & Dairy
@@ -123,7 +123,7 @@
 
 - name: toasted sesame oil
   id: toasted-sesame-oil
-  spellings: [sesame oil, roasted sesame oil, dark sesame oil, Asian sesame oil, sesame seed oil, dark sesame seed oil, Chinese sesame oil, Asian dark sesame oil, Oriental sesame oil]
+  spellings: [sesame oil, roasted sesame oil, dark sesame oil, Asian sesame oil, sesame seed oil, dark sesame seed oil, Chinese sesame oil, Asian dark sesame oil, Oriental sesame oil, dark roasted sesame oil]
   short: [oil]
   aisle: Oils & Vinegars
   classes: [sesame]
@@ -234,6 +234,7 @@
 
 - name: light olive oil
   id: light-olive-oil
+  spellings: [refined olive oil, extra-light olive oil]
   otherNames: [neutral oil, cooking oil]
   short: [oil, olive oil]
   aisle: Oils & Vinegars

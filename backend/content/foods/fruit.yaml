@@ -26,8 +26,7 @@
 
 - name: lemon zest
   id: lemon-zest
-  spellings: [lemon rind]
-  otherNames: [lemon peel]
+  spellings: [lemon rind, lemon peel, pared lemon zest]
   short: [lemon, zest]
   aisle: Produce
   classes: none
@@ -36,6 +35,7 @@
   cup: 96 g
   partOf: lemon
   yield: 1 tbsp
+  each: 1 g
 
 - name: lime
   id: lime
@@ -65,8 +65,7 @@
 
 - name: lime zest
   id: lime-zest
-  spellings: [lime rind]
-  otherNames: [lime peel]
+  spellings: [lime rind, lime peel, pared lime zest]
   short: [lime, zest]
   aisle: Produce
   classes: none
@@ -75,6 +74,7 @@
   cup: 96 g
   partOf: lime
   yield: 2 tsp
+  each: 1 g
 
 - name: orange
   id: orange
@@ -93,7 +93,7 @@
 
 - name: orange juice
   id: orange-juice
-  spellings: [fresh orange juice, blood orange juice]
+  spellings: [fresh orange juice, blood orange juice, bitter orange juice]
   short: [orange, juice]
   aisle: Produce
   classes: none
@@ -107,7 +107,7 @@
 
 - name: orange zest
   id: orange-zest
-  spellings: [orange rind]
+  spellings: [orange rind, fresh orange peel, pared orange zest, blood orange zest]
   otherNames: [orange peel]
   short: [orange, zest]
   aisle: Produce
@@ -117,6 +117,7 @@
   cup: 96 g
   partOf: orange
   yield: 1 tbsp
+  each: 2 g
 
 - name: grapefruit
   id: grapefruit
@@ -149,7 +150,7 @@
 - name: Granny Smith apple
   id: granny-smith-apple
   plural: Granny Smith apples
-  spellings: [green apple, tart apple]
+  spellings: [green apple]
   otherNames: [cooking apple]
   short: [apple, fruit]
   aisle: Produce
@@ -351,6 +352,7 @@
 - name: cantaloupe
   id: cantaloupe
   plural: cantaloupe
+  spellings: [Charentais melon]
   otherNames: [rockmelon, melon]
   short: [melon, fruit]
   aisle: Produce
@@ -425,6 +427,7 @@
 
 - name: cranberries
   id: cranberries
+  plural: cranberries
   spellings: [fresh cranberries]
   short: [berries, fruit]
   aisle: Produce
@@ -433,6 +436,7 @@
   fodmap: 50 g
   fodmapTypes: [oligosaccharides]
   cup: 100 g
+  each: 1.5 g
   sold: bag of 12 oz
   soldMetric: bag of 300 g
 
@@ -480,6 +484,7 @@
 
 - name: raisins
   id: raisins
+  plural: raisins
   spellings: [dark raisins, black raisins]
   otherNames: [dried grapes]
   short: [fruit]
@@ -489,11 +494,12 @@
   families: [grape, raisins, dried fruit]
   fodmap: high
   cup: 145 g
+  each: 0.5 g
   sold: weight
 
 - name: golden raisins
   id: golden-raisins
-  spellings: [sultanas, white raisins, yellow raisins]
+  spellings: [sultanas, white raisins, yellow raisins, golden sultanas]
   short: [raisins, fruit]
   aisle: Baking
   forms: [dried]
@@ -506,6 +512,7 @@
 - name: dried apricot
   id: dried-apricot
   plural: dried apricots
+  spellings: [ready-to-eat apricot]
   short: [apricot, fruit]
   aisle: Baking
   classes: none
@@ -557,6 +564,7 @@
 
 - name: frozen strawberries
   id: frozen-strawberries
+  plural: frozen strawberries
   short: [strawberries, berries, fruit]
   aisle: Frozen
   classes: none
@@ -564,6 +572,7 @@
   fodmap: 65 g
   fodmapTypes: [fructose]
   cup: 149 g
+  each: 11 g
   sold: bag of 12 oz
   soldMetric: bag of 400 g
   buy: Unsweetened
@@ -664,7 +673,7 @@
 - name: clementine
   id: clementine
   plural: clementines
-  spellings: [mandarin, mandarin orange, tangerine, satsuma]
+  spellings: [mandarin, mandarin orange, satsuma]
   short: [fruit]
   aisle: Produce
   classes: none
@@ -777,6 +786,7 @@
 
 - name: mixed berries
   id: mixed-berries
+  spellings: [fresh berries, summer berries, assorted berries]
   short: [berries, fruit]
   aisle: Produce
   classes: none
@@ -809,6 +819,7 @@
   cup: 96 g
   partOf: grapefruit
   yield: 2 tbsp
+  each: 2 g
 
 - name: dried currants
   id: dried-currants
@@ -836,7 +847,7 @@
 
 - name: frozen mixed berries
   id: frozen-mixed-berries
-  spellings: [frozen berries]
+  spellings: [frozen berries, frozen summer fruits, frozen forest fruits, frozen summer berries]
   short: [berries, fruit]
   aisle: Frozen
   classes: none
@@ -849,12 +860,14 @@
 
 - name: frozen cherries
   id: frozen-cherries
+  plural: frozen cherries
   short: [cherries, fruit]
   aisle: Frozen
   classes: none
   families: [cherries]
   fodmap: high
   cup: 155 g
+  each: 7 g
   sold: bag of 12 oz
   soldMetric: bag of 400 g
   buy: Pitted and unsweetened
@@ -1214,3 +1227,75 @@
   sold: weight
   buy: With no added sugar
   buyVital: true
+
+- name: pomelo
+  id: pomelo
+  plural: pomelos
+  aisle: Produce
+  classes: none
+  families: [grapefruit]
+  fodmap: high
+  cup: 190 g
+  each: 1000 g
+  edible: 56%
+  sold: piece
+
+- name: greengage
+  id: greengage
+  plural: greengages
+  aisle: Produce
+  classes: none
+  families: [plum]
+  fodmap: high
+  cup: 165 g
+  each: 30 g
+  sold: weight
+
+- name: damson
+  id: damson
+  plural: damsons
+  aisle: Produce
+  classes: none
+  families: [plum]
+  fodmap: high
+  cup: 165 g
+  each: 15 g
+  sold: weight
+
+- name: dragon fruit
+  id: dragon-fruit
+  plural: dragon fruit
+  aisle: Produce
+  classes: none
+  families: [dragon fruit]
+  fodmap: low
+  cup: 180 g
+  each: 400 g
+  edible: 65%
+  sold: piece
+
+- name: frozen banana
+  id: frozen-banana
+  plural: frozen bananas
+  short: [banana]
+  aisle: Frozen
+  classes: none
+  families: [banana]
+  fodmap: 35 g
+  cup: 150 g
+  each: 118 g
+  sold: weight
+  buy: Only fruit, with no sugar or coating
+  buyVital: true
+
+- name: tangerine
+  id: tangerine
+  plural: tangerines
+  aisle: Produce
+  classes: none
+  families: [mandarin]
+  fodmap: 90 g
+  cup: 195 g
+  each: 110 g
+  edible: 74%
+  sold: piece

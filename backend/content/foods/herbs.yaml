@@ -244,7 +244,7 @@
 
 - name: dried sage
   id: dried-sage
-  spellings: [rubbed sage, ground sage]
+  spellings: [rubbed sage, ground sage, rubbed dried sage, dried sage leaves]
   short: [sage, herbs]
   aisle: Spices
   classes: none
@@ -254,7 +254,7 @@
 
 - name: dried dill
   id: dried-dill
-  spellings: [dried dill weed]
+  spellings: [dried dill weed, dried dillweed]
   otherNames: [dill weed]
   short: [dill, herbs]
   aisle: Spices
@@ -556,4 +556,27 @@
   cup: 30 g
   each: 1 g
   sold: bunch of 25 g
+  perishable: true
+
+- name: culantro
+  id: culantro
+  spellings: [sawtooth coriander]
+  aisle: Produce
+  classes: none
+  families: [coriander]
+  fodmap: high
+  cup: 20 g
+  each: 1 g
+  sold: bunch of 30 g
+  perishable: true
+
+- name: borage
+  id: borage
+  aisle: Produce
+  classes: none
+  families: [borage]
+  fodmap: high
+  cup: 89 g
+  each: 2 g
+  sold: bunch of 30 g
   perishable: true

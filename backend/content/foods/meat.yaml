@@ -1,7 +1,7 @@
 - name: whole chicken
   id: whole-chicken
   plural: whole chickens
-  spellings: [roasting chicken, frying chicken, fryer chicken, broiling chicken, spring chicken]
+  spellings: [roasting chicken, frying chicken, fryer chicken, broiling chicken, spring chicken, broiler-fryer chicken, stewing chicken]
   otherNames: [chook]
   short: [chicken, bird, meat]
   aisle: Meat & Seafood
@@ -51,19 +51,21 @@
   classes: none
   families: [chicken]
   fodmap: low
+  cup: 225 g
   each: 115 g
   sold: weight
 
 - name: chicken breast
   id: chicken-breast
   plural: chicken breasts
-  spellings: [boneless chicken breast, boneless skinless chicken breast, chicken breast fillet, chicken breast half]
+  spellings: [boneless chicken breast, boneless skinless chicken breast, chicken breast fillet, chicken breast half, chicken supreme]
   otherNames: [chicken fillet, chook]
   short: [chicken, breast, cutlet, meat]
   aisle: Meat & Seafood
   classes: none
   families: [chicken]
   fodmap: low
+  cup: 225 g
   each: 225 g
   sold: weight
 
@@ -85,6 +87,7 @@
 - name: chicken wing
   id: chicken-wing
   plural: chicken wings
+  spellings: [chicken drumette, chicken winglet]
   otherNames: [chook]
   short: [chicken, wing]
   aisle: Meat & Seafood
@@ -110,8 +113,8 @@
 
 - name: cooked chicken
   id: cooked-chicken
-  spellings: [cooked chicken breast, shredded chicken, leftover chicken, rotisserie chicken]
-  otherNames: [roast chicken, chook]
+  spellings: [cooked chicken breast, shredded chicken, leftover chicken, rotisserie chicken, roast chicken, roasted chicken breast, grilled chicken breast]
+  otherNames: [chook]
   short: [chicken, meat]
   aisle: Meat & Seafood
   forms: [precooked]
@@ -139,7 +142,7 @@
 
 - name: chicken bones
   id: chicken-bones
-  spellings: [chicken backs, chicken carcass]
+  spellings: [chicken backs]
   otherNames: [chicken frames]
   short: [chicken, bones]
   aisle: Meat & Seafood
@@ -160,7 +163,7 @@
 
 - name: ground turkey
   id: ground-turkey
-  spellings: [turkey mince, minced turkey]
+  spellings: [turkey mince, minced turkey, ground turkey breast]
   otherNames: [mince]
   short: [turkey, meat]
   aisle: Meat & Seafood
@@ -172,7 +175,7 @@
 
 - name: roast turkey breast
   id: roast-turkey-breast
-  spellings: [sliced turkey, deli turkey, roast turkey, sliced roast turkey]
+  spellings: [sliced turkey, deli turkey, roast turkey, sliced roast turkey, roasted turkey breast, cooked turkey breast]
   otherNames: [lunch meat, cold cuts]
   short: [turkey, meat]
   aisle: Meat & Seafood
@@ -214,7 +217,7 @@
 
 - name: ground beef
   id: ground-beef
-  spellings: [beef mince, minced beef, ground chuck]
+  spellings: [beef mince, minced beef, ground chuck, steak mince, ground sirloin, ground beef sirloin, ground beef chuck, ground round]
   otherNames: [mince, hamburger meat]
   short: [beef, meat]
   aisle: Meat & Seafood
@@ -226,7 +229,7 @@
 
 - name: beef chuck
   id: beef-chuck
-  spellings: [chuck roast, stewing beef, beef chuck roast, chuck steak, beef stew meat, braising steak, stewing steak, beef chuck steak, braising beef, beef stewing steak, beef stewing meat, stew beef]
+  spellings: [chuck roast, stewing beef, beef chuck roast, chuck steak, beef stew meat, braising steak, stewing steak, beef chuck steak, braising beef, beef stewing steak, beef stewing meat, stew beef, blade of beef, beef blade, blade roast]
   otherNames: [stew meat]
   short: [beef, chuck, meat]
   aisle: Meat & Seafood
@@ -253,8 +256,7 @@
 - name: beef short rib
   id: beef-short-rib
   plural: beef short ribs
-  spellings: [short rib]
-  otherNames: [Jacob's ladder]
+  spellings: [short rib, flanken, beef chuck short rib, Jacob's ladder]
   short: [beef, rib, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -267,8 +269,8 @@
 
 - name: skirt steak
   id: skirt-steak
-  spellings: [beef skirt steak]
-  otherNames: [beef skirt, beef steak]
+  spellings: [beef skirt steak, beef skirt]
+  otherNames: [beef steak]
   short: [steak, beef, meat]
   aisle: Meat & Seafood
   classes: none
@@ -278,8 +280,8 @@
 
 - name: flank steak
   id: flank-steak
-  spellings: [beef flank steak]
-  otherNames: [bavette, beef flank, beef steak]
+  spellings: [beef flank steak, bavette, bavette steak]
+  otherNames: [beef flank, beef steak]
   short: [steak, beef, meat]
   aisle: Meat & Seafood
   classes: none
@@ -320,6 +322,7 @@
   classes: none
   families: [beef, liver, organ meat]
   fodmap: low
+  each: 110 g
   sold: weight
   caution: liver
 
@@ -336,7 +339,7 @@
 
 - name: ground pork
   id: ground-pork
-  spellings: [pork mince, minced pork]
+  spellings: [pork mince, minced pork, ground pork shoulder, ground pork butt]
   otherNames: [mince]
   short: [pork, meat]
   aisle: Meat & Seafood
@@ -349,7 +352,7 @@
 - name: pork shoulder
   id: pork-shoulder
   plural: pork shoulder
-  spellings: [pork butt, Boston butt, pork shoulder roast, shoulder of pork]
+  spellings: [pork butt, Boston butt, pork shoulder roast, shoulder of pork, Boston pork butt]
   otherNames: [pork neck]
   short: [pork, meat]
   aisle: Meat & Seafood
@@ -410,8 +413,8 @@
 
 - name: ham
   id: ham
-  spellings: [cooked ham, sliced ham, baked ham, country ham]
-  otherNames: [leg ham, deli ham]
+  spellings: [cooked ham, sliced ham, baked ham, country ham, ham steak, deli ham, prosciutto cotto]
+  otherNames: [leg ham]
   aisle: Meat & Seafood
   forms: [smoked, unsmoked, cured, precooked]
   classes: none
@@ -425,7 +428,7 @@
 
 - name: prosciutto
   id: prosciutto
-  spellings: [Parma ham, serrano ham, prosciutto di Parma, Ibérico ham]
+  spellings: [Parma ham, prosciutto di Parma, prosciutto crudo]
   short: [ham]
   aisle: Meat & Seafood
   forms: [cured]
@@ -447,6 +450,7 @@
   hides: [black pepper, garlic]
   fodmap: high
   cup: 150 g
+  each: 10 g
   sold: weight
   buy: No sugar in the cure
   buyVital: true
@@ -469,8 +473,7 @@
 
 - name: pork rinds
   id: pork-rinds
-  spellings: [pork scratchings, chicharrones, fried pork rinds]
-  otherNames: [pork crackling]
+  spellings: [pork scratchings, chicharrones, fried pork rinds, chicharrón, pork crackling]
   short: [rinds]
   aisle: Other
   classes: none
@@ -538,7 +541,7 @@
 - name: bone-in chicken breast
   id: bone-in-chicken-breast
   plural: bone-in chicken breasts
-  spellings: [split chicken breast]
+  spellings: [split chicken breast, bone-in chicken breast half]
   otherNames: [chook]
   short: [chicken, chicken breast, breast, meat]
   aisle: Meat & Seafood
@@ -552,8 +555,8 @@
 - name: chicken tender
   id: chicken-tender
   plural: chicken tenders
-  spellings: [chicken tenderloin]
-  otherNames: [mini chicken fillet, chook]
+  spellings: [chicken tenderloin, chicken breast tender, chicken mini fillet, mini chicken fillet]
+  otherNames: [chook]
   short: [chicken, meat]
   aisle: Meat & Seafood
   forms: [boneless]
@@ -567,7 +570,7 @@
 
 - name: bone-in chicken pieces
   id: bone-in-chicken-pieces
-  spellings: [chicken pieces, chicken parts]
+  spellings: [chicken pieces, chicken parts, chicken joints]
   otherNames: [chook]
   short: [chicken, meat]
   aisle: Meat & Seafood
@@ -649,7 +652,7 @@
 - name: strip steak
   id: strip-steak
   plural: strip steaks
-  spellings: [New York strip steak]
+  spellings: [New York strip steak, New York steak, shell steak]
   otherNames: [porterhouse, beef steak]
   short: [steak, beef, meat]
   aisle: Meat & Seafood
@@ -673,8 +676,8 @@
 
 - name: beef tenderloin
   id: beef-tenderloin
-  spellings: [beef fillet, fillet of beef, beef tenderloin steak, beef tenderloin roast, fillet steak]
-  otherNames: [eye fillet, filet mignon]
+  spellings: [beef fillet, fillet of beef, beef tenderloin steak, beef tenderloin roast, fillet steak, chateaubriand, filet mignon]
+  otherNames: [eye fillet]
   short: [beef, tenderloin, fillet, meat]
   aisle: Meat & Seafood
   forms: [boneless]
@@ -685,8 +688,7 @@
 
 - name: beef round roast
   id: beef-round-roast
-  spellings: [top round roast, eye of round, rump roast, beef eye of round]
-  otherNames: [topside, silverside]
+  spellings: [top round roast, eye of round, rump roast, beef eye of round, beef topside, topside, silverside, top round, bottom round roast]
   short: [beef, meat]
   aisle: Meat & Seafood
   forms: [boneless]
@@ -800,16 +802,17 @@
   classes: none
   families: [pork]
   fodmap: low
+  each: 120 g
   sold: weight
 
 - name: Italian sausage
   id: italian-sausage
   plural: Italian sausages
-  spellings: [sweet Italian sausage, hot Italian sausage, spicy Italian sausage, Italian pork sausage, sweet Italian pork sausage]
+  spellings: [sweet Italian sausage, hot Italian sausage, spicy Italian sausage, Italian pork sausage, sweet Italian pork sausage, bulk Italian sausage]
   otherNames: [sausage]
   short: [sausage, meat]
   aisle: Meat & Seafood
-  forms: [ground]
+  forms: [ground, cut]
   classes: [nightshade, mustard, celery]
   families: [pork]
   hides: [black pepper, celery, chili, fennel, garlic, mustard, onion, paprika]
@@ -823,11 +826,11 @@
 - name: pork sausage
   id: pork-sausage
   plural: pork sausages
-  spellings: [pork breakfast sausage, pork sausage meat, sausage meat, sausagemeat]
+  spellings: [pork breakfast sausage, pork sausage meat, sausage meat, sausagemeat, chipolata, chipolata sausage, bulk pork sausage]
   otherNames: [breakfast sausage, sausage, banger, snag]
   short: [sausage, meat]
   aisle: Meat & Seafood
-  forms: [ground]
+  forms: [ground, cut]
   classes: [nightshade, mustard, celery]
   families: [pork]
   hides: [black pepper, celery, chili, garlic, mustard, onion, sage]
@@ -840,7 +843,7 @@
 
 - name: cured chorizo
   id: cured-chorizo
-  spellings: [Spanish chorizo]
+  spellings: [Spanish chorizo, smoked chorizo]
   otherNames: [chorizo, sausage, chouriço]
   short: [chorizo, sausage]
   aisle: Meat & Seafood
@@ -850,12 +853,14 @@
   hides: [chili, garlic, oregano, paprika]
   fodmap: high
   cup: 140 g
+  each: 6 g
   sold: weight
   buy: No sugar, dextrose, soy or milk powder
   buyVital: true
 
 - name: fresh chorizo
   id: fresh-chorizo
+  plural: fresh chorizo
   spellings: [Mexican chorizo, cooking chorizo]
   otherNames: [chorizo, sausage]
   short: [chorizo, sausage]
@@ -865,6 +870,7 @@
   hides: [chili, cumin, garlic, oregano, paprika, vinegar]
   fodmap: high
   cup: 225 g
+  each: 80 g
   sold: weight
   buy: No sugar, soy, white vinegar or milk powder
   buyVital: true
@@ -939,7 +945,7 @@
 
 - name: slab bacon
   id: slab-bacon
-  spellings: [bacon lardons]
+  spellings: [bacon lardons, streaky bacon lardons]
   short: [bacon, lardons, bacon fat]
   aisle: Meat & Seafood
   forms: [smoked, unsmoked, cured]
@@ -1032,7 +1038,7 @@
 - name: veal cutlet
   id: veal-cutlet
   plural: veal cutlets
-  spellings: [veal escalope, veal scaloppine]
+  spellings: [veal escalope, veal scaloppine, veal scaloppini]
   short: [veal, cutlet, meat]
   aisle: Meat & Seafood
   forms: [boneless]
@@ -1071,6 +1077,7 @@
   families: [pork]
   fodmap: low
   cup: 150 g
+  each: 25 g
   sold: weight
   buy: No sugar or dextrose in the cure
   buyVital: true
@@ -1146,6 +1153,7 @@
 
 - name: bone marrow
   id: bone-marrow
+  spellings: [beef marrow]
   aisle: Meat & Seafood
   classes: none
   families: [beef]
@@ -1169,7 +1177,7 @@
 - name: veal shank
   id: veal-shank
   plural: veal shanks
-  spellings: [veal shin]
+  spellings: [veal shin, veal knuckle]
   short: [veal, shank, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -1203,6 +1211,7 @@
 - name: veal kidney
   id: veal-kidney
   plural: veal kidneys
+  spellings: [calf's kidney, calves' kidney]
   short: [kidney]
   aisle: Meat & Seafood
   classes: none
@@ -1268,7 +1277,7 @@
 
 - name: lamb breast
   id: lamb-breast
-  spellings: [breast of lamb]
+  spellings: [breast of lamb, lamb belly]
   short: [lamb, meat]
   aisle: Meat & Seafood
   classes: none
@@ -1287,6 +1296,7 @@
 
 - name: goat meat
   id: goat-meat
+  spellings: [goat shoulder, goat stew meat]
   short: [goat, meat]
   aisle: Meat & Seafood
   classes: none
@@ -1335,6 +1345,7 @@
   classes: none
   families: [pork]
   fodmap: low
+  each: 200 g
   sold: weight
   buy: No sugar or dextrose in the cure
   buyVital: true
@@ -1347,6 +1358,7 @@
   classes: none
   families: [pork]
   fodmap: low
+  cup: 140 g
   each: 25 g
   sold: weight
   buy: No sugar or dextrose in the cure
@@ -1501,7 +1513,7 @@
 - name: beef rib roast
   id: beef-rib-roast
   plural: beef rib roast
-  spellings: [standing rib roast, rib of beef, beef standing rib roast]
+  spellings: [standing rib roast, rib of beef, beef standing rib roast, prime rib roast, fore rib of beef]
   short: [beef, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -1597,6 +1609,7 @@
 
 - name: mutton
   id: mutton
+  spellings: [mutton leg, mutton shoulder]
   short: [meat]
   aisle: Meat & Seafood
   classes: none
@@ -1625,6 +1638,7 @@
   classes: none
   families: [pork]
   fodmap: low
+  cup: 150 g
   each: 30 g
   sold: weight
   buy: No sugar, dextrose, onion, garlic, celery or "spices" in the cure
@@ -1733,6 +1747,7 @@
 - name: turkey cutlet
   id: turkey-cutlet
   plural: turkey cutlets
+  spellings: [turkey breast cutlet, turkey escalope]
   short: [turkey]
   aisle: Meat & Seafood
   forms: [boneless]
@@ -1777,3 +1792,464 @@
   families: [veal, beef]
   fodmap: low
   sold: weight
+
+- name: round steak
+  id: round-steak
+  plural: round steaks
+  spellings: [top round steak]
+  short: [steak, beef, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [beef]
+  fodmap: low
+  each: 450 g
+  sold: weight
+  buy: Plain, with no marinade or brine
+
+- name: venison steak
+  id: venison-steak
+  plural: venison steaks
+  short: [venison, steak, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [venison]
+  fodmap: low
+  each: 170 g
+  sold: weight
+  buy: Plain, with no marinade or brine
+
+- name: ground venison
+  id: ground-venison
+  spellings: [venison mince, minced venison]
+  short: [venison, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [venison]
+  fodmap: low
+  cup: 225 g
+  sold: weight
+  buy: Plain, with no marinade or brine
+
+- name: pork shoulder steak
+  id: pork-shoulder-steak
+  plural: pork shoulder steaks
+  spellings: [pork steak]
+  short: [pork, steak, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [pork]
+  fodmap: low
+  each: 200 g
+  sold: weight
+  buy: Plain, with no marinade or brine
+
+- name: pork cutlet
+  id: pork-cutlet
+  plural: pork cutlets
+  spellings: [pork escalope, pork leg steak]
+  short: [pork, cutlet, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [pork]
+  fodmap: low
+  each: 120 g
+  sold: weight
+  buy: Plain, with no marinade or brine
+
+- name: leg of pork
+  id: leg-of-pork
+  spellings: [pork leg]
+  short: [pork, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [pork]
+  fodmap: low
+  sold: weight
+  buy: Plain, with no marinade or brine
+
+- name: country-style pork ribs
+  id: country-style-pork-ribs
+  spellings: [country ribs, country-style ribs]
+  short: [pork, ribs, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [pork]
+  fodmap: low
+  edible: 80%
+  sold: weight
+  buy: Plain, with no marinade or brine
+
+- name: saddle of lamb
+  id: saddle-of-lamb
+  short: [lamb, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [lamb]
+  fodmap: low
+  edible: 80%
+  sold: weight
+  buy: Plain, with no marinade or brine
+
+- name: wild boar
+  id: wild-boar
+  spellings: [boar, boar loin, boar shoulder]
+  short: [boar, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [boar, pork]
+  fodmap: low
+  sold: weight
+  buy: Plain, with no marinade or brine
+
+- name: chicken giblets
+  id: chicken-giblets
+  short: [giblets]
+  aisle: Meat & Seafood
+  classes: none
+  families: [chicken, organ meat]
+  fodmap: low
+  cup: 145 g
+  sold: weight
+  buy: Plain, with no marinade or brine
+  caution: liver
+
+- name: turkey giblets
+  id: turkey-giblets
+  short: [giblets]
+  aisle: Meat & Seafood
+  classes: none
+  families: [turkey, organ meat]
+  fodmap: low
+  cup: 145 g
+  sold: weight
+  buy: Plain, with no marinade or brine
+  caution: liver
+
+- name: cooked turkey
+  id: cooked-turkey
+  spellings: [leftover turkey]
+  short: [turkey, meat]
+  aisle: Meat & Seafood
+  forms: [precooked]
+  classes: none
+  families: [turkey]
+  fodmap: low
+  cup: 140 g
+  each: 28 g
+  sold: weight
+  buy: Plain, with no sugar, starch, broth or seasoning
+  buyVital: true
+
+- name: roast beef
+  id: roast-beef
+  spellings: [cooked beef, deli roast beef]
+  short: [beef, meat]
+  aisle: Meat & Seafood
+  forms: [precooked]
+  classes: none
+  families: [beef]
+  fodmap: low
+  cup: 140 g
+  each: 28 g
+  sold: weight
+  buy: Plain, with no sugar, starch, broth or seasoning
+  buyVital: true
+
+- name: roast pork
+  id: roast-pork
+  spellings: [cooked pork]
+  short: [pork, meat]
+  aisle: Meat & Seafood
+  forms: [precooked]
+  classes: none
+  families: [pork]
+  fodmap: low
+  cup: 140 g
+  each: 28 g
+  sold: weight
+  buy: Plain, with no sugar, starch, broth or seasoning
+  buyVital: true
+
+- name: roast lamb
+  id: roast-lamb
+  spellings: [cooked lamb]
+  short: [lamb, meat]
+  aisle: Meat & Seafood
+  forms: [precooked]
+  classes: none
+  families: [lamb]
+  fodmap: low
+  cup: 140 g
+  each: 28 g
+  sold: weight
+  buy: Plain, with no sugar, starch, broth or seasoning
+  buyVital: true
+
+- name: Serrano ham
+  id: serrano-ham
+  spellings: [Ibérico ham, jamón serrano, jamón ibérico]
+  short: [ham]
+  aisle: Meat & Seafood
+  forms: [cured]
+  classes: none
+  families: [pork, ham]
+  fodmap: low
+  cup: 140 g
+  each: 15 g
+  sold: weight
+  buy: Only pork and salt
+  buyVital: true
+
+- name: corned beef
+  id: corned-beef
+  spellings: [salt beef, corned beef brisket]
+  short: [beef, meat]
+  aisle: Meat & Seafood
+  forms: [precooked]
+  classes: [nightshade, mustard, celery]
+  families: [beef]
+  hides: [black pepper, celery, chili, garlic, mustard, onion, paprika]
+  fodmap: high
+  cup: 140 g
+  each: 28 g
+  sold: weight
+  buy: No sugar, dextrose, rusk, starch, soy or milk powder
+  buyVital: true
+
+- name: pastrami
+  id: pastrami
+  aisle: Meat & Seafood
+  forms: [cured, smoked, precooked]
+  classes: [nightshade, mustard, celery]
+  families: [beef]
+  hides: [black pepper, celery, chili, garlic, mustard, onion, paprika]
+  fodmap: high
+  cup: 140 g
+  each: 28 g
+  sold: weight
+  buy: No sugar, dextrose, rusk, starch, soy or milk powder
+  buyVital: true
+
+- name: turkey bacon
+  id: turkey-bacon
+  short: [bacon]
+  aisle: Meat & Seafood
+  forms: [cured, smoked]
+  classes: [nightshade, mustard, celery]
+  families: [turkey]
+  hides: [black pepper, celery, chili, garlic, mustard, onion, paprika]
+  fodmap: high
+  cup: 140 g
+  each: 16 g
+  sold: weight
+  buy: No sugar, dextrose, rusk, starch, soy or milk powder
+  buyVital: true
+
+- name: smoked chicken
+  id: smoked-chicken
+  spellings: [smoked chicken breast]
+  short: [chicken]
+  aisle: Meat & Seafood
+  forms: [precooked]
+  classes: [nightshade, mustard, celery]
+  families: [chicken]
+  hides: [black pepper, celery, chili, garlic, mustard, onion, paprika]
+  fodmap: high
+  cup: 140 g
+  each: 28 g
+  sold: weight
+  buy: No sugar, dextrose, rusk, starch, soy or milk powder
+  buyVital: true
+
+- name: andouille
+  id: andouille
+  spellings: [andouille sausage]
+  short: [sausage]
+  aisle: Meat & Seafood
+  forms: [smoked, precooked]
+  classes: [nightshade, mustard, celery]
+  families: [pork]
+  hides: [black pepper, celery, chili, garlic, mustard, onion, paprika]
+  fodmap: high
+  cup: 150 g
+  sold: weight
+  buy: No sugar, dextrose, rusk, starch, soy or milk powder
+  buyVital: true
+
+- name: beef sausage
+  id: beef-sausage
+  plural: beef sausages
+  short: [sausage, meat]
+  aisle: Meat & Seafood
+  forms: [ground, cut]
+  classes: [nightshade, mustard, celery]
+  families: [beef]
+  hides: [black pepper, celery, chili, garlic, mustard, onion, paprika, pork]
+  fodmap: high
+  cup: 225 g
+  each: 65 g
+  sold: weight
+  buy: No sugar, dextrose, rusk, starch, soy or milk powder
+  buyVital: true
+
+- name: turkey sausage
+  id: turkey-sausage
+  plural: turkey sausages
+  short: [sausage, meat]
+  aisle: Meat & Seafood
+  forms: [ground, cut]
+  classes: [nightshade, mustard, celery]
+  families: [turkey]
+  hides: [black pepper, celery, chili, garlic, mustard, onion, paprika, pork]
+  fodmap: high
+  cup: 225 g
+  each: 65 g
+  sold: weight
+  buy: No sugar, dextrose, rusk, starch, soy or milk powder
+  buyVital: true
+
+- name: chicken sausage
+  id: chicken-sausage
+  plural: chicken sausages
+  short: [sausage, meat]
+  aisle: Meat & Seafood
+  forms: [ground, cut]
+  classes: [nightshade, mustard, celery]
+  families: [chicken]
+  hides: [black pepper, celery, chili, garlic, mustard, onion, paprika, pork]
+  fodmap: high
+  cup: 225 g
+  each: 85 g
+  sold: weight
+  buy: No sugar, dextrose, rusk, starch, soy or milk powder
+  buyVital: true
+
+- name: merguez sausage
+  id: merguez-sausage
+  plural: merguez sausages
+  spellings: [merguez]
+  short: [sausage, meat]
+  aisle: Meat & Seafood
+  forms: [ground, cut]
+  classes: [nightshade, mustard, celery]
+  families: [lamb, beef]
+  hides: [black pepper, celery, chili, garlic, mustard, onion, paprika, pork]
+  fodmap: high
+  cup: 225 g
+  each: 55 g
+  sold: weight
+  buy: No sugar, dextrose, rusk, starch, soy or milk powder
+  buyVital: true
+
+- name: Cumberland sausage
+  id: cumberland-sausage
+  plural: Cumberland sausages
+  short: [sausage, meat]
+  aisle: Meat & Seafood
+  forms: [ground, cut]
+  classes: [nightshade, mustard, celery]
+  families: [pork]
+  hides: [black pepper, celery, chili, garlic, mustard, onion, sage]
+  fodmap: high
+  cup: 225 g
+  each: 65 g
+  sold: weight
+  buy: No sugar, dextrose, rusk, starch, soy or milk powder
+  buyVital: true
+
+- name: chicken carcass
+  id: chicken-carcass
+  plural: chicken carcasses
+  short: [carcass, bones, chicken]
+  aisle: Meat & Seafood
+  classes: none
+  families: [chicken]
+  fodmap: low
+  each: 450 g
+  sold: piece
+  buy: From a plain, unseasoned bird
+
+- name: turkey crown
+  id: turkey-crown
+  plural: turkey crowns
+  short: [turkey, meat]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [turkey]
+  fodmap: low
+  each: 2500 g
+  edible: 80%
+  sold: weight
+  buy: Plain, with no marinade or brine
+
+- name: tri-tip
+  id: tri-tip
+  plural: tri-tips
+  spellings: [tri-tip roast, tri-tip steak]
+  short: [beef, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [beef]
+  fodmap: low
+  each: 1000 g
+  sold: weight
+  buy: Plain, with no marinade or brine
+
+- name: beef sirloin roast
+  id: beef-sirloin-roast
+  spellings: [top sirloin roast, sirloin tip roast, top sirloin]
+  short: [beef, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [beef]
+  fodmap: low
+  sold: weight
+  buy: Plain, with no marinade or brine
+
+- name: rack of pork
+  id: rack-of-pork
+  spellings: [pork rack, pork rib roast]
+  short: [pork, meat]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [pork]
+  fodmap: low
+  edible: 80%
+  sold: weight
+  buy: Plain, with no marinade or brine
+
+- name: pork skin
+  id: pork-skin
+  spellings: [fresh pork rind]
+  aisle: Meat & Seafood
+  classes: none
+  families: [pork]
+  fodmap: low
+  sold: weight
+  buy: Plain, with no marinade or brine
+
+- name: foie gras
+  id: foie-gras
+  aisle: Meat & Seafood
+  classes: none
+  families: [duck, goose, organ meat]
+  fodmap: low
+  sold: weight
+  buy: A whole raw liver, not pâté
+  caution: liver
+
+- name: speck
+  id: speck
+  aisle: Meat & Seafood
+  forms: [cured, smoked]
+  classes: none
+  families: [pork, ham]
+  hides: [black pepper, garlic]
+  fodmap: high
+  cup: 140 g
+  each: 15 g
+  sold: weight
+  buy: No sugar or dextrose in the cure
+  buyVital: true

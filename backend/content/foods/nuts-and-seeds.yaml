@@ -40,6 +40,7 @@
 
 - name: pecans
   id: pecans
+  plural: pecans
   spellings: [pecan nuts]
   short: [nuts]
   aisle: Nuts & Seeds
@@ -48,6 +49,7 @@
   fodmap: 20 g
   fodmapTypes: [oligosaccharides]
   cup: 109 g
+  each: 3 g
   sold: weight
   caution: whole nuts
 
@@ -68,6 +70,8 @@
 
 - name: walnuts
   id: walnuts
+  plural: walnuts
+  spellings: [black walnuts]
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -75,6 +79,7 @@
   fodmap: 30 g
   fodmapTypes: [oligosaccharides]
   cup: 117 g
+  each: 4 g
   sold: weight
   caution: whole nuts
 
@@ -94,6 +99,7 @@
 
 - name: cashews
   id: cashews
+  plural: cashews
   spellings: [raw cashews, cashew nuts]
   short: [nuts]
   aisle: Nuts & Seeds
@@ -102,13 +108,15 @@
   families: [cashews]
   fodmap: high
   cup: 137 g
+  each: 1.6 g
   sold: weight
   buy: Raw and unsalted
   caution: whole nuts
 
 - name: pistachios
   id: pistachios
-  spellings: [shelled pistachios, pistachio nuts]
+  plural: pistachios
+  spellings: [shelled pistachios, pistachio nuts, green pistachios]
   short: [nuts]
   aisle: Nuts & Seeds
   forms: [unsalted]
@@ -116,6 +124,7 @@
   families: [pistachios]
   fodmap: high
   cup: 123 g
+  each: 0.7 g
   sold: weight
   buy: Shelled and unsalted
   caution: whole nuts
@@ -123,7 +132,7 @@
 - name: hazelnuts
   id: hazelnuts
   plural: hazelnuts
-  otherNames: [filberts, cobnuts]
+  spellings: [filberts, hazel nuts, cobnuts]
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -137,6 +146,7 @@
 
 - name: macadamia nuts
   id: macadamia-nuts
+  plural: macadamia nuts
   spellings: [macadamias]
   short: [nuts]
   aisle: Nuts & Seeds
@@ -145,13 +155,13 @@
   fodmap: 40 g
   fodmapTypes: [oligosaccharides]
   cup: 134 g
+  each: 2.5 g
   sold: weight
   caution: whole nuts
 
 - name: pine nuts
   id: pine-nuts
-  spellings: [pinenuts, pignoli nuts]
-  otherNames: [pine kernels, pignoli]
+  spellings: [pinenuts, pignoli nuts, pine kernels, pignoli, piñons]
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -204,8 +214,7 @@
 
 - name: tahini
   id: tahini
-  spellings: [tahini paste, sesame tahini]
-  otherNames: [sesame paste, tahina]
+  spellings: [tahini paste, sesame tahini, tahina, sesame paste, sesame seed paste]
   aisle: Nuts & Seeds
   classes: [sesame]
   families: [sesame]
@@ -217,7 +226,7 @@
 
 - name: sesame seeds
   id: sesame-seeds
-  spellings: [white sesame seeds]
+  spellings: [white sesame seeds, brown sesame seeds]
   short: [sesame, seeds]
   aisle: Nuts & Seeds
   classes: [sesame]
@@ -304,8 +313,7 @@
 
 - name: flaxseeds
   id: flaxseeds
-  spellings: [whole flaxseeds, flax seeds, golden linseeds, brown flaxseeds]
-  otherNames: [linseeds]
+  spellings: [whole flaxseeds, flax seeds, golden linseeds, brown flaxseeds, linseeds]
   short: [flax, seeds]
   aisle: Nuts & Seeds
   classes: none
@@ -330,6 +338,7 @@
 
 - name: poppy seeds
   id: poppy-seeds
+  spellings: [white poppy seeds, black poppy seeds]
   short: [seeds]
   aisle: Nuts & Seeds
   classes: none
@@ -355,6 +364,7 @@
 
 - name: Brazil nuts
   id: brazil-nuts
+  plural: Brazil nuts
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -362,6 +372,7 @@
   fodmap: 30 g
   fodmapTypes: [oligosaccharides]
   cup: 133 g
+  each: 5 g
   sold: weight
   caution: whole nuts
 

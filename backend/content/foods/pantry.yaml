@@ -3,6 +3,7 @@
   spellings: [full-fat coconut milk, canned coconut milk]
   otherNames: [tinned coconut milk]
   aisle: Canned & Jarred
+  forms: [fresh]
   classes: [coconut]
   families: [coconut]
   fodmap: 60 g
@@ -34,6 +35,7 @@
 - name: coconut water
   id: coconut-water
   aisle: Canned & Jarred
+  forms: [fresh]
   classes: [coconut]
   families: [coconut]
   fodmap: 100 g
@@ -140,7 +142,7 @@
 
 - name: fish stock
   id: fish-stock
-  spellings: [fish broth]
+  spellings: [fish broth, fish fumet]
   short: [broth, stock]
   aisle: Canned & Jarred
   forms: [fresh, unsalted]
@@ -182,6 +184,7 @@
   fodmap: 65 g
   fodmapTypes: [fructose]
   cup: 240 g
+  each: 80 g
   sold: can of 14.5 oz
   soldMetric: can of 400 g
   buy: Only tomatoes and salt
@@ -207,6 +210,7 @@
   otherNames: [sieved tomatoes, strained tomatoes]
   short: [tomatoes, purée]
   aisle: Canned & Jarred
+  forms: [fresh]
   classes: [nightshade]
   families: [tomato]
   fodmap: 65 g
@@ -219,6 +223,7 @@
 
 - name: tomato paste
   id: tomato-paste
+  spellings: [concentrated tomato purée]
   otherNames: [tomato purée, tomato concentrate]
   short: [paste]
   aisle: Canned & Jarred
@@ -236,7 +241,7 @@
 - name: sun-dried tomato
   id: sun-dried-tomato
   plural: sun-dried tomatoes
-  spellings: [sundried tomato, sun-blushed tomato, sunblush tomato, semi-dried tomato]
+  spellings: [sundried tomato, sun-blushed tomato, sunblush tomato, semi-dried tomato, sun-blush tomato, sunblushed tomato]
   short: [tomatoes]
   aisle: Canned & Jarred
   forms: [pickled]
@@ -275,6 +280,7 @@
   otherNames: [tinned pumpkin, mashed pumpkin]
   short: [pumpkin, purée]
   aisle: Canned & Jarred
+  forms: [fresh]
   classes: none
   families: [pumpkin, squash]
   fodmap: 75 g
@@ -287,8 +293,7 @@
 
 - name: applesauce
   id: applesauce
-  spellings: [unsweetened applesauce, apple sauce]
-  otherNames: [apple purée]
+  spellings: [unsweetened applesauce, apple sauce, apple purée]
   aisle: Canned & Jarred
   classes: none
   families: [apple]
@@ -334,7 +339,7 @@
 
 - name: coarse mustard
   id: coarse-mustard
-  spellings: [stone-ground mustard, whole-grain mustard, wholegrain mustard, grainy mustard, whole-grain Dijon mustard, coarse-grain mustard, grain mustard, grainy Dijon mustard, grained mustard, coarse-grained mustard]
+  spellings: [stone-ground mustard, whole-grain mustard, wholegrain mustard, grainy mustard, whole-grain Dijon mustard, coarse-grain mustard, grain mustard, grainy Dijon mustard, grained mustard, coarse-grained mustard, Pommery mustard]
   otherNames: [seeded mustard]
   short: [mustard]
   aisle: Canned & Jarred
@@ -350,9 +355,10 @@
 
 - name: homemade mayonnaise
   id: homemade-mayonnaise
-  spellings: [avocado oil mayonnaise, mayonnaise, mayo]
+  spellings: [avocado oil mayonnaise, mayonnaise, mayo, mayonaise]
   short: [mayonnaise]
   aisle: Canned & Jarred
+  forms: [fresh]
   classes: [egg, mustard]
   hides: [avocado, citrus, egg, lemon, mustard, vinegar]
   fodmap: low
@@ -366,6 +372,7 @@
 
 - name: capers
   id: capers
+  plural: capers
   spellings: [Lilliput capers, nonpareille capers, non-pareil capers, salt-cured capers]
   aisle: Canned & Jarred
   forms: [pickled]
@@ -373,13 +380,14 @@
   families: [capers]
   fodmap: low
   cup: 138 g
+  each: 0.3 g
   staple: true
   buy: In salt or plain brine
 
 - name: Kalamata olive
   id: kalamata-olive
   plural: Kalamata olives
-  spellings: [black olive, black Kalamata olive, Calamata olive, black pitted olive]
+  spellings: [black Kalamata olive, Calamata olive, Kalamata black olive]
   short: [olive]
   aisle: Canned & Jarred
   forms: [cured]
@@ -417,7 +425,7 @@
 - name: green olive
   id: green-olive
   plural: green olives
-  spellings: [Castelvetrano olive, Picholine olive]
+  spellings: [Castelvetrano olive, Picholine olive, manzanilla olive, Cerignola olive]
   short: [olive]
   aisle: Canned & Jarred
   forms: [cured]
@@ -484,12 +492,14 @@
 
 - name: water chestnuts
   id: water-chestnuts
+  plural: water chestnuts
   aisle: Canned & Jarred
   classes: none
   families: [water chestnuts]
   fodmap: 75 g
   fodmapTypes: [oligosaccharides]
   cup: 140 g
+  each: 7 g
   sold: can of 8 oz
   soldMetric: can of 225 g
 
@@ -506,7 +516,7 @@
 
 - name: apple cider vinegar
   id: apple-cider-vinegar
-  spellings: [cider vinegar]
+  spellings: [cider vinegar, apple vinegar]
   otherNames: [ACV]
   short: [vinegar]
   aisle: Oils & Vinegars
@@ -543,7 +553,7 @@
 
 - name: sherry vinegar
   id: sherry-vinegar
-  spellings: [sherry wine vinegar]
+  spellings: [sherry wine vinegar, Jerez vinegar]
   short: [vinegar]
   aisle: Oils & Vinegars
   classes: none
@@ -582,9 +592,9 @@
 
 - name: dried porcini
   id: dried-porcini
-  spellings: [dried porcini mushrooms, dried mushrooms, dried ceps, dried cepes]
+  spellings: [dried porcini mushrooms, dried ceps, dried cepes]
   otherNames: [ceps, mushrooms]
-  short: [porcini, mushrooms]
+  short: [porcini, mushrooms, dried mushrooms]
   aisle: Other
   classes: none
   families: [mushroom]
@@ -657,7 +667,7 @@
 
 - name: sparkling water
   id: sparkling-water
-  spellings: [soda water, club soda, seltzer, fizzy water, sparkling mineral water, seltzer water, carbonated mineral water]
+  spellings: [soda water, club soda, seltzer, fizzy water, sparkling mineral water, seltzer water, carbonated mineral water, carbonated water]
   short: [water]
   aisle: Other
   classes: none
@@ -717,6 +727,7 @@
   id: tomato-juice
   short: [juice]
   aisle: Canned & Jarred
+  forms: [fresh]
   classes: [nightshade]
   families: [tomato]
   fodmap: high
@@ -744,6 +755,7 @@
   id: tomato-salsa
   spellings: [salsa, pico de gallo]
   aisle: Canned & Jarred
+  forms: [fresh]
   classes: [nightshade]
   families: [tomato]
   hides: [bell pepper, chili, cilantro, garlic, lime, onion, vinegar]
@@ -773,7 +785,7 @@
 
 - name: hot sauce
   id: hot-sauce
-  spellings: [hot pepper sauce, Tabasco, Tabasco sauce, red pepper sauce, Louisiana hot sauce, Tabasco red pepper sauce, Louisiana-style hot sauce]
+  spellings: [hot pepper sauce, Tabasco, Tabasco sauce, red pepper sauce, Louisiana hot sauce, Tabasco red pepper sauce, Louisiana-style hot sauce, Tabasco brand pepper sauce, Tabasco pepper sauce, cayenne pepper sauce]
   otherNames: [chilli sauce]
   aisle: Canned & Jarred
   classes: [nightshade]
@@ -788,7 +800,7 @@
 
 - name: harissa
   id: harissa
-  spellings: [harissa paste, rose harissa, rose harissa paste]
+  spellings: [harissa paste, rose harissa paste]
   aisle: Canned & Jarred
   classes: [nightshade]
   families: [chili]
@@ -858,6 +870,7 @@
 
 - name: prepared horseradish
   id: prepared-horseradish
+  spellings: [bottled horseradish, white horseradish]
   short: [horseradish]
   aisle: Canned & Jarred
   classes: [mustard]
@@ -916,7 +929,7 @@
 
 - name: hearts of palm
   id: hearts-of-palm
-  otherNames: [palm hearts]
+  spellings: [palm hearts]
   aisle: Canned & Jarred
   classes: none
   families: [palm]
@@ -938,6 +951,7 @@
   fodmap: 65 g
   fodmapTypes: [oligosaccharides]
   cup: 245 g
+  each: 47 g
   sold: can of 20 oz
   soldMetric: can of 430 g
   buy: In its own juice, not syrup
@@ -1038,6 +1052,7 @@
   id: homemade-pesto
   spellings: [pesto, homemade basil pesto]
   aisle: Canned & Jarred
+  forms: [fresh]
   classes: [nut]
   families: [basil]
   hides: [capers, garlic, lemon, olive, pine nuts, vinegar]
@@ -1163,7 +1178,7 @@
 
 - name: red wine
   id: red-wine
-  spellings: [dry red wine, full-bodied red wine, hearty red wine, claret, Cabernet Sauvignon, Pinot Noir, Chianti]
+  spellings: [dry red wine, full-bodied red wine, hearty red wine, claret, Cabernet Sauvignon, Pinot Noir, Chianti, Cabernet, Merlot, Rioja, Shiraz, red Burgundy, Burgundy wine]
   short: [wine]
   aisle: Other
   classes: none
@@ -1179,7 +1194,7 @@
 
 - name: white wine
   id: white-wine
-  spellings: [dry white wine, Chardonnay, Sauvignon Blanc]
+  spellings: [dry white wine, Chardonnay, Sauvignon Blanc, Riesling, Gewürztraminer, Pinot Grigio, Chablis, Muscadet, white Burgundy]
   short: [wine]
   aisle: Other
   classes: none
@@ -1195,7 +1210,7 @@
 
 - name: dry sherry
   id: dry-sherry
-  spellings: [sherry, fino sherry, amontillado sherry, dry sherry wine, dry oloroso sherry]
+  spellings: [sherry, fino sherry, amontillado sherry, dry sherry wine, dry oloroso sherry, manzanilla sherry, oloroso sherry]
   aisle: Other
   classes: none
   families: [wine, alcohol, grape]
@@ -1221,7 +1236,7 @@
 
 - name: brewed coffee
   id: brewed-coffee
-  spellings: [black coffee, brewed espresso, espresso coffee, strong coffee]
+  spellings: [black coffee, brewed espresso, espresso coffee, strong coffee, hot coffee, cold coffee, fresh coffee, hot espresso, fresh espresso, strong espresso, brewed black coffee]
   short: [coffee]
   aisle: Other
   classes: none
@@ -1318,6 +1333,7 @@
   id: ginger-paste
   short: [ginger, paste]
   aisle: Canned & Jarred
+  forms: [fresh]
   classes: none
   families: [ginger]
   hides: [vinegar]
@@ -1332,6 +1348,7 @@
   spellings: [garlic purée]
   short: [garlic, paste]
   aisle: Canned & Jarred
+  forms: [fresh]
   classes: none
   families: [garlic]
   hides: [vinegar]
@@ -1356,7 +1373,7 @@
 
 - name: shrimp paste
   id: shrimp-paste
-  spellings: [belacan]
+  spellings: [belacan, blachan]
   short: [paste]
   aisle: Canned & Jarred
   classes: [shellfish, fish]
@@ -1370,6 +1387,7 @@
 
 - name: sambal oelek
   id: sambal-oelek
+  spellings: [sambal]
   short: [sambal]
   aisle: Canned & Jarred
   classes: [nightshade]
@@ -1439,7 +1457,7 @@
 
 - name: tequila
   id: tequila
-  spellings: [silver tequila, blanco tequila, reposado tequila]
+  spellings: [silver tequila, blanco tequila, reposado tequila, white tequila, gold tequila]
   aisle: Other
   classes: none
   families: [alcohol]
@@ -1452,7 +1470,7 @@
 
 - name: port wine
   id: port-wine
-  spellings: [ruby port, tawny port, port, white port]
+  spellings: [ruby port, tawny port, port, white port, red port]
   aisle: Other
   classes: none
   families: [wine, alcohol, grape]
@@ -1517,7 +1535,7 @@
 
 - name: flaxseed oil
   id: flaxseed-oil
-  spellings: [linseed oil]
+  spellings: [linseed oil, flax oil]
   short: [oil]
   aisle: Oils & Vinegars
   classes: none
@@ -1635,6 +1653,7 @@
 
 - name: sun-dried tomato paste
   id: sun-dried-tomato-paste
+  spellings: [sundried tomato paste, sun-dried tomato purée]
   short: [paste]
   aisle: Canned & Jarred
   classes: [nightshade]
@@ -1698,6 +1717,7 @@
 
 - name: canned crabmeat
   id: canned-crabmeat
+  spellings: [canned white crab meat, canned crab meat]
   short: [crab, crabmeat]
   aisle: Canned & Jarred
   classes: [shellfish]
@@ -1711,7 +1731,7 @@
 
 - name: spicy brown mustard
   id: spicy-brown-mustard
-  spellings: [Creole mustard]
+  spellings: [Creole mustard, brown mustard, spicy mustard]
   short: [mustard]
   aisle: Canned & Jarred
   classes: [mustard, nightshade]
@@ -1787,7 +1807,7 @@
 
 - name: shellfish stock
   id: shellfish-stock
-  spellings: [prawn stock, shrimp stock, lobster stock]
+  spellings: [prawn stock, shrimp stock, lobster stock, shrimp broth, crab stock]
   short: [stock, broth]
   aisle: Other
   classes: [shellfish, fish, celery, nightshade]
@@ -1831,7 +1851,7 @@
 
 - name: Calvados
   id: calvados
-  spellings: [apple brandy]
+  spellings: [apple brandy, cider brandy]
   short: [brandy]
   aisle: Other
   classes: none
@@ -1870,7 +1890,7 @@
 
 - name: matcha
   id: matcha
-  spellings: [matcha powder, green tea powder]
+  spellings: [matcha powder, green tea powder, matcha green tea powder]
   aisle: Other
   forms: [dried]
   classes: none
@@ -1945,7 +1965,7 @@
 
 - name: ground coffee
   id: ground-coffee
-  spellings: [ground espresso]
+  spellings: [ground espresso, ground espresso coffee]
   short: [coffee]
   aisle: Other
   forms: [dried]
@@ -1996,7 +2016,6 @@
 
 - name: pork stock
   id: pork-stock
-  spellings: [ham stock]
   short: [stock, broth]
   aisle: Other
   classes: [celery]
@@ -2095,6 +2114,7 @@
 - name: pickled chili
   id: pickled-chili
   plural: pickled chilies
+  spellings: [pickled serrano chili]
   short: [chili, chile]
   aisle: Canned & Jarred
   classes: [nightshade]
@@ -2108,6 +2128,7 @@
 
 - name: mango purée
   id: mango-puree
+  spellings: [mango pulp]
   aisle: Other
   classes: none
   families: [mango]
@@ -2243,3 +2264,500 @@
   fodmap: high
   cup: 218 g
   liquid: true
+
+- name: canned peaches
+  id: canned-peaches
+  short: [peaches]
+  aisle: Canned & Jarred
+  classes: none
+  families: [peach]
+  hides: [apple, grape, pear]
+  fodmap: high
+  cup: 250 g
+  sold: can of 15 oz
+  soldMetric: can of 410 g
+  buy: In juice, not syrup
+  buyVital: true
+
+- name: canned pears
+  id: canned-pears
+  short: [pears]
+  aisle: Canned & Jarred
+  classes: none
+  families: [pear]
+  hides: [apple, grape]
+  fodmap: high
+  cup: 248 g
+  sold: can of 15 oz
+  soldMetric: can of 410 g
+  buy: In juice, not syrup
+  buyVital: true
+
+- name: canned apricots
+  id: canned-apricots
+  short: [apricots]
+  aisle: Canned & Jarred
+  classes: none
+  families: [apricot]
+  hides: [apple, grape, pear]
+  fodmap: high
+  cup: 244 g
+  sold: can of 15 oz
+  soldMetric: can of 410 g
+  buy: In juice, not syrup
+  buyVital: true
+
+- name: canned mandarins
+  id: canned-mandarins
+  spellings: [canned mandarin oranges]
+  short: [mandarins]
+  aisle: Canned & Jarred
+  classes: none
+  families: [mandarin]
+  hides: [apple, grape, pear]
+  fodmap: high
+  cup: 249 g
+  sold: can of 15 oz
+  soldMetric: can of 410 g
+  buy: In juice, not syrup
+  buyVital: true
+
+- name: canned cherries
+  id: canned-cherries
+  short: [cherries]
+  aisle: Canned & Jarred
+  classes: none
+  families: [cherries]
+  hides: [apple, grape, pear]
+  fodmap: high
+  cup: 250 g
+  sold: can of 15 oz
+  soldMetric: can of 410 g
+  buy: In juice, not syrup
+  buyVital: true
+
+- name: black olive
+  id: black-olive
+  plural: black olives
+  spellings: [black pitted olive, Gaeta olive]
+  short: [olive]
+  aisle: Canned & Jarred
+  forms: [cured]
+  classes: none
+  families: [olive]
+  hides: [vinegar]
+  fodmap: 60 g
+  cup: 135 g
+  each: 4 g
+  staple: true
+  buy: In brine or olive oil
+
+- name: mixed olive
+  id: mixed-olive
+  plural: mixed olives
+  spellings: [olive]
+  aisle: Canned & Jarred
+  forms: [cured]
+  classes: none
+  families: [olive]
+  hides: [vinegar]
+  fodmap: 60 g
+  cup: 135 g
+  each: 4 g
+  staple: true
+  buy: In brine or olive oil, with no stuffing or marinade
+  buyVital: true
+
+- name: pimento-stuffed olive
+  id: pimento-stuffed-olive
+  plural: pimento-stuffed olives
+  spellings: [pimento-stuffed green olive, pimiento-stuffed olive, pimiento-stuffed green olive]
+  short: [olive]
+  aisle: Canned & Jarred
+  forms: [cured]
+  classes: [nightshade]
+  families: [olive, bell pepper]
+  hides: [vinegar]
+  fodmap: 60 g
+  cup: 135 g
+  each: 4 g
+  staple: true
+  buy: Stuffed with real pepper, not a paste set with guar gum
+  buyVital: true
+
+- name: gherkin
+  id: gherkin
+  plural: gherkins
+  spellings: [pickled gherkin, sour pickle]
+  aisle: Canned & Jarred
+  forms: [pickled]
+  classes: [mustard]
+  families: [cucumber]
+  hides: [dill, garlic, mustard, onion, vinegar]
+  fodmap: high
+  cup: 155 g
+  each: 30 g
+  staple: true
+  buy: No sugar, and no white or malt vinegar
+  buyVital: true
+
+- name: canned mushrooms
+  id: canned-mushrooms
+  short: [mushrooms]
+  aisle: Canned & Jarred
+  classes: none
+  families: [mushroom]
+  fodmap: high
+  cup: 156 g
+  staple: true
+  buy: Only mushrooms, water and salt
+
+- name: canned beets
+  id: canned-beets
+  short: [beets]
+  aisle: Canned & Jarred
+  classes: none
+  families: [beet]
+  fodmap: high
+  cup: 170 g
+  staple: true
+  buy: Only beets, water and salt
+  buyVital: true
+
+- name: English mustard
+  id: english-mustard
+  short: [mustard]
+  aisle: Canned & Jarred
+  classes: [mustard]
+  families: [mustard]
+  hides: [turmeric, vinegar]
+  fodmap: high
+  cup: 250 g
+  staple: true
+  buy: Most jars hold wheat and sugar, so mix pure mustard powder with water
+  buyVital: true
+
+- name: ginger-garlic paste
+  id: ginger-garlic-paste
+  spellings: [ginger and garlic paste, garlic and ginger paste]
+  short: [paste]
+  aisle: Canned & Jarred
+  classes: none
+  families: [ginger, garlic]
+  hides: [vinegar]
+  fodmap: high
+  cup: 240 g
+  staple: true
+  buy: No sugar, gum or soybean oil
+  buyVital: true
+
+- name: chili paste
+  id: chili-paste
+  spellings: [red chili paste]
+  short: [paste]
+  aisle: Canned & Jarred
+  classes: [nightshade]
+  families: [chili]
+  hides: [garlic, vinegar]
+  fodmap: high
+  cup: 240 g
+  staple: true
+  buy: No sugar, soy, shrimp, beans or white vinegar
+  buyVital: true
+
+- name: chestnut purée
+  id: chestnut-puree
+  short: [purée]
+  aisle: Canned & Jarred
+  classes: [nut]
+  families: [chestnuts]
+  fodmap: high
+  cup: 250 g
+  staple: true
+  buy: Unsweetened
+  buyVital: true
+
+- name: hazelnut butter
+  id: hazelnut-butter
+  spellings: [hazelnut paste]
+  aisle: Nuts & Seeds
+  classes: [nut]
+  families: [hazelnuts]
+  fodmap: high
+  cup: 256 g
+  staple: true
+  buy: Only hazelnuts
+  buyVital: true
+
+- name: pistachio butter
+  id: pistachio-butter
+  spellings: [pistachio paste]
+  aisle: Nuts & Seeds
+  classes: [nut]
+  families: [pistachios]
+  fodmap: high
+  cup: 256 g
+  staple: true
+  buy: Only pistachios
+  buyVital: true
+
+- name: umeboshi paste
+  id: umeboshi-paste
+  spellings: [umeboshi plum paste]
+  aisle: Canned & Jarred
+  classes: none
+  families: [plum]
+  fodmap: high
+  cup: 270 g
+  staple: true
+  buy: Only plums, salt and shiso
+  buyVital: true
+
+- name: wine vinegar
+  id: wine-vinegar
+  spellings: [Moscatel vinegar, muscatel vinegar]
+  short: [vinegar]
+  aisle: Oils & Vinegars
+  classes: none
+  families: [vinegar, grape]
+  fodmap: 21 g
+  cup: 239 g
+  liquid: true
+  buy: With no added sugar
+
+- name: basil oil
+  id: basil-oil
+  short: [oil]
+  aisle: Oils & Vinegars
+  classes: none
+  families: [olive, basil]
+  fodmap: low
+  cup: 216 g
+  liquid: true
+  buy: Only olive oil and basil
+  buyVital: true
+
+- name: ham stock
+  id: ham-stock
+  short: [stock, broth]
+  aisle: Other
+  classes: [celery]
+  families: [pork]
+  hides: [carrot, celery, garlic, onion]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  sold: carton of 32 fl oz
+  soldMetric: carton of 1 l
+  buy: With no sugar, starch, soy or tomato
+  buyVital: true
+
+- name: venison stock
+  id: venison-stock
+  short: [stock, broth]
+  aisle: Other
+  classes: [celery]
+  families: [venison]
+  hides: [beef, carrot, celery, garlic, onion]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  sold: carton of 32 fl oz
+  soldMetric: carton of 1 l
+  buy: With no sugar, starch, soy or tomato
+  buyVital: true
+
+- name: dessert wine
+  id: dessert-wine
+  spellings: [sweet white wine, sweet dessert wine, Sauternes, Vin Santo, Muscat wine]
+  short: [wine]
+  aisle: Other
+  classes: none
+  families: [wine, alcohol, grape]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  sold: bottle of 375 ml
+  buy: With no added sugar, and marked vegan, since others may be fined with egg, milk or fish
+  buyVital: true
+
+- name: perry
+  id: perry
+  aisle: Other
+  classes: none
+  families: [pear, alcohol]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  sold: bottle of 500 ml
+  buy: Dry, with no added sugar
+  buyVital: true
+
+- name: brewed tea
+  id: brewed-tea
+  spellings: [brewed black tea]
+  aisle: Other
+  classes: none
+  families: [tea]
+  fodmap: high
+  cup: 237 g
+  liquid: true
+  staple: true
+  buy: Unflavored
+
+- name: pear juice
+  id: pear-juice
+  aisle: Other
+  classes: none
+  families: [pear]
+  fodmap: high
+  cup: 248 g
+  liquid: true
+  sold: bottle of 32 fl oz
+  soldMetric: bottle of 1 l
+  buy: With no added sugar
+  buyVital: true
+
+- name: dried mushrooms
+  id: dried-mushrooms
+  spellings: [dried wild mushrooms, dried mixed mushrooms]
+  short: [mushrooms]
+  aisle: Other
+  classes: none
+  families: [mushroom]
+  fodmap: high
+  cup: 30 g
+  sold: pack of 1 oz
+  soldMetric: pack of 30 g
+  buy: Only mushrooms
+
+- name: dried wood ear mushrooms
+  id: dried-wood-ear-mushrooms
+  spellings: [dried cloud ear mushrooms]
+  short: [mushrooms]
+  aisle: Other
+  classes: none
+  families: [mushroom]
+  fodmap: high
+  cup: 28 g
+  sold: pack of 1 oz
+  soldMetric: pack of 30 g
+  buy: Only mushrooms
+
+- name: apricot juice
+  id: apricot-juice
+  aisle: Other
+  classes: none
+  families: [apricot]
+  fodmap: high
+  cup: 250 g
+  liquid: true
+  buy: Only fruit, with no added sugar
+  buyVital: true
+
+- name: apricot purée
+  id: apricot-puree
+  aisle: Other
+  classes: none
+  families: [apricot]
+  fodmap: high
+  cup: 250 g
+  liquid: true
+  buy: Only fruit, with no added sugar
+  buyVital: true
+
+- name: peach juice
+  id: peach-juice
+  aisle: Other
+  classes: none
+  families: [peach]
+  fodmap: high
+  cup: 250 g
+  liquid: true
+  buy: Only fruit, with no added sugar
+  buyVital: true
+
+- name: blackcurrant purée
+  id: blackcurrant-puree
+  aisle: Other
+  classes: none
+  families: [blackcurrants]
+  fodmap: high
+  cup: 250 g
+  liquid: true
+  buy: Only fruit, with no added sugar
+  buyVital: true
+
+- name: sweet potato purée
+  id: sweet-potato-puree
+  aisle: Canned & Jarred
+  classes: none
+  families: [sweet potato]
+  fodmap: 75 g
+  cup: 255 g
+  staple: true
+  buy: Only sweet potato
+  buyVital: true
+
+- name: rose harissa
+  id: rose-harissa
+  short: [harissa]
+  aisle: Canned & Jarred
+  classes: [nightshade]
+  families: [chili]
+  hides: [caraway, coriander, cumin, garlic, paprika, tomato, vinegar]
+  fodmap: high
+  cup: 250 g
+  staple: true
+  buy: No sugar, starch or soybean oil
+  buyVital: true
+
+- name: chive oil
+  id: chive-oil
+  short: [oil]
+  aisle: Oils & Vinegars
+  classes: none
+  families: [olive, chives]
+  fodmap: low
+  cup: 216 g
+  liquid: true
+  buy: Only olive oil and chives
+  buyVital: true
+
+- name: olive paste
+  id: olive-paste
+  spellings: [black olive paste]
+  short: [paste]
+  aisle: Canned & Jarred
+  classes: [fish]
+  families: [olive]
+  hides: [anchovy, garlic, vinegar]
+  fodmap: high
+  cup: 240 g
+  staple: true
+  buy: No sugar, starch, nuts or soybean oil
+  buyVital: true
+
+- name: sweet sherry
+  id: sweet-sherry
+  spellings: [Pedro Ximénez sherry, Pedro Ximénez]
+  short: [sherry]
+  aisle: Other
+  classes: none
+  families: [wine, alcohol, grape]
+  fodmap: high
+  cup: 245 g
+  liquid: true
+  staple: true
+  buy: With no added sugar, and marked vegan, since others may be fined with egg, milk or fish
+  buyVital: true
+
+- name: onion juice
+  id: onion-juice
+  aisle: Other
+  classes: none
+  families: [onion]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  buy: Pressed from grated onion

@@ -1,7 +1,7 @@
 - name: salmon fillet
   id: salmon-fillet
   plural: salmon fillets
-  spellings: [salmon, king salmon fillet]
+  spellings: [salmon, king salmon fillet, side of salmon, salmon side]
   otherNames: [fish]
   short: [fish, fillet]
   aisle: Meat & Seafood
@@ -9,12 +9,13 @@
   classes: [fish]
   families: [fish, salmon]
   fodmap: low
+  cup: 225 g
   each: 170 g
   sold: weight
 
 - name: smoked salmon
   id: smoked-salmon
-  spellings: [cold-smoked salmon]
+  spellings: [cold-smoked salmon, smoked salmon trimmings]
   otherNames: [lox, fish]
   short: [salmon, fish]
   aisle: Meat & Seafood
@@ -32,7 +33,7 @@
 - name: cod fillet
   id: cod-fillet
   plural: cod fillets
-  spellings: [cod, cod loin]
+  spellings: [cod, cod loin, scrod fillet]
   otherNames: [white fish, fish]
   short: [fish, fillet]
   aisle: Meat & Seafood
@@ -40,6 +41,7 @@
   classes: [fish]
   families: [fish]
   fodmap: low
+  cup: 225 g
   each: 170 g
   sold: weight
 
@@ -97,13 +99,14 @@
   classes: [fish]
   families: [fish, tuna]
   fodmap: low
+  cup: 225 g
   each: 170 g
   sold: weight
 
 - name: shrimp
   id: shrimp
   plural: shrimp
-  spellings: [prawn, king prawn, tiger prawn, spot prawn, rock shrimp]
+  spellings: [prawn, king prawn, tiger prawn, spot prawn, rock shrimp, tiger shrimp]
   aisle: Meat & Seafood
   classes: [shellfish]
   families: [shellfish, shrimp, crustaceans]
@@ -115,7 +118,7 @@
 - name: sea scallop
   id: sea-scallop
   plural: sea scallops
-  spellings: [scallop, king scallop, diver scallop]
+  spellings: [scallop, king scallop, diver scallop, dry sea scallop]
   aisle: Meat & Seafood
   classes: [shellfish]
   families: [shellfish, mollusks]
@@ -142,7 +145,7 @@
 - name: clams
   id: clams
   plural: clams
-  spellings: [littleneck clams, cherrystone clams, Manila clams, chowder clams, hard-shelled clams, surf clams, steamer clams, quahog clams]
+  spellings: [littleneck clams, cherrystone clams, Manila clams, chowder clams, hard-shelled clams, surf clams, steamer clams, quahog clams, palourde clams, hard-shell clams]
   otherNames: [vongole, pipis]
   aisle: Meat & Seafood
   classes: [shellfish]
@@ -155,7 +158,7 @@
 
 - name: crabmeat
   id: crabmeat
-  spellings: [crab, crab meat, lump crabmeat, lump crab meat, white crabmeat, white crab meat, brown crabmeat, brown crab meat, claw crabmeat, Dungeness crabmeat, spider crab meat]
+  spellings: [crab, crab meat, lump crabmeat, lump crab meat, white crabmeat, white crab meat, brown crabmeat, brown crab meat, claw crabmeat, Dungeness crabmeat, spider crab meat, crab claw meat, blue crab meat, blue crabmeat, backfin crabmeat]
   aisle: Meat & Seafood
   forms: [precooked]
   classes: [shellfish]
@@ -168,7 +171,7 @@
 
 - name: canned tuna
   id: canned-tuna
-  spellings: [tuna in olive oil]
+  spellings: [tuna in olive oil, canned tuna steak]
   otherNames: [tinned tuna, tuna fish, fish]
   short: [tuna, fish]
   aisle: Canned & Jarred
@@ -251,6 +254,7 @@
   classes: [fish]
   families: [fish]
   fodmap: low
+  cup: 225 g
   each: 170 g
   sold: weight
   buy: Cod, haddock, hake or pollock
@@ -300,7 +304,7 @@
 - name: sole fillet
   id: sole-fillet
   plural: sole fillets
-  spellings: [flounder fillet, lemon sole fillet, Dover sole fillet]
+  spellings: [lemon sole fillet, Dover sole fillet]
   otherNames: [plaice, white fish, fish]
   short: [fish, fillet, sole, flounder]
   aisle: Meat & Seafood
@@ -356,7 +360,7 @@
 - name: trout fillet
   id: trout-fillet
   plural: trout fillets
-  spellings: [sea trout fillet]
+  spellings: [rainbow trout fillet]
   otherNames: [fish]
   short: [trout, fish, fillet]
   aisle: Meat & Seafood
@@ -383,7 +387,7 @@
 - name: squid
   id: squid
   plural: squid
-  spellings: [calamari, squid tubes]
+  spellings: [calamari, squid tubes, squid bodies, calamari bodies, squid bodies and tentacles]
   aisle: Meat & Seafood
   classes: [shellfish]
   families: [shellfish, mollusks]
@@ -843,7 +847,7 @@
 
 - name: salmon roe
   id: salmon-roe
-  spellings: [trout roe, salmon caviar, red caviar]
+  spellings: [salmon caviar, red caviar]
   otherNames: [fish]
   short: [roe]
   aisle: Meat & Seafood
@@ -857,10 +861,12 @@
 
 - name: cockles
   id: cockles
+  plural: cockles
   aisle: Meat & Seafood
   classes: [shellfish]
   families: [shellfish, mollusks]
   fodmap: low
+  each: 8 g
   edible: 20%
   sold: weight
 
@@ -918,6 +924,7 @@
   classes: [shellfish]
   families: [shellfish, crustaceans]
   fodmap: low
+  cup: 145 g
   sold: weight
 
 - name: dried shrimp
@@ -1020,6 +1027,7 @@
 
 - name: lumpfish roe
   id: lumpfish-roe
+  spellings: [lumpfish caviar]
   otherNames: [fish]
   short: [roe]
   aisle: Meat & Seafood
@@ -1184,3 +1192,298 @@
   fodmap: low
   cup: 145 g
   sold: weight
+
+- name: flounder fillet
+  id: flounder-fillet
+  plural: flounder fillets
+  spellings: [fluke fillet]
+  otherNames: [fish]
+  short: [flounder, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 160 g
+  sold: weight
+  buy: Plain, with no coating or marinade
+
+- name: sea trout fillet
+  id: sea-trout-fillet
+  plural: sea trout fillets
+  otherNames: [fish]
+  short: [trout, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 170 g
+  sold: weight
+  buy: Plain, with no coating or marinade
+
+- name: barramundi fillet
+  id: barramundi-fillet
+  plural: barramundi fillets
+  otherNames: [fish]
+  short: [barramundi, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 170 g
+  sold: weight
+  buy: Plain, with no coating or marinade
+
+- name: orange roughy fillet
+  id: orange-roughy-fillet
+  plural: orange roughy fillets
+  otherNames: [fish]
+  short: [fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 170 g
+  sold: weight
+  buy: Plain, with no coating or marinade
+
+- name: ling fillet
+  id: ling-fillet
+  plural: ling fillets
+  otherNames: [fish]
+  short: [fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 170 g
+  sold: weight
+  buy: Plain, with no coating or marinade
+
+- name: cod steak
+  id: cod-steak
+  plural: cod steaks
+  otherNames: [fish]
+  short: [cod, fish, steak]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 200 g
+  edible: 85%
+  sold: weight
+  buy: Plain, with no coating or marinade
+
+- name: cooked salmon
+  id: cooked-salmon
+  spellings: [poached salmon]
+  otherNames: [fish]
+  short: [salmon, fish]
+  aisle: Meat & Seafood
+  forms: [precooked]
+  classes: [fish]
+  families: [fish, salmon]
+  fodmap: low
+  cup: 140 g
+  sold: weight
+  buy: Plain, with no coating or marinade
+
+- name: smoked eel
+  id: smoked-eel
+  otherNames: [fish]
+  short: [eel, fish]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  sold: weight
+  buy: Only fish and salt
+  buyVital: true
+
+- name: trout roe
+  id: trout-roe
+  otherNames: [fish]
+  short: [roe]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  cup: 250 g
+  sold: weight
+  buy: Only roe and salt
+  buyVital: true
+
+- name: squid ink
+  id: squid-ink
+  spellings: [cuttlefish ink]
+  aisle: Meat & Seafood
+  classes: [shellfish]
+  families: [shellfish, mollusks]
+  fodmap: high
+  cup: 250 g
+  sold: weight
+  buy: Only ink and salt, with no thickener
+  buyVital: true
+
+- name: whelk
+  id: whelk
+  plural: whelks
+  aisle: Meat & Seafood
+  classes: [shellfish]
+  families: [mollusks]
+  fodmap: low
+  each: 30 g
+  edible: 35%
+  sold: weight
+
+- name: canned clams
+  id: canned-clams
+  short: [clams]
+  aisle: Canned & Jarred
+  classes: [shellfish]
+  families: [shellfish, mollusks]
+  fodmap: low
+  cup: 160 g
+  sold: can of 6.5 oz
+  buy: Only clams, their juice and salt
+  buyVital: true
+
+- name: fresh anchovy
+  id: fresh-anchovy
+  plural: fresh anchovies
+  short: [anchovies, fish]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish, anchovy]
+  fodmap: low
+  each: 15 g
+  edible: 60%
+  sold: weight
+  buy: Whole and unsalted
+
+- name: walleye fillet
+  id: walleye-fillet
+  plural: walleye fillets
+  otherNames: [fish]
+  short: [walleye, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 160 g
+  sold: weight
+  buy: Plain, with no coating or marinade
+
+- name: hoki fillet
+  id: hoki-fillet
+  plural: hoki fillets
+  otherNames: [fish]
+  short: [hoki, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 160 g
+  sold: weight
+  buy: Plain, with no coating or marinade
+
+- name: snail
+  id: snail
+  plural: snails
+  spellings: [escargot]
+  aisle: Meat & Seafood
+  classes: [shellfish]
+  families: [shellfish, mollusks]
+  fodmap: low
+  each: 5 g
+  sold: weight
+  buy: Plain, with no garlic butter
+
+- name: crab claw
+  id: crab-claw
+  plural: crab claws
+  spellings: [crab leg, king crab leg]
+  short: [crab]
+  aisle: Meat & Seafood
+  forms: [precooked]
+  classes: [shellfish]
+  families: [shellfish, crustaceans, crab]
+  fodmap: low
+  each: 100 g
+  edible: 35%
+  sold: weight
+  buy: Real crab, not surimi
+
+- name: whole salmon
+  id: whole-salmon
+  plural: whole salmon
+  otherNames: [fish]
+  short: [salmon, fish]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: [fish]
+  families: [fish, salmon]
+  fodmap: low
+  each: 3000 g
+  edible: 65%
+  sold: piece
+  buy: Gutted and scaled
+
+- name: whole turbot
+  id: whole-turbot
+  plural: whole turbot
+  otherNames: [fish]
+  short: [turbot, fish]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 1500 g
+  edible: 50%
+  sold: piece
+  buy: Gutted and scaled
+
+- name: whole brill
+  id: whole-brill
+  plural: whole brill
+  otherNames: [fish]
+  short: [brill, fish]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 1200 g
+  edible: 50%
+  sold: piece
+  buy: Gutted and scaled
+
+- name: whole herring
+  id: whole-herring
+  plural: whole herrings
+  otherNames: [fish]
+  short: [herring, fish]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 200 g
+  edible: 60%
+  sold: piece
+  buy: Gutted and scaled
+
+- name: cooked mussels
+  id: cooked-mussels
+  plural: cooked mussels
+  short: [mussels]
+  aisle: Meat & Seafood
+  forms: [precooked]
+  classes: [shellfish]
+  families: [shellfish, mollusks]
+  fodmap: low
+  cup: 150 g
+  each: 5 g
+  sold: weight
+  buy: Plain, with no sauce
+  buyVital: true

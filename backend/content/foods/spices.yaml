@@ -1,6 +1,6 @@
 - name: sea salt
   id: sea-salt
-  spellings: [salt, fine sea salt, fine salt, table salt]
+  spellings: [salt, fine sea salt, fine salt, table salt, pink sea salt, fine-grain sea salt, fine-grain salt]
   aisle: Spices
   classes: none
   fodmap: low
@@ -9,7 +9,7 @@
 
 - name: flaky sea salt
   id: flaky-sea-salt
-  spellings: [flaky salt, sea salt flakes, flaked sea salt, salt flakes, Maldon salt, Maldon sea salt, fleur de sel, finishing salt, flakey salt, flakey sea salt, flake salt, flake sea salt]
+  spellings: [flaky salt, sea salt flakes, flaked sea salt, salt flakes, Maldon salt, Maldon sea salt, fleur de sel, finishing salt, flakey salt, flakey sea salt, flake salt, flake sea salt, Malden salt]
   short: [salt]
   aisle: Spices
   classes: none
@@ -18,7 +18,7 @@
 
 - name: coarse sea salt
   id: coarse-sea-salt
-  spellings: [coarse salt, rock salt, sea salt crystals]
+  spellings: [coarse salt, rock salt, sea salt crystals, coarse-grain salt, coarse-grain sea salt, coarse-grained sea salt, rock sea salt, coarse-grained salt]
   short: [salt]
   aisle: Spices
   classes: none
@@ -27,7 +27,7 @@
 
 - name: non-iodized sea salt
   id: non-iodized-sea-salt
-  spellings: [pickling salt, non-iodized salt]
+  spellings: [pickling salt, non-iodized salt, canning salt]
   otherNames: [non-iodised salt]
   short: [salt, sea salt]
   aisle: Spices
@@ -43,7 +43,7 @@
 
 - name: black pepper
   id: black-pepper
-  spellings: [ground black pepper, freshly ground black pepper, ground pepper, cracked pepper, black pepper powder]
+  spellings: [ground black pepper, freshly ground black pepper, ground pepper, cracked pepper, black pepper powder, black ground pepper]
   short: [pepper]
   aisle: Spices
   classes: none
@@ -95,8 +95,7 @@
 
 - name: smoked paprika
   id: smoked-paprika
-  spellings: [pimentón de la Vera]
-  otherNames: [pimentón]
+  spellings: [pimentón de la Vera, sweet smoked paprika, smoked sweet paprika, smoked hot paprika, smoked Spanish paprika, pimentón, pimentón dulce]
   short: [paprika]
   aisle: Spices
   forms: [ground]
@@ -117,7 +116,7 @@
 
 - name: red pepper flakes
   id: red-pepper-flakes
-  spellings: [chili flakes, chile flakes, crushed red pepper, red chili flakes, crushed red pepper flakes, hot red pepper flakes, chili pepper flakes]
+  spellings: [chili flakes, chile flakes, crushed red pepper, red chili flakes, crushed red pepper flakes, hot red pepper flakes, chili pepper flakes, crushed dried chili, dried crushed chili, peperoncino flakes, dried red pepper flakes, hot pepper flakes, red chili pepper flakes]
   otherNames: [chilli flakes, crushed chillies]
   short: [pepper flakes]
   aisle: Spices
@@ -130,7 +129,7 @@
   id: ground-ancho-chili
   spellings: [ancho powder, ground ancho, ancho chili powder]
   otherNames: [ancho chilli powder, chilli powder]
-  short: [ancho, chili]
+  short: [ancho, chili, chili powder]
   aisle: Spices
   classes: [nightshade]
   families: [chili]
@@ -142,9 +141,9 @@
 
 - name: ground chipotle
   id: ground-chipotle
-  spellings: [chipotle powder, chipotle chili powder]
+  spellings: [chipotle powder, chipotle chili powder, chipotle pepper powder]
   otherNames: [chipotle chilli powder, chilli powder]
-  short: [chipotle, chili]
+  short: [chipotle, chili, chili powder]
   aisle: Spices
   forms: [smoked]
   classes: [nightshade]
@@ -156,7 +155,7 @@
 
 - name: Kashmiri chili powder
   id: kashmiri-chili-powder
-  spellings: [ground Kashmiri chili]
+  spellings: [ground Kashmiri chili, Kashmiri red chili powder]
   otherNames: [Kashmiri chilli powder, chilli powder]
   short: [chili, chili powder]
   aisle: Spices
@@ -200,6 +199,8 @@
 
 - name: cumin seeds
   id: cumin-seeds
+  plural: cumin seeds
+  spellings: [white cumin seeds]
   otherNames: [jeera]
   short: [cumin, seeds]
   aisle: Spices
@@ -207,6 +208,7 @@
   families: [cumin]
   fodmap: low
   cup: 96 g
+  each: 0.01 g
 
 - name: ground coriander
   id: ground-coriander
@@ -219,16 +221,18 @@
 
 - name: coriander seeds
   id: coriander-seeds
+  plural: coriander seeds
   short: [coriander, seeds]
   aisle: Spices
   classes: none
   families: [coriander]
   fodmap: low
   cup: 80 g
+  each: 0.01 g
 
 - name: ground turmeric
   id: ground-turmeric
-  spellings: [turmeric powder, powdered turmeric]
+  spellings: [turmeric powder, powdered turmeric, tumeric, ground tumeric]
   otherNames: [haldi]
   short: [turmeric]
   aisle: Spices
@@ -323,7 +327,7 @@
 
 - name: ground cardamom
   id: ground-cardamom
-  spellings: [cardamom, cardamom powder, green cardamom powder]
+  spellings: [cardamom, cardamom powder, green cardamom powder, ground green cardamom]
   aisle: Spices
   classes: none
   families: [cardamom]
@@ -333,7 +337,7 @@
 - name: cardamom pod
   id: cardamom-pod
   plural: cardamom pods
-  spellings: [green cardamom pod]
+  spellings: [green cardamom pod, cardamon pod, green cardamon pod]
   short: [cardamom, pod]
   aisle: Spices
   classes: none
@@ -354,12 +358,14 @@
 
 - name: fennel seeds
   id: fennel-seeds
+  plural: fennel seeds
   short: [fennel, seeds]
   aisle: Spices
   classes: none
   families: [fennel]
   fodmap: low
   cup: 93 g
+  each: 0.01 g
 
 - name: caraway seeds
   id: caraway-seeds
@@ -415,7 +421,7 @@
 
 - name: saffron
   id: saffron
-  spellings: [saffron threads, saffron strands, strands of saffron, strands saffron]
+  spellings: [saffron threads, saffron strands, strands of saffron, strands saffron, saffron stamens]
   aisle: Spices
   classes: none
   families: [saffron]
@@ -434,7 +440,7 @@
 
 - name: kosher salt
   id: kosher-salt
-  spellings: [coarse kosher salt]
+  spellings: [coarse kosher salt, kosher sea salt]
   short: [salt]
   aisle: Spices
   forms: [coarse]
@@ -479,7 +485,7 @@
 
 - name: pure ground chili
   id: pure-ground-chili
-  spellings: [ground chili, pure chili powder, red chili powder, hot chili powder]
+  spellings: [ground chili, pure chili powder, red chili powder, hot chili powder, ground red chili]
   otherNames: [chili powder, chilli powder]
   short: [chili powder, chilli powder, chile powder, chili]
   aisle: Spices
@@ -597,7 +603,6 @@
 - name: pumpkin pie spice
   id: pumpkin-pie-spice
   spellings: [mixed spice]
-  otherNames: [pumpkin spice]
   aisle: Spices
   forms: [ground]
   classes: none
@@ -713,7 +718,7 @@
 
 - name: nigella seeds
   id: nigella-seeds
-  spellings: [kalonji, black onion seeds]
+  spellings: [kalonji, black onion seeds, onion seeds]
   short: [nigella, seeds]
   aisle: Spices
   classes: none
@@ -735,6 +740,7 @@
 - name: black cardamom pod
   id: black-cardamom-pod
   plural: black cardamom pods
+  spellings: [black cardamom, brown cardamom pod]
   short: [cardamom, pod]
   aisle: Spices
   classes: none
@@ -745,7 +751,7 @@
 - name: Sichuan peppercorns
   id: sichuan-peppercorns
   plural: Sichuan peppercorns
-  spellings: [Szechuan peppercorns, Sichuan pepper, Szechuan pepper, Sichuanese peppercorns]
+  spellings: [Szechuan peppercorns, Sichuan pepper, Szechuan pepper, Sichuanese peppercorns, Szechwan peppercorns]
   short: [peppercorns]
   aisle: Spices
   classes: none
@@ -870,13 +876,15 @@
 
 - name: cardamom seeds
   id: cardamom-seeds
-  spellings: [decorticated cardamom]
+  plural: cardamom seeds
+  spellings: [decorticated cardamom, green cardamom seeds]
   short: [cardamom, seeds]
   aisle: Spices
   classes: none
   families: [cardamom]
   fodmap: low
   cup: 110 g
+  each: 0.01 g
 
 - name: green peppercorns
   id: green-peppercorns
@@ -889,7 +897,7 @@
 
 - name: ajwain seeds
   id: ajwain-seeds
-  spellings: [ajwain, carom seeds]
+  spellings: [ajwain, carom seeds, ajowan seeds]
   aisle: Spices
   classes: none
   families: [ajwain]
@@ -1083,3 +1091,124 @@
   families: [caraway]
   fodmap: high
   cup: 107 g
+
+- name: black cumin seeds
+  id: black-cumin-seeds
+  aisle: Spices
+  classes: none
+  families: [cumin]
+  fodmap: low
+  cup: 96 g
+  buy: Sold as kala jeera or shahi jeera
+
+- name: sansho pepper
+  id: sansho-pepper
+  aisle: Spices
+  forms: [ground]
+  classes: none
+  families: [sansho]
+  fodmap: low
+  cup: 100 g
+  buy: Only the ground berry
+
+- name: mixed peppercorns
+  id: mixed-peppercorns
+  plural: mixed peppercorns
+  short: [peppercorns]
+  aisle: Spices
+  classes: [nut]
+  families: [black pepper, pink peppercorns]
+  fodmap: low
+  cup: 130 g
+  each: 0.05 g
+  buy: The pink ones are kin to cashews
+
+- name: chaat masala
+  id: chaat-masala
+  spellings: [chat masala]
+  aisle: Spices
+  forms: [ground]
+  classes: [nightshade, mustard, celery]
+  hides: [black pepper, celery, chili, coriander, cumin, ginger, mango, mustard]
+  fodmap: high
+  cup: 110 g
+  buy: Only spices and salt, with no sugar, flour or starch
+  buyVital: true
+
+- name: berbere
+  id: berbere
+  aisle: Spices
+  forms: [ground]
+  classes: [nightshade, mustard, celery]
+  hides: [cardamom, celery, chili, cinnamon, coriander, garlic, ginger, mustard, onion, paprika]
+  fodmap: high
+  cup: 110 g
+  buy: Only spices and salt, with no sugar, flour or starch
+  buyVital: true
+
+- name: jerk seasoning
+  id: jerk-seasoning
+  aisle: Spices
+  forms: [ground]
+  classes: [nightshade, mustard, celery]
+  hides: [allspice, black pepper, celery, chili, garlic, mustard, onion, thyme]
+  fodmap: high
+  cup: 110 g
+  buy: Only spices and salt, with no sugar, flour or starch
+  buyVital: true
+
+- name: pickling spice
+  id: pickling-spice
+  aisle: Spices
+  forms: [whole]
+  classes: [nightshade, mustard, celery]
+  hides: [allspice, black pepper, celery, chili, cinnamon, clove, coriander, ginger, mustard]
+  fodmap: high
+  cup: 110 g
+  buy: Only spices and salt, with no sugar, flour or starch
+  buyVital: true
+
+- name: dukkah
+  id: dukkah
+  aisle: Spices
+  forms: [ground]
+  classes: [nut, sesame, nightshade]
+  hides: [almonds, chili, coriander, cumin, hazelnuts, pistachios, sesame]
+  fodmap: high
+  cup: 110 g
+  buy: With no peanuts or chickpeas
+  buyVital: true
+
+- name: truffle salt
+  id: truffle-salt
+  short: [salt]
+  aisle: Spices
+  classes: none
+  families: [mushroom]
+  fodmap: high
+  cup: 290 g
+  buy: Only salt and truffle
+  buyVital: true
+
+- name: dried New Mexico chili
+  id: dried-new-mexico-chili
+  plural: dried New Mexico chilies
+  spellings: [dried New Mexican chili]
+  short: [chili, chile]
+  aisle: Spices
+  classes: [nightshade]
+  families: [chili]
+  fodmap: 2 g
+  cup: 37 g
+  each: 7 g
+  buy: Whole pods
+
+- name: dried lemon peel
+  id: dried-lemon-peel
+  aisle: Spices
+  classes: none
+  families: [lemon]
+  fodmap: low
+  cup: 96 g
+  buy: Not candied
+  buyVital: true

@@ -72,7 +72,7 @@
 
 - name: scallion greens
   id: scallion-greens
-  spellings: [green onion tops, scallion tops]
+  spellings: [green onion tops, scallion tops, spring onion greens]
   otherNames: [green onion, spring onion, spring onion tops]
   short: [scallion, greens]
   aisle: Produce
@@ -134,13 +134,14 @@
   families: [ginger]
   fodmap: low
   cup: 96 g
+  each: 5 g
   edible: 93%
   sold: knob of 2 oz
   soldMetric: knob of 60 g
 
 - name: fresh turmeric
   id: fresh-turmeric
-  spellings: [turmeric root]
+  spellings: [turmeric root, root turmeric]
   short: [turmeric]
   aisle: Produce
   classes: none
@@ -159,6 +160,7 @@
   families: [ginger]
   fodmap: low
   cup: 96 g
+  each: 5 g
   sold: knob of 2 oz
   soldMetric: knob of 60 g
 
@@ -289,8 +291,7 @@
 - name: daikon
   id: daikon
   plural: daikon
-  spellings: [daikon radish, mooli, mooli radish]
-  otherNames: [white radish]
+  spellings: [daikon radish, mooli, mooli radish, mouli, Japanese radish, Asian radish, white radish]
   short: [radish, noodles, daikon noodles]
   aisle: Produce
   classes: none
@@ -336,7 +337,7 @@
 - name: Yukon Gold potato
   id: yukon-gold-potato
   plural: Yukon Gold potatoes
-  spellings: [yellow potato, gold potato, boiling potato, all-purpose potato, yellow-fleshed potato]
+  spellings: [yellow potato, gold potato, boiling potato, all-purpose potato, yellow-fleshed potato, Yellow Finn potato]
   otherNames: [spud]
   short: [potato]
   aisle: Produce
@@ -350,7 +351,7 @@
 - name: new potato
   id: new-potato
   plural: new potatoes
-  spellings: [baby potato, Jersey Royal potato, salad potato]
+  spellings: [baby potato, Jersey Royal potato, salad potato, Anya potato, Charlotte potato, Jersey potato, Jersey Royal, waxy new potato]
   otherNames: [chat potato, waxy potato, spud]
   short: [potato]
   aisle: Produce
@@ -456,7 +457,7 @@
 - name: yellow squash
   id: yellow-squash
   plural: yellow squash
-  spellings: [summer squash, yellow courgette, yellow zucchini]
+  spellings: [summer squash, yellow courgette, yellow zucchini, crookneck squash]
   short: [squash]
   aisle: Produce
   classes: none
@@ -665,7 +666,7 @@
 - name: serrano chili
   id: serrano-chili
   plural: serrano chilies
-  spellings: [serrano, serrano chile, serrano pepper, green chili, green chile]
+  spellings: [serrano, serrano chile, serrano pepper, green chili, green chile, chile serrano]
   otherNames: [chilli, chile, green chilli, hot pepper]
   short: [chili, chile]
   aisle: Produce
@@ -725,6 +726,7 @@
 
 - name: broccoli florets
   id: broccoli-florets
+  plural: broccoli florets
   spellings: [broccoli flowerets]
   short: [broccoli, florets]
   aisle: Produce
@@ -733,6 +735,7 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides, fructose]
   cup: 91 g
+  each: 11 g
   sold: weight
 
 - name: cauliflower
@@ -750,6 +753,8 @@
 
 - name: cauliflower florets
   id: cauliflower-florets
+  plural: cauliflower florets
+  spellings: [cauliflowerets]
   otherNames: [cauli]
   short: [cauliflower, florets]
   aisle: Produce
@@ -757,6 +762,7 @@
   families: [cauliflower]
   fodmap: high
   cup: 107 g
+  each: 13 g
   sold: weight
 
 - name: cauliflower rice
@@ -875,7 +881,7 @@
 
 - name: lacinato kale
   id: lacinato-kale
-  spellings: [Tuscan kale, cavolo nero, black kale, dinosaur kale]
+  spellings: [Tuscan kale, cavolo nero, black kale, dinosaur kale, cavalo nero]
   short: [kale, greens]
   aisle: Produce
   classes: none
@@ -946,6 +952,7 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides]
   cup: 30 g
+  each: 1 g
   sold: bag of 5 oz
   soldMetric: bag of 200 g
 
@@ -959,6 +966,7 @@
   families: [arugula]
   fodmap: low
   cup: 20 g
+  each: 2 g
   sold: bag of 5 oz
   soldMetric: bag of 120 g
 
@@ -979,8 +987,7 @@
 
 - name: butter lettuce
   id: butter-lettuce
-  spellings: [Bibb lettuce, Boston lettuce, butterhead lettuce]
-  otherNames: [round lettuce]
+  spellings: [Bibb lettuce, Boston lettuce, butterhead lettuce, round lettuce]
   short: [lettuce, lettuce leaves]
   aisle: Produce
   classes: none
@@ -1065,7 +1072,7 @@
 - name: cremini mushroom
   id: cremini-mushroom
   plural: cremini mushrooms
-  spellings: [mushroom, crimini mushroom, chestnut mushroom, baby bella mushroom, brown mushroom, portabellini mushroom]
+  spellings: [mushroom, crimini mushroom, chestnut mushroom, baby bella mushroom, brown mushroom, portabellini mushroom, button chestnut mushroom, brown chestnut mushroom, brown cap mushroom]
   otherNames: [Swiss brown mushroom, baby bella]
   short: [mushroom, cremini]
   aisle: Produce
@@ -1079,8 +1086,8 @@
 - name: white mushroom
   id: white-mushroom
   plural: white mushrooms
-  spellings: [button mushroom, white button mushroom]
-  otherNames: [closed cup mushroom, champignon]
+  spellings: [button mushroom, white button mushroom, closed-cup mushroom, cup mushroom, closed-cap mushroom]
+  otherNames: [champignon]
   short: [mushroom]
   aisle: Produce
   classes: none
@@ -1119,7 +1126,7 @@
 - name: sweet onion
   id: sweet-onion
   plural: sweet onions
-  spellings: [Vidalia onion, sweet yellow onion]
+  spellings: [Vidalia onion, sweet yellow onion, Walla Walla onion, Maui onion]
   short: [onion]
   aisle: Produce
   classes: none
@@ -1133,7 +1140,7 @@
 - name: pearl onion
   id: pearl-onion
   plural: pearl onions
-  spellings: [baby onion, button onion, boiler onion, pickling onion, cipolline onion, cipollini onion]
+  spellings: [baby onion, button onion, boiler onion, pickling onion, cipolline onion, cipollini onion, boiling onion]
   short: [onion]
   aisle: Produce
   classes: none
@@ -1222,8 +1229,8 @@
 - name: red potato
   id: red-potato
   plural: red potatoes
-  spellings: [red-skinned potato, waxy potato, Red Bliss potato, new red potato]
-  otherNames: [Desiree potato, spud]
+  spellings: [red-skinned potato, Red Bliss potato, new red potato, Desiree potato, Rooster potato]
+  otherNames: [spud]
   short: [potato]
   aisle: Produce
   classes: [nightshade]
@@ -1236,6 +1243,7 @@
 - name: fingerling potato
   id: fingerling-potato
   plural: fingerling potatoes
+  spellings: [Pink Fir Apple potato, Ratte potato]
   otherNames: [kipfler potato, salad potato, spud]
   short: [potato, fingerling]
   aisle: Produce
@@ -1363,6 +1371,8 @@
 
 - name: okra
   id: okra
+  plural: okra
+  spellings: [ladies' fingers]
   otherNames: [lady's fingers, bhindi]
   aisle: Produce
   classes: none
@@ -1375,7 +1385,7 @@
 
 - name: broccolini
   id: broccolini
-  spellings: [Tenderstem broccoli, sprouting broccoli, purple sprouting broccoli, Tenderstem]
+  spellings: [Tenderstem broccoli, Tenderstem]
   short: [broccoli]
   aisle: Produce
   classes: none
@@ -1401,6 +1411,7 @@
 
 - name: savoy cabbage
   id: savoy-cabbage
+  spellings: [January King cabbage]
   short: [cabbage]
   aisle: Produce
   classes: none
@@ -1503,7 +1514,7 @@
 
 - name: leaf lettuce
   id: leaf-lettuce
-  spellings: [green leaf lettuce, red leaf lettuce, oak-leaf lettuce, lollo rossa lettuce, loose-leaf lettuce]
+  spellings: [green leaf lettuce, red leaf lettuce, oak-leaf lettuce, lollo rossa lettuce, loose-leaf lettuce, lollo rosso lettuce, lollo rosso]
   short: [lettuce]
   aisle: Produce
   classes: none
@@ -1544,7 +1555,7 @@
 - name: Belgian endive
   id: belgian-endive
   plural: Belgian endives
-  spellings: [white chicory, yellow chicory, red chicory]
+  spellings: [yellow chicory, red chicory]
   otherNames: [chicory, witloof]
   short: [endive]
   aisle: Produce
@@ -1586,7 +1597,7 @@
 - name: portobello mushroom
   id: portobello-mushroom
   plural: portobello mushrooms
-  spellings: [portobello, portobello mushroom cap, portabella mushroom, field mushroom, flat mushroom, portabello mushroom]
+  spellings: [portobello, portobello mushroom cap, portabella mushroom, field mushroom, flat mushroom, portabello mushroom, flat field mushroom]
   short: [mushroom]
   aisle: Produce
   classes: none
@@ -1653,6 +1664,7 @@
   fodmap: 30 g
   fodmapTypes: [oligosaccharides]
   cup: 30 g
+  each: 2 g
   sold: bunch of 50 g
   perishable: true
 
@@ -1670,6 +1682,7 @@
 
 - name: dandelion greens
   id: dandelion-greens
+  spellings: [dandelion leaves]
   short: [greens]
   aisle: Produce
   classes: none
@@ -1717,6 +1730,7 @@
 
 - name: chanterelle mushrooms
   id: chanterelle-mushrooms
+  plural: chanterelle mushrooms
   spellings: [chanterelles, girolles, girolle mushrooms]
   short: [mushroom]
   aisle: Produce
@@ -1724,6 +1738,7 @@
   families: [mushroom]
   fodmap: high
   cup: 54 g
+  each: 5 g
   sold: weight
 
 - name: enoki mushrooms
@@ -1740,6 +1755,7 @@
 - name: chayote
   id: chayote
   plural: chayotes
+  spellings: [cho cho, chocho, christophine]
   aisle: Produce
   classes: none
   families: [chayote]
@@ -1955,6 +1971,7 @@
 - name: pattypan squash
   id: pattypan-squash
   plural: pattypan squash
+  spellings: [patty pan squash]
   short: [squash]
   aisle: Produce
   classes: none
@@ -1978,19 +1995,21 @@
 
 - name: fresh porcini
   id: fresh-porcini
-  spellings: [fresh porcini mushrooms, fresh ceps]
+  plural: fresh porcini
+  spellings: [fresh porcini mushrooms, fresh ceps, cep mushrooms]
   short: [mushroom]
   aisle: Produce
   classes: none
   families: [mushroom]
   fodmap: high
   cup: 70 g
+  each: 50 g
   sold: weight
 
 - name: black truffle
   id: black-truffle
   plural: black truffles
-  spellings: [winter truffle]
+  spellings: [winter truffle, black winter truffle, black summer truffle, summer truffle]
   aisle: Produce
   classes: none
   families: [mushroom]
@@ -2022,18 +2041,20 @@
 
 - name: spring greens
   id: spring-greens
+  spellings: [spring cabbage]
   short: [greens]
   aisle: Produce
   classes: none
   families: [cabbage]
   fodmap: high
   cup: 36 g
+  each: 350 g
   sold: weight
 
 - name: king oyster mushroom
   id: king-oyster-mushroom
   plural: king oyster mushrooms
-  spellings: [king trumpet mushroom]
+  spellings: [king trumpet mushroom, eryngii mushroom]
   short: [mushroom]
   aisle: Produce
   classes: none
@@ -2153,6 +2174,7 @@
 
 - name: black trumpet mushrooms
   id: black-trumpet-mushrooms
+  spellings: [trompette mushrooms, trompettes de la mort]
   short: [mushroom]
   aisle: Produce
   classes: none
@@ -2172,3 +2194,305 @@
   cup: 100 g
   each: 30 g
   sold: weight
+
+- name: wild garlic
+  id: wild-garlic
+  spellings: [wild garlic leaves, ramsons]
+  aisle: Produce
+  classes: none
+  families: [garlic]
+  fodmap: high
+  cup: 40 g
+  sold: weight
+
+- name: green garlic
+  id: green-garlic
+  spellings: [wet garlic, spring garlic]
+  aisle: Produce
+  classes: none
+  families: [garlic]
+  fodmap: high
+  cup: 100 g
+  each: 25 g
+  sold: weight
+
+- name: elephant garlic
+  id: elephant-garlic
+  short: [garlic]
+  aisle: Produce
+  classes: none
+  families: [garlic, leek]
+  fodmap: high
+  cup: 136 g
+  each: 30 g
+  sold: weight
+
+- name: smoked garlic
+  id: smoked-garlic
+  short: [garlic]
+  aisle: Produce
+  forms: [fresh]
+  classes: none
+  families: [garlic]
+  fodmap: high
+  cup: 136 g
+  each: 4 g
+  sold: head of 10 cloves
+
+- name: fennel fronds
+  id: fennel-fronds
+  spellings: [fennel tops, fennel leaves, fennel herb]
+  short: [fronds]
+  aisle: Produce
+  classes: none
+  families: [fennel]
+  fodmap: 48 g
+  cup: 20 g
+  each: 2 g
+  sold: bunch of 30 g
+
+- name: sprouting broccoli
+  id: sprouting-broccoli
+  spellings: [purple sprouting broccoli]
+  short: [broccoli]
+  aisle: Produce
+  classes: none
+  families: [broccoli]
+  fodmap: 45 g
+  cup: 90 g
+  each: 20 g
+  sold: weight
+
+- name: Romano pepper
+  id: romano-pepper
+  plural: Romano peppers
+  spellings: [Romero pepper, Ramiro pepper, Italian frying pepper, cubanelle pepper]
+  short: [pepper]
+  aisle: Produce
+  classes: [nightshade]
+  families: [bell pepper]
+  fodmap: 43 g
+  cup: 150 g
+  each: 100 g
+  edible: 85%
+  sold: piece
+
+- name: fresh chili
+  id: fresh-chili
+  plural: fresh chilies
+  short: [chili, chilli, chile]
+  aisle: Produce
+  classes: [nightshade]
+  families: [chili]
+  fodmap: 11 g
+  cup: 150 g
+  each: 15 g
+  sold: piece
+
+- name: finger chili
+  id: finger-chili
+  plural: finger chilies
+  spellings: [cayenne chili]
+  short: [chili, chilli, chile]
+  aisle: Produce
+  classes: [nightshade]
+  families: [chili]
+  fodmap: 11 g
+  cup: 150 g
+  each: 5 g
+  sold: piece
+
+- name: lettuce
+  id: lettuce
+  aisle: Produce
+  classes: none
+  families: [lettuce]
+  fodmap: low
+  cup: 47 g
+  each: 400 g
+  edible: 85%
+  sold: head
+  perishable: true
+
+- name: winter squash
+  id: winter-squash
+  plural: winter squash
+  spellings: [onion squash, Hubbard squash, red kuri squash, buttercup squash, calabaza squash, calabaza]
+  short: [squash]
+  aisle: Produce
+  classes: none
+  families: [squash]
+  fodmap: 45 g
+  cup: 116 g
+  each: 1200 g
+  edible: 71%
+  sold: piece
+
+- name: salsify
+  id: salsify
+  plural: salsify
+  spellings: [scorzonera]
+  aisle: Produce
+  classes: none
+  families: [salsify]
+  fodmap: high
+  cup: 133 g
+  each: 100 g
+  edible: 87%
+  sold: weight
+
+- name: burdock root
+  id: burdock-root
+  plural: burdock roots
+  aisle: Produce
+  classes: none
+  families: [burdock]
+  fodmap: high
+  cup: 118 g
+  each: 200 g
+  edible: 75%
+  sold: weight
+
+- name: fiddleheads
+  id: fiddleheads
+  spellings: [fiddlehead ferns]
+  aisle: Produce
+  classes: none
+  families: [fiddleheads]
+  fodmap: high
+  cup: 100 g
+  sold: weight
+  caution: Fiddleheads are unsafe raw. Boil them for 15 minutes first.
+
+- name: nettles
+  id: nettles
+  spellings: [stinging nettles, nettle leaves, nettle tops]
+  aisle: Produce
+  classes: none
+  families: [nettles]
+  fodmap: high
+  cup: 30 g
+  sold: weight
+
+- name: sea purslane
+  id: sea-purslane
+  aisle: Produce
+  classes: none
+  families: [sea purslane]
+  fodmap: high
+  cup: 43 g
+  sold: weight
+
+- name: sea aster
+  id: sea-aster
+  aisle: Produce
+  classes: none
+  families: [sea aster]
+  fodmap: high
+  cup: 30 g
+  sold: weight
+
+- name: nasturtium leaf
+  id: nasturtium-leaf
+  plural: nasturtium leaves
+  aisle: Produce
+  classes: none
+  families: [nasturtium]
+  fodmap: high
+  cup: 30 g
+  each: 1 g
+  sold: pack of 20 g
+
+- name: edible flower
+  id: edible-flower
+  plural: edible flowers
+  spellings: [nasturtium flower, borage flower, edible pansy]
+  aisle: Produce
+  classes: none
+  families: [edible flowers]
+  fodmap: high
+  cup: 15 g
+  each: 0.5 g
+  sold: pack of 10 g
+  buy: Grown for eating, and not sugared
+  buyVital: true
+
+- name: carrot tops
+  id: carrot-tops
+  spellings: [carrot greens]
+  aisle: Produce
+  classes: none
+  families: [carrot]
+  fodmap: high
+  cup: 30 g
+  sold: bunch of 60 g
+
+- name: radish sprouts
+  id: radish-sprouts
+  spellings: [daikon sprouts]
+  aisle: Produce
+  classes: none
+  families: [radish]
+  fodmap: high
+  cup: 38 g
+  sold: weight
+
+- name: cardoon
+  id: cardoon
+  plural: cardoons
+  aisle: Produce
+  classes: none
+  families: [artichoke]
+  fodmap: high
+  cup: 178 g
+  each: 900 g
+  edible: 49%
+  sold: weight
+
+- name: waxy potato
+  id: waxy-potato
+  plural: waxy potatoes
+  short: [potato]
+  aisle: Produce
+  classes: [nightshade]
+  families: [potato]
+  fodmap: low
+  cup: 150 g
+  each: 150 g
+  edible: 90%
+  sold: weight
+
+- name: squash blossom
+  id: squash-blossom
+  plural: squash blossoms
+  short: [blossom]
+  aisle: Produce
+  classes: none
+  families: [squash, zucchini]
+  fodmap: high
+  cup: 33 g
+  each: 2 g
+  sold: piece
+
+- name: vegetable marrow
+  id: vegetable-marrow
+  plural: vegetable marrows
+  aisle: Produce
+  classes: none
+  families: [zucchini]
+  fodmap: 65 g
+  cup: 125 g
+  each: 1200 g
+  edible: 75%
+  sold: piece
+
+- name: elderflower
+  id: elderflower
+  plural: elderflowers
+  aisle: Produce
+  classes: none
+  families: [elderflower]
+  fodmap: high
+  cup: 20 g
+  each: 5 g
+  sold: head

@@ -15,7 +15,7 @@ sweetener:
   maple syrup: body
   coconut crystals: crumb
 ingredients:
-  - 2 lb apples, tart, peeled and cored
+  - 2 lb Granny Smith apples, peeled and cored
   - 3 tbsp maple syrup
   - 1 tbsp arrowroot starch
   - 1 ½ cups almond flour

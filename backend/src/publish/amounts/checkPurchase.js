@@ -7,7 +7,7 @@ import { amountOf } from "./metricAmount.js";
 const asInCatalog = (food) => food && { foodId: food.id, name: food.name, ...sellingFactsOf(food) };
 
 function fixFor({ unit, food }, whole) {
-  if (!kindOf(unit)) return `Give a weight, or write 'sold: ${unit} of … g' in the food table.`;
+  if (!kindOf(unit)) return "Give a weight or a volume.";
   const hasVolume = [{ unit }, food.sold, food.soldMetric, food.yield].some(
     (measure) => measure && kindOf(measure.unit) === "volume",
   );
@@ -18,11 +18,11 @@ function fixFor({ unit, food }, whole) {
 
 /**
  * Checks that the app can turn a line into a purchase, in both systems. A food that does not say
- * how it is sold is bought as its lines measure it.
+ * how it is sold is bought as its lines measure it, and so is any bunch.
  */
 export function checkPurchase(line, foods) {
   const { food, place } = line;
-  if (line.qty === null || !(food.sold || food.partOf)) return;
+  if (line.qty === null || line.unit === "bunch" || !(food.sold || food.partOf)) return;
   const joined = { ...asInCatalog(food), ...amountOf(line) };
   const need = { ...joined, ...productFor(joined, (id) => asInCatalog(foods.withId(id))) };
   if (boughtFor([need], "us") && boughtFor([need], "metric")) return;

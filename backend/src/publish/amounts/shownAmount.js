@@ -21,9 +21,11 @@ const US_STEPS = [
   ["tsp", 1 / 8, 0],
 ];
 
+const isLoose = ({ plural, aisle }) => !plural || ["Spices", "Nuts & Seeds"].includes(aisle);
+
 /** A US cook spoons or pours what is liquid or slight, even where the author weighed it. */
 function fromMetric({ metric, food }) {
-  const isSpooned = food.cup && (food.liquid || (metric.qty < MOST_SPOONED_GRAMS && !food.plural));
+  const isSpooned = food.cup && (food.liquid || (metric.qty < MOST_SPOONED_GRAMS && isLoose(food)));
   const isWeighed = isWeight(metric.unit) && !isSpooned;
   const base =
     isWeight(metric.unit) && isSpooned ? (metric.qty / food.cup) * ML_PER_CUP : metric.qty;
@@ -56,7 +58,7 @@ export function withShownAmount(line, { serves = 1, sizes = [serves] }) {
   ];
   const isTrue = (way) => sizes.every((size) => !faultAtSize({ ...line, ...way }, size, serves));
   const { qty, unit } = ways.find(isTrue) ?? ways[0];
-  if (unit === line.unit) return line;
+  if (unit === line.unit && qty === line.qty) return line;
   if (line.metric) return { ...line, qty, unit };
   // A metric cook still measures ⅓ cup in a jug or on a scale, not as 16 teaspoons.
   const { qtyMetric, unitMetric } = amountOf(line);

@@ -7,7 +7,7 @@ const namesHoney = createWordTest(HONEY_WORDS, NOT_SWEETENERS);
 const namesLiver = createWordTest(wordList("liver, liverwurst, foie gras"));
 const namesNut = createWordTest([...TREE_NUTS, ...wordList("pinenut, pignoli, cobnut")]);
 const namesSafeForm = createWordTest(
-  wordList("flour, meal, ground, butter, paste, cream, milk, oil, extract, sliced, flaked"),
+  wordList("flour, meal, ground, butter, paste, purée, cream, milk, oil, extract, sliced, flaked"),
 );
 
 // Only a note that ends this way says that none of the nuts stay whole.

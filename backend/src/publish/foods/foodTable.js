@@ -11,11 +11,13 @@ import { checkFood } from "./checkFood.js";
 import { withAllFamilies } from "./families.js";
 import { completeEntry, FOOD_FIELDS } from "./foodEntry.js";
 
-// "Chili" and "fillet" have several spellings each, and stand in the names of many foods.
+// "Chili" and "fillet" have several spellings each, and stand in the names of many foods. And any
+// "leg of lamb" is a "lamb leg".
 const keyOf = (name) =>
   phraseKey(name)
     .replace(/\bchil(e|l?i)( pepper$)?\b/g, "chili")
-    .replace(/\bfilet\b/, "fillet");
+    .replace(/\bfilet\b/, "fillet")
+    .replace(/^(breast|heart|leg|loin|neck|rack|rump|saddle|shin|shoulder) of (.+)/, "$2 $1");
 
 const whereIs = ({ name, place }) => `${name} (in ${path.basename(place.file)})`;
 

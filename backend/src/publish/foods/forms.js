@@ -17,7 +17,8 @@ const FORMS = {
   },
   dried: { words: "dry, dehydrated, desiccated", aisles: ["Spices"], isDistinct: true },
   canned: {
-    words: `tinned, jarred, bottled, from a can, from a tin, from a jar, in brine, in syrup, oil-packed,
+    words: `tinned, jarred, bottled, from a can, from a tin, from a jar, in brine, in syrup, in juice, oil-packed,
+      packed in oil, packed in olive oil, packed in water, stored in,
       1 can, oz can, ounce can`,
     aisles: ["Canned & Jarred"],
     isDistinct: true,
@@ -37,8 +38,12 @@ const FORMS = {
     units: ["slice", "sheet"],
     never: ["ground"],
   },
-  "bone-in": { words: "on the bone, with the bone, with bones, bone left in", never: ["boneless"] },
-  boneless: { words: "boned, deboned", never: ["bone-in"] },
+  "bone-in": {
+    words: `on the bone, with the bone, with bones, with skin and bone, bone left in, skin and bone on,
+      bone and skin on, bone attached`,
+    never: ["boneless"],
+  },
+  boneless: { words: "boned, deboned, bone-out", never: ["bone-in"] },
   salted: { never: ["unsalted"] },
   unsalted: { never: ["salted"] },
   "full-fat": { never: ["low-fat"] },
@@ -57,22 +62,32 @@ const FORMS = {
 /** What a cook can do to a food, said so that it cannot be taken for the form to buy. */
 export const COOKS_WORK = wordList("dried, frozen, ground, pickled, salted, smoked, cured");
 
+const WASHED = [
+  ...wordList("washed, rinsed, scrubbed, drained, cleaned, wiped, trimmed, stemmed, hulled"),
+  ...pairs(["washed", "rinsed"], ["well", "thoroughly"]),
+];
+
 // A closed list: any other phrase with a form's word in it is taken to state that form.
 const STATES_NO_FORM = [
   ...pairs(["then", "to be"], COOKS_WORK),
-  ...pairs(wordList("washed, rinsed, scrubbed, drained, cleaned, wiped"), ["and dried"]),
-  ...pairs(wordList("trimmed, stemmed, washed well, rinsed well"), ["and dried"]),
-  ...pairs(["washed,", "rinsed,", "washed well,", "rinsed well,"], ["dried", "and dried"]),
+  ...pairs(WASHED, ["and dried"]),
+  ...pairs(
+    WASHED.map((words) => `${words},`),
+    ["dried", "and dried"],
+  ),
   ...pairs(["dried"], wordList("well, thoroughly, on a, on paper, with a, with paper, in a")),
   ...pairs(wordList("well, thoroughly"), ["dried"]),
-  ...pairs(wordList("patted, spun, shaken, squeezed, wiped, wrung, blotted, very"), ["dry"]),
-  ...pairs(["dry"], wordList("roasted, toasted, fried, packed, aged")),
+  ...pairs(wordList("pat, patted, spin, spun, shaken, squeezed, wiped, wrung, blotted, very"), [
+    "dry",
+  ]),
+  ...pairs(["dry"], wordList("roasted, toasted, fried, packed, aged, sea scallop")),
   ...pairs(wordList("fresh, freshly, stone"), ["ground"]),
   ...pairs(wordList("peeled, sliced, cubed, diced"), ["and frozen"]),
   ...pairs(["not", "never"], Object.keys(FORMS)),
   ...wordList(`
-    fresh or frozen, fresh or still frozen, frozen or fresh, thawed if frozen, frozen overnight,
-    fresh cracked, whole-grain, in a dry,
+    salted or unsalted, unsalted or salted, fresh or frozen, fresh or still frozen, frozen or fresh,
+    thawed if frozen, drained if canned, frozen overnight, fresh cracked, whole-grain, in a dry,
+    canned is fine, canned are fine, dried fruit, preserved in oil, preserved in salt, from whole,
     frozen is fine, frozen is ok, frozen works`),
 ];
 

@@ -31,7 +31,7 @@ export function publishedFood(food) {
   const fields = {
     id: food.id,
     name: food.name,
-    plural: food.plural,
+
     otherNames: otherNamesOf(food),
     aisle: food.aisle,
     families: food.families,

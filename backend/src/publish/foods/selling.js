@@ -57,6 +57,7 @@ export const isStaple = ({ staple, sold, partOf, aisle }) =>
 
 /** A food's weights and how it is bought, under the catalog's names for them. */
 export const sellingFactsOf = (food) => ({
+  plural: food.plural,
   gramsPerCup: food.cup,
   gramsEach: food.each,
   edibleShare: food.edible,

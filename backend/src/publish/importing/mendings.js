@@ -11,7 +11,7 @@ const IDEAS = {
     /(?<=^|[.!] )(?<idea>(?:serves|makes|delicious|great|(?:it )?(?:goes|pairs)) [^.!]*[.!]?)/gi,
   ],
   ingredients: [
-    /(?<idea>\([-, ]*(?:or|sub|substitute|can sub|you (?:can|may)|I|we|such as|like)\b[^()]*\))/gi,
+    /(?<idea>\([-, ]*(?:or|sub|substitute|can sub|(?:you|vegetarians) (?:can|may)|alternatively|I|we|such as|like)\b[^()]*\))/gi,
     /(?<idea>, (?:or|such as) [^()]*$)/gi,
   ],
 };

@@ -10,7 +10,7 @@ const LEEWAY = { ratio: 1.25, byCup: 4, byCupOfFat: 1.5, gramsOrMl: 10 };
 const LEAST_METRIC = 5;
 
 const isMetric = ({ unit }) => unitFacts(unit).metric;
-const differsInBritain = ({ word }) => /^(pint|pt|floz|fluidounce)$/.test(word);
+const differsInBritain = ({ word }) => /^(pint|pt|floz|fl(uid)?ounce)$/.test(word);
 const textOf = ({ figures, word, qty, unit }) =>
   word ? `${figures[0]} ${word}` : amountText(qty, unit);
 

@@ -4,7 +4,8 @@ import { takeWords } from "./lineWords.js";
 const BRACKETS = String.raw`\(((?:[^()]|\([^()]*\))*)\)`;
 const ANY_BRACKETS = new RegExp(BRACKETS, "g");
 const CLOSING_BRACKETS = new RegExp(String.raw`${BRACKETS}(?=[ .]*(?:$|[,;(]))`, "g");
-const BREAK = /(?:,(?!\d)|(?<!\d),|;| [-–] (?![\d¼-¾])|—)(?![^()]*\))/;
+const BREAK =
+  /(?:,(?!\d)|(?<!\d),|;| [-–] (?![\d¼-¾])|—|--|(?<=[a-z]{4})-(?=(?:peeled|cored|stemmed|seeded),))(?![^()]*\))/;
 
 // The page that these point to does not come along.
 const REFERENCE =

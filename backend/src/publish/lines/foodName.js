@@ -1,47 +1,31 @@
 // Finds the food's name in a phrase such as "finely chopped fresh parsley leaves for serving".
-import { formOfUnit } from "../foods/forms.js";
+import { cluesIn, impliedName } from "./impliedName.js";
 import { isCan, isPlural, ofKind, takeWords } from "./lineWords.js";
+import { shorterName } from "./longerNames.js";
 
 const MOST_WORDS_BEFORE = 8;
-const OPENS_NOTE =
-  /^(?:$|(?:for|to|as|if|at|in|into|with|without|from|on the|including|weighing|(?:cross|length)(?:wise|ways)|diagonally|plus|about|such as|like|preferably|ideally|only|garnish|or (?:more|less|to|as)|\+ (?:more|extra))\b)/i;
-const KNIFE_WORK =
-  /\b(chopped|minced|diced|sliced|grated|shredded|torn|snipped|peeled|lea(f|ves)|garnish)\b/i;
 
-/** What the rest of a line says about a bare name such as "thyme". */
-function cluesIn({ quantities: [first], clauses }, words) {
-  const text = [...words.map(({ word }) => word), ...clauses].join(" ");
-  const pieces = ofKind(words, "piece", "vague");
-  const traces = ofKind(words, "trace").filter(({ word }) => word !== "few");
-  const isTrace = traces.length > 0 && pieces.length === 0;
-  const isSpooned = ["tsp", "tbsp"].includes(first?.unit);
-  const isCut = KNIFE_WORK.test(text);
-  return {
-    isCut,
-    isCount:
-      (first ? !first.unit : /\bfew\b/.test(text)) &&
-      !isTrace &&
-      !pieces.some(({ word, kind }) => kind === "vague" || formOfUnit(word)),
-    isFresh: isCut || pieces.length > 0 || (Boolean(first) && !isSpooned && !isTrace),
-    isTeaspooned: (first?.unit === "tsp" || isTrace) && ofKind(words, "work").length === 0,
-  };
+const OPENS_NOTE =
+  /^(?:$|(?:for|to|as|if|at|in|into|with|without|from|on the|of (?:your )?choice|together|mixed with [^,]*water|including|weighing|(?:cross|length)(?:wise|ways)|diagonally|plus|about|such as|like|preferably|ideally|only|garnish|or (?:more|less|to|as)|\+ (?:more|extra))\b)/i;
+
+/** "Finely chopped" and "for serving" are notes, but "short ribs" after "chuck" is another cut. */
+function isNote(text) {
+  const { words, rest } = takeWords(text);
+  const { words: opening } = takeWords(text, ({ kind }) => !["work", "manner"].includes(kind));
+  const isNoun = (word) => isPlural(word) || word.kind === "piece";
+  const goesOnWithName = opening.some(isNoun) || ofKind(words.slice(0, 1), "variety")[0];
+  return OPENS_NOTE.test(text) || (OPENS_NOTE.test(rest) && !goesOnWithName);
 }
 
-/** The table's name for a food that the author named by less: "3 sprigs thyme", "1 tsp pepper". */
-function impliedName(name, { isCut, isCount, isFresh, isTeaspooned }, foods) {
-  const known = (aisle, ...words) =>
-    words
-      .map((word) => `${word} ${name}`)
-      .filter((each) => foods.named(each) && (!aisle || foods.named(each).aisle === aisle));
-  const [fresh] = known("Produce", "fresh");
-  const spices = known("Spices", "dried", "ground");
-  const isOneSpice = new Set(spices.map(foods.named)).size === 1;
-  return [
-    ...known(null, "homemade"),
-    ...(isCount && !isCut ? known(null, "whole") : []),
-    isFresh && fresh,
-    !isFresh && isOneSpice && (isTeaspooned ? spices[0] : !fresh && known("Spices", "ground")[0]),
-  ].find(Boolean);
+/** "Thai basil leaves" are no basil leaves, since Thai basil is a food of its own. */
+function opensOtherName(words, typedName, food, foods) {
+  const parts = typedName.split(" ");
+  return ofKind(words, "quality", "origin", "variety").some(({ typed }) =>
+    parts.slice(1).some((_, last) => {
+      const other = foods.named([typed, ...parts.slice(0, last + 1)].join(" "));
+      return other && other !== food && other.id !== food.partOf;
+    }),
+  );
 }
 
 const subsetsOf = (words) =>
@@ -58,7 +42,7 @@ function* cutsOf(phrase) {
     const core = parts.slice(0, end).join(" ");
     const after = takeWords(parts.slice(end).join(" "), ({ kind }) => kind === "piece");
     // Names match without their punctuation, which would lose a stray figure or a question mark.
-    if (/[¼-¾⅐-⅞%?/+]/.test(core) || !OPENS_NOTE.test(takeWords(after.rest).rest)) continue;
+    if (/[¼-¾⅐-⅞%?/+]/.test(core) || !isNote(after.rest)) continue;
     const note = /^(and|only)\b/i.test(after.rest) ? parts.slice(end).join(" ") : after.rest;
     yield { before, core, after: after.words, note };
   }
@@ -89,9 +73,13 @@ export function findFoodName(phrase, line, foods) {
     for (const { name: typedName, uses } of namesIn(cut)) {
       const others = words.filter((word) => !uses.includes(word));
       const clues = cluesIn(context, others);
-      const name = foods.named(typedName) ? typedName : impliedName(typedName, clues, foods);
+      const name = foods.named(typedName)
+        ? typedName
+        : (impliedName(typedName, clues, foods) ?? shorterName(typedName, foods));
+      const food = name && foods.named(name);
+      if (!food || opensOtherName(others, typedName, food, foods)) continue;
       // "Fresh sage leaf" is in the table only for lines that count leaves.
-      if (!name || (/^fresh .* leaf$/.test(foods.named(name).name) && !clues.isCount)) continue;
+      if (/^fresh .* leaf$/.test(food.name) && !clues.isCount) continue;
       return { name, typedName, words, uses, note: cut.note };
     }
   }

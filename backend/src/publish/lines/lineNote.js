@@ -1,21 +1,24 @@
 // A line's note: the words around its food's name, and then its clauses.
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
-import { isCounted } from "@arrowroot/recipe-rules/units";
 import { inPhrases, isPlural, ofKind } from "./lineWords.js";
+import { forEachPiece } from "./pieceNotes.js";
 
 const SHAPES = wordList(
-  "slice, sprig, stick, strip, piece, chunk, cube, wedge, half, floret, ring, round, segment",
+  `slice, sprig, stick, strip, piece, chunk, cube, wedge, half, floret, ring, round, segment, steak,
+  coin, disc, baton, sliver, shaving, shred, section, lardon`,
 );
 const GOES_WITHOUT_SAYING = /^(fresh|canned|tinned|lea(f|ves)|piece|chunk|meat)$/;
-const CUT_INTO = /^cut into \d+ (\p{L}+ )?(pieces|wedges|slices|chunks)$/iu;
+
 const IS_TO_TASTE = /salt$|^(black|white) pepper$/;
-const COUNTS = { 1: "a", 2: "two", 3: "three" };
+const COUNTS = wordList("a, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve");
 
 const textOf = (words) => words.map(({ word }) => word).join(" ");
 
 /** "Large", "finely chopped": each phrase that says more than the food's name does. */
 export const describingPhrases = ({ words, uses }) =>
-  inPhrases(ofKind(words, "size", "quality", "variety", "work", "form", "manner"))
+  inPhrases(
+    ofKind(words, "size", "quality", "origin", "brand", "variety", "work", "form", "manner"),
+  )
     .filter((phrase) => phrase.some((word) => !uses.includes(word)))
     .map(textOf);
 
@@ -24,7 +27,9 @@ function traceIn(words, count = 1) {
   const lead = words.slice(0, words.findLastIndex(({ kind }) => kind === "trace") + 1);
   if (lead.length === 0) return null;
   const said = [...ofKind(lead, "size", "trace"), ...ofKind(words, "piece").filter(isPlural)];
-  return { lead, text: [COUNTS[count] ?? "a few", ...said.map(({ typed }) => typed)].join(" ") };
+  const number =
+    said[0].word === "several" ? [] : (COUNTS[count - 1] ?? (count > 1 ? "many" : "a"));
+  return { lead, text: [number, said.map(({ typed }) => typed)].flat().join(" ") };
 }
 
 /** The opening clauses of the note. `count` is the line's first figure, and `unitWord` what it counts. */
@@ -48,11 +53,8 @@ function wordsNote({ words, uses, note }, { count, unitWord }) {
 /** Gives the `note`, and `needsNote` if the line says neither how much it takes nor what for. */
 export function lineNote({ food, naming, clauses }, { count, amount, restatements }) {
   const isRestatement = (clause) => restatements.some((each) => each.clause === clause);
-  const isOnePiece = amount.qty === 1 && isCounted(amount.unit);
-  function atEverySize(clause) {
-    if (isRestatement(clause)) return amount.note;
-    return isOnePiece ? clause.replace(CUT_INTO, "$& each") : clause;
-  }
+  const atEverySize = (clause) =>
+    isRestatement(clause) ? amount.note : forEachPiece(clause, { ...amount, food });
 
   const isBare =
     amount.qty === null &&

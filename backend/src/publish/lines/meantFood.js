@@ -22,6 +22,17 @@ const formsOfPieces = (words) =>
     formOfUnit(word) ? { form: formOfUnit(word), words: word } : [],
   );
 
+/** In "water, to cover the dried figs", it is not the water that is dried. */
+function ownFormsIn(note, food, foods) {
+  const isUnrelated = (other) =>
+    other !== food && !other.families.some((family) => food.families.includes(family));
+  return formsIn(note).filter(({ start, words }) => {
+    const [next] = note.slice(start + words.length).match(/^ \p{L}+/u) ?? [];
+    const other = next && foods.named(words + next);
+    return !other || other.families.length === 0 || !isUnrelated(other);
+  });
+}
+
 /** The words that may belong before the food's name: "onion, red" is a red onion. */
 function qualifiersOf({ unit, clauses, before, stated }, food) {
   const opening = formsIn(clauses[0] ?? "").find(({ start }) => start === 0);
@@ -64,9 +75,15 @@ export function meantFood({ name, typedName, words, uses, unit, clauses }, foods
     ...phrases.flatMap(formsIn),
     ...free.filter(isCan).map(({ typed }) => ({ form: "canned", words: typed })),
   ];
-  const stated = [...formsOfPieces(free), ...before, ...clauses.flatMap(formsIn)];
-
   const asNamed = foods.named(name);
+  // "Spinach, rinsed, dried" is the cook's work, but cranberries are also sold dried.
+  const notes = foods.named(`dried ${typedName}`) ? clauses : [clauses.join(", ")];
+  const stated = [
+    ...formsOfPieces(free),
+    ...before,
+    ...notes.flatMap((note) => ownFormsIn(note, asNamed, foods)),
+  ];
+
   const described = [...ofKind(free, "work").map(({ word }) => word), typedName].join(" ");
   const qualified = (qualifier) =>
     [described, typedName, name]

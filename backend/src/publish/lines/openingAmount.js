@@ -2,6 +2,8 @@ import { NUMBER, UNCLEAR_FRACTION } from "@arrowroot/recipe-rules/numbers";
 import { firstRefusal } from "../text/firstRefusal.js";
 import { isRange, limitMessage, rangeQuestion, takeQuantities } from "./quantities.js";
 
+const BARE_T = /(?<=^[\d¼-¾⅐-⅞ /.]+)t\b(?![- ]bone)/i;
+
 const UNCLEAR_OPENINGS = [
   [
     /^\d+, ?\d+/,
@@ -10,10 +12,10 @@ const UNCLEAR_OPENINGS = [
   [/^[1-9]\d*\.\d\d0(?!\d)/, "can be read two ways. Leave out the last zeros."],
   [new RegExp(`^[-–−]${NUMBER}`), "is below zero. Give an amount above zero."],
   [
-    /^[2-9] (?:[¼-¾]|\d\/\d)-\p{L}+(?= [^,(]*s(?:$|,| \())/u,
+    /^[2-9] (?:[¼-¾]|\d\/\d)-\p{L}+(?= [^,(]*s(?:$|,| \(| of ))/u,
     "may be a count and a size. Give the total, or put the size in brackets: '2 (8 oz) steaks'.",
   ],
-  [/(?<=^[\d¼-¾⅐-⅞ /.]+)t\b/i, "could be a teaspoon or a tablespoon. Write tsp or tbsp."],
+  [BARE_T, "could be a teaspoon or a tablespoon. Write tsp or tbsp."],
 ];
 
 /** The same openings made readable, so that the rest of the line can still be judged. */
@@ -21,7 +23,7 @@ const legible = (line) =>
   line
     .replace(/^[-–−]/, "")
     .replace(/^(\d+), ?(?=\d)/, "$1.")
-    .replace(/(?<=^[\d¼-¾⅐-⅞ /.]+)t\b/i, "tsp");
+    .replace(BARE_T, "tsp");
 
 const SECOND_AMOUNT = /^(?:to|[-–+/]|or|plus|and|minus|less)? ?(?=[\d¼-¾⅐-⅞])/i;
 

@@ -4,12 +4,13 @@ import { NUMBER, NUMBER_WORD, numberValue, RANGE_JOINER } from "@arrowroot/recip
 const pattern = (source) => new RegExp(source, "i");
 
 const FIGURES = `${NUMBER}(?:-?${RANGE_JOINER}${NUMBER})?`;
-const SIZE = String.raw`${FIGURES}[- ]?(?:(?:fl\.? ?)?oz|ounce|lb|pound|k?g|gram|gr|gm|ml)s?\b\.?`;
+const SIZE = String.raw`${FIGURES}[- ]?(?:(?:fl\.? ?)?oz|ounce|lb|pound|k?g|gram|gr|gm|[mc]l|lit(?:er|re)|pint|quart)s?\b\.?`;
 const SIZES = `${SIZE}(?:(?: ?[/;,]? ?| or )${SIZE})*`;
-const LENGTH = String.raw`${FIGURES}[- ]?(?:inch|in\b\.?|cm|["”″])(?:[- ]long)?`;
+const LENGTH = String.raw`${FIGURES}[- ]?(?:inch(?:es)?|in\b\.?|cm|["”″])(?:[- ]long)?`;
+const LENGTHS = String.raw`${LENGTH}(?: ?/ ?${LENGTH}| \(${LENGTH}\))?`;
 const SPOON = String.raw`(?:cup|c|tablespoon|tbsp?|teaspoon|tsp)s?\b\.?`;
 const FULLNESS =
-  "heap(?:ed|ing)|rounded|level|scant|generous|good|small|(?:(?:firm|tight|light|loose)ly )?packed";
+  "(?:s?lightly )?(?:heap(?:ed|ing)|rounded)|level|scant|generous|good|small|large|big|(?:(?:firm|tight|light|loose)ly )?packed";
 const LINK =
   "(?:plus|and|about|around|approx|approximately|roughly|from|with|into|each|make|yield|least|need|use|reserve|lbs|pounds?)";
 const SIZE_WORDS = { s: "small", m: "medium", l: "large" };
@@ -27,13 +28,39 @@ const REWRITES = [
   // What comes along when a line is copied from a web page.
   [/^(?:[▢☐•·]|[-–] ) ?|[*†™®\p{Cf}]|\(\$[\d.]+\)/gu, ""],
   [/\(s\)/gi, "s"],
+  [/\[([^[\]]*\d[^[\]]*)\]/g, "($1)"],
   [/(?<=[\d¼-¾⅐-⅞])(?: -|- )(?=ounce|pound|inch)/gi, "-"],
   [/\b(?:sm|md|med|lg|lrg)\b\.?/gi, (short) => SIZE_WORDS[short[0].toLowerCase()]],
-  [/(?<=[\d¼-¾⅐-⅞])in\b/gi, "-inch"],
+  [/(?<=[\d¼-¾⅐-⅞])(?:in\b|[- ]in\.?(?= ?[(/][\d.]+[- ]?[cm]m| (?:thick|long|wide)\b))/gi, "-inch"],
+  [
+    /(?<=[cm]m ?[(/]\d*[\d¼-¾⅐-⅞])(?: in\b|(?= (?:pieces|cubes|slices|strips|chunks|dice|thick)\b))/gi,
+    "-inch",
+  ],
   [/(?<=[\d¼-¾⅐-⅞])-to /g, " to "],
-  [pattern(`(?<=[a-z] )(${NUMBER}) ?([cm]m)/(${NUMBER}-inch)`), "$3 ($1 $2)"],
+  [pattern(`(?<=[a-z]{2} )(${NUMBER}) ?([cm]m)/(${NUMBER}-inch)`), "$3 ($1 $2)"],
   [/\b(80|85|90|93)\/(?:20|15|10|7)\b/, "$1% lean"],
-  [/\b\d\d% lean/i, "($&)"],
+  [/\b\d\d% lean|\b\d-(?:bone|rib)(?= racks? )/i, "($&)"],
+  [/\((\d)-(?:bone|rib)\)/i, "(with $1 ribs each)"],
+  // "One 12 oz (350 g) jar", "(1 stick/4 oz)", "½ cup (1 stick) plus 2 tbsp"
+  [pattern(String.raw`(?<=[^\d¼-¾⅐-⅞] |^\d |\()(${SIZE}) \((${SIZES})\)`), "$1/$2"],
+  [/(?<=\bsticks?) ?\/ ?(?=[^(]*\))/i, ", "],
+  [pattern(String.raw`^(${FIGURES} ${SPOON}) \([^()]*\)(?= plus ${FIGURES} ${SPOON} [^(])`), "$1"],
+  // Water at 70°C would not be called warm.
+  [
+    /(?<=(?:warm|tepid|cool) (?:tap )?water\b.*\b(?:[7-9]|1[0-3])\d)(?: degrees|°)(?=[),]|$)/i,
+    "°F",
+  ],
+  [pattern(`(${SIZE}(?: each)?) and (?=${LENGTH})`), "$1, "],
+  [/\bwhole garlic(?=,|$)/i, "head garlic"],
+  // "Egg yolks 5 (90 g)"
+  [/^((?:whole )?eggs?(?: yolks?| whites?)?(?: \([a-z]+\))?),? (\d+)(?= \(|$)/i, "$2 $1"],
+  // Before a name, these can only be notes: "grated or chopped garlic", "egg-sized beets".
+  [
+    /(?<=^[^,(]* )(?:[a-z]+ed and )?(?:[a-z]+ly )?[a-z]{3,}ed or (?:[a-z]+ly )?[a-z]{3,}ed(?= [a-z])/i,
+    "($&)",
+  ],
+  [/(?<=^[^,(]* )(?!thumb-|medium|bite)[a-z]+-sized?(?= [a-z])/i, "($&)"],
+
   // "Optional: chives"
   [
     /^(optional|garnish|(?:for|to) \p{L}+): (.+)/iu,
@@ -47,46 +74,76 @@ const REWRITES = [
     asWholeFruit,
   ],
   [
-    /^(leaves|seeds) (?:of|from) ([^,(]*[^,( ])/i,
+    /^(leaves|needles|stems|segments|seeds(?: scraped)?|(?:grated )?peel|flesh) (?:of|from) ([^,(]*[^,( ])/i,
     (_, part, food) => `${food}, ${part.toLowerCase()} only`,
   ],
+  // "Yolks of 4 eggs", "2 eggs, whites only"
+  [/^(?:the )?(yolk|white)s? (?:of|from) ([^,(]*egg)s?\b/i, "$2 $1s"],
+  [/\b(egg)s?(?:, | \()(yolk|white)s? only\)?/i, "$1 $2s"],
   // "About half a lemon", "two eggs", "an onion"
-  [/^(?:about|approximately|approx\.?|roughly) |^~(?=\d)/i, ""],
+  [/^(?:about|approximately|approx\.?|roughly|at least) |^~(?=\d)/i, ""],
   [/^(?:a )?half (?!and |&)/i, "½ "],
-  [pattern(`^(${NUMBER_WORD}|an?) (${SIZES}|${LENGTH})`), "$1 ($2)"],
+  [/^(?:a|one)[ -]quarter of /i, "¼ "],
+  [pattern(`^an? (?=(?:${FULLNESS}) ${NUMBER})`), ""],
+  [pattern(`(?<=^|^\\S+ )${NUMBER_WORD}(?=-(?:inch|pound|ounce))`), numberValue],
+  [pattern(String.raw`^(\d+) \((${FIGURES})\) (pound|ounce)s?`), "$1 ($2 $3)"],
+  [/(?<=^\d+ (?:x )?)(?:about|approx\.?|approximately) (?=\d)/i, ""],
+  [pattern(`^(${NUMBER_WORD}|an?) (${SIZES}|${LENGTHS}|${FIGURES}-[a-z]+)`), "$1 ($2)"],
+  [pattern(`^(${NUMBER}) (?:of )?an? (${SIZES})`), "$1 ($2)"],
   [pattern(`^${NUMBER_WORD}(?= (?!spice))`), numberValue],
   [/^an? (?!few|little|couple)/i, "1 "],
   [pattern(`^(${NUMBER}) (?:a )?dozen`), (_, dozens) => 12 * numberValue(dozens)],
+  [pattern(`^(${NUMBER}(?: ${SPOON})?) or more ([^,]+)`), "$1 $2, or more"],
+  [/ (?:or so|approx\.?|approximately|(?:prepared|trimmed) weight)(?= [a-z])(?<!^.*[,(].*)/i, ""],
   // "12 little onions" are small, where "a little oil" is no amount.
   [pattern(`^(${NUMBER}) little (?!gem|neck)`), "$1 small "],
-  [/\bfat (?=(?:garlic )?cloves?\b)/i, "large "],
+  [/\bfat (?=garlic|clove|leek|pinch)/i, "large "],
   [/\bfresh (?=black pepper\b)/i, "freshly ground "],
   // "Scant teaspoon", "1 tsp teaspoon"
   [pattern(`^((?:(?:${FULLNESS}) )?(?:cup|tablespoon|teaspoon) )`), "1 $1"],
   [/\b(tsp) teaspoons?\b|\b(tbsp) tablespoons?\b|\b(c) cups?\b/i, "$1$2$3"],
   // "Scant 1 cup", "1 heaped tbsp", "1 (240 ml) cup"
-  [pattern(`^(${FULLNESS}) (${FIGURES} ?${SPOON})`), "$2 $1"],
+  [pattern(`^(${FULLNESS}) (${FIGURES} ?${SPOON}|${NUMBER} (?:pound|lb|ounce|oz)s?\\b)`), "$2 $1"],
   [pattern(String.raw`^(${FIGURES}) (${FULLNESS}|\(${SIZE}\)) (${SPOON})`), "$1 $3 $2"],
-  // "2-inch cinnamon stick", "5-pound chicken"
-  [pattern(`^(${LENGTH})(?= (?:cinnamon )?stick)`), "1 ($1)"],
+  [pattern(String.raw`(?<=\(|\(about )(${FIGURES}) (?:${FULLNESS}) (?=${SPOON})`), "$1 "],
+  [
+    pattern(String.raw`^(\d) sticks? (?=plus ${NUMBER} ${SPOON}.* butter)`),
+    (_, sticks) => `${sticks * 8} tbsp `,
+  ],
+  // "2 x racks of lamb", "2-inch cinnamon stick", "5-pound chicken"
+  [pattern(String.raw`^(\d+) ?[x×] (?=[a-z(]|${LENGTHS} (?:piece|knob|stick|cinnamon))`), "$1 "],
+  [/\b(?:piece|length)(s?) (?:of )?cinnamon(?: stick| bark)?/i, "cinnamon stick$1"],
+  [pattern(`^(${LENGTHS})(?= (?:cinnamon )?stick(?!s))`), "1 ($1)"],
   [
     pattern(`^(${NUMBER}-(?:pound|lb))(?= (?:whole )?(?:chicken|turkey|duck|goose)(?:$|,| \\())`),
     "1 ($1)",
   ],
   // "1 (2-inch) piece ginger", "1 3-inch cinnamon stick"
-  [pattern(String.raw`^1 (?![¼-¾]|\d/)\(?(${LENGTH})\)?(?= (?:piece|knob|chunk))`), "$1"],
-  [pattern(String.raw`^(\d+) (?![¼-¾]|\d/)(${LENGTH})(?= )`), "$1 ($2)"],
+  [
+    pattern(String.raw`^1 (?![¼-¾]|\d/)(?:\((${LENGTHS})\)|(${LENGTHS}))(?= (?:piece|knob|chunk))`),
+    "$1$2",
+  ],
+  [pattern(String.raw`^(${LENGTH}) \((${LENGTH})\)`), "$1/$2"],
+  [pattern(String.raw`^(\d+) (?![¼-¾]|\d/)(${LENGTHS})(?= )`), "$1 ($2)"],
+  [
+    pattern(
+      String.raw`^1 ((?:piece|knob) [^,(]*ginger[^,(]*?)(?:, | \()(?:about )?(${LENGTHS})(?: long)?(?:\)|(?=,|$))`,
+    ),
+    "$2 $1",
+  ],
   // "1 stick butter 110 g", "Blackberries 2 cups", "1 (4-ounce can) chilies"
   [
-    pattern(String.raw`(?<=[a-z]{3})(?<!\b${LINK}) (${SIZE}|${FIGURES} ${SPOON})(?= ?$| \()`),
+    pattern(String.raw`(?<=[a-z]{3}\)?)(?<!\b${LINK}) (${SIZE}|${FIGURES} ${SPOON})(?= ?$| \()`),
     " ($1)",
   ],
   [pattern(String.raw`^(\d+) \((${SIZES}) ([a-z]+)(?<!each|total)\)`), "$1 ($2) $3"],
   // "2 (14-ounce) cans", "2 x 400g tins", "4 6-oz fillets", "1 - 14 oz can"
-  [pattern(String.raw`^(${NUMBER}) ?\((?:about )?(${SIZES})\)`), "$1 ($2 each)"],
+  [pattern(String.raw`^([\d.]+|[¼-¾⅐-⅞]|\d/\d) ?\((?:about )?(${SIZES})\)`), "$1 ($2 each)"],
   [pattern(String.raw`^(${NUMBER}) ?[x×] ?(${SIZES})`), "$1 ($2 each)"],
   [
-    pattern(String.raw`^(\d+) (?![¼-¾⅐-⅞]|\d+ ?[/⁄]|\d{3} ?(?:g|ml) (?!can|tin|jar))(${SIZES})`),
+    pattern(
+      String.raw`^(\d+|½(?= \d)) (?![¼-¾⅐-⅞]|\d+ ?[/⁄]|\d{3} ?(?:g|ml) (?!can|tin|jar|bottle))(${SIZES})`,
+    ),
     "$1 ($2 each)",
   ],
   [pattern(String.raw`^(\d) ?[-–] ?(?=\d\d)(${SIZES})(?= (?:can|tin|jar))`), "$1 ($2 each)"],

@@ -16,7 +16,8 @@ const OTHER_UNITS = new Map(
   [
     [["tb"], 1, "tbsp"],
     [["dessertspoon", "dsp"], 2, "tsp"],
-    [["floz", "fluidounce"], 2, "tbsp"],
+    [["floz", "flounce", "fluidounce"], 2, "tbsp"],
+    [["jigger"], 3, "tbsp"],
     [["pint", "pt"], 2, "cup"],
     [["quart", "qt"], 4, "cup"],
     [["gallon"], 16, "cup"],
@@ -26,7 +27,7 @@ const OTHER_UNITS = new Map(
     [["dl"], 100, "ml"],
     [["l"], 1000, "ml"],
     [["inch", "inche", "in", '"', "”", "″"], 1, "inch"],
-    [["cm"], 0.4, "inch"],
+    [["cm", "centimeter", "centimetre"], 0.4, "inch"],
   ].flatMap(([words, times, unit]) => words.map((word) => [word, { word, times, unit }])),
 );
 
@@ -34,9 +35,9 @@ const MOST = 200;
 const MOST_METRIC = 20_000;
 
 const FIGURES = new RegExp(`^(${NUMBER})(?:-?${RANGE_JOINER}(${NUMBER}))?`, "i");
-const UNIT = /^[- ]?(fl\.? ?oz|fluid[- ]ounces?|\p{L}+|["”″])\.?/iu;
+const UNIT = /^[- ]?(fl\.? ?(?:oz|ounces?)|fluid[- ]ounces?|\p{L}+|["”″])\.?/iu;
 const PLUS = /^ ?(?:(plus|and|\+) ?)?/i;
-const OR = /^ ?(?:\/|or ) ?/i;
+const OR = /^ ?(?:\/|or ) ?(?:about )?/i;
 
 function unitOf(typed) {
   const unit = standardUnit(typed);
@@ -94,7 +95,11 @@ export function takeQuantities(text) {
   const first = takeSum(text);
   if (!first) return { quantities: [], rest: text.trim() };
   const others = OR.test(first.rest) && takeQuantities(first.rest.replace(OR, ""));
-  return others && others.quantities[0]?.unit
-    ? { quantities: [first.quantity, ...others.quantities], rest: others.rest }
-    : { quantities: [first.quantity], rest: first.rest.trim() };
+  if (others && others.quantities[0]?.unit) {
+    return { quantities: [first.quantity, ...others.quantities], rest: others.rest };
+  }
+  // The weight is enough in "100 g/2 eggs".
+  const isCountToo =
+    others && others.quantities[0] && first.quantity.unit && /^ ?\//.test(first.rest);
+  return { quantities: [first.quantity], rest: isCountToo ? others.rest : first.rest.trim() };
 }

@@ -5,9 +5,10 @@ import { takeWords } from "./lineWords.js";
 import { meantFood } from "./meantFood.js";
 import { restatementIn } from "./restatements.js";
 import { doubtAboutName } from "./unclearNames.js";
-import { oneFoodQuestion, unknownFoodMessage } from "./unknownFood.js";
+import { oneFoodQuestion, OR, unknownFoodMessage } from "./unknownFood.js";
 
-const SAYS_BOUGHT = /\b(bought|ready-made|bottled?|jarred|a jar|brand)\b|\b(such as|like) \p{Lu}/u;
+const SAYS_BOUGHT =
+  /\b(bought|purchased|commercial|ready-made|bottle[ds]?|jarred|a jar|brand)\b|^(jars?|refrigerated|light|low-fat|fat-free)$|\b(such as|like) \p{Lu}/u;
 
 /** "Ketchup" is read as our own, so its line must not send the cook for a bottle. */
 function boughtMessage({ food, clauses }, { words }) {
@@ -23,12 +24,26 @@ function foodIn(words, foods) {
   return names.map(foods.named).find(Boolean);
 }
 
+/** "Clarified butter or ghee" offers no choice. */
+function sameNaming([first, ...others], foods) {
+  const isSame = (other) =>
+    other &&
+    other.words.length === other.uses.length &&
+    foods.named(other.name) === foods.named(first.name);
+  return first && others.every(isSame) ? first : null;
+}
+
 /** The rest is no note in "dill, chives or chervil", nor in "salt to taste and pepper". */
-function secondFoodMessage({ food, clauses }, foods) {
+function secondFoodMessage({ food, clauses }, text, foods) {
   const clause = clauses.find((each) => !restatementIn(each, food));
   const second =
     clause && foodIn(clause.replace(/^to taste and /i, "").split(/ (?:or|and) /i)[0], foods);
-  return second && second !== food ? oneFoodQuestion([food.name, second.name]) : undefined;
+  // Brackets may hold examples: "white fish (cod or hake)".
+  const isExample =
+    text.includes(`(${clause}`) && food.families[0] && `${food.families}` === `${second?.families}`;
+  return second && second !== food && !isExample
+    ? oneFoodQuestion([food.name, second.name])
+    : undefined;
 }
 
 /**
@@ -38,7 +53,8 @@ function secondFoodMessage({ food, clauses }, foods) {
 export function readFood(text, quantities, foods) {
   const isFood = (words) => findFoodName(words, { quantities, clauses: [] }, foods);
   const { phrase, clauses } = splitClauses(text, isFood);
-  const naming = findFoodName(phrase, { quantities, clauses }, foods);
+  const nameIn = (words) => findFoodName(words, { quantities, clauses }, foods);
+  const naming = nameIn(phrase) ?? sameNaming(phrase.split(OR).map(nameIn), foods);
   const unread = { phrase, note: clauses.join(", ") };
   if (!naming) return { unread, problem: unknownFoodMessage(phrase, foods) };
 
@@ -50,6 +66,6 @@ export function readFood(text, quantities, foods) {
   const problem =
     meant.problem ?? boughtMessage(meant, naming) ?? doubtAboutName({ ...naming, ...meant, unit });
   if (problem) return { unread, problem };
-  const second = secondFoodMessage(meant, foods);
+  const second = secondFoodMessage(meant, text, foods);
   return second ? { unread: { phrase: text }, problem: second } : { ...meant, naming };
 }

@@ -18,7 +18,9 @@ export function readPart(typed, foods) {
   const { food, naming, clauses, unread } = found;
   if (!food) return { unread, problems: [opening.problem, found.problem].filter(Boolean) };
 
-  const restatements = clauses.flatMap((clause) => restatementIn(clause, food) ?? []);
+  const restatements = clauses.flatMap(
+    (clause) => restatementIn(clause, food, Boolean(quantities[0]?.unit)) ?? [],
+  );
   // "Can" is both part of the name "canned tomatoes", and what is counted.
   const words = naming.words.filter((word) => word.kind === "pack" || !naming.uses.includes(word));
   const amount = opening.problem ? opening : lineAmount({ quantities, words, restatements, food });

@@ -1,45 +1,73 @@
 // Names that the table knows, but that mean another food to some authors.
+import { isSpooned, mentions, says } from "./lineTests.js";
 import { ofKind } from "./lineWords.js";
+import { UNCLEAR_SEASONINGS } from "./unclearSeasonings.js";
 
-const OF_PEPPERCORNS = /^(cracked|crushed|milled|extra|optional|scant|level|heap\w+)$/;
-
-const says = (words, pattern) => words.some(({ word }) => pattern.test(word));
-const mentions = ({ words, clauses }, pattern) =>
-  says(words, pattern) || clauses.some((clause) => pattern.test(clause));
-const isSpooned = ({ unit }) => unit === "tsp" || unit === "tbsp";
-const isTakenAsDried = ({ food, words }) =>
-  food.aisle === "Spices" && ofKind(words, "form").length === 0;
-const isSeasoning = ({ unit, words }) => unit === "tsp" || ofKind(words, "trace").length > 0;
+const isBareCount = (line) =>
+  line.unit === null &&
+  ofKind(line.words, "piece").length === 0 &&
+  !/(loin|tail|side)/i.test(line.fullName);
 
 const UNCLEAR_NAMES = [
+  ...UNCLEAR_SEASONINGS,
   {
     name: /^tomato pur[ée]e$/i,
     when: isSpooned,
     choices: "tomato paste, as in Britain, or passata",
   },
+  { name: /^olive$/i, when: ({ unit }) => Boolean(unit), choices: "olives or olive oil" },
   {
-    name: /^(sea )?salt$/i,
-    when: (line) => isSpooned(line) && mentions(line, /\b(Maldon|fleur de sel|flak\w+|coarse)\b/i),
-    choices: "sea salt, coarse sea salt or flaky sea salt",
-  },
-  { name: /^fennel$/i, when: isSeasoning, choices: "fennel seeds, ground fennel or fennel bulb" },
-  // Custom makes a spoonful of cumin or allspice ground, but these are spooned both ways.
-  {
-    name: /^(cloves?|star anise)$/i,
-    when: (line) => isSpooned(line) && !mentions(line, /\b(ground|powdered|whole)\b/i),
-    choices: "the ground spice or the whole one",
+    name: /^coconut$/i,
+    when: (line) => !mentions(line, /\b(fresh(ly)?|meat|flesh)\b/i),
+    choices: "shredded coconut, coconut flakes or fresh coconut",
   },
   {
-    name: /^green chil\w+( peppers?)?$/i,
-    when: (line) => line.food.aisle === "Produce" && mentions(line, /^mild\b/i),
-    choices: "Anaheim chili, poblano or serrano chili",
+    name: /^sardines?$/i,
+    when: (line) => !mentions(line, /\b(can|tin|oil|drained)\b/i),
+    choices: "fresh sardines or canned sardines",
+  },
+  {
+    name: /^pork rind$/i,
+    when: () => true,
+    choices: "pork skin, or the fried snack, pork rinds",
+  },
+  {
+    name: /stock|broth/i,
+    when: (line) => mentions(line, /\bfrom (an? )?(cubes?|granules|powder|concentrate)\b/i),
+    choices: "liquid stock, or cubes, which usually hide wheat, soy or sugar",
+  },
+  {
+    name: /^(baby )?artichokes?$/i,
+    when: (line) =>
+      mentions(line, /\b(drained|griddled|(char-?)?grilled|roasted|in (olive )?oil)\b/i),
+    choices: "globe artichoke, or artichoke hearts from a jar",
+  },
+  {
+    name: /^(mandarin( orange)?|pineapple|peach|pear|apricot)(e?s)?$/i,
+    when: ({ clauses }) => /^(well )?drained$/i.test(clauses[0]),
+    choices: "the fresh fruit or the canned one",
+  },
+  {
+    name: /^crabs?$/i,
+    when: (line) => !line.unit && !mentions(line, /meat\b/i),
+    choices: "whole crab or crabmeat",
+  },
+  {
+    name: /^chestnuts?$/i,
+    when: (line) => mentions(line, /\b(fresh|raw|boiled|scored|skins?|shells?)\b/i),
+    choices: "cooked chestnuts, or raw ones, which the food table must have",
+  },
+  {
+    name: /^celery$/i,
+    when: ({ words }) => says(words, /^knob$/),
+    choices: "celery or celery root",
   },
   {
     name: /^(?!.*fill?et)/i,
     when: (line) =>
       line.food.aisle === "Meat & Seafood" &&
       line.food.name.endsWith("fillet") &&
-      mentions(line, /^(whole|gutted|head-on)\b/i) &&
+      (mentions(line, /^(whole|gutted|head-on)\b/i) || isBareCount(line)) &&
       !mentions(line, /fill?et/i),
     choices: "its fillets, or the whole fish, which the food table must have",
   },
@@ -50,40 +78,14 @@ const UNCLEAR_NAMES = [
     choices: "chicken breast, boneless chicken thigh, cooked chicken or whole chicken",
   },
   {
-    name: /^ginger$/i,
-    when: isTakenAsDried,
-    choices: "fresh ginger or ground ginger",
-  },
-  { name: /^minced onions?$/i, when: isTakenAsDried, choices: "yellow onion or onion flakes" },
-  { name: /^orange peel$/i, when: isTakenAsDried, choices: "orange zest or dried orange peel" },
-  {
-    name: /^ginger$/i,
-    when: ({ words }) => says(words, /^stem$/),
-    choices: "fresh ginger, or the kind in sugar syrup, which the diet rules out",
+    name: /^ham$/i,
+    when: ({ words }) => says(words, /^(fresh|raw|uncooked)$/),
+    choices: "cured ham, or leg of pork",
   },
   {
-    name: /^chipotles?( chil\w+)?( peppers?)?$/i,
-    when: ({ words }) => ofKind(words, "form").length === 0,
-    choices: "ground chipotle, dried chipotle chili, or the canned kind, which holds sugar",
-  },
-  {
-    name: /^(ground |cracked )?peppers?$/i,
-    when: ({ fullName, words, clauses }) =>
-      /s$/i.test(fullName) ||
-      ofKind(words, "quality", "work").some(({ word }) => !OF_PEPPERCORNS.test(word)) ||
-      clauses.some((clause) => /\b(hot|mild|sweet|red|green)\b/i.test(clause)),
-    choices: "black pepper, cayenne, a chili or a bell pepper",
-  },
-  {
-    name: /^red (chil\w+ )?peppers?$/i,
-    when: (line) =>
-      isSeasoning(line) || line.unit === undefined || /crushed/i.test(line.clauses[0]),
-    choices: "cayenne, red pepper flakes or red bell pepper",
-  },
-  {
-    name: /^(red|green|yellow|orange) peppers?$/i,
-    when: ({ words }) => says(words, /^(hot|long|Thai)$/),
-    choices: "red chili, green chili or bell pepper",
+    name: /^(lemon|lime|orange|grapefruit)$/i,
+    when: ({ unit, clauses }) => unit === null && /^twist/i.test(clauses[0]),
+    choices: "the whole fruit, or some of its zest",
   },
   {
     name: /^(plum )?tomato(es)?$/i,

@@ -1,15 +1,16 @@
 // What to ask about a phrase that names no food of the table. Advice is given only where it is safe
 // to follow: a guess that looks alike ("tahini" for Tajín) would put the wrong flags on a recipe.
+import { weakMemo } from "@arrowroot/recipe-rules/collections";
 import { findBannedFoods } from "@arrowroot/recipe-rules/dietRules";
 import { NUMBER } from "@arrowroot/recipe-rules/numbers";
 import { hiddenIn } from "../foods/checkBoughtFoods.js";
 import { formsIn } from "../foods/forms.js";
 import { bannedMessage } from "../prose/strayMessages.js";
-import { eitherOf, slipFor } from "../text/suggest.js";
+import { createSlipFinder, eitherOf } from "../text/suggest.js";
 import { ofKind, takeWords } from "./lineWords.js";
 
 const MOST_CHOICES = 6;
-const OR = /,? (?:or|and\/or) | ?\/ ?(?!\d)/i;
+export const OR = /,? (?:or|and\/or) | ?\/ ?(?!\d)/i;
 const NOTE = / (?:for|to|(?:such )?as) .*/i;
 
 export const oneFoodQuestion = (choices) =>
@@ -53,14 +54,11 @@ function ruledOutMessage(name, foods) {
   return hiddenIn(name) && `As sold, '${name}' usually hides ${hiddenIn(name)}.${fix}`;
 }
 
+const slipFinderOf = weakMemo((foods) => createSlipFinder(foods.all.flatMap(({ names }) => names)));
+
 function slipQuestion(name, foods) {
   const isWhollyBanned = findBannedFoods(name)[0]?.phrase === name;
-  const meant =
-    !isWhollyBanned &&
-    slipFor(
-      name,
-      foods.all.flatMap(({ names }) => names),
-    );
+  const meant = !isWhollyBanned && slipFinderOf(foods)(name);
   return meant && `Unknown food '${name}'. Did you mean ${meant}?`;
 }
 

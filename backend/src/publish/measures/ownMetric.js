@@ -1,13 +1,15 @@
 // Metric figures that an author gave, beside the US ones ("165°F/74°C") or alone.
 import { fractionText } from "@arrowroot/recipe-rules/amountText";
-import { roundTo } from "@arrowroot/recipe-rules/numbers";
+import { numberValue, roundTo } from "@arrowroot/recipe-rules/numbers";
 import { spanOf } from "../text/spans.js";
 import { exactFahrenheit, isOvenSetting } from "./temperatures.js";
 
 // Further from our own figure than this, one of the author's two is a slip.
 const LEEWAY = { temperature: 0.08, size: 0.3, amount: 0.1 };
+// Knife work is judged by eye: authors give ½ inch as anything from 5 mm to 2 cm.
+const LEEWAY_MM = 10;
 
-const FIGURE = /\d+(?:\.\d+)?/g;
+const FIGURE = /(?:\d*[¼-¾]|\d+(?:\.\d+)?)/g;
 const SERIES = String.raw`(?<![\d.,−–-])(?<series>${FIGURE.source}(?:(?:°? ?[x×–-] ?| to | by )${FIGURE.source}){0,2})`;
 const CELSIUS = String.raw`(?:[°º˚]|degrees) ?C(?:elsius)?\b|℃|(?<=\d\d ?)C\b`;
 const OTHER_DIALS = String.raw`(?:(?: ?[/,] ?| or )(?:\d+ ?°?C? fan(?:[- ]forced)?|fan \d+ ?°?C?|gas(?: mark)? \d))*`;
@@ -23,7 +25,8 @@ const ALONE = new RegExp(METRIC, "gi");
 const suffixOf = (unit) =>
   /^([cm]m|ml|k?g|l.*)$/i.test(unit) ? ` ${unit.replace(/^l.*/i, "L")}` : "°C";
 
-const wordingOf = ({ series, unit }) => series.replace(/ ?[x×] ?| by /g, " x ") + suffixOf(unit);
+const wordingOf = ({ series, unit }) =>
+  series.replace(FIGURE, numberValue).replace(/ ?[x×] ?| by /g, " x ") + suffixOf(unit);
 
 /** A US measure, grown to take in the metric figure beside it if the two agree. */
 export function withOwnMetric(measure, text) {
@@ -36,7 +39,8 @@ export function withOwnMetric(measure, text) {
   const [theirs, ours] = [metric, measure.metric].map(
     (each) => parseFloat(each) * (/cm$/.test(each) ? 10 : /(kg|L)$/.test(each) ? 1000 : 1),
   );
-  if (Math.abs(theirs / ours - 1) > LEEWAY[measure.kind]) return measure;
+  const isNearByEye = /[cm]m$/.test(metric) && Math.abs(theirs - ours) <= LEEWAY_MM;
+  if (!isNearByEye && Math.abs(theirs / ours - 1) > LEEWAY[measure.kind]) return measure;
   const span = following
     ? { end: measure.end + match[0].length }
     : { start: match.index, end: measure.end + (match.groups.opens ? 1 : 0) };
@@ -46,13 +50,13 @@ export function withOwnMetric(measure, text) {
 function inFahrenheit({ series }, before, after) {
   const isOven = isOvenSetting(exactFahrenheit(parseFloat(series)), before, after);
   const round = isOven ? (degrees) => roundTo(degrees, 25) : Math.ceil;
-  const figures = series.replace(FIGURE, (figure) => round(exactFahrenheit(figure)));
+  const figures = series.replace(FIGURE, (figure) => round(exactFahrenheit(numberValue(figure))));
   return { kind: "temperature", us: `${figures}°F`, isOven };
 }
 
 function inInches({ series, unit }, after) {
   const inchesOf = (figure) => {
-    const exact = figure / (/mm/i.test(unit) ? 25.4 : 2.54);
+    const exact = numberValue(figure) / (/mm/i.test(unit) ? 25.4 : 2.54);
     return Math.max(1 / 8, roundTo(exact, exact < 2 ? 1 / 4 : 1));
   };
   const figures = series.replace(FIGURE, (each) => fractionText(inchesOf(each)).replace(" ", ""));

@@ -31,8 +31,9 @@ const CLAUSE_BREAK = /(?<!\b(?:tb?sp|oz|lb))[.;:!?](?: |$)|,? (?:and|then) |, (?
 const SCALING = [
   pattern(String.raw`${FIGURES}(?: ?[a-z]+)?`),
   pattern(
-    String.raw`\b(?:(?:${NUMBER_WORD}|a couple of) ${MEASURE}\b|an? ${MEASURE}(?= (?:of|water)\b))`,
+    String.raw`\b(?:(?:${NUMBER_WORD}|a couple of) ${MEASURE}\b|an? ${MEASURE}(?= (?:of|water|reserved)\b))`,
   ),
+  pattern(String.raw`\bplus ${NUMBER_WORD} [a-z]+`),
   pattern(String.raw`\b(?:into|among|between|make|form|shape) ${MANY} (?:\w+ )?${PORTIONS}\b`),
 ];
 const COUNT = pattern(String.raw`\b${MANY}\b`);

@@ -10,7 +10,8 @@ const TOOLS = [
   ...pairs(marked("cake, muffin, pie, tart"), wordList("pan, tin, dish, plate")),
   ...pairs(marked("biscuit, cookie, pastry, pizza"), ["cutter"]),
   ...wordList(`
-    ~butter~ knife, ~bread~ knife, ~cheese~ grater, ~potato~ masher, ~potato~ ricer,
+    ~butter~ knife, ~bread~ knife, ~cheese~ grater, ~potato~ masher, ~potato~ ricer, ~potato~ peeler,
+   
     ~ice cream~ scoop, ~cookie~ scoop, ~cookie~ sheet, ~pastry~ brush, ~pastry~ blender,
     ~pastry~ bag, ~pizza~ stone, ~tortilla~ press, ~waffle~ iron, ~fish~ spatula, ~nut milk~ bag,
     ~apple~ corer, ~melon~ baller, ~pepper~ mill, ~candy~ thermometer, plastic ~wrap~,
@@ -36,8 +37,11 @@ const DESCRIPTIONS = [
   ...pairs(marked("pea, walnut"), wordList("size, sized")),
   ...pairs(wordList("honey, maple, date, fruit"), ["~sweetened~"]),
   ...wordList("size of ~peas~, size of a ~pea~, size of a ~walnut~, the ~grain~ runs"),
-  "~roe~ removed",
+  ...pairs(marked("roes"), wordList("removed, discarded")),
   "~wafer~ thin",
+  ...pairs(["~sushi~"], wordList("grade, quality")),
+  ...pairs(wordList("fine, coarse"), ["~grain~ salt", "~grain~ sea salt"]),
+  ...pairs(wordList("cut into, cut into thick, cut into thin"), marked("chips, fries")),
 ];
 
 const findPhrases = createPhraseFinder(

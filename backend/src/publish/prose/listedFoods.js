@@ -5,9 +5,12 @@ import { groupByPhrase } from "./foodWords.js";
 
 export const OPENS_CLAUSE = /(^|[.,;:!?] |\b(and|or|then|to) )(\w+ly )?$/i;
 
-const PART_OF_FOOD = /\b(juice|zest|peel|yolk|white|fat|dripping|frond|green|lea(f|ve))s?$/i;
+const PART_OF_FOOD = /\b(juice|zest|peel|yolk|white|fat|dripping|frond|top|green|lea(f|ve))s?$/i;
+
+const COOKED = /^(cooked|roast|roasted|grilled|poached|shredded|leftover) /i;
 
 const phrasesOf = ({ food, typedName }) => [...food.names, ...food.short, typedName];
+const goesBy = (line, key) => phrasesOf(line).some((name) => phraseKey(name) === key);
 
 /** The words that tell a food's two lines apart: "for the glaze". */
 export const purposeOf = ({ note }) => foldText(note ?? "").match(/\bfor (the )?[\p{L}-]+/u)?.[0];
@@ -21,8 +24,14 @@ export function createListedFinder(lines) {
 export function linesYielding(part, lines) {
   if (!PART_OF_FOOD.test(part.name)) return [];
   const whole = phraseKey(part.name.replace(PART_OF_FOOD, ""));
-  const isWhole = (line) => phrasesOf(line).some((name) => phraseKey(name) === whole);
-  return lines.filter((line) => !PART_OF_FOOD.test(line.food.name) && isWhole(line));
+
+  return lines.filter((line) => !PART_OF_FOOD.test(line.food.name) && goesBy(line, whole));
+}
+
+/** The lines that these words name once they are cooked: "the cooked chicken", "roast beef". */
+export function linesCookedTo(words, lines) {
+  const raw = COOKED.test(words) && phraseKey(words.replace(COOKED, ""));
+  return raw ? lines.filter((line) => goesBy(line, raw)) : [];
 }
 
 function narrow(lines, ...tests) {

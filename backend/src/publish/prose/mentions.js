@@ -6,7 +6,7 @@ import { memoByText } from "../text/memoByText.js";
 import { covers } from "../text/spans.js";
 import { classesOf } from "./foodWords.js";
 import { harmlessIn } from "./harmlessPhrases.js";
-import { createListedFinder, likeliestLines, linesYielding } from "./listedFoods.js";
+import { createListedFinder, likeliestLines, linesCookedTo, linesYielding } from "./listedFoods.js";
 import { canBeMade, keysMadeHere } from "./madeHere.js";
 import { markedSpans } from "./notEaten.js";
 
@@ -37,7 +37,9 @@ export function createMentionReader({ lines, mayBeListed, title = "", makes = []
   const addsNothing = ({ kind, hides, classes }) =>
     !kind && !hides && classes.every((each) => ownClasses.has(each));
   const linesThatYield = (food) =>
-    food.foods.length > 0 && addsNothing(food) ? linesYielding(food.foods[0], lines) : [];
+    food.foods.length > 0 && addsNothing(food)
+      ? [...linesYielding(food.foods[0], lines), ...linesCookedTo(food.words, lines)]
+      : [];
   // "Buttered", where butter is listed.
   const isFormOfListed = (food) =>
     /ed$/.test(food.words) && lines.some((line) => food.foods.includes(line.food));

@@ -10,7 +10,8 @@ import { isAnagram } from "../text/suggest.js";
 const MORE_WORDS = wordList(`
   tsps, tbsp, mins, secs, applewood, fudgy, garam, kaffir, panna, ragu, rosti, sandies, tajine,
   arab, bulgaria, congo, cuba, cyprus, easter, ghana, iran, july, korea, laos, maine, malay, mali,
-  malta, maltese, naples, paris, parma, peru, rica, rico, romania, rome, samoa, tamil`);
+  malta, maltese, naples, paris, parma, peru, rica, rico, romania, rome, samoa, tamil,
+  hass, honeycrisp, maui, ratte`);
 const DIALECTS = ["english", "english/american", "english/british"];
 
 let sortedLists;

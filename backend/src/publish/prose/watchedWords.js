@@ -99,5 +99,5 @@ export const ONLY_IN_THE_PLURAL = wordList(`
 export const EVERYDAY_WORDS = wordList(`
   belly, berry, bird, bone, breast, capsule, chop, clove, crust, crystal, cutlet, dressing, extract,
   fat, feet, fillet, floret, flower, frond, fruit, greens, herb, juice, leaf, leg, loin, meal, meat,
-  paste, pickle, pod, purée, rib, rind, sauce, seasoning, seed, shank, spear, sprout, starch, steak,
+  paste, pickle, pod, purée, rib, rind, sauce, seasoning, seed, shank, spear, speck, sprout, starch, steak,
   strand, thigh, white, wing, yeast, zest`);

@@ -34,17 +34,17 @@ export function isSlip(typed, word) {
 }
 
 /** Among very many names, only one that differs by a slip in a single word is a safe guess. */
-export function slipFor(typed, names) {
+export function createSlipFinder(names) {
   const wordsOf = (text) => phraseKey(text).split(" ");
-  const typedWords = wordsOf(typed);
-  return names.find((name) => {
-    const words = wordsOf(name);
-    const differing = words.flatMap((word, index) => (word === typedWords[index] ? [] : index));
-    const [index] = differing;
-    return (
-      words.length === typedWords.length &&
-      differing.length === 1 &&
-      isSlip(typedWords[index], words[index])
-    );
-  });
+  const wordsOfNames = names.map(wordsOf);
+  return (typed) => {
+    const typedWords = wordsOf(typed);
+    const isMeant = (words) => {
+      if (words.length !== typedWords.length) return false;
+      const differs = (word, index) => word !== typedWords[index];
+      const at = words.findIndex(differs);
+      return at >= 0 && at === words.findLastIndex(differs) && isSlip(typedWords[at], words[at]);
+    };
+    return names[wordsOfNames.findIndex(isMeant)];
+  };
 }

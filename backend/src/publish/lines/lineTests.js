@@ -1,0 +1,11 @@
+// What a line of `{fullName, unit, words, clauses, food}` shows about the food that it means.
+import { ofKind } from "./lineWords.js";
+
+export const says = (words, pattern) => words.some(({ word }) => pattern.test(word));
+
+export const mentions = ({ words, clauses }, pattern) =>
+  says(words, pattern) || clauses.some((clause) => pattern.test(clause));
+
+export const isSpooned = ({ unit }) => unit === "tsp" || unit === "tbsp";
+
+export const isSeasoning = ({ unit, words }) => unit === "tsp" || ofKind(words, "trace").length > 0;

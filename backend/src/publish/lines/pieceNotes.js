@@ -1,0 +1,57 @@
+// A note reads the same at every size, so "cut into 4 pieces" has to be said of each piece.
+import { amountText } from "@arrowroot/recipe-rules/amountText";
+import { NUMBER, RANGE_JOINER, roundTo } from "@arrowroot/recipe-rules/numbers";
+import { isCounted } from "@arrowroot/recipe-rules/units";
+import { GRAMS_PER_OUNCE, gramsOf } from "../amounts/metricAmount.js";
+
+const LEAST_OUNCES_WORTH_A_NOTE = 2;
+const CUT = String.raw`\b(?:cut|sliced|chopped|broken|divided|jointed|torn|trimmed)(?: \p{L}+)? in(?:to)?`;
+const PIECES = String.raw`(?:[\p{L}-]+ ){0,2}(?:piece|wedge|slice|chunk|cube|round|ring|strip|stick|chop|medallion|length|portion|section|segment|steak|fillet)s`;
+const CUT_INTO = new RegExp(
+  String.raw`(?<=${CUT} (?:about )?)(?<least>\d+)(?:${RANGE_JOINER}(?<most>\d+))?(?: (?!(?:inch|in|[cm]m|oz|ounce|g|lb|pound)\b)(?<pieces>${PIECES}))?(?= \p{L}+(?:wise|ways)$|$| about | and )`,
+  "iu",
+);
+const WORKED = String.raw`(?=(?:[a-z]+ly )?(?:[a-z]+ed|cut|left|whole)(?:$| (?:in|into|for|to|and|whole)\b))`;
+const SOME_OF_THEM = new RegExp(String.raw`^\d+ (?:of them )?${WORKED}`, "i");
+const THINNED = new RegExp(
+  `(?:beaten|whisked|mixed) with ${NUMBER} ?t[a-z]+ (?:of )?(?:cold )?water(?= for |$)`,
+  "i",
+);
+
+/** "About 6 oz each", or nothing for a piece too small to weigh. */
+export function weightOfEach(grams) {
+  const ounces = grams / GRAMS_PER_OUNCE;
+  if (!(ounces >= LEAST_OUNCES_WORTH_A_NOTE)) return undefined;
+  const size = ounces < 15.5 ? [Math.round(ounces), "oz"] : [roundTo(ounces / 16, 0.25), "lb"];
+  return `about ${amountText(...size)} each`;
+}
+
+/** Of 3 carrots, "2 chopped" are "2/3 of them chopped". */
+function asShare(clause, qty) {
+  const some = parseInt(clause);
+  const parts = [2, 3, 4, 5, 6, 8].find((each) => Number.isInteger((some * each) / qty));
+  if (!parts || some >= qty) return clause;
+  return clause.replace(SOME_OF_THEM, `${(some * parts) / qty}/${parts} of them `);
+}
+
+/** A clause of the note on a line of `{qty, unit, metric, food}`, reworded if its meaning is sure. */
+export function forEachPiece(clause, line) {
+  const { qty, unit, metric } = line;
+  if (/\beach\b/i.test(clause) || !(qty || metric)) return clause;
+  if (qty === 1 && unit === null && THINNED.test(clause)) return clause.replace(THINNED, "$& each");
+
+  if (isCounted(unit) && SOME_OF_THEM.test(clause)) return asShare(clause, qty);
+  const { least, most, pieces = "pieces" } = clause.match(CUT_INTO)?.groups ?? {};
+  if (!least) return clause;
+  if (isCounted(unit)) {
+    // "2 breasts, cut into 8 pieces" may be 8 in all.
+    const mayBeInAll = qty !== 1 && (most ?? least) > qty && (most || least % qty === 0);
+    if (qty === 0.5) return clause.replace(CUT_INTO, "$& per half");
+    return mayBeInAll || qty < 1 ? clause : clause.replace(CUT_INTO, "$& each");
+  }
+  const grams = metric?.unit === "g" ? metric.qty : qty && gramsOf(line);
+  if (!grams) return clause;
+  const weight = weightOfEach(grams / (most ?? least));
+  const small = pieces.includes(" ") ? pieces : `small ${pieces}`;
+  return clause.replace(CUT_INTO, weight ? `${pieces} of ${weight}` : small);
+}
