@@ -8,6 +8,7 @@ const DECIDING_MS = 7000;
 let current = null;
 
 export function forgetToast() {
+  clearTimeout(current?.timer);
   current = null;
 }
 
@@ -16,23 +17,20 @@ export function dismissToast() {
   Toast.hide();
 }
 
-/** Shows the current toast in the newest ToastPlace, for the time that it has left. */
+/** Shows the current toast in the newest ToastPlace. */
 export function resumeToast() {
   if (current === null) return;
-  const { message, actions, endsAt } = current;
-  Toast.show({
-    text1: message,
-    props: { actions },
-    visibilityTime: Math.max(0, endsAt - performance.now()),
-    onHide: forgetToast,
-  });
+  const { message, actions } = current;
+  Toast.show({ text1: message, props: { actions }, autoHide: false, onHide: forgetToast });
 }
 
 /** A quiet confirmation. It stays longer to offer Undo, or an `action`: `{label, onPress}`. */
 export function showToast(message, onUndo, action) {
   const actions = [action, onUndo && { label: "Undo", onPress: onUndo }].filter(Boolean);
-  const endsAt = performance.now() + (actions.length > 0 ? DECIDING_MS : READING_MS);
-  current = { message, actions, endsAt };
+  forgetToast();
+  // The library restarts its timer only once a toast is drawn, so the last one's could end this one.
+  const timer = setTimeout(dismissToast, actions.length > 0 ? DECIDING_MS : READING_MS);
+  current = { message, actions, timer };
   resumeToast();
   AccessibilityInfo.announceForAccessibility(message);
 }
