@@ -42,6 +42,8 @@ function screensOn({ watchPlugins, ...preset }) {
 module.exports = {
   // The first test to open a screen also waits for it to be compiled.
   testTimeout: 120_000,
+  // A worker grows with each screen test, until it cannot exit in the half second that Jest allows.
+  workerIdleMemoryLimit: "400MB",
   projects: [
     {
       displayName: "Logic",
