@@ -100,6 +100,19 @@ export default defineConfig([
       ],
     },
   },
+  {
+    files: ["mobile/src/{components,screens,navigation,shell}/**"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "JSXElement[openingElement.name.name!=/^(Text|Remark)$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=Literal])",
+          message: "A phone draws words, and even a space, only inside a Text.",
+        },
+      ],
+    },
+  },
 
   mayNotImport(
     ["recipe-rules/src/**"],
