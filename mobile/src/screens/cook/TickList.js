@@ -11,6 +11,7 @@ import TickRow from "./TickRow";
 
 const LETTER_WIDTH = 11;
 const MOST_LETTERS = 9;
+const LEAST_FOOD_WIDTH = 110;
 
 /** A dish's `rows` to tick off under a `label`, and quiet `footnotes` beneath them. */
 export default function TickList({ dish, label, rows, footnotes = [], hasLargeNotes = false }) {
@@ -41,6 +42,7 @@ export default function TickList({ dish, label, rows, footnotes = [], hasLargeNo
             key={row.key}
             item={row}
             amountWidth={letters * LETTER_WIDTH * textScale}
+            foodWidth={LEAST_FOOD_WIDTH * textScale}
             hasLargeNote={hasLargeNotes}
             isTicked={dish.ticks.includes(row.key)}
             onPress={() => toggle(row.key)}

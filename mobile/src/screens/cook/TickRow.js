@@ -6,7 +6,7 @@ import WarningLine from "../../components/recipe/WarningLine";
 import Text from "../../components/Text";
 import { RADIUS, row, SPACE } from "../../theme/metrics";
 
-export default function TickRow({ item, amountWidth, hasLargeNote, isTicked, onPress }) {
+export default function TickRow({ item, amountWidth, foodWidth, hasLargeNote, isTicked, onPress }) {
   const { amount, measure, name, note, hint, warning } = item;
   const line = (words, type, tone) =>
     words ? (
@@ -32,7 +32,7 @@ export default function TickRow({ item, amountWidth, hasLargeNote, isTicked, onP
             {line(measure?.replace(" + ", "\n+ "), "detail", "quiet")}
           </View>
         )}
-        <View style={styles.food}>
+        <View style={{ flexGrow: 1, flexBasis: foodWidth }}>
           {line(name, "cookingLine", "text")}
           <View style={styles.notes}>
             {hasLargeNote ? line(note, "subtitle", "secondary") : line(note, "detail", "quiet")}
@@ -56,5 +56,4 @@ const styles = StyleSheet.create({
   // Beside a very wide amount, the food moves to the next line.
   words: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.snug },
   notes: { ...row(0), flexWrap: "wrap", columnGap: SPACE.sm },
-  food: { flexGrow: 1, flexBasis: "50%" },
 });
