@@ -1,6 +1,8 @@
 export async function cooking({ page, app, stop }) {
   await app.open("/recipe/butternut-squash-soup");
   await app.press("Add to Queue");
+  // On a small phone the confirmation lands on the next button.
+  await app.button("Pick a day").waitFor();
   await app.press("Start cooking");
   await stop("get-ready");
   for (let step = 0; step < 4; step += 1) await app.press("Next step");

@@ -49,6 +49,7 @@ export async function trouble({ page, app, stop }) {
   await writeStored(page, { "arrowroot.notes": "damaged" });
   await app.open("/recipe/parsnip-mash");
   await page.getByRole("alert").waitFor();
+  await app.button("Add to Queue").waitFor();
   await stop("unreadable");
   await app.press("Dismiss");
   await app.settle();

@@ -68,7 +68,10 @@ export function findMisfits(root) {
   }
 
   // What scrolls may pass under what floats, so only things that move together are compared.
-  const floats = (element) => scrolls(element) || element.role === "status";
+  const floats = (element) =>
+    scrolls(element) ||
+    element.role === "status" ||
+    getComputedStyle(element).position === "sticky";
   const marks = [...texts, ...shown("svg").map((icon) => ({ element: icon, inks: [boxOf(icon)] }))]
     .filter(({ element }) => element.tagName !== "svg" || boxOf(element).width <= 32)
     .map((mark) => ({ ...mark, layer: lineage(mark.element).find(floats) }));
