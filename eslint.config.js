@@ -3,7 +3,7 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import expo from "eslint-config-expo/flat.js";
 import globals from "globals";
 
-const REACT = "^(react|@react|expo|@expo|@gorhom|@shopify|lucide)";
+const REACT = "^(react|@react|expo|@expo|@gorhom|@shopify|@lucide)";
 const SEE_THE_TABLE = "See the import rules in docs/architecture.md.";
 const TOOLING = "(^|/)(dev|test|e2e|illustrator)/";
 

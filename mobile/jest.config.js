@@ -8,7 +8,7 @@ const SHIPPED_UNCOMPILED = [
   "@react-navigation",
   "@shopify/flash-list",
   "@gorhom",
-  "lucide-react-native",
+  "@lucide",
   "@reduxjs",
   "immer",
   "react-redux",

@@ -35,6 +35,46 @@
       * {
         scrollbar-width: thin;
       }
+      /* React Native's defaults, for src/components/primitives. Any style outweighs them. */
+      :where(.view, .text) {
+        position: relative;
+        box-sizing: border-box;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+        background: none;
+      }
+      :where(.view) {
+        z-index: 0;
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+      }
+      :where(.text) {
+        font-weight: normal;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(.text > .text) {
+        white-space: inherit;
+      }
+      :where(.picture) {
+        width: 100%;
+        height: 100%;
+        object-fit: cover;
+      }
+      button:enabled {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      button:enabled:active {
+        opacity: 0.65;
+      }
       :focus-visible {
         outline: 2px solid light-dark(#2e2e2e, #f2f2f7);
         outline-offset: -2px;

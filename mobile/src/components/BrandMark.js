@@ -1,13 +1,6 @@
-import { Image } from "expo-image";
 import mark from "../../assets/mark.png";
+import Picture from "./primitives/Picture";
 
 export default function BrandMark({ size }) {
-  return (
-    <Image
-      source={mark}
-      accessibilityLabel=""
-      contentFit="contain"
-      style={{ width: size, height: size }}
-    />
-  );
+  return <Picture source={mark} style={{ width: size, height: size }} />;
 }

@@ -1,6 +1,6 @@
-import { View } from "react-native";
 import { themedStyles } from "../theme/appearance";
 import { CENTERED, RADIUS, SPACE } from "../theme/metrics";
+import View from "./primitives/View";
 import Text from "./Text";
 
 const HIGHEST = 99;

@@ -1,4 +1,4 @@
-import CookingPot from "lucide-react-native/icons/cooking-pot";
+import CookingPot from "@lucide/icons/icons/cooking-pot";
 import { Component } from "react";
 import Button from "./controls/Button";
 import Page from "./layout/Page";

@@ -1,7 +1,7 @@
-import { View } from "react-native";
 import { usePalette } from "../theme/appearance";
 import { disc } from "../theme/metrics";
 import Icon from "./Icon";
+import View from "./primitives/View";
 
 /** An icon on a pale disc or, if `square`, a rounded tile. */
 export default function IconTile({ icon, tone = "accent", size = 38, square = false }) {

@@ -1,7 +1,8 @@
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { SPACE } from "../theme/metrics";
 import IconTile from "./IconTile";
 import { useBreakpoints } from "./layout/useBreakpoints";
+import View from "./primitives/View";
 import Text from "./Text";
 
 /** Stands in for missing content. Its children are the ways forward, to which the icon gives way. */

@@ -1,8 +1,8 @@
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { View } from "react-native";
+import TriangleAlert from "@lucide/icons/icons/triangle-exclamation-point";
 import { themedStyles } from "../theme/appearance";
 import { RADIUS, row, SPACE } from "../theme/metrics";
 import Icon from "./Icon";
+import View from "./primitives/View";
 import Text from "./Text";
 import { useAnnouncement } from "./useAnnouncement";
 

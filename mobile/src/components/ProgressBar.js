@@ -1,7 +1,8 @@
-import { Animated, View } from "react-native";
+import { Animated } from "react-native";
 import { themedStyles } from "../theme/appearance";
 import { RADIUS } from "../theme/metrics";
 import { useGlide } from "../theme/motion";
+import View from "./primitives/View";
 
 const AS_PERCENT = { inputRange: [0, 1], outputRange: ["0%", "100%"] };
 

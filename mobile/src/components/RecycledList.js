@@ -1,6 +1,6 @@
 import { FlashList, useFlashListContext } from "@shopify/flash-list";
 import { useDeferredValue, useState } from "react";
-import { View } from "react-native";
+import View from "./primitives/View";
 import { useReadingOrder } from "./useReadingOrder";
 
 // Left on, the list chases its first row down the page when rows appear above it.

@@ -1,14 +1,15 @@
-import BookOpen from "lucide-react-native/icons/book-open";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
-import History from "lucide-react-native/icons/history";
-import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
-import { Platform, View } from "react-native";
+import BookOpen from "@lucide/icons/icons/book-open";
+import CalendarDays from "@lucide/icons/icons/calendar-days";
+import Ellipsis from "@lucide/icons/icons/ellipsis";
+import History from "@lucide/icons/icons/rotate-ccw-clock";
+import ShoppingBasket from "@lucide/icons/icons/shopping-basket";
+import { Platform } from "react-native";
 import { useSelector } from "react-redux";
 import Touchable from "../components/controls/Touchable";
 import CountDot from "../components/CountDot";
 import Icon from "../components/Icon";
 import { useTabLift } from "../components/layout/useTabClearance";
+import View from "../components/primitives/View";
 import Text from "../components/Text";
 import { selectQueuedIds } from "../store/plan/queue";
 import { selectCountToBuy } from "../store/shopping/shopping";
@@ -52,7 +53,6 @@ function TabButton({ route, isCurrent, navigation }) {
       label={count > 0 ? `${name}, ${count} ${COUNTS[name].noun}` : name}
       aria-selected={isCurrent}
       repeatable
-      delayPressIn={0}
       onPressIn={() => touchTab(name)}
       onPressOut={releaseTab}
       onPress={press}

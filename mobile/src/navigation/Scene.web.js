@@ -3,8 +3,8 @@
 // its layout but is neither drawn nor focusable.
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
-import { View } from "react-native";
 import { ScreenFocusContext } from "../components/layout/screenFocus";
+import View from "../components/primitives/View";
 import { themedStyles } from "../theme/appearance";
 
 export const STACK_PRESENTATION = "transparentModal";

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import View from "../components/primitives/View";
 import { FILL_PARENT } from "../theme/metrics";
 import FloatingTabs from "./FloatingTabs";
 

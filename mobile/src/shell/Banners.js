@@ -1,11 +1,11 @@
-import CloudOff from "lucide-react-native/icons/cloud-off";
-import X from "lucide-react-native/icons/x";
-import { View } from "react-native";
+import CloudOff from "@lucide/icons/icons/cloud-off";
+import X from "@lucide/icons/icons/x";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDispatch, useSelector } from "react-redux";
 import RoundButton from "../components/controls/RoundButton";
 import TextButton from "../components/controls/TextButton";
 import Notice from "../components/Notice";
+import View from "../components/primitives/View";
 import { KINDS } from "../domain/records/recordKinds";
 import { offerFile } from "../screens/shared/externalActions";
 import { useSaveWithToast } from "../screens/shared/records/useSaveWithToast";

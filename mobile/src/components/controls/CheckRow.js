@@ -1,8 +1,8 @@
-import Check from "lucide-react-native/icons/check";
-import { View } from "react-native";
+import Check from "@lucide/icons/icons/check";
 import { themedStyles } from "../../theme/appearance";
 import { disc } from "../../theme/metrics";
 import Icon from "../Icon";
+import View from "../primitives/View";
 import MenuRow from "./MenuRow";
 
 /** A menu row that a tap ticks or unticks. */

@@ -1,7 +1,7 @@
-import { View } from "react-native";
 import { themedStyles } from "../../theme/appearance";
 import { RADIUS, row, TOUCH_TARGET } from "../../theme/metrics";
 import Icon from "../Icon";
+import View from "../primitives/View";
 import Text from "../Text";
 import Touchable from "./Touchable";
 

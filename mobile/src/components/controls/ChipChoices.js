@@ -1,36 +1,31 @@
 import { toggled } from "@arrowroot/recipe-rules/collections";
 import { capitalize } from "@arrowroot/recipe-rules/wording";
-import Check from "lucide-react-native/icons/check";
+import Check from "@lucide/icons/icons/check";
 import Wrap from "../layout/Wrap";
 import Chip from "./Chip";
 
-const ticked = (isOn) => ({ icon: isOn ? Check : null });
+const tickedChip = (key, chip) => <Chip key={key} icon={chip.isOn ? Check : null} {...chip} />;
 
-/** Chips of which any number may be on. `chipProps(isOn)` says how each shows that. */
+/** Chips of which any number may be on. */
 export default function ChipChoices({
   as: Row = Wrap,
   values,
   chosen,
   labelOf = capitalize,
-  chipProps = ticked,
+  renderChip = tickedChip,
   onChange,
 }) {
   return (
     <Row>
-      {values.map((value) => {
-        const isOn = chosen.includes(value);
-        return (
-          <Chip
-            key={value}
-            role="checkbox"
-            label={labelOf(value)}
-            checked={isOn}
-            isOn={isOn}
-            onPress={() => onChange(toggled(chosen, value))}
-            {...chipProps(isOn)}
-          />
-        );
-      })}
+      {values.map((value) =>
+        renderChip(value, {
+          role: "checkbox",
+          label: labelOf(value),
+          checked: chosen.includes(value),
+          isOn: chosen.includes(value),
+          onPress: () => onChange(toggled(chosen, value)),
+        }),
+      )}
     </Row>
   );
 }

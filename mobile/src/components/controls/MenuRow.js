@@ -1,7 +1,8 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { row, SPACE } from "../../theme/metrics";
 import Icon from "../Icon";
 import IconTile from "../IconTile";
+import View from "../primitives/View";
 import Text from "../Text";
 import Touchable from "./Touchable";
 

@@ -1,7 +1,8 @@
-import { Animated, View } from "react-native";
+import { Animated } from "react-native";
 import { themedStyles } from "../../theme/appearance";
 import { CENTERED, RADIUS, TOUCH_TARGET } from "../../theme/metrics";
 import { useGlide } from "../../theme/motion";
+import View from "../primitives/View";
 import Text from "../Text";
 import Touchable from "./Touchable";
 

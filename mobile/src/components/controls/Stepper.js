@@ -1,7 +1,8 @@
-import Minus from "lucide-react-native/icons/minus";
-import Plus from "lucide-react-native/icons/plus";
-import { StyleSheet, View } from "react-native";
+import Minus from "@lucide/icons/icons/minus";
+import Plus from "@lucide/icons/icons/plus";
+import { StyleSheet } from "react-native";
 import { row, SPACE } from "../../theme/metrics";
+import View from "../primitives/View";
 import Text from "../Text";
 import RoundButton from "./RoundButton";
 

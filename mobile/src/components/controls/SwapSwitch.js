@@ -1,4 +1,4 @@
-import Repeat from "lucide-react-native/icons/repeat";
+import Repeat from "@lucide/icons/icons/repeat";
 import { themedStyles } from "../../theme/appearance";
 import { RADIUS, row, SPACE } from "../../theme/metrics";
 import Icon from "../Icon";

@@ -1,9 +1,10 @@
 import { useEffect, useRef, useState } from "react";
-import { Platform, View } from "react-native";
+import { Platform } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { themedStyles } from "../../theme/appearance";
 import { CENTERED, FILL_PARENT, SPACE } from "../../theme/metrics";
 import Icon from "../Icon";
+import View from "../primitives/View";
 import Text from "../Text";
 import Touchable from "./Touchable";
 

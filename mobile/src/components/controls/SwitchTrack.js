@@ -1,7 +1,8 @@
-import { Animated, View } from "react-native";
+import { Animated } from "react-native";
 import { themedStyles } from "../../theme/appearance";
 import { disc, RADIUS } from "../../theme/metrics";
 import { useGlide } from "../../theme/motion";
+import View from "../primitives/View";
 
 const KNOB_TRAVEL = 20;
 

@@ -1,6 +1,7 @@
 import { useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Frontmost from "../layout/Frontmost";
+import View from "../primitives/View";
 import { useSharedState } from "../sharedState";
 import { recentTap, TAP_SLOP } from "./recentTap";
 

@@ -1,5 +1,6 @@
 import { useId, useLayoutEffect } from "react";
-import { Platform, Pressable, StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
+import Pressable from "../primitives/Pressable";
 import { isUnderShield, recentTap, recordTap, shieldRecentTap } from "./recentTap";
 
 const IS_BROWSER = Platform.OS === "web";
@@ -19,8 +20,7 @@ export default function Touchable({
   ...props
 }) {
   const id = useId();
-  const isChoice = CHOICE_ROLES.includes(role);
-  const isRepeatable = repeatable ?? isChoice;
+  const isRepeatable = repeatable ?? CHOICE_ROLES.includes(role);
 
   // Once a control has gone, or become another, a second tap would no longer repeat the first.
   useLayoutEffect(
@@ -38,28 +38,13 @@ export default function Touchable({
     onPress();
   }
 
-  // A browser presses only buttons with the space bar.
-  function pressOnSpace(event) {
-    if (event.key !== " ") return;
-    event.preventDefault();
-    if (!event.repeat) press();
-  }
-
   return (
     <Pressable
       role={role}
       aria-label={label}
       aria-checked={checked}
       onPress={press}
-      // Without this, VoiceOver presses by imitating a finger.
-      onAccessibilityTap={props.disabled ? undefined : () => press()}
-      onKeyDown={IS_BROWSER && isChoice ? pressOnSpace : undefined}
-      style={({ pressed }) => [
-        styles.control,
-        style,
-        pressed && styles.pressed,
-        props.disabled && styles.disabled,
-      ]}
+      style={[styles.control, style, props.disabled && styles.disabled]}
       {...props}
     />
   );
@@ -68,6 +53,5 @@ export default function Touchable({
 const styles = StyleSheet.create({
   // Or a double click would select the words or the picture beside it.
   control: { userSelect: "none" },
-  pressed: { opacity: 0.65 },
   disabled: { opacity: 0.4 },
 });

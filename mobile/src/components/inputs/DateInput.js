@@ -1,11 +1,12 @@
+import Calendar from "@lucide/icons/icons/calendar";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import Calendar from "lucide-react-native/icons/calendar";
-import { Platform, View } from "react-native";
+import { Platform } from "react-native";
 import { dateOf, dayOf, fullDateText } from "../../domain/calendar";
 import { themedStyles, usePalette } from "../../theme/appearance";
 import { row, SPACE } from "../../theme/metrics";
 import Touchable from "../controls/Touchable";
 import Icon from "../Icon";
+import View from "../primitives/View";
 import Text from "../Text";
 import { inputFrame } from "./inputStyles";
 

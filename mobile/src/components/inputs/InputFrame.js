@@ -1,5 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { SPACE } from "../../theme/metrics";
+import View from "../primitives/View";
 import Text from "../Text";
 import { useAnnouncement } from "../useAnnouncement";
 

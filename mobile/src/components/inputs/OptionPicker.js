@@ -1,9 +1,10 @@
+import ChevronDown from "@lucide/icons/icons/chevron-down";
 import { Picker } from "@react-native-picker/picker";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { Platform, View } from "react-native";
+import { Platform } from "react-native";
 import { themedStyles, usePalette } from "../../theme/appearance";
 import { RADIUS } from "../../theme/metrics";
 import Icon from "../Icon";
+import View from "../primitives/View";
 import InputFrame from "./InputFrame";
 import { inputFrame, inputText } from "./inputStyles";
 

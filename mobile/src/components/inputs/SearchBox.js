@@ -1,10 +1,11 @@
-import Search from "lucide-react-native/icons/search";
-import X from "lucide-react-native/icons/x";
-import { TextInput, View } from "react-native";
+import Search from "@lucide/icons/icons/search";
+import X from "@lucide/icons/icons/x";
+import { TextInput } from "react-native";
 import { themedStyles, usePalette } from "../../theme/appearance";
 import { SPACE, TOUCH_TARGET } from "../../theme/metrics";
 import RoundButton from "../controls/RoundButton";
 import Icon from "../Icon";
+import View from "../primitives/View";
 import { inputFrame, inputText } from "./inputStyles";
 
 export default function SearchBox({

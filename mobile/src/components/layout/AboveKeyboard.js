@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import View from "../primitives/View";
 
 /** Fills the room that the keyboard leaves. */
 export default function AboveKeyboard({ children }) {

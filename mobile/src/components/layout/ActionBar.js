@@ -1,7 +1,7 @@
-import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../theme/appearance";
 import { column, SPACE } from "../../theme/metrics";
+import View from "../primitives/View";
 import ScreenFooter from "./ScreenFooter";
 
 /** The main buttons at the foot of a screen or sheet, clear of the home bar. */

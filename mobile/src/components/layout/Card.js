@@ -1,7 +1,7 @@
 import { Children, Fragment } from "react";
-import { View } from "react-native";
 import { themedStyles } from "../../theme/appearance";
 import { RADIUS, SPACE } from "../../theme/metrics";
+import View from "../primitives/View";
 
 /** A white card: `padded` around its content, or else with a hairline between its rows. */
 export default function Card({ padded = false, style, children, ...props }) {

@@ -1,6 +1,6 @@
-import { View } from "react-native";
 import { themedStyles } from "../../theme/appearance";
 import { RADIUS } from "../../theme/metrics";
+import View from "../primitives/View";
 
 /** One row of a card in a long list, where rows are drawn one by one. */
 export default function CardSlice({ isFirst, isLast, style, children }) {

@@ -1,6 +1,7 @@
 import { createPortal } from "react-dom";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { FILL_PARENT } from "../../theme/metrics";
+import View from "../primitives/View";
 
 const MODAL_Z_INDEX = 9999;
 

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { SPACE } from "../../theme/metrics";
+import View from "../primitives/View";
 import Text from "../Text";
 
 /** A group of controls or rows under a small brown heading. */

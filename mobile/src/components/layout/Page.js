@@ -1,6 +1,6 @@
-import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../theme/appearance";
+import View from "../primitives/View";
 
 /** The ground of a screen, clear of the status bar unless it is `fullBleed`. */
 export default function Page({ centered = false, fullBleed = false, children }) {

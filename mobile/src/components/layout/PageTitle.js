@@ -1,5 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { row, SPACE } from "../../theme/metrics";
+import View from "../primitives/View";
 import Text from "../Text";
 
 /** A tab's heading, with its last word green. Its children are buttons at the right. */

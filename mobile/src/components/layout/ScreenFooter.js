@@ -1,5 +1,5 @@
 import { useContext, useState } from "react";
-import { View } from "react-native";
+import View from "../primitives/View";
 import { useReportFooterHeight } from "./footerHeights";
 import { ScreenFocusContext } from "./screenFocus";
 

@@ -1,7 +1,8 @@
-import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import { StyleSheet, View } from "react-native";
+import ArrowLeft from "@lucide/icons/icons/arrow-left";
+import { StyleSheet } from "react-native";
 import { column, row, SPACE, TOP_BAR_HEIGHT, TOUCH_TARGET } from "../../theme/metrics";
 import RoundButton from "../controls/RoundButton";
+import View from "../primitives/View";
 import Text from "../Text";
 
 /** The head of a screen above the tabs. A `middle` replaces the title; children are buttons. */

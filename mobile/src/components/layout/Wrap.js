@@ -1,5 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { SPACE } from "../../theme/metrics";
+import View from "../primitives/View";
 
 /** A row that runs onto further lines: of chips or, if `tight`, of badges. */
 export default function Wrap({ tight = false, style, children }) {

@@ -1,8 +1,9 @@
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { themedStyles } from "../../theme/appearance";
 import { CENTERED, RADIUS, SPACE } from "../../theme/metrics";
 import Button from "../controls/Button";
 import IconTile from "../IconTile";
+import View from "../primitives/View";
 import Text from "../Text";
 import { useClose, useExit } from "./overlayContext";
 import OverlayLayer from "./OverlayLayer";

@@ -1,4 +1,4 @@
-import Check from "lucide-react-native/icons/check";
+import Check from "@lucide/icons/icons/check";
 import MenuRow from "../controls/MenuRow";
 import Card from "../layout/Card";
 import { useClose } from "./overlayContext";

@@ -1,6 +1,7 @@
 import { useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { shieldRecentTap } from "../controls/recentTap";
+import View from "../primitives/View";
 import { HostContext, OverlayContext } from "./overlayContext";
 import ScreenToast from "./ScreenToast";
 

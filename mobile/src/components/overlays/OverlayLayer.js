@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
-import { BackHandler, View } from "react-native";
+import { BackHandler } from "react-native";
 import { FILL_PARENT } from "../../theme/metrics";
+import View from "../primitives/View";
 import { useIsCovered } from "./overlayContext";
 import OverlayToast from "./OverlayToast";
 

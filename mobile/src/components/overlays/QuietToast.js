@@ -1,9 +1,10 @@
-import { Animated, View } from "react-native";
+import { Animated } from "react-native";
 import { themedStyles } from "../../theme/appearance";
 import { column, RADIUS, row, SPACE } from "../../theme/metrics";
 import { useGlide } from "../../theme/motion";
 import TextButton from "../controls/TextButton";
 import { useBreakpoints } from "../layout/useBreakpoints";
+import View from "../primitives/View";
 import Text from "../Text";
 
 const MOST_LINES = 3;

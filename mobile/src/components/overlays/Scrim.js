@@ -1,7 +1,7 @@
-import { View } from "react-native";
 import { themedStyles } from "../../theme/appearance";
 import { FILL_PARENT } from "../../theme/metrics";
 import { recordTap } from "../controls/recentTap";
+import View from "../primitives/View";
 
 /** The shade behind a sheet or dialog. It takes taps but never the focus. */
 export default function Scrim({ onPress }) {

@@ -1,10 +1,11 @@
 import { keepAmountsWhole } from "@arrowroot/recipe-rules/amountText";
-import X from "lucide-react-native/icons/x";
-import { StyleSheet, View } from "react-native";
+import X from "@lucide/icons/icons/x";
+import { StyleSheet } from "react-native";
 import { row, SPACE } from "../../theme/metrics";
 import { motionMs, SLIDE_MS } from "../../theme/motion";
 import RoundButton from "../controls/RoundButton";
 import Later from "../Later";
+import View from "../primitives/View";
 import Text from "../Text";
 import { useClose, useExit } from "./overlayContext";
 import OverlayLayer from "./OverlayLayer";

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { createContext, useContext, useEffect, useRef, useState } from "react";
-import { Platform, useWindowDimensions, View } from "react-native";
+import { Platform, useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,6 +8,7 @@ import { themedStyles } from "../../theme/appearance";
 import { RADIUS, SPACE } from "../../theme/metrics";
 import { motionMs, SLIDE_MS } from "../../theme/motion";
 import ActionBar from "../layout/ActionBar";
+import View from "../primitives/View";
 import { useClose } from "./overlayContext";
 import Scrim from "./Scrim";
 

@@ -1,7 +1,8 @@
 import { useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Toast from "react-native-toast-message";
 import { FILL_PARENT } from "../../theme/metrics";
+import View from "../primitives/View";
 import QuietToast from "./QuietToast";
 import { resumeToast } from "./showToast";
 

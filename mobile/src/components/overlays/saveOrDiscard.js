@@ -1,4 +1,4 @@
-import PencilLine from "lucide-react-native/icons/pencil-line";
+import PencilLine from "@lucide/icons/icons/pencil-line";
 
 export const SAVE_OR_DISCARD = {
   icon: PencilLine,

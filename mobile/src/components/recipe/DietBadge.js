@@ -1,4 +1,4 @@
-import Repeat from "lucide-react-native/icons/repeat";
+import Repeat from "@lucide/icons/icons/repeat";
 import Badge from "../Badge";
 
 export default function DietBadge({ badge: { label, isSwap } }) {

@@ -1,12 +1,13 @@
 import { keepAmountsWhole } from "@arrowroot/recipe-rules/amountText";
 import { groupBy } from "@arrowroot/recipe-rules/collections";
 import { Fragment } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { SPACE } from "../../theme/metrics";
 import { TYPE } from "../../theme/typography";
 import Touchable from "../controls/Touchable";
 import Card from "../layout/Card";
 import { useBreakpoints } from "../layout/useBreakpoints";
+import View from "../primitives/View";
 import Text from "../Text";
 import WarningLine from "./WarningLine";
 

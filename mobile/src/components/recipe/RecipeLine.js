@@ -1,6 +1,7 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { disc, row, SPACE } from "../../theme/metrics";
 import Touchable from "../controls/Touchable";
+import View from "../primitives/View";
 import Text from "../Text";
 import RecipePicture from "./RecipePicture";
 

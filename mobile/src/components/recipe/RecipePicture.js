@@ -1,15 +1,11 @@
 import { unique } from "@arrowroot/recipe-rules/collections";
-import { Image } from "expo-image";
-import Soup from "lucide-react-native/icons/soup";
-import { Platform, View } from "react-native";
+import Soup from "@lucide/icons/icons/soup";
 import { themedStyles } from "../../theme/appearance";
 import { CENTERED, FILL_PARENT, RADIUS } from "../../theme/metrics";
-import { motionMs } from "../../theme/motion";
 import Icon from "../Icon";
+import Picture from "../primitives/Picture";
+import View from "../primitives/View";
 import { usePictureLayers } from "./usePictureLayers";
-
-// In a browser each fade would cost two more renders and a layer, also for a cached picture.
-const FADE_MS = Platform.OS === "web" ? 0 : 160;
 
 /**
  * A recipe's picture in a frame of fixed size, so nothing shifts when it arrives. The `full` size
@@ -30,14 +26,9 @@ export default function RecipePicture({ summary, full = false, iconSize = 20, st
         </View>
       )}
       {layers.map((layer) => (
-        <Image
+        <Picture
           key={layer.recyclingKey === small ? "small" : "large"}
           {...layer}
-          accessibilityLabel=""
-          cachePolicy="memory-disk"
-          transition={motionMs(FADE_MS)}
-          loading="eager"
-          draggable={false}
           style={styles.layer}
         />
       ))}

@@ -1,4 +1,4 @@
-import Star from "lucide-react-native/icons/star";
+import Star from "@lucide/icons/icons/star";
 import { useState } from "react";
 import { Animated } from "react-native";
 import { themedStyles } from "../../theme/appearance";

@@ -1,7 +1,8 @@
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { StyleSheet, View } from "react-native";
+import TriangleAlert from "@lucide/icons/icons/triangle-exclamation-point";
+import { StyleSheet } from "react-native";
 import { SPACE } from "../../theme/metrics";
 import Icon from "../Icon";
+import View from "../primitives/View";
 import Text from "../Text";
 
 /** Says, right under a food, who cannot eat it. */

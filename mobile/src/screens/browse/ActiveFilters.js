@@ -1,4 +1,4 @@
-import X from "lucide-react-native/icons/x";
+import X from "@lucide/icons/icons/x";
 import { useDispatch, useSelector } from "react-redux";
 import Chip from "../../components/controls/Chip";
 import Wrap from "../../components/layout/Wrap";

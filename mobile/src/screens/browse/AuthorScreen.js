@@ -1,11 +1,12 @@
 import { countOf } from "@arrowroot/recipe-rules/wording";
-import ExternalLink from "lucide-react-native/icons/external-link";
-import { StyleSheet, View } from "react-native";
+import ExternalLink from "@lucide/icons/icons/external-link";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
 import Page from "../../components/layout/Page";
 import TopBar from "../../components/layout/TopBar";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { kitchensOf } from "../../domain/finding/kitchens";
 import { fits } from "../../domain/household/fit";

@@ -1,6 +1,5 @@
-import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
-import Star from "lucide-react-native/icons/star";
-import { View } from "react-native";
+import SlidersHorizontal from "@lucide/icons/icons/sliders-horizontal";
+import Star from "@lucide/icons/icons/star";
 import { useDispatch, useSelector } from "react-redux";
 import RoundButton from "../../components/controls/RoundButton";
 import Touchable from "../../components/controls/Touchable";
@@ -9,6 +8,7 @@ import SearchBox from "../../components/inputs/SearchBox";
 import PageTitle from "../../components/layout/PageTitle";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import { usePresent } from "../../components/overlays/overlayContext";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { queryTyped, selectActiveCount, selectQuery } from "../../store/finding/browse";
 import { selectTodaysDinner } from "../../store/plan/planSelectors";

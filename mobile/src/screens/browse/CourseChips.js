@@ -1,10 +1,12 @@
 import { COURSES } from "@arrowroot/recipe-rules/vocabulary";
-import X from "lucide-react-native/icons/x";
+import X from "@lucide/icons/icons/x";
 import { Fragment, useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
+import Chip from "../../components/controls/Chip";
 import ChipChoices from "../../components/controls/ChipChoices";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
+import View from "../../components/primitives/View";
 import { filtersChanged, selectFilters } from "../../store/finding/browse";
 import { SPACE } from "../../theme/metrics";
 
@@ -25,10 +27,11 @@ export default function CourseChips({ children }) {
     if (x !== scrolled.current) strip.current?.scrollTo({ x, animated: false });
   }
 
-  const removable = (isOn) => ({
-    endIcon: isOn ? X : null,
-    onLayout: ({ nativeEvent }) => isOn && bringIntoView(nativeEvent.layout),
-  });
+  const removableChip = (key, chip) => (
+    <View key={key} onLayout={({ nativeEvent }) => chip.isOn && bringIntoView(nativeEvent.layout)}>
+      <Chip endIcon={chip.isOn ? X : null} {...chip} />
+    </View>
+  );
 
   return (
     <ScrollView
@@ -46,7 +49,7 @@ export default function CourseChips({ children }) {
         as={Fragment}
         values={COURSES}
         chosen={courses}
-        chipProps={removable}
+        renderChip={removableChip}
         onChange={(chosen) => dispatch(filtersChanged({ courses: chosen }))}
       />
     </ScrollView>

@@ -1,6 +1,6 @@
 import { freeOfWord } from "@arrowroot/recipe-rules/dish/claimWords";
 import { listOf } from "@arrowroot/recipe-rules/wording";
-import ShieldPlus from "lucide-react-native/icons/shield-plus";
+import ShieldPlus from "@lucide/icons/icons/shield-plus";
 import { useDispatch, useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
 import { selectSwapExtras } from "../../store/finding/browse";

@@ -1,6 +1,6 @@
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import Plus from "lucide-react-native/icons/plus";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
+import ChevronRight from "@lucide/icons/icons/chevron-right";
+import Plus from "@lucide/icons/icons/plus";
+import ShieldCheck from "@lucide/icons/icons/shield-check";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import MenuRow from "../../components/controls/MenuRow";

@@ -1,11 +1,11 @@
-import Users from "lucide-react-native/icons/users";
-import X from "lucide-react-native/icons/x";
-import { View } from "react-native";
+import Users from "@lucide/icons/icons/users";
+import X from "@lucide/icons/icons/x";
 import { useDispatch, useSelector } from "react-redux";
 import RoundButton from "../../components/controls/RoundButton";
 import Touchable from "../../components/controls/Touchable";
 import Icon from "../../components/Icon";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { dismissInvitation, selectShowsInvitation } from "../../store/household/household";
 import { themedStyles } from "../../theme/appearance";

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import View from "../../components/primitives/View";
 import RecipePicture from "../../components/recipe/RecipePicture";
 import { usePalette } from "../../theme/appearance";
 import { disc } from "../../theme/metrics";

@@ -1,7 +1,8 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import Touchable from "../../components/controls/Touchable";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { kitchensOf } from "../../domain/finding/kitchens";
 import { selectCatalog } from "../../store/catalog/catalog";

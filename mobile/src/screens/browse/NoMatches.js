@@ -1,10 +1,11 @@
 import { countOf, listOf } from "@arrowroot/recipe-rules/wording";
-import SearchX from "lucide-react-native/icons/search-x";
-import { StyleSheet, View } from "react-native";
+import SearchX from "@lucide/icons/icons/search-x";
+import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import Button from "../../components/controls/Button";
 import TextButton from "../../components/controls/TextButton";
 import NothingHere from "../../components/NothingHere";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import {
   filtersChanged,

@@ -1,9 +1,10 @@
 import { countOf, withCommas } from "@arrowroot/recipe-rules/wording";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { StyleSheet, View } from "react-native";
+import ChevronDown from "@lucide/icons/icons/chevron-down";
+import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
 import { useMenu } from "../../components/overlays/useMenu";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { orderLabels } from "../../domain/finding/order";
 import { selectCatalog } from "../../store/catalog/catalog";

@@ -1,7 +1,8 @@
 import { countOf, withCommas } from "@arrowroot/recipe-rules/wording";
-import ShieldAlert from "lucide-react-native/icons/shield-alert";
-import { StyleSheet, View } from "react-native";
+import ShieldAlert from "@lucide/icons/icons/shield-exclamation-point";
+import { StyleSheet } from "react-native";
 import Icon from "../../components/Icon";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { row, SPACE, TOUCH_TARGET } from "../../theme/metrics";
 

@@ -1,12 +1,13 @@
-import Ellipsis from "lucide-react-native/icons/ellipsis";
-import List from "lucide-react-native/icons/list";
-import Plus from "lucide-react-native/icons/plus";
-import { StyleSheet, View } from "react-native";
+import Ellipsis from "@lucide/icons/icons/ellipsis";
+import List from "@lucide/icons/icons/list";
+import Plus from "@lucide/icons/icons/plus";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import RoundButton from "../../components/controls/RoundButton";
 import TextButton from "../../components/controls/TextButton";
 import TopBar from "../../components/layout/TopBar";
 import { usePresent } from "../../components/overlays/overlayContext";
+import View from "../../components/primitives/View";
 import ProgressBar from "../../components/ProgressBar";
 import Text from "../../components/Text";
 import { placeText } from "../../domain/cooking/dishes";

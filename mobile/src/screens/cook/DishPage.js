@@ -1,6 +1,7 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import Page from "../../components/layout/Page";
 import ScreenFooter from "../../components/layout/ScreenFooter";
+import View from "../../components/primitives/View";
 import { GET_READY } from "../../domain/cooking/dishes";
 import { column, SPACE } from "../../theme/metrics";
 import RunningTimers from "../shared/cooking/RunningTimers";

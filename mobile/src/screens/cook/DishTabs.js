@@ -1,6 +1,7 @@
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import Touchable from "../../components/controls/Touchable";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { placeText, shortName } from "../../domain/cooking/dishes";
 import { themedStyles } from "../../theme/appearance";

@@ -1,9 +1,9 @@
 import { sizeCaveat, spoonNote } from "@arrowroot/recipe-rules/dish/recipeView";
 import { durationText } from "@arrowroot/recipe-rules/wording";
-import Scale from "lucide-react-native/icons/scale";
-import { View } from "react-native";
+import Scale from "@lucide/icons/icons/scale";
 import { useSelector } from "react-redux";
 import Notice from "../../components/Notice";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { choiceText } from "../../domain/cooking/dishes";
 import { ovenRow, readyRows } from "../../domain/cooking/getReady";

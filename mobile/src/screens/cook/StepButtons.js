@@ -1,10 +1,11 @@
-import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import ArrowRight from "lucide-react-native/icons/arrow-right";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import { StyleSheet, View } from "react-native";
+import ArrowLeft from "@lucide/icons/icons/arrow-left";
+import ArrowRight from "@lucide/icons/icons/arrow-right";
+import CircleCheck from "@lucide/icons/icons/circle-check";
+import { StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
 import Button from "../../components/controls/Button";
 import ActionBar from "../../components/layout/ActionBar";
+import View from "../../components/primitives/View";
 import { GET_READY } from "../../domain/cooking/dishes";
 import { goToStep } from "../../store/cooking/cooking";
 import { SPACE } from "../../theme/metrics";

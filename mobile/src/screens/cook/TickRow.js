@@ -1,7 +1,8 @@
 import { keepAmountsWhole } from "@arrowroot/recipe-rules/amountText";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import TickBox from "../../components/controls/TickBox";
 import Touchable from "../../components/controls/Touchable";
+import View from "../../components/primitives/View";
 import WarningLine from "../../components/recipe/WarningLine";
 import Text from "../../components/Text";
 import { RADIUS, row, SPACE } from "../../theme/metrics";

@@ -1,8 +1,8 @@
 import { stepText } from "@arrowroot/recipe-rules/dish/recipeView";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import CircleStop from "lucide-react-native/icons/circle-stop";
-import ListOrdered from "lucide-react-native/icons/list-ordered";
-import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import CircleCheck from "@lucide/icons/icons/circle-check";
+import CircleStop from "@lucide/icons/icons/circle-stop";
+import ListOrdered from "@lucide/icons/icons/list-ordered";
+import NotebookPen from "@lucide/icons/icons/notebook-pen";
 import { useDispatch } from "react-redux";
 import { usePresent } from "../../components/overlays/overlayContext";
 import { useMenu } from "../../components/overlays/useMenu";

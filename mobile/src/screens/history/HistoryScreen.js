@@ -1,6 +1,6 @@
 import { countOf } from "@arrowroot/recipe-rules/wording";
+import History from "@lucide/icons/icons/rotate-ccw-clock";
 import { useNavigation, useRoute } from "@react-navigation/native";
-import History from "lucide-react-native/icons/history";
 import { useEffect, useRef } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";

@@ -1,6 +1,7 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import TextButton from "../../components/controls/TextButton";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { SPACE } from "../../theme/metrics";
 

@@ -1,4 +1,4 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronDown from "@lucide/icons/icons/chevron-down";
 import { useSelector } from "react-redux";
 import Chip from "../../components/controls/Chip";
 import TextButton from "../../components/controls/TextButton";

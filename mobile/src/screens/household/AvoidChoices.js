@@ -1,6 +1,6 @@
 import { capitalize } from "@arrowroot/recipe-rules/wording";
-import Plus from "lucide-react-native/icons/plus";
-import X from "lucide-react-native/icons/x";
+import Plus from "@lucide/icons/icons/plus";
+import X from "@lucide/icons/icons/x";
 import Chip from "../../components/controls/Chip";
 import Labeled from "../../components/layout/Labeled";
 import Wrap from "../../components/layout/Wrap";

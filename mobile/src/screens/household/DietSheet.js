@@ -1,10 +1,11 @@
-import Trash from "lucide-react-native/icons/trash";
+import Trash from "@lucide/icons/icons/trash";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import RoundButton from "../../components/controls/RoundButton";
 import FormSheet from "../../components/overlays/FormSheet";
 import { useClose } from "../../components/overlays/overlayContext";
+import View from "../../components/primitives/View";
 import { withFlags } from "../../domain/household/diet";
 import { fitsOnlyWithSwap } from "../../domain/household/fit";
 import { EVERYONE } from "../../domain/household/people";

@@ -1,5 +1,5 @@
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import Plus from "lucide-react-native/icons/plus";
+import ChevronRight from "@lucide/icons/icons/chevron-right";
+import Plus from "@lucide/icons/icons/plus";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";

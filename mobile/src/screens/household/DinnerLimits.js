@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import Segments from "../../components/controls/Segments";
 import SwitchTrack from "../../components/controls/SwitchTrack";
@@ -6,6 +6,7 @@ import Touchable from "../../components/controls/Touchable";
 import InputFrame from "../../components/inputs/InputFrame";
 import Card from "../../components/layout/Card";
 import Labeled from "../../components/layout/Labeled";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { householdChanged, selectHousehold } from "../../store/household/household";
 import { row, SPACE, TOUCH_TARGET } from "../../theme/metrics";

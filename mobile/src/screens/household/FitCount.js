@@ -1,8 +1,9 @@
 import { countOf, withCommas } from "@arrowroot/recipe-rules/wording";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
-import { StyleSheet, View } from "react-native";
+import ShieldCheck from "@lucide/icons/icons/shield-check";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import Icon from "../../components/Icon";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { fits } from "../../domain/household/fit";
 import { selectCatalog } from "../../store/catalog/catalog";

@@ -1,9 +1,9 @@
-import { View } from "react-native";
 import { useSelector } from "react-redux";
 import Chip from "../../components/controls/Chip";
 import SheetInput from "../../components/inputs/SheetInput";
 import TextBox from "../../components/inputs/TextBox";
 import Wrap from "../../components/layout/Wrap";
+import View from "../../components/primitives/View";
 import { nameProblem } from "../../domain/household/people";
 import { TEXT_LIMITS } from "../../domain/records/textLimits";
 import { selectPeople } from "../../store/household/household";

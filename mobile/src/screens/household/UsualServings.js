@@ -1,8 +1,9 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import Stepper from "../../components/controls/Stepper";
 import Card from "../../components/layout/Card";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { householdChanged, selectHousehold } from "../../store/household/household";
 import { row, SPACE } from "../../theme/metrics";

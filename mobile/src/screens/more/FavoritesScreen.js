@@ -2,7 +2,7 @@ import { keepAmountsWhole } from "@arrowroot/recipe-rules/amountText";
 import { SWAP_BADGE_LABEL } from "@arrowroot/recipe-rules/dish/claimWords";
 import { isSwap } from "@arrowroot/recipe-rules/dish/swaps";
 import { durationText } from "@arrowroot/recipe-rules/wording";
-import Star from "lucide-react-native/icons/star";
+import Star from "@lucide/icons/icons/star";
 import { useSelector } from "react-redux";
 import Card from "../../components/layout/Card";
 import NothingHere from "../../components/NothingHere";

@@ -1,6 +1,6 @@
 import { sortedBy } from "@arrowroot/recipe-rules/collections";
-import NotebookPen from "lucide-react-native/icons/notebook-pen";
-import PencilLine from "lucide-react-native/icons/pencil-line";
+import NotebookPen from "@lucide/icons/icons/notebook-pen";
+import PencilLine from "@lucide/icons/icons/pencil-line";
 import { useSelector } from "react-redux";
 import RoundButton from "../../components/controls/RoundButton";
 import Card from "../../components/layout/Card";

@@ -1,8 +1,9 @@
-import ExternalLink from "lucide-react-native/icons/external-link";
-import { StyleSheet, View } from "react-native";
+import ExternalLink from "@lucide/icons/icons/external-link";
+import { StyleSheet } from "react-native";
 import TextButton from "../../components/controls/TextButton";
 import IconTile from "../../components/IconTile";
 import Card from "../../components/layout/Card";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { row, SPACE } from "../../theme/metrics";
 import { visitWebsite } from "../shared/externalActions";

@@ -1,14 +1,14 @@
 import { groupBy } from "@arrowroot/recipe-rules/collections";
 import { capitalize } from "@arrowroot/recipe-rules/wording";
-import Store from "lucide-react-native/icons/store";
+import Store from "@lucide/icons/icons/store";
 import { useState } from "react";
-import { View } from "react-native";
 import { useSelector } from "react-redux";
 import Touchable from "../../components/controls/Touchable";
 import IconTile from "../../components/IconTile";
 import Labeled from "../../components/layout/Labeled";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import NothingHere from "../../components/NothingHere";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { selectCatalog } from "../../store/catalog/catalog";
 import { themedStyles } from "../../theme/appearance";

@@ -1,10 +1,10 @@
-import Beef from "lucide-react-native/icons/beef";
-import CakeSlice from "lucide-react-native/icons/cake-slice";
-import CookingPot from "lucide-react-native/icons/cooking-pot";
-import Droplet from "lucide-react-native/icons/droplet";
-import Hexagon from "lucide-react-native/icons/hexagon";
-import Package from "lucide-react-native/icons/package";
-import Store from "lucide-react-native/icons/store";
+import Beef from "@lucide/icons/icons/beef";
+import CakeSlice from "@lucide/icons/icons/cake-slice";
+import CookingPot from "@lucide/icons/icons/cooking-pot";
+import Droplet from "@lucide/icons/icons/droplet";
+import Hexagon from "@lucide/icons/icons/hexagon";
+import Package from "@lucide/icons/icons/package";
+import Store from "@lucide/icons/icons/store";
 
 // Categories are the editor's own words, so they are recognized loosely.
 const LOOKS = [

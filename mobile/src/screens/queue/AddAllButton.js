@@ -1,4 +1,4 @@
-import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
+import ShoppingBasket from "@lucide/icons/icons/shopping-basket";
 import { useSelector } from "react-redux";
 import Button from "../../components/controls/Button";
 import { usePresent } from "../../components/overlays/overlayContext";

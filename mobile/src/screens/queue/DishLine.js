@@ -1,5 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Touchable from "../../components/controls/Touchable";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { row } from "../../theme/metrics";
 import RecipeWarnings from "../shared/household/RecipeWarnings";

@@ -1,6 +1,7 @@
-import Utensils from "lucide-react-native/icons/utensils";
-import { StyleSheet, View } from "react-native";
+import Utensils from "@lucide/icons/icons/utensils";
+import { StyleSheet } from "react-native";
 import Icon from "../../components/Icon";
+import View from "../../components/primitives/View";
 import RecipePicture from "../../components/recipe/RecipePicture";
 import { CENTERED } from "../../theme/metrics";
 

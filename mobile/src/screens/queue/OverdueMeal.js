@@ -1,9 +1,10 @@
-import Check from "lucide-react-native/icons/check";
-import { StyleSheet, View } from "react-native";
+import Check from "@lucide/icons/icons/check";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import Chip from "../../components/controls/Chip";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import Wrap from "../../components/layout/Wrap";
+import View from "../../components/primitives/View";
 import { dayPhrase } from "../../domain/plan/dayText";
 import { titleOf } from "../../domain/records/recipeSnapshot";
 import { selectCatalog, selectRecipeSummary } from "../../store/catalog/catalog";

@@ -1,8 +1,9 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
 import Card from "../../components/layout/Card";
+import View from "../../components/primitives/View";
 import { selectOverdueMeals, selectTodaysMeals } from "../../store/plan/planSelectors";
 import { confirmCooked } from "../../store/records/history";
 import { RADIUS, SPACE } from "../../theme/metrics";

@@ -1,7 +1,7 @@
-import CalendarX from "lucide-react-native/icons/calendar-x";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
-import Share from "lucide-react-native/icons/share";
-import Trash from "lucide-react-native/icons/trash";
+import CalendarX from "@lucide/icons/icons/calendar-x";
+import Ellipsis from "@lucide/icons/icons/ellipsis";
+import Share from "@lucide/icons/icons/share";
+import Trash from "@lucide/icons/icons/trash";
 import { useSelector } from "react-redux";
 import RoundButton from "../../components/controls/RoundButton";
 import { useMenu } from "../../components/overlays/useMenu";

@@ -1,4 +1,4 @@
-import CalendarDays from "lucide-react-native/icons/calendar-days";
+import CalendarDays from "@lucide/icons/icons/calendar-days";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";

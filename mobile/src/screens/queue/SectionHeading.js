@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { row, SPACE } from "../../theme/metrics";
 

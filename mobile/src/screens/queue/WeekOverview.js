@@ -1,4 +1,4 @@
-import WandSparkles from "lucide-react-native/icons/wand-sparkles";
+import WandSparkles from "@lucide/icons/icons/wand-sparkles";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";

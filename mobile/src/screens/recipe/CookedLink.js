@@ -1,5 +1,5 @@
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import History from "lucide-react-native/icons/history";
+import ChevronRight from "@lucide/icons/icons/chevron-right";
+import History from "@lucide/icons/icons/rotate-ccw-clock";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";

@@ -1,6 +1,6 @@
-import ChefHat from "lucide-react-native/icons/chef-hat";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import ChefHat from "@lucide/icons/icons/chef-hat";
+import CircleCheck from "@lucide/icons/icons/circle-check";
+import NotebookPen from "@lucide/icons/icons/notebook-pen";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import Touchable from "../../components/controls/Touchable";

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Svg, { Circle } from "react-native-svg";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { usePalette } from "../../theme/appearance";
 import { disc } from "../../theme/metrics";

@@ -1,12 +1,13 @@
 import { containsText } from "@arrowroot/recipe-rules/dish/claimWords";
 import { footnotes } from "@arrowroot/recipe-rules/dish/recipeView";
-import Info from "lucide-react-native/icons/info";
-import { StyleSheet, View } from "react-native";
+import Info from "@lucide/icons/icons/info";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import Segments from "../../components/controls/Segments";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import Wrap from "../../components/layout/Wrap";
 import Notice from "../../components/Notice";
+import View from "../../components/primitives/View";
 import IngredientList from "../../components/recipe/IngredientList";
 import Text from "../../components/Text";
 import { markedLines } from "../../domain/household/markedLines";

@@ -1,7 +1,7 @@
 import { KEEPING_MEANINGS } from "@arrowroot/recipe-rules/dish/claimWords";
-import Backpack from "lucide-react-native/icons/backpack";
-import Refrigerator from "lucide-react-native/icons/refrigerator";
-import Snowflake from "lucide-react-native/icons/snowflake";
+import Backpack from "@lucide/icons/icons/backpack";
+import Refrigerator from "@lucide/icons/icons/refrigerator";
+import Snowflake from "@lucide/icons/icons/snowflake";
 import MenuRow from "../../components/controls/MenuRow";
 import Card from "../../components/layout/Card";
 

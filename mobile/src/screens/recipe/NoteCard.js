@@ -1,8 +1,8 @@
-import PencilLine from "lucide-react-native/icons/pencil-line";
-import { View } from "react-native";
+import PencilLine from "@lucide/icons/icons/pencil-line";
 import { useSelector } from "react-redux";
 import Touchable from "../../components/controls/Touchable";
 import Icon from "../../components/Icon";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { selectNote } from "../../store/records/notes";
 import { themedStyles } from "../../theme/appearance";

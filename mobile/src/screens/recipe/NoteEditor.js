@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDispatch, useSelector } from "react-redux";
 import Chip from "../../components/controls/Chip";
@@ -8,6 +8,7 @@ import AboveKeyboard from "../../components/layout/AboveKeyboard";
 import Page from "../../components/layout/Page";
 import TopBar from "../../components/layout/TopBar";
 import { showToast } from "../../components/overlays/showToast";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { TEXT_LIMITS } from "../../domain/records/textLimits";
 import { saveNote, selectNote } from "../../store/records/notes";

@@ -4,10 +4,11 @@ import {
   NUTRITION_SOURCE,
   nutritionOf,
 } from "@arrowroot/recipe-rules/dish/nutrition";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Badge from "../../components/Badge";
 import Card from "../../components/layout/Card";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { usePalette } from "../../theme/appearance";
 import { disc, row, SPACE } from "../../theme/metrics";

@@ -1,10 +1,11 @@
-import CalendarPlus from "lucide-react-native/icons/calendar-plus";
-import CalendarSync from "lucide-react-native/icons/calendar-sync";
-import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
-import { StyleSheet, View } from "react-native";
+import CalendarPlus from "@lucide/icons/icons/calendar-plus";
+import CalendarSync from "@lucide/icons/icons/calendar-sync";
+import ShoppingBasket from "@lucide/icons/icons/shopping-basket";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import Button from "../../components/controls/Button";
 import ActionBar from "../../components/layout/ActionBar";
+import View from "../../components/primitives/View";
 import { queueUpdateLabel } from "../../domain/plan/planText";
 import { selectChoice } from "../../store/household/choices";
 import { SPACE } from "../../theme/metrics";

@@ -1,9 +1,9 @@
-import Share from "lucide-react-native/icons/share";
-import { View } from "react-native";
+import Share from "@lucide/icons/icons/share";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import RoundButton from "../../components/controls/RoundButton";
 import TopBar from "../../components/layout/TopBar";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
+import View from "../../components/primitives/View";
 import StarButton from "../../components/recipe/StarButton";
 import { themedStyles } from "../../theme/appearance";
 import { row, SPACE, WIDTH } from "../../theme/metrics";

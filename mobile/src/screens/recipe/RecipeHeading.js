@@ -1,10 +1,11 @@
 import { courseAndSeasonText, prepAndCookText } from "@arrowroot/recipe-rules/dish/recipeView";
 import { durationText } from "@arrowroot/recipe-rules/wording";
-import Clock from "lucide-react-native/icons/clock";
-import { StyleSheet, View } from "react-native";
+import Clock from "@lucide/icons/icons/clock";
+import { StyleSheet } from "react-native";
 import TextButton from "../../components/controls/TextButton";
 import Icon from "../../components/Icon";
 import Wrap from "../../components/layout/Wrap";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { row, SPACE } from "../../theme/metrics";
 import { useGoTo } from "../shared/routing/useGoTo";

@@ -1,9 +1,10 @@
 import { isSwappable } from "@arrowroot/recipe-rules/dish/swaps";
 import { useState } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Page from "../../components/layout/Page";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
+import View from "../../components/primitives/View";
 import RecipePicture from "../../components/recipe/RecipePicture";
 import { themedStyles } from "../../theme/appearance";
 import { column, RADIUS, SPACE, TOP_BAR_HEIGHT, WIDTH } from "../../theme/metrics";

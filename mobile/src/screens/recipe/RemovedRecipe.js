@@ -1,4 +1,4 @@
-import BookX from "lucide-react-native/icons/book-x";
+import BookX from "@lucide/icons/icons/book-x";
 import { useSelector } from "react-redux";
 import NothingHere from "../../components/NothingHere";
 import { REMOVED_TITLE, titleOf } from "../../domain/records/recipeSnapshot";

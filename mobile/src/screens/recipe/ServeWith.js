@@ -1,11 +1,12 @@
 import { fatName } from "@arrowroot/recipe-rules/dish/swaps";
 import { countOf, durationText } from "@arrowroot/recipe-rules/wording";
-import CalendarCheck from "lucide-react-native/icons/calendar-check";
-import CalendarPlus from "lucide-react-native/icons/calendar-plus";
-import { StyleSheet, View } from "react-native";
+import CalendarCheck from "@lucide/icons/icons/calendar-check";
+import CalendarPlus from "@lucide/icons/icons/calendar-plus";
+import { StyleSheet } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
 import RoundButton from "../../components/controls/RoundButton";
 import Card from "../../components/layout/Card";
+import View from "../../components/primitives/View";
 import RecipeLine from "../../components/recipe/RecipeLine";
 import Text from "../../components/Text";
 import { dayPhrase } from "../../domain/plan/dayText";

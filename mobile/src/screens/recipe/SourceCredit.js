@@ -1,5 +1,5 @@
-import BookOpen from "lucide-react-native/icons/book-open";
-import ExternalLink from "lucide-react-native/icons/external-link";
+import BookOpen from "@lucide/icons/icons/book-open";
+import ExternalLink from "@lucide/icons/icons/external-link";
 import MenuRow from "../../components/controls/MenuRow";
 import Card from "../../components/layout/Card";
 import { visitWebsite } from "../shared/externalActions";

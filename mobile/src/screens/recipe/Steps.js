@@ -1,10 +1,10 @@
 import { COOKER_LABEL, sizeCaveat, stepText } from "@arrowroot/recipe-rules/dish/recipeView";
-import CookingPot from "lucide-react-native/icons/cooking-pot";
-import Scale from "lucide-react-native/icons/scale";
-import { View } from "react-native";
+import CookingPot from "@lucide/icons/icons/cooking-pot";
+import Scale from "@lucide/icons/icons/scale";
 import MenuRow from "../../components/controls/MenuRow";
 import Card from "../../components/layout/Card";
 import Notice from "../../components/Notice";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { themedStyles } from "../../theme/appearance";
 import { disc, SPACE } from "../../theme/metrics";

@@ -1,7 +1,7 @@
-import ArchiveRestore from "lucide-react-native/icons/archive-restore";
-import FileWarning from "lucide-react-native/icons/file-exclamation-point";
-import Save from "lucide-react-native/icons/save";
-import Undo from "lucide-react-native/icons/undo-2";
+import ArchiveRestore from "@lucide/icons/icons/archive-arrow-up";
+import FileWarning from "@lucide/icons/icons/file-exclamation-point";
+import Save from "@lucide/icons/icons/save";
+import Undo from "@lucide/icons/icons/undo-2";
 import { useDispatch, useSelector } from "react-redux";
 import MenuRow from "../../components/controls/MenuRow";
 import Card from "../../components/layout/Card";

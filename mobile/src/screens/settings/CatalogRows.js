@@ -1,11 +1,12 @@
 import { countOf } from "@arrowroot/recipe-rules/wording";
-import BookOpen from "lucide-react-native/icons/book-open";
-import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import BookOpen from "@lucide/icons/icons/book-open";
+import RefreshCw from "@lucide/icons/icons/refresh-cw";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import MenuRow from "../../components/controls/MenuRow";
 import Card from "../../components/layout/Card";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { useAnnouncement } from "../../components/useAnnouncement";
 import { useOnForeground } from "../../components/useOnForeground";

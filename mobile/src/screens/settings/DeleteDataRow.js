@@ -1,4 +1,4 @@
-import Trash from "lucide-react-native/icons/trash";
+import Trash from "@lucide/icons/icons/trash";
 import MenuRow from "../../components/controls/MenuRow";
 import Dialog from "../../components/overlays/Dialog";
 import { usePresent } from "../../components/overlays/overlayContext";

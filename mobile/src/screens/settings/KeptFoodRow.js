@@ -1,9 +1,10 @@
 import { foodName, capitalize } from "@arrowroot/recipe-rules/wording";
-import X from "lucide-react-native/icons/x";
-import { StyleSheet, View } from "react-native";
+import X from "@lucide/icons/icons/x";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import Chip from "../../components/controls/Chip";
 import RoundButton from "../../components/controls/RoundButton";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { isRefill } from "../../domain/shopping/pantry";
 import { keepAtHome } from "../../store/settings";

@@ -1,6 +1,6 @@
 import { countOf } from "@arrowroot/recipe-rules/wording";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import EyeOff from "lucide-react-native/icons/eye-off";
+import ChevronRight from "@lucide/icons/icons/chevron-right";
+import EyeOff from "@lucide/icons/icons/eye-off";
 import { useSelector } from "react-redux";
 import MenuRow from "../../components/controls/MenuRow";
 import { useMenu } from "../../components/overlays/useMenu";

@@ -1,4 +1,4 @@
-import Plus from "lucide-react-native/icons/plus";
+import Plus from "@lucide/icons/icons/plus";
 import { useSelector } from "react-redux";
 import Button from "../../components/controls/Button";
 import Card from "../../components/layout/Card";

@@ -1,5 +1,5 @@
 import { countOf } from "@arrowroot/recipe-rules/wording";
-import House from "lucide-react-native/icons/house";
+import House from "@lucide/icons/icons/house";
 import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import Segments from "../../components/controls/Segments";

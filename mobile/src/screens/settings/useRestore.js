@@ -1,5 +1,5 @@
-import ArchiveRestore from "lucide-react-native/icons/archive-restore";
-import FileX from "lucide-react-native/icons/file-x";
+import ArchiveRestore from "@lucide/icons/icons/archive-arrow-up";
+import FileX from "@lucide/icons/icons/file-x";
 import { useSelector, useStore } from "react-redux";
 import Dialog from "../../components/overlays/Dialog";
 import { usePresent } from "../../components/overlays/overlayContext";

@@ -1,6 +1,6 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
-import CircleCheck from "lucide-react-native/icons/circle-check";
+import ChevronDown from "@lucide/icons/icons/chevron-down";
+import ChevronUp from "@lucide/icons/icons/chevron-up";
+import CircleCheck from "@lucide/icons/icons/circle-check";
 import { StyleSheet } from "react-native";
 import Touchable from "../../components/controls/Touchable";
 import Icon from "../../components/Icon";

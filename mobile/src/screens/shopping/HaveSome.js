@@ -1,11 +1,12 @@
 import { boughtText, purchaseOf } from "@arrowroot/recipe-rules/shopping/purchase";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import Button from "../../components/controls/Button";
 import Stepper from "../../components/controls/Stepper";
 import Card from "../../components/layout/Card";
 import { useClose } from "../../components/overlays/overlayContext";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { homeScaleOf, itemsLeft, sharesCovered } from "../../domain/shopping/partlyAtHome";
 import { selectUnits } from "../../store/settings";

@@ -1,12 +1,12 @@
 import { keepAmountsWhole } from "@arrowroot/recipe-rules/amountText";
-import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import EllipsisVertical from "@lucide/icons/icons/ellipsis-vertical";
 import { memo } from "react";
-import { View } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
 import RoundButton from "../../components/controls/RoundButton";
 import TickBox from "../../components/controls/TickBox";
 import Touchable from "../../components/controls/Touchable";
 import CardSlice from "../../components/layout/CardSlice";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { recipesText, rowText } from "../../domain/shopping/rowText";
 import { selectCatalog } from "../../store/catalog/catalog";

@@ -1,9 +1,10 @@
 import { unique } from "@arrowroot/recipe-rules/collections";
 import { shortListOf } from "@arrowroot/recipe-rules/wording";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
 import Notice from "../../components/Notice";
+import View from "../../components/primitives/View";
 import { recipeSummaryIn } from "../../domain/catalog/catalog";
 import { titleOf } from "../../domain/records/recipeSnapshot";
 import { selectCatalog } from "../../store/catalog/catalog";

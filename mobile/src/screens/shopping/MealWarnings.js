@@ -1,12 +1,12 @@
 import { groupBy } from "@arrowroot/recipe-rules/collections";
 import { countOf } from "@arrowroot/recipe-rules/wording";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
+import ChevronDown from "@lucide/icons/icons/chevron-down";
+import ChevronUp from "@lucide/icons/icons/chevron-up";
 import { useState } from "react";
-import { View } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
 import Notice from "../../components/Notice";
+import View from "../../components/primitives/View";
 import { recipeSummaryIn } from "../../domain/catalog/catalog";
 import { selectCatalog } from "../../store/catalog/catalog";
 import { selectVerdict } from "../../store/household/choices";

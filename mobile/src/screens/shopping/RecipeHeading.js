@@ -1,10 +1,11 @@
-import BookOpen from "lucide-react-native/icons/book-open";
-import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
-import Trash from "lucide-react-native/icons/trash";
-import { StyleSheet, View } from "react-native";
+import BookOpen from "@lucide/icons/icons/book-open";
+import EllipsisVertical from "@lucide/icons/icons/ellipsis-vertical";
+import Trash from "@lucide/icons/icons/trash";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import RoundButton from "../../components/controls/RoundButton";
 import { useMenu } from "../../components/overlays/useMenu";
+import View from "../../components/primitives/View";
 import RecipePicture from "../../components/recipe/RecipePicture";
 import Text from "../../components/Text";
 import { dayTitle } from "../../domain/plan/dayText";

@@ -1,8 +1,9 @@
 import { keepAmountsWhole } from "@arrowroot/recipe-rules/amountText";
 import { capitalize } from "@arrowroot/recipe-rules/wording";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import Card from "../../components/layout/Card";
+import View from "../../components/primitives/View";
 import RecipePicture from "../../components/recipe/RecipePicture";
 import Text from "../../components/Text";
 import { recipeSummaryIn } from "../../domain/catalog/catalog";

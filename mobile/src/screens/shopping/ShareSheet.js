@@ -1,6 +1,6 @@
 import { toggled } from "@arrowroot/recipe-rules/collections";
 import { countOf } from "@arrowroot/recipe-rules/wording";
-import Share from "lucide-react-native/icons/share";
+import Share from "@lucide/icons/icons/share";
 import { useState } from "react";
 import Button from "../../components/controls/Button";
 import CheckRow from "../../components/controls/CheckRow";

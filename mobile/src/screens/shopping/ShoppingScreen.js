@@ -1,6 +1,6 @@
-import Plus from "lucide-react-native/icons/plus";
-import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
-import { StyleSheet, View } from "react-native";
+import Plus from "@lucide/icons/icons/plus";
+import ShoppingBasket from "@lucide/icons/icons/shopping-basket";
+import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import RoundButton from "../../components/controls/RoundButton";
 import Segments from "../../components/controls/Segments";
@@ -8,6 +8,7 @@ import Page from "../../components/layout/Page";
 import PageTitle from "../../components/layout/PageTitle";
 import NothingHere from "../../components/NothingHere";
 import { usePresent } from "../../components/overlays/overlayContext";
+import View from "../../components/primitives/View";
 import ProgressBar from "../../components/ProgressBar";
 import { VIEW_LABELS } from "../../domain/shopping/groups";
 import { selectShoppingView, settingsChanged } from "../../store/settings";

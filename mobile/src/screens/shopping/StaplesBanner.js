@@ -1,6 +1,6 @@
 import { countOf } from "@arrowroot/recipe-rules/wording";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import House from "lucide-react-native/icons/house";
+import ChevronRight from "@lucide/icons/icons/chevron-right";
+import House from "@lucide/icons/icons/house";
 import { useSelector } from "react-redux";
 import Touchable from "../../components/controls/Touchable";
 import Icon from "../../components/Icon";

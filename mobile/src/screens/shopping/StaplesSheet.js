@@ -1,4 +1,4 @@
-import CheckCheck from "lucide-react-native/icons/check-check";
+import CheckCheck from "@lucide/icons/icons/check-check";
 import { useDispatch, useSelector } from "react-redux";
 import Button from "../../components/controls/Button";
 import CheckRow from "../../components/controls/CheckRow";

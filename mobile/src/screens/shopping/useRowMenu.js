@@ -1,7 +1,7 @@
-import House from "lucide-react-native/icons/house";
-import PencilLine from "lucide-react-native/icons/pencil-line";
-import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
-import Trash from "lucide-react-native/icons/trash";
+import House from "@lucide/icons/icons/house";
+import PencilLine from "@lucide/icons/icons/pencil-line";
+import ShoppingBasket from "@lucide/icons/icons/shopping-basket";
+import Trash from "@lucide/icons/icons/trash";
 import { usePresent } from "../../components/overlays/overlayContext";
 import { useMenu } from "../../components/overlays/useMenu";
 import { isTyped } from "../../domain/shopping/listedMeals";

@@ -1,6 +1,7 @@
 import { countOf } from "@arrowroot/recipe-rules/wording";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
+import View from "../../components/primitives/View";
 import ProgressBar from "../../components/ProgressBar";
 import Text from "../../components/Text";
 import { selectProgress } from "../../store/catalog/catalog";

@@ -1,9 +1,10 @@
-import RefreshCw from "lucide-react-native/icons/refresh-cw";
-import { ScrollView, StyleSheet, View } from "react-native";
+import RefreshCw from "@lucide/icons/icons/refresh-cw";
+import { ScrollView, StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import BrandMark from "../../components/BrandMark";
 import Button from "../../components/controls/Button";
 import Page from "../../components/layout/Page";
+import View from "../../components/primitives/View";
 import Text from "../../components/Text";
 import { useAnnouncement } from "../../components/useAnnouncement";
 import { FAILURE_CAUSES } from "../../domain/catalog/updates";

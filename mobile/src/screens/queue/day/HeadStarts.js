@@ -1,4 +1,4 @@
-import AlarmClock from "lucide-react-native/icons/alarm-clock";
+import AlarmClock from "@lucide/icons/icons/alarm-clock";
 import { useSelector } from "react-redux";
 import Notice from "../../../components/Notice";
 import { dayPhrase } from "../../../domain/plan/dayText";

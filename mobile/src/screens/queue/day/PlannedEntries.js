@@ -1,5 +1,5 @@
-import ChefHat from "lucide-react-native/icons/chef-hat";
-import X from "lucide-react-native/icons/x";
+import ChefHat from "@lucide/icons/icons/chef-hat";
+import X from "@lucide/icons/icons/x";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import RoundButton from "../../../components/controls/RoundButton";

@@ -1,6 +1,6 @@
 import { groupBy, sortedBy, unique } from "@arrowroot/recipe-rules/collections";
 import { countOf } from "@arrowroot/recipe-rules/wording";
-import Info from "lucide-react-native/icons/info";
+import Info from "@lucide/icons/icons/info";
 import { useState } from "react";
 import { useSelector } from "react-redux";
 import Button from "../../../components/controls/Button";

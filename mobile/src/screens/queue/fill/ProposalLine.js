@@ -1,10 +1,10 @@
 import { durationText } from "@arrowroot/recipe-rules/wording";
-import RefreshCw from "lucide-react-native/icons/refresh-cw";
-import X from "lucide-react-native/icons/x";
-import { View } from "react-native";
+import RefreshCw from "@lucide/icons/icons/refresh-cw";
+import X from "@lucide/icons/icons/x";
 import RoundButton from "../../../components/controls/RoundButton";
 import { useBreakpoints } from "../../../components/layout/useBreakpoints";
 import { usePresent } from "../../../components/overlays/overlayContext";
+import View from "../../../components/primitives/View";
 import { weekdayOf } from "../../../domain/calendar";
 import { choiceFacts } from "../../../domain/plan/planText";
 import DishLine from "../DishLine";

@@ -1,5 +1,5 @@
 import { durationText } from "@arrowroot/recipe-rules/wording";
-import EyeOff from "lucide-react-native/icons/eye-off";
+import EyeOff from "@lucide/icons/icons/eye-off";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import Button from "../../../components/controls/Button";

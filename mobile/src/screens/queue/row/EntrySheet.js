@@ -1,8 +1,8 @@
-import { View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import Chip from "../../../components/controls/Chip";
 import Wrap from "../../../components/layout/Wrap";
 import MenuSheet from "../../../components/overlays/MenuSheet";
+import View from "../../../components/primitives/View";
 import { recipeSummaryIn } from "../../../domain/catalog/catalog";
 import { dayTitle } from "../../../domain/plan/dayText";
 import { isMeal, isToTry } from "../../../domain/plan/entries";

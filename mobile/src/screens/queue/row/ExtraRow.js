@@ -1,6 +1,7 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import SwipeRow from "../../../components/controls/SwipeRow";
+import View from "../../../components/primitives/View";
 import Text from "../../../components/Text";
 import { recipeSummaryIn } from "../../../domain/catalog/catalog";
 import { leftoversSource } from "../../../domain/plan/leftovers";

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import View from "../../../components/primitives/View";
 import Text from "../../../components/Text";
 import { themedStyles } from "../../../theme/appearance";
 

@@ -1,7 +1,8 @@
 import { countOf } from "@arrowroot/recipe-rules/wording";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
 import SwipeRow from "../../../components/controls/SwipeRow";
+import View from "../../../components/primitives/View";
 import { mealFacts } from "../../../domain/plan/planText";
 import { titleOf } from "../../../domain/records/recipeSnapshot";
 import { selectCatalog, selectRecipeSummary } from "../../../store/catalog/catalog";

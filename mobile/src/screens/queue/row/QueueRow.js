@@ -1,6 +1,6 @@
 import { countOf } from "@arrowroot/recipe-rules/wording";
-import { View } from "react-native";
 import { useSelector } from "react-redux";
+import View from "../../../components/primitives/View";
 import Text from "../../../components/Text";
 import { isMeal } from "../../../domain/plan/entries";
 import { selectTodaysDinner, selectTodaysMeals } from "../../../store/plan/planSelectors";

@@ -1,8 +1,9 @@
 import { durationText } from "@arrowroot/recipe-rules/wording";
-import AlarmClock from "lucide-react-native/icons/alarm-clock";
-import { StyleSheet, View } from "react-native";
+import AlarmClock from "@lucide/icons/icons/alarm-clock";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import Icon from "../../../components/Icon";
+import View from "../../../components/primitives/View";
 import Text from "../../../components/Text";
 import { dayPhrase } from "../../../domain/plan/dayText";
 import { selectRecipeSummary } from "../../../store/catalog/catalog";

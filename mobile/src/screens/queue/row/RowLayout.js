@@ -1,11 +1,12 @@
-import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
-import GripVertical from "lucide-react-native/icons/grip-vertical";
-import { Platform, View } from "react-native";
+import EllipsisVertical from "@lucide/icons/icons/ellipsis-vertical";
+import GripVertical from "@lucide/icons/icons/grip-vertical";
+import { Platform } from "react-native";
 import Sortable from "react-native-sortables";
 import RoundButton from "../../../components/controls/RoundButton";
 import Touchable from "../../../components/controls/Touchable";
 import Icon from "../../../components/Icon";
 import { useBreakpoints } from "../../../components/layout/useBreakpoints";
+import View from "../../../components/primitives/View";
 import Text from "../../../components/Text";
 import { dayNumber, dayTitle, shortWeekday } from "../../../domain/plan/dayText";
 import { themedStyles } from "../../../theme/appearance";

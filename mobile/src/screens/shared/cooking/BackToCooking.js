@@ -1,10 +1,10 @@
 import { listOf } from "@arrowroot/recipe-rules/wording";
-import ChefHat from "lucide-react-native/icons/chef-hat";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { View } from "react-native";
+import ChefHat from "@lucide/icons/icons/chef-hat";
+import ChevronRight from "@lucide/icons/icons/chevron-right";
 import { useSelector } from "react-redux";
 import Touchable from "../../../components/controls/Touchable";
 import Icon from "../../../components/Icon";
+import View from "../../../components/primitives/View";
 import Text from "../../../components/Text";
 import { placeText, shortName } from "../../../domain/cooking/dishes";
 import { endTimeText } from "../../../domain/cooking/timers";

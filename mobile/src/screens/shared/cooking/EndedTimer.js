@@ -1,6 +1,7 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
 import Button from "../../../components/controls/Button";
+import View from "../../../components/primitives/View";
 import Text from "../../../components/Text";
 import { useAnnouncement } from "../../../components/useAnnouncement";
 import { endedText, timerName, timerPurpose } from "../../../domain/cooking/timers";

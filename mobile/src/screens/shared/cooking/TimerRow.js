@@ -1,12 +1,13 @@
-import TimerIcon from "lucide-react-native/icons/timer";
-import X from "lucide-react-native/icons/x";
-import { StyleSheet, View } from "react-native";
+import TimerIcon from "@lucide/icons/icons/timer";
+import X from "@lucide/icons/icons/x";
+import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import RoundButton from "../../../components/controls/RoundButton";
 import TextButton from "../../../components/controls/TextButton";
 import Touchable from "../../../components/controls/Touchable";
 import Icon from "../../../components/Icon";
 import { useBreakpoints } from "../../../components/layout/useBreakpoints";
+import View from "../../../components/primitives/View";
 import Text from "../../../components/Text";
 import { countdownText, timerName } from "../../../domain/cooking/timers";
 import { selectDish } from "../../../store/cooking/cooking";

@@ -1,11 +1,12 @@
-import AlarmClock from "lucide-react-native/icons/alarm-clock";
+import AlarmClock from "@lucide/icons/icons/alarm-clock";
 import { useEffect } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDispatch, useSelector } from "react-redux";
 import Icon from "../../../components/Icon";
 import { useClose, useExit } from "../../../components/overlays/overlayContext";
 import OverlayLayer from "../../../components/overlays/OverlayLayer";
+import View from "../../../components/primitives/View";
 import Text from "../../../components/Text";
 import { hasEnded, soonestFirst } from "../../../domain/cooking/timers";
 import { keepVibrating } from "../../../services/vibration";

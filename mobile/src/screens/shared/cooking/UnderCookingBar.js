@@ -1,6 +1,6 @@
-import { View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
+import View from "../../../components/primitives/View";
 import { countsDown } from "../../../domain/cooking/timers";
 import { selectDishes } from "../../../store/cooking/cooking";
 import { selectTimers } from "../../../store/cooking/timers";

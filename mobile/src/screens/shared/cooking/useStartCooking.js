@@ -1,4 +1,4 @@
-import ChefHat from "lucide-react-native/icons/chef-hat";
+import ChefHat from "@lucide/icons/icons/chef-hat";
 import { useStore } from "react-redux";
 import Dialog from "../../../components/overlays/Dialog";
 import { usePresent } from "../../../components/overlays/overlayContext";

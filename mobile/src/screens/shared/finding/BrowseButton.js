@@ -1,4 +1,4 @@
-import BookOpen from "lucide-react-native/icons/book-open";
+import BookOpen from "@lucide/icons/icons/book-open";
 import Button from "../../../components/controls/Button";
 import { useGoTo } from "../routing/useGoTo";
 

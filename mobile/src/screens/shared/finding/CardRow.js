@@ -1,5 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
+import View from "../../../components/primitives/View";
 import RecipeCard from "../../../components/recipe/RecipeCard";
 import { wordCountText } from "../../../domain/finding/nearMatches";
 import { matchNote } from "../../../domain/finding/search";

@@ -1,7 +1,8 @@
 import { inGroupsOf } from "@arrowroot/recipe-rules/collections";
 import { useEffect } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { useBreakpoints } from "../../../components/layout/useBreakpoints";
+import View from "../../../components/primitives/View";
 import RecycledList from "../../../components/RecycledList";
 import { SPACE, WIDTH } from "../../../theme/metrics";
 import { motionMs } from "../../../theme/motion";

@@ -1,7 +1,7 @@
 import { capitalize } from "@arrowroot/recipe-rules/wording";
-import Users from "lucide-react-native/icons/users";
-import { View } from "react-native";
+import Users from "@lucide/icons/icons/users";
 import MenuRow from "../../../components/controls/MenuRow";
+import View from "../../../components/primitives/View";
 import Text from "../../../components/Text";
 import { dietText } from "../../../domain/household/diet";
 import { EVERYONE } from "../../../domain/household/people";

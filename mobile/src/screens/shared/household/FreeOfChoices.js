@@ -1,7 +1,8 @@
 import { freeOfLabel } from "@arrowroot/recipe-rules/dish/claimWords";
 import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
-import Check from "lucide-react-native/icons/check";
-import Plus from "lucide-react-native/icons/plus";
+import Check from "@lucide/icons/icons/check";
+import Plus from "@lucide/icons/icons/plus";
+import Chip from "../../../components/controls/Chip";
 import ChipChoices from "../../../components/controls/ChipChoices";
 import SwapSwitch from "../../../components/controls/SwapSwitch";
 import Labeled from "../../../components/layout/Labeled";
@@ -11,8 +12,10 @@ import { isDairyFree } from "../../../domain/household/diet";
 
 // Neither look changes width with its tick, so the next allergy never moves from under the thumb.
 const HALF = { flexBasis: "40%", flexGrow: 1 };
-const inPairs = (isOn) => ({ icon: isOn ? Check : null, style: HALF });
-const alwaysMarked = (isOn) => ({ icon: isOn ? Check : Plus });
+const inPairs = (key, chip) => (
+  <Chip key={key} icon={chip.isOn ? Check : null} style={HALF} {...chip} />
+);
+const alwaysMarked = (key, chip) => <Chip key={key} icon={chip.isOn ? Check : Plus} {...chip} />;
 
 /** The free-of toggles of a diet or of the filters, and the opt-in that adds `swapExtras` recipes. */
 export default function FreeOfChoices({ diet, swapExtras, onFlags, onIncludeSwaps, children }) {
@@ -20,7 +23,7 @@ export default function FreeOfChoices({ diet, swapExtras, onFlags, onIncludeSwap
   return (
     <Labeled label="Free of">
       <ChipChoices
-        chipProps={isCramped ? alwaysMarked : inPairs}
+        renderChip={isCramped ? alwaysMarked : inPairs}
         values={FREE_OF_FLAGS}
         chosen={diet.freeOf}
         labelOf={freeOfLabel}

@@ -1,6 +1,6 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ShieldAlert from "lucide-react-native/icons/shield-alert";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
+import ChevronDown from "@lucide/icons/icons/chevron-down";
+import ShieldCheck from "@lucide/icons/icons/shield-check";
+import ShieldAlert from "@lucide/icons/icons/shield-exclamation-point";
 import { useSelector } from "react-redux";
 import Chip from "../../../components/controls/Chip";
 import { usePresent } from "../../../components/overlays/overlayContext";

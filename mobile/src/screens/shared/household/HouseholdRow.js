@@ -1,5 +1,5 @@
 import { countOf } from "@arrowroot/recipe-rules/wording";
-import Users from "lucide-react-native/icons/users";
+import Users from "@lucide/icons/icons/users";
 import { useSelector } from "react-redux";
 import { dietLines } from "../../../domain/household/people";
 import { selectHousehold, selectHouseholdDiets } from "../../../store/household/household";

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { shallowEqual, useDispatch, useSelector } from "react-redux";
 import TextButton from "../../../components/controls/TextButton";
 import Notice from "../../../components/Notice";
+import View from "../../../components/primitives/View";
 import { withdrawnText } from "../../../domain/household/choice";
 import { selectVerdict } from "../../../store/household/choices";
 import { selectDiners } from "../../../store/household/household";

@@ -1,5 +1,5 @@
 import { countOf } from "@arrowroot/recipe-rules/wording";
-import Pencil from "lucide-react-native/icons/pencil";
+import Pencil from "@lucide/icons/icons/pencil";
 import { useDispatch, useSelector } from "react-redux";
 import Button from "../../../components/controls/Button";
 import CheckRow from "../../../components/controls/CheckRow";

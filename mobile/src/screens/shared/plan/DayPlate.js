@@ -1,11 +1,11 @@
 import { listOf } from "@arrowroot/recipe-rules/wording";
-import Plus from "lucide-react-native/icons/plus";
-import Utensils from "lucide-react-native/icons/utensils";
-import { View } from "react-native";
+import Plus from "@lucide/icons/icons/plus";
+import Utensils from "@lucide/icons/icons/utensils";
 import { useSelector } from "react-redux";
 import Touchable from "../../../components/controls/Touchable";
 import Icon from "../../../components/Icon";
 import { useBreakpoints } from "../../../components/layout/useBreakpoints";
+import View from "../../../components/primitives/View";
 import RecipePicture from "../../../components/recipe/RecipePicture";
 import Text from "../../../components/Text";
 import { recipeSummaryIn } from "../../../domain/catalog/catalog";

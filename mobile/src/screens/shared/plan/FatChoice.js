@@ -1,11 +1,11 @@
 import { isSwap, isSwappable } from "@arrowroot/recipe-rules/dish/swaps";
 import { capitalize } from "@arrowroot/recipe-rules/wording";
-import Check from "lucide-react-native/icons/check";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { View } from "react-native";
+import Check from "@lucide/icons/icons/check";
+import TriangleAlert from "@lucide/icons/icons/triangle-exclamation-point";
 import { useSelector } from "react-redux";
 import Chip from "../../../components/controls/Chip";
 import SwapSwitch from "../../../components/controls/SwapSwitch";
+import View from "../../../components/primitives/View";
 import WarningLine from "../../../components/recipe/WarningLine";
 import Text from "../../../components/Text";
 import { fatOptions, swapToOffer } from "../../../domain/household/choice";

@@ -1,8 +1,9 @@
 import { countOf } from "@arrowroot/recipe-rules/wording";
 import { useEffect, useRef, useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import Segments from "../../../components/controls/Segments";
 import { useBreakpoints } from "../../../components/layout/useBreakpoints";
+import View from "../../../components/primitives/View";
 import Text from "../../../components/Text";
 import { RADIUS, row, TOUCH_TARGET } from "../../../theme/metrics";
 

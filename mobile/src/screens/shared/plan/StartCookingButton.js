@@ -1,4 +1,4 @@
-import ChefHat from "lucide-react-native/icons/chef-hat";
+import ChefHat from "@lucide/icons/icons/chef-hat";
 import { useSelector } from "react-redux";
 import Chip from "../../../components/controls/Chip";
 import { selectDish } from "../../../store/cooking/cooking";

@@ -1,9 +1,9 @@
 import { sortedBy } from "@arrowroot/recipe-rules/collections";
 import { listOf } from "@arrowroot/recipe-rules/wording";
-import { View } from "react-native";
 import { useSelector } from "react-redux";
 import Touchable from "../../../components/controls/Touchable";
 import { useBreakpoints } from "../../../components/layout/useBreakpoints";
+import View from "../../../components/primitives/View";
 import RecipePicture from "../../../components/recipe/RecipePicture";
 import Text from "../../../components/Text";
 import { recipeSummaryIn } from "../../../domain/catalog/catalog";

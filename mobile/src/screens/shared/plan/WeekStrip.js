@@ -1,11 +1,12 @@
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
+import ChevronLeft from "@lucide/icons/icons/chevron-left";
+import ChevronRight from "@lucide/icons/icons/chevron-right";
 import { useImperativeHandle, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import RoundButton from "../../../components/controls/RoundButton";
 import Card from "../../../components/layout/Card";
 import { useBreakpoints } from "../../../components/layout/useBreakpoints";
+import View from "../../../components/primitives/View";
 import Text from "../../../components/Text";
 import { weekFrom } from "../../../domain/calendar";
 import { dayTitle, rangeText } from "../../../domain/plan/dayText";

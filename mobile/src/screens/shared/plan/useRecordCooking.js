@@ -1,6 +1,6 @@
 import { unique } from "@arrowroot/recipe-rules/collections";
 import { shortListOf } from "@arrowroot/recipe-rules/wording";
-import CalendarCheck from "lucide-react-native/icons/calendar-check";
+import CalendarCheck from "@lucide/icons/icons/calendar-check";
 import { useStore } from "react-redux";
 import Dialog from "../../../components/overlays/Dialog";
 import { usePresent } from "../../../components/overlays/overlayContext";

@@ -1,6 +1,6 @@
 import { unique } from "@arrowroot/recipe-rules/collections";
 import { foodName, shortListOf } from "@arrowroot/recipe-rules/wording";
-import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
+import ShoppingBasket from "@lucide/icons/icons/shopping-basket";
 import { useStore } from "react-redux";
 import Dialog from "../../../components/overlays/Dialog";
 import { usePresent } from "../../../components/overlays/overlayContext";

@@ -1,4 +1,4 @@
-import Compass from "lucide-react-native/icons/compass";
+import Compass from "@lucide/icons/icons/compass";
 import NothingHere from "../../../components/NothingHere";
 import BrowseButton from "../finding/BrowseButton";
 import SubPage from "./SubPage";

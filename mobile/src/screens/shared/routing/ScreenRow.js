@@ -1,4 +1,4 @@
-import ChevronRight from "lucide-react-native/icons/chevron-right";
+import ChevronRight from "@lucide/icons/icons/chevron-right";
 import MenuRow from "../../../components/controls/MenuRow";
 import { useGoTo } from "./useGoTo";
 

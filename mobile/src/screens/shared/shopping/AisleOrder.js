@@ -1,11 +1,12 @@
 import { moved } from "@arrowroot/recipe-rules/collections";
-import ArrowDown from "lucide-react-native/icons/arrow-down";
-import ArrowUp from "lucide-react-native/icons/arrow-up";
-import { StyleSheet, View } from "react-native";
+import ArrowDown from "@lucide/icons/icons/arrow-down";
+import ArrowUp from "@lucide/icons/icons/arrow-up";
+import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import RoundButton from "../../../components/controls/RoundButton";
 import IconTile from "../../../components/IconTile";
 import Card from "../../../components/layout/Card";
+import View from "../../../components/primitives/View";
 import Text from "../../../components/Text";
 import { selectAisleOrder, settingsChanged } from "../../../store/settings";
 import { row, SPACE } from "../../../theme/metrics";

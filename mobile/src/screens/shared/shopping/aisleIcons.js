@@ -1,14 +1,14 @@
-import Beef from "lucide-react-native/icons/beef";
-import CakeSlice from "lucide-react-native/icons/cake-slice";
-import Carrot from "lucide-react-native/icons/carrot";
-import Droplet from "lucide-react-native/icons/droplet";
-import Egg from "lucide-react-native/icons/egg";
-import House from "lucide-react-native/icons/house";
-import Leaf from "lucide-react-native/icons/leaf";
-import Nut from "lucide-react-native/icons/nut";
-import Package from "lucide-react-native/icons/package";
-import ShoppingBag from "lucide-react-native/icons/shopping-bag";
-import Snowflake from "lucide-react-native/icons/snowflake";
+import Beef from "@lucide/icons/icons/beef";
+import CakeSlice from "@lucide/icons/icons/cake-slice";
+import Carrot from "@lucide/icons/icons/carrot";
+import Droplet from "@lucide/icons/icons/droplet";
+import Egg from "@lucide/icons/icons/egg";
+import House from "@lucide/icons/icons/house";
+import Leaf from "@lucide/icons/icons/leaf";
+import Nut from "@lucide/icons/icons/nut";
+import Package from "@lucide/icons/icons/package";
+import ShoppingBag from "@lucide/icons/icons/shopping-bag";
+import Snowflake from "@lucide/icons/icons/snowflake";
 
 const GLYPHS = new Map([
   ["Produce", Carrot],

@@ -1,6 +1,6 @@
 import { Children, isValidElement, useContext, useEffect, useEffectEvent, useRef } from "react";
-import { AccessibilityInfo, Text as NativeText } from "react-native";
-import { ScreenFocusContext } from "./layout/screenFocus";
+import { AccessibilityInfo, Text } from "react-native";
+import { ScreenFocusContext } from "../layout/screenFocus";
 
 // Long enough not to talk over each typed letter.
 const SETTLE_MS = 800;
@@ -25,5 +25,5 @@ export default function LiveText(props) {
     return () => clearTimeout(timer);
   }, [words]);
 
-  return <NativeText {...props} />;
+  return <Text {...props} />;
 }
