@@ -5,7 +5,11 @@ import * as v from "valibot";
 import { standardUnit } from "./units.js";
 import { COURSES, FREE_OF_FLAGS, INTEGRITY_FLAGS, NUTRIENTS, SEASONS } from "./vocabulary.js";
 
-const text = v.pipe(v.string(), v.regex(/\S/, "Must not be empty"));
+// One check and not a pipe of two, since a large catalog has a quarter of a million texts.
+const text = v.custom(
+  (value) => typeof value === "string" && value.trim() !== "",
+  ({ input }) => (typeof input === "string" ? "Must not be empty" : "Must be text"),
+);
 const wholeNumber = (least) => v.pipe(v.number(), v.safeInteger(), v.minValue(least));
 const quantity = v.nullable(v.pipe(v.number(), v.finite(), v.gtValue(0)));
 const unit = v.nullable(v.pipe(text, v.transform(standardUnit)));

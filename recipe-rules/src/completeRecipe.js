@@ -1,6 +1,6 @@
 // Fills in what a catalog with only the required fields leaves out, so that the app has one shape
 // of recipe to deal with.
-import { omit, sortedBy } from "./collections.js";
+import { omit, sortedBy, unique } from "./collections.js";
 import { NOT_BUTTER } from "./diet/falseFriends.js";
 import { allergensInName, isButterOrGhee } from "./dietRules.js";
 import { foodIdOf } from "./foodId.js";
@@ -19,8 +19,8 @@ function swapsOf(ingredient, aisles) {
 }
 
 /** A flag that the recipe's own ingredients contradict is not to be trusted. */
-function credibleFlags(freeOf, ingredients) {
-  const isListed = (flag) => ingredients.some(({ allergens }) => allergens.includes(flag));
+function credibleFlags(freeOf, foods) {
+  const isListed = (flag) => foods.some(({ allergens }) => allergens.includes(flag));
   return Object.fromEntries(
     Object.entries(freeOf).map(([flag, isFree]) => [flag, isFree && !isListed(flag)]),
   );
@@ -71,11 +71,12 @@ function completeSteps(steps, ingredients) {
   });
 }
 
-/** Gives the function that completes any one of a catalog's `recipes`. */
-export function recipeCompleter(recipes) {
-  const aisles = new Map(
-    recipes.flatMap((recipe) => recipe.ingredients.map(({ name, aisle }) => [name, aisle])),
-  );
+/** Gives the function that completes any ingredient of a catalog's `recipes`. */
+export function ingredientCompleter(recipes) {
+  const aisles = new Map();
+  for (const { ingredients } of recipes) {
+    for (const { name, aisle } of ingredients) aisles.set(name, aisle);
+  }
   const factsByName = new Map();
 
   function factsOf(name) {
@@ -91,23 +92,29 @@ export function recipeCompleter(recipes) {
   });
   const completeFood = (food) => ({ ...food, ...knownOf(food) });
 
+  return (ingredient) => ({
+    ...ingredient,
+    ...knownOf(ingredient),
+    swap: undefined,
+    dairySwap: undefined,
+    neverBought: ingredient.neverBought ?? (TAP_WATER.test(ingredient.name) || undefined),
+    swaps: swapsOf(ingredient, aisles)?.map(completeFood),
+    otherDairy: ingredient.otherDairy && completeFood(ingredient.otherDairy),
+    standIns: ingredient.standIns?.map(completeFood),
+  });
+}
+
+/** The fields that need only a recipe's `foods` to be complete. */
+export const sizesAndFlags = ({ servingOptions, freeOf }, foods) => ({
+  servingOptions: sortedBy(unique(servingOptions), Number),
+  freeOf: credibleFlags(freeOf, foods),
+});
+
+/** Gives the function that completes any one of a catalog's `recipes`. */
+export function recipeCompleter(recipes, completeIngredient = ingredientCompleter(recipes)) {
   return (recipe) => {
-    const ingredients = recipe.ingredients.map((ingredient) => ({
-      ...ingredient,
-      ...knownOf(ingredient),
-      swap: undefined,
-      dairySwap: undefined,
-      neverBought: ingredient.neverBought ?? (TAP_WATER.test(ingredient.name) || undefined),
-      swaps: swapsOf(ingredient, aisles)?.map(completeFood),
-      otherDairy: ingredient.otherDairy && completeFood(ingredient.otherDairy),
-      standIns: ingredient.standIns?.map(completeFood),
-    }));
-    return {
-      ...recipe,
-      servingOptions: [...new Set(recipe.servingOptions)].sort((a, b) => a - b),
-      freeOf: credibleFlags(recipe.freeOf, ingredients),
-      ingredients,
-      steps: completeSteps(recipe.steps, ingredients),
-    };
+    const ingredients = recipe.ingredients.map(completeIngredient);
+    const steps = completeSteps(recipe.steps, ingredients);
+    return { ...recipe, ...sizesAndFlags(recipe, ingredients), ingredients, steps };
   };
 }

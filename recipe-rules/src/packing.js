@@ -1,20 +1,31 @@
-// The catalog as a phone stores it: one string, in which the index and each page are compressed by
-// themselves. unpacking.js reads it back.
+// The catalog as a phone stores it: one string, in which each page is compressed by itself.
+// unpacking.js reads it back.
 import { compress } from "./compression.js";
 import { splitCatalog } from "./splitCatalog.js";
+import { fitsInStorage } from "./storageLimit.js";
 import { checksumOf, PACKED_FORMAT } from "./unpacking.js";
+
+function* compressEach(pages) {
+  const texts = [];
+  for (const readPage of pages) {
+    yield;
+    texts.push(compress(readPage()));
+  }
+  return texts;
+}
 
 /** Yields before each part, so that a phone can answer taps in between, and last of all the result. */
 export function* packInSteps({ meta, ...parts }) {
-  const pages = [];
-  for (const readPage of parts.pages) {
-    yield;
-    pages.push(compress(readPage()));
+  const pages = yield* compressEach(parts.pages);
+  const linePages = yield* compressEach(parts.linePages);
+  function withIndex(index) {
+    const packed = { meta, index, pages, linePages };
+    return JSON.stringify({ format: PACKED_FORMAT, checksum: checksumOf(packed), ...packed });
   }
   yield;
-  const index = compress(parts.index);
-  const checksum = checksumOf({ meta, index, pages });
-  yield JSON.stringify({ format: PACKED_FORMAT, meta, checksum, index, pages });
+  // Every start reads the index, so it is compressed only where there is no room for it as it is.
+  const plain = withIndex(JSON.stringify(parts.index));
+  yield fitsInStorage(plain) ? plain : withIndex(compress(parts.index));
 }
 
 /** The string that a phone stores for a catalog that passed checkCatalog. */

@@ -3,8 +3,8 @@
 // with the catalog. packing.js stores the parts, and unpacking.js joins them for the screens.
 import crc32 from "crc-32";
 import { catalogFieldsHash } from "./catalogShape.js";
-import { inGroupsOf, omit, pick, sortedBy } from "./collections.js";
-import { recipeCompleter } from "./completeRecipe.js";
+import { inGroupsOf, omit, pick, sortedBy, weakMemo } from "./collections.js";
+import { ingredientCompleter, recipeCompleter, sizesAndFlags } from "./completeRecipe.js";
 import { foldText } from "./foldText.js";
 
 /**
@@ -12,6 +12,7 @@ import { foldText } from "./foldText.js";
  * @property {{version: number, publishedAt: string, recipeCount: number}} meta
  * @property {object} index
  * @property {(() => object[])[]} pages Each is worked out only when it is called for.
+ * @property {(() => object[])[]} linePages The amounts alone, which is all that a list or plan needs.
  */
 
 const RECIPES_PER_PAGE = 16;
@@ -50,7 +51,7 @@ const FOOD_FIELDS = [
   "perishable",
   "neverBought",
 ];
-const UNUSED_RECIPE_FIELDS = ["contains", "updatedAt"];
+const NOT_ON_A_PAGE = [...SUMMARY_FIELDS, "ingredients", "contains", "updatedAt"];
 
 /** The same `part` of an ingredient and of each fat that can replace it. */
 const partOf = ({ swaps, otherDairy, ...ingredient }, part) => ({
@@ -61,57 +62,58 @@ const partOf = ({ swaps, otherDairy, ...ingredient }, part) => ({
 const foodPart = (line) => pick(line, FOOD_FIELDS);
 const amountPart = (line) => omit(line, FOOD_FIELDS);
 
+const foodValues = (line) => line && FOOD_FIELDS.map((field) => line[field]);
+const foodKey = (line) =>
+  JSON.stringify([
+    line.dairySwap,
+    ...[line, line.otherDairy, line.swap, ...(line.swaps ?? [])].map(foodValues),
+  ]);
+
 /** Holds each distinct food of the ingredient lines once; a summary refers to it by position. */
-function createLineFoods() {
+function summarize(recipes, complete) {
   const positions = new Map();
   const lineFoods = [];
-  function positionOf(ingredient) {
-    const food = partOf(ingredient, foodPart);
-    const key = JSON.stringify(food);
-    if (!positions.has(key)) positions.set(key, lineFoods.push(food) - 1);
+  function positionOf(line) {
+    const key = foodKey(line);
+    if (!positions.has(key))
+      positions.set(key, lineFoods.push(partOf(complete(line), foodPart)) - 1);
     return positions.get(key);
   }
-  return { lineFoods, positionOf };
-}
+  const foodAt = (position) => lineFoods[position];
 
-const summaryOf = (recipe, positionOf) => ({
-  ...pick(recipe, SUMMARY_FIELDS),
-  foods: recipe.ingredients.map(positionOf),
-  ingredientsHash: crc32.str(JSON.stringify(recipe.ingredients)),
-});
-
-const pageEntryOf = ({ ingredients, ...recipe }) => ({
-  ...omit(recipe, [...SUMMARY_FIELDS, ...UNUSED_RECIPE_FIELDS]),
-  lines: ingredients.map((ingredient) => partOf(ingredient, amountPart)),
-});
-
-/** Yields after each page, so that a phone can answer taps in between, and last the CatalogParts. */
-export function* splitInSteps({ recipes, authors, resources, foods, recipePageUrl }, manifest) {
-  const ordered = sortedBy(recipes, ({ title }) => foldText(title));
-  const complete = recipeCompleter(recipes);
-  const { lineFoods, positionOf } = createLineFoods();
-  const summaries = [];
-  const pages = [];
-  for (const page of inGroupsOf(RECIPES_PER_PAGE, ordered)) {
-    const completed = page.map(complete);
-    summaries.push(...completed.map((recipe) => summaryOf(recipe, positionOf)));
-    pages.push(() => completed.map(pageEntryOf));
-    yield;
-  }
-
-  const index = {
-    pageSize: RECIPES_PER_PAGE,
-    fieldsHash: catalogFieldsHash(),
-    authors,
-    resources,
-    recipePageUrl,
-    foodTable: foods ?? [],
-    foodTableHash: crc32.str(JSON.stringify(foods ?? [])),
-    lineFoods,
-    summaries,
-  };
-  yield { meta: pick(manifest, ["version", "publishedAt", "recipeCount"]), index, pages };
+  const summaries = recipes.map((recipe) => {
+    const foods = recipe.ingredients.map(positionOf);
+    return Object.assign(pick(recipe, SUMMARY_FIELDS), sizesAndFlags(recipe, foods.map(foodAt)), {
+      foods,
+      ingredientsHash: crc32.str(JSON.stringify(recipe.ingredients)),
+    });
+  });
+  return { lineFoods, summaries };
 }
 
 /** @returns {CatalogParts} */
-export const splitCatalog = (catalog, manifest) => [...splitInSteps(catalog, manifest)].at(-1);
+export function splitCatalog({ recipes, authors, resources, foods, recipePageUrl }, manifest) {
+  const ordered = sortedBy(recipes, ({ title }) => foldText(title));
+  const completeIngredient = ingredientCompleter(recipes);
+  const complete = weakMemo(recipeCompleter(recipes, completeIngredient));
+  const pagesOf = (entryOf) =>
+    inGroupsOf(RECIPES_PER_PAGE, ordered).map((page) => () => page.map(complete).map(entryOf));
+
+  return {
+    meta: pick(manifest, ["version", "publishedAt", "recipeCount"]),
+    index: {
+      pageSize: RECIPES_PER_PAGE,
+      fieldsHash: catalogFieldsHash(),
+      authors,
+      resources,
+      recipePageUrl,
+      foodTable: foods ?? [],
+      foodTableHash: crc32.str(JSON.stringify(foods ?? [])),
+      ...summarize(ordered, completeIngredient),
+    },
+    pages: pagesOf((recipe) => omit(recipe, NOT_ON_A_PAGE)),
+    linePages: pagesOf(({ ingredients }) => ({
+      lines: ingredients.map((ingredient) => partOf(ingredient, amountPart)),
+    })),
+  };
+}

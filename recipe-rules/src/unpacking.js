@@ -40,9 +40,9 @@ const READERS = {
   [PACKED_FORMAT]: { upgradeIndex: asItIs, upgradePageEntry: asItIs },
 };
 
-export const checksumOf = ({ meta, index, pages }) =>
+export const checksumOf = ({ meta, index, pages, linePages = [] }) =>
   [JSON.stringify(meta), index]
-    .concat(pages)
+    .concat(pages, linePages)
     .reduce((sum, part) => crc32.bstr(String(part), sum), 0);
 
 /** Joins each line's food with its entry in the table, and adds the foods that the table lacks. */
@@ -60,7 +60,7 @@ function joinFoods({ foodTable, lineFoods }) {
   return { lineFoods: lineFoods.map(join), foods: [...foodsById.values()] };
 }
 
-function joinParts({ meta, index, pages }, format) {
+function joinParts({ meta, index, pages, linePages }, format) {
   const upgraded = READERS[format].upgradeIndex(index);
   const { pageSize, fieldsHash, foodTableHash, authors, resources, summaries } = upgraded;
   const { lineFoods, foods } = joinFoods(upgraded);
@@ -79,6 +79,7 @@ function joinParts({ meta, index, pages }, format) {
     foods,
     summaries,
     pages,
+    linePages,
     pageSize,
   };
 }
@@ -87,18 +88,22 @@ function joinParts({ meta, index, pages }, format) {
 export function unpackCatalog(text) {
   const packed = parseJson(text);
   if (!READERS[packed?.format] || packed.checksum !== checksumOf(packed)) return null;
-  const pages = packed.pages.map((page) => () => decompress(page));
-  return joinParts({ meta: packed.meta, index: decompress(packed.index), pages }, packed.format);
+  const readersOf = (pages) => pages?.map((page) => () => decompress(page));
+  const index = parseJson(packed.index) ?? decompress(packed.index);
+  const pages = readersOf(packed.pages);
+  // Format 1 has a recipe's lines on the same page as the rest of it.
+  const linePages = readersOf(packed.linePages) ?? pages;
+  return joinParts({ meta: packed.meta, index, pages, linePages }, packed.format);
 }
 
 const asIfStored = (part) => JSON.parse(JSON.stringify(part));
 
 /** Just what unpackCatalog will give once these CatalogParts are packed. It shares nothing with them. */
-export const joinCatalog = ({ pages, ...parts }) =>
-  joinParts(
-    { ...asIfStored(parts), pages: pages.map((readPage) => () => asIfStored(readPage())) },
-    PACKED_FORMAT,
-  );
+export function joinCatalog({ pages, linePages, ...parts }) {
+  const readersOf = (all) => all.map((readPage) => () => asIfStored(readPage()));
+  const readers = { pages: readersOf(pages), linePages: readersOf(linePages) };
+  return joinParts({ ...asIfStored(parts), ...readers }, PACKED_FORMAT);
+}
 
 const entriesOn = weakMemo((readPage) => readPage());
 
@@ -109,11 +114,20 @@ const withAmounts = (food, line) => ({
   otherDairy: food.otherDairy && withAmounts(food.otherDairy, line.otherDairy),
 });
 
-/** The whole Recipe behind a summary of an unpacked catalog. */
-export function unpackRecipe({ format, pages, pageSize }, summary) {
+function entryIn(pages, { format, pageSize }, summary) {
   const page = entriesOn(pages[Math.floor(summary.position / pageSize)]);
-  const entry = READERS[format].upgradePageEntry(page[summary.position % pageSize], summary);
-  const { lines, ...details } = entry;
+  return READERS[format].upgradePageEntry(page[summary.position % pageSize], summary);
+}
+
+/** A summary of an unpacked catalog, with its `ingredients` but without its steps. */
+export function unpackIngredients(catalog, summary) {
+  const { lines } = entryIn(catalog.linePages, catalog, summary);
   const ingredients = lines.map((line, position) => withAmounts(summary.foods[position], line));
-  return { ...summary, ...details, ingredients };
+  return { ...summary, ingredients };
+}
+
+/** The whole Recipe behind a summary of an unpacked catalog. */
+export function unpackRecipe(catalog, summary) {
+  const { lines, ...details } = entryIn(catalog.pages, catalog, summary);
+  return { ...unpackIngredients(catalog, summary), ...details };
 }

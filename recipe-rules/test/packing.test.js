@@ -109,9 +109,17 @@ test("recipes come A–Z, each with its own amounts, across pages", () => {
   // As a release with another page size would have stored them.
   const packed = JSON.parse(packCatalog({ ...catalog, recipes }, manifest));
   packed.pages = [compress(packed.pages.flatMap(decompress))];
-  packed.index = compress({ ...decompress(packed.index), pageSize: recipes.length });
+  packed.linePages = [compress(packed.linePages.flatMap(decompress))];
+  packed.index = compress({ ...JSON.parse(packed.index), pageSize: recipes.length });
   const text = JSON.stringify({ ...packed, checksum: checksumOf(packed) });
   assert.deepEqual(recipesIn(text).map(summary), recipes.map(summary));
+});
+
+test("a catalog whose index is too large as plain text still fits, and reads the same", () => {
+  const tags = Array(200_000).fill("weeknight");
+  const text = packCatalog({ ...catalog, recipes: [{ ...mash, tags }] }, manifest);
+  assert.ok(fitsInStorage(text));
+  assert.deepEqual(recipesIn(text), [{ ...stored(), tags }]);
 });
 
 test("a download reads just the same before it is packed as after", () => {

@@ -2,16 +2,19 @@ import { getJson } from "./getJson";
 
 // Every recipe has this field once, and nothing else has it.
 const RECIPE_MARK = '"baseServings"';
+const MARKS = new RegExp(RECIPE_MARK, "g");
 
 /** Progress is told in recipes, since the length of a compressed body is not known beforehand. */
 function recipeCounter(onProgress) {
   let count = 0;
   let tail = "";
   return (text) => {
-    const parts = (tail + text).split(RECIPE_MARK);
-    tail = parts.at(-1).slice(-RECIPE_MARK.length);
-    count += parts.length - 1;
-    if (parts.length > 1) onProgress(count);
+    const unread = tail + text;
+    const found = unread.match(MARKS)?.length ?? 0;
+    // Too short to hold a whole mark, so none is counted twice.
+    tail = unread.slice(1 - RECIPE_MARK.length);
+    count += found;
+    if (found > 0) onProgress(count);
   };
 }
 

@@ -1,5 +1,6 @@
 import { RECORDS_FORMAT } from "../../src/domain/records/migrate";
 import { RECORD_KINDS } from "../../src/domain/records/recordKinds";
+import { CATALOG_KEY } from "../../src/store/persistence/storedCatalog";
 import { selectReadErrors } from "../../src/store/records/storageHealth";
 import { deleteMyData, restoreBackup, undoRestore } from "../../src/store/records/userData";
 import backup from "../fixtures/format1/backup.json";
@@ -83,7 +84,9 @@ test("once Delete my data has taken effect, a kill leaves none of it on the disk
     app.dispatch(deleteMyData());
     await comeToRest();
     const { notes } = (await app.device.launch()).records();
-    const isOnDisk = [...app.device.disk.values.values()].some((text) => text.includes("curry"));
+    const isOnDisk = [...app.device.disk.values].some(
+      ([key, text]) => key !== CATALOG_KEY && text.includes("curry"),
+    );
     expect(isOnDisk).toBe(notes.length > 0);
     return isOnDisk ? "kept" : "gone";
   });

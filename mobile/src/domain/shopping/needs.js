@@ -4,7 +4,8 @@ import { pick } from "@arrowroot/recipe-rules/collections";
 import { ingredientsFor } from "@arrowroot/recipe-rules/dish/recipeView";
 import { productFor } from "@arrowroot/recipe-rules/shopping/product";
 import { shopWordsIn } from "@arrowroot/recipe-rules/shopping/shopWords";
-import { foodIn, recipeIn, recipeSummaryIn } from "../catalog/catalog";
+import { unpackIngredients } from "@arrowroot/recipe-rules/unpacking";
+import { foodIn, recipeSummaryIn } from "../catalog/catalog";
 import { choiceFor } from "../household/choice";
 import { daysByEntryId } from "../plan/entries";
 import { withMissingRowsGot } from "../records/format1/shopping";
@@ -37,8 +38,8 @@ const needOf = (line, catalog) => ({
   ...productFor(line, (foodId) => foodIn(catalog, foodId)),
 });
 
-export const needsOf = ({ id }, choice, catalog) =>
-  ingredientsFor(recipeIn(catalog, id), choice)
+export const needsOf = (summary, choice, catalog) =>
+  ingredientsFor(unpackIngredients(catalog, summary), choice)
     .filter(({ neverBought }) => !neverBought)
     .map((line) => needOf(line, catalog));
 

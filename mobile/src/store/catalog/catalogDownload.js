@@ -1,11 +1,10 @@
 import { readCatalog } from "@arrowroot/recipe-rules";
-import { splitCatalog, splitInSteps } from "@arrowroot/recipe-rules/splitCatalog";
+import { splitCatalog } from "@arrowroot/recipe-rules/splitCatalog";
 import { catalogFrom, NO_CATALOG } from "../../domain/catalog/catalog";
 import { CatalogFailure } from "../../domain/catalog/updates";
 import { catalogApplied } from "../events";
 import { storeCatalog } from "../persistence/storedCatalog";
 import { recipesArrived, selectCatalog } from "./catalog";
-import { inSteps } from "./inSteps";
 
 const BAD_ANSWERS = ["server", "malformed", "oversized", "invalid"];
 const MINUTE_MS = 60_000;
@@ -16,9 +15,7 @@ const MINUTE_MS = 60_000;
  */
 const applyCatalog = (checked, manifest) => async (dispatch, getState, services) => {
   const isFirst = selectCatalog(getState()).isMissing;
-  const parts = isFirst
-    ? splitCatalog(checked, manifest)
-    : await inSteps(splitInSteps(checked, manifest), services);
+  const parts = splitCatalog(checked, manifest);
   const catalog = catalogFrom(parts, services.catalogUrl);
   const isShown = () => selectCatalog(getState()) === catalog;
   if (isFirst) dispatch(catalogApplied({ catalog }));

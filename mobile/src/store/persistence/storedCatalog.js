@@ -2,7 +2,6 @@ import { packInSteps } from "@arrowroot/recipe-rules/packing";
 import { fitsInStorage } from "@arrowroot/recipe-rules/storageLimit";
 import { NO_CATALOG, openCatalog } from "../../domain/catalog/catalog";
 import { CatalogFailure } from "../../domain/catalog/updates";
-import { inSteps } from "../catalog/inSteps";
 
 export const CATALOG_KEY = "arrowroot.catalog";
 
@@ -18,7 +17,8 @@ export async function loadCatalog({ storage, catalogUrl, reportError }) {
 
 /** One write to one key, so the phone holds either the old catalog or the new one. */
 export async function storeCatalog({ storage, yieldToUi }, parts) {
-  const text = await inSteps(packInSteps(parts), { yieldToUi });
+  let text;
+  for (text of packInSteps(parts)) await yieldToUi();
   if (!fitsInStorage(text)) throw new CatalogFailure("oversized");
   await storage.write({ [CATALOG_KEY]: text }).catch((cause) => {
     throw new CatalogFailure("storage", { cause });
