@@ -3,7 +3,7 @@ import { createJobQueue } from "../../domain/jobQueue";
 import { changedKinds, mergeRecords, RECORD_KINDS } from "../../domain/records/recordKinds";
 import { SaveFailure } from "../../domain/records/saveFailure";
 import { recordsReplaced } from "../events";
-import { kindRead, saveEnded, selectIsLoaded, selectSaveProblem } from "../records/storageHealth";
+import { kindsRead, saveEnded, selectIsLoaded, selectSaveProblem } from "../records/storageHealth";
 import { createRecordStorage } from "./recordStorage";
 
 const joined = (parts, field) => Object.assign({}, ...parts.map((part) => part[field]));
@@ -19,7 +19,7 @@ export function createPersistor({ dispatch, getState, subscribe }, reducer, serv
 
   async function read(kinds, keys) {
     await Promise.all(kinds.map((kind) => stored[kind].read(keys)));
-    for (const kind of kinds) dispatch(kindRead({ kind, ...stored[kind].health() }));
+    dispatch(kindsRead(kinds.map((kind) => ({ kind, ...stored[kind].health() }))));
   }
 
   async function mergeOtherTabs(kinds) {

@@ -34,10 +34,10 @@ export const undoIn = (kind, current, { before, after }) =>
  */
 export function createRecordSlice(kind, { reducers, events, arrange = (records) => records }) {
   const { key, empty } = KINDS[kind];
-  // Plain arrays, not drafts: these lists run to thousands of records.
+  // Plain arrays, not drafts, and frozen only at the top: they run to thousands of records.
   const onRecords = (reduce) => (draft, action) => {
     const records = original(draft);
-    return unlessSame(arrange(reduce(records, action.payload)), records);
+    return Object.freeze(unlessSame(arrange(reduce(records, action.payload)), records));
   };
 
   function remove(records, removal) {

@@ -14,10 +14,12 @@ export const storageHealthSlice = createSlice({
     saveProblem: null,
   },
   reducers: {
-    kindRead(health, { payload: { kind, readError, hasSetAside } }) {
-      if (readError) health.readErrors[kind] = readError;
-      else delete health.readErrors[kind];
-      health.setAside[kind] = hasSetAside;
+    kindsRead(health, { payload: kinds }) {
+      for (const { kind, readError, hasSetAside } of kinds) {
+        if (readError) health.readErrors[kind] = readError;
+        else delete health.readErrors[kind];
+        health.setAside[kind] = hasSetAside;
+      }
     },
     readErrorDismissed(health, { payload: kind }) {
       delete health.readErrors[kind];
@@ -39,7 +41,7 @@ export const storageHealthSlice = createSlice({
       }),
 });
 
-export const { kindRead, saveEnded } = storageHealthSlice.actions;
+export const { kindsRead, saveEnded } = storageHealthSlice.actions;
 
 export const selectIsLoaded = (state) => state.storageHealth.isLoaded;
 export const selectReadErrors = (state) => state.storageHealth.readErrors;
