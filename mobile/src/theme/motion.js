@@ -14,6 +14,10 @@ AccessibilityInfo.addEventListener("reduceMotionChanged", noteMotionSetting);
 /** A duration, or none for someone who has asked for less motion. */
 export const motionMs = (milliseconds) => (isMotionReduced ? 0 : milliseconds);
 
+export function glide(value, toValue) {
+  Animated.timing(value, { toValue, duration: motionMs(GLIDE_MS), useNativeDriver: false }).start();
+}
+
 /** An animated number that glides to `target` whenever that changes. */
 export function useGlide(target) {
   const [value] = useState(() => new Animated.Value(target));
@@ -21,8 +25,7 @@ export function useGlide(target) {
   useEffect(() => {
     if (lastTarget.current === target) return;
     lastTarget.current = target;
-    const timing = { toValue: target, duration: motionMs(GLIDE_MS), useNativeDriver: false };
-    Animated.timing(value, timing).start();
+    glide(value, target);
   }, [value, target]);
   return value;
 }

@@ -27,7 +27,7 @@ function useClickGuard(isOn) {
  * A row that slides left to show `actions`, each `{label, icon, tone, onPress}`. A list may reuse it
  * for another `itemId`.
  */
-export default function SwipeRow({ itemId, actions, testID, children }) {
+export default function SwipeRow({ itemId, actions, children }) {
   const styles = useStyles();
   const swipeable = useRef(null);
   // Closed, a row has no action buttons for the keyboard or a screen reader to stumble on.
@@ -66,7 +66,6 @@ export default function SwipeRow({ itemId, actions, testID, children }) {
     <Swipeable
       key={shown.key}
       ref={swipeable}
-      testID={testID}
       overshootRight={false}
       rightThreshold={ACTION_WIDTH / 2}
       renderRightActions={renderActions}

@@ -1,19 +1,17 @@
 import Star from "@lucide/icons/icons/star";
 import { useState } from "react";
-import { Animated } from "react-native";
 import { themedStyles } from "../../theme/appearance";
 import { disc, TOUCH_TARGET } from "../../theme/metrics";
-import { useGlide } from "../../theme/motion";
 import Touchable from "../controls/Touchable";
 import Icon from "../Icon";
-
-const POP = { inputRange: [0, 0.5, 1], outputRange: [1, 1.25, 1] };
+import Pop from "../Pop";
+import View from "../primitives/View";
 
 export default function StarButton({ label, isOn, small = false, onPress, style }) {
   const styles = useStyles();
   // The star pops for a tap, and not when a list reuses it for another recipe.
   const [taps, setTaps] = useState(0);
-  const scale = useGlide(taps % 2).interpolate(POP);
+  const Disc = taps > 0 ? Pop : View;
 
   function press() {
     setTaps(taps + 1);
@@ -28,9 +26,9 @@ export default function StarButton({ label, isOn, small = false, onPress, style 
       onPress={press}
       style={[styles.target, style]}
     >
-      <Animated.View style={[styles.disc, small && styles.small, { transform: [{ scale }] }]}>
+      <Disc key={taps} style={[styles.disc, small && styles.small]}>
         <Icon icon={Star} size={small ? 18 : 21} tone={isOn ? "star" : "quiet"} filled={isOn} />
-      </Animated.View>
+      </Disc>
     </Touchable>
   );
 }

@@ -5,6 +5,7 @@ import { shallowEqual, useSelector } from "react-redux";
 import TextButton from "../../components/controls/TextButton";
 import Page from "../../components/layout/Page";
 import { useTabClearance } from "../../components/layout/useTabClearance";
+import View from "../../components/primitives/View";
 import { selectActiveCount, selectBrowseResults, selectQuery } from "../../store/finding/browse";
 import { selectTodaysDinner } from "../../store/plan/planSelectors";
 import RecipeGrid from "../shared/finding/RecipeGrid";
@@ -39,12 +40,10 @@ export default function BrowseScreen() {
   const header = (
     <>
       <BrowseControls />
-      {isUnnarrowed && (
-        <>
-          {dinner.length > 0 ? <TodaysDinner meals={dinner} /> : <Invitation />}
-          <Kitchens />
-        </>
-      )}
+      <View style={!isUnnarrowed && styles.hidden}>
+        {dinner.length > 0 ? <TodaysDinner meals={dinner} /> : <Invitation />}
+        <Kitchens />
+      </View>
       <ResultsLine count={found.length} isSearching={Boolean(search)} />
       {found.length === 0 && <NoMatches results={results} />}
     </>
@@ -79,5 +78,6 @@ export default function BrowseScreen() {
 }
 
 const styles = StyleSheet.create({
+  hidden: { display: "none" },
   reveal: { justifyContent: "flex-end" },
 });

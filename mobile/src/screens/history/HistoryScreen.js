@@ -19,25 +19,16 @@ import { SPACE, WIDTH } from "../../theme/metrics";
 import BrowseButton from "../shared/finding/BrowseButton";
 import MealRow from "./MealRow";
 import RecipeFilter from "./RecipeFilter";
+import { useMealActions } from "./useMealActions";
 
 const keyOfRow = ({ key }) => key;
 const typeOfRow = ({ entry }) => (entry ? "meal" : "month");
-
-const renderRow = ({ item: { monthOf, entry, isFirst, isLast } }) =>
-  entry ? (
-    <CardSlice isFirst={isFirst} isLast={isLast}>
-      <MealRow entry={entry} />
-    </CardSlice>
-  ) : (
-    <Text type="eyebrow" tone="secondary" heading={2} style={styles.month}>
-      {monthText(monthOf)}
-    </Text>
-  );
 
 export default function HistoryScreen() {
   const navigation = useNavigation();
   const { params } = useRoute();
   const recipeId = params?.recipe;
+  const actions = useMealActions();
   const list = useRef(null);
   const { width } = useWindowDimensions();
   const paddingBottom = useTabClearance();
@@ -50,6 +41,17 @@ export default function HistoryScreen() {
   useEffect(() => {
     if (params) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [params]);
+
+  const renderRow = ({ item: { monthOf, entry, isFirst, isLast } }) =>
+    entry ? (
+      <CardSlice isFirst={isFirst} isLast={isLast}>
+        <MealRow entry={entry} actions={actions} />
+      </CardSlice>
+    ) : (
+      <Text type="eyebrow" tone="secondary" heading={2} style={styles.month}>
+        {monthText(monthOf)}
+      </Text>
+    );
 
   const header = (
     <>

@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from "react";
+import { startTransition, useDeferredValue, useEffect, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import Sortable from "react-native-sortables";
 import { useSelector, useStore } from "react-redux";
@@ -35,7 +35,8 @@ function useMountedCount(total) {
 export default function QueueRows({ scroller, hasScrolled }) {
   const { dispatch, getState } = useStore();
   const { move } = useQueueing();
-  const rows = useSelector(selectOutline);
+  // The grid is slow to take new rows, and the control that changed them should answer first.
+  const rows = useDeferredValue(useSelector(selectOutline));
   const screenful = Math.floor(useWindowDimensions().height / LEAST_ROW_HEIGHT);
   const count = useMountedCount(Math.min(rows.length, hasScrolled ? Infinity : screenful));
   // The grid's auto-scroll runs on every frame for as long as it is enabled.

@@ -65,6 +65,7 @@ export default function ShoppingList({ whenEmpty }) {
       renderItem={renderLine}
       initialNumToRender={12}
       windowSize={screenfulsDrawn(lines)}
+      scrollEventThrottle={100}
       itemLayoutAnimation={SINKING}
       // Android would clip the last row for a frame as it slides up.
       removeClippedSubviews={false}

@@ -27,7 +27,7 @@ export default function PlannedMealRow({ meal, count, date }) {
 
   return (
     <View testID="queue-row" role="group" aria-label={title}>
-      <SwipeRow testID={`swipe-${meal.recipeId}`} actions={swipeActions}>
+      <SwipeRow actions={swipeActions}>
         <RowLayout
           date={date}
           picture={<DishPicture summary={summary} />}
