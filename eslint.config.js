@@ -21,6 +21,13 @@ const APP_LAYERS = {
   shell: { folders: [...UI, "screens", "navigation"] },
 };
 
+// Ours are far lighter in a browser.
+const PRIMITIVES = {
+  selector:
+    "ImportDeclaration[source.value=react-native] > ImportSpecifier[imported.name=/^(View|Text|Pressable|Image)$/]",
+  message: "Use the app's own: Text, Touchable, or one of components/primitives.",
+};
+
 const mayNotImport = (files, ...patterns) => ({
   files,
   rules: {
@@ -87,6 +94,11 @@ export default defineConfig([
   },
   { files: ["mobile/test/**"], languageOptions: { globals: globals.jest } },
   { files: ["mobile/src/**", "recipe-rules/src/**"], rules: hermesRules },
+  {
+    files: ["mobile/src/**"],
+    ignores: ["mobile/src/components/primitives/**"],
+    rules: { "no-restricted-syntax": ["error", PRIMITIVES] },
+  },
   {
     files: ["mobile/src/{domain,store}/**", "recipe-rules/src/**"],
     rules: {
