@@ -24,7 +24,7 @@ import { column, SPACE } from "../theme/metrics";
 const MOST_READ_ERRORS = 2;
 
 const READ_ERRORS = {
-  damaged: (what) => `Some of your ${what} couldn't be read and was set aside.`,
+  damaged: (what) => `Part of your ${what} couldn't be read and was set aside.`,
   newer: (what) => `A newer Arrowroot saved your ${what}. Update the app to get that back.`,
   unreadable: (what) => `Your ${what} couldn't be read this time. Nothing was overwritten.`,
 };

@@ -55,7 +55,10 @@ export default function HistoryScreen() {
 
   const header = (
     <>
-      <PageTitle eyebrow={`${countOf(entries.length, "meal")} cooked`} title="Cooked History" />
+      <PageTitle
+        eyebrow={`${entries.length > 0 ? countOf(entries.length, "meal") : "Nothing"} cooked`}
+        title="Cooked History"
+      />
       {(Boolean(recipeId) || entries.length > 0) && (
         <RecipeFilter recipeId={recipeId} onChange={(recipe) => navigation.setParams({ recipe })} />
       )}
