@@ -28,6 +28,12 @@ const PRIMITIVES = {
   message: "Use the app's own: Text, Touchable, or one of components/primitives.",
 };
 
+const LOOSE_WORDS = {
+  selector:
+    "JSXElement[openingElement.name.name!=/^(Text|Remark)$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=Literal])",
+  message: "A phone draws words, and even a space, only inside a Text.",
+};
+
 const mayNotImport = (files, ...patterns) => ({
   files,
   rules: {
@@ -97,7 +103,7 @@ export default defineConfig([
   {
     files: ["mobile/src/**"],
     ignores: ["mobile/src/components/primitives/**"],
-    rules: { "no-restricted-syntax": ["error", PRIMITIVES] },
+    rules: { "no-restricted-syntax": ["error", PRIMITIVES, LOOSE_WORDS] },
   },
   {
     files: ["mobile/src/{domain,store}/**", "recipe-rules/src/**"],
@@ -109,19 +115,6 @@ export default defineConfig([
           "MemberExpression[object.name=Date][property.name=now]",
           "CallExpression[callee.name=fetch]",
         ].map((selector) => ({ selector, message: "The clock and the network are handed in." })),
-      ],
-    },
-  },
-  {
-    files: ["mobile/src/{components,screens,navigation,shell}/**"],
-    rules: {
-      "no-restricted-syntax": [
-        "error",
-        {
-          selector:
-            "JSXElement[openingElement.name.name!=/^(Text|Remark)$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=Literal])",
-          message: "A phone draws words, and even a space, only inside a Text.",
-        },
       ],
     },
   },

@@ -75,8 +75,9 @@ function summarize(recipes, complete) {
   const lineFoods = [];
   function positionOf(line) {
     const key = foodKey(line);
-    if (!positions.has(key))
+    if (!positions.has(key)) {
       positions.set(key, lineFoods.push(partOf(complete(line), foodPart)) - 1);
+    }
     return positions.get(key);
   }
   const foodAt = (position) => lineFoods[position];
