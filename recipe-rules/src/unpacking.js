@@ -1,7 +1,7 @@
 // The catalog as screens use it, from its parts: those that packing.js, or an earlier release of
 // it, stored, or those of a download that is yet to be packed.
 import crc32 from "crc-32";
-import { weakMemo } from "./collections.js";
+import { omit, weakMemo } from "./collections.js";
 import { decompress } from "./compression.js";
 import * as format1 from "./packedFormat1.js";
 import { parseJson } from "./parseJson.js";
@@ -128,6 +128,6 @@ export function unpackIngredients(catalog, summary) {
 
 /** The whole Recipe behind a summary of an unpacked catalog. */
 export function unpackRecipe(catalog, summary) {
-  const { lines, ...details } = entryIn(catalog.pages, catalog, summary);
+  const details = omit(entryIn(catalog.pages, catalog, summary), ["lines"]);
   return { ...unpackIngredients(catalog, summary), ...details };
 }

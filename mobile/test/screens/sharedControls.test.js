@@ -1,6 +1,6 @@
 // The shared controls and overlays on their own, whatever screens are made of them.
-import { fireEvent, render, screen, within } from "@testing-library/react-native";
 import Trash from "@lucide/icons/icons/trash";
+import { fireEvent, render, screen, within } from "@testing-library/react-native";
 import { createRef, useImperativeHandle } from "react";
 import { AccessibilityInfo, DeviceEventEmitter, Platform } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
