@@ -37,8 +37,15 @@ avocado: 167, 2, 8.6, 6.8, 15.4, 8, SR 09038
 avocado-oil: 884, 0, 0, 0, 100, 0, SR 04581
 baby-artichoke: 47, 3.3, 10.5, 5.4, 0.1, 94, SR 11007
 baby-back-ribs: 224, 19.1, 0, 0, 16.3, 87, SR 10192
+baby-beet: 43, 1.6, 9.6, 2.8, 0.2, 78, like SR 11080
 baby-bok-choy: 13, 1.5, 2.2, 1, 0.2, 65, like SR 11116
+baby-carrot: 41, 0.9, 9.6, 2.8, 0.2, 69, like SR 11124
+baby-eggplant: 25, 1, 5.9, 3, 0.2, 2, like SR 11209
+baby-fennel-bulb: 31, 1.2, 7.3, 3.1, 0.2, 52, like SR 11957
+baby-leek: 61, 1.5, 14.2, 1.8, 0.3, 20, like SR 11246
 baby-spinach: 23, 2.9, 3.6, 2.2, 0.4, 79, like SR 11457
+baby-turnip: 28, 0.9, 6.4, 1.8, 0.1, 67, like SR 11564
+baby-zucchini: 17, 1.2, 3.1, 1, 0.3, 8, like SR 11477
 back-bacon: 110, 20.3, 1.3, 0, 2.6, 751, like SR 10130
 bacon: 417, 12.6, 1.3, 0, 39.7, 662, SR 10123
 bacon-fat: 897, 0, 0, 0, 99.5, 150, SR 04609
@@ -96,6 +103,7 @@ bone-in-chicken-breast: 172, 20.9, 0, 0, 9.2, 63, SR 05057
 bone-in-chicken-pieces: 215, 18.6, 0, 0, 15.1, 70, like SR 05006
 bone-in-chicken-thigh: 221, 16.5, 0.2, 0, 16.6, 81, SR 05091
 bone-in-pork-chop: 170, 20.7, 0, 0, 9, 55, SR 10036
+boneless-beef-short-rib: 388, 14.4, 0, 0, 36.2, 49, like SR 13147
 boneless-chicken-thigh: 121, 19.7, 0, 0, 4.1, 95, SR 05096
 boneless-leg-of-lamb: 209, 18.5, 0, 0, 14.4, 57, SR 17230
 boneless-pork-chop: 155, 21.6, 0, 0, 6.9, 48, SR 10062
@@ -187,6 +195,7 @@ chia-seeds: 486, 16.5, 42.1, 34.4, 30.7, 16, SR 12006
 chicken-bone-broth: 16, 2, 1.2, 0, 0.6, 30, like SR 06970
 chicken-breast: 120, 22.5, 0, 0, 2.6, 45, SR 05062
 chicken-cutlet: 120, 22.5, 0, 0, 2.6, 45, SR 05062
+chicken-drumette: 191, 17.5, 0, 0, 12.8, 84, like SR 05100
 chicken-drumstick: 161, 18.1, 0.1, 0, 9.2, 106, SR 05066
 chicken-fat: 900, 0, 0, 0, 99.8, 0, SR 04542
 chicken-feet: 215, 19.4, 0.2, 0, 14.6, 67, like SR 05335
@@ -198,15 +207,18 @@ chicken-neck: 297, 14.1, 0, 0, 26.2, 64, SR 05084
 chicken-sausage: 155, 18.8, 0.5, 0, 8.1, 593, like SR 07955
 chicken-tender: 120, 22.5, 0, 0, 2.6, 45, like SR 05062
 chicken-wing: 191, 17.5, 0, 0, 12.8, 84, SR 05100
+chilean-sea-bass-fillet: 195, 13.4, 0, 0, 15.3, 56, like SR 15074
 chili-oil: 884, 0, 0, 0, 100, 2, like SR 04053
 chili-paste: 21, 0.9, 5.1, 1.3, 0.1, 1173, like SR 11820
 chili-powder-blend: 282, 13.5, 49.7, 34.8, 14.3, 2867, SR 02009
 chinese-celery: 16, 0.7, 3, 1.6, 0.2, 80, like SR 11143
+chipolata: 288, 15.4, 0.9, 0, 24.8, 739, like SR 07063
 chive-oil: 884, 0, 0, 0, 100, 2, like SR 04053
 chives: 30, 3.3, 4.3, 2.5, 0.7, 3, SR 11156
 choy-sum: 13, 1.5, 2.2, 1, 0.2, 65, like SR 11116
 cilantro: 23, 2.1, 3.7, 2.8, 0.5, 46, SR 11165
 cinnamon-stick: 247, 4, 80.6, 53.1, 1.2, 10, like SR 02010
+cipollini-onion: 40, 1.1, 9.3, 1.7, 0.1, 4, like SR 11282
 clam-juice: 2, 0.4, 0.1, 0, 0, 215, like SR 15162
 clams: 86, 14.7, 3.6, 0, 1, 601, SR 15157
 clementine: 47, 0.8, 12, 1.7, 0.1, 1, SR 09433
@@ -245,13 +257,16 @@ cornish-hen: 200, 17.1, 0, 0, 14, 61, SR 05307
 country-style-pork-ribs: 189, 19.3, 0, 0, 11.8, 63, SR 10204
 crab-apple: 76, 0.4, 19.9, 0, 0.3, 1, SR 09077
 crab-claw: 97, 19.4, 0, 0, 1.5, 1072, like SR 15137
+crab-leg: 97, 19.4, 0, 0, 1.5, 1072, like SR 15137
 crabmeat: 83, 17.9, 0, 0, 0.7, 563, like SR 15141
 cranberries: 46, 0.5, 12, 3.6, 0.1, 2, SR 09078
 cranberry-juice: 46, 0.4, 12.2, 0.1, 0.1, 2, SR 43382
 crayfish-tails: 72, 14.8, 0, 0, 1, 62, SR 15242
 cream-of-tartar: 258, 0, 61.5, 0.2, 0, 52, SR 18373
 cremini-mushroom: 22, 2.5, 4.3, 0.6, 0.1, 6, SR 11266
+crushed-pineapple: 60, 0.5, 15.6, 1.3, 0.1, 1, like SR 09354
 crushed-tomatoes: 32, 1.6, 7.3, 1.9, 0.3, 186, SR 11693
+cubanelle-pepper: 31, 1, 6, 2.1, 0.3, 4, like SR 11821
 cucumber: 15, 0.7, 3.6, 0.5, 0.1, 2, SR 11205
 cucumber-juice: 12, 0.6, 2.2, 0.7, 0.2, 2, like SR 11206
 culantro: 23, 2.1, 3.7, 2.8, 0.5, 46, like SR 11165
@@ -372,6 +387,7 @@ frozen-mango: 60, 0.8, 15, 1.6, 0.4, 1, like SR 09176
 frozen-mixed-berries: 43, 1.4, 9.6, 5.3, 0.5, 1, like SR 09042
 frozen-okra: 30, 1.7, 6.6, 2.2, 0.3, 3, SR 11280
 frozen-peaches: 39, 0.9, 9.5, 1.5, 0.3, 0, SR 09236
+frozen-pearl-onions: 40, 1.1, 9.3, 1.7, 0.1, 4, like SR 11282
 frozen-pineapple: 50, 0.5, 13.1, 1.4, 0.1, 1, like SR 09266
 frozen-raspberries: 52, 1.2, 11.9, 6.5, 0.7, 1, SR 09518
 frozen-spinach: 29, 3.6, 4.2, 2.9, 0.6, 74, SR 11463
@@ -485,11 +501,13 @@ hot-paprika: 282, 14.1, 54, 34.9, 12.9, 68, like SR 02028
 hot-sauce: 11, 0.5, 1.8, 0.3, 0.4, 2643, SR 06168
 huckleberries: 57, 0.7, 14.5, 2.4, 0.3, 1, like SR 09050
 ice: 0, 0, 0, 0, 0, 4, SR 14411
+ice-cube: 0, 0, 0, 0, 0, 4, like SR 14411
 iceberg-lettuce: 14, 0.9, 3, 1.2, 0.1, 10, SR 11252
 instant-coffee: 353, 12.2, 75.4, 0, 0.5, 37, SR 14214
 instant-yeast: 325, 40.4, 41.2, 26.9, 7.6, 51, like SR 18375
 italian-sausage: 346, 14.2, 0.7, 0, 31.3, 731, SR 07036
 jalapeno: 29, 0.9, 6.5, 2.8, 0.4, 3, SR 11979
+japanese-eggplant: 25, 1, 5.9, 3, 0.2, 2, like SR 11209
 jerk-seasoning: 282, 13.5, 49.7, 34.8, 14.3, 2867, like SR 02009
 jerusalem-artichoke: 73, 2, 17.4, 1.6, 0, 4, SR 11226
 jicama: 38, 0.7, 8.8, 4.9, 0.1, 4, SR 11603
@@ -571,6 +589,7 @@ mixed-mushrooms: 22, 3.1, 3.3, 1, 0.3, 5, like SR 11260
 mixed-olive: 145, 1, 3.8, 3.3, 15.3, 1556, SR 09195
 mixed-peppercorns: 251, 10.4, 64, 25.3, 3.3, 20, like SR 02030
 mixed-salad-greens: 15, 1.4, 2.9, 1.3, 0.1, 28, like SR 11253
+mixed-spice: 342, 5.8, 69.3, 14.8, 12.6, 52, like SR 02035
 mixed-tree-nuts: 615, 15.5, 22.3, 5.5, 56.2, 11, like SR 12138
 mizuna: 27, 2.9, 4.7, 3.2, 0.4, 20, like SR 11270
 monkfish-fillet: 76, 14.5, 0, 0, 1.5, 18, SR 15054
@@ -608,6 +627,7 @@ orange-roughy-fillet: 76, 16.4, 0, 0, 0.7, 72, SR 15073
 orange-zest: 97, 1.5, 25, 10.6, 0.2, 3, SR 09216
 oyster: 81, 9.4, 5, 0, 2.3, 106, SR 15171
 oyster-mushroom: 33, 3.3, 6.1, 2.3, 0.4, 18, SR 11987
+padron-pepper: 20, 0.9, 4.6, 1.7, 0.2, 3, like SR 11333
 palm-shortening: 884, 0, 0, 0, 100, 0, like SR 04055
 pancetta: 417, 12.6, 1.3, 0, 39.7, 662, like SR 10123
 papaya: 43, 0.5, 10.8, 1.7, 0.3, 8, SR 09226
@@ -641,6 +661,7 @@ pheasant-breast: 133, 24.4, 0, 0, 3.3, 33, SR 05155
 physalis: 53, 1.9, 11.2, 0, 0.7, 0, SR 09138
 pickled-chili: 27, 0.9, 4.7, 2.6, 0.9, 1671, like SR 11632
 pickled-jalapenos: 27, 0.9, 4.7, 2.6, 0.9, 1671, SR 11632
+pickling-cucumber: 15, 0.7, 3.6, 0.5, 0.1, 2, like SR 11205
 pickling-spice: 298, 12.4, 55, 41.9, 17.8, 35, like SR 02013
 pigeon-breast: 134, 21.8, 0, 0, 4.5, 55, SR 05162
 pigs-foot: 212, 23.2, 0, 0, 12.6, 132, SR 10102
@@ -700,6 +721,7 @@ pure-ground-chili: 318, 12, 56.6, 27.2, 17.3, 30, like SR 02031
 purslane: 20, 2, 3.4, 0, 0.4, 45, SR 11427
 quail: 192, 19.6, 0, 0, 12.1, 53, SR 05157
 quail-egg: 158, 13.1, 0.4, 0, 11.1, 141, SR 01140
+quick-cooking-tapioca: 358, 0.2, 88.7, 0.9, 0, 1, like SR 20068
 quince: 57, 0.4, 15.3, 1.9, 0.1, 4, SR 09296
 rabbit: 136, 20.1, 0, 0, 5.5, 41, SR 17177
 rabbit-leg: 136, 20.1, 0, 0, 5.5, 41, SR 17177

@@ -3,18 +3,12 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
 import { eatenGramsOf } from "../src/publish/amounts/eatenGrams.js";
-import { amountOf } from "../src/publish/amounts/metricAmount.js";
 import { readRealLine, realFoods } from "./support/foods.js";
+import { assertOneQuestion, readingOf } from "./support/lines.js";
 import { readWithRealFoods } from "./support/realFoods.js";
 
 // Model-written and model-labelled, in the kinds that real authors write.
 const CASES = JSON.parse(readFileSync(new URL("fixtures/ingredient-lines.json", import.meta.url)));
-
-function assertOneQuestion(typed, question = /./) {
-  const { messages } = readRealLine(typed);
-  assert.match(messages, question);
-  assert.doesNotMatch(messages, /\n/);
-}
 
 for (const { line: typed, kind, ambiguous, food, qty, unit } of CASES) {
   test(`${kind}: ${typed}`, () => {
@@ -26,15 +20,6 @@ for (const { line: typed, kind, ambiguous, food, qty, unit } of CASES) {
       ["", food, qty?.toFixed(6), unit],
     );
   });
-}
-
-/** The line as `US amount [metric amount] food, note`. */
-function readingOf(typed) {
-  const { line, messages } = readRealLine(typed);
-  assert.equal(messages, "");
-  const [us, metric] = ["us", "metric"].map((system) => showAmount(amountOf(line), system).text);
-  const words = [us, metric !== us && `[${metric}]`, line.food.name].filter(Boolean).join(" ");
-  return [words, line.note].filter(Boolean).join(", ");
 }
 
 for (const [typed, reading] of [
@@ -56,6 +41,11 @@ for (const [typed, reading] of [
   ["two pinches of cayenne", "cayenne, two pinches"],
   ["1 heaped tbsp cocoa*", "1 tbsp cocoa powder, heaped"],
   ["▢ 1 lg egg (, beaten (see note 2))", "1 egg, large, beaten"],
+  ["Accompaniment: lime wedges", "lime, in wedges, for serving"],
+  ["Half a teaspoon dried dill", "½ tsp dried dill"],
+  ["1 28–ounce can crushed tomatoes", "28 oz [800 g] crushed tomatoes"],
+  ["9 ice cubes", "9 ice cube"],
+  ["3 star anise pods", "3 star anise"],
   ["Small bunch chives", "1 bunch chives, small"],
   ["1 lb boneless, skinless chicken thighs", "1 lb [450 g] boneless chicken thigh"],
   ["4 skin-on, bone-in chicken thighs", "4 bone-in chicken thigh, skin-on"],
@@ -218,7 +208,7 @@ for (const [typed, question] of [
   ["2 cups beef stock, from cubes", /usually hide wheat/],
   ["2 x 500g sea bass", /its fillets, or the whole fish/],
   ["2 duck crowns (3 lb each)", /duck/],
-  ["2 cups pineapple, drained", /fresh fruit or the canned one/],
+  ["2 cups pineapple, drained", /the fresh food, or one from a can/],
   ["2 tbsp olive", /olives or olive oil/],
   ["3 tbsp light mayonnaise", /Only homemade mayonnaise/],
   ["1 tsp McCormick curry powder", /'mccormick' does not fit/],

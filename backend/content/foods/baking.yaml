@@ -263,7 +263,7 @@
 
 - name: honey
   id: honey
-  spellings: [raw honey, runny honey, clear honey, liquid honey, dark honey, blossom honey, heather honey, light-colored honey, thyme honey, lavender honey, manuka honey]
+  spellings: [raw honey, runny honey, clear honey, liquid honey, dark honey, blossom honey, heather honey, light-colored honey, thyme honey, lavender honey, manuka honey, orange blossom honey]
   aisle: Baking
   classes: [sweetener]
   families: [honey]
@@ -581,7 +581,19 @@
 
 - name: tapioca pearls
   id: tapioca-pearls
-  spellings: [pearl tapioca, quick-cooking tapioca, instant tapioca]
+  spellings: [pearl tapioca]
+  short: [tapioca]
+  aisle: Baking
+  classes: none
+  families: [cassava]
+  fodmap: high
+  cup: 152 g
+  buy: Only tapioca, with no sugar
+  buyVital: true
+
+- name: quick-cooking tapioca
+  id: quick-cooking-tapioca
+  spellings: [instant tapioca]
   short: [tapioca]
   aisle: Baking
   classes: none

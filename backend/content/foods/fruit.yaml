@@ -485,7 +485,7 @@
 - name: raisins
   id: raisins
   plural: raisins
-  spellings: [dark raisins, black raisins]
+  spellings: [dark raisins, black raisins, brown raisins]
   otherNames: [dried grapes]
   short: [fruit]
   aisle: Baking
@@ -811,6 +811,7 @@
 
 - name: grapefruit zest
   id: grapefruit-zest
+  spellings: [grapefruit peel]
   short: [zest]
   aisle: Produce
   classes: none

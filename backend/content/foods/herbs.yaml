@@ -1,6 +1,6 @@
 - name: parsley
   id: parsley
-  spellings: [fresh parsley, flat-leaf parsley, Italian parsley, flatleaf parsley, curly parsley, Italian flat-leaf parsley, flat-leaf Italian parsley, flat-leaved parsley, flat parsley, curly-leaved parsley]
+  spellings: [fresh parsley, flat-leaf parsley, Italian parsley, flatleaf parsley, curly parsley, Italian flat-leaf parsley, flat-leaf Italian parsley, flat-leaved parsley, flat parsley, curly-leaved parsley, flat-leafed parsley]
   otherNames: [continental parsley]
   short: [herbs]
   aisle: Produce
@@ -244,7 +244,7 @@
 
 - name: dried sage
   id: dried-sage
-  spellings: [rubbed sage, ground sage, rubbed dried sage, dried sage leaves]
+  spellings: [rubbed sage, rubbed dried sage, dried sage leaves]
   short: [sage, herbs]
   aisle: Spices
   classes: none
@@ -390,7 +390,19 @@
 
 - name: Italian seasoning
   id: italian-seasoning
-  spellings: [Italian herbs, Italian herb seasoning, dried mixed herbs, mixed dried herbs]
+  spellings: [Italian herbs, Italian herb seasoning]
+  short: [seasoning, herbs]
+  aisle: Spices
+  classes: none
+  hides: [basil, garlic, marjoram, oregano, rosemary, sage, thyme]
+  fodmap: high
+  cup: 45 g
+  buy: Only herbs and garlic, with no sugar, starch or red pepper
+  buyVital: true
+
+- name: dried mixed herbs
+  id: dried-mixed-herbs
+  spellings: [mixed dried herbs]
   short: [seasoning, herbs]
   aisle: Spices
   classes: none

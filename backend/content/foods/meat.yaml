@@ -87,7 +87,6 @@
 - name: chicken wing
   id: chicken-wing
   plural: chicken wings
-  spellings: [chicken drumette, chicken winglet]
   otherNames: [chook]
   short: [chicken, wing]
   aisle: Meat & Seafood
@@ -96,6 +95,19 @@
   families: [chicken]
   fodmap: low
   each: 90 g
+  edible: 62%
+  sold: weight
+
+- name: chicken drumette
+  id: chicken-drumette
+  plural: chicken drumettes
+  short: [chicken, drumette, wing]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [chicken]
+  fodmap: low
+  each: 45 g
   edible: 62%
   sold: weight
 
@@ -113,7 +125,7 @@
 
 - name: cooked chicken
   id: cooked-chicken
-  spellings: [cooked chicken breast, shredded chicken, leftover chicken, rotisserie chicken, roast chicken, roasted chicken breast, grilled chicken breast]
+  spellings: [cooked chicken breast, shredded chicken, leftover chicken, rotisserie chicken, roast chicken, roasted chicken breast, grilled chicken breast, shredded chicken breast]
   otherNames: [chook]
   short: [chicken, meat]
   aisle: Meat & Seafood
@@ -267,6 +279,18 @@
   edible: 73%
   sold: weight
 
+- name: boneless beef short rib
+  id: boneless-beef-short-rib
+  plural: boneless beef short ribs
+  spellings: [boneless short rib]
+  short: [beef, short rib, rib, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [beef]
+  fodmap: low
+  each: 170 g
+  sold: weight
+
 - name: skirt steak
   id: skirt-steak
   spellings: [beef skirt steak, beef skirt]
@@ -292,7 +316,7 @@
 - name: sirloin steak
   id: sirloin-steak
   plural: sirloin steaks
-  spellings: [sirloin, beef sirloin, beef sirloin steak]
+  spellings: [sirloin, beef sirloin, beef sirloin steak, top sirloin steak]
   otherNames: [rump steak, beef steak]
   short: [steak, beef, meat]
   aisle: Meat & Seafood
@@ -328,7 +352,7 @@
 
 - name: beef bones
   id: beef-bones
-  spellings: [marrow bones, beef marrow bones]
+  spellings: [marrow bones, beef marrow bones, beef neck bones]
   otherNames: [soup bones]
   short: [bones]
   aisle: Meat & Seafood
@@ -381,7 +405,7 @@
 - name: bone-in pork chop
   id: bone-in-pork-chop
   plural: bone-in pork chops
-  spellings: [pork chop, pork rib chop, loin pork chop]
+  spellings: [pork chop, pork rib chop, loin pork chop, rib pork chop]
   otherNames: [pork cutlet, pork loin chop]
   short: [pork, chop, meat]
   aisle: Meat & Seafood
@@ -435,6 +459,7 @@
   classes: none
   families: [pork, ham]
   fodmap: low
+  cup: 120 g
   each: 14 g
   sold: pack of 3 oz
   soldMetric: pack of 80 g
@@ -527,7 +552,7 @@
 - name: lamb rib chop
   id: lamb-rib-chop
   plural: lamb rib chops
-  spellings: [lamb cutlet]
+  spellings: [lamb cutlet, rib lamb chop]
   short: [lamb, lamb chop, chop, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -652,7 +677,7 @@
 - name: strip steak
   id: strip-steak
   plural: strip steaks
-  spellings: [New York strip steak, New York steak, shell steak]
+  spellings: [New York strip steak, New York steak, shell steak, top loin steak, sirloin strip steak]
   otherNames: [porterhouse, beef steak]
   short: [steak, beef, meat]
   aisle: Meat & Seafood
@@ -826,7 +851,7 @@
 - name: pork sausage
   id: pork-sausage
   plural: pork sausages
-  spellings: [pork breakfast sausage, pork sausage meat, sausage meat, sausagemeat, chipolata, chipolata sausage, bulk pork sausage]
+  spellings: [pork breakfast sausage, pork sausage meat, sausage meat, sausagemeat, bulk pork sausage]
   otherNames: [breakfast sausage, sausage, banger, snag]
   short: [sausage, meat]
   aisle: Meat & Seafood
@@ -837,6 +862,23 @@
   fodmap: high
   cup: 225 g
   each: 65 g
+  sold: weight
+  buy: No sugar, maple, corn syrup, rusk, egg or milk powder
+  buyVital: true
+
+- name: chipolata
+  id: chipolata
+  plural: chipolatas
+  spellings: [chipolata sausage]
+  short: [sausage, meat]
+  aisle: Meat & Seafood
+  forms: [ground, cut]
+  classes: [nightshade, mustard, celery]
+  families: [pork]
+  hides: [black pepper, celery, chili, garlic, mustard, onion, sage]
+  fodmap: high
+  cup: 225 g
+  each: 30 g
   sold: weight
   buy: No sugar, maple, corn syrup, rusk, egg or milk powder
   buyVital: true
@@ -907,7 +949,7 @@
 - name: boneless leg of lamb
   id: boneless-leg-of-lamb
   plural: boneless legs of lamb
-  spellings: [butterflied leg of lamb, boneless lamb leg]
+  spellings: [butterflied leg of lamb, boneless lamb leg, boned leg of lamb]
   short: [lamb, leg, meat]
   aisle: Meat & Seafood
   classes: none
@@ -1003,7 +1045,7 @@
 - name: Cornish hen
   id: cornish-hen
   plural: Cornish hens
-  spellings: [Cornish game hen, poussin, Rock Cornish game hen]
+  spellings: [Cornish game hen, poussin, Rock Cornish game hen, baby chicken]
   short: [bird, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -1287,6 +1329,7 @@
 
 - name: lamb bones
   id: lamb-bones
+  spellings: [lamb neck bones]
   short: [bones]
   aisle: Meat & Seafood
   classes: none
@@ -1501,7 +1544,7 @@
 - name: flat iron steak
   id: flat-iron-steak
   plural: flat iron steaks
-  spellings: [feather blade steak]
+  spellings: [feather blade steak, flatiron steak]
   short: [steak, beef, meat]
   aisle: Meat & Seafood
   classes: none
@@ -1869,7 +1912,7 @@
 
 - name: country-style pork ribs
   id: country-style-pork-ribs
-  spellings: [country ribs, country-style ribs]
+  spellings: [country ribs, country-style ribs, country pork ribs, country-style spareribs]
   short: [pork, ribs, meat]
   aisle: Meat & Seafood
   classes: none

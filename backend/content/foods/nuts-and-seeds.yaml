@@ -2,7 +2,7 @@
   id: almonds
   plural: almonds
   spellings: [whole almonds, raw almonds]
-  short: [nuts]
+  short: [nuts, Marcona]
   aisle: Nuts & Seeds
   classes: [nut]
   families: [almonds]
@@ -382,7 +382,7 @@
   spellings: [chestnuts, pre-cooked chestnuts]
   short: [nuts]
   aisle: Nuts & Seeds
-  forms: [precooked]
+  forms: [precooked, canned]
   classes: [nut]
   families: [chestnuts]
   fodmap: 80 g

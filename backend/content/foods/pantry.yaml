@@ -142,7 +142,7 @@
 
 - name: fish stock
   id: fish-stock
-  spellings: [fish broth, fish fumet]
+  spellings: [fish broth, fish fumet, white fish stock]
   short: [broth, stock]
   aisle: Canned & Jarred
   forms: [fresh, unsalted]
@@ -191,7 +191,7 @@
 
 - name: canned diced tomatoes
   id: canned-diced-tomatoes
-  spellings: [canned chopped tomatoes]
+  spellings: [canned chopped tomatoes, canned ready-cut tomatoes]
   otherNames: [tinned tomatoes, chopped tomatoes]
   short: [tomatoes]
   aisle: Canned & Jarred
@@ -206,8 +206,7 @@
 
 - name: tomato purée
   id: tomato-puree
-  spellings: [passata, tomato passata]
-  otherNames: [sieved tomatoes, strained tomatoes]
+  spellings: [passata, tomato passata, strained tomatoes, sieved tomatoes]
   short: [tomatoes, purée]
   aisle: Canned & Jarred
   forms: [fresh]
@@ -241,7 +240,7 @@
 - name: sun-dried tomato
   id: sun-dried-tomato
   plural: sun-dried tomatoes
-  spellings: [sundried tomato, sun-blushed tomato, sunblush tomato, semi-dried tomato, sun-blush tomato, sunblushed tomato]
+  spellings: [sundried tomato, dried tomato]
   short: [tomatoes]
   aisle: Canned & Jarred
   forms: [pickled]
@@ -254,6 +253,23 @@
   sold: jar of 8 oz
   soldMetric: jar of 220 g
   buy: Dry, or in olive oil
+
+- name: semi-dried tomato
+  id: semi-dried-tomato
+  plural: semi-dried tomatoes
+  spellings: [sun-blushed tomato, sunblush tomato, sun-blush tomato, sunblushed tomato]
+  short: [tomatoes]
+  aisle: Canned & Jarred
+  forms: [pickled]
+  classes: [nightshade]
+  families: [tomato]
+  fodmap: 8 g
+  fodmapTypes: [fructose]
+  cup: 160 g
+  each: 6 g
+  sold: jar of 8 oz
+  soldMetric: jar of 220 g
+  buy: In olive oil
 
 - name: roasted red pepper
   id: roasted-red-pepper
@@ -276,7 +292,7 @@
 
 - name: pumpkin purée
   id: pumpkin-puree
-  spellings: [canned pumpkin, puréed pumpkin, solid pack pumpkin purée]
+  spellings: [canned pumpkin, puréed pumpkin, solid pack pumpkin purée, solid-pack pumpkin]
   otherNames: [tinned pumpkin, mashed pumpkin]
   short: [pumpkin, purée]
   aisle: Canned & Jarred
@@ -339,7 +355,7 @@
 
 - name: coarse mustard
   id: coarse-mustard
-  spellings: [stone-ground mustard, whole-grain mustard, wholegrain mustard, grainy mustard, whole-grain Dijon mustard, coarse-grain mustard, grain mustard, grainy Dijon mustard, grained mustard, coarse-grained mustard, Pommery mustard]
+  spellings: [stone-ground mustard, whole-grain mustard, wholegrain mustard, grainy mustard, whole-grain Dijon mustard, coarse-grain mustard, grain mustard, grainy Dijon mustard, grained mustard, coarse-grained mustard, Pommery mustard, coarse Dijon mustard, coarse-grained Dijon mustard, coarse-grain Dijon mustard, country-style Dijon mustard, country Dijon mustard]
   otherNames: [seeded mustard]
   short: [mustard]
   aisle: Canned & Jarred
@@ -648,7 +664,7 @@
 
 - name: water
   id: water
-  spellings: [filtered water, tap water, spring water, mineral water]
+  spellings: [filtered water, tap water, spring water, mineral water, distilled water, still water]
   aisle: Other
   classes: none
   fodmap: low
@@ -658,11 +674,22 @@
 
 - name: ice
   id: ice
-  spellings: [ice cubes]
   aisle: Other
   classes: none
   fodmap: low
   cup: 140 g
+  neverBought: true
+
+- name: ice cube
+  id: ice-cube
+  plural: ice cubes
+  spellings: [cube ice]
+  short: [ice]
+  aisle: Other
+  classes: none
+  fodmap: low
+  cup: 140 g
+  each: 25 g
   neverBought: true
 
 - name: sparkling water
@@ -670,6 +697,7 @@
   spellings: [soda water, club soda, seltzer, fizzy water, sparkling mineral water, seltzer water, carbonated mineral water, carbonated water]
   short: [water]
   aisle: Other
+  forms: [canned]
   classes: none
   fodmap: low
   cup: 237 g
@@ -800,7 +828,7 @@
 
 - name: harissa
   id: harissa
-  spellings: [harissa paste, rose harissa paste]
+  spellings: [harissa paste]
   aisle: Canned & Jarred
   classes: [nightshade]
   families: [chili]
@@ -901,6 +929,7 @@
 
 - name: pickled jalapeños
   id: pickled-jalapenos
+  plural: pickled jalapeños
   short: [jalapeños]
   aisle: Canned & Jarred
   classes: [nightshade]
@@ -908,6 +937,7 @@
   hides: [carrot, garlic, onion, vinegar]
   fodmap: high
   cup: 130 g
+  each: 20 g
   staple: true
   buy: No sugar, soybean oil or white vinegar
   buyVital: true
@@ -942,7 +972,6 @@
 
 - name: canned pineapple
   id: canned-pineapple
-  spellings: [crushed pineapple]
   otherNames: [tinned pineapple]
   short: [pineapple]
   aisle: Canned & Jarred
@@ -952,6 +981,21 @@
   fodmapTypes: [oligosaccharides]
   cup: 245 g
   each: 47 g
+  sold: can of 20 oz
+  soldMetric: can of 430 g
+  buy: In its own juice, not syrup
+  buyVital: true
+
+- name: crushed pineapple
+  id: crushed-pineapple
+  spellings: [canned crushed pineapple]
+  short: [pineapple]
+  aisle: Canned & Jarred
+  classes: none
+  families: [pineapple]
+  fodmap: 65 g
+  fodmapTypes: [oligosaccharides]
+  cup: 245 g
   sold: can of 20 oz
   soldMetric: can of 430 g
   buy: In its own juice, not syrup
@@ -1178,7 +1222,7 @@
 
 - name: red wine
   id: red-wine
-  spellings: [dry red wine, full-bodied red wine, hearty red wine, claret, Cabernet Sauvignon, Pinot Noir, Chianti, Cabernet, Merlot, Rioja, Shiraz, red Burgundy, Burgundy wine]
+  spellings: [dry red wine, full-bodied red wine, hearty red wine, claret, Cabernet Sauvignon, Pinot Noir, Chianti, Cabernet, Merlot, Rioja, Shiraz, red Burgundy, Burgundy wine, red Zinfandel]
   short: [wine]
   aisle: Other
   classes: none
@@ -1457,7 +1501,7 @@
 
 - name: tequila
   id: tequila
-  spellings: [silver tequila, blanco tequila, reposado tequila, white tequila, gold tequila]
+  spellings: [silver tequila, blanco tequila, reposado tequila, white tequila, gold tequila, tequila blanco]
   aisle: Other
   classes: none
   families: [alcohol]
@@ -1496,7 +1540,7 @@
 
 - name: Madeira
   id: madeira
-  spellings: [Madeira wine, dry Madeira]
+  spellings: [Madeira wine, dry Madeira, Sercial Madeira]
   aisle: Other
   classes: none
   families: [wine, alcohol, grape]
@@ -1866,6 +1910,7 @@
 - name: kirsch
   id: kirsch
   spellings: [kirschwasser]
+  short: [clear cherry brandy]
   aisle: Other
   classes: none
   families: [alcohol, cherries]
@@ -2339,7 +2384,7 @@
 - name: black olive
   id: black-olive
   plural: black olives
-  spellings: [black pitted olive, Gaeta olive]
+  spellings: [black pitted olive, Gaeta olive, ripe olive]
   short: [olive]
   aisle: Canned & Jarred
   forms: [cured]
@@ -2414,6 +2459,7 @@
 
 - name: canned beets
   id: canned-beets
+  spellings: [canned baby beets]
   short: [beets]
   aisle: Canned & Jarred
   classes: none
@@ -2701,6 +2747,7 @@
 
 - name: rose harissa
   id: rose-harissa
+  spellings: [rose harissa paste]
   short: [harissa]
   aisle: Canned & Jarred
   classes: [nightshade]

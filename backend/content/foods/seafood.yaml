@@ -318,7 +318,7 @@
 - name: mahi-mahi fillet
   id: mahi-mahi-fillet
   plural: mahi-mahi fillets
-  spellings: [mahi-mahi]
+  spellings: [mahi-mahi, mahimahi fillet]
   otherNames: [white fish, fish]
   short: [fish, fillet]
   aisle: Meat & Seafood
@@ -702,6 +702,18 @@
   each: 170 g
   sold: weight
 
+- name: Chilean sea bass fillet
+  id: chilean-sea-bass-fillet
+  plural: Chilean sea bass fillets
+  spellings: [Chilean sea bass]
+  short: [sea bass, bass, fish, fillet]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 170 g
+  sold: weight
+
 - name: Arctic char fillet
   id: arctic-char-fillet
   plural: Arctic char fillets
@@ -940,7 +952,7 @@
 
 - name: bonito flakes
   id: bonito-flakes
-  spellings: [katsuobushi]
+  spellings: [katsuobushi, katsuo bushi]
   aisle: Other
   forms: [dried]
   classes: [fish]
@@ -1401,7 +1413,6 @@
 - name: crab claw
   id: crab-claw
   plural: crab claws
-  spellings: [crab leg, king crab leg]
   short: [crab]
   aisle: Meat & Seafood
   forms: [precooked]
@@ -1410,6 +1421,21 @@
   fodmap: low
   each: 100 g
   edible: 35%
+  sold: weight
+  buy: Real crab, not surimi
+
+- name: crab leg
+  id: crab-leg
+  plural: crab legs
+  spellings: [king crab leg]
+  short: [crab]
+  aisle: Meat & Seafood
+  forms: [precooked]
+  classes: [shellfish]
+  families: [shellfish, crustaceans, crab]
+  fodmap: low
+  each: 250 g
+  edible: 55%
   sold: weight
   buy: Real crab, not surimi
 

@@ -95,7 +95,7 @@
 
 - name: smoked paprika
   id: smoked-paprika
-  spellings: [pimentón de la Vera, sweet smoked paprika, smoked sweet paprika, smoked hot paprika, smoked Spanish paprika, pimentón, pimentón dulce]
+  spellings: [pimentón de la Vera, sweet smoked paprika, smoked sweet paprika, smoked hot paprika, smoked Spanish paprika, pimentón, pimentón dulce, hot smoked paprika]
   short: [paprika]
   aisle: Spices
   forms: [ground]
@@ -116,7 +116,7 @@
 
 - name: red pepper flakes
   id: red-pepper-flakes
-  spellings: [chili flakes, chile flakes, crushed red pepper, red chili flakes, crushed red pepper flakes, hot red pepper flakes, chili pepper flakes, crushed dried chili, dried crushed chili, peperoncino flakes, dried red pepper flakes, hot pepper flakes, red chili pepper flakes]
+  spellings: [chili flakes, chile flakes, crushed red pepper, red chili flakes, crushed red pepper flakes, hot red pepper flakes, chili pepper flakes, crushed dried chili, dried crushed chili, peperoncino flakes, dried red pepper flakes, hot pepper flakes, red chili pepper flakes, crushed red chili]
   otherNames: [chilli flakes, crushed chillies]
   short: [pepper flakes]
   aisle: Spices
@@ -200,7 +200,7 @@
 - name: cumin seeds
   id: cumin-seeds
   plural: cumin seeds
-  spellings: [white cumin seeds]
+  spellings: [white cumin seeds, cuminseed]
   otherNames: [jeera]
   short: [cumin, seeds]
   aisle: Spices
@@ -222,6 +222,7 @@
 - name: coriander seeds
   id: coriander-seeds
   plural: coriander seeds
+  spellings: [whole coriander]
   short: [coriander, seeds]
   aisle: Spices
   classes: none
@@ -398,7 +399,7 @@
 
 - name: mustard powder
   id: mustard-powder
-  spellings: [dry mustard, ground mustard, powdered mustard, English mustard powder, dry English mustard]
+  spellings: [dry mustard, ground mustard, powdered mustard, English mustard powder, dry English mustard, English-style dry mustard, dried mustard]
   short: [mustard]
   aisle: Spices
   classes: [mustard]
@@ -602,7 +603,17 @@
 
 - name: pumpkin pie spice
   id: pumpkin-pie-spice
-  spellings: [mixed spice]
+  aisle: Spices
+  forms: [ground]
+  classes: none
+  hides: [allspice, cinnamon, clove, coriander, ginger, nutmeg]
+  fodmap: low
+  cup: 90 g
+  buy: Only spices, with no sugar
+  buyVital: true
+
+- name: mixed spice
+  id: mixed-spice
   aisle: Spices
   forms: [ground]
   classes: none

@@ -98,6 +98,19 @@
   edible: 44%
   sold: piece
 
+- name: baby leek
+  id: baby-leek
+  plural: baby leeks
+  short: [leek]
+  aisle: Produce
+  classes: none
+  families: [leek, onion]
+  fodmap: high
+  cup: 89 g
+  each: 30 g
+  edible: 80%
+  sold: weight
+
 - name: leek greens
   id: leek-greens
   spellings: [leek tops, leek leaves]
@@ -188,6 +201,19 @@
   edible: 89%
   sold: weight
 
+- name: baby carrot
+  id: baby-carrot
+  plural: baby carrots
+  short: [carrot]
+  aisle: Produce
+  classes: none
+  families: [carrot]
+  fodmap: low
+  cup: 128 g
+  each: 12 g
+  edible: 89%
+  sold: weight
+
 - name: parsnip
   id: parsnip
   plural: parsnips
@@ -244,6 +270,21 @@
   edible: 67%
   sold: weight
 
+- name: baby beet
+  id: baby-beet
+  plural: baby beets
+  spellings: [baby beetroot]
+  short: [beet, beetroot]
+  aisle: Produce
+  classes: none
+  families: [beet]
+  fodmap: 20 g
+  fodmapTypes: [oligosaccharides]
+  cup: 136 g
+  each: 40 g
+  edible: 67%
+  sold: weight
+
 - name: turnip
   id: turnip
   plural: turnips
@@ -255,6 +296,20 @@
   fodmapTypes: [oligosaccharides, polyols]
   cup: 130 g
   each: 150 g
+  edible: 81%
+  sold: weight
+
+- name: baby turnip
+  id: baby-turnip
+  plural: baby turnips
+  short: [turnip]
+  aisle: Produce
+  classes: none
+  families: [turnip]
+  fodmap: 75 g
+  fodmapTypes: [oligosaccharides, polyols]
+  cup: 130 g
+  each: 35 g
   edible: 81%
   sold: weight
 
@@ -306,7 +361,7 @@
 - name: sweet potato
   id: sweet-potato
   plural: sweet potatoes
-  spellings: [garnet yam]
+  spellings: [garnet yam, red-skinned sweet potato]
   otherNames: [kumara, yam]
   short: [potato, fries]
   aisle: Produce
@@ -454,6 +509,21 @@
   edible: 95%
   sold: weight
 
+- name: baby zucchini
+  id: baby-zucchini
+  plural: baby zucchini
+  spellings: [baby courgette]
+  short: [zucchini, courgette]
+  aisle: Produce
+  classes: none
+  families: [squash, zucchini]
+  fodmap: 65 g
+  fodmapTypes: [oligosaccharides]
+  cup: 124 g
+  each: 20 g
+  edible: 95%
+  sold: weight
+
 - name: yellow squash
   id: yellow-squash
   plural: yellow squash
@@ -471,7 +541,6 @@
 - name: cucumber
   id: cucumber
   plural: cucumbers
-  spellings: [Kirby cucumber, pickling cucumber]
   aisle: Produce
   classes: none
   families: [cucumber]
@@ -480,6 +549,20 @@
   each: 310 g
   edible: 97%
   sold: piece
+
+- name: pickling cucumber
+  id: pickling-cucumber
+  plural: pickling cucumbers
+  spellings: [Kirby cucumber]
+  short: [cucumber]
+  aisle: Produce
+  classes: none
+  families: [cucumber]
+  fodmap: low
+  cup: 120 g
+  each: 100 g
+  edible: 97%
+  sold: weight
 
 - name: English cucumber
   id: english-cucumber
@@ -542,7 +625,7 @@
 - name: cherry tomato
   id: cherry-tomato
   plural: cherry tomatoes
-  spellings: [grape tomato, baby plum tomato]
+  spellings: [grape tomato, baby plum tomato, teardrop tomato, baby tomato, datterini tomato, Sungold tomato]
   short: [tomato]
   aisle: Produce
   classes: [nightshade]
@@ -571,7 +654,7 @@
 - name: eggplant
   id: eggplant
   plural: eggplant
-  spellings: [aubergine, Asian eggplant]
+  spellings: [aubergine]
   otherNames: [brinjal]
   aisle: Produce
   classes: [nightshade]
@@ -580,6 +663,36 @@
   fodmapTypes: [polyols]
   cup: 82 g
   each: 560 g
+  edible: 81%
+  sold: piece
+
+- name: Japanese eggplant
+  id: japanese-eggplant
+  plural: Japanese eggplant
+  spellings: [Asian eggplant, Chinese eggplant, Japanese aubergine]
+  short: [eggplant, aubergine]
+  aisle: Produce
+  classes: [nightshade]
+  families: [eggplant]
+  fodmap: 75 g
+  fodmapTypes: [polyols]
+  cup: 82 g
+  each: 140 g
+  edible: 81%
+  sold: piece
+
+- name: baby eggplant
+  id: baby-eggplant
+  plural: baby eggplant
+  spellings: [baby aubergine]
+  short: [eggplant, aubergine]
+  aisle: Produce
+  classes: [nightshade]
+  families: [eggplant]
+  fodmap: 75 g
+  fodmapTypes: [polyols]
+  cup: 82 g
+  each: 110 g
   edible: 81%
   sold: piece
 
@@ -852,7 +965,8 @@
 - name: baby bok choy
   id: baby-bok-choy
   plural: baby bok choy
-  otherNames: [pak choi, baby pak choi, buk choy]
+  spellings: [baby pak choi, baby pak choy, baby bok choi]
+  otherNames: [pak choi, buk choy]
   short: [bok choy, greens]
   aisle: Produce
   classes: none
@@ -874,7 +988,7 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides]
   cup: 25 g
-  each: 225 g
+  each: 20 g
   edible: 72%
   sold: bunch of 8 oz
   soldMetric: bag of 200 g
@@ -889,7 +1003,7 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides]
   cup: 25 g
-  each: 225 g
+  each: 15 g
   edible: 72%
   sold: bunch of 8 oz
   soldMetric: bag of 200 g
@@ -905,7 +1019,7 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides]
   cup: 36 g
-  each: 340 g
+  each: 48 g
   edible: 92%
   sold: bunch of 12 oz
   soldMetric: weight
@@ -921,7 +1035,7 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides]
   cup: 36 g
-  each: 340 g
+  each: 36 g
   edible: 57%
   sold: bunch of 12 oz
   soldMetric: weight
@@ -935,7 +1049,7 @@
   families: [spinach]
   fodmap: low
   cup: 30 g
-  each: 285 g
+  each: 10 g
   edible: 72%
   sold: bunch of 12 oz
   soldMetric: weight
@@ -980,7 +1094,7 @@
   fodmap: 80 g
   fodmapTypes: [oligosaccharides]
   cup: 34 g
-  each: 115 g
+  each: 2.5 g
   edible: 92%
   sold: bunch of 4 oz
   soldMetric: bag of 100 g
@@ -1055,6 +1169,21 @@
   edible: 72%
   sold: piece
 
+- name: baby fennel bulb
+  id: baby-fennel-bulb
+  plural: baby fennel bulbs
+  spellings: [baby fennel]
+  short: [fennel, fronds, fennel fronds]
+  aisle: Produce
+  classes: none
+  families: [fennel]
+  fodmap: 48 g
+  fodmapTypes: [oligosaccharides, polyols]
+  cup: 87 g
+  each: 60 g
+  edible: 72%
+  sold: piece
+
 - name: asparagus
   id: asparagus
   spellings: [asparagus tips]
@@ -1072,7 +1201,7 @@
 - name: cremini mushroom
   id: cremini-mushroom
   plural: cremini mushrooms
-  spellings: [mushroom, crimini mushroom, chestnut mushroom, baby bella mushroom, brown mushroom, portabellini mushroom, button chestnut mushroom, brown chestnut mushroom, brown cap mushroom]
+  spellings: [mushroom, crimini mushroom, chestnut mushroom, baby bella mushroom, brown mushroom, portabellini mushroom, button chestnut mushroom, brown chestnut mushroom, brown cap mushroom, baby portobello mushroom]
   otherNames: [Swiss brown mushroom, baby bella]
   short: [mushroom, cremini]
   aisle: Produce
@@ -1140,7 +1269,7 @@
 - name: pearl onion
   id: pearl-onion
   plural: pearl onions
-  spellings: [baby onion, button onion, boiler onion, pickling onion, cipolline onion, cipollini onion, boiling onion]
+  spellings: [baby onion, button onion, boiler onion, pickling onion, boiling onion]
   short: [onion]
   aisle: Produce
   classes: none
@@ -1148,6 +1277,29 @@
   fodmap: high
   cup: 130 g
   each: 10 g
+  sold: weight
+
+- name: frozen pearl onions
+  id: frozen-pearl-onions
+  short: [onions, pearl onions]
+  aisle: Frozen
+  classes: none
+  families: [onion]
+  fodmap: high
+  cup: 130 g
+  sold: weight
+
+- name: cipollini onion
+  id: cipollini-onion
+  plural: cipollini onions
+  spellings: [cipolline onion]
+  short: [onion]
+  aisle: Produce
+  classes: none
+  families: [onion]
+  fodmap: high
+  cup: 130 g
+  each: 35 g
   sold: weight
 
 - name: orange bell pepper
@@ -1229,7 +1381,7 @@
 - name: red potato
   id: red-potato
   plural: red potatoes
-  spellings: [red-skinned potato, Red Bliss potato, new red potato, Desiree potato, Rooster potato]
+  spellings: [red-skinned potato, Red Bliss potato, new red potato, Desiree potato, Rooster potato, red boiling potato]
   otherNames: [spud]
   short: [potato]
   aisle: Produce
@@ -1458,7 +1610,7 @@
 
 - name: mixed salad greens
   id: mixed-salad-greens
-  spellings: [mixed greens, salad greens, salad leaves, mixed salad leaves, spring mix, mesclun, mixed salad, mesclun greens, mixed baby salad leaves, field greens]
+  spellings: [mixed greens, salad greens, salad leaves, mixed salad leaves, spring mix, mesclun, mixed salad, mesclun greens, mixed baby salad leaves, field greens, mixed spring greens]
   short: [greens, lettuce]
   aisle: Produce
   classes: [mustard]
@@ -1478,14 +1630,14 @@
   families: [mustard]
   fodmap: high
   cup: 56 g
-  each: 340 g
+  each: 25 g
   sold: bunch of 12 oz
   soldMetric: weight
   perishable: true
 
 - name: microgreens
   id: microgreens
-  spellings: [micro greens, micro cress, micro salad, micro herbs]
+  spellings: [micro greens, micro cress, micro salad, micro herbs, micro radish]
   short: [greens]
   aisle: Produce
   classes: [mustard]
@@ -1609,7 +1761,7 @@
 
 - name: mixed mushrooms
   id: mixed-mushrooms
-  spellings: [wild mushrooms, mixed wild mushrooms]
+  spellings: [wild mushrooms, mixed wild mushrooms, assorted mushrooms, exotic mushrooms]
   otherNames: [shimeji]
   short: [mushroom]
   aisle: Produce
@@ -1707,7 +1859,19 @@
 - name: shishito pepper
   id: shishito-pepper
   plural: shishito peppers
-  spellings: [Padrón pepper]
+  short: [pepper]
+  aisle: Produce
+  classes: [nightshade]
+  families: [bell pepper, chili]
+  fodmap: 38 g
+  fodmapTypes: [oligosaccharides]
+  cup: 60 g
+  each: 8 g
+  sold: weight
+
+- name: Padrón pepper
+  id: padron-pepper
+  plural: Padrón peppers
   short: [pepper]
   aisle: Produce
   classes: [nightshade]
@@ -2266,7 +2430,21 @@
 - name: Romano pepper
   id: romano-pepper
   plural: Romano peppers
-  spellings: [Romero pepper, Ramiro pepper, Italian frying pepper, cubanelle pepper]
+  spellings: [Romero pepper, Ramiro pepper]
+  short: [pepper]
+  aisle: Produce
+  classes: [nightshade]
+  families: [bell pepper]
+  fodmap: 43 g
+  cup: 150 g
+  each: 100 g
+  edible: 85%
+  sold: piece
+
+- name: Cubanelle pepper
+  id: cubanelle-pepper
+  plural: Cubanelle peppers
+  spellings: [Italian frying pepper]
   short: [pepper]
   aisle: Produce
   classes: [nightshade]
@@ -2452,6 +2630,7 @@
 - name: waxy potato
   id: waxy-potato
   plural: waxy potatoes
+  spellings: [white boiling potato]
   short: [potato]
   aisle: Produce
   classes: [nightshade]

@@ -17,7 +17,8 @@ const FORMS = {
   },
   dried: { words: "dry, dehydrated, desiccated", aisles: ["Spices"], isDistinct: true },
   canned: {
-    words: `tinned, jarred, bottled, from a can, from a tin, from a jar, in brine, in syrup, in juice, oil-packed,
+    words: `tinned, jarred, bottled, from a can, from a tin, from a jar, from can, from jar, in jar,
+      in brine, in syrup, in juice, oil-packed,
       packed in oil, packed in olive oil, packed in water, stored in,
       1 can, oz can, ounce can`,
     aisles: ["Canned & Jarred"],
@@ -47,7 +48,7 @@ const FORMS = {
   salted: { never: ["unsalted"] },
   unsalted: { never: ["salted"] },
   "full-fat": { never: ["low-fat"] },
-  "low-fat": { words: "light, lite, reduced-fat, carton", never: ["full-fat"] },
+  "low-fat": { words: "light, lite, reduced-fat, nonfat, carton", never: ["full-fat"] },
   fine: { never: ["coarse", "flaky", "kosher"] },
   coarse: { never: ["fine"] },
   flaky: { never: ["fine"] },
@@ -88,7 +89,7 @@ const STATES_NO_FORM = [
     salted or unsalted, unsalted or salted, fresh or frozen, fresh or still frozen, frozen or fresh,
     thawed if frozen, drained if canned, frozen overnight, fresh cracked, whole-grain, in a dry,
     canned is fine, canned are fine, dried fruit, preserved in oil, preserved in salt, from whole,
-    frozen is fine, frozen is ok, frozen works`),
+    wash and dry, frozen is fine, frozen is ok, frozen works`),
 ];
 
 export const FORM_NAMES = Object.keys(FORMS);

@@ -12,6 +12,8 @@ export function cluesIn({ quantities: [first], clauses }, words) {
   const traces = ofKind(words, "trace").filter(({ word }) => !["few", "several"].includes(word));
   const isTrace = traces.length > 0 && pieces.length === 0;
   const isSpooned = ["tsp", "tbsp"].includes(first?.unit);
+  const isTeaspooned = first?.unit === "tsp" || isTrace;
+  const isGround = words.some(({ word }) => word === "ground");
   const isCut = KNIFE_WORK.test(text);
   return {
     isCut,
@@ -20,12 +22,12 @@ export function cluesIn({ quantities: [first], clauses }, words) {
       !isTrace &&
       !pieces.some(({ word, kind }) => kind === "vague" || formOfUnit(word)),
     isFresh: isCut || pieces.length > 0 || (Boolean(first) && !isSpooned && !isTrace),
-    isTeaspooned: (first?.unit === "tsp" || isTrace) && ofKind(words, "work").length === 0,
+    isDried: isGround || (isTeaspooned && ofKind(words, "work").length === 0),
   };
 }
 
 /** The table's name for a food that the author named by less: "3 sprigs thyme", "1 tsp pepper". */
-export function impliedName(name, { isCut, isCount, isFresh, isTeaspooned }, foods) {
+export function impliedName(name, { isCut, isCount, isFresh, isDried }, foods) {
   const known = (aisle, ...words) =>
     words
       .map((word) => `${word} ${name}`)
@@ -37,6 +39,6 @@ export function impliedName(name, { isCut, isCount, isFresh, isTeaspooned }, foo
     ...known(null, "homemade"),
     ...(isCount && !isCut ? known(null, "whole") : []),
     isFresh && fresh,
-    !isFresh && isOneSpice && (isTeaspooned ? spices[0] : !fresh && known("Spices", "ground")[0]),
+    !isFresh && isOneSpice && (isDried ? spices[0] : !fresh && known("Spices", "ground")[0]),
   ].find(Boolean);
 }

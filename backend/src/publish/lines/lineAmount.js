@@ -1,43 +1,19 @@
 // How much of its food a line asks for, from its figures, its words and what restates them.
-import { convert } from "@arrowroot/recipe-rules/conversion";
 import { roundTo } from "@arrowroot/recipe-rules/numbers";
 import { isCounted } from "@arrowroot/recipe-rules/units";
 import { isWeight } from "../amounts/metricAmount.js";
 import { bothSystems } from "./bothSystems.js";
+import { isMeat } from "./foodTests.js";
 import { isPlural, ofKind } from "./lineWords.js";
 import { measureOf } from "./ownMeasures.js";
-import { weightOfEach } from "./pieceNotes.js";
+import { baseOf, eachOrTotalQuestion, isOfOne, statedWeight } from "./pieceWeights.js";
 
 const NO_AMOUNT = { qty: null, unit: null };
+const AMOUNT_COMES_FIRST = "Start the line with its amount: '2 large onions'.";
 const LEAST_PIECES_IN_A_PACK = 12;
-const CLEARLY_NEARER = 1.5;
 const IS_SLICED = /^(thick|slice|round|coin|disc)$/;
-const READY_SIZE_NOTE = /^[^/]* (oz|lb) each$/;
-
-/** In grams or milliliters, which are near enough for telling sizes apart. */
-const baseOf = ({ qty, unit }) => convert({ qty, unit }, isWeight(unit) ? "g" : "ml", {});
 
 const times = (count, quantities) => quantities.map((each) => ({ ...each, qty: each.qty * count }));
-
-/** "4 fillets (6 oz)" weigh that each, and "4 fillets (1 ½ lb)" together. Undefined if unsure. */
-function isOfOne({ isEach, isTotal, quantities: [size] }, count, usual) {
-  if (isEach || isTotal || count === 1) return isEach;
-  const oddness = (each) => Math.abs(Math.log(each / usual));
-  const lead = oddness(baseOf(size) / count) - oddness(baseOf(size));
-  return Math.abs(lead) > Math.log(CLEARLY_NEARER) ? lead > 0 : undefined;
-}
-
-/** The weight of one piece, which holds at every size. */
-function sizeNote(restatements, { qty, unit }, food) {
-  const weighed = restatements.find(({ quantities }) => isWeight(quantities[0]?.unit));
-  if (!weighed) return undefined;
-  if (READY_SIZE_NOTE.test(weighed.clause)) return weighed.clause;
-  const isEach = isOfOne(weighed, qty, unit === "bunch" ? undefined : food.each);
-  // Vegetables vary too much to guess that a weight is of one.
-  const isGuess = isEach && !weighed.isEach && food.aisle === "Produce";
-  if (isEach === undefined || isGuess) return undefined;
-  return weightOfEach(baseOf(weighed.quantities[0]) / (isEach ? 1 : qty));
-}
 
 /** "2 cans (14 oz)" hold that each. "2 cans (about 4 cups)" and "½ can (7 oz)" may mean either. */
 function isOfOnePack(restatement, count, ownMeasure) {
@@ -55,23 +31,35 @@ function questionAbout(word, food) {
   return `'${word.typed}' cannot be scaled or bought. How much ${food.name} is it, in cups, tbsp, oz or g? Or give no amount, and a note such as 'to taste'.`;
 }
 
+/** Whether the size is of one of what is counted. Undefined if it can be read two ways. */
+function isSizeOfOne(restatement, count, word, food) {
+  if (word?.kind === "pack") return isOfOnePack(restatement, count, measureOf(food, word.word));
+  // With no piece weight to go by, "4 steaks (1 lb)" may be either.
+  const isWeighedMeat = isMeat(food) && isWeight(restatement.quantities[0].unit);
+  return isWeighedMeat ? isOfOne(restatement, count) : restatement.isEach;
+}
+
 /** Cans, handfuls and joints of meat are as much as the size that the line gives for them. */
 function bySize(count, word, restatements, food) {
   // "3 (14 oz) cans (42 oz)" gives both the size of one and the total.
   const ofEach = restatements.filter(({ isEach }) => isEach);
   const sized = (ofEach.length > 0 ? ofEach : restatements).filter((each) => each.quantities[0]);
   if (sized.length === 0) return { problem: questionAbout(word, food) };
-  const isEach =
-    word?.kind === "pack"
-      ? isOfOnePack(sized[0], count, measureOf(food, word.word))
-      : sized[0].isEach;
-  if (isEach === undefined) {
-    return { problem: `'${sized[0].clause}' can be read two ways. Add 'each' or 'in total'.` };
-  }
+  const isEach = isSizeOfOne(sized[0], count, word, food);
+  if (isEach === undefined) return { problem: eachOrTotalQuestion(sized[0]) };
   const sizes = sized.flatMap(({ quantities }) => quantities);
   const total = bothSystems(times(isEach ? count : 1, sizes), food);
-  const isInPieces = !word && count > 1 && food.aisle === "Meat & Seafood";
-  return { ...total, note: isInPieces && sizeNote(restatements, { qty: count }, food) };
+  const isInPieces = !word && count > 1 && isMeat(food);
+  return { ...total, note: isInPieces && statedWeight(restatements, { qty: count }, food).note };
+}
+
+/** A 3 lb side of salmon is not the table's one fillet, so such a line goes by its own weight. */
+function byPiece(amount, restatements, food) {
+  const { isEach, quantities, note, isFarOff, problem } = statedWeight(restatements, amount, food);
+  if (problem) return { problem };
+  if (!isFarOff) return { ...amount, note };
+  const total = bothSystems(times(isEach ? amount.qty : 1, quantities), food);
+  return { ...total, note: amount.qty > 1 && food.sold?.as === "weight" && note };
 }
 
 function counted(count, word, { restatements, totals, food }) {
@@ -86,7 +74,7 @@ function counted(count, word, { restatements, totals, food }) {
   if (word?.word === "inch" && totals.length > 0) return bothSystems(totals, food);
   if (!measure || hasOwnSize) return bySize(count, word, restatements, food);
   const amount = { qty: count * measure.times, unit: measure.unit };
-  if (isCounted(amount.unit)) return { ...amount, note: sizeNote(restatements, amount, food) };
+  if (isCounted(amount.unit)) return byPiece(amount, restatements, food);
   const qty = roundTo(amount.qty, 0.25) || amount.qty;
   return bothSystems([{ ...amount, qty, figures: [] }, ...totals], food);
 }
@@ -100,7 +88,8 @@ export function lineAmount({ quantities, words, restatements, food }) {
   const totals = restatements.filter(({ isEach }) => !isEach).flatMap((each) => each.quantities);
   if (first?.unit && first.unit !== "inch") {
     const sizes = restatements.filter(({ isEach }) => isEach);
-    return { ...bothSystems([...quantities, ...totals], food), note: sizeNote(sizes, first, food) };
+    const { note } = statedWeight(sizes, first, food);
+    return { ...bothSystems([...quantities, ...totals], food), note };
   }
 
   if (first?.unit && words.some(({ word }) => IS_SLICED.test(word)) && totals.length === 0) {
@@ -114,8 +103,12 @@ export function lineAmount({ quantities, words, restatements, food }) {
     ? { word: "inch", typed: "inch" }
     : (vague ?? ofKind(words, "pack", "piece")[0]);
   const isTrace = !vague && ofKind(words, "trace").length > 0;
-  // "Small bunch of chives" is one bunch.
-  const count = first?.qty ?? (vague || (word && !isPlural(word)) ? 1 : null);
-  if (isTrace || count === null) return totals.length > 0 ? bothSystems(totals, food) : NO_AMOUNT;
+  // "Small bunch of chives" is one bunch, but "coriander leaf" is the herb.
+  const isOne = vague || (word && !isPlural(word) && word.word !== "leaf");
+  const count = first?.qty ?? (isOne ? 1 : null);
+  if (isTrace || count === null) {
+    if (totals.length > 0) return bothSystems(totals, food);
+    return isTrace || restatements.length === 0 ? NO_AMOUNT : { problem: AMOUNT_COMES_FIRST };
+  }
   return { ...counted(count, word, { restatements, totals, food }), unitWord: word };
 }

@@ -9,3 +9,8 @@ export const mentions = ({ words, clauses }, pattern) =>
 export const isSpooned = ({ unit }) => unit === "tsp" || unit === "tbsp";
 
 export const isSeasoning = ({ unit, words }) => unit === "tsp" || ofKind(words, "trace").length > 0;
+
+/** Whether it says what a knife makes of the food. */
+export const isCut = (line) =>
+  ofKind(line.words, "piece").length > 0 ||
+  mentions(line, /\b(chopped|minced|diced|cubed|sliced|shredded|peeled|cut)\b/i);

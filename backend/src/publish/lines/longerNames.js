@@ -1,9 +1,9 @@
 // An author may add a word that only says what sort of thing the food is: "cantaloupe melon".
+import { isMeat, isSpice, named } from "./foodTests.js";
 
-const named = (pattern) => (food) => pattern.test(food.name);
 const ofFamily = (family) => (food) =>
   food.families.includes(family) && !food.hides.includes(family);
-const cutOf = (family) => (food) => food.aisle === "Meat & Seafood" && ofFamily(family)(food);
+const cutOf = (family) => (food) => isMeat(food) && ofFamily(family)(food);
 
 /** Each as `[the added word, the foods that it says nothing new of]`. */
 const ADDED_WORDS = [
@@ -34,7 +34,7 @@ const ADDED_WORDS = [
   [
     / ((spice|seasoning) )?(powder|blend|mix|mixture|seasoning|spice)$/i,
     (food) =>
-      food.aisle === "Spices" &&
+      isSpice(food) &&
       /^ground |powder|masala|seasoning|spice$|cayenne|paprika|baharat|hanout|atar|dukkah|berbere/.test(
         food.name,
       ),

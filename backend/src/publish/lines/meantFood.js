@@ -4,7 +4,7 @@ import { eitherOf } from "../text/suggest.js";
 import { describingPhrases } from "./lineNote.js";
 import { isCan, ofKind, takeWords } from "./lineWords.js";
 import { oneFoodQuestion } from "./unknownFood.js";
-import { wordFits } from "./wordFits.js";
+import { isSortWord, wordFits } from "./wordFits.js";
 
 // "Tomatoes, crushed" are fresh ones that the cook crushes, although a can has that name.
 const isPreparation = (clause) => takeWords(clause, ({ kind }) => kind === "work").rest === "";
@@ -43,13 +43,14 @@ function qualifiersOf({ unit, clauses, before, stated }, food) {
   const isHerb = BULK_UNITS.includes(unit) || stated.some(({ form }) => /^(fresh|cut)$/.test(form));
   return [
     ...whole,
+    ...whole.map((clause) => clause.replace(/^very /i, "")),
     opening?.form,
     ...before.map(({ form }) => form),
     isHerb && food.aisle === "Spices" && "fresh",
   ].filter((words) => words && !isPreparation(words));
 }
 
-function clashMessage({ words }, food, choices) {
+function clashMessage({ words, isSort }, food, choices) {
   const fix =
     choices.length > 0
       ? `Did you mean ${eitherOf(choices.map(({ name }) => name))}?`
@@ -58,7 +59,10 @@ function clashMessage({ words }, food, choices) {
   const ifWork = isWork
     ? ` If the cook does this, write 'then ${words.toLowerCase()}' in the note.`
     : "";
-  return `'${words}' does not fit ${food.name}, as the food table has it. ${fix}${ifWork}`;
+  const ifSort = isSort
+    ? ` If it is only a sort of ${food.name}, move the word after a comma.`
+    : "";
+  return `'${words}' does not fit ${food.name}, as the food table has it. ${fix}${ifWork}${ifSort}`;
 }
 
 /**
@@ -95,7 +99,9 @@ export function meantFood({ name, typedName, words, uses, unit, clauses }, foods
 
   const clashWith = (each) =>
     stated.find(({ form }) => !canHaveForm(each, form)) ??
-    free.filter((word) => !wordFits(word, each, unit)).map(({ typed }) => ({ words: typed }))[0];
+    free
+      .filter((word) => !wordFits(word, each, unit))
+      .map((word) => ({ words: word.typed, isSort: isSortWord(word) }))[0];
   const clash = clashWith(food);
   if (!clash) return { food, fullName, clauses: clauses.filter((clause) => clause !== qualifier) };
 

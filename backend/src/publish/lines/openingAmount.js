@@ -4,6 +4,9 @@ import { isRange, limitMessage, rangeQuestion, takeQuantities } from "./quantiti
 
 const BARE_T = /(?<=^[\d¼-¾⅐-⅞ /.]+)t\b(?![- ]bone)/i;
 
+const COUNT_AND_SIZE =
+  "may be a count and a size. Give the total, or put the size in brackets: '2 (8 oz) steaks'.";
+
 const UNCLEAR_OPENINGS = [
   [
     /^\d+, ?\d+/,
@@ -11,9 +14,14 @@ const UNCLEAR_OPENINGS = [
   ],
   [/^[1-9]\d*\.\d\d0(?!\d)/, "can be read two ways. Leave out the last zeros."],
   [new RegExp(`^[-–−]${NUMBER}`), "is below zero. Give an amount above zero."],
+  [/^[2-9] (?:[¼-¾]|\d\/\d)-\p{L}+(?= pieces| [^,(]*s(?:$|,| \(| of ))/u, COUNT_AND_SIZE],
   [
-    /^[2-9] (?:[¼-¾]|\d\/\d)-\p{L}+(?= [^,(]*s(?:$|,| \(| of ))/u,
-    "may be a count and a size. Give the total, or put the size in brackets: '2 (8 oz) steaks'.",
+    /^1 (?:[¼-¾]|\d\/\d)-(?!in)\p{L}+(?=\.? (?:pack|can|tin|jar|bag|box|container|envelope|bunch|head))/u,
+    COUNT_AND_SIZE,
+  ],
+  [
+    /^\d+-(?:ounce|oz|pound|lb)(?=\.? [^,(]*\b(?:steak|fillet|chop|can|jar)s\b)/,
+    "is the size of one. Say how many: '2 (8 oz) steaks'.",
   ],
   [BARE_T, "could be a teaspoon or a tablespoon. Write tsp or tbsp."],
 ];

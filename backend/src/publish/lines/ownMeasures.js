@@ -1,6 +1,8 @@
 // Measures that mean something only for certain foods.
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { unitNamed } from "../amounts/unitWords.js";
+import { isRawMeat } from "./foodTests.js";
+import { usualGrams } from "./pieceWeights.js";
 
 const BARE_COUNT = "count";
 
@@ -17,6 +19,7 @@ const OWN_MEASURES = [
   ["rasher, strip, piece", /^((back )?bacon|pancetta|prosciutto)$/, 1, "slice"],
   ["bulb", /^garlic$/, 1, "head"],
   ["count", /^(cauliflower|broccoli|bok choy|radicchio|escarole)$|(cabbage|lettuce)$/, 1, "head"],
+  ["head", /kale$|chard$/, 1, "bunch"],
   ["bunch, crown", /^broccoli$/, 1, "head"],
   ["inch", /^fresh turmeric$/, 1, "tsp"],
   ["inch", /^(fresh ginger|galangal|fresh horseradish)$/, 1, "tbsp"],
@@ -27,11 +30,35 @@ const OWN_MEASURES = [
   ["link, piece", /sausage$/, 1, null],
   ["half", /^(peach|pear|apricot|lemon|lime|avocado|(plum )?tomato)$/, 0.5, null],
   ["strand, count", /^saffron$/, 1, "thread"],
+  ["half", /^(dried apricot|sun-dried tomato)$/, 1, null],
+  ["pod", /^(star anise|okra)$/, 1, null],
+  ["leaf", / leaf$/, 1, null],
+  ["head", /^elderflower$/, 1, null],
+  ["count", /^chives$/, 1, "stalk"],
+  ["round, coin", /^(fresh ginger|galangal)$/, 1, "slice"],
   ["cap", /mushroom$/, 1, null],
   ["bulb, lobe", /^(beet|shallot|scallion)$|onion$/, 1, null],
   ["steak", /steak$|^swordfish$/, 1, null],
-  ["bottle", /^(red|white|rosé|sparkling) wine$/, 750, "ml"],
+  ["bottle", /^(red|white|rosé|sparkling|port) wine$/, 750, "ml"],
 ].map(([words, names, times, unit]) => ({ words: wordList(words), names, times, unit }));
+
+// The table has one piece weight for a food, and a stalk of broccoli must not get that of its head.
+const LIKELY_GRAMS = {
+  clove: [0, 40],
+  sprig: [0, 10],
+  leaf: [0, 80],
+  sheet: [0, 20],
+  stalk: [0, 100],
+  head: [35, Infinity],
+};
+
+function canBeCountedIn(unit, food) {
+  // A slice is bought as an eighth of the whole, which is true of a lemon and not of a fillet.
+  if (["slice", "strip"].includes(unit) && food.plural && isRawMeat(food)) return false;
+  const [least, most] = LIKELY_GRAMS[unit] ?? [];
+  const grams = usualGrams(unit, food);
+  return !(grams < least || grams > most);
+}
 
 /** One `word` of the food ("stick", "clove"), or one with no word, as `{times, unit}` if it is known. */
 export function measureOf(food, word = BARE_COUNT) {
@@ -39,5 +66,6 @@ export function measureOf(food, word = BARE_COUNT) {
   const own = OWN_MEASURES.find(
     ({ words, names }) => words.includes(word) && names.test(food.name),
   );
-  return own ?? (unitNamed(word) && { times: 1, unit: unitNamed(word) });
+  const unit = unitNamed(word);
+  return own ?? (unit && canBeCountedIn(unit, food) ? { times: 1, unit } : undefined);
 }

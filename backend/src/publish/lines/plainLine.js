@@ -1,18 +1,10 @@
 // Authors have many ways to open a line. Each is turned into `amount unit food (size), note`.
-import { NUMBER, NUMBER_WORD, numberValue, RANGE_JOINER } from "@arrowroot/recipe-rules/numbers";
+import { NUMBER, NUMBER_WORD, numberValue } from "@arrowroot/recipe-rules/numbers";
+import { FIGURES, LENGTH, LENGTHS, pattern, SIZE, SIZES, SPOON } from "./linePatterns.js";
+import { SIZE_REWRITES } from "./sizeRewrites.js";
 
-const pattern = (source) => new RegExp(source, "i");
-
-const FIGURES = `${NUMBER}(?:-?${RANGE_JOINER}${NUMBER})?`;
-const SIZE = String.raw`${FIGURES}[- ]?(?:(?:fl\.? ?)?oz|ounce|lb|pound|k?g|gram|gr|gm|[mc]l|lit(?:er|re)|pint|quart)s?\b\.?`;
-const SIZES = `${SIZE}(?:(?: ?[/;,]? ?| or )${SIZE})*`;
-const LENGTH = String.raw`${FIGURES}[- ]?(?:inch(?:es)?|in\b\.?|cm|["”″])(?:[- ]long)?`;
-const LENGTHS = String.raw`${LENGTH}(?: ?/ ?${LENGTH}| \(${LENGTH}\))?`;
-const SPOON = String.raw`(?:cup|c|tablespoon|tbsp?|teaspoon|tsp)s?\b\.?`;
 const FULLNESS =
   "(?:s?lightly )?(?:heap(?:ed|ing)|rounded)|level|scant|generous|good|small|large|big|(?:(?:firm|tight|light|loose)ly )?packed";
-const LINK =
-  "(?:plus|and|about|around|approx|approximately|roughly|from|with|into|each|make|yield|least|need|use|reserve|lbs|pounds?)";
 const SIZE_WORDS = { s: "small", m: "medium", l: "large" };
 const CUT = "(?:(?:fine|fresh)ly )?(?:grated |squeezed |fresh |pared |strained )?";
 const CITRUS_PART = `${CUT}(juice|zest|rind)`;
@@ -29,7 +21,7 @@ const REWRITES = [
   [/^(?:[▢☐•·]|[-–] ) ?|[*†™®\p{Cf}]|\(\$[\d.]+\)/gu, ""],
   [/\(s\)/gi, "s"],
   [/\[([^[\]]*\d[^[\]]*)\]/g, "($1)"],
-  [/(?<=[\d¼-¾⅐-⅞])(?: -|- )(?=ounce|pound|inch)/gi, "-"],
+  [/(?<=[\d¼-¾⅐-⅞])(?: -|- |–)(?=ounce|pound|inch)/gi, "-"],
   [/\b(?:sm|md|med|lg|lrg)\b\.?/gi, (short) => SIZE_WORDS[short[0].toLowerCase()]],
   [/(?<=[\d¼-¾⅐-⅞])(?:in\b|[- ]in\.?(?= ?[(/][\d.]+[- ]?[cm]m| (?:thick|long|wide)\b))/gi, "-inch"],
   [
@@ -66,6 +58,7 @@ const REWRITES = [
     /^(optional|garnish|(?:for|to) \p{L}+): (.+)/iu,
     (_, use, rest) => `${rest}, ${use.toLowerCase()}`,
   ],
+  [/^accompaniment: (.+)/i, (_, rest) => (/ for /.test(rest) ? rest : `${rest}, for serving`)],
   // "Juice of 3 limes"
   [
     pattern(
@@ -82,7 +75,7 @@ const REWRITES = [
   [/\b(egg)s?(?:, | \()(yolk|white)s? only\)?/i, "$1 $2s"],
   // "About half a lemon", "two eggs", "an onion"
   [/^(?:about|approximately|approx\.?|roughly|at least) |^~(?=\d)/i, ""],
-  [/^(?:a )?half (?!and |&)/i, "½ "],
+  [/^(?:a )?half (?!and |&)(?:a (?=teaspoon|tablespoon|cup|pound))?/i, "½ "],
   [/^(?:a|one)[ -]quarter of /i, "¼ "],
   [pattern(`^an? (?=(?:${FULLNESS}) ${NUMBER})`), ""],
   [pattern(`(?<=^|^\\S+ )${NUMBER_WORD}(?=-(?:inch|pound|ounce))`), numberValue],
@@ -96,7 +89,7 @@ const REWRITES = [
   [pattern(`^(${NUMBER}(?: ${SPOON})?) or more ([^,]+)`), "$1 $2, or more"],
   [/ (?:or so|approx\.?|approximately|(?:prepared|trimmed) weight)(?= [a-z])(?<!^.*[,(].*)/i, ""],
   // "12 little onions" are small, where "a little oil" is no amount.
-  [pattern(`^(${NUMBER}) little (?!gem|neck)`), "$1 small "],
+  [pattern(`^(${NUMBER}(?: [^,]*(?:package|can|pound|cup)s?)?) little (?!gem|neck)`), "$1 small "],
   [/\bfat (?=garlic|clove|leek|pinch)/i, "large "],
   [/\bfresh (?=black pepper\b)/i, "freshly ground "],
   // "Scant teaspoon", "1 tsp teaspoon"
@@ -110,43 +103,7 @@ const REWRITES = [
     pattern(String.raw`^(\d) sticks? (?=plus ${NUMBER} ${SPOON}.* butter)`),
     (_, sticks) => `${sticks * 8} tbsp `,
   ],
-  // "2 x racks of lamb", "2-inch cinnamon stick", "5-pound chicken"
-  [pattern(String.raw`^(\d+) ?[x×] (?=[a-z(]|${LENGTHS} (?:piece|knob|stick|cinnamon))`), "$1 "],
-  [/\b(?:piece|length)(s?) (?:of )?cinnamon(?: stick| bark)?/i, "cinnamon stick$1"],
-  [pattern(`^(${LENGTHS})(?= (?:cinnamon )?stick(?!s))`), "1 ($1)"],
-  [
-    pattern(`^(${NUMBER}-(?:pound|lb))(?= (?:whole )?(?:chicken|turkey|duck|goose)(?:$|,| \\())`),
-    "1 ($1)",
-  ],
-  // "1 (2-inch) piece ginger", "1 3-inch cinnamon stick"
-  [
-    pattern(String.raw`^1 (?![¼-¾]|\d/)(?:\((${LENGTHS})\)|(${LENGTHS}))(?= (?:piece|knob|chunk))`),
-    "$1$2",
-  ],
-  [pattern(String.raw`^(${LENGTH}) \((${LENGTH})\)`), "$1/$2"],
-  [pattern(String.raw`^(\d+) (?![¼-¾]|\d/)(${LENGTHS})(?= )`), "$1 ($2)"],
-  [
-    pattern(
-      String.raw`^1 ((?:piece|knob) [^,(]*ginger[^,(]*?)(?:, | \()(?:about )?(${LENGTHS})(?: long)?(?:\)|(?=,|$))`,
-    ),
-    "$2 $1",
-  ],
-  // "1 stick butter 110 g", "Blackberries 2 cups", "1 (4-ounce can) chilies"
-  [
-    pattern(String.raw`(?<=[a-z]{3}\)?)(?<!\b${LINK}) (${SIZE}|${FIGURES} ${SPOON})(?= ?$| \()`),
-    " ($1)",
-  ],
-  [pattern(String.raw`^(\d+) \((${SIZES}) ([a-z]+)(?<!each|total)\)`), "$1 ($2) $3"],
-  // "2 (14-ounce) cans", "2 x 400g tins", "4 6-oz fillets", "1 - 14 oz can"
-  [pattern(String.raw`^([\d.]+|[¼-¾⅐-⅞]|\d/\d) ?\((?:about )?(${SIZES})\)`), "$1 ($2 each)"],
-  [pattern(String.raw`^(${NUMBER}) ?[x×] ?(${SIZES})`), "$1 ($2 each)"],
-  [
-    pattern(
-      String.raw`^(\d+|½(?= \d)) (?![¼-¾⅐-⅞]|\d+ ?[/⁄]|\d{3} ?(?:g|ml) (?!can|tin|jar|bottle))(${SIZES})`,
-    ),
-    "$1 ($2 each)",
-  ],
-  [pattern(String.raw`^(\d) ?[-–] ?(?=\d\d)(${SIZES})(?= (?:can|tin|jar))`), "$1 ($2 each)"],
+  ...SIZE_REWRITES,
 ];
 
 export const plainLine = (typed) =>

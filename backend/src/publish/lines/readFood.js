@@ -1,27 +1,19 @@
 import { isHomemade } from "../foods/checkBoughtFoods.js";
 import { splitClauses } from "./clauses.js";
 import { findFoodName } from "./foodName.js";
-import { takeWords } from "./lineWords.js";
 import { meantFood } from "./meantFood.js";
-import { restatementIn } from "./restatements.js";
+import { otherFoodsQuestion } from "./otherFoods.js";
 import { doubtAboutName } from "./unclearNames.js";
-import { oneFoodQuestion, OR, unknownFoodMessage } from "./unknownFood.js";
+import { OR, unknownFoodMessage } from "./unknownFood.js";
 
 const SAYS_BOUGHT =
-  /\b(bought|purchased|commercial|ready-made|bottle[ds]?|jarred|a jar|brand)\b|^(jars?|refrigerated|light|low-fat|fat-free)$|\b(such as|like) \p{Lu}/u;
+  /\b(bought|purchased|commercial|ready-made|bottle[ds]?|jarred|a jar|brand)\b|^(jars?|refrigerated|light|low-fat|nonfat|fat-free)$|\b(such as|like) \p{Lu}/u;
 
 /** "Ketchup" is read as our own, so its line must not send the cook for a bottle. */
 function boughtMessage({ food, clauses }, { words }) {
   const said = [...words.map(({ typed }) => typed), ...clauses];
   const clause = isHomemade(food.name) && said.find((each) => SAYS_BOUGHT.test(each));
   return clause ? `Only ${food.name} is known to fit the diet. Remove '${clause}'.` : undefined;
-}
-
-function foodIn(words, foods) {
-  const naming =
-    takeWords(words).rest && findFoodName(words, { quantities: [], clauses: [] }, foods);
-  const names = naming ? [naming.name] : [`fresh ${words}`, `whole ${words}`];
-  return names.map(foods.named).find(Boolean);
 }
 
 /** "Clarified butter or ghee" offers no choice. */
@@ -31,19 +23,6 @@ function sameNaming([first, ...others], foods) {
     other.words.length === other.uses.length &&
     foods.named(other.name) === foods.named(first.name);
   return first && others.every(isSame) ? first : null;
-}
-
-/** The rest is no note in "dill, chives or chervil", nor in "salt to taste and pepper". */
-function secondFoodMessage({ food, clauses }, text, foods) {
-  const clause = clauses.find((each) => !restatementIn(each, food));
-  const second =
-    clause && foodIn(clause.replace(/^to taste and /i, "").split(/ (?:or|and) /i)[0], foods);
-  // Brackets may hold examples: "white fish (cod or hake)".
-  const isExample =
-    text.includes(`(${clause}`) && food.families[0] && `${food.families}` === `${second?.families}`;
-  return second && second !== food && !isExample
-    ? oneFoodQuestion([food.name, second.name])
-    : undefined;
 }
 
 /**
@@ -66,6 +45,7 @@ export function readFood(text, quantities, foods) {
   const problem =
     meant.problem ?? boughtMessage(meant, naming) ?? doubtAboutName({ ...naming, ...meant, unit });
   if (problem) return { unread, problem };
-  const second = secondFoodMessage(meant, text, foods);
-  return second ? { unread: { phrase: text }, problem: second } : { ...meant, naming };
+  const { typedName } = naming;
+  const question = otherFoodsQuestion({ ...meant, typedName, typedClauses: clauses, text }, foods);
+  return question ? { unread: { phrase: text }, problem: question } : { ...meant, naming };
 }

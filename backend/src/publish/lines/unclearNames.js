@@ -1,18 +1,18 @@
 // Names that the table knows, but that mean another food to some authors.
-import { isSpooned, mentions, says } from "./lineTests.js";
-import { ofKind } from "./lineWords.js";
+import { isProduce } from "./foodTests.js";
+import { isCut, isSpooned, mentions, says } from "./lineTests.js";
+import { UNCLEAR_MEATS } from "./unclearMeats.js";
 import { UNCLEAR_SEASONINGS } from "./unclearSeasonings.js";
 
-const isBareCount = (line) =>
-  line.unit === null &&
-  ofKind(line.words, "piece").length === 0 &&
-  !/(loin|tail|side)/i.test(line.fullName);
+const IS_ALSO_JARRED =
+  /(clementine|orange|pineapple|peach|pear|apricot|cherries|tomato|pepper|chili|jalapeño|beet|mushroom|horseradish)$/;
 
 const UNCLEAR_NAMES = [
   ...UNCLEAR_SEASONINGS,
+  ...UNCLEAR_MEATS,
   {
     name: /^tomato pur[ée]e$/i,
-    when: isSpooned,
+    when: (line) => isSpooned(line) || (line.unit === "g" && !says(line.words, /^(can|tin|jar)$/)),
     choices: "tomato paste, as in Britain, or passata",
   },
   { name: /^olive$/i, when: ({ unit }) => Boolean(unit), choices: "olives or olive oil" },
@@ -20,16 +20,6 @@ const UNCLEAR_NAMES = [
     name: /^coconut$/i,
     when: (line) => !mentions(line, /\b(fresh(ly)?|meat|flesh)\b/i),
     choices: "shredded coconut, coconut flakes or fresh coconut",
-  },
-  {
-    name: /^sardines?$/i,
-    when: (line) => !mentions(line, /\b(can|tin|oil|drained)\b/i),
-    choices: "fresh sardines or canned sardines",
-  },
-  {
-    name: /^pork rind$/i,
-    when: () => true,
-    choices: "pork skin, or the fried snack, pork rinds",
   },
   {
     name: /stock|broth/i,
@@ -43,44 +33,56 @@ const UNCLEAR_NAMES = [
     choices: "globe artichoke, or artichoke hearts from a jar",
   },
   {
-    name: /^(mandarin( orange)?|pineapple|peach|pear|apricot)(e?s)?$/i,
-    when: ({ clauses }) => /^(well )?drained$/i.test(clauses[0]),
-    choices: "the fresh fruit or the canned one",
-  },
-  {
-    name: /^crabs?$/i,
-    when: (line) => !line.unit && !mentions(line, /meat\b/i),
-    choices: "whole crab or crabmeat",
-  },
-  {
     name: /^chestnuts?$/i,
     when: (line) => mentions(line, /\b(fresh|raw|boiled|scored|skins?|shells?)\b/i),
     choices: "cooked chestnuts, or raw ones, which the food table must have",
   },
   {
+    name: /./,
+    when: ({ food, words, clauses }) =>
+      isProduce(food) &&
+      IS_ALSO_JARRED.test(food.name) &&
+      !says(words, /^(fresh|ripe|grated)$/) &&
+      (says(words, /^drained$/) || /^(well )?drained\b/i.test(clauses[0])),
+    choices: "the fresh food, or one from a can or jar",
+  },
+  {
+    name: /^pumpkin$/i,
+    when: (line) =>
+      (line.unit === "cup" || isSpooned(line)) &&
+      !isCut(line) &&
+      !mentions(line, /\b(raw|grated)\b/i),
+    choices: "pumpkin purée, or raw pumpkin, cubed",
+  },
+  {
+    name: /^(?!.*sweet).*potato(es)?$/i,
+    when: ({ unit, words }) => unit !== null && says(words, /^mashed$/),
+    choices: "potatoes, boiled and mashed, or the dish, which must be listed as its foods",
+  },
+  {
+    name: /^spring greens$/i,
+    when: (line) => line.unit === "cup" && !isCut(line),
+    choices: "mixed salad greens, or spring cabbage, as in Britain",
+  },
+  {
+    name: /^mixed greens$/i,
+    when: (line) => mentions(line, /\b(collards?|turnip|kale|chard)\b/i),
+    choices: "mixed salad greens, or one that is cooked, such as collard greens",
+  },
+  {
+    name: /^(lemon|lime|orange|tangerine)$/i,
+    when: (line) => isSpooned(line) && !isCut(line),
+    choices: "its juice, its zest, or the fruit, chopped",
+  },
+  {
+    name: /^sherry$/i,
+    when: ({ words }) => says(words, /^medium$/),
+    choices: "dry sherry or sweet sherry",
+  },
+  {
     name: /^celery$/i,
     when: ({ words }) => says(words, /^knob$/),
     choices: "celery or celery root",
-  },
-  {
-    name: /^(?!.*fill?et)/i,
-    when: (line) =>
-      line.food.aisle === "Meat & Seafood" &&
-      line.food.name.endsWith("fillet") &&
-      (mentions(line, /^(whole|gutted|head-on)\b/i) || isBareCount(line)) &&
-      !mentions(line, /fill?et/i),
-    choices: "its fillets, or the whole fish, which the food table must have",
-  },
-  {
-    name: /^chicken$/i,
-    when: ({ food, words }) =>
-      !food.forms.includes("precooked") && ofKind(words, "piece").length > 0,
-    choices: "chicken breast, boneless chicken thigh, cooked chicken or whole chicken",
-  },
-  {
-    name: /^ham$/i,
-    when: ({ words }) => says(words, /^(fresh|raw|uncooked)$/),
-    choices: "cured ham, or leg of pork",
   },
   {
     name: /^(lemon|lime|orange|grapefruit)$/i,
@@ -91,7 +93,7 @@ const UNCLEAR_NAMES = [
     name: /^(plum )?tomato(es)?$/i,
     when: ({ unit, words, clauses, food }) =>
       (["oz", "g"].includes(unit) || / each$/.test(clauses[0])) &&
-      food.aisle === "Produce" &&
+      isProduce(food) &&
       says(words, /^(diced|chopped|peeled|whole)$/) &&
       !says(words, /^(fresh|ripe)$/),
     choices: "fresh tomatoes, canned diced tomatoes or canned whole tomatoes",

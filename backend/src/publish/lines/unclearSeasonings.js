@@ -1,5 +1,5 @@
 // Names of spices, herbs and chilies that mean another food to some authors.
-import { isSeasoning, isSpooned, mentions, says } from "./lineTests.js";
+import { isCut, isSeasoning, isSpooned, mentions, says } from "./lineTests.js";
 import { ofKind } from "./lineWords.js";
 
 const OF_PEPPERCORNS = /^(cracked|crushed|milled|extra|optional|scant|level|heap\w+)$/;
@@ -10,8 +10,10 @@ const isTakenAsDried = ({ food, words }) =>
 export const UNCLEAR_SEASONINGS = [
   {
     name: /^(sea )?salt$/i,
-    when: (line) => isSpooned(line) && mentions(line, /\b(Maldon|fleur de sel|flak\w+|coarse)\b/i),
-    choices: "sea salt, coarse sea salt or flaky sea salt",
+    when: (line) =>
+      isSpooned(line) &&
+      mentions(line, /\b(Maldon|Diamond Crystal|fleur de sel|flak\w+|coarse)\b/i),
+    choices: "sea salt, kosher salt, coarse sea salt or flaky sea salt",
   },
   {
     name: /^coriander$/i,
@@ -47,6 +49,11 @@ export const UNCLEAR_SEASONINGS = [
     name: /^(fresh )?chili$/i,
     when: (line) => ["cup", "oz", "lb"].includes(line.unit) && !mentions(line, /fresh|ed\b/i),
     choices: "fresh chili, or the stew, which must be listed as its foods",
+  },
+  {
+    name: /^(red )?chil(e|l?i|l?ie)s?$/i,
+    when: (line) => isSeasoning(line) && !isCut(line) && !mentions(line, /\bfresh\b/i),
+    choices: "pure ground chili, red pepper flakes, or fresh chili, chopped",
   },
   { name: /^minced onions?$/i, when: isTakenAsDried, choices: "yellow onion or onion flakes" },
   { name: /^orange peel$/i, when: isTakenAsDried, choices: "orange zest or dried orange peel" },

@@ -1,92 +1,124 @@
 // Beside a name, some words say what is bought, so they fit only a food that is sold so.
+import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
+import { hasPhrase } from "@arrowroot/recipe-rules/phrases";
 import { isWeight } from "../amounts/metricAmount.js";
+import {
+  either,
+  hasHeat,
+  isFresh,
+  isLeafy,
+  isMeat,
+  isPrecooked,
+  isProduce,
+  isRawMeat,
+  isSpice,
+  named,
+} from "./foodTests.js";
+import { ORIGINS, VARIETIES } from "./sortWords.js";
 
-const COLOR = /\b(red|green|yellow|white|golden|purple|pink|orange)\b/i;
+const MOST_GRAMS_OF_A_SMALL_FOOD = 130;
 
-const isLeafy = ({ short, name, aisle }) =>
-  (aisle === "Spices" && name.startsWith("dried")) ||
-  /lettuce|spinach|cabbage|cress|arugula|kale|radicchio|endive|chard|choy|sorrel/.test(name) ||
-  short.includes("herbs") ||
-  short.includes("greens");
-
-const keepsItsWeight = ({ families }, unit) =>
-  isWeight(unit) && families.some((family) => /potato|beet|carrot|squash/.test(family));
-
-const hasVarieties = ({ aisle, name }) =>
-  ["Produce", "Frozen"].includes(aisle) || /tomatoes$|salmon$|^dried [a-z]+s$/.test(name);
-const isFresh = ({ forms, aisle }) =>
-  forms.includes("fresh") && ["Produce", "Meat & Seafood"].includes(aisle);
-const isRawMeat = ({ aisle, forms }) =>
-  aisle === "Meat & Seafood" && !forms.includes("precooked") && !forms.includes("cured");
-const hasHeat = ({ classes, name }) =>
-  classes.includes("nightshade") ||
-  classes.includes("mustard") ||
-  /radish|olive oil|pepper/.test(name);
+const isUnmeasured = (food, unit) => !unit;
+const isLiquid = (food) => food.liquid;
 const isWarmed = ({ liquid, classes, name }) =>
   classes.includes("dairy") ||
   (liquid && !/oil$|vinegar$/.test(name) && !classes.includes("sweetener"));
+const keepsItsWeight = ({ families }, unit) =>
+  isWeight(unit) && families.some((family) => /potato|beet|carrot|squash/.test(family));
+// A count would be weighed as so many full-grown ones.
+const isUncountedOrSmall = (food, unit) =>
+  unit !== null || !(food.each > MOST_GRAMS_OF_A_SMALL_FOOD);
 
+/** Each as `[words, the foods that they fit]`. A word must pass every row that has it. */
 const AS_BOUGHT = [
-  {
-    words: /^(ground|powdered)$/,
-    fits: (food) => food.forms.includes("ground") || food.aisle === "Spices",
-  },
-  {
-    words: /^(cooked|boiled|simmered|steamed)$/,
-    fits: (food, unit) =>
-      !unit || food.liquid || food.forms.includes("precooked") || keepsItsWeight(food, unit),
-  },
-  {
-    words: /^((oven-)?roasted|(char-?)?grilled|broiled|poached|baked|sautéed)$/,
-    fits: (food, unit) => !unit || !isRawMeat(food) || food.name.endsWith("bones"),
-  },
+  ["ground, powdered", (food) => food.forms.includes("ground") || isSpice(food)],
+  ["granulated", either(isSpice, named(/gelatin|yeast|stevia|crystals/))],
+  [
+    "cooked, boiled, simmered, steamed",
+    either(isUnmeasured, isLiquid, isPrecooked, keepsItsWeight),
+  ],
+  [
+    `roasted, oven-roasted, grilled, chargrilled, char-grilled, broiled, poached, baked, sautéed,
+    shredded, leftover`,
+    (food, unit) => !unit || !isRawMeat(food) || /bones$|suet$/.test(food.name),
+  ],
+  ["shelled, shucked, picked", (food, unit) => !unit || !isMeat(food) || !(food.edible < 0.5)],
+  ["baby, mini, miniature", isUncountedOrSmall],
+  ["baby, young", (food) => !isSpice(food)],
+  ["Key, Seckel", (food, unit) => unit !== null],
   // Hot sesame oil holds chili, and hot cocoa is a drink.
-  { words: /^hot$/, fits: (food) => hasHeat(food) || isWarmed(food) },
-  { words: /^spicy$/, fits: hasHeat },
-  { words: /^(boiling|simmering)$/, fits: (food) => food.liquid },
-  {
-    words: /^(marinated|ready-made|ready-to-eat|(water|salt|brine)-packed)$/,
-    fits: (food) => !isFresh(food) || food.forms.includes("precooked"),
-  },
-  { words: /^salted$/, fits: (food) => !isFresh(food) && !food.classes.includes("egg") },
-  { words: /^creamy$/, fits: (food) => /butter$|tahini|honey|coconut/.test(food.name) },
-  { words: /^light$/, fits: (food) => !/salt$|toasted/.test(food.name) },
-  // Each of these makes another plant of some foods, or a seasoned can.
-  { words: /^wild$/, fits: (food) => !/fennel|sesame|onion|celery/.test(food.name) },
-  {
-    words: /^(Japanese|Vietnamese)$/,
-    fits: (food) => !/radish|parsley|cilantro|balm|mustard/.test(food.name),
-  },
-  {
-    words: /^(Mexican|Italian-style)$/,
-    fits: (food) => !/diced tomatoes|tomato (sauce|paste)|chocolate/.test(food.name),
-  },
-  {
-    words: /^(fill?et|steak)$/,
-    fits: ({ aisle, classes, name }) =>
-      (aisle === "Meat & Seafood" || classes.includes("fish")) && !/^whole /.test(name),
-  },
-  { words: /^(frond|needle)$/, fits: isLeafy },
-  { words: /^meat$/, fits: (food) => !/(crab|lobster)$/.test(food.name) },
+  ["hot", either(hasHeat, isWarmed)],
+  ["spicy", hasHeat],
+  ["hot, spicy", (food) => !food.name.startsWith("homemade ")],
+  ["boiling, simmering", isLiquid],
+  [
+    "marinated, ready-made, ready-to-eat, water-packed, salt-packed, brine-packed, undrained",
+    (food) => !isFresh(food) || isPrecooked(food),
+  ],
+  ["vacuum-packed, solid-pack", (food) => !isProduce(food)],
+  ["salted, brined", (food) => !isFresh(food) && !food.classes.includes("egg")],
+  ["brined, brine-packed, water-packed", (food) => !isSpice(food)],
+  // These cans are seasoned.
+  ["Mexican, Italian-style", (food) => !/diced tomatoes|tomato (sauce|paste)/.test(food.name)],
+  ["live", either(isRawMeat, named(/crab$/))],
+  ["undyed, un-dyed", (food) => food.forms.includes("smoked")],
+  ["virgin, extra-virgin", named(/oil$/)],
+  ["creamy", named(/butter$|tahini|honey|coconut/)],
+  ["crispy", either(isLeafy, named(/bacon|pancetta|prosciutto|apple/))],
+  [
+    "light",
+    named(
+      /(broth|stock|wine|sherry|tequila|honey|syrup|tahini|raisins|tuna|(olive|canola) oil)$|^homemade /,
+    ),
+  ],
+  ["rare", named(/^roast (beef|lamb)$/)],
+  ["Grade A, Grade B", named(/^(maple syrup|egg)$/)],
+  ["brewed", named(/^brewed /)],
+  [
+    "wild",
+    either(
+      isMeat,
+      named(/berries|salmon|tuna|sardines|mushroom|porcini|arugula|oregano|thyme|honey|flower/),
+    ),
+  ],
+  [
+    "fillet, filet, steak",
+    (food) => (isMeat(food) || food.classes.includes("fish")) && !/^whole /.test(food.name),
+  ],
+  ["meat", (food) => !/(crab|lobster)$/.test(food.name)],
   // Beet leaves are not beets.
-  { words: /^leaf$/, fits: isLeafy },
-  {
-    words: /^(rib|stem|head|crown)$/,
-    fits: (food) => food.aisle === "Produce" && !food.name.endsWith("florets"),
-  },
-  { words: /^cap$/, fits: (food) => food.families.includes("mushroom") },
-  { words: /^(jar|bottle)$/, fits: (food) => food.liquid || !isFresh(food) },
-  { words: /^(piece|chunk)$/, fits: (food) => !food.name.startsWith("ground ") },
-  { words: /^cube$/, fits: (food) => !food.liquid },
+  ["leaf, frond, needle", isLeafy],
+  ["rib, stem, head, crown", (food) => isProduce(food) && !food.name.endsWith("florets")],
+  ["cap", (food) => food.families.includes("mushroom")],
+  ["thread, strand", either(isProduce, named(/^(saffron|wakame)$/))],
+  ["half", (food) => Boolean(food.plural) || !isSpice(food)],
+  ["jar, bottle", (food) => food.liquid || !isFresh(food)],
+  ["piece, chunk", (food) => !food.name.startsWith("ground ")],
+  ["cube, block", (food) => !food.liquid],
 ];
+
+function testsByWord(rows) {
+  const tests = new Map();
+  for (const [words, test] of rows) {
+    for (const word of wordList(words)) tests.set(word, [...(tests.get(word) ?? []), test]);
+  }
+  return (word) => tests.get(word) ?? [];
+}
+
+const limitsOf = testsByWord(AS_BOUGHT);
+const sortsOf = testsByWord([...ORIGINS, ...VARIETIES]);
+
+export const isSortWord = ({ kind }) => kind === "origin" || kind === "variety";
+
+const comesIn = (word, food) =>
+  sortsOf(word).some((fits) => fits(food)) || hasPhrase(food.name, word);
 
 /** Whether a LineWord can be said of the food, on a line in this unit. */
 export function wordFits({ word, kind }, food, unit) {
-  const isOtherColor = COLOR.test(word) && COLOR.test(food.name) && !food.name.includes(word);
   // Where a label must be read, the brand that an author likes may not fit the diet.
   if (kind === "brand") return !food.buyVital && !food.recipe;
-
-  if (word === "black") return /black|plum|grape|cherr|fig|radish|tomato|kale/.test(food.name);
-  if (kind === "variety") return food.name.includes(word) || (hasVarieties(food) && !isOtherColor);
-  return AS_BOUGHT.every(({ words, fits }) => !words.test(word) || fits(food, unit));
+  if (isSortWord({ kind }) && !comesIn(word, food)) return false;
+  // "Untoasted sesame oil" is not the toasted one.
+  if (word.startsWith("un") && hasPhrase(food.name, word.slice(2))) return false;
+  return limitsOf(word).every((fits) => fits(food, unit));
 }

@@ -1,5 +1,8 @@
 // The words that may stand around a food's name, by kind. The lists are closed: any other word could
 // change the food, as "garlic" changes salt, so the editor is asked about it.
+import { ORIGINS, VARIETIES } from "./sortWords.js";
+
+const wordsOf = (rows) => rows.map(([words]) => words).join(", ");
 
 export const WORDS = {
   // These six go into the note.
@@ -38,35 +41,14 @@ export const WORDS = {
     sushi-quality, hand-dived, diver-caught, sustainable, dolphin-friendly, headless, head-on,
     firm-fleshed, thin-skinned, stoneless, no-soak, centre-cut, middle-cut, dry-aged, solid-pack,
     packaged, bagged, loose, bulk, clear, untoasted, uncured, ready-to-use, farmhouse, good-tasting,
-    locally grown, double-strength`,
-  origin: `
-    imported, domestic, native, Italian, Greek, French, Mexican, Spanish, Hungarian, American, Thai,
-    Turkish, Sicilian, Portuguese, Scottish, Japanese, Vietnamese, Jamaican, Caribbean, Moroccan,
-    Egyptian, Korean, Cuban, Chilean, Calabrian, Ligurian, New Zealand, yellowfin, Kashmiri,
-    Sichuan, Polish, Basque, Dutch, Norwegian, English, British, Welsh, Irish, Cornish, Devon,
-    Somerset, Suffolk, Norfolk, Yorkshire, Kentish, Dorset, Sussex, Hereford, Highland, Orkney,
-    Aylesbury, Berkshire, Tamworth, Gloucester Old Spot, Long Island, Nantucket, Oregon, Georgia,
-    Virginia, Australian, Icelandic, Danish, German, Andalusian, Amalfi, albacore, Lincolnshire,
-    Shetland, European-style, Mediterranean, California, Florida, Maine, Vermont, Hawaiian, Alaskan,
-    Atlantic, North Atlantic, Pacific, Gulf, Madagascan, Madagascar, Tahitian, Ceylon, Himalayan,
-    pink Himalayan, Himalayan pink, Celtic, Marcona, Agen, Calimyrna, Muscovy, Barbary, Gressingham,
-    Wagyu, Angus, Aberdeen Angus, Ibérico, sockeye, ahi`,
+    locally grown, double-strength, purchased, nonfat, distilled, brewed, brined, rare,
+    Grade A, Grade B, flat-cut, first-cut, cross-cut, crosscut, mild-flavored, alcohol-free, unhusked`,
+  origin: wordsOf(ORIGINS),
+  variety: wordsOf(VARIETIES),
   brand: `
     brand, Diamond Crystal, Morton, McCormick, Spice Islands, Simply Organic, O Organics,
     Bob's Red Mill, Bragg, Spectrum, Nutiva, Bertolli, Filippo Berio, Colavita, Kerrygold,
     Land O Lakes, Eggland's Best, Planters, Sun-Maid, Dole, Knox, Valrhona, Fleischmann's`,
-  // Only of fruit, vegetables and herbs. Pink salt and green peppercorns are other foods.
-  variety: `
-    red, green, yellow, white, golden, purple, pink, ruby, rainbow, sweet, mixed, assorted,
-    heirloom, heritage, new-season, vine, vine-ripened, beefsteak, Sungold, datterini, eating,
-    Bramley, Cox, Honeycrisp, Fuji, Gala, Braeburn, Golden Delicious, McIntosh, Pink Lady, Pippin,
-    Conference, Comice, Bartlett, Anjou, Williams, Bing, Victoria, Meyer, Seville, Valencia, Key,
-    Hass, Desiree, King Edward, Charlotte, Ratte, Chantenay, Tuscan, Red Delicious, Seckel, Concord,
-    Eureka, Chioggia, Estima, Jersey, Okinawan, cooking, dessert, baking, roasting, chipping, mealy,
-    breakfast, globe, garden, tart, sharp, hard, pale, inner, outer, gold, dark, black,
-    multicolored, Royal Gala, Macintosh, Cortland, Jonagold, Cox's Orange Pippin, Sun Gold, Bintje,
-    Agata, Marfona, main-crop, fluffy, orange-fleshed, freestone, forced, curly, flat-leaf,
-    curly-leaf, curlyleaf, micro, exotic`,
   work: `
     chopped, minced, diced, sliced, grated, shredded, crushed, cubed, halved, quartered, slivered,
     torn, snipped, shaved, julienned, spiralized, riced, mashed, smashed, pressed, cracked, milled,
@@ -81,7 +63,7 @@ export const WORDS = {
     dry-roasted, char-grilled, pulverized, nibbed, portioned, tied, rolled, spatchcocked, jointed,
     scored, pierced, husked, de-shelled, pre-sliced, julienne, julienne-cut, reconstituted,
     rehydrated, liquefied, topped and tailed, puréed, reduced, simmered, parboiled, pared,
-    matchstick-cut, wood-roasted, lengthwise`,
+    matchstick-cut, wood-roasted, lengthwise, picked over, pre-shredded, presliced, matchstick`,
   // These are held against the forms that the food is sold in.
   form: `
     fresh, dried, dry, canned, tinned, jarred, bottled, oil-packed, frozen, thawed, pickled, smoked,
