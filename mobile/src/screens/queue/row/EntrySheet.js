@@ -12,8 +12,8 @@ import { selectCatalog } from "../../../store/catalog/catalog";
 import { entryEdited, selectEntry } from "../../../store/plan/queue";
 import MealChoices from "./MealChoices";
 
-/** An entry's choices, which are saved at once, over a menu. Closes with the item that was tapped. */
-export default function EntrySheet({ entry: opened, items }) {
+// Apart from the sheet, whose frame is slow to render again.
+function EntryChoices({ opened }) {
   const dispatch = useDispatch();
   const catalog = useSelector(selectCatalog);
   const entry = useSelector((state) => selectEntry(state, opened.id)) ?? opened;
@@ -21,11 +21,7 @@ export default function EntrySheet({ entry: opened, items }) {
   const chosen = mealtimeOf(entry, summary);
 
   return (
-    <MenuSheet
-      title={entryTitle(entry, catalog)}
-      subtitle={isToTry(entry) ? null : dayTitle(entry.day)}
-      items={items}
-    >
+    <>
       {isMeal(entry) && summary && <MealChoices summary={summary} />}
       {!isToTry(entry) && (
         <View role="radiogroup" aria-label="Meal">
@@ -44,6 +40,19 @@ export default function EntrySheet({ entry: opened, items }) {
           </Wrap>
         </View>
       )}
+    </>
+  );
+}
+
+/** An entry's choices, which are saved at once, over a menu. Closes with the item that was tapped. */
+export default function EntrySheet({ entry, items }) {
+  return (
+    <MenuSheet
+      title={entryTitle(entry, useSelector(selectCatalog))}
+      subtitle={isToTry(entry) ? null : dayTitle(entry.day)}
+      items={items}
+    >
+      <EntryChoices opened={entry} />
     </MenuSheet>
   );
 }
