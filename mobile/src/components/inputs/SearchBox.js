@@ -14,6 +14,7 @@ export default function SearchBox({
   placeholder = label,
   value,
   onChangeText,
+  onFocus,
   style,
 }) {
   const styles = useStyles();
@@ -28,6 +29,7 @@ export default function SearchBox({
         keyboardAppearance={palette.scheme}
         value={value}
         onChangeText={onChangeText}
+        onFocus={onFocus}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -1,4 +1,4 @@
-import { sortedBy, unique } from "@arrowroot/recipe-rules/collections";
+import { sortedBy, unique, weakMemo } from "@arrowroot/recipe-rules/collections";
 import { capitalize, listOf } from "@arrowroot/recipe-rules/wording";
 import { readQuery } from "./query";
 import { matchTerm, recipesByFoodKey, termsOf } from "./terms";
@@ -84,6 +84,9 @@ export function searchCatalog(summaries, text) {
   }
   return { text, summaries, words, matches };
 }
+
+/** The first search is several times slower than the rest, since it splits every name into words. */
+export const prepareSearch = weakMemo((summaries) => void searchCatalog(summaries, "salt"));
 
 /** Those of `summaries` that have every word of the search, in the same order. */
 export const withEveryWord = (summaries, search) =>

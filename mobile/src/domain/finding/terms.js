@@ -1,4 +1,4 @@
-// All that recipes are found by. It is gathered at the first keystroke, so start-up pays nothing,
+// All that recipes are found by. It is gathered for the first search, so start-up pays nothing,
 // and a food or tag that a hundred recipes share is then matched only once.
 import { weakMemo } from "@arrowroot/recipe-rules/collections";
 import { MATCH, matchNames, wordsOfName } from "./words";

@@ -10,6 +10,8 @@ import { useBreakpoints } from "../../components/layout/useBreakpoints";
 import { usePresent } from "../../components/overlays/overlayContext";
 import View from "../../components/primitives/View";
 import Text from "../../components/Text";
+import { prepareSearch } from "../../domain/finding/search";
+import { selectCatalog } from "../../store/catalog/catalog";
 import { queryTyped, selectActiveCount, selectQuery } from "../../store/finding/browse";
 import { selectTodaysDinner } from "../../store/plan/planSelectors";
 import { themedStyles } from "../../theme/appearance";
@@ -20,6 +22,8 @@ import ActiveFilters from "./ActiveFilters";
 import CourseChips from "./CourseChips";
 import FilterSheet from "./FilterSheet";
 
+const CARET_SHOWS_MS = 50;
+
 export default function BrowseControls() {
   const styles = useStyles();
   const dispatch = useDispatch();
@@ -27,6 +31,7 @@ export default function BrowseControls() {
   const present = usePresent();
   const { isCramped } = useBreakpoints();
   const query = useSelector(selectQuery);
+  const { summaries } = useSelector(selectCatalog);
   const activeCount = useSelector(selectActiveCount);
   // With a dinner to cook, the screen's green button is Start cooking.
   const isQuiet = useSelector((state) => selectTodaysDinner(state).length > 0);
@@ -50,6 +55,7 @@ export default function BrowseControls() {
           placeholder={isCramped ? "Recipe or ingredient" : undefined}
           value={query}
           onChangeText={(text) => dispatch(queryTyped(text))}
+          onFocus={() => setTimeout(() => prepareSearch(summaries), CARET_SHOWS_MS)}
           style={styles.search}
         />
         <Touchable
