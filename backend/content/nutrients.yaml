@@ -375,6 +375,7 @@ fresh-tarragon: 44, 3.3, 8.4, 6.8, 0.7, 30, like SR 02065
 fresh-thyme: 101, 5.6, 24.4, 14, 1.7, 9, SR 02049
 fresh-turmeric: 80, 1.8, 17.8, 2, 0.8, 13, like SR 11216
 fresh-yeast: 105, 8.4, 18.1, 8.1, 1.9, 30, SR 18374
+fresno-chili: 40, 1.9, 8.8, 1.5, 0.4, 9, SR 11819
 frisee: 17, 1.2, 3.4, 3.1, 0.2, 22, SR 11213
 frozen-banana: 89, 1.1, 22.8, 2.6, 0.3, 1, SR 09040
 frozen-blackberries: 64, 1.2, 15.7, 5, 0.4, 1, SR 09048

@@ -20,6 +20,7 @@ const KINDS = {
   ],
   "a word that says what is bought fits only a food that is sold so": [
     ["3 tbsp baby coriander", /'baby' does not fit ground coriander/],
+    ["2 tsp garlic salted", /'salted' does not fit garlic/],
     ["5 lb live crab", /'live' does not fit crabmeat/],
     ["3 tbsp crispy onions", /'crispy' does not fit/],
     ["3 tsp granulated honey", /'granulated' does not fit/],
@@ -38,12 +39,14 @@ const KINDS = {
     ["¾ tsp ground sage", "¾ tsp dried sage, ground"],
   ],
   "a food that is only like another has its own name": [
+    ["3 Fresno chiles", "3 Fresno chili"],
     ["3 cubanelle peppers", "3 Cubanelle pepper"],
     ["9 sunblush tomatoes", "9 semi-dried tomato"],
     ["¾ tsp mixed dried herbs", "¾ tsp dried mixed herbs"],
     ["3 king crab legs", "3 crab leg"],
   ],
   "a list of foods is not its first word": [
+    ["3 lb ground pork, lamb or beef", /Which is it: ground pork or ground lamb/],
     ["3 cups butter, oak or cos lettuce", /butter or butter lettuce/],
     ["3 tbsp avocado, walnut or olive oil", /Which is it/],
     ["1 cup apple, pear-apple or grape juice", /apple or apple juice/],
@@ -62,6 +65,12 @@ const KINDS = {
     ["3 plantains, very ripe", "3 yellow plantain, very ripe"],
   ],
   "a piece is counted only where the table has its weight": [
+    ["1 side of salmon", /not the size of the food table's salmon fillet. Give its weight/],
+    ["30 Manila clams", /Give its weight/],
+    ["3 beef tomatoes", /Give its weight/],
+    ["1 side of salmon (3 lb)", "3 lb [1400 g] salmon fillet"],
+    ["3 lb Manila clams", "3 lb [1400 g] clams"],
+    ["3 beef sirloin steaks", "3 sirloin steak"],
     ["5 stalks bok choy", /'stalks' cannot be scaled/],
     ["5 heads fresh dill", /'heads' cannot be scaled/],
     ["5 slices cod", /'slices' cannot be scaled/],

@@ -795,7 +795,7 @@
 - name: red chili
   id: red-chili
   plural: red chilies
-  spellings: [red chile, Fresno chili, Fresno chile, Fresno pepper, red chili pepper]
+  spellings: [red chile, red chili pepper]
   otherNames: [chilli, chile, red chilli, hot pepper]
   short: [chili, chile]
   aisle: Produce
@@ -805,6 +805,21 @@
   fodmapTypes: [oligosaccharides, fructose]
   cup: 105 g
   each: 60 g
+  edible: 73%
+  sold: piece
+
+- name: Fresno chili
+  id: fresno-chili
+  plural: Fresno chilies
+  spellings: [Fresno chile, Fresno pepper, red Fresno chili, red Fresno chile]
+  short: [chili, chile]
+  aisle: Produce
+  classes: [nightshade]
+  families: [chili]
+  fodmap: 28 g
+  fodmapTypes: [oligosaccharides, fructose]
+  cup: 105 g
+  each: 15 g
   edible: 73%
   sold: piece
 

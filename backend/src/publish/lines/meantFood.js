@@ -69,7 +69,7 @@ function clashMessage({ words, isSort }, food, choices) {
  * The food that a name means, given the unit, the words around it and the clauses of the note. Gives
  * `{food, fullName, clauses}`, less any clause that went into the name, or else `{problem}`.
  */
-export function meantFood({ name, typedName, words, uses, unit, clauses }, foods) {
+export function meantFood({ name, typedName, words, uses, note, unit, clauses }, foods) {
   const free = words.filter((word) => !uses.includes(word));
   const phrases = [
     ...describingPhrases({ words, uses }),
@@ -97,9 +97,11 @@ export function meantFood({ name, typedName, words, uses, unit, clauses }, foods
   const fullName = qualifier ? qualified(qualifier) : typedName;
   const food = qualifier ? foods.named(fullName) : asNamed;
 
+  // With no comma, "celery salted" says as much of the food as "salted celery".
+  const beside = [...free, ...ofKind(takeWords(note).words.slice(0, 1), "form")];
   const clashWith = (each) =>
     stated.find(({ form }) => !canHaveForm(each, form)) ??
-    free
+    beside
       .filter((word) => !wordFits(word, each, unit))
       .map((word) => ({ words: word.typed, isSort: isSortWord(word) }))[0];
   const clash = clashWith(food);

@@ -36,6 +36,12 @@ function listWithOneNoun({ food, clauses, typedName }, foods) {
   return [food, ...nouns.map((noun) => foods.named(`${typedName} ${noun}`))];
 }
 
+/** In "ground beef, lamb or pork", the first word belongs to the second name too. */
+function listWithOneAdjective({ food, clauses: [first = ""], typedName }, foods) {
+  const [adjective, ...rest] = typedName.split(" ");
+  return [food, rest.length > 0 && first && foods.named(`${adjective} ${first.split(/ or /i)[0]}`)];
+}
+
 /** "Mushrooms (cremini, shiitake, button)". */
 function listOfSorts({ typedClauses, typedName, text }, foods) {
   if (GIVES_EXAMPLES.test(text)) return [];
@@ -48,7 +54,7 @@ function listOfSorts({ typedClauses, typedName, text }, foods) {
  * foods. `clauses` lack any that went into the food's name.
  */
 export function otherFoodsQuestion(line, foods) {
-  const listed = [listOfFoods, listWithOneNoun, listOfSorts]
+  const listed = [listOfFoods, listWithOneNoun, listWithOneAdjective, listOfSorts]
     .map((listIn) => [...new Set(listIn(line, foods).filter(Boolean))])
     .find((list) => list.length > 1);
   return listed && oneFoodQuestion(listed.map(({ name }) => name));

@@ -2,6 +2,7 @@
 import { lineAmount } from "./lineAmount.js";
 import { lineNote } from "./lineNote.js";
 import { takeOpeningAmount } from "./openingAmount.js";
+import { otherPieceQuestion } from "./otherPieces.js";
 import { plainLine } from "./plainLine.js";
 import { readFood } from "./readFood.js";
 import { restatementIn } from "./restatements.js";
@@ -28,9 +29,10 @@ export function readPart(typed, foods) {
   const { note, needsNote } = lineNote(found, { count: quantities[0]?.qty, amount, restatements });
 
   const { qty = null, unit = null, metric } = amount;
+  const { typedName } = naming;
   const problems = [
-    amount.problem,
+    amount.problem ?? otherPieceQuestion({ typedName, food, qty, unit, restatements }),
     needsNote && `Give an amount, or a note in its place: '${food.name}, to taste'.`,
   ].filter(Boolean);
-  return { qty, unit, metric, food, typedName: naming.typedName, note, needsNote, problems };
+  return { qty, unit, metric, food, typedName, note, needsNote, problems };
 }
