@@ -38,8 +38,8 @@ const needOf = (line, catalog) => ({
   ...productFor(line, (foodId) => foodIn(catalog, foodId)),
 });
 
-export const needsOf = (summary, choice, catalog) =>
-  ingredientsFor(unpackIngredients(catalog, summary), choice)
+export const needsOf = ({ id }, choice, catalog) =>
+  ingredientsFor(unpackIngredients(catalog, recipeSummaryIn(catalog, id)), choice)
     .filter(({ neverBought }) => !neverBought)
     .map((line) => needOf(line, catalog));
 
