@@ -43,7 +43,7 @@ const READERS = {
 export const checksumOf = ({ meta, index, pages, linePages = [] }) =>
   [JSON.stringify(meta), index]
     .concat(pages, linePages)
-    .reduce((sum, part) => crc32.bstr(String(part), sum), 0);
+    .reduce((sum, part) => crc32.str(String(part), sum), 0);
 
 /** Joins each line's food with its entry in the table, and adds the foods that the table lacks. */
 function joinFoods({ foodTable, lineFoods }) {

@@ -140,6 +140,16 @@ test("a stored catalog that is cut or changed anywhere is refused", () => {
   });
 });
 
+// Each pair differs only above its lowest byte.
+for (const [letter, damaged] of Object.entries({ e: "ť", é: "ǩ", 汤: "浤" })) {
+  test(`a stored catalog in which ${letter} has become ${damaged} is refused`, () => {
+    const title = `Mash ${letter}`;
+    const text = packCatalog({ ...catalog, recipes: [{ ...mash, title }] }, manifest);
+    assert.equal(recipesIn(text)[0].title, title);
+    assert.equal(unpackCatalog(text.replace(title, `Mash ${damaged}`)), null);
+  });
+}
+
 test("a recipe's ingredientsHash changes with its ingredients, and with nothing else", () => {
   assert.equal(stored({ title: "Renamed" }).ingredientsHash, stored().ingredientsHash);
   assert.notEqual(
