@@ -110,11 +110,17 @@ export const sizesAndFlags = ({ servingOptions, freeOf }, foods) => ({
   freeOf: credibleFlags(freeOf, foods),
 });
 
-/** Gives the function that completes any one of a catalog's `recipes`. */
-export function recipeCompleter(recipes, completeIngredient = ingredientCompleter(recipes)) {
+/** The recipe with its ingredients and steps complete, which is all but its `sizesAndFlags`. */
+export function completeDetails(recipe, completeIngredient) {
+  const ingredients = recipe.ingredients.map(completeIngredient);
+  return { ...recipe, ingredients, steps: completeSteps(recipe.steps, ingredients) };
+}
+
+/** Gives the function that wholly completes any one of a catalog's `recipes`. */
+export function recipeCompleter(recipes) {
+  const completeIngredient = ingredientCompleter(recipes);
   return (recipe) => {
-    const ingredients = recipe.ingredients.map(completeIngredient);
-    const steps = completeSteps(recipe.steps, ingredients);
-    return { ...recipe, ...sizesAndFlags(recipe, ingredients), ingredients, steps };
+    const detailed = completeDetails(recipe, completeIngredient);
+    return { ...detailed, ...sizesAndFlags(recipe, detailed.ingredients) };
   };
 }

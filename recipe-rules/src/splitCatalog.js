@@ -4,7 +4,7 @@
 import crc32 from "crc-32";
 import { catalogFieldsHash } from "./catalogShape.js";
 import { inGroupsOf, omit, pick, sortedBy, weakMemo } from "./collections.js";
-import { ingredientCompleter, recipeCompleter, sizesAndFlags } from "./completeRecipe.js";
+import { completeDetails, ingredientCompleter, sizesAndFlags } from "./completeRecipe.js";
 import { foldText } from "./foldText.js";
 
 /**
@@ -96,7 +96,7 @@ function summarize(recipes, complete) {
 export function splitCatalog({ recipes, authors, resources, foods, recipePageUrl }, manifest) {
   const ordered = sortedBy(recipes, ({ title }) => foldText(title));
   const completeIngredient = ingredientCompleter(recipes);
-  const complete = weakMemo(recipeCompleter(recipes, completeIngredient));
+  const complete = weakMemo((recipe) => completeDetails(recipe, completeIngredient));
   const pagesOf = (entryOf) =>
     inGroupsOf(RECIPES_PER_PAGE, ordered).map((page) => () => page.map(complete).map(entryOf));
 

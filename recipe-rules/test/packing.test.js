@@ -5,7 +5,7 @@ import { catalogFieldsHash } from "../src/catalogShape.js";
 import { compress, decompress } from "../src/compression.js";
 import { packCatalog } from "../src/packing.js";
 import { splitCatalog } from "../src/splitCatalog.js";
-import { fitsInStorage } from "../src/storageLimit.js";
+import { fitsInStorage, MAX_STORED_BYTES } from "../src/storageLimit.js";
 import { checksumOf, joinCatalog, unpackCatalog, unpackRecipe } from "../src/unpacking.js";
 import { plainCatalog, swapFor } from "./fixtures/plainCatalog.js";
 import { forAll } from "./forAll.js";
@@ -120,6 +120,17 @@ test("a catalog whose index is too large as plain text still fits, and reads the
   const text = packCatalog({ ...catalog, recipes: [{ ...mash, tags }] }, manifest);
   assert.ok(fitsInStorage(text));
   assert.deepEqual(recipesIn(text), [{ ...stored(), tags }]);
+});
+
+test("the index stays plain text until the whole would only just pass the limit", () => {
+  const others = Array(500).fill({ ...mash, title: 'Purée "汤"' });
+  function packedWith(padding) {
+    const padded = { ...mash, tags: ["a".repeat(padding)] };
+    return packCatalog({ ...catalog, recipes: [padded, ...others] }, manifest);
+  }
+  const room = MAX_STORED_BYTES - Buffer.byteLength(packedWith(0));
+  assert.ok(packedWith(room - 100).includes("Purée"));
+  assert.ok(fitsInStorage(packedWith(room + 5)));
 });
 
 test("a download reads just the same before it is packed as after", () => {
