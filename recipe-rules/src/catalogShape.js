@@ -5,7 +5,7 @@ import * as v from "valibot";
 import { standardUnit } from "./units.js";
 import { COURSES, FREE_OF_FLAGS, INTEGRITY_FLAGS, NUTRIENTS, SEASONS } from "./vocabulary.js";
 
-// One check and not a pipe of two, since a large catalog has a quarter of a million texts.
+// One check and not a pipe of two, since it runs for every text of every recipe.
 const text = v.custom(
   (value) => typeof value === "string" && value.trim() !== "",
   ({ input }) => (typeof input === "string" ? "Must not be empty" : "Must be text"),
