@@ -1,4 +1,4 @@
-import { combineSlices, configureStore } from "@reduxjs/toolkit";
+import { combineSlices, configureStore, lruMemoize } from "@reduxjs/toolkit";
 import { catalogSlice } from "./catalog/catalog";
 import { cookingSlice } from "./cooking/cooking";
 import { timersSlice } from "./cooking/timers";
@@ -30,7 +30,9 @@ const slices = combineSlices(
   todaySlice,
 );
 
-const reducer = (state, event) => withCurrentList(slices(state, event));
+// A form's event is reduced to be stored, and then dispatched. One result serves both, unless the
+// state has changed in between.
+const reducer = lruMemoize((state, event) => withCurrentList(slices(state, event)));
 
 // The development checks would otherwise walk every recipe after every action.
 const BUT_THE_CATALOG = { ignoredPaths: ["catalog.content"], warnAfter: Infinity };

@@ -86,6 +86,21 @@ test("killed at any write of any actions, the app finds every acknowledged chang
   expect(kills).toBeGreaterThan(200);
 });
 
+test("a form shows only once it is stored, and a tap at any moment before that is kept", async () => {
+  for (let turns = 0, isShown = false; !isShown; turns += 1) {
+    const app = await createDevice({ stored }).launch();
+    const saving = app.type("foil");
+    for (let turn = 0; turn < turns; turn += 1) await null;
+    isShown = app.rows().includes("foil");
+    const isStored = app.device.disk.get("arrowroot.shopping") !== undefined;
+    expect({ isShown, isStored }).not.toEqual({ isShown: true, isStored: false });
+
+    await Promise.all([app.list("stew"), saving]);
+    expect(app.rows()).toEqual(expect.arrayContaining(["foil", "1 lb lamb"]));
+    expect((await app.device.launch()).records()).toEqual(app.records());
+  }
+});
+
 test("actions fired without waiting are stored in order", () =>
   forAll([anyActions], async (actions) => {
     const app = await createDevice({ stored }).launch();
