@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { setTextSize } from "../dev/chromium.js";
 import { SOUP } from "./support/recipes.js";
 import { test } from "./support/test.js";
 
@@ -23,6 +24,53 @@ test("a toast's two actions stay side by side on a small phone", async ({ app, p
   const day = await app.button("Pick a day").boundingBox();
   const undo = await app.button("Undo").boundingBox();
   expect(undo.y).toBe(day.y);
+});
+
+test.describe("a toast over a sheet on a small phone", () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  async function spanOf(...parts) {
+    const boxes = await Promise.all(parts.map((part) => part.boundingBox()));
+    const edges = boxes.flatMap(({ y, height }) => [y, y + height]);
+    return { top: Math.min(...edges), bottom: Math.max(...edges) };
+  }
+
+  /** From the top down, once it is known that no two of them overlap. */
+  async function orderOfParts(app, mainButton) {
+    await app.button("Undo").waitFor();
+    await app.settle();
+    const sheet = app.overlay();
+    const spans = Object.entries({
+      toast: await spanOf(sheet.getByRole("status").locator("> *")),
+      head: await spanOf(sheet.getByRole("heading", { level: 1 }), app.button("Close")),
+      button: await spanOf(app.button(mainButton)),
+    }).toSorted(([, a], [, b]) => a.top - b.top);
+    const edges = spans.flatMap(([, { top, bottom }]) => [top, bottom]);
+    expect(edges).toEqual(edges.toSorted((a, b) => a - b));
+    return spans.map(([name]) => name);
+  }
+
+  for (const [textSize, overShortSheet] of [
+    [100, ["toast", "head", "button"]],
+    [200, ["head", "toast", "button"]],
+  ]) {
+    test(`hides no title, Close or main button with text at ${textSize}%`, async ({
+      app,
+      page,
+    }) => {
+      await setTextSize(page, textSize);
+      await app.visit(SOUP);
+      await app.press("Add to Queue");
+      await app.press("Mark Cooked");
+      expect(await orderOfParts(app, "Save")).toEqual(overShortSheet);
+
+      await app.open();
+      await app.press("Filters");
+      for (const flag of ["Nut-free", "Egg-free"]) await app.checkbox(flag).click();
+      await app.press("Keep for my household");
+      expect(await orderOfParts(app, /^Show \d+ recipes/)).toEqual(["head", "toast", "button"]);
+    });
+  }
 });
 
 test("a sheet's title and Close stay put while it scrolls", async ({ app }) => {

@@ -1,5 +1,5 @@
-// OverlayLayer answers Android's Back, holds screen readers and shows toasts. This holds every
-// sheet and dialog to it, also one that no screen test opens.
+// OverlayLayer answers Android's Back and holds screen readers. This holds every sheet and dialog
+// to it, also one that no screen test opens.
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 

@@ -2,7 +2,7 @@
 import Trash from "@lucide/icons/icons/trash";
 import { fireEvent, render, screen, within } from "@testing-library/react-native";
 import { createRef, useImperativeHandle } from "react";
-import { AccessibilityInfo, DeviceEventEmitter, Platform } from "react-native";
+import { AccessibilityInfo, DeviceEventEmitter, Dimensions, Platform } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import Button from "../../src/components/controls/Button";
 import TapShield from "../../src/components/controls/TapShield";
@@ -107,6 +107,11 @@ describe("a toast", () => {
   const expectRaisedBy = (bottom) =>
     expect(screen.UNSAFE_getByProps({ role: "status" }).props.style).toContainEqual({ bottom });
 
+  function raiseKeyboardBy(points) {
+    const height = Platform.select({ ios: points, android: points - INSETS.bottom });
+    return happen(() => DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: { height } }));
+  }
+
   test("moves into an open sheet and out again, and its Undo works once", async () => {
     const onUndo = jest.fn();
     render(stage());
@@ -140,10 +145,30 @@ describe("a toast", () => {
     expectRaisedBy(102);
   });
 
+  test("gives way to a sheet's head, also one that the keyboard lifts", async () => {
+    const layOut = (words, height) =>
+      fireEvent(find(words), "layout", { nativeEvent: { layout: { y: 0, height } } });
+    const expectTop = (top) =>
+      expect(overlays()[0].findByProps({ role: "status" }).props.style).toContainEqual({ top });
+    Dimensions.set({ window: { width: 320, height: 600, scale: 2, fontScale: 1 } });
+    render(stage());
+    await present(Sheet, { title: "Choices" });
+    await happen(() => showToast("Added"));
+    fireEvent(screen.getByText("Choices"), "contentSizeChange", 320, 250);
+    layOut("Close", 50);
+    layOut("Added", 80);
+    expectTop(44);
+
+    await raiseKeyboardBy(300);
+    expectTop(600 - 300 - INSETS.bottom - 8 - 80);
+    // With no room between the two, the head counts for more. It now starts at 89.
+    await raiseKeyboardBy(400);
+    expectTop(89 + 50);
+  });
+
   test("clears the keyboard", async () => {
     render(stage());
-    const height = Platform.select({ ios: 324, android: 324 - INSETS.bottom });
-    await happen(() => DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: { height } }));
+    await raiseKeyboardBy(324);
     expectRaisedBy(332);
     await happen(() => DeviceEventEmitter.emit("keyboardDidHide", {}));
     expectRaisedBy(102);

@@ -7,6 +7,7 @@ import View from "../primitives/View";
 import Text from "../Text";
 import { useClose, useExit } from "./overlayContext";
 import OverlayLayer from "./OverlayLayer";
+import OverlayToast from "./OverlayToast";
 import Scrim from "./Scrim";
 
 /** A question. Closes with true for `yes`, and false for `no`, if there is one. */
@@ -47,6 +48,7 @@ export default function Dialog({ icon, title, message, yes, no, isDestructive = 
           </View>
         </ScrollView>
       </View>
+      <OverlayToast />
     </OverlayLayer>
   );
 }

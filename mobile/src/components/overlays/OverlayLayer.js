@@ -3,7 +3,6 @@ import { BackHandler } from "react-native";
 import { FILL_PARENT } from "../../theme/metrics";
 import View from "../primitives/View";
 import { useIsCovered } from "./overlayContext";
-import OverlayToast from "./OverlayToast";
 
 // Not a Modal: iOS drops a dialog or share sheet that opens while a Modal is leaving.
 export default function OverlayLayer({ label, onDismiss, children }) {
@@ -28,7 +27,6 @@ export default function OverlayLayer({ label, onDismiss, children }) {
       style={FILL_PARENT}
     >
       {children}
-      <OverlayToast />
     </View>
   );
 }

@@ -1,6 +1,5 @@
 import { Modal } from "react-native";
 import { useIsCovered } from "./overlayContext";
-import OverlayToast from "./OverlayToast";
 
 /**
  * Modal keeps the focus inside, answers Escape, and hands the focus back when it goes. Under another
@@ -11,7 +10,6 @@ export default function OverlayLayer({ label, onDismiss, children }) {
   return (
     <Modal transparent aria-label={label} aria-hidden={isCovered} onRequestClose={onDismiss}>
       {children}
-      <OverlayToast />
     </Modal>
   );
 }

@@ -11,7 +11,13 @@ const MOST_LINES = 3;
 const ACTION_WIDTH = 140;
 const LETTER_WIDTH = 7;
 
-export default function QuietToast({ text1: message, props: { actions }, isVisible, hide }) {
+export default function QuietToast({
+  text1: message,
+  props: { actions },
+  isVisible,
+  hide,
+  onHeight,
+}) {
   const styles = useStyles();
   const { isCramped, textScale } = useBreakpoints();
   const opacity = useGlide(isVisible ? 1 : 0);
@@ -27,7 +33,10 @@ export default function QuietToast({ text1: message, props: { actions }, isVisib
   }
 
   return (
-    <View style={styles.stage}>
+    <View
+      style={styles.stage}
+      onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}
+    >
       <Animated.View
         style={[
           styles.toast,

@@ -10,7 +10,9 @@ import { motionMs, SLIDE_MS } from "../../theme/motion";
 import ActionBar from "../layout/ActionBar";
 import View from "../primitives/View";
 import { useClose } from "./overlayContext";
+import OverlayToast from "./OverlayToast";
 import Scrim from "./Scrim";
+import { useSheetEdges } from "./useSheetEdges";
 
 const SLIDE = { duration: SLIDE_MS, easing: Easing.out(Easing.cubic) };
 const AT_ONCE = { ...SLIDE, duration: 1 };
@@ -18,6 +20,7 @@ const AT_ONCE = { ...SLIDE, duration: 1 };
 const FRAME_MS = 17;
 const MAX_WIDTH = 560;
 const FULL_HEIGHT = ["100%"];
+const GRIP = { height: 5, marginVertical: 10 };
 
 // A browser scrolls even a hidden overflow to reach the focus, and would shove a sheet that is still
 // sliding in out of place. A detached sheet has no such overflow, and ours is clipped instead.
@@ -69,6 +72,13 @@ export default function SheetFrame({
   const [isScrolled, setScrolled] = useState(false);
   const isHeld = IS_BROWSER && !isPlaced;
   const close = useClose();
+  const topInset = insets.top + SPACE.lg;
+  const footHeight = footer ? footerHeight : insets.bottom;
+  const { edges, onHeadLayout, onContentSizeChange } = useSheetEdges({
+    tall,
+    highestHeadTop: topInset + GRIP.height + 2 * GRIP.marginVertical,
+    footHeight,
+  });
 
   useEffect(() => {
     if (isClosing) sheet.current?.forceClose();
@@ -106,7 +116,7 @@ export default function SheetFrame({
             enableOverDrag={false}
             enablePanDownToClose={pullsAway}
             keyboardBlurBehavior="restore"
-            topInset={insets.top + SPACE.lg}
+            topInset={topInset}
             onChange={noteRest}
             onClose={() => close()}
             backgroundComponent={Ground}
@@ -123,21 +133,20 @@ export default function SheetFrame({
               stickyHeaderIndices={[0]}
               keyboardShouldPersistTaps="handled"
               onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+              onContentSizeChange={onContentSizeChange}
               style={IS_BROWSER && styles.focusClearance}
             >
-              <View style={[styles.head, isScrolled && styles.ruled]}>{head}</View>
-              <View
-                style={[
-                  styles.content,
-                  { paddingBottom: SPACE.md + (footer ? footerHeight : insets.bottom) },
-                ]}
-              >
+              <View style={[styles.head, isScrolled && styles.ruled]} onLayout={onHeadLayout}>
+                {head}
+              </View>
+              <View style={[styles.content, { paddingBottom: SPACE.md + footHeight }]}>
                 {children}
               </View>
             </BottomSheetScrollView>
           </BottomSheet>
         </FooterContext>
       </GestureHandlerRootView>
+      <OverlayToast sheet={edges} />
     </View>
   );
 }
@@ -155,10 +164,9 @@ const useStyles = themedStyles((palette) => ({
     pointerEvents: "none",
   },
   grip: {
+    ...GRIP,
     alignSelf: "center",
     width: 48,
-    height: 5,
-    marginVertical: 10,
     borderRadius: RADIUS.pill,
     backgroundColor: palette.edge,
   },

@@ -6,13 +6,11 @@ import View from "../primitives/View";
 import QuietToast from "./QuietToast";
 import { resumeToast } from "./showToast";
 
-const LOOKS = { quiet: (toast) => <QuietToast {...toast} /> };
-
 // Sliding in, a toast would pass over the buttons below it and catch a tap. It fades in instead.
 const NO_SLIDE = { type: "timing", duration: 0 };
 
 /** While it `isActive`, toasts show here: `offset` from the `edge`, which is "top" or "bottom". */
-export default function ToastPlace({ isActive, edge, offset }) {
+export default function ToastPlace({ isActive, edge, offset, onHeight }) {
   useEffect(() => {
     if (isActive) resumeToast();
   }, [isActive]);
@@ -21,7 +19,7 @@ export default function ToastPlace({ isActive, edge, offset }) {
     <View role="status" style={[styles.place, { [edge]: offset }]}>
       {isActive && (
         <Toast
-          config={LOOKS}
+          config={{ quiet: (toast) => <QuietToast {...toast} onHeight={onHeight} /> }}
           type="quiet"
           position={edge}
           // The library fixes its offsets when a toast appears, and avoids only the keyboard of iOS.
