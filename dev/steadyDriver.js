@@ -9,6 +9,18 @@ export function driveSteadily(page, url) {
   const hasCatalogOrFailed = async () =>
     (await readStored(page, "arrowroot.catalog")) !== null || driver.button("Retry").isVisible();
   let isRunning = false;
+  let lastScript;
+  page.on("request", (request) => {
+    if (request.resourceType() === "script") lastScript = request;
+  });
+
+  // A screen whose code is still on its way is blank, and quite still.
+  async function untilDrawn() {
+    const script = lastScript;
+    await (await script?.response())?.finished();
+    await untilStill(page);
+    if (script !== lastScript) await untilDrawn();
+  }
 
   async function launch(load) {
     if (isRunning) await untilStored(page);
@@ -27,7 +39,7 @@ export function driveSteadily(page, url) {
     /** Waits until all that the last action set off is stored and drawn. */
     async settle() {
       await untilStored(page);
-      await untilStill(page);
+      await untilDrawn();
     },
   };
 }

@@ -11,6 +11,9 @@ async function inPage({ quietFrames, mostFrames }) {
     });
     observer.disconnect();
   }
+  // React builds what is deferred in slices, which change nothing on the page until the last one.
+  // The browser runs a background task only once no other is waiting.
+  const idleness = () => scheduler.postTask(() => {}, { priority: "background" });
   const isFinishing = ({ playState, effect }) =>
     playState === "running" && effect.getTiming().iterations !== Infinity;
   const isArriving = (image) => {
@@ -30,6 +33,7 @@ async function inPage({ quietFrames, mostFrames }) {
   for (let frame = 0; quiet < quietFrames && frame < mostFrames; frame += 1) {
     quiet += 1;
     await nextFrame();
+    await idleness();
     if (document.getAnimations().some(isFinishing) || [...document.images].some(isArriving)) stir();
   }
   changes.disconnect();
