@@ -49,6 +49,12 @@ test.each([
   expect(recipeMessage(opened(dish), AS_WRITTEN, "us", null)).toContain(words);
 });
 
+test("a metric message with tablespoons says how large one is, as the screen does", () => {
+  const dish = opened(recipe("dish", [line("honey", "1 tbsp", "1 tbsp")]));
+  expect(recipeMessage(dish, AS_WRITTEN, "metric", null)).toContain("honey\nA tbsp is 15 ml");
+  expect(recipeMessage(dish, AS_WRITTEN, "us", null)).not.toContain("15 ml");
+});
+
 test("with only the required fields and no page, a message ends with its last step", () => {
   expect(recipeMessage(opened(plain(SOUP)), AS_WRITTEN, "us", null)).toMatch(
     /\nServes 4\n\nINGREDIENTS\n.*\n2\. Blend with the broth, water and butter\.$/s,

@@ -6,6 +6,7 @@ import {
   prepAndCookText,
   servesText,
   sizeCaveat,
+  spoonNote,
   stepText,
   withHeadings,
 } from "@arrowroot/recipe-rules/dish/recipeView";
@@ -17,6 +18,7 @@ const joined = (parts, separator) => parts.filter(Boolean).join(separator);
 export function recipeMessage(recipe, choice, units, pageUrl) {
   const { title, authorName, totalMin, servingNote, cookerNote, keeping, source } = recipe;
   const stages = prepAndCookText(recipe);
+  const lines = ingredientLines(recipe, choice, units);
   const bullet = (line) =>
     joined([`• ${lineText(line)}`, line.buyingNote, !choice.fat && line.swapText], "\n   ");
   const paragraphs = [
@@ -27,7 +29,7 @@ export function recipeMessage(recipe, choice, units, pageUrl) {
       servesText(recipe, choice),
       servingNote,
     ],
-    ["INGREDIENTS", ...withHeadings(ingredientLines(recipe, choice, units), bullet)],
+    ["INGREDIENTS", ...withHeadings(lines, bullet), spoonNote(lines, units)],
     [containsText(recipe, choice.fat), ...(recipe.cautions ?? [])],
     ...recipe.steps.map((step, index) => [
       ...(index === 0 ? ["STEPS", sizeCaveat(recipe, choice)] : []),
@@ -39,7 +41,7 @@ export function recipeMessage(recipe, choice, units, pageUrl) {
     [pageUrl],
   ];
   return joined(
-    paragraphs.map((lines) => joined(lines, "\n")),
+    paragraphs.map((paragraph) => joined(paragraph, "\n")),
     "\n\n",
   );
 }
