@@ -51,6 +51,10 @@ test("Clear takes the filters, with Undo, and never a child's allergy", async ({
   await app.sees("2 active");
   await app.press("Clear");
   await expect(app.overlay()).toContainText("Youngest: nut-free");
+  // A later choice ends the offer, even once that choice is taken back.
+  await app.checkbox("Portable").check();
+  await app.checkbox("Portable").uncheck();
+  await expect(app.button("Undo")).toBeHidden();
   await app.choose(/^Show /);
   await expect(app.resultCount).toHaveText(countText(site, "nut"));
 

@@ -11,6 +11,7 @@ export default function ClearFilters() {
   const store = useStore();
   const hasActive = useSelector((state) => selectActiveCount(state) > 0);
   const [cleared, setCleared] = useState(null);
+  if (cleared && hasActive) setCleared(null);
 
   function apply({ filters, freeOfFilter }) {
     store.dispatch(filtersChanged(filters));
@@ -26,11 +27,10 @@ export default function ClearFilters() {
     apply({ filters: NO_FILTERS, freeOfFilter: NO_FREE_OF_FILTER });
   }
 
-  const canUndo = cleared !== null && !hasActive;
   return (
     <TextButton
-      label={canUndo ? "Undo" : "Clear"}
-      onPress={canUndo ? () => apply(cleared) : clear}
+      label={cleared ? "Undo" : "Clear"}
+      onPress={cleared ? () => apply(cleared) : clear}
     />
   );
 }
