@@ -2,7 +2,8 @@
 // by the food's own weights between them. A unit of null counts pieces.
 
 const GRAMS_PER_OUNCE = 28.3495;
-const PARTS_OF_A_WHOLE = { leaf: 16, slice: 8, strip: 8, wedge: 6 };
+const MOST_GRAMS_OF_A_SPRIG = 5;
+const PARTS_OF_A_WHOLE = { leaf: 24, slice: 8, strip: 8, wedge: 6 };
 
 // In teaspoons, grams and pieces.
 const SIZES = {
@@ -27,8 +28,9 @@ export const withTrimmings = (grams, { edibleShare }) => grams / (edibleShare ??
 function gramsIn(unit, food) {
   const { kind, size } = SCALES.get(unit) ?? {};
   if (kind === "weight") return size;
-  // A lemon or a lettuce weighs `gramsEach` whole, where bacon weighs that by the slice.
-  const isWhole = food.plural || food.sold?.as === "head";
+  // A lemon, a lettuce or a sprig weighs `gramsEach` whole, where bacon weighs that by the slice.
+  const isHerb = food.sold?.as === "bunch" && food.gramsEach <= MOST_GRAMS_OF_A_SPRIG;
+  const isWhole = food.plural || food.sold?.as === "head" || isHerb;
   if (kind === "piece") return food.gramsEach / ((isWhole && PARTS_OF_A_WHOLE[unit]) || 1);
   return kind && withTrimmings((food.gramsPerCup * size) / SIZES.volume.cup, food);
 }

@@ -15,6 +15,11 @@ const NOTES = [
   ["peeled and sliced ⅛ inch (3 mm) thick", []],
   ["cut into large chunks, small leaves picked", []],
   ["chopped", []],
+  ["Chopped", []],
+  ["Meyer, zested", ["Meyer"]],
+  ["firm, such as Bosc or Anjou, cored", ["firm", "such as Bosc or Anjou"]],
+  ["dark, warmed", ["dark"]],
+  ["white and green parts, sliced", []],
   [null, []],
 ];
 

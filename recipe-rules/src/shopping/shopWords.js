@@ -9,6 +9,7 @@ const anyOf = (words) =>
 const DEGREE = anyOf("very, just, fully, slightly, not too, preferably, ideally, extra, medium");
 const QUALITY = anyOf(`
   ripe, overripe, unripe, underripe, firm, freckled, green, starting to yellow, tart, sweet, crisp,
+  hot, spicy, mild, cooking, oil-packed,
   seedless, curly, flat-leaf, crowns, small, large, jumbo, baby, thick, thin, thin spears,
   skinless, boneless, bone[- ]in, on the bone, skin[- ]on, shell[- ]on, lean, well marbled, dark meat, live,
   (?:thick|thin|cross|center)-cut, (?:un|cold-|hot-)?smoked, uncured, dry-packed, dry-roasted, raw,
@@ -21,11 +22,16 @@ const QUALITIES = new RegExp(
 );
 // "About 6 oz each", "1 inch thick", "20% fat".
 const SIZE = /^(about )?[\d¼½¾].*( each| thick|% fat|% lean)$/i;
+// "Meyer", "such as Bosc", "Dutch-process". A note may also open with a capital: "Chopped".
+const VARIETY =
+  /^(?:(?:such as|preferably|ideally) )?(?!\w+ed$|Optional)[A-Z][\w-]+(?: (?:or )?[A-Z][\w-]+)*$/;
+const COLOR = /^(dark|light|red|white|yellow|golden|purple|black)$/i;
 const ABOUT_BUYING = /\b(bought|sold|labell?ed|ask for|with no|sushi|sashimi|eat(ing|en) raw)\b/i;
 const ABOUT_SAFETY = /pasteuri[sz]ed/i;
 
 function wordsIn(clause) {
   if (ABOUT_BUYING.test(clause)) return [clause.replace(/^bought /i, "")];
+  if (VARIETY.test(clause) || COLOR.test(clause)) return [clause];
   return clause
     .split(" and ")
     .filter((words) => [QUALITIES, SIZE, ABOUT_SAFETY].some((kind) => kind.test(words)));
