@@ -29,6 +29,7 @@ apricot-juice: 48, 1.4, 11.1, 2, 0.4, 1, like SR 09021
 apricot-puree: 48, 1.4, 11.1, 2, 0.4, 1, like SR 09021
 arctic-char-fillet: 141, 19.9, 0, 0, 6.2, 51, like SR 15240
 arrowroot-starch: 357, 0.3, 88.2, 3.4, 0.1, 2, SR 20003
+artichoke-bottoms: 51, 2.9, 11.4, 5.7, 0.3, 296, like SR 11702
 artichoke-hearts: 51, 2.9, 11.4, 5.7, 0.3, 296, like SR 11702
 arugula: 25, 2.6, 3.6, 1.6, 0.7, 27, SR 11959
 asian-pear: 42, 0.5, 10.7, 3.6, 0.2, 0, SR 09340
@@ -42,7 +43,9 @@ baby-bok-choy: 13, 1.5, 2.2, 1, 0.2, 65, like SR 11116
 baby-carrot: 41, 0.9, 9.6, 2.8, 0.2, 69, like SR 11124
 baby-eggplant: 25, 1, 5.9, 3, 0.2, 2, like SR 11209
 baby-fennel-bulb: 31, 1.2, 7.3, 3.1, 0.2, 52, like SR 11957
+baby-kale: 49, 4.3, 8.8, 3.6, 0.9, 38, like SR 11233
 baby-leek: 61, 1.5, 14.2, 1.8, 0.3, 20, like SR 11246
+baby-red-potato: 70, 1.9, 15.9, 1.7, 0.1, 18, like SR 11355
 baby-spinach: 23, 2.9, 3.6, 2.2, 0.4, 79, like SR 11457
 baby-turnip: 28, 0.9, 6.4, 1.8, 0.1, 67, like SR 11564
 baby-zucchini: 17, 1.2, 3.1, 1, 0.3, 8, like SR 11477
@@ -76,17 +79,21 @@ beef-tallow: 902, 0, 0, 0, 100, 0, SR 04001
 beef-tenderloin: 247, 19.6, 0, 0, 18.2, 50, SR 13917
 beef-tongue: 224, 14.9, 3.7, 0, 16.1, 69, SR 13339
 beef-tripe: 85, 12.1, 0, 0, 3.7, 97, SR 13341
+beefsteak-tomato: 18, 0.9, 3.9, 1.2, 0.2, 5, like SR 11529
 beet: 43, 1.6, 9.6, 2.8, 0.2, 78, SR 11080
 beet-greens: 22, 2.2, 4.3, 3.7, 0.1, 226, SR 11086
 belgian-endive: 17, 0.9, 4, 3.1, 0.1, 2, SR 11151
 berbere: 282, 13.5, 49.7, 34.8, 14.3, 2867, like SR 02009
 bitter-melon: 17, 1, 3.7, 2.8, 0.2, 5, SR 11024
+bitter-orange: 47, 0.9, 11.8, 2.4, 0.1, 0, like SR 09200
+bitter-orange-juice: 45, 0.7, 10.4, 0.2, 0.2, 1, like SR 09206
 black-cod-fillet: 195, 13.4, 0, 0, 15.3, 56, SR 15074
 black-cumin-seeds: 375, 17.8, 44.2, 10.5, 22.3, 168, like SR 02014
 black-mustard-seeds: 508, 26.1, 28.1, 12.2, 36.2, 13, like SR 02024
 black-olive: 115, 0.8, 6.3, 3.2, 10.7, 735, SR 09193
 black-pepper: 251, 10.4, 64, 25.3, 3.3, 20, SR 02030
 black-peppercorns: 251, 10.4, 64, 25.3, 3.3, 20, SR 02030
+black-radish: 16, 0.7, 3.4, 1.6, 0.1, 39, like SR 11429
 black-salt: 0, 0, 0, 0, 0, 38758, like SR 02047
 black-sesame-seeds: 573, 17.7, 23.4, 11.8, 49.7, 11, like SR 12023
 black-trumpet-mushrooms: 38, 1.5, 6.9, 3.8, 0.5, 9, like SR 11239
@@ -102,17 +109,22 @@ bok-choy: 13, 1.5, 2.2, 1, 0.2, 65, SR 11116
 bone-in-chicken-breast: 172, 20.9, 0, 0, 9.2, 63, SR 05057
 bone-in-chicken-pieces: 215, 18.6, 0, 0, 15.1, 70, like SR 05006
 bone-in-chicken-thigh: 221, 16.5, 0.2, 0, 16.6, 81, SR 05091
+bone-in-ham: 163, 16.6, 3.8, 1.3, 8.6, 1143, like SR 07029
+bone-in-lamb-shoulder: 244, 17.1, 0, 0, 19, 63, like SR 17242
 bone-in-pork-chop: 170, 20.7, 0, 0, 9, 55, SR 10036
+bone-in-pork-shoulder: 186, 17.4, 0, 0, 12.4, 61, like SR 10080
 boneless-beef-short-rib: 388, 14.4, 0, 0, 36.2, 49, like SR 13147
 boneless-chicken-thigh: 121, 19.7, 0, 0, 4.1, 95, SR 05096
 boneless-leg-of-lamb: 209, 18.5, 0, 0, 14.4, 57, SR 17230
 boneless-pork-chop: 155, 21.6, 0, 0, 6.9, 48, SR 10062
 borage: 21, 1.8, 3.1, 0, 0.7, 80, SR 11613
 bosc-pear: 67, 0.4, 16.1, 3.1, 0.1, 1, SR 09414
+boysenberries: 43, 1.4, 9.6, 5.3, 0.5, 1, like SR 09042
 brandy: 231, 0, 0, 0, 0, 1, SR 14037
 brazil-nuts: 659, 14.3, 11.7, 7.5, 67.1, 3, SR 12078
 bresaola: 153, 31.1, 2.8, 0, 1.9, 2790, like SR 13350
 brewed-coffee: 1, 0.1, 0, 0, 0, 2, SR 14209
+brewed-espresso: 9, 0.1, 1.7, 0, 0.2, 14, SR 14210
 brewed-tea: 1, 0, 0.3, 0, 0, 3, SR 14355
 brill-fillet: 95, 16.1, 0, 0, 3, 150, like SR 15129
 broccoli: 34, 2.8, 6.6, 2.6, 0.4, 33, SR 11090
@@ -155,6 +167,7 @@ canola-oil: 884, 0, 0, 0, 100, 0, SR 04582
 cantaloupe: 34, 0.8, 8.2, 0.9, 0.2, 16, SR 09181
 caper-berry: 23, 2.4, 4.9, 3.2, 0.9, 2348, like SR 02054
 capers: 23, 2.4, 4.9, 3.2, 0.9, 2348, SR 02054
+capon: 130, 18.3, 1.4, 0, 5.2, 77, SR 05137
 caraway-seeds: 333, 19.8, 49.9, 38, 14.6, 17, SR 02005
 cardamom-pod: 311, 10.8, 68.5, 28, 6.7, 18, like SR 02006
 cardamom-seeds: 311, 10.8, 68.5, 28, 6.7, 18, SR 02006
@@ -220,6 +233,7 @@ cilantro: 23, 2.1, 3.7, 2.8, 0.5, 46, SR 11165
 cinnamon-stick: 247, 4, 80.6, 53.1, 1.2, 10, like SR 02010
 cipollini-onion: 40, 1.1, 9.3, 1.7, 0.1, 4, like SR 11282
 clam-juice: 2, 0.4, 0.1, 0, 0, 215, like SR 15162
+clam-meat: 86, 14.7, 3.6, 0, 1, 601, like SR 15157
 clams: 86, 14.7, 3.6, 0, 1, 601, SR 15157
 clementine: 47, 0.8, 12, 1.7, 0.1, 1, SR 09433
 coarse-mustard: 60, 3.7, 5.8, 4, 3.3, 1104, like SR 02046
@@ -243,6 +257,7 @@ cod-steak: 82, 17.8, 0, 0, 0.7, 54, SR 15015
 coffee-extract: 288, 0.1, 12.7, 0, 0.1, 9, like SR 02050
 coleslaw-mix: 25, 1.3, 5.8, 2.5, 0.1, 18, like SR 11109
 collard-greens: 32, 3, 5.4, 4, 0.6, 17, SR 11161
+cooked-beet: 44, 1.7, 10, 2, 0.2, 77, SR 11081
 cooked-chestnuts: 245, 3.2, 53, 5.1, 2.2, 2, SR 12167
 cooked-chicken: 190, 28.9, 0, 0, 7.4, 86, SR 05013
 cooked-lobster-meat: 89, 19, 0, 0, 0.9, 486, SR 15148
@@ -252,8 +267,10 @@ cooked-shrimp: 99, 24, 0.2, 0, 0.3, 111, SR 15271
 cooked-turkey: 159, 29.1, 0, 0, 3.8, 101, SR 05168
 coriander-seeds: 298, 12.4, 55, 41.9, 17.8, 35, SR 02013
 corned-beef: 251, 18.2, 0.5, 0, 19, 973, SR 13347
+corned-beef-brisket: 198, 14.7, 0.1, 0, 14.9, 1217, SR 13346
 cornichon: 12, 0.5, 2.4, 1, 0.3, 809, like SR 11937
 cornish-hen: 200, 17.1, 0, 0, 14, 61, SR 05307
+country-ham: 195, 27.8, 0.3, 0, 8.3, 2695, like SR 10141
 country-style-pork-ribs: 189, 19.3, 0, 0, 11.8, 63, SR 10204
 crab-apple: 76, 0.4, 19.9, 0, 0.3, 1, SR 09077
 crab-claw: 97, 19.4, 0, 0, 1.5, 1072, like SR 15137
@@ -279,6 +296,7 @@ daikon: 18, 0.6, 4.1, 1.6, 0.1, 21, SR 11430
 damson: 46, 0.7, 11.4, 1.4, 0.3, 0, like SR 09279
 dandelion-greens: 45, 2.7, 9.2, 3.5, 0.7, 76, SR 11207
 dashi: 16, 2.3, 0, 0, 0.8, 156, like SR 06174
+deglet-noor-date: 282, 2.5, 75, 8, 0.4, 2, SR 09087
 delicata-squash: 34, 0.9, 8.6, 1.5, 0.1, 4, like SR 11643
 dessert-wine: 160, 0.2, 13.7, 0, 0, 9, SR 14057
 dijon-mustard: 60, 3.7, 5.8, 4, 3.3, 1104, like SR 02046
@@ -294,13 +312,16 @@ dried-cherries: 299, 3.1, 79.2, 3.7, 0.5, 11, like SR 09298
 dried-chervil: 237, 23.2, 49.1, 11.3, 3.9, 83, SR 02008
 dried-chipotle-chili: 324, 10.6, 69.9, 28.7, 5.8, 91, like SR 11962
 dried-chives: 311, 21.2, 64.3, 26.2, 3.5, 70, SR 11615
+dried-cilantro: 279, 21.9, 52.1, 10.4, 4.8, 211, SR 02012
 dried-cranberries: 308, 0.2, 82.8, 5.3, 1.1, 5, like SR 09079
 dried-currants: 283, 4.1, 74.1, 6.8, 0.3, 8, SR 09085
 dried-dill: 253, 20, 55.8, 13.6, 4.4, 208, SR 02017
 dried-fig: 249, 3.3, 63.9, 9.8, 0.9, 10, SR 09094
 dried-guajillo-chili: 281, 11.9, 51.4, 21.6, 8.2, 43, like SR 11978
+dried-kashmiri-chili: 324, 10.6, 69.9, 28.7, 5.8, 91, like SR 11962
 dried-marjoram: 271, 12.7, 60.6, 40.3, 7, 77, SR 02023
 dried-mint: 285, 19.9, 52, 29.8, 6, 344, SR 02066
+dried-mulato-chili: 281, 11.9, 51.4, 21.6, 8.2, 43, like SR 11978
 dried-mushrooms: 296, 9.6, 75.4, 11.5, 1, 13, like SR 11268
 dried-new-mexico-chili: 345, 12.3, 51.1, 26.8, 15.8, 89, like SR 11982
 dried-oregano: 265, 9, 68.9, 42.5, 4.3, 25, SR 02027
@@ -357,6 +378,7 @@ flounder-fillet: 70, 12.4, 0, 0, 1.9, 296, SR 15028
 fresh-anchovy: 131, 20.4, 0, 0, 4.8, 104, SR 15001
 fresh-basil: 23, 3.1, 2.6, 1.6, 0.6, 4, SR 02044
 fresh-basil-leaf: 23, 3.1, 2.6, 1.6, 0.6, 4, SR 02044
+fresh-chestnuts: 196, 1.6, 44.2, 0, 1.2, 2, SR 12098
 fresh-chili: 40, 1.9, 8.8, 1.5, 0.4, 9, SR 11819
 fresh-chorizo: 346, 14.2, 0.7, 0, 31.3, 731, like SR 07036
 fresh-dill: 43, 3.5, 7, 2.1, 1.1, 61, SR 02045
@@ -374,9 +396,11 @@ fresh-sardine: 158, 18, 0, 0, 9, 90, like SR 15039
 fresh-tarragon: 44, 3.3, 8.4, 6.8, 0.7, 30, like SR 02065
 fresh-thyme: 101, 5.6, 24.4, 14, 1.7, 9, SR 02049
 fresh-turmeric: 80, 1.8, 17.8, 2, 0.8, 13, like SR 11216
+fresh-water-chestnuts: 97, 1.4, 23.9, 3, 0.1, 14, SR 11588
 fresh-yeast: 105, 8.4, 18.1, 8.1, 1.9, 30, SR 18374
 fresno-chili: 40, 1.9, 8.8, 1.5, 0.4, 9, SR 11819
 frisee: 17, 1.2, 3.4, 3.1, 0.2, 22, SR 11213
+frozen-artichoke-hearts: 38, 2.6, 7.8, 3.9, 0.4, 47, SR 11009
 frozen-banana: 89, 1.1, 22.8, 2.6, 0.3, 1, SR 09040
 frozen-blackberries: 64, 1.2, 15.7, 5, 0.4, 1, SR 09048
 frozen-blueberries: 51, 0.4, 12.2, 2.7, 0.6, 1, SR 09054
@@ -391,6 +415,7 @@ frozen-peaches: 39, 0.9, 9.5, 1.5, 0.3, 0, SR 09236
 frozen-pearl-onions: 40, 1.1, 9.3, 1.7, 0.1, 4, like SR 11282
 frozen-pineapple: 50, 0.5, 13.1, 1.4, 0.1, 1, like SR 09266
 frozen-raspberries: 52, 1.2, 11.9, 6.5, 0.7, 1, SR 09518
+frozen-rhubarb: 21, 0.9, 4.5, 1.8, 0.2, 4, like SR 09307
 frozen-spinach: 29, 3.6, 4.2, 2.9, 0.6, 74, SR 11463
 frozen-strawberries: 35, 0.4, 9.1, 2.1, 0.1, 2, SR 09318
 gai-lan: 30, 1.2, 4.7, 2.6, 0.8, 7, SR 11994
@@ -401,6 +426,7 @@ garam-masala: 325, 14.3, 55.8, 53.2, 14, 52, like SR 02015
 garden-cress: 32, 2.6, 5.5, 1.1, 0.7, 14, SR 11203
 garlic: 149, 6.4, 33.1, 2.1, 0.5, 17, SR 11215
 garlic-chives: 30, 3.3, 4.3, 2.5, 0.7, 3, like SR 11156
+garlic-flakes: 349, 8.9, 83.3, 9.2, 0.5, 21, like SR 11284
 garlic-infused-olive-oil: 884, 0, 0, 0, 100, 2, like SR 04053
 garlic-paste: 149, 6.4, 33.1, 2.1, 0.5, 17, like SR 11215
 garlic-powder: 331, 16.6, 72.7, 9, 0.7, 60, SR 02020
@@ -437,9 +463,11 @@ green-olive: 145, 1, 3.8, 3.3, 15.3, 1556, SR 09195
 green-papaya: 43, 0.5, 10.8, 1.7, 0.3, 8, like SR 09226
 green-peppercorns: 251, 10.4, 64, 25.3, 3.3, 20, like SR 02030
 green-plantain: 145, 1.2, 33.6, 2.5, 0.7, 0, FDC 2710818
+green-tomato: 23, 1.2, 5.1, 1.1, 0.2, 13, SR 11527
 greengage: 46, 0.7, 11.4, 1.4, 0.3, 0, like SR 09279
 ground-allspice: 263, 6.1, 72.1, 21.6, 8.7, 77, SR 02001
 ground-ancho-chili: 281, 11.9, 51.4, 21.6, 8.2, 43, like SR 11978
+ground-anise: 337, 17.6, 50, 14.6, 15.9, 16, like SR 02002
 ground-beef: 254, 17.2, 0, 0, 20, 66, SR 23572
 ground-bison: 223, 18.7, 0, 0, 15.9, 66, SR 17330
 ground-caraway: 333, 19.8, 49.9, 38, 14.6, 17, SR 02005
@@ -500,6 +528,7 @@ honey: 304, 0.3, 82.4, 0.2, 0, 4, SR 19296
 honeydew-melon: 36, 0.5, 9.1, 0.8, 0.1, 18, SR 09184
 hot-paprika: 282, 14.1, 54, 34.9, 12.9, 68, like SR 02028
 hot-sauce: 11, 0.5, 1.8, 0.3, 0.4, 2643, SR 06168
+hot-smoked-salmon: 117, 18.3, 0, 0, 4.3, 672, like SR 15077
 huckleberries: 57, 0.7, 14.5, 2.4, 0.3, 1, like SR 09050
 ice: 0, 0, 0, 0, 0, 4, SR 14411
 ice-cube: 0, 0, 0, 0, 0, 4, like SR 14411
@@ -564,6 +593,7 @@ lime-zest: 47, 1.5, 16, 10.6, 0.3, 6, like SR 09156
 ling-fillet: 87, 19, 0, 0, 0.6, 135, SR 15044
 little-gem-lettuce: 17, 1.2, 3.3, 2.1, 0.3, 8, like SR 11251
 lobster-tail: 77, 16.5, 0, 0, 0.8, 423, SR 15147
+long-green-chili: 32, 1.7, 6.7, 3.7, 0.4, 10, like SR 11977
 lotus-root: 74, 2.6, 17.2, 4.9, 0.1, 40, SR 11254
 lumpfish-roe: 264, 24.6, 4, 0, 17.9, 1500, like SR 15012
 lychee: 66, 0.8, 16.5, 1.3, 0.4, 1, SR 09164
@@ -584,6 +614,7 @@ merguez-sausage: 346, 14.3, 0.7, 0, 31.3, 731, like SR 07036
 mezcal: 231, 0, 0, 0, 0, 1, like SR 14037
 microgreens: 25, 2.6, 3.6, 1.6, 0.7, 27, like SR 11959
 mini-sweet-pepper: 31, 1, 6, 2.1, 0.3, 4, like SR 11821
+mixed-bell-pepper: 31, 1, 6, 2.1, 0.3, 4, like SR 11821
 mixed-berries: 43, 1.4, 9.6, 5.3, 0.5, 1, like SR 09042
 mixed-dried-fruit: 299, 3.1, 79.2, 3.7, 0.5, 11, like SR 09298
 mixed-mushrooms: 22, 3.1, 3.3, 1, 0.3, 5, like SR 11260
@@ -595,6 +626,7 @@ mixed-tree-nuts: 615, 15.5, 22.3, 5.5, 56.2, 11, like SR 12138
 mizuna: 27, 2.9, 4.7, 3.2, 0.4, 20, like SR 11270
 monkfish-fillet: 76, 14.5, 0, 0, 1.5, 18, SR 15054
 morel-mushroom: 31, 3.1, 5.1, 2.8, 0.6, 21, SR 11240
+mushroom-powder: 296, 9.6, 75.4, 11.5, 1, 13, like SR 11268
 mussels: 86, 11.9, 3.7, 0, 2.2, 286, SR 15164
 mustard-greens: 27, 2.9, 4.7, 3.2, 0.4, 20, SR 11270
 mustard-oil: 884, 0, 0, 0, 100, 0, SR 04583
@@ -805,6 +837,7 @@ shishito-pepper: 20, 0.9, 4.6, 1.7, 0.2, 3, like SR 11333
 shredded-coconut: 660, 6.9, 23.6, 16.3, 64.5, 37, SR 12108
 shrimp: 85, 20.1, 0, 0, 0.5, 119, SR 15270
 shrimp-paste: 150, 28, 4, 0, 2, 12000, estimate
+shucked-oyster: 81, 9.4, 5, 0, 2.3, 106, like SR 15171
 sirloin-steak: 201, 20.3, 0, 0, 12.7, 52, SR 13929
 skate-wing: 82, 17.8, 0, 0, 0.7, 54, like SR 15015
 skirt-steak: 187, 20.4, 0, 0, 11.7, 64, SR 23217
@@ -818,6 +851,7 @@ smoked-haddock: 116, 25.2, 0, 0, 1, 763, SR 15035
 smoked-paprika: 282, 14.1, 54, 34.9, 12.9, 68, like SR 02028
 smoked-salmon: 117, 18.3, 0, 0, 4.3, 672, SR 15077
 smoked-sea-salt: 0, 0, 0, 0, 0, 38758, SR 02047
+smoked-turkey: 106, 14.8, 2.2, 0, 3.8, 898, like SR 07081
 snail: 90, 16.1, 2, 0, 1.4, 70, SR 90560
 snapper-fillet: 100, 20.5, 0, 0, 1.3, 64, SR 15101
 soft-shell-crab: 87, 18.1, 0, 0, 1.1, 293, like SR 15139
@@ -901,6 +935,7 @@ turkey-wing: 197, 20.2, 0, 0, 12.3, 55, SR 05195
 turnip: 28, 0.9, 6.4, 1.8, 0.1, 67, SR 11564
 turnip-greens: 32, 1.5, 7.1, 3.2, 0.3, 40, SR 11568
 unsweetened-chocolate: 642, 14.3, 28.4, 16.6, 52.3, 24, SR 19078
+untoasted-sesame-oil: 884, 0, 0, 0, 100, 0, like SR 04058
 urfa-pepper: 318, 12, 56.6, 27.2, 17.3, 30, like SR 02031
 vanilla-extract: 288, 0.1, 12.7, 0, 0.1, 9, SR 02050
 veal-breast: 208, 17.5, 0, 0, 14.8, 71, SR 17271
@@ -926,6 +961,7 @@ water-spinach: 19, 2.6, 3.1, 2.1, 0.2, 113, SR 11503
 watercress: 11, 2.3, 1.3, 0.5, 0.1, 41, SR 11591
 watermelon: 30, 0.6, 7.5, 0.4, 0.1, 1, SR 09326
 watermelon-juice: 30, 0.6, 7.5, 0.4, 0.1, 1, like SR 09326
+watermelon-radish: 16, 0.7, 3.4, 1.6, 0.1, 39, like SR 11429
 waxy-potato: 70, 1.9, 15.9, 1.7, 0.1, 18, like SR 11355
 whelk: 137, 23.8, 7.8, 0, 0.4, 206, SR 15177
 white-balsamic-vinegar: 88, 0.5, 17, 0, 0, 23, like SR 02069
@@ -943,6 +979,7 @@ whole-brill: 95, 16.1, 0, 0, 3, 150, like SR 15129
 whole-chicken: 215, 18.6, 0, 0, 15.1, 70, SR 05006
 whole-chicken-leg: 214, 16.4, 0.2, 0, 15.9, 84, SR 05075
 whole-clove: 274, 6, 65.5, 33.9, 13, 277, like SR 02011
+whole-cooked-lobster: 89, 19, 0, 0, 0.9, 486, SR 15148
 whole-crab: 86, 17.4, 0.7, 0, 1, 295, SR 15143
 whole-duck: 404, 11.5, 0, 0, 39.3, 63, SR 05139
 whole-goose: 371, 15.9, 0, 0, 33.6, 73, SR 05146
@@ -957,10 +994,12 @@ whole-sea-bass: 97, 18.4, 0, 0, 2, 68, SR 15091
 whole-sea-bream: 97, 18.4, 0, 0, 2, 68, like SR 15091
 whole-snapper: 100, 20.5, 0, 0, 1.3, 64, SR 15101
 whole-sole: 70, 12.4, 0, 0, 1.9, 296, SR 15028
+whole-striped-bass: 97, 17.7, 0, 0, 2.3, 69, SR 15004
 whole-trout: 141, 19.9, 0, 0, 6.2, 51, SR 15240
 whole-turbot: 95, 16.1, 0, 0, 3, 150, SR 15129
 whole-turkey: 143, 21.6, 0.1, 0, 5.6, 112, SR 05165
 wild-boar: 122, 21.5, 0, 0, 3.3, 0, SR 17158
+wild-duck: 211, 17.4, 0, 0, 15.2, 56, SR 05144
 wild-garlic: 30, 3.3, 4.3, 2.5, 0.7, 3, like SR 11156
 wine-vinegar: 19, 0, 0.3, 0, 0, 8, SR 02068
 winter-melon: 13, 0.4, 3, 2.9, 0.2, 111, SR 11593

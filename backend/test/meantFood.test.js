@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { takeWords } from "../src/publish/lines/lineWords.js";
+import { takeWords } from "../src/publish/lines/words/lineWords.js";
 import { readRealLine, realFoods } from "./support/foods.js";
 
 for (const [typed, name, note] of [
@@ -42,7 +42,7 @@ for (const [typed, message] of [
   ["1 bunch ground coriander", /^'bunch'/],
   ["2 sheets gelatin powder", /^'sheet'/],
   ["1 tsp cumin, whole", /Did you mean cumin seeds\?/],
-  ["1 tsp garlic, powdered", /Did you mean garlic powder\?/],
+  ["1 tsp garlic, powdered", /Did you mean garlic powder/],
   ["1 cup dried cranberries, fresh", /^'fresh'/],
   ["1 cup cranberries, fresh or dried", /^'dried'/],
   ["1 cup cranberries, rinsed, dried", /dried cranberries\? .* write 'then dried'/],

@@ -136,7 +136,8 @@
 
 - name: cocoa powder
   id: cocoa-powder
-  spellings: [unsweetened cocoa powder, cocoa, cacao powder, dark cocoa powder, black cocoa powder, baking cocoa, Dutch cocoa, dark cocoa, dark unsweetened cocoa powder]
+  spellings: [unsweetened cocoa powder, cocoa, cacao powder, baking cocoa]
+  sorts: [dark cocoa powder, black cocoa powder, Dutch cocoa, dark cocoa, dark unsweetened cocoa powder]
   otherNames: [cacao]
   aisle: Baking
   classes: none
@@ -263,7 +264,8 @@
 
 - name: honey
   id: honey
-  spellings: [raw honey, runny honey, clear honey, liquid honey, dark honey, blossom honey, heather honey, light-colored honey, thyme honey, lavender honey, manuka honey, orange blossom honey]
+  spellings: [raw honey, runny honey, clear honey, liquid honey]
+  sorts: [dark honey, blossom honey, heather honey, light-colored honey, thyme honey, lavender honey, manuka honey, orange blossom honey]
   aisle: Baking
   classes: [sweetener]
   families: [honey]
@@ -273,7 +275,8 @@
 
 - name: maple syrup
   id: maple-syrup
-  spellings: [pure maple syrup, dark maple syrup, amber maple syrup]
+  spellings: [pure maple syrup]
+  sorts: [dark maple syrup, amber maple syrup]
   short: [maple, syrup]
   aisle: Baking
   classes: [sweetener]
@@ -516,7 +519,6 @@
 
 - name: coffee extract
   id: coffee-extract
-  spellings: [coffee essence]
   short: [extract]
   aisle: Baking
   classes: none

@@ -132,6 +132,17 @@
   cup: 218 g
   liquid: true
 
+- name: untoasted sesame oil
+  id: untoasted-sesame-oil
+  spellings: [cold-pressed sesame oil, light sesame oil, unrefined sesame oil]
+  short: [oil]
+  aisle: Oils & Vinegars
+  classes: [sesame]
+  families: [sesame]
+  fodmap: low
+  cup: 218 g
+  liquid: true
+
 - name: walnut oil
   id: walnut-oil
   short: [oil]
@@ -156,6 +167,7 @@
 - name: lard
   id: lard
   spellings: [pork lard]
+  sorts: [leaf lard]
   otherNames: [pork fat, pork dripping]
   short: [fat]
   aisle: Oils & Vinegars
@@ -260,7 +272,7 @@
 
 - name: canola oil
   id: canola-oil
-  spellings: [rapeseed oil]
+  spellings: [rapeseed oil, rape seed oil]
   otherNames: [neutral oil, cooking oil]
   short: [oil]
   aisle: Oils & Vinegars

@@ -47,6 +47,7 @@
   fodmap: low
   cup: 200 g
   each: 80 g
+  otherSizes: [Key]
   edible: 84%
   sold: piece
 
@@ -79,7 +80,22 @@
 - name: orange
   id: orange
   plural: oranges
-  spellings: [navel orange]
+  spellings: [navel orange, juice orange]
+  short: [orange juice, orange zest, juice, zest]
+  aisle: Produce
+  classes: none
+  families: [citrus, orange]
+  fodmap: 130 g
+  fodmapTypes: [fructose]
+  cup: 180 g
+  each: 180 g
+  edible: 73%
+  sold: piece
+
+- name: bitter orange
+  id: bitter-orange
+  plural: bitter oranges
+  spellings: [Seville orange, sour orange]
   short: [orange juice, orange zest, juice, zest]
   aisle: Produce
   classes: none
@@ -93,7 +109,8 @@
 
 - name: orange juice
   id: orange-juice
-  spellings: [fresh orange juice, blood orange juice, bitter orange juice]
+  spellings: [fresh orange juice]
+  sorts: [blood orange juice]
   short: [orange, juice]
   aisle: Produce
   classes: none
@@ -105,9 +122,24 @@
   partOf: orange
   yield: 5 tbsp
 
+- name: bitter orange juice
+  id: bitter-orange-juice
+  spellings: [Seville orange juice, sour orange juice]
+  short: [orange, juice]
+  aisle: Produce
+  classes: none
+  families: [citrus, orange]
+  fodmap: 72 g
+  fodmapTypes: [fructose]
+  cup: 248 g
+  liquid: true
+  partOf: bitter-orange
+  yield: 5 tbsp
+
 - name: orange zest
   id: orange-zest
-  spellings: [orange rind, fresh orange peel, pared orange zest, blood orange zest]
+  spellings: [orange rind, fresh orange peel, pared orange zest]
+  sorts: [blood orange zest]
   otherNames: [orange peel]
   short: [orange, zest]
   aisle: Produce
@@ -122,7 +154,7 @@
 - name: grapefruit
   id: grapefruit
   plural: grapefruits
-  spellings: [pink grapefruit, ruby grapefruit]
+  sorts: [pink grapefruit, ruby grapefruit]
   short: [juice]
   aisle: Produce
   classes: none
@@ -172,6 +204,7 @@
   fodmap: high
   cup: 140 g
   each: 200 g
+  otherSizes: [Seckel]
   edible: 90%
   sold: weight
 
@@ -205,7 +238,7 @@
 - name: plum
   id: plum
   plural: plums
-  spellings: [prune plum]
+  sorts: [prune plums]
   short: [fruit]
   aisle: Produce
   classes: none
@@ -213,13 +246,15 @@
   fodmap: high
   cup: 165 g
   each: 70 g
+  otherSizes: [prune, Italian]
   edible: 94%
   sold: weight
 
 - name: cherries
   id: cherries
   plural: cherries
-  spellings: [sweet cherries, black cherries, dark cherries]
+  spellings: [sweet cherries]
+  sorts: [black cherries, dark cherries]
   short: [fruit]
   aisle: Produce
   classes: none
@@ -352,7 +387,8 @@
 - name: cantaloupe
   id: cantaloupe
   plural: cantaloupe
-  spellings: [Charentais melon]
+  spellings: [canteloupe]
+  sorts: [Charentais melon]
   otherNames: [rockmelon, melon]
   short: [melon, fruit]
   aisle: Produce
@@ -425,6 +461,19 @@
   sold: pack of 6 oz
   soldMetric: pack of 150 g
 
+- name: boysenberries
+  id: boysenberries
+  plural: boysenberries
+  short: [berries, fruit]
+  aisle: Produce
+  classes: none
+  families: [berries, blackberries]
+  fodmap: high
+  cup: 144 g
+  each: 6 g
+  sold: pack of 6 oz
+  soldMetric: pack of 150 g
+
 - name: cranberries
   id: cranberries
   plural: cranberries
@@ -467,6 +516,16 @@
   edible: 75%
   sold: weight
 
+- name: frozen rhubarb
+  id: frozen-rhubarb
+  short: [fruit]
+  aisle: Frozen
+  classes: none
+  families: [rhubarb]
+  fodmap: 150 g
+  fodmapTypes: [oligosaccharides]
+  cup: 122 g
+
 - name: Medjool date
   id: medjool-date
   plural: Medjool dates
@@ -482,10 +541,25 @@
   edible: 92%
   sold: weight
 
+- name: Deglet Noor date
+  id: deglet-noor-date
+  plural: Deglet Noor dates
+  short: [date]
+  aisle: Produce
+  forms: [dried]
+  classes: none
+  families: [date, dried fruit]
+  fodmap: high
+  cup: 147 g
+  each: 8 g
+  edible: 92%
+  sold: weight
+
 - name: raisins
   id: raisins
   plural: raisins
   spellings: [dark raisins, black raisins, brown raisins]
+  sorts: [muscatel raisins, Muscat raisins]
   otherNames: [dried grapes]
   short: [fruit]
   aisle: Baking
@@ -539,7 +613,7 @@
 - name: dried fig
   id: dried-fig
   plural: dried figs
-  spellings: [dried Mission fig, dried black Mission fig]
+  sorts: [dried Mission figs, dried black Mission figs]
   short: [fig, fruit]
   aisle: Baking
   classes: none
@@ -547,6 +621,7 @@
   fodmap: high
   cup: 149 g
   each: 10 g
+  otherSizes: [large]
   sold: weight
 
 - name: dried cranberries
@@ -619,7 +694,8 @@
 - name: fresh fig
   id: fresh-fig
   plural: fresh figs
-  spellings: [fig, black fig, Black Mission fig]
+  spellings: [fig]
+  sorts: [black figs, Black Mission figs]
   short: [fruit]
   aisle: Produce
   classes: none
@@ -659,7 +735,7 @@
 - name: grapes
   id: grapes
   plural: grapes
-  spellings: [red grapes, green grapes, black grapes]
+  sorts: [red grapes, green grapes, black grapes]
   short: [fruit]
   aisle: Produce
   classes: none
@@ -673,7 +749,7 @@
 - name: clementine
   id: clementine
   plural: clementines
-  spellings: [mandarin, mandarin orange, satsuma]
+  sorts: [mandarins, mandarin oranges, satsumas]
   short: [fruit]
   aisle: Produce
   classes: none
@@ -742,7 +818,7 @@
 - name: persimmon
   id: persimmon
   plural: persimmons
-  spellings: [Fuyu persimmon]
+  sorts: [Fuyu persimmons]
   otherNames: [sharon fruit, kaki]
   short: [fruit]
   aisle: Produce
@@ -835,7 +911,7 @@
 
 - name: dried cherries
   id: dried-cherries
-  spellings: [dried tart cherries, dried sour cherries]
+  sorts: [dried tart cherries, dried sour cherries]
   short: [cherries, fruit]
   aisle: Baking
   classes: none
@@ -1039,7 +1115,8 @@
 
 - name: sour cherries
   id: sour-cherries
-  spellings: [morello cherries, tart cherries]
+  spellings: [tart cherries]
+  sorts: [morello cherries, Montmorency cherries]
   short: [cherries]
   aisle: Produce
   classes: none

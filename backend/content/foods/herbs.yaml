@@ -1,6 +1,7 @@
 - name: parsley
   id: parsley
-  spellings: [fresh parsley, flat-leaf parsley, Italian parsley, flatleaf parsley, curly parsley, Italian flat-leaf parsley, flat-leaf Italian parsley, flat-leaved parsley, flat parsley, curly-leaved parsley, flat-leafed parsley]
+  spellings: [fresh parsley, flat-leaf parsley, Italian parsley, flatleaf parsley, Italian flat-leaf parsley, flat-leaf Italian parsley, flat-leaved parsley, flat parsley, flat-leafed parsley, flat Italian parsley]
+  sorts: [curly parsley, curly-leaved parsley]
   otherNames: [continental parsley]
   short: [herbs]
   aisle: Produce
@@ -15,7 +16,7 @@
 
 - name: cilantro
   id: cilantro
-  spellings: [fresh cilantro, fresh coriander, coriander cress, micro coriander, Chinese parsley]
+  spellings: [fresh cilantro, fresh coriander, Chinese parsley]
   otherNames: [coriander, coriander leaves]
   short: [herbs]
   aisle: Produce
@@ -30,7 +31,7 @@
 
 - name: fresh basil
   id: fresh-basil
-  spellings: [opal basil]
+  sorts: [opal basil, lemon basil]
   otherNames: [sweet basil]
   short: [basil, herbs]
   aisle: Produce
@@ -60,7 +61,7 @@
 
 - name: fresh mint
   id: fresh-mint
-  spellings: [fresh peppermint, fresh spearmint]
+  sorts: [fresh peppermint, fresh spearmint]
   otherNames: [spearmint, garden mint]
   short: [mint, herbs]
   aisle: Produce
@@ -244,7 +245,7 @@
 
 - name: dried sage
   id: dried-sage
-  spellings: [rubbed sage, rubbed dried sage, dried sage leaves]
+  spellings: [rubbed sage, rubbed dried sage]
   short: [sage, herbs]
   aisle: Spices
   classes: none
@@ -367,6 +368,15 @@
   aisle: Spices
   classes: none
   families: [parsley]
+  fodmap: low
+  cup: 26 g
+
+- name: dried cilantro
+  id: dried-cilantro
+  short: [cilantro]
+  aisle: Spices
+  classes: none
+  families: [cilantro, coriander]
   fodmap: low
   cup: 26 g
 
@@ -503,7 +513,7 @@
   families: [lovage]
   fodmap: high
   cup: 30 g
-  each: 1 g
+  each: 3 g
   sold: bunch of 25 g
   perishable: true
 
@@ -547,7 +557,7 @@
 
 - name: garlic chives
   id: garlic-chives
-  spellings: [Chinese chives]
+  spellings: [Chinese chives, Chinese garlic chives]
   short: [chives, herbs]
   aisle: Produce
   classes: none
@@ -566,7 +576,7 @@
   families: [epazote]
   fodmap: high
   cup: 30 g
-  each: 1 g
+  each: 3 g
   sold: bunch of 25 g
   perishable: true
 

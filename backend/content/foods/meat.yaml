@@ -1,15 +1,30 @@
 - name: whole chicken
   id: whole-chicken
   plural: whole chickens
-  spellings: [roasting chicken, frying chicken, fryer chicken, broiling chicken, spring chicken, broiler-fryer chicken, stewing chicken]
+  spellings: [roasting chicken, frying chicken, fryer chicken, broiling chicken, broiler-fryer chicken]
+  sorts: [spring chicken, stewing chicken]
   otherNames: [chook]
+  short: [chicken, bird, meat]
+  aisle: Meat & Seafood
+  forms: [bone-in, kosher]
+  classes: none
+  families: [chicken]
+  fodmap: low
+  each: 1800 g
+  otherSizes: [spring]
+  edible: 68%
+  sold: weight
+
+- name: capon
+  id: capon
+  plural: capons
   short: [chicken, bird, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
   classes: none
   families: [chicken]
   fodmap: low
-  each: 1800 g
+  each: 3600 g
   edible: 68%
   sold: weight
 
@@ -58,7 +73,8 @@
 - name: chicken breast
   id: chicken-breast
   plural: chicken breasts
-  spellings: [boneless chicken breast, boneless skinless chicken breast, chicken breast fillet, chicken breast half, chicken supreme]
+  spellings: [boneless chicken breast, boneless skinless chicken breast, chicken breast fillet, chicken breast half]
+  sorts: [chicken supremes]
   otherNames: [chicken fillet, chook]
   short: [chicken, breast, cutlet, meat]
   aisle: Meat & Seafood
@@ -125,7 +141,8 @@
 
 - name: cooked chicken
   id: cooked-chicken
-  spellings: [cooked chicken breast, shredded chicken, leftover chicken, rotisserie chicken, roast chicken, roasted chicken breast, grilled chicken breast, shredded chicken breast]
+  spellings: [shredded chicken, leftover chicken, rotisserie chicken, roast chicken]
+  sorts: [cooked chicken breast, roasted chicken breast, grilled chicken breast, shredded chicken breast]
   otherNames: [chook]
   short: [chicken, meat]
   aisle: Meat & Seafood
@@ -154,7 +171,7 @@
 
 - name: chicken bones
   id: chicken-bones
-  spellings: [chicken backs]
+  sorts: [chicken backs]
   otherNames: [chicken frames]
   short: [chicken, bones]
   aisle: Meat & Seafood
@@ -175,7 +192,8 @@
 
 - name: ground turkey
   id: ground-turkey
-  spellings: [turkey mince, minced turkey, ground turkey breast]
+  spellings: [turkey mince, minced turkey]
+  sorts: [ground turkey breast]
   otherNames: [mince]
   short: [turkey, meat]
   aisle: Meat & Seafood
@@ -189,6 +207,21 @@
   id: roast-turkey-breast
   spellings: [sliced turkey, deli turkey, roast turkey, sliced roast turkey, roasted turkey breast, cooked turkey breast]
   otherNames: [lunch meat, cold cuts]
+  short: [turkey, meat]
+  aisle: Meat & Seafood
+  forms: [smoked, unsmoked, precooked]
+  classes: none
+  families: [turkey]
+  fodmap: low
+  cup: 140 g
+  each: 28 g
+  sold: weight
+  buy: "Only turkey and salt: no sugar, starch or soy"
+  buyVital: true
+
+- name: smoked turkey
+  id: smoked-turkey
+  spellings: [smoked turkey breast, smoked deli turkey, sliced smoked turkey]
   short: [turkey, meat]
   aisle: Meat & Seafood
   forms: [smoked, unsmoked, precooked]
@@ -218,6 +251,7 @@
 - name: duck breast
   id: duck-breast
   plural: duck breasts
+  sorts: [Moulard duck breasts]
   short: [duck, breast, meat]
   aisle: Meat & Seafood
   forms: [boneless]
@@ -229,7 +263,8 @@
 
 - name: ground beef
   id: ground-beef
-  spellings: [beef mince, minced beef, ground chuck, steak mince, ground sirloin, ground beef sirloin, ground beef chuck, ground round]
+  spellings: [beef mince, minced beef]
+  sorts: [ground chuck, steak mince, ground sirloin, ground beef sirloin, ground beef chuck, ground round]
   otherNames: [mince, hamburger meat]
   short: [beef, meat]
   aisle: Meat & Seafood
@@ -241,7 +276,8 @@
 
 - name: beef chuck
   id: beef-chuck
-  spellings: [chuck roast, stewing beef, beef chuck roast, chuck steak, beef stew meat, braising steak, stewing steak, beef chuck steak, braising beef, beef stewing steak, beef stewing meat, stew beef, blade of beef, beef blade, blade roast]
+  spellings: [chuck roast, stewing beef, beef chuck roast, braising beef]
+  sorts: [chuck steak, beef stew meat, braising steak, stewing steak, beef chuck steak, beef stewing steak, beef stewing meat, stew beef, blade of beef, beef blade, blade roast]
   otherNames: [stew meat]
   short: [beef, chuck, meat]
   aisle: Meat & Seafood
@@ -268,7 +304,8 @@
 - name: beef short rib
   id: beef-short-rib
   plural: beef short ribs
-  spellings: [short rib, flanken, beef chuck short rib, Jacob's ladder]
+  spellings: [short rib, beef chuck short rib, Jacob's ladder]
+  sorts: [flanken]
   short: [beef, rib, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -304,7 +341,8 @@
 
 - name: flank steak
   id: flank-steak
-  spellings: [beef flank steak, bavette, bavette steak]
+  spellings: [beef flank steak]
+  sorts: [bavette, bavette steak]
   otherNames: [beef flank, beef steak]
   short: [steak, beef, meat]
   aisle: Meat & Seafood
@@ -316,7 +354,8 @@
 - name: sirloin steak
   id: sirloin-steak
   plural: sirloin steaks
-  spellings: [sirloin, beef sirloin, beef sirloin steak, top sirloin steak]
+  spellings: [sirloin, beef sirloin, beef sirloin steak]
+  sorts: [top sirloin steak, top sirloin]
   otherNames: [rump steak, beef steak]
   short: [steak, beef, meat]
   aisle: Meat & Seafood
@@ -324,6 +363,7 @@
   families: [beef]
   fodmap: low
   each: 340 g
+  otherSizes: [small]
   sold: weight
 
 - name: beef liver
@@ -352,7 +392,7 @@
 
 - name: beef bones
   id: beef-bones
-  spellings: [marrow bones, beef marrow bones, beef neck bones]
+  sorts: [marrow bones, beef marrow bones, beef neck bones]
   otherNames: [soup bones]
   short: [bones]
   aisle: Meat & Seafood
@@ -363,7 +403,8 @@
 
 - name: ground pork
   id: ground-pork
-  spellings: [pork mince, minced pork, ground pork shoulder, ground pork butt]
+  spellings: [pork mince, minced pork]
+  sorts: [ground pork shoulder, ground pork butt, minced pork belly, minced pork shoulder]
   otherNames: [mince]
   short: [pork, meat]
   aisle: Meat & Seafood
@@ -387,6 +428,19 @@
   each: 2300 g
   sold: weight
 
+- name: bone-in pork shoulder
+  id: bone-in-pork-shoulder
+  plural: bone-in pork shoulders
+  spellings: [bone-in pork butt, bone-in Boston butt]
+  short: [pork, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [pork]
+  fodmap: low
+  each: 3200 g
+  edible: 76%
+  sold: weight
+
 - name: pork tenderloin
   id: pork-tenderloin
   plural: pork tenderloin
@@ -405,7 +459,8 @@
 - name: bone-in pork chop
   id: bone-in-pork-chop
   plural: bone-in pork chops
-  spellings: [pork chop, pork rib chop, loin pork chop, rib pork chop]
+  spellings: [pork chop]
+  sorts: [pork rib chops, loin pork chops, rib pork chops, bone-in pork loin chops]
   otherNames: [pork cutlet, pork loin chop]
   short: [pork, chop, meat]
   aisle: Meat & Seafood
@@ -418,7 +473,8 @@
 
 - name: bacon
   id: bacon
-  spellings: [thick-cut bacon, streaky bacon, streaky smoked bacon, smoky bacon]
+  spellings: [streaky bacon, streaky smoked bacon, smoky bacon]
+  sorts: [thick-cut bacon]
   otherNames: [rashers]
   short: [bacon fat]
   aisle: Meat & Seafood
@@ -437,7 +493,8 @@
 
 - name: ham
   id: ham
-  spellings: [cooked ham, sliced ham, baked ham, country ham, ham steak, deli ham, prosciutto cotto]
+  spellings: [cooked ham, sliced ham, baked ham, deli ham]
+  sorts: [ham steak, prosciutto cotto]
   otherNames: [leg ham]
   aisle: Meat & Seafood
   forms: [smoked, unsmoked, cured, precooked]
@@ -446,13 +503,28 @@
   fodmap: low
   cup: 140 g
   each: 28 g
+  otherSizes: [steak]
+  sold: weight
+  buy: No sugar, honey, starch, onion, garlic, celery or "spices" in the cure
+  buyVital: true
+
+- name: bone-in ham
+  id: bone-in-ham
+  spellings: [whole ham, ham on the bone]
+  aisle: Meat & Seafood
+  forms: [smoked, unsmoked, cured, precooked]
+  classes: none
+  families: [pork, ham]
+  fodmap: low
+  cup: 140 g
+  edible: 75%
   sold: weight
   buy: No sugar, honey, starch, onion, garlic, celery or "spices" in the cure
   buyVital: true
 
 - name: prosciutto
   id: prosciutto
-  spellings: [Parma ham, prosciutto di Parma, prosciutto crudo]
+  spellings: [Parma ham, prosciutto di Parma, prosciutto crudo, dry-cured ham, air-dried ham]
   short: [ham]
   aisle: Meat & Seafood
   forms: [cured]
@@ -464,6 +536,21 @@
   sold: pack of 3 oz
   soldMetric: pack of 80 g
   buy: Only pork and salt
+
+- name: country ham
+  id: country-ham
+  spellings: [Smithfield ham]
+  short: [ham]
+  aisle: Meat & Seafood
+  forms: [cured]
+  classes: none
+  families: [pork, ham]
+  fodmap: low
+  cup: 120 g
+  each: 40 g
+  sold: weight
+  buy: No sugar in the cure
+  buyVital: true
 
 - name: pancetta
   id: pancetta
@@ -482,8 +569,8 @@
 
 - name: kielbasa
   id: kielbasa
-  spellings: [smoked sausage, smoked kielbasa, kielbasa sausage]
-  otherNames: [sausage, Polish sausage]
+  spellings: [smoked sausage, smoked kielbasa, kielbasa sausage, Polish sausage]
+  otherNames: [sausage]
   short: [sausage, meat]
   aisle: Meat & Seafood
   forms: [precooked]
@@ -498,7 +585,8 @@
 
 - name: pork rinds
   id: pork-rinds
-  spellings: [pork scratchings, chicharrones, fried pork rinds, chicharrón, pork crackling]
+  spellings: [pork scratchings, chicharrones, fried pork rinds, chicharrón]
+  otherNames: [pork crackling]
   short: [rinds]
   aisle: Other
   classes: none
@@ -525,7 +613,8 @@
 - name: lamb shoulder
   id: lamb-shoulder
   plural: lamb shoulder
-  spellings: [boneless lamb shoulder, shoulder of lamb, lamb stew meat]
+  spellings: [boneless lamb shoulder, shoulder of lamb]
+  sorts: [lamb stew meat]
   otherNames: [stewing lamb]
   short: [lamb, meat]
   aisle: Meat & Seafood
@@ -533,6 +622,19 @@
   families: [lamb]
   fodmap: low
   each: 2000 g
+  otherSizes: [stew]
+  sold: weight
+
+- name: bone-in lamb shoulder
+  id: bone-in-lamb-shoulder
+  plural: bone-in lamb shoulders
+  short: [lamb, meat]
+  aisle: Meat & Seafood
+  classes: none
+  families: [lamb]
+  fodmap: low
+  each: 2200 g
+  edible: 78%
   sold: weight
 
 - name: lamb loin chop
@@ -610,7 +712,7 @@
   plural: whole turkeys
   short: [turkey, bird, breast, thigh, meat]
   aisle: Meat & Seafood
-  forms: [bone-in]
+  forms: [bone-in, kosher]
   classes: none
   families: [turkey]
   fodmap: low
@@ -647,6 +749,20 @@
   edible: 72%
   sold: weight
 
+- name: wild duck
+  id: wild-duck
+  plural: wild ducks
+  spellings: [mallard]
+  short: [duck, bird, duck fat, meat]
+  aisle: Meat & Seafood
+  forms: [bone-in]
+  classes: none
+  families: [duck]
+  fodmap: low
+  each: 800 g
+  edible: 72%
+  sold: weight
+
 - name: beef brisket
   id: beef-brisket
   plural: beef briskets
@@ -677,7 +793,7 @@
 - name: strip steak
   id: strip-steak
   plural: strip steaks
-  spellings: [New York strip steak, New York steak, shell steak, top loin steak, sirloin strip steak]
+  spellings: [New York strip steak, New York steak, shell steak, top loin steak, sirloin strip steak, strip sirloin steak]
   otherNames: [porterhouse, beef steak]
   short: [steak, beef, meat]
   aisle: Meat & Seafood
@@ -701,7 +817,8 @@
 
 - name: beef tenderloin
   id: beef-tenderloin
-  spellings: [beef fillet, fillet of beef, beef tenderloin steak, beef tenderloin roast, fillet steak, chateaubriand, filet mignon]
+  spellings: [beef fillet, fillet of beef]
+  sorts: [beef tenderloin steak, beef tenderloin roast, fillet steak, chateaubriand, filet mignon]
   otherNames: [eye fillet]
   short: [beef, tenderloin, fillet, meat]
   aisle: Meat & Seafood
@@ -713,7 +830,7 @@
 
 - name: beef round roast
   id: beef-round-roast
-  spellings: [top round roast, eye of round, rump roast, beef eye of round, beef topside, topside, silverside, top round, bottom round roast]
+  sorts: [top round roast, eye of round, rump roast, beef eye of round, beef topside, topside, silverside, top round, bottom round roast]
   short: [beef, meat]
   aisle: Meat & Seafood
   forms: [boneless]
@@ -748,6 +865,7 @@
 
 - name: ground bison
   id: ground-bison
+  spellings: [ground buffalo]
   otherNames: [mince]
   short: [bison, meat]
   aisle: Meat & Seafood
@@ -759,7 +877,7 @@
 
 - name: venison
   id: venison
-  spellings: [venison loin, loin of venison, venison shoulder]
+  sorts: [venison loin, venison shoulder, venison tenderloin, venison fillet]
   short: [meat]
   aisle: Meat & Seafood
   classes: none
@@ -784,7 +902,8 @@
 
 - name: pork spareribs
   id: pork-spareribs
-  spellings: [spareribs, spare ribs, pork spare ribs, St. Louis ribs]
+  spellings: [spareribs, spare ribs, pork spare ribs]
+  sorts: [St. Louis ribs]
   otherNames: [pork ribs]
   short: [ribs, pork, meat]
   aisle: Meat & Seafood
@@ -833,7 +952,8 @@
 - name: Italian sausage
   id: italian-sausage
   plural: Italian sausages
-  spellings: [sweet Italian sausage, hot Italian sausage, spicy Italian sausage, Italian pork sausage, sweet Italian pork sausage, bulk Italian sausage]
+  spellings: [Italian pork sausage, Italian-style sausage]
+  sorts: [sweet Italian sausage, hot Italian sausage, spicy Italian sausage, sweet Italian pork sausage, bulk Italian sausage, Italian sausage meat]
   otherNames: [sausage]
   short: [sausage, meat]
   aisle: Meat & Seafood
@@ -851,7 +971,7 @@
 - name: pork sausage
   id: pork-sausage
   plural: pork sausages
-  spellings: [pork breakfast sausage, pork sausage meat, sausage meat, sausagemeat, bulk pork sausage]
+  sorts: [pork breakfast sausage, pork sausage meat, sausage meat, sausagemeat, bulk pork sausage]
   otherNames: [breakfast sausage, sausage, banger, snag]
   short: [sausage, meat]
   aisle: Meat & Seafood
@@ -862,6 +982,7 @@
   fodmap: high
   cup: 225 g
   each: 65 g
+  otherSizes: [breakfast, meat]
   sold: weight
   buy: No sugar, maple, corn syrup, rusk, egg or milk powder
   buyVital: true
@@ -885,7 +1006,7 @@
 
 - name: cured chorizo
   id: cured-chorizo
-  spellings: [Spanish chorizo, smoked chorizo]
+  spellings: [Spanish chorizo, smoked chorizo, dried chorizo]
   otherNames: [chorizo, sausage, chouriço]
   short: [chorizo, sausage]
   aisle: Meat & Seafood
@@ -949,7 +1070,8 @@
 - name: boneless leg of lamb
   id: boneless-leg-of-lamb
   plural: boneless legs of lamb
-  spellings: [butterflied leg of lamb, boneless lamb leg, boned leg of lamb]
+  spellings: [boneless lamb leg, boned leg of lamb]
+  sorts: [butterflied leg of lamb]
   short: [lamb, leg, meat]
   aisle: Meat & Seafood
   classes: none
@@ -982,12 +1104,13 @@
   families: [lamb]
   fodmap: low
   each: 680 g
+  otherSizes: [3 ribs, 4 ribs]
   edible: 71%
   sold: weight
 
 - name: slab bacon
   id: slab-bacon
-  spellings: [bacon lardons, streaky bacon lardons]
+  sorts: [bacon lardons, streaky bacon lardons, bacon cubes]
   short: [bacon, lardons, bacon fat]
   aisle: Meat & Seafood
   forms: [smoked, unsmoked, cured]
@@ -1002,20 +1125,21 @@
 - name: ham hock
   id: ham-hock
   plural: ham hocks
+  sorts: [ham shank]
   short: [ham, meat]
   aisle: Meat & Seafood
   forms: [smoked, unsmoked, cured, bone-in]
   classes: none
   families: [pork, ham]
   fodmap: low
-  each: 700 g
+  each: 500 g
   sold: weight
   buy: No sugar, honey, maple, paprika, celery or "spices" in the cure
   buyVital: true
 
 - name: salami
   id: salami
-  spellings: [Genoa salami]
+  sorts: [Genoa salami, hard salami, soppressata, sopressata]
   otherNames: [sausage]
   aisle: Meat & Seafood
   forms: [cured, dried]
@@ -1032,7 +1156,7 @@
 - name: turkey leg
   id: turkey-leg
   plural: turkey legs
-  spellings: [turkey drumstick]
+  sorts: [turkey drumsticks]
   short: [turkey, leg, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -1045,7 +1169,7 @@
 - name: Cornish hen
   id: cornish-hen
   plural: Cornish hens
-  spellings: [Cornish game hen, poussin, Rock Cornish game hen, baby chicken]
+  spellings: [Cornish game hen, poussin, Rock Cornish game hen, baby chicken, Rock Cornish hen]
   short: [bird, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -1080,7 +1204,7 @@
 - name: veal cutlet
   id: veal-cutlet
   plural: veal cutlets
-  spellings: [veal escalope, veal scaloppine, veal scaloppini]
+  spellings: [veal escalope, veal scaloppine, veal scaloppini, veal scallopini]
   short: [veal, cutlet, meat]
   aisle: Meat & Seafood
   forms: [boneless]
@@ -1092,7 +1216,8 @@
 
 - name: lamb neck
   id: lamb-neck
-  spellings: [neck of lamb, neck fillet of lamb]
+  spellings: [neck of lamb]
+  sorts: [neck fillet of lamb]
   short: [lamb, meat]
   aisle: Meat & Seafood
   classes: none
@@ -1127,7 +1252,8 @@
 - name: T-bone steak
   id: t-bone-steak
   plural: T-bone steaks
-  spellings: [porterhouse steak, beef T-bone steak, beef porterhouse steak]
+  spellings: [beef T-bone steak]
+  sorts: [porterhouse steak, beef porterhouse steak]
   short: [steak, beef, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -1205,7 +1331,7 @@
 - name: veal chop
   id: veal-chop
   plural: veal chops
-  spellings: [veal loin chop, veal rib chop, loin veal chop]
+  sorts: [veal loin chops, veal rib chops, loin veal chops, rib veal chops]
   short: [veal, chop, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -1219,7 +1345,8 @@
 - name: veal shank
   id: veal-shank
   plural: veal shanks
-  spellings: [veal shin, veal knuckle]
+  spellings: [veal shin]
+  sorts: [veal knuckle]
   short: [veal, shank, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -1227,12 +1354,13 @@
   families: [veal, beef]
   fodmap: low
   each: 340 g
+  otherSizes: [knuckle]
   edible: 65%
   sold: weight
 
 - name: veal shoulder
   id: veal-shoulder
-  spellings: [veal stew meat, stewing veal]
+  sorts: [veal stew meat, stewing veal]
   short: [veal, meat]
   aisle: Meat & Seafood
   classes: none
@@ -1242,7 +1370,7 @@
 
 - name: veal bones
   id: veal-bones
-  spellings: [veal marrow bones, veal knuckle bones]
+  sorts: [veal marrow bones, veal knuckle bones, veal shin bones]
   short: [bones]
   aisle: Meat & Seafood
   classes: none
@@ -1329,7 +1457,7 @@
 
 - name: lamb bones
   id: lamb-bones
-  spellings: [lamb neck bones]
+  sorts: [lamb neck bones]
   short: [bones]
   aisle: Meat & Seafood
   classes: none
@@ -1339,7 +1467,7 @@
 
 - name: goat meat
   id: goat-meat
-  spellings: [goat shoulder, goat stew meat]
+  sorts: [goat shoulder, goat stew meat]
   short: [goat, meat]
   aisle: Meat & Seafood
   classes: none
@@ -1349,7 +1477,7 @@
 
 - name: pork bones
   id: pork-bones
-  spellings: [pork neck bones]
+  sorts: [pork neck bones]
   short: [bones]
   aisle: Meat & Seafood
   classes: none
@@ -1519,7 +1647,7 @@
 - name: pigeon breast
   id: pigeon-breast
   plural: pigeon breasts
-  spellings: [squab breast, wood pigeon breast]
+  sorts: [squab breasts, wood pigeon breasts]
   short: [pigeon, breast]
   aisle: Meat & Seafood
   classes: none
@@ -1556,7 +1684,7 @@
 - name: beef rib roast
   id: beef-rib-roast
   plural: beef rib roast
-  spellings: [standing rib roast, rib of beef, beef standing rib roast, prime rib roast, fore rib of beef]
+  spellings: [standing rib roast, rib of beef, beef standing rib roast, prime rib roast, fore rib of beef, standing beef rib roast, prime rib]
   short: [beef, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -1604,7 +1732,8 @@
 - name: squab
   id: squab
   plural: squabs
-  spellings: [wood pigeon, squab pigeon]
+  spellings: [squab pigeon]
+  sorts: [wood pigeon]
   short: [pigeon, bird]
   aisle: Meat & Seafood
   classes: none
@@ -1652,7 +1781,7 @@
 
 - name: mutton
   id: mutton
-  spellings: [mutton leg, mutton shoulder]
+  sorts: [mutton leg, mutton shoulder]
   short: [meat]
   aisle: Meat & Seafood
   classes: none
@@ -1675,6 +1804,7 @@
 
 - name: back bacon
   id: back-bacon
+  spellings: [Irish bacon, bacon medallions]
   short: [bacon]
   aisle: Meat & Seafood
   forms: [smoked, unsmoked, cured]
@@ -1790,7 +1920,7 @@
 - name: turkey cutlet
   id: turkey-cutlet
   plural: turkey cutlets
-  spellings: [turkey breast cutlet, turkey escalope]
+  spellings: [turkey breast cutlet, turkey escalope, turkey breast steak, turkey steak]
   short: [turkey]
   aisle: Meat & Seafood
   forms: [boneless]
@@ -1815,7 +1945,7 @@
 - name: lamb shoulder chop
   id: lamb-shoulder-chop
   plural: lamb shoulder chops
-  spellings: [shoulder lamb chop]
+  spellings: [shoulder lamb chop, lamb shoulder steak, lamb shoulder blade chop, lamb blade chop]
   short: [lamb, chop, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -1839,7 +1969,7 @@
 - name: round steak
   id: round-steak
   plural: round steaks
-  spellings: [top round steak]
+  sorts: [top round steak, eye of round steak]
   short: [steak, beef, meat]
   aisle: Meat & Seafood
   classes: none
@@ -1876,7 +2006,7 @@
 - name: pork shoulder steak
   id: pork-shoulder-steak
   plural: pork shoulder steaks
-  spellings: [pork steak]
+  spellings: [pork butt steak]
   short: [pork, steak, meat]
   aisle: Meat & Seafood
   classes: none
@@ -1935,7 +2065,8 @@
 
 - name: wild boar
   id: wild-boar
-  spellings: [boar, boar loin, boar shoulder]
+  spellings: [boar]
+  sorts: [boar loin, boar shoulder]
   short: [boar, meat]
   aisle: Meat & Seafood
   classes: none
@@ -1970,7 +2101,7 @@
 
 - name: cooked turkey
   id: cooked-turkey
-  spellings: [leftover turkey]
+  spellings: [leftover turkey, leftover roast turkey]
   short: [turkey, meat]
   aisle: Meat & Seafood
   forms: [precooked]
@@ -2030,7 +2161,8 @@
 
 - name: Serrano ham
   id: serrano-ham
-  spellings: [Ibérico ham, jamón serrano, jamón ibérico]
+  spellings: [jamón serrano]
+  sorts: [Ibérico ham, jamón ibérico]
   short: [ham]
   aisle: Meat & Seafood
   forms: [cured]
@@ -2045,7 +2177,7 @@
 
 - name: corned beef
   id: corned-beef
-  spellings: [salt beef, corned beef brisket]
+  otherNames: [salt beef]
   short: [beef, meat]
   aisle: Meat & Seafood
   forms: [precooked]
@@ -2055,6 +2187,20 @@
   fodmap: high
   cup: 140 g
   each: 28 g
+  sold: weight
+  buy: No sugar, dextrose, rusk, starch, soy or milk powder
+  buyVital: true
+
+- name: corned beef brisket
+  id: corned-beef-brisket
+  short: [beef, meat]
+  aisle: Meat & Seafood
+  forms: [cured]
+  classes: [nightshade, mustard, celery]
+  families: [beef]
+  hides: [black pepper, celery, chili, garlic, mustard, onion, paprika]
+  fodmap: high
+  cup: 140 g
   sold: weight
   buy: No sugar, dextrose, rusk, starch, soy or milk powder
   buyVital: true
@@ -2100,6 +2246,22 @@
   fodmap: high
   cup: 140 g
   each: 28 g
+  sold: weight
+  buy: No sugar, dextrose, rusk, starch, soy or milk powder
+  buyVital: true
+
+- name: smoked duck breast
+  id: smoked-duck-breast
+  spellings: [smoked duck]
+  short: [duck]
+  aisle: Meat & Seafood
+  forms: [precooked]
+  classes: [nightshade, mustard, celery]
+  families: [duck]
+  hides: [black pepper, celery, chili, garlic, mustard, onion, paprika]
+  fodmap: high
+  cup: 140 g
+  each: 8 g
   sold: weight
   buy: No sugar, dextrose, rusk, starch, soy or milk powder
   buyVital: true
@@ -2215,6 +2377,7 @@
 - name: turkey crown
   id: turkey-crown
   plural: turkey crowns
+  spellings: [bone-in turkey breast]
   short: [turkey, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -2229,19 +2392,21 @@
 - name: tri-tip
   id: tri-tip
   plural: tri-tips
-  spellings: [tri-tip roast, tri-tip steak]
+  spellings: [tri-tip roast]
+  sorts: [tri-tip steaks]
   short: [beef, meat]
   aisle: Meat & Seafood
   classes: none
   families: [beef]
   fodmap: low
   each: 1000 g
+  otherSizes: [steak]
   sold: weight
   buy: Plain, with no marinade or brine
 
 - name: beef sirloin roast
   id: beef-sirloin-roast
-  spellings: [top sirloin roast, sirloin tip roast, top sirloin]
+  sorts: [top sirloin roast, sirloin tip roast]
   short: [beef, meat]
   aisle: Meat & Seafood
   classes: none

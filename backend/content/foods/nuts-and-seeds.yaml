@@ -2,6 +2,7 @@
   id: almonds
   plural: almonds
   spellings: [whole almonds, raw almonds]
+  sorts: [Marcona almonds]
   short: [nuts, Marcona]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -16,6 +17,7 @@
 - name: sliced almonds
   id: sliced-almonds
   spellings: [flaked almonds, almond flakes]
+  sorts: [blanched sliced almonds]
   short: [almonds, nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -28,6 +30,7 @@
 - name: slivered almonds
   id: slivered-almonds
   spellings: [almond slivers]
+  sorts: [blanched slivered almonds]
   short: [almonds, nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -71,7 +74,7 @@
 - name: walnuts
   id: walnuts
   plural: walnuts
-  spellings: [black walnuts]
+  sorts: [black walnuts]
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -132,7 +135,8 @@
 - name: hazelnuts
   id: hazelnuts
   plural: hazelnuts
-  spellings: [filberts, hazel nuts, cobnuts]
+  spellings: [filberts, hazel nuts]
+  sorts: [cobnuts]
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -226,7 +230,8 @@
 
 - name: sesame seeds
   id: sesame-seeds
-  spellings: [white sesame seeds, brown sesame seeds]
+  spellings: [white sesame seeds]
+  sorts: [brown sesame seeds]
   short: [sesame, seeds]
   aisle: Nuts & Seeds
   classes: [sesame]
@@ -313,7 +318,8 @@
 
 - name: flaxseeds
   id: flaxseeds
-  spellings: [whole flaxseeds, flax seeds, golden linseeds, brown flaxseeds, linseeds]
+  spellings: [whole flaxseeds, flax seeds, linseeds]
+  sorts: [golden linseeds, brown flaxseeds]
   short: [flax, seeds]
   aisle: Nuts & Seeds
   classes: none
@@ -338,7 +344,7 @@
 
 - name: poppy seeds
   id: poppy-seeds
-  spellings: [white poppy seeds, black poppy seeds]
+  sorts: [white poppy seeds, black poppy seeds]
   short: [seeds]
   aisle: Nuts & Seeds
   classes: none
@@ -351,6 +357,7 @@
 - name: blanched almonds
   id: blanched-almonds
   plural: blanched almonds
+  spellings: [peeled almonds]
   short: [almonds, nuts]
   aisle: Nuts & Seeds
   classes: [nut]
@@ -391,6 +398,22 @@
   each: 8 g
   sold: weight
   buy: Peeled and unsweetened
+  caution: whole nuts
+
+- name: fresh chestnuts
+  id: fresh-chestnuts
+  plural: fresh chestnuts
+  spellings: [raw chestnuts]
+  short: [nuts]
+  aisle: Produce
+  classes: [nut]
+  families: [chestnuts]
+  fodmap: 80 g
+  fodmapTypes: [oligosaccharides]
+  cup: 143 g
+  each: 12 g
+  edible: 74%
+  sold: weight
   caution: whole nuts
 
 - name: mixed tree nuts

@@ -66,7 +66,8 @@
 
 - name: chicken bone broth
   id: chicken-bone-broth
-  spellings: [chicken broth, chicken stock, brown chicken stock, white chicken stock, dark chicken stock, brown chicken broth, clear chicken stock]
+  spellings: [chicken broth, chicken stock, clear chicken stock]
+  sorts: [brown chicken stock, white chicken stock, dark chicken stock, brown chicken broth]
   otherNames: [stock]
   short: [broth, stock]
   aisle: Canned & Jarred
@@ -105,7 +106,8 @@
 
 - name: beef bone broth
   id: beef-bone-broth
-  spellings: [beef broth, beef stock, dark beef stock, brown beef stock]
+  spellings: [beef broth, beef stock]
+  sorts: [dark beef stock, brown beef stock]
   otherNames: [stock]
   short: [broth, stock]
   aisle: Canned & Jarred
@@ -160,7 +162,7 @@
 
 - name: crushed tomatoes
   id: crushed-tomatoes
-  spellings: [canned crushed tomatoes]
+  spellings: [canned crushed tomatoes, canned crushed plum tomatoes]
   otherNames: [canned tomatoes, tinned tomatoes, chopped tomatoes]
   short: [tomatoes]
   aisle: Canned & Jarred
@@ -175,7 +177,8 @@
 
 - name: canned whole tomatoes
   id: canned-whole-tomatoes
-  spellings: [whole peeled tomatoes, canned tomatoes, canned plum tomatoes, canned San Marzano tomatoes]
+  spellings: [whole peeled tomatoes, canned tomatoes, canned plum tomatoes, canned Italian tomatoes]
+  sorts: [canned San Marzano tomatoes]
   otherNames: [tinned tomatoes, tinned plum tomatoes]
   short: [tomatoes]
   aisle: Canned & Jarred
@@ -191,7 +194,7 @@
 
 - name: canned diced tomatoes
   id: canned-diced-tomatoes
-  spellings: [canned chopped tomatoes, canned ready-cut tomatoes]
+  spellings: [canned chopped tomatoes, canned ready-cut tomatoes, canned petite tomatoes, canned cut tomatoes, canned chopped plum tomatoes, canned diced plum tomatoes]
   otherNames: [tinned tomatoes, chopped tomatoes]
   short: [tomatoes]
   aisle: Canned & Jarred
@@ -206,7 +209,7 @@
 
 - name: tomato purée
   id: tomato-puree
-  spellings: [passata, tomato passata, strained tomatoes, sieved tomatoes]
+  spellings: [passata, tomato passata, strained tomatoes, sieved tomatoes, canned puréed tomatoes]
   short: [tomatoes, purée]
   aisle: Canned & Jarred
   forms: [fresh]
@@ -222,7 +225,6 @@
 
 - name: tomato paste
   id: tomato-paste
-  spellings: [concentrated tomato purée]
   otherNames: [tomato purée, tomato concentrate]
   short: [paste]
   aisle: Canned & Jarred
@@ -323,7 +325,8 @@
 
 - name: apple juice
   id: apple-juice
-  spellings: [apple cider, clear apple juice]
+  spellings: [clear apple juice]
+  sorts: [apple cider]
   short: [juice, cider]
   aisle: Canned & Jarred
   forms: [fresh]
@@ -339,7 +342,7 @@
 
 - name: Dijon mustard
   id: dijon-mustard
-  spellings: [mustard, Dijon-style mustard]
+  spellings: [mustard, Dijon-style mustard, French Dijon mustard]
   otherNames: [French mustard]
   short: [Dijon]
   aisle: Canned & Jarred
@@ -355,7 +358,7 @@
 
 - name: coarse mustard
   id: coarse-mustard
-  spellings: [stone-ground mustard, whole-grain mustard, wholegrain mustard, grainy mustard, whole-grain Dijon mustard, coarse-grain mustard, grain mustard, grainy Dijon mustard, grained mustard, coarse-grained mustard, Pommery mustard, coarse Dijon mustard, coarse-grained Dijon mustard, coarse-grain Dijon mustard, country-style Dijon mustard, country Dijon mustard]
+  spellings: [stone-ground mustard, whole-grain mustard, wholegrain mustard, grainy mustard, whole-grain Dijon mustard, coarse-grain mustard, grain mustard, grainy Dijon mustard, grained mustard, coarse-grained mustard, Pommery mustard, coarse Dijon mustard, coarse-grained Dijon mustard, coarse-grain Dijon mustard, country-style Dijon mustard, country Dijon mustard, coarse-ground mustard, Meaux mustard]
   otherNames: [seeded mustard]
   short: [mustard]
   aisle: Canned & Jarred
@@ -389,7 +392,8 @@
 - name: capers
   id: capers
   plural: capers
-  spellings: [Lilliput capers, nonpareille capers, non-pareil capers, salt-cured capers]
+  spellings: [non-pareil capers, nonpareille capers]
+  sorts: [Lilliput capers, salt-cured capers]
   aisle: Canned & Jarred
   forms: [pickled]
   classes: none
@@ -422,7 +426,7 @@
 - name: Niçoise olive
   id: nicoise-olive
   plural: Niçoise olives
-  spellings: [black Niçoise olive]
+  spellings: [black Niçoise olive, Niçois olive]
   otherNames: [black olive]
   short: [olive]
   aisle: Canned & Jarred
@@ -441,7 +445,7 @@
 - name: green olive
   id: green-olive
   plural: green olives
-  spellings: [Castelvetrano olive, Picholine olive, manzanilla olive, Cerignola olive]
+  sorts: [Castelvetrano olives, Picholine olives, manzanilla olives, Cerignola olives]
   short: [olive]
   aisle: Canned & Jarred
   forms: [cured]
@@ -451,6 +455,7 @@
   fodmapTypes: [polyols]
   cup: 135 g
   each: 4 g
+  otherSizes: [Cerignola]
   sold: jar of 6 oz
   soldMetric: jar of 160 g
   buy: Unstuffed, in plain brine
@@ -476,10 +481,11 @@
 - name: dill pickle
   id: dill-pickle
   plural: dill pickles
+  sorts: [sour pickles]
   otherNames: [gherkin, pickled cucumber]
   short: [pickle]
   aisle: Canned & Jarred
-  forms: [fresh, raw, pickled]
+  forms: [fresh, raw, pickled, kosher]
   classes: [mustard]
   families: [cucumber, dill]
   hides: [garlic, mustard]
@@ -506,6 +512,47 @@
   soldMetric: can of 400 g
   buy: In water, not marinated
 
+- name: marinated artichoke hearts
+  id: marinated-artichoke-hearts
+  plural: marinated artichoke hearts
+  short: [artichoke]
+  aisle: Canned & Jarred
+  classes: [nightshade]
+  families: [artichoke]
+  hides: [garlic, onion]
+  fodmap: high
+  cup: 168 g
+  each: 30 g
+  sold: jar of 6 oz
+  buy: In olive oil, with no sugar or other oil
+  buyVital: true
+
+- name: artichoke bottoms
+  id: artichoke-bottoms
+  plural: artichoke bottoms
+  short: [artichoke]
+  aisle: Canned & Jarred
+  classes: none
+  families: [artichoke]
+  fodmap: high
+  cup: 168 g
+  each: 30 g
+  sold: can of 14 oz
+  soldMetric: can of 400 g
+  buy: In water, not marinated
+
+- name: frozen artichoke hearts
+  id: frozen-artichoke-hearts
+  plural: frozen artichoke hearts
+  short: [artichoke]
+  aisle: Frozen
+  classes: none
+  families: [artichoke]
+  fodmap: high
+  cup: 168 g
+  each: 30 g
+  sold: bag of 9 oz
+
 - name: water chestnuts
   id: water-chestnuts
   plural: water chestnuts
@@ -518,6 +565,19 @@
   each: 7 g
   sold: can of 8 oz
   soldMetric: can of 225 g
+
+- name: fresh water chestnuts
+  id: fresh-water-chestnuts
+  plural: fresh water chestnuts
+  aisle: Produce
+  classes: none
+  families: [water chestnuts]
+  fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
+  cup: 140 g
+  each: 12 g
+  edible: 77%
+  sold: weight
 
 - name: bamboo shoots
   id: bamboo-shoots
@@ -545,7 +605,7 @@
 
 - name: red wine vinegar
   id: red-wine-vinegar
-  spellings: [Cabernet Sauvignon vinegar]
+  sorts: [Cabernet Sauvignon vinegar]
   short: [vinegar]
   aisle: Oils & Vinegars
   classes: none
@@ -557,7 +617,7 @@
 
 - name: white wine vinegar
   id: white-wine-vinegar
-  spellings: [Chardonnay vinegar]
+  sorts: [Chardonnay vinegar]
   short: [vinegar]
   aisle: Oils & Vinegars
   classes: none
@@ -608,7 +668,7 @@
 
 - name: dried porcini
   id: dried-porcini
-  spellings: [dried porcini mushrooms, dried ceps, dried cepes]
+  spellings: [dried porcini mushrooms, dried ceps, dried cepes, dry porcini, dry porcini mushrooms]
   otherNames: [ceps, mushrooms]
   short: [porcini, mushrooms, dried mushrooms]
   aisle: Other
@@ -618,6 +678,15 @@
   cup: 30 g
   sold: pack of 1 oz
   soldMetric: pack of 30 g
+
+- name: mushroom powder
+  id: mushroom-powder
+  spellings: [porcini powder, dried mushroom powder]
+  aisle: Spices
+  classes: none
+  families: [mushroom]
+  fodmap: high
+  cup: 100 g
 
 - name: nori
   id: nori
@@ -664,7 +733,8 @@
 
 - name: water
   id: water
-  spellings: [filtered water, tap water, spring water, mineral water, distilled water, still water]
+  spellings: [filtered water, tap water, still water]
+  sorts: [mineral water, distilled water, spring water]
   aisle: Other
   classes: none
   fodmap: low
@@ -781,7 +851,8 @@
 
 - name: tomato salsa
   id: tomato-salsa
-  spellings: [salsa, pico de gallo]
+  spellings: [salsa]
+  sorts: [pico de gallo]
   aisle: Canned & Jarred
   forms: [fresh]
   classes: [nightshade]
@@ -813,7 +884,8 @@
 
 - name: hot sauce
   id: hot-sauce
-  spellings: [hot pepper sauce, Tabasco, Tabasco sauce, red pepper sauce, Louisiana hot sauce, Tabasco red pepper sauce, Louisiana-style hot sauce, Tabasco brand pepper sauce, Tabasco pepper sauce, cayenne pepper sauce]
+  spellings: [hot pepper sauce, red pepper sauce]
+  sorts: [Tabasco, Tabasco sauce, Louisiana hot sauce, Tabasco red pepper sauce, Louisiana-style hot sauce, Tabasco brand pepper sauce, Tabasco pepper sauce, cayenne pepper sauce]
   otherNames: [chilli sauce]
   aisle: Canned & Jarred
   classes: [nightshade]
@@ -1222,7 +1294,8 @@
 
 - name: red wine
   id: red-wine
-  spellings: [dry red wine, full-bodied red wine, hearty red wine, claret, Cabernet Sauvignon, Pinot Noir, Chianti, Cabernet, Merlot, Rioja, Shiraz, red Burgundy, Burgundy wine, red Zinfandel]
+  spellings: [dry red wine, full-bodied red wine, hearty red wine]
+  sorts: [claret, Cabernet Sauvignon, Pinot Noir, Chianti, Cabernet, Merlot, Rioja, Shiraz, red Burgundy, Burgundy wine, red Zinfandel]
   short: [wine]
   aisle: Other
   classes: none
@@ -1238,7 +1311,8 @@
 
 - name: white wine
   id: white-wine
-  spellings: [dry white wine, Chardonnay, Sauvignon Blanc, Riesling, Gewürztraminer, Pinot Grigio, Chablis, Muscadet, white Burgundy]
+  spellings: [dry white wine]
+  sorts: [Chardonnay, Sauvignon Blanc, Riesling, Gewürztraminer, Pinot Grigio, Pinot Gris, Chablis, Muscadet, white Burgundy]
   short: [wine]
   aisle: Other
   classes: none
@@ -1254,7 +1328,8 @@
 
 - name: dry sherry
   id: dry-sherry
-  spellings: [sherry, fino sherry, amontillado sherry, dry sherry wine, dry oloroso sherry, manzanilla sherry, oloroso sherry]
+  spellings: [sherry, dry sherry wine]
+  sorts: [fino sherry, amontillado sherry, dry oloroso sherry, manzanilla sherry, oloroso sherry]
   aisle: Other
   classes: none
   families: [wine, alcohol, grape]
@@ -1267,7 +1342,7 @@
 
 - name: brandy
   id: brandy
-  spellings: [cognac, Armagnac]
+  sorts: [cognac, Armagnac]
   aisle: Other
   classes: none
   families: [alcohol, grape]
@@ -1280,7 +1355,20 @@
 
 - name: brewed coffee
   id: brewed-coffee
-  spellings: [black coffee, brewed espresso, espresso coffee, strong coffee, hot coffee, cold coffee, fresh coffee, hot espresso, fresh espresso, strong espresso, brewed black coffee]
+  spellings: [black coffee, strong coffee, hot coffee, cold coffee, fresh coffee, brewed black coffee]
+  short: [coffee]
+  aisle: Other
+  classes: none
+  families: [coffee]
+  fodmap: 180 g
+  fodmapTypes: [oligosaccharides]
+  cup: 237 g
+  liquid: true
+  staple: true
+
+- name: brewed espresso
+  id: brewed-espresso
+  spellings: [espresso, espresso coffee, hot espresso, fresh espresso, strong espresso]
   short: [coffee]
   aisle: Other
   classes: none
@@ -1339,7 +1427,8 @@
 
 - name: veal stock
   id: veal-stock
-  spellings: [veal broth, brown veal stock, dark veal stock]
+  spellings: [veal broth]
+  sorts: [brown veal stock, dark veal stock]
   otherNames: [stock]
   short: [broth, stock]
   aisle: Canned & Jarred
@@ -1474,7 +1563,7 @@
 
 - name: truffle oil
   id: truffle-oil
-  spellings: [white truffle oil, black truffle oil]
+  sorts: [white truffle oil, black truffle oil]
   short: [oil]
   aisle: Oils & Vinegars
   classes: none
@@ -1488,7 +1577,7 @@
 
 - name: rum
   id: rum
-  spellings: [dark rum, white rum, light rum, amber rum, gold rum, golden rum]
+  sorts: [dark rum, white rum, light rum, amber rum, gold rum, golden rum]
   aisle: Other
   classes: none
   families: [alcohol]
@@ -1501,7 +1590,7 @@
 
 - name: tequila
   id: tequila
-  spellings: [silver tequila, blanco tequila, reposado tequila, white tequila, gold tequila, tequila blanco]
+  sorts: [silver tequila, blanco tequila, reposado tequila, white tequila, gold tequila, tequila blanco]
   aisle: Other
   classes: none
   families: [alcohol]
@@ -1514,7 +1603,8 @@
 
 - name: port wine
   id: port-wine
-  spellings: [ruby port, tawny port, port, white port, red port]
+  spellings: [port, red port]
+  sorts: [ruby port, tawny port, white port]
   aisle: Other
   classes: none
   families: [wine, alcohol, grape]
@@ -1540,7 +1630,8 @@
 
 - name: Madeira
   id: madeira
-  spellings: [Madeira wine, dry Madeira, Sercial Madeira]
+  spellings: [Madeira wine]
+  sorts: [dry Madeira, Sercial Madeira]
   aisle: Other
   classes: none
   families: [wine, alcohol, grape]
@@ -1727,7 +1818,7 @@
 - name: oil-cured olive
   id: oil-cured-olive
   plural: oil-cured olives
-  spellings: [oil-cured black olive, salt-cured black olive, salt-cured olive, dry-cured black olive, black oil-cured olive]
+  spellings: [oil-cured black olive, salt-cured black olive, salt-cured olive, dry-cured black olive, black oil-cured olive, dry-cured olive, dry-cured ripe olive]
   short: [olive]
   aisle: Canned & Jarred
   classes: none
@@ -1775,7 +1866,8 @@
 
 - name: spicy brown mustard
   id: spicy-brown-mustard
-  spellings: [Creole mustard, brown mustard, spicy mustard]
+  spellings: [brown mustard, spicy mustard]
+  sorts: [Creole mustard]
   short: [mustard]
   aisle: Canned & Jarred
   classes: [mustard, nightshade]
@@ -1800,7 +1892,7 @@
 
 - name: grape juice
   id: grape-juice
-  spellings: [white grape juice]
+  sorts: [white grape juice]
   short: [juice]
   aisle: Other
   classes: none
@@ -1851,7 +1943,7 @@
 
 - name: shellfish stock
   id: shellfish-stock
-  spellings: [prawn stock, shrimp stock, lobster stock, shrimp broth, crab stock]
+  sorts: [prawn stock, shrimp stock, lobster stock, shrimp broth, crab stock]
   short: [stock, broth]
   aisle: Other
   classes: [shellfish, fish, celery, nightshade]
@@ -1881,7 +1973,8 @@
 
 - name: sparkling wine
   id: sparkling-wine
-  spellings: [Champagne, prosecco, cava, dry sparkling wine, sparkling white wine, brut Champagne]
+  spellings: [dry sparkling wine, sparkling white wine]
+  sorts: [Champagne, prosecco, cava, brut Champagne]
   short: [wine]
   aisle: Other
   classes: none
@@ -1896,6 +1989,7 @@
 - name: Calvados
   id: calvados
   spellings: [apple brandy, cider brandy]
+  sorts: [applejack]
   short: [brandy]
   aisle: Other
   classes: none
@@ -1948,7 +2042,7 @@
 
 - name: black tea leaves
   id: black-tea-leaves
-  spellings: [Earl Grey tea leaves]
+  sorts: [Earl Grey tea leaves]
   aisle: Other
   forms: [dried]
   classes: none
@@ -2010,7 +2104,7 @@
 
 - name: ground coffee
   id: ground-coffee
-  spellings: [ground espresso, ground espresso coffee]
+  sorts: [ground espresso, ground espresso coffee]
   short: [coffee]
   aisle: Other
   forms: [dried]
@@ -2159,7 +2253,7 @@
 - name: pickled chili
   id: pickled-chili
   plural: pickled chilies
-  spellings: [pickled serrano chili]
+  sorts: [pickled serrano chilies]
   short: [chili, chile]
   aisle: Canned & Jarred
   classes: [nightshade]
@@ -2231,7 +2325,7 @@
 
 - name: tangerine juice
   id: tangerine-juice
-  spellings: [clementine juice, mandarin juice]
+  sorts: [clementine juice, mandarin juice]
   short: [juice]
   aisle: Other
   classes: none
@@ -2384,7 +2478,8 @@
 - name: black olive
   id: black-olive
   plural: black olives
-  spellings: [black pitted olive, Gaeta olive, ripe olive]
+  spellings: [black pitted olive, ripe olive]
+  sorts: [Gaeta olives]
   short: [olive]
   aisle: Canned & Jarred
   forms: [cured]
@@ -2433,7 +2528,7 @@
 - name: gherkin
   id: gherkin
   plural: gherkins
-  spellings: [pickled gherkin, sour pickle]
+  spellings: [pickled gherkin]
   aisle: Canned & Jarred
   forms: [pickled]
   classes: [mustard]
@@ -2459,7 +2554,7 @@
 
 - name: canned beets
   id: canned-beets
-  spellings: [canned baby beets]
+  sorts: [canned baby beets]
   short: [beets]
   aisle: Canned & Jarred
   classes: none
@@ -2561,7 +2656,7 @@
 
 - name: wine vinegar
   id: wine-vinegar
-  spellings: [Moscatel vinegar, muscatel vinegar]
+  sorts: [Moscatel vinegar, muscatel vinegar]
   short: [vinegar]
   aisle: Oils & Vinegars
   classes: none
@@ -2615,7 +2710,8 @@
 
 - name: dessert wine
   id: dessert-wine
-  spellings: [sweet white wine, sweet dessert wine, Sauternes, Vin Santo, Muscat wine]
+  spellings: [sweet white wine, sweet dessert wine]
+  sorts: [Sauternes, Vin Santo, Muscat wine]
   short: [wine]
   aisle: Other
   classes: none
@@ -2773,7 +2869,7 @@
 
 - name: olive paste
   id: olive-paste
-  spellings: [black olive paste]
+  sorts: [black olive paste]
   short: [paste]
   aisle: Canned & Jarred
   classes: [fish]
@@ -2787,7 +2883,7 @@
 
 - name: sweet sherry
   id: sweet-sherry
-  spellings: [Pedro Ximénez sherry, Pedro Ximénez]
+  sorts: [Pedro Ximénez sherry, Pedro Ximénez]
   short: [sherry]
   aisle: Other
   classes: none

@@ -1,7 +1,8 @@
 - name: salmon fillet
   id: salmon-fillet
   plural: salmon fillets
-  spellings: [salmon, king salmon fillet, side of salmon, salmon side]
+  spellings: [salmon]
+  sorts: [king salmon fillet, side of salmon, salmon side]
   otherNames: [fish]
   short: [fish, fillet]
   aisle: Meat & Seafood
@@ -11,11 +12,13 @@
   fodmap: low
   cup: 225 g
   each: 170 g
+  otherSizes: [side, whole]
   sold: weight
 
 - name: smoked salmon
   id: smoked-salmon
-  spellings: [cold-smoked salmon, smoked salmon trimmings]
+  spellings: [cold-smoked salmon]
+  sorts: [smoked salmon trimmings]
   otherNames: [lox, fish]
   short: [salmon, fish]
   aisle: Meat & Seafood
@@ -30,10 +33,26 @@
   buy: No sugar in the cure
   buyVital: true
 
+- name: hot-smoked salmon
+  id: hot-smoked-salmon
+  spellings: [kippered salmon]
+  short: [salmon, fish]
+  aisle: Meat & Seafood
+  forms: [cured]
+  classes: [fish]
+  families: [fish, salmon]
+  fodmap: low
+  cup: 136 g
+  sold: pack of 4 oz
+  soldMetric: pack of 100 g
+  buy: No sugar in the cure
+  buyVital: true
+
 - name: cod fillet
   id: cod-fillet
   plural: cod fillets
-  spellings: [cod, cod loin, scrod fillet]
+  spellings: [cod, codfish, codfish fillet]
+  sorts: [cod loin, scrod fillet]
   otherNames: [white fish, fish]
   short: [fish, fillet]
   aisle: Meat & Seafood
@@ -77,6 +96,7 @@
   id: whole-trout
   plural: whole trout
   spellings: [trout, rainbow trout]
+  sorts: [brook trout, brown trout]
   otherNames: [fish]
   short: [fish]
   aisle: Meat & Seafood
@@ -92,7 +112,8 @@
 - name: tuna steak
   id: tuna-steak
   plural: tuna steaks
-  spellings: [fresh tuna, ahi tuna, tuna loin]
+  spellings: [fresh tuna, ahi tuna]
+  sorts: [tuna loin]
   otherNames: [fish, yellowfin tuna]
   short: [tuna, fish, steak]
   aisle: Meat & Seafood
@@ -101,18 +122,21 @@
   fodmap: low
   cup: 225 g
   each: 170 g
+  otherSizes: [loin]
   sold: weight
 
 - name: shrimp
   id: shrimp
   plural: shrimp
-  spellings: [prawn, king prawn, tiger prawn, spot prawn, rock shrimp, tiger shrimp]
+  spellings: [prawn]
+  sorts: [king prawns, tiger prawns, spot prawns, rock shrimp, tiger shrimp]
   aisle: Meat & Seafood
   classes: [shellfish]
   families: [shellfish, shrimp, crustaceans]
   fodmap: low
   cup: 145 g
   each: 15 g
+  otherSizes: [rock, Madagascan, 10 per pound, 12 per pound]
   sold: weight
 
 - name: sea scallop
@@ -145,7 +169,8 @@
 - name: clams
   id: clams
   plural: clams
-  spellings: [littleneck clams, cherrystone clams, Manila clams, chowder clams, hard-shelled clams, surf clams, steamer clams, quahog clams, palourde clams, hard-shell clams]
+  spellings: [hard-shell clams, hard-shelled clams]
+  sorts: [littleneck clams, cherrystone clams, Manila clams, chowder clams, surf clams, steamer clams, quahog clams, palourde clams, little neck clams]
   otherNames: [vongole, pipis]
   aisle: Meat & Seafood
   classes: [shellfish]
@@ -153,12 +178,24 @@
   fodmap: low
   cup: 150 g
   each: 45 g
+  otherSizes: [cherrystone, chowder, quahog, surf, Manila, palourde, vongole, large]
   edible: 20%
+  sold: weight
+
+- name: clam meat
+  id: clam-meat
+  spellings: [shucked clams, chopped clams, minced clams]
+  aisle: Meat & Seafood
+  classes: [shellfish]
+  families: [shellfish, mollusks]
+  fodmap: low
+  cup: 225 g
   sold: weight
 
 - name: crabmeat
   id: crabmeat
-  spellings: [crab, crab meat, lump crabmeat, lump crab meat, white crabmeat, white crab meat, brown crabmeat, brown crab meat, claw crabmeat, Dungeness crabmeat, spider crab meat, crab claw meat, blue crab meat, blue crabmeat, backfin crabmeat]
+  spellings: [crab, crab meat]
+  sorts: [lump crabmeat, lump crab meat, white crabmeat, white crab meat, brown crabmeat, brown crab meat, claw crabmeat, Dungeness crabmeat, spider crab meat, crab claw meat, blue crab meat, blue crabmeat, backfin crabmeat, king crab meat]
   aisle: Meat & Seafood
   forms: [precooked]
   classes: [shellfish]
@@ -201,7 +238,7 @@
 - name: anchovy fillet
   id: anchovy-fillet
   plural: anchovy fillets
-  spellings: [anchovy, flat anchovy fillet, flat anchovy]
+  spellings: [anchovy, flat anchovy fillet, flat anchovy, flat fillet of anchovy]
   aisle: Canned & Jarred
   forms: [cured]
   classes: [fish]
@@ -246,7 +283,8 @@
 - name: white fish fillet
   id: white-fish-fillet
   plural: white fish fillets
-  spellings: [white fish, whitefish fillet]
+  spellings: [white fish]
+  sorts: [whitefish fillets]
   otherNames: [fish]
   short: [fish, fillet]
   aisle: Meat & Seafood
@@ -304,7 +342,7 @@
 - name: sole fillet
   id: sole-fillet
   plural: sole fillets
-  spellings: [lemon sole fillet, Dover sole fillet]
+  sorts: [lemon sole fillets, Dover sole fillets, gray sole fillets, petrale sole fillets]
   otherNames: [plaice, white fish, fish]
   short: [fish, fillet, sole, flounder]
   aisle: Meat & Seafood
@@ -332,7 +370,8 @@
 - name: monkfish fillet
   id: monkfish-fillet
   plural: monkfish fillets
-  spellings: [monkfish, monkfish tail]
+  spellings: [monkfish]
+  sorts: [monkfish tail]
   otherNames: [white fish, fish]
   short: [fish, fillet]
   aisle: Meat & Seafood
@@ -341,6 +380,7 @@
   families: [fish]
   fodmap: low
   each: 200 g
+  otherSizes: [tail]
   sold: weight
 
 - name: mackerel fillet
@@ -387,7 +427,8 @@
 - name: squid
   id: squid
   plural: squid
-  spellings: [calamari, squid tubes, squid bodies, calamari bodies, squid bodies and tentacles]
+  spellings: [calamari, squid bodies and tentacles]
+  sorts: [squid tubes, squid bodies, calamari bodies]
   aisle: Meat & Seafood
   classes: [shellfish]
   families: [shellfish, mollusks]
@@ -409,7 +450,7 @@
 - name: oyster
   id: oyster
   plural: oysters
-  spellings: [rock oyster, Pacific oyster]
+  sorts: [rock oysters, Pacific oysters]
   aisle: Meat & Seafood
   classes: [shellfish]
   families: [shellfish, mollusks]
@@ -417,6 +458,20 @@
   cup: 248 g
   each: 80 g
   edible: 15%
+  sold: weight
+  caution: Raw oysters are not safe for young children, older adults, or anyone pregnant or with a weak immune system.
+
+- name: shucked oyster
+  id: shucked-oyster
+  plural: shucked oysters
+  spellings: [oyster meat]
+  aisle: Meat & Seafood
+  forms: [canned, shelled]
+  classes: [shellfish]
+  families: [shellfish, mollusks]
+  fodmap: low
+  cup: 250 g
+  each: 14 g
   sold: weight
   caution: Raw oysters are not safe for young children, older adults, or anyone pregnant or with a weak immune system.
 
@@ -438,6 +493,20 @@
   spellings: [live lobster]
   short: [lobster]
   aisle: Meat & Seafood
+  classes: [shellfish]
+  families: [shellfish, crustaceans]
+  fodmap: low
+  each: 680 g
+  edible: 25%
+  sold: weight
+
+- name: whole cooked lobster
+  id: whole-cooked-lobster
+  plural: whole cooked lobsters
+  spellings: [cooked whole lobster]
+  short: [lobster]
+  aisle: Meat & Seafood
+  forms: [precooked]
   classes: [shellfish]
   families: [shellfish, crustaceans]
   fodmap: low
@@ -631,7 +700,8 @@
 - name: pollock fillet
   id: pollock-fillet
   plural: pollock fillets
-  spellings: [pollack fillet, coley fillet]
+  spellings: [pollack fillet]
+  sorts: [coley fillets]
   otherNames: [fish]
   short: [pollock, fish, fillet]
   aisle: Meat & Seafood
@@ -778,6 +848,18 @@
   edible: 45%
   sold: weight
 
+- name: whole striped bass
+  id: whole-striped-bass
+  plural: whole striped bass
+  short: [bass, fish]
+  aisle: Meat & Seafood
+  classes: [fish]
+  families: [fish]
+  fodmap: low
+  each: 1100 g
+  edible: 45%
+  sold: weight
+
 - name: whole sea bream
   id: whole-sea-bream
   plural: whole sea bream
@@ -833,7 +915,7 @@
 - name: kipper
   id: kipper
   plural: kippers
-  spellings: [kipper fillet]
+  sorts: [kipper fillets]
   otherNames: [fish]
   short: [fish]
   aisle: Meat & Seafood
@@ -841,7 +923,7 @@
   classes: [fish]
   families: [fish]
   fodmap: low
-  each: 80 g
+  each: 130 g
   sold: weight
   buy: Undyed, with only fish and salt
   buyVital: true
@@ -859,7 +941,7 @@
 
 - name: salmon roe
   id: salmon-roe
-  spellings: [salmon caviar, red caviar]
+  spellings: [salmon caviar, red caviar, red salmon caviar]
   otherNames: [fish]
   short: [roe]
   aisle: Meat & Seafood
@@ -897,7 +979,7 @@
 - name: bay scallop
   id: bay-scallop
   plural: bay scallops
-  spellings: [queen scallop]
+  spellings: [queen scallop, baby scallop, small scallop]
   short: [scallop]
   aisle: Meat & Seafood
   classes: [shellfish]
@@ -917,7 +999,7 @@
 - name: whole crab
   id: whole-crab
   plural: whole crabs
-  spellings: [Dungeness crab, brown crab]
+  sorts: [Dungeness crab, brown crab]
   short: [crab]
   aisle: Meat & Seafood
   forms: [precooked]
@@ -994,12 +1076,13 @@
   classes: [fish]
   families: [fish]
   fodmap: low
-  each: 180 g
+  each: 350 g
   sold: weight
 
 - name: caviar
   id: caviar
-  spellings: [black caviar, sevruga caviar, osetra caviar, beluga caviar]
+  spellings: [black caviar]
+  sorts: [sevruga caviar, osetra caviar, beluga caviar]
   otherNames: [fish]
   aisle: Meat & Seafood
   classes: [fish]
@@ -1013,7 +1096,7 @@
 - name: whole sole
   id: whole-sole
   plural: whole sole
-  spellings: [whole Dover sole, whole lemon sole]
+  sorts: [whole Dover sole, whole lemon sole]
   otherNames: [fish]
   short: [sole, fish]
   aisle: Meat & Seafood
@@ -1196,7 +1279,7 @@
 
 - name: crayfish tails
   id: crayfish-tails
-  spellings: [crawfish tails]
+  spellings: [crawfish tails, peeled crayfish, peeled crawfish]
   short: [crayfish]
   aisle: Meat & Seafood
   classes: [shellfish]
@@ -1208,7 +1291,7 @@
 - name: flounder fillet
   id: flounder-fillet
   plural: flounder fillets
-  spellings: [fluke fillet]
+  sorts: [fluke fillets]
   otherNames: [fish]
   short: [flounder, fish, fillet]
   aisle: Meat & Seafood
@@ -1274,6 +1357,7 @@
 - name: cod steak
   id: cod-steak
   plural: cod steaks
+  spellings: [codfish steak]
   otherNames: [fish]
   short: [cod, fish, steak]
   aisle: Meat & Seafood
@@ -1349,6 +1433,7 @@
 
 - name: canned clams
   id: canned-clams
+  spellings: [canned minced clams, canned chopped clams]
   short: [clams]
   aisle: Canned & Jarred
   classes: [shellfish]
@@ -1427,7 +1512,7 @@
 - name: crab leg
   id: crab-leg
   plural: crab legs
-  spellings: [king crab leg]
+  sorts: [king crab legs]
   short: [crab]
   aisle: Meat & Seafood
   forms: [precooked]

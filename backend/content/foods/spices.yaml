@@ -9,7 +9,8 @@
 
 - name: flaky sea salt
   id: flaky-sea-salt
-  spellings: [flaky salt, sea salt flakes, flaked sea salt, salt flakes, Maldon salt, Maldon sea salt, fleur de sel, finishing salt, flakey salt, flakey sea salt, flake salt, flake sea salt, Malden salt]
+  spellings: [flaky salt, sea salt flakes, flaked sea salt, salt flakes, Maldon salt, Maldon sea salt, finishing salt, flakey salt, flakey sea salt, flake salt, flake sea salt, Malden salt]
+  sorts: [fleur de sel]
   short: [salt]
   aisle: Spices
   classes: none
@@ -18,7 +19,8 @@
 
 - name: coarse sea salt
   id: coarse-sea-salt
-  spellings: [coarse salt, rock salt, sea salt crystals, coarse-grain salt, coarse-grain sea salt, coarse-grained sea salt, rock sea salt, coarse-grained salt]
+  spellings: [coarse salt, sea salt crystals, coarse-grain salt, coarse-grain sea salt, coarse-grained sea salt, rock sea salt, coarse-grained salt, course sea salt]
+  sorts: [rock salt]
   short: [salt]
   aisle: Spices
   classes: none
@@ -95,7 +97,8 @@
 
 - name: smoked paprika
   id: smoked-paprika
-  spellings: [pimentón de la Vera, sweet smoked paprika, smoked sweet paprika, smoked hot paprika, smoked Spanish paprika, pimentón, pimentón dulce, hot smoked paprika]
+  spellings: [pimentón de la Vera, smoked Spanish paprika, pimentón, pimentón dulce]
+  sorts: [sweet smoked paprika, smoked sweet paprika, smoked hot paprika, hot smoked paprika]
   short: [paprika]
   aisle: Spices
   forms: [ground]
@@ -106,7 +109,7 @@
 
 - name: cayenne
   id: cayenne
-  spellings: [cayenne pepper, ground red pepper, cayenne powder]
+  spellings: [cayenne pepper, ground red pepper, cayenne powder, red cayenne pepper]
   aisle: Spices
   forms: [ground]
   classes: [nightshade]
@@ -116,7 +119,7 @@
 
 - name: red pepper flakes
   id: red-pepper-flakes
-  spellings: [chili flakes, chile flakes, crushed red pepper, red chili flakes, crushed red pepper flakes, hot red pepper flakes, chili pepper flakes, crushed dried chili, dried crushed chili, peperoncino flakes, dried red pepper flakes, hot pepper flakes, red chili pepper flakes, crushed red chili]
+  spellings: [chili flakes, chile flakes, crushed red pepper, red chili flakes, crushed red pepper flakes, hot red pepper flakes, chili pepper flakes, crushed dried chili, dried crushed chili, peperoncino flakes, dried red pepper flakes, hot pepper flakes, red chili pepper flakes, crushed red chili, crushed dried red chili, dried flaked chili]
   otherNames: [chilli flakes, crushed chillies]
   short: [pepper flakes]
   aisle: Spices
@@ -141,7 +144,7 @@
 
 - name: ground chipotle
   id: ground-chipotle
-  spellings: [chipotle powder, chipotle chili powder, chipotle pepper powder]
+  spellings: [chipotle powder, chipotle chili powder, chipotle pepper powder, ground dried chipotle, powdered chipotle chili]
   otherNames: [chipotle chilli powder, chilli powder]
   short: [chipotle, chili, chili powder]
   aisle: Spices
@@ -264,7 +267,8 @@
 - name: cinnamon stick
   id: cinnamon-stick
   plural: cinnamon sticks
-  spellings: [cinnamon bark, cassia bark, canela stick]
+  spellings: [cinnamon bark]
+  sorts: [cassia bark, canela sticks]
   otherNames: [cinnamon quill]
   short: [cinnamon]
   aisle: Spices
@@ -486,7 +490,8 @@
 
 - name: pure ground chili
   id: pure-ground-chili
-  spellings: [ground chili, pure chili powder, red chili powder, hot chili powder, ground red chili]
+  spellings: [ground chili, pure chili powder, red chili powder, ground red chili, ground dried chili, ground dried red chili]
+  sorts: [hot chili powder, New Mexico chili powder, guajillo chili powder]
   otherNames: [chili powder, chilli powder]
   short: [chili powder, chilli powder, chile powder, chili]
   aisle: Spices
@@ -511,7 +516,7 @@
 
 - name: Aleppo pepper
   id: aleppo-pepper
-  spellings: [Aleppo pepper flakes, pul biber, Aleppo chili flakes]
+  spellings: [Aleppo pepper flakes, pul biber, Aleppo chili flakes, Aleppo-style pepper]
   short: [pepper flakes]
   aisle: Spices
   classes: [nightshade]
@@ -534,7 +539,8 @@
 - name: dried red chili
   id: dried-red-chili
   plural: dried red chilies
-  spellings: [dried chili, chili de árbol, árbol chili]
+  spellings: [dried chili]
+  sorts: [chili de árbol, árbol chilies, dried Thai chilies]
   short: [chili, chilli, chile]
   aisle: Spices
   classes: [nightshade]
@@ -543,11 +549,36 @@
   fodmapTypes: [oligosaccharides]
   cup: 37 g
   each: 0.6 g
+  otherSizes: [mild, large, long]
+
+- name: dried Kashmiri chili
+  id: dried-kashmiri-chili
+  plural: dried Kashmiri chilies
+  spellings: [Kashmiri chili, Kashmiri red chili, red Kashmiri chili]
+  short: [chili, chilli, chile]
+  aisle: Spices
+  classes: [nightshade]
+  families: [chili]
+  fodmap: 2 g
+  fodmapTypes: [oligosaccharides]
+  cup: 37 g
+  each: 2 g
 
 - name: dried ancho chili
   id: dried-ancho-chili
   plural: dried ancho chilies
   spellings: [ancho chili, chili ancho]
+  short: [ancho, chili, chile]
+  aisle: Spices
+  classes: [nightshade]
+  families: [chili]
+  fodmap: high
+  each: 17 g
+
+- name: dried mulato chili
+  id: dried-mulato-chili
+  plural: dried mulato chilies
+  spellings: [mulato chili]
   short: [ancho, chili, chile]
   aisle: Spices
   classes: [nightshade]
@@ -568,7 +599,8 @@
 
 - name: curry powder
   id: curry-powder
-  spellings: [Madras curry powder, yellow curry powder, Madras-style curry powder]
+  spellings: [yellow curry powder]
+  sorts: [Madras curry powder, Madras-style curry powder]
   aisle: Spices
   classes: [nightshade, mustard, celery]
   hides: [black pepper, celery, chili, cinnamon, coriander, cumin, fennel, fenugreek, garlic, ginger, mustard, onion, turmeric]
@@ -625,7 +657,8 @@
 
 - name: Cajun seasoning
   id: cajun-seasoning
-  spellings: [Creole seasoning, Cajun spice]
+  spellings: [Cajun spice]
+  sorts: [Creole seasoning]
   short: [seasoning]
   aisle: Spices
   forms: [ground]
@@ -708,7 +741,7 @@
 
 - name: ground fennel
   id: ground-fennel
-  spellings: [ground fennel seeds, fennel powder]
+  spellings: [fennel powder]
   short: [fennel]
   aisle: Spices
   classes: none
@@ -719,6 +752,16 @@
 - name: anise seeds
   id: anise-seeds
   spellings: [aniseed]
+  short: [anise, seeds]
+  aisle: Spices
+  classes: none
+  families: [anise]
+  fodmap: 2 g
+  fodmapTypes: [oligosaccharides]
+  cup: 107 g
+
+- name: ground anise
+  id: ground-anise
   short: [anise, seeds]
   aisle: Spices
   classes: none
@@ -831,7 +874,7 @@
 
 - name: shichimi togarashi
   id: shichimi-togarashi
-  spellings: [togarashi, shichimi]
+  spellings: [togarashi, shichimi, shichimi pepper]
   aisle: Spices
   forms: [ground]
   classes: [nightshade, sesame]
@@ -906,6 +949,17 @@
   fodmap: low
   cup: 100 g
 
+- name: brined green peppercorns
+  id: brined-green-peppercorns
+  spellings: [green peppercorns in brine, canned green peppercorns, brine-packed green peppercorns]
+  short: [peppercorns]
+  aisle: Canned & Jarred
+  forms: [pickled]
+  classes: none
+  families: [black pepper]
+  fodmap: low
+  cup: 150 g
+
 - name: ajwain seeds
   id: ajwain-seeds
   spellings: [ajwain, carom seeds, ajowan seeds]
@@ -975,6 +1029,15 @@
   aisle: Spices
   classes: none
   families: [onion]
+  fodmap: high
+  cup: 80 g
+
+- name: garlic flakes
+  id: garlic-flakes
+  short: [garlic]
+  aisle: Spices
+  classes: none
+  families: [garlic]
   fodmap: high
   cup: 80 g
 
@@ -1075,6 +1138,7 @@
 
 - name: dried rose petals
   id: dried-rose-petals
+  spellings: [dried edible rose petals]
   aisle: Spices
   classes: none
   families: [rose]
@@ -1205,6 +1269,7 @@
   id: dried-new-mexico-chili
   plural: dried New Mexico chilies
   spellings: [dried New Mexican chili]
+  sorts: [dried California chilies]
   short: [chili, chile]
   aisle: Spices
   classes: [nightshade]

@@ -10,6 +10,7 @@
   fodmap: high
   cup: 160 g
   each: 165 g
+  otherSizes: [bulb]
   edible: 90%
   sold: piece
 
@@ -44,7 +45,8 @@
 - name: shallot
   id: shallot
   plural: shallots
-  spellings: [banana shallot, eschalot]
+  spellings: [eschalot]
+  sorts: [banana shallots]
   otherNames: [French shallot]
   aisle: Produce
   classes: none
@@ -52,6 +54,7 @@
   fodmap: high
   cup: 160 g
   each: 45 g
+  otherSizes: [Thai, lobe]
   edible: 88%
   sold: piece
 
@@ -198,6 +201,7 @@
   fodmap: low
   cup: 128 g
   each: 68 g
+  otherSizes: [jumbo]
   edible: 89%
   sold: weight
 
@@ -270,6 +274,20 @@
   edible: 67%
   sold: weight
 
+- name: cooked beet
+  id: cooked-beet
+  plural: cooked beets
+  spellings: [cooked beetroot, ready-cooked beetroot, vacuum-packed beetroot, vacuum-packed cooked beetroot]
+  aisle: Produce
+  forms: [precooked]
+  classes: none
+  families: [beet]
+  fodmap: 20 g
+  fodmapTypes: [oligosaccharides]
+  cup: 136 g
+  each: 80 g
+  sold: weight
+
 - name: baby beet
   id: baby-beet
   plural: baby beets
@@ -316,7 +334,7 @@
 - name: rutabaga
   id: rutabaga
   plural: rutabaga
-  spellings: [swede]
+  spellings: [swede, yellow turnip]
   otherNames: [neeps]
   aisle: Produce
   classes: none
@@ -343,6 +361,32 @@
   soldMetric: bunch of 240 g
   perishable: true
 
+- name: watermelon radish
+  id: watermelon-radish
+  plural: watermelon radishes
+  aisle: Produce
+  classes: none
+  families: [radish]
+  fodmap: low
+  cup: 116 g
+  each: 180 g
+  edible: 90%
+  sold: piece
+  perishable: true
+
+- name: black radish
+  id: black-radish
+  plural: black radishes
+  aisle: Produce
+  classes: none
+  families: [radish]
+  fodmap: low
+  cup: 116 g
+  each: 250 g
+  edible: 90%
+  sold: piece
+  perishable: true
+
 - name: daikon
   id: daikon
   plural: daikon
@@ -361,7 +405,7 @@
 - name: sweet potato
   id: sweet-potato
   plural: sweet potatoes
-  spellings: [garnet yam, red-skinned sweet potato]
+  sorts: [garnet yams, jewel yams, red-skinned sweet potatoes]
   otherNames: [kumara, yam]
   short: [potato, fries]
   aisle: Produce
@@ -377,7 +421,8 @@
 - name: russet potato
   id: russet-potato
   plural: russet potatoes
-  spellings: [potato, baking potato, floury potato, Idaho potato, Maris Piper potato, King Edward potato, white potato, jacket potato, Idaho baking potato, starchy potato, mashing potato]
+  spellings: [potato, baking potato, floury potato, Idaho potato, jacket potato, Idaho baking potato, starchy potato, mashing potato, Idaho russet potato]
+  sorts: [Maris Piper potatoes, King Edward potatoes, white potatoes]
   otherNames: [spud]
   short: [potato, russet]
   aisle: Produce
@@ -392,7 +437,8 @@
 - name: Yukon Gold potato
   id: yukon-gold-potato
   plural: Yukon Gold potatoes
-  spellings: [yellow potato, gold potato, boiling potato, all-purpose potato, yellow-fleshed potato, Yellow Finn potato]
+  spellings: [yellow potato, gold potato, yellow-fleshed potato]
+  sorts: [boiling potatoes, all-purpose potatoes, Yellow Finn potatoes]
   otherNames: [spud]
   short: [potato]
   aisle: Produce
@@ -401,12 +447,14 @@
   fodmap: low
   cup: 150 g
   each: 170 g
+  otherSizes: [small]
   sold: weight
 
 - name: new potato
   id: new-potato
   plural: new potatoes
-  spellings: [baby potato, Jersey Royal potato, salad potato, Anya potato, Charlotte potato, Jersey potato, Jersey Royal, waxy new potato]
+  spellings: [baby potato, waxy new potato]
+  sorts: [Jersey Royal potatoes, salad potatoes, Anya potatoes, Charlotte potatoes, Jersey potatoes, Jersey Royals, Maris Peer potatoes]
   otherNames: [chat potato, waxy potato, spud]
   short: [potato]
   aisle: Produce
@@ -527,7 +575,8 @@
 - name: yellow squash
   id: yellow-squash
   plural: yellow squash
-  spellings: [summer squash, yellow courgette, yellow zucchini, crookneck squash]
+  spellings: [summer squash]
+  sorts: [yellow courgettes, yellow zucchini, crookneck squash]
   short: [squash]
   aisle: Produce
   classes: none
@@ -553,7 +602,7 @@
 - name: pickling cucumber
   id: pickling-cucumber
   plural: pickling cucumbers
-  spellings: [Kirby cucumber]
+  spellings: [Kirby cucumber, Kirby pickling cucumber]
   short: [cucumber]
   aisle: Produce
   classes: none
@@ -567,7 +616,7 @@
 - name: English cucumber
   id: english-cucumber
   plural: English cucumbers
-  spellings: [European cucumber, hothouse cucumber]
+  spellings: [European cucumber, hothouse cucumber, seedless cucumber]
   otherNames: [continental cucumber, telegraph cucumber]
   short: [cucumber]
   aisle: Produce
@@ -583,6 +632,7 @@
   id: persian-cucumber
   plural: Persian cucumbers
   spellings: [mini cucumber, baby cucumber, Lebanese cucumber]
+  sorts: [Japanese cucumbers]
   short: [cucumber]
   aisle: Produce
   classes: none
@@ -596,7 +646,34 @@
 - name: tomato
   id: tomato
   plural: tomatoes
+  aisle: Produce
+  classes: [nightshade]
+  families: [tomato]
+  fodmap: 65 g
+  fodmapTypes: [fructose]
+  cup: 180 g
+  each: 135 g
+  edible: 91%
+  sold: weight
+
+- name: beefsteak tomato
+  id: beefsteak-tomato
+  plural: beefsteak tomatoes
   spellings: [beef tomato]
+  aisle: Produce
+  classes: [nightshade]
+  families: [tomato]
+  fodmap: 65 g
+  fodmapTypes: [fructose]
+  cup: 180 g
+  each: 280 g
+  edible: 91%
+  sold: weight
+
+- name: green tomato
+  id: green-tomato
+  plural: green tomatoes
+  spellings: [unripe tomato]
   aisle: Produce
   classes: [nightshade]
   families: [tomato]
@@ -610,7 +687,7 @@
 - name: plum tomato
   id: plum-tomato
   plural: plum tomatoes
-  spellings: [Roma tomato]
+  spellings: [Roma tomato, Italian tomato]
   short: [tomato]
   aisle: Produce
   classes: [nightshade]
@@ -625,7 +702,8 @@
 - name: cherry tomato
   id: cherry-tomato
   plural: cherry tomatoes
-  spellings: [grape tomato, baby plum tomato, teardrop tomato, baby tomato, datterini tomato, Sungold tomato]
+  spellings: [baby tomato]
+  sorts: [grape tomatoes, baby plum tomatoes, teardrop tomatoes, datterini tomatoes, Sungold tomatoes]
   short: [tomato]
   aisle: Produce
   classes: [nightshade]
@@ -633,7 +711,7 @@
   fodmap: 45 g
   fodmapTypes: [fructose]
   cup: 149 g
-  each: 17 g
+  each: 13 g
   sold: pack of 10 oz
   soldMetric: pack of 300 g
 
@@ -663,13 +741,15 @@
   fodmapTypes: [polyols]
   cup: 82 g
   each: 560 g
+  otherSizes: [long, thin, slender, Italian]
   edible: 81%
   sold: piece
 
 - name: Japanese eggplant
   id: japanese-eggplant
   plural: Japanese eggplant
-  spellings: [Asian eggplant, Chinese eggplant, Japanese aubergine]
+  spellings: [Asian eggplant, Japanese aubergine]
+  sorts: [Chinese eggplants]
   short: [eggplant, aubergine]
   aisle: Produce
   classes: [nightshade]
@@ -707,6 +787,20 @@
   families: [bell pepper]
   fodmap: 43 g
   fodmapTypes: [fructose]
+  cup: 149 g
+  each: 180 g
+  edible: 82%
+  sold: piece
+
+- name: mixed bell pepper
+  id: mixed-bell-pepper
+  plural: mixed bell peppers
+  spellings: [mixed sweet pepper]
+  short: [pepper, bell pepper]
+  aisle: Produce
+  classes: [nightshade]
+  families: [bell pepper]
+  fodmap: 43 g
   cup: 149 g
   each: 180 g
   edible: 82%
@@ -763,7 +857,8 @@
 - name: jalapeño
   id: jalapeno
   plural: jalapeños
-  spellings: [jalapeño pepper, jalapeño chili, red jalapeño, green jalapeño, chili jalapeño]
+  spellings: [jalapeño pepper, jalapeño chili, green jalapeño, chili jalapeño]
+  sorts: [red jalapeños]
   otherNames: [chili, chilli, chile, green chilli, hot pepper]
   short: [chili, chile]
   aisle: Produce
@@ -788,7 +883,21 @@
   fodmap: 28 g
   fodmapTypes: [oligosaccharides, fructose]
   cup: 105 g
-  each: 6 g
+  each: 8 g
+  edible: 97%
+  sold: piece
+
+- name: long green chili
+  id: long-green-chili
+  plural: long green chilies
+  short: [chili, chile]
+  aisle: Produce
+  classes: [nightshade]
+  families: [chili]
+  fodmap: 28 g
+  fodmapTypes: [oligosaccharides, fructose]
+  cup: 105 g
+  each: 20 g
   edible: 97%
   sold: piece
 
@@ -804,7 +913,7 @@
   fodmap: 28 g
   fodmapTypes: [oligosaccharides, fructose]
   cup: 105 g
-  each: 60 g
+  each: 12 g
   edible: 73%
   sold: piece
 
@@ -826,7 +935,8 @@
 - name: Thai chili
   id: thai-chili
   plural: Thai chilies
-  spellings: [Thai chile, bird's eye chili, Thai green chili, Thai red chili, green Thai chili, red Thai chili, bird chili, bird's-eye red chili]
+  spellings: [Thai chile, bird's eye chili, bird chili]
+  sorts: [Thai green chilies, Thai red chilies, green Thai chilies, red Thai chilies, bird's-eye red chilies]
   otherNames: [chilli, chile, bird's eye chilli, hot pepper]
   short: [chili, chile]
   aisle: Produce
@@ -964,8 +1074,7 @@
 
 - name: bok choy
   id: bok-choy
-  spellings: [pak choi, bok choi, pak choy]
-  otherNames: [buk choy]
+  otherNames: [buk choy, pak choi]
   short: [greens]
   aisle: Produce
   classes: none
@@ -974,14 +1083,16 @@
   fodmapTypes: [polyols]
   cup: 70 g
   each: 950 g
+  otherSizes: [small]
   edible: 88%
   sold: weight
 
 - name: baby bok choy
   id: baby-bok-choy
   plural: baby bok choy
-  spellings: [baby pak choi, baby pak choy, baby bok choi]
-  otherNames: [pak choi, buk choy]
+  spellings: [baby pak choi, baby pak choy, baby bok choi, pak choi, bok choi, pak choy]
+  sorts: [Shanghai bok choy]
+  otherNames: [buk choy]
   short: [bok choy, greens]
   aisle: Produce
   classes: none
@@ -996,6 +1107,7 @@
 - name: kale
   id: kale
   spellings: [curly kale]
+  sorts: [red Russian kale]
   short: [greens]
   aisle: Produce
   classes: none
@@ -1007,6 +1119,18 @@
   edible: 72%
   sold: bunch of 8 oz
   soldMetric: bag of 200 g
+
+- name: baby kale
+  id: baby-kale
+  short: [greens]
+  aisle: Produce
+  classes: none
+  families: [kale]
+  fodmap: 75 g
+  fodmapTypes: [oligosaccharides]
+  cup: 25 g
+  each: 1 g
+  sold: bag of 5 oz
 
 - name: lacinato kale
   id: lacinato-kale
@@ -1025,7 +1149,8 @@
 
 - name: Swiss chard
   id: swiss-chard
-  spellings: [chard, red chard, rainbow chard]
+  spellings: [chard]
+  sorts: [red chard, rainbow chard]
   otherNames: [silverbeet]
   short: [greens]
   aisle: Produce
@@ -1201,14 +1326,15 @@
 
 - name: asparagus
   id: asparagus
-  spellings: [asparagus tips]
+  sorts: [asparagus tips]
   short: [spears]
   aisle: Produce
   classes: none
   families: [asparagus]
   fodmap: high
   cup: 134 g
-  each: 30 g
+  each: 20 g
+  otherSizes: [tip]
   edible: 53%
   sold: bunch of 1 lb
   soldMetric: weight
@@ -1216,7 +1342,7 @@
 - name: cremini mushroom
   id: cremini-mushroom
   plural: cremini mushrooms
-  spellings: [mushroom, crimini mushroom, chestnut mushroom, baby bella mushroom, brown mushroom, portabellini mushroom, button chestnut mushroom, brown chestnut mushroom, brown cap mushroom, baby portobello mushroom]
+  spellings: [mushroom, crimini mushroom, chestnut mushroom, baby bella mushroom, brown mushroom, portabellini mushroom, button chestnut mushroom, brown chestnut mushroom, brown cap mushroom, baby portobello mushroom, portobellini mushroom]
   otherNames: [Swiss brown mushroom, baby bella]
   short: [mushroom, cremini]
   aisle: Produce
@@ -1270,21 +1396,23 @@
 - name: sweet onion
   id: sweet-onion
   plural: sweet onions
-  spellings: [Vidalia onion, sweet yellow onion, Walla Walla onion, Maui onion]
+  spellings: [sweet yellow onion]
+  sorts: [Vidalia onions, Walla Walla onions, Maui onions]
   short: [onion]
   aisle: Produce
   classes: none
   families: [onion]
   fodmap: high
   cup: 160 g
-  each: 330 g
+  each: 280 g
   edible: 90%
   sold: piece
 
 - name: pearl onion
   id: pearl-onion
   plural: pearl onions
-  spellings: [baby onion, button onion, boiler onion, pickling onion, boiling onion]
+  spellings: [baby onion, button onion, silverskin onion]
+  sorts: [boiler onions, pickling onions, boiling onions]
   short: [onion]
   aisle: Produce
   classes: none
@@ -1292,10 +1420,12 @@
   fodmap: high
   cup: 130 g
   each: 10 g
+  otherSizes: [boiling, boiler, pickling]
   sold: weight
 
 - name: frozen pearl onions
   id: frozen-pearl-onions
+  spellings: [frozen small onions]
   short: [onions, pearl onions]
   aisle: Frozen
   classes: none
@@ -1351,7 +1481,7 @@
 - name: habanero
   id: habanero
   plural: habaneros
-  spellings: [habanero pepper, habanero chili]
+  spellings: [habanero pepper, habanero chili, habanera chili]
   otherNames: [chili, chilli, chile, hot pepper]
   short: [chili, pepper]
   aisle: Produce
@@ -1396,7 +1526,8 @@
 - name: red potato
   id: red-potato
   plural: red potatoes
-  spellings: [red-skinned potato, Red Bliss potato, new red potato, Desiree potato, Rooster potato, red boiling potato]
+  spellings: [red-skinned potato, Red Bliss potato, red boiling potato]
+  sorts: [Desiree potatoes, Rooster potatoes]
   otherNames: [spud]
   short: [potato]
   aisle: Produce
@@ -1405,12 +1536,26 @@
   fodmap: low
   cup: 150 g
   each: 170 g
+  otherSizes: [small, new]
+  sold: weight
+
+- name: baby red potato
+  id: baby-red-potato
+  plural: baby red potatoes
+  spellings: [small red potato, red new potato, small red-skinned potato, red-skinned new potato, small Red Bliss potato, new red potato]
+  short: [potato]
+  aisle: Produce
+  classes: [nightshade]
+  families: [potato]
+  fodmap: low
+  cup: 150 g
+  each: 60 g
   sold: weight
 
 - name: fingerling potato
   id: fingerling-potato
   plural: fingerling potatoes
-  spellings: [Pink Fir Apple potato, Ratte potato]
+  sorts: [Pink Fir Apple potatoes, Ratte potatoes]
   otherNames: [kipfler potato, salad potato, spud]
   short: [potato, fingerling]
   aisle: Produce
@@ -1424,7 +1569,8 @@
 - name: pumpkin
   id: pumpkin
   plural: pumpkin
-  spellings: [sugar pumpkin, pie pumpkin, Hokkaido pumpkin]
+  spellings: [sugar pumpkin, pie pumpkin]
+  sorts: [Hokkaido pumpkin]
   short: [squash]
   aisle: Produce
   classes: none
@@ -1433,6 +1579,7 @@
   fodmapTypes: [oligosaccharides, polyols]
   cup: 116 g
   each: 1400 g
+  otherSizes: [large, inch]
   edible: 70%
   sold: piece
   buy: A small one for cooking, not for carving
@@ -1461,7 +1608,7 @@
   families: [kohlrabi]
   fodmap: high
   cup: 135 g
-  each: 400 g
+  each: 280 g
   edible: 60%
   sold: piece
 
@@ -1521,6 +1668,7 @@
   families: [artichoke]
   fodmap: high
   each: 320 g
+  otherSizes: [small, young, purple]
   edible: 40%
   sold: piece
 
@@ -1539,8 +1687,7 @@
 - name: okra
   id: okra
   plural: okra
-  spellings: [ladies' fingers]
-  otherNames: [lady's fingers, bhindi]
+  otherNames: [lady's fingers, bhindi, ladies' fingers]
   aisle: Produce
   classes: none
   families: [okra]
@@ -1552,7 +1699,7 @@
 
 - name: broccolini
   id: broccolini
-  spellings: [Tenderstem broccoli, Tenderstem]
+  spellings: [Tenderstem broccoli, Tenderstem, long-stem broccoli]
   short: [broccoli]
   aisle: Produce
   classes: none
@@ -1578,7 +1725,7 @@
 
 - name: savoy cabbage
   id: savoy-cabbage
-  spellings: [January King cabbage]
+  sorts: [January King cabbage]
   short: [cabbage]
   aisle: Produce
   classes: none
@@ -1625,7 +1772,7 @@
 
 - name: mixed salad greens
   id: mixed-salad-greens
-  spellings: [mixed greens, salad greens, salad leaves, mixed salad leaves, spring mix, mesclun, mixed salad, mesclun greens, mixed baby salad leaves, field greens, mixed spring greens]
+  spellings: [mixed greens, salad greens, salad leaves, mixed salad leaves, spring mix, mesclun, mixed salad, mesclun greens, mixed baby salad leaves, field greens, mixed spring greens, mixed lettuces, baby lettuces, mixed baby lettuces, mixed leaves, mixed lettuce leaves]
   short: [greens, lettuce]
   aisle: Produce
   classes: [mustard]
@@ -1652,7 +1799,8 @@
 
 - name: microgreens
   id: microgreens
-  spellings: [micro greens, micro cress, micro salad, micro herbs, micro radish]
+  spellings: [micro greens, micro salad]
+  sorts: [micro cress, micro herbs, micro radish, micro arugula, micro basil, micro watercress, micro coriander, micro cilantro, coriander cress, basil cress, shiso cress]
   short: [greens]
   aisle: Produce
   classes: [mustard]
@@ -1668,7 +1816,7 @@
 
 - name: Little Gem lettuce
   id: little-gem-lettuce
-  spellings: [Little Gem, gem lettuce]
+  spellings: [Little Gem, gem lettuce, baby gem lettuce, baby gem]
   otherNames: [baby cos]
   short: [lettuce]
   aisle: Produce
@@ -1681,7 +1829,8 @@
 
 - name: leaf lettuce
   id: leaf-lettuce
-  spellings: [green leaf lettuce, red leaf lettuce, oak-leaf lettuce, lollo rossa lettuce, loose-leaf lettuce, lollo rosso lettuce, lollo rosso]
+  spellings: [loose-leaf lettuce]
+  sorts: [green leaf lettuce, red leaf lettuce, oak-leaf lettuce, lollo rossa lettuce, lollo rosso lettuce, lollo rosso]
   short: [lettuce]
   aisle: Produce
   classes: none
@@ -1708,7 +1857,7 @@
 
 - name: radicchio
   id: radicchio
-  spellings: [Treviso radicchio, Treviso chicory]
+  sorts: [Treviso radicchio, Treviso chicory]
   short: [greens]
   aisle: Produce
   classes: none
@@ -1722,7 +1871,8 @@
 - name: Belgian endive
   id: belgian-endive
   plural: Belgian endives
-  spellings: [yellow chicory, red chicory]
+  spellings: [yellow chicory, white chicory]
+  sorts: [red chicory]
   otherNames: [chicory, witloof]
   short: [endive]
   aisle: Produce
@@ -1757,14 +1907,14 @@
   fodmap: 75 g
   fodmapTypes: [oligosaccharides]
   cup: 50 g
-  each: 200 g
+  each: 280 g
   sold: head
   perishable: true
 
 - name: portobello mushroom
   id: portobello-mushroom
   plural: portobello mushrooms
-  spellings: [portobello, portobello mushroom cap, portabella mushroom, field mushroom, flat mushroom, portabello mushroom, flat field mushroom]
+  spellings: [portobello, portobello mushroom cap, portabella mushroom, field mushroom, flat mushroom, portabello mushroom, flat field mushroom, portobella mushroom]
   short: [mushroom]
   aisle: Produce
   classes: none
@@ -1776,7 +1926,8 @@
 
 - name: mixed mushrooms
   id: mixed-mushrooms
-  spellings: [wild mushrooms, mixed wild mushrooms, assorted mushrooms, exotic mushrooms]
+  spellings: [assorted mushrooms]
+  sorts: [wild mushrooms, mixed wild mushrooms, exotic mushrooms]
   otherNames: [shimeji]
   short: [mushroom]
   aisle: Produce
@@ -1832,7 +1983,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 30 g
   each: 2 g
-  sold: bunch of 50 g
+  sold: bag of 50 g
   perishable: true
 
 - name: mizuna
@@ -2158,6 +2309,7 @@
   fodmap: high
   cup: 130 g
   each: 80 g
+  otherSizes: [large]
   sold: weight
 
 - name: garlic scape
@@ -2188,7 +2340,7 @@
 - name: black truffle
   id: black-truffle
   plural: black truffles
-  spellings: [winter truffle, black winter truffle, black summer truffle, summer truffle]
+  sorts: [winter truffle, black winter truffle, black summer truffle, summer truffle]
   aisle: Produce
   classes: none
   families: [mushroom]
@@ -2393,6 +2545,7 @@
   fodmap: high
   cup: 100 g
   each: 25 g
+  otherSizes: [clove]
   sold: weight
 
 - name: elephant garlic
@@ -2432,7 +2585,7 @@
 
 - name: sprouting broccoli
   id: sprouting-broccoli
-  spellings: [purple sprouting broccoli]
+  sorts: [purple sprouting broccoli]
   short: [broccoli]
   aisle: Produce
   classes: none
@@ -2479,13 +2632,13 @@
   families: [chili]
   fodmap: 11 g
   cup: 150 g
-  each: 15 g
+  each: 12 g
   sold: piece
 
 - name: finger chili
   id: finger-chili
   plural: finger chilies
-  spellings: [cayenne chili]
+  sorts: [cayenne chilies]
   short: [chili, chilli, chile]
   aisle: Produce
   classes: [nightshade]
@@ -2510,7 +2663,7 @@
 - name: winter squash
   id: winter-squash
   plural: winter squash
-  spellings: [onion squash, Hubbard squash, red kuri squash, buttercup squash, calabaza squash, calabaza]
+  sorts: [onion squash, Hubbard squash, red kuri squash, buttercup squash, calabaza squash, calabaza]
   short: [squash]
   aisle: Produce
   classes: none
@@ -2518,6 +2671,7 @@
   fodmap: 45 g
   cup: 116 g
   each: 1200 g
+  otherSizes: [Hubbard, calabaza, small]
   edible: 71%
   sold: piece
 
@@ -2599,7 +2753,7 @@
 - name: edible flower
   id: edible-flower
   plural: edible flowers
-  spellings: [nasturtium flower, borage flower, edible pansy]
+  sorts: [nasturtium flowers, borage flowers, edible pansy]
   aisle: Produce
   classes: none
   families: [edible flowers]
@@ -2622,7 +2776,7 @@
 
 - name: radish sprouts
   id: radish-sprouts
-  spellings: [daikon sprouts]
+  spellings: [daikon sprouts, daikon radish sprouts]
   aisle: Produce
   classes: none
   families: [radish]
@@ -2645,7 +2799,7 @@
 - name: waxy potato
   id: waxy-potato
   plural: waxy potatoes
-  spellings: [white boiling potato]
+  spellings: [white boiling potato, thin-skinned potato, white-skinned potato, round white potato, thin-skinned white potato]
   short: [potato]
   aisle: Produce
   classes: [nightshade]

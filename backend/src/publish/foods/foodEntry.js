@@ -12,7 +12,9 @@ import { isStaple, SELLING_FIELDS } from "./selling.js";
  * @typedef {object} TableFood An entry's fields (see docs/food-table.md), of which these are filled in:
  * @property {string} id Outlasts a rename, so households' records point to it.
  * @property {boolean} isIdWritten False when the id only follows from the name.
- * @property {string[]} names What an ingredient line may call it: name, plural and spellings.
+ * @property {string[]} names What an ingredient line may call it: name, plural, spellings and sorts.
+ * @property {string[]} sorts Those of its names that ask for one sort of it.
+ * @property {string[]} otherSizes Words for a piece that is far from the weight in `each`.
  * @property {string[]} forms How it is sold: "fresh", "canned", "boneless".
  * @property {boolean} staple It keeps, and is used a little at a time.
  * @property {string[]} classes Its allergens, and "nightshade" or "sweetener".
@@ -46,6 +48,7 @@ export const FOOD_FIELDS = {
   id: v.optional(identifier),
   plural: v.optional(text),
   spellings: v.optional(setOf(text)),
+  sorts: v.optional(setOf(text)),
   otherNames: v.optional(setOf(text)),
   short: v.optional(setOf(text)),
   aisle: oneOf(AISLES),
@@ -60,6 +63,7 @@ export const FOOD_FIELDS = {
   liquid: v.optional(yesOrNo),
   weighed: v.optional(yesOrNo),
   each: v.optional(weight),
+  otherSizes: v.optional(setOf(text)),
   ...SELLING_FIELDS,
   whole: v.optional(yesOrNo),
   exact: v.optional(yesOrNo),
@@ -75,7 +79,8 @@ export const FOOD_FIELDS = {
 /** The entry with nothing left undefined that has a default. Its families are still as typed. */
 export function completeEntry(entry) {
   const { spellings = [], otherNames = [], short = [], classes = [], ...food } = entry;
-  const names = [food.name, food.plural, ...spellings].filter(Boolean);
+  const { sorts = [], otherSizes = [] } = food;
+  const names = [food.name, food.plural, ...spellings, ...sorts].filter(Boolean);
   // Where coconut milk is listed, "the milk" is no banned food.
   const ending = findBannedFoods(food.name.split(" ").at(-1)).map(({ phrase }) => phrase);
   return {
@@ -83,6 +88,8 @@ export function completeEntry(entry) {
     id: food.id ?? foodIdOf(food.name),
     isIdWritten: food.id !== undefined,
     names,
+    sorts,
+    otherSizes,
     otherNames,
     short: [...new Set([...short, ...ending])],
     staple: isStaple(food),

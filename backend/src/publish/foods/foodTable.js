@@ -10,14 +10,7 @@ import { cautionsOfFood } from "./cautions.js";
 import { checkFood } from "./checkFood.js";
 import { withAllFamilies } from "./families.js";
 import { completeEntry, FOOD_FIELDS } from "./foodEntry.js";
-
-// "Chili" and "fillet" have several spellings each, and stand in the names of many foods. And any
-// "leg of lamb" is a "lamb leg".
-const keyOf = (name) =>
-  phraseKey(name)
-    .replace(/\bchil(e|l?i)( pepper$)?\b/g, "chili")
-    .replace(/\bfilet\b/, "fillet")
-    .replace(/^(breast|heart|leg|loin|neck|rack|rump|saddle|shin|shoulder) of (.+)/, "$2 $1");
+import { anyOrderKey, nameKey } from "./nameKeys.js";
 
 const whereIs = ({ name, place }) => `${name} (in ${path.basename(place.file)})`;
 
@@ -26,19 +19,22 @@ function indexFoods(foods) {
   const byKey = new Map();
   const byId = new Map();
   for (const food of foods) {
-    const taken = food.names.find((name) => byKey.has(keyOf(name)));
+    const taken = food.names.find((name) => byKey.has(nameKey(name)));
     if (taken) {
-      const owner = whereIs(byKey.get(keyOf(taken)));
+      const owner = whereIs(byKey.get(nameKey(taken)));
       food.place.report(`'${taken}' already means ${owner}. Keep one of them.`);
     } else if (byId.has(food.id)) {
       const owner = whereIs(byId.get(food.id));
       food.place.report(`The id '${food.id}' belongs to ${owner}. Give the newer food another.`);
     }
-    for (const key of food.names.map(keyOf)) byKey.set(key, byKey.get(key) ?? food);
+    for (const key of food.names.map(nameKey)) byKey.set(key, byKey.get(key) ?? food);
     byId.set(food.id, byId.get(food.id) ?? food);
   }
   return { byKey, byId };
 }
+
+const indexInAnyOrder = (foods) =>
+  new Map(foods.flatMap(({ names }) => names.map((name) => [anyOrderKey(name), name])));
 
 /** The entries as TableFoods, each checked by itself. A `place` cannot be kept on the shelf. */
 function foodsOf(entries, problems, shelf) {
@@ -71,11 +67,20 @@ export function readFoodTable(folder, problems, shelf = NO_CACHE.shelfFor()) {
 
   const { byKey, byId } = indexFoods(foods);
   const withId = (id) => byId.get(id);
-  const named = memoByText((name) => byKey.get(keyOf(name)));
+  const named = memoByText((name) => byKey.get(nameKey(name)));
   const byLooseName = groupByPhrase(foods, ({ short, otherNames }) => [...short, ...otherNames]);
   /** The foods that people call by these words, which do not settle which one is meant. */
   const goingBy = (words) => byLooseName.get(phraseKey(words))?.[1] ?? [];
   // Built on first use, since a run that finds every recipe in the cache reads no text.
   const finderOf = weakMemo(createFoodFinder);
-  return { all: foods, named, withId, goingBy, findIn: (text) => finderOf(foods)(text) };
+  const anyOrderIndexOf = weakMemo(indexInAnyOrder);
+  return {
+    all: foods,
+    named,
+    withId,
+    goingBy,
+    findIn: (text) => finderOf(foods)(text),
+    /** The table's name that has these words, in whichever order they stand before the noun. */
+    nameInAnyOrder: (words) => anyOrderIndexOf(foods).get(anyOrderKey(words)),
+  };
 }

@@ -15,7 +15,11 @@ const FORMS = {
     aisles: ["Produce", "Meat & Seafood"],
     never: ["dried", "canned", "frozen", "pickled", "smoked"],
   },
-  dried: { words: "dry, dehydrated, desiccated", aisles: ["Spices"], isDistinct: true },
+  dried: {
+    words: "dry, dehydrated, desiccated, rehydrated, reconstituted, unsulfured, unsulphured",
+    aisles: ["Spices"],
+    isDistinct: true,
+  },
   canned: {
     words: `tinned, jarred, bottled, from a can, from a tin, from a jar, from can, from jar, in jar,
       in brine, in syrup, in juice, oil-packed,
@@ -25,11 +29,15 @@ const FORMS = {
     isDistinct: true,
   },
   frozen: { words: "thawed, defrosted", aisles: ["Frozen", "Meat & Seafood"], never: ["fresh"] },
-  pickled: { words: "preserved, fermented", isDistinct: true },
+  pickled: { words: "preserved, fermented, in vinegar", isDistinct: true },
   smoked: { isDistinct: true },
   unsmoked: { never: ["smoked"] },
   cured: { words: "dry-cured, corned", isDistinct: true },
   sweetened: { words: "candied, crystallized, crystallised, glacé", isDistinct: true },
+  seasoned: {
+    words: "flavored, flavoured, any flavor, in sauce, in light sauce, with sauce",
+    isDistinct: true,
+  },
   precooked: { words: "pre-cooked, ready-cooked, bought cooked, rotisserie", isDistinct: true },
   raw: { words: "uncooked", never: ["precooked", "canned"] },
   ground: { words: "powder, powdered, granulated", never: ["fresh", "canned"] },
@@ -41,7 +49,8 @@ const FORMS = {
   },
   "bone-in": {
     words: `on the bone, with the bone, with bones, with skin and bone, bone left in, skin and bone on,
-      bone and skin on, bone attached`,
+      bone and skin on, bone attached, bone on, not boned, with the skin and bone, with skin and ribs,
+      with ribs`,
     never: ["boneless"],
   },
   boneless: { words: "boned, deboned, bone-out", never: ["bone-in"] },
@@ -61,7 +70,9 @@ const FORMS = {
 };
 
 /** What a cook can do to a food, said so that it cannot be taken for the form to buy. */
-export const COOKS_WORK = wordList("dried, frozen, ground, pickled, salted, smoked, cured");
+export const COOKS_WORK = wordList(
+  "dried, frozen, ground, pickled, salted, smoked, cured, seasoned",
+);
 
 const WASHED = [
   ...wordList("washed, rinsed, scrubbed, drained, cleaned, wiped, trimmed, stemmed, hulled"),
@@ -84,12 +95,21 @@ const STATES_NO_FORM = [
   ...pairs(["dry"], wordList("roasted, toasted, fried, packed, aged, sea scallop")),
   ...pairs(wordList("fresh, freshly, stone"), ["ground"]),
   ...pairs(wordList("peeled, sliced, cubed, diced"), ["and frozen"]),
-  ...pairs(["not", "never"], Object.keys(FORMS)),
+  ...pairs(["not", "never"], [...Object.keys(FORMS), "light", "lite", "in vinegar"]),
+  ...pairs(wordList("well, lightly, full, mild, neutral, strong, richly, highly"), [
+    "seasoned",
+    "flavored",
+    "flavoured",
+  ]),
+  ...pairs(["seasoned"], wordList("with, to taste, well, on, and")),
+  // What is only allowed is not what is asked for.
+  ...pairs(["frozen", "canned", "light", "lite"], wordList("is, are, can, will, works, or not")),
+  ...pairs(wordList("if, if using, if previously, if bought, if purchased"), ["frozen", "canned"]),
+  ...pairs(wordList("thawed, defrosted"), ["if frozen", "if necessary"]),
   ...wordList(`
     salted or unsalted, unsalted or salted, fresh or frozen, fresh or still frozen, frozen or fresh,
-    thawed if frozen, drained if canned, frozen overnight, fresh cracked, whole-grain, in a dry,
-    canned is fine, canned are fine, dried fruit, preserved in oil, preserved in salt, from whole,
-    wash and dry, frozen is fine, frozen is ok, frozen works`),
+    frozen overnight, fresh cracked, whole-grain, in a dry, dried fruit, preserved in oil,
+    preserved in salt, from whole, wash and dry, soaked in vinegar, hard-shelled`),
 ];
 
 export const FORM_NAMES = Object.keys(FORMS);

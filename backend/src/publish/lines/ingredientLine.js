@@ -10,6 +10,7 @@ import { linesOfEachFood } from "./twoFoods.js";
  * @property {number|null} qty In US measures, or a count.
  * @property {string|null} unit
  * @property {{qty: number, unit: string}} [metric] Where it does not follow from those two.
+ * @property {number} [gramsEach] Of one counted piece as bought, where the line tells its size.
  * @property {import("../foods/foodEntry.js").TableFood} food
  * @property {string} typedName What its author calls the food, as their steps will too.
  * @property {string|null} note
@@ -24,13 +25,13 @@ const SWAP_ARROW = / ?(?:[-–—=]+>|→) ?/;
 const partReaderOf = weakMemo((foods) => memoByText((typed) => readPart(typed, foods)));
 
 function parsePart(typed, foods, place) {
-  const { problems, qty, unit, metric, food, typedName, note, unread } = partReaderOf(foods)(typed);
-  const lines = !food && linesOfEachFood(typed, foods);
+  const { problems, unread, ...part } = partReaderOf(foods)(typed);
+  const lines = !part.food && linesOfEachFood(typed, foods);
   if (lines) place.report(`Give each food its own line: '${lines.join("' and '")}'.`);
   else problems.forEach((message) => place.report(message));
-  if (!food) return { unread, isUnclear: true };
+  if (!part.food) return { unread, isUnclear: true };
   const isUnclear = problems.length > 0;
-  return withShownAmount({ qty, unit, metric, food, typedName, note, place, isUnclear }, {});
+  return withShownAmount({ ...part, place, isUnclear }, {});
 }
 
 /** A typed line as a Line, or as `{unread}` if its food is unknown. Problems go to `place`. */

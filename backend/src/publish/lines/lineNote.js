@@ -1,20 +1,15 @@
 // A line's note: the words around its food's name, and then its clauses.
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
-import { hasPhrase } from "@arrowroot/recipe-rules/phrases";
-import { inPhrases, isPlural, ofKind } from "./lineWords.js";
-import { forEachPiece } from "./pieceNotes.js";
+import { shopWordsIn } from "@arrowroot/recipe-rules/shopping/shopWords";
+import { nameKey, sortNamed } from "../foods/nameKeys.js";
+import { inPhrases, isPlural, ofKind } from "./words/lineWords.js";
+import { forEachPiece } from "./amount/pieceNotes.js";
 
 const SHAPES = wordList(
   `slice, sprig, stick, strip, piece, chunk, cube, wedge, half, floret, ring, round, segment, steak,
   coin, disc, baton, sliver, shaving, shred, section, lardon`,
 );
 const GOES_WITHOUT_SAYING = /^(fresh|canned|tinned|lea(f|ves)|piece|chunk|cube|meat)$/;
-
-// The table has one rum and one venison, but the cook should know which the author used.
-const TELLING_WORDS = wordList(`
-  dark, light, white, golden, gold, amber, silver, blanco, reposado, tawny, ruby, red, green, black,
-  pink, blood, bitter, hot, spicy, sweet, Madras, country, thick-cut, loin, shoulder, leg, steak,
-  tips, lump, littleneck, cherrystone, chowder, quahog, steamer`);
 
 const IS_TO_TASTE = /salt$|^(black|white) pepper$/;
 const COUNTS = wordList("a, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve");
@@ -29,11 +24,14 @@ export const describingPhrases = ({ words, uses }) =>
     .filter((phrase) => phrase.some((word) => !uses.includes(word)))
     .map(textOf);
 
-/** What a spelling says beyond the food's name: "dark" in "dark rum". */
-const tellingWordsIn = (typedName, { name }) =>
-  hasPhrase(typedName, name)
-    ? TELLING_WORDS.filter((word) => hasPhrase(typedName, word) && !hasPhrase(name, word))
-    : [];
+/** The table has one rum and one red wine, but the cook should know which the author used. */
+function sortNote(names, food) {
+  const sort = names.map((name) => sortNamed(name, food)).find(Boolean);
+  if (!sort) return undefined;
+  const [first, ...rest] = sort.split(" ");
+  const isOneWordMore = nameKey(rest.join(" ")) === nameKey(food.name);
+  return isOneWordMore && shopWordsIn(first).length > 0 ? first : `sold as ${sort}`;
+}
 
 /** "A tiny pinch", "a few sprigs", and how many of the line's words that took. */
 function traceIn(words, count = 1) {
@@ -64,7 +62,7 @@ function wordsNote({ words, uses, note }, { count, unitWord }) {
 }
 
 /** Gives the `note`, and `needsNote` if the line says neither how much it takes nor what for. */
-export function lineNote({ food, naming, clauses }, { count, amount, restatements }) {
+export function lineNote({ food, fullName, naming, clauses }, { count, amount, restatements }) {
   const isRestatement = (clause) => restatements.some((each) => each.clause === clause);
   const atEverySize = (clause) =>
     isRestatement(clause) ? amount.note : forEachPiece(clause, { ...amount, food });
@@ -74,10 +72,9 @@ export function lineNote({ food, naming, clauses }, { count, amount, restatement
     clauses.every(isRestatement) &&
     ofKind(naming.words, "trace", "work").length === 0;
   const isToTaste = isBare && IS_TO_TASTE.test(food.name);
-  const described = wordsNote(naming, { count, unitWord: amount.unitWord });
   const parts = [
-    ...tellingWordsIn(naming.typedName, food).filter((word) => !hasPhrase(described.join(), word)),
-    ...described,
+    sortNote([naming.name, fullName], food),
+    ...wordsNote(naming, { count, unitWord: amount.unitWord }),
     ...clauses.map(atEverySize),
     isToTaste && "to taste",
   ];

@@ -1,17 +1,20 @@
 // Reads `[amount] [words] food[, note]`.
-import { lineAmount } from "./lineAmount.js";
+import { lineAmount } from "./amount/lineAmount.js";
 import { lineNote } from "./lineNote.js";
-import { takeOpeningAmount } from "./openingAmount.js";
-import { otherPieceQuestion } from "./otherPieces.js";
-import { plainLine } from "./plainLine.js";
-import { readFood } from "./readFood.js";
-import { restatementIn } from "./restatements.js";
+import { takeOpeningAmount } from "./amount/openingAmount.js";
+import { plainLine } from "./words/plainLine.js";
+import { readFood } from "./food/readFood.js";
+import { restatementsIn } from "./amount/restatements.js";
+
+const FOOTNOTE = /^\*+\p{L}|^\p{L}.*(?:\b(?:is|are) available (?:at|in)\b|; available at .*\.$)/u;
+const IS_A_FOOTNOTE = "This reads as a footnote. Remove it, or say it in a step.";
 
 /**
- * Gives `{qty, unit, metric, food, note, problems}`. With problems, it holds what could still be
- * read, so that the rest of the recipe can be checked. With no food, it has `unread: {phrase, note}`.
+ * Gives the fields of a Line, and its `problems`. With problems, it holds what could still be read,
+ * so that the rest of the recipe can be checked. With no food, it has `unread: {phrase, note}`.
  */
 export function readPart(typed, foods) {
+  if (FOOTNOTE.test(typed)) return { unread: { phrase: typed }, problems: [IS_A_FOOTNOTE] };
   const opening = takeOpeningAmount(plainLine(typed));
   const { quantities } = opening;
 
@@ -19,20 +22,20 @@ export function readPart(typed, foods) {
   const { food, naming, clauses, unread } = found;
   if (!food) return { unread, problems: [opening.problem, found.problem].filter(Boolean) };
 
-  const restatements = clauses.flatMap(
-    (clause) => restatementIn(clause, food, Boolean(quantities[0]?.unit)) ?? [],
-  );
+  const restatements = restatementsIn(clauses, food, Boolean(quantities[0]?.unit));
   // "Can" is both part of the name "canned tomatoes", and what is counted.
   const words = naming.words.filter((word) => word.kind === "pack" || !naming.uses.includes(word));
-  const amount = opening.problem ? opening : lineAmount({ quantities, words, restatements, food });
+  const { typedName } = naming;
+  const amount = opening.problem
+    ? opening
+    : lineAmount({ quantities, words, clauses, restatements, food, typedName });
 
   const { note, needsNote } = lineNote(found, { count: quantities[0]?.qty, amount, restatements });
 
-  const { qty = null, unit = null, metric } = amount;
-  const { typedName } = naming;
+  const { qty = null, unit = null, metric, gramsEach } = amount;
   const problems = [
-    amount.problem ?? otherPieceQuestion({ typedName, food, qty, unit, restatements }),
+    amount.problem,
     needsNote && `Give an amount, or a note in its place: '${food.name}, to taste'.`,
   ].filter(Boolean);
-  return { qty, unit, metric, food, typedName, note, needsNote, problems };
+  return { qty, unit, metric, gramsEach, food, typedName, note, needsNote, problems };
 }

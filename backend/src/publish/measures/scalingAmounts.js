@@ -26,14 +26,16 @@ const FIXED_NUMBERS = [
 const FIXED_NUMBER = pattern(FIXED_NUMBERS.join("|"), "gi");
 const PER_PIECE =
   /\b(?:(?:per|each|every)\b(?! side| time| _| few| minute)|apiece|at a time|a serving)/i;
-const CLAUSE_BREAK = /(?<!\b(?:tb?sp|oz|lb))[.;:!?](?: |$)|,? (?:and|then) |, (?=\w+ing\b)/i;
+const CLAUSE_BREAK = /(?<!\b(?:tb?sp|oz|lb))[.;:!?](?: |$)|,? (?:and|then) |, (?=\w+ing\b|plus )/i;
 
 const SCALING = [
   pattern(String.raw`${FIGURES}(?: ?[a-z]+)?`),
   pattern(
     String.raw`\b(?:(?:${NUMBER_WORD}|a couple of) ${MEASURE}\b|an? ${MEASURE}(?= (?:of|water|reserved)\b))`,
   ),
-  pattern(String.raw`\bplus ${NUMBER_WORD} [a-z]+`),
+  pattern(
+    String.raw`\bplus (?:the \w+ of )?(?:${NUMBER_WORD}|a second|another|an additional)\b(?: [a-z]+)?`,
+  ),
   pattern(String.raw`\b(?:into|among|between|make|form|shape) ${MANY} (?:\w+ )?${PORTIONS}\b`),
 ];
 const COUNT = pattern(String.raw`\b${MANY}\b`);

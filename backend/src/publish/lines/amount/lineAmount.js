@@ -1,0 +1,127 @@
+// How much of its food a line asks for, from its figures, its words and what restates them.
+import { roundTo } from "@arrowroot/recipe-rules/numbers";
+import { isCounted } from "@arrowroot/recipe-rules/units";
+import { isWeight } from "../../amounts/metricAmount.js";
+import { bothSystems } from "./bothSystems.js";
+import { isMeat } from "../words/foodTests.js";
+import { isPlural, ofKind } from "../words/lineWords.js";
+
+import { measureOf } from "./ownMeasures.js";
+import { pieceSize } from "./pieceSize.js";
+import { baseOf, eachOrTotalQuestion, isOfOne, statedWeight } from "./pieceWeights.js";
+
+const NO_AMOUNT = { qty: null, unit: null };
+const AMOUNT_COMES_FIRST = "Start the line with its amount: '2 large onions'.";
+const LEAST_PIECES_IN_A_PACK = 12;
+const KITCHEN_UNITS = ["cup", "tbsp", "tsp"];
+const IS_SLICED = /^(thick|slice|round|coin|disc)$/;
+
+const times = (count, quantities) => quantities.map((each) => ({ ...each, qty: each.qty * count }));
+
+/** "2 cans (14 oz)" hold that each. "2 cans (about 4 cups)" and "½ can (7 oz)" may mean either. */
+function isOfOnePack(restatement, count, ownMeasure) {
+  const usual = ownMeasure?.unit && baseOf({ qty: ownMeasure.times, unit: ownMeasure.unit });
+  const [{ isRough, word }] = restatement.quantities;
+  const isLabelSize = !usual && count > 1 && !isRough && !KITCHEN_UNITS.includes(word);
+  return isOfOne(restatement, count, usual) ?? (isLabelSize || undefined);
+}
+
+function questionAbout(word, food) {
+  if (!word)
+    return `Give a unit for ${food.name}. If it is counted, give it a 'plural' in the food table.`;
+  if (word.kind === "pack") {
+    return `'${word.typed}' comes in many sizes. Give one: '1 (14 oz) ${word.word}', or '1 (400 g) ${word.word}'.`;
+  }
+  return `'${word.typed}' cannot be scaled or bought. How much ${food.name} is it, in cups, tbsp, oz or g? Or give no amount, and a note such as 'to taste'.`;
+}
+
+/** Whether the size is of one of what is counted. Undefined if it can be read two ways. */
+function isSizeOfOne(restatement, count, word, food) {
+  if (word?.kind === "pack") return isOfOnePack(restatement, count, measureOf(food, word.word));
+  // With no piece weight to go by, "4 steaks (1 lb)" may be either.
+  const isWeighedMeat = isMeat(food) && isWeight(restatement.quantities[0].unit);
+  return isWeighedMeat ? isOfOne(restatement, count) : restatement.isEach;
+}
+
+/** Cans, handfuls and joints of meat are as much as the size that the line gives for them. */
+function bySize(count, word, restatements, food) {
+  // "3 (14 oz) cans (42 oz)" gives both the size of one and the total.
+  const ofEach = restatements.filter(({ isEach }) => isEach);
+  const sized = (ofEach.length > 0 ? ofEach : restatements).filter((each) => each.quantities[0]);
+  if (sized.length === 0) return { problem: questionAbout(word, food) };
+  const isEach = isSizeOfOne(sized[0], count, word, food);
+  if (isEach === undefined) return { problem: eachOrTotalQuestion(sized[0]) };
+  const sizes = sized.flatMap(({ quantities }) => quantities);
+  const total = bothSystems(times(isEach ? count : 1, sizes), food);
+  const isInPieces = !word && count > 1 && isMeat(food);
+  return { ...total, note: isInPieces && statedWeight(restatements, { qty: count }, food).note };
+}
+
+/** A 3 lb side of salmon is not the table's one fillet, so such a line goes by its own weight. */
+function byPiece(amount, line) {
+  const { restatements, food } = line;
+  const { problem, quantities, isEach, isFarOff, gramsEach, note } = statedWeight(
+    restatements,
+    amount,
+    food,
+  );
+  if (problem) return { problem };
+  if (!gramsEach) return { ...amount, ...pieceSize(amount, line) };
+  if (!isFarOff) return { ...amount, gramsEach, note };
+  const total = bothSystems(times(isEach ? amount.qty : 1, quantities), food);
+  return { ...total, note: amount.qty > 1 && food.sold?.as === "weight" && note };
+}
+
+function counted(count, word, line) {
+  const { restatements, totals, food } = line;
+  const measure = measureOf(food, word?.word);
+  // "1 (½ pint) raspberries" counts a pack that it does not name.
+  const isOfPack = ({ isEach, quantities: [size] }) =>
+    isEach && size && baseOf(size) > LEAST_PIECES_IN_A_PACK * food.each;
+  const hasOwnSize = word
+    ? word.kind === "pack" && restatements.length > 0
+    : restatements.some(isOfPack);
+  // An inch is only a rough guide to an amount that the author also gives.
+  if (word?.word === "inch" && totals.length > 0) return bothSystems(totals, food);
+  if (!measure || hasOwnSize) return bySize(count, word, restatements, food);
+  const amount = { qty: count * measure.times, unit: measure.unit };
+  if (isCounted(amount.unit)) return byPiece(amount, line);
+  const qty = roundTo(amount.qty, 0.25) || amount.qty;
+  return bothSystems([{ ...amount, qty, figures: [] }, ...totals], food);
+}
+
+/**
+ * Gives `{qty, unit, metric?, gramsEach?, note?, unitWord?}`, or a `problem`. `words` are the
+ * LineWords that are no part of the food's name. With a `metric` figure, the US amount may be left
+ * to be worked out.
+ */
+export function lineAmount(line) {
+  const { quantities, words, restatements, food } = line;
+  const [first] = quantities;
+  const totals = restatements.filter(({ isEach }) => !isEach).flatMap((each) => each.quantities);
+  if (first?.unit && first.unit !== "inch") {
+    const sizes = restatements.filter(({ isEach }) => isEach);
+    const { note } = statedWeight(sizes, first, food);
+    return { ...bothSystems([...quantities, ...totals], food), note };
+  }
+
+  if (first?.unit && words.some(({ word }) => IS_SLICED.test(word)) && totals.length === 0) {
+    return {
+      problem: "This may be a count and a thickness. Write '3 slices ginger (¼ inch thick)'.",
+    };
+  }
+
+  const [vague] = ofKind(words, "vague");
+  const word = first?.unit
+    ? { word: "inch", typed: "inch" }
+    : (vague ?? ofKind(words, "pack", "piece")[0]);
+  const isTrace = !vague && ofKind(words, "trace").length > 0;
+  // "Small bunch of chives" is one bunch, but "coriander leaf" is the herb.
+  const isOne = vague || (word && !isPlural(word) && word.word !== "leaf");
+  const count = first?.qty ?? (isOne ? 1 : null);
+  if (isTrace || count === null) {
+    if (totals.length > 0) return bothSystems(totals, food);
+    return isTrace || restatements.length === 0 ? NO_AMOUNT : { problem: AMOUNT_COMES_FIRST };
+  }
+  return { ...counted(count, word, { ...line, totals }), unitWord: word };
+}

@@ -1,0 +1,73 @@
+// The table weighs one usual piece of each food. A line's words may count smaller or larger ones.
+import { convert } from "@arrowroot/recipe-rules/conversion";
+import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
+import { hasPhrase } from "@arrowroot/recipe-rules/phrases";
+import { sellingFactsOf } from "../../foods/selling.js";
+import { isDescription } from "../words/clauseKinds.js";
+import { isMeat, isProduce } from "../words/foodTests.js";
+import { LENGTH, pattern } from "../words/linePatterns.js";
+import { isFarApart, usualGrams } from "./pieceWeights.js";
+
+/** Each as `[words, how many usual pieces such a one weighs]`. */
+const NEAR_SIZES = [
+  ["extra-large", 1.75],
+  ["thick", 1.6],
+  ["large, big, jumbo", 1.35],
+  ["small, smallish", 0.65],
+  ["thin, slender, paper-thin, fine", 0.6],
+  ["tiny, inner", 0.45],
+].map(([words, times]) => ({ words: wordList(words), times }));
+
+const FAR_SIZES = wordList(`
+  baby, mini, miniature, tiny, very small, golf ball, ping-pong, walnut-size, walnut-sized,
+  thin-cut, giant, huge, colossal, very large`);
+// A few cloves or berries are too little for their size to matter.
+const LEAST_GRAMS_IN_ALL = 25;
+
+const IS_CUT = /\b(cut|diced?|slice[ds]|chopped|cube[ds]|pieces|chunks|trimmed)\b/i;
+const ANY_LENGTH = pattern(LENGTH);
+const HALF_AN_INCH_OR_MORE = /(?:[½¾]|1\/2|3\/4|(?<![\d/])\d)[- ]inch/i;
+const UNDER_HALF_AN_INCH = /(?<!\d ?)(?:[¼⅓⅛]|1\/[348])[- ]inch/i;
+
+function farWordIn(said, food) {
+  const isSmallByName = food.names.some((name) => /^(baby|mini) /.test(name));
+  return !isSmallByName && FAR_SIZES.find((size) => hasPhrase(said, size));
+}
+
+/** The table knows no lengths. It weighs thin slices, and chops of about an inch. */
+function farLengthIn(said, unit, food) {
+  const lengths = isMeat(food)
+    ? { slice: ANY_LENGTH, whole: UNDER_HALF_AN_INCH }
+    : isProduce(food) && { slice: HALF_AN_INCH_OR_MORE, whole: ANY_LENGTH, head: ANY_LENGTH };
+  return lengths[unit ?? "whole"]?.exec(said)?.[0];
+}
+
+/**
+ * The `gramsEach` of the pieces in a count of `{qty, unit}`, by the words of their line. Or a
+ * `problem`, if they are too far from the table's to be guessed.
+ */
+export function pieceSize(amount, { food, typedName, words, clauses, totals }) {
+  // An egg's size is a grade, and all grades are near enough.
+  if (food.whole) return {};
+  const usual = usualGrams(amount.unit, food);
+  // "2 small squash (about 3 cups)"
+  const byVolume = totals[0] && convert(totals[0], "g", sellingFactsOf(food)) / amount.qty;
+  if (byVolume && isFarApart(byVolume, usual)) return { gramsEach: byVolume };
+
+  const before = words.map(({ word }) => word).join(" ");
+  // After "sliced", a size is that of the slices.
+  const cut = clauses.findIndex((clause) => IS_CUT.test(clause));
+  const uncut = cut < 0 ? clauses : clauses.slice(0, cut);
+  const said = [before, ...uncut.filter(isDescription)].join();
+  const far =
+    food.otherSizes.find((size) => hasPhrase(`${said}, ${typedName}`, size)) ||
+    (usual * amount.qty > LEAST_GRAMS_IN_ALL &&
+      (farWordIn(said, food) || farLengthIn(said, amount.unit, food)));
+  if (far)
+    return {
+      problem: `'${far}' is not the size of the food table's ${food.name}. Give its weight.`,
+    };
+  const sizes = [...words.map(({ word }) => word), ...clauses];
+  const near = NEAR_SIZES.find((size) => size.words.some((word) => sizes.includes(word)));
+  return { gramsEach: near && (near.times * usual || undefined) };
+}

@@ -1,0 +1,56 @@
+// What one piece of a food weighs, by its line and by the food table.
+import { convert } from "@arrowroot/recipe-rules/conversion";
+import { isWeight } from "../../amounts/metricAmount.js";
+import { sellingFactsOf } from "../../foods/selling.js";
+import { isMeat, isProduce } from "../words/foodTests.js";
+import { weightOfEach } from "./pieceNotes.js";
+
+const CLEARLY_NEARER = 1.5;
+const FAR_OFF = { ratio: 2, gramsInAll: 25 };
+const READY_SIZE_NOTE = /^[^/]* (oz|lb) each$/;
+
+/** In grams or milliliters, which are near enough for telling sizes apart. */
+export const baseOf = ({ qty, unit }) => convert({ qty, unit }, isWeight(unit) ? "g" : "ml", {});
+
+/** The grams that the app takes one slice, head or piece of the food to be, if it can tell. */
+export const usualGrams = (unit, food) =>
+  convert({ qty: 1, unit }, "g", sellingFactsOf(food)) ?? undefined;
+
+const ratioOf = (a, b) => Math.max(a / b, b / a);
+
+export const isFarApart = (a, b) => ratioOf(a, b) > FAR_OFF.ratio;
+
+const isFar = (a, b, count) => isFarApart(a, b) && Math.abs(a - b) * count > FAR_OFF.gramsInAll;
+
+/** "4 fillets (6 oz)" weigh that each, and "4 fillets (1 ½ lb)" together. Undefined if unsure. */
+export function isOfOne({ isEach, isTotal, quantities: [size] }, count, usual) {
+  if (isEach || isTotal || count === 1) return isEach;
+  const [asOne, asAll] = [baseOf(size), baseOf(size) / count].map((each) => ratioOf(each, usual));
+  return ratioOf(asOne, asAll) > CLEARLY_NEARER ? asOne < asAll : undefined;
+}
+
+export const eachOrTotalQuestion = ({ clause }) =>
+  `'${clause}' can be read two ways. Add 'each' or 'in total'.`;
+
+/**
+ * What a line's own weight says of its `qty` pieces: its `quantities`, whether it `isEach`, a `note`
+ * that holds at every size, and whether it `isFarOff` the table's. Or a `problem`, or nothing.
+ */
+export function statedWeight(restatements, { qty, unit = null }, food) {
+  const weighed = restatements.find(({ quantities }) => isWeight(quantities[0]?.unit));
+  if (!weighed) return {};
+  const { clause, quantities } = weighed;
+  const usual = usualGrams(unit, food);
+  const stated = baseOf(quantities[0]);
+  // "½ salmon (1 lb)" may weigh the half or the whole.
+  const isEach = isOfOne(weighed, qty, qty < 1 ? undefined : usual);
+  // Vegetables vary too much to guess that a weight is of one.
+  if (isEach === undefined || (isEach && !weighed.isEach && isProduce(food))) {
+    const readings = isMeat(food) ? [stated / qty, stated] : [stated / qty];
+    const isWorthAsking = readings.some((each) => isFar(each, usual, qty));
+    return isWorthAsking ? { problem: eachOrTotalQuestion(weighed) } : { gramsEach: stated / qty };
+  }
+  const grams = stated / (isEach ? 1 : qty);
+  const note = READY_SIZE_NOTE.test(clause) ? clause : weightOfEach(grams);
+  return { quantities, isEach, note, gramsEach: grams, isFarOff: isFar(grams, usual, qty) };
+}

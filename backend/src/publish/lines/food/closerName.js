@@ -1,0 +1,80 @@
+// A word that stands apart from a food's name may belong to it: "onion, red", "baby red beets".
+import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
+import { COOKS_WORK, formsIn } from "../../foods/forms.js";
+import { isSpice } from "../words/foodTests.js";
+import { ofKind, takeWords } from "../words/lineWords.js";
+
+/** Words of the table's names, each with what authors also write for it. */
+const SAME_AS = {
+  baby: "mini, miniature, tiny, petite",
+  ground: "milled",
+  sliced: "shaved, slice",
+  blanched: "skinless, skinned",
+  green: "unripe",
+  hot: "spicy, strong",
+  mixed: "assorted, multicolored",
+  toasted: "roasted",
+};
+const TABLE_WORDS = new Map(
+  Object.entries(SAME_AS).flatMap(([word, others]) => wordList(others).map((each) => [each, word])),
+);
+
+// "Apples, such as Fuji, Granny Smith or Gala" are any apples.
+const OFFERS_CHOICE = /\b(or|such as|like|any|either)\b/i;
+
+// Nobody cooks with a cup of ground coriander, or chops it.
+const BULK_UNITS = ["cup", "oz", "lb"];
+
+// "Tomatoes, crushed" are fresh ones that the cook crushes, although a can has that name.
+const isPreparation = (clause) => takeWords(clause, ({ kind }) => kind === "work").rest === "";
+
+const isCooksWork = (clause) => formsIn(clause).some(({ form }) => COOKS_WORK.includes(form));
+
+const isSize = (clause) => /^(about )?[\d¼-¾]/i.test(clause) && formsIn(clause).length === 0;
+
+function qualifiersInNote(clauses) {
+  const first = clauses.find((clause) => !isSize(clause)) ?? "";
+  const opening = !/\b(if|will)\b/i.test(first) && formsIn(first).find(({ start }) => start === 0);
+  const isList = clauses.some((clause) => OFFERS_CHOICE.test(clause));
+  // Later in a note, a form may as well be the cook's work: "rinsed, dried".
+  const whole = clauses.filter((clause, index) => index === 0 || !(isList || isCooksWork(clause)));
+  return [...whole, ...whole.map((clause) => clause.replace(/^very /i, "")), opening?.form].filter(
+    (words) => words && !isPreparation(words),
+  );
+}
+
+function qualifiersBefore({ free, before, stated, unit }, isTakenAsSpice) {
+  const described = ofKind(free, "quality", "work").map(({ word }) => word);
+  const isHerb = BULK_UNITS.includes(unit) || stated.some(({ form }) => /^(fresh|cut)$/.test(form));
+  return [
+    ...before.map(({ form }) => form),
+    isHerb && isTakenAsSpice && "fresh",
+    ...described,
+    ...free.map(({ word }) => TABLE_WORDS.get(word)),
+  ].filter(Boolean);
+}
+
+/** "Red beets" without their color are still beets, but "red onions" are not. */
+function withoutVariety(typedName, food, foods) {
+  const { rest } = takeWords(typedName, ({ kind }) => kind === "variety");
+  return foods.named(rest) === food ? rest : typedName;
+}
+
+/**
+ * The `name` of another food that a line's name makes with one more `qualifier`, if there is one.
+ * `free` are the LineWords around the name, `before` the forms among them, and `stated` all forms.
+ */
+export function closerName({ name, typedName, clauses, ...line }, foods) {
+  const food = foods.named(name);
+  const isOther = (each) => each && (foods.named(each) ?? food) !== food;
+  const described = [...ofKind(line.free, "work").map(({ word }) => word), typedName].join(" ");
+  const names = [described, typedName, name, withoutVariety(typedName, food, foods), food.name];
+  return [
+    ...qualifiersInNote(clauses).flatMap((qualifier) =>
+      names.map((each) => ({ qualifier, name: `${qualifier} ${each}` })),
+    ),
+    ...qualifiersBefore(line, name === typedName && isSpice(food)).flatMap((qualifier) =>
+      names.map((each) => ({ qualifier, name: foods.nameInAnyOrder(`${qualifier} ${each}`) })),
+    ),
+  ].find((each) => isOther(each.name));
+}

@@ -1,0 +1,55 @@
+// A note may name the food more closely than its line does. "Pears, such as Bosc" are still any
+// pears, but the author of "potatoes, such as fingerling" never asked for the table's russets.
+import { unique } from "@arrowroot/recipe-rules/collections";
+import { formsIn } from "../../foods/forms.js";
+import { sortNamed, stemsOf } from "../../foods/nameKeys.js";
+import { isFarApart } from "../amount/pieceWeights.js";
+import { sortsInNote } from "./sortsInNote.js";
+import { oneFoodQuestion } from "./unknownFood.js";
+
+const ASKS_FOR_A_MIX =
+  /^(?!(?:or|for|to|mixed with) ).*\b(mix|mixed|mixture|assorted|assortment|combination)\b/i;
+const GOES_WITHOUT_SAYING = ["whole", "fresh", "fillet", "bulb", "bone", "homemade"];
+
+const nounOf = (name) => stemsOf(name).at(-1);
+
+const isBareNoun = (name) => stemsOf(name).length - formsIn(name).length === 1;
+
+/** Whether the table chose the food for a name that fits all of these sorts just as well. */
+function isTablesChoice({ food, typedName }, sorts) {
+  const said = [...stemsOf(typedName), ...GOES_WITHOUT_SAYING];
+  const sharesNoun = ({ names }) => names.some((name) => nounOf(name) === nounOf(typedName));
+  const addsWords = stemsOf(food.name).some((stem) => !said.includes(stem));
+  return addsWords && !sortNamed(typedName, food) && sorts.every(sharesNoun);
+}
+
+/** Prosciutto will not do for ham, nor one Thai chili for one of any other kind. */
+const isUnlike = ({ sort, isExample }, { food, isCounted }) =>
+  (isExample && nounOf(sort.name) !== nounOf(food.name)) ||
+  (isCounted && isFarApart(sort.each, food.each));
+
+/**
+ * Gives the `food` that a line of `{food, typedName, clauses, isCounted}` means once its note is
+ * read, and whether the note `isList` of sorts. Or a `problem`, if the choice matters and is open.
+ */
+export function foodByNote(line, foods) {
+  const { food, typedName, clauses } = line;
+  const items = sortsInNote(clauses, typedName, foods);
+  const named = items.filter(({ sort }) => sort);
+  const sorts = unique(named.map(({ sort }) => sort));
+
+  const isChoice = named.some(({ isExample, clause }) => isExample || /\bor\b/.test(clause));
+  const isMixture = (sorts[1] && !isChoice) || clauses.some((each) => ASKS_FOR_A_MIX.test(each));
+  const mixture = isMixture && foods.named(`mixed ${typedName}`);
+  if (mixture) return { food: mixture, isList: true };
+  if (sorts.length === 0) return { food };
+
+  const isList = sorts.length > 1 || items.some(({ item, clause }) => item !== clause);
+  const isNarrower = !isList && isBareNoun(typedName) && sorts[0].aisle === food.aisle;
+  const coversThem = sorts.includes(food) || (food.name.startsWith("mixed ") && !isNarrower);
+  const matters = isTablesChoice(line, sorts) || named.every((each) => isUnlike(each, line));
+  if (coversThem || !matters) return { food, isList };
+  if (isNarrower) return { food: sorts[0] };
+  const choices = sorts[1] ? sorts : [sorts[0], food];
+  return { problem: oneFoodQuestion(choices.map(({ name }) => name)), isList };
+}

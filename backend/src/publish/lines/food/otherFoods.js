@@ -1,0 +1,109 @@
+// What follows a food's name is no note if it goes on to list other foods.
+import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
+import { GIVES_EXAMPLE, itemsOf } from "../words/clauseKinds.js";
+import { withoutBrackets } from "../words/clauses.js";
+import { findFoodName } from "./foodName.js";
+import { pattern } from "../words/linePatterns.js";
+import { takeWords } from "../words/lineWords.js";
+import { restatementIn } from "../amount/restatements.js";
+import { oneFoodQuestion } from "./unknownFood.js";
+
+const ENDS_A_LIST = /(?:^| )(?:and\/)?or (?:[\p{L}-]+ ){1,2}(\p{L}+)$/iu;
+const PARTS = wordList(`
+  juice, zest, rind, peel, leaf, leaves, stem, stalk, white, green, top, tail, seed, yolk, skin, bone,
+  fat, meat, bulb, frond, root, flesh, pulp, oil, liquid, purée, puree, water, tube, claw, roe, floret,
+  rib, giblet, tenderloin`);
+const IS_ABOUT_ITS_PARTS = pattern(String.raw`^(?:${PARTS.join("|")})s?\b`);
+const TELLS_OF_WORK =
+  /^(\w+ly )?(\w+ed|made|including|remove)\b(?! (black|white|pepper))|(?<!combin|mix)ed$|\b(only|intact|left|aside|cut|removed|reserved|discarded|attached|separate)\b/i;
+const RUNS_ON = /,.* (?!(?:for|the|from|with|in|or|of|see|use|a) )\p{Ll}+ (\p{Lu}[^,]*)/u;
+
+const opensWith = (text, ...kinds) => kinds.includes(takeWords(text).words[0]?.kind);
+
+function foodIn(words, foods) {
+  const naming =
+    takeWords(words).rest && findFoodName(words, { quantities: [], clauses: [] }, foods);
+  const names = naming ? [naming.name] : [`fresh ${words}`, `whole ${words}`];
+  return names.map(foods.named).find(Boolean);
+}
+
+/** "White fish (cod or hake)" gives examples, but "lemons (limes)" is a second food. */
+function foodAfterName({ food, clauses, text }, foods) {
+  const clause = clauses.find((each) => !restatementIn(each, food));
+  const second = clause && !/^or /i.test(clause) && foodIn(itemsOf(clause)[0] ?? "", foods);
+  const isKin = food.families[0] && `${food.families}` === `${second?.families}`;
+  const isExample = text.includes(`(${clause}`) && (isKin || food.name.startsWith("mixed "));
+  return isExample ? [] : [food, second];
+}
+
+/** "Chervil, sorrel and dill", "wings, legs and thighs", "salt, if needed, and pepper". */
+function listOfFoods({ food, clauses, text }, foods) {
+  const listed = withoutBrackets(text)
+    .split(/, or /i)[0]
+    .split(/;|(?<=, preferably [^,]*), (?=and )/);
+  const open = listed.map((part) => part.split(GIVES_EXAMPLE)[0]).join();
+  const isOwn = (item) => IS_ABOUT_ITS_PARTS.test(item) || foods.goingBy(item).includes(food);
+  const others = clauses
+    .filter((clause) => open.includes(clause) && !TELLS_OF_WORK.test(clause))
+    .map((clause) => clause.replace(/^.*to taste /i, ""))
+    .filter(
+      (clause) => !opensWith(clause, "work") && !/^(for|to|plus|with|in|from|if)\b/i.test(clause),
+    )
+    .flatMap(itemsOf)
+    .filter((item) => !isOwn(item))
+    .map((item) => foodIn(item, foods) ?? (foods.goingBy(item)[0] && { name: item }));
+  return [food, ...others];
+}
+
+/** Two lines that ran together: "soda water, to top Mint sprig". */
+function runOnFood({ food, text }, foods) {
+  const [, second] = withoutBrackets(text).split(GIVES_EXAMPLE)[0].match(RUNS_ON) ?? [];
+  return [food, second && foodIn(second, foods)];
+}
+
+/** "Tomato sauce with garlic" is another product, but "tomatoes with juice" are only tomatoes. */
+function foodWithAnother({ food, clauses: [first = ""], text }, foods) {
+  const isPartOfName = !/[,(] ?with /i.test(text);
+  if (!isPartOfName || !/^with (?!no |its |their |the |or )[^~]*$/i.test(first)) return [];
+  const isKinOrHerb = ({ families, short }) =>
+    families[0] === food.families[0] || short.includes("herbs");
+  const added = foods
+    .findIn(first)
+    .filter(
+      (each) =>
+        each.foods[0] && !each.foods.some(isKinOrHerb) && !IS_ABOUT_ITS_PARTS.test(each.words),
+    );
+  return [food, ...added.map(({ words }) => ({ name: words }))];
+}
+
+/** In "butter, red leaf or romaine lettuce", the last word belongs to the first name too. */
+function listWithOneNoun({ food, clauses, typedName }, foods) {
+  const [first = "", second = ""] = clauses;
+  if (IS_ABOUT_ITS_PARTS.test(first) || opensWith(first, "work", "manner")) return [];
+  const nouns = [first, second].flatMap((clause) => clause.match(ENDS_A_LIST)?.[1] ?? []);
+  return [food, ...nouns.map((noun) => foods.named(`${typedName} ${noun}`))];
+}
+
+/** In "ground beef, lamb or pork", the first word belongs to the second name too. */
+function listWithOneAdjective({ food, clauses: [first = ""], typedName }, foods) {
+  const [adjective, ...rest] = typedName.split(" ");
+  return [food, rest.length > 0 && first && foods.named(`${adjective} ${first.split(/ or /i)[0]}`)];
+}
+
+/**
+ * A question about a line of `{food, clauses, typedName, text}`, if it lists several foods.
+ * `clauses` lack any that went into the food's name.
+ */
+export function otherFoodsQuestion(line, foods) {
+  const listed = [
+    listWithOneNoun,
+    listWithOneAdjective,
+    foodAfterName,
+    listOfFoods,
+    foodWithAnother,
+    runOnFood,
+  ]
+    .map((listIn) => [...new Set(listIn(line, foods).filter(Boolean))])
+    .find((list) => list.length > 1);
+  return listed && oneFoodQuestion(listed.map(({ name }) => name));
+}

@@ -1,0 +1,53 @@
+// Finds the foods that a note names as sorts of its line's: "cabbage, preferably napa or savoy".
+import { formsIn } from "../../foods/forms.js";
+import { stemsOf } from "../../foods/nameKeys.js";
+import { GIVES_EXAMPLE, isDescription, itemsOf } from "../words/clauseKinds.js";
+import { shorterName } from "./longerNames.js";
+import { takeQuantities } from "../amount/quantities.js";
+
+const MOST_WORDS_OF_A_SORT = 3;
+const FIGURE_OR_SIZE = /^(\d+|a|about|small|medium|large)$/;
+
+const isMeasure = (clause) => takeQuantities(clause.replace(/^about /i, "")).quantities[0]?.unit;
+
+/** Every run of a few words, the longest first, and then the nearest to the noun. */
+function* runsOf(words) {
+  for (let length = MOST_WORDS_OF_A_SORT; length > 0; length -= 1) {
+    for (let start = words.length - length; start >= 0; start -= 1) {
+      yield words.slice(start, start + length).join(" ");
+    }
+  }
+}
+
+/** The food that one item of a note makes with the line's noun: "napa" makes napa cabbage. */
+function sortIn({ item, isExample }, typedName, foods) {
+  const own = stemsOf(typedName);
+  const words = stemsOf(item).filter((stem) => !own.includes(stem) && !FIGURE_OR_SIZE.test(stem));
+  const form = formsIn(typedName)[0]?.words ?? "";
+  // Only an example may hold other words, since any note may hold a "white" or a "cup".
+  const runs = isExample ? [...runsOf(words)] : [words.join(" ")].filter(Boolean);
+  const name = runs
+    .flatMap((run) => [`${run} ${typedName}`, `${form} ${run} ${own.at(-1)}`.trim()])
+    .map((each) => foods.nameInAnyOrder(each) ?? shorterName(each, foods))
+    .find(Boolean);
+  return name && foods.named(name);
+}
+
+/** The items of the clauses that describe the food. A list of examples runs on past its commas. */
+function describingItems(clauses) {
+  const items = [];
+  let isExample = false;
+  for (const clause of clauses) {
+    const text = clause.replace(/^or /i, "");
+    const offersOtherFood = text !== clause && items.length === 0;
+    if (offersOtherFood) break;
+    const describes = isDescription(text) && !isMeasure(clause);
+    isExample = describes && (isExample || clause.search(GIVES_EXAMPLE) === 0);
+    if (describes) items.push(...itemsOf(clause).map((item) => ({ item, clause, isExample })));
+  }
+  return items;
+}
+
+/** Each item that describes the food, as `{item, clause, isExample}` and any `sort` that it names. */
+export const sortsInNote = (clauses, typedName, foods) =>
+  describingItems(clauses).map((each) => ({ ...each, sort: sortIn(each, typedName, foods) }));

@@ -1,0 +1,133 @@
+// Names of meat and seafood that mean another food to some authors.
+import { isPrecooked, isRawMeat } from "../words/foodTests.js";
+import { mentions, says } from "./lineTests.js";
+import { ofKind } from "../words/lineWords.js";
+
+const isBareCount = (line) =>
+  line.unit === null &&
+  ofKind(line.words, "piece").length === 0 &&
+  !/(loin|tail|side)/i.test(line.fullName);
+
+const isJoint = ({ qty, unit }) => (unit === "lb" && qty > 2.5) || (unit === "g" && qty >= 1000);
+
+export const UNCLEAR_MEATS = [
+  {
+    name: /^sardines?$/i,
+    when: (line) => !mentions(line, /\b((?<!you )can|tin|oil|drained)\b/i),
+    choices: "fresh sardines or canned sardines",
+  },
+  {
+    name: /^pork rind$/i,
+    when: () => true,
+    choices: "pork skin, or the fried snack, pork rinds",
+  },
+  {
+    name: /^crabs?$/i,
+    when: (line) =>
+      (!line.unit || /s$/i.test(line.fullName) || mentions(line, /\b(claws|legs)\b/i)) &&
+      !mentions(line, /meat\b/i),
+    choices: "whole crab or crabmeat",
+  },
+  {
+    name: /^(?!.*fill?et)/i,
+    when: (line) =>
+      line.food.aisle === "Meat & Seafood" &&
+      line.food.name.endsWith("fillet") &&
+      (mentions(line, /^(whole|head-on|cleaned|small)\b|\bgutted\b/i) || isBareCount(line)) &&
+      !mentions(line, /^(?!or ).*fill?ets\b|^fill?et$/i),
+    choices: "its fillets, or the whole fish, which the food table must have",
+  },
+  {
+    name: /^(?!whole)/i,
+    when: (line) =>
+      line.food.name.startsWith("whole ") &&
+      line.food.classes.includes("fish") &&
+      Boolean(line.unit) &&
+      mentions(line, /^(diced|cubed|chopped|skinned|skinless|pin-boned|cut into)\b/i),
+    choices: "its fillets, or the whole fish",
+  },
+  {
+    name: /^chicken thighs?$/i,
+    when: (line) =>
+      mentions(line, /\b(with (the )?skin|skin.on|skinned|skin removed|drumsticks)\b/i) &&
+      !mentions(line, /bone|fillet|meat/i),
+    choices: "bone-in chicken thigh or boneless chicken thigh",
+  },
+  {
+    name: /^chicken (parts|pieces)$/i,
+    when: (line) => mentions(line, /\b(backs|necks|carcass)/i),
+    choices: "chicken bones, for stock, or bone-in chicken pieces",
+  },
+  {
+    name: /./,
+    when: (line) =>
+      isRawMeat(line.food) &&
+      line.unit === "cup" &&
+      (mentions(line, /^cooked\b/i) ||
+        (line.food.name.endsWith("breast") && !mentions(line, /\b(raw|uncooked)\b/i))),
+    choices: "the cooked meat, or a weight of it raw",
+  },
+  {
+    name: /^turkey breasts?$/i,
+    when: (line) => mentions(line, /^(thinly )?sliced?$/i) && !mentions(line, /^(raw|uncooked)$/),
+    choices: "roast turkey breast, as from a deli, or turkey cutlets",
+  },
+  {
+    name: /^(oyster|clam)s?$/i,
+    when: (line) =>
+      line.unit === "cup" || ofKind(line.words, "pack").length > 0 || mentions(line, /^drained/i),
+    choices: "them in the shell, or shucked",
+  },
+  {
+    name: /^bacon$/i,
+    when: ({ words }) => says(words, /^piece$/) && ofKind(words, "pack").length > 0,
+    choices: "raw bacon, or cooked bits, which usually hold sugar",
+  },
+  {
+    name: /^lamb chops?$/i,
+    when: (line) => mentions(line, /\b(french\w*|rack|neck|baby)\b/i),
+    choices: "lamb rib chop, lamb loin chop or lamb shoulder chop",
+  },
+  {
+    name: /^((beef )?(top )?sirloin|rib.?eye)( of beef)?$/i,
+    when: (line) =>
+      line.food.name.endsWith("steak") &&
+      (mentions(line, /\b(whole|rolled|tied|on the bone)\b/i) || isJoint(line)),
+    choices: "steaks, or a roast",
+  },
+  {
+    name: /^(?!.*breast).*chicken$/i,
+    when: ({ food, unit, words }) =>
+      isPrecooked(food) && unit === null && ofKind(words, "pack", "piece").length === 0,
+    choices: "the weight of the bird, or of its meat, which is the one to give",
+  },
+  {
+    name: /^brown shrimp$/i,
+    when: ({ words }) => ofKind(words, "size", "origin").some(({ word }) => word !== "small"),
+    choices: "shrimp, or the tiny cooked British kind",
+  },
+  {
+    name: /./,
+    when: (line) =>
+      isRawMeat(line.food) &&
+      line.unit === undefined &&
+      !mentions(line, /\b(for|to|optional|as|if|few)\b|\d ?(oz|ounce|lb|pound|k?g)/i),
+    choices: "one of it, or another amount, which must start the line",
+  },
+  {
+    name: /^chicken$/i,
+    when: ({ food, words }) =>
+      !isPrecooked(food) && (ofKind(words, "piece").length > 0 || says(words, /^bone-in$/)),
+    choices: "chicken breast, boneless chicken thigh, cooked chicken or whole chicken",
+  },
+  {
+    name: /^ham( hocks?)?$/i,
+    when: ({ words }) => says(words, /^(fresh|raw|uncooked)$/),
+    choices: "cured ham, or leg of pork",
+  },
+  {
+    name: /(chicken|duck) breasts?$/i,
+    when: ({ unit, words }) => unit === null && says(words, /^whole$/),
+    choices: "single breasts, or the joined pair, which counts as two",
+  },
+];

@@ -1,0 +1,149 @@
+// Lines that name a plain food, but show signs of meaning something made from it.
+import { GIVES_EXAMPLE } from "../words/clauseKinds.js";
+import { isFresh, isProduce } from "../words/foodTests.js";
+import { isCut, isSpooned, mentions, says } from "./lineTests.js";
+
+const IS_ALSO_JARRED =
+  /(clementine|orange|pineapple|peach|pear|apricot|cherries|tomato|pepper|chili|jalapeño|beet|mushroom|horseradish)$/;
+const IS_IN_LIQUID = /^((well.|un)?drained|(with|in) (\w+ )?(juices?|oil|liquid))\b/i;
+const IS_WET_BY_NOW = /rinsed|washed|soaked|cooked|boiled|blanched|steamed|salted/i;
+const COOKED =
+  /^(cooked|(oven-)?roasted|(char-?)?grilled|griddled|broiled|baked|sautéed|poached|simmered|mashed|prepared)$/;
+const IS_ELSEWHERE = /\b(recipe|above|below|follows)\b|^from (the|a \w+ shop|deli)/i;
+// These are also sold sweetened, seasoned, thinned or boiled down, under the same name.
+const DIFFERS_BY_BRAND =
+  /^(coconut (milk|cream|flakes)|shredded coconut|stevia|(cranberry|orange) juice|chili paste|coffee extract|canned diced tomatoes)$/;
+
+const isPacked = ({ words }) =>
+  words.some(({ kind, word }) => kind === "pack" || word === "refrigerated");
+
+const namesBrand = ({ clauses }) =>
+  clauses.some((clause) => /^ \p{Lu}/u.test(clause.split(GIVES_EXAMPLE)[1] ?? ""));
+
+export const UNCLEAR_PRODUCTS = [
+  {
+    name: /./,
+    when: ({ food, words, clauses }) =>
+      isProduce(food) &&
+      IS_ALSO_JARRED.test(food.name) &&
+      !says(words, /^(fresh|ripe|large|medium)$/) &&
+      !clauses.some((clause) => IS_WET_BY_NOW.test(clause)) &&
+      (says(words, /^(drained|tidbit)$/) || clauses.some((clause) => IS_IN_LIQUID.test(clause))),
+    choices: "the fresh food, or one from a can or jar",
+  },
+  {
+    name: /^(plum )?tomato(es)?$/i,
+    when: ({ unit, words, clauses, food }) =>
+      isProduce(food) &&
+      !says(words, /^(fresh|ripe)$/) &&
+      (["oz", "g"].includes(unit) || / each$/.test(clauses[0])
+        ? says(words, /^(diced|chopped|peeled|whole|crushed|puréed)$/)
+        : unit === "cup" && says(words, /^(crushed|puréed|imported|Italian)$/)),
+    choices: "fresh tomatoes, canned diced tomatoes or canned whole tomatoes",
+  },
+  {
+    name: /^mandarin orange|^(banana|cherry) pepper/i,
+    when: (line) => Boolean(line.unit) && !mentions(line, /\b(fresh|peeled|seeded)\b/i),
+    choices: "the fresh food, or one from a can or jar",
+  },
+  {
+    name: /./,
+    when: ({ food, unit, words, clauses }) =>
+      isFresh(food) &&
+      isProduce(food) &&
+      says(words, COOKED) &&
+      (unit === undefined ||
+        isPacked({ words }) ||
+        clauses.some((clause) => IS_ELSEWHERE.test(clause))),
+    choices: "the raw food, or a dish, which must be listed as its foods",
+  },
+  {
+    name: /potato(es)?$/i,
+    when: ({ unit, words }) => unit !== null && says(words, /^mashed$/),
+    choices: "potatoes, boiled and mashed, or the dish, which must be listed as its foods",
+  },
+  {
+    name: /spinach$/i,
+    when: ({ food, unit, words }) =>
+      isProduce(food) &&
+      !says(words, /^(fresh|baby)$/) &&
+      (says(words, /^box$/) || (unit === "cup" && says(words, /^(blanched|sautéed)$/))),
+    choices: "fresh spinach, measured raw, or frozen spinach",
+  },
+  {
+    name: /./,
+    when: (line) => DIFFERS_BY_BRAND.test(line.food.name) && namesBrand(line),
+    choices: "the plain food, with no brand named, or that brand's product, which may hold more",
+  },
+  {
+    name: /stock|broth|dashi/i,
+    when: (line) =>
+      mentions(line, /(?<!not .*)\b(cubes?|granules|powder|concentrate|undiluted)\b|^heap/i) ||
+      (line.unit === "tsp" && line.qty <= 2) ||
+      (isSpooned(line) && namesBrand(line)),
+    choices: "liquid stock, or cubes, which usually hide wheat, soy or sugar",
+  },
+  {
+    name: /^(flaked|shredded) coconut$/i,
+    when: (line) =>
+      !mentions(line, /unsweetened/i) && (/^flaked/i.test(line.fullName) || isPacked(line)),
+    choices: "the unsweetened kind, or the usual American bag, which holds sugar",
+  },
+  {
+    name: /^peppermints?$/i,
+    when: (line) => !mentions(line, /^(leaf|sprig|chopped|bunch)$/),
+    choices: "fresh mint, or the candy, which the diet rules out",
+  },
+  {
+    name: /^pumpkin seeds$/i,
+    when: (line) => mentions(line, /\b(fresh|washed|rinsed|cleaned|unhulled)\b/i),
+    choices: "hulled pumpkin seeds, or those from a pumpkin, which the food table must have",
+  },
+  {
+    name: /^stevia/i,
+    when: (line) => line.unit === "cup" || isPacked(line),
+    choices: "pure stevia, by the teaspoon, or a baking blend, which is mostly made from corn",
+  },
+  {
+    name: /^(instant coffee|creamed coconut)$/i,
+    when: ({ unit }) => unit === "ml",
+    choices: "it as it is sold, or made up with water",
+  },
+  {
+    name: /^espresso( coffee)?$/i,
+    when: ({ unit }) => unit === "tsp",
+    choices: "brewed espresso, espresso powder or ground coffee",
+  },
+  {
+    name: /^tomato pur[ée][ée]$/i,
+    when: (line) =>
+      isSpooned(line) || (["g", "ml"].includes(line.unit) && !says(line.words, /^(can|tin|jar)$/)),
+    choices: "tomato paste, as in Britain, or passata",
+  },
+  {
+    name: /^apple cider$/i,
+    when: ({ unit }) => unit === "ml",
+    choices: "hard cider, as in Britain, or apple juice",
+  },
+  {
+    name: /^(baby )?artichokes?$/i,
+    when: (line) =>
+      mentions(line, /\b(drained|marinated|griddled|(char-?)?grilled|roasted|in (olive )?oil)\b/i),
+    choices: "globe artichoke, or artichoke hearts from a jar",
+  },
+  {
+    name: /^pumpkin$/i,
+    when: (line) =>
+      (line.unit === "cup" || isSpooned(line)) &&
+      !isCut(line) &&
+      !mentions(line, /\b(raw|grated)\b/i),
+    choices: "pumpkin purée, or raw pumpkin, cubed",
+  },
+  {
+    name: /^(figs?|apricots?|black mission figs?)$/i,
+    when: (line) =>
+      (line.unit === "cup" || isSpooned(line) || says(line.words, /^Calimyrna$/)) &&
+      !mentions(line, /\b(fresh|ripe|pitted)\b/i),
+    choices: "the fresh fruit or the dried one",
+  },
+];

@@ -1,0 +1,126 @@
+// Names of spices, herbs and chilies that mean another food to some authors.
+import { isCut, isSeasoning, isSpooned, mentions, says } from "./lineTests.js";
+import { ofKind } from "../words/lineWords.js";
+
+const OF_PEPPERCORNS = /^(cracked|crushed|milled|extra|optional|scant|level|heap\w+)$/;
+
+const isTakenAsDried = ({ food, words }) =>
+  food.aisle === "Spices" && ofKind(words, "form").length === 0;
+
+const isByTheSpoon = (line) => isSpooned(line) || isSeasoning(line);
+
+export const UNCLEAR_SEASONINGS = [
+  {
+    name: /^(sea )?salt$/i,
+    when: (line) =>
+      isSpooned(line) &&
+      mentions(line, /\b(Maldon|Diamond Crystal|fleur de sel|gros sel|flak\w+|coarse)\b/i),
+    choices: "sea salt, kosher salt, coarse sea salt or flaky sea salt",
+  },
+  {
+    name: /^coriander$/i,
+    when: (line) =>
+      isTakenAsDried(line) &&
+      !isSpooned(line) &&
+      !isSeasoning(line) &&
+      !mentions(line, /\b(ground|seeds)\b/i),
+    choices: "cilantro, coriander seeds or ground coriander",
+  },
+  {
+    name: /^fennel$/i,
+    when: (line) => isSeasoning(line) || says(line.words, /^sprig$/),
+    choices: "fennel seeds, ground fennel, fennel fronds or fennel bulb",
+  },
+  // Custom makes a spoonful of cumin or allspice ground, but these are spooned both ways.
+  {
+    name: /^(cloves?|(star )?anise)$/i,
+    when: (line) => isSpooned(line) && !mentions(line, /\b(ground|powdered|whole)\b/i),
+    choices: "the ground spice or the whole one",
+  },
+  {
+    name: /^green chil\w+( peppers?)?$/i,
+    when: (line) =>
+      line.food.aisle === "Produce" &&
+      (mentions(line, /^(mild|large|roasted|parched|broiled|peeled|prepared)\b/i) ||
+        ["cup", "oz", "lb"].includes(line.unit)),
+    choices: "Anaheim chili, poblano, long green chili, serrano chili or canned green chilies",
+  },
+  {
+    name: /./,
+    when: (line) =>
+      /^dried (?!chipotle).* chili$/.test(line.food.name) &&
+      (isByTheSpoon(line) || says(line.words, /^(ground|powdered|flaked)$/)) &&
+      !mentions(line, /^(whole|few|several|chopped|minced)\b/i),
+    choices: "whole dried chilies, red pepper flakes or pure ground chili",
+  },
+  {
+    name: /^Italian herbs$/i,
+    when: isCut,
+    choices: "Italian seasoning, or fresh herbs, each on its own line",
+  },
+  {
+    name: /^(allspice|cardamom|cumin|coriander)$/i,
+    when: (line) =>
+      isTakenAsDried(line) && mentions(line, /^(cracked|crushed)\b|\b(mill|grinder|mortar)\b/i),
+    choices: "the ground spice or the whole one",
+  },
+  {
+    name: /^mustard$/i,
+    when: (line) => mentions(line, /^(plain|regular)$|(such as|like|preferably) (?!Dijon)\p{Lu}/u),
+    choices: "Dijon mustard, yellow mustard or coarse mustard",
+  },
+  {
+    name: /^green peppercorns$/i,
+    when: (line) => mentions(line, /\b(drained|rinsed|soft|brine|chopped)\b/i),
+    choices: "dried green peppercorns or brined green peppercorns",
+  },
+  {
+    name: /^ginger$/i,
+    when: isTakenAsDried,
+    choices: "fresh ginger or ground ginger",
+  },
+  {
+    name: /^(fresh )?chili$/i,
+    when: (line) =>
+      ["cup", "oz", "lb"].includes(line.unit) &&
+      !mentions(line, /fresh|(chopp|minc|dic|slic|seed|stemm)ed/i),
+    choices: "fresh chili, or the stew, which must be listed as its foods",
+  },
+  {
+    name: /^(red )?chil(e|l?i|l?ie)s?$/i,
+    when: (line) => isSeasoning(line) && !isCut(line) && !mentions(line, /\bfresh\b/i),
+    choices: "pure ground chili, red pepper flakes, or fresh chili, chopped",
+  },
+  { name: /^minced onions?$/i, when: isTakenAsDried, choices: "yellow onion or onion flakes" },
+  { name: /^orange peel$/i, when: isTakenAsDried, choices: "orange zest or dried orange peel" },
+  {
+    name: /^ginger$/i,
+    when: ({ words }) => says(words, /^stem$/),
+    choices: "fresh ginger, or the kind in sugar syrup, which the diet rules out",
+  },
+  {
+    name: /^(dried )?chipotles?( chil\w+)?( peppers?)?$/i,
+    when: (line) =>
+      ofKind(line.words, "form").length === 0 || (line.food.plural && isByTheSpoon(line)),
+    choices: "ground chipotle, dried chipotle chili, or the canned kind, which holds sugar",
+  },
+  {
+    name: /^(ground |cracked )?peppers?$/i,
+    when: ({ fullName, words, clauses }) =>
+      /s$/i.test(fullName) ||
+      ofKind(words, "quality", "origin", "work").some(({ word }) => !OF_PEPPERCORNS.test(word)) ||
+      clauses.some((clause) => /\b(hot|mild|sweet|red|green)\b/i.test(clause)),
+    choices: "black pepper, cayenne, a chili or a bell pepper",
+  },
+  {
+    name: /^red (chil\w+ )?peppers?$/i,
+    when: (line) =>
+      isSeasoning(line) || line.unit === undefined || /crushed/i.test(line.clauses[0]),
+    choices: "cayenne, red pepper flakes or red bell pepper",
+  },
+  {
+    name: /^(red|green|yellow|orange) peppers?$/i,
+    when: ({ words }) => says(words, /^(hot|long|Thai)$/),
+    choices: "red chili, green chili or bell pepper",
+  },
+];
