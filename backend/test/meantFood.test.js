@@ -103,8 +103,8 @@ test("a food's first word, moved into the note, never gives another food", () =>
     .filter(([, first, rest]) => rest && takeWords(first).words[0]?.kind !== "work");
   assert.ok(turned.length > 300);
   for (const [food, first, rest] of turned) {
-    const { line } = readRealLine(`1 tbsp ${rest}, ${first}`);
-    // Leaves that are spooned are the herb itself.
+    const { line } = readRealLine(`4 oz ${rest}, ${first}`);
+    // Leaves that are weighed are the herb itself.
     if (line)
       assert.ok([line.food.id, `${line.food.id}-leaf`].includes(food.id), `${rest}, ${first}`);
   }

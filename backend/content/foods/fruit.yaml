@@ -398,6 +398,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 160 g
   each: 1600 g
+  otherSizes: [Charentais]
   edible: 51%
   sold: piece
   perishable: true

@@ -193,6 +193,7 @@
   spellings: [lime leaf, kaffir lime leaf]
   otherNames: [Thai lime leaf]
   aisle: Produce
+  forms: [dried]
   classes: none
   families: [citrus, lime]
   fodmap: low

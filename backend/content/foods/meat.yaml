@@ -259,6 +259,7 @@
   families: [duck]
   fodmap: low
   each: 225 g
+  otherSizes: [Moulard, magret]
   sold: weight
 
 - name: ground beef
@@ -1125,7 +1126,6 @@
 - name: ham hock
   id: ham-hock
   plural: ham hocks
-  sorts: [ham shank]
   short: [ham, meat]
   aisle: Meat & Seafood
   forms: [smoked, unsmoked, cured, bone-in]
@@ -1133,6 +1133,7 @@
   families: [pork, ham]
   fodmap: low
   each: 500 g
+  edible: 60%
   sold: weight
   buy: No sugar, honey, maple, paprika, celery or "spices" in the cure
   buyVital: true
@@ -1692,6 +1693,7 @@
   families: [beef]
   fodmap: low
   each: 3000 g
+  otherSizes: [6 ribs, 7 ribs]
   edible: 84%
   sold: weight
 
@@ -1945,7 +1947,7 @@
 - name: lamb shoulder chop
   id: lamb-shoulder-chop
   plural: lamb shoulder chops
-  spellings: [shoulder lamb chop, lamb shoulder steak, lamb shoulder blade chop, lamb blade chop]
+  spellings: [shoulder lamb chop, lamb shoulder steak, lamb shoulder blade chop, lamb blade chop, shoulder-blade lamb chop]
   short: [lamb, chop, meat]
   aisle: Meat & Seafood
   forms: [bone-in]

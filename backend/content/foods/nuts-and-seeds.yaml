@@ -165,7 +165,7 @@
 
 - name: pine nuts
   id: pine-nuts
-  spellings: [pinenuts, pignoli nuts, pine kernels, pignoli, piñons]
+  spellings: [pinenuts, pignoli nuts, pine kernels, pignoli, piñons, piñon nuts]
   short: [nuts]
   aisle: Nuts & Seeds
   classes: [nut]

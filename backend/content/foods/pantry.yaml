@@ -1107,7 +1107,7 @@
 
 - name: pomegranate concentrate
   id: pomegranate-concentrate
-  spellings: [pomegranate molasses]
+  sorts: [pomegranate molasses]
   aisle: Canned & Jarred
   classes: none
   families: [pomegranate]
@@ -1329,7 +1329,7 @@
 - name: dry sherry
   id: dry-sherry
   spellings: [sherry, dry sherry wine]
-  sorts: [fino sherry, amontillado sherry, dry oloroso sherry, manzanilla sherry, oloroso sherry]
+  sorts: [fino sherry, amontillado sherry, dry oloroso sherry, manzanilla sherry, oloroso sherry, medium-dry sherry]
   aisle: Other
   classes: none
   families: [wine, alcohol, grape]
@@ -2710,8 +2710,8 @@
 
 - name: dessert wine
   id: dessert-wine
-  spellings: [sweet white wine, sweet dessert wine]
-  sorts: [Sauternes, Vin Santo, Muscat wine]
+  spellings: [sweet dessert wine]
+  sorts: [Sauternes, Vin Santo, Muscat wine, sweet white wine]
   short: [wine]
   aisle: Other
   classes: none

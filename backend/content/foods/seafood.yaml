@@ -62,6 +62,7 @@
   fodmap: low
   cup: 225 g
   each: 170 g
+  otherSizes: [whole]
   sold: weight
 
 - name: halibut fillet
@@ -136,7 +137,7 @@
   fodmap: low
   cup: 145 g
   each: 15 g
-  otherSizes: [rock, Madagascan, 10 per pound, 12 per pound]
+  otherSizes: [rock, Madagascan, 10 per pound, 12 per pound, head]
   sold: weight
 
 - name: sea scallop
@@ -184,7 +185,7 @@
 
 - name: clam meat
   id: clam-meat
-  spellings: [shucked clams, chopped clams, minced clams]
+  spellings: [shucked clams, chopped clams, minced clams, clam strips]
   aisle: Meat & Seafood
   classes: [shellfish]
   families: [shellfish, mollusks]
@@ -435,6 +436,7 @@
   fodmap: low
   cup: 225 g
   each: 100 g
+  otherSizes: [large]
   sold: weight
   buy: Cleaned and plain, not breaded
   buyVital: true

@@ -69,6 +69,7 @@
   fodmap: high
   cup: 100 g
   each: 16 g
+  otherSizes: [bulb]
   edible: 96%
   sold: bunch of 7
   perishable: true
@@ -1397,7 +1398,7 @@
   id: sweet-onion
   plural: sweet onions
   spellings: [sweet yellow onion]
-  sorts: [Vidalia onions, Walla Walla onions, Maui onions]
+  sorts: [Vidalia onions, Walla Walla onions, Maui onions, sweet white onions]
   short: [onion]
   aisle: Produce
   classes: none
@@ -1411,7 +1412,7 @@
 - name: pearl onion
   id: pearl-onion
   plural: pearl onions
-  spellings: [baby onion, button onion, silverskin onion]
+  spellings: [baby onion, button onion]
   sorts: [boiler onions, pickling onions, boiling onions]
   short: [onion]
   aisle: Produce
@@ -1642,6 +1643,7 @@
   fodmapTypes: [oligosaccharides]
   cup: 104 g
   each: 230 g
+  otherSizes: [large]
   edible: 86%
   sold: weight
   caution: Raw taro burns the mouth. Cook it until soft.

@@ -95,7 +95,7 @@ const STATES_NO_FORM = [
   ...pairs(["dry"], wordList("roasted, toasted, fried, packed, aged, sea scallop")),
   ...pairs(wordList("fresh, freshly, stone"), ["ground"]),
   ...pairs(wordList("peeled, sliced, cubed, diced"), ["and frozen"]),
-  ...pairs(["not", "never"], [...Object.keys(FORMS), "light", "lite", "in vinegar"]),
+  ...pairs(["not", "never"], [...Object.keys(FORMS), "light", "lite", "thawed", "in vinegar"]),
   ...pairs(wordList("well, lightly, full, mild, neutral, strong, richly, highly"), [
     "seasoned",
     "flavored",

@@ -37,8 +37,9 @@ export function bothSystems(quantities, food) {
   if (single.length === 0) return { problem: rangeQuestion(quantities[0]) };
   if (limitMessage(single[0])) return { problem: limitMessage(single[0]) };
   const metric = single.find(isMetric);
+  const hasOther = (each) => single.some((other) => other !== each && !differsInBritain(other));
   const isLoose = (each) =>
-    metric && ((each.isRough && each.unit === "cup") || differsInBritain(each));
+    differsInBritain(each) ? hasOther(each) : metric && each.isRough && each.unit === "cup";
   const us = single.find((each) => !isMetric(each) && !isLoose(each));
   const other = single.find((each) => each !== single[0] && disagree([single[0], each], food));
   if (other) {

@@ -53,7 +53,7 @@ function bySize(count, word, restatements, food) {
   if (isEach === undefined) return { problem: eachOrTotalQuestion(sized[0]) };
   const sizes = sized.flatMap(({ quantities }) => quantities);
   const total = bothSystems(times(isEach ? count : 1, sizes), food);
-  const isInPieces = !word && count > 1 && isMeat(food);
+  const isInPieces = word?.kind !== "pack" && count > 1 && isMeat(food);
   return { ...total, note: isInPieces && statedWeight(restatements, { qty: count }, food).note };
 }
 
@@ -121,7 +121,12 @@ export function lineAmount(line) {
   const count = first?.qty ?? (isOne ? 1 : null);
   if (isTrace || count === null) {
     if (totals.length > 0) return bothSystems(totals, food);
-    return isTrace || restatements.length === 0 ? NO_AMOUNT : { problem: AMOUNT_COMES_FIRST };
+    // "Medium onion, chopped" has lost its figure.
+    const isSizedOne =
+      food.plural && ofKind(words, "size")[0] && !/s$/i.test(line.typedName) && !word;
+    return isTrace || !(restatements[0] || isSizedOne)
+      ? NO_AMOUNT
+      : { problem: AMOUNT_COMES_FIRST };
   }
   return { ...counted(count, word, { ...line, totals }), unitWord: word };
 }

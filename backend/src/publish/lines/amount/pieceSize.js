@@ -11,7 +11,7 @@ import { isFarApart, usualGrams } from "./pieceWeights.js";
 /** Each as `[words, how many usual pieces such a one weighs]`. */
 const NEAR_SIZES = [
   ["extra-large", 1.75],
-  ["thick", 1.6],
+  ["thick, thick-cut", 1.6],
   ["large, big, jumbo", 1.35],
   ["small, smallish", 0.65],
   ["thin, slender, paper-thin, fine", 0.6],
@@ -20,9 +20,9 @@ const NEAR_SIZES = [
 
 const FAR_SIZES = wordList(`
   baby, mini, miniature, tiny, very small, golf ball, ping-pong, walnut-size, walnut-sized,
-  thin-cut, giant, huge, colossal, very large`);
+  thin-cut, giant, huge, colossal, very large, very big`);
 // A few cloves or berries are too little for their size to matter.
-const LEAST_GRAMS_IN_ALL = 25;
+const LEAST_GRAMS_IN_ALL = 20;
 
 const IS_CUT = /\b(cut|diced?|slice[ds]|chopped|cube[ds]|pieces|chunks|trimmed)\b/i;
 const ANY_LENGTH = pattern(LENGTH);
@@ -30,6 +30,7 @@ const HALF_AN_INCH_OR_MORE = /(?:[½¾]|1\/2|3\/4|(?<![\d/])\d)[- ]inch/i;
 const UNDER_HALF_AN_INCH = /(?<!\d ?)(?:[¼⅓⅛]|1\/[348])[- ]inch/i;
 
 function farWordIn(said, food) {
+  if (isMeat(food) && food.plural && /thin(ly)? sliced/.test(said)) return "thinly sliced";
   const isSmallByName = food.names.some((name) => /^(baby|mini) /.test(name));
   return !isSmallByName && FAR_SIZES.find((size) => hasPhrase(said, size));
 }
@@ -51,7 +52,8 @@ export function pieceSize(amount, { food, typedName, words, clauses, totals }) {
   if (food.whole) return {};
   const usual = usualGrams(amount.unit, food);
   // "2 small squash (about 3 cups)"
-  const byVolume = totals[0] && convert(totals[0], "g", sellingFactsOf(food)) / amount.qty;
+  const byVolume =
+    !amount.unit && totals[0] && convert(totals[0], "g", sellingFactsOf(food)) / amount.qty;
   if (byVolume && isFarApart(byVolume, usual)) return { gramsEach: byVolume };
 
   const before = words.map(({ word }) => word).join(" ");
@@ -67,7 +69,10 @@ export function pieceSize(amount, { food, typedName, words, clauses, totals }) {
     return {
       problem: `'${far}' is not the size of the food table's ${food.name}. Give its weight.`,
     };
-  const sizes = [...words.map(({ word }) => word), ...clauses];
+  // In "thin-sliced" and "(¾ inch) thick", the word is no size.
+  const sizes = ANY_LENGTH.test(said)
+    ? []
+    : [...before.replace(/\S+ sliced/, "").split(" "), ...uncut];
   const near = NEAR_SIZES.find((size) => size.words.some((word) => sizes.includes(word)));
   return { gramsEach: near && (near.times * usual || undefined) };
 }

@@ -1,4 +1,5 @@
 // A word that stands apart from a food's name may belong to it: "onion, red", "baby red beets".
+import { kindOf } from "@arrowroot/recipe-rules/conversion";
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { COOKS_WORK, formsIn } from "../../foods/forms.js";
 import { isSpice } from "../words/foodTests.js";
@@ -8,7 +9,7 @@ import { ofKind, takeWords } from "../words/lineWords.js";
 const SAME_AS = {
   baby: "mini, miniature, tiny, petite",
   ground: "milled",
-  sliced: "shaved, slice",
+  sliced: "shaved, slice, pre-sliced, presliced",
   blanched: "skinless, skinned",
   green: "unripe",
   hot: "spicy, strong",
@@ -38,9 +39,11 @@ function qualifiersInNote(clauses) {
   const isList = clauses.some((clause) => OFFERS_CHOICE.test(clause));
   // Later in a note, a form may as well be the cook's work: "rinsed, dried".
   const whole = clauses.filter((clause, index) => index === 0 || !(isList || isCooksWork(clause)));
-  return [...whole, ...whole.map((clause) => clause.replace(/^very /i, "")), opening?.form].filter(
-    (words) => words && !isPreparation(words),
-  );
+  return [
+    ...whole,
+    ...whole.map((clause) => clause.replace(/^(very|fully) /i, "")),
+    opening?.form,
+  ].filter((words) => words && !isPreparation(words));
 }
 
 function qualifiersBefore({ free, before, stated, unit }, isTakenAsSpice) {
@@ -50,7 +53,8 @@ function qualifiersBefore({ free, before, stated, unit }, isTakenAsSpice) {
     ...before.map(({ form }) => form),
     isHerb && isTakenAsSpice && "fresh",
     ...described,
-    ...free.map(({ word }) => TABLE_WORDS.get(word)),
+    // "Slightly unripe" tomatoes are not green ones.
+    ...free.map(({ word }, index) => free[index - 1]?.word !== "slightly" && TABLE_WORDS.get(word)),
   ].filter(Boolean);
 }
 
@@ -67,12 +71,14 @@ function withoutVariety(typedName, food, foods) {
 export function closerName({ name, typedName, clauses, ...line }, foods) {
   const food = foods.named(name);
   const isOther = (each) => each && (foods.named(each) ?? food) !== food;
+  // "1 cup hazelnuts, ground" are measured before the grinding.
+  const isMeasuredWhole = food.aisle === "Nuts & Seeds" && kindOf(line.unit) === "volume";
   const described = [...ofKind(line.free, "work").map(({ word }) => word), typedName].join(" ");
   const names = [described, typedName, name, withoutVariety(typedName, food, foods), food.name];
   return [
-    ...qualifiersInNote(clauses).flatMap((qualifier) =>
-      names.map((each) => ({ qualifier, name: `${qualifier} ${each}` })),
-    ),
+    ...qualifiersInNote(
+      isMeasuredWhole ? clauses.filter((each) => !isCooksWork(each)) : clauses,
+    ).flatMap((qualifier) => names.map((each) => ({ qualifier, name: `${qualifier} ${each}` }))),
     ...qualifiersBefore(line, name === typedName && isSpice(food)).flatMap((qualifier) =>
       names.map((each) => ({ qualifier, name: foods.nameInAnyOrder(`${qualifier} ${each}`) })),
     ),

@@ -38,7 +38,10 @@ export function foodByNote(line, foods) {
   const named = items.filter(({ sort }) => sort);
   const sorts = unique(named.map(({ sort }) => sort));
 
-  const isChoice = named.some(({ isExample, clause }) => isExample || /\bor\b/.test(clause));
+  const isChoice = named.some(
+    ({ isExample, clause }) =>
+      /\bor\b/.test(clause) || (isExample && !/\band\b/.test(clauses.join())),
+  );
   const isMixture = (sorts[1] && !isChoice) || clauses.some((each) => ASKS_FOR_A_MIX.test(each));
   const mixture = isMixture && foods.named(`mixed ${typedName}`);
   if (mixture) return { food: mixture, isList: true };

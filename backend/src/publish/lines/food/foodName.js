@@ -43,6 +43,12 @@ function* cutsOf(phrase) {
     const after = takeWords(parts.slice(end).join(" "), ({ kind }) => kind === "piece");
     // Names match without their punctuation, which would lose a stray figure or a question mark.
     if (/[¼-¾⅐-⅞%?/+]/.test(core) || !isNote(after.rest)) continue;
+    // "Celery and leaves" is one food, but "salt and freshly ground" has lost its second.
+    if (
+      /^and\b/i.test(after.rest) &&
+      !ofKind([...after.words, ...takeWords(after.rest).words], "piece")[0]
+    )
+      continue;
     const note = /^(and|only)\b/i.test(after.rest) ? parts.slice(end).join(" ") : after.rest;
     yield { before, core, after: after.words, note };
   }

@@ -20,7 +20,7 @@ export function cluesIn({ quantities, clauses }, words) {
   const isGround = words.some(({ word }) => word === "ground");
   // A jar is labeled "leaf thyme", as against ground.
   const isJarred =
-    FROM_A_JAR.test(text) || isGround || (isTeaspooned && /\bleaf\b|^crushed/i.test(text));
+    FROM_A_JAR.test(text) || isGround || (isTeaspooned && /\b(leaf|crushed)\b/i.test(text));
 
   const isCut = KNIFE_WORK.test(text);
   return {

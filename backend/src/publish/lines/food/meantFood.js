@@ -1,10 +1,11 @@
 // A line's unit, words or note can change its food: "1 bunch coriander" is not the ground spice.
 import { hasPhrase } from "@arrowroot/recipe-rules/phrases";
+import { formsIn } from "../../foods/forms.js";
+import { isSortWord } from "../words/wordFits.js";
 import { clashQuestion } from "./clashes.js";
 import { closerName } from "./closerName.js";
 import { foodByNote } from "./foodByNote.js";
 import { statedForms } from "./statedForms.js";
-import { isSortWord } from "../words/wordFits.js";
 
 /**
  * The food that a naming (from findFoodName) means, with the line's `unit` and `clauses`. Gives
@@ -24,7 +25,10 @@ export function meantFood(naming, foods) {
   const meant = closer ? readNote(foods.named(fullName), fullName) : asNamed;
 
   const beside = free.filter(({ word }) => word !== qualifier);
-  const problem = meant.problem ?? clashQuestion(meant.food, { ...line, free: beside }, foods);
+  // Another food must also have the forms of the name that was typed: "boneless chicken breast".
+  const stated = [...line.stated, ...(meant.food === foods.named(name) ? [] : formsIn(typedName))];
+  const problem =
+    meant.problem ?? clashQuestion(meant.food, { ...line, free: beside, stated }, foods);
   if (problem) return { problem };
 
   // "Baby red beets" are baby beets, so "red" goes back to the note.

@@ -7,7 +7,7 @@ import { doubtAboutName } from "../unclear/unclearNames.js";
 import { OR, unknownFoodMessage } from "./unknownFood.js";
 
 const SAYS_BOUGHT =
-  /\b(bought|purchased|commercial|ready-made|bottle[ds]?|jarred|a jar|brand)\b|^(jars?|prepared|refrigerated|light|low-fat|nonfat|fat-free)$|\b(such as|like) \p{Lu}/u;
+  /\b(bought|purchased|commercial|ready-made|bottle[ds]?|jarred|a jar|brand)\b|^(jars?|prepared|refrigerated|light|low-fat|nonfat|fat-free)$|\b(such as|like|preferably) \p{Lu}/u;
 
 /** "Ketchup" is read as our own, so its line must not send the cook for a bottle. */
 function boughtMessage({ food, clauses }, { words }) {

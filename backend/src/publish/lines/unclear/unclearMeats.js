@@ -49,8 +49,10 @@ export const UNCLEAR_MEATS = [
   {
     name: /^chicken thighs?$/i,
     when: (line) =>
-      mentions(line, /\b(with (the )?skin|skin.on|skinned|skin removed|drumsticks)\b/i) &&
-      !mentions(line, /bone|fillet|meat/i),
+      mentions(
+        line,
+        /\b(with (the )?skin|skin.on|skinned|skinless|skin removed|drumsticks)\b|^(about )?\d/i,
+      ) && !mentions(line, /bone|fillet|meat/i),
     choices: "bone-in chicken thigh or boneless chicken thigh",
   },
   {
@@ -82,6 +84,39 @@ export const UNCLEAR_MEATS = [
     name: /^bacon$/i,
     when: ({ words }) => says(words, /^piece$/) && ofKind(words, "pack").length > 0,
     choices: "raw bacon, or cooked bits, which usually hold sugar",
+  },
+  {
+    name: /^roast turkey$/i,
+    when: (line) => mentions(line, /\b(dark|leg|thigh|shredded|diced|chopped|meat)\b/i),
+    choices: "cooked turkey, or roast turkey breast, as from a deli",
+  },
+  {
+    name: /^(leg of lamb|lamb leg)$/i,
+    when: (line) =>
+      Boolean(line.unit) &&
+      mentions(line, /^(diced|cubed|minced|cut into)\b/i) &&
+      !mentions(line, /bone/i),
+    choices: "boneless leg of lamb, or that weight on the bone",
+  },
+  {
+    name: /^ham$/i,
+    when: ({ words }) => says(words, /^cured$/) && !says(words, /^(cooked|smoked)$/),
+    choices: "cooked ham or prosciutto",
+  },
+  {
+    name: /tenders?$|cutlets?$/i,
+    when: ({ words }) => says(words, /^frozen$/) && !says(words, /^(raw|uncooked|skinless)$/),
+    choices: "raw meat, or the breaded kind, which the diet rules out",
+  },
+  {
+    name: /^salmon$/i,
+    when: ({ clauses }) => /^(drained|flaked)/i.test(clauses[0]),
+    choices: "canned salmon, cooked salmon or salmon fillet",
+  },
+  {
+    name: /^shucked oysters?$/i,
+    when: (line) => mentions(line, /\bshells?\b/i),
+    choices: "oysters in the shell, which the cook shucks, or a tub of their meat",
   },
   {
     name: /^lamb chops?$/i,
@@ -127,7 +162,9 @@ export const UNCLEAR_MEATS = [
   },
   {
     name: /(chicken|duck) breasts?$/i,
-    when: ({ unit, words }) => unit === null && says(words, /^whole$/),
+    when: ({ unit, words, clauses }) =>
+      unit === null &&
+      (says(words, /^whole$/) || (!says(words, /^half$/) && /\bsplit\b/.test(clauses.join()))),
     choices: "single breasts, or the joined pair, which counts as two",
   },
 ];

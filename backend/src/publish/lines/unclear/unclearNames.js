@@ -47,6 +47,11 @@ const UNCLEAR_NAMES = [
     choices: "baby bok choy, or full-grown heads of about 2 lb",
   },
   {
+    name: /^plantains?$/i,
+    when: (line) => mentions(line, /\b(ripe|black|yellow)/i),
+    choices: "green plantain or yellow plantain",
+  },
+  {
     name: /^butter$/i,
     when: ({ text }) => /lettuce/i.test(text),
     choices: "butter or butter lettuce",
@@ -122,7 +127,7 @@ const UNCLEAR_NAMES = [
     choices: "its juice, its zest, or the fruit, chopped",
   },
   {
-    name: /^sherry$/i,
+    name: /^(dry )?sherry$/i,
     when: ({ words }) => says(words, /^medium$/),
     choices: "dry sherry or sweet sherry",
   },

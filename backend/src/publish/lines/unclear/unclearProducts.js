@@ -58,9 +58,10 @@ export const UNCLEAR_PRODUCTS = [
     choices: "the raw food, or a dish, which must be listed as its foods",
   },
   {
-    name: /potato(es)?$/i,
+    name: /(potato(es)?|squash)$/i,
     when: ({ unit, words }) => unit !== null && says(words, /^mashed$/),
-    choices: "potatoes, boiled and mashed, or the dish, which must be listed as its foods",
+    choices:
+      "a raw weight, which the cook then mashes, or the dish, which must be listed as its foods",
   },
   {
     name: /spinach$/i,
@@ -88,6 +89,16 @@ export const UNCLEAR_PRODUCTS = [
     when: (line) =>
       !mentions(line, /unsweetened/i) && (/^flaked/i.test(line.fullName) || isPacked(line)),
     choices: "the unsweetened kind, or the usual American bag, which holds sugar",
+  },
+  {
+    name: /^onions?$/i,
+    when: ({ unit, words }) => unit === undefined && words.length === 1 && says(words, /^ring$/),
+    choices: "raw onion, sliced, or battered rings, which the diet rules out",
+  },
+  {
+    name: /^garlic$/i,
+    when: (line) => Boolean(line.unit) && says(line.words, /^roasted$/),
+    choices: "raw garlic, which the cook then roasts, or roasted garlic from a jar",
   },
   {
     name: /^peppermints?$/i,

@@ -54,6 +54,11 @@ export const UNCLEAR_SEASONINGS = [
     choices: "whole dried chilies, red pepper flakes or pure ground chili",
   },
   {
+    name: /^pasilla/i,
+    when: (line) => !mentions(line, /\b(dried|dry|soaked|toasted|pod)/i),
+    choices: "dried pasilla chili, or poblano, as in California",
+  },
+  {
     name: /^Italian herbs$/i,
     when: isCut,
     choices: "Italian seasoning, or fresh herbs, each on its own line",

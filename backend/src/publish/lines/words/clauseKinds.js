@@ -23,7 +23,8 @@ export const GIVES_EXAMPLE =
   /\b(?:such as|like|preferably|ideally|e\.?g|i\.?e|also called|also known as)\b/i;
 
 /** Whether a clause says what to buy, as "such as Fuji" and "very small" do. */
-export const isDescription = (clause) => !IS_NO_DESCRIPTION.test(clause);
+export const isDescription = (clause) =>
+  /^(such as|like) /i.test(clause) || !IS_NO_DESCRIPTION.test(clause);
 
 export const itemsOf = (clause) =>
   clause.split(/(?:^| )(?:and\/or|or|and|&) |(?<!\d)\//i).filter(Boolean);

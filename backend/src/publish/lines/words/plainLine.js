@@ -7,7 +7,7 @@ const FULLNESS =
   "(?:s?lightly )?(?:heap(?:ed|ing)|rounded)|level|scant|generous|good|small|large|big|(?:(?:firm|tight|light|loose)ly )?packed";
 const SIZE_WORDS = { s: "small", m: "medium", l: "large" };
 const CUT = "(?:(?:fine|fresh)ly )?(?:grated |squeezed |fresh |pared |strained )?";
-const CITRUS_PART = `${CUT}(juice|zest|rind)`;
+const CITRUS_PART = `${CUT}(juice|zest|rind)s?`;
 
 function asWholeFruit(_, firstPart, secondPart, fruit) {
   const parts = [firstPart, secondPart].filter(Boolean);
@@ -20,6 +20,7 @@ const REWRITES = [
   // What comes along when a line is copied from a web page.
   [/^(?:[▢☐•·]|[-–] ) ?|[*†™®\p{Cf}]|\(\$[\d.]+\)/gu, ""],
   [/\(s\)/gi, "s"],
+  [/[ﬁﬂ]/g, (ligature) => ligature.normalize("NFKC")],
   [/\btbps\b/i, "tbsp"],
   [/\[([^[\]]*\d[^[\]]*)\]/g, "($1)"],
   [/(?<=[\d¼-¾⅐-⅞])(?: -|- |–)(?=ounce|pound|inch)/gi, "-"],

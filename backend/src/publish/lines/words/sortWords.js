@@ -11,7 +11,9 @@ const isSameAnywhere = either(
   named(
     /(oil|(?<!mixed )olive|honey|syrup|wine|sherry|rum|Calvados|cider|vinegar|salt|butter|capers)$/,
   ),
-  named(/^(canned|crushed|dried|ground|preserved|vanilla|anchovy|cocoa|curry|jerk|bay) /),
+  named(
+    /^(canned|crushed|dried(?! red chili)|ground|preserved|vanilla|anchovy|cocoa|curry|jerk|bay) /,
+  ),
   named(/paprika|saffron|almonds|nuts|pistachios|prune|(fish|hot) sauce|shrimp paste|extract/),
   named(
     /^(avocado|grapes|(straw|rasp|blue)berries|asparagus|leek|rhubarb|lemon|orange|peach|fresh fig)$/,

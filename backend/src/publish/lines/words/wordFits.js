@@ -42,11 +42,16 @@ const AS_BOUGHT = [
     (food) => !isRawMeat(food) || /bones$|suet$|carcass$/.test(food.name),
   ],
   ["shelled, shucked, picked", (food, unit) => !unit || !isOnTheBone(food)],
-  ["meat, diced, cubed, chopped, minced", (food) => !isOnTheBone(food)],
+  [
+    "meat, diced, cubed, chopped, minced, shredded, strip, cube, chunk, ring, medallion, shred",
+    (food) => !isOnTheBone(food),
+  ],
   [
     "minced",
     (food) => !isRawMeat(food) || !food.families.includes("meat") || food.forms.includes("ground"),
   ],
+  ["lardon", (food) => food.name !== "bacon"],
+  ["steak", (food) => !/leg of lamb$|^squid$/.test(food.name)],
   ["butterflied", (food) => !/^(leg of|bone-in) /.test(food.name)],
   ["McCormick, Spice Islands, Simply Organic", (food) => !isFresh(food)],
   [
@@ -120,7 +125,7 @@ const AS_BOUGHT = [
   ["half", (food) => Boolean(food.plural) || !isSpice(food)],
   ["jar, bottle", (food) => food.liquid || !isFresh(food)],
   ["piece, chunk", (food) => !/^(ground|whole) /.test(food.name)],
-  ["cube, block", (food) => !food.liquid],
+  ["cube, block, slice, strip, piece, chunk, wedge, segment, ring, stick", (food) => !food.liquid],
 ];
 
 function testsByWord(rows) {
