@@ -1,7 +1,9 @@
 // The published pages, and the way to them from the app.
 import { expect } from "@playwright/test";
+import { setTextSize } from "../dev/chromium.js";
 import { violationsOn } from "./support/axe.js";
-import { LOAF, SOUP } from "./support/recipes.js";
+import { findMisfits } from "./support/findMisfits.js";
+import { LOAF, PICCATA, SOUP } from "./support/recipes.js";
 import { test } from "./support/test.js";
 
 const PRINT_BATCHES = 4;
@@ -82,6 +84,22 @@ for (const [colorScheme, width] of [
     });
   });
 }
+
+test("pages fit a phone with text at 200%", async ({ page, site }) => {
+  await setTextSize(page, 200);
+  for (const address of [
+    site.url + site.catalog.authors[0].siteUrl,
+    ...[SOUP, LOAF, PICCATA].map((recipe) => addressOf(site, recipe)),
+  ]) {
+    await page.goto(address);
+    const misfits = await page.getByRole("main").evaluate(findMisfits);
+    // That check looks for a list to scroll, and here it is the window that scrolls.
+    expect(
+      misfits.filter((each) => !each.startsWith("out of reach")),
+      address,
+    ).toEqual([]);
+  }
+});
 
 for (let batch = 0; batch < PRINT_BATCHES; batch += 1) {
   test(`each recipe of batch ${batch + 1} prints on one sheet`, async ({ page, site }) => {

@@ -7,7 +7,7 @@ import { overview } from "./overview.js";
 import { recipeData } from "./recipeData.js";
 import { viewsOf, viewStyles } from "./views.js";
 
-const STYLES = ["recipe", "ingredients", "print"].map(styleSheet);
+const STYLES = ["recipe", "ingredients", "largeText", "print"].map(styleSheet);
 
 /** The page of a completed `recipe`. With no `origin`, its addresses start at the host's root. */
 export function recipePage(completed, { author, sides, origin }) {

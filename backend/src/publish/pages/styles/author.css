@@ -11,6 +11,7 @@ header {
 
 .kitchen {
   display: flex;
+  flex-wrap: wrap;
   gap: 1rem;
   align-items: center;
 }
