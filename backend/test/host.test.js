@@ -185,3 +185,13 @@ test("the server takes its settings, explains a busy port, and stops cleanly", a
   server.kill("SIGTERM");
   assert.deepEqual(await once(server, "exit"), [0, null]);
 });
+
+test("a cut link shows a browser a page that says what to do", async (t) => {
+  const { host } = await publishAndServe(t);
+  await host
+    .get("/catalog/recipes/carrot-so")
+    .set("Accept", "text/html,*/*;q=0.8")
+    .expect("Content-Type", /html/)
+    .expect("Cache-Control", "no-store")
+    .expect(404, /The link may be cut short/);
+});

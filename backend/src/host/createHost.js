@@ -6,6 +6,7 @@ import { existsSync } from "node:fs";
 import { readFile } from "node:fs/promises";
 import { STATUS_CODES } from "node:http";
 import path from "node:path";
+import { errorPage } from "./errorPage.js";
 
 const FOREVER = "public, max-age=31536000, immutable";
 // A file that is named after its version, or after a hash of its content. A recipe's page is
@@ -35,7 +36,13 @@ const securityHeaders = helmet({
 function refuse(response, status) {
   FILE_HEADERS.forEach((header) => response.removeHeader(header));
   // A cached 404 for a version that is about to be published would outlive its cause.
-  response.status(status).set("Cache-Control", "no-store").json({ error: STATUS_CODES[status] });
+  response.status(status).set("Cache-Control", "no-store");
+  const sendJson = () => response.json({ error: STATUS_CODES[status] });
+  response.format({
+    json: sendJson,
+    html: () => response.send(errorPage(status)),
+    default: sendJson,
+  });
 }
 
 function handleError(error, _request, response, next) {
