@@ -47,7 +47,7 @@ for (const [typed, reading] of [
   ["9 ice cubes", "9 ice cube"],
   ["3 star anise pods", "3 star anise"],
   ["Small bunch chives", "1 bunch chives, small"],
-  ["1 lb boneless, skinless chicken thighs", "1 lb [450 g] boneless chicken thigh"],
+  ["1 lb boneless, skinless chicken thighs", "1 lb [450 g] boneless chicken thigh, skinless"],
   ["4 skin-on, bone-in chicken thighs", "4 bone-in chicken thigh, skin-on"],
   ["1 head garlic, cloves separated", "1 head garlic, cloves separated"],
   ["2 celery ribs", "2 stalks celery"],

@@ -1,7 +1,8 @@
 // A line's note: the words around its food's name, and then its clauses.
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
-import { shopWordsIn } from "@arrowroot/recipe-rules/shopping/shopWords";
-import { nameKey, sortNamed } from "../foods/nameKeys.js";
+import { isMeat, isProduce } from "./words/foodTests.js";
+
+import { splitName } from "./food/splitName.js";
 import { inPhrases, isPlural, ofKind } from "./words/lineWords.js";
 import { forEachPiece } from "./amount/pieceNotes.js";
 
@@ -9,10 +10,16 @@ const SHAPES = wordList(
   `slice, sprig, stick, strip, piece, chunk, cube, wedge, half, floret, ring, round, segment, steak,
   coin, disc, baton, sliver, shaving, shred, section, lardon`,
 );
-const GOES_WITHOUT_SAYING = /^(fresh|canned|tinned|lea(f|ves)|piece|chunk|cube|meat)$/;
+const GOES_WITHOUT_SAYING = /^(lea(f|ves)|piece|chunk|cube|meat)$/;
 
 const IS_TO_TASTE = /salt$|^(black|white) pepper$/;
 const COUNTS = wordList("a, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve");
+
+// A bay leaf is not fresh unless its line says so.
+const isSoldSo = (word, food) =>
+  word === "fresh"
+    ? isProduce(food) || isMeat(food)
+    : /^(canned|tinned)$/.test(word) && food.forms.includes("canned");
 
 const textOf = (words) => words.map(({ word }) => word).join(" ");
 
@@ -23,15 +30,6 @@ export const describingPhrases = ({ words, uses }) =>
   )
     .filter((phrase) => phrase.some((word) => !uses.includes(word)))
     .map(textOf);
-
-/** The table has one rum and one red wine, but the cook should know which the author used. */
-function sortNote(names, food) {
-  const sort = names.map((name) => sortNamed(name, food)).find(Boolean);
-  if (!sort) return undefined;
-  const [first, ...rest] = sort.split(" ");
-  const isOneWordMore = nameKey(rest.join(" ")) === nameKey(food.name);
-  return isOneWordMore && shopWordsIn(first).length > 0 ? first : `sold as ${sort}`;
-}
 
 /** "A tiny pinch", "a few sprigs", and how many of the line's words that took. */
 function traceIn(words, count = 1) {
@@ -44,7 +42,7 @@ function traceIn(words, count = 1) {
 }
 
 /** The opening clauses of the note. `count` is the line's first figure, and `unitWord` what it counts. */
-function wordsNote({ words, uses, note }, { count, unitWord }) {
+function wordsNote({ words, uses, note }, { count, unitWord, food }) {
   const free = words.filter((word) => !uses.includes(word));
   const trace = traceIn(free, count);
   const phrases = describingPhrases({
@@ -57,7 +55,7 @@ function wordsNote({ words, uses, note }, { count, unitWord }) {
       SHAPES.includes(word.word) && isPlural(word) ? `in ${word.typed}` : word.typed,
     );
   return [...phrases, ...(trace ? [trace.text] : pieces)].filter(
-    (each) => !GOES_WITHOUT_SAYING.test(each),
+    (each) => !GOES_WITHOUT_SAYING.test(each) && !isSoldSo(each, food),
   );
 }
 
@@ -72,9 +70,10 @@ export function lineNote({ food, fullName, naming, clauses }, { count, amount, r
     clauses.every(isRestatement) &&
     ofKind(naming.words, "trace", "work").length === 0;
   const isToTaste = isBare && IS_TO_TASTE.test(food.name);
+  const { uses, sortNote } = splitName(naming, { food, fullName });
   const parts = [
-    sortNote([naming.name, fullName], food),
-    ...wordsNote(naming, { count, unitWord: amount.unitWord }),
+    sortNote,
+    ...wordsNote({ ...naming, uses }, { count, unitWord: amount.unitWord, food }),
     ...clauses.map(atEverySize),
     isToTaste && "to taste",
   ];

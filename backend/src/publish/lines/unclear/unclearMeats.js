@@ -119,6 +119,12 @@ export const UNCLEAR_MEATS = [
     choices: "oysters in the shell, which the cook shucks, or a tub of their meat",
   },
   {
+    name: /^corned beef$/i,
+    when: (line) =>
+      (says(line.words, /^whole$/) || isJoint(line)) && !mentions(line, /cooked|sliced/i),
+    choices: "corned beef brisket, which is raw, or the cooked meat",
+  },
+  {
     name: /^lamb chops?$/i,
     when: (line) => mentions(line, /\b(french\w*|rack|neck|baby)\b/i),
     choices: "lamb rib chop, lamb loin chop or lamb shoulder chop",

@@ -50,6 +50,11 @@ const AS_BOUGHT = [
     "minced",
     (food) => !isRawMeat(food) || !food.families.includes("meat") || food.forms.includes("ground"),
   ],
+  [
+    "crumbled, shredded, broken, bruised, split",
+    (food) => !isSpice(food) || !food.name.startsWith("ground "),
+  ],
+  ["block", either(named(/butter$|chocolate|yeast|lard|^frozen /), isMeat)],
   ["lardon", (food) => food.name !== "bacon"],
   ["steak", (food) => !/leg of lamb$|^squid$/.test(food.name)],
   ["butterflied", (food) => !/^(leg of|bone-in) /.test(food.name)],
@@ -125,7 +130,7 @@ const AS_BOUGHT = [
   ["half", (food) => Boolean(food.plural) || !isSpice(food)],
   ["jar, bottle", (food) => food.liquid || !isFresh(food)],
   ["piece, chunk", (food) => !/^(ground|whole) /.test(food.name)],
-  ["cube, block, slice, strip, piece, chunk, wedge, segment, ring, stick", (food) => !food.liquid],
+  ["cube, slice, strip, piece, chunk, wedge, segment, ring, stick", (food) => !food.liquid],
 ];
 
 function testsByWord(rows) {
