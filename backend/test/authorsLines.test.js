@@ -31,6 +31,8 @@ for (const [typed, reading] of [
   ["1 tsp chopped thyme", "1 tsp fresh thyme, chopped"],
   ["6 basil leaves", "6 fresh basil leaf"],
   ["¼ tsp allspice", "¼ tsp ground allspice"],
+  ["9 ounces, weight shallots", "9 oz [250 g] shallot"],
+  ["More olive oil, to finish", "olive oil, extra, to finish"],
   ["3 little onions", "3 yellow onion, small"],
   ["2 cooking apples", "2 apple, cooking"],
   ["6 quails' eggs", "6 quail egg"],

@@ -83,6 +83,7 @@ const KINDS = {
     ["5 pears, such as Bosc", "5 pear, such as Bosc"],
     ["3 onions, white part only", "3 yellow onion, white part only"],
     ["9 mushrooms (about 3 cups)", "9 cremini mushroom"],
+    ["3 tbsp coconut milk (light ok)", "3 tbsp coconut milk, light ok"],
     ["15 raspberries (frozen can be used)", "15 raspberries, frozen can be used"],
   ],
   "a product is not the plain food that it is made from": [
@@ -94,6 +95,7 @@ const KINDS = {
     ["1 (7 oz) bag shredded coconut", /holds sugar/],
     ["1 heaped tsp chicken stock", /or cubes/],
     ["¾ cup stevia", /a baking blend/],
+    ["Parsley drizzle, to serve", /Unknown food/],
     ["¾ cup prepared pesto", /Only homemade pesto/],
     ["¾ cup ketchup, such as Island Brand", /Only homemade ketchup/],
     ["9 frozen chicken tenders", /breaded/],
@@ -120,6 +122,7 @@ const KINDS = {
     ["5 whole chicken breasts", /the joined pair/],
     ["3 lb crabs", /whole crab or crabmeat/],
     ["9 dates", /Medjool dates, or Deglet Noor/],
+    ["15 chicken legs", /drumsticks or chicken leg quarters/],
     ["¾ cup chopped green chilies", /Anaheim chili/],
     ["¾ tsp dried chili", /red pepper flakes/],
     ["3 cups oysters", /or shucked/],

@@ -1,6 +1,6 @@
 - name: sea salt
   id: sea-salt
-  spellings: [salt, fine sea salt, fine salt, table salt, pink sea salt, fine-grain sea salt, fine-grain salt]
+  spellings: [salt, fine sea salt, fine salt, table salt, pink sea salt, fine-grain sea salt, fine-grain salt, fine-grained sea salt]
   aisle: Spices
   classes: none
   fodmap: low

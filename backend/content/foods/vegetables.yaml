@@ -1701,7 +1701,7 @@
 
 - name: broccolini
   id: broccolini
-  spellings: [Tenderstem broccoli, Tenderstem, long-stem broccoli]
+  spellings: [Tenderstem broccoli, Tenderstem, long-stem broccoli, baby broccoli]
   short: [broccoli]
   aisle: Produce
   classes: none

@@ -103,7 +103,10 @@ const STATES_NO_FORM = [
   ]),
   ...pairs(["seasoned"], wordList("with, to taste, well, on, and")),
   // What is only allowed is not what is asked for.
-  ...pairs(["frozen", "canned", "light", "lite"], wordList("is, are, can, will, works, or not")),
+  ...pairs(
+    ["frozen", "canned", "light", "lite"],
+    wordList("is, are, can, will, works, ok, okay, or not"),
+  ),
   ...pairs(wordList("if, if using, if previously, if bought, if purchased"), ["frozen", "canned"]),
   ...pairs(wordList("thawed, defrosted"), ["if frozen", "if necessary"]),
   ...wordList(`

@@ -40,7 +40,7 @@ export function foodByNote(line, foods) {
 
   const isChoice = named.some(
     ({ isExample, clause }) =>
-      /\bor\b/.test(clause) || (isExample && !/\band\b/.test(clauses.join())),
+      /\bor\b|\//.test(clause) || (isExample && !/\band\b/.test(clauses.join())),
   );
   const isMixture = (sorts[1] && !isChoice) || clauses.some((each) => ASKS_FOR_A_MIX.test(each));
   const mixture = isMixture && foods.named(`mixed ${typedName}`);

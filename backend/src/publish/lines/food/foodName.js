@@ -13,7 +13,7 @@ function isNote(text) {
   const { words, rest } = takeWords(text);
   const { words: opening } = takeWords(text, ({ kind }) => !["work", "manner"].includes(kind));
   const isNoun = (word) => isPlural(word) || word.kind === "piece";
-  const goesOnWithName = opening.some(isNoun) || ofKind(words.slice(0, 1), "variety")[0];
+  const goesOnWithName = opening.some(isNoun) || ofKind(words.slice(0, 1), "variety", "trace")[0];
   return OPENS_NOTE.test(text) || (OPENS_NOTE.test(rest) && !goesOnWithName);
 }
 

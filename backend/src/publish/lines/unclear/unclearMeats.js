@@ -125,6 +125,11 @@ export const UNCLEAR_MEATS = [
     choices: "corned beef brisket, which is raw, or the cooked meat",
   },
   {
+    name: /chicken legs$/i,
+    when: (line) => line.unit === null && line.qty > 6 && !mentions(line, /thigh|\d/i),
+    choices: "chicken drumsticks or chicken leg quarters",
+  },
+  {
     name: /^lamb chops?$/i,
     when: (line) => mentions(line, /\b(french\w*|rack|neck|baby)\b/i),
     choices: "lamb rib chop, lamb loin chop or lamb shoulder chop",

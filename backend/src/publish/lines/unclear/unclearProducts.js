@@ -101,6 +101,11 @@ export const UNCLEAR_PRODUCTS = [
     choices: "raw garlic, which the cook then roasts, or roasted garlic from a jar",
   },
   {
+    name: /^artichoke hearts?$/i,
+    when: (line) => mentions(line, /(?<!not )\b(marinated|(char-?)?grilled)\b/i),
+    choices: "plain artichoke hearts or marinated artichoke hearts",
+  },
+  {
     name: /^peppermints?$/i,
     when: (line) => !mentions(line, /^(leaf|sprig|chopped|bunch)$/),
     choices: "fresh mint, or the candy, which the diet rules out",

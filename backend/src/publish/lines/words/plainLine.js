@@ -4,7 +4,7 @@ import { FIGURES, LENGTH, LENGTHS, pattern, SIZE, SIZES, SPOON } from "./linePat
 import { SIZE_REWRITES } from "./sizeRewrites.js";
 
 const FULLNESS =
-  "(?:s?lightly )?(?:heap(?:ed|ing)|rounded)|level|scant|generous|good|small|large|big|(?:(?:firm|tight|light|loose)ly )?packed";
+  "(?:s?lightly )?(?:heap(?:ed|ing)|rounded)|level|(?:very )?scant|generous|good|small|large|big|(?:(?:firm|tight|light|loose)ly )?packed";
 const SIZE_WORDS = { s: "small", m: "medium", l: "large" };
 const CUT = "(?:(?:fine|fresh)ly )?(?:grated |squeezed |fresh |pared |strained )?";
 const CITRUS_PART = `${CUT}(juice|zest|rind)s?`;
@@ -22,6 +22,10 @@ const REWRITES = [
   [/\(s\)/gi, "s"],
   [/[ﬁﬂ]/g, (ligature) => ligature.normalize("NFKC")],
   [/\btbps\b/i, "tbsp"],
+  [/\b(ounces?), weight\b/i, "$1"],
+  [/\b(ounces?), fluid\b/i, "fluid $1"],
+  [/^more (?=\p{L})/iu, "extra "],
+  [/^a bit of /i, "a little "],
   [/\[([^[\]]*\d[^[\]]*)\]/g, "($1)"],
   [/(?<=[\d¼-¾⅐-⅞])(?: -|- |–)(?=ounce|pound|inch)/gi, "-"],
   [/\b(?:sm|md|med|lg|lrg)\b\.?/gi, (short) => SIZE_WORDS[short[0].toLowerCase()]],

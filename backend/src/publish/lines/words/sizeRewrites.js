@@ -54,6 +54,8 @@ export const SIZE_REWRITES = [
     " ($1)",
   ],
   [pattern(String.raw`^(\d+) \((${SIZES}) ([a-z]+)(?<!each|total)\)`), "$1 ($2) $3"],
+  // "1 can 28 oz tomatoes"
+  [pattern(String.raw`^1 (can|jar|bag|package) (${SIZE})`), "1 $1 ($2)"],
   // "2 (14-ounce) cans", "2 x 400g tins", "4 6-oz fillets", "1 - 14 oz can". But "3 (6 ounces) eggs" may be all.
   [
     pattern(String.raw`^([\d.]+|[¼-¾⅐-⅞]|\d/\d) ?\((${SIZES})(?<! ounces| pounds| lbs)\)`),
