@@ -3,7 +3,7 @@
 
 const GRAMS_PER_OUNCE = 28.3495;
 const MOST_GRAMS_OF_A_SPRIG = 5;
-const PARTS_OF_A_WHOLE = { leaf: 24, slice: 8, strip: 8, wedge: 6 };
+const PARTS_OF_A_WHOLE = { leaf: 16, slice: 8, strip: 8, wedge: 6 };
 
 // In teaspoons, grams and pieces.
 const SIZES = {

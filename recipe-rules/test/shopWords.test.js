@@ -15,7 +15,7 @@ const NOTES = [
   ["peeled and sliced ⅛ inch (3 mm) thick", []],
   ["cut into large chunks, small leaves picked", []],
   ["chopped", []],
-  ["Chopped", []],
+  ["Finely Chopped, To Taste, BEATEN, Room Temperature", []],
   ["Meyer, zested", ["Meyer"]],
   ["firm, such as Bosc or Anjou, cored", ["firm", "such as Bosc or Anjou"]],
   ["dark, warmed", ["dark"]],

@@ -550,7 +550,7 @@
   cup: 120 g
   each: 40 g
   sold: weight
-  buy: No sugar in the cure
+  buy: No sugar, honey, starch, onion, garlic, celery or "spices" in the cure
   buyVital: true
 
 - name: pancetta
@@ -1686,6 +1686,7 @@
   id: beef-rib-roast
   plural: beef rib roast
   spellings: [standing rib roast, rib of beef, beef standing rib roast, prime rib roast, fore rib of beef, standing beef rib roast, prime rib]
+  sorts: [rib-eye roast, ribeye roast]
   short: [beef, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -2408,6 +2409,7 @@
 
 - name: beef sirloin roast
   id: beef-sirloin-roast
+  spellings: [sirloin roast]
   sorts: [top sirloin roast, sirloin tip roast]
   short: [beef, meat]
   aisle: Meat & Seafood

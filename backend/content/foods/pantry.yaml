@@ -1989,7 +1989,6 @@
 - name: Calvados
   id: calvados
   spellings: [apple brandy, cider brandy]
-  sorts: [applejack]
   short: [brandy]
   aisle: Other
   classes: none

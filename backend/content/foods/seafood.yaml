@@ -137,7 +137,7 @@
   fodmap: low
   cup: 145 g
   each: 15 g
-  otherSizes: [rock, Madagascan, 10 per pound, 12 per pound, head]
+  otherSizes: [rock, Madagascan, 10 per pound, 12 per pound, head-on, with heads]
   sold: weight
 
 - name: sea scallop
@@ -185,7 +185,7 @@
 
 - name: clam meat
   id: clam-meat
-  spellings: [shucked clams, chopped clams, minced clams, clam strips]
+  spellings: [shucked clams, chopped clams, minced clams]
   aisle: Meat & Seafood
   classes: [shellfish]
   families: [shellfish, mollusks]

@@ -288,6 +288,8 @@
   cup: 136 g
   each: 80 g
   sold: weight
+  buy: With no vinegar or sugar
+  buyVital: true
 
 - name: baby beet
   id: baby-beet
@@ -674,7 +676,6 @@
 - name: green tomato
   id: green-tomato
   plural: green tomatoes
-  spellings: [unripe tomato]
   aisle: Produce
   classes: [nightshade]
   families: [tomato]
@@ -712,7 +713,7 @@
   fodmap: 45 g
   fodmapTypes: [fructose]
   cup: 149 g
-  each: 13 g
+  each: 17 g
   sold: pack of 10 oz
   soldMetric: pack of 300 g
 
@@ -914,7 +915,7 @@
   fodmap: 28 g
   fodmapTypes: [oligosaccharides, fructose]
   cup: 105 g
-  each: 12 g
+  each: 15 g
   edible: 73%
   sold: piece
 
@@ -1075,7 +1076,8 @@
 
 - name: bok choy
   id: bok-choy
-  otherNames: [buk choy, pak choi]
+  spellings: [pak choi, bok choi, pak choy]
+  otherNames: [buk choy]
   short: [greens]
   aisle: Produce
   classes: none
@@ -1084,14 +1086,14 @@
   fodmapTypes: [polyols]
   cup: 70 g
   each: 950 g
-  otherSizes: [small]
+  otherSizes: [small, pak choi, pak choy, bok choi]
   edible: 88%
   sold: weight
 
 - name: baby bok choy
   id: baby-bok-choy
   plural: baby bok choy
-  spellings: [baby pak choi, baby pak choy, baby bok choi, pak choi, bok choi, pak choy]
+  spellings: [baby pak choi, baby pak choy, baby bok choi]
   sorts: [Shanghai bok choy]
   otherNames: [buk choy]
   short: [bok choy, greens]
@@ -2634,7 +2636,7 @@
   families: [chili]
   fodmap: 11 g
   cup: 150 g
-  each: 12 g
+  each: 15 g
   sold: piece
 
 - name: finger chili

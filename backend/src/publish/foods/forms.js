@@ -79,6 +79,11 @@ const WASHED = [
   ...pairs(["washed", "rinsed"], ["well", "thoroughly"]),
 ];
 
+const IS_ALLOWED = [
+  ...pairs(["is", "are", "is also", "are also"], wordList("fine, ok, o.k., okay, acceptable")),
+  ...wordList("can be, will do, works, ok, okay, or not"),
+];
+
 // A closed list: any other phrase with a form's word in it is taken to state that form.
 const STATES_NO_FORM = [
   ...pairs(["then", "to be"], COOKS_WORK),
@@ -103,10 +108,7 @@ const STATES_NO_FORM = [
   ]),
   ...pairs(["seasoned"], wordList("with, to taste, well, on, and")),
   // What is only allowed is not what is asked for.
-  ...pairs(
-    ["frozen", "canned", "light", "lite"],
-    wordList("is, are, can, will, works, ok, okay, or not"),
-  ),
+  ...pairs(["frozen", "canned", "light", "lite"], IS_ALLOWED),
   ...pairs(wordList("if, if using, if previously, if bought, if purchased"), ["frozen", "canned"]),
   ...pairs(wordList("thawed, defrosted"), ["if frozen", "if necessary"]),
   ...wordList(`

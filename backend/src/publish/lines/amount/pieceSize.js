@@ -19,12 +19,13 @@ const NEAR_SIZES = [
 ].map(([words, times]) => ({ words: wordList(words), times }));
 
 const FAR_SIZES = wordList(`
-  baby, mini, miniature, tiny, very small, golf ball, ping-pong, walnut-size, walnut-sized,
+  baby, mini, miniature, tiny, petite, very small, golf ball, ping-pong, walnut-size, walnut-sized,
   thin-cut, giant, huge, colossal, very large, very big`);
 // A few cloves or berries are too little for their size to matter.
 const LEAST_GRAMS_IN_ALL = 20;
 
-const IS_CUT = /\b(cut|diced?|slice[ds]|chopped|cube[ds]|pieces|chunks|trimmed)\b/i;
+const IS_CUT =
+  /\b(cut|diced?|slice[ds]|chopped|cube[ds]|(piece|chunk|round|wedge|strip|ring|stick|coin|length)s|trimmed)\b/i;
 const ANY_LENGTH = pattern(LENGTH);
 const HALF_AN_INCH_OR_MORE = /(?:[½¾]|1\/2|3\/4|(?<![\d/])\d)[- ]inch/i;
 const UNDER_HALF_AN_INCH = /(?<!\d ?)(?:[¼⅓⅛]|1\/[348])[- ]inch/i;
@@ -62,7 +63,12 @@ export function pieceSize(amount, { food, typedName, words, clauses, totals }) {
   const uncut = cut < 0 ? clauses : clauses.slice(0, cut);
   const said = [before, ...uncut.filter(isDescription)].join();
   const far =
-    food.otherSizes.find((size) => hasPhrase(`${said}, ${typedName}`, size)) ||
+    food.otherSizes.find((size) =>
+      hasPhrase(
+        [said, typedName, ...uncut.filter((clause) => /^with /i.test(clause))].join(),
+        size,
+      ),
+    ) ||
     (usual * amount.qty > LEAST_GRAMS_IN_ALL &&
       (farWordIn(said, food) || farLengthIn(said, amount.unit, food)));
   if (far)

@@ -7,7 +7,7 @@ import { ofKind, takeWords } from "../words/lineWords.js";
 
 /** Words of the table's names, each with what authors also write for it. */
 const SAME_AS = {
-  baby: "mini, miniature, tiny, petite",
+  baby: "mini, miniature",
   ground: "milled",
   sliced: "shaved, slice, pre-sliced, presliced",
   blanched: "skinless, skinned",

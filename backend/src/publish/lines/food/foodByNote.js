@@ -28,6 +28,10 @@ const isUnlike = ({ sort, isExample }, { food, isCounted }) =>
   (isExample && nounOf(sort.name) !== nounOf(food.name)) ||
   (isCounted && isFarApart(sort.each, food.each));
 
+/** Whether a recipe could lose a flag by having this food in place of the other. */
+const isStricter = (food, other) =>
+  food.fodmap < other.fodmap || food.classes.some((each) => !other.classes.includes(each));
+
 /**
  * Gives the `food` that a line of `{food, typedName, clauses, isCounted}` means once its note is
  * read, and whether the note `isList` of sorts. Or a `problem`, if the choice matters and is open.
@@ -48,11 +52,14 @@ export function foodByNote(line, foods) {
   if (sorts.length === 0) return { food };
 
   const isList = sorts.length > 1 || items.some(({ item, clause }) => item !== clause);
-  const isNarrower = !isList && isBareNoun(typedName) && sorts[0].aisle === food.aisle;
+  const isNarrower =
+    !isList && named[0].isExact && isBareNoun(typedName) && sorts[0].aisle === food.aisle;
   const coversThem = sorts.includes(food) || (food.name.startsWith("mixed ") && !isNarrower);
   const matters = isTablesChoice(line, sorts) || named.every((each) => isUnlike(each, line));
-  if (coversThem || !matters) return { food, isList };
-  if (isNarrower) return { food: sorts[0] };
+  const addsToFlags = !isChoice && sorts.some((sort) => isStricter(sort, food));
+  if (coversThem ? !addsToFlags : !matters) return { food, isList };
+  // A mere example must never win the recipe a flag.
+  if (isNarrower && !isStricter(food, sorts[0])) return { food: sorts[0] };
   const choices = sorts[1] ? sorts : [sorts[0], food];
   return { problem: oneFoodQuestion(choices.map(({ name }) => name)), isList };
 }

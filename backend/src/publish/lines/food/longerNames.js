@@ -11,7 +11,7 @@ const ADDED_WORDS = [
   [/ red wine$/i, named(/^red wine$/)],
   [/ white wine$/i, named(/^white wine$/)],
   [/ sausages?$/i, named(/chorizo|salami|pepperoni$/)],
-  [/ ham$/i, named(/prosciutto|gammon/)],
+  [/ ham$/i, named(/prosciutto|gammon|speck/)],
   [/ bacon$/i, named(/pancetta/)],
   [/ (joint|(pot )?roast)s?$/i, named(/(loin|shoulder|brisket|belly|chuck|of lamb)$/)],
   [/^beef | (of )?beef$/i, cutOf("beef")],

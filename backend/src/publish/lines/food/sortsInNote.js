@@ -19,18 +19,25 @@ function* runsOf(words) {
   }
 }
 
-/** The food that one item of a note makes with the line's noun: "napa" makes napa cabbage. */
+/**
+ * The `sort` that one item of a note makes with the line's noun: "napa" makes napa cabbage. It
+ * `isExact` if the item says nothing else, as "anything but napa" does.
+ */
 function sortIn({ item, isExample }, typedName, foods) {
   const own = stemsOf(typedName);
-  const words = stemsOf(item).filter((stem) => !own.includes(stem) && !FIGURE_OR_SIZE.test(stem));
+  const words = stemsOf(item.replace(GIVES_EXAMPLE, "")).filter(
+    (stem) => !own.includes(stem) && !FIGURE_OR_SIZE.test(stem),
+  );
   const form = formsIn(typedName)[0]?.words ?? "";
+  const whole = words.join(" ");
   // Only an example may hold other words, since any note may hold a "white" or a "cup".
-  const runs = isExample ? [...runsOf(words)] : [words.join(" ")].filter(Boolean);
-  const name = runs
-    .flatMap((run) => [`${run} ${typedName}`, `${form} ${run} ${own.at(-1)}`.trim()])
-    .map((each) => foods.nameInAnyOrder(each) ?? shorterName(each, foods))
-    .find(Boolean);
-  return name && foods.named(name);
+  for (const run of isExample ? runsOf(words) : [whole]) {
+    const name = [`${run} ${typedName}`, ...(isExample ? [`${form} ${run} ${own.at(-1)}`] : [])]
+      .map((each) => run && (foods.nameInAnyOrder(each) ?? shorterName(each.trim(), foods)))
+      .find(Boolean);
+    if (name) return { sort: foods.named(name), isExact: run === whole };
+  }
+  return {};
 }
 
 /** The items of the clauses that describe the food. A list of examples runs on past its commas. */
@@ -48,6 +55,6 @@ function describingItems(clauses) {
   return items;
 }
 
-/** Each item that describes the food, as `{item, clause, isExample}` and any `sort` that it names. */
+/** Each item that describes the food, as `{item, clause, isExample}` and any sort that it names. */
 export const sortsInNote = (clauses, typedName, foods) =>
-  describingItems(clauses).map((each) => ({ ...each, sort: sortIn(each, typedName, foods) }));
+  describingItems(clauses).map((each) => ({ ...each, ...sortIn(each, typedName, foods) }));

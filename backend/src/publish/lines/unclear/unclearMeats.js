@@ -78,7 +78,7 @@ export const UNCLEAR_MEATS = [
     name: /^(oyster|clam)s?$/i,
     when: (line) =>
       line.unit === "cup" || ofKind(line.words, "pack").length > 0 || mentions(line, /^drained/i),
-    choices: "them in the shell, or shucked",
+    choices: "'shucked oysters' or 'clam meat', or a count or weight of them in the shell",
   },
   {
     name: /^bacon$/i,
@@ -105,7 +105,7 @@ export const UNCLEAR_MEATS = [
   },
   {
     name: /tenders?$|cutlets?$/i,
-    when: ({ words }) => says(words, /^frozen$/) && !says(words, /^(raw|uncooked|skinless)$/),
+    when: (line) => says(line.words, /^frozen$/) && !mentions(line, /^(raw|uncooked|skinless)$/i),
     choices: "raw meat, or the breaded kind, which the diet rules out",
   },
   {
@@ -145,7 +145,7 @@ export const UNCLEAR_MEATS = [
     name: /^(?!.*breast).*chicken$/i,
     when: ({ food, unit, words }) =>
       isPrecooked(food) && unit === null && ofKind(words, "pack", "piece").length === 0,
-    choices: "the weight of the bird, or of its meat, which is the one to give",
+    choices: "a bird, or its meat, as in '1 lb cooked chicken'",
   },
   {
     name: /^brown shrimp$/i,
@@ -175,7 +175,8 @@ export const UNCLEAR_MEATS = [
     name: /(chicken|duck) breasts?$/i,
     when: ({ unit, words, clauses }) =>
       unit === null &&
-      (says(words, /^whole$/) || (!says(words, /^half$/) && /\bsplit\b/.test(clauses.join()))),
-    choices: "single breasts, or the joined pair, which counts as two",
+      (says(words, /^whole$/) ||
+        (!says(words, /^half$/) && clauses.some((clause) => /\bsplit( in half)?$/.test(clause)))),
+    choices: "breast halves, or the joined pair, which counts as two halves",
   },
 ];

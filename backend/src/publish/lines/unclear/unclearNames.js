@@ -43,7 +43,9 @@ const UNCLEAR_NAMES = [
   {
     name: /^bok choy$/i,
     when: (line) =>
-      line.unit === null && line.qty > 1 && !mentions(line, /\b(large|leaf|stalk|pounds?|lbs?)\b/i),
+      line.unit === null &&
+      line.qty > 1 &&
+      !mentions(line, /\b(large|full-grown|leaf|stalk)\b|\d ?(lb|pound|oz|ounce|k?g)/i),
     choices: "baby bok choy, or full-grown heads of about 2 lb",
   },
   {
@@ -88,7 +90,8 @@ const UNCLEAR_NAMES = [
     when: (line) =>
       says(line.words, /^small$/) &&
       isInBulk(line) &&
-      !says(line.words, /^(diced|chopped|sliced?)$/),
+      !says(line.words, /^(diced|chopped|sliced?)$/) &&
+      !mentions(line, /^full-grown/i),
     choices: "pearl onions, or full-grown ones",
   },
   {

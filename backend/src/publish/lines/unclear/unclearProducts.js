@@ -1,6 +1,7 @@
 // Lines that name a plain food, but show signs of meaning something made from it.
 import { GIVES_EXAMPLE } from "../words/clauseKinds.js";
 import { isFresh, isProduce } from "../words/foodTests.js";
+import { isCan } from "../words/lineWords.js";
 import { isCut, isSpooned, mentions, says } from "./lineTests.js";
 
 const IS_ALSO_JARRED =
@@ -80,7 +81,7 @@ export const UNCLEAR_PRODUCTS = [
     name: /stock|broth|dashi/i,
     when: (line) =>
       mentions(line, /(?<!not .*)\b(cubes?|granules|powder|concentrate|undiluted)\b|^heap/i) ||
-      (line.unit === "tsp" && line.qty <= 2) ||
+      (line.unit === "tsp" && line.qty <= 2 && !/liquid|homemade|bone/i.test(line.text)) ||
       (isSpooned(line) && namesBrand(line)),
     choices: "liquid stock, or cubes, which usually hide wheat, soy or sugar",
   },
@@ -98,12 +99,19 @@ export const UNCLEAR_PRODUCTS = [
   {
     name: /^garlic$/i,
     when: (line) => Boolean(line.unit) && says(line.words, /^roasted$/),
-    choices: "raw garlic, which the cook then roasts, or roasted garlic from a jar",
+    choices:
+      "raw garlic, which the cook then roasts, or the jarred kind, which the food table must have",
   },
   {
     name: /^artichoke hearts?$/i,
     when: (line) => mentions(line, /(?<!not )\b(marinated|(char-?)?grilled)\b/i),
     choices: "plain artichoke hearts or marinated artichoke hearts",
+  },
+  {
+    name: /^artichoke (heart|bottom)s?$/i,
+    when: (line) =>
+      mentions(line, /\b(cooked|trimmed|cleaned|chokes?)\b/i) && !line.words.some(isCan),
+    choices: "canned ones, or globe artichokes",
   },
   {
     name: /^peppermints?$/i,
@@ -112,7 +120,9 @@ export const UNCLEAR_PRODUCTS = [
   },
   {
     name: /^pumpkin seeds$/i,
-    when: (line) => mentions(line, /\b(fresh|washed|rinsed|cleaned|unhulled)\b/i),
+    when: (line) =>
+      mentions(line, /\b(fresh|washed|rinsed|cleaned|unhulled)\b/i) &&
+      !mentions(line, /^(hulled|shelled)/i),
     choices: "hulled pumpkin seeds, or those from a pumpkin, which the food table must have",
   },
   {

@@ -76,7 +76,8 @@ export const UNCLEAR_SEASONINGS = [
   },
   {
     name: /^green peppercorns$/i,
-    when: (line) => mentions(line, /\b(drained|rinsed|soft|brine|chopped)\b/i),
+    when: (line) =>
+      mentions(line, /\b(drained|rinsed|soft|brine|chopped)\b/i) && !says(line.words, /^dried$/),
     choices: "dried green peppercorns or brined green peppercorns",
   },
   {

@@ -55,7 +55,7 @@ const REWRITES = [
     ),
     (_, isOfEach) => (isOfEach ? ", each " : ", "),
   ],
-  [/(?<=\((?:about )?\d (?:pound|lb)s?), (?=\d+ o)/i, " "],
+  [/(?<=\((?:about )?\d (?:quart|pound|lb)s?), (?=\d+ o)/i, " "],
   [/\bwhole garlic(?=,|$)/i, "head garlic"],
   // "Egg yolks 5 (90 g)"
   [/^((?:whole )?eggs?(?: yolks?| whites?)?(?: \([a-z]+\))?),? (\d+)(?= \(|$)/i, "$2 $1"],
@@ -88,7 +88,7 @@ const REWRITES = [
   // "1 cup leeks, green parts only"
   [
     pattern(
-      String.raw`(?<=(?:${SPOON}|\d ?g\b)[^,]*)(leek|scallion)s?(?=(?:, | \()(?:dark )?green (?:parts?|leaves|tops?) only)`,
+      String.raw`(?<=(?:${SPOON}|\d ?g\b)[^,]*)(leek|scallion)s?(?=(?:, | \()(?:dark )?green (?:parts?|leaves|tops?) only(?:$|[,)]))`,
     ),
     "$1 greens",
   ],

@@ -55,6 +55,8 @@ const AS_BOUGHT = [
     (food) => !isSpice(food) || !food.name.startsWith("ground "),
   ],
   ["block", either(named(/butter$|chocolate|yeast|lard|^frozen /), isMeat)],
+  ["cultured", named(/^(salted )?butter$|^ghee$/)],
+  ["well-seasoned", named(/(broth|stock|sausage)$/)],
   ["lardon", (food) => food.name !== "bacon"],
   ["steak", (food) => !/leg of lamb$|^squid$/.test(food.name)],
   ["butterflied", (food) => !/^(leg of|bone-in) /.test(food.name)],
