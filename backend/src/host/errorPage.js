@@ -14,7 +14,8 @@ export function errorPage(status) {
 <meta name="color-scheme" content="light dark">
 <title>${title} · Arrowroot</title>
 <main style="max-width: 28rem; margin: 20vh auto; padding: 0 1.5rem; font: 1rem/1.5 system-ui, sans-serif">
-<h1>${title}</h1>
+<strong>Arrowroot</strong>
+<h1 style="margin: 0">${title}</h1>
 <p>${advice}</p>
 </main>
 `;
