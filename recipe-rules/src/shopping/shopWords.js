@@ -9,9 +9,9 @@ const anyOf = (words) =>
 const DEGREE = anyOf("very, just, fully, slightly, not too, preferably, ideally, extra, medium");
 const QUALITY = anyOf(`
   ripe, overripe, unripe, underripe, firm, freckled, green, starting to yellow, tart, sweet, crisp,
-  hot, spicy, mild, cooking, oil-packed,
-  seedless, curly, flat-leaf, crowns, small, large, jumbo, baby, thick, thin, thin spears,
-  skinless, boneless, bone[- ]in, on the bone, skin[- ]on, shell[- ]on, lean, well marbled, dark meat, live,
+  hot, spicy, mild, cooking, oil-packed, seedless, curly, flat-leaf, crowns, small, large, jumbo,
+  baby, thick, thin, thin spears, skinless, boneless, bone[- ]in, on the bone, skin[- ]on,
+  shell[- ]on, lean, well marbled, dark meat, live,
   (?:thick|thin|cross|center)-cut, (?:un|cold-|hot-)?smoked, uncured, dry-packed, dry-roasted, raw,
   unsalted, low-sodium, unsweetened, unwaxed, full-fat, smooth, fine, the fine kind, wild,
   (?:un)?pasteuri[sz]ed, with (?:its|their) (?:fronds|tops), pin bones removed`);
