@@ -23,7 +23,7 @@ const FORMS = {
   canned: {
     words: `tinned, jarred, bottled, from a can, from a tin, from a jar, from can, from jar, in jar,
       in brine, in syrup, in juice, oil-packed,
-      packed in oil, packed in olive oil, packed in water, stored in,
+      packed in oil, packed in olive oil, packed in water, stored in, drained of oil,
       1 can, oz can, ounce can`,
     aisles: ["Canned & Jarred"],
     isDistinct: true,

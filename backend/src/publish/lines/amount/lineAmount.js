@@ -14,6 +14,7 @@ const NO_AMOUNT = { qty: null, unit: null };
 const AMOUNT_COMES_FIRST = "Start the line with its amount: '2 large onions'.";
 const LEAST_PIECES_IN_A_PACK = 12;
 const KITCHEN_UNITS = ["cup", "tbsp", "tsp"];
+const IS_AN_AMOUNT = /^(a )?(small |large )?(bunch|head)$/i;
 const IS_SLICED = /^(thick|slice|round|coin|disc)$/;
 
 const times = (count, quantities) => quantities.map((each) => ({ ...each, qty: each.qty * count }));
@@ -124,9 +125,8 @@ export function lineAmount(line) {
     // "Medium onion, chopped" has lost its figure.
     const isSizedOne =
       food.plural && ofKind(words, "size")[0] && !/s$/i.test(line.typedName) && !word;
-    return isTrace || !(restatements[0] || isSizedOne)
-      ? NO_AMOUNT
-      : { problem: AMOUNT_COMES_FIRST };
+    const isInNote = restatements[0] || line.clauses.some((clause) => IS_AN_AMOUNT.test(clause));
+    return isTrace || !(isInNote || isSizedOne) ? NO_AMOUNT : { problem: AMOUNT_COMES_FIRST };
   }
   return { ...counted(count, word, { ...line, totals }), unitWord: word };
 }

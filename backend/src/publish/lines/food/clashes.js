@@ -1,19 +1,24 @@
 // What to ask when a word of a line cannot be said of its food: "smoked" of a tomato.
+import { hasPhrase } from "@arrowroot/recipe-rules/phrases";
 import { canHaveForm, COOKS_WORK } from "../../foods/forms.js";
 import { eitherOf } from "../../text/suggest.js";
 import { ofKind, takeWords } from "../words/lineWords.js";
-import { oneFoodQuestion } from "./unknownFood.js";
 import { isSortWord, wordFits } from "../words/wordFits.js";
+import { oneFoodQuestion } from "./unknownFood.js";
 
 const OFFERS_OTHER = /^(or use|or substitute|or|substitute) /i;
 
-function clashWith(food, { words, free, note, stated, unit }) {
+function clashWith(food, { words, free, note, stated, unit, clauses }) {
   // With no comma, "celery salted" says as much of the food as "salted celery".
   const beside = [...free, ...ofKind(takeWords(note).words.slice(0, 1), "form")];
   const measure = ofKind(words, "pack")[0]?.word ?? unit;
+  const denial = clauses.find(
+    (clause) => /^not /i.test(clause) && hasPhrase(food.name, clause.slice(4)),
+  );
   const unfit = beside.find((word) => !wordFits(word, food, measure));
   return (
     stated.find(({ form }) => !canHaveForm(food, form)) ??
+    (denial && { words: denial }) ??
     (unfit && { words: unfit.typed, isSort: isSortWord(unfit) })
   );
 }

@@ -75,6 +75,12 @@ export const UNCLEAR_SEASONINGS = [
     choices: "Dijon mustard, yellow mustard or coarse mustard",
   },
   {
+    name: /mustard$/i,
+    when: (line) =>
+      /^(Dijon|yellow) /.test(line.food.name) && mentions(line, /^(?!or ).*(English|Colman)/i),
+    choices: "English mustard, which may hold wheat, or a milder one",
+  },
+  {
     name: /^green peppercorns$/i,
     when: (line) =>
       mentions(line, /\b(drained|rinsed|soft|brine|chopped)\b/i) && !says(line.words, /^dried$/),
