@@ -57,6 +57,28 @@ for (const [change, make] of Object.entries({
   });
 }
 
+// A note picks its food by comparing two, so the one that it passes over counts as well.
+for (const change of [{ each: "25 g" }, { fodmap: "50 g" }]) {
+  test(`the cache does not hide a new '${Object.keys(change)}' of a food that a note passed over`, (t) => {
+    const desk = createDesk(t);
+    const zing = { name: "zing", plural: "zings", classes: "none", each: "90 g", fodmap: "200 g" };
+    const red = { ...zing, name: "red zing", plural: "red zings", each: "20 g" };
+    desk.write("foods/more.yaml", foodsText(zing, red));
+    desk.writeRecipe("mash", {
+      ingredients: ["4 zings, such as red zings"],
+      steps: ["Warm the zings."],
+    });
+    const cache = openCache(cacheDirOf(desk));
+    const before = outcomeOf(desk, cache);
+    assert.deepEqual(before.problems, []);
+
+    desk.write("foods/more.yaml", foodsText({ ...zing, ...change }, red));
+    const expected = outcomeOf(desk);
+    assert.notDeepEqual(expected, before);
+    assert.deepEqual(outcomeOf(desk, cache), expected);
+  });
+}
+
 for (const [damage, spoil] of Object.entries({
   "cut short": (file) => fs.truncateSync(file, 200),
   altered: (file) =>
