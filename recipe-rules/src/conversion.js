@@ -25,12 +25,15 @@ export const kindOf = (unit) => SCALES.get(unit)?.kind;
 /** A cup holds the food once it is peeled and cut, so it takes more than it weighs. */
 export const withTrimmings = (grams, { edibleShare }) => grams / (edibleShare ?? 1);
 
+/** A lemon or a lettuce has the piece weight of the whole, where bacon has that of a slice. */
+export const isWeighedWhole = ({ plural, sold }) => Boolean(plural) || sold?.as === "head";
+
 function gramsIn(unit, food) {
   const { kind, size } = SCALES.get(unit) ?? {};
   if (kind === "weight") return size;
-  // A lemon, a lettuce or a sprig weighs `gramsEach` whole, where bacon weighs that by the slice.
+  // The whole of an herb is one sprig.
   const isHerb = food.sold?.as === "bunch" && food.gramsEach <= MOST_GRAMS_OF_A_SPRIG;
-  const isWhole = food.plural || food.sold?.as === "head" || isHerb;
+  const isWhole = isWeighedWhole(food) || isHerb;
   if (kind === "piece") return food.gramsEach / ((isWhole && PARTS_OF_A_WHOLE[unit]) || 1);
   return kind && withTrimmings((food.gramsPerCup * size) / SIZES.volume.cup, food);
 }

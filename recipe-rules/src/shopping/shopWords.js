@@ -1,10 +1,5 @@
 // Picks out of an ingredient's note what matters in the shop: "very ripe", but not "chopped".
-
-const anyOf = (words) =>
-  `(?:${words
-    .trim()
-    .split(/\s*,\s*/)
-    .join("|")})`;
+import { anyOf } from "../diet/wordList.js";
 
 const DEGREE = anyOf("very, just, fully, slightly, not too, preferably, ideally, extra, medium");
 const QUALITY = anyOf(`

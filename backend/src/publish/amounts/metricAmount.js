@@ -4,11 +4,12 @@ import { isCounted, unitFacts } from "@arrowroot/recipe-rules/units";
 
 export const isWeight = (unit) => kindOf(unit) === "weight";
 
-const baseSizeOf = (unit) => convert({ qty: 1, unit }, isWeight(unit) ? "g" : "ml", {});
+/** A weight in grams, or a volume in milliliters. */
+export const baseOf = ({ qty, unit }) => convert({ qty, unit }, isWeight(unit) ? "g" : "ml", {});
 
 /** Each unit of weight in grams, and each of volume in milliliters. */
 export const BASE_SIZES = Object.fromEntries(
-  ["g", "oz", "lb", "ml", "tsp", "tbsp", "cup"].map((unit) => [unit, baseSizeOf(unit)]),
+  ["g", "oz", "lb", "ml", "tsp", "tbsp", "cup"].map((unit) => [unit, baseOf({ qty: 1, unit })]),
 );
 export const { oz: GRAMS_PER_OUNCE, cup: ML_PER_CUP } = BASE_SIZES;
 

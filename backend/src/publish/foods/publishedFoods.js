@@ -31,7 +31,6 @@ export function publishedFood(food) {
   const fields = {
     id: food.id,
     name: food.name,
-
     otherNames: otherNamesOf(food),
     aisle: food.aisle,
     families: food.families,

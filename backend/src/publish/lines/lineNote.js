@@ -1,7 +1,7 @@
 // A line's note: the words around its food's name, and then its clauses.
+import { unique } from "@arrowroot/recipe-rules/collections";
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { isMeat, isProduce } from "./words/foodTests.js";
-
 import { splitName } from "./food/splitName.js";
 import { inPhrases, isPlural, ofKind } from "./words/lineWords.js";
 import { forEachPiece } from "./amount/pieceNotes.js";
@@ -78,7 +78,7 @@ export function lineNote({ food, fullName, naming, clauses }, { count, amount, r
     isToTaste && "to taste",
   ];
   return {
-    note: [...new Set(parts.filter(Boolean))].join(", ") || null,
+    note: unique(parts.filter(Boolean)).join(", ") || null,
     needsNote: isBare && !isToTaste,
   };
 }

@@ -1,14 +1,13 @@
 // How much of its food a line asks for, from its figures, its words and what restates them.
 import { roundTo } from "@arrowroot/recipe-rules/numbers";
 import { isCounted } from "@arrowroot/recipe-rules/units";
-import { isWeight } from "../../amounts/metricAmount.js";
+import { baseOf, isWeight } from "../../amounts/metricAmount.js";
 import { bothSystems } from "./bothSystems.js";
 import { isMeat } from "../words/foodTests.js";
 import { isPlural, ofKind } from "../words/lineWords.js";
-
 import { measureOf } from "./ownMeasures.js";
 import { pieceSize } from "./pieceSize.js";
-import { baseOf, eachOrTotalQuestion, isOfOne, statedWeight } from "./pieceWeights.js";
+import { eachOrTotalQuestion, isOfOne, statedWeight } from "./pieceWeights.js";
 
 const NO_AMOUNT = { qty: null, unit: null };
 const AMOUNT_COMES_FIRST = "Start the line with its amount: '2 large onions'.";

@@ -1,4 +1,5 @@
 // Measures that mean something only for certain foods.
+import { isWeighedWhole } from "@arrowroot/recipe-rules/conversion";
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { unitNamed } from "../../amounts/unitWords.js";
 import { isMeat, isProduce } from "../words/foodTests.js";
@@ -56,8 +57,6 @@ const LIKELY_GRAMS = {
   head: [35, Infinity],
 };
 
-const isWeighedWhole = (food) => Boolean(food.plural) || food.sold?.as === "head";
-
 // A slice is bought as an eighth of the whole, which is true of a lemon and not of a cucumber.
 const isRound = (food) =>
   isProduce(food) &&
@@ -70,7 +69,6 @@ const FOODS_BY_PART = {
     isWeighedWhole(food) ? isRound(food) : !isProduce(food) || food.sold?.as === "knob",
   strip: (food) => (isMeat(food) && !food.plural) || /(zest|kombu)$/.test(food.name),
   wedge: (food) => isRound(food) || food.name.endsWith("lettuce"),
-
   sprig: (food) => !food.plural,
 };
 

@@ -62,13 +62,9 @@ export function pieceSize(amount, { food, typedName, words, clauses, totals }) {
   const cut = clauses.findIndex((clause) => IS_CUT.test(clause));
   const uncut = cut < 0 ? clauses : clauses.slice(0, cut);
   const said = [before, ...uncut.filter(isDescription)].join();
+  const inFull = [said, typedName, ...uncut.filter((clause) => /^with /i.test(clause))].join();
   const far =
-    food.otherSizes.find((size) =>
-      hasPhrase(
-        [said, typedName, ...uncut.filter((clause) => /^with /i.test(clause))].join(),
-        size,
-      ),
-    ) ||
+    food.otherSizes.find((size) => hasPhrase(inFull, size)) ||
     (usual * amount.qty > LEAST_GRAMS_IN_ALL &&
       (farWordIn(said, food) || farLengthIn(said, amount.unit, food)));
   if (far)

@@ -1,6 +1,6 @@
 // What one piece of a food weighs, by its line and by the food table.
 import { convert } from "@arrowroot/recipe-rules/conversion";
-import { isWeight } from "../../amounts/metricAmount.js";
+import { baseOf, isWeight } from "../../amounts/metricAmount.js";
 import { sellingFactsOf } from "../../foods/selling.js";
 import { isMeat, isProduce } from "../words/foodTests.js";
 import { weightOfEach } from "./pieceNotes.js";
@@ -8,9 +8,6 @@ import { weightOfEach } from "./pieceNotes.js";
 const CLEARLY_NEARER = 1.5;
 const FAR_OFF = { ratio: 2, gramsInAll: 25 };
 const READY_SIZE_NOTE = /^[^/]* (oz|lb) each$/;
-
-/** In grams or milliliters, which are near enough for telling sizes apart. */
-export const baseOf = ({ qty, unit }) => convert({ qty, unit }, isWeight(unit) ? "g" : "ml", {});
 
 /** The grams that the app takes one slice, head or piece of the food to be, if it can tell. */
 export const usualGrams = (unit, food) =>

@@ -2,6 +2,7 @@
 import { kindOf } from "@arrowroot/recipe-rules/conversion";
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { COOKS_WORK, formsIn } from "../../foods/forms.js";
+import { isByCupOrPound } from "../unclear/lineTests.js";
 import { isSpice } from "../words/foodTests.js";
 import { ofKind, takeWords } from "../words/lineWords.js";
 
@@ -22,9 +23,6 @@ const TABLE_WORDS = new Map(
 
 // "Apples, such as Fuji, Granny Smith or Gala" are any apples.
 const OFFERS_CHOICE = /\b(or|such as|like|any|either)\b/i;
-
-// Nobody cooks with a cup of ground coriander, or chops it.
-const BULK_UNITS = ["cup", "oz", "lb"];
 
 // "Tomatoes, crushed" are fresh ones that the cook crushes, although a can has that name.
 const isPreparation = (clause) => takeWords(clause, ({ kind }) => kind === "work").rest === "";
@@ -48,7 +46,8 @@ function qualifiersInNote(clauses) {
 
 function qualifiersBefore({ free, before, stated, unit }, isTakenAsSpice) {
   const described = ofKind(free, "quality", "work").map(({ word }) => word);
-  const isHerb = BULK_UNITS.includes(unit) || stated.some(({ form }) => /^(fresh|cut)$/.test(form));
+  // Nobody cooks with a cup of ground coriander, or chops it.
+  const isHerb = isByCupOrPound({ unit }) || stated.some(({ form }) => /^(fresh|cut)$/.test(form));
   return [
     ...before.map(({ form }) => form),
     isHerb && isTakenAsSpice && "fresh",

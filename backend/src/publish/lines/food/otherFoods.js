@@ -1,4 +1,5 @@
 // What follows a food's name is no note if it goes on to list other foods.
+import { unique } from "@arrowroot/recipe-rules/collections";
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { GIVES_EXAMPLE, itemsOf } from "../words/clauseKinds.js";
 import { withoutBrackets } from "../words/clauses.js";
@@ -103,7 +104,7 @@ export function otherFoodsQuestion(line, foods) {
     foodWithAnother,
     runOnFood,
   ]
-    .map((listIn) => [...new Set(listIn(line, foods).filter(Boolean))])
+    .map((listIn) => unique(listIn(line, foods).filter(Boolean)))
     .find((list) => list.length > 1);
   return listed && oneFoodQuestion(listed.map(({ name }) => name));
 }

@@ -21,7 +21,7 @@ function* runsOf(words) {
 
 /**
  * The `sort` that one item of a note makes with the line's noun: "napa" makes napa cabbage. It
- * `isExact` if the item says nothing else, as "anything but napa" does.
+ * `isExact` if the item says nothing else, unlike "anything but napa".
  */
 function sortIn({ item, isExample }, typedName, foods) {
   const own = stemsOf(typedName);

@@ -8,6 +8,10 @@ export const mentions = ({ words, clauses }, pattern) =>
 
 export const isSpooned = ({ unit }) => unit === "tsp" || unit === "tbsp";
 
+export const isByCupOrPound = ({ unit }) => ["cup", "oz", "lb"].includes(unit);
+
+export const namesPack = ({ words }) => ofKind(words, "pack").length > 0;
+
 export const isSeasoning = ({ unit, words }) => unit === "tsp" || ofKind(words, "trace").length > 0;
 
 /** Whether it says what a knife makes of the food. */

@@ -1,6 +1,6 @@
 // Names of meat and seafood that mean another food to some authors.
-import { isPrecooked, isRawMeat } from "../words/foodTests.js";
-import { mentions, says } from "./lineTests.js";
+import { isMeat, isPrecooked, isRawMeat } from "../words/foodTests.js";
+import { mentions, namesPack, says } from "./lineTests.js";
 import { ofKind } from "../words/lineWords.js";
 
 const isBareCount = (line) =>
@@ -31,7 +31,7 @@ export const UNCLEAR_MEATS = [
   {
     name: /^(?!.*fill?et)/i,
     when: (line) =>
-      line.food.aisle === "Meat & Seafood" &&
+      isMeat(line.food) &&
       line.food.name.endsWith("fillet") &&
       (mentions(line, /^(whole|head-on|cleaned|small)\b|\bgutted\b/i) || isBareCount(line)) &&
       !mentions(line, /^(?!or ).*fill?ets\b|^fill?et$/i),
@@ -76,13 +76,12 @@ export const UNCLEAR_MEATS = [
   },
   {
     name: /^(oyster|clam)s?$/i,
-    when: (line) =>
-      line.unit === "cup" || ofKind(line.words, "pack").length > 0 || mentions(line, /^drained/i),
+    when: (line) => line.unit === "cup" || namesPack(line) || mentions(line, /^drained/i),
     choices: "'shucked oysters' or 'clam meat', or a count or weight of them in the shell",
   },
   {
     name: /^bacon$/i,
-    when: ({ words }) => says(words, /^piece$/) && ofKind(words, "pack").length > 0,
+    when: (line) => says(line.words, /^piece$/) && namesPack(line),
     choices: "raw bacon, or cooked bits, which usually hold sugar",
   },
   {

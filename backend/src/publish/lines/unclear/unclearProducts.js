@@ -2,7 +2,7 @@
 import { GIVES_EXAMPLE } from "../words/clauseKinds.js";
 import { isFresh, isProduce } from "../words/foodTests.js";
 import { isCan } from "../words/lineWords.js";
-import { isCut, isSpooned, mentions, says } from "./lineTests.js";
+import { isCut, isSpooned, mentions, namesPack, says } from "./lineTests.js";
 
 const IS_ALSO_JARRED =
   /(clementine|orange|pineapple|peach|pear|apricot|cherries|tomato|pepper|chili|jalapeño|beet|mushroom|horseradish)$/;
@@ -15,8 +15,7 @@ const IS_ELSEWHERE = /\b(recipe|above|below|follows)\b|^from (the|a \w+ shop|del
 const DIFFERS_BY_BRAND =
   /^(coconut (milk|cream|flakes)|shredded coconut|stevia|(cranberry|orange) juice|chili paste|coffee extract|canned diced tomatoes)$/;
 
-const isPacked = ({ words }) =>
-  words.some(({ kind, word }) => kind === "pack" || word === "refrigerated");
+const isPacked = (line) => namesPack(line) || says(line.words, /^refrigerated$/);
 
 const namesBrand = ({ clauses }) =>
   clauses.some((clause) => /^ \p{Lu}/u.test(clause.split(GIVES_EXAMPLE)[1] ?? ""));

@@ -1,11 +1,11 @@
 // Names of spices, herbs and chilies that mean another food to some authors.
-import { isCut, isSeasoning, isSpooned, mentions, says } from "./lineTests.js";
+import { isProduce, isSpice } from "../words/foodTests.js";
+import { isByCupOrPound, isCut, isSeasoning, isSpooned, mentions, says } from "./lineTests.js";
 import { ofKind } from "../words/lineWords.js";
 
 const OF_PEPPERCORNS = /^(cracked|crushed|milled|extra|optional|scant|level|heap\w+)$/;
 
-const isTakenAsDried = ({ food, words }) =>
-  food.aisle === "Spices" && ofKind(words, "form").length === 0;
+const isTakenAsDried = ({ food, words }) => isSpice(food) && ofKind(words, "form").length === 0;
 
 const isByTheSpoon = (line) => isSpooned(line) || isSeasoning(line);
 
@@ -20,10 +20,7 @@ export const UNCLEAR_SEASONINGS = [
   {
     name: /^coriander$/i,
     when: (line) =>
-      isTakenAsDried(line) &&
-      !isSpooned(line) &&
-      !isSeasoning(line) &&
-      !mentions(line, /\b(ground|seeds)\b/i),
+      isTakenAsDried(line) && !isByTheSpoon(line) && !mentions(line, /\b(ground|seeds)\b/i),
     choices: "cilantro, coriander seeds or ground coriander",
   },
   {
@@ -40,9 +37,9 @@ export const UNCLEAR_SEASONINGS = [
   {
     name: /^green chil\w+( peppers?)?$/i,
     when: (line) =>
-      line.food.aisle === "Produce" &&
+      isProduce(line.food) &&
       (mentions(line, /^(mild|large|roasted|parched|broiled|peeled|prepared)\b/i) ||
-        ["cup", "oz", "lb"].includes(line.unit)),
+        isByCupOrPound(line)),
     choices: "Anaheim chili, poblano, long green chili, serrano chili or canned green chilies",
   },
   {
@@ -94,8 +91,7 @@ export const UNCLEAR_SEASONINGS = [
   {
     name: /^(fresh )?chili$/i,
     when: (line) =>
-      ["cup", "oz", "lb"].includes(line.unit) &&
-      !mentions(line, /fresh|(chopp|minc|dic|slic|seed|stemm)ed/i),
+      isByCupOrPound(line) && !mentions(line, /fresh|(chopp|minc|dic|slic|seed|stemm)ed/i),
     choices: "fresh chili, or the stew, which must be listed as its foods",
   },
   {

@@ -1,8 +1,6 @@
 // Tells the clauses of a note that say what to buy from those that say what to do with it.
-import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
+import { anyOf } from "@arrowroot/recipe-rules/diet/wordList";
 import { pattern } from "./linePatterns.js";
-
-const anyOf = (words) => `(?:${wordList(words).join("|")})`;
 
 const OTHER_MATTER = anyOf(`
   or, for, to, as, plus, not, no, with, without, in, into, on, at, see, but, although, then, each,

@@ -5,7 +5,7 @@ import { WORDS } from "./wordTable.js";
 
 /**
  * @typedef {object} LineWord
- * @property {string} word As it is spelled below.
+ * @property {string} word As wordTable.js spells it.
  * @property {string} typed
  * @property {keyof WORDS} kind
  */
