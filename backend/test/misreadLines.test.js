@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { eatenGramsOf, trimmedGramsOf } from "../src/publish/amounts/eatenGrams.js";
-import { readRealLine, realFoods } from "./support/foods.js";
+import { readRealLine, readRenamedFoods, realFoods } from "./support/foods.js";
 import { assertOneQuestion, readingOf } from "./support/lines.js";
 
 /** Each line has its reading, or a pattern of the question that it gets. */
@@ -221,6 +221,21 @@ for (const [kind, lines] of Object.entries(KINDS)) {
         : assert.equal(readingOf(typed), expected));
   }
 }
+
+test("renaming foods changes no line's food, amount or need of a question", () => {
+  const renamed = readRenamedFoods((name, index) =>
+    name.replace(/(homemade )?.*/, `$1item${index}`),
+  );
+  const outcomes = (foods) =>
+    Object.values(KINDS)
+      .flat()
+      .map(([typed]) => {
+        const { line } = readRealLine(typed, foods);
+        return [typed, line?.food.id, line?.qty, line?.unit, line?.gramsEach].join(" | ");
+      });
+  assert.match(renamed.withId("butter").name, /^item/);
+  assert.deepEqual(outcomes(renamed), outcomes(realFoods));
+});
 
 test("no leaf, sprig or stalk of any food weighs as much as a bunch or a head", () => {
   const lines = ["leaves", "sprigs", "stalks"].flatMap((unit) =>

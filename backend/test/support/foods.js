@@ -1,7 +1,7 @@
-import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { stringify } from "yaml";
+import { parse, stringify } from "yaml";
 import { readFoodTable } from "../../src/publish/foods/foodTable.js";
 import { parseIngredientLine } from "../../src/publish/lines/ingredientLine.js";
 import { realTables } from "./realContent.js";
@@ -22,10 +22,23 @@ export function readFoods(...entries) {
   return { foods, messages: problems.map(({ message }) => message).join("\n") };
 }
 
+/** Our own table, with every food renamed as the manual says. */
+export function readRenamedFoods(newNameOf) {
+  const files = new Set(realFoods.all.map(({ place }) => place.file));
+  const renamed = [...files]
+    .flatMap((file) => parse(readFileSync(file, "utf8")))
+    .map(({ name, spellings = [], ...entry }, index) => ({
+      ...entry,
+      name: newNameOf(name, index),
+      spellings: [name, ...spellings],
+    }));
+  return readFoods(...renamed).foods;
+}
+
 /** Reads one ingredient line against our own table. */
-export function readRealLine(typed) {
+export function readRealLine(typed, foods = realFoods) {
   const messages = [];
   const place = { report: (message) => messages.push(message) };
-  const line = parseIngredientLine(typed, realFoods, place);
+  const line = parseIngredientLine(typed, foods, place);
   return { line: line.isUnclear ? null : line, messages: messages.join("\n") };
 }

@@ -11,6 +11,7 @@ import { isStaple, SELLING_FIELDS } from "./selling.js";
 /**
  * @typedef {object} TableFood An entry's fields (see docs/food-table.md), of which these are filled in:
  * @property {string} id Outlasts a rename, so households' records point to it.
+ * @property {string} idWords The id as words. Rules for certain foods match these, not the name.
  * @property {boolean} isIdWritten False when the id only follows from the name.
  * @property {string[]} names What an ingredient line may call it: name, plural, spellings and sorts.
  * @property {string[]} sorts Those of its names that ask for one sort of it.
@@ -80,12 +81,14 @@ export const FOOD_FIELDS = {
 export function completeEntry(entry) {
   const { spellings = [], otherNames = [], short = [], classes = [], ...food } = entry;
   const { sorts = [], otherSizes = [] } = food;
+  const id = food.id ?? foodIdOf(food.name);
   const names = [food.name, food.plural, ...spellings, ...sorts].filter(Boolean);
   // Where coconut milk is listed, "the milk" is no banned food.
   const ending = findBannedFoods(food.name.split(" ").at(-1)).map(({ phrase }) => phrase);
   return {
     ...food,
-    id: food.id ?? foodIdOf(food.name),
+    id,
+    idWords: id.replaceAll("-", " "),
     isIdWritten: food.id !== undefined,
     names,
     sorts,

@@ -69,7 +69,7 @@ export function lineNote({ food, fullName, naming, clauses }, { count, amount, r
     amount.qty === null &&
     clauses.every(isRestatement) &&
     ofKind(naming.words, "trace", "work").length === 0;
-  const isToTaste = isBare && IS_TO_TASTE.test(food.name);
+  const isToTaste = isBare && IS_TO_TASTE.test(food.idWords);
   const { uses, sortNote } = splitName(naming, { food, fullName });
   const parts = [
     sortNote,

@@ -22,10 +22,10 @@ export function createListedFinder(lines) {
 
 /** The lines that yield an unlisted food as the cook works: juice from lemons, fat from bacon. */
 export function linesYielding(part, lines) {
-  if (!PART_OF_FOOD.test(part.name)) return [];
-  const whole = phraseKey(part.name.replace(PART_OF_FOOD, ""));
+  if (!PART_OF_FOOD.test(part.idWords)) return [];
+  const whole = phraseKey(part.idWords.replace(PART_OF_FOOD, ""));
 
-  return lines.filter((line) => !PART_OF_FOOD.test(line.food.name) && goesBy(line, whole));
+  return lines.filter((line) => !PART_OF_FOOD.test(line.food.idWords) && goesBy(line, whole));
 }
 
 /** The lines that these words name once they are cooked: "the cooked chicken", "roast beef". */

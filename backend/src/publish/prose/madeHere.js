@@ -51,7 +51,7 @@ function dishOf(title, findFoods) {
 /** The keys of the foods that a recipe makes: its dish, its dough, and what its `makes` names. */
 export function keysMadeHere({ title, makes, lines, ownClasses, findFoods }) {
   const declared = makes.flatMap(findFoods).filter((food) => canBeMade(food, ownClasses));
-  const hasFlour = lines.some(({ food }) => /\b(flour|meal|starch)$/.test(food.name));
+  const hasFlour = lines.some(({ food }) => /\b(flour|meal|starch)$/.test(food.idWords));
   return new Set([
     ...[...dishOf(title, findFoods), ...declared].map(({ key }) => key),
     ...(hasFlour ? MADE_FROM_FLOUR : []),

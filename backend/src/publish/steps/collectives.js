@@ -12,11 +12,11 @@ const FOR_THE_TABLE = /\b(for|to) (serv|garnish|top|finish|dust|greas|fry)/i;
 const isWet = ({ food }) =>
   Boolean(food.liquid) ||
   /Produce|Dairy|Oils|Canned/.test(food.aisle) ||
-  /honey|butter/.test(food.name);
+  /honey|butter/.test(food.idWords);
 const isSpice = ({ food }) => food.aisle === "Spices";
 const isProduce = ({ food }) => food.aisle === "Produce";
 const isHerb = ({ food }) =>
-  /basil|chive|cilantro|dill|mint|oregano|parsley|rosemary|sage$|tarragon|thyme/.test(food.name);
+  /basil|chive|cilantro|dill|mint|oregano|parsley|rosemary|sage$|tarragon|thyme/.test(food.idWords);
 
 const SORTS = new Map(
   Object.entries({

@@ -7,7 +7,7 @@ import { usualGrams } from "./pieceWeights.js";
 
 const BARE_COUNT = "count";
 
-/** Each as `[words, the foods' names, how many, of which unit]`. A null unit counts the food. */
+/** Each as `[words, the foods' idWords, how many, of which unit]`. A null unit counts the food. */
 const OWN_MEASURES = [
   ["stick", /^(salted )?butter$/, 8, "tbsp"],
   [
@@ -16,7 +16,7 @@ const OWN_MEASURES = [
     1,
     "stalk",
   ],
-  ["stem, branch", /^fresh (?!ginger|.* leaf)|^(parsley|cilantro|Thai basil)$/, 1, "sprig"],
+  ["stem, branch", /^fresh (?!ginger|.* leaf)|^(parsley|cilantro|thai basil)$/, 1, "sprig"],
   ["sprig, stem, stalk", /^curry leaf$/, 12, null],
   ["rasher, strip, piece", /^((back )?bacon|pancetta|prosciutto)$/, 1, "slice"],
   ["bulb", /^garlic$/, 1, "head"],
@@ -33,7 +33,7 @@ const OWN_MEASURES = [
   ["link, piece", /sausage$|^fresh chorizo$/, 1, null],
   ["half", /^(peach|pear|plum|(dried )?apricot|lemon|lime|avocado|(plum )?tomato)$/, 0.5, null],
   ["strand, count", /^saffron$/, 1, "thread"],
-  ["half", /^sun-dried tomato$/, 1, null],
+  ["half", /^sun dried tomato$/, 1, null],
   ["pod", /^(star anise|okra|vanilla bean)$/, 1, null],
   ["leaf", / leaf$/, 1, null],
   ["head", /^(elderflower|baby bok choy)$/, 1, null],
@@ -44,7 +44,7 @@ const OWN_MEASURES = [
   ["cap", /mushroom$/, 1, null],
   ["bulb, lobe", /^(beet|shallot|scallion)$|onion$/, 1, null],
   ["steak", /steak$|^swordfish$/, 1, null],
-  ["bottle", /^(red|white|rosé|sparkling|port) wine$/, 750, "ml"],
+  ["bottle", /^(red|white|rose|sparkling|port) wine$/, 750, "ml"],
 ].map(([words, names, times, unit]) => ({ words: wordList(words), names, times, unit }));
 
 // The table has one piece weight for a food, and a stalk of broccoli must not get that of its head.
@@ -60,15 +60,15 @@ const LIKELY_GRAMS = {
 // A slice is bought as an eighth of the whole, which is true of a lemon and not of a cucumber.
 const isRound = (food) =>
   isProduce(food) &&
-  /(lemon|lime|orange|grapefruit|tangerine|onion|tomato|\bapple|pear|peach|nectarine|plum|avocado|kiwi|beet|bell pepper|jalapeño|strawberries)$/.test(
-    food.name,
+  /(lemon|lime|orange|grapefruit|tangerine|onion|tomato|\bapple|pear|peach|nectarine|plum|avocado|kiwi|beet|bell pepper|jalapeno|strawberries)$/.test(
+    food.idWords,
   );
 
 const FOODS_BY_PART = {
   slice: (food) =>
     isWeighedWhole(food) ? isRound(food) : !isProduce(food) || food.sold?.as === "knob",
-  strip: (food) => (isMeat(food) && !food.plural) || /(zest|kombu)$/.test(food.name),
-  wedge: (food) => isRound(food) || food.name.endsWith("lettuce"),
+  strip: (food) => (isMeat(food) && !food.plural) || /(zest|kombu)$/.test(food.idWords),
+  wedge: (food) => isRound(food) || food.idWords.endsWith("lettuce"),
   sprig: (food) => !food.plural,
 };
 
@@ -83,7 +83,7 @@ function canBeCountedIn(unit, food) {
 export function measureOf(food, word = BARE_COUNT) {
   if (word === BARE_COUNT && food.plural) return { times: 1, unit: null };
   const own = OWN_MEASURES.find(
-    ({ words, names }) => words.includes(word) && names.test(food.name),
+    ({ words, names }) => words.includes(word) && names.test(food.idWords),
   );
   const unit = unitNamed(word);
   return own ?? (unit && canBeCountedIn(unit, food) ? { times: 1, unit } : undefined);

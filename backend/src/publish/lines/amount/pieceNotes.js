@@ -54,7 +54,7 @@ export function forEachPiece(clause, line) {
   // Of a weight of wings or peaches, it is each one that is cut.
   const isOfMany =
     food.forms.includes("canned") ||
-    (food.plural && !food.name.endsWith("fillet") && grams > 2 * food.each);
+    (food.plural && !food.idWords.endsWith("fillet") && grams > 2 * food.each);
   if (!grams || isOfMany) return clause;
   const weight = weightOfEach(grams / (most ?? least));
   const small = pieces.includes(" ") ? pieces : `small ${pieces}`;

@@ -67,7 +67,8 @@ export function restatementIn(clause, food, isWeighed = false) {
   // A bare count may be a grade or a part: "shrimp (16/20)", "10 sage leaves, 2 chopped".
   const afterWork = takeWords(rest, ({ kind }) => ["work", "manner"].includes(kind)).rest;
   const isBare = ["", "whole"].includes(afterWork);
-  const isHowMany = isWeighed && !/shrimp|scallop/.test(food.name) && ["", "whole"].includes(rest);
+  const isHowMany =
+    isWeighed && !/shrimp|scallop/.test(food.idWords) && ["", "whole"].includes(rest);
   if (!first.unit && !lead && isBare && !isHowMany) return null;
   const isOfJuice = /juice|zest/i.test(rest) && Boolean(food.plural);
   const isRough = lead.replace(EACH, "").trim() !== "";

@@ -13,7 +13,7 @@ function clashWith(food, { words, free, note, stated, unit, clauses }) {
   const beside = [...free, ...ofKind(takeWords(note).words.slice(0, 1), "form")];
   const measure = ofKind(words, "pack")[0]?.word ?? unit;
   const denial = clauses.find(
-    (clause) => /^not /i.test(clause) && hasPhrase(food.name, clause.slice(4)),
+    (clause) => /^not /i.test(clause) && hasPhrase(food.idWords, clause.slice(4)),
   );
   const unfit = beside.find((word) => !wordFits(word, food, measure));
   return (

@@ -73,7 +73,7 @@ export function closerName({ name, typedName, clauses, ...line }, foods) {
   // "1 cup hazelnuts, ground" are measured before the grinding.
   const isMeasuredWhole = food.aisle === "Nuts & Seeds" && kindOf(line.unit) === "volume";
   const described = [...ofKind(line.free, "work").map(({ word }) => word), typedName].join(" ");
-  const names = [described, typedName, name, withoutVariety(typedName, food, foods), food.name];
+  const names = [described, typedName, name, withoutVariety(typedName, food, foods), food.idWords];
   return [
     ...qualifiersInNote(
       isMeasuredWhole ? clauses.filter((each) => !isCooksWork(each)) : clauses,

@@ -4,6 +4,7 @@ import { unique } from "@arrowroot/recipe-rules/collections";
 import { formsIn } from "../../foods/forms.js";
 import { sortNamed, stemsOf } from "../../foods/nameKeys.js";
 import { isFarApart } from "../amount/pieceWeights.js";
+import { isMixture } from "../words/foodTests.js";
 import { sortsInNote } from "./sortsInNote.js";
 import { oneFoodQuestion } from "./unknownFood.js";
 
@@ -19,13 +20,13 @@ const isBareNoun = (name) => stemsOf(name).length - formsIn(name).length === 1;
 function isTablesChoice({ food, typedName }, sorts) {
   const said = [...stemsOf(typedName), ...GOES_WITHOUT_SAYING];
   const sharesNoun = ({ names }) => names.some((name) => nounOf(name) === nounOf(typedName));
-  const addsWords = stemsOf(food.name).some((stem) => !said.includes(stem));
+  const addsWords = stemsOf(food.idWords).some((stem) => !said.includes(stem));
   return addsWords && !sortNamed(typedName, food) && sorts.every(sharesNoun);
 }
 
 /** Prosciutto will not do for ham, nor one Thai chili for one of any other kind. */
 const isUnlike = ({ sort, isExample }, { food, isCounted }) =>
-  (isExample && nounOf(sort.name) !== nounOf(food.name)) ||
+  (isExample && nounOf(sort.idWords) !== nounOf(food.idWords)) ||
   (isCounted && isFarApart(sort.each, food.each));
 
 /** Whether a recipe could lose a flag by having this food in place of the other. */
@@ -46,15 +47,15 @@ export function foodByNote(line, foods) {
     ({ isExample, clause }) =>
       /\bor\b|\//.test(clause) || (isExample && !/\band\b/.test(clauses.join())),
   );
-  const isMixture = (sorts[1] && !isChoice) || clauses.some((each) => ASKS_FOR_A_MIX.test(each));
-  const mixture = isMixture && foods.named(`mixed ${typedName}`);
+  const asksForMix = (sorts[1] && !isChoice) || clauses.some((each) => ASKS_FOR_A_MIX.test(each));
+  const mixture = asksForMix && foods.named(`mixed ${typedName}`);
   if (mixture) return { food: mixture, isList: true };
   if (sorts.length === 0) return { food };
 
   const isList = sorts.length > 1 || items.some(({ item, clause }) => item !== clause);
   const isNarrower =
     !isList && named[0].isExact && isBareNoun(typedName) && sorts[0].aisle === food.aisle;
-  const coversThem = sorts.includes(food) || (food.name.startsWith("mixed ") && !isNarrower);
+  const coversThem = sorts.includes(food) || (isMixture(food) && !isNarrower);
   const matters = isTablesChoice(line, sorts) || named.every((each) => isUnlike(each, line));
   const addsToFlags = !isChoice && sorts.some((sort) => isStricter(sort, food));
   if (coversThem ? !addsToFlags : !matters) return { food, isList };

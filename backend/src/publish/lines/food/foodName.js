@@ -85,7 +85,7 @@ export function findFoodName(phrase, line, foods) {
       const food = name && foods.named(name);
       if (!food || opensOtherName(others, typedName, food, foods)) continue;
       // "Fresh sage leaf" is in the table only for lines that count leaves.
-      if (/^fresh .* leaf$/.test(food.name) && !clues.isCount) continue;
+      if (/^fresh .* leaf$/.test(food.idWords) && !clues.isCount) continue;
       return { name, typedName, words, uses, note: cut.note };
     }
   }

@@ -1,13 +1,11 @@
 // An author may add a word that only says what sort of thing the food is: "cantaloupe melon".
-import { isMeat, isSpice, named } from "../words/foodTests.js";
+import { both, inFamily, isMeat, isSpice, named } from "../words/foodTests.js";
 
-const ofFamily = (family) => (food) =>
-  food.families.includes(family) && !food.hides.includes(family);
-const cutOf = (family) => (food) => isMeat(food) && ofFamily(family)(food);
+const cutOf = (family) => both(isMeat, inFamily(family));
 
 /** Each as `[the added word, the foods that it says nothing new of]`. */
 const ADDED_WORDS = [
-  [/ wine$/i, named(/wine$|sherry$|Marsala|Madeira/)],
+  [/ wine$/i, named(/wine$|sherry$|marsala|madeira/)],
   [/ red wine$/i, named(/^red wine$/)],
   [/ white wine$/i, named(/^white wine$/)],
   [/ sausages?$/i, named(/chorizo|salami|pepperoni$/)],
@@ -20,11 +18,11 @@ const ADDED_WORDS = [
   [/ melons?$/i, named(/cantaloupe/)],
   [/ squash(es)?$/i, named(/^(chayote|zucchini)$/)],
   [/ roots?$/i, named(/^(galangal|daikon|jicama|parsnip)$/)],
-  [/ (salad|lettuce|cabbage|greens)$/i, named(/arugula|cress$|kale$|lamb's|radicchio|bok choy/)],
+  [/ (salad|lettuce|cabbage|greens)$/i, named(/arugula|cress$|kale$|lambs|radicchio|bok choy/)],
   [/ mushrooms?$/i, named(/porcini|morels/)],
   [
     / ((chil(e|l?i) )?peppers?|chil(e|l?ie?)s?)$/i,
-    named(/pimento|pickled jalapeños|ground chipotle/),
+    named(/pimento|pickled jalapenos|ground chipotle/),
   ],
   [
     / ?seeds?$/i,
@@ -32,16 +30,17 @@ const ADDED_WORDS = [
   ],
   [/ pods?$/i, named(/^dried .* chili$/)],
   [/ pickles?$/i, named(/cornichon/)],
-  [/ seaweed$/i, ofFamily("seaweed")],
+  [/ seaweed$/i, inFamily("seaweed")],
   [/ raisins$/i, named(/raisins/)],
   [/ (kernel|nut)s$/i, named(/^(\w+nuts|pistachios|pecans|almonds|sunflower seeds)$/)],
   [
     / ((spice|seasoning) )?(powder|blend|mix|mixture|seasoning|spice)$/i,
-    (food) =>
-      isSpice(food) &&
-      /^ground |powder|masala|seasoning|spice$|cayenne|paprika|baharat|hanout|atar|dukkah|berbere/.test(
-        food.name,
+    both(
+      isSpice,
+      named(
+        /^ground |powder|masala|seasoning|spice$|cayenne|paprika|baharat|hanout|atar|dukkah|berbere/,
       ),
+    ),
   ],
 ];
 

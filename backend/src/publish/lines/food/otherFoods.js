@@ -4,6 +4,7 @@ import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { GIVES_EXAMPLE, itemsOf } from "../words/clauseKinds.js";
 import { withoutBrackets } from "../words/clauses.js";
 import { findFoodName } from "./foodName.js";
+import { isMixture } from "../words/foodTests.js";
 import { pattern } from "../words/linePatterns.js";
 import { takeWords } from "../words/lineWords.js";
 import { restatementIn } from "../amount/restatements.js";
@@ -33,7 +34,7 @@ function foodAfterName({ food, clauses, text }, foods) {
   const clause = clauses.find((each) => !restatementIn(each, food));
   const second = clause && !/^or /i.test(clause) && foodIn(itemsOf(clause)[0] ?? "", foods);
   const isKin = food.families[0] && `${food.families}` === `${second?.families}`;
-  const isExample = text.includes(`(${clause}`) && (isKin || food.name.startsWith("mixed "));
+  const isExample = text.includes(`(${clause}`) && (isKin || isMixture(food));
   return isExample ? [] : [food, second];
 }
 

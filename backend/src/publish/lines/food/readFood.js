@@ -38,7 +38,7 @@ export function readFood(text, quantities, foods) {
   if (!naming) return { unread, problem: unknownFoodMessage(phrase, foods) };
 
   const { qty, unit } = quantities[0] ?? {};
-  const meant = meantFood(
+  const { uses, ...meant } = meantFood(
     { ...naming, unit, clauses: [naming.note, ...clauses].filter(Boolean) },
     foods,
   );
@@ -51,5 +51,5 @@ export function readFood(text, quantities, foods) {
   const question = otherFoodsQuestion({ ...meant, typedName, text }, foods);
   return question
     ? { unread: { phrase: text }, problem: question }
-    : { ...meant, naming: { ...naming, uses: meant.uses } };
+    : { ...meant, naming: { ...naming, uses } };
 }

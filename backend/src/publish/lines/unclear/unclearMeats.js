@@ -32,7 +32,7 @@ export const UNCLEAR_MEATS = [
     name: /^(?!.*fill?et)/i,
     when: (line) =>
       isMeat(line.food) &&
-      line.food.name.endsWith("fillet") &&
+      line.food.idWords.endsWith("fillet") &&
       (mentions(line, /^(whole|head-on|cleaned|small)\b|\bgutted\b/i) || isBareCount(line)) &&
       !mentions(line, /^(?!or ).*fill?ets\b|^fill?et$/i),
     choices: "its fillets, or the whole fish, which the food table must have",
@@ -40,7 +40,7 @@ export const UNCLEAR_MEATS = [
   {
     name: /^(?!whole)/i,
     when: (line) =>
-      line.food.name.startsWith("whole ") &&
+      line.food.idWords.startsWith("whole ") &&
       line.food.classes.includes("fish") &&
       Boolean(line.unit) &&
       mentions(line, /^(diced|cubed|chopped|skinned|skinless|pin-boned|cut into)\b/i),
@@ -61,12 +61,11 @@ export const UNCLEAR_MEATS = [
     choices: "chicken bones, for stock, or bone-in chicken pieces",
   },
   {
-    name: /./,
     when: (line) =>
       isRawMeat(line.food) &&
       line.unit === "cup" &&
       (mentions(line, /^cooked\b/i) ||
-        (line.food.name.endsWith("breast") && !mentions(line, /\b(raw|uncooked)\b/i))),
+        (line.food.idWords.endsWith("breast") && !mentions(line, /\b(raw|uncooked)\b/i))),
     choices: "the cooked meat, or a weight of it raw",
   },
   {
@@ -136,7 +135,7 @@ export const UNCLEAR_MEATS = [
   {
     name: /^((beef )?(top )?sirloin|rib.?eye)( of beef)?$/i,
     when: (line) =>
-      line.food.name.endsWith("steak") &&
+      line.food.idWords.endsWith("steak") &&
       (mentions(line, /\b(whole|rolled|tied|on the bone)\b/i) || isJoint(line)),
     choices: "steaks, or a roast",
   },
@@ -152,7 +151,6 @@ export const UNCLEAR_MEATS = [
     choices: "shrimp, or the tiny cooked British kind",
   },
   {
-    name: /./,
     when: (line) =>
       isRawMeat(line.food) &&
       line.unit === undefined &&

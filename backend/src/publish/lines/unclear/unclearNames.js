@@ -21,13 +21,14 @@ function isTooLittle({ food, qty, unit, words }) {
   );
 }
 
+/** A row applies `when` its line shows a sign, and only under that `name` if it gives one. */
 const UNCLEAR_NAMES = [
   ...UNCLEAR_SEASONINGS,
   ...UNCLEAR_MEATS,
   ...UNCLEAR_PRODUCTS,
   {
     name: /^sesame (seed )?oil$/i,
-    when: (line) => mentions(line, /^not (Asian|toasted|dark|roasted)/i),
+    when: (line) => mentions(line, /^not (Asian|dark|roasted)/i),
     choices: "untoasted sesame oil, or the toasted kind",
   },
   {
@@ -36,7 +37,6 @@ const UNCLEAR_NAMES = [
     choices: "Medjool dates, or Deglet Noor dates, which weigh a third as much",
   },
   {
-    name: /./,
     when: isTooLittle,
     choices: "so little of it, or another unit",
   },
@@ -77,7 +77,6 @@ const UNCLEAR_NAMES = [
     when: ({ food, text }) => isProduce(food) && !/\b(fresh(ly)?|meat|flesh)\b/i.test(text),
     choices: "shredded coconut, coconut flakes or fresh coconut",
   },
-
   {
     name: /^chestnuts?$/i,
     when: (line) =>
@@ -106,7 +105,6 @@ const UNCLEAR_NAMES = [
     choices: "one kind, or several, each on its own line",
   },
   {
-    name: /./,
     when: ({ food, clauses }) =>
       (isProduce(food) && !isLeafy(food) && /^leaves only/i.test(clauses[0])) ||
       clauses.some((clause) =>
@@ -156,6 +154,8 @@ const UNCLEAR_NAMES = [
 
 /** A question about a line of `{fullName, qty, unit, words, clauses, text, food}`, if its name is one of these. */
 export function doubtAboutName(line) {
-  const doubt = UNCLEAR_NAMES.find(({ name, when }) => name.test(line.fullName) && when(line));
+  const doubt = UNCLEAR_NAMES.find(
+    ({ name = /./, when }) => name.test(line.fullName) && when(line),
+  );
   return doubt && `'${line.fullName}' can be read two ways here. Did you mean ${doubt.choices}?`;
 }

@@ -5,7 +5,7 @@ import { isCan } from "../words/lineWords.js";
 import { isCut, isSpooned, mentions, namesPack, says } from "./lineTests.js";
 
 const IS_ALSO_JARRED =
-  /(clementine|orange|pineapple|peach|pear|apricot|cherries|tomato|pepper|chili|jalapeño|beet|mushroom|horseradish)$/;
+  /(clementine|orange|pineapple|peach|pear|apricot|cherries|tomato|pepper|chili|jalapeno|beet|mushroom|horseradish)$/;
 const IS_IN_LIQUID = /^((well.|un)?drained|(with|in) (\w+ )?(juices?|oil|liquid))\b/i;
 const IS_WET_BY_NOW = /rinsed|washed|soaked|cooked|boiled|blanched|steamed|salted/i;
 const COOKED =
@@ -22,10 +22,9 @@ const namesBrand = ({ clauses }) =>
 
 export const UNCLEAR_PRODUCTS = [
   {
-    name: /./,
     when: ({ food, words, clauses }) =>
       isProduce(food) &&
-      IS_ALSO_JARRED.test(food.name) &&
+      IS_ALSO_JARRED.test(food.idWords) &&
       !says(words, /^(fresh|ripe|large|medium)$/) &&
       !clauses.some((clause) => IS_WET_BY_NOW.test(clause)) &&
       (says(words, /^(drained|tidbit)$/) || clauses.some((clause) => IS_IN_LIQUID.test(clause))),
@@ -47,7 +46,6 @@ export const UNCLEAR_PRODUCTS = [
     choices: "the fresh food, or one from a can or jar",
   },
   {
-    name: /./,
     when: ({ food, unit, words, clauses }) =>
       isFresh(food) &&
       isProduce(food) &&
@@ -72,8 +70,7 @@ export const UNCLEAR_PRODUCTS = [
     choices: "fresh spinach, measured raw, or frozen spinach",
   },
   {
-    name: /./,
-    when: (line) => DIFFERS_BY_BRAND.test(line.food.name) && namesBrand(line),
+    when: (line) => DIFFERS_BY_BRAND.test(line.food.idWords) && namesBrand(line),
     choices: "the plain food, with no brand named, or that brand's product, which may hold more",
   },
   {

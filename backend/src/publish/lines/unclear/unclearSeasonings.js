@@ -43,9 +43,8 @@ export const UNCLEAR_SEASONINGS = [
     choices: "Anaheim chili, poblano, long green chili, serrano chili or canned green chilies",
   },
   {
-    name: /./,
     when: (line) =>
-      /^dried (?!chipotle).* chili$/.test(line.food.name) &&
+      /^dried (?!chipotle).* chili$/.test(line.food.idWords) &&
       (isByTheSpoon(line) || says(line.words, /^(ground|powdered|flaked)$/)) &&
       !mentions(line, /^(whole|few|several|chopped|minced)\b/i),
     choices: "whole dried chilies, red pepper flakes or pure ground chili",
@@ -74,7 +73,7 @@ export const UNCLEAR_SEASONINGS = [
   {
     name: /mustard$/i,
     when: (line) =>
-      /^(Dijon|yellow) /.test(line.food.name) && mentions(line, /^(?!or ).*(English|Colman)/i),
+      /^(dijon|yellow) /.test(line.food.idWords) && mentions(line, /^(?!or ).*(English|Colman)/i),
     choices: "English mustard, which may hold wheat, or a milder one",
   },
   {

@@ -1,11 +1,26 @@
 // Tests of a food, for the tables that say which words fit it.
 
-export const named = (pattern) => (food) => pattern.test(food.name);
+/** Goes by the words of the id, which are in lower case with no accents, and outlast a rename. */
+export const named = (pattern) => (food) => pattern.test(food.idWords);
+
+export const not = (test) => (food, unit) => !test(food, unit);
 
 export const either =
   (...tests) =>
   (food, unit) =>
     tests.some((test) => test(food, unit));
+
+export const both =
+  (...tests) =>
+  (food, unit) =>
+    tests.every((test) => test(food, unit));
+
+export const hasForm = (form) => (food) => food.forms.includes(form);
+
+export const inClass = (name) => (food) => food.classes.includes(name);
+
+export const inFamily = (family) => (food) =>
+  food.families.includes(family) && !food.hides.includes(family);
 
 export const isProduce = ({ aisle }) => aisle === "Produce";
 
@@ -13,20 +28,22 @@ export const isSpice = ({ aisle }) => aisle === "Spices";
 
 export const isMeat = ({ aisle }) => aisle === "Meat & Seafood";
 
-export const isPrecooked = ({ forms }) => forms.includes("precooked");
+export const isMixture = named(/^mixed /);
 
-export const isRawMeat = (food) =>
-  isMeat(food) && !isPrecooked(food) && !food.forms.includes("cured");
+export const isPrecooked = hasForm("precooked");
 
-export const isFresh = (food) => food.forms.includes("fresh") && (isProduce(food) || isMeat(food));
+export const isRawMeat = both(isMeat, not(isPrecooked), not(hasForm("cured")));
 
-export const isLeafy = (food) =>
-  (isSpice(food) && food.name.startsWith("dried")) ||
-  /lettuce|spinach|cabbage|cress|arugula|kale|radicchio|endive|chard|choy|sorrel/.test(food.name) ||
-  food.short.includes("herbs") ||
-  food.short.includes("greens");
+export const isFresh = both(hasForm("fresh"), either(isProduce, isMeat));
 
-export const hasHeat = ({ classes, name }) =>
-  classes.includes("nightshade") ||
-  classes.includes("mustard") ||
-  /radish|olive oil|pepper/.test(name);
+export const isLeafy = either(
+  both(isSpice, named(/^dried /)),
+  named(/lettuce|spinach|cabbage|cress|arugula|kale|radicchio|endive|chard|choy|sorrel/),
+  ({ short }) => short.includes("herbs") || short.includes("greens"),
+);
+
+export const hasHeat = either(
+  inClass("nightshade"),
+  inClass("mustard"),
+  named(/radish|olive oil|pepper/),
+);

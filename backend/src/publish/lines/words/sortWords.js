@@ -4,12 +4,12 @@ import { either, isMeat, isProduce, named } from "./foodTests.js";
 
 // A place makes another thing of a sausage or of bacon.
 const isPlainMeat = (food) =>
-  isMeat(food) && !/^bacon$|^(pork|beef) sausage$|andouille|snapper/.test(food.name);
+  isMeat(food) && !/^bacon$|^(pork|beef) sausage$|andouille|snapper/.test(food.idWords);
 
 const isSameAnywhere = either(
   isPlainMeat,
   named(
-    /(oil|(?<!mixed )olive|honey|syrup|wine|sherry|rum|Calvados|cider|vinegar|salt|butter|capers)$/,
+    /(oil|(?<!mixed )olive|honey|syrup|wine|sherry|rum|calvados|cider|vinegar|salt|butter|capers)$/,
   ),
   named(
     /^(canned|crushed|dried(?! red chili)|ground|preserved|vanilla|anchovy|cocoa|curry|jerk|bay) /,
@@ -18,7 +18,7 @@ const isSameAnywhere = either(
   named(
     /^(avocado|grapes|(straw|rasp|blue)berries|asparagus|leek|rhubarb|lemon|orange|peach|fresh fig)$/,
   ),
-  named(/^((plum |cherry )?tomato|tomato purée|new potato|shallot|fresh oregano|coarse mustard)$/),
+  named(/^((plum |cherry )?tomato|tomato puree|new potato|shallot|fresh oregano|coarse mustard)$/),
 );
 
 /** Each as `[words, the foods that they fit]`. */
@@ -61,11 +61,11 @@ export const VARIETIES = [
       named(/\b(tomato(es)?|beet|carrot|radish|turnip|kohlrabi|asparagus|artichoke|eggplant)$/),
       named(/^(sweet|new|waxy|fingerling) potato$|^(pearl onion|shallot|scallion|edible flower)/),
       named(
-        /\b(lettuce|chard|kale|endive|radicchio|frisée|salad greens|sorrel|shiso|basil|celery)\b/,
+        /\b(lettuce|chard|kale|endive|radicchio|frisee|salad greens|sorrel|shiso|basil|celery)\b/,
       ),
-      named(/^(cauliflower|zucchini|pattypan|tomatillo|(Romano|banana|cherry) pepper)/),
+      named(/^(cauliflower|zucchini|pattypan|tomatillo|(romano|banana|cherry) pepper)/),
       named(
-        /^(jalapeño|poblano|habanero|Scotch bonnet|(serrano|Thai|finger|fresh|Anaheim) chili)$/,
+        /^(jalapeno|poblano|habanero|scotch bonnet|(serrano|thai|finger|fresh|anaheim) chili)$/,
       ),
     ),
   ],
@@ -74,7 +74,7 @@ export const VARIETIES = [
   [
     "sweet",
     named(
-      /(apple|orange|plum|cherries|melon|grapefruit|tomato|carrot|onion|(bell|Romano) pepper|sausage)$|basil|paprika/,
+      /(apple|orange|plum|cherries|melon|grapefruit|tomato|carrot|onion|(bell|romano) pepper|sausage)$|basil|paprika/,
     ),
   ],
   ["tart, sharp, hard", named(/\b(apple|pear|plum|cherries)$/)],
