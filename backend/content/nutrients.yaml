@@ -36,6 +36,7 @@ asian-pear: 42, 0.5, 10.7, 3.6, 0.2, 0, SR 09340
 asparagus: 20, 2.2, 3.9, 2.1, 0.1, 2, SR 11011
 avocado: 167, 2, 8.6, 6.8, 15.4, 8, SR 09038
 avocado-oil: 884, 0, 0, 0, 100, 0, SR 04581
+avocado-oil-spray: 884, 0, 0, 0, 100, 0, like SR 04581
 baby-artichoke: 47, 3.3, 10.5, 5.4, 0.1, 94, SR 11007
 baby-back-ribs: 224, 19.1, 0, 0, 16.3, 87, SR 10192
 baby-beet: 43, 1.6, 9.6, 2.8, 0.2, 78, like SR 11080
@@ -43,6 +44,7 @@ baby-bok-choy: 13, 1.5, 2.2, 1, 0.2, 65, like SR 11116
 baby-carrot: 41, 0.9, 9.6, 2.8, 0.2, 69, like SR 11124
 baby-eggplant: 25, 1, 5.9, 3, 0.2, 2, like SR 11209
 baby-fennel-bulb: 31, 1.2, 7.3, 3.1, 0.2, 52, like SR 11957
+baby-gold-potato: 70, 1.9, 15.9, 1.7, 0.1, 18, like SR 11355
 baby-kale: 49, 4.3, 8.8, 3.6, 0.9, 38, like SR 11233
 baby-leek: 61, 1.5, 14.2, 1.8, 0.3, 20, like SR 11246
 baby-red-potato: 70, 1.9, 15.9, 1.7, 0.1, 18, like SR 11355
@@ -250,6 +252,7 @@ coconut-meat: 354, 3.3, 15.2, 9, 33.5, 20, SR 12104
 coconut-milk: 197, 2, 2.8, 0, 21.3, 13, SR 12118
 coconut-nectar: 310, 0.1, 76.4, 0.2, 0.5, 4, like SR 19912
 coconut-oil: 892, 0, 0, 0, 99.1, 0, SR 04047
+coconut-oil-spray: 892, 0, 0, 0, 99.1, 0, like SR 04047
 coconut-vinegar: 21, 0, 0.9, 0, 0, 5, like SR 02048
 coconut-water: 19, 0.7, 3.7, 1.1, 0.2, 105, SR 12119
 cod-fillet: 82, 17.8, 0, 0, 0.7, 54, SR 15015
@@ -405,6 +408,7 @@ frozen-banana: 89, 1.1, 22.8, 2.6, 0.3, 1, SR 09040
 frozen-blackberries: 64, 1.2, 15.7, 5, 0.4, 1, SR 09048
 frozen-blueberries: 51, 0.4, 12.2, 2.7, 0.6, 1, SR 09054
 frozen-broccoli: 26, 2.8, 4.8, 3, 0.3, 24, SR 11092
+frozen-cauliflower: 24, 2, 4.7, 2.3, 0.3, 24, like SR 11137
 frozen-cauliflower-rice: 24, 2, 4.7, 2.3, 0.3, 24, SR 11137
 frozen-cherries: 63, 1.1, 16, 2.1, 0.2, 0, like SR 09070
 frozen-cranberries: 46, 0.5, 12, 3.6, 0.1, 2, SR 09078
@@ -526,6 +530,7 @@ homemade-pesto: 600, 4, 6, 1.5, 63, 570, estimate
 homemade-ranch-dressing: 480, 2, 3, 0, 53, 510, estimate
 honey: 304, 0.3, 82.4, 0.2, 0, 4, SR 19296
 honeydew-melon: 36, 0.5, 9.1, 0.8, 0.1, 18, SR 09184
+honeynut-squash: 45, 1, 11.7, 2, 0.1, 4, like SR 11485
 hot-paprika: 282, 14.1, 54, 34.9, 12.9, 68, like SR 02028
 hot-sauce: 11, 0.5, 1.8, 0.3, 0.4, 2643, SR 06168
 hot-smoked-salmon: 117, 18.3, 0, 0, 4.3, 672, like SR 15077
@@ -646,6 +651,7 @@ oil-cured-olive: 145, 1, 3.8, 3.3, 15.3, 1556, like SR 09195
 okra: 33, 1.9, 7.5, 3.2, 0.2, 7, SR 11278
 old-bay-seasoning: 130, 6, 17, 7, 7, 23000, estimate
 olive-oil: 884, 0, 0, 0, 100, 2, SR 04053
+olive-oil-spray: 884, 0, 0, 0, 100, 2, like SR 04053
 olive-paste: 115, 0.8, 6.3, 3.2, 10.7, 735, like SR 09193
 onion-flakes: 349, 8.9, 83.3, 9.2, 0.5, 21, SR 11284
 onion-free-chicken-broth: 16, 2, 1.2, 0, 0.6, 30, like SR 06970
@@ -903,6 +909,7 @@ thai-basil: 23, 3.1, 2.6, 1.6, 0.6, 4, like SR 02044
 thai-chili: 40, 1.9, 8.8, 1.5, 0.4, 9, like SR 11819
 thai-green-curry-paste: 100, 3, 18, 6, 2, 3500, estimate
 thai-red-curry-paste: 100, 3, 18, 6, 2, 3500, estimate
+thai-yellow-curry-paste: 100, 3, 18, 6, 2, 3500, estimate
 tigernut-flour: 450, 5, 65, 25, 24, 10, estimate
 tilapia-fillet: 96, 20.1, 0, 0, 1.7, 52, SR 15261
 toasted-sesame-oil: 884, 0, 0, 0, 100, 0, like SR 04058
@@ -930,6 +937,7 @@ turkey-leg: 144, 19.5, 0, 0, 6.7, 74, SR 05193
 turkey-neck: 125, 16.5, 0, 0, 6, 233, SR 05179
 turkey-sausage: 155, 18.8, 0.5, 0, 8.1, 593, SR 07955
 turkey-stock: 16, 2, 1.2, 0, 0.6, 30, like SR 06970
+turkey-tenderloin: 114, 23.7, 0.1, 0, 1.5, 113, like SR 05219
 turkey-thigh: 161, 19.5, 0, 0, 9.2, 75, SR 05742
 turkey-wing: 197, 20.2, 0, 0, 12.3, 55, SR 05195
 turnip: 28, 0.9, 6.4, 1.8, 0.1, 67, SR 11564
@@ -949,6 +957,7 @@ veal-stock: 16, 2, 1.2, 0, 0.6, 30, like SR 06970
 vegetable-broth: 6, 0.2, 1.2, 0, 0.1, 20, estimate
 vegetable-marrow: 16, 1.2, 3.4, 1.1, 0.2, 2, like SR 11641
 venison: 120, 23, 0, 0, 2.4, 51, SR 17164
+venison-sausage: 332, 18.2, 0.3, 0, 28, 813, like SR 07956
 venison-steak: 120, 23, 0, 0, 2.4, 51, SR 17164
 venison-stock: 13, 2, 1.2, 0, 0.1, 198, like SR 06170
 walleye-fillet: 93, 19.1, 0, 0, 1.2, 51, SR 15064
@@ -971,6 +980,7 @@ white-mushroom: 22, 3.1, 3.3, 1, 0.3, 5, SR 11260
 white-onion: 40, 1.1, 9.3, 1.7, 0.1, 4, SR 11282
 white-pepper: 296, 10.4, 68.6, 26.2, 2.1, 5, SR 02032
 white-peppercorns: 296, 10.4, 68.6, 26.2, 2.1, 5, SR 02032
+white-potato: 70, 1.9, 15.9, 1.7, 0.1, 18, like SR 11355
 white-wine: 82, 0.1, 2.6, 0, 0, 5, SR 14106
 white-wine-vinegar: 19, 0, 0.3, 0, 0, 8, like SR 02068
 whitebait: 97, 17.6, 0, 0, 2.4, 60, like SR 15099

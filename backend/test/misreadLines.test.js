@@ -3,9 +3,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { eatenGramsOf, trimmedGramsOf } from "../src/publish/amounts/eatenGrams.js";
 import { readRealLine, readRenamedFoods, realFoods } from "./support/foods.js";
-import { assertOneQuestion, readingOf } from "./support/lines.js";
+import { testKindsOfLine } from "./support/lines.js";
 
-/** Each line has its reading, or a pattern of the question that it gets. */
 const KINDS = {
   "a place or variety fits only the foods that come in it": [
     ["3 Spanish onions", "3 yellow onion, Spanish"],
@@ -213,14 +212,7 @@ const KINDS = {
   ],
 };
 
-for (const [kind, lines] of Object.entries(KINDS)) {
-  for (const [typed, expected] of lines) {
-    test(`${kind}: ${typed}`, () =>
-      expected instanceof RegExp
-        ? assertOneQuestion(typed, expected)
-        : assert.equal(readingOf(typed), expected));
-  }
-}
+testKindsOfLine(KINDS);
 
 test("renaming foods changes no line's food, amount or need of a question", () => {
   const renamed = readRenamedFoods((name, index) =>

@@ -76,6 +76,18 @@
   cup: 216 g
   liquid: true
 
+- name: olive oil spray
+  id: olive-oil-spray
+  short: [oil, spray]
+  aisle: Oils & Vinegars
+  classes: none
+  families: [olive]
+  fodmap: low
+  cup: 216 g
+  liquid: true
+  buy: Only oil, with no soy lecithin
+  buyVital: true
+
 - name: garlic-infused olive oil
   id: garlic-infused-olive-oil
   spellings: [garlic-infused oil, garlic oil]
@@ -100,6 +112,18 @@
   cup: 218 g
   liquid: true
 
+- name: avocado oil spray
+  id: avocado-oil-spray
+  short: [oil, spray]
+  aisle: Oils & Vinegars
+  classes: none
+  families: [avocado]
+  fodmap: low
+  cup: 218 g
+  liquid: true
+  buy: Only oil, with no soy lecithin
+  buyVital: true
+
 - name: coconut oil
   id: coconut-oil
   spellings: [virgin coconut oil]
@@ -109,6 +133,17 @@
   families: [coconut]
   fodmap: low
   cup: 218 g
+
+- name: coconut oil spray
+  id: coconut-oil-spray
+  short: [oil, spray]
+  aisle: Oils & Vinegars
+  classes: [coconut]
+  families: [coconut]
+  fodmap: low
+  cup: 218 g
+  buy: Only oil, with no soy lecithin
+  buyVital: true
 
 - name: refined coconut oil
   id: refined-coconut-oil
@@ -246,7 +281,7 @@
 
 - name: light olive oil
   id: light-olive-oil
-  spellings: [refined olive oil, extra-light olive oil]
+  spellings: [refined olive oil, extra-light olive oil, light-flavored olive oil, light-tasting olive oil]
   otherNames: [neutral oil, cooking oil]
   short: [oil, olive oil]
   aisle: Oils & Vinegars

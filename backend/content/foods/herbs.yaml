@@ -463,7 +463,7 @@
 
 - name: dried lavender
   id: dried-lavender
-  spellings: [culinary lavender, dried lavender flowers]
+  spellings: [culinary lavender, dried lavender flowers, dried lavender buds]
   short: [lavender]
   aisle: Spices
   classes: none

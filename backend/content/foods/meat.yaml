@@ -512,6 +512,7 @@
 - name: bone-in ham
   id: bone-in-ham
   spellings: [whole ham, ham on the bone]
+  sorts: [spiral ham, spiral-cut ham]
   aisle: Meat & Seafood
   forms: [smoked, unsmoked, cured, precooked]
   classes: none
@@ -972,7 +973,7 @@
 - name: pork sausage
   id: pork-sausage
   plural: pork sausages
-  sorts: [pork breakfast sausage, pork sausage meat, sausage meat, sausagemeat, bulk pork sausage]
+  sorts: [pork breakfast sausage, pork sausage meat, sausage meat, sausagemeat, bulk pork sausage, ground sausage]
   otherNames: [breakfast sausage, sausage, banger, snag]
   short: [sausage, meat]
   aisle: Meat & Seafood
@@ -1911,6 +1912,7 @@
 - name: chicken cutlet
   id: chicken-cutlet
   plural: chicken cutlets
+  spellings: [chicken breast cutlet]
   short: [chicken]
   aisle: Meat & Seafood
   forms: [boneless]
@@ -1932,6 +1934,21 @@
   fodmap: low
   each: 115 g
   sold: weight
+
+- name: turkey tenderloin
+  id: turkey-tenderloin
+  plural: turkey tenderloins
+  spellings: [turkey breast tenderloin]
+  short: [turkey]
+  aisle: Meat & Seafood
+  forms: [boneless]
+  classes: none
+  families: [turkey]
+  fodmap: low
+  each: 450 g
+  sold: weight
+  buy: Plain, not brined or marinated
+  buyVital: true
 
 - name: chicken neck
   id: chicken-neck
@@ -1972,7 +1989,7 @@
 - name: round steak
   id: round-steak
   plural: round steaks
-  sorts: [top round steak, eye of round steak]
+  sorts: [top round steak, eye of round steak, cube steaks, minute steaks]
   short: [steak, beef, meat]
   aisle: Meat & Seafood
   classes: none
@@ -2292,6 +2309,22 @@
   forms: [ground, cut]
   classes: [nightshade, mustard, celery]
   families: [beef]
+  hides: [black pepper, celery, chili, garlic, mustard, onion, paprika, pork]
+  fodmap: high
+  cup: 225 g
+  each: 65 g
+  sold: weight
+  buy: No sugar, dextrose, rusk, starch, soy or milk powder
+  buyVital: true
+
+- name: venison sausage
+  id: venison-sausage
+  plural: venison sausages
+  short: [sausage, meat]
+  aisle: Meat & Seafood
+  forms: [ground, cut]
+  classes: [nightshade, mustard, celery]
+  families: [venison]
   hides: [black pepper, celery, chili, garlic, mustard, onion, paprika, pork]
   fodmap: high
   cup: 225 g

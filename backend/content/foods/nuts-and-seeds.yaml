@@ -305,7 +305,7 @@
 
 - name: ground flaxseed
   id: ground-flaxseed
-  spellings: [flaxseed meal, ground flax, ground flax seeds, flax meal, ground linseed, flax seed meal]
+  spellings: [flaxseed meal, ground flax, ground flax seeds, flax meal, ground linseed, flax seed meal, flaxmeal]
   otherNames: [linseed, linseed meal]
   short: [flax, flaxseed]
   aisle: Nuts & Seeds
@@ -344,6 +344,7 @@
 
 - name: poppy seeds
   id: poppy-seeds
+  spellings: [poppyseeds]
   sorts: [white poppy seeds, black poppy seeds]
   short: [seeds]
   aisle: Nuts & Seeds

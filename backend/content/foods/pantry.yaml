@@ -50,7 +50,7 @@
 
 - name: almond milk
   id: almond-milk
-  spellings: [unsweetened almond milk]
+  spellings: [unsweetened almond milk, almondmilk]
   aisle: Canned & Jarred
   classes: [nut]
   families: [almonds]
@@ -342,9 +342,8 @@
 
 - name: Dijon mustard
   id: dijon-mustard
-  spellings: [mustard, Dijon-style mustard, French Dijon mustard]
+  spellings: [mustard, Dijon-style mustard, French Dijon mustard, Dijon]
   otherNames: [French mustard]
-  short: [Dijon]
   aisle: Canned & Jarred
   classes: [mustard]
   families: [mustard]
@@ -358,7 +357,7 @@
 
 - name: coarse mustard
   id: coarse-mustard
-  spellings: [stone-ground mustard, whole-grain mustard, wholegrain mustard, grainy mustard, whole-grain Dijon mustard, coarse-grain mustard, grain mustard, grainy Dijon mustard, grained mustard, coarse-grained mustard, Pommery mustard, coarse Dijon mustard, coarse-grained Dijon mustard, coarse-grain Dijon mustard, country-style Dijon mustard, country Dijon mustard, coarse-ground mustard, Meaux mustard]
+  spellings: [stone-ground mustard, whole-grain mustard, wholegrain mustard, grainy mustard, whole-grain Dijon mustard, coarse-grain mustard, grain mustard, grainy Dijon mustard, grained mustard, coarse-grained mustard, Pommery mustard, coarse Dijon mustard, coarse-grained Dijon mustard, coarse-grain Dijon mustard, country-style Dijon mustard, country Dijon mustard, coarse-ground mustard, Meaux mustard, stoneground mustard]
   otherNames: [seeded mustard]
   short: [mustard]
   aisle: Canned & Jarred
@@ -500,6 +499,7 @@
 - name: artichoke hearts
   id: artichoke-hearts
   plural: artichoke hearts
+  spellings: [canned artichokes]
   otherNames: [globe artichokes]
   short: [artichoke]
   aisle: Canned & Jarred
@@ -515,6 +515,7 @@
 - name: marinated artichoke hearts
   id: marinated-artichoke-hearts
   plural: marinated artichoke hearts
+  spellings: [marinated artichokes]
   short: [artichoke]
   aisle: Canned & Jarred
   classes: [nightshade]
@@ -808,6 +809,7 @@
 - name: fire-roasted tomatoes
   id: fire-roasted-tomatoes
   spellings: [fire-roasted diced tomatoes]
+  sorts: [fire-roasted crushed tomatoes]
   otherNames: [tinned tomatoes]
   short: [tomatoes]
   aisle: Canned & Jarred
@@ -914,6 +916,20 @@
 - name: Thai red curry paste
   id: thai-red-curry-paste
   spellings: [red curry paste]
+  short: [curry paste, paste]
+  aisle: Canned & Jarred
+  classes: [nightshade, shellfish, fish]
+  families: [chili]
+  hides: [coriander, crustaceans, cumin, fish, garlic, lemongrass, lime, onion, shallot, shrimp]
+  fodmap: high
+  cup: 250 g
+  staple: true
+  buy: No sugar, soy, peanuts or starch
+  buyVital: true
+
+- name: Thai yellow curry paste
+  id: thai-yellow-curry-paste
+  spellings: [yellow curry paste]
   short: [curry paste, paste]
   aisle: Canned & Jarred
   classes: [nightshade, shellfish, fish]

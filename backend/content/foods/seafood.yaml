@@ -113,7 +113,7 @@
 - name: tuna steak
   id: tuna-steak
   plural: tuna steaks
-  spellings: [fresh tuna, ahi tuna]
+  spellings: [fresh tuna, ahi tuna, raw tuna]
   sorts: [tuna loin]
   otherNames: [fish, yellowfin tuna]
   short: [tuna, fish, steak]

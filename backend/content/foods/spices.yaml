@@ -289,7 +289,7 @@
 
 - name: ground allspice
   id: ground-allspice
-  spellings: [allspice]
+  spellings: [allspice, all-spice]
   otherNames: [Jamaica pepper]
   aisle: Spices
   classes: none
@@ -448,7 +448,7 @@
   spellings: [coarse kosher salt, kosher sea salt]
   short: [salt]
   aisle: Spices
-  forms: [coarse]
+  forms: [coarse, fine]
   classes: none
   fodmap: low
   cup: 190 g

@@ -425,7 +425,7 @@
   id: russet-potato
   plural: russet potatoes
   spellings: [potato, baking potato, floury potato, Idaho potato, jacket potato, Idaho baking potato, starchy potato, mashing potato, Idaho russet potato]
-  sorts: [Maris Piper potatoes, King Edward potatoes, white potatoes]
+  sorts: [Maris Piper potatoes, King Edward potatoes]
   otherNames: [spud]
   short: [potato, russet]
   aisle: Produce
@@ -440,7 +440,7 @@
 - name: Yukon Gold potato
   id: yukon-gold-potato
   plural: Yukon Gold potatoes
-  spellings: [yellow potato, gold potato, yellow-fleshed potato]
+  spellings: [yellow potato, gold potato, yellow-fleshed potato, Yukon potato]
   sorts: [boiling potatoes, all-purpose potatoes, Yellow Finn potatoes]
   otherNames: [spud]
   short: [potato]
@@ -456,7 +456,7 @@
 - name: new potato
   id: new-potato
   plural: new potatoes
-  spellings: [baby potato, waxy new potato]
+  spellings: [baby potato, waxy new potato, baby white potato, petite potato]
   sorts: [Jersey Royal potatoes, salad potatoes, Anya potatoes, Charlotte potatoes, Jersey potatoes, Jersey Royals, Maris Peer potatoes]
   otherNames: [chat potato, waxy potato, spud]
   short: [potato]
@@ -480,6 +480,20 @@
   fodmapTypes: [oligosaccharides, polyols]
   cup: 140 g
   each: 1100 g
+  edible: 84%
+  sold: piece
+
+- name: honeynut squash
+  id: honeynut-squash
+  plural: honeynut squash
+  short: [squash]
+  aisle: Produce
+  classes: none
+  families: [squash]
+  fodmap: 45 g
+  fodmapTypes: [oligosaccharides, polyols]
+  cup: 140 g
+  each: 400 g
   edible: 84%
   sold: piece
 
@@ -1414,7 +1428,7 @@
 - name: pearl onion
   id: pearl-onion
   plural: pearl onions
-  spellings: [baby onion, button onion]
+  spellings: [baby onion, button onion, baby brown onion]
   sorts: [boiler onions, pickling onions, boiling onions]
   short: [onion]
   aisle: Produce
@@ -1545,7 +1559,7 @@
 - name: baby red potato
   id: baby-red-potato
   plural: baby red potatoes
-  spellings: [small red potato, red new potato, small red-skinned potato, red-skinned new potato, small Red Bliss potato, new red potato]
+  spellings: [small red potato, red new potato, small red-skinned potato, red-skinned new potato, small Red Bliss potato, new red potato, petite red potato]
   short: [potato]
   aisle: Produce
   classes: [nightshade]
@@ -1553,6 +1567,19 @@
   fodmap: low
   cup: 150 g
   each: 60 g
+  sold: weight
+
+- name: baby gold potato
+  id: baby-gold-potato
+  plural: baby gold potatoes
+  spellings: [baby yellow potato, baby Yukon Gold potato, baby Yukon potato, petite gold potato, petite Yukon Gold potato]
+  short: [potato]
+  aisle: Produce
+  classes: [nightshade]
+  families: [potato]
+  fodmap: low
+  cup: 150 g
+  each: 50 g
   sold: weight
 
 - name: fingerling potato
@@ -1833,7 +1860,7 @@
 
 - name: leaf lettuce
   id: leaf-lettuce
-  spellings: [loose-leaf lettuce]
+  spellings: [loose-leaf lettuce, greenleaf lettuce]
   sorts: [green leaf lettuce, red leaf lettuce, oak-leaf lettuce, lollo rossa lettuce, lollo rosso lettuce, lollo rosso]
   short: [lettuce]
   aisle: Produce
@@ -1963,6 +1990,18 @@
   families: [cauliflower]
   fodmap: high
   cup: 110 g
+  sold: bag of 12 oz
+  soldMetric: bag of 400 g
+
+- name: frozen cauliflower
+  id: frozen-cauliflower
+  spellings: [frozen cauliflower florets]
+  short: [cauliflower]
+  aisle: Frozen
+  classes: none
+  families: [cauliflower]
+  fodmap: high
+  cup: 132 g
   sold: bag of 12 oz
   soldMetric: bag of 400 g
 
@@ -2811,6 +2850,19 @@
   fodmap: low
   cup: 150 g
   each: 150 g
+  edible: 90%
+  sold: weight
+
+- name: white potato
+  id: white-potato
+  plural: white potatoes
+  short: [potato]
+  aisle: Produce
+  classes: [nightshade]
+  families: [potato]
+  fodmap: low
+  cup: 150 g
+  each: 210 g
   edible: 90%
   sold: weight
 

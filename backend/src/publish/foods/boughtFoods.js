@@ -24,7 +24,7 @@ const SWEETS = wordList(`
   pudding, custard, mousse, flan, trifle, tiramisu, sorbet, sherbet, popsicle, whipped topping,
   milkshake, eggnog, latte, cappuccino, lemonade, limeade, soda pop, tonic water, cordial, liqueur,
   amaretto, frangelico, triple sec, cointreau, grand marnier, kahlua, baileys,
-  vermouth, campari, pernod, drambuie, limoncello,
+  vermouth, campari, pernod, drambuie, limoncello, sambuca, aperol, advocaat, mixed peel,
   trail mix, coconut milk powder, protein powder, protein bar, energy bar, sweet pickle,
   bread and butter pickle, pickled ginger, nougatine, torrone, turron, dacquoise, chantilly, froyo,
   soft serve, apple butter, mincemeat, fruit cocktail, juice cocktail, imitation vanilla, coke,
@@ -45,7 +45,7 @@ const SAUCES = [
     green goddess, pesto, gado gado, kewpie, hellmann's, maggi, canned chili, gravy, roux, satay,
     sriracha, chili crisp, tonkatsu, katsu, nuoc cham, mornay, chipotle in adobo, coleslaw,
     bouillon, stock cube, stock powder, condensed soup, canned soup, taco seasoning,
-    fajita seasoning, chili seasoning, seasoned salt, furikake, wasabi paste`),
+    fajita seasoning, chili seasoning, seasoned salt, seasoning salt, furikake, wasabi paste`),
 ];
 
 const FATS = wordList(

@@ -38,7 +38,10 @@ const FORMS = {
     words: "flavored, flavoured, any flavor, in sauce, in light sauce, with sauce",
     isDistinct: true,
   },
-  precooked: { words: "pre-cooked, ready-cooked, bought cooked, rotisserie", isDistinct: true },
+  precooked: {
+    words: "pre-cooked, ready-cooked, bought cooked, rotisserie",
+    isDistinct: true,
+  },
   raw: { words: "uncooked", never: ["precooked", "canned"] },
   ground: { words: "powder, powdered, granulated", never: ["fresh", "canned"] },
   whole: { words: "seed, stick, pod", never: ["ground"] },
@@ -50,7 +53,7 @@ const FORMS = {
   "bone-in": {
     words: `on the bone, with the bone, with bones, with skin and bone, bone left in, skin and bone on,
       bone and skin on, bone attached, bone on, not boned, with the skin and bone, with skin and ribs,
-      with ribs`,
+      with ribs, with wings`,
     never: ["boneless"],
   },
   boneless: { words: "boned, deboned, bone-out", never: ["bone-in"] },
@@ -94,10 +97,10 @@ const STATES_NO_FORM = [
   ),
   ...pairs(["dried"], wordList("well, thoroughly, on a, on paper, with a, with paper, in a")),
   ...pairs(wordList("well, thoroughly"), ["dried"]),
-  ...pairs(wordList("pat, patted, spin, spun, shaken, squeezed, wiped, wrung, blotted, very"), [
+  ...pairs(wordList("pat, patted, spin, spun, shaken, squeezed, wiped, wrung, blotted, very, as"), [
     "dry",
   ]),
-  ...pairs(["dry"], wordList("roasted, toasted, fried, packed, aged, sea scallop")),
+  ...pairs(["dry"], wordList("roasted, toasted, fried, pack, packed, pint, aged, sea scallop")),
   ...pairs(wordList("fresh, freshly, stone"), ["ground"]),
   ...pairs(wordList("peeled, sliced, cubed, diced"), ["and frozen"]),
   ...pairs(["not", "never"], [...Object.keys(FORMS), "light", "lite", "thawed", "in vinegar"]),

@@ -36,8 +36,9 @@ function traceIn(words, count = 1) {
   const lead = words.slice(0, words.findLastIndex(({ kind }) => kind === "trace") + 1);
   if (lead.length === 0) return null;
   const said = [...ofKind(lead, "size", "trace"), ...ofKind(words, "piece").filter(isPlural)];
-  const number =
-    said[0].word === "several" ? [] : (COUNTS[count - 1] ?? (count > 1 ? "many" : "a"));
+  const [trace] = ofKind(lead, "trace");
+  const isUncounted = trace.word === "several" || (count === 1 && isPlural(trace));
+  const number = isUncounted ? [] : (COUNTS[count - 1] ?? (count > 1 ? "many" : "a"));
   return { lead, text: [number, said.map(({ typed }) => typed)].flat().join(" ") };
 }
 

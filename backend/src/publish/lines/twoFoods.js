@@ -4,12 +4,13 @@ import { plainLine } from "./words/plainLine.js";
 import { readPart } from "./readPart.js";
 
 const AND = /,? (?:and|&|\+) |, /i;
+const AND_IN_BRACKETS = / ?\((and [^()]*)\)$/i;
 const SHARED_AMOUNT = /^(.*?\S) each:? (?:of )?(.*)/i;
 const SHARED_NOTE = /^(.+?)((?:,? \(|,? (?:to|for|as|if|optional)\b).*)?$/i;
 
 /** The lines that a line of several foods stands for, if each of them can be read. */
 export function linesOfEachFood(typed, foods) {
-  const line = plainLine(typed);
+  const line = plainLine(typed).replace(AND_IN_BRACKETS, " $1");
   const [, amount = "", list = line] = line.match(SHARED_AMOUNT) ?? [];
   // "1 tsp salt and pepper" does not say how much there is of each.
   if (!amount && takeOpeningAmount(line).quantities[0]?.unit) return null;

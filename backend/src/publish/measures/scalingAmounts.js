@@ -17,6 +17,8 @@ const FIXED_NUMBERS = [
   String.raw`(?:\b(?:steps?|day|aged?|pH(?: [a-z]+){0,4}) |#)${FIGURES}`,
   String.raw`\b(?:(?:child|children|kids|toddlers|babies|those|anyone) (?:under|over)|(?:young|old)er than) \d+`,
   String.raw`(?:\d+/\d+|${FIGURES})[- ]count|\d+-(?:cup|hole) (?:\S+ )?muffin`,
+  // Part of a name.
+  String.raw`\bWhole ?30\b`,
   // A share of something, or of the way: "⅔ of the batter", "3/4 full".
   String.raw`(?<![\d] ?)(?:[¼-¾⅐-⅞]|\d/\d) (?:of (?:the|it|them|this)|the|full|way)\b`,
   String.raw`${FIGURES} (?:batches|additions|layers|sides|forks)\b|\bin \d parts\b|${FIGURES}[- ]${MEASURE}[- ]sized?\b|\b(?:gas(?: mark)?|speed|notes?) \d`,

@@ -31,7 +31,7 @@ const OTHER_SUGARS = pairs(wordList("refined, cane, white, processed"), ["sugar"
 
 const MAY_CLAIM = /free|less\b|safe|allerg|\b(non?|zero|neither|without|sans|minus|any)\b/i;
 const DENIES =
-  /\b(no|not|non|never|to (make|keep) (it|this|them))[ -](an? |for |suitable for )?$|n['’]t $/i;
+  /\b(no|not|non|never|(omit|skip)( it)?( if)?|to (make|keep) (it|this|them))[ -](an? |for |suitable for )?$|n['’]t $/i;
 const IS_AN_OFFER = /^[ -](option|version|swap|alternative|substitute|if|when|with the swap)s?\b/i;
 const SUITS_ALLERGY = /^(-safe|[ -]allerg\w+[ -](safe|friendly))/i;
 

@@ -39,6 +39,8 @@ const DESCRIPTIONS = [
   ...wordList("size of ~peas~, size of a ~pea~, size of a ~walnut~, the ~grain~ runs"),
   ...pairs(marked("roes"), wordList("removed, discarded")),
   "~wafer~ thin",
+  ...pairs(marked("sugar, dairy, gluten, grain, soy"), ["free"]),
+  ...wordList("no ~sugar~ added, no added ~sugar~, not ~pie~ filling, not pumpkin ~pie~ filling"),
   ...pairs(["~sushi~"], wordList("grade, quality")),
   ...pairs(wordList("fine, coarse"), ["~grain~ salt", "~grain~ sea salt"]),
   ...pairs(wordList("cut into, cut into thick, cut into thin"), marked("chips, fries")),

@@ -14,7 +14,10 @@ const AMOUNT_COMES_FIRST = "Start the line with its amount: '2 large onions'.";
 const LEAST_PIECES_IN_A_PACK = 12;
 const KITCHEN_UNITS = ["cup", "tbsp", "tsp"];
 const IS_AN_AMOUNT = /^(a )?(small |large )?(bunch|head)$/i;
+const IS_OF_ONE_SHARE = /^(per (?!recipe|package|your|the|taste)|for (each|every) )/i;
 const IS_SLICED = /^(thick|slice|round|coin|disc)$/;
+
+const isOtherPackSize = ({ word }) => /^(small|mini|miniature|tiny|large|big)$/.test(word);
 
 const times = (count, quantities) => quantities.map((each) => ({ ...each, qty: each.qty * count }));
 
@@ -79,7 +82,7 @@ function counted(count, word, line) {
   const isOfPack = ({ isEach, quantities: [size] }) =>
     isEach && size && baseOf(size) > LEAST_PIECES_IN_A_PACK * food.each;
   const hasOwnSize = word
-    ? word.kind === "pack" && restatements.length > 0
+    ? word.kind === "pack" && (restatements.length > 0 || line.words.some(isOtherPackSize))
     : restatements.some(isOfPack);
   // An inch is only a rough guide to an amount that the author also gives.
   if (word?.word === "inch" && totals.length > 0) return bothSystems(totals, food);
@@ -98,6 +101,9 @@ function counted(count, word, line) {
 export function lineAmount(line) {
   const { quantities, words, restatements, food } = line;
   const [first] = quantities;
+  const share = first && line.clauses.find((clause) => IS_OF_ONE_SHARE.test(clause));
+  if (share) return { problem: `This amount is '${share}'. Give the amount for the whole recipe.` };
+
   const totals = restatements.filter(({ isEach }) => !isEach).flatMap((each) => each.quantities);
   if (first?.unit && first.unit !== "inch") {
     const sizes = restatements.filter(({ isEach }) => isEach);

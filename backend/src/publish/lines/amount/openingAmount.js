@@ -19,7 +19,7 @@ const UNCLEAR_OPENINGS = [
     COUNT_AND_SIZE,
   ],
   [
-    /^1 (?:[¼-¾]|\d\/\d)-(?!in)\p{L}+(?=\.? (?:pack|can|tin|jar|bag|box|container|envelope|bunch|head))/u,
+    /^1 (?:[¼-¾]|\d\/\d)(?:-(?!in)\p{L}+(?=\.? (?:pack|can|tin|jar|bag|box|container|envelope|bunch|head))| (?:ounce|oz)(?=\.? (?:package|packet|envelope)))/u,
     COUNT_AND_SIZE,
   ],
   [

@@ -25,10 +25,10 @@ const FAR_SIZES = wordList(`
 const LEAST_GRAMS_IN_ALL = 20;
 
 const IS_CUT =
-  /\b(cut|diced?|slice[ds]|chopped|cube[ds]|(piece|chunk|round|wedge|strip|ring|stick|coin|length)s|trimmed)\b/i;
+  /\b(cut|grated|shredded|diced?|slice[ds]|chopped|cube[ds]|(piece|chunk|round|wedge|strip|ring|stick|coin|length)s|trimmed)\b/i;
 const ANY_LENGTH = pattern(LENGTH);
 const HALF_AN_INCH_OR_MORE = /(?:[½¾]|1\/2|3\/4|(?<![\d/])\d)[- ]inch/i;
-const UNDER_HALF_AN_INCH = /(?<!\d ?)(?:[¼⅓⅛]|1\/[348])[- ]inch/i;
+const UNLIKE_A_CHOP = /(?<!\d ?)(?:[¼⅓⅛]|1\/[348])[- ]inch|(?<![\d/])[23][- ]inch(?:es)?[- ]thick/i;
 
 function farWordIn(said, food) {
   if (isMeat(food) && food.plural && /thin(ly)? sliced/.test(said)) return "thinly sliced";
@@ -39,7 +39,7 @@ function farWordIn(said, food) {
 /** The table knows no lengths. It weighs thin slices, and chops of about an inch. */
 function farLengthIn(said, unit, food) {
   const lengths = isMeat(food)
-    ? { slice: ANY_LENGTH, whole: UNDER_HALF_AN_INCH }
+    ? { slice: ANY_LENGTH, whole: UNLIKE_A_CHOP }
     : isProduce(food) && { slice: HALF_AN_INCH_OR_MORE, whole: ANY_LENGTH, head: ANY_LENGTH };
   return lengths[unit ?? "whole"]?.exec(said)?.[0];
 }
@@ -58,9 +58,12 @@ export function pieceSize(amount, { food, typedName, words, clauses, totals }) {
   if (byVolume && isFarApart(byVolume, usual)) return { gramsEach: byVolume };
 
   const before = words.map(({ word }) => word).join(" ");
-  // After "sliced", a size is that of the slices.
-  const cut = clauses.findIndex((clause) => IS_CUT.test(clause));
-  const uncut = cut < 0 ? clauses : clauses.slice(0, cut);
+  // After "sliced", a size is that of the slices. But it is the butcher who cuts a chop thick.
+  const notes = clauses.map((clause) =>
+    isMeat(food) ? clause.replace(/^cut (?=[\d¼-¾].* thick$)/i, "") : clause,
+  );
+  const cut = notes.findIndex((clause) => IS_CUT.test(clause));
+  const uncut = cut < 0 ? notes : notes.slice(0, cut);
   const said = [before, ...uncut.filter(isDescription)].join();
   const inFull = [said, typedName, ...uncut.filter((clause) => /^with /i.test(clause))].join();
   const far =

@@ -6,6 +6,7 @@ import { isMeat, isProduce } from "../words/foodTests.js";
 import { weightOfEach } from "./pieceNotes.js";
 
 const CLEARLY_NEARER = 1.5;
+const MOST_TIMES_USUAL = 5;
 const FAR_OFF = { ratio: 2, gramsInAll: 25 };
 const READY_SIZE_NOTE = /^[^/]* (oz|lb) each$/;
 
@@ -48,6 +49,14 @@ export function statedWeight(restatements, { qty, unit = null }, food) {
     return isWorthAsking ? { problem: eachOrTotalQuestion(weighed) } : { gramsEach: stated / qty };
   }
   const grams = stated / (isEach ? 1 : qty);
+  if (
+    isProduce(food) &&
+    qty > 1 &&
+    grams > MOST_TIMES_USUAL * usual &&
+    !isFarApart(grams / qty, usual)
+  ) {
+    return { problem: `'${clause}' is very heavy for one ${food.name}. Give the total weight.` };
+  }
   const note = READY_SIZE_NOTE.test(clause) ? clause : weightOfEach(grams);
   return { quantities, isEach, note, gramsEach: grams, isFarOff: isFar(grams, usual, qty) };
 }

@@ -1,18 +1,26 @@
 // Clauses that say a line's amount again: "(240 ml)", "(about 2 medium carrots)", "6 oz each".
 // As part of a note, most would be wrong at other sizes.
+import { anyOf } from "@arrowroot/recipe-rules/diet/wordList";
 import { NUMBER_WORD, numberValue } from "@arrowroot/recipe-rules/numbers";
-import { phraseKey } from "@arrowroot/recipe-rules/phrases";
+import { hasPhrase, phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { canHaveForm, formsIn } from "../../foods/forms.js";
+import { AUTHOR_USES } from "../words/clauseKinds.js";
 import { pattern } from "../words/linePatterns.js";
 import { isCan, takeWords } from "../words/lineWords.js";
 import { takeQuantities } from "./quantities.js";
 
-const LEAD =
-  /^(?:(?:this is|(?:juice|zest) (?:of|from)|each|from|for|(?:enough )?to (?:make|give|yield)|makes|yielding|at least|minimum|totall?ing|weigh[a-z]*|total(?: weight)?|about|approximately|approx\.?|around|roughly|(?:an? )?(?:scant|generous|good|heaping)) |~ ?)*/i;
+const LEADING_WORDS = anyOf(String.raw`
+  or, this is, (?:juice|zest) (?:of|from), each, from, for, (?:enough )?to (?:make|give|yield), makes,
+  yielding, at least, minimum, totall?ing, weigh[a-z]*, total(?: weight)?, about, approximately,
+  approx\.?, around, roughly, (?:an? )?(?:scant|generous|good|heaping)`);
+const LEAD = pattern(`^(?:(?:${AUTHOR_USES}|${LEADING_WORDS}) |~ ?)*`);
 const ENDING =
   /(?:^| )(?:each|apiece|per (?:portion|piece|fillet|steak)|(?:in )?(?:total(?: weight)?|weight)|in all|worth)$/i;
 const EACH = /\b(each|apiece|per)\b|-(ounce|pound)$/i;
 const TOTAL = /\b(total|in all)\b/i;
+// "1 large or 2 small", "1 lemon yields ~2 tbsp"
+const BETWEEN_AMOUNTS = / (?:or|yields?) (?=~?[\d¼-¾⅐-⅞])/i;
+const TURNS_TO_ANOTHER = /\bor$|^or .*[\d¼-¾]|^and for /i;
 const PARTS = { half: 2, third: 3, quarter: 4, fourth: 4 };
 
 /** "One-half pound", "two and three-quarter pounds" and "a pound", in figures. */
@@ -23,8 +31,10 @@ const IN_FIGURES = [
     ),
     (_, some, part) => `${numberValue(some) || 1}/${PARTS[part.toLowerCase()]}`,
   ],
+  // A range counts by its upper end.
+  [/^[\d.]+ (?:ounces?|oz\.?) to (?=[\d ¼-¾/]+ (?:pound|lb))/i, ""],
   [/^half an? (?=pound|ounce)/i, "1/2 "],
-  [/^an? (?=pound|ounce)/i, "1 "],
+  [/^an? (?=pound|ounce|tablespoon|teaspoon|cup)/i, "1 "],
   [pattern(String.raw`^${NUMBER_WORD}\b`), numberValue],
 ];
 
@@ -45,11 +55,15 @@ function isAbout(food, text) {
   );
 }
 
-/**
- * The clause as `{clause, quantities, isEach, isTotal}`, or null if it says more than an amount.
- * Only the weights and volumes of the food itself are among its Quantities.
- */
-export function restatementIn(clause, food, isWeighed = false) {
+/** "Or 2 small" only says the amount again. "Or 3 red radishes" and "1 tsp, or 2 tsp" are choices. */
+function isChoice({ unit }, text, line) {
+  const { rest } = takeWords(text, ({ kind }) => ["size", "piece", "work"].includes(kind));
+  const isSameFood = ["", "ones", ...line.food.names].map(phraseKey).includes(phraseKey(rest));
+  return !isSameFood || (unit ? unit === line.unit : text === "");
+}
+
+function oneAmountIn(clause, line) {
+  const { food } = line;
   const [lead] = clause.match(LEAD);
   const text = IN_FIGURES.reduce(
     (each, rule) => each.replace(...rule),
@@ -61,14 +75,15 @@ export function restatementIn(clause, food, isWeighed = false) {
     !first ||
     first.unit === "inch" ||
     !quantities.every(({ qty }) => qty > 0) ||
-    !isAbout(food, rest)
+    !isAbout(food, rest) ||
+    (/^or /i.test(lead) && isChoice(first, rest, line))
   )
     return null;
   // A bare count may be a grade or a part: "shrimp (16/20)", "10 sage leaves, 2 chopped".
   const afterWork = takeWords(rest, ({ kind }) => ["work", "manner"].includes(kind)).rest;
   const isBare = ["", "whole"].includes(afterWork);
   const isHowMany =
-    isWeighed && !/shrimp|scallop/.test(food.idWords) && ["", "whole"].includes(rest);
+    line.unit && !/shrimp|scallop/.test(food.idWords) && ["", "whole"].includes(rest);
   if (!first.unit && !lead && isBare && !isHowMany) return null;
   const isOfJuice = /juice|zest/i.test(rest) && Boolean(food.plural);
   const isRough = lead.replace(EACH, "").trim() !== "";
@@ -83,12 +98,29 @@ export function restatementIn(clause, food, isWeighed = false) {
   };
 }
 
-/** The restatements among the clauses. Any after "or 2 leeks" are about the leeks. */
-export function restatementsIn(clauses, food, isWeighed) {
-  const other = clauses.findIndex((clause) => /\bor$|^or .*[\d¼-¾]|^and for /i.test(clause));
-  const found = (other < 0 ? clauses : clauses.slice(0, other)).flatMap(
-    (clause) => restatementIn(clause, food, isWeighed) ?? [],
-  );
+function severalAmountsIn(clause, line) {
+  const parts = clause.split(BETWEEN_AMOUNTS);
+  const isAllAmounts = parts.length > 1 && parts.every((part) => oneAmountIn(part, line));
+  return isAllAmounts ? { clause, quantities: [], isEach: false, isTotal: false } : null;
+}
+
+/**
+ * A clause of a line of `{food, unit}` as `{clause, quantities, isEach, isTotal}`, or null if it says
+ * more than an amount. Only the weights and volumes of the food itself are among its Quantities.
+ */
+export const restatementIn = (clause, line) =>
+  oneAmountIn(clause, line) ?? severalAmountsIn(clause, line);
+
+/** Clauses after "or 2 leeks" are about the leeks, and "or 2 large, ripe mangoes" runs past a comma. */
+function ownClauses(clauses, { idWords }) {
+  const other = clauses.findIndex((clause) => TURNS_TO_ANOTHER.test(clause));
+  if (other < 0) return clauses;
+  const runsOn = hasPhrase(clauses.slice(other + 1).join(), idWords.split(" ").at(-1));
+  return clauses.slice(0, runsOn ? other : other + 1);
+}
+
+export function restatementsIn(clauses, line) {
+  const found = ownClauses(clauses, line.food).flatMap((each) => restatementIn(each, line) ?? []);
   // After "juice of 2 lemons", a weight is that of the juice.
   const isOfPart = (each) =>
     clauses

@@ -14,7 +14,7 @@ const SAME_AS = {
   blanched: "skinless, skinned",
   green: "unripe",
   hot: "spicy, strong",
-  mixed: "assorted, multicolored",
+  mixed: "assorted, multicolored, multicolor, tri-color",
   toasted: "roasted",
 };
 const TABLE_WORDS = new Map(
@@ -33,7 +33,8 @@ const isSize = (clause) => /^(about )?[\d¼-¾]/i.test(clause) && formsIn(clause
 
 function qualifiersInNote(clauses) {
   const first = clauses.find((clause) => !isSize(clause)) ?? "";
-  const opening = !/\b(if|will)\b/i.test(first) && formsIn(first).find(({ start }) => start === 0);
+  const isUnsure = /\b(if|will)\b/i.test(first) || clauses.includes("if frozen");
+  const opening = !isUnsure && formsIn(first).find(({ start }) => start === 0);
   const isList = clauses.some((clause) => OFFERS_CHOICE.test(clause));
   // Later in a note, a form may as well be the cook's work: "rinsed, dried".
   const whole = clauses.filter((clause, index) => index === 0 || !(isList || isCooksWork(clause)));

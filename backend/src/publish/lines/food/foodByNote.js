@@ -9,7 +9,7 @@ import { sortsInNote } from "./sortsInNote.js";
 import { oneFoodQuestion } from "./unknownFood.js";
 
 const ASKS_FOR_A_MIX =
-  /^(?!(?:or|for|to|mixed with) ).*\b(mix|mixed|mixture|assorted|assortment|combination)\b/i;
+  /^(?!(?:or|for|to|mixed with) ).*\b(mix|mixed|mixture|assorted|assortment|combination|(multi|tri).?colou?r(ed)?|(different|various) colou?rs)\b/i;
 const GOES_WITHOUT_SAYING = ["whole", "fresh", "fillet", "bulb", "bone", "homemade"];
 
 const nounOf = (name) => stemsOf(name).at(-1);
@@ -55,7 +55,9 @@ export function foodByNote(line, foods) {
   const isList = sorts.length > 1 || items.some(({ item, clause }) => item !== clause);
   const isNarrower =
     !isList && named[0].isExact && isBareNoun(typedName) && sorts[0].aisle === food.aisle;
-  const coversThem = sorts.includes(food) || (isMixture(food) && !isNarrower);
+  // "Cabbage, red and green" is two foods.
+  const namesSeveral = sorts[1] && named.some(({ clause }) => /\band\b/.test(clause)) && !isChoice;
+  const coversThem = (sorts.includes(food) && !namesSeveral) || (isMixture(food) && !isNarrower);
   const matters = isTablesChoice(line, sorts) || named.every((each) => isUnlike(each, line));
   const addsToFlags = !isChoice && sorts.some((sort) => isStricter(sort, food));
   if (coversThem ? !addsToFlags : !matters) return { food, isList };

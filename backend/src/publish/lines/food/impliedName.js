@@ -10,7 +10,9 @@ const MOST_SPOONED_METRIC = 5;
 /** What the rest of a line says about a bare name such as "thyme". */
 export function cluesIn({ quantities, clauses }, words) {
   const [first] = quantities;
-  const text = [...words.map(({ typed }) => typed), ...clauses].join(" ");
+  // What follows ", or" is said of another food.
+  const [note] = clauses.join(", ").split(/, or /i);
+  const text = [...words.map(({ typed }) => typed), note].join(" ");
   const pieces = ofKind(words, "piece", "vague");
   const traces = ofKind(words, "trace").filter(({ word }) => !["few", "several"].includes(word));
   const isTrace = traces.length > 0 && pieces.length === 0;

@@ -1,13 +1,14 @@
 // What follows a food's name is no note if it goes on to list other foods.
 import { unique } from "@arrowroot/recipe-rules/collections";
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
+import { hasPhrase } from "@arrowroot/recipe-rules/phrases";
+import { restatementIn } from "../amount/restatements.js";
 import { GIVES_EXAMPLE, itemsOf } from "../words/clauseKinds.js";
 import { withoutBrackets } from "../words/clauses.js";
-import { findFoodName } from "./foodName.js";
 import { isMixture } from "../words/foodTests.js";
 import { pattern } from "../words/linePatterns.js";
 import { takeWords } from "../words/lineWords.js";
-import { restatementIn } from "../amount/restatements.js";
+import { findFoodName } from "./foodName.js";
 import { oneFoodQuestion } from "./unknownFood.js";
 
 const ENDS_A_LIST = /(?:^| )(?:and\/)?or (?:[\p{L}-]+ ){1,2}(\p{L}+)$/iu;
@@ -18,20 +19,23 @@ const PARTS = wordList(`
 const IS_ABOUT_ITS_PARTS = pattern(String.raw`^(?:${PARTS.join("|")})s?\b`);
 const TELLS_OF_WORK =
   /^(\w+ly )?(\w+ed|made|including|remove)\b(?! (black|white|pepper))|(?<!combin|mix)ed$|\b(only|intact|left|aside|cut|removed|reserved|discarded|attached|separate)\b/i;
+const THREE_NOUNS = /^[^,]+, (\p{L}+),? and ([\p{L} ]+)(?:$|,)/u;
 const RUNS_ON = /,.* (?!(?:for|the|from|with|in|or|of|see|use|a) )\p{Ll}+ (\p{Lu}[^,]*)/u;
 
 const opensWith = (text, ...kinds) => kinds.includes(takeWords(text).words[0]?.kind);
 
+const beforeExamples = (text) => withoutBrackets(text).split(GIVES_EXAMPLE)[0];
+
 function foodIn(words, foods) {
   const naming =
     takeWords(words).rest && findFoodName(words, { quantities: [], clauses: [] }, foods);
-  const names = naming ? [naming.name] : [`fresh ${words}`, `whole ${words}`];
+  const names = naming ? [naming.name] : [words, `fresh ${words}`, `whole ${words}`];
   return names.map(foods.named).find(Boolean);
 }
 
 /** "White fish (cod or hake)" gives examples, but "lemons (limes)" is a second food. */
 function foodAfterName({ food, clauses, text }, foods) {
-  const clause = clauses.find((each) => !restatementIn(each, food));
+  const clause = clauses.find((each) => !restatementIn(each, { food }));
   const second = clause && !/^or /i.test(clause) && foodIn(itemsOf(clause)[0] ?? "", foods);
   const isKin = food.families[0] && `${food.families}` === `${second?.families}`;
   const isExample = text.includes(`(${clause}`) && (isKin || isMixture(food));
@@ -52,14 +56,35 @@ function listOfFoods({ food, clauses, text }, foods) {
       (clause) => !opensWith(clause, "work") && !/^(for|to|plus|with|in|from|if)\b/i.test(clause),
     )
     .flatMap(itemsOf)
+    .map((item) => item.replace(/^(?:juice|zest) of .* /i, ""))
     .filter((item) => !isOwn(item))
     .map((item) => foodIn(item, foods) ?? (foods.goingBy(item)[0] && { name: item }));
   return [food, ...others];
 }
 
+/** "Liver, lungs and heart" is a list, although the table knows only its first food. */
+function listOfUnknowns({ food, text }) {
+  const [, ...items] = beforeExamples(text).match(THREE_NOUNS) ?? [];
+  const isNoun = (item) =>
+    takeWords(item).words.length === 0 &&
+    !IS_ABOUT_ITS_PARTS.test(item) &&
+    !TELLS_OF_WORK.test(item);
+  return items.every(isNoun) ? [food, ...items.map((name) => ({ name }))] : [];
+}
+
+/** "Chicken, plus salt" would leave the salt off the list. "Lemon juice, plus wedges" is one fruit. */
+function foodAfterPlus({ food, clauses, typedName }, foods) {
+  const own = [...typedName.split(" "), ...food.short, ...food.families.slice(0, 1)];
+  const added = clauses
+    .flatMap((clause) => clause.match(/^(?:plus|\+) (.*)/i)?.[1].split(/ and /i) ?? [])
+    .filter((item) => !IS_ABOUT_ITS_PARTS.test(item) && !own.some((word) => hasPhrase(item, word)))
+    .map((item) => foodIn(item, foods));
+  return [food, ...added.filter((other) => !other?.neverBought)];
+}
+
 /** Two lines that ran together: "soda water, to top Mint sprig". */
 function runOnFood({ food, text }, foods) {
-  const [, second] = withoutBrackets(text).split(GIVES_EXAMPLE)[0].match(RUNS_ON) ?? [];
+  const [, second] = beforeExamples(text).match(RUNS_ON) ?? [];
   return [food, second && foodIn(second, foods)];
 }
 
@@ -103,6 +128,8 @@ export function otherFoodsQuestion(line, foods) {
     foodAfterName,
     listOfFoods,
     foodWithAnother,
+    foodAfterPlus,
+    listOfUnknowns,
     runOnFood,
   ]
     .map((listIn) => unique(listIn(line, foods).filter(Boolean)))

@@ -7,13 +7,24 @@ import { doubtAboutName } from "../unclear/unclearNames.js";
 import { OR, unknownFoodMessage } from "./unknownFood.js";
 
 const SAYS_BOUGHT =
-  /\b(bought|purchased|commercial|ready-made|bottle[ds]?|jarred|a jar|brand)\b|^(jars?|prepared|refrigerated|light|low-fat|nonfat|fat-free)$|\b(such as|like|preferably) \p{Lu}/u;
+  /\b(bought|purchased|commercial|ready-made|bottle[ds]?|jarred|a jar|brand)\b|^(jars?|favorite|prepared|refrigerated|light|low-fat|nonfat|fat-free)$|\b(such as|like|preferably) \p{Lu}/u;
+
+const FROM_ANOTHER_LINE =
+  /^(?:(?:reserved|drained|saved|taken) from|from (?:the (?:can|tin|jar)\w* of|the canned|.*\b(?:above|below)\b))/i;
 
 /** "Ketchup" is read as our own, so its line must not send the cook for a bottle. */
 function boughtMessage({ food, clauses }, { words }) {
   const said = [...words.map(({ word }) => word), ...clauses];
   const clause = isHomemade(food.name) && said.find((each) => SAYS_BOUGHT.test(each));
   return clause ? `Only ${food.name} is known to fit the diet. Remove '${clause}'.` : undefined;
+}
+
+/** The list would send the cook for a bottle of the juice that is already in their can. */
+function reusedMessage({ food, clauses }) {
+  const clause = !food.neverBought && clauses.find((each) => FROM_ANOTHER_LINE.test(each));
+  return clause
+    ? `'${clause}' suggests that another line gives this, so it would be bought twice. Remove the line and say it in a step, or remove the note.`
+    : undefined;
 }
 
 /** "Clarified butter or ghee" offers no choice. */
@@ -45,6 +56,7 @@ export function readFood(text, quantities, foods) {
   const problem =
     meant.problem ??
     boughtMessage(meant, naming) ??
+    reusedMessage(meant) ??
     doubtAboutName({ ...naming, ...meant, qty, unit, text });
   if (problem) return { unread, problem };
   const { typedName } = naming;

@@ -69,6 +69,10 @@ export const UNCLEAR_MEATS = [
     choices: "the cooked meat, or a weight of it raw",
   },
   {
+    when: (line) => isRawMeat(line.food) && mentions(line, /\bdeli\b/i),
+    choices: "the raw meat, or cooked slices",
+  },
+  {
     name: /^turkey breasts?$/i,
     when: (line) => mentions(line, /^(thinly )?sliced?$/i) && !mentions(line, /^(raw|uncooked)$/),
     choices: "roast turkey breast, as from a deli, or turkey cutlets",
@@ -82,6 +86,12 @@ export const UNCLEAR_MEATS = [
     name: /^bacon$/i,
     when: (line) => says(line.words, /^piece$/) && namesPack(line),
     choices: "raw bacon, or cooked bits, which usually hold sugar",
+  },
+  {
+    name: /bacon$/i,
+    when: (line) =>
+      line.food.id === "bacon" && mentions(line, /^chunk$|\bin (one|the|a|a single) piece\b/i),
+    choices: "slab bacon, or sliced bacon",
   },
   {
     name: /^roast turkey$/i,

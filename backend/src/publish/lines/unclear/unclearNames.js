@@ -12,12 +12,16 @@ const isMeasure = ({ kind }) => ["pack", "trace", "vague"].includes(kind);
 const isInBulk = ({ qty, unit }) => Boolean(unit) || qty >= MANY;
 
 /** "3 g peaches", "¾ chopped pecans" and "¼ cilantro leaves" are slips. */
-function isTooLittle({ food, qty, unit, words }) {
+function isTooLittle({ food, fullName, qty, unit, words }) {
   if (unit) return unit === "g" && qty < 5 && food.each > 50;
   const countsLeaves = words.length === 1 && words[0].typed === "leaves";
+  const countsBites =
+    food.each < 10 &&
+    /s$/i.test(fullName) &&
+    !words.some((word) => isMeasure(word) || word.kind === "piece");
   return (
     (food.aisle === "Nuts & Seeds" && qty <= 1 && !words.some(isMeasure)) ||
-    (countsLeaves && qty < 1)
+    ((countsLeaves || countsBites) && qty < 1)
   );
 }
 

@@ -31,6 +31,14 @@ export const UNCLEAR_PRODUCTS = [
     choices: "the fresh food, or one from a can or jar",
   },
   {
+    name: /^(pineapple|peach|pear|apricot|cherr)/i,
+    when: (line) =>
+      isProduce(line.food) &&
+      !mentions(line, /\b(fresh|ripe)\b/i) &&
+      mentions(line, /\b(reserv|sav|keep)\w* (the |its |their )?(juice|liquid|syrup)/i),
+    choices: "the fresh fruit, or a can of it",
+  },
+  {
     name: /^(plum )?tomato(es)?$/i,
     when: ({ unit, words, clauses, food }) =>
       isProduce(food) &&
@@ -52,6 +60,7 @@ export const UNCLEAR_PRODUCTS = [
       says(words, COOKED) &&
       (unit === undefined ||
         isPacked({ words }) ||
+        namesBrand({ clauses }) ||
         clauses.some((clause) => IS_ELSEWHERE.test(clause))),
     choices: "the raw food, or a dish, which must be listed as its foods",
   },
@@ -150,6 +159,7 @@ export const UNCLEAR_PRODUCTS = [
   {
     name: /^(baby )?artichokes?$/i,
     when: (line) =>
+      ((line.unit === undefined || line.unit === "cup") && !mentions(line, /\b(fresh|raw)\b/i)) ||
       mentions(line, /\b(drained|marinated|griddled|(char-?)?grilled|roasted|in (olive )?oil)\b/i),
     choices: "globe artichoke, or artichoke hearts from a jar",
   },

@@ -60,9 +60,10 @@ export const UNCLEAR_SEASONINGS = [
     choices: "Italian seasoning, or fresh herbs, each on its own line",
   },
   {
-    name: /^(allspice|cardamom|cumin|coriander)$/i,
+    name: /^(allspice|cardamom|cumin|coriander|nutmeg)$/i,
     when: (line) =>
-      isTakenAsDried(line) && mentions(line, /^(cracked|crushed)\b|\b(mill|grinder|mortar)\b/i),
+      isTakenAsDried(line) &&
+      mentions(line, /^(cracked|crushed)\b|\b(mill|grinder|mortar|for grating)\b/i),
     choices: "the ground spice or the whole one",
   },
   {

@@ -17,12 +17,17 @@ const IS_NO_DESCRIPTION = pattern(
   String.raw`^${OTHER_MATTER}\b|\b(?:${WORK}|(?!${NO_VERB}\b)\w+ed)\b`,
 );
 
-export const GIVES_EXAMPLE =
-  /\b(?:such as|like|preferably|ideally|e\.?g|i\.?e|also called|also known as)\b/i;
+export const AUTHOR_USES =
+  "(?:I|we) (?:just |usually )?(?:used?|like|love|prefer|recommend|had|got)(?: to use| using)?";
+
+export const GIVES_EXAMPLE = pattern(
+  String.raw`\b(?:${AUTHOR_USES}|such as|like|preferably|ideally|e\.?g|i\.?e|also called|also known as)\b`,
+);
+const OPENS_WITH_EXAMPLE = pattern(`^(?:such as|like|${AUTHOR_USES}) `);
 
 /** Whether a clause says what to buy, as "such as Fuji" and "very small" do. */
 export const isDescription = (clause) =>
-  /^(such as|like) /i.test(clause) || !IS_NO_DESCRIPTION.test(clause);
+  OPENS_WITH_EXAMPLE.test(clause) || !IS_NO_DESCRIPTION.test(clause);
 
 export const itemsOf = (clause) =>
   clause.split(/(?:^| )(?:and\/or|or|and|&) |(?<!\d)\//i).filter(Boolean);

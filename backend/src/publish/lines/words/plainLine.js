@@ -1,6 +1,7 @@
 // Authors have many ways to open a line. Each is turned into `amount unit food (size), note`.
 import { NUMBER, NUMBER_WORD, numberValue } from "@arrowroot/recipe-rules/numbers";
 import { FIGURES, LENGTH, LENGTHS, pattern, SIZE, SIZES, SPOON } from "./linePatterns.js";
+import { pastedLine } from "./pastedLine.js";
 import { SIZE_REWRITES } from "./sizeRewrites.js";
 
 const FULLNESS =
@@ -17,10 +18,8 @@ function asWholeFruit(_, firstPart, secondPart, fruit) {
 
 /** In order, each as `[what is typed, what it is read as]`. */
 const REWRITES = [
-  // What comes along when a line is copied from a web page.
-  [/^(?:[▢☐•·]|[-–] ) ?|[*†™®\p{Cf}]|\(\$[\d.]+\)/gu, ""],
   [/\(s\)/gi, "s"],
-  [/[ﬁﬂ]/g, (ligature) => ligature.normalize("NFKC")],
+
   [/\btbps\b/i, "tbsp"],
   [/\b(ounces?), weight\b/i, "$1"],
   [/\b(ounces?), fluid\b/i, "fluid $1"],
@@ -36,8 +35,12 @@ const REWRITES = [
   ],
   [/(?<=[\d¼-¾⅐-⅞])-to /g, " to "],
   [pattern(`(?<=[a-z]{2} )(${NUMBER}) ?([cm]m)/(${NUMBER}-inch)`), "$3 ($1 $2)"],
-  [/\b(80|85|90|93)\/(?:20|15|10|7)\b/, "$1% lean"],
-  [/\b\d\d% lean|\b\d-(?:bone|rib)(?= racks? )/i, "($&)"],
+  // Figures that are part of a name: "93/7 ground beef", "100% juice", "5 spice".
+  [/\b(?:(80)%?\/20|(85)%?\/15|(90)%?\/10|(93)%?\/7)\b%?(?: lean)?/g, "$1$2$3$4% lean"],
+  [/\b[7-9]\d%(?= ground )|(?<=\bground )[7-9]\d%(?! lean)/i, "$& lean"],
+  [/(?<=^[^,(]*)\b\d\d% lean|\b\d-(?:bone|rib)(?= racks? )/i, "($&)"],
+  [/(?<=^[^,(]* )100% (?:pure )?(?!cac|coc?oa|dark)/i, "pure "],
+  [/\b5[- ]spice/i, "five-spice"],
   [/\((\d)-(?:bone|rib)\)/i, "(with $1 ribs each)"],
   // "One 12 oz (350 g) jar", "(1 stick/4 oz)", "½ cup (1 stick) plus 2 tbsp"
   [pattern(String.raw`(?<=[^\d¼-¾⅐-⅞] |^\d |\()(${SIZE}) \((${SIZES})\)`), "$1/$2"],
@@ -57,11 +60,15 @@ const REWRITES = [
   ],
   [/(?<=\((?:about )?\d (?:quart|pound|lb)s?), (?=\d+ o)/i, " "],
   [/\bwhole garlic(?=,|$)/i, "head garlic"],
+  // "Salt – ½ tsp", "2 tbsp, plus ¼ cup oil"
+  [pattern(String.raw`^([\p{L} -]+?)(?: [-–]|:) (${FIGURES} ?${SPOON}|${SIZE})$`, "iu"), "$2 $1"],
+  [pattern(`^(${FIGURES} ${SPOON}),(?= plus )`), "$1"],
   // "Egg yolks 5 (90 g)"
   [/^((?:whole )?eggs?(?: yolks?| whites?)?(?: \([a-z]+\))?),? (\d+)(?= \(|$)/i, "$2 $1"],
   // Before a name, these can only be notes: "grated or chopped garlic", "egg-sized beets".
+  [/(?<=\b[a-z]{3,}ed) ?\/ ?(?=[a-z]{3,}ed\b)/i, " or "],
   [/(?<=^[^,(]* )(?:un)?([a-z]{3,}ed) or (?:un)?\1(?= [a-z])/i, "($&)"],
-  [/(?<=^[^,(]* [a-z]{3,}ed )or (?:[a-z]+ly )?[a-z]{3,}ed(?= [a-z])/i, "($&)"],
+  [/(?<=^[^,(]* (?:[a-z]{3,}ed, )?[a-z]{3,}ed )or (?:[a-z]+ly )?[a-z]{3,}ed(?= [a-z])/i, "($&)"],
   [/(?<=^[^,(]* )(?!thumb-|medium|bite)[a-z]+-sized?(?= [a-z])/i, "($&)"],
 
   // "Optional: chives"
@@ -70,6 +77,13 @@ const REWRITES = [
     (_, use, rest) => `${rest}, ${use.toLowerCase()}`,
   ],
   [/^accompaniment: (.+)/i, (_, rest) => (/ for /.test(rest) ? rest : `${rest}, for serving`)],
+  // "2 oz fresh juice from 2 limes"
+  [
+    pattern(
+      String.raw`(?<=(?:${SPOON}|${SIZE}\)?) ${CUT})(juice|zest) from ([^,(]* (lemon|lime|orange|grapefruit)s?)\b`,
+    ),
+    "$3 $1 (from $2)",
+  ],
   // "Juice of 3 limes"
   [
     pattern(
@@ -83,7 +97,7 @@ const REWRITES = [
   ],
   // "Yolks of 4 eggs", "2 eggs, whites only"
   [/^(?:the )?(yolk|white)s? (?:of|from) ([^,(]*egg)s?\b/i, "$2 $1s"],
-  [/\b(egg)s?(?:, | \()(yolk|white)s? only\)?/i, "$1 $2s"],
+  [/\b(egg)s?(?:, | \()(?:(?:just|use|only|the) )*(yolk|white)(?:s? only|s(?=$|\)))\)?/i, "$1 $2s"],
   [/(?<=fresh or frozen [^,]*, )(thawed|defrosted)(?! if)/i, "$1 if frozen"],
   // "1 cup leeks, green parts only"
   [
@@ -94,8 +108,10 @@ const REWRITES = [
   ],
   // "About half a lemon", "two eggs", "an onion"
   [/^(?:about|approximately|approx\.?|roughly|at least) |^~(?=\d)/i, ""],
-  [/^(?:a )?half (?!and |&)(?:a (?=teaspoon|tablespoon|cup|pound))?/i, "½ "],
-  [/^(?:a|one)[ -]quarter of /i, "¼ "],
+  [/^up to ([^,(]*[^,( ])/i, "$1, at most"],
+  [/^(?:a )?half (?!and |&)(?:a (?=teaspoon|tablespoon|cup|pound)|of (?:1|one) (?=[a-z]))?/i, "½ "],
+  [/^(?:(?:a|one)[ -])?quarter (?:of |(?=head|bunch))/i, "¼ "],
+  [/(?<=[¼⅛]|\b1\/[48])th\b/g, ""],
   [pattern(`^an? (?=(?:${FULLNESS}) ${NUMBER})`), ""],
   [/^a (?=(?:[¼-¾]|\d\/\d) (?!inch|pound|ounce))/i, ""],
   [pattern(`(?<=^|^\\S+ )${NUMBER_WORD}(?=-(?:inch|pound|ounce))`), numberValue],
@@ -114,7 +130,7 @@ const REWRITES = [
   // "12 little onions" are small, where "a little oil" is no amount.
   [pattern(`^(${NUMBER}(?: [^,]*(?:package|can|pound|cup)s?)?) little (?!gem|neck)`), "$1 small "],
   [/\bfat (?=garlic|clove|leek|pinch)/i, "large "],
-  [/\bfresh (?=black pepper\b)/i, "freshly ground "],
+  [/\bfresh (?=black pepper\b|pepper,? to taste)/i, "freshly ground "],
   // "Scant teaspoon", "1 tsp teaspoon"
   [pattern(`^((?:(?:${FULLNESS}) )?(?:cup|tablespoon|teaspoon) )`), "1 $1"],
   [/\b(tsp) teaspoons?\b|\b(tbsp) tablespoons?\b|\b(c) cups?\b/i, "$1$2$3"],
@@ -130,4 +146,7 @@ const REWRITES = [
 ];
 
 export const plainLine = (typed) =>
-  REWRITES.reduce((line, rule) => line.replace(...rule).trim(), typed).replace(/ +/g, " ");
+  REWRITES.reduce((line, rule) => line.replace(...rule).trim(), pastedLine(typed)).replace(
+    / +/g,
+    " ",
+  );

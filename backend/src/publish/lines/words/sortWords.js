@@ -43,8 +43,9 @@ export const ORIGINS = [
   ["yellowfin, albacore, ahi, bigeye, sockeye", named(/tuna|salmon/)],
   ["Himalayan, pink Himalayan, Himalayan pink, Celtic, gray, grey", named(/salt$/)],
   ["Italian", named(/^(plum|eggplant|fresh basil|red onion|mixed salad greens)/)],
+  ["Calabrian", named(/^chili paste$/)],
   ["Marcona", named(/almonds$/)],
-  ["Japanese", named(/^sansho pepper$/)],
+  ["Japanese", named(/^(sansho pepper|sweet potato)$/)],
   ["Spanish", named(/onion$/)],
   ["English, British", named(/spinach$|^(apple|pear|parsley|yellow onion)$/)],
   ["French", named(/^(radish|fresh tarragon)$/)],
@@ -54,7 +55,7 @@ export const ORIGINS = [
 
 export const VARIETIES = [
   [
-    "red, green, yellow, white, golden, gold, purple, pink, ruby, rainbow, multicolored, dark, pale",
+    "red, green, yellow, white, golden, gold, purple, pink, ruby, rainbow, multicolored, multicolor, tri-color, dark, pale",
     either(
       named(/\b(apple|pear|plum|peach|nectarine|fresh fig|grapes|\w*berries|cherries|watermelon)$/),
       named(/\b(pineapple|papaya|guava|dragon fruit|rhubarb|raisins|canned salmon)$|^grapefruit/),
@@ -70,6 +71,7 @@ export const VARIETIES = [
     ),
   ],
   ["black", named(/^(plum|mussels|(cherry )?tomato|sea bass fillet)$/)],
+  ["red", named(/^tomato salsa$/)],
   ["white, solid", named(/^canned tuna$/)],
   [
     "sweet",
@@ -83,7 +85,7 @@ export const VARIETIES = [
     either(isProduce, named(/\bmixed |^dried mushrooms$/)),
   ],
   [
-    `eating, cooking, dessert, baking, Bramley, Cox, Honeycrisp, Fuji, Gala, Braeburn, McIntosh,
+    `eating, cooking, dessert, baking, Bramley, Cox, Honeycrisp, Honey Crisp, Fuji, Gala, Braeburn, McIntosh,
     Golden Delicious, Pink Lady, Pippin, Red Delicious, Royal Gala, Macintosh, Cortland, Jonagold,
     Macoun, Jonathan, Rome, Empire, Winesap,
     Cox's Orange Pippin, Conference, Comice, Bartlett, Anjou, Williams, Seckel`,
@@ -96,7 +98,7 @@ export const VARIETIES = [
   ],
   ["vine, vine-ripened, beefsteak", named(/tomato$/)],
   ["Sungold, Sun Gold", named(/^cherry tomato$/)],
-  ["Meyer, Eureka, Valencia, Key", named(/^(lemon|orange|lime)\b/)],
+  ["Meyer, Eureka, Valencia, Key, Cara Cara", named(/^(lemon|orange|lime)\b/)],
   ["Bing, Victoria, freestone", named(/\b(cherries|plum|peach)$/)],
   ["Hass, Concord, Hachiya, Tuscan", named(/^(avocado|grapes|grape juice|persimmon|cantaloupe)$/)],
   [

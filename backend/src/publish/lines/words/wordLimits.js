@@ -41,6 +41,8 @@ export const ONLY_OF = [
     "cooked, boiled, simmered, steamed",
     either(not(isMeasured), isLiquid, isPrecooked, keepsItsWeight),
   ],
+  ["fried, scrambled", named(/egg$/)],
+  ["pulled", named(/^(cooked|roast) (chicken|turkey)/)],
   ["rare", named(/^roast (beef|lamb)$/)],
   ["brewed", named(/^brewed /)],
   ["cultured", named(/^(salted )?butter$|^ghee$/)],

@@ -13,7 +13,7 @@ export const WORDS = {
     miniature, slender, wafer-thin, slim, smallish, largish, longish, giant, huge, colossal,
     good-size, large-size, large-sized, small-size, small-sized, average-size, medium-small, skinny,
     wide, narrow, chunky, sturdy, petite, average, standard, individual, equal-sized, even-size,
-    fist-sized, decent-sized, regular-size, thickish, biggish, healthy, bite-size, bite-sized`,
+    fist-sized, decent-sized, regular-size, thickish, biggish, heavy, full, teeny, healthy, bite-size, bite-sized`,
   quality: `
     ripe, overripe, firm, soft, tender, crisp, young, baby, juicy, mild, hot, strong, cold, cool,
     ice, iced, ice-cold, warm, lukewarm, tepid, boiling, room-temperature, room-temp, lean,
@@ -44,7 +44,9 @@ export const WORDS = {
     locally grown, double-strength, purchased, nonfat, distilled, brewed, brined, rare,
     Grade A, Grade B, flat-cut, first-cut, cross-cut, crosscut, mild-flavored, alcohol-free, unhusked,
     no-salt, triple-washed, excellent, artisanal, beautiful, compact, farm-raised, pre-packed,
-    well-seasoned, choice, cultured, mild-tasting, well-marbled, nonalcoholic`,
+    well-seasoned, choice, cultured, mild-tasting, well-marbled, nonalcoholic, tail-off,
+    paleo-friendly, Whole30, Whole30-compliant, loose-packed, unprocessed, colorful, favorite,
+    homemade or store-bought, store-bought or homemade`,
   origin: wordsOf(ORIGINS),
   variety: wordsOf(VARIETIES),
   brand: `
@@ -65,7 +67,8 @@ export const WORDS = {
     dry-roasted, char-grilled, pulverized, nibbed, portioned, tied, rolled, spatchcocked, jointed,
     scored, pierced, husked, de-shelled, pre-sliced, julienne, julienne-cut, reconstituted,
     rehydrated, liquefied, topped and tailed, puréed, reduced, simmered, parboiled, pared,
-    matchstick-cut, wood-roasted, lengthwise, picked over, pre-shredded, presliced, matchstick`,
+    matchstick-cut, wood-roasted, lengthwise, picked over, pre-shredded, presliced, matchstick,
+    de-stemmed, pulled, fried, scrambled, ready-chopped`,
   // These are held against the forms that the food is sold in.
   form: `
     fresh, dried, dry, canned, tinned, jarred, bottled, oil-packed, frozen, thawed, pickled, smoked,
@@ -78,7 +81,7 @@ export const WORDS = {
     finely, thinly, thickly, roughly, coarsely, freshly, lightly, loosely, firmly, tightly,
     slightly, very, just, well, fully, deeply, extremely, densely, fairly, gently, carefully,
     thoroughly, evenly, diagonally, perfectly, barely, rather, moderately, partially, stiffly,
-    super, and, but`,
+    super, really, and, but`,
   piece: `
     clove, slice, sprig, stalk, bunch, head, sheet, drop, stick, rib, stem, spear, rasher, strip,
     bulb, leaf, pod, fillet, filet, link, cap, piece, chunk, cube, wedge, half, floret, ring, round,
@@ -91,9 +94,10 @@ export const WORDS = {
   // Too little to scale or to buy by.
   trace: `
     pinch, dash, splash, drizzle, sprinkle, sprinkling, squeeze, dusting, grating, grinding, grind,
-    shake, touch, twist, snip, grate, few, several, little, dribble, smidgen, plenty`,
+    shake, touch, twist, snip, grate, few, several, little, dribble, smidgen, plenty, swish, crack, dab`,
   vague: `
     handful, knob, thumb, thumb-size, thumb-sized, dollop, spoonful, scoop, glug, lug, couple,
-    glass, mug, ladle, ladleful, pat, shot, bundle, lot, wineglass, mugful, fistful, squidge, lump`,
-  filler: "of, a, an, the, some, unit",
+    glass, mug, ladle, ladleful, pat, shot, bundle, lot, wineglass, mugful, fistful, squidge, lump,
+    few tablespoons, few tbsp, few teaspoons, few cups`,
+  filler: "of, a, an, the, some, unit, your",
 };
