@@ -186,12 +186,22 @@ test("the server takes its settings, explains a busy port, and stops cleanly", a
   assert.deepEqual(await once(server, "exit"), [0, null]);
 });
 
-test("a cut link shows a browser a page that says what to do", async (t) => {
-  const { host } = await publishAndServe(t);
-  await host
+const openCutLink = (host) =>
+  host
     .get("/catalog/recipes/carrot-so")
     .set("Accept", "text/html,*/*;q=0.8")
     .expect("Content-Type", /html/)
     .expect("Cache-Control", "no-store")
     .expect(404, /The link may be cut short/);
+
+test("a cut link shows a browser what to do, in the look of a recipe's page", async (t) => {
+  const { host } = await publishAndServe(t);
+  const stylesOf = ({ text }) => text.match(/<style>.*?<\/style>/g);
+  const styles = stylesOf(await openCutLink(host));
+  const recipeStyles = stylesOf(await host.get("/catalog/recipes/carrot-soup.html").expect(200));
+  assert.deepEqual(styles, recipeStyles.slice(0, styles.length));
+});
+
+test("that page leads to the app, also while nothing is published", async (t) => {
+  await openCutLink(await serve(t, createDesk(t))).expect(/href="arrowroot:\/\/"/);
 });

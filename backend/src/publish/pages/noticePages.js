@@ -1,8 +1,8 @@
-// What a recipe's address shows when it cannot show the recipe. Neither makes any claim.
+// What a recipe's address shows when it cannot show the recipe. None makes any claim.
 import { framed } from "./frame.js";
 import { html } from "./html.js";
 
-const noticePage = ({ title, description, appPath }) =>
+export const noticePage = ({ title, description, appPath = "" }) =>
   framed({
     title,
     description,
@@ -18,7 +18,6 @@ export const retiredPage = () =>
   noticePage({
     title: "This recipe is no longer in the catalog",
     description: "If you kept a copy, don't rely on its badges. The app has today's recipes.",
-    appPath: "",
   });
 
 export const updatingPage = (id) =>
