@@ -77,6 +77,23 @@ test.describe(() => {
   });
 });
 
+test("a small phone shows two dishes, and keeps Fill my week in the menu", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  for (const recipe of [SOUP, CHICKEN]) {
+    await app.visit(recipe);
+    await app.press("Add to Queue");
+    await app.fromMenu("Pick a day", /^Today/);
+  }
+  await app.open("/queue");
+  await expect(app.queueRows.nth(1).getByText(/\d servings/)).toBeInViewport({ ratio: 1 });
+  await expect(app.button("Add all to shopping list")).toBeInViewport({ ratio: 1 });
+  await app.fromMenu("Queue menu", "Fill my week");
+  await expect(app.button("Add 6 dinners to the queue")).toBeVisible();
+});
+
 test("a row's menu does all that a swipe does", async ({ app }) => {
   await favoriteRemoveAndCook(app, ({ title }, name) => app.fromMenu(`Actions for ${title}`, name));
 });

@@ -12,12 +12,13 @@ import { selectShownEntries } from "../../store/plan/planSelectors";
 import { offerText } from "../shared/externalActions";
 import { useQueueing } from "../shared/plan/useQueueing";
 
-export default function QueueMenu({ days }) {
+export default function QueueMenu({ days, firstItem }) {
   const showMenu = useMenu();
   const { remove } = useQueueing();
   const entries = useSelector(selectShownEntries);
   const catalog = useSelector(selectCatalog);
-  if (entries.length === 0) return null;
+  const hasEntries = entries.length > 0;
+  if (!hasEntries && !firstItem) return null;
 
   function open() {
     const toTry = entries.filter(isToTry);
@@ -42,7 +43,7 @@ export default function QueueMenu({ days }) {
         : [clearing("Clear queue", Trash, entries, "Queue cleared")];
     showMenu({
       title: "Cooking Queue",
-      items: [share, ...clearings],
+      items: [firstItem, share, ...(hasEntries ? clearings : [])],
     });
   }
 

@@ -22,12 +22,19 @@ import { dayDrop, strip } from "./dayDrop";
 import FillWeekSheet from "./fill/FillWeekSheet";
 import QueueMenu from "./QueueMenu";
 
+/** An empty week spells "Fill my week" out. Once there is a plan, the dishes need that room. */
+function placeOfFill(planned, { isCramped, isShort }) {
+  if (planned === 0) return "strip";
+  if (!isCramped) return "title";
+  return isShort ? "menu" : "strip";
+}
+
 /** The title and the strip, both about the week that the strip is turned to. */
 export default function WeekOverview() {
   const goTo = useGoTo();
   const present = usePresent();
   const startCooking = useStartCooking();
-  const { isCramped } = useBreakpoints();
+  const breakpoints = useBreakpoints();
   const catalog = useSelector(selectCatalog);
   const calendar = useSelector(selectCalendar);
   const drop = useSharedState(dayDrop);
@@ -37,7 +44,7 @@ export default function WeekOverview() {
   const planned = days.length - openDays.length;
 
   const canFill = openDays.length > 0 && !catalog.isMissing;
-  const spellsOutFill = planned === 0 || isCramped;
+  const fillPlace = canFill ? placeOfFill(planned, breakpoints) : null;
   const fill = {
     label: "Fill my week",
     icon: WandSparkles,
@@ -56,8 +63,8 @@ export default function WeekOverview() {
         eyebrow={planned > 0 ? `${planned} of 7 days planned` : "Nothing planned yet"}
         title="Cooking Queue"
       >
-        {canFill && !spellsOutFill && <RoundButton {...fill} tone="accent" />}
-        <QueueMenu days={days} />
+        {fillPlace === "title" && <RoundButton {...fill} tone="accent" />}
+        <QueueMenu days={days} firstItem={fillPlace === "menu" && fill} />
       </PageTitle>
       <WeekStrip
         ref={strip}
@@ -67,7 +74,7 @@ export default function WeekOverview() {
         onDay={openDay}
         style={styles.card}
       >
-        {canFill && spellsOutFill && <TextButton {...fill} style={styles.fill} />}
+        {fillPlace === "strip" && <TextButton {...fill} style={styles.fill} />}
       </WeekStrip>
     </>
   );
