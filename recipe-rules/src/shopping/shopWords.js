@@ -18,14 +18,17 @@ const QUALITIES = new RegExp(
 // "About 6 oz each", "1 inch thick", "20% fat".
 const SIZE = /^(about )?[\d¼½¾].*( each| thick|% fat|% lean)$/i;
 // "Meyer", "such as Bosc", "Dutch-process". But some catalogs give every note capitals.
-const PROPER_NAME = /^(?:(?:such as|preferably|ideally) )?[A-Z][\w-]+(?: (?:or )?[A-Z][\w-]+)*$/;
-const ABOUT_WORK = /ed\b|\b(to|for|room|optional|beaten|torn|cut|ground|cold|warm)\b/i;
-const COLOR = /^(dark|light|red|white|yellow|golden|purple|black)$/i;
+const PROPER_NAME =
+  /^(?:(?:such as|preferably|ideally) )?\p{Lu}[\p{L}\d'’-]+(?: (?:or )?\p{Lu}[\p{L}\d'’-]+)*$/u;
+// A verb has a vowel before its "ed", and "Red" has none.
+const ABOUT_WORK = /[aeiouy]\S*ed\b|\b(to|for|room|optional|beaten|torn|cut|ground|cold|warm)\b/i;
+const COLOR =
+  /^(dark|light|pale|red|ruby|pink|white|yellow|gold(en)?|purple|gr[ae]y|black|rainbow)$/i;
 const ABOUT_BUYING = /\b(bought|sold|labell?ed|ask for|with no|sushi|sashimi|eat(ing|en) raw)\b/i;
 const ABOUT_SAFETY = /pasteuri[sz]ed/i;
 
 function wordsIn(clause) {
-  if (ABOUT_BUYING.test(clause)) return [clause.replace(/^bought /i, "")];
+  if (ABOUT_BUYING.test(clause)) return [clause.replace(/^(bought|sold as) /i, "")];
   const isVariety = PROPER_NAME.test(clause) && !ABOUT_WORK.test(clause);
   if (isVariety || COLOR.test(clause)) return [clause];
   return clause
