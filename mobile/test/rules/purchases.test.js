@@ -59,6 +59,21 @@ test("a note says how much of the row it is for", async () => {
   expect(app.rows()).toEqual(["6 eggs [Pasteurized: 2]"]);
 });
 
+test("two sorts of a food each keep their share, also of one pack", async () => {
+  const lemons = (note) => ({ ...line("lemon", "2"), note });
+  const cloves = (count, note) => ({ ...garlic(count), note });
+  const app = await launchWith(
+    [[lemons("Meyer"), cloves(2, "purple")], [garlic(1)], [lemons("Eureka"), cloves(3, "white")]],
+    "ab",
+  );
+  expect(app.rows()).toEqual(["1 head garlic [3 cloves] [Purple]", "2 lemons [Meyer]"]);
+  await app.list("c");
+  expect(app.rows()).toEqual([
+    "1 head garlic [6 cloves] [Purple: 2 cloves] [White: 3 cloves]",
+    "4 lemons [Meyer: 2] [Eureka: 2]",
+  ]);
+});
+
 test("an update that changes only a pack changes the list, which then needs no catalog", async () => {
   const app = await launchWith([[garlic(12)]]);
   const larger = SHOP_FOODS.map((food) =>

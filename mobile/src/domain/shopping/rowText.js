@@ -35,13 +35,19 @@ export const shopWordsFor = (items, units) =>
 
 /** "Very ripe" or, where only some of the row must be so, "Pasteurized: 2". */
 function lineNotes(items, amount, units) {
-  function partThatIs(words) {
-    const asking = items.filter((item) => shopWordsFor([item], units).includes(words));
-    const part = asking.length < items.length && purchaseOf(asking, units).text;
-    return part && part !== amount ? part : null;
+  const asking = (word) => items.filter((item) => shopWordsFor([item], units).includes(word));
+  const whoAsks = (word) => String(asking(word).map((item) => items.indexOf(item)));
+  const isForSome = ([word]) => asking(word).length < items.length;
+  const sorts = [...groupBy(shopWordsFor(items, units), whoAsks).values()];
+
+  function partOf([word]) {
+    const { text, need } = purchaseOf(asking(word), units);
+    if (text !== amount) return text;
+    // The row's one bottle can be all Merlot, but not all Pinot Noir too.
+    return sorts.filter(isForSome).length > 1 ? need : null;
   }
-  return [...groupBy(shopWordsFor(items, units), partThatIs)].map(([part, words]) =>
-    capitalize(part ? `${words.join(", ")}: ${part}` : words.join(", ")),
+  return sorts.map((words) =>
+    capitalize([words.join(", "), isForSome(words) && partOf(words)].filter(Boolean).join(": ")),
   );
 }
 
