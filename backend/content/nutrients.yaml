@@ -452,6 +452,7 @@ grain-free-baking-powder: 200, 0, 50, 0, 0, 7500, estimate
 granny-smith-apple: 58, 0.4, 13.6, 2.8, 0.2, 1, SR 09502
 grape-juice: 60, 0.4, 14.8, 0.2, 0.1, 5, SR 09135
 grape-leaf: 69, 4.3, 11.7, 9.9, 2, 2853, SR 11975
+grape-tomato: 18, 0.9, 3.9, 1.2, 0.2, 5, like SR 11529
 grapefruit: 32, 0.6, 8.1, 1.1, 0.1, 0, SR 09111
 grapefruit-juice: 39, 0.5, 9.2, 0, 0.1, 1, SR 09404
 grapefruit-zest: 97, 1.5, 25, 10.6, 0.2, 3, like SR 09216
@@ -542,6 +543,7 @@ instant-coffee: 353, 12.2, 75.4, 0, 0.5, 37, SR 14214
 instant-yeast: 325, 40.4, 41.2, 26.9, 7.6, 51, like SR 18375
 italian-sausage: 346, 14.2, 0.7, 0, 31.3, 731, SR 07036
 jalapeno: 29, 0.9, 6.5, 2.8, 0.4, 3, SR 11979
+japanese-cucumber: 15, 0.7, 3.6, 0.5, 0.1, 2, like SR 11205
 japanese-eggplant: 25, 1, 5.9, 3, 0.2, 2, like SR 11209
 jerk-seasoning: 282, 13.5, 49.7, 34.8, 14.3, 2867, like SR 02009
 jerusalem-artichoke: 73, 2, 17.4, 1.6, 0, 4, SR 11226

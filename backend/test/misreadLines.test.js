@@ -1,4 +1,5 @@
 // Each kind of line that could be taken for another food or amount. The lines are model-written.
+import { shopWordsIn } from "@arrowroot/recipe-rules/shopping/shopWords";
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { eatenGramsOf, trimmedGramsOf } from "../src/publish/amounts/eatenGrams.js";
@@ -227,6 +228,18 @@ test("renaming foods changes no line's food, amount or need of a question", () =
       });
   assert.match(renamed.withId("butter").name, /^item/);
   assert.deepEqual(outcomes(renamed), outcomes(realFoods));
+});
+
+test("every sort in the food table reaches the shopping list", () => {
+  const lines = realFoods.all.flatMap(({ sorts }) =>
+    sorts.flatMap((sort) => readRealLine(`7 oz ${sort}`).line ?? []),
+  );
+  const lost = lines.filter(({ note }) => shopWordsIn(note).length === 0);
+  assert.ok(lines.length > 400);
+  assert.deepEqual(
+    lost.map(({ typedName }) => typedName),
+    [],
+  );
 });
 
 test("no leaf, sprig or stalk of any food weighs as much as a bunch or a head", () => {

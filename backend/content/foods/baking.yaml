@@ -136,8 +136,8 @@
 
 - name: cocoa powder
   id: cocoa-powder
-  spellings: [unsweetened cocoa powder, cocoa, cacao powder, baking cocoa]
-  sorts: [dark cocoa powder, black cocoa powder, Dutch cocoa, dark cocoa, dark unsweetened cocoa powder]
+  spellings: [unsweetened cocoa powder, cocoa, baking cocoa]
+  sorts: [dark cocoa powder, black cocoa powder, Dutch cocoa, dark cocoa, dark unsweetened cocoa powder, cacao powder, Dutch cocoa, black cocoa powder]
   otherNames: [cacao]
   aisle: Baking
   classes: none
@@ -349,7 +349,7 @@
 
 - name: instant yeast
   id: instant-yeast
-  spellings: [instant dry yeast, fast-action yeast, fast-action dried yeast, rapid-rise yeast, quick-rise yeast, easy-blend yeast, easy-blend dried yeast, instant dried yeast, quick-rising dry yeast, quick-rising yeast, rapid-rising yeast, quick yeast, fast-acting yeast, fast-rising yeast, quick-action yeast, fast-acting dried yeast, quick-action dried yeast]
+  spellings: [instant dry yeast, fast-action yeast, fast-action dried yeast, rapid-rise yeast, quick-rise yeast, easy-blend yeast, easy-blend dried yeast, instant dried yeast, quick-rising dry yeast, quick-rising yeast, rapid-rising yeast, quick yeast, fast-acting yeast, fast-rising yeast, quick-action yeast, fast-acting dried yeast, quick-action dried yeast, rapid-rise dry yeast]
   short: [yeast]
   aisle: Baking
   classes: none

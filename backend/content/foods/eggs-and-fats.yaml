@@ -1,7 +1,7 @@
 - name: egg
   id: egg
   plural: eggs
-  spellings: [whole egg, brown egg]
+  spellings: [whole egg, brown egg, chicken egg]
   otherNames: [hen's egg]
   short: [yolk, egg yolk, egg white]
   aisle: Eggs & Dairy

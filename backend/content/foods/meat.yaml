@@ -889,7 +889,7 @@
 
 - name: baby back ribs
   id: baby-back-ribs
-  spellings: [baby back pork ribs, pork back ribs, pork baby back ribs]
+  spellings: [pork back ribs, pork baby back ribs, baby back pork ribs]
   otherNames: [pork ribs, loin ribs]
   short: [ribs, pork, meat]
   aisle: Meat & Seafood
@@ -1008,7 +1008,7 @@
 
 - name: cured chorizo
   id: cured-chorizo
-  spellings: [Spanish chorizo, smoked chorizo, dried chorizo]
+  spellings: [Spanish chorizo, smoked chorizo, dried chorizo, Spanish-style chorizo]
   otherNames: [chorizo, sausage, chouriço]
   short: [chorizo, sausage]
   aisle: Meat & Seafood
@@ -1772,6 +1772,7 @@
 - name: ham bone
   id: ham-bone
   plural: ham bones
+  spellings: [hambone]
   short: [bone]
   aisle: Meat & Seafood
   forms: [smoked, cured]

@@ -218,7 +218,8 @@
 
 - name: tahini
   id: tahini
-  spellings: [tahini paste, sesame tahini, tahina, sesame paste, sesame seed paste]
+  spellings: [tahini paste, sesame tahini, tahina]
+  sorts: [sesame paste, sesame seed paste]
   aisle: Nuts & Seeds
   classes: [sesame]
   families: [sesame]

@@ -126,7 +126,7 @@
 
 - name: vegetable broth
   id: vegetable-broth
-  spellings: [vegetable stock, veg stock, veggie broth]
+  spellings: [vegetable stock, veg stock, veggie broth, veg broth]
   otherNames: [stock, veggie stock]
   short: [broth, stock]
   aisle: Canned & Jarred
@@ -1372,6 +1372,7 @@
 - name: brewed coffee
   id: brewed-coffee
   spellings: [black coffee, strong coffee, hot coffee, cold coffee, fresh coffee, brewed black coffee]
+  sorts: [cold brew coffee]
   short: [coffee]
   aisle: Other
   classes: none
@@ -2004,7 +2005,7 @@
 
 - name: Calvados
   id: calvados
-  spellings: [apple brandy, cider brandy]
+  sorts: [apple brandy, cider brandy]
   short: [brandy]
   aisle: Other
   classes: none

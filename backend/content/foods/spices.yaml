@@ -707,7 +707,7 @@
 
 - name: everything seasoning
   id: everything-seasoning
-  spellings: [everything bagel seasoning]
+  spellings: [everything bagel seasoning, everything but the bagel seasoning]
   short: [seasoning]
   aisle: Spices
   classes: [sesame]

@@ -424,7 +424,7 @@
 - name: russet potato
   id: russet-potato
   plural: russet potatoes
-  spellings: [potato, baking potato, floury potato, Idaho potato, jacket potato, Idaho baking potato, starchy potato, mashing potato, Idaho russet potato]
+  spellings: [potato, baking potato, floury potato, Idaho potato, jacket potato, Idaho baking potato, starchy potato, mashing potato, Idaho russet potato, russet baking potato]
   sorts: [Maris Piper potatoes, King Edward potatoes]
   otherNames: [spud]
   short: [potato, russet]
@@ -649,7 +649,6 @@
   id: persian-cucumber
   plural: Persian cucumbers
   spellings: [mini cucumber, baby cucumber, Lebanese cucumber]
-  sorts: [Japanese cucumbers]
   short: [cucumber]
   aisle: Produce
   classes: none
@@ -657,6 +656,19 @@
   fodmap: low
   cup: 120 g
   each: 85 g
+  edible: 97%
+  sold: piece
+
+- name: Japanese cucumber
+  id: japanese-cucumber
+  plural: Japanese cucumbers
+  short: [cucumber]
+  aisle: Produce
+  classes: none
+  families: [cucumber]
+  fodmap: low
+  cup: 120 g
+  each: 150 g
   edible: 97%
   sold: piece
 
@@ -719,7 +731,7 @@
   id: cherry-tomato
   plural: cherry tomatoes
   spellings: [baby tomato]
-  sorts: [grape tomatoes, baby plum tomatoes, teardrop tomatoes, datterini tomatoes, Sungold tomatoes]
+  sorts: [baby plum tomatoes, teardrop tomatoes, datterini tomatoes, Sungold tomatoes]
   short: [tomato]
   aisle: Produce
   classes: [nightshade]
@@ -728,6 +740,20 @@
   fodmapTypes: [fructose]
   cup: 149 g
   each: 17 g
+  sold: pack of 10 oz
+  soldMetric: pack of 300 g
+
+- name: grape tomato
+  id: grape-tomato
+  plural: grape tomatoes
+  short: [tomato]
+  aisle: Produce
+  classes: [nightshade]
+  families: [tomato]
+  fodmap: 45 g
+  fodmapTypes: [fructose]
+  cup: 149 g
+  each: 9 g
   sold: pack of 10 oz
   soldMetric: pack of 300 g
 
@@ -1387,7 +1413,7 @@
 - name: shiitake mushroom
   id: shiitake-mushroom
   plural: shiitake mushrooms
-  spellings: [shiitake]
+  spellings: [shiitake, shitake mushroom]
   short: [mushroom]
   aisle: Produce
   classes: none
@@ -1543,7 +1569,7 @@
 - name: red potato
   id: red-potato
   plural: red potatoes
-  spellings: [red-skinned potato, Red Bliss potato, red boiling potato]
+  spellings: [red-skinned potato, Red Bliss potato, red boiling potato, red skin potato]
   sorts: [Desiree potatoes, Rooster potatoes]
   otherNames: [spud]
   short: [potato]
@@ -1559,7 +1585,7 @@
 - name: baby red potato
   id: baby-red-potato
   plural: baby red potatoes
-  spellings: [small red potato, red new potato, small red-skinned potato, red-skinned new potato, small Red Bliss potato, new red potato, petite red potato]
+  spellings: [small red potato, red new potato, small red-skinned potato, red-skinned new potato, small Red Bliss potato, new red potato, petite red potato, red baby potato]
   short: [potato]
   aisle: Produce
   classes: [nightshade]
@@ -1572,7 +1598,7 @@
 - name: baby gold potato
   id: baby-gold-potato
   plural: baby gold potatoes
-  spellings: [baby yellow potato, baby Yukon Gold potato, baby Yukon potato, petite gold potato, petite Yukon Gold potato]
+  spellings: [baby yellow potato, baby Yukon Gold potato, baby Yukon potato, petite gold potato, petite Yukon Gold potato, yellow baby potato, gold baby potato]
   short: [potato]
   aisle: Produce
   classes: [nightshade]
@@ -1803,7 +1829,7 @@
 
 - name: mixed salad greens
   id: mixed-salad-greens
-  spellings: [mixed greens, salad greens, salad leaves, mixed salad leaves, spring mix, mesclun, mixed salad, mesclun greens, mixed baby salad leaves, field greens, mixed spring greens, mixed lettuces, baby lettuces, mixed baby lettuces, mixed leaves, mixed lettuce leaves]
+  spellings: [mixed greens, salad greens, salad leaves, mixed salad leaves, spring mix, mesclun, mixed salad, mesclun greens, mixed baby salad leaves, field greens, mixed spring greens, mixed lettuces, baby lettuces, mixed baby lettuces, mixed leaves, mixed lettuce leaves, spring mix lettuce]
   short: [greens, lettuce]
   aisle: Produce
   classes: [mustard]

@@ -22,7 +22,7 @@ export function readPart(typed, foods) {
   const { food, naming, clauses, unread } = found;
   if (!food) return { unread, problems: [opening.problem, found.problem].filter(Boolean) };
 
-  const restatements = restatementsIn(clauses, { food, unit: quantities[0]?.unit });
+  const restatements = restatementsIn(clauses, { ...quantities[0], food });
   // "Can" is both part of the name "canned tomatoes", and what is counted.
   const words = naming.words.filter((word) => word.kind === "pack" || !naming.uses.includes(word));
   const { typedName } = naming;

@@ -22,6 +22,12 @@ const OWN_MEASURES = [
   ["bulb", /^garlic$/, 1, "head"],
   ["count", /^(cauliflower|broccoli|bok choy|radicchio|escarole)$|(cabbage|lettuce)$/, 1, "head"],
   ["head", /kale$|chard$/, 1, "bunch"],
+  [
+    "bundle",
+    /(kale|chard|collard greens|parsley|cilantro|asparagus|broccolini|scallion)$/,
+    1,
+    "bunch",
+  ],
   ["bunch", /^broccoli$/, 1, "head"],
   ["crown", /^broccoli$/, 0.5, "head"],
   ["inch", /^fresh turmeric$/, 1, "tsp"],

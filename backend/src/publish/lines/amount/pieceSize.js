@@ -54,7 +54,9 @@ export function pieceSize(amount, { food, typedName, words, clauses, totals }) {
   const usual = usualGrams(amount.unit, food);
   // "2 small squash (about 3 cups)"
   const byVolume =
-    !amount.unit && totals[0] && convert(totals[0], "g", sellingFactsOf(food)) / amount.qty;
+    [null, "head"].includes(amount.unit) &&
+    totals[0] &&
+    convert(totals[0], "g", sellingFactsOf(food)) / amount.qty;
   if (byVolume && isFarApart(byVolume, usual)) return { gramsEach: byVolume };
 
   const before = words.map(({ word }) => word).join(" ");

@@ -35,11 +35,20 @@ export const eachOrTotalQuestion = ({ clause }) =>
  * that holds at every size, and whether it `isFarOff` the table's. Or a `problem`, or nothing.
  */
 export function statedWeight(restatements, { qty, unit = null }, food) {
-  const weighed = restatements.find(({ quantities }) => isWeight(quantities[0]?.unit));
+  const [weighed, ...others] = restatements.filter(({ quantities }) =>
+    isWeight(quantities[0]?.unit),
+  );
   if (!weighed) return {};
   const { clause, quantities } = weighed;
   const usual = usualGrams(unit, food);
   const stated = baseOf(quantities[0]);
+  const rival = others.find(
+    (each) => each.isEach === weighed.isEach && isFarApart(baseOf(each.quantities[0]), stated),
+  );
+  if (rival)
+    return {
+      problem: `'${clause}' and '${rival.clause}' are not the same weight. Which is right?`,
+    };
   // "½ salmon (1 lb)" may weigh the half or the whole.
   const isEach = isOfOne(weighed, qty, qty < 1 ? undefined : usual);
   // Vegetables vary too much to guess that a weight is of one.

@@ -3,24 +3,28 @@
 import { anyOf } from "@arrowroot/recipe-rules/diet/wordList";
 import { NUMBER_WORD, numberValue } from "@arrowroot/recipe-rules/numbers";
 import { hasPhrase, phraseKey } from "@arrowroot/recipe-rules/phrases";
+import { isWeight } from "../../amounts/metricAmount.js";
 import { canHaveForm, formsIn } from "../../foods/forms.js";
 import { AUTHOR_USES } from "../words/clauseKinds.js";
-import { pattern } from "../words/linePatterns.js";
+import { pattern, SIZE } from "../words/linePatterns.js";
 import { isCan, takeWords } from "../words/lineWords.js";
 import { takeQuantities } from "./quantities.js";
 
 const LEADING_WORDS = anyOf(String.raw`
   or, this is, (?:juice|zest) (?:of|from), each, from, for, (?:enough )?to (?:make|give|yield), makes,
-  yielding, at least, minimum, totall?ing, weigh[a-z]*, total(?: weight)?, about, approximately,
+  yield(?:s|ing), at least, minimum, totall?ing, weigh[a-z]*, total(?: weight)?, about, approximately,
   approx\.?, around, roughly, (?:an? )?(?:scant|generous|good|heaping)`);
 const LEAD = pattern(`^(?:(?:${AUTHOR_USES}|${LEADING_WORDS}) |~ ?)*`);
 const ENDING =
   /(?:^| )(?:each|apiece|per (?:portion|piece|fillet|steak)|(?:in )?(?:total(?: weight)?|weight)|in all|worth)$/i;
 const EACH = /\b(each|apiece|per)\b|-(ounce|pound)$/i;
 const TOTAL = /\b(total|in all)\b/i;
-// "1 large or 2 small", "1 lemon yields ~2 tbsp"
-const BETWEEN_AMOUNTS = / (?:or|yields?) (?=~?[\d¼-¾⅐-⅞])/i;
+const RATE = / (?:yields?|equals?|makes?|=) /i;
+const BETWEEN_AMOUNTS = pattern(String.raw`(?: or |${RATE.source})(?=(?:~ ?|about )?[\d¼-¾⅐-⅞])`);
 const TURNS_TO_ANOTHER = /\bor$|^or .*[\d¼-¾]|^and for /i;
+const PART_OF_A_PACK = pattern(
+  String.raw`^(?:about )?(?:half|[¼-¾⅓⅔]|\d/\d) (?:of )?(?:an? )?${SIZE} (?:can|tin|jar|bag|box|package)$`,
+);
 const PARTS = { half: 2, third: 3, quarter: 4, fourth: 4 };
 
 /** "One-half pound", "two and three-quarter pounds" and "a pound", in figures. */
@@ -31,6 +35,7 @@ const IN_FIGURES = [
     ),
     (_, some, part) => `${numberValue(some) || 1}/${PARTS[part.toLowerCase()]}`,
   ],
+  [/(?<=[\d¼-¾] )(?:heap(?:ed|ing)|scant|packed|a) (?=cup|t[a-z]*sp)/i, ""],
   // A range counts by its upper end.
   [/^[\d.]+ (?:ounces?|oz\.?) to (?=[\d ¼-¾/]+ (?:pound|lb))/i, ""],
   [/^half an? (?=pound|ounce)/i, "1/2 "],
@@ -98,18 +103,34 @@ function oneAmountIn(clause, line) {
   };
 }
 
+/** In "1 lemon yields 2 tbsp", the figures are the line's only if one of them is its own amount. */
 function severalAmountsIn(clause, line) {
-  const parts = clause.split(BETWEEN_AMOUNTS);
-  const isAllAmounts = parts.length > 1 && parts.every((part) => oneAmountIn(part, line));
-  return isAllAmounts ? { clause, quantities: [], isEach: false, isTotal: false } : null;
+  const texts = clause.split(BETWEEN_AMOUNTS);
+  const parts = texts.length > 1 ? texts.map((text) => oneAmountIn(text, line)) : [null];
+  if (parts.includes(null)) return null;
+  const isOwn = ({ qty, unit }) => qty === line.qty && unit === line.unit;
+  const isRate = RATE.test(clause);
+  const isOfLine =
+    !isRate || texts.some((text) => takeQuantities(text.replace(LEAD, "")).quantities.some(isOwn));
+  const quantities = isOfLine ? parts.flatMap((part) => part.quantities) : [];
+  return {
+    clause,
+    // A weight tells the size of a piece best.
+    quantities: quantities.toSorted((a, b) => isWeight(b.unit) - isWeight(a.unit)),
+    isEach: parts.some(({ isEach }) => isEach),
+    isTotal: isRate || parts.some(({ isTotal }) => isTotal),
+  };
 }
 
+const partOfPackIn = (clause) =>
+  PART_OF_A_PACK.test(clause) ? { clause, quantities: [], isEach: false, isTotal: false } : null;
+
 /**
- * A clause of a line of `{food, unit}` as `{clause, quantities, isEach, isTotal}`, or null if it says
+ * A clause of a line of `{food, qty, unit}` as `{clause, quantities, isEach, isTotal}`, or null if it says
  * more than an amount. Only the weights and volumes of the food itself are among its Quantities.
  */
 export const restatementIn = (clause, line) =>
-  oneAmountIn(clause, line) ?? severalAmountsIn(clause, line);
+  oneAmountIn(clause, line) ?? severalAmountsIn(clause, line) ?? partOfPackIn(clause);
 
 /** Clauses after "or 2 leeks" are about the leeks, and "or 2 large, ripe mangoes" runs past a comma. */
 function ownClauses(clauses, { idWords }) {

@@ -6,7 +6,7 @@ import { ofKind, takeWords } from "../words/lineWords.js";
 import { isSortWord, wordFits } from "../words/wordFits.js";
 import { oneFoodQuestion } from "./unknownFood.js";
 
-const OFFERS_OTHER = /^(or use|or substitute|or|substitute) /i;
+const OFFERS_OTHER = /^(or use|or sub(stitute)?|or|sub(stitute)?) /i;
 
 function clashWith(food, { words, free, note, stated, unit, clauses }) {
   // With no comma, "celery salted" says as much of the food as "salted celery".

@@ -24,8 +24,12 @@ const TABLE_WORDS = new Map(
 // "Apples, such as Fuji, Granny Smith or Gala" are any apples.
 const OFFERS_CHOICE = /\b(or|such as|like|any|either)\b/i;
 
+// "Frozen if need be", "frozen for a colder drink", "dry stalks removed"
+const IS_NO_REQUEST = /\b(if|will|for)\b|^(?!.* and ).*\b(removed|trimmed|discarded)\b/i;
+
 // "Tomatoes, crushed" are fresh ones that the cook crushes, although a can has that name.
-const isPreparation = (clause) => takeWords(clause, ({ kind }) => kind === "work").rest === "";
+const isPreparation = (clause) =>
+  takeWords(clause.replace(/["“”]/g, ""), ({ kind }) => kind === "work").rest === "";
 
 const isCooksWork = (clause) => formsIn(clause).some(({ form }) => COOKS_WORK.includes(form));
 
@@ -33,7 +37,7 @@ const isSize = (clause) => /^(about )?[\d¼-¾]/i.test(clause) && formsIn(clause
 
 function qualifiersInNote(clauses) {
   const first = clauses.find((clause) => !isSize(clause)) ?? "";
-  const isUnsure = /\b(if|will)\b/i.test(first) || clauses.includes("if frozen");
+  const isUnsure = IS_NO_REQUEST.test(first) || clauses.includes("if frozen");
   const opening = !isUnsure && formsIn(first).find(({ start }) => start === 0);
   const isList = clauses.some((clause) => OFFERS_CHOICE.test(clause));
   // Later in a note, a form may as well be the cook's work: "rinsed, dried".

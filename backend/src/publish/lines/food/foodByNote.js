@@ -10,6 +10,7 @@ import { oneFoodQuestion } from "./unknownFood.js";
 
 const ASKS_FOR_A_MIX =
   /^(?!(?:or|for|to|mixed with) ).*\b(mix|mixed|mixture|assorted|assortment|combination|(multi|tri).?colou?r(ed)?|(different|various) colou?rs)\b/i;
+const SOME_OF_EACH = /\b(and|one|half)\b/i;
 const GOES_WITHOUT_SAYING = ["whole", "fresh", "fillet", "bulb", "bone", "homemade"];
 
 const nounOf = (name) => stemsOf(name).at(-1);
@@ -43,10 +44,9 @@ export function foodByNote(line, foods) {
   const named = items.filter(({ sort }) => sort);
   const sorts = unique(named.map(({ sort }) => sort));
 
-  const isChoice = named.some(
-    ({ isExample, clause }) =>
-      /\bor\b|\//.test(clause) || (isExample && !/\band\b/.test(clauses.join())),
-  );
+  const isChoice =
+    items.some(({ clause }) => /\bor\b|[a-z]\//i.test(clause)) ||
+    (named.some(({ isExample }) => isExample) && !SOME_OF_EACH.test(clauses.join()));
   const asksForMix = (sorts[1] && !isChoice) || clauses.some((each) => ASKS_FOR_A_MIX.test(each));
   const mixture = asksForMix && foods.named(`mixed ${typedName}`);
   if (mixture) return { food: mixture, isList: true };

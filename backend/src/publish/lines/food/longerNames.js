@@ -35,7 +35,6 @@ const ADDED_WORDS = [
   [/ (kernel|nut)s$/i, named(/^(\w+nuts|pistachios|pecans|almonds|sunflower seeds)$/)],
   [/ (blend|mix)$/i, named(/seasoning$/)],
   [/ oranges?$/i, named(/^(clementine|tangerine)$/)],
-
   [
     / ((spice|seasoning) )?(powder|blend|mix|mixture|seasoning|spice)$/i,
     both(

@@ -2,6 +2,7 @@
 import { unique } from "@arrowroot/recipe-rules/collections";
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { hasPhrase } from "@arrowroot/recipe-rules/phrases";
+import { takeQuantities } from "../amount/quantities.js";
 import { restatementIn } from "../amount/restatements.js";
 import { GIVES_EXAMPLE, itemsOf } from "../words/clauseKinds.js";
 import { withoutBrackets } from "../words/clauses.js";
@@ -11,7 +12,7 @@ import { takeWords } from "../words/lineWords.js";
 import { findFoodName } from "./foodName.js";
 import { oneFoodQuestion } from "./unknownFood.js";
 
-const ENDS_A_LIST = /(?:^| )(?:and\/)?or (?:[\p{L}-]+ ){1,2}(\p{L}+)$/iu;
+const ENDS_A_LIST = /(?:^| )(?:and\/)?or (?:[\p{L}-]+ ){1,2}?(\p{L}+)(?: (?:for|to) .*)?$/iu;
 const PARTS = wordList(`
   juice, zest, rind, peel, leaf, leaves, stem, stalk, white, green, top, tail, seed, yolk, skin, bone,
   fat, meat, bulb, frond, root, flesh, pulp, oil, liquid, purée, puree, water, tube, claw, roe, floret,
@@ -77,6 +78,7 @@ function foodAfterPlus({ food, clauses, typedName }, foods) {
   const own = [...typedName.split(" "), ...food.short, ...food.families.slice(0, 1)];
   const added = clauses
     .flatMap((clause) => clause.match(/^(?:plus|\+) (.*)/i)?.[1].split(/ and /i) ?? [])
+    .map((item) => takeQuantities(item).rest)
     .filter((item) => !IS_ABOUT_ITS_PARTS.test(item) && !own.some((word) => hasPhrase(item, word)))
     .map((item) => foodIn(item, foods));
   return [food, ...added.filter((other) => !other?.neverBought)];

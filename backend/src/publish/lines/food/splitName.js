@@ -1,6 +1,7 @@
 // A line is published under the table's name for its food. What the author's name said beyond that
 // goes into the note: the table has one rum and one red wine, but the cook should know which to buy.
 import { hasPhrase } from "@arrowroot/recipe-rules/phrases";
+import { shopWordsIn } from "@arrowroot/recipe-rules/shopping/shopWords";
 import { nameKey, sortNamed } from "../../foods/nameKeys.js";
 import { ofKind } from "../words/lineWords.js";
 
@@ -20,7 +21,9 @@ export function splitName({ name, uses }, { food, fullName }) {
       !IS_USUAL.test(each.word) &&
       !hasPhrase(food.name, each.word) &&
       hasPhrase(name, each.word) &&
-      isName(without(name, [each])),
+      isName(without(name, [each])) &&
+      // "Hard" alone would not reach the shopping list, but "sold as hard salami" does.
+      (!sortNamed(name, food) || shopWordsIn(each.word).length > 0),
   );
   const sort = [name, fullName].map((each) => sortNamed(without(each, spare), food)).find(Boolean);
   return {

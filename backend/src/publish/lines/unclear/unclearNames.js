@@ -12,12 +12,12 @@ const isMeasure = ({ kind }) => ["pack", "trace", "vague"].includes(kind);
 const isInBulk = ({ qty, unit }) => Boolean(unit) || qty >= MANY;
 
 /** "3 g peaches", "¾ chopped pecans" and "¼ cilantro leaves" are slips. */
-function isTooLittle({ food, fullName, qty, unit, words }) {
+function isTooLittle({ food, typedName, qty, unit, words }) {
   if (unit) return unit === "g" && qty < 5 && food.each > 50;
   const countsLeaves = words.length === 1 && words[0].typed === "leaves";
   const countsBites =
     food.each < 10 &&
-    /s$/i.test(fullName) &&
+    /s$/i.test(typedName) &&
     !words.some((word) => isMeasure(word) || word.kind === "piece");
   return (
     (food.aisle === "Nuts & Seeds" && qty <= 1 && !words.some(isMeasure)) ||
@@ -118,7 +118,8 @@ const UNCLEAR_NAMES = [
   },
   {
     name: /^spring greens$/i,
-    when: (line) => (line.unit === "cup" && !isCut(line)) || says(line.words, /^baby$/),
+    when: (line) =>
+      (["cup", "oz"].includes(line.unit) && !isCut(line)) || says(line.words, /^baby$/),
     choices: "mixed salad greens, or spring cabbage, as in Britain",
   },
   {

@@ -45,7 +45,7 @@ export const UNCLEAR_PRODUCTS = [
       !says(words, /^(fresh|ripe)$/) &&
       (["oz", "g"].includes(unit) || / each$/.test(clauses[0])
         ? says(words, /^(diced|chopped|peeled|whole|crushed|puréed)$/)
-        : unit === "cup" && says(words, /^(crushed|puréed|imported|Italian)$/)),
+        : unit === "cup" && says(words, /^(crushed|puréed|petite|imported|Italian)$/)),
     choices: "fresh tomatoes, canned diced tomatoes or canned whole tomatoes",
   },
   {

@@ -8,8 +8,9 @@ const REWRITES = [
   [/(?:,? ?|\/)[$£€]\d*\.\d+(?: each)?/g, ""],
   // Recipe cards put brackets around any note: "(, minced)".
   [/\( ?, ?|\( /g, "("],
-
+  [/ (?:amount )?as (?:the )?(?:original )?recipe is written/gi, ""],
   [/ ?\( ?\)/g, ""],
+  [/^\(([^()]*)\)$/, "$1"],
   [/ \/\/ /g, "; "],
 ];
 

@@ -19,7 +19,6 @@ function asWholeFruit(_, firstPart, secondPart, fruit) {
 /** In order, each as `[what is typed, what it is read as]`. */
 const REWRITES = [
   [/\(s\)/gi, "s"],
-
   [/\btbps\b/i, "tbsp"],
   [/\b(ounces?), weight\b/i, "$1"],
   [/\b(ounces?), fluid\b/i, "fluid $1"],
@@ -72,8 +71,9 @@ const REWRITES = [
   [/(?<=^[^,(]* )(?!thumb-|medium|bite)[a-z]+-sized?(?= [a-z])/i, "($&)"],
 
   // "Optional: chives"
+  [/^\(optional\) /i, "optional: "],
   [
-    /^(optional|garnish|(?:for|to) \p{L}+): (.+)/iu,
+    /^(optional(?: garnish)?|garnish|(?:for|to) \p{L}+)(?:es)?: (.+)/iu,
     (_, use, rest) => `${rest}, ${use.toLowerCase()}`,
   ],
   [/^accompaniment: (.+)/i, (_, rest) => (/ for /.test(rest) ? rest : `${rest}, for serving`)],

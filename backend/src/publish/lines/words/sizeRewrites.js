@@ -3,7 +3,7 @@ import { NUMBER, numberValue } from "@arrowroot/recipe-rules/numbers";
 import { FIGURES, LENGTH, LENGTHS, pattern, SIZE, SIZES, SPOON } from "./linePatterns.js";
 
 const LINK =
-  "(?:plus|and|about|around|approx|approximately|roughly|from|with|into|each|make|yield|weighing|least|need|use|reserve|lbs|pounds?|quarts?)";
+  "(?:plus|and|about|around|approx|approximately|roughly|from|with|into|each|make|yield|weighing|least|need|use|sub|substitute|reserve|lbs|pounds?|quarts?)";
 const ACROSS = String.raw`${LENGTH}[- ](?:thick|wide|diameter)`;
 const SIDES = String.raw`(?:${NUMBER}(?:-inch)?-? ?(?:x|×|by)[- ]?)+${LENGTH}`;
 const CUTS = "pieces|cubes|dice|chunks|slices|strips";

@@ -76,7 +76,7 @@ export const VARIETIES = [
   [
     "sweet",
     named(
-      /(apple|orange|plum|cherries|melon|grapefruit|tomato|carrot|onion|(bell|romano) pepper|sausage)$|basil|paprika/,
+      /(apple|orange|plum|cherries|melon|grapefruit|tomato|carrot|onion|(bell|romano) pepper|(?<!pork )sausage)$|basil|paprika/,
     ),
   ],
   ["tart, sharp, hard", named(/\b(apple|pear|plum|cherries)$/)],

@@ -46,13 +46,14 @@ export const WORDS = {
     no-salt, triple-washed, excellent, artisanal, beautiful, compact, farm-raised, pre-packed,
     well-seasoned, choice, cultured, mild-tasting, well-marbled, nonalcoholic, tail-off,
     paleo-friendly, Whole30, Whole30-compliant, loose-packed, unprocessed, colorful, favorite,
-    homemade or store-bought, store-bought or homemade`,
+    homemade or store-bought, store-bought or homemade, runny, drippy, food-grade`,
   origin: wordsOf(ORIGINS),
   variety: wordsOf(VARIETIES),
   brand: `
     brand, Diamond Crystal, Morton, McCormick, Spice Islands, Simply Organic, O Organics,
     Bob's Red Mill, Bragg, Spectrum, Nutiva, Bertolli, Filippo Berio, Colavita, Kerrygold,
-    Land O Lakes, Eggland's Best, Planters, Sun-Maid, Dole, Knox, Valrhona, Fleischmann's`,
+    Land O Lakes, Eggland's Best, Planters, Sun-Maid, Dole, Knox, Valrhona, Fleischmann's,
+    Blue Diamond, Fisher, DeLallo, Simply Nature, Stonemill, Sunkist, Cabot`,
   work: `
     chopped, minced, diced, sliced, grated, shredded, crushed, cubed, halved, quartered, slivered,
     torn, snipped, shaved, julienned, spiralized, riced, mashed, smashed, pressed, cracked, milled,
@@ -81,7 +82,7 @@ export const WORDS = {
     finely, thinly, thickly, roughly, coarsely, freshly, lightly, loosely, firmly, tightly,
     slightly, very, just, well, fully, deeply, extremely, densely, fairly, gently, carefully,
     thoroughly, evenly, diagonally, perfectly, barely, rather, moderately, partially, stiffly,
-    super, really, and, but`,
+    super, really, strongly, and, but`,
   piece: `
     clove, slice, sprig, stalk, bunch, head, sheet, drop, stick, rib, stem, spear, rasher, strip,
     bulb, leaf, pod, fillet, filet, link, cap, piece, chunk, cube, wedge, half, floret, ring, round,
