@@ -2,7 +2,7 @@
 import { lineAmount } from "./amount/lineAmount.js";
 import { lineNote } from "./lineNote.js";
 import { takeOpeningAmount } from "./amount/openingAmount.js";
-import { plainLine } from "./words/plainLine.js";
+import { plainLine } from "./rewrites/plainLine.js";
 import { readFood } from "./food/readFood.js";
 import { restatementsIn } from "./amount/restatements.js";
 

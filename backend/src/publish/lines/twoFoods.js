@@ -1,6 +1,6 @@
 // "Salt and pepper, to taste" must become two lines, since each food has its own flags and aisle.
 import { takeOpeningAmount } from "./amount/openingAmount.js";
-import { plainLine } from "./words/plainLine.js";
+import { plainLine } from "./rewrites/plainLine.js";
 import { readPart } from "./readPart.js";
 
 const AND = /,? (?:and|&|\+) |, /i;

@@ -1,31 +1,10 @@
-import { isHomemade } from "../../foods/checkBoughtFoods.js";
+import { doubtAboutName } from "../unclear/unclearNames.js";
 import { splitClauses } from "../words/clauses.js";
 import { findFoodName } from "./foodName.js";
 import { meantFood } from "./meantFood.js";
 import { otherFoodsQuestion } from "./otherFoods.js";
-import { doubtAboutName } from "../unclear/unclearNames.js";
+import { otherSourceMessage } from "./otherSources.js";
 import { OR, unknownFoodMessage } from "./unknownFood.js";
-
-const SAYS_BOUGHT =
-  /\b(bought|purchased|commercial|ready-made|bottle[ds]?|jarred|a jar|brand)\b|^(jars?|favorite|prepared|refrigerated|light|low-fat|nonfat|fat-free)$|\b(such as|like|preferably) \p{Lu}/u;
-
-const FROM_ANOTHER_LINE =
-  /^(?:(?:reserved|drained|saved|taken) from|from (?:the (?:can|tin|jar)\w* of|the canned|.*\b(?:above|below)\b))/i;
-
-/** "Ketchup" is read as our own, so its line must not send the cook for a bottle. */
-function boughtMessage({ food, clauses }, { words }) {
-  const said = [...words.map(({ word }) => word), ...clauses];
-  const clause = isHomemade(food.name) && said.find((each) => SAYS_BOUGHT.test(each));
-  return clause ? `Only ${food.name} is known to fit the diet. Remove '${clause}'.` : undefined;
-}
-
-/** The list would send the cook for a bottle of the juice that is already in their can. */
-function reusedMessage({ food, clauses }) {
-  const clause = !food.neverBought && clauses.find((each) => FROM_ANOTHER_LINE.test(each));
-  return clause
-    ? `'${clause}' suggests that another line gives this, so it would be bought twice. Remove the line and say it in a step, or remove the note.`
-    : undefined;
-}
 
 /** "Clarified butter or ghee" offers no choice. */
 function sameNaming([first, ...others], foods) {
@@ -53,14 +32,10 @@ export function readFood(text, quantities, foods) {
     { ...naming, unit, clauses: [naming.note, ...clauses].filter(Boolean) },
     foods,
   );
-  const problem =
-    meant.problem ??
-    boughtMessage(meant, naming) ??
-    reusedMessage(meant) ??
-    doubtAboutName({ ...naming, ...meant, qty, unit, text });
+  const line = { ...naming, ...meant, qty, unit, text };
+  const problem = meant.problem ?? otherSourceMessage(line) ?? doubtAboutName(line);
   if (problem) return { unread, problem };
-  const { typedName } = naming;
-  const question = otherFoodsQuestion({ ...meant, typedName, text }, foods);
+  const question = otherFoodsQuestion(line, foods);
   return question
     ? { unread: { phrase: text }, problem: question }
     : { ...meant, naming: { ...naming, uses } };

@@ -1,6 +1,6 @@
 // Authors put the size of a pack or piece in many places. Each is moved into brackets or the note.
 import { NUMBER, numberValue } from "@arrowroot/recipe-rules/numbers";
-import { FIGURES, LENGTH, LENGTHS, pattern, SIZE, SIZES, SPOON } from "./linePatterns.js";
+import { FIGURES, LENGTH, LENGTHS, pattern, SIZE, SIZES, SPOON } from "../words/linePatterns.js";
 
 const LINK =
   "(?:plus|and|about|around|approx|approximately|roughly|from|with|into|each|make|yield|weighing|least|need|use|sub|substitute|reserve|lbs|pounds?|quarts?)";
@@ -8,7 +8,6 @@ const ACROSS = String.raw`${LENGTH}[- ](?:thick|wide|diameter)`;
 const SIDES = String.raw`(?:${NUMBER}(?:-inch)?-? ?(?:x|×|by)[- ]?)+${LENGTH}`;
 const CUTS = "pieces|cubes|dice|chunks|slices|strips";
 
-/** In order, each as `[what is typed, what it is read as]`. */
 export const SIZE_REWRITES = [
   // "2 cups ½-inch cubes squash"
   [

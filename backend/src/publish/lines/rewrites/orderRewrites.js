@@ -1,0 +1,61 @@
+// A line may open with its food, its purpose or a part of the food. These move to their usual places.
+import { FIGURES, pattern, SIZE, SPOON } from "../words/linePatterns.js";
+
+const CUT = "(?:(?:fine|fresh)ly )?(?:grated |squeezed |fresh |pared |strained )?";
+const CITRUS_PART = `${CUT}(juice|zest|rind)s?`;
+
+function asWholeFruit(_, firstPart, secondPart, fruit) {
+  const parts = [firstPart, secondPart].filter(Boolean);
+  const work = parts.map((part) => (/juice/i.test(part) ? "juiced" : "zested"));
+  return `${fruit.trim()}, ${work.sort().reverse().join(" and ")} `;
+}
+
+export const ORDER_REWRITES = [
+  // "Salt – ½ tsp", "2 tbsp, plus ¼ cup oil"
+  [pattern(String.raw`^([\p{L} -]+?)(?: [-–]|:) (${FIGURES} ?${SPOON}|${SIZE})$`, "iu"), "$2 $1"],
+  [pattern(`^(${FIGURES} ${SPOON}),(?= plus )`), "$1"],
+  // "Egg yolks 5 (90 g)"
+  [/^((?:whole )?eggs?(?: yolks?| whites?)?(?: \([a-z]+\))?),? (\d+)(?= \(|$)/i, "$2 $1"],
+  // Before a name, these can only be notes: "grated or chopped garlic", "egg-sized beets".
+  [/(?<=\b[a-z]{3,}ed) ?\/ ?(?=[a-z]{3,}ed\b)/i, " or "],
+  [/(?<=^[^,(]* )(?:un)?([a-z]{3,}ed) or (?:un)?\1(?= [a-z])/i, "($&)"],
+  [/(?<=^[^,(]* (?:[a-z]{3,}ed, )?[a-z]{3,}ed )or (?:[a-z]+ly )?[a-z]{3,}ed(?= [a-z])/i, "($&)"],
+  [/(?<=^[^,(]* )(?!thumb-|medium|bite)[a-z]+-sized?(?= [a-z])/i, "($&)"],
+
+  // "Optional: chives"
+  [/^\(optional\) /i, "optional: "],
+  [
+    /^(optional(?: garnish)?|garnish|(?:for|to) \p{L}+)(?:es)?: (.+)/iu,
+    (_, use, rest) => `${rest}, ${use.toLowerCase()}`,
+  ],
+  [/^accompaniment: (.+)/i, (_, rest) => (/ for /.test(rest) ? rest : `${rest}, for serving`)],
+  // "2 oz fresh juice from 2 limes"
+  [
+    pattern(
+      String.raw`(?<=(?:${SPOON}|${SIZE}\)?) ${CUT})(juice|zest) from ([^,(]* (lemon|lime|orange|grapefruit)s?)\b`,
+    ),
+    "$3 $1 (from $2)",
+  ],
+  // "Juice of 3 limes"
+  [
+    pattern(
+      `^(?:the )?${CITRUS_PART}(?: (?:and|&) ${CITRUS_PART})? (?:of |from |(?=[\\d¼-¾]))([^,(]+)`,
+    ),
+    asWholeFruit,
+  ],
+  [
+    /^(leaves|needles|stems|segments|seeds(?: scraped)?|(?:grated )?peel|flesh) (?:of|from) ([^,(]*[^,( ])/i,
+    (_, part, food) => `${food}, ${part.toLowerCase()} only`,
+  ],
+  // "Yolks of 4 eggs", "2 eggs, whites only"
+  [/^(?:the )?(yolk|white)s? (?:of|from) ([^,(]*egg)s?\b/i, "$2 $1s"],
+  [/\b(egg)s?(?:, | \()(?:(?:just|use|only|the) )*(yolk|white)(?:s? only|s(?=$|\)))\)?/i, "$1 $2s"],
+  [/(?<=fresh or frozen [^,]*, )(thawed|defrosted)(?! if)/i, "$1 if frozen"],
+  // "1 cup leeks, green parts only"
+  [
+    pattern(
+      String.raw`(?<=(?:${SPOON}|\d ?g\b)[^,]*)(leek|scallion)s?(?=(?:, | \()(?:dark )?green (?:parts?|leaves|tops?) only(?:$|[,)]))`,
+    ),
+    "$1 greens",
+  ],
+];

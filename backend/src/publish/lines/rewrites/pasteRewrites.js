@@ -1,0 +1,26 @@
+// Takes away what comes along when a line is copied from a web page.
+
+/** Closes a bracket that was left open, and drops one that closes nothing. */
+function withPairedBrackets(text) {
+  let depth = 0;
+  const opened = text.replace(/[()]/g, (bracket) => {
+    if (bracket === ")" && depth === 0) return "";
+    depth += bracket === "(" ? 1 : -1;
+    return bracket;
+  });
+  return opened.trim() + ")".repeat(depth);
+}
+
+export const PASTE_REWRITES = [
+  [/.+/, withPairedBrackets],
+  [/^(?:[▢☐•·]|[-–] ) ?|[*†™®\p{Cf}]/gu, ""],
+  [/[ﬁﬂ]/g, (ligature) => ligature.normalize("NFKC")],
+  // "(melted, $0.12)"
+  [/(?:,? ?|\/)[$£€]\d*\.\d+(?: each)?/g, ""],
+  // Recipe cards put brackets around any note: "(, minced)".
+  [/\( ?, ?|\( /g, "("],
+  [/ (?:amount )?as (?:the )?(?:original )?recipe is written/gi, ""],
+  [/ ?\( ?\)/g, ""],
+  [/^\(([^()]*)\)$/, "$1"],
+  [/ \/\/ /g, "; "],
+];
