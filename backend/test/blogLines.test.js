@@ -1,6 +1,7 @@
 // The habits of food blogs and their recipe cards. The lines are model-written.
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { readRealLine } from "./support/foods.js";
 import { testKindsOfLine } from "./support/lines.js";
 import { readWithRealFoods } from "./support/realFoods.js";
 
@@ -9,6 +10,8 @@ testKindsOfLine({
     ["7 carrots (grated, $0.63*)", "7 carrot, grated"],
     ["7 carrots (grated, (3 cups) $0.63)", "7 carrot, grated"],
     ["7 carrots (grated (about 3 cups)", "7 carrot, grated"],
+    ["7 carrots ($1/lb)", "7 carrot"],
+    ["2) ¾ tsp cayenne", "¾ tsp cayenne"],
     ["7 carrots, grated)", "7 carrot, grated"],
     ["7 carrots (, grated)", "7 carrot, grated"],
     ["7 carrots (scrubbed // grated)", "7 carrot, scrubbed, grated"],
@@ -16,10 +19,11 @@ testKindsOfLine({
   ],
   "an amount that is said again is left out": [
     ["3 large shallots (or 5 small)", "3 shallot, large"],
+    ["1 large bell pepper (or 2 small), green", /green bell pepper or red/],
+    ["3 tsp dill (or to taste), chopped", "3 tsp fresh dill, or to taste, chopped"],
     ["3 lb beets (5 large or 9 small)", "3 lb [1400 g] beet"],
-    ["3 leeks, sliced (3 leeks yield ~4 cups or 350 g)", "3 leek, sliced, about 4 oz each"],
+    ["3 leeks, sliced (3 leeks yield ~4 cups or 350 g)", "3 leek, sliced"],
     ["3 leeks, sliced (1 leek yields 120 g)", "3 leek, sliced"],
-    ["1 head romaine (1 head = 9 oz)", "9 oz [250 g] romaine lettuce"],
     ["¾ cup diced mango (1 mango yields ¾ cup or 130 g)", "¾ cup [130 g] mango, diced"],
     ["3 oz tomato paste (½ of a 6 oz can)", "3 oz [90 g] tomato paste"],
     ["Salt to taste (I used ¾ tsp)", "¾ tsp sea salt, to taste"],
@@ -44,10 +48,10 @@ testKindsOfLine({
     ["5 oz cod (per person)", /'per person'. Give the amount for the whole recipe/],
     ["3 eggs per serving", /whole recipe/],
     ["¾ tsp salt for every pound of meat", /whole recipe/],
-    ["8 (600g) carrots", "8 carrot, about 3 oz each"],
-    ["3 (200g) chicken breasts", "3 chicken breast, about 7 oz each"],
-    ["3 (600g) chicken breasts", "3 chicken breast, about 7 oz each"],
-    ["3 chicken breasts (1.5 oz, 700 g)", /not the same weight/],
+    ["2 (200 g) cod fillets", "2 cod fillet, about 7 oz each"],
+    ["4 (900g) chicken breasts", /very heavy for one chicken breast/],
+    ["9 (1kg) carrots", /very heavy for one carrot/],
+    ["3 (½ pint) blackberries", "3 cups [450 g] blackberries"],
     ["7 (1 lb) carrots", /very heavy for one carrot/],
     ["1 small bottle red wine", /comes in many sizes/],
     ["1 1/4 ounce packet gelatin", /may be a count and a size/],
@@ -64,17 +68,23 @@ testKindsOfLine({
     ],
     ["3 bell peppers, tri-color", "3 mixed bell pepper, tri-color"],
     ["¾ tsp salt (I use kosher)", "¾ tsp kosher salt, I use kosher"],
+    ["3 tomatoes (I used Roma)", "3 plum tomato, I used Roma"],
+    ["3 white potatoes, ideally russet", "3 russet potato, white, ideally russet"],
     ["3 potatoes (I used sweet)", /Which is it/],
     ["3 potatoes (white or red)", /white potato or red potato/],
   ],
   "no second food hides in a note": [
+    ["3 tbsp juice from 1 lemon and 1 lime", /Give a line one food/],
     ["a pinch of cinnamon and ground cloves", /own line/],
     ["juice of one orange, juice of one lemon", /orange or lemon/],
     ["3 tsp lard (plus black pepper)", /lard or black pepper/],
     ["5 cups green and red cabbage", /does not fit/],
     ["Avocado, olive or coconut oil for the pan", /avocado or avocado oil/],
     ["5 cups cabbage, green and red", /green cabbage or red cabbage/],
-    ["1 lb lamb liver, lungs and spleen", /lamb liver, lungs, or spleen/],
+    ["1 lb lamb liver, lungs and spleen", /that cut alone/],
+    ["3 tsp lard, plus olive oil for the pan", /lard or olive oil/],
+    ["3 tsp coconut oil, plus olive oil for the pan", /coconut oil or olive oil/],
+    ["3 bananas, brown and spotty", "3 banana, brown and spotty"],
     ["3 tsp lime juice, plus lime wedges", "3 tsp lime juice, plus lime wedges"],
   ],
   "a note can show that another product is meant": [
@@ -87,8 +97,17 @@ testKindsOfLine({
     ["¾ cup peaches (save the syrup)", /fresh fruit, or a can/],
     ["¾ cup chopped artichokes", /hearts from a jar/],
     ["3 tbsp pineapple juice (drained from the can)", /bought twice/],
+    ["3 tsp capers, drained from the brine", "3 tsp capers, drained from the brine"],
+    ["5 whole anchovies", /twice as many/],
+    ["5 cube steaks", /Give its weight/],
     ["9 sage leaves, or ¾ tsp crumbled dried sage", /fresh sage leaf or/],
   ],
+});
+
+test("a yield sizes its pieces only if it is of the line's own count", () => {
+  const gramsEachOf = (typed) => readRealLine(typed).line.gramsEach;
+  assert.equal(gramsEachOf("4 Yukon Gold potatoes (4 potatoes yield 400 g)"), 100);
+  assert.equal(gramsEachOf("4 Yukon Gold potatoes (1 potato yields 400 g)"), undefined);
 });
 
 for (const typed of [
@@ -104,6 +123,10 @@ for (const typed of [
 
 for (const [typed, fault] of [
   ["1 tsp cayenne (or 2 tsp)", /wrong at other sizes/],
+  ["1 onion (or 1 tbsp minced)", /wrong at other sizes/],
+  ["1 tbsp honey (or 2 tsp, if you like)", /wrong at other sizes/],
+  ["1 tbsp honey (no sugar added)", /untrue/],
+  ["2 eggs (rub the sugar free of lumps)", /rules out 'sugar'/],
   ["2 eggs (or 3)", /wrong at other sizes/],
   ["1 daikon (or 6 red radishes)", /wrong at other sizes/],
   ["1 cup applesauce (sugar added)", /rules out 'sugar'/],

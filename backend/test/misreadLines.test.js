@@ -52,7 +52,7 @@ const KINDS = {
     ["5 fresh bay leaves", "5 bay leaf, fresh"],
     ["5 slices smoked streaky bacon", "5 slices bacon, smoked"],
     ["3 tbsp baby arugula", "3 tbsp arugula, baby"],
-    ["¾ tsp ground sage", "¾ tsp dried sage, ground"],
+    ["¾ tsp ground sage", "¾ tsp dried sage, sold as ground sage"],
   ],
   "a food that is only like another has its own name": [
     ["3 Fresno chiles", "3 Fresno chili"],

@@ -137,7 +137,7 @@
 - name: cocoa powder
   id: cocoa-powder
   spellings: [unsweetened cocoa powder, cocoa, baking cocoa]
-  sorts: [dark cocoa powder, black cocoa powder, Dutch cocoa, dark cocoa, dark unsweetened cocoa powder, cacao powder, Dutch cocoa, black cocoa powder]
+  sorts: [dark cocoa powder, black cocoa powder, Dutch cocoa, dark cocoa, dark unsweetened cocoa powder, cacao powder]
   otherNames: [cacao]
   aisle: Baking
   classes: none

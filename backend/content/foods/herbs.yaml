@@ -219,8 +219,10 @@
 
 - name: dried thyme
   id: dried-thyme
+  sorts: [ground thyme]
   short: [thyme, herbs]
   aisle: Spices
+  forms: [cut, whole]
   classes: none
   families: [thyme]
   fodmap: low
@@ -228,8 +230,10 @@
 
 - name: dried oregano
   id: dried-oregano
+  sorts: [ground oregano]
   short: [oregano, herbs]
   aisle: Spices
+  forms: [cut, whole]
   classes: none
   families: [oregano]
   fodmap: low
@@ -247,8 +251,10 @@
 - name: dried sage
   id: dried-sage
   spellings: [rubbed sage, rubbed dried sage]
+  sorts: [ground sage]
   short: [sage, herbs]
   aisle: Spices
+  forms: [cut, whole]
   classes: none
   families: [sage]
   fodmap: low

@@ -956,7 +956,7 @@
   plural: Italian sausages
   spellings: [Italian pork sausage, Italian-style sausage]
   sorts: [sweet Italian sausage, hot Italian sausage, spicy Italian sausage, sweet Italian pork sausage, bulk Italian sausage, Italian sausage meat]
-  otherNames: [sausage]
+  otherNames: [sausage, ground sausage]
   short: [sausage, meat]
   aisle: Meat & Seafood
   forms: [ground, cut]
@@ -973,8 +973,8 @@
 - name: pork sausage
   id: pork-sausage
   plural: pork sausages
-  sorts: [pork breakfast sausage, pork sausage meat, sausage meat, sausagemeat, bulk pork sausage, ground sausage]
-  otherNames: [breakfast sausage, sausage, banger, snag]
+  sorts: [pork breakfast sausage, pork sausage meat, sausage meat, sausagemeat, bulk pork sausage]
+  otherNames: [breakfast sausage, sausage, banger, snag, ground sausage]
   short: [sausage, meat]
   aisle: Meat & Seafood
   forms: [ground, cut]
@@ -1997,6 +1997,7 @@
   families: [beef]
   fodmap: low
   each: 450 g
+  otherSizes: [cube, minute]
   sold: weight
   buy: Plain, with no marinade or brine
 

@@ -2,9 +2,10 @@
   id: almonds
   plural: almonds
   spellings: [whole almonds, raw almonds]
-  sorts: [Marcona almonds]
+  sorts: [Marcona almonds, salted almonds]
   short: [nuts, Marcona]
   aisle: Nuts & Seeds
+  forms: [unsalted]
   classes: [nut]
   families: [almonds]
   fodmap: 12 g
@@ -45,8 +46,10 @@
   id: pecans
   plural: pecans
   spellings: [pecan nuts]
+  sorts: [salted pecans]
   short: [nuts]
   aisle: Nuts & Seeds
+  forms: [unsalted]
   classes: [nut]
   families: [pecans]
   fodmap: 20 g
@@ -266,9 +269,11 @@
 
 - name: sunflower seeds
   id: sunflower-seeds
+  sorts: [salted sunflower seeds]
   otherNames: [sunflower kernels]
   short: [seeds]
   aisle: Nuts & Seeds
+  forms: [unsalted]
   classes: none
   families: [sunflower seeds]
   fodmap: 6 g
@@ -281,8 +286,10 @@
 - name: pumpkin seeds
   id: pumpkin-seeds
   spellings: [pepitas, pumpkinseeds, green pumpkin seeds]
+  sorts: [salted pumpkin seeds]
   short: [seeds]
   aisle: Nuts & Seeds
+  forms: [unsalted]
   classes: none
   families: [pumpkin, squash, pumpkin seeds]
   fodmap: 23 g

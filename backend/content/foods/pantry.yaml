@@ -932,9 +932,9 @@
   spellings: [yellow curry paste]
   short: [curry paste, paste]
   aisle: Canned & Jarred
-  classes: [nightshade, shellfish, fish]
+  classes: [nightshade, shellfish, fish, mustard, celery]
   families: [chili]
-  hides: [coriander, crustaceans, cumin, fish, garlic, lemongrass, lime, onion, shallot, shrimp]
+  hides: [celery, coriander, crustaceans, cumin, fish, garlic, lemongrass, lime, mustard, onion, shallot, shrimp, turmeric]
   fodmap: high
   cup: 250 g
   staple: true

@@ -657,7 +657,7 @@
 
 - name: Cajun seasoning
   id: cajun-seasoning
-  spellings: [Cajun spice]
+  spellings: [Cajun spice, Cajun spice mix]
   sorts: [Creole seasoning]
   short: [seasoning]
   aisle: Spices

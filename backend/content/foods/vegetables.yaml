@@ -424,7 +424,7 @@
 - name: russet potato
   id: russet-potato
   plural: russet potatoes
-  spellings: [potato, baking potato, floury potato, Idaho potato, jacket potato, Idaho baking potato, starchy potato, mashing potato, Idaho russet potato, russet baking potato]
+  spellings: [potato, baking potato, floury potato, Idaho potato, jacket potato, Idaho baking potato, starchy potato, mashing potato, Idaho russet potato, russet baking potato, white russet potato]
   sorts: [Maris Piper potatoes, King Edward potatoes]
   otherNames: [spud]
   short: [potato, russet]

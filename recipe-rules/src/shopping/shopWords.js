@@ -8,7 +8,7 @@ const QUALITY = anyOf(`
   baby, thick, thin, thin spears, skinless, boneless, bone[- ]in, on the bone, skin[- ]on,
   shell[- ]on, lean, well marbled, dark meat, live,
   (?:thick|thin|cross|center)-cut, (?:un|cold-|hot-)?smoked, uncured, dry-packed, dry-roasted, raw,
-  (?:un)?salted, low-sodium, unsweetened, unwaxed, full-fat, smooth, fine, the fine kind, wild, heirloom,
+  unsalted, low-sodium, unsweetened, unwaxed, full-fat, smooth, fine, the fine kind, wild, heirloom,
   (?:un)?pasteuri[sz]ed, with (?:its|their) (?:fronds|tops), pin bones removed`);
 
 const QUALITIES = new RegExp(

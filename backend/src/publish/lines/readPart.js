@@ -22,10 +22,10 @@ export function readPart(typed, foods) {
   const { food, naming, clauses, unread } = found;
   if (!food) return { unread, problems: [opening.problem, found.problem].filter(Boolean) };
 
-  const restatements = restatementsIn(clauses, { ...quantities[0], food });
+  const { typedName } = naming;
+  const restatements = restatementsIn(clauses, { ...quantities[0], food, typedName });
   // "Can" is both part of the name "canned tomatoes", and what is counted.
   const words = naming.words.filter((word) => word.kind === "pack" || !naming.uses.includes(word));
-  const { typedName } = naming;
   const amount = opening.problem
     ? opening
     : lineAmount({ quantities, words, clauses, restatements, food, typedName });

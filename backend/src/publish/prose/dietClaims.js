@@ -20,7 +20,7 @@ const OTHER_WORDS = [
   ["lactose, casein", "dairy"],
   ["animal product", "meat, seafood, dairy, egg, honey"],
   ["allergen", "nut, egg, dairy, coconut, fish, shellfish, sesame, mustard, celery"],
-  ["added sugar, sweetening", "sugar"],
+  ["added sugar, sugar added, sweetening", "sugar"],
 ];
 // "No milk" and "no sugar" speak of the plain foods. "Milk-free" and "sugar-free" promise more.
 const ONLY_BEFORE_FREE = [
@@ -31,7 +31,7 @@ const OTHER_SUGARS = pairs(wordList("refined, cane, white, processed"), ["sugar"
 
 const MAY_CLAIM = /free|less\b|safe|allerg|\b(non?|zero|neither|without|sans|minus|any)\b/i;
 const DENIES =
-  /\b(no|not|non|never|(omit|skip)( it)?( if)?|to (make|keep) (it|this|them))[ -](an? |for |suitable for )?$|n['’]t $/i;
+  /\b(no|not|non|never|(omit|skip)( it)? (if|for)|to (make|keep) (it|this|them))[ -](an? |for |suitable for )?$|n['’]t $/i;
 const IS_AN_OFFER = /^[ -](option|version|swap|alternative|substitute|if|when|with the swap)s?\b/i;
 const SUITS_ALLERGY = /^(-safe|[ -]allerg\w+[ -](safe|friendly))/i;
 

@@ -39,7 +39,6 @@ const DESCRIPTIONS = [
   ...wordList("size of ~peas~, size of a ~pea~, size of a ~walnut~, the ~grain~ runs"),
   ...pairs(marked("roes"), wordList("removed, discarded")),
   "~wafer~ thin",
-  ...pairs(marked("sugar, dairy, gluten, grain, soy"), ["free"]),
   ...wordList("no ~sugar~ added, no added ~sugar~"),
   ...pairs(["not ~pie~", "not pumpkin ~pie~"], ["filling", "mix"]),
   ...pairs(["~sushi~"], wordList("grade, quality")),
@@ -56,12 +55,16 @@ const findPhrases = createPhraseFinder(
 
 const FREE_OF = /^[-‐‑]free\b(?![ -]range)/i;
 
+// These are also written with no hyphen, but one can "rub the sugar free of lumps".
+const FREE_OF_DIET_FOOD = /^(sugar|dairy|gluten|grain|soy) free\b(?![ -](of|from|range|with)\b)/i;
+
 /** Gives a test for the mentions in this text: is it in a harmless phrase, or before "-free"? */
 export function harmlessIn(text) {
   // In the list, 0 stands for any number.
   const phrases = findPhrases(text.replace(/\d+/g, (figures) => "0".padEnd(figures.length)));
   return ({ words, start, end }) =>
     FREE_OF.test(text.slice(end)) ||
+    FREE_OF_DIET_FOOD.test(text.slice(start)) ||
     phrases.some(
       (at) => at.start <= start && end <= at.end && at.value.includes(words.toLowerCase()),
     );

@@ -14,7 +14,8 @@ const AMOUNT_COMES_FIRST = "Start the line with its amount: '2 large onions'.";
 const LEAST_PIECES_IN_A_PACK = 12;
 const KITCHEN_UNITS = ["cup", "tbsp", "tsp"];
 const IS_AN_AMOUNT = /^(a )?(small |large )?(bunch|head)$/i;
-const IS_OF_ONE_SHARE = /^(per (?!recipe|package|your|the|taste)|for (each|every) )/i;
+const IS_OF_ONE_SHARE =
+  /^(per (?!recipe|package|instructions|directions|your|the|taste)|for (each|every) )/i;
 const IS_SLICED = /^(thick|slice|round|coin|disc)$/;
 
 const isOtherPackSize = ({ word }) => /^(small|mini|miniature|tiny|large|big)$/.test(word);
@@ -75,15 +76,18 @@ function byPiece(amount, line) {
   return { ...total, note: amount.qty > 1 && food.sold?.as === "weight" && note };
 }
 
+/** "2 (½ pint) raspberries" counts packs that it does not name, but "6 (1 kg) carrots" does not. */
+const isOfPack = ({ isEach, quantities: [size] }, count, food) =>
+  isEach &&
+  size &&
+  baseOf(size) / (isWeight(size.unit) ? count : 1) > LEAST_PIECES_IN_A_PACK * food.each;
+
 function counted(count, word, line) {
   const { restatements, totals, food } = line;
   const measure = measureOf(food, word?.word);
-  // "1 (½ pint) raspberries" counts a pack that it does not name.
-  const isOfPack = ({ isEach, quantities: [size] }) =>
-    isEach && size && baseOf(size) > LEAST_PIECES_IN_A_PACK * food.each;
   const hasOwnSize = word
     ? word.kind === "pack" && (restatements.length > 0 || line.words.some(isOtherPackSize))
-    : restatements.some(isOfPack);
+    : restatements.some((each) => isOfPack(each, count, food));
   // An inch is only a rough guide to an amount that the author also gives.
   if (word?.word === "inch" && totals.length > 0) return bothSystems(totals, food);
   if (!measure || hasOwnSize) return bySize(count, word, restatements, food);

@@ -19,7 +19,7 @@ const NEAR_SIZES = [
 ].map(([words, times]) => ({ words: wordList(words), times }));
 
 const FAR_SIZES = wordList(`
-  baby, mini, miniature, tiny, petite, very small, golf ball, ping-pong, walnut-size, walnut-sized,
+  baby, mini, miniature, tiny, teeny, petite, very small, golf ball, ping-pong, walnut-size, walnut-sized,
   thin-cut, giant, huge, colossal, very large, very big`);
 // A few cloves or berries are too little for their size to matter.
 const LEAST_GRAMS_IN_ALL = 20;
@@ -54,9 +54,7 @@ export function pieceSize(amount, { food, typedName, words, clauses, totals }) {
   const usual = usualGrams(amount.unit, food);
   // "2 small squash (about 3 cups)"
   const byVolume =
-    [null, "head"].includes(amount.unit) &&
-    totals[0] &&
-    convert(totals[0], "g", sellingFactsOf(food)) / amount.qty;
+    !amount.unit && totals[0] && convert(totals[0], "g", sellingFactsOf(food)) / amount.qty;
   if (byVolume && isFarApart(byVolume, usual)) return { gramsEach: byVolume };
 
   const before = words.map(({ word }) => word).join(" ");

@@ -6,7 +6,7 @@ import { isMeat, isProduce } from "../words/foodTests.js";
 import { weightOfEach } from "./pieceNotes.js";
 
 const CLEARLY_NEARER = 1.5;
-const MOST_TIMES_USUAL = 5;
+const FAR_NEARER = 3;
 const FAR_OFF = { ratio: 2, gramsInAll: 25 };
 const READY_SIZE_NOTE = /^[^/]* (oz|lb) each$/;
 
@@ -35,13 +35,14 @@ export const eachOrTotalQuestion = ({ clause }) =>
  * that holds at every size, and whether it `isFarOff` the table's. Or a `problem`, or nothing.
  */
 export function statedWeight(restatements, { qty, unit = null }, food) {
-  const [weighed, ...others] = restatements.filter(({ quantities }) =>
-    isWeight(quantities[0]?.unit),
-  );
+  const [weighed, ...others] = restatements
+    .map((each) => ({ ...each, quantities: each.quantities.filter(({ unit }) => isWeight(unit)) }))
+    .filter(({ quantities }) => quantities.length > 0);
   if (!weighed) return {};
   const { clause, quantities } = weighed;
   const usual = usualGrams(unit, food);
   const stated = baseOf(quantities[0]);
+  if (weighed.isYield) return { gramsEach: stated / qty / (food.edible ?? 1) };
   const rival = others.find(
     (each) => each.isEach === weighed.isEach && isFarApart(baseOf(each.quantities[0]), stated),
   );
@@ -58,11 +59,11 @@ export function statedWeight(restatements, { qty, unit = null }, food) {
     return isWorthAsking ? { problem: eachOrTotalQuestion(weighed) } : { gramsEach: stated / qty };
   }
   const grams = stated / (isEach ? 1 : qty);
+  // "6 (1 kg) carrots" has the weight where that of one would stand.
   if (
-    isProduce(food) &&
-    qty > 1 &&
-    grams > MOST_TIMES_USUAL * usual &&
-    !isFarApart(grams / qty, usual)
+    weighed.isEach &&
+    ratioOf(grams, usual) > FAR_NEARER * ratioOf(grams / qty, usual) &&
+    qty > 1
   ) {
     return { problem: `'${clause}' is very heavy for one ${food.name}. Give the total weight.` };
   }

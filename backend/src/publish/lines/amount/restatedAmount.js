@@ -54,8 +54,10 @@ function isAbout(food, text) {
 
 /** "Or 2 small" only says the amount again. "Or 3 red radishes" and "1 tsp, or 2 tsp" are choices. */
 function isChoice({ unit }, text, line) {
-  const { rest } = takeWords(text, ({ kind }) => ["size", "piece", "work"].includes(kind));
-  const isSameFood = ["", "ones", ...line.food.names].map(phraseKey).includes(phraseKey(rest));
+  const { rest } = takeWords(text, ({ kind }) => kind === "size" || kind === "piece");
+  // Where pieces are counted, those of another name may be of another size.
+  const names = line.unit ? line.food.names : [line.typedName];
+  const isSameFood = ["", "ones", ...names].map(phraseKey).includes(phraseKey(rest));
   return !isSameFood || (unit ? unit === line.unit : text === "");
 }
 

@@ -1,6 +1,6 @@
 // Clauses that say a line's amount again. As part of a note, most would be wrong at other sizes.
 import { hasPhrase } from "@arrowroot/recipe-rules/phrases";
-import { isWeight } from "../../amounts/metricAmount.js";
+import { AUTHOR_USES } from "../words/clauseKinds.js";
 import { pattern, SIZE } from "../words/linePatterns.js";
 import { takeQuantities } from "./quantities.js";
 import { LEAD, oneAmountIn } from "./restatedAmount.js";
@@ -11,11 +11,13 @@ import { LEAD, oneAmountIn } from "./restatedAmount.js";
  * @property {import("./quantities.js").Quantity[]} quantities Only weights and volumes of the food.
  * @property {boolean} isEach It says that it is of one piece.
  * @property {boolean} isTotal It says that it is of all of them.
+ * @property {boolean} [isYield] It is what is left once they are trimmed.
  */
 
 const RATE = / (?:yields?|equals?|makes?|=) /i;
 const BETWEEN_AMOUNTS = pattern(String.raw`(?: or |${RATE.source})(?=(?:~ ?|about )?[\d¼-¾⅐-⅞])`);
-const TURNS_TO_ANOTHER = /\bor$|^or .*[\d¼-¾]|^and for /i;
+const TURNS_TO_ANOTHER = pattern(String.raw`\bor$|^(?:or|${AUTHOR_USES}) .*[\d¼-¾]|^and for `);
+const GOES_ON = /^(?:if|for|depending|[\d¼-¾])/i;
 const PART_OF_A_PACK = pattern(
   String.raw`^(?:about )?(?:half|[¼-¾⅓⅔]|\d/\d) (?:of )?(?:an? )?${SIZE} (?:can|tin|jar|bag|box|package)$`,
 );
@@ -29,11 +31,10 @@ function severalAmountsIn(clause, line) {
   const isRate = RATE.test(clause);
   const isOfLine =
     !isRate || texts.some((text) => takeQuantities(text.replace(LEAD, "")).quantities.some(isOwn));
-  const quantities = isOfLine ? parts.flatMap((part) => part.quantities) : [];
   return {
     clause,
-    // A weight tells the size of a piece best.
-    quantities: quantities.toSorted((a, b) => isWeight(b.unit) - isWeight(a.unit)),
+    quantities: isOfLine ? parts.flatMap((part) => part.quantities) : [],
+    isYield: isRate,
     isEach: parts.some(({ isEach }) => isEach),
     isTotal: isRate || parts.some(({ isTotal }) => isTotal),
   };
@@ -42,15 +43,16 @@ function severalAmountsIn(clause, line) {
 const partOfPackIn = (clause) =>
   PART_OF_A_PACK.test(clause) ? { clause, quantities: [], isEach: false, isTotal: false } : null;
 
-/** A clause of a line of `{food, qty, unit}` as a Restatement, or null. */
+/** A clause of a line of `{food, typedName, qty, unit}` as a Restatement, or null. */
 export const restatementIn = (clause, line) =>
   oneAmountIn(clause, line) ?? severalAmountsIn(clause, line) ?? partOfPackIn(clause);
 
-/** Clauses after "or 2 leeks" are about the leeks, and "or 2 large, ripe mangoes" runs past a comma. */
+/** Clauses after "or 2 leeks" are about the leeks, and "or 2, if small" runs past a comma. */
 function ownClauses(clauses, { idWords }) {
   const other = clauses.findIndex((clause) => TURNS_TO_ANOTHER.test(clause));
   if (other < 0) return clauses;
-  const runsOn = hasPhrase(clauses.slice(other + 1).join(), idWords.split(" ").at(-1));
+  const rest = clauses.slice(other + 1).join();
+  const runsOn = GOES_ON.test(rest) || hasPhrase(rest, idWords.split(" ").at(-1));
   return clauses.slice(0, runsOn ? other : other + 1);
 }
 
@@ -60,6 +62,6 @@ export function restatementsIn(clauses, line) {
   const isOfPart = (each) =>
     clauses
       .slice(0, clauses.indexOf(each.clause))
-      .some((clause) => /^(juiced|zested)\b/.test(clause));
+      .some((clause) => /^(juiced|zested|seeds only|reserve)\b/.test(clause));
   return found.map((each) => (isOfPart(each) ? { ...each, quantities: [] } : each));
 }

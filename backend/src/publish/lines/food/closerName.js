@@ -14,7 +14,7 @@ const SAME_AS = {
   blanched: "skinless, skinned",
   green: "unripe",
   hot: "spicy, strong",
-  mixed: "assorted, multicolored, multicolor, tri-color",
+  mixed: "assorted, multicolored, multicolor, tri-color, colorful",
   toasted: "roasted",
 };
 const TABLE_WORDS = new Map(

@@ -10,7 +10,8 @@ import { oneFoodQuestion } from "./unknownFood.js";
 
 const ASKS_FOR_A_MIX =
   /^(?!(?:or|for|to|mixed with) ).*\b(mix|mixed|mixture|assorted|assortment|combination|(multi|tri).?colou?r(ed)?|(different|various) colou?rs)\b/i;
-const SOME_OF_EACH = /\b(and|one|half)\b/i;
+const PREFERS = /^(preferably|ideally|I|we) /i;
+const SOME_OF_EACH = /\b(and|one|half|used? \d)\b/i;
 const GOES_WITHOUT_SAYING = ["whole", "fresh", "fillet", "bulb", "bone", "homemade"];
 
 const nounOf = (name) => stemsOf(name).at(-1);
@@ -58,7 +59,9 @@ export function foodByNote(line, foods) {
   // "Cabbage, red and green" is two foods.
   const namesSeveral = sorts[1] && named.some(({ clause }) => /\band\b/.test(clause)) && !isChoice;
   const coversThem = (sorts.includes(food) && !namesSeveral) || (isMixture(food) && !isNarrower);
-  const matters = isTablesChoice(line, sorts) || named.every((each) => isUnlike(each, line));
+  const isPreferred = isNarrower && PREFERS.test(named[0].clause);
+  const matters =
+    isPreferred || isTablesChoice(line, sorts) || named.every((each) => isUnlike(each, line));
   const addsToFlags = !isChoice && sorts.some((sort) => isStricter(sort, food));
   if (coversThem ? !addsToFlags : !matters) return { food, isList };
   // A mere example must never win the recipe a flag.

@@ -11,7 +11,7 @@ const MOST_SPOONED_METRIC = 5;
 export function cluesIn({ quantities, clauses }, words) {
   const [first] = quantities;
   // What follows ", or" is said of another food.
-  const [note] = clauses.join(", ").split(/, or /i);
+  const [note] = clauses.join(", ").split(/, or (?!more|less|to |as )/i);
   const text = [...words.map(({ typed }) => typed), note].join(" ");
   const pieces = ofKind(words, "piece", "vague");
   const traces = ofKind(words, "trace").filter(({ word }) => !["few", "several"].includes(word));

@@ -33,7 +33,7 @@ const ADDED_WORDS = [
   [/ seaweed$/i, inFamily("seaweed")],
   [/ raisins$/i, named(/raisins/)],
   [/ (kernel|nut)s$/i, named(/^(\w+nuts|pistachios|pecans|almonds|sunflower seeds)$/)],
-  [/ (blend|mix)$/i, named(/seasoning$/)],
+  [/ blend$/i, named(/seasoning$/)],
   [/ oranges?$/i, named(/^(clementine|tangerine)$/)],
   [
     / ((spice|seasoning) )?(powder|blend|mix|mixture|seasoning|spice)$/i,

@@ -20,7 +20,7 @@ const PARTS = wordList(`
 const IS_ABOUT_ITS_PARTS = pattern(String.raw`^(?:${PARTS.join("|")})s?\b`);
 const TELLS_OF_WORK =
   /^(\w+ly )?(\w+ed|made|including|remove)\b(?! (black|white|pepper))|(?<!combin|mix)ed$|\b(only|intact|left|aside|cut|removed|reserved|discarded|attached|separate)\b/i;
-const THREE_NOUNS = /^[^,]+, (\p{L}+),? and ([\p{L} ]+)(?:$|,)/u;
+
 const RUNS_ON = /,.* (?!(?:for|the|from|with|in|or|of|see|use|a) )\p{Ll}+ (\p{Lu}[^,]*)/u;
 
 const opensWith = (text, ...kinds) => kinds.includes(takeWords(text).words[0]?.kind);
@@ -35,8 +35,8 @@ function foodIn(words, foods) {
 }
 
 /** "White fish (cod or hake)" gives examples, but "lemons (limes)" is a second food. */
-function foodAfterName({ food, clauses, text }, foods) {
-  const clause = clauses.find((each) => !restatementIn(each, { food }));
+function foodAfterName({ food, typedName, clauses, text }, foods) {
+  const clause = clauses.find((each) => !restatementIn(each, { food, typedName }));
   const second = clause && !/^or /i.test(clause) && foodIn(itemsOf(clause)[0] ?? "", foods);
   const isKin = food.families[0] && `${food.families}` === `${second?.families}`;
   const isExample = text.includes(`(${clause}`) && (isKin || isMixture(food));
@@ -63,23 +63,16 @@ function listOfFoods({ food, clauses, text }, foods) {
   return [food, ...others];
 }
 
-/** "Liver, lungs and heart" is a list, although the table knows only its first food. */
-function listOfUnknowns({ food, text }) {
-  const [, ...items] = beforeExamples(text).match(THREE_NOUNS) ?? [];
-  const isNoun = (item) =>
-    takeWords(item).words.length === 0 &&
-    !IS_ABOUT_ITS_PARTS.test(item) &&
-    !TELLS_OF_WORK.test(item);
-  return items.every(isNoun) ? [food, ...items.map((name) => ({ name }))] : [];
-}
-
 /** "Chicken, plus salt" would leave the salt off the list. "Lemon juice, plus wedges" is one fruit. */
 function foodAfterPlus({ food, clauses, typedName }, foods) {
-  const own = [...typedName.split(" "), ...food.short, ...food.families.slice(0, 1)];
+  const isOwn = (item) =>
+    IS_ABOUT_ITS_PARTS.test(item) ||
+    food.families.slice(0, 1).some((family) => hasPhrase(item, family)) ||
+    hasPhrase([typedName, ...food.short].join(), takeWords(item).rest.split(" ")[0]);
   const added = clauses
     .flatMap((clause) => clause.match(/^(?:plus|\+) (.*)/i)?.[1].split(/ and /i) ?? [])
     .map((item) => takeQuantities(item).rest)
-    .filter((item) => !IS_ABOUT_ITS_PARTS.test(item) && !own.some((word) => hasPhrase(item, word)))
+    .filter((item) => !isOwn(item))
     .map((item) => foodIn(item, foods));
   return [food, ...added.filter((other) => !other?.neverBought)];
 }
@@ -131,7 +124,7 @@ export function otherFoodsQuestion(line, foods) {
     listOfFoods,
     foodWithAnother,
     foodAfterPlus,
-    listOfUnknowns,
+
     runOnFood,
   ]
     .map((listIn) => unique(listIn(line, foods).filter(Boolean)))

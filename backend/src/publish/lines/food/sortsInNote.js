@@ -6,6 +6,7 @@ import { shorterName } from "./longerNames.js";
 import { takeQuantities } from "../amount/quantities.js";
 
 const MOST_WORDS_OF_A_SORT = 3;
+const OFFERS_AN_AMOUNT = /^or [\d¼-¾]/i;
 const FIGURE_OR_SIZE = /^(\d+|a|about|small|medium|large)$/;
 
 const isMeasure = (clause) => takeQuantities(clause.replace(/^about /i, "")).quantities[0]?.unit;
@@ -44,7 +45,7 @@ function sortIn({ item, isExample }, typedName, foods) {
 function describingItems(clauses) {
   const items = [];
   let isExample = false;
-  for (const clause of clauses) {
+  for (const clause of clauses.filter((each) => !OFFERS_AN_AMOUNT.test(each))) {
     const text = clause.replace(/^or /i, "");
     const offersOtherFood = text !== clause && items.length === 0;
     if (offersOtherFood) break;

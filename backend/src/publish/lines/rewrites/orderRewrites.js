@@ -32,7 +32,7 @@ export const ORDER_REWRITES = [
   // "2 oz fresh juice from 2 limes"
   [
     pattern(
-      String.raw`(?<=(?:${SPOON}|${SIZE}\)?) ${CUT})(juice|zest) from ([^,(]* (lemon|lime|orange|grapefruit)s?)\b`,
+      String.raw`(?<=(?:${SPOON}|${SIZE}\)?) ${CUT})(juice|zest) from ((?:about )?(?:${FIGURES}|an?) (?:small |medium |large )?(lemon|lime|orange|grapefruit)s?)(?=$|,| \()`,
     ),
     "$3 $1 (from $2)",
   ],

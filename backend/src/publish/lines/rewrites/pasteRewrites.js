@@ -12,11 +12,11 @@ function withPairedBrackets(text) {
 }
 
 export const PASTE_REWRITES = [
-  [/.+/, withPairedBrackets],
-  [/^(?:[▢☐•·]|[-–] ) ?|[*†™®\p{Cf}]/gu, ""],
+  [/^(?:[▢☐•·]|[-–] |\d+\)) ?|[*†™®\p{Cf}]/gu, ""],
   [/[ﬁﬂ]/g, (ligature) => ligature.normalize("NFKC")],
-  // "(melted, $0.12)"
-  [/(?:,? ?|\/)[$£€]\d*\.\d+(?: each)?/g, ""],
+  [/.+/, withPairedBrackets],
+  // "(melted, $0.12)", "($2/lb)"
+  [/(?:,? ?|\/)(?:\$\d*\.?\d+|[£€]\d+\.\d+)(?: each|(?:\/| per )[a-z]+)?/g, ""],
   // Recipe cards put brackets around any note: "(, minced)".
   [/\( ?, ?|\( /g, "("],
   [/ (?:amount )?as (?:the )?(?:original )?recipe is written/gi, ""],

@@ -56,11 +56,9 @@ export const SIZE_REWRITES = [
   // "1 can 28 oz tomatoes"
   [pattern(String.raw`^1 (can|jar|bag|package) (${SIZE})`), "1 $1 ($2)"],
   // "2 (14-ounce) cans", "2 x 400g tins", "4 6-oz fillets", "1 - 14 oz can".
-  // But "3 (6 ounces) eggs" and "6 (1 kg) carrots" may weigh that in all.
+  // But "3 (6 ounces) eggs" may weigh that in all.
   [
-    pattern(
-      String.raw`^([\d.]+|[¼-¾⅐-⅞]|\d/\d) ?\((${SIZES})(?<! ounces| pounds| lbs|\([\d. ]+k?g(?!\) (?:can|tin|jar|pack)))\)`,
-    ),
+    pattern(String.raw`^([\d.]+|[¼-¾⅐-⅞]|\d/\d) ?\((${SIZES})(?<! ounces| pounds| lbs)\)`),
     "$1 ($2 each)",
   ],
   [pattern(String.raw`^(${NUMBER}) ?[x×] ?(${SIZES})`), "$1 ($2 each)"],

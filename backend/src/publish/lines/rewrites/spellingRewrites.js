@@ -24,7 +24,10 @@ export const SPELLING_REWRITES = [
   // Figures that are part of a name: "93/7 ground beef", "100% juice", "5 spice".
   [/\b(?:(80)%?\/20|(85)%?\/15|(90)%?\/10|(93)%?\/7)\b%?(?: lean)?/g, "$1$2$3$4% lean"],
   [/\b[7-9]\d%(?= ground )|(?<=\bground )[7-9]\d%(?! lean)/i, "$& lean"],
-  [/(?<=^[^,(]*)\b\d\d% lean|\b\d-(?:bone|rib)(?= racks? )/i, "($&)"],
+  [
+    /(?<=^[^,(]*)\b\d\d% lean|(?<!\([^)]*)\b\d\d% lean(?= ground)|\b\d-(?:bone|rib)(?= racks? )/i,
+    "($&)",
+  ],
   [/(?<=^[^,(]* )100% (?:pure )?(?!cac|coc?oa|dark)/i, "pure "],
   [/\b5[- ]spice/i, "five-spice"],
   [/\((\d)-(?:bone|rib)\)/i, "(with $1 ribs each)"],

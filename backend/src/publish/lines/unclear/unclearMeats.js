@@ -17,6 +17,14 @@ export const UNCLEAR_MEATS = [
     choices: "fresh sardines or canned sardines",
   },
   {
+    name: /anchov(y|ies)$/i,
+    when: (line) =>
+      line.food.id === "anchovy-fillet" &&
+      line.unit === null &&
+      mentions(line, /^whole$|\bfilleted\b/i),
+    choices: "that many anchovy fillets, or twice as many, since a fish has two",
+  },
+  {
     name: /^pork rind$/i,
     when: () => true,
     choices: "pork skin, or the fried snack, pork rinds",
@@ -69,7 +77,7 @@ export const UNCLEAR_MEATS = [
     choices: "the cooked meat, or a weight of it raw",
   },
   {
-    when: (line) => isRawMeat(line.food) && mentions(line, /\bdeli\b/i),
+    when: (line) => isRawMeat(line.food) && mentions(line, /(?<!not )\bdeli\b/i),
     choices: "the raw meat, or cooked slices",
   },
   {
@@ -92,6 +100,11 @@ export const UNCLEAR_MEATS = [
     when: (line) =>
       line.food.id === "bacon" && mentions(line, /^chunk$|\bin (one|the|a|a single) piece\b/i),
     choices: "slab bacon, or sliced bacon",
+  },
+  {
+    name: /(liver|marrow)$/i,
+    when: (line) => mentions(line, /^(lungs|lights|knuckle)\b/i),
+    choices: "that cut alone, or several, each on its own line",
   },
   {
     name: /^roast turkey$/i,

@@ -101,7 +101,7 @@ const UNCLEAR_NAMES = [
     name: /^(white )?potato(es)?$/i,
     when: (line) =>
       says(line.words, /^(small|round|firm)$/) && (isInBulk(line) || says(line.words, /^bag$/)),
-    choices: "new potatoes, waxy potatoes or russet potatoes",
+    choices: "new potatoes, waxy potatoes, white potatoes or russet potatoes",
   },
   {
     name: /^(summer squash|(red|yellow) chicor(y|ies))$/i,

@@ -33,6 +33,7 @@ export const UNCLEAR_PRODUCTS = [
   {
     name: /^(pineapple|peach|pear|apricot|cherr)/i,
     when: (line) =>
+      Boolean(line.unit) &&
       isProduce(line.food) &&
       !mentions(line, /\b(fresh|ripe)\b/i) &&
       mentions(line, /\b(reserv|sav|keep)\w* (the |its |their )?(juice|liquid|syrup)/i),
@@ -108,8 +109,8 @@ export const UNCLEAR_PRODUCTS = [
       "raw garlic, which the cook then roasts, or the jarred kind, which the food table must have",
   },
   {
-    name: /^artichoke hearts?$/i,
-    when: (line) => mentions(line, /(?<!not )\b(marinated|(char-?)?grilled)\b/i),
+    name: /^(artichoke heart|canned artichoke)s?$/i,
+    when: (line) => mentions(line, /(?<!not )\b(marinated|griddled|roasted|(char-?)?grilled)\b/i),
     choices: "plain artichoke hearts or marinated artichoke hearts",
   },
   {

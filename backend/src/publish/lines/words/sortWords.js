@@ -1,6 +1,6 @@
 // Words that say which sort of a food is meant, each with the foods that are known to come in that
 // sort. Beside any other they get a question: a red date is a jujube, and a Korean radish a daikon.
-import { either, isMeat, isProduce, named } from "./foodTests.js";
+import { either, isMeat, isMixture, isProduce, named } from "./foodTests.js";
 
 // A place makes another thing of a sausage or of bacon.
 const isPlainMeat = (food) =>
@@ -70,6 +70,7 @@ export const VARIETIES = [
       ),
     ),
   ],
+  ["multicolored, multicolor, tri-color", isMixture],
   ["black", named(/^(plum|mussels|(cherry )?tomato|sea bass fillet)$/)],
   ["red", named(/^tomato salsa$/)],
   ["white, solid", named(/^canned tuna$/)],

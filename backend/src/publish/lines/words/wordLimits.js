@@ -117,7 +117,7 @@ export const NEVER_OF = [
   ],
   ["vacuum-packed, solid-pack", isProduce],
   ["jar, bottle", both(isFresh, not(isLiquid))],
-  ["McCormick, Spice Islands, Simply Organic, Stonemill, DeLallo", isFresh],
+  ["McCormick, Spice Islands, Simply Organic, Simply Nature, Stonemill, DeLallo", isFresh],
   ["low-sodium, reduced-sodium, no-salt-added, no-salt", either(isProduce, named(/salt$/))],
   ["salted, brined", either(isFresh, inClass("egg"))],
   ["brined, brine-packed, water-packed", isSpice],

@@ -69,7 +69,7 @@ export const WORDS = {
     scored, pierced, husked, de-shelled, pre-sliced, julienne, julienne-cut, reconstituted,
     rehydrated, liquefied, topped and tailed, puréed, reduced, simmered, parboiled, pared,
     matchstick-cut, wood-roasted, lengthwise, picked over, pre-shredded, presliced, matchstick,
-    de-stemmed, pulled, fried, scrambled, ready-chopped`,
+    de-stemmed, pulled, fried, scrambled, ready-chopped, petite-cut`,
   // These are held against the forms that the food is sold in.
   form: `
     fresh, dried, dry, canned, tinned, jarred, bottled, oil-packed, frozen, thawed, pickled, smoked,
