@@ -1,12 +1,11 @@
 // The table weighs one usual piece of each food. A line's words may count smaller or larger ones.
-import { convert } from "@arrowroot/recipe-rules/conversion";
+
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { hasPhrase } from "@arrowroot/recipe-rules/phrases";
-import { sellingFactsOf } from "../../foods/selling.js";
 import { isDescription } from "../words/clauseKinds.js";
 import { isMeat, isProduce } from "../words/foodTests.js";
 import { LENGTH, pattern } from "../words/linePatterns.js";
-import { isFarApart, usualGrams } from "./pieceWeights.js";
+import { usualGrams } from "./pieceWeights.js";
 
 /** Each as `[words, how many usual pieces such a one weighs]`. */
 const NEAR_SIZES = [
@@ -48,14 +47,10 @@ function farLengthIn(said, unit, food) {
  * The `gramsEach` of the pieces in a count of `{qty, unit}`, by the words of their line. Or a
  * `problem`, if they are too far from the table's to be guessed.
  */
-export function pieceSize(amount, { food, typedName, words, clauses, totals }) {
+export function pieceSize(amount, { food, typedName, words, clauses }) {
   // An egg's size is a grade, and all grades are near enough.
   if (food.whole) return {};
   const usual = usualGrams(amount.unit, food);
-  // "2 small squash (about 3 cups)"
-  const byVolume =
-    !amount.unit && totals[0] && convert(totals[0], "g", sellingFactsOf(food)) / amount.qty;
-  if (byVolume && isFarApart(byVolume, usual)) return { gramsEach: byVolume };
 
   const before = words.map(({ word }) => word).join(" ");
   // After "sliced", a size is that of the slices. But it is the butcher who cuts a chop thick.

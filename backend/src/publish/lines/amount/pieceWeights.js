@@ -30,6 +30,19 @@ export function isOfOne({ isEach, isTotal, quantities: [size] }, count, usual) {
 export const eachOrTotalQuestion = ({ clause }) =>
   `'${clause}' can be read two ways. Add 'each' or 'in total'.`;
 
+/** "1 head cabbage (3 cups)": a cook who took a usual head would have four times too much. */
+export function volumeQuestion({ qty, unit, gramsEach }, { restatements, food }) {
+  const grams = gramsEach ?? usualGrams(unit, food);
+  const far = restatements.find(({ quantities: [volume], isEach }) => {
+    const stated = volume && convert(volume, "g", sellingFactsOf(food));
+    return stated && isFar(stated / (isEach ? 1 : qty), grams, qty);
+  });
+  return (
+    far &&
+    `'${far.clause}' is far from what this count of ${food.name} gives. Which is right: the count or the measure? Keep that one.`
+  );
+}
+
 /**
  * What a line's own weight says of its `qty` pieces: its `quantities`, whether it `isEach`, a `note`
  * that holds at every size, and whether it `isFarOff` the table's. Or a `problem`, or nothing.

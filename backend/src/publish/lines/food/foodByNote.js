@@ -9,7 +9,7 @@ import { sortsInNote } from "./sortsInNote.js";
 import { oneFoodQuestion } from "./unknownFood.js";
 
 const ASKS_FOR_A_MIX =
-  /^(?!(?:or|for|to|mixed with) ).*\b(mix|mixed|mixture|assorted|assortment|combination|(multi|tri).?colou?r(ed)?|(different|various) colou?rs)\b/i;
+  /^(?!(?:or|for|to|mixed with) ).*\b(mix|mixed|mixture|assorted|assortment|combination|(multi|tri).?colou?r(ed)?|(different|various|each) colou?rs?)\b/i;
 const PREFERS = /^(preferably|ideally|I|we) /i;
 const SOME_OF_EACH = /\b(and|one|half|used? \d)\b/i;
 const GOES_WITHOUT_SAYING = ["whole", "fresh", "fillet", "bulb", "bone", "homemade"];

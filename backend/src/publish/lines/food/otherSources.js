@@ -4,7 +4,8 @@ import { isHomemade } from "../../foods/checkBoughtFoods.js";
 const SAYS_BOUGHT =
   /\b(bought|purchased|commercial|ready-made|bottle[ds]?|jarred|a jar|brand)\b|^(jars?|favorite|prepared|refrigerated|light|low-fat|nonfat|fat-free)$|\b(such as|like|love|used?|prefer|preferably) \p{Lu}/u;
 
-const FROM_ANOTHER_LINE = /^(?:reserved|saved) from|^(?:drained )?from .*\b(?:above|below)\b/i;
+const FROM_ANOTHER_LINE =
+  /^(?:reserved|saved) from|^(?:(?:drained )?from|use the) .*\b(?:above|below)\b/i;
 const FROM_A_CAN = /^(?:drained )?from the (?:can|tin)/i;
 
 /** "Ketchup" is read as our own, so its line must not send the cook for a bottle. */

@@ -7,6 +7,8 @@ const SIZE_WORDS = { s: "small", m: "medium", l: "large" };
 export const SPELLING_REWRITES = [
   [/\(s\)/gi, "s"],
   [/\btbps\b/i, "tbsp"],
+  [/\bhoney crisp\b/i, "Honeycrisp"],
+  [/\b(cans?) or jars?\b|\bjars? or (cans?)\b/i, "$1$2"],
   [/\b(ounces?), weight\b/i, "$1"],
   [/\b(ounces?), fluid\b/i, "fluid $1"],
   [/^more (?=\p{L})/iu, "extra "],

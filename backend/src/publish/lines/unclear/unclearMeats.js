@@ -1,6 +1,6 @@
 // Names of meat and seafood that mean another food to some authors.
 import { isMeat, isPrecooked, isRawMeat } from "../words/foodTests.js";
-import { mentions, namesPack, says } from "./lineTests.js";
+import { isSpooned, mentions, namesPack, says } from "./lineTests.js";
 import { ofKind } from "../words/lineWords.js";
 
 const isBareCount = (line) =>
@@ -105,6 +105,12 @@ export const UNCLEAR_MEATS = [
     name: /(liver|marrow)$/i,
     when: (line) => mentions(line, /^(lungs|lights|knuckle)\b/i),
     choices: "that cut alone, or several, each on its own line",
+  },
+  {
+    name: /bacon$/i,
+    when: (line) =>
+      (line.unit === "cup" || isSpooned(line)) && mentions(line, /^(cooked|crumbled|crisp)/i),
+    choices: "the raw slices that give so much, or cooked bits, which usually hold sugar",
   },
   {
     name: /^roast turkey$/i,

@@ -20,6 +20,15 @@ const isPacked = (line) => namesPack(line) || says(line.words, /^refrigerated$/)
 const namesBrand = ({ clauses }) =>
   clauses.some((clause) => /^ \p{Lu}/u.test(clause.split(GIVES_EXAMPLE)[1] ?? ""));
 
+// A link to another recipe keeps that recipe's capitals: "4 Grilled Peaches".
+const isMadeElsewhere = (line) =>
+  line.unit === undefined ||
+  isPacked(line) ||
+  namesBrand(line) ||
+  /^\p{Lu}\p{Ll}+ed \p{Lu}/u.test(line.text) ||
+  (line.unit === "cup" && says(line.words, /(roasted|grilled|sautéed)$/)) ||
+  line.clauses.some((clause) => IS_ELSEWHERE.test(clause));
+
 export const UNCLEAR_PRODUCTS = [
   {
     when: ({ food, words, clauses }) =>
@@ -55,14 +64,11 @@ export const UNCLEAR_PRODUCTS = [
     choices: "the fresh food, or one from a can or jar",
   },
   {
-    when: ({ food, unit, words, clauses }) =>
-      isFresh(food) &&
-      isProduce(food) &&
-      says(words, COOKED) &&
-      (unit === undefined ||
-        isPacked({ words }) ||
-        namesBrand({ clauses }) ||
-        clauses.some((clause) => IS_ELSEWHERE.test(clause))),
+    when: (line) =>
+      isFresh(line.food) &&
+      isProduce(line.food) &&
+      says(line.words, COOKED) &&
+      isMadeElsewhere(line),
     choices: "the raw food, or a dish, which must be listed as its foods",
   },
   {

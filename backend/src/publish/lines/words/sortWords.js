@@ -86,7 +86,7 @@ export const VARIETIES = [
     either(isProduce, named(/\bmixed |^dried mushrooms$/)),
   ],
   [
-    `eating, cooking, dessert, baking, Bramley, Cox, Honeycrisp, Honey Crisp, Fuji, Gala, Braeburn, McIntosh,
+    `eating, cooking, dessert, baking, Bramley, Cox, Honeycrisp, Fuji, Gala, Braeburn, McIntosh,
     Golden Delicious, Pink Lady, Pippin, Red Delicious, Royal Gala, Macintosh, Cortland, Jonagold,
     Macoun, Jonathan, Rome, Empire, Winesap,
     Cox's Orange Pippin, Conference, Comice, Bartlett, Anjou, Williams, Seckel`,
