@@ -408,7 +408,7 @@ frozen-banana: 89, 1.1, 22.8, 2.6, 0.3, 1, SR 09040
 frozen-blackberries: 64, 1.2, 15.7, 5, 0.4, 1, SR 09048
 frozen-blueberries: 51, 0.4, 12.2, 2.7, 0.6, 1, SR 09054
 frozen-broccoli: 26, 2.8, 4.8, 3, 0.3, 24, SR 11092
-frozen-cauliflower: 24, 2, 4.7, 2.3, 0.3, 24, like SR 11137
+frozen-cauliflower: 24, 2, 4.7, 2.3, 0.3, 24, SR 11137
 frozen-cauliflower-rice: 24, 2, 4.7, 2.3, 0.3, 24, SR 11137
 frozen-cherries: 63, 1.1, 16, 2.1, 0.2, 0, like SR 09070
 frozen-cranberries: 46, 0.5, 12, 3.6, 0.1, 2, SR 09078
@@ -982,7 +982,7 @@ white-mushroom: 22, 3.1, 3.3, 1, 0.3, 5, SR 11260
 white-onion: 40, 1.1, 9.3, 1.7, 0.1, 4, SR 11282
 white-pepper: 296, 10.4, 68.6, 26.2, 2.1, 5, SR 02032
 white-peppercorns: 296, 10.4, 68.6, 26.2, 2.1, 5, SR 02032
-white-potato: 70, 1.9, 15.9, 1.7, 0.1, 18, like SR 11355
+white-potato: 69, 1.7, 15.7, 2.4, 0.1, 16, SR 11354
 white-wine: 82, 0.1, 2.6, 0, 0, 5, SR 14106
 white-wine-vinegar: 19, 0, 0.3, 0, 0, 8, like SR 02068
 whitebait: 97, 17.6, 0, 0, 2.4, 60, like SR 15099

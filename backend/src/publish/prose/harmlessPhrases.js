@@ -55,8 +55,9 @@ const findPhrases = createPhraseFinder(
 
 const FREE_OF = /^[-‐‑]free\b(?![ -]range)/i;
 
-// These are also written with no hyphen, but one can "rub the sugar free of lumps".
-const FREE_OF_DIET_FOOD = /^(sugar|dairy|gluten|grain|soy) free\b(?![ -](of|from|range|with)\b)/i;
+// After these, "free" is also written with no hyphen, but one can "rub the sugar free of lumps".
+const DIET_FOOD = /^(sugar|dairy|gluten|grain|soy)$/i;
+const OPEN_FREE = /^ free\b(?![ -](of|from|range|with)\b)/i;
 
 /** Gives a test for the mentions in this text: is it in a harmless phrase, or before "-free"? */
 export function harmlessIn(text) {
@@ -64,7 +65,7 @@ export function harmlessIn(text) {
   const phrases = findPhrases(text.replace(/\d+/g, (figures) => "0".padEnd(figures.length)));
   return ({ words, start, end }) =>
     FREE_OF.test(text.slice(end)) ||
-    FREE_OF_DIET_FOOD.test(text.slice(start)) ||
+    (DIET_FOOD.test(words) && OPEN_FREE.test(text.slice(end))) ||
     phrases.some(
       (at) => at.start <= start && end <= at.end && at.value.includes(words.toLowerCase()),
     );

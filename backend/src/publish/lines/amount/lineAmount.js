@@ -7,7 +7,7 @@ import { isMeat } from "../words/foodTests.js";
 import { isPlural, ofKind } from "../words/lineWords.js";
 import { measureOf } from "./ownMeasures.js";
 import { pieceSize } from "./pieceSize.js";
-import { eachOrTotalQuestion, isOfOne, statedWeight, volumeQuestion } from "./pieceWeights.js";
+import { eachOrTotalQuestion, isOfOne, measureQuestion, statedWeight } from "./pieceWeights.js";
 
 const NO_AMOUNT = { qty: null, unit: null };
 const AMOUNT_COMES_FIRST = "Start the line with its amount: '2 large onions'.";
@@ -72,7 +72,7 @@ function byPiece(amount, line) {
   if (problem) return { problem };
   if (!gramsEach) {
     const sized = { ...amount, ...pieceSize(amount, line) };
-    return { problem: volumeQuestion(sized, line), ...sized };
+    return { problem: measureQuestion(sized, line), ...sized };
   }
   if (!isFarOff) return { ...amount, gramsEach, note };
   const total = bothSystems(times(isEach ? amount.qty : 1, quantities), food);

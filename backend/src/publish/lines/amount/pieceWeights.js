@@ -31,10 +31,10 @@ export const eachOrTotalQuestion = ({ clause }) =>
   `'${clause}' can be read two ways. Add 'each' or 'in total'.`;
 
 /** "1 head cabbage (3 cups)": a cook who took a usual head would have four times too much. */
-export function volumeQuestion({ qty, unit, gramsEach }, { restatements, food }) {
+export function measureQuestion({ qty, unit, gramsEach }, { restatements, food }) {
   const grams = gramsEach ?? usualGrams(unit, food);
-  const far = restatements.find(({ quantities: [volume], isEach }) => {
-    const stated = volume && convert(volume, "g", sellingFactsOf(food));
+  const far = restatements.find(({ quantities: [measure], isEach }) => {
+    const stated = measure && convert(measure, "g", sellingFactsOf(food));
     return stated && isFar(stated / (isEach ? 1 : qty), grams, qty);
   });
   return (
@@ -50,12 +50,11 @@ export function volumeQuestion({ qty, unit, gramsEach }, { restatements, food })
 export function statedWeight(restatements, { qty, unit = null }, food) {
   const [weighed, ...others] = restatements
     .map((each) => ({ ...each, quantities: each.quantities.filter(({ unit }) => isWeight(unit)) }))
-    .filter(({ quantities }) => quantities.length > 0);
+    .filter(({ quantities, isYield }) => quantities.length > 0 && !isYield);
   if (!weighed) return {};
   const { clause, quantities } = weighed;
   const usual = usualGrams(unit, food);
   const stated = baseOf(quantities[0]);
-  if (weighed.isYield) return { gramsEach: stated / qty / (food.edible ?? 1) };
   const rival = others.find(
     (each) => each.isEach === weighed.isEach && isFarApart(baseOf(each.quantities[0]), stated),
   );
@@ -73,11 +72,8 @@ export function statedWeight(restatements, { qty, unit = null }, food) {
   }
   const grams = stated / (isEach ? 1 : qty);
   // "6 (1 kg) carrots" has the weight where that of one would stand.
-  if (
-    weighed.isEach &&
-    ratioOf(grams, usual) > FAR_NEARER * ratioOf(grams / qty, usual) &&
-    qty > 1
-  ) {
+  const fitsTotal = ratioOf(grams, usual) > FAR_NEARER * ratioOf(grams / qty, usual);
+  if (weighed.isEach && qty > 1 && fitsTotal) {
     return { problem: `'${clause}' is very heavy for one ${food.name}. Give the total weight.` };
   }
   const note = READY_SIZE_NOTE.test(clause) ? clause : weightOfEach(grams);

@@ -124,7 +124,6 @@ export function otherFoodsQuestion(line, foods) {
     listOfFoods,
     foodWithAnother,
     foodAfterPlus,
-
     runOnFood,
   ]
     .map((listIn) => unique(listIn(line, foods).filter(Boolean)))
