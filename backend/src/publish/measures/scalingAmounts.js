@@ -1,8 +1,7 @@
 // Steps and notes read the same at every size, so a number in them must not depend on the size.
 import { NUMBER, NUMBER_WORD, RANGE_JOINER } from "@arrowroot/recipe-rules/numbers";
+import { pattern } from "../text/pattern.js";
 import { withoutSizes } from "./metricWording.js";
-
-const pattern = (source, flags = "i") => new RegExp(source, flags);
 
 const FIGURES = `${NUMBER}(?:${RANGE_JOINER}${NUMBER})?`;
 const MEASURE = "(?:cup|tbsp|tablespoon|tsp|teaspoon|lb|pound|oz|ounce|quart|pint)s?";

@@ -11,7 +11,6 @@ const TOOLS = [
   ...pairs(marked("biscuit, cookie, pastry, pizza"), ["cutter"]),
   ...wordList(`
     ~butter~ knife, ~bread~ knife, ~cheese~ grater, ~potato~ masher, ~potato~ ricer, ~potato~ peeler,
-   
     ~ice cream~ scoop, ~cookie~ scoop, ~cookie~ sheet, ~pastry~ brush, ~pastry~ blender,
     ~pastry~ bag, ~pizza~ stone, ~tortilla~ press, ~waffle~ iron, ~fish~ spatula, ~nut milk~ bag,
     ~apple~ corer, ~melon~ baller, ~pepper~ mill, ~candy~ thermometer, plastic ~wrap~,

@@ -1,5 +1,6 @@
 // Words that stand for several lines at once: "all the ingredients", "the spices".
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
+import { both, isMeat, isProduce, isSpice, not } from "../lines/words/foodTests.js";
 import { purposeOf } from "../prose/listedFoods.js";
 import { spanOf } from "../text/spans.js";
 
@@ -9,25 +10,24 @@ const EXCEPTION = /^[^.;]*?\b(except|but|apart from|other than)\b/i;
 const EXCEPTION_ENDS = /[.;)]| (?:in|into|to|until|then) |$/;
 const FOR_THE_TABLE = /\b(for|to) (serv|garnish|top|finish|dust|greas|fry)/i;
 
-const isWet = ({ food }) =>
+const isWet = (food) =>
   Boolean(food.liquid) ||
   /Produce|Dairy|Oils|Canned/.test(food.aisle) ||
   /honey|butter/.test(food.idWords);
-const isSpice = ({ food }) => food.aisle === "Spices";
-const isProduce = ({ food }) => food.aisle === "Produce";
-const isHerb = ({ food }) =>
+const isHerb = (food) =>
   /basil|chive|cilantro|dill|mint|oregano|parsley|rosemary|sage$|tarragon|thyme/.test(food.idWords);
+const isVegetable = both(isProduce, not(isHerb));
 
 const SORTS = new Map(
   Object.entries({
-    dry: (line) => !isWet(line) && !/Meat/.test(line.food.aisle),
+    dry: both(not(isWet), not(isMeat)),
     wet: isWet,
     liquid: isWet,
     spices: isSpice,
     seasonings: isSpice,
     herbs: isHerb,
-    vegetables: (line) => isProduce(line) && !isHerb(line),
-    veggies: (line) => isProduce(line) && !isHerb(line),
+    vegetables: isVegetable,
+    veggies: isVegetable,
   }),
 );
 
@@ -43,7 +43,7 @@ const linesOfPart = (words, lines) =>
 /** `isLoose` where the words only gather up the lines that no later step names. */
 function meaningOf({ groups }, opening, lines) {
   const sort = SORTS.get((groups.noun ?? groups.sort)?.toLowerCase());
-  if (sort) return { lines: lines.filter(sort), isLoose: true };
+  if (sort) return { lines: lines.filter(({ food }) => sort(food)), isLoose: true };
   const named = groups.purpose ?? groups.sort;
   const [, lead = ""] = opening.match(/\b(?:for|make) the ([^,:]+)/i) ?? [];
   const part = linesOfPart(`${named ?? ""} ${lead}`, lines);

@@ -33,21 +33,30 @@ function swapNote(items) {
 export const shopWordsFor = (items, units) =>
   unique(items.flatMap((item) => noteIn(item, "shopWords", units) ?? []));
 
+/** The shop words as `{words, askers}`. Words that the same items ask for stay together. */
+function requestsOf(items, units) {
+  const wordsByItem = items.map((item) => shopWordsFor([item], units));
+  const whoAsks = (word) => String(wordsByItem.map((words) => words.includes(word)));
+  return [...groupBy(unique(wordsByItem.flat()), whoAsks).values()].map((words) => ({
+    words,
+    askers: items.filter((_, index) => wordsByItem[index].includes(words[0])),
+  }));
+}
+
 /** "Very ripe" or, where only some of the row must be so, "Pasteurized: 2". */
 function lineNotes(items, amount, units) {
-  const asking = (word) => items.filter((item) => shopWordsFor([item], units).includes(word));
-  const whoAsks = (word) => String(asking(word).map((item) => items.indexOf(item)));
-  const isForSome = ([word]) => asking(word).length < items.length;
-  const sorts = [...groupBy(shopWordsFor(items, units), whoAsks).values()];
+  const requests = requestsOf(items, units);
+  const forSome = requests.filter(({ askers }) => askers.length < items.length);
 
-  function partOf([word]) {
-    const { text, need } = purchaseOf(asking(word), units);
+  function partOf(request) {
+    if (!forSome.includes(request)) return null;
+    const { text, need } = purchaseOf(request.askers, units);
     if (text !== amount) return text;
     // The row's one bottle can be all Merlot, but not all Pinot Noir too.
-    return sorts.filter(isForSome).length > 1 ? need : null;
+    return forSome.length > 1 ? need : null;
   }
-  return sorts.map((words) =>
-    capitalize([words.join(", "), isForSome(words) && partOf(words)].filter(Boolean).join(": ")),
+  return requests.map((request) =>
+    capitalize([request.words.join(", "), partOf(request)].filter(Boolean).join(": ")),
   );
 }
 

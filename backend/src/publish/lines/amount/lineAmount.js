@@ -72,7 +72,7 @@ function byPiece(amount, line) {
   if (problem) return { problem };
   if (!gramsEach) {
     const sized = { ...amount, ...pieceSize(amount, line) };
-    return { problem: measureQuestion(sized, line), ...sized };
+    return { ...sized, problem: sized.problem ?? measureQuestion(sized, line) };
   }
   if (!isFarOff) return { ...amount, gramsEach, note };
   const total = bothSystems(times(isEach ? amount.qty : 1, quantities), food);

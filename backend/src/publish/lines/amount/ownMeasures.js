@@ -2,7 +2,7 @@
 import { isWeighedWhole } from "@arrowroot/recipe-rules/conversion";
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { unitNamed } from "../../amounts/unitWords.js";
-import { isMeat, isProduce } from "../words/foodTests.js";
+import { both, isMeat, isProduce, named } from "../words/foodTests.js";
 import { usualGrams } from "./pieceWeights.js";
 
 const BARE_COUNT = "count";
@@ -64,11 +64,12 @@ const LIKELY_GRAMS = {
 };
 
 // A slice is bought as an eighth of the whole, which is true of a lemon and not of a cucumber.
-const isRound = (food) =>
-  isProduce(food) &&
-  /(lemon|lime|orange|grapefruit|tangerine|onion|tomato|\bapple|pear|peach|nectarine|plum|avocado|kiwi|beet|bell pepper|jalapeno|strawberries)$/.test(
-    food.idWords,
-  );
+const isRound = both(
+  isProduce,
+  named(
+    /(lemon|lime|orange|grapefruit|tangerine|onion|tomato|\bapple|pear|peach|nectarine|plum|avocado|kiwi|beet|bell pepper|jalapeno|strawberries)$/,
+  ),
+);
 
 const FOODS_BY_PART = {
   slice: (food) =>

@@ -1,10 +1,10 @@
 // The table weighs one usual piece of each food. A line's words may count smaller or larger ones.
-
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { hasPhrase } from "@arrowroot/recipe-rules/phrases";
+import { pattern } from "../../text/pattern.js";
 import { isDescription } from "../words/clauseKinds.js";
 import { isMeat, isProduce } from "../words/foodTests.js";
-import { LENGTH, pattern } from "../words/linePatterns.js";
+import { LENGTH } from "../words/linePatterns.js";
 import { usualGrams } from "./pieceWeights.js";
 
 /** Each as `[words, how many usual pieces such a one weighs]`. */

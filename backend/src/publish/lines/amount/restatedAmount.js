@@ -2,9 +2,9 @@
 import { anyOf } from "@arrowroot/recipe-rules/diet/wordList";
 import { NUMBER_WORD, numberValue } from "@arrowroot/recipe-rules/numbers";
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
+import { pattern } from "../../text/pattern.js";
 import { canHaveForm, formsIn } from "../../foods/forms.js";
 import { AUTHOR_USES } from "../words/clauseKinds.js";
-import { pattern } from "../words/linePatterns.js";
 import { isCan, takeWords } from "../words/lineWords.js";
 import { takeQuantities } from "./quantities.js";
 

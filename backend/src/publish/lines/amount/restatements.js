@@ -1,7 +1,8 @@
 // Clauses that say a line's amount again. As part of a note, most would be wrong at other sizes.
 import { hasPhrase } from "@arrowroot/recipe-rules/phrases";
+import { pattern } from "../../text/pattern.js";
 import { AUTHOR_USES } from "../words/clauseKinds.js";
-import { pattern, SIZE } from "../words/linePatterns.js";
+import { SIZE } from "../words/linePatterns.js";
 import { takeQuantities } from "./quantities.js";
 import { LEAD, oneAmountIn } from "./restatedAmount.js";
 

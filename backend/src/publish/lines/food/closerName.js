@@ -24,7 +24,7 @@ const TABLE_WORDS = new Map(
 // "Apples, such as Fuji, Granny Smith or Gala" are any apples.
 const OFFERS_CHOICE = /\b(or|such as|like|any|either)\b/i;
 
-// "Frozen if need be", "light or regular",  "frozen for a colder drink", "dry stalks removed"
+// "Frozen if need be", "light or regular", "frozen for a colder drink", "dry stalks removed"
 const IS_NO_REQUEST = /\b(if|will|for)\b|^\S+ or |^(?!.* and ).*\b(removed|trimmed|discarded)\b/i;
 
 // "Tomatoes, crushed" are fresh ones that the cook crushes, although a can has that name.

@@ -1,26 +1,25 @@
 // What follows a food's name is no note if it goes on to list other foods.
 import { unique } from "@arrowroot/recipe-rules/collections";
-import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
+import { anyOf } from "@arrowroot/recipe-rules/diet/wordList";
 import { hasPhrase } from "@arrowroot/recipe-rules/phrases";
+import { pattern } from "../../text/pattern.js";
 import { takeQuantities } from "../amount/quantities.js";
 import { restatementIn } from "../amount/restatements.js";
 import { GIVES_EXAMPLE, itemsOf } from "../words/clauseKinds.js";
 import { withoutBrackets } from "../words/clauses.js";
 import { isMixture } from "../words/foodTests.js";
-import { pattern } from "../words/linePatterns.js";
 import { takeWords } from "../words/lineWords.js";
 import { findFoodName } from "./foodName.js";
 import { oneFoodQuestion } from "./unknownFood.js";
 
 const ENDS_A_LIST = /(?:^| )(?:and\/)?or (?:[\p{L}-]+ ){1,2}?(\p{L}+)(?: (?:for|to) .*)?$/iu;
-const PARTS = wordList(`
+const PART = anyOf(`
   juice, zest, rind, peel, leaf, leaves, stem, stalk, white, green, top, tail, seed, yolk, skin, bone,
   fat, meat, bulb, frond, root, flesh, pulp, oil, liquid, purée, puree, water, tube, claw, roe, floret,
   rib, giblet, tenderloin`);
-const IS_ABOUT_ITS_PARTS = pattern(String.raw`^(?:${PARTS.join("|")})s?\b`);
+const IS_ABOUT_ITS_PARTS = pattern(String.raw`^${PART}s?\b`);
 const TELLS_OF_WORK =
   /^(\w+ly )?(\w+ed|made|including|remove)\b(?! (black|white|pepper))|(?<!combin|mix)ed$|\b(only|intact|left|aside|cut|removed|reserved|discarded|attached|separate)\b/i;
-
 const RUNS_ON = /,.* (?!(?:for|the|from|with|in|or|of|see|use|a) )\p{Ll}+ (\p{Lu}[^,]*)/u;
 
 const opensWith = (text, ...kinds) => kinds.includes(takeWords(text).words[0]?.kind);

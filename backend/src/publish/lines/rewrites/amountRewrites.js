@@ -1,6 +1,7 @@
 // An amount in words, or with words inside it, becomes a figure and its unit.
 import { NUMBER, NUMBER_WORD, numberValue } from "@arrowroot/recipe-rules/numbers";
-import { FIGURES, LENGTHS, pattern, SIZE, SIZES, SPOON } from "../words/linePatterns.js";
+import { pattern } from "../../text/pattern.js";
+import { FIGURES, LENGTHS, SIZE, SIZES, SPOON } from "../words/linePatterns.js";
 
 const FULLNESS =
   "(?:s?lightly )?(?:heap(?:ed|ing)|rounded)|level|(?:very )?scant|generous|good|small|large|big|(?:(?:firm|tight|light|loose)ly )?packed";

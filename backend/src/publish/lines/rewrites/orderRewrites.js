@@ -1,5 +1,6 @@
 // A line may open with its food, its purpose or a part of the food. These move to their usual places.
-import { FIGURES, pattern, SIZE, SPOON } from "../words/linePatterns.js";
+import { pattern } from "../../text/pattern.js";
+import { FIGURES, SIZE, SPOON } from "../words/linePatterns.js";
 
 const CUT = "(?:(?:fine|fresh)ly )?(?:grated |squeezed |fresh |pared |strained )?";
 const CITRUS_PART = `${CUT}(juice|zest|rind)s?`;

@@ -1,6 +1,7 @@
 // Authors put the size of a pack or piece in many places. Each is moved into brackets or the note.
 import { NUMBER, numberValue } from "@arrowroot/recipe-rules/numbers";
-import { FIGURES, LENGTH, LENGTHS, pattern, SIZE, SIZES, SPOON } from "../words/linePatterns.js";
+import { pattern } from "../../text/pattern.js";
+import { FIGURES, LENGTH, LENGTHS, SIZE, SIZES, SPOON } from "../words/linePatterns.js";
 
 const LINK =
   "(?:plus|and|about|around|approx|approximately|roughly|from|with|into|each|make|yield|weighing|least|need|use|sub|substitute|reserve|lbs|pounds?|quarts?)";

@@ -1,6 +1,7 @@
 // Units, sizes and figures have many spellings. Each is given the one that the reader knows.
 import { NUMBER } from "@arrowroot/recipe-rules/numbers";
-import { FIGURES, LENGTH, pattern, SIZE, SIZES, SPOON } from "../words/linePatterns.js";
+import { pattern } from "../../text/pattern.js";
+import { FIGURES, LENGTH, SIZE, SIZES, SPOON } from "../words/linePatterns.js";
 
 const SIZE_WORDS = { s: "small", m: "medium", l: "large" };
 

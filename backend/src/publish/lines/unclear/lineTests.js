@@ -8,6 +8,8 @@ export const mentions = ({ words, clauses }, pattern) =>
 
 export const isSpooned = ({ unit }) => unit === "tsp" || unit === "tbsp";
 
+export const isByCupOrSpoon = (line) => line.unit === "cup" || isSpooned(line);
+
 export const isByCupOrPound = ({ unit }) => ["cup", "oz", "lb"].includes(unit);
 
 export const namesPack = ({ words }) => ofKind(words, "pack").length > 0;

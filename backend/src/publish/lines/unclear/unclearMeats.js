@@ -1,6 +1,6 @@
 // Names of meat and seafood that mean another food to some authors.
 import { isMeat, isPrecooked, isRawMeat } from "../words/foodTests.js";
-import { isSpooned, mentions, namesPack, says } from "./lineTests.js";
+import { isByCupOrSpoon, mentions, namesPack, says } from "./lineTests.js";
 import { ofKind } from "../words/lineWords.js";
 
 const isBareCount = (line) =>
@@ -108,8 +108,7 @@ export const UNCLEAR_MEATS = [
   },
   {
     name: /bacon$/i,
-    when: (line) =>
-      (line.unit === "cup" || isSpooned(line)) && mentions(line, /^(cooked|crumbled|crisp)/i),
+    when: (line) => isByCupOrSpoon(line) && mentions(line, /^(cooked|crumbled|crisp)/i),
     choices: "the raw slices that give so much, or cooked bits, which usually hold sugar",
   },
   {

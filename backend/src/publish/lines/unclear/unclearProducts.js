@@ -2,7 +2,7 @@
 import { GIVES_EXAMPLE } from "../words/clauseKinds.js";
 import { isFresh, isProduce } from "../words/foodTests.js";
 import { isCan } from "../words/lineWords.js";
-import { isCut, isSpooned, mentions, namesPack, says } from "./lineTests.js";
+import { isByCupOrSpoon, isCut, isSpooned, mentions, namesPack, says } from "./lineTests.js";
 
 const IS_ALSO_JARRED =
   /(clementine|orange|pineapple|peach|pear|apricot|cherries|tomato|pepper|chili|jalapeno|beet|mushroom|horseradish)$/;
@@ -172,16 +172,13 @@ export const UNCLEAR_PRODUCTS = [
   },
   {
     name: /^pumpkin$/i,
-    when: (line) =>
-      (line.unit === "cup" || isSpooned(line)) &&
-      !isCut(line) &&
-      !mentions(line, /\b(raw|grated)\b/i),
+    when: (line) => isByCupOrSpoon(line) && !isCut(line) && !mentions(line, /\b(raw|grated)\b/i),
     choices: "pumpkin purée, or raw pumpkin, cubed",
   },
   {
     name: /^(figs?|apricots?|black mission figs?)$/i,
     when: (line) =>
-      (line.unit === "cup" || isSpooned(line) || says(line.words, /^Calimyrna$/)) &&
+      (isByCupOrSpoon(line) || says(line.words, /^Calimyrna$/)) &&
       !mentions(line, /\b(fresh|ripe|pitted)\b/i),
     choices: "the fresh fruit or the dried one",
   },

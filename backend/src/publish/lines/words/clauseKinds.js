@@ -1,6 +1,6 @@
 // Tells the clauses of a note that say what to buy from those that say what to do with it.
 import { anyOf } from "@arrowroot/recipe-rules/diet/wordList";
-import { pattern } from "./linePatterns.js";
+import { pattern } from "../../text/pattern.js";
 
 const OTHER_MATTER = anyOf(`
   or, for, to, as, plus, not, no, with, without, in, into, on, at, see, but, although, then, each,

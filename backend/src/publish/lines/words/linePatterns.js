@@ -1,8 +1,6 @@
 // The parts of a line that its rewrites look for, as the sources of regular expressions.
 import { NUMBER, RANGE_JOINER } from "@arrowroot/recipe-rules/numbers";
 
-export const pattern = (source, flags = "i") => new RegExp(source, flags);
-
 export const FIGURES = `${NUMBER}(?:-?${RANGE_JOINER}${NUMBER})?`;
 export const SIZE = String.raw`${FIGURES}[- ]?(?:(?:fl\.? ?)?oz|ounce|lb|pound|k?g|gram|gr|gm|[mc]l|lit(?:er|re)|pint|quart)s?\b\.?`;
 export const SIZES = `${SIZE}(?:(?: ?[/;,]? ?| or )${SIZE})*`;

@@ -1,10 +1,9 @@
 // Words that say which sort of a food is meant, each with the foods that are known to come in that
 // sort. Beside any other they get a question: a red date is a jujube, and a Korean radish a daikon.
-import { either, isMeat, isMixture, isProduce, named } from "./foodTests.js";
+import { both, either, isMeat, isMixture, isProduce, named, not } from "./foodTests.js";
 
 // A place makes another thing of a sausage or of bacon.
-const isPlainMeat = (food) =>
-  isMeat(food) && !/^bacon$|^(pork|beef) sausage$|andouille|snapper/.test(food.idWords);
+const isPlainMeat = both(isMeat, not(named(/^bacon$|^(pork|beef) sausage$|andouille|snapper/)));
 
 const isSameAnywhere = either(
   isPlainMeat,
