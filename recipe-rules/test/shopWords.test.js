@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { shopWordsIn } from "../src/shopping/shopWords.js";
+import { shopWordsIn, varietyOf } from "../src/shopping/shopWords.js";
 
 const NOTES = [
   ["pasteurized, at room temperature", ["pasteurized"]],
@@ -22,6 +22,8 @@ const NOTES = [
   ["Cox's Orange Pippin", ["Cox's Orange Pippin"]],
   ["Ibérico", ["Ibérico"]],
   ["sold as Merlot", ["Merlot"]],
+  ["like Merlot", ["like Merlot"]],
+  ["mini, halved", ["mini"]],
   ["the pourable kind sold as passata", ["the pourable kind sold as passata"]],
   ["pink, in segments", ["pink"]],
   ["dark, warmed", ["dark"]],
@@ -32,5 +34,19 @@ const NOTES = [
 for (const [note, words] of NOTES) {
   test(`of "${note}", the shopper is told ${words.join(", ") || "nothing"}`, () => {
     assert.deepEqual(shopWordsIn(note), words);
+  });
+}
+
+for (const [note, variety] of [
+  ["sold as Pinot Noir", "pinot noir"],
+  ["large, Meyer, zested", "meyer"],
+  ["purple", "purple"],
+  ["firm, such as Bosc or Anjou", ""],
+  ["very ripe, about 6 oz each", ""],
+  ["sold for eating raw", ""],
+  [null, ""],
+]) {
+  test(`"${note}" insists on ${variety || "no variety"}`, () => {
+    assert.equal(varietyOf({ shopWords: shopWordsIn(note) }), variety);
   });
 }

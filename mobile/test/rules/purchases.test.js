@@ -59,19 +59,51 @@ test("a note says how much of the row it is for", async () => {
   expect(app.rows()).toEqual(["6 eggs [Pasteurized: 2]"]);
 });
 
-test("two sorts of a food each keep their share, also of one pack", async () => {
-  const lemons = (note) => ({ ...line("lemon", "2"), note });
+describe("varieties", () => {
   const cloves = (count, note) => ({ ...garlic(count), note });
-  const app = await launchWith(
-    [[lemons("Meyer"), cloves(2, "purple")], [garlic(1)], [lemons("Eureka"), cloves(3, "white")]],
-    "ab",
+
+  test.each([
+    ["1 head garlic [3 cloves] [Purple]", [cloves(2, "purple"), garlic(1)]],
+    ["1 head garlic [5 cloves] [Purple]", [cloves(2, "purple"), cloves(3, "purple")]],
+    [
+      "2 heads garlic [17 cloves] [Purple: 1 head] [White: 1 head]",
+      [cloves(2, "purple"), garlic(12), cloves(3, "white")],
+    ],
+    [
+      "3 heads garlic [25 cloves] [Purple: 1 head] [White: 1 head]",
+      [cloves(2, "purple"), garlic(20), cloves(3, "white")],
+    ],
+    [
+      "1 head garlic [5 cloves] [Large: 2 cloves] [Small: 3 cloves]",
+      [cloves(2, "large"), cloves(3, "small")],
+    ],
+  ])("are bought apart, and other lines share them: %s", async (row, lines) => {
+    const app = await launchWith(lines.map((each) => [each]));
+    expect(app.rows()).toEqual([row]);
+  });
+
+  test.each([
+    [0, [cloves(2, "purple")], cloves(3, "purple")],
+    [0, [cloves(2, "purple")], garlic(3)],
+    [1, [cloves(2, "purple")], cloves(3, "white")],
+    [1, [garlic(2)], cloves(3, "white")],
+    [0, [garlic(2), cloves(2, "white")], cloves(6, "white")],
+    [0, [cloves(2, "purple"), cloves(3, "white")], garlic(15)],
+    [1, [cloves(2, "purple"), cloves(3, "white")], cloves(9, "white")],
+  ])(
+    "cover only a later meal that they suit, also after a restart (%#)",
+    async (toBuy, first, later) => {
+      const app = await launchWith(
+        [later, ...first].map((each) => [each]),
+        "bc",
+      );
+      await app.tapRow("garlic");
+      await comeToRest();
+      const restarted = await app.device.launch();
+      await restarted.list("a");
+      expect(restarted.select(selectCountToBuy)).toBe(toBuy);
+    },
   );
-  expect(app.rows()).toEqual(["1 head garlic [3 cloves] [Purple]", "2 lemons [Meyer]"]);
-  await app.list("c");
-  expect(app.rows()).toEqual([
-    "1 head garlic [6 cloves] [Purple: 2 cloves] [White: 3 cloves]",
-    "4 lemons [Meyer: 2] [Eureka: 2]",
-  ]);
 });
 
 test("an update that changes only a pack changes the list, which then needs no catalog", async () => {

@@ -6,6 +6,7 @@ import { kindOf, totalIn, withTrimmings } from "../conversion.js";
 import { isCounted, unitFacts } from "../units.js";
 import { lastWordOf } from "./product.js";
 import { measureIn, roundUp, sumOf } from "./oneAmount.js";
+import { varietyOf } from "./shopWords.js";
 
 /**
  * @typedef {object} Purchase
@@ -71,23 +72,36 @@ function byCount(measures, unit, product) {
   return { qty: isEnough ? Math.floor(used) : roundUp(used), unit, used };
 }
 
-/** The `bought` of a Purchase alone, for those who need no words. */
-export function boughtFor(allNeeds, system) {
-  const needs = allNeeds.filter(isMeasured);
-  if (needs.length === 0) return null;
+/** A function that rounds any of these needs up to what shops sell. Null if they are not rounded. */
+function roundingFor(needs, system) {
   const [{ qty, unitUS }] = needs;
   const product = productIn(needs[0].product, system);
   const { sold } = product;
   if (!sold) {
     const isCount = qty !== null && needs.every((need) => isCounted(need.unitUS));
-    return isCount && !product.staple ? byCount(measuresOf(needs, "us"), unitUS, product) : null;
+    return isCount && !product.staple
+      ? (some) => byCount(measuresOf(some, "us"), unitUS, product)
+      : null;
   }
-  const measures = measuresOf(needs, system);
-  if (sold.as !== "weight") return byCount(measures, sold.as === "piece" ? null : sold.as, product);
+  const countedIn = (unit) => (some) => byCount(measuresOf(some, system), unit, product);
+  if (sold.as !== "weight") return countedIn(sold.as === "piece" ? null : sold.as);
   const isCountedOut =
-    measures.every(({ unit }) => unit === null) &&
+    measuresOf(needs, system).every(({ unit }) => unit === null) &&
     (product.gramsEach ?? Infinity) >= LIGHTEST_COUNTED_GRAMS;
-  return isCountedOut ? byCount(measures, null, product) : byWeight(measures, product, system);
+  return isCountedOut
+    ? countedIn(null)
+    : (some) => byWeight(measuresOf(some, system), product, system);
+}
+
+/** The `bought` of a Purchase alone, for those who need no words. */
+export function boughtFor(allNeeds, system) {
+  const needs = allNeeds.filter(isMeasured);
+  const round = needs.length > 0 ? roundingFor(needs, system) : null;
+  const together = round?.(needs);
+  if (!together) return null;
+  // One bottle cannot be both Merlot and Rioja. Needs that take any wine use up what is left.
+  const apart = groupsOf(needs.filter(varietyOf), varietyOf).map((own) => round(own).qty);
+  return { ...together, qty: Math.max(together.qty, sum(apart)) };
 }
 
 /** "2 cans", "1 ¼ lb", "2.6 kg". */

@@ -1,7 +1,11 @@
 // Sets what was got for a meal against what it needs.
 import { sortedBy, weakMemo } from "@arrowroot/recipe-rules/collections";
 import { SMALLEST_SHARE_OF_NEED, usedIn } from "@arrowroot/recipe-rules/shopping/purchase";
+import { varietyOf } from "@arrowroot/recipe-rules/shopping/shopWords";
 import { isSome, isSpare, portionOf, TOLERANCE } from "./portions";
+
+const suits = ({ foodId, variety }, need) =>
+  foodId === need.product.foodId && ["", variety].includes(varietyOf(need));
 
 // Each of these takes what it can of a line from a portion, and gives how much that was.
 
@@ -14,7 +18,7 @@ function drawExact(portion, line) {
 
 /** A spare is counted as it was bought, in cans or lemons, and a line in cups or zest. */
 function drawSpare(spare, line, need) {
-  const whole = spare.foodId === need.product.foodId && usedIn([need], spare.unit, spare.shops);
+  const whole = suits(spare, need) && usedIn([need], spare.unit, spare.shops);
   if (!whole) return 0;
   const rate = whole / line.qty;
   // A lemon that gave its juice still has its zest.

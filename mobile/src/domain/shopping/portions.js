@@ -11,6 +11,7 @@ import { daysApart } from "../calendar";
  * @property {?string} lineId The recipe line that it was got for. Null for a spare: the other half
  * of a whole lime.
  * @property {string} [shops] For a spare, whose packs it is counted in: "us" or "metric".
+ * @property {string} [variety] For a spare, the variety that it was bought as.
  * @property {string} gotOn
  * @property {boolean} isCleared Its row was cleared or removed, and shows no more.
  */

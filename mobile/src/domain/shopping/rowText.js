@@ -52,7 +52,7 @@ function lineNotes(items, amount, units) {
     if (!forSome.includes(request)) return null;
     const { text, need } = purchaseOf(request.askers, units);
     if (text !== amount) return text;
-    // The row's one bottle can be all Merlot, but not all Pinot Noir too.
+    // The row's one avocado can be all ripe, but not all firm too.
     return forSome.length > 1 ? need : null;
   }
   return requests.map((request) =>

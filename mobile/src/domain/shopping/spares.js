@@ -1,8 +1,9 @@
 // Shops sell whole limes and cans. What a purchase holds beyond the need is a spare, which stays
 // with the meal that it was bought for until that meal, or another, needs it.
-import { groupBy, pick } from "@arrowroot/recipe-rules/collections";
+import { groupBy, pick, sortedBy } from "@arrowroot/recipe-rules/collections";
 import { kindOf } from "@arrowroot/recipe-rules/conversion";
 import { boughtFor } from "@arrowroot/recipe-rules/shopping/purchase";
+import { varietyOf } from "@arrowroot/recipe-rules/shopping/shopWords";
 import { daysApart } from "../calendar";
 import { isSame } from "../records/merge";
 import { balanceOf } from "./balance";
@@ -32,17 +33,25 @@ function spendSpares(list, matches, wanted) {
   return { list: rest, short };
 }
 
-/** Notes what is left over when `items` of one product are bought together. */
+/** Notes what is left over of the packs for `items` of one product and variety. */
 function withSpare(list, items, { today, units }) {
-  const { qty, unit, used } = boughtFor(items, units) ?? {};
-  // The few grams that a weight is rounded up by are not worth counting on.
-  if (!isSome(qty - used) || kindOf(unit) === "weight") return list;
-  const spare = { foodId: purchaseKeyOf(items[0]), lineId: null, unit, shops: units, gotOn: today };
+  const bought = boughtFor(items, units);
+  if (!bought) return list;
+  const { qty, unit, used } = bought;
+  const variety = varietyOf(items[0]);
+  const spare = {
+    foodId: purchaseKeyOf(items[0]),
+    ...(variety && { variety }),
+    lineId: null,
+    unit,
+    shops: units,
+    gotOn: today,
+  };
 
   // Garlic that is checked under three recipes in turn is one head, not three.
   const isOfThisShop = (portion) => isSame(pick(portion, Object.keys(spare)), spare);
   const { list: rest, short } = spendSpares(list, isOfThisShop, used);
-  const over = Math.ceil(short - TOLERANCE) - short;
+  const over = Math.min(qty, Math.ceil(short - TOLERANCE)) - short;
   return mapRecords(rest, (meal) =>
     meal.id === items[0].mealId && isSome(over)
       ? withPortion(meal, { ...spare, qty: over, isCleared: false })
@@ -50,12 +59,22 @@ function withSpare(list, items, { today, units }) {
   );
 }
 
-/** The list with what buying these items leaves over. */
+function leavesSome(items, units) {
+  const { qty, unit, used } = boughtFor(items, units) ?? {};
+  // The few grams that a weight is rounded up by are not worth counting on.
+  return isSome(qty - used) && kindOf(unit) !== "weight";
+}
+
+/** Items that take any variety come last, to use up the others' spares. */
+const byVariety = (items) =>
+  sortedBy([...groupBy(items, varietyOf).values()], ([item]) => Number(!varietyOf(item)));
+
+/** The list with what buying these items together leaves over. */
 export const addSpares = (list, items, shop) =>
-  [...groupBy(items, purchaseKeyOf).values()].reduce(
-    (result, alike) => withSpare(result, alike, shop),
-    list,
-  );
+  [...groupBy(items, purchaseKeyOf).values()]
+    .filter((alike) => leavesSome(alike, shop.units))
+    .flatMap(byVariety)
+    .reduce((result, alike) => withSpare(result, alike, shop), list);
 
 /** How much of a spare the meal would use, on the `day` that it is planned for, if any. */
 function wantedOf(spare, meal, { today, day }) {

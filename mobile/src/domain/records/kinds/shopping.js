@@ -32,7 +32,7 @@ const portion = v.object({
   lineId: maybeText,
   qty: v.nonNullable(quantity),
   unit: maybeText,
-  shops: v.optional(text),
+  ...optionals(["shops", "variety"], text),
   gotOn: day,
   isCleared: v.boolean(),
 });
