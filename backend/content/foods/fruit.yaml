@@ -716,7 +716,7 @@
   families: [apricot]
   fodmap: high
   cup: 165 g
-  each: 38 g
+  each: 55 g
   edible: 93%
   sold: weight
 

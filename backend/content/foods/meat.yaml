@@ -564,7 +564,7 @@
   hides: [black pepper, garlic]
   fodmap: high
   cup: 150 g
-  each: 10 g
+  each: 17 g
   sold: weight
   buy: No sugar in the cure
   buyVital: true

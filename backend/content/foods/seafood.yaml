@@ -485,7 +485,7 @@
   classes: [shellfish]
   families: [shellfish, crustaceans]
   fodmap: low
-  each: 140 g
+  each: 225 g
   edible: 60%
   sold: weight
 
@@ -846,7 +846,7 @@
   classes: [fish]
   families: [fish]
   fodmap: low
-  each: 500 g
+  each: 750 g
   edible: 45%
   sold: weight
 
@@ -1054,7 +1054,7 @@
   classes: [fish]
   families: [fish]
   fodmap: low
-  each: 150 g
+  each: 300 g
   sold: weight
 
 - name: grouper fillet

@@ -358,7 +358,7 @@
   families: [radish]
   fodmap: low
   cup: 116 g
-  each: 10 g
+  each: 20 g
   edible: 90%
   sold: bunch of 8 oz
   soldMetric: bunch of 240 g
