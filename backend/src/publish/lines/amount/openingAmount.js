@@ -4,6 +4,9 @@ import { isRange, limitMessage, rangeQuestion, takeQuantities } from "./quantiti
 
 const BARE_T = /(?<=^[\d¼-¾⅐-⅞ /.]+)t\b(?![- ]bone)/i;
 
+export const HAS_TWO_AMOUNTS =
+  "This line has two amounts. Give the one that should be scaled and bought.";
+
 const COUNT_AND_SIZE =
   "may be a count and a size. Give the total, or put the size in brackets: '2 (8 oz) steaks'.";
 
@@ -26,6 +29,8 @@ const UNCLEAR_OPENINGS = [
     /^\d+-(?:ounce|oz|pound|lb)(?=\.? [^,(]*\b(?:steak|fillet|chop|can|jar)s\b)/,
     "is the size of one. Say how many: '2 (8 oz) steaks'.",
   ],
+  // Nobody measures a long piece of ginger to the quarter inch.
+  [/^\d [13]\/[48][- ]inch(?= (?:piece|cube))/, COUNT_AND_SIZE],
   [BARE_T, "could be a teaspoon or a tablespoon. Write tsp or tbsp."],
 ];
 
@@ -54,6 +59,6 @@ export function takeOpeningAmount(line) {
   return {
     quantities,
     rest: takeQuantities(rest.replace(SECOND_AMOUNT, "")).rest,
-    problem: problem ?? "This line has two amounts. Give the one that should be scaled and bought.",
+    problem: problem ?? HAS_TWO_AMOUNTS,
   };
 }

@@ -18,7 +18,8 @@ const ratioOf = (a, b) => Math.max(a / b, b / a);
 
 export const isFarApart = (a, b) => ratioOf(a, b) > FAR_OFF.ratio;
 
-const isFar = (a, b, count) => isFarApart(a, b) && Math.abs(a - b) * count > FAR_OFF.gramsInAll;
+export const isFar = (a, b, count) =>
+  isFarApart(a, b) && Math.abs(a - b) * count > FAR_OFF.gramsInAll;
 
 /** "4 fillets (6 oz)" weigh that each, and "4 fillets (1 ½ lb)" together. Undefined if unsure. */
 export function isOfOne({ isEach, isTotal, quantities: [size] }, count, usual) {
@@ -29,19 +30,6 @@ export function isOfOne({ isEach, isTotal, quantities: [size] }, count, usual) {
 
 export const eachOrTotalQuestion = ({ clause }) =>
   `'${clause}' can be read two ways. Add 'each' or 'in total'.`;
-
-/** "1 head cabbage (3 cups)": a cook who took a usual head would have four times too much. */
-export function measureQuestion({ qty, unit, gramsEach }, { restatements, food }) {
-  const grams = gramsEach ?? usualGrams(unit, food);
-  const far = restatements.find(({ quantities: [measure], isEach }) => {
-    const stated = measure && convert(measure, "g", sellingFactsOf(food));
-    return stated && isFar(stated / (isEach ? 1 : qty), grams, qty);
-  });
-  return (
-    far &&
-    `'${far.clause}' is far from what this count of ${food.name} gives. Which is right: the count or the measure? Keep that one.`
-  );
-}
 
 /**
  * What a line's own weight says of its `qty` pieces: its `quantities`, whether it `isEach`, a `note`

@@ -5,7 +5,7 @@ import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { pattern } from "../../text/pattern.js";
 import { canHaveForm, formsIn } from "../../foods/forms.js";
 import { AUTHOR_USES } from "../words/clauseKinds.js";
-import { isCan, takeWords } from "../words/lineWords.js";
+import { isCan, ofKind, takeWords } from "../words/lineWords.js";
 import { takeQuantities } from "./quantities.js";
 
 const LEADING_WORDS = anyOf(String.raw`
@@ -61,6 +61,9 @@ function isChoice({ unit }, text, line) {
   return !isSameFood || (unit ? unit === line.unit : text === "");
 }
 
+/** What is counted in "large cloves" or "garlic cloves". */
+const pieceIn = (text) => ofKind(takeWords(text.split(" ").at(-1)).words, "piece")[0]?.word;
+
 /** The clause as a Restatement, or null if it says more than an amount of the line's food. */
 export function oneAmountIn(clause, line) {
   const { food } = line;
@@ -93,6 +96,7 @@ export function oneAmountIn(clause, line) {
       first.unit && !/from|of/i.test(lead) && !isOfJuice
         ? quantities.map((each) => ({ ...each, isRough }))
         : [],
+    pieces: first.unit ? undefined : { qty: first.qty, word: pieceIn(rest) },
     isEach: EACH.test(clause),
     isTotal: TOTAL.test(clause),
   };

@@ -10,6 +10,7 @@ import { withoutBrackets } from "../words/clauses.js";
 import { isMixture } from "../words/foodTests.js";
 import { takeWords } from "../words/lineWords.js";
 import { findFoodName } from "./foodName.js";
+import { meantFood } from "./meantFood.js";
 import { oneFoodQuestion } from "./unknownFood.js";
 
 const ENDS_A_LIST = /(?:^| )(?:and\/)?or (?:[\p{L}-]+ ){1,2}?(\p{L}+)(?: (?:for|to) .*)?$/iu;
@@ -19,8 +20,8 @@ const PART = anyOf(`
   rib, giblet, tenderloin`);
 const IS_ABOUT_ITS_PARTS = pattern(String.raw`^${PART}s?\b`);
 const TELLS_OF_WORK =
-  /^(\w+ly )?(\w+ed|made|including|remove)\b(?! (black|white|pepper))|(?<!combin|mix)ed$|\b(only|intact|left|aside|cut|removed|reserved|discarded|attached|separate)\b/i;
-const RUNS_ON = /,.* (?!(?:for|the|from|with|in|or|of|see|use|a) )\p{Ll}+ (\p{Lu}[^,]*)/u;
+  /^(\w+ly )?(\w+(?<!e)ed|made|including|remove)\b(?! (black|white|pepper))|(?<!combin|mix)ed$|\b(only|intact|left|aside|cut|removed|reserved|discarded|attached|separate)\b/i;
+const RUNS_ON = /,.* (?!(?:for|the|from|with|in|or|of|see|use|a) )\p{Ll}+ ?(\p{Lu}[^,]*)/u;
 
 const opensWith = (text, ...kinds) => kinds.includes(takeWords(text).words[0]?.kind);
 
@@ -29,8 +30,8 @@ const beforeExamples = (text) => withoutBrackets(text).split(GIVES_EXAMPLE)[0];
 function foodIn(words, foods) {
   const naming =
     takeWords(words).rest && findFoodName(words, { quantities: [], clauses: [] }, foods);
-  const names = naming ? [naming.name] : [words, `fresh ${words}`, `whole ${words}`];
-  return names.map(foods.named).find(Boolean);
+  if (naming) return meantFood({ ...naming, clauses: [] }, foods).food ?? foods.named(naming.name);
+  return [words, `fresh ${words}`, `whole ${words}`].map(foods.named).find(Boolean);
 }
 
 /** "White fish (cod or hake)" gives examples, but "lemons (limes)" is a second food. */
@@ -45,7 +46,7 @@ function foodAfterName({ food, typedName, clauses, text }, foods) {
 /** "Chervil, sorrel and dill", "wings, legs and thighs", "salt, if needed, and pepper". */
 function listOfFoods({ food, clauses, text }, foods) {
   const listed = withoutBrackets(text)
-    .split(/, or /i)[0]
+    .split(/, or (?!to taste)/i)[0]
     .split(/;|(?<=, preferably [^,]*), (?=and )/);
   const open = listed.map((part) => part.split(GIVES_EXAMPLE)[0]).join();
   const isOwn = (item) => IS_ABOUT_ITS_PARTS.test(item) || foods.goingBy(item).includes(food);
@@ -79,7 +80,7 @@ function foodAfterPlus({ food, clauses, typedName }, foods) {
 /** Two lines that ran together: "soda water, to top Mint sprig". */
 function runOnFood({ food, text }, foods) {
   const [, second] = beforeExamples(text).match(RUNS_ON) ?? [];
-  return [food, second && foodIn(second, foods)];
+  return [food, second && foodIn(itemsOf(second)[0], foods)];
 }
 
 /** "Tomato sauce with garlic" is another product, but "tomatoes with juice" are only tomatoes. */

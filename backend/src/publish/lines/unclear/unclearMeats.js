@@ -10,6 +10,13 @@ const isBareCount = (line) =>
 
 const isJoint = ({ qty, unit }) => (unit === "lb" && qty > 2.5) || (unit === "g" && qty >= 1000);
 
+/** In "8 lb leg, boned", the weight may be from before the boning. */
+const isWeighedThenBoned = ({ food, unit, clauses, text }) =>
+  food.idWords.startsWith("boneless ") &&
+  !/^[^,]*\b(boneless|fillet)/i.test(text) &&
+  (Boolean(unit) || /^(about )?\d/.test(clauses[0])) &&
+  clauses.some((clause) => /^(skinned and )?(de-?)?boned\b(?! weight)/i.test(clause));
+
 export const UNCLEAR_MEATS = [
   {
     name: /^sardines?$/i,
@@ -82,7 +89,9 @@ export const UNCLEAR_MEATS = [
   },
   {
     name: /^turkey breasts?$/i,
-    when: (line) => mentions(line, /^(thinly )?sliced?$/i) && !mentions(line, /^(raw|uncooked)$/),
+    when: (line) =>
+      mentions(line, /^(thinly )?sliced?$|^(about )?\d+ slices$/i) &&
+      !mentions(line, /^(raw|uncooked)$/),
     choices: "roast turkey breast, as from a deli, or turkey cutlets",
   },
   {
@@ -123,6 +132,10 @@ export const UNCLEAR_MEATS = [
       mentions(line, /^(diced|cubed|minced|cut into)\b/i) &&
       !mentions(line, /bone/i),
     choices: "boneless leg of lamb, or that weight on the bone",
+  },
+  {
+    when: isWeighedThenBoned,
+    choices: "that weight on the bone, or that weight of the boneless cut",
   },
   {
     name: /^ham$/i,

@@ -109,6 +109,21 @@ const UNCLEAR_NAMES = [
     choices: "one kind, or several, each on its own line",
   },
   {
+    name: /^summer squash$/i,
+    when: (line) => mentions(line, /^(?!or |not )(?!.*yellow).*zucchini/i),
+    choices: "yellow squash or zucchini",
+  },
+  {
+    name: /chicory$|^endive$/i,
+    when: (line) => line.food.id === "belgian-endive" && mentions(line, /^(fris[ée]e|curly)/i),
+    choices: "Belgian endive or frisée",
+  },
+  {
+    // "Wild and field mushrooms"
+    when: ({ words }) => words.at(-1)?.word === "and",
+    choices: "one kind, or several, each on its own line",
+  },
+  {
     when: ({ food, clauses }) =>
       (isProduce(food) && !isLeafy(food) && /^leaves only/i.test(clauses[0])) ||
       clauses.some((clause) =>

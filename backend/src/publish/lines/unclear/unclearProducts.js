@@ -10,6 +10,7 @@ const IS_IN_LIQUID = /^((well.|un)?drained|(with|in) (\w+ )?(juices?|oil|liquid)
 const IS_WET_BY_NOW = /rinsed|washed|soaked|cooked|boiled|blanched|steamed|salted/i;
 const COOKED =
   /^(cooked|(oven-)?roasted|(char-?)?grilled|griddled|broiled|baked|sautéed|poached|simmered|mashed|prepared)$/;
+const CANNER = /\b(Pom[iì]|Mutti|Cento|Muir Glen|Hunt['’]s|Ro-?tel|Contadina)(?!\p{L})/iu;
 const IS_ELSEWHERE = /\b(recipe|above|below|follows)\b|^from (the|a \w+ shop|deli)/i;
 // These are also sold sweetened, seasoned, thinned or boiled down, under the same name.
 const DIFFERS_BY_BRAND =
@@ -36,7 +37,8 @@ export const UNCLEAR_PRODUCTS = [
       IS_ALSO_JARRED.test(food.idWords) &&
       !says(words, /^(fresh|ripe|large|medium)$/) &&
       !clauses.some((clause) => IS_WET_BY_NOW.test(clause)) &&
-      (says(words, /^(drained|tidbit)$/) || clauses.some((clause) => IS_IN_LIQUID.test(clause))),
+      (says(words, /^(drained|tidbit)$/) ||
+        clauses.some((clause) => IS_IN_LIQUID.test(clause) || CANNER.test(clause))),
     choices: "the fresh food, or one from a can or jar",
   },
   {
@@ -102,6 +104,15 @@ export const UNCLEAR_PRODUCTS = [
     when: (line) =>
       !mentions(line, /unsweetened/i) && (/^flaked/i.test(line.fullName) || isPacked(line)),
     choices: "the unsweetened kind, or the usual American bag, which holds sugar",
+  },
+  {
+    name: /^(flaked|shredded) coconut$/i,
+    when: (line) => !isProduce(line.food) && mentions(line, /^fresh or frozen/i),
+    choices: "fresh coconut, or the dried kind",
+  },
+  {
+    when: (line) => isProduce(line.food) && mentions(line, /^(?!or )(\w+ )?(cole)?slaw mix$/i),
+    choices: "that one vegetable, or the mix, which must be listed as its foods",
   },
   {
     name: /^onions?$/i,

@@ -67,6 +67,11 @@ export const UNCLEAR_SEASONINGS = [
     choices: "the ground spice or the whole one",
   },
   {
+    name: /^cardamom/i,
+    when: (line) => mentions(line, /^(from )?black\b(?! seeds)/i),
+    choices: "green cardamom or black cardamom",
+  },
+  {
     name: /^mustard$/i,
     when: (line) => mentions(line, /^(plain|regular)$|(such as|like|preferably) (?!Dijon)\p{Lu}/u),
     choices: "Dijon mustard, yellow mustard or coarse mustard",
