@@ -143,6 +143,8 @@ const KINDS = {
     ["3 limes, juice or grated zest", "3 lime, juice or grated zest"],
   ],
   "a name that means two foods is asked about": [
+    ["¾ tsp parsley", /fresh herb, chopped, or the dried one/],
+    ["¾ tsp parsley, minced", "¾ tsp parsley, minced"],
     ["3 heads white chicory (frisée)", /Belgian endive or frisée/],
     ["9 oz summer squash (1 good-size zucchini, say)", /yellow squash or zucchini/],
     ["¾ tsp cardamom seeds, from black pods", /green cardamom or black cardamom/],
@@ -197,6 +199,7 @@ const KINDS = {
     ["5 (10 ounces) eggs", "5 egg, about 2 oz each"],
   ],
   "no amount is guessed or lost": [
+    ["2 large butternut squash (about 2 ½ lb)", /Add 'each' or 'in total'/],
     ["1 bunch asparagus (about 7 spears)", /the count or the measure/],
     ["1 bunch asparagus (about 20 spears)", "1 bunch asparagus"],
     ["3 bunches scallions (about 6)", /the count or the measure/],

@@ -72,16 +72,14 @@ function bySize(count, word, restatements, food) {
 /** A 3 lb side of salmon is not the table's one fillet, so such a line goes by its own weight. */
 function byPiece(amount, line) {
   const { restatements, food } = line;
+  const sized = { ...amount, ...pieceSize(amount, line) };
   const { problem, quantities, isEach, isFarOff, gramsEach, note } = statedWeight(
     restatements,
-    amount,
+    sized,
     food,
   );
   if (problem) return { problem };
-  if (!gramsEach) {
-    const sized = { ...amount, ...pieceSize(amount, line) };
-    return { ...sized, problem: sized.problem ?? measureQuestion(sized, line) };
-  }
+  if (!gramsEach) return { ...sized, problem: sized.problem ?? measureQuestion(sized, line) };
   if (!isFarOff) return { ...amount, gramsEach, note };
   const total = bothSystems(times(isEach ? amount.qty : 1, quantities), food);
   return { ...total, note: amount.qty > 1 && food.sold?.as === "weight" && note };

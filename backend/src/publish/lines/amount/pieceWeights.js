@@ -35,7 +35,7 @@ export const eachOrTotalQuestion = ({ clause }) =>
  * What a line's own weight says of its `qty` pieces: its `quantities`, whether it `isEach`, a `note`
  * that holds at every size, and whether it `isFarOff` the table's. Or a `problem`, or nothing.
  */
-export function statedWeight(restatements, { qty, unit = null }, food) {
+export function statedWeight(restatements, { qty, unit = null, gramsEach: likely }, food) {
   const [weighed, ...others] = restatements
     .map((each) => ({ ...each, quantities: each.quantities.filter(({ unit }) => isWeight(unit)) }))
     .filter(({ quantities, isYield }) => quantities.length > 0 && !isYield);
@@ -55,7 +55,7 @@ export function statedWeight(restatements, { qty, unit = null }, food) {
   // Vegetables vary too much to guess that a weight is of one.
   if (isEach === undefined || (isEach && !weighed.isEach && isProduce(food))) {
     const readings = isMeat(food) ? [stated / qty, stated] : [stated / qty];
-    const isWorthAsking = readings.some((each) => isFar(each, usual, qty));
+    const isWorthAsking = readings.some((each) => isFar(each, likely ?? usual, qty));
     return isWorthAsking ? { problem: eachOrTotalQuestion(weighed) } : { gramsEach: stated / qty };
   }
   const grams = stated / (isEach ? 1 : qty);

@@ -24,6 +24,16 @@ export const UNCLEAR_SEASONINGS = [
     choices: "cilantro, coriander seeds or ground coriander",
   },
   {
+    name: /^(parsley|cilantro|chives)$/i,
+    when: (line) =>
+      line.unit === "tsp" &&
+      isProduce(line.food) &&
+      line.words.length === 0 &&
+      !isCut(line) &&
+      !mentions(line, /\b(fresh|snipped|torn|garnish|serving)\b/i),
+    choices: "the fresh herb, chopped, or the dried one",
+  },
+  {
     name: /^fennel$/i,
     when: (line) => isSeasoning(line) || says(line.words, /^sprig$/),
     choices: "fennel seeds, ground fennel, fennel fronds or fennel bulb",
