@@ -4,6 +4,8 @@ import { NUMBER } from "@arrowroot/recipe-rules/numbers";
 import { readPart } from "../lines/readPart.js";
 import { classesOf } from "../prose/foodWords.js";
 
+const EXAMPLE = /(?<idea>\([-, ]*(?:I|we|such as|like)\b[^()]*\)|, such as [^()]*$)/gi;
+
 /** What a recipe is whole without, by field. The text before a match's `idea` stays. */
 const IDEAS = {
   steps: [
@@ -11,10 +13,14 @@ const IDEAS = {
     /(?<=^|[.!] )(?<idea>(?:serves|makes|delicious|great|(?:it )?(?:goes|pairs)) [^.!]*[.!]?)/gi,
   ],
   ingredients: [
-    /(?<idea>\([-, ]*(?:or|sub|substitute|can sub|(?:you|vegetarians) (?:can|may)|alternatively|I|we|such as|like)\b[^()]*\))/gi,
-    /(?<idea>, (?:or|such as) [^()]*$)/gi,
+    /(?<idea>\([-, ]*(?:or|sub|substitute|can sub|(?:you|vegetarians) (?:can|may)|alternatively)\b[^()]*\))/gi,
+    /(?<idea>, or (?!to taste|as )[^()]*$)/gi,
+    EXAMPLE,
   ],
 };
+
+/** An example that puts its food in doubt stays: "chicken parts, such as backs" are no drumsticks. */
+const canLeaveOut = (pattern, text, foods) => pattern !== EXAMPLE || readPart(text, foods).food;
 
 const without = ({ 0: whole, groups: { idea } }, text) =>
   text
@@ -22,10 +28,14 @@ const without = ({ 0: whole, groups: { idea } }, text) =>
     .replace(/\(\)| (?= )/g, "")
     .trim();
 
-const omissions = (fields) =>
+const omissions = (fields, foods) =>
   Object.entries(IDEAS).flatMap(([name, patterns]) =>
     (fields[name] ?? [])
-      .flatMap((text) => patterns.flatMap((pattern) => [...text.matchAll(pattern)]))
+      .flatMap((text) =>
+        patterns.flatMap((pattern) =>
+          [...text.matchAll(pattern)].filter(() => canLeaveOut(pattern, text, foods)),
+        ),
+      )
       .map((match) => ({
         said: `Left out '${match.groups.idea.replace(/^[, ]+|[.!]$/g, "")}'.`,
         change: (now) => ({
@@ -62,5 +72,5 @@ function madeDishes({ title, ingredients }, foods) {
 export const mendingsFor = (fields, foods) => [
   ...madeDishes(fields, foods),
   ...additions(fields),
-  ...omissions(fields),
+  ...omissions(fields, foods),
 ];

@@ -3,7 +3,7 @@ import { weakMemo } from "@arrowroot/recipe-rules/collections";
 import { withShownAmount } from "../amounts/shownAmount.js";
 import { memoByText } from "../text/memoByText.js";
 import { readPart } from "./readPart.js";
-import { linesOfEachFood } from "./twoFoods.js";
+import { splitByFood, splitQuestion } from "./twoFoods.js";
 
 /**
  * @typedef {object} Line
@@ -26,8 +26,8 @@ const partReaderOf = weakMemo((foods) => memoByText((typed) => readPart(typed, f
 
 function parsePart(typed, foods, place) {
   const { problems, unread, ...part } = partReaderOf(foods)(typed);
-  const lines = !part.food && linesOfEachFood(typed, foods);
-  if (lines) place.report(`Give each food its own line: '${lines.join("' and '")}'.`);
+  const split = !part.food && splitByFood(typed, foods);
+  if (split) place.report(splitQuestion(split));
   else problems.forEach((message) => place.report(message));
   if (!part.food) return { unread, isUnclear: true };
   const isUnclear = problems.length > 0;

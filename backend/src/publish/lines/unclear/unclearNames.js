@@ -1,7 +1,7 @@
 // Names that the table knows, but that mean another food to some authors.
 import { isLeafy, isProduce } from "../words/foodTests.js";
 import { isCut, isSpooned, mentions, says } from "./lineTests.js";
-import { isCan } from "../words/lineWords.js";
+import { isCan, takeWords } from "../words/lineWords.js";
 import { UNCLEAR_MEATS } from "./unclearMeats.js";
 import { UNCLEAR_PRODUCTS } from "./unclearProducts.js";
 import { UNCLEAR_SEASONINGS } from "./unclearSeasonings.js";
@@ -120,7 +120,7 @@ const UNCLEAR_NAMES = [
   },
   {
     // "Wild and field mushrooms"
-    when: ({ words }) => words.at(-1)?.word === "and",
+    when: ({ text }) => takeWords(text).words.at(-1)?.word === "and",
     choices: "one kind, or several, each on its own line",
   },
   {
