@@ -32,6 +32,8 @@ testKindsOfLine({
     ["Lard – 3 tsp", "3 tsp lard"],
     ["(optional: 3 tsp capers)", "3 tsp capers, optional"],
     ["around 3 tsp capers", "3 tsp capers"],
+    ["3-ish tsp capers", "3 tsp capers"],
+    ["Optional toppings: capers", "capers, optional topping"],
     ["1 (6 oz) can or jar artichoke hearts", "6 oz [170 g] artichoke hearts"],
     ["half of 1 shallot", "½ shallot"],
     ["quarter of a red onion", "¼ red onion"],

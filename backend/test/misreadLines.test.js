@@ -19,6 +19,7 @@ const KINDS = {
     ["3 tsp red prepared horseradish", /'red' does not fit/],
   ],
   "a word that says what is bought fits only a food that is sold so": [
+    ["olive branches, for garnish", /'branches' does not fit/],
     ["3 tbsp baby coriander", /'baby' does not fit ground coriander/],
     ["2 tsp garlic salted", /'salted' does not fit garlic/],
     ["5 lb live crab", /'live' does not fit crabmeat/],
@@ -143,6 +144,7 @@ const KINDS = {
     ["3 limes, juice or grated zest", "3 lime, juice or grated zest"],
   ],
   "a name that means two foods is asked about": [
+    ["a dash of mustard", /mustard powder or Dijon/],
     ["¾ tsp parsley", /fresh herb, chopped, or the dried one/],
     ["¾ tsp parsley, minced", "¾ tsp parsley, minced"],
     ["3 heads white chicory (frisée)", /Belgian endive or frisée/],
@@ -286,6 +288,8 @@ for (const [typed, likeliest, most] of [
   ["2 large tilapia fillets", 311, 311],
   ["2 small tilapia fillets", 150, 230],
   ["48 cilantro leaves", 7, 7],
+  ["6 romaine leaves", 117, 234],
+  ["6 small romaine leaves", 76, 234],
 ]) {
   test(`'${typed}' is ${likeliest} g to the nutrition figures, and ${most} g to the FODMAP caps`, () => {
     const { line } = readRealLine(typed);

@@ -349,7 +349,7 @@
 
 - name: instant yeast
   id: instant-yeast
-  spellings: [instant dry yeast, fast-action yeast, fast-action dried yeast, rapid-rise yeast, quick-rise yeast, easy-blend yeast, easy-blend dried yeast, instant dried yeast, quick-rising dry yeast, quick-rising yeast, rapid-rising yeast, quick yeast, fast-acting yeast, fast-rising yeast, quick-action yeast, fast-acting dried yeast, quick-action dried yeast, rapid-rise dry yeast]
+  spellings: [instant dry yeast, fast-action yeast, fast-action dried yeast, rapid-rise yeast, quick-rise yeast, easy-blend yeast, easy-blend dried yeast, instant dried yeast, quick-rising dry yeast, quick-rising yeast, rapid-rising yeast, quick yeast, fast-acting yeast, fast-rising yeast, quick-action yeast, fast-acting dried yeast, quick-action dried yeast, rapid-rise dry yeast, easy-bake yeast]
   short: [yeast]
   aisle: Baking
   classes: none

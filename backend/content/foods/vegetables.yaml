@@ -440,7 +440,7 @@
 - name: Yukon Gold potato
   id: yukon-gold-potato
   plural: Yukon Gold potatoes
-  spellings: [yellow potato, gold potato, yellow-fleshed potato, Yukon potato]
+  spellings: [yellow potato, gold potato, yellow-fleshed potato, Yukon potato, yellow flesh potato]
   sorts: [boiling potatoes, all-purpose potatoes, Yellow Finn potatoes]
   otherNames: [spud]
   short: [potato]
@@ -471,6 +471,7 @@
 - name: butternut squash
   id: butternut-squash
   plural: butternut squash
+  spellings: [butternut pumpkin]
   otherNames: [butternut pumpkin, winter squash]
   short: [squash, butternut]
   aisle: Produce
@@ -1385,7 +1386,7 @@
 - name: cremini mushroom
   id: cremini-mushroom
   plural: cremini mushrooms
-  spellings: [mushroom, crimini mushroom, chestnut mushroom, baby bella mushroom, brown mushroom, portabellini mushroom, button chestnut mushroom, brown chestnut mushroom, brown cap mushroom, baby portobello mushroom, portobellini mushroom]
+  spellings: [mushroom, crimini mushroom, chestnut mushroom, baby bella mushroom, brown mushroom, portabellini mushroom, button chestnut mushroom, brown chestnut mushroom, brown cap mushroom, baby portobello mushroom, portobellini mushroom, baby bella]
   otherNames: [Swiss brown mushroom, baby bella]
   short: [mushroom, cremini]
   aisle: Produce

@@ -74,5 +74,5 @@ export function pieceSize(amount, { food, typedName, words, clauses }) {
     ? []
     : [...before.replace(/\S+ sliced/, "").split(" "), ...uncut];
   const near = NEAR_SIZES.find((size) => size.words.some((word) => sizes.includes(word)));
-  return { gramsEach: near && (near.times * usual || undefined) };
+  return { gramsEach: (near?.times ?? 1) * usual || undefined };
 }

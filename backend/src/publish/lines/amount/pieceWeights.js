@@ -10,9 +10,12 @@ const FAR_NEARER = 3;
 const FAR_OFF = { ratio: 2, gramsInAll: 25 };
 const READY_SIZE_NOTE = /^[^/]* (oz|lb) each$/;
 
-/** The grams that the app takes one slice, head or piece of the food to be, if it can tell. */
+// A head is bought for its good leaves, which are about half of its weight.
+const shareUsed = (unit, food) => (unit === "leaf" && food.sold?.as === "head" ? 0.5 : 1);
+
+/** The grams of one usual slice, head or piece of the food, if the table can tell. */
 export const usualGrams = (unit, food) =>
-  convert({ qty: 1, unit }, "g", sellingFactsOf(food)) ?? undefined;
+  convert({ qty: shareUsed(unit, food), unit }, "g", sellingFactsOf(food)) ?? undefined;
 
 const ratioOf = (a, b) => Math.max(a / b, b / a);
 

@@ -9,6 +9,7 @@ const FULLNESS =
 export const AMOUNT_REWRITES = [
   // "About half a lemon", "two eggs", "an onion"
   [/^(?:about|around|approximately|approx\.?|roughly|at least) |^~(?=\d)/i, ""],
+  [/(?<=^\d+)-?(?:ish|or-so)\b/i, ""],
   [/^up to ([^,(]*[^,( ])/i, "$1, at most"],
   [/^(?:a )?half (?!and |&)(?:a (?=teaspoon|tablespoon|cup|pound)|of (?:1|one) (?=[a-z]))?/i, "½ "],
   [/^(?:(?:a|one)[ -])?quarter (?:of |(?=head|bunch))/i, "¼ "],

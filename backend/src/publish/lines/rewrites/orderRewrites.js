@@ -26,7 +26,7 @@ export const ORDER_REWRITES = [
   // "Optional: chives"
   [/^\(optional\) /i, "optional: "],
   [
-    /^(optional(?: garnish)?|garnish|(?:for|to) \p{L}+)(?:es)?: (.+)/iu,
+    /^(optional(?: garnish| topping)?|garnish|(?:for|to) \p{L}+)(?:e?s)?: (.+)/iu,
     (_, use, rest) => `${rest}, ${use.toLowerCase()}`,
   ],
   [/^accompaniment: (.+)/i, (_, rest) => (/ for /.test(rest) ? rest : `${rest}, for serving`)],

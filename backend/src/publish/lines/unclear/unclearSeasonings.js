@@ -87,6 +87,11 @@ export const UNCLEAR_SEASONINGS = [
     choices: "Dijon mustard, yellow mustard or coarse mustard",
   },
   {
+    name: /^mustard$/i,
+    when: ({ words }) => says(words, /^(pinch|dash)$/),
+    choices: "mustard powder or Dijon mustard",
+  },
+  {
     name: /mustard$/i,
     when: (line) =>
       /^(dijon|yellow) /.test(line.food.idWords) && mentions(line, /^(?!or ).*(English|Colman)/i),

@@ -78,6 +78,7 @@ export const ONLY_OF = [
   // Its parts and packs: beet leaves are not beets.
   ["leaf, frond, needle", isLeafy],
   ["rib, stem, head, crown", both(isProduce, not(named(/florets$/)))],
+  ["branch", either(isProduce, isSpice)],
   ["cap", inFamily("mushroom")],
   ["clove", named(/(?<!wild )garlic$|shallot|clove/)],
   ["thread, strand", either(isProduce, named(/^(saffron|wakame)$/))],
