@@ -41,6 +41,7 @@ for (const [note, variety] of [
   ["sold as Pinot Noir", "pinot noir"],
   ["large, Meyer, zested", "meyer"],
   ["purple", "purple"],
+  ["green, sliced", "green"],
   ["firm, such as Bosc or Anjou", ""],
   ["very ripe, about 6 oz each", ""],
   ["sold for eating raw", ""],

@@ -23,7 +23,7 @@ const PROPER_NAME = /^\p{Lu}[\p{L}\d'’-]+(?: (?:or )?\p{Lu}[\p{L}\d'’-]+)*$/
 // A verb has a vowel before its "ed", and "Red" has none.
 const ABOUT_WORK = /[aeiouy]\S*ed\b|\b(to|for|room|optional|beaten|torn|cut|ground|cold|warm)\b/i;
 const COLOR =
-  /^(dark|light|pale|red|ruby|pink|white|yellow|gold(en)?|purple|gr[ae]y|black|rainbow)$/i;
+  /^(dark|light|pale|red|ruby|pink|white|green|yellow|gold(en)?|purple|gr[ae]y|black|rainbow)$/i;
 const ABOUT_BUYING = /\b(bought|sold|labell?ed|ask for|with no|sushi|sashimi|eat(ing|en) raw)\b/i;
 const ABOUT_SAFETY = /pasteuri[sz]ed/i;
 
@@ -40,9 +40,9 @@ function wordsIn(clause) {
 export const shopWordsIn = (note) =>
   (note ?? "").split(/[,;] /).flatMap((clause) => wordsIn(clause.trim()));
 
+const namesVariety = (words) =>
+  COLOR.test(words) || !(isGrade(words) || ONLY_AN_EXAMPLE.test(words) || ABOUT_BUYING.test(words));
+
 /** The variety that a need's shop words insist on, as a key: "merlot". Empty if any will do. */
 export const varietyOf = ({ shopWords = [] }) =>
-  shopWords
-    .filter((words) => !isGrade(words) && !ONLY_AN_EXAMPLE.test(words) && !ABOUT_BUYING.test(words))
-    .join(", ")
-    .toLowerCase();
+  shopWords.filter(namesVariety).join(", ").toLowerCase();
