@@ -1,12 +1,12 @@
 // How a number and its unit are written.
-import { unitFacts, UNITS } from "./units.js";
+import { PACKS, unitFacts, UNITS } from "./units.js";
 
 // In 24ths, which hold both eighths and thirds.
 const FRACTIONS = { 3: "⅛", 6: "¼", 8: "⅓", 9: "⅜", 12: "½", 15: "⅝", 16: "⅔", 18: "¾", 21: "⅞" };
 
 const FRACTION = `[${Object.values(FRACTIONS).join("")}]`;
 const UNIT = [...UNITS].flatMap(([unit, { plural }]) => (plural ? [plural, unit] : unit)).join("|");
-const OTHER_UNIT = "[cm]m|L|h|min|(second|minute|hour|serving)s?";
+const OTHER_UNIT = `[cm]m|L|h|min|(second|minute|hour|serving|${PACKS.join("|")})s?`;
 const AMOUNT = new RegExp(
   `(\\d+ ${FRACTION}|\\d+|${FRACTION})( (${UNIT}|${OTHER_UNIT})\\b( \\(US\\))?)?`,
   "g",

@@ -55,3 +55,6 @@ export const isCounted = (unit) => unit === null || unitFacts(unit).counted === 
 
 /** Where a unit stands in "¼ cup + 2 tbsp + 3 lemons": in this table's order, a bare count last. */
 export const placeOfUnit = (unit) => (unit === null ? UNITS.size : [...UNITS.keys()].indexOf(unit));
+
+/** What shops may sell a food in. */
+export const PACKS = "bag bar bottle bunch can carton head jar knob pack tub tube".split(" ");

@@ -8,6 +8,7 @@ describe("keepAmountsWhole", () => {
     "Non-dairy swap: 1~½~tbsp coconut oil",
     "1~¾~cup + 2~tbsp",
     "2~cups~(US) broth",
+    "Merlot: 1~bottle · Rioja: 2~bottles",
     "A can holds 1¾~cups, or 400~ml",
     "1~½ onions",
     "4~servings · 1~h 15~min",

@@ -82,6 +82,13 @@ describe("varieties", () => {
     expect(app.rows()).toEqual([row]);
   });
 
+  test("can leave more than a pack over", async () => {
+    const app = await launchWith([[cloves(2, "purple")], [cloves(3, "white")]]);
+    expect(packText(app.rowWith("garlic").items, "us")).toBe(
+      "A head holds about 10 cloves. About 1 ½ head will be left over.",
+    );
+  });
+
   test.each([
     [0, [cloves(2, "purple")], cloves(3, "purple")],
     [0, [cloves(2, "purple")], garlic(3)],

@@ -1,12 +1,11 @@
 // The fields of the food table that say how a food is bought.
 import { kindOf } from "@arrowroot/recipe-rules/conversion";
-import { standardUnit } from "@arrowroot/recipe-rules/units";
+import { PACKS, standardUnit } from "@arrowroot/recipe-rules/units";
 import * as v from "valibot";
 import { identifier, text, textLike, yesOrNo } from "../files/fields.js";
 
 const STAPLE_AISLES = ["Baking", "Oils & Vinegars", "Spices"];
 const LOOSE = ["piece", "weight", "head", "stalk"];
-const PACKS = "bag bar bottle bunch can carton head jar knob pack tub tube".split(" ");
 
 /** "13.5 fl oz", "400ml" or a bare "7". */
 function measureIn(typed) {

@@ -1,9 +1,8 @@
 // What a row says once it is opened.
 import { nameAfterAmount, noteIn, showAmount } from "@arrowroot/recipe-rules/amounts";
-import { fractionText } from "@arrowroot/recipe-rules/amountText";
 import { groupBy, sortedBy } from "@arrowroot/recipe-rules/collections";
 import { lastWordOf } from "@arrowroot/recipe-rules/shopping/product";
-import { boughtFor, soldIn } from "@arrowroot/recipe-rules/shopping/purchase";
+import { boughtFor, boughtText, soldIn } from "@arrowroot/recipe-rules/shopping/purchase";
 import { unitFacts } from "@arrowroot/recipe-rules/units";
 import { daysByEntryId } from "../plan/entries";
 
@@ -33,7 +32,10 @@ export function packText(items, units) {
   if (!bought) return null;
   const contents = [pack.qty, unitFacts(pack.unit).plural ?? pack.unit].filter(Boolean).join(" ");
   const quarters = Math.round((bought.qty - bought.used) * 4);
-  const rest = quarters > 3 ? "Most of one" : `About ${fractionText(quarters / 4)} ${pack.as}`;
+  const isMostOfOne = quarters === 4 && bought.qty - bought.used < 1;
+  const rest = isMostOfOne
+    ? "Most of one"
+    : `About ${boughtText({ qty: quarters / 4, unit: pack.as })}`;
   return [`A ${pack.as} holds about ${contents}.`, quarters > 0 && `${rest} will be left over.`]
     .filter(Boolean)
     .join(" ");
