@@ -82,6 +82,14 @@ describe("varieties", () => {
     expect(app.rows()).toEqual([row]);
   });
 
+  test("each keep their share of whole pieces", async () => {
+    const lemons = (note) => ({ ...line("lemon", "2"), note });
+    const app = await launchWith([[lemons("Meyer")], [lemons("Eureka")]], "a");
+    expect(app.rows()).toEqual(["2 lemons [Meyer]"]);
+    await app.list("b");
+    expect(app.rows()).toEqual(["4 lemons [Meyer: 2] [Eureka: 2]"]);
+  });
+
   test("can leave more than a pack over", async () => {
     const app = await launchWith([[cloves(2, "purple")], [cloves(3, "white")]]);
     expect(packText(app.rowWith("garlic").items, "us")).toBe(

@@ -1,6 +1,7 @@
 // One entry of the food table: its fields, and what follows from them.
 import { findBannedFoods } from "@arrowroot/recipe-rules/dietRules";
 import { foodIdOf } from "@arrowroot/recipe-rules/foodId";
+import { lastWordOf } from "@arrowroot/recipe-rules/shopping/product";
 import { AISLES, ALLERGENS } from "@arrowroot/recipe-rules/vocabulary";
 import * as v from "valibot";
 import { atLeast, identifier, oneOf, setOf, text, textLike, yesOrNo } from "../files/fields.js";
@@ -84,7 +85,7 @@ export function completeEntry(entry) {
   const id = food.id ?? foodIdOf(food.name);
   const names = [food.name, food.plural, ...spellings, ...sorts].filter(Boolean);
   // Where coconut milk is listed, "the milk" is no banned food.
-  const ending = findBannedFoods(food.name.split(" ").at(-1)).map(({ phrase }) => phrase);
+  const ending = findBannedFoods(lastWordOf(food.name)).map(({ phrase }) => phrase);
   return {
     ...food,
     id,

@@ -4,8 +4,6 @@ import { NUMBER } from "@arrowroot/recipe-rules/numbers";
 import { readPart } from "../lines/readPart.js";
 import { classesOf } from "../prose/foodWords.js";
 
-const EXAMPLE = /(?<idea>\([-, ]*(?:I|we|such as|like)\b[^()]*\)|, such as [^()]*$)/gi;
-
 /** What a recipe is whole without, by field. The text before a match's `idea` stays. */
 const IDEAS = {
   steps: [
@@ -15,12 +13,12 @@ const IDEAS = {
   ingredients: [
     /(?<idea>\([-, ]*(?:or|sub|substitute|can sub|(?:you|vegetarians) (?:can|may)|alternatively)\b[^()]*\))/gi,
     /(?<idea>, or (?!to taste|as )[^()]*$)/gi,
-    EXAMPLE,
+    /(?<idea>(?<example>\([-, ]*(?:I|we|such as|like)\b[^()]*\)|, such as [^()]*$))/gi,
   ],
 };
 
 /** An example that puts its food in doubt stays: "chicken parts, such as backs" are no drumsticks. */
-const canLeaveOut = (pattern, text, foods) => pattern !== EXAMPLE || readPart(text, foods).food;
+const canLeaveOut = ({ groups, input }, foods) => !groups.example || readPart(input, foods).food;
 
 const without = ({ 0: whole, groups: { idea } }, text) =>
   text
@@ -31,11 +29,8 @@ const without = ({ 0: whole, groups: { idea } }, text) =>
 const omissions = (fields, foods) =>
   Object.entries(IDEAS).flatMap(([name, patterns]) =>
     (fields[name] ?? [])
-      .flatMap((text) =>
-        patterns.flatMap((pattern) =>
-          [...text.matchAll(pattern)].filter(() => canLeaveOut(pattern, text, foods)),
-        ),
-      )
+      .flatMap((text) => patterns.flatMap((pattern) => [...text.matchAll(pattern)]))
+      .filter((match) => canLeaveOut(match, foods))
       .map((match) => ({
         said: `Left out '${match.groups.idea.replace(/^[, ]+|[.!]$/g, "")}'.`,
         change: (now) => ({

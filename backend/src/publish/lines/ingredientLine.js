@@ -1,7 +1,5 @@
 // An ingredient line is one part, and perhaps swaps for it: `part [-> part]...`.
-import { weakMemo } from "@arrowroot/recipe-rules/collections";
 import { withShownAmount } from "../amounts/shownAmount.js";
-import { memoByText } from "../text/memoByText.js";
 import { readPart } from "./readPart.js";
 import { splitByFood, splitQuestion } from "./twoFoods.js";
 
@@ -21,11 +19,8 @@ import { splitByFood, splitQuestion } from "./twoFoods.js";
 
 const SWAP_ARROW = / ?(?:[-–—=]+>|→) ?/;
 
-// Recipes repeat one another's lines: "1 tsp sea salt".
-const partReaderOf = weakMemo((foods) => memoByText((typed) => readPart(typed, foods)));
-
 function parsePart(typed, foods, place) {
-  const { problems, unread, ...part } = partReaderOf(foods)(typed);
+  const { problems, unread, ...part } = readPart(typed, foods);
   const split = !part.food && splitByFood(typed, foods);
   if (split) place.report(splitQuestion(split));
   else problems.forEach((message) => place.report(message));

@@ -1,19 +1,17 @@
 // Reads `[amount] [words] food[, note]`.
+import { weakMemo } from "@arrowroot/recipe-rules/collections";
+import { memoByText } from "../text/memoByText.js";
 import { lineAmount } from "./amount/lineAmount.js";
-import { lineNote } from "./lineNote.js";
 import { takeOpeningAmount } from "./amount/openingAmount.js";
-import { plainLine } from "./rewrites/plainLine.js";
-import { readFood } from "./food/readFood.js";
 import { restatementsIn } from "./amount/restatements.js";
+import { readFood } from "./food/readFood.js";
+import { lineNote } from "./lineNote.js";
+import { plainLine } from "./rewrites/plainLine.js";
 
 const FOOTNOTE = /^\*+\p{L}|^\p{L}.*(?:\b(?:is|are) available (?:at|in)\b|; available at .*\.$)/u;
 const IS_A_FOOTNOTE = "This reads as a footnote. Remove it, or say it in a step.";
 
-/**
- * Gives the fields of a Line, and its `problems`. With problems, it holds what could still be read,
- * so that the rest of the recipe can be checked. With no food, it has `unread: {phrase, note}`.
- */
-export function readPart(typed, foods) {
+function readAfresh(typed, foods) {
   if (FOOTNOTE.test(typed)) return { unread: { phrase: typed }, problems: [IS_A_FOOTNOTE] };
   const opening = takeOpeningAmount(plainLine(typed));
   const { quantities } = opening;
@@ -39,3 +37,12 @@ export function readPart(typed, foods) {
   ].filter(Boolean);
   return { qty, unit, metric, gramsEach, food, typedName, note, needsNote, problems };
 }
+
+// Recipes repeat one another's lines: "1 tsp sea salt".
+const readerOf = weakMemo((foods) => memoByText((typed) => readAfresh(typed, foods)));
+
+/**
+ * Gives the fields of a Line, and its `problems`. With problems, it holds what could still be read,
+ * so that the rest of the recipe can be checked. With no food, it has `unread: {phrase, note}`.
+ */
+export const readPart = (typed, foods) => readerOf(foods)(typed);

@@ -1,5 +1,6 @@
 // Words that stand for several lines at once: "all the ingredients", "the spices".
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
+import { lastWordOf } from "@arrowroot/recipe-rules/shopping/product";
 import { both, isMeat, isProduce, isSpice, not } from "../lines/words/foodTests.js";
 import { purposeOf } from "../prose/listedFoods.js";
 import { spanOf } from "../text/spans.js";
@@ -36,7 +37,7 @@ const partOf = (line) => phraseKey(line.group ?? purposeOf(line) ?? "").replace(
 /** The lines of the part of the dish that the words name: "sauce", "For the peach sauce". */
 const linesOfPart = (words, lines) =>
   lines.filter((line) => {
-    const name = partOf(line).split(" ").at(-1);
+    const name = lastWordOf(partOf(line));
     return name && phraseKey(words).split(" ").includes(name);
   });
 

@@ -7,7 +7,7 @@ import { isFar, usualGrams } from "./pieceWeights.js";
 const HOLD_PIECES = ["bunch", "head"];
 
 /** Its cups, or the spears or cloves that it counts in a bunch or head. */
-function measureIn({ quantities, pieces }, unit, food) {
+function statedMeasure({ quantities, pieces }, unit, food) {
   const own = pieces && HOLD_PIECES.includes(unit) && measureOf(food, pieces.word);
   return own && !HOLD_PIECES.includes(own.unit)
     ? { qty: pieces.qty * own.times, unit: own.unit }
@@ -17,7 +17,7 @@ function measureIn({ quantities, pieces }, unit, food) {
 export function measureQuestion({ qty, unit, gramsEach }, { restatements, food }) {
   const grams = gramsEach ?? usualGrams(unit, food);
   const far = restatements.find((each) => {
-    const measure = measureIn(each, unit, food);
+    const measure = statedMeasure(each, unit, food);
     const stated = measure && convert(measure, "g", sellingFactsOf(food));
     return stated && isFar(stated / (each.isEach ? 1 : qty), grams, qty);
   });

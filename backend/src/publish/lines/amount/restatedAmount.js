@@ -2,8 +2,9 @@
 import { anyOf } from "@arrowroot/recipe-rules/diet/wordList";
 import { NUMBER_WORD, numberValue } from "@arrowroot/recipe-rules/numbers";
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
-import { pattern } from "../../text/pattern.js";
+import { lastWordOf } from "@arrowroot/recipe-rules/shopping/product";
 import { canHaveForm, formsIn } from "../../foods/forms.js";
+import { pattern } from "../../text/pattern.js";
 import { AUTHOR_USES } from "../words/clauseKinds.js";
 import { isCan, ofKind, takeWords } from "../words/lineWords.js";
 import { takeQuantities } from "./quantities.js";
@@ -62,7 +63,7 @@ function isChoice({ unit }, text, line) {
 }
 
 /** What is counted in "large cloves" or "garlic cloves". */
-const pieceIn = (text) => ofKind(takeWords(text.split(" ").at(-1)).words, "piece")[0]?.word;
+const pieceIn = (text) => ofKind(takeWords(lastWordOf(text)).words, "piece")[0]?.word;
 
 /** The clause as a Restatement, or null if it says more than an amount of the line's food. */
 export function oneAmountIn(clause, line) {

@@ -1,5 +1,6 @@
 // Clauses that say a line's amount again. As part of a note, most would be wrong at other sizes.
 import { hasPhrase } from "@arrowroot/recipe-rules/phrases";
+import { lastWordOf } from "@arrowroot/recipe-rules/shopping/product";
 import { pattern } from "../../text/pattern.js";
 import { AUTHOR_USES } from "../words/clauseKinds.js";
 import { SIZE } from "../words/linePatterns.js";
@@ -54,7 +55,7 @@ function ownClauses(clauses, { idWords }) {
   const other = clauses.findIndex((clause) => TURNS_TO_ANOTHER.test(clause));
   if (other < 0) return clauses;
   const rest = clauses.slice(other + 1).join();
-  const runsOn = GOES_ON.test(rest) || hasPhrase(rest, idWords.split(" ").at(-1));
+  const runsOn = GOES_ON.test(rest) || hasPhrase(rest, lastWordOf(idWords));
   return clauses.slice(0, runsOn ? other : other + 1);
 }
 
