@@ -47,6 +47,7 @@
 
 - name: Thai basil
   id: thai-basil
+  spellings: [horapa basil, horapaa basil]
   short: [basil, herbs]
   aisle: Produce
   classes: none

@@ -281,7 +281,6 @@
   id: ground-nutmeg
   spellings: [nutmeg, nutmeg powder]
   aisle: Spices
-  forms: [fresh]
   classes: none
   families: [nutmeg]
   fodmap: low
@@ -909,12 +908,13 @@
 - name: whole nutmeg
   id: whole-nutmeg
   plural: whole nutmegs
+  spellings: [fresh nutmeg]
   short: [nutmeg]
   aisle: Spices
-  forms: [fresh]
   classes: none
   families: [nutmeg]
   fodmap: low
+  cup: 112 g
   each: 5 g
 
 - name: mace blade

@@ -279,6 +279,7 @@
   id: cooked-beet
   plural: cooked beets
   spellings: [cooked beetroot, ready-cooked beetroot, vacuum-packed beetroot, vacuum-packed cooked beetroot]
+  sorts: [cooked baby beets, cooked baby beetroot]
   aisle: Produce
   forms: [precooked]
   classes: none
@@ -472,7 +473,7 @@
   id: butternut-squash
   plural: butternut squash
   spellings: [butternut pumpkin]
-  otherNames: [butternut pumpkin, winter squash]
+  otherNames: [winter squash]
   short: [squash, butternut]
   aisle: Produce
   classes: none
@@ -1387,7 +1388,7 @@
   id: cremini-mushroom
   plural: cremini mushrooms
   spellings: [mushroom, crimini mushroom, chestnut mushroom, baby bella mushroom, brown mushroom, portabellini mushroom, button chestnut mushroom, brown chestnut mushroom, brown cap mushroom, baby portobello mushroom, portobellini mushroom, baby bella]
-  otherNames: [Swiss brown mushroom, baby bella]
+  otherNames: [Swiss brown mushroom]
   short: [mushroom, cremini]
   aisle: Produce
   classes: none

@@ -30,7 +30,7 @@ const PER_PIECE =
 const CLAUSE_BREAK = /(?<!\b(?:tb?sp|oz|lb))[.;:!?](?: |$)|,? (?:and|then) |, (?=\w+ing\b|plus )/i;
 
 const SCALING = [
-  pattern(String.raw`${FIGURES}(?: ?[a-z]+)?`),
+  pattern(String.raw`${FIGURES}(?: ?(?!(?:to|for|of|or|on|with)\b)[a-z]+)?`),
   pattern(
     String.raw`\b(?:(?:${NUMBER_WORD}|a couple of) ${MEASURE}\b|an? ${MEASURE}(?= (?:of|water|reserved)\b))`,
   ),

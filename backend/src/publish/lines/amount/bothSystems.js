@@ -5,7 +5,7 @@ import { BASE_SIZES, isWeight, ML_PER_CUP } from "../../amounts/metricAmount.js"
 import { isRange, limitMessage, rangeQuestion } from "./quantities.js";
 
 // Authors round: 25 g is "1 oz". And a cup of anything chopped can weigh much or little.
-const LEEWAY = { ratio: 1.25, byCup: 4, byCupOfFat: 1.5, gramsOrMl: 10 };
+const LEEWAY = { ratio: 1.25, byCup: 4, byCupAlone: 2, byCupOfFat: 1.5, gramsOrMl: 10 };
 // A scale or jug cannot show less, so a spoon serves better.
 const LEAST_METRIC = 5;
 
@@ -13,6 +13,12 @@ const isMetric = ({ unit }) => unitFacts(unit).metric;
 const differsInBritain = ({ word }) => /^(pint|pt|floz|fl(uid)?ounce)$/.test(word);
 const textOf = ({ figures, word, qty, unit }) =>
   word ? `${figures[0]} ${word}` : amountText(qty, unit);
+
+function leewayByCup([first, second], aisle) {
+  if (aisle === "Eggs & Dairy" || aisle === "Oils & Vinegars") return LEEWAY.byCupOfFat;
+  // Of "4 cups spinach (1 lb)" only the cups are kept, so they alone decide what is bought.
+  return isWeight(first.unit) || isMetric(second) ? LEEWAY.byCup : LEEWAY.byCupAlone;
+}
 
 function disagree(pair, { cup, aisle }) {
   const isMixed = isWeight(pair[0].unit) !== isWeight(pair[1].unit);
@@ -23,9 +29,11 @@ function disagree(pair, { cup, aisle }) {
         qty * BASE_SIZES[unit] * (isMixed && !isWeight(unit) ? cup / ML_PER_CUP : 1),
     )
     .sort((a, b) => a - b);
-  const byCup =
-    aisle === "Eggs & Dairy" || aisle === "Oils & Vinegars" ? LEEWAY.byCupOfFat : LEEWAY.byCup;
-  return more - less >= LEEWAY.gramsOrMl && more / less > (isMixed ? byCup : LEEWAY.ratio);
+
+  return (
+    more - less >= LEEWAY.gramsOrMl &&
+    more / less > (isMixed ? leewayByCup(pair, aisle) : LEEWAY.ratio)
+  );
 }
 
 /**

@@ -4,11 +4,10 @@ import { isCounted } from "@arrowroot/recipe-rules/units";
 import { baseOf, isWeight } from "../../amounts/metricAmount.js";
 import { pattern } from "../../text/pattern.js";
 import { isMeat } from "../words/foodTests.js";
-import { LENGTH, SPOON } from "../words/linePatterns.js";
+import { LENGTH, LENGTHS, SPOON } from "../words/linePatterns.js";
 import { isPlural, ofKind } from "../words/lineWords.js";
 import { bothSystems } from "./bothSystems.js";
 import { measureQuestion } from "./measureQuestion.js";
-import { HAS_TWO_AMOUNTS } from "./openingAmount.js";
 import { measureOf } from "./ownMeasures.js";
 import { pieceSize } from "./pieceSize.js";
 import { eachOrTotalQuestion, isOfOne, statedWeight } from "./pieceWeights.js";
@@ -17,12 +16,13 @@ const NO_AMOUNT = { qty: null, unit: null };
 const AMOUNT_COMES_FIRST = "Start the line with its amount: '2 large onions'.";
 const LEAST_PIECES_IN_A_PACK = 12;
 const KITCHEN_UNITS = ["cup", "tbsp", "tsp"];
-const IS_AN_AMOUNT = /^(a )?(small |large )?(bunch|head)$/i;
+const IS_AN_AMOUNT = pattern(
+  `^(?:a )?(?:small |large )?(?:bunch|head)$|^(?:about |approximately |cut into an? )${LENGTHS}(?: cube| piece)?$`,
+);
 const IS_OF_ONE_SHARE =
   /^(per (?!recipe|package|instructions|directions|your|the|taste)|for (each|every) )/i;
-// Figures in a note are caught with those of the steps, but these have none, or only a length.
 const ADDS_AN_AMOUNT = pattern(
-  String.raw`^plus (?:(?:an? )?${LENGTH} (?:piece|knob)|an? (?:extra |small |large )?(?:${SPOON}|(?:bunch|head|can)\b))`,
+  String.raw`^plus (?:[\d¼-¾](?!.*\b(?:each|per)\b)|an? (?:extra |small |large )?(?:${LENGTH}|${SPOON}|(?:bunch|head|can)\b))`,
 );
 const IS_SLICED = /^(thick|slice|round|coin|disc)$/;
 
@@ -116,8 +116,9 @@ export function lineAmount(line) {
   const [first] = quantities;
   const share = first && line.clauses.find((clause) => IS_OF_ONE_SHARE.test(clause));
   if (share) return { problem: `This amount is '${share}'. Give the amount for the whole recipe.` };
-  if (line.clauses.some((clause) => ADDS_AN_AMOUNT.test(clause)))
-    return { problem: HAS_TWO_AMOUNTS };
+  const added = line.clauses.find((clause) => ADDS_AN_AMOUNT.test(clause));
+  if (added)
+    return { problem: `'${added}' makes two amounts. Give their total, or a line for each.` };
 
   const totals = restatements.filter(({ isEach }) => !isEach).flatMap((each) => each.quantities);
   if (first?.unit && first.unit !== "inch") {

@@ -4,8 +4,7 @@ import { isRange, limitMessage, rangeQuestion, takeQuantities } from "./quantiti
 
 const BARE_T = /(?<=^[\d¼-¾⅐-⅞ /.]+)t\b(?![- ]bone)/i;
 
-export const HAS_TWO_AMOUNTS =
-  "This line has two amounts. Give the one that should be scaled and bought.";
+const HAS_TWO_AMOUNTS = "This line has two amounts. Give the one that should be scaled and bought.";
 
 const COUNT_AND_SIZE =
   "may be a count and a size. Give the total, or put the size in brackets: '2 (8 oz) steaks'.";
@@ -29,6 +28,8 @@ const UNCLEAR_OPENINGS = [
     /^\d+-(?:ounce|oz|pound|lb)(?=\.? [^,(]*\b(?:steak|fillet|chop|can|jar)s\b)/,
     "is the size of one. Say how many: '2 (8 oz) steaks'.",
   ],
+  // "1 2-pound cauliflower" has lost its space, but a turkey does weigh so much.
+  [/^1[1-9]-(?:pound|lb)\b(?!.*\b(?:turkey|ham|goose)\b)/i, COUNT_AND_SIZE],
   // Nobody measures a long piece of ginger to the quarter inch.
   [/^\d [13]\/[48][- ]inch(?= (?:piece|cube))/, COUNT_AND_SIZE],
   [BARE_T, "could be a teaspoon or a tablespoon. Write tsp or tbsp."],

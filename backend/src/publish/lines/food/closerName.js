@@ -56,6 +56,7 @@ function qualifiersBefore({ free, before, stated, unit }, isTakenAsSpice) {
   return [
     ...before.map(({ form }) => form),
     isHerb && isTakenAsSpice && "fresh",
+    isTakenAsSpice && free.some(({ word }) => /^grat(ed|ing)$/.test(word)) && "whole",
     ...described,
     // "Slightly unripe" tomatoes are not green ones.
     ...free.map(({ word }, index) => free[index - 1]?.word !== "slightly" && TABLE_WORDS.get(word)),

@@ -4,7 +4,7 @@ import { ofKind } from "../words/lineWords.js";
 
 const KNIFE_WORK =
   /\b(chopped|minced|diced|sliced|grated|shredded|torn|snipped|peeled|leaves|chiffonade|garnish)\b/i;
-const FROM_A_JAR = /\b(crumbled|McCormick|Spice Islands|Simply Organic)\b/i;
+const FROM_A_JAR = /\b(crumbled|Mexican|McCormick|Spice Islands|Simply Organic)\b/i;
 const MOST_SPOONED_METRIC = 5;
 
 /** What the rest of a line says about a bare name such as "thyme". */

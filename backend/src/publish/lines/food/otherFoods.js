@@ -21,6 +21,7 @@ const PART = anyOf(`
 const IS_ABOUT_ITS_PARTS = pattern(String.raw`^${PART}s?\b`);
 const TELLS_OF_WORK =
   /^(\w+ly )?(\w+(?<!e)ed|made|including|remove)\b(?! (black|white|pepper))|(?<!combin|mix)ed$|\b(only|intact|left|aside|cut|removed|reserved|discarded|attached|separate)\b/i;
+const DRESSES = /\b(?:sauce|dressing|vinaigrette|dip)$/i;
 const RUNS_ON = /,.* (?!(?:for|the|from|with|in|or|of|see|use|a) )\p{Ll}+ ?(\p{Lu}[^,]*)/u;
 
 const opensWith = (text, ...kinds) => kinds.includes(takeWords(text).words[0]?.kind);
@@ -95,7 +96,8 @@ function foodWithAnother({ food, clauses: [first = ""], text }, foods) {
       (each) =>
         each.foods[0] && !each.foods.some(isKinOrHerb) && !IS_ABOUT_ITS_PARTS.test(each.words),
     );
-  return [food, ...added.map(({ words }) => ({ name: words }))];
+  const names = added[0] ? added.map(({ words }) => words) : (first.match(DRESSES) ?? []);
+  return [food, ...names.map((name) => ({ name }))];
 }
 
 /** In "butter, red leaf or romaine lettuce", the last word belongs to the first name too. */

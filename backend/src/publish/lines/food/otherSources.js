@@ -6,7 +6,8 @@ const SAYS_BOUGHT =
 
 const FROM_ANOTHER_LINE =
   /^(?:reserved|saved) from|^(?:(?:drained )?from|use the) .*\b(?:above|below)\b/i;
-const FROM_A_CAN = /^(?:drained )?from the (?:can|tin)/i;
+const FROM_A_WHOLE = /^(?:(?:drained|trimmed|rendered) )?from the (?!deli|butcher|fridge|bottle)/i;
+const IS_A_BYPRODUCT = /(juice|zest|fat|marrow|seeds)$/;
 
 /** "Ketchup" is read as our own, so its line must not send the cook for a bottle. */
 function boughtMessage({ food, words, clauses }) {
@@ -15,10 +16,11 @@ function boughtMessage({ food, words, clauses }) {
   return clause ? `Only ${food.name} is known to fit the diet. Remove '${clause}'.` : undefined;
 }
 
-/** The list would send the cook for a bottle of the juice that is already in their can. */
+/** The list would send the cook for the juice that is in their can, or the fat that is on their duck. */
 function reusedMessage({ food, clauses }) {
-  const isJuice = food.idWords.endsWith("juice");
-  const isReused = (each) => FROM_ANOTHER_LINE.test(each) || (isJuice && FROM_A_CAN.test(each));
+  const isByproduct = IS_A_BYPRODUCT.test(food.idWords) || /^(zest|juic)ed$/.test(clauses[0]);
+  const isReused = (each) =>
+    FROM_ANOTHER_LINE.test(each) || (isByproduct && FROM_A_WHOLE.test(each));
   const clause = !food.neverBought && clauses.find(isReused);
   return clause
     ? `'${clause}' suggests that another line gives this, so it would be bought twice. Remove the line and say it in a step, or remove the note.`

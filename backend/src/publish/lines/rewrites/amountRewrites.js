@@ -25,6 +25,10 @@ export const AMOUNT_REWRITES = [
   ],
   [pattern(`^(${NUMBER}) (?:of )?an? (${SIZES})`), "$1 ($2)"],
   [pattern(`^${NUMBER_WORD}(?= (?!spice))`), numberValue],
+  [
+    pattern(String.raw`(?<= into )(?!one)${NUMBER_WORD}(?= (?:[a-z]+ ){0,2}[a-z]+s\b)`),
+    numberValue,
+  ],
   [/^an? (?!few|little|couple)/i, "1 "],
   [pattern(`^(${NUMBER}) (?:a )?dozen`), (_, dozens) => 12 * numberValue(dozens)],
   [pattern(`^(${NUMBER}(?: ${SPOON})?) or more ([^,]+)`), "$1 $2, or more"],

@@ -44,6 +44,7 @@ export const ORDER_REWRITES = [
     ),
     asWholeFruit,
   ],
+  [/^seeds from the (\p{L}+)/iu, "$1 seeds, from the $1"],
   [
     /^(leaves|needles|stems|segments|seeds(?: scraped)?|(?:grated )?peel|flesh) (?:of|from) ([^,(]*[^,( ])/i,
     (_, part, food) => `${food}, ${part.toLowerCase()} only`,

@@ -90,7 +90,7 @@ export const UNCLEAR_MEATS = [
   {
     name: /^turkey breasts?$/i,
     when: (line) =>
-      mentions(line, /^(thinly )?sliced?$|^(about )?\d+ slices$/i) &&
+      mentions(line, /^(thinly )?sliced?$|\d+ (thin )?slices$/i) &&
       !mentions(line, /^(raw|uncooked)$/),
     choices: "roast turkey breast, as from a deli, or turkey cutlets",
   },

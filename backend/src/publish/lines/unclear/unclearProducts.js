@@ -1,4 +1,5 @@
 // Lines that name a plain food, but show signs of meaning something made from it.
+import { isWeight } from "../../amounts/metricAmount.js";
 import { GIVES_EXAMPLE } from "../words/clauseKinds.js";
 import { isFresh, isProduce } from "../words/foodTests.js";
 import { isCan } from "../words/lineWords.js";
@@ -135,6 +136,11 @@ export const UNCLEAR_PRODUCTS = [
     when: (line) =>
       mentions(line, /\b(cooked|trimmed|cleaned|chokes?)\b/i) && !line.words.some(isCan),
     choices: "canned ones, or globe artichokes",
+  },
+  {
+    name: /^(lemon|lime|orange) peel$/i,
+    when: ({ unit }) => isWeight(unit),
+    choices: "its zest, or the candied peel, which the diet rules out",
   },
   {
     name: /^peppermints?$/i,

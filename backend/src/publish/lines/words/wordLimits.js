@@ -130,6 +130,7 @@ export const NEVER_OF = [
 
   // Another plant, or another part or form of it.
   ["ripe, heirloom, heritage", named(/^green tomato$/)],
+  ["stem", named(/lettuce$/)],
   ["meat", both(isProduce, not(inClass("coconut")))],
   ["baby, young", isSpice],
   ["long", both(named(/pepper(corns)?$/), not(isProduce))],
