@@ -4,6 +4,7 @@
   tagline: Everyday food
   color: 6a9e2f
   signature: shakshuka
+  modelWritten: true
   introduction: >-
     The app's own collection of everyday home cooking, from shakshuka in the morning to poached
     pears at night. It also holds the basics that are hard to buy without sugar or soy, such as
@@ -15,6 +16,7 @@
   tagline: After work
   color: e4572e
   signature: garlic-butter-shrimp
+  modelWritten: true
   introduction: >-
     Home late? Everything here is on the table in 45 minutes or less, washing and chopping included.
     Mostly one hot pan. Garlic, citrus, chilies and herbs do the rest.
@@ -25,6 +27,7 @@
   tagline: Weekend pots
   color: a0592f
   signature: beef-and-root-stew
+  modelWritten: true
   introduction: >-
     Roasts, braises, bone broth and ferments, for the days when you are at home anyway and a pot may
     as well be on. They ask for more time than attention, they are kind to cheap cuts and organ
@@ -36,6 +39,7 @@
   tagline: For children
   color: 3b8ad9
   signature: blueberry-pancakes
+  modelWritten: true
   introduction: >-
     Dip it, pick it up, pack it for school! This is mild, familiar food for children, often with a
     job that they can do. No recipe here calls for tree nuts or peanuts, since many schools ask for
@@ -47,6 +51,7 @@
   tagline: Low-FODMAP
   color: 2a9d8f
   signature: steamed-ginger-cod
+  modelWritten: true
   introduction: >-
     If your list of foods to leave out is long, there is still plenty to eat. Every recipe here is
     written without nuts or dairy, and to be low in FODMAPs at one serving. Ginger, chives, scallion
@@ -58,6 +63,7 @@
   tagline: Cakes, cookies
   color: d99400
   signature: carrot-cake
+  modelWritten: true
   introduction: >-
     Crisp rims, tender crumbs and short, golden crusts, built for almond, coconut and cassava flour.
     Honey, maple and the coconut palm supply the sweetness, and several bakes have no nuts. These

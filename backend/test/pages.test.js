@@ -142,3 +142,17 @@ test("a retired recipe's address claims nothing, until the recipe is back", asyn
   await desk.publish();
   assert.match(desk.page("stew"), /Nut-free/);
 });
+
+test("only a model-written byline is said to be one", async (t) => {
+  const desk = createDesk(t);
+  const publishedPage = async () => {
+    await desk.publish();
+    return desk.page("carrot-soup");
+  };
+  assert.doesNotMatch(await publishedPage(), /model-written/);
+  desk.write(
+    "authors.yaml",
+    "- {id: corner-kitchen, name: Corner, introduction: Hi., modelWritten: true}",
+  );
+  assert.match(await publishedPage(), /model-written/);
+});

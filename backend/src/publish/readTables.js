@@ -1,7 +1,7 @@
 import path from "node:path";
 import * as v from "valibot";
 import { NO_CACHE } from "./cache/cache.js";
-import { color, identifier, idFrom, shortText, text, webAddress } from "./files/fields.js";
+import { color, identifier, idFrom, shortText, text, webAddress, yesOrNo } from "./files/fields.js";
 import { readEntries } from "./files/records.js";
 import { readFoodTable } from "./foods/foodTable.js";
 import { checkSelling } from "./foods/selling.js";
@@ -14,6 +14,7 @@ const AUTHOR_FIELDS = {
   tagline: v.optional(shortText(24)),
   color: v.optional(color),
   signature: v.optional(identifier),
+  modelWritten: v.optional(yesOrNo),
   site: v.optional(v.strictObject({ name: text, url: webAddress }, "Give a 'name' and a 'url'.")),
 };
 

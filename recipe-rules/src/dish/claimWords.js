@@ -5,10 +5,6 @@ import { allergensIn } from "./contents.js";
 
 export const SWAP_BADGE_LABEL = "Dairy-free with swap";
 
-export const PROVENANCE = [
-  "The launch recipes are model-written under these bylines and not yet kitchen-tested. The pictures are illustrations.",
-];
-
 export const LABELS_CAVEAT =
   "Badges describe the listed ingredients, so labels still need reading.";
 

@@ -18,7 +18,7 @@ function datedRecipes(recipes, pictureAddresses, previousRecipes, publishedAt) {
 }
 
 async function publishAuthor(author, recipes, folder) {
-  const { id, name, introduction, tagline, color, site } = author;
+  const { id, name, introduction, tagline, color, modelWritten, site } = author;
   const own = recipes.filter(({ authorId }) => authorId === id);
   const imageUrl = authorPicture(author, own);
   const publishPage = () => {
@@ -33,6 +33,7 @@ async function publishAuthor(author, recipes, folder) {
     introduction,
     tagline,
     color,
+    modelWritten,
     imageUrl,
   };
 }

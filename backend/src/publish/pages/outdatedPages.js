@@ -33,7 +33,7 @@ export function outdatedPages(catalog, { folder, served, earlier, origin }) {
   );
   const complete = recipeCompleter(catalog.recipes);
   const settingOf = ({ authorId, serveWith = [] }) => ({
-    author: pick(authors.get(authorId), ["displayName", "siteUrl"]),
+    author: pick(authors.get(authorId), ["displayName", "siteUrl", "modelWritten"]),
     sides: serveWith.map((id) => pick(recipes.get(id), CARD_FIELDS)),
     origin,
   });

@@ -1,4 +1,4 @@
-import { LABELS_CAVEAT, PROVENANCE } from "@arrowroot/recipe-rules/dish/claimWords";
+import { LABELS_CAVEAT } from "@arrowroot/recipe-rules/dish/claimWords";
 import { framed, styleSheet } from "./frame.js";
 import { html } from "./html.js";
 import { ingredients } from "./ingredients.js";
@@ -8,6 +8,8 @@ import { recipeData } from "./recipeData.js";
 import { viewsOf, viewStyles } from "./views.js";
 
 const STYLES = ["recipe", "ingredients", "largeText", "print"].map(styleSheet);
+const MODEL_WRITTEN =
+  "This recipe and its byline are model-written, and it is not yet kitchen-tested. The picture is an illustration.";
 
 /** The page of a completed `recipe`. With no `origin`, its addresses start at the host's root. */
 export function recipePage(completed, { author, sides, origin }) {
@@ -31,7 +33,7 @@ export function recipePage(completed, { author, sides, origin }) {
       <div class="columns">${ingredients(recipe, views)} ${method(recipe, views)}</div>
       ${sidesAndNutrition(recipe, views, sides)}
       <footer class="small">
-        <p>${LABELS_CAVEAT} ${PROVENANCE.join(" ")}</p>
+        <p>${LABELS_CAVEAT} ${author.modelWritten && MODEL_WRITTEN}</p>
         <p class="address">Arrowroot ${origin && `· ${data.url}`}</p>
       </footer>`,
   });

@@ -1,7 +1,6 @@
 import {
   KEEPING_MEANINGS,
   LABELS_CAVEAT,
-  PROVENANCE,
   freeOfLabel,
   SWAP_BADGE_LABEL,
 } from "@arrowroot/recipe-rules/dish/claimWords";
@@ -76,7 +75,7 @@ export default function AboutScreen() {
         </Card>
       </Labeled>
       <Topic label="Nutrition" paragraphs={about.NUTRITION} />
-      <Topic label="Contributors" paragraphs={PROVENANCE}>
+      <Topic label="Contributors" paragraphs={about.PROVENANCE}>
         <Card>
           {authors.map(({ id, displayName }) => (
             <ScreenRow

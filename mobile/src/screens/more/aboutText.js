@@ -29,3 +29,7 @@ export const NUTRITION = [
   "Nutrition is an estimate for one serving, with the fat that you choose. Bones, peel and what is poured off are left out. Where that cannot be judged, a recipe shows no figures.",
   "The figures for most foods come from the U.S. Department of Agriculture (USDA): its National Nutrient Database, release 28, and FoodData Central. Foods and brands vary, so do not rely on them for medical needs.",
 ];
+
+export const PROVENANCE = [
+  "Arrowroot's own recipes and their bylines are model-written, and not yet kitchen-tested. Their pictures are illustrations.",
+];

@@ -123,6 +123,13 @@ a:active {
   background: var(--accent-tint);
 }
 
+svg.picture {
+  fill: none;
+  stroke: var(--quiet);
+  stroke-width: 1.25;
+  stroke-linecap: round;
+}
+
 .cards {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(var(--card-width, 8.5rem), 1fr));
