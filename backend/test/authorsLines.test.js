@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
 import { eatenGramsOf } from "../src/publish/amounts/eatenGrams.js";
+import { countIn } from "../src/publish/amounts/metricAmount.js";
 import { readRealLine, realFoods } from "./support/foods.js";
 import { assertOneQuestion, readingOf } from "./support/lines.js";
 import { readWithRealFoods } from "./support/realFoods.js";
@@ -15,8 +16,11 @@ for (const { line: typed, kind, ambiguous, food, qty, unit } of CASES) {
     if (ambiguous) return assertOneQuestion(typed);
     const { line, messages } = readRealLine(typed);
     const amount = unit === "ml" ? line.metric : line;
+    // Thirds are published in teaspoons.
+    const read =
+      kind === "thirds" ? { qty: amount.qty / countIn(unit, amount.unit), unit } : amount;
     assert.deepEqual(
-      [messages, line.food.name, amount.qty?.toFixed(6), amount.unit],
+      [messages, line.food.name, read.qty?.toFixed(6), read.unit],
       ["", food, qty?.toFixed(6), unit],
     );
   });
@@ -187,6 +191,13 @@ for (const [typed, question] of [
   ["2 chicken stock cubes", /'cubes' does not fit/],
   ["1 tsp Tajín", /^Unknown food 'Tajín'\. Add it to the food table\.$/],
   ["2 tbsp macadamia butter", /^Unknown food 'macadamia butter'\. Add it to the food table\.$/],
+  ["3 tsp horse radish", /Did you mean horseradish/],
+  ["3 peppers, sliced", /Did you mean red bell pepper/],
+  ["1 handful dill and mint", /names 'dill' and 'mint'/],
+  ["3 tsp kosher salt and black pepper", /its own amount/],
+  ["3 chipotle peppers in adobo", /usually hides sugar/],
+  ["finely chopped shallot", /Give an amount/],
+  ["lard, melted", /Give an amount/],
   ["4 oz (2 tbsp) butter", /not the same amount/],
   ["5 1/4-inch slices ginger", /a count and a thickness/],
   ["3 1/2-pound pieces of cod", /a count and a size/],
@@ -286,10 +297,11 @@ test("a weight of about one bird is not published as several", () => {
 });
 
 test("thirds of a cup are published as whole teaspoons", () => {
-  const { ingredients } = readWithRealFoods(["⅓ cup olive oil", "⅔ cup water"]).recipe;
+  const lines = ["⅓ cup olive oil", "⅔ cup water", "1 ⅓ cups almond flour", "1 ⅔ cups almonds"];
+  const { ingredients } = readWithRealFoods(lines).recipe;
   assert.deepEqual(
     ingredients.map(({ qty }) => qty),
-    [16, 32],
+    [16, 32, 64, 80],
   );
 });
 

@@ -22,6 +22,20 @@ testKindsOfLine({
     ["seeds from the pumpkin, to toast", /bought twice/],
     ["3 tbsp duck fat, from the butcher", "3 tbsp duck fat, from the butcher"],
   ],
+  "a word that changes the food is kept": [
+    ["5 lb bone-in leg of lamb", "5 lb [2300 g] leg of lamb, bone-in"],
+    ["7 oz smoked chorizo", "7 oz [200 g] cured chorizo, smoked"],
+    ["7 chicken thighs, skin-on and bone-in", "7 bone-in chicken thigh, skin-on"],
+  ],
+  "a fruit's juice may be named before it or after it": [
+    ["3 tbsp juice from a fresh lime", "3 tbsp lime juice"],
+    ["½ lime zest and juice", "½ lime, zested and juiced"],
+  ],
+  "knife work stands for an amount only with a seasoning": [
+    ["chopped parsley", "parsley, chopped"],
+    ["chopped pecans, optional", "pecans, chopped, optional"],
+    ["chopped pecans", /Give an amount/],
+  ],
   "pieces are counted in words as in figures": [
     ["1 mango, cut into six slices", "1 mango, cut into 6 slices each"],
     ["1 turkey breast, cut into six thin slices", /turkey cutlets/],

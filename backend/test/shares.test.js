@@ -74,6 +74,28 @@ for (const [ingredients, reading] of [
     },
   ],
   [
+    CAKE,
+    {
+      "Whisk the wet ingredients.": "egg, olive-oil",
+      "Add the remaining ingredients.": "almond-flour, sea-salt, chia-seeds",
+    },
+  ],
+  [
+    CAKE,
+    {
+      "Whisk the dry ingredients.": "almond-flour, sea-salt, chia-seeds",
+      "Add all the other ingredients.": "egg, olive-oil",
+    },
+  ],
+  [
+    CAKE,
+    {
+      "Mix the flour and salt.": "almond-flour, sea-salt",
+      "Sift the dry ingredients.": "",
+      "Add the remaining ingredients.": "egg, olive-oil, chia-seeds",
+    },
+  ],
+  [
     ["1 lb carrots", "2 tbsp olive oil, for the sauce", "2 lemons, for the sauce"],
     { "Whisk the sauce ingredients.": "olive-oil, lemon", "Add the carrots.": "carrot" },
   ],

@@ -222,6 +222,7 @@
   fodmap: low
   cup: 208 g
   liquid: true
+  buy: With no added sugar
 
 - name: shredded coconut
   id: shredded-coconut
@@ -261,6 +262,7 @@
   fodmap: 15 g
   fodmapTypes: [oligosaccharides, polyols]
   cup: 256 g
+  buy: With no added sugar
 
 - name: honey
   id: honey
@@ -480,6 +482,7 @@
   fodmap: low
   cup: 237 g
   liquid: true
+  buy: With no added sugar
 
 - name: orange blossom water
   id: orange-blossom-water
@@ -490,6 +493,7 @@
   fodmap: low
   cup: 237 g
   liquid: true
+  buy: With no added sugar
 
 - name: gelatin sheet
   id: gelatin-sheet

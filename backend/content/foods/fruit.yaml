@@ -571,6 +571,7 @@
   cup: 145 g
   each: 0.5 g
   sold: weight
+  buy: Only fruit, with no added sugar
 
 - name: golden raisins
   id: golden-raisins
@@ -583,6 +584,7 @@
   fodmap: high
   cup: 145 g
   sold: weight
+  buy: Only fruit, with no added sugar
 
 - name: dried apricot
   id: dried-apricot
@@ -596,6 +598,8 @@
   cup: 130 g
   each: 8 g
   sold: weight
+  buy: Only fruit, not dusted with flour
+  buyVital: true
 
 - name: prune
   id: prune
@@ -610,6 +614,7 @@
   cup: 174 g
   each: 10 g
   sold: weight
+  buy: Only fruit, with no added sugar
 
 - name: dried fig
   id: dried-fig
@@ -624,6 +629,8 @@
   each: 10 g
   otherSizes: [large]
   sold: weight
+  buy: Only fruit, not dusted with flour
+  buyVital: true
 
 - name: dried cranberries
   id: dried-cranberries
@@ -705,6 +712,7 @@
   cup: 150 g
   each: 50 g
   sold: weight
+  buy: Soft and ripe, since they ripen no further
 
 - name: apricot
   id: apricot
@@ -909,6 +917,7 @@
   fodmap: high
   cup: 144 g
   sold: weight
+  buy: Only fruit, with no added sugar
 
 - name: dried cherries
   id: dried-cherries

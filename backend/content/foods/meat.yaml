@@ -750,6 +750,7 @@
   each: 2300 g
   edible: 72%
   sold: weight
+  buy: Plain, with no marinade or brine
 
 - name: wild duck
   id: wild-duck
@@ -927,6 +928,7 @@
   families: [pork]
   fodmap: low
   sold: weight
+  buy: Plain, with no marinade or brine
 
 - name: boneless pork chop
   id: boneless-pork-chop
@@ -1068,6 +1070,7 @@
   each: 2500 g
   edible: 78%
   sold: weight
+  buy: Plain, with no marinade or brine
 
 - name: boneless leg of lamb
   id: boneless-leg-of-lamb
@@ -1081,6 +1084,7 @@
   fodmap: low
   each: 1800 g
   sold: weight
+  buy: Plain, with no marinade or brine
 
 - name: lamb shank
   id: lamb-shank
@@ -1109,6 +1113,7 @@
   otherSizes: [3 ribs, 4 ribs]
   edible: 71%
   sold: weight
+  buy: Plain, with no marinade or brine
 
 - name: slab bacon
   id: slab-bacon
@@ -1167,6 +1172,7 @@
   fodmap: low
   each: 700 g
   sold: weight
+  buy: Plain, with no marinade or brine
 
 - name: Cornish hen
   id: cornish-hen
@@ -1434,6 +1440,7 @@
   fodmap: low
   each: 170 g
   sold: weight
+  buy: Plain, with no marinade or brine
 
 - name: lamb rump
   id: lamb-rump
@@ -1574,6 +1581,7 @@
   each: 380 g
   edible: 65%
   sold: weight
+  buy: Plain, with no marinade or brine
 
 - name: turkey bones
   id: turkey-bones
@@ -1721,6 +1729,7 @@
   each: 500 g
   edible: 80%
   sold: weight
+  buy: Plain, with no marinade or brine
 
 - name: chicken gizzard
   id: chicken-gizzard

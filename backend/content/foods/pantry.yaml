@@ -566,6 +566,7 @@
   each: 7 g
   sold: can of 8 oz
   soldMetric: can of 225 g
+  buy: Packed in water
 
 - name: fresh water chestnuts
   id: fresh-water-chestnuts
@@ -590,6 +591,7 @@
   cup: 131 g
   sold: can of 8 oz
   soldMetric: can of 225 g
+  buy: Packed in water
 
 - name: apple cider vinegar
   id: apple-cider-vinegar
@@ -850,6 +852,7 @@
   cup: 240 g
   sold: can of 4 oz
   soldMetric: can of 115 g
+  buy: With no added sugar
 
 - name: tomato salsa
   id: tomato-salsa
@@ -1802,6 +1805,7 @@
   cup: 240 g
   sold: can of 14 oz
   soldMetric: can of 400 g
+  buy: With no added sugar
 
 - name: sun-dried tomato paste
   id: sun-dried-tomato-paste
@@ -1866,6 +1870,7 @@
   cup: 182 g
   sold: can of 15 oz
   soldMetric: can of 425 g
+  buy: Packed in water
 
 - name: canned crabmeat
   id: canned-crabmeat
@@ -1906,6 +1911,7 @@
   cup: 240 g
   liquid: true
   sold: bottle of 1 l
+  buy: With no added sugar
 
 - name: grape juice
   id: grape-juice

@@ -528,6 +528,7 @@
   cup: 145 g
   each: 10 g
   sold: weight
+  buy: Plain, with no coating or marinade
 
 - name: canned salmon
   id: canned-salmon
@@ -1289,6 +1290,7 @@
   fodmap: low
   cup: 145 g
   sold: weight
+  buy: Plain, with no coating or marinade
 
 - name: flounder fillet
   id: flounder-fillet

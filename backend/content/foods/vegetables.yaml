@@ -1478,6 +1478,7 @@
   fodmap: high
   cup: 130 g
   sold: weight
+  buy: Plain, with no sauce or seasoning
 
 - name: cipollini onion
   id: cipollini-onion
@@ -1511,7 +1512,7 @@
 - name: mini sweet pepper
   id: mini-sweet-pepper
   plural: mini sweet peppers
-  spellings: [mini bell pepper]
+  spellings: [baby bell pepper, mini bell pepper]
   otherNames: [baby capsicum, sweet pepper]
   short: [pepper]
   aisle: Produce
@@ -2008,6 +2009,7 @@
   cup: 156 g
   sold: bag of 10 oz
   soldMetric: bag of 500 g
+  buy: Plain, with no sauce or seasoning
 
 - name: frozen cauliflower rice
   id: frozen-cauliflower-rice
@@ -2020,6 +2022,7 @@
   cup: 110 g
   sold: bag of 12 oz
   soldMetric: bag of 400 g
+  buy: Plain, with no sauce or seasoning
 
 - name: frozen cauliflower
   id: frozen-cauliflower
@@ -2032,6 +2035,7 @@
   cup: 132 g
   sold: bag of 12 oz
   soldMetric: bag of 400 g
+  buy: Plain, with no sauce or seasoning
 
 - name: samphire
   id: samphire
@@ -2346,6 +2350,7 @@
   fodmap: high
   cup: 156 g
   sold: weight
+  buy: Plain, with no sauce or seasoning
 
 - name: frozen okra
   id: frozen-okra
@@ -2356,6 +2361,7 @@
   fodmap: high
   cup: 130 g
   sold: weight
+  buy: Plain, with no sauce or seasoning
 
 - name: parsley root
   id: parsley-root

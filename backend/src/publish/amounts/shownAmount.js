@@ -1,4 +1,5 @@
 // The app rounds US amounts to ⅛. A line is published in a unit in which that keeps it true.
+import { sortedBy } from "@arrowroot/recipe-rules/collections";
 import { roundTo } from "@arrowroot/recipe-rules/numbers";
 import { unitFacts } from "@arrowroot/recipe-rules/units";
 import { amountOf, BASE_SIZES, isWeight, ML_PER_CUP } from "./metricAmount.js";
@@ -49,11 +50,17 @@ function inSmallerUnits({ qty, unit }) {
   return isExact || further.length === 0 ? [next, ...further] : further;
 }
 
+/** "1 ⅓ cups" would show as 1 ⅜, so it is 64 tsp. What no unit shows exactly stays in its own. */
+function inOwnUnits(line) {
+  const ways = [line, ...inSmallerUnits(line)];
+  return sortedBy(ways, ({ qty }) => Number(!Number.isInteger(qty * 8)));
+}
+
 /** The line with the first US amount that shows truly at every size, or else as it was typed. */
 export function withShownAmount(line, { serves = 1, sizes = [serves] }) {
   if (line.qty === null && !line.metric) return line;
   const ways = [
-    ...(line.qty === null ? [] : [line, ...inSmallerUnits(line)]),
+    ...(line.qty === null ? [] : inOwnUnits(line)),
     ...(line.metric ? fromMetric(line) : []),
   ];
   const isTrue = (way) => sizes.every((size) => !faultAtSize({ ...line, ...way }, size, serves));

@@ -43,7 +43,8 @@ const SAUCES = [
   ...wordList(`
     ketchup, catsup, mayonnaise, mayo, aioli, remoulade, ranch, caesar, thousand island,
     green goddess, pesto, gado gado, kewpie, hellmann's, maggi, canned chili, gravy, roux, satay,
-    sriracha, chili crisp, tonkatsu, katsu, nuoc cham, mornay, chipotle in adobo, coleslaw,
+    sriracha, chili crisp, tonkatsu, katsu, nuoc cham, mornay, coleslaw,
+    chipotle in adobo, chipotle pepper in adobo, chipotle chili in adobo, chipotle chile in adobo,
     bouillon, stock cube, stock powder, condensed soup, canned soup, taco seasoning,
     fajita seasoning, chili seasoning, seasoned salt, seasoning salt, furikake, wasabi paste`),
 ];

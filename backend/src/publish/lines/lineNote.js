@@ -1,10 +1,10 @@
 // A line's note: the words around its food's name, and then its clauses.
 import { unique } from "@arrowroot/recipe-rules/collections";
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
-import { isMeat, isProduce } from "./words/foodTests.js";
-import { splitName } from "./food/splitName.js";
-import { inPhrases, isPlural, ofKind } from "./words/lineWords.js";
 import { forEachPiece } from "./amount/pieceNotes.js";
+import { splitName } from "./food/splitName.js";
+import { isHerb, isMeat, isProduce, isSpice } from "./words/foodTests.js";
+import { inPhrases, isPlural, ofKind, takeWords } from "./words/lineWords.js";
 
 const SHAPES = wordList(
   `slice, sprig, stick, strip, piece, chunk, cube, wedge, half, floret, ring, round, segment, steak,
@@ -60,16 +60,20 @@ function wordsNote({ words, uses, note }, { count, unitWord, food }) {
   );
 }
 
+const onlyDescribes = (clause) =>
+  takeWords(clause, ({ word, kind }) => kind !== "trace" && word !== "optional").rest === "";
+
 /** Gives the `note`, and `needsNote` if the line says neither how much it takes nor what for. */
 export function lineNote({ food, fullName, naming, clauses }, { count, amount, restatements }) {
   const isRestatement = (clause) => restatements.some((each) => each.clause === clause);
   const atEverySize = (clause) =>
     isRestatement(clause) ? amount.note : forEachPiece(clause, { ...amount, food });
 
-  const isBare =
-    amount.qty === null &&
-    clauses.every(isRestatement) &&
-    ofKind(naming.words, "trace", "work").length === 0;
+  // "Chopped parsley" can only be a garnish, but "chopped onion" may have lost its figure.
+  const isSeasoning = isSpice(food) || isHerb(food) || food.neverBought;
+  const saysNothing = (clause) => isRestatement(clause) || (!isSeasoning && onlyDescribes(clause));
+  const telling = ofKind(naming.words, "trace", isSeasoning && "work");
+  const isBare = amount.qty === null && clauses.every(saysNothing) && telling.length === 0;
   const isToTaste = isBare && IS_TO_TASTE.test(food.idWords);
   const { uses, sortNote } = splitName(naming, { food, fullName });
   const parts = [

@@ -1,7 +1,8 @@
 // "Salt and pepper, to taste" must become two lines, since each food has its own flags and aisle.
 import { takeOpeningAmount } from "./amount/openingAmount.js";
-import { plainLine } from "./rewrites/plainLine.js";
+import { ownLinesQuestion } from "./food/unknownFood.js";
 import { readPart } from "./readPart.js";
+import { plainLine } from "./rewrites/plainLine.js";
 import { ofKind, takeWords } from "./words/lineWords.js";
 
 const AND = /,? (?:and|&|\+) |, /i;
@@ -70,9 +71,5 @@ export function splitByFood(typed, foods) {
   );
 }
 
-const quoted = (texts) => `'${texts.join("' and '")}'`;
-
 export const splitQuestion = ({ parts, lines, isSure }) =>
-  isSure
-    ? `Give each food its own line: ${quoted(lines)}.`
-    : `This line names ${quoted(parts)}. Give each its own line, with its full name and its own amount.`;
+  isSure ? `Give each food its own line: '${lines.join("' and '")}'.` : ownLinesQuestion(parts);

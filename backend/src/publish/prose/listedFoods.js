@@ -1,15 +1,28 @@
 // Which lines of a recipe a phrase in its text stands for.
 import { foldText } from "@arrowroot/recipe-rules/foldText";
 import { createPhraseFinder, phraseKey } from "@arrowroot/recipe-rules/phrases";
+import { lastWordOf } from "@arrowroot/recipe-rules/shopping/product";
+import { nameKey } from "../foods/nameKeys.js";
 import { groupByPhrase } from "./foodWords.js";
 
 export const OPENS_CLAUSE = /(^|[.,;:!?] |\b(and|or|then|to) )(\w+ly )?$/i;
 
 const PART_OF_FOOD = /\b(juice|zest|peel|yolk|white|fat|dripping|frond|top|green|lea(f|ve))s?$/i;
 
-const COOKED = /^(cooked|roast|roasted|grilled|poached|shredded|leftover) /i;
+const WORKED = /^(cooked|roast|roasted|grilled|poached|shredded|leftover) | pieces$/i;
 
-const phrasesOf = ({ food, typedName }) => [...food.names, ...food.short, typedName];
+/** An author who lists a "green chilli" goes on to write "the chilli". */
+function ownShortName({ food, typedName }) {
+  const noun = lastWordOf(typedName);
+  return food.short.some((name) => nameKey(name) === nameKey(noun)) ? [noun] : [];
+}
+
+const phrasesOf = (line) => [
+  ...line.food.names,
+  ...line.food.short,
+  line.typedName,
+  ...ownShortName(line),
+];
 const goesBy = (line, key) => phrasesOf(line).some((name) => phraseKey(name) === key);
 
 /** The words that tell a food's two lines apart: "for the glaze". */
@@ -28,9 +41,9 @@ export function linesYielding(part, lines) {
   return lines.filter((line) => !PART_OF_FOOD.test(line.food.idWords) && goesBy(line, whole));
 }
 
-/** The lines that these words name once they are cooked: "the cooked chicken", "roast beef". */
-export function linesCookedTo(words, lines) {
-  const raw = COOKED.test(words) && phraseKey(words.replace(COOKED, ""));
+/** The lines that these words name once they are cooked or cut: "roast beef", "the chicken pieces". */
+export function linesWorkedTo(words, lines) {
+  const raw = WORKED.test(words) && phraseKey(words.replace(WORKED, ""));
   return raw ? lines.filter((line) => goesBy(line, raw)) : [];
 }
 

@@ -6,7 +6,7 @@ import { memoByText } from "../text/memoByText.js";
 import { covers } from "../text/spans.js";
 import { classesOf } from "./foodWords.js";
 import { harmlessIn } from "./harmlessPhrases.js";
-import { createListedFinder, likeliestLines, linesCookedTo, linesYielding } from "./listedFoods.js";
+import { createListedFinder, likeliestLines, linesWorkedTo, linesYielding } from "./listedFoods.js";
 import { canBeMade, keysMadeHere } from "./madeHere.js";
 import { markedSpans } from "./notEaten.js";
 
@@ -38,7 +38,7 @@ export function createMentionReader({ lines, mayBeListed, title = "", makes = []
     !kind && !hides && classes.every((each) => ownClasses.has(each));
   const linesThatYield = (food) =>
     food.foods.length > 0 && addsNothing(food)
-      ? [...linesYielding(food.foods[0], lines), ...linesCookedTo(food.words, lines)]
+      ? [...linesYielding(food.foods[0], lines), ...linesWorkedTo(food.words, lines)]
       : [];
   // "Buttered", where butter is listed.
   const isFormOfListed = (food) =>

@@ -11,6 +11,7 @@ const MORE_WORDS = wordList(`
   tsps, tbsp, mins, secs, applewood, fudgy, garam, kaffir, panna, ragu, rosti, sandies, tajine,
   arab, bulgaria, congo, cuba, cyprus, easter, ghana, iran, july, korea, laos, maine, malay, mali,
   malta, maltese, naples, paris, parma, peru, rica, rico, romania, rome, samoa, tamil,
+  carb, carbs, melty, pinky, cafe, carne, pina, colada, ranchera, rancheros, joes,
   hass, honeycrisp, maui, ratte`);
 const DIALECTS = ["english", "english/american", "english/british"];
 

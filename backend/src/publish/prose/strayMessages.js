@@ -20,7 +20,7 @@ function faultOf(stray) {
 
 function fixIfEaten({ words, meant, mayMean, kind, hides, canBeMade }) {
   const lowerCase = words.toLowerCase();
-  if (meant) return "If it is eaten, spell it so, and list it.";
+  if (meant) return "If that is meant, spell it so. Any food that is eaten must be listed.";
   if (mayMean) return `If it is the ${mayMean}, write that, or 'the ${lowerCase}'.`;
   const listIt = kind || hides ? "list an allowed food in its place" : "list it";
   return canBeMade

@@ -1,7 +1,7 @@
 // Tags are words for search. Searching for a food must find only the recipes that have it.
 import { weakMemo } from "@arrowroot/recipe-rules/collections";
 import { hasPhrase, createPhraseFinder, phraseKey } from "@arrowroot/recipe-rules/phrases";
-import { linesCookedTo } from "../prose/listedFoods.js";
+import { linesWorkedTo } from "../prose/listedFoods.js";
 
 /** Marks a dish that this one stands in for: "like butter chicken". */
 const LIKE = /^like /i;
@@ -25,7 +25,7 @@ export function checkTags({ tags = [], title = "" }, { lines, foods, mayBeListed
   ];
   const isOwn = ({ value }) =>
     mayBeListed({ words: value }) ||
-    linesCookedTo(value, lines).length > 0 ||
+    linesWorkedTo(value, lines).length > 0 ||
     ownNames.some((name) => hasPhrase(name, value));
 
   for (const tag of tags) {

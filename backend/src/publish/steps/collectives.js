@@ -1,7 +1,7 @@
 // Words that stand for several lines at once: "all the ingredients", "the spices".
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { lastWordOf } from "@arrowroot/recipe-rules/shopping/product";
-import { both, isMeat, isProduce, isSpice, not } from "../lines/words/foodTests.js";
+import { both, isHerb, isMeat, isProduce, isSpice, not } from "../lines/words/foodTests.js";
 import { purposeOf } from "../prose/listedFoods.js";
 import { spanOf } from "../text/spans.js";
 
@@ -15,8 +15,6 @@ const isWet = (food) =>
   Boolean(food.liquid) ||
   /Produce|Dairy|Oils|Canned/.test(food.aisle) ||
   /honey|butter/.test(food.idWords);
-const isHerb = (food) =>
-  /basil|chive|cilantro|dill|mint|oregano|parsley|rosemary|sage$|tarragon|thyme/.test(food.idWords);
 const isVegetable = both(isProduce, not(isHerb));
 
 const SORTS = new Map(
@@ -44,14 +42,14 @@ const linesOfPart = (words, lines) =>
 /** `isLoose` where the words only gather up the lines that no later step names. */
 function meaningOf({ groups }, opening, lines) {
   const sort = SORTS.get((groups.noun ?? groups.sort)?.toLowerCase());
-  if (sort) return { lines: lines.filter(({ food }) => sort(food)), isLoose: true };
+  if (sort) return { lines: lines.filter(({ food }) => sort(food)), isLoose: true, isSort: true };
   const named = groups.purpose ?? groups.sort;
   const [, lead = ""] = opening.match(/\b(?:for|make) the ([^,:]+)/i) ?? [];
   const part = linesOfPart(`${named ?? ""} ${lead}`, lines);
   if (part.length > 0) return { lines: part };
   const isEvery = /\b(all|remaining|other|rest of)( of)?( the)? $/i.test(opening);
-  const isDefinite = isEvery && !named;
-  return { lines: lines.filter(({ note }) => !FOR_THE_TABLE.test(note)), isLoose: !isDefinite };
+  const cooked = lines.filter(({ note }) => !FOR_THE_TABLE.test(note));
+  return { lines: cooked, isLoose: !isEvery || Boolean(named), isCatchAll: true };
 }
 
 /** The collectives of a text, each with its `lines` and the `exceptions` among the mentions. */

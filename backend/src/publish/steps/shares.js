@@ -9,6 +9,8 @@ import { isDivided } from "./stepMentions.js";
  * @property {number} share Zero for a food that went in earlier.
  */
 
+const LEAST_IN_A_GROUP = 2;
+
 const statesShare = ({ claim }) => ["fraction", "some", "rest"].includes(claim.kind);
 const isActive = ({ claim }) => !["passing", "none"].includes(claim.kind);
 const stepsOf = (mentions) => [...new Set(mentions.map(({ step }) => step))];
@@ -31,6 +33,19 @@ function withTwinsInOrder(mentions) {
   });
 }
 
+/** "The spices" go in before "the remaining ingredients", unless they point back to some that did. */
+function withSortsFirst(mentions) {
+  const wentIn = (line, at) =>
+    mentions
+      .slice(0, at)
+      .some((each) => isActive(each) && !each.isGroup && each.lines.includes(line));
+  const bringsIn = (mention, at) =>
+    mention.isSort && mention.lines.filter((line) => wentIn(line, at)).length < LEAST_IN_A_GROUP;
+  return mentions.map((mention, at) => ({ ...mention, isBroughtIn: bringsIn(mention, at) }));
+}
+
+const outranks = (later, { isBroughtIn }) => !later.isLoose && !(isBroughtIn && later.isCatchAll);
+
 /** A mark outranks the unmarked names before it, and a remark counts only if nothing else does. */
 function countedAmong(mentions) {
   const active = mentions.filter(isActive);
@@ -40,8 +55,9 @@ function countedAmong(mentions) {
   return isOverruled ? active.slice(first) : active;
 }
 
-function shareOf({ claim, isLoose, isGroup, isCarried }, { line, left, later }) {
-  const named = later.filter((each) => !each.isLoose);
+function shareOf(mention, { line, left, later }) {
+  const { claim, isLoose, isGroup, isCarried } = mention;
+  const named = later.filter((each) => outranks(each, mention));
   const givesWay = named.some((each) => statesShare(each) && !each.claim.isIfAny)
     ? isLoose || isGroup || claim.isIfAny
     : isLoose && isWhole(left) && named.length > 0;
@@ -71,7 +87,7 @@ function shareOut(line, mentions) {
 
 /** What has no amount ("to taste") is listed by each step that names it. */
 function shareEvenly(line, mentions) {
-  const named = mentions.filter(({ isLoose }) => !isLoose);
+  const named = mentions.filter((each) => outranks(each, mentions[0]));
   const counted = named.length > 0 ? named : mentions.slice(0, 1);
   return stepsOf(counted).map((step, _, steps) => ({
     ...counted.find((each) => each.step === step),
@@ -109,7 +125,7 @@ function problemWith({ food, ...line }, uses) {
 
 /** The Uses of all lines. `mentions` are the whole recipe's, in order, each with its `step`. */
 export function readUses(lines, mentions) {
-  const resolved = withTwinsInOrder(mentions);
+  const resolved = withSortsFirst(withTwinsInOrder(mentions));
   return lines.flatMap((line) => {
     const counted = countedAmong(resolved.filter((each) => each.lines.includes(line)));
     const uses = (line.qty === null ? shareEvenly : shareOut)(line, counted);

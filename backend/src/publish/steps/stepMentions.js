@@ -14,6 +14,8 @@ import { isLookalike, isRemark, isVerb } from "./passingMentions.js";
  * @property {boolean} [isCarried] Its claim is its list's: "half the garlic and ginger".
  * @property {boolean} [isGroup] It names no food: "the dry ingredients".
  * @property {boolean} [isLoose] It takes only what no later words ask for: "the fruit".
+ * @property {boolean} [isSort] It is a group of one sort: "the spices".
+ * @property {boolean} [isCatchAll] It is a group of any sort: "the remaining ingredients".
  * @property {boolean} [isAlone] Its claim is not carried to the next in its list.
  * @property {boolean} [isMarked] The editor settled it in square brackets.
  * @property {boolean} [isVerb]

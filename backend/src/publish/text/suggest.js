@@ -18,6 +18,7 @@ export function nearestTo(typed, candidates) {
 
 /** The fix for a word that is not among a few choices. */
 export function suggestAmong(typed, choices) {
+  if (choices.length === 0) return "There are none yet.";
   const nearest = nearestTo(typed, choices);
   return nearest ? `Did you mean ${nearest}?` : `Choose from: ${choices.join(", ")}.`;
 }

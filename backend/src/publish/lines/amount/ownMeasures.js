@@ -50,6 +50,7 @@ const OWN_MEASURES = [
   ["cap", /mushroom$/, 1, null],
   ["bulb, lobe", /^(beet|shallot|scallion)$|onion$/, 1, null],
   ["steak", /steak$|^swordfish$/, 1, null],
+  ["fillet, filet", /^swordfish$/, 1, null],
   ["bottle", /^(red|white|rose|sparkling|port) wine$/, 750, "ml"],
 ].map(([words, names, times, unit]) => ({ words: wordList(words), names, times, unit }));
 

@@ -25,9 +25,9 @@ export function readFood(text, quantities, foods) {
   const nameIn = (words) => findFoodName(words, { quantities, clauses }, foods);
   const naming = nameIn(phrase) ?? sameNaming(phrase.split(OR).map(nameIn), foods);
   const unread = { phrase, note: clauses.join(", ") };
-  if (!naming) return { unread, problem: unknownFoodMessage(phrase, foods) };
-
   const { qty, unit } = quantities[0] ?? {};
+  if (!naming) return { unread, problem: unknownFoodMessage(phrase, foods, unit === null) };
+
   const { uses, ...meant } = meantFood(
     { ...naming, unit, clauses: [naming.note, ...clauses].filter(Boolean) },
     foods,

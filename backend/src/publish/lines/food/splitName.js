@@ -6,6 +6,7 @@ import { nameKey, sortNamed } from "../../foods/nameKeys.js";
 import { ofKind } from "../words/lineWords.js";
 
 const IS_USUAL = /^(fresh|canned|tinned|dried|ground|fine|whole)$/;
+const IS_NEVER_DROPPED = /^(bone-in|smoked)$/;
 
 const without = (name, words) =>
   words.reduce((key, { word }) => key.replace(`${nameKey(word)} `, ""), nameKey(name));
@@ -21,7 +22,7 @@ export function splitName({ name, uses }, { food, fullName }) {
       !IS_USUAL.test(each.word) &&
       !hasPhrase(food.name, each.word) &&
       hasPhrase(name, each.word) &&
-      isName(without(name, [each])) &&
+      (isName(without(name, [each])) || IS_NEVER_DROPPED.test(each.word)) &&
       // "Hard" alone would not reach the shopping list, but "sold as hard salami" does.
       (!sortNamed(name, food) || shopWordsIn(each.word).length > 0),
   );

@@ -1,20 +1,25 @@
 // What to ask about a phrase that names no food of the table. Advice is given only where it is safe
 // to follow: a guess that looks alike ("tahini" for Tajín) would put the wrong flags on a recipe.
-import { weakMemo } from "@arrowroot/recipe-rules/collections";
+import { sortedBy, weakMemo } from "@arrowroot/recipe-rules/collections";
 import { findBannedFoods } from "@arrowroot/recipe-rules/dietRules";
 import { NUMBER } from "@arrowroot/recipe-rules/numbers";
 import { hiddenIn } from "../../foods/checkBoughtFoods.js";
 import { formsIn } from "../../foods/forms.js";
 import { bannedMessage } from "../../prose/strayMessages.js";
 import { createSlipFinder, eitherOf } from "../../text/suggest.js";
+import { isProduce } from "../words/foodTests.js";
 import { ofKind, takeWords } from "../words/lineWords.js";
 
 const MOST_CHOICES = 6;
 export const OR = /,? (?:or|and\/or) | ?\/ ?(?!\d)/i;
+const AND = / (?:and|&|\+) /i;
 const NOTE = / (?:for|to|(?:such )?as) .*/i;
 
 export const oneFoodQuestion = (choices) =>
   `A line lists one food, for its flags and the shopping list. Which is it: ${eitherOf(choices)}?`;
+
+export const ownLinesQuestion = (parts) =>
+  `This line names '${parts.join("' and '")}'. Give each its own line, with its full name and its own amount.`;
 
 /** "Chicken or beef broth" offers chicken broth. */
 function choiceQuestion(phrase, foods) {
@@ -31,8 +36,12 @@ function choiceQuestion(phrase, foods) {
     : `The diet rules out part of '${phrase}'. Keep only ${eitherOf(allowed)}.`;
 }
 
-function namesakeQuestion(name, foods) {
-  const names = foods.goingBy(name).map((food) => food.name);
+/** What is counted is likeliest a vegetable: "2 peppers". */
+function namesakeQuestion(name, foods, isCounted) {
+  const isLikely = (food) => isCounted && isProduce(food);
+  const names = sortedBy(foods.goingBy(name), (food) => Number(!isLikely(food))).map(
+    (food) => food.name,
+  );
   const choices =
     names.length > MOST_CHOICES ? [...names.slice(0, MOST_CHOICES), "another"] : names;
   return (
@@ -62,6 +71,20 @@ function slipQuestion(name, foods) {
   return meant && `Unknown food '${name}'. Did you mean ${meant}?`;
 }
 
+/** "Horse radish" is no radish. */
+function brokenWordQuestion(name, foods) {
+  const meant = [...name.matchAll(/ /g)]
+    .map(({ index }) => name.slice(0, index) + name.slice(index + 1))
+    .find((joined) => foods.named(joined) || foods.goingBy(joined)[0]);
+  return meant && `Unknown food '${name}'. Did you mean ${meant}?`;
+}
+
+function severalFoodsQuestion(name, foods) {
+  const parts = name.split(AND);
+  const endsInFood = (part) => foods.findIn(part).some(({ end }) => end === part.length);
+  return parts.length > 1 && parts.every(endsInFood) && ownLinesQuestion(parts);
+}
+
 /** "Bramley apples" may be apples, but "macadamia butter" is no butter. */
 function newFoodMessage(name, foods) {
   const [held, ...others] = foods.findIn(name);
@@ -77,7 +100,7 @@ function newFoodMessage(name, foods) {
   return `Unknown food '${name}'. ${fix}`;
 }
 
-export function unknownFoodMessage(phrase, foods) {
+export function unknownFoodMessage(phrase, foods, isCounted) {
   const { words, rest } = takeWords(phrase.replace(NOTE, ""));
   if (!rest)
     return ruledOutMessage(phrase, foods) || "This line names no food. Write it before any comma.";
@@ -93,8 +116,13 @@ export function unknownFoodMessage(phrase, foods) {
     (OR.test(phrase) && choiceQuestion(phrase.replace(NOTE, ""), foods)) ||
     (foods.goingBy(rest).length === 0 && slipQuestion(name, foods)) ||
     ruledOutMessage(withWords("quality", "variety", "form"), foods) ||
-    namesakeQuestion(name, foods) ||
-    (name === rest && isOneWord && !foods.named(firstWord) && namesakeQuestion(firstWord, foods)) ||
+    namesakeQuestion(name, foods, isCounted) ||
+    brokenWordQuestion(name, foods) ||
+    severalFoodsQuestion(name, foods) ||
+    (name === rest &&
+      isOneWord &&
+      !foods.named(firstWord) &&
+      namesakeQuestion(firstWord, foods, isCounted)) ||
     newFoodMessage(name, foods)
   );
 }

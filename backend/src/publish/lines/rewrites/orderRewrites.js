@@ -22,6 +22,7 @@ export const ORDER_REWRITES = [
   [/(?<=^[^,(]* )(?:un)?([a-z]{3,}ed) or (?:un)?\1(?= [a-z])/i, "($&)"],
   [/(?<=^[^,(]* (?:[a-z]{3,}ed, )?[a-z]{3,}ed )or (?:[a-z]+ly )?[a-z]{3,}ed(?= [a-z])/i, "($&)"],
   [/(?<=^[^,(]* )(?!thumb-|medium|bite)[a-z]+-sized?(?= [a-z])/i, "($&)"],
+  [/(?<=[,(] ?)(bone-in|skin-on) (?:and|&) (bone-in|skin-on)/i, "$1, $2"],
 
   // "Optional: chives"
   [/^\(optional\) /i, "optional: "],
@@ -36,6 +37,12 @@ export const ORDER_REWRITES = [
       String.raw`(?<=(?:${SPOON}|${SIZE}\)?) ${CUT})(juice|zest) from ((?:about )?(?:${FIGURES}|an?) (?:small |medium |large )?(lemon|lime|orange|grapefruit)s?)(?=$|,| \()`,
     ),
     "$3 $1 (from $2)",
+  ],
+  [/(?<=^[^,(]* )(juice|zest) from (?:an? )?fresh (lemon|lime|orange)s?\b/i, "fresh $2 $1"],
+  // "1 lemon zest and juice"
+  [
+    /(?<=^\S+ (?:fresh |small |large )?(?:lemon|lime|orange)s?) (?:zest and juice|juice and zest)$/i,
+    ", zested and juiced",
   ],
   // "Juice of 3 limes"
   [

@@ -84,7 +84,7 @@ const UNCLEAR_NAMES = [
   {
     name: /^chestnuts?$/i,
     when: (line) =>
-      mentions(line, /\b(boiled|scored|skins?|shells?)\b/i) ||
+      mentions(line, /\b(blanched|boiled|scored|skins?|shells?)\b/i) ||
       !mentions(line, /cooked|roasted|peeled|jar|can|vacuum|chopped/i),
     choices: "cooked chestnuts or fresh chestnuts",
   },

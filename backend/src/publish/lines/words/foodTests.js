@@ -28,6 +28,10 @@ export const isSpice = ({ aisle }) => aisle === "Spices";
 
 export const isMeat = ({ aisle }) => aisle === "Meat & Seafood";
 
+export const isHerb = named(
+  /basil|chive|cilantro|dill(?! pickle)|mint|oregano|parsley(?! root)|rosemary|\bsage\b|tarragon|thyme/,
+);
+
 export const isMixture = named(/^mixed /);
 
 export const isPrecooked = hasForm("precooked");
