@@ -42,6 +42,11 @@ for (const [typed, ...leftOut] of [
   ["¾ cup coconut cream (such as Coco Lopez)"],
   ["3 tbsp fresh basil (I used dried)"],
   ["3 cups grapes, or to taste, frozen"],
+  ["3 tbsp coconut aminos (or soy sauce)", "(or soy sauce)"],
+  ["3 tbsp walnut, grapeseed, or olive oil"],
+  ["3 tbsp avocado (or olive oil)"],
+  ["3 cups torn butter, oak leaf, or romaine lettuce"],
+  ["3 sprigs mint, or 1 tsp dried, plus 3 tbsp chopped for the top"],
 ]) {
   test(`of '${typed}', ${leftOut[0] ?? "nothing"} may be left out`, () => {
     const said = mendingsFor({ ingredients: [typed] }, realFoods).map((each) => each.said);

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { existsSync, readFileSync } from "node:fs";
+import { existsSync, readFileSync, renameSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import { parse } from "yaml";
@@ -53,6 +53,7 @@ for (const [shape, html] of [
   ["in a graph", pageHolding({ "@graph": [{ "@type": "WebSite" }, RECIPE_DATA] })],
   ["of two types", pageHolding([{ ...RECIPE_DATA, "@type": ["Article", "Recipe"] }])],
   ["after a damaged block", `<script type="application/ld+json">{</script>${savedPage()}`],
+  ["with more after its title", savedPage({ name: "Carrot Fritters Recipe | Gluten Free" })],
   ["in upper case", savedPage().replace(/\bscript|type="[^"]+"/g, (text) => text.toUpperCase())],
   [
     "with its steps as one text",
@@ -166,4 +167,49 @@ test("an unknown author is asked for first", (t) => {
 test("a draft's id repeats no claim of its title", (t) => {
   const { file } = draftOf(t, { name: "Vegan Egg-Free Carrot Fritters" });
   assert.equal(path.basename(file), "carrot-fritters.yaml");
+});
+
+test("each of several sections keeps its name", (t) => {
+  const section = (name, ...itemListElement) => ({ name, itemListElement });
+  const recipeInstructions = [
+    "Mix the carrots, eggs, salt and pepper.",
+    section("To fry:", "1. Heat the oil.", "2. Fry them."),
+    section("To bake", "Bake them."),
+  ];
+  assert.deepEqual(draftOf(t, { recipeInstructions }).fields.steps.slice(1), [
+    "To fry: Heat the oil.",
+    "Fry them.",
+    "To bake: Bake them.",
+  ]);
+});
+
+test("each line that was given 'as needed' is reported", (t) => {
+  const recipeIngredient = [
+    "carrots, grated",
+    "2 eggs",
+    "olive oil",
+    "salt, as needed",
+    "pepper to taste",
+  ];
+  assert.match(
+    draftOf(t, { recipeIngredient }).remarks.join("\n"),
+    /^Found no amount for 'carrots, grated' or 'olive oil', and wrote 'as needed'\.$/m,
+  );
+});
+
+test("a page that a recipe already credits gives no second draft", (t) => {
+  const desk = createDesk(t);
+  renameSync(
+    importPage(desk, savedPage()).file,
+    path.join(desk.contentDir, "recipes/fritters.yaml"),
+  );
+  const again = importPage(desk, savedPage());
+  assert.match(again.messages, /already has page\.html as its source/);
+  assert.equal(again.file, undefined);
+  assert.equal(importPage(desk, savedPage({ url: "https://www.example.com/frit" })).messages, "");
+});
+
+test("a page may give its address only for social sites", (t) => {
+  const html = `<meta content="http://example.com/a" property="og:url">${savedPage({ url: null })}`;
+  assert.equal(importPage(createDesk(t), html).fields.source.url, "http://example.com/a");
 });

@@ -2,7 +2,7 @@
 import { Document, isSeq } from "yaml";
 import { readRecipe } from "../recipe/readRecipe.js";
 import { cautionsOf, coursesOf, servingsOf, timesOf } from "./draftFacts.js";
-import { draftLines } from "./draftLines.js";
+import { draftLines, remarksOnLines } from "./draftLines.js";
 import { sizesThatScale } from "./draftSizes.js";
 import { mendingsFor } from "./mendings.js";
 import { sentencesOf } from "./pageText.js";
@@ -11,7 +11,6 @@ const MOST_SENTENCES = 2;
 const MOST_TRIED = 8;
 const MOST_MENDINGS = 16;
 const SHORT_LISTS = ["courses", "seasons", "tags", "sizes", "cautions", "makes"];
-const STEP_NUMBER = /^(?:step \d+[.:)]?|\d+[.)])(?: |$)/i;
 // Flags are worked out from the ingredients, and never taken on a page's word.
 const CLAIM = /free\b|\b(no|without|low|paleo|keto|aip|fodmap|healthy|best|recipes?)\b|[:\d]/i;
 
@@ -84,8 +83,7 @@ export function draftRecipe(page, author, tables) {
     cautions: unlessEmpty(cautionsOf(page, tables.foods)),
     makes: undefined,
     ingredients,
-    steps:
-      unlessEmpty(page.steps.map((step) => step.replace(STEP_NUMBER, "")).filter(Boolean)) ?? null,
+    steps: unlessEmpty(page.steps) ?? null,
   };
 
   const { fields, remarks } = mended(asOnPage, tables);
@@ -100,6 +98,7 @@ export function draftRecipe(page, author, tables) {
       ...(description
         ? []
         : ["The page has no description that can be used, so it has a plain one."]),
+      ...remarksOnLines(ingredients, page.ingredients),
       ...remarks,
     ],
   };

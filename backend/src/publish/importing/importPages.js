@@ -1,8 +1,8 @@
-import { existsSync, mkdirSync, writeFileSync } from "node:fs";
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { refuseIfAny } from "../ContentError.js";
 import { idFrom } from "../files/fields.js";
-import { listFiles } from "../files/sourceFiles.js";
+import { isYaml, listFiles } from "../files/sourceFiles.js";
 import { readTables } from "../readTables.js";
 import { readRecipe, recipeIdOf } from "../recipe/readRecipe.js";
 import { suggestAmong } from "../text/suggest.js";
@@ -25,9 +25,18 @@ function readTablesFor(author, contentDir, cache) {
   return tables;
 }
 
+/** The recipe file that already credits the page. */
+function fileWithSource({ source }, recipeFiles) {
+  const credits = (file) =>
+    readFileSync(file, "utf8")
+      .split(/[\s"']/)
+      .includes(source.url);
+  return source?.url && recipeFiles.filter(isYaml).find(credits);
+}
+
 /** An id that no recipe has, so that moving the draft among them replaces nothing. */
-function freeId(title, author, contentDir) {
-  const taken = listFiles(path.join(contentDir, "recipes")).map(recipeIdOf);
+function freeId(title, author, recipeFiles) {
+  const taken = recipeFiles.map(recipeIdOf);
   const words = idFrom(title)
     .replace(DIET_CLAIM, "")
     .match(/[a-z\d]{1,20}/g) ?? ["recipe"];
@@ -43,11 +52,18 @@ function freeId(title, author, contentDir) {
 export function importPages(pageFiles, { author: typedAuthor, contentDir, cache }) {
   const author = idFrom(typedAuthor);
   const tables = readTablesFor(author, contentDir, cache);
+  const recipeFiles = listFiles(path.join(contentDir, "recipes"));
   const [drafts, problems] = [[], []];
   for (const pageFile of pageFiles) {
     const page = readSavedPage(pageFile, problems);
     if (!page) continue;
-    const file = path.join(contentDir, "drafts", `${freeId(page.title, author, contentDir)}.yaml`);
+    const imported = fileWithSource(page, recipeFiles);
+    if (imported) {
+      const message = `This recipe already has ${path.basename(pageFile)} as its source. Edit it, or remove its 'source' to import the page again.`;
+      problems.push({ file: imported, message });
+      continue;
+    }
+    const file = path.join(contentDir, "drafts", `${freeId(page.title, author, recipeFiles)}.yaml`);
     if (existsSync(file)) {
       const message = `This draft was left as it is. To import ${path.basename(pageFile)}, rename or remove it.`;
       problems.push({ file, message });

@@ -1,8 +1,9 @@
 // Changes to a draft that spare the editor a question, and cannot make a flag false. Each is only
 // proposed here, as `{said, change(fields)}`, and is made if it does away with a problem.
-import { NUMBER } from "@arrowroot/recipe-rules/numbers";
+import { NUMBER, NUMBER_WORD } from "@arrowroot/recipe-rules/numbers";
 import { readPart } from "../lines/readPart.js";
 import { classesOf } from "../prose/foodWords.js";
+import { pattern } from "../text/pattern.js";
 
 /** What a recipe is whole without, by field. The text before a match's `idea` stays. */
 const IDEAS = {
@@ -13,12 +14,21 @@ const IDEAS = {
   ingredients: [
     /(?<idea>\([-, ]*(?:or|sub|substitute|can sub|(?:you|vegetarians) (?:can|may)|alternatively)\b[^()]*\))/gi,
     /(?<idea>, or (?!to taste|as )[^()]*$)/gi,
-    /(?<idea>(?<example>\([-, ]*(?:I|we|such as|like)\b[^()]*\)|, such as [^()]*$))/gi,
+    /(?<idea>\([-, ]*(?:I|we|such as|like)\b[^()]*\)|, such as [^()]*$)/gi,
   ],
 };
 
-/** An example that puts its food in doubt stays: "chicken parts, such as backs" are no drumsticks. */
-const canLeaveOut = ({ groups, input }, foods) => !groups.example || readPart(input, foods).food;
+const STANDS_ALONE = pattern(
+  String.raw`^[-,( ]*(?:or|sub|substitute|can sub|you can|you may|alternatively) (?:use |about )*(?:[\d¼-¾⅐-⅞]|(?:${NUMBER_WORD}|an?|fresh|dried|frozen|canned|store-bought)\b)`,
+);
+const ADDS_AN_AMOUNT = /\bplus [\d¼-¾]/i;
+
+/**
+ * Words that put the food in doubt stay ("avocado, or olive oil", "chicken parts, such as backs"),
+ * unless they are a whole alternative: "or 1 tsp dried".
+ */
+const canLeaveOut = ({ groups: { idea }, input }, foods) =>
+  !ADDS_AN_AMOUNT.test(idea) && (STANDS_ALONE.test(idea) || readPart(input, foods).food);
 
 const without = ({ 0: whole, groups: { idea } }, text) =>
   text
@@ -30,7 +40,7 @@ const omissions = (fields, foods) =>
   Object.entries(IDEAS).flatMap(([name, patterns]) =>
     (fields[name] ?? [])
       .flatMap((text) => patterns.flatMap((pattern) => [...text.matchAll(pattern)]))
-      .filter((match) => canLeaveOut(match, foods))
+      .filter((match) => name === "steps" || canLeaveOut(match, foods))
       .map((match) => ({
         said: `Left out '${match.groups.idea.replace(/^[, ]+|[.!]$/g, "")}'.`,
         change: (now) => ({

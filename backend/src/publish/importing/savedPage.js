@@ -22,6 +22,9 @@ const MAX_PAGE_MB = 10;
 const MAX_RECIPE_CHARACTERS = 50_000;
 const MAX_LINE_CHARACTERS = 500;
 
+const STEP_NUMBER = /^(?:step \d+[.:)]?|\d+[.)])(?: |$)/i;
+const TITLE_EXTRAS = /(?: recipe)?(?: \| .*|$)| \([^()]*(free|paleo|keto|whole ?30)[^()]*\)/gi;
+
 const NO_RECIPE =
   "This page holds no recipe data (schema.org Recipe, as JSON-LD). Save the recipe's own page as HTML, or type the recipe in.";
 const NO_LIST =
@@ -79,20 +82,40 @@ const textsIn = (value) =>
     .filter(({ isLeaf }) => isLeaf)
     .flatMap(({ node }) => paragraphsOf(node?.text ?? node?.name ?? node));
 
+/** Sections may be other ways to the same end ("To grill", "To fry"), so each keeps its name. */
+function stepsIn(instructions) {
+  const parts = listOf(instructions);
+  return parts.flatMap((part) => {
+    const heading =
+      parts.length > 1 && part.itemListElement && textOf(part.name).replace(/[ :.]+$/, "");
+    return textsIn(part)
+      .map((step, index) => {
+        const text = step.replace(STEP_NUMBER, "");
+        return heading && index === 0 ? `${heading}: ${text}` : text;
+      })
+      .filter(Boolean);
+  });
+}
+
 const phrasesIn = (...values) =>
   textsIn(values)
     .flatMap((text) => text.split(/ ?[,;]+ ?/))
     .filter(Boolean);
 
+/** The address in the first tag of that name whose attributes match. */
+function addressIn(html, name, wanted) {
+  const tag = tagsNamed(name, html).find(({ attributes }) => wanted.test(attributes));
+  return decodeHTML(tag?.attributes.match(/(?:href|content)=["']?([^"'\s]+)/i)?.[1] ?? "");
+}
+
 function sourceOf(recipe, html) {
-  const canonical = tagsNamed("link", html).find(({ attributes }) =>
-    /rel=["']?canonical/i.test(attributes),
-  );
-  const [, href = ""] = canonical?.attributes.match(/href=["']?([^"'\s]+)/i) ?? [];
   const { url, mainEntityOfPage: page } = recipe;
-  const address = [decodeHTML(href), url, page?.["@id"] ?? page].find(
-    (each) => typeof each === "string" && /^https?:\/\//i.test(each) && URL.canParse(each),
-  );
+  const address = [
+    addressIn(html, "link", /rel=["']?canonical/i),
+    url,
+    page?.["@id"] ?? page,
+    addressIn(html, "meta", /og:url/i),
+  ].find((each) => typeof each === "string" && /^https?:\/\//i.test(each) && URL.canParse(each));
   if (address)
     return { name: new URL(address).hostname.replace(/^www\./, ""), url: new URL(address).href };
   const [name] = textsIn([recipe.publisher, recipe.author]);
@@ -112,10 +135,7 @@ export function readSavedPage(file, problems) {
   if (!recipe) return refuse(blocks.includes(null) ? UNREADABLE : NO_RECIPE);
 
   const page = {
-    title: textOf(recipe.name).replace(
-      / recipe$| \([^()]*(free|paleo|keto|whole ?30)[^()]*\)/gi,
-      "",
-    ),
+    title: textOf(recipe.name).replace(TITLE_EXTRAS, ""),
     description: textOf(recipe.description),
     source: sourceOf(recipe, html),
     yields: textsIn(recipe.recipeYield),
@@ -127,7 +147,7 @@ export function readSavedPage(file, problems) {
     categories: phrasesIn(recipe.recipeCategory),
     keywords: phrasesIn(recipe.recipeCuisine, recipe.keywords),
     ingredients: textsIn(recipe.recipeIngredient ?? recipe.ingredients),
-    steps: textsIn(recipe.recipeInstructions),
+    steps: stepsIn(recipe.recipeInstructions),
   };
   if (JSON.stringify(page).length > MAX_RECIPE_CHARACTERS) {
     return refuse(
