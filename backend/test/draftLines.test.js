@@ -45,6 +45,7 @@ for (const [typed, ...leftOut] of [
   ["3 tbsp coconut aminos (or soy sauce)", "(or soy sauce)"],
   ["3 tbsp walnut, grapeseed, or olive oil"],
   ["3 tbsp avocado (or olive oil)"],
+  ["7 oz smoked sausage (I used chicken sausage)"],
   ["3 cups torn butter, oak leaf, or romaine lettuce"],
   ["3 sprigs mint, or 1 tsp dried, plus 3 tbsp chopped for the top"],
 ]) {

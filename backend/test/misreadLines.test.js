@@ -238,6 +238,8 @@ const KINDS = {
   ],
   "a line's other words can make it another product": [
     ["⅜ tsp freshly grated nutmeg", "⅜ tsp whole nutmeg, freshly grated"],
+    ["½ nutmeg, finely grated", "½ whole nutmeg, finely grated"],
+    ["½ allspice", /the ground spice or the whole one/],
     ["⅜ tsp nutmeg", "⅜ tsp ground nutmeg"],
     ["Mexican oregano, for garnish", "dried oregano, Mexican, for garnish"],
     ["3 sprigs basil (horapa)", "3 sprigs Thai basil"],

@@ -2,6 +2,7 @@
 // proposed here, as `{said, change(fields)}`, and is made if it does away with a problem.
 import { NUMBER, NUMBER_WORD } from "@arrowroot/recipe-rules/numbers";
 import { readPart } from "../lines/readPart.js";
+import { AUTHOR_USES } from "../lines/words/clauseKinds.js";
 import { classesOf } from "../prose/foodWords.js";
 import { pattern } from "../text/pattern.js";
 
@@ -22,13 +23,19 @@ const STANDS_ALONE = pattern(
   String.raw`^[-,( ]*(?:or|sub|substitute|can sub|you can|you may|alternatively) (?:use |about )*(?:[\d¼-¾⅐-⅞]|(?:${NUMBER_WORD}|an?|fresh|dried|frozen|canned|store-bought)\b)`,
 );
 const ADDS_AN_AMOUNT = /\bplus [\d¼-¾]/i;
+const SAYS_WHAT_WAS_USED = pattern(`^[-,( ]*${AUTHOR_USES}`);
 
 /**
  * Words that put the food in doubt stay ("avocado, or olive oil", "chicken parts, such as backs"),
  * unless they are a whole alternative: "or 1 tsp dried".
  */
-const canLeaveOut = ({ groups: { idea }, input }, foods) =>
-  !ADDS_AN_AMOUNT.test(idea) && (STANDS_ALONE.test(idea) || readPart(input, foods).food);
+function canLeaveOut({ groups: { idea }, input }, foods) {
+  if (ADDS_AN_AMOUNT.test(idea)) return false;
+  const { food } = readPart(input, foods);
+  const isOther = (each) => each.foods.length > 0 && !each.foods.includes(food);
+  const usedAnother = SAYS_WHAT_WAS_USED.test(idea) && foods.findIn(idea).some(isOther);
+  return STANDS_ALONE.test(idea) || (food && !usedAnother);
+}
 
 const without = ({ 0: whole, groups: { idea } }, text) =>
   text

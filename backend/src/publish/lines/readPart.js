@@ -1,5 +1,6 @@
 // Reads `[amount] [words] food[, note]`.
 import { weakMemo } from "@arrowroot/recipe-rules/collections";
+import { isCounted } from "@arrowroot/recipe-rules/units";
 import { memoByText } from "../text/memoByText.js";
 import { lineAmount } from "./amount/lineAmount.js";
 import { takeOpeningAmount } from "./amount/openingAmount.js";
@@ -10,6 +11,13 @@ import { plainLine } from "./rewrites/plainLine.js";
 
 const FOOTNOTE = /^\*+\p{L}|^\p{L}.*(?:\b(?:is|are) available (?:at|in)\b|; available at .*\.$)/u;
 const IS_A_FOOTNOTE = "This reads as a footnote. Remove it, or say it in a step.";
+
+/** In "a squeeze of lime (2 tbsp)", it is the amount in the note that puts the name in doubt. */
+function doubtByNote({ doubtAt }, [opening], amount) {
+  const { qty, unit } = amount.unit ? amount : (amount.metric ?? {});
+  const isFromNote = !opening?.unit && !amount.unitWord && unit && !isCounted(unit);
+  return isFromNote && doubtAt({ qty, unit });
+}
 
 function readAfresh(typed, foods) {
   if (FOOTNOTE.test(typed)) return { unread: { phrase: typed }, problems: [IS_A_FOOTNOTE] };
@@ -32,7 +40,7 @@ function readAfresh(typed, foods) {
 
   const { qty = null, unit = null, metric, gramsEach } = amount;
   const problems = [
-    amount.problem,
+    amount.problem ?? doubtByNote(found, quantities, amount),
     needsNote && `Give an amount, or a note in its place: '${food.name}, to taste'.`,
   ].filter(Boolean);
   return { qty, unit, metric, gramsEach, food, typedName, note, needsNote, problems };

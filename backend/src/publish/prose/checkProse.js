@@ -44,17 +44,32 @@ export const adviceProblems = (text, reader) => [
   ...unclearMeasures(withoutMarks(text)),
 ];
 
+const isOfListedKind = ({ isAkin, isOfListedFamily }) => isAkin || isOfListedFamily;
+
+const isBought = ({ foods }) => !foods.some((food) => food.neverBought);
+
+// "Studded with 3 cloves" and "soaked in wine" use a food, but "packed in oil" comes so.
+const ADDS_A_FOOD =
+  /(?:\b(?!packed|canned|tinned|stored|preserved|cured|flavou?red)(?:\w{2,}ed|stuck|beaten)(?: \w+){0,3} (?:with|in)|\bplus) (?:(?!(?:for|to|on|the|or) )[^ ,]+ ){0,4}$/i;
+
+function addedFoodProblems(text, reader) {
+  const isAdded = (stray) =>
+    !isWatched(stray) &&
+    !isOfListedKind(stray) &&
+    isBought(stray) &&
+    ADDS_A_FOOD.test(text.slice(0, stray.start));
+  return reader.read(text).strays.filter(isAdded).map(strayMessage);
+}
+
 /** A note may also give examples of its food: "white fish, such as cod". */
 export const noteProblems = (text, reader) => [
-  ...titleProblems(text, reader, ({ isAkin, isOfListedFamily }) => isAkin || isOfListedFamily),
+  ...titleProblems(text, reader, isOfListedKind),
+  ...addedFoodProblems(text, reader),
   ...numberProblems(withoutMarks(text), reader),
 ];
 
 export const stepProblems = (text, reader) => [
   ...unknownMixtures(text, reader),
-  ...foodProblems(
-    text,
-    reader.read(text).strays.filter(({ foods }) => !foods.some((food) => food.neverBought)),
-  ),
+  ...foodProblems(text, reader.read(text).strays.filter(isBought)),
   ...numberProblems(withoutMarks(text), reader),
 ];

@@ -62,6 +62,10 @@ function isChoice({ unit }, text, line) {
   return !isSameFood || (unit ? unit === line.unit : text === "");
 }
 
+/** Of "8 cloves, 6 cloves sliced" and "5 eggs, 2 yolks", the second count is a share of the first. */
+const isSomeOfThem = ({ qty, unit }, text, line) =>
+  !unit && !line.unit && qty < line.qty && /(\w\wed|yolks?|whites?)$/i.test(text);
+
 /** What is counted in "large cloves" or "garlic cloves". */
 const pieceIn = (text) => ofKind(takeWords(lastWordOf(text)).words, "piece")[0]?.word;
 
@@ -80,7 +84,8 @@ export function oneAmountIn(clause, line) {
     first.unit === "inch" ||
     !quantities.every(({ qty }) => qty > 0) ||
     !isAbout(food, rest) ||
-    (/^or /i.test(lead) && isChoice(first, rest, line))
+    (/^or /i.test(lead) && isChoice(first, rest, line)) ||
+    (!lead && isSomeOfThem(first, rest, line))
   )
     return null;
   // A bare count may be a grade or a part: "shrimp (16/20)", "10 sage leaves, 2 chopped".

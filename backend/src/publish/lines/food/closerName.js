@@ -2,7 +2,7 @@
 import { kindOf } from "@arrowroot/recipe-rules/conversion";
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { COOKS_WORK, formsIn } from "../../foods/forms.js";
-import { isByCupOrPound } from "../unclear/lineTests.js";
+import { isByCupOrPound, mentions } from "../unclear/lineTests.js";
 import { isSpice } from "../words/foodTests.js";
 import { ofKind, takeWords } from "../words/lineWords.js";
 
@@ -49,14 +49,15 @@ function qualifiersInNote(clauses) {
   ].filter((words) => words && !isPreparation(words));
 }
 
-function qualifiersBefore({ free, before, stated, unit }, isTakenAsSpice) {
+function qualifiersBefore({ free, before, stated, unit }, clauses, isTakenAsSpice) {
   const described = ofKind(free, "quality", "work").map(({ word }) => word);
+  const isGrated = mentions({ words: free, clauses }, /^(\w+ly )?grat(ed|ing)$/i);
   // Nobody cooks with a cup of ground coriander, or chops it.
   const isHerb = isByCupOrPound({ unit }) || stated.some(({ form }) => /^(fresh|cut)$/.test(form));
   return [
     ...before.map(({ form }) => form),
     isHerb && isTakenAsSpice && "fresh",
-    isTakenAsSpice && free.some(({ word }) => /^grat(ed|ing)$/.test(word)) && "whole",
+    isGrated && isTakenAsSpice && "whole",
     ...described,
     // "Slightly unripe" tomatoes are not green ones.
     ...free.map(({ word }, index) => free[index - 1]?.word !== "slightly" && TABLE_WORDS.get(word)),
@@ -84,7 +85,7 @@ export function closerName({ name, typedName, clauses, ...line }, foods) {
     ...qualifiersInNote(
       isMeasuredWhole ? clauses.filter((each) => !isCooksWork(each)) : clauses,
     ).flatMap((qualifier) => names.map((each) => ({ qualifier, name: `${qualifier} ${each}` }))),
-    ...qualifiersBefore(line, name === typedName && isSpice(food)).flatMap((qualifier) =>
+    ...qualifiersBefore(line, clauses, name === typedName && isSpice(food)).flatMap((qualifier) =>
       names.map((each) => ({ qualifier, name: foods.nameInAnyOrder(`${qualifier} ${each}`) })),
     ),
   ].find((each) => isOther(each.name));

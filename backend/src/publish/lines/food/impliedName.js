@@ -30,6 +30,7 @@ export function cluesIn({ quantities, clauses }, words) {
     isCount:
       (first ? !first.unit : /\b(few|several)\b/.test(text)) &&
       !isTrace &&
+      ofKind(words, "pack").length === 0 &&
       !pieces.some(
         ({ word, kind }) => kind === "vague" || formOfUnit(word) || /^(stem|branch)$/.test(word),
       ),

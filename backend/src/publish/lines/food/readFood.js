@@ -17,7 +17,8 @@ function sameNaming([first, ...others], foods) {
 
 /**
  * Reads what follows a line's amount. Gives the `food`, its `naming` (from findFoodName) and the
- * `clauses` of the note, or else a `problem` and the `unread` text.
+ * `clauses` of the note, or else a `problem` and the `unread` text. `doubtAt({qty, unit})` is the
+ * question that the name would raise with that amount.
  */
 export function readFood(text, quantities, foods) {
   const isFood = (words) => findFoodName(words, { quantities, clauses: [] }, foods);
@@ -33,10 +34,11 @@ export function readFood(text, quantities, foods) {
     foods,
   );
   const line = { ...naming, ...meant, qty, unit, text };
+  const doubtAt = (amount) => doubtAboutName({ ...line, ...amount });
   const problem = meant.problem ?? otherSourceMessage(line) ?? doubtAboutName(line);
   if (problem) return { unread, problem };
   const question = otherFoodsQuestion(line, foods);
   return question
     ? { unread: { phrase: text }, problem: question }
-    : { ...meant, naming: { ...naming, uses } };
+    : { ...meant, naming: { ...naming, uses }, doubtAt };
 }

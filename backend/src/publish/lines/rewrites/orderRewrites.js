@@ -44,10 +44,14 @@ export const ORDER_REWRITES = [
     /(?<=^\S+ (?:fresh |small |large )?(?:lemon|lime|orange)s?) (?:zest and juice|juice and zest)$/i,
     ", zested and juiced",
   ],
+  [
+    /^(?:\w+ ){0,2}(?:squeeze|splash|squirt) (?:of|from) (?=(?:half|one|[\d¼-¾/]+) (?:\w+ ){0,3}(?:lemon|lime|orange))/i,
+    "juice of ",
+  ],
   // "Juice of 3 limes"
   [
     pattern(
-      `^(?:the )?${CITRUS_PART}(?: (?:and|&) ${CITRUS_PART})? (?:of |from |(?=[\\d¼-¾]))([^,(]+)`,
+      `^(?:the )?${CITRUS_PART}(?: (?:and|[&+]) ${CITRUS_PART})? (?:of |from |(?=[\\d¼-¾]))([^,(]+)`,
     ),
     asWholeFruit,
   ],

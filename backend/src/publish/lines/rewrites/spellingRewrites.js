@@ -53,4 +53,9 @@ export const SPELLING_REWRITES = [
   ],
   [/(?<=\((?:about )?\d (?:quart|pound|lb)s?), (?=\d+ o)/i, " "],
   [/\bwhole garlic(?=,|$)/i, "head garlic"],
+  // Elsewhere a clove may be of garlic.
+  [
+    /(?<=(?:stuck|studded|pierced|spiked) with (?:[\d-]+ |a |a few |one |two |three |four )?)clove/i,
+    "whole clove",
+  ],
 ];

@@ -1,5 +1,5 @@
 // Names that the table knows, but that mean another food to some authors.
-import { isLeafy, isProduce } from "../words/foodTests.js";
+import { isLeafy, isMixture, isProduce } from "../words/foodTests.js";
 import { isCut, isSpooned, mentions, says } from "./lineTests.js";
 import { isCan, takeWords } from "../words/lineWords.js";
 import { UNCLEAR_MEATS } from "./unclearMeats.js";
@@ -7,6 +7,7 @@ import { UNCLEAR_PRODUCTS } from "./unclearProducts.js";
 import { UNCLEAR_SEASONINGS } from "./unclearSeasonings.js";
 
 const MANY = 6;
+const COUNT_IN_NOTE = /[ (](?:\d|one|two|half) /i;
 
 const isMeasure = ({ kind }) => ["pack", "trace", "vague"].includes(kind);
 const isInBulk = ({ qty, unit }) => Boolean(unit) || qty >= MANY;
@@ -23,6 +24,13 @@ function isTooLittle({ food, typedName, qty, unit, words }) {
     (food.aisle === "Nuts & Seeds" && qty <= 1 && !words.some(isMeasure)) ||
     ((countsLeaves || countsBites) && qty < 1)
   );
+}
+
+/** "Wild and field mushrooms", "2 peppers, one red, one yellow". */
+function namesSeveralSorts({ text, food }) {
+  const [, ...counted] = text.split(/\bor\b/i)[0].split(COUNT_IN_NOTE);
+  const sorts = counted.filter((each) => takeWords(each).words[0]?.kind === "variety");
+  return takeWords(text).words.at(-1)?.word === "and" || (sorts.length > 1 && !isMixture(food));
 }
 
 /** A row applies `when` its line shows a sign, and only under that `name` if it gives one. */
@@ -119,8 +127,7 @@ const UNCLEAR_NAMES = [
     choices: "Belgian endive or frisée",
   },
   {
-    // "Wild and field mushrooms"
-    when: ({ text }) => takeWords(text).words.at(-1)?.word === "and",
+    when: namesSeveralSorts,
     choices: "one kind, or several, each on its own line",
   },
   {

@@ -73,7 +73,8 @@ export const UNCLEAR_SEASONINGS = [
     name: /^(allspice|cardamom|cumin|coriander|nutmeg)$/i,
     when: (line) =>
       isTakenAsDried(line) &&
-      mentions(line, /^(cracked|crushed)\b|\b(mill|grinder|mortar|for grating)\b/i),
+      ((line.unit === null && line.words.length === 0) ||
+        mentions(line, /^(cracked|crushed)\b|\b(mill|grinder|mortar|for grating)\b/i)),
     choices: "the ground spice or the whole one",
   },
   {
