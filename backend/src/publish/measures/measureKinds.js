@@ -5,8 +5,9 @@ import { unitNamed } from "../amounts/unitWords.js";
 
 export const VESSEL =
   /^ (\S+ )?(ramekin|jar|glass|cup|mold|mug|dish|bottle|bowl|pot\b|(sauce)?pan\b)/i;
+export const INCH_MARK = '["”″]';
 // Units that authors leave out. No kitchen reaches 300°C, and no pan is 9 x 13 cm.
-const ONLY_FAHRENHEIT = String.raw`(?<=\b[345]\d\d ?)(?:[°º˚]|degrees)(?! ?C(?:elsius)?\b)|(?<=\b(?:oven to|(?:bake|roast) at) [345]\d\d)(?=[.,;]| (?:for|until|and)\b|$)`;
+const ONLY_FAHRENHEIT = String.raw`(?<=\b[345]\d\d[- ]?)(?:[°º˚]|degrees|degree(?= oven))(?! ?C(?:elsius)?\b)|(?<=\b(?:oven to|(?:bake|roast) at) [345]\d\d)(?=[.,;]| (?:for|until|and)\b|$)`;
 const PAN_IN_INCHES = String.raw`(?<=\b(?:[4-9]|1[0-3]) ?[x×] ?(?:[4-9]|1[0-8]))(?= (?:baking |loaf |sheet |glass )?(?:pan|dish)\b)`;
 
 // Knife work is judged by eye, and metric cookbooks give ¼ inch as 5 mm and ½ inch as 1 cm.
@@ -26,10 +27,10 @@ function metricWeight({ values, unit, after }) {
 /** Each kind's spelling, and its `[convert, suffix]` for the values at hand. */
 export const KINDS = {
   heat: {
-    spelling: String.raw`(?:[°º˚*]|deg(?:rees?|\.)?)? ?F(?:ahrenheit)?\b|℉|${ONLY_FAHRENHEIT}`,
+    spelling: String.raw`(?:[°º˚*]|deg(?:rees?|\.)?)? ?F(?:ahrenheit)?\b(?: degrees)?|℉|${ONLY_FAHRENHEIT}`,
   },
   length: {
-    spelling: String.raw`inch(?:es)?\b|(?<! )["”″]|in\.(?= \p{Ll})|${PAN_IN_INCHES}`,
+    spelling: String.raw`inch(?:es)?\b|(?<! )${INCH_MARK}|${INCH_MARK}(?= )|in\.(?= \p{Ll})|${PAN_IN_INCHES}`,
     metric: ({ values }) =>
       Math.min(...values) < 0.5 ? [millimeters, " mm"] : [centimeters, " cm"],
   },

@@ -3,7 +3,7 @@ import { fractionText } from "@arrowroot/recipe-rules/amountText";
 import { NUMBER, NUMBER_WORD, numberValue, RANGE_JOINER } from "@arrowroot/recipe-rules/numbers";
 import { memoByText } from "../text/memoByText.js";
 import { reword, spanOf, withoutOverlaps } from "../text/spans.js";
-import { KINDS, VESSEL } from "./measureKinds.js";
+import { INCH_MARK, KINDS, VESSEL } from "./measureKinds.js";
 import { findLoneMetric, withOwnMetric } from "./ownMetric.js";
 import { celsius, dialCelsius, fanWording, isOvenSetting } from "./temperatures.js";
 
@@ -16,18 +16,19 @@ import { celsius, dialCelsius, fanWording, isOvenSetting } from "./temperatures.
  * @property {{textUS: string, textMetric: string}} [oven] The setting, if it is an oven's.
  */
 
-const BELOW_ZERO = String.raw`(?<![\w¼-¾⅐-⅞]|\d )[-−]\d+`;
+const BELOW_ZERO = String.raw`(?<![\w¼-¾⅐-⅞°"”″]|(?:[\d°]|[\d°]F|degrees) )[-−]\d+`;
 // In "press each one to ½ inch", "one" is a pronoun and starts no range.
 const PRONOUN = String.raw`one (?:to|or|by) ${NUMBER}|(?<=\b(?:each|every|this|that|first|last|next|other) )one (?:to|by)\b`;
 const FIGURE = String.raw`(?:${BELOW_ZERO}|${NUMBER}|\b(?!${PRONOUN})${NUMBER_WORD}\b)`;
 const FIGURES = new RegExp(FIGURE, "gi");
 const BY = String.raw`(?: ?[x×] ?|-? by |-by-)`;
-const SERIES = `(?<=between )${FIGURE} and ${FIGURE}|${FIGURE}(?:(?:${BY}|°?${RANGE_JOINER})${FIGURE}){0,2}`;
+const SERIES = `(?<=between )${FIGURE} and ${FIGURE}|${FIGURE}(?:${INCH_MARK}?(?:${BY}|°?${RANGE_JOINER})${FIGURE}){0,2}`;
 const UNIT = Object.entries(KINDS).map(([kind, { spelling }]) => `(?<${kind}>${spelling})`);
 const MEASURE = new RegExp(
   String.raw`(?<!\d/?)(?<series>${SERIES})(?<gap>[-‑– ]?)(?:${UNIT.join("|")})`,
   "giu",
 );
+const EQUAL_ENDS = new RegExp(String.raw`^([\d.]+)°?${RANGE_JOINER}\1$`);
 const MAY_HOLD_MEASURE = /[\d¼-¾⅐-⅞]|inch|ounce|pound|quart|gallon|pint|cup/i;
 
 const IMPLIED_FIGURES = [
@@ -48,7 +49,12 @@ const IMPLIED_FIGURES = [
 
 function convertSeries(series, convert, suffix) {
   const figures = series.replace(FIGURES, (figure) => convert(numberValue(figure)));
-  return figures.replace(new RegExp(BY, "gi"), " x ").replace("- ", " ") + suffix;
+  return (
+    figures
+      .replace(new RegExp(BY, "gi"), " x ")
+      .replace(/(?<=\d)- /, " ")
+      .replace(EQUAL_ENDS, "$1") + suffix
+  );
 }
 
 function asFraction(figure) {
@@ -58,7 +64,8 @@ function asFraction(figure) {
 }
 
 function readFigures(match, text) {
-  const { series, gap, ...units } = match.groups;
+  const { series: typed, gap, ...units } = match.groups;
+  const series = typed.replace(new RegExp(INCH_MARK, "g"), "");
   const span = spanOf(match);
   const [before, after] = [text.slice(0, span.start), text.slice(span.end)];
   const values = series.match(FIGURES).map(numberValue);
@@ -80,7 +87,7 @@ function readFigures(match, text) {
 /** Takes in the words around the figures that change with them: "an 18 cm", "5 mm thick". */
 function inItsSentence({ kind, start, end, us, metric, isOven, hasOwnMetric }, text) {
   const [article = ""] = text.slice(0, start).match(/\ban? $/i) ?? [];
-  const [shape = ""] = (/ [cm]m$/.test(metric) && text.slice(end).match(/^-\p{L}+/u)) || [];
+  const [shape = ""] = (/ [cm]m$/.test(metric) && text.slice(end).match(/^-(?!by-)\p{L}+/u)) || [];
   const withArticle = (figures) =>
     article.replace(/n? /i, /^(8|1[18](?!\d))/.test(figures) ? "n " : " ") + figures;
   const setting = isOven ? `${metric} (${fanWording(metric)})` : metric;

@@ -11,7 +11,7 @@ const UNCLEAR = [
   [/\d+,\d+/, "can be read two ways. Write it without the comma (1.5, 1500)."],
   [/\b\d\d+\/[2348]\b/, UNCLEAR_FRACTION],
   [
-    /(?<=\binto )(?:[3-9]|\d\d) (?:[¼-¾⅐-⅞]|\d\/\d)-inch/i,
+    /(?<=\binto (?:\d+-)?)(?:[3-9]|\d\d) (?:[¼-¾⅐-⅞]|\d\/\d)-inch/i,
     "may be a count and a size. Write the size as one figure (4½-inch), or leave out the count.",
   ],
   [
@@ -26,7 +26,7 @@ const UNCLEAR = [
 ];
 
 const BARE_DEGREES =
-  /(?<!\d)\d{2,3} ?(?:[°º˚]|degrees)|(?<=\b(?:at|to) )[2-5]\d[05](?=[.,;]| for\b| until\b)/i;
+  /(?<!\d)\d{2,3}[- ]?(?:[°º˚]|degrees|degree(?= oven))|(?<=\b(?:at|to) )[2-5]\d[05](?=[.,;]| for\b| until\b)/i;
 const TURNING = /\b(rotat\w+|turn\w*|angle|ris\w+|climb\w*|drop\w*)\b/i;
 const INCH = /\binch(es)?\b/i;
 
