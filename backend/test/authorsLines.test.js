@@ -191,6 +191,8 @@ for (const [typed, question] of [
   ["2 chicken stock cubes", /'cubes' does not fit/],
   ["1 tsp Tajín", /^Unknown food 'Tajín'\. Add it to the food table\.$/],
   ["2 tbsp macadamia butter", /^Unknown food 'macadamia butter'\. Add it to the food table\.$/],
+  ["3 sprigs fresh herbs", /does not settle the food/],
+  ["3 oz sausage of your choice", /does not settle the food/],
   ["3 tsp horse radish", /Did you mean horseradish/],
   ["3 peppers, sliced", /Did you mean red bell pepper/],
   ["1 handful dill and mint", /names 'dill' and 'mint'/],

@@ -116,7 +116,10 @@ test("one slip of the keys never hides an allergen", () => {
 });
 
 for (const [step, message] of [
-  ["Add an egg.", /adds egg\. If it is eaten, list it\. If it is not eaten, mark it: ~egg~\.$/],
+  [
+    "Add an egg.",
+    /adds egg\. If it is eaten, list it with an amount\. If it is not eaten, mark it: ~egg~\.$/,
+  ],
   ["Add wallnuts.", /'wallnuts' looks like 'walnuts'/],
   ["Add tofu.", /rules out 'tofu' \(soy\)\. If it is eaten, list an allowed food/],
   ["Add salsa.", /usually hides nightshade and FODMAPs\. .*'makes: \[salsa\]'/],

@@ -71,6 +71,25 @@ for (const [shape, html] of [
 for (const [data, expected] of [
   [{ recipeYield: ["12", "12 fritters"] }, { serves: 12, sizes: [6, 12, 18, 24] }],
   [{ recipeYield: "Serves 4-6" }, { serves: 4 }],
+  [{ name: "Carrot Soup", recipeCategory: "Dinner" }, { courses: ["main", "soup"] }],
+  [{ keywords: "lunchbox, vegetarian" }, { tags: ["lunchbox"] }],
+  [
+    { totalTime: "PT25M", recipeInstructions: "Chill for 1 hour, and fry." },
+    { prep: 10, cook: 15, wait: 60 },
+  ],
+  [
+    { cookTime: null, totalTime: "PT140M", recipeInstructions: "Marinate for 2 hours, and fry." },
+    { prep: 10, cook: 10, wait: 120 },
+  ],
+  [
+    { prepTime: "PT250M", totalTime: null, recipeInstructions: "Soak for 4 hours, and fry." },
+    { prep: 10, cook: 15, wait: 240 },
+  ],
+  [{ recipeInstructions: "Mix everything. Or, serve it on rice." }, { steps: ["Mix everything."] }],
+  [
+    { recipeInstructions: "Mix everything. Serve with the carrots and rice." },
+    { steps: ["Mix everything. Serve with the carrots and rice."] },
+  ],
   [{ recipeYield: "2 cups" }, { serves: null }],
   [{ recipeYield: "1 1/2 cups" }, { serves: null }],
   [{ recipeYield: "1 loaf" }, { serves: null }],
@@ -213,3 +232,30 @@ test("a page may give its address only for social sites", (t) => {
   const html = `<meta content="http://example.com/a" property="og:url">${savedPage({ url: null })}`;
   assert.equal(importPage(createDesk(t), html).fields.source.url, "http://example.com/a");
 });
+
+for (const [shown, ...headed] of [
+  [
+    "<h3>Ingredients</h3><h4>Mash</h4><li>2 carrots<li>2 eggs<h4>To fry:</h4><li>¼ cup olive oil",
+    "Mash:",
+    "2 carrots",
+    "2 eggs",
+    "To fry:",
+    "1/4 cup olive oil",
+  ],
+  [
+    "<h4>Ingredients</h4><li>2 carrots<h4>To fry</h4><li>2 eggs<div>Sponsored</div><li>¼ cup olive oil",
+    "2 carrots",
+    "To fry:",
+    "2 eggs",
+    "1/4 cup olive oil",
+  ],
+  ["<li>2 carrots<h4>To fry</h4><li>2 eggs", "2 carrots", "2 eggs", "1/4 cup olive oil"],
+]) {
+  test(`headings are taken from a page that shows the whole list: ${shown}`, (t) => {
+    const data = savedPage({
+      recipeIngredient: ["2 carrots", "2 eggs", "1/4 cup olive oil"],
+      recipeInstructions: "Mix everything.",
+    });
+    assert.deepEqual(importPage(createDesk(t), data + shown).fields.ingredients, headed);
+  });
+}

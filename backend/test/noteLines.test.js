@@ -12,6 +12,7 @@ testKindsOfLine({
   ],
   "an amount in the note is never lost": [
     ["7 radishes (plus 3 to garnish)", /'plus 3 to garnish' makes two amounts. Give their total/],
+    ["eggs, 1 per person, optional", /Give the amount for the whole recipe/],
     ["Galangal, cut into a 2-inch piece", /Start the line with its amount/],
     ["Cinnamon stick, about 5 inches long", /Start the line with its amount/],
   ],
@@ -40,6 +41,7 @@ testKindsOfLine({
   "a fruit's juice may be named before it or after it": [
     ["3 tbsp juice from a fresh lime", "3 tbsp lime juice"],
     ["½ lime zest and juice", "½ lime, zested and juiced"],
+    ["½ lime zest and juice (optional)", "½ lime, zested and juiced, optional"],
     ["Zest + juice of 3 limes", "3 lime, zested and juiced"],
     ["a big squeeze of half a lime (about 1 tbsp)", "½ lime, juiced"],
   ],

@@ -1,12 +1,13 @@
+import { showAmount } from "@arrowroot/recipe-rules/amounts";
 import assert from "node:assert/strict";
 import { cpSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
-import { showAmount } from "@arrowroot/recipe-rules/amounts";
 import { DEFAULT_CONTENT_DIR } from "../src/folders.js";
-import { readTables } from "../src/publish/readTables.js";
-import { coursesOf, servingsOf, timesOf } from "../src/publish/importing/draftFacts.js";
+import { coursesOf, servingsOf } from "../src/publish/importing/draftFacts.js";
+import { timesOf } from "../src/publish/importing/draftTimes.js";
 import { readSavedPage } from "../src/publish/importing/savedPage.js";
+import { readTables } from "../src/publish/readTables.js";
 import { readRecipe } from "../src/publish/recipe/readRecipe.js";
 import { createDesk, recipeText } from "./support/content.js";
 

@@ -1,3 +1,4 @@
+import { listOf } from "@arrowroot/recipe-rules/wording";
 import { amountOf } from "./metricAmount.js";
 import { faultAtSize } from "./sizeFaults.js";
 
@@ -8,6 +9,7 @@ export function checkAmounts(line, { serves, sizes = [] }) {
   if (amount.unitUS !== null && amount.qtyMetric === null) {
     place.report(`The food table has no cup weight for ${food.name}. Add 'cup: … g', or use oz.`);
   }
-  const fault = serves && sizes.map((size) => faultAtSize(line, size, serves)).find(Boolean);
-  if (fault) place.report(fault);
+  const [first, ...others] = serves ? sizes.filter((size) => faultAtSize(line, size, serves)) : [];
+  const alike = others.length > 0 ? ` It also fails at ${listOf(others.map(String))}.` : "";
+  if (first) place.report(faultAtSize(line, first, serves) + alike);
 }

@@ -1,12 +1,8 @@
-// A draft's facts. Its times, servings and courses each give `fields`, and what was `assumed`.
+// A draft's facts. Its servings and courses each give `fields`, and what was `assumed`.
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { createPhraseFinder } from "@arrowroot/recipe-rules/phrases";
 import { readPart } from "../lines/readPart.js";
-
-const DURATION = /^P(?:0Y)?(?:0M)?(?:(\d+)D)?(?:T(?:([\d.]+)H)?(?:([\d.]+)M)?(?:([\d.]+)S)?)?$/i;
-const HEAT =
-  /°|\b(oven|(pre)?heat|bake|roast|cook|boil|simmer|fry|saut[eé]|sear|grill|broil|steam|toast|melt|microwave|smoker?)(?!\p{L})/iu;
-const USUAL_PREP_MINUTES = 15;
+import { hasHeat } from "./draftTimes.js";
 
 const YIELD = /^\D*?(\d{1,3})(?: ?(?:[-–]|to|or) ?(\d+))?(?![\d.,/]| ?[¼-¾])\s*(.*)/;
 const PEOPLE = /^$|serv|people|person|portion/i;
@@ -29,29 +25,6 @@ const findCourses = createPhraseFinder(
   ),
 );
 
-const hasHeat = ({ steps }) => steps.some((step) => HEAT.test(step));
-
-function minutesOf(duration) {
-  const [, days = 0, hours = 0, minutes = 0, seconds = 0] = duration.match(DURATION) ?? [];
-  return Math.round(days * 1440 + hours * 60 + minutes * 1 + seconds / 60) || 0;
-}
-
-export function timesOf(page) {
-  const [prep, cook, total] = [page.times.prep, page.times.cook, page.times.total].map(minutesOf);
-  if (prep + cook + total === 0) return { fields: hasHeat(page) ? {} : { cook: 0 } };
-  const rest = Math.max(0, total - prep - cook);
-  if (cook > 0) return { fields: { prep, cook, wait: rest || undefined } };
-  if (!hasHeat(page))
-    return { fields: { prep: prep || rest, cook, wait: (prep && rest) || undefined } };
-  if (prep > 0 && rest > 0) return { fields: { prep, cook: rest } };
-
-  const share = Math.min(USUAL_PREP_MINUTES, Math.floor((prep + rest) / 2));
-  return {
-    fields: { prep: share, cook: prep + rest - share },
-    assumed: `${share} of its ${prep + rest} minutes are prep`,
-  };
-}
-
 export function servingsOf({ yields }) {
   const read = yields.map((text) => text.match(YIELD)).filter(Boolean);
   // Sites give "12" and "12 muffins" together.
@@ -64,9 +37,11 @@ export function servingsOf({ yields }) {
 
 export function coursesOf({ categories, title }) {
   const stated = categories.flatMap(findCourses).map(({ value }) => value);
-  if (stated.length > 0) return { fields: { courses: [...new Set(stated)] } };
   // "Salmon with Dill Sauce" is no sauce.
   const course = findCourses(title.split(/ (?:with|in|and) /i)[0]).at(-1)?.value ?? "main";
+  // Sites file a soup under dinner, and a smoothie under breakfast.
+  const shown = ["soup", "drink"].filter((each) => each === course);
+  if (stated.length > 0) return { fields: { courses: [...new Set([...stated, ...shown])] } };
   return { fields: { courses: [course] }, assumed: `it is a ${course}` };
 }
 

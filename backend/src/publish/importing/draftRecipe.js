@@ -1,9 +1,10 @@
 // Turns a PageRecipe into the text of a recipe file.
 import { Document, isSeq } from "yaml";
 import { readRecipe } from "../recipe/readRecipe.js";
-import { cautionsOf, coursesOf, servingsOf, timesOf } from "./draftFacts.js";
+import { cautionsOf, coursesOf, servingsOf } from "./draftFacts.js";
 import { draftLines, remarksOnLines } from "./draftLines.js";
 import { sizesThatScale } from "./draftSizes.js";
+import { timesOf } from "./draftTimes.js";
 import { mendingsFor } from "./mendings.js";
 import { sentencesOf } from "./pageText.js";
 
@@ -12,7 +13,8 @@ const MOST_TRIED = 8;
 const MOST_MENDINGS = 16;
 const SHORT_LISTS = ["courses", "seasons", "tags", "sizes", "cautions", "makes"];
 // Flags are worked out from the ingredients, and never taken on a page's word.
-const CLAIM = /free\b|\b(no|without|low|paleo|keto|aip|fodmap|healthy|best|recipes?)\b|[:\d]/i;
+const CLAIM =
+  /free\b|\b(no|without|low|paleo|keto|aip|fodmap|vegan|vegetarian|healthy|best|recipes?)\b|[:\d]/i;
 
 /** A field that is null is left blank, for the editor. */
 function asYaml(fields) {
@@ -36,7 +38,9 @@ function descriptionAndTags(page, recipe, tables) {
   const usual = count({});
   const soundOnes = (texts, name) =>
     texts.slice(0, MOST_TRIED).filter((text) => count({ [name]: text }) === usual);
-  const sentences = sentencesOf(page.description).filter((each) => !/\bfree\b/i.test(each));
+  const sentences = sentencesOf(page.description).filter(
+    (each) => !/\bfree\b|^notes?:/i.test(each),
+  );
   const keywords = new Set(
     page.keywords.map((each) => each.toLowerCase()).filter((each) => !CLAIM.test(each)),
   );
@@ -44,6 +48,11 @@ function descriptionAndTags(page, recipe, tables) {
     description: soundOnes(sentences, "description").slice(0, MOST_SENTENCES).join(" "),
     tags: unlessEmpty(soundOnes([...keywords], "tags")),
   };
+}
+
+function remarksOnDescription(description, page) {
+  if (!description) return ["The page has no description that can be used, so it has a plain one."];
+  return description === page.description ? [] : [`Cut the description to '${description}'`];
 }
 
 function mended(first, tables) {
@@ -95,9 +104,7 @@ export function draftRecipe(page, author, tables) {
     text: asYaml(fields),
     remarks: [
       ...assumed.map((fact) => `Assumed that ${fact}.`),
-      ...(description
-        ? []
-        : ["The page has no description that can be used, so it has a plain one."]),
+      ...remarksOnDescription(description, page),
       ...remarksOnLines(ingredients, page.ingredients),
       ...remarks,
     ],

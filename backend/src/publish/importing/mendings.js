@@ -4,16 +4,17 @@ import { NUMBER, NUMBER_WORD } from "@arrowroot/recipe-rules/numbers";
 import { readPart } from "../lines/readPart.js";
 import { AUTHOR_USES } from "../lines/words/clauseKinds.js";
 import { classesOf } from "../prose/foodWords.js";
+import { createListedFinder } from "../prose/listedFoods.js";
 import { pattern } from "../text/pattern.js";
 
 /** What a recipe is whole without, by field. The text before a match's `idea` stays. */
 const IDEAS = {
   steps: [
-    /\b(?:serve|enjoy)(?: (?:it|them|hot|warm|cold|immediately|the \p{L}+))*(?<idea>,? (?:with|over|on|in|alongside|as) [^.!;]*)/giu,
-    /(?<=^|[.!] )(?<idea>(?:serves|makes|delicious|great|(?:it )?(?:goes|pairs)) [^.!]*[.!]?)/gi,
+    /(?<!\bor,? )\b(?:serve|enjoy)(?: (?:it|them|hot|warm|cold|immediately|the \p{L}+))*(?<idea>,? (?:with|over|on|in|alongside|as) [^.!;]*)/giu,
+    /(?<=^|[.!] )(?<idea>(?:serves|or,? serve|makes|delicious|great|(?:it )?(?:goes|pairs)) [^.!]*[.!]?)/gi,
   ],
   ingredients: [
-    /(?<idea>\([-, ]*(?:or|sub|substitute|can sub|(?:you|vegetarians) (?:can|may)|alternatively)\b[^()]*\))/gi,
+    /(?<idea>\([-, ]*(?:or|sub|substitute|can (?:also )?(?:sub|use)|(?:you|vegetarians) (?:can|may)|alternatively)\b[^()]*\))/gi,
     /(?<idea>, or (?!to taste|as )[^()]*$)/gi,
     /(?<idea>\([-, ]*(?:I|we|such as|like)\b[^()]*\)|, such as [^()]*$)/gi,
   ],
@@ -37,6 +38,14 @@ function canLeaveOut({ groups: { idea }, input }, foods) {
   return STANDS_ALONE.test(idea) || (food && !usedAnother);
 }
 
+/** "With the squash and some rice" would take the recipe's own squash along. */
+function isOnlyAnIdea({ groups: { idea } }, { ingredients }, foods) {
+  const lines = ingredients.map((line) => readPart(line, foods)).filter(({ food }) => food);
+  return !createListedFinder(lines)(idea).some(({ start }) =>
+    /\bthe (\w+ )?$/i.test(idea.slice(0, start)),
+  );
+}
+
 const without = ({ 0: whole, groups: { idea } }, text) =>
   text
     .replace(whole, () => whole.slice(0, -idea.length))
@@ -47,7 +56,9 @@ const omissions = (fields, foods) =>
   Object.entries(IDEAS).flatMap(([name, patterns]) =>
     (fields[name] ?? [])
       .flatMap((text) => patterns.flatMap((pattern) => [...text.matchAll(pattern)]))
-      .filter((match) => name === "steps" || canLeaveOut(match, foods))
+      .filter((match) =>
+        name === "steps" ? isOnlyAnIdea(match, fields, foods) : canLeaveOut(match, foods),
+      )
       .map((match) => ({
         said: `Left out '${match.groups.idea.replace(/^[, ]+|[.!]$/g, "")}'.`,
         change: (now) => ({

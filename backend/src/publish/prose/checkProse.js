@@ -2,15 +2,15 @@ import { scalingAmounts } from "../measures/scalingAmounts.js";
 import { unclearMeasures } from "../measures/unclearMeasures.js";
 import { isWatched } from "./foodWords.js";
 import { hasBrokenMark, withoutMarks } from "./notEaten.js";
-import { strayMessage } from "./strayMessages.js";
+import { strayMessage, substituteMessage } from "./strayMessages.js";
 
 const BROKEN_MARK = "Put a ~ on each side of a few words that are not eaten: 'like ~wet sugar~'.";
 const WATCHED_EMOJI = /[🥜🌰🥚🍳🧀🥛🧈🥥🐟🦐🍤🦀🦞🦪🦑🍞🥖🍚🍝🌽🍅🌶🥔🍆🍯🧄🧅]/u;
 
-function foodProblems(text, strays) {
+function foodProblems(text, strays, messageFor = strayMessage) {
   if (hasBrokenMark(text)) return [BROKEN_MARK];
   const [emoji] = text.match(WATCHED_EMOJI) ?? [];
-  return [...strays.map(strayMessage), ...(emoji ? [`Write ${emoji} in words.`] : [])];
+  return [...strays.map(messageFor), ...(emoji ? [`Write ${emoji} in words.`] : [])];
 }
 
 // "With the sauce" is the recipe's own. Nothing says what is in "with a poke sauce".
@@ -32,9 +32,13 @@ function numberProblems(text, reader) {
 }
 
 /** Outside the steps, a text may name other foods, but none that puts a flag in doubt. */
-export function titleProblems(text, reader, isExcused = ({ isAkin }) => isAkin) {
+export function titleProblems(
+  text,
+  reader,
+  { isExcused = ({ isAkin }) => isAkin, messageFor } = {},
+) {
   const isFault = (stray) => isWatched(stray) && (stray.meant || !isExcused(stray));
-  return foodProblems(text, reader.read(text).strays.filter(isFault));
+  return foodProblems(text, reader.read(text).strays.filter(isFault), messageFor);
 }
 
 /** For a description, and for how a dish is served or kept. */
@@ -61,9 +65,14 @@ function addedFoodProblems(text, reader) {
   return reader.read(text).strays.filter(isAdded).map(strayMessage);
 }
 
+const OFFERS_ANOTHER = /\b(or|sub\w*|swap|instead|can (also )?use|works?)\b/i;
+
+const messageInNote = (text) => (stray) =>
+  (OFFERS_ANOTHER.test(text) && !stray.meant ? substituteMessage : strayMessage)(stray);
+
 /** A note may also give examples of its food: "white fish, such as cod". */
 export const noteProblems = (text, reader) => [
-  ...titleProblems(text, reader, isOfListedKind),
+  ...titleProblems(text, reader, { isExcused: isOfListedKind, messageFor: messageInNote(text) }),
   ...addedFoodProblems(text, reader),
   ...numberProblems(withoutMarks(text), reader),
 ];

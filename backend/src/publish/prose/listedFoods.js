@@ -47,7 +47,8 @@ export function linesWorkedTo(words, lines) {
   return raw ? lines.filter((line) => goesBy(line, raw)) : [];
 }
 
-function narrow(lines, ...tests) {
+/** The lines that pass each test in turn. A test that none passes is skipped. */
+export function narrow(lines, ...tests) {
   return tests.reduce((left, test) => (left.some(test) ? left.filter(test) : left), lines);
 }
 
@@ -59,6 +60,7 @@ export function likeliestLines(lines, text, { start, end }) {
   const isBesideSalt = /\bsalt\b[^.;]*$/i.test(text.slice(0, start));
   return narrow(
     lines,
+    ({ unit }) => unit && text.startsWith(` ${unit}`, end),
     (line) => (isSeveral(line) || line.food.name.endsWith("s")) === words.endsWith("s"),
     ({ food }) => isBesideSalt && food.aisle === "Spices",
     ({ food }) => phraseKey(food.name) === phraseKey(words),

@@ -71,6 +71,7 @@ export function createMentionReader({ lines, mayBeListed, title = "", makes = []
     isAkin: addsNothing(food) && lines.some((line) => describes(food, line.food)),
     isOfListedFamily:
       addsNothing(food) && food.foods.length > 0 && food.foods.every(isOfListedFamily),
+    listedKin: addsNothing(food) && named.find((name) => name.end === food.end)?.value[0].food.name,
     mayMean: named.find((name) => covers(name, food))?.value[0].food.name,
   });
 

@@ -18,11 +18,12 @@ function faultOf(stray) {
   return `'${words}' is not among the ingredients${effect}.`;
 }
 
-function fixIfEaten({ words, meant, mayMean, kind, hides, canBeMade }) {
+function fixIfEaten({ words, meant, mayMean, listedKin, kind, hides, canBeMade }) {
   const lowerCase = words.toLowerCase();
   if (meant) return "If that is meant, spell it so. Any food that is eaten must be listed.";
   if (mayMean) return `If it is the ${mayMean}, write that, or 'the ${lowerCase}'.`;
-  const listIt = kind || hides ? "list an allowed food in its place" : "list it";
+  const listIt = kind || hides ? "list an allowed food in its place" : "list it with an amount";
+  if (listedKin) return `If the ${listedKin} is meant, write that; if not, ${listIt}.`;
   return canBeMade
     ? `If this recipe makes it, add 'makes: [${lowerCase}]' and write 'the ${lowerCase}'; if not, ${listIt}.`
     : `If it is eaten, ${listIt}.`;
@@ -30,3 +31,7 @@ function fixIfEaten({ words, meant, mayMean, kind, hides, canBeMade }) {
 
 export const strayMessage = (stray) =>
   `${faultOf(stray)} ${fixIfEaten(stray)} If it is not eaten, mark it: ~${stray.words}~.`;
+
+/** A mark would hide a substitute from the flags, although the cook is told to eat it. */
+export const substituteMessage = (stray) =>
+  `${faultOf(stray)} The flags cannot cover a substitute, so remove it from the note.`;

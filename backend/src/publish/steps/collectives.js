@@ -6,7 +6,7 @@ import { purposeOf } from "../prose/listedFoods.js";
 import { spanOf } from "../text/spans.js";
 
 const COLLECTIVE =
-  /\b(?:(?<sort>(?!the |all |remaining |other |of )[\p{L}-]+) )?ingredients(?: for the (?<purpose>[\p{L}-]+))?|(?<=\b(?:add|blend|combine|mix|place|put|stir|toss|whisk) )everything|(?<=\b(?:the|remaining|other) )(?<noun>spices|seasonings|herbs|vegetables|veggies)\b/giu;
+  /\b(?:(?<sort>(?!the |all |remaining |other |of )[\p{L}-]+) )?ingredients(?: for the (?<purpose>[\p{L}-]+))?|(?<=\b(?:add|blend|combine|mix|place|put|stir|toss|whisk) )everything|(?<=\b(?:the|remaining|other|and) )(?<noun>spices|seasonings|herbs|vegetables|veggies)\b/giu;
 const EXCEPTION = /^[^.;]*?\b(except|but|apart from|other than)\b/i;
 const EXCEPTION_ENDS = /[.;)]| (?:in|into|to|until|then) |$/;
 const FOR_THE_TABLE = /\b(for|to) (serv|garnish|top|finish|dust|greas|fry)/i;
@@ -48,8 +48,9 @@ function meaningOf({ groups }, opening, lines) {
   const part = linesOfPart(`${named ?? ""} ${lead}`, lines);
   if (part.length > 0) return { lines: part };
   const isEvery = /\b(all|remaining|other|rest of)( of)?( the)? $/i.test(opening);
+  const unknownPart = lastWordOf(named ?? lead).toLowerCase() || undefined;
   const cooked = lines.filter(({ note }) => !FOR_THE_TABLE.test(note));
-  return { lines: cooked, isLoose: !isEvery || Boolean(named), isCatchAll: true };
+  return { lines: cooked, isLoose: !isEvery || Boolean(named), isCatchAll: true, unknownPart };
 }
 
 /** The collectives of a text, each with its `lines` and the `exceptions` among the mentions. */

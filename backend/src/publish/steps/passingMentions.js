@@ -17,12 +17,13 @@ const LOOKALIKES = [
 
 // A cue or a reason ("until the carrots are soft"), up to where the cook is told to act again.
 const IN_A_CUE =
-  /\b(until|while|when|once|as(?! well| you| much| many)|since|because|if|unless|so|before|after|that|which|where)\b(?! \w+ing\b)((?!\b(and(?! (the|an?|its?)\b)|then|you)\b)[^.,;:()]|,(?= (the|a) ))*$/i;
+  /\b(until|while|when|once|as(?! well| you| much| many)|since|because|if|unless|so|before|after|that|which(?! include)|where)\b(?! \w+ing\b)((?!\b(and(?! (the|an?|its?)\b)|then|you)\b)[^.,;:()]|,(?= (the|a) ))*$/i;
 const OPENS_SENTENCE = /(^|[.;:!?] |\()((the|each|every|any|a|raw|hot|cold|wet) )*$/i;
 const ACTS = /^ (go(es)? (in|on)|and \w+ (the|to taste)|to taste|\w+ly\b|well\b)/i;
 const MAKES_ROOM = /\b(holds?|fits?|to keep|(enough|room|ready) for)( all)? (the|each|every) $/i;
 // It is spoken of ("the eggs will set"), or only names a mixture.
-const IS_NO_OBJECT = /^ (is|are|has|have|will|should|can|may|mixture|mix)\b/i;
+const IS_NO_OBJECT =
+  /^ (is|are|has|have|will|should|can|may|mixture|mix|rub|filling|marinade|dressing|glaze|topping)\b/i;
 
 /** Whether the food's name is the verb: "Butter a dish". */
 export const isVerb = (before, after) => OPENS_CLAUSE.test(before) && OBJECT_FOLLOWS.test(after);
@@ -37,3 +38,8 @@ export function isRemark(before, after) {
   const isSubject = OPENS_SENTENCE.test(before) && !isVerb(before, after) && !ACTS.test(after);
   return isSubject || IN_A_CUE.test(before) || MAKES_ROOM.test(before) || IS_NO_OBJECT.test(after);
 }
+
+/** A pan is greased with the "plus more" of a line, and not with its measure. */
+export const isTheExtra = (before, after, lines) =>
+  (/\bgreas[^.;,]*$/i.test(before) || /^ (to|for) greas/i.test(after)) &&
+  lines.every(({ note }) => /\bplus\b/i.test(note));

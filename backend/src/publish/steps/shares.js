@@ -1,4 +1,5 @@
 // Shares each ingredient line out among the steps that name it.
+import { unique } from "@arrowroot/recipe-rules/collections";
 import { asFraction, isNothing, isWhole } from "./fractions.js";
 import { isDivided } from "./stepMentions.js";
 
@@ -26,9 +27,12 @@ function withTwinsInOrder(mentions) {
   return mentions.map((mention) => {
     if (!isOpen(mention)) return mention;
     const alike = mentions.filter((each) => isOpen(each) && each.lines[0] === mention.lines[0]);
-    const turn = alike.indexOf(mention);
     const open = mention.lines.filter((line) => !isSettled(line));
-    const lines = open.slice(turn, mention === alike.at(-1) ? undefined : turn + 1);
+    // With a step for each line, a step that names the food twice means the same line.
+    const [turns, own] =
+      stepsOf(alike).length >= open.length ? [stepsOf(alike), mention.step] : [alike, mention];
+    const turn = turns.indexOf(own);
+    const lines = open.slice(turn, own === turns.at(-1) ? undefined : turn + 1);
     return lines.length > 0 ? { ...mention, lines } : mention;
   });
 }
@@ -60,7 +64,7 @@ function shareOf(mention, { line, left, later }) {
   const named = later.filter((each) => outranks(each, mention));
   const givesWay = named.some((each) => statesShare(each) && !each.claim.isIfAny)
     ? isLoose || isGroup || claim.isIfAny
-    : isLoose && isWhole(left) && named.length > 0;
+    : isLoose && isWhole(left) && named.some((each) => each.isGroup || !each.claim.isIfAny);
   if (givesWay && claim.kind !== "fraction") return 0;
 
   const isShared = later.some(statesShare) || (isDivided(line) && later.length > 0);
@@ -123,13 +127,23 @@ function problemWith({ food, ...line }, uses) {
     : `The steps ask for more than all of this line (${reading}). Change a share, or write '[none of] the ${food.name}' where none goes in.`;
 }
 
+/** With no headings, nothing says which lines are "the sauce ingredients" and which the salad's. */
+function partQuestion(uses) {
+  const parts = unique(uses.flatMap(({ unknownPart }) => unknownPart ?? []));
+  const isGuessed = parts.length > 1 && uses.some(({ unknownPart, share }) => unknownPart && share);
+  return (
+    isGuessed &&
+    `'${parts.join("' and '")}' are parts of the dish. Put a heading over the lines of each: 'For the ${parts[0]}'.`
+  );
+}
+
 /** The Uses of all lines. `mentions` are the whole recipe's, in order, each with its `step`. */
 export function readUses(lines, mentions) {
   const resolved = withSortsFirst(withTwinsInOrder(mentions));
   return lines.flatMap((line) => {
     const counted = countedAmong(resolved.filter((each) => each.lines.includes(line)));
     const uses = (line.qty === null ? shareEvenly : shareOut)(line, counted);
-    const problem = problemWith(line, uses);
+    const problem = problemWith(line, uses) ?? partQuestion(uses);
     if (problem) line.place.report(problem);
     return uses;
   });

@@ -1,10 +1,11 @@
 // Each place where a step names its ingredients, with how much of them it asks for.
 import { sortedBy } from "@arrowroot/recipe-rules/collections";
+import { narrow } from "../prose/listedFoods.js";
 import { byPosition, covers, overlaps, spanOf } from "../text/spans.js";
 import { findAsides, withoutBrackets } from "./asides.js";
 import { amountBefore, claimIn, DESCRIBED } from "./claims.js";
 import { findCollectives } from "./collectives.js";
-import { isLookalike, isRemark, isVerb } from "./passingMentions.js";
+import { isLookalike, isRemark, isTheExtra, isVerb } from "./passingMentions.js";
 
 /**
  * @typedef {object} Mention A span of a step, with its `words`.
@@ -16,6 +17,7 @@ import { isLookalike, isRemark, isVerb } from "./passingMentions.js";
  * @property {boolean} [isLoose] It takes only what no later words ask for: "the fruit".
  * @property {boolean} [isSort] It is a group of one sort: "the spices".
  * @property {boolean} [isCatchAll] It is a group of any sort: "the remaining ingredients".
+ * @property {string} [unknownPart] The part of the dish that it is for, which no heading names.
  * @property {boolean} [isAlone] Its claim is not carried to the next in its list.
  * @property {boolean} [isMarked] The editor settled it in square brackets.
  * @property {boolean} [isVerb]
@@ -36,7 +38,7 @@ function readClaim(mention, previous, text) {
   const isMarked = isInAside || Boolean(stated && /\] (\S+ ){0,3}$/.test(text.slice(0, start)));
   const amount = !isMarked && amountBefore(mention, text);
   if (amount) return { claim: amount.claim, amount };
-  if (!isMarked && isLookalike(before, words, after))
+  if (!isMarked && (isLookalike(before, words, after) || isTheExtra(before, after, mention.lines)))
     return { claim: { kind: "passing" }, isAlone: true };
   if (stated) return { claim: stated, isMarked };
   if (previous && !previous.isAlone && NEXT_IN_LIST.test(text.slice(previous.end, start))) {
@@ -60,11 +62,16 @@ function underSameHeading(name, names) {
   return lines.length > 0 ? { ...name, lines } : name;
 }
 
-/** Of two oils, "half the oil" is the one that is divided. */
+/** Of two oils, "half the oil" is the one that is divided, and "a splash" the one with no amount. */
 function narrowed(mention) {
   const { lines, claim } = mention;
   const isShare = isPartial(mention) || claim.kind === "rest";
-  const meant = isShare && lines.some(isDivided) ? lines.filter(isDivided) : lines;
+  const isVague = claim.kind === "some" || claim.isIfAny;
+  const meant = narrow(
+    lines,
+    (line) => isShare && isDivided(line),
+    ({ qty }) => isVague && qty === null,
+  );
   return { ...mention, lines: meant, isLoose: meant.length > 1 };
 }
 

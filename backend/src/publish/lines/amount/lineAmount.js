@@ -21,6 +21,7 @@ const IS_AN_AMOUNT = pattern(
 );
 const IS_OF_ONE_SHARE =
   /^(per (?!recipe|package|instructions|directions|your|the|taste)|for (each|every) )/i;
+const GIVES_ONE_SHARE = /[\d¼-¾].* (per|for each) /i;
 const ADDS_AN_AMOUNT = pattern(
   String.raw`^plus (?:[\d¼-¾](?!.*\b(?:each|per)\b)|an? (?:extra |small |large )?(?:${LENGTH}|${SPOON}|(?:bunch|head|can)\b))`,
 );
@@ -114,7 +115,9 @@ function counted(count, word, line) {
 export function lineAmount(line) {
   const { quantities, words, restatements, food } = line;
   const [first] = quantities;
-  const share = first && line.clauses.find((clause) => IS_OF_ONE_SHARE.test(clause));
+  const share = line.clauses.find((clause) =>
+    (first ? IS_OF_ONE_SHARE : GIVES_ONE_SHARE).test(clause),
+  );
   if (share) return { problem: `This amount is '${share}'. Give the amount for the whole recipe.` };
   const added = line.clauses.find((clause) => ADDS_AN_AMOUNT.test(clause));
   if (added)

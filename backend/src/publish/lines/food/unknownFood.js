@@ -13,7 +13,7 @@ import { ofKind, takeWords } from "../words/lineWords.js";
 const MOST_CHOICES = 6;
 export const OR = /,? (?:or|and\/or) | ?\/ ?(?!\d)/i;
 const AND = / (?:and|&|\+) /i;
-const NOTE = / (?:for|to|(?:such )?as) .*/i;
+const NOTE = / (?:for|to|(?:such )?as|of(?= (?:your )?choice)) .*/i;
 
 export const oneFoodQuestion = (choices) =>
   `A line lists one food, for its flags and the shopping list. Which is it: ${eitherOf(choices)}?`;
@@ -36,9 +36,9 @@ function choiceQuestion(phrase, foods) {
     : `The diet rules out part of '${phrase}'. Keep only ${eitherOf(allowed)}.`;
 }
 
-/** What is counted is likeliest a vegetable: "2 peppers". */
-function namesakeQuestion(name, foods, isCounted) {
-  const isLikely = (food) => isCounted && isProduce(food);
+/** What is counted or fresh is likeliest produce: "2 peppers". */
+function namesakeQuestion(name, foods, seemsProduce) {
+  const isLikely = (food) => seemsProduce && isProduce(food);
   const names = sortedBy(foods.goingBy(name), (food) => Number(!isLikely(food))).map(
     (food) => food.name,
   );
@@ -117,6 +117,7 @@ export function unknownFoodMessage(phrase, foods, isCounted) {
     (foods.goingBy(rest).length === 0 && slipQuestion(name, foods)) ||
     ruledOutMessage(withWords("quality", "variety", "form"), foods) ||
     namesakeQuestion(name, foods, isCounted) ||
+    (name === `fresh ${rest}` && namesakeQuestion(rest, foods, true)) ||
     brokenWordQuestion(name, foods) ||
     severalFoodsQuestion(name, foods) ||
     (name === rest &&

@@ -41,7 +41,7 @@ export const ORDER_REWRITES = [
   [/(?<=^[^,(]* )(juice|zest) from (?:an? )?fresh (lemon|lime|orange)s?\b/i, "fresh $2 $1"],
   // "1 lemon zest and juice"
   [
-    /(?<=^\S+ (?:fresh |small |large )?(?:lemon|lime|orange)s?) (?:zest and juice|juice and zest)$/i,
+    /(?<=^\S+ (?:fresh |small |large )?(?:lemon|lime|orange)s?) (?:zest and juice|juice and zest)(?=$|,| \()/i,
     ", zested and juiced",
   ],
   [

@@ -14,7 +14,10 @@ export const UNCLEAR_SEASONINGS = [
     name: /^(sea )?salt$/i,
     when: (line) =>
       isSpooned(line) &&
-      mentions(line, /\b(Maldon|Diamond Crystal|fleur de sel|gros sel|flak\w+|coarse)\b/i),
+      mentions(
+        line,
+        /^(?!or ).*\b(Maldon|Diamond Crystal|fleur de sel|gros sel|flak\w+|coarse)\b/i,
+      ),
     choices: "sea salt, kosher salt, coarse sea salt or flaky sea salt",
   },
   {
