@@ -907,7 +907,7 @@
 
 - name: whole nutmeg
   id: whole-nutmeg
-  plural: whole nutmegs
+  plural: whole nutmeg
   spellings: [fresh nutmeg]
   short: [nutmeg]
   aisle: Spices

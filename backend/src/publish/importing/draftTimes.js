@@ -7,7 +7,8 @@ const HEAT =
 const USUAL_PREP_MINUTES = 15;
 const WAITS = /^(marinate|chill|refrigerate|soak|freeze)/i;
 const LEAST_WAIT_MINUTES = 30;
-const MOSTLY = 2 / 3;
+// A wait that is this much of the stated time was counted in it.
+const TELLING_SHARE = 2 / 3;
 
 export const hasHeat = ({ steps }) => steps.some((step) => HEAT.test(step));
 
@@ -49,10 +50,11 @@ export function timesOf(page) {
   const wait = minutesOfWaiting(page);
   const stage = cook > prep && !minutesOf(page.times.cook) ? "cook" : "prep";
   const left = stated.fields[stage] - wait;
+  const isCounted = left >= 0 && wait > TELLING_SHARE * (prep + cook);
   // A shorter wait may pass beside the other work.
-  if (stated.fields.wait || wait <= (prep + cook) * (left >= 0 ? MOSTLY : 1)) return stated;
+  if (stated.fields.wait || (!isCounted && wait <= prep + cook)) return stated;
   return {
-    fields: { ...stated.fields, wait, ...(left >= 0 && { [stage]: left }) },
-    assumed: `its steps' ${wait} minutes of waiting are ${left >= 0 ? "part of" : "on top of"} the page's times`,
+    fields: { ...stated.fields, wait, ...(isCounted && { [stage]: left }) },
+    assumed: `its steps' ${wait} minutes of waiting are ${isCounted ? "part of" : "on top of"} the page's times`,
   };
 }

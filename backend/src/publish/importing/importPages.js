@@ -1,8 +1,8 @@
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import { existsSync, mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { refuseIfAny } from "../ContentError.js";
 import { idFrom } from "../files/fields.js";
-import { isYaml, listFiles } from "../files/sourceFiles.js";
+import { listFiles, readSource } from "../files/sourceFiles.js";
 import { readTables } from "../readTables.js";
 import { readRecipe, recipeIdOf } from "../recipe/readRecipe.js";
 import { suggestAmong } from "../text/suggest.js";
@@ -25,13 +25,10 @@ function readTablesFor(author, contentDir, cache) {
   return tables;
 }
 
-/** The recipe file that already credits the page. */
-function fileWithSource({ source }, recipeFiles) {
-  const credits = (file) =>
-    readFileSync(file, "utf8")
-      .split(/[\s"']/)
-      .includes(source.url);
-  return source?.url && recipeFiles.filter(isYaml).find(credits);
+/** Each recipe file, by the web addresses that it credits. */
+function indexByAddress(recipeFiles) {
+  const addressesIn = (file) => readSource(file, [])?.text.match(/https?:[^\s"']+/g) ?? [];
+  return new Map(recipeFiles.flatMap((file) => addressesIn(file).map((url) => [url, file])));
 }
 
 /** An id that no recipe has, so that moving the draft among them replaces nothing. */
@@ -53,11 +50,12 @@ export function importPages(pageFiles, { author: typedAuthor, contentDir, cache 
   const author = idFrom(typedAuthor);
   const tables = readTablesFor(author, contentDir, cache);
   const recipeFiles = listFiles(path.join(contentDir, "recipes"));
+  const filesByAddress = indexByAddress(recipeFiles);
   const [drafts, problems] = [[], []];
   for (const pageFile of pageFiles) {
     const page = readSavedPage(pageFile, problems);
     if (!page) continue;
-    const imported = fileWithSource(page, recipeFiles);
+    const imported = filesByAddress.get(page.source?.url);
     if (imported) {
       const message = `This recipe already has ${path.basename(pageFile)} as its source. Edit it, or remove its 'source' to import the page again.`;
       problems.push({ file: imported, message });

@@ -1,6 +1,7 @@
 // Shares each ingredient line out among the steps that name it.
 import { unique } from "@arrowroot/recipe-rules/collections";
 import { asFraction, isNothing, isWhole } from "./fractions.js";
+import { isActive, settleMentions, stepsOf } from "./settleMentions.js";
 import { isDivided } from "./stepMentions.js";
 
 /**
@@ -10,43 +11,7 @@ import { isDivided } from "./stepMentions.js";
  * @property {number} share Zero for a food that went in earlier.
  */
 
-const LEAST_IN_A_GROUP = 2;
-
 const statesShare = ({ claim }) => ["fraction", "some", "rest"].includes(claim.kind);
-const isActive = ({ claim }) => !["passing", "none"].includes(claim.kind);
-const stepsOf = (mentions) => [...new Set(mentions.map(({ step }) => step))];
-
-/** Where nothing tells a food's two lines apart, they are used in the order of the list. */
-function withTwinsInOrder(mentions) {
-  const isOpen = (mention) =>
-    isActive(mention) &&
-    mention.lines.length > 1 &&
-    mention.lines.every(({ food }) => food === mention.lines[0].food);
-  const isSettled = (line) =>
-    mentions.some((each) => isActive(each) && !each.isLoose && each.lines.includes(line));
-  return mentions.map((mention) => {
-    if (!isOpen(mention)) return mention;
-    const alike = mentions.filter((each) => isOpen(each) && each.lines[0] === mention.lines[0]);
-    const open = mention.lines.filter((line) => !isSettled(line));
-    // With a step for each line, a step that names the food twice means the same line.
-    const [turns, own] =
-      stepsOf(alike).length >= open.length ? [stepsOf(alike), mention.step] : [alike, mention];
-    const turn = turns.indexOf(own);
-    const lines = open.slice(turn, own === turns.at(-1) ? undefined : turn + 1);
-    return lines.length > 0 ? { ...mention, lines } : mention;
-  });
-}
-
-/** "The spices" go in before "the remaining ingredients", unless they point back to some that did. */
-function withSortsFirst(mentions) {
-  const wentIn = (line, at) =>
-    mentions
-      .slice(0, at)
-      .some((each) => isActive(each) && !each.isGroup && each.lines.includes(line));
-  const bringsIn = (mention, at) =>
-    mention.isSort && mention.lines.filter((line) => wentIn(line, at)).length < LEAST_IN_A_GROUP;
-  return mentions.map((mention, at) => ({ ...mention, isBroughtIn: bringsIn(mention, at) }));
-}
 
 const outranks = (later, { isBroughtIn }) => !later.isLoose && !(isBroughtIn && later.isCatchAll);
 
@@ -139,7 +104,7 @@ function partQuestion(uses) {
 
 /** The Uses of all lines. `mentions` are the whole recipe's, in order, each with its `step`. */
 export function readUses(lines, mentions) {
-  const resolved = withSortsFirst(withTwinsInOrder(mentions));
+  const resolved = settleMentions(mentions);
   return lines.flatMap((line) => {
     const counted = countedAmong(resolved.filter((each) => each.lines.includes(line)));
     const uses = (line.qty === null ? shareEvenly : shareOut)(line, counted);
