@@ -9,7 +9,10 @@ export function checkAmounts(line, { serves, sizes = [] }) {
   if (amount.unitUS !== null && amount.qtyMetric === null) {
     place.report(`The food table has no cup weight for ${food.name}. Add 'cup: … g', or use oz.`);
   }
-  const [first, ...others] = serves ? sizes.filter((size) => faultAtSize(line, size, serves)) : [];
-  const alike = others.length > 0 ? ` It also fails at ${listOf(others.map(String))}.` : "";
-  if (first) place.report(faultAtSize(line, first, serves) + alike);
+  const [first, ...others] = sizes
+    .map((size) => ({ size, fault: serves && faultAtSize(line, size, serves) }))
+    .filter(({ fault }) => fault);
+  const alike =
+    others.length > 0 ? ` It also fails at ${listOf(others.map(({ size }) => `${size}`))}.` : "";
+  if (first) place.report(first.fault + alike);
 }

@@ -1,4 +1,5 @@
 // A draft's facts. Its servings and courses each give `fields`, and what was `assumed`.
+import { unique } from "@arrowroot/recipe-rules/collections";
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { createPhraseFinder } from "@arrowroot/recipe-rules/phrases";
 import { readPart } from "../lines/readPart.js";
@@ -41,7 +42,7 @@ export function coursesOf({ categories, title }) {
   const course = findCourses(title.split(/ (?:with|in|and) /i)[0]).at(-1)?.value ?? "main";
   // Sites file a soup under dinner, and a smoothie under breakfast.
   const shown = ["soup", "drink"].filter((each) => each === course);
-  if (stated.length > 0) return { fields: { courses: [...new Set([...stated, ...shown])] } };
+  if (stated.length > 0) return { fields: { courses: unique([...stated, ...shown]) } };
   return { fields: { courses: [course] }, assumed: `it is a ${course}` };
 }
 

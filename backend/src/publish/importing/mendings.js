@@ -39,11 +39,12 @@ function canLeaveOut({ groups: { idea }, input }, foods) {
 }
 
 /** "With the squash and some rice" would take the recipe's own squash along. */
-function isOnlyAnIdea({ groups: { idea } }, { ingredients }, foods) {
-  const lines = ingredients.map((line) => readPart(line, foods)).filter(({ food }) => food);
-  return !createListedFinder(lines)(idea).some(({ start }) =>
-    /\bthe (\w+ )?$/i.test(idea.slice(0, start)),
+function createStepIdeaTest({ ingredients }, foods) {
+  const findListed = createListedFinder(
+    ingredients.map((line) => readPart(line, foods)).filter(({ food }) => food),
   );
+  return ({ groups: { idea } }) =>
+    !findListed(idea).some(({ start }) => /\bthe (\w+ )?$/i.test(idea.slice(0, start)));
 }
 
 const without = ({ 0: whole, groups: { idea } }, text) =>
@@ -52,13 +53,15 @@ const without = ({ 0: whole, groups: { idea } }, text) =>
     .replace(/\(\)| (?= )/g, "")
     .trim();
 
-const omissions = (fields, foods) =>
-  Object.entries(IDEAS).flatMap(([name, patterns]) =>
+function omissions(fields, foods) {
+  const mayGo = {
+    steps: createStepIdeaTest(fields, foods),
+    ingredients: (match) => canLeaveOut(match, foods),
+  };
+  return Object.entries(IDEAS).flatMap(([name, patterns]) =>
     (fields[name] ?? [])
       .flatMap((text) => patterns.flatMap((pattern) => [...text.matchAll(pattern)]))
-      .filter((match) =>
-        name === "steps" ? isOnlyAnIdea(match, fields, foods) : canLeaveOut(match, foods),
-      )
+      .filter(mayGo[name])
       .map((match) => ({
         said: `Left out '${match.groups.idea.replace(/^[, ]+|[.!]$/g, "")}'.`,
         change: (now) => ({
@@ -66,6 +69,7 @@ const omissions = (fields, foods) =>
         }),
       })),
   );
+}
 
 // Authors leave these off their lists.
 const TAKEN_FOR_GRANTED = ["salt, to taste", "black pepper, to taste", "olive oil, as needed"];

@@ -29,7 +29,7 @@ function listFrom(start, blocks, lines) {
 }
 
 /** The ingredient `lines`, and any headings that the page has among them, each ending in a colon. */
-export function withHeadings(lines, html) {
+export function withPageHeadings(lines, html) {
   const blocks = blocksOf(html);
   const keyed = lines.map((line) => ({ line, key: keyOf(line) }));
   const start = blocks.findIndex(

@@ -3,7 +3,7 @@ import { decodeHTML } from "entities";
 import * as v from "valibot";
 import { atLeast, linesOf, shortText } from "../files/fields.js";
 import { readSource } from "../files/sourceFiles.js";
-import { withHeadings } from "./pageHeadings.js";
+import { withPageHeadings } from "./pageHeadings.js";
 import { paragraphsOf, textOf } from "./pageText.js";
 
 /**
@@ -156,6 +156,6 @@ export function readSavedPage(file, problems) {
     );
   }
   return v.is(atLeast(1, linesOf(shortText(MAX_LINE_CHARACTERS))), page.ingredients)
-    ? { ...page, ingredients: withHeadings(page.ingredients, html) }
+    ? { ...page, ingredients: withPageHeadings(page.ingredients, html) }
     : refuse(NO_LIST);
 }

@@ -1,4 +1,5 @@
 // "Salt and pepper, to taste" must become two lines, since each food has its own flags and aisle.
+import { quoted } from "../text/suggest.js";
 import { takeOpeningAmount } from "./amount/openingAmount.js";
 import { ownLinesQuestion } from "./food/unknownFood.js";
 import { readPart } from "./readPart.js";
@@ -72,4 +73,4 @@ export function splitByFood(typed, foods) {
 }
 
 export const splitQuestion = ({ parts, lines, isSure }) =>
-  isSure ? `Give each food its own line: '${lines.join("' and '")}'.` : ownLinesQuestion(parts);
+  isSure ? `Give each food its own line: ${quoted(lines)}.` : ownLinesQuestion(parts);

@@ -1,7 +1,9 @@
 // Measures that would come out wrong, or not at all, in metric.
 import { NUMBER, UNCLEAR_FRACTION } from "@arrowroot/recipe-rules/numbers";
 import { firstRefusal } from "../text/firstRefusal.js";
+import { pattern } from "../text/pattern.js";
 import { reword } from "../text/spans.js";
+import { DEGREES } from "./measureKinds.js";
 import { findMeasures } from "./measures.js";
 import { metricWording, withoutSizes } from "./metricWording.js";
 
@@ -25,8 +27,9 @@ const UNCLEAR = [
   [/\b((one|three).(half|quarter)|third|eighth|sixteenth)s?.(of an )?inch/i, IN_FIGURES],
 ];
 
-const BARE_DEGREES =
-  /(?<!\d)\d{2,3}[- ]?(?:[°º˚]|degrees|degree(?= oven))|(?<=\b(?:at|to) )[2-5]\d[05](?=[.,;]| for\b| until\b)/i;
+const BARE_DEGREES = pattern(
+  String.raw`(?<!\d)\d{2,3}[- ]?${DEGREES}|(?<=\b(?:at|to) )[2-5]\d[05](?=[.,;]| for\b| until\b)`,
+);
 const TURNING = /\b(rotat\w+|turn\w*|angle|ris\w+|climb\w*|drop\w*)\b/i;
 const INCH = /\binch(es)?\b/i;
 

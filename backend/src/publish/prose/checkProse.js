@@ -32,14 +32,16 @@ function numberProblems(text, reader) {
 }
 
 /** Outside the steps, a text may name other foods, but none that puts a flag in doubt. */
-export function titleProblems(
-  text,
-  reader,
-  { isExcused = ({ isAkin }) => isAkin, messageFor } = {},
-) {
-  const isFault = (stray) => isWatched(stray) && (stray.meant || !isExcused(stray));
-  return foodProblems(text, reader.read(text).strays.filter(isFault), messageFor);
-}
+const watchedStrays = (text, reader, isExcused) =>
+  reader
+    .read(text)
+    .strays.filter((stray) => isWatched(stray) && (stray.meant || !isExcused(stray)));
+
+export const titleProblems = (text, reader) =>
+  foodProblems(
+    text,
+    watchedStrays(text, reader, ({ isAkin }) => isAkin),
+  );
 
 /** For a description, and for how a dish is served or kept. */
 export const adviceProblems = (text, reader) => [
@@ -72,7 +74,7 @@ const messageInNote = (text) => (stray) =>
 
 /** A note may also give examples of its food: "white fish, such as cod". */
 export const noteProblems = (text, reader) => [
-  ...titleProblems(text, reader, { isExcused: isOfListedKind, messageFor: messageInNote(text) }),
+  ...foodProblems(text, watchedStrays(text, reader, isOfListedKind), messageInNote(text)),
   ...addedFoodProblems(text, reader),
   ...numberProblems(withoutMarks(text), reader),
 ];

@@ -1,8 +1,10 @@
 // What a Mention means can depend on those in the other steps.
+import { unique } from "@arrowroot/recipe-rules/collections";
+
 const LEAST_IN_A_GROUP = 2;
 
 export const isActive = ({ claim }) => !["passing", "none"].includes(claim.kind);
-export const stepsOf = (mentions) => [...new Set(mentions.map(({ step }) => step))];
+export const stepsOf = (mentions) => unique(mentions.map(({ step }) => step));
 
 /** Where nothing tells a food's two lines apart, they are used in the order of the list. */
 function withTwinsInOrder(mentions) {

@@ -1,5 +1,6 @@
 // Shares each ingredient line out among the steps that name it.
 import { unique } from "@arrowroot/recipe-rules/collections";
+import { quoted } from "../text/suggest.js";
 import { asFraction, isNothing, isWhole } from "./fractions.js";
 import { isActive, settleMentions, stepsOf } from "./settleMentions.js";
 import { isDivided } from "./stepMentions.js";
@@ -98,7 +99,7 @@ function partQuestion(uses) {
   const isGuessed = parts.length > 1 && uses.some(({ unknownPart, share }) => unknownPart && share);
   return (
     isGuessed &&
-    `'${parts.join("' and '")}' are parts of the dish. Put a heading over the lines of each: 'For the ${parts[0]}'.`
+    `${quoted(parts)} are parts of the dish. Put a heading over the lines of each: 'For the ${parts[0]}'.`
   );
 }
 

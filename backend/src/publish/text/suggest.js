@@ -6,6 +6,8 @@ const EITHER = new Intl.ListFormat("en", { type: "disjunction" });
 
 export const eitherOf = (choices) => EITHER.format(choices);
 
+export const quoted = (texts) => `'${texts.join("' and '")}'`;
+
 /** The candidate that `typed` is most likely a slip for, if any is near enough. */
 export function nearestTo(typed, candidates) {
   const folded = foldText(typed);

@@ -6,7 +6,7 @@ import { NUMBER } from "@arrowroot/recipe-rules/numbers";
 import { hiddenIn } from "../../foods/checkBoughtFoods.js";
 import { formsIn } from "../../foods/forms.js";
 import { bannedMessage } from "../../prose/strayMessages.js";
-import { createSlipFinder, eitherOf } from "../../text/suggest.js";
+import { createSlipFinder, eitherOf, quoted } from "../../text/suggest.js";
 import { isProduce } from "../words/foodTests.js";
 import { ofKind, takeWords } from "../words/lineWords.js";
 
@@ -19,7 +19,7 @@ export const oneFoodQuestion = (choices) =>
   `A line lists one food, for its flags and the shopping list. Which is it: ${eitherOf(choices)}?`;
 
 export const ownLinesQuestion = (parts) =>
-  `This line names '${parts.join("' and '")}'. Give each its own line, with its full name and its own amount.`;
+  `This line names ${quoted(parts)}. Give each its own line, with its full name and its own amount.`;
 
 /** "Chicken or beef broth" offers chicken broth. */
 function choiceQuestion(phrase, foods) {
@@ -63,12 +63,14 @@ function ruledOutMessage(name, foods) {
   return hiddenIn(name) && `As sold, '${name}' usually hides ${hiddenIn(name)}.${fix}`;
 }
 
+const didYouMean = (name, meant) => meant && `Unknown food '${name}'. Did you mean ${meant}?`;
+
 const slipFinderOf = weakMemo((foods) => createSlipFinder(foods.all.flatMap(({ names }) => names)));
 
 function slipQuestion(name, foods) {
   const isWhollyBanned = findBannedFoods(name)[0]?.phrase === name;
   const meant = !isWhollyBanned && slipFinderOf(foods)(name);
-  return meant && `Unknown food '${name}'. Did you mean ${meant}?`;
+  return didYouMean(name, meant);
 }
 
 /** "Horse radish" is no radish. */
@@ -76,7 +78,7 @@ function brokenWordQuestion(name, foods) {
   const meant = [...name.matchAll(/ /g)]
     .map(({ index }) => name.slice(0, index) + name.slice(index + 1))
     .find((joined) => foods.named(joined) || foods.goingBy(joined)[0]);
-  return meant && `Unknown food '${name}'. Did you mean ${meant}?`;
+  return didYouMean(name, meant);
 }
 
 function severalFoodsQuestion(name, foods) {
