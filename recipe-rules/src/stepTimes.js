@@ -34,10 +34,11 @@ const TIME = new RegExp(
 // How often, how long it keeps, or how long before something else.
 const NO_TIMER_BEFORE =
   /\b(every|once|twice|up to|within|the (last|final)|(more|longer) than|(keeps?|stores?|lasts?)( well)?( in the \w+)?( for)?)( about)? ?$/i;
-const NO_TIMER_AFTER = /^ (ahead|in advance|early|earlier|old|before (you|the|it)\b|before \w+,)/i;
+const NO_TIMER_AFTER =
+  /^ (ahead|in advance|early|earlier|old|mark\b|before (you|the|it)\b|before \w+,)/i;
 
 const ACTION =
-  /\b(bake|beat|blanch|blend|boil|braise|broil|brown|chill|churn|cook|cool|drain|ferment|freeze|fry|grill|grind|heat|knead|leave|marinate|poach|process|refrigerate|rest|roast|sauté|scramble|sear|settle|simmer|soak|soften|stand|steam|steep|stew|stir-fry|stir|swirl|toast|toss|warm|whisk|wilt)\b/gi;
+  /\b(bake|beat|blanch|blend|boil|braise|broil|brown|chill|churn|cook|cool|drain|ferment|freeze|fry|grill|grind|heat|knead|leave|marinate|poach|process|refrigerate|rest|roast|saut[eé]|scramble|sear|settle|simmer|soak|soften|stand|steam|steep|stew|stir-fry|stir|swirl|toast|toss|warm|whisk|wilt)(?![a-zé])/gi;
 const VERB_FOLLOWS = /(^|[,;:] |\b(and|then|or|to|let|let \w+|let the \w+) )(\w+ly )?$/i;
 const IS_A_CUE = /\buntil\b[^,;]*$/i;
 
@@ -68,8 +69,11 @@ export function findTimes(text) {
     const whole = IN_WORDS[figure.toLowerCase()] ?? numberValue(figure);
     const count = whole + (halfBefore || halfAfter ? 0.5 : 0);
     const seconds = Math.round(count * SECONDS_BY_INITIAL[unit[0].toLowerCase()] + minutes * 60);
-    const action = actionIn(before.split(/[.!?] /).pop());
-    if (seconds > 0) times.push({ start, end, seconds, ...(action && { action }) });
+    const opening = before.split(/[.!?] /).pop();
+    // "Bake for an hour. After an hour, turn it" is one wait.
+    const isRepeat = /^after (the )?$/i.test(opening) && times.at(-1)?.seconds === seconds;
+    const action = actionIn(opening);
+    if (seconds > 0 && !isRepeat) times.push({ start, end, seconds, ...(action && { action }) });
   }
   return times;
 }
