@@ -304,6 +304,7 @@ delicata-squash: 34, 0.9, 8.6, 1.5, 0.1, 4, like SR 11643
 dessert-wine: 160, 0.2, 13.7, 0, 0, 9, SR 14057
 dijon-mustard: 60, 3.7, 5.8, 4, 3.3, 1104, like SR 02046
 dill-pickle: 12, 0.5, 2.4, 1, 0.3, 809, SR 11937
+dill-pickle-brine: 4, 0, 1, 0, 0, 900, estimate
 dill-seeds: 305, 16, 55.2, 21.1, 14.5, 20, SR 02016
 dragon-fruit: 61, 1.1, 14.7, 3, 0.5, 3, like SR 09148
 dried-ancho-chili: 281, 11.9, 51.4, 21.6, 8.2, 43, SR 11978
@@ -652,6 +653,7 @@ octopus: 82, 14.9, 2.2, 0, 1, 230, SR 15166
 oil-cured-olive: 145, 1, 3.8, 3.3, 15.3, 1556, like SR 09195
 okra: 33, 1.9, 7.5, 3.2, 0.2, 7, SR 11278
 old-bay-seasoning: 130, 6, 17, 7, 7, 23000, estimate
+olive-brine: 4, 0, 1, 0, 0, 1500, estimate
 olive-oil: 884, 0, 0, 0, 100, 2, SR 04053
 olive-oil-spray: 884, 0, 0, 0, 100, 2, like SR 04053
 olive-paste: 115, 0.8, 6.3, 3.2, 10.7, 735, like SR 09193
@@ -878,6 +880,7 @@ squab: 294, 18.5, 0, 0, 23.8, 54, SR 05160
 squash-blossom: 15, 1, 3.3, 0, 0.1, 5, SR 11416
 squid: 92, 15.6, 3.1, 0, 1.4, 44, SR 15175
 star-fruit: 31, 1, 6.7, 2.8, 0.3, 2, SR 09060
+steak-seasoning: 200, 8, 35, 15, 6, 13000, estimate
 stevia: 0, 0, 100, 0, 0, 0, like SR 19918
 straw-mushrooms: 32, 3.8, 4.6, 2.5, 0.7, 384, SR 11989
 strawberries: 32, 0.7, 7.7, 2, 0.3, 1, SR 09316

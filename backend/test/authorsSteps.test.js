@@ -40,6 +40,65 @@ for (const [ingredients, reading] of [
       "Mix the ingredients for the top, which include the pecans.": "pecans",
     },
   ],
+  [
+    ["2 beets", "1 tsp salt", "2 tbsp olive oil"],
+    {
+      "Drizzle the beets with oil and sprinkle with salt.": "beet",
+      "Heat the oil, and add the salt.": "sea-salt olive-oil",
+      "Taste, and adjust the salt.": "",
+    },
+  ],
+  [
+    ["2 beets", "1 tsp salt"],
+    { "Season the beets with salt.": "beet sea-salt", "Add salt to taste.": "" },
+  ],
+  [
+    ["2 tbsp olive oil, plus more to serve"],
+    { "Heat the oil.": "olive-oil", "Serve with a drizzle of oil.": "" },
+  ],
+  [["2 beets"], { "Gather all of your ingredients.": "", "Roast the beets.": "beet" }],
+  [
+    ["2 beets"],
+    { "Line a pan to prevent the beets from sticking.": "", "Roast the beets.": "beet" },
+  ],
+  [["2 beets"], { "Roast the beets.": "beet", "Chill any leftover beets.": "" }],
+  [
+    ["2 beets", "For the marinade", "1 tsp cumin", "1 tbsp lard"],
+    { "Whisk the marinade.": "ground-cumin lard", "Add the beets.": "beet" },
+  ],
+  [
+    ["2 leeks", "1 tbsp lemon juice"],
+    { "Toss prepared vegetables.": "leek", "Add the remaining ingredients.": "lemon-juice" },
+  ],
+  [
+    ["Roots:", "2 beets", "2 leeks", "1 tsp salt", "Sauce:", "1 tbsp lard", "½ tsp salt"],
+    {
+      "Toss the beets and leeks with the lard and salt.": "beet leek sea-salt lard",
+      "Whisk in the salt.": "sea-salt-2",
+    },
+  ],
+  [
+    ["Garlic:", "1 head garlic", "lard, as needed", "Mash:", "¼ cup lard"],
+    { "Coat the garlic in lard.": "garlic lard", "Fold in the garlic and lard.": "lard-2" },
+  ],
+  [["1 head cauliflower"], { "Toss the cauliflower florets.": "cauliflower" }],
+  [["2 grapefruit"], { "Add the grapefruit segments.": "grapefruit" }],
+
+  [["1 whole chicken"], { "Pierce the chicken thigh.": "whole-chicken" }],
+  [["3 lb corned beef brisket"], { "Rinse the corned beef.": "corned-beef-brisket" }],
+  [["2 red capsicums"], { "Add the capsicum.": "red-bell-pepper" }],
+  [["1 tsp crushed red pepper"], { "Add the red pepper.": "red-pepper-flakes" }],
+  [["1 lb chicken breasts"], { "Add the chicken back to the pan.": "chicken-breast" }],
+  [["2 beets", "¼ cup mayo"], { "Mix the beets and mayo.": "beet homemade-mayonnaise" }],
+  [["1 cup pecans"], { "Toast pecans in a dry pan.": "pecans" }],
+  [
+    ["2 beets"],
+    { "Line 2 large baking sheets, and roast the beets for 10 additional minutes.": "beet" },
+  ],
+  [
+    ["2 beets"],
+    { "Cook the beets in a 6 quart slow cooker on high for 3 hours or low 6 to 8.": "beet" },
+  ],
 ]) {
   const steps = Object.keys(reading);
   test(`reads: ${steps.join(" ")}`, () => {
@@ -60,9 +119,140 @@ for (const [ingredients, steps, message] of [
   ],
   [["1 tsp sea salt"], ["Add the salt, then kosher salt."], /If the sea salt is meant, write that/],
   [["¼ cup pepitas (can also use pecans)"], ["Add the pepitas."], /remove it from the note\.$/],
+  [["¼ cup pepitas, or ~pecans~"], ["Add the pepitas."], /remove it from the note\.$/],
+  [
+    ["1 red bell pepper", "1 tsp salt"],
+    ["Add the bell pepper, salt and pepper."],
+    /^'pepper' is not among/,
+  ],
+  [["2 beets"], ["Bake the beets at 400F (200ml)."], /is metric/],
+  [
+    ["1 whole chicken"],
+    ["Roast the chicken. Add chicken livers."],
+    /^'chicken livers' is not among/,
+  ],
+  [
+    ["1 tbsp almond butter", "1 tbsp ghee"],
+    ["Mix the almond butter, ghee and butter."],
+    /^'butter' is not among/,
+  ],
+  [["¼ cup mayo"], ["Mix the mayo. Top with spicy mayo."], /^'mayo' usually hides/],
+  [["2 beets"], ["Roast the beets. Toast is good with them."], /^'Toast' usually hides/],
+  [["2 beets"], ["Roast the beets. Serve over rice."], /^(?!.*makes).*or take it out/],
+  [
+    ["2 beets"],
+    ["Oven: Roast the beets.", "Instant Pot: Cook them."],
+    /^'Instant Pot' seems to start another way/,
+  ],
+  [
+    ["2 beets"],
+    ["Roast the beets.", "Microwave directions: Cook them."],
+    /^'Microwave directions' seems/,
+  ],
+  [
+    ["2 beets", "1 tbsp honey or maple syrup"],
+    ["Toss the beets in the maple syrup."],
+    /\nThe steps say 'maple syrup'\./,
+  ],
+  [
+    ["2 beets", "parsley or chives, to serve"],
+    ["Roast the beets."],
+    /\nNo step seems to use this line/,
+  ],
+  [
+    ["2 beets", "parsley or Parmesan, to serve"],
+    ["Top the beets with Parmesan."],
+    /\nThe diet rules out 'Parmesan'/,
+  ],
+  [
+    ["1 tsp cumin", "2 beets", "1 tbsp lard"],
+    ["Mix the sauce ingredients.", "Add the beets."],
+    /^'sauce' is a part of the dish/,
+  ],
 ]) {
   test(`asks about: ${ingredients.join(", ")}. ${steps.join(" ")}`, () => {
     assert.match(read(ingredients, steps).messages, message);
+  });
+}
+
+for (const [ingredients, typed, shown, shares] of [
+  [
+    ["3 tbsp lard"],
+    [
+      "Melt a tablespoon of lard.",
+      "Add another tablespoon of lard.",
+      "Add the remaining tablespoon of lard.",
+    ],
+    "Melt a third of the lard. Add a third of the lard. Add the remaining lard.",
+    "1/3 1/3 1/3",
+  ],
+  [
+    ["100g lard"],
+    ["Melt 25g of the lard.", "Add the remaining lard."],
+    "Melt a quarter of the lard. Add the remaining lard.",
+    "1/4 3/4",
+  ],
+  [["3 quarts water"], ["Boil the 3 quarts of water."], "Boil the water.", "1"],
+  [
+    ["4 tsp cumin"],
+    ["Mix all the ingredients.", "Dust with 1 tsp cumin."],
+    "Mix all the ingredients. Dust with a quarter of the cumin.",
+    "3/4 1/4",
+  ],
+]) {
+  test(`an amount becomes a share: ${typed.join(" ")}`, () => {
+    const { recipe, messages } = read(ingredients, typed);
+    assert.equal(messages, "");
+    assert.equal(recipe.steps.map(({ textUS }) => textUS).join(" "), shown);
+    assert.equal(recipe.steps.map(({ uses }) => uses[0].share?.join("/") ?? 1).join(" "), shares);
+  });
+}
+
+for (const [typed, us, metric] of [
+  [
+    "Heat the oven to 220°C/425°F (200°C fan).",
+    "Heat the oven to 425°F.",
+    "Heat the oven to 220°C (200°C fan).",
+  ],
+  [
+    "Heat the oven to 180°C / 350°F (170°C fan-forced).",
+    "Heat the oven to 350°F.",
+    "Heat the oven to 180°C (170°C fan).",
+  ],
+  [
+    "Heat the oven to 200°C (fan 180°C).",
+    "Heat the oven to 400°F.",
+    "Heat the oven to 200°C (180°C fan).",
+  ],
+  [
+    "Heat the oven to 200°C fan-forced.",
+    "Heat the oven to 425°F.",
+    "Heat the oven to 220°C (200°C fan).",
+  ],
+  [
+    "Preheat the grill to high, about 375°F-400°F.",
+    "Preheat the grill to high, about 375-400°F.",
+    "Preheat the grill to high, about 190-200°C.",
+  ],
+  [
+    "Cook to an internal temperature of 165 degrees.",
+    "Cook to an internal temperature of 165°F.",
+    "Cook to an internal temperature of 75°C.",
+  ],
+  ["Cook to 165°F (or 74°C).", "Cook to 165°F.", "Cook to 74°C."],
+  ["Bake at 350°F (177°C).", "Bake at 350°F.", "Bake at 177°C (155°C fan)."],
+  ["Bake at 400°F (fan).", "Bake at 400°F (fan).", "Bake at 200°C (fan)."],
+  ["Bake each at 350.", "Bake each at 350°F.", "Bake each at 180°C (160°C fan)."],
+  [
+    "Use a 9x13 oven-safe dish.",
+    "Use a 9x13-inch oven-safe dish.",
+    "Use a 23 x 33 cm oven-safe dish.",
+  ],
+]) {
+  test(`both systems read: ${typed}`, () => {
+    const { recipe, messages } = read(["2 beets"], [typed, "Add the beets."]);
+    const [{ textUS, textMetric }] = recipe.steps;
+    assert.deepEqual([messages, textUS, textMetric], ["", us, metric]);
   });
 }
 

@@ -118,7 +118,7 @@ test("one slip of the keys never hides an allergen", () => {
 for (const [step, message] of [
   [
     "Add an egg.",
-    /adds egg\. If it is eaten, list it with an amount\. If it is not eaten, mark it: ~egg~\.$/,
+    /adds egg\. If it is eaten, list it with an amount, or take it out\. If it is not eaten, mark it: ~egg~\.$/,
   ],
   ["Add wallnuts.", /'wallnuts' looks like 'walnuts'/],
   ["Add tofu.", /rules out 'tofu' \(soy\)\. If it is eaten, list an allowed food/],

@@ -90,6 +90,51 @@ for (const [data, expected] of [
     { recipeInstructions: "Mix everything. Serve with the carrots and rice." },
     { steps: ["Mix everything. Serve with the carrots and rice."] },
   ],
+  [{ recipeCategory: "Dinner, Side Dish" }, { courses: ["side"] }],
+  [{ recipeCategory: null, name: "Roast Carrots" }, { courses: ["side"] }],
+  [
+    { recipeInstructions: "1. Mix everything.2. Fry it. 3. Eat." },
+    { steps: ["Mix everything.", "Fry it.", "Eat."] },
+  ],
+  [
+    { recipeInstructions: ["Make the mash:", "Mix everything.", "Cook", "Fry it."] },
+    { steps: ["Make the mash: Mix everything.", "Cook: Fry it."] },
+  ],
+  [{ recipeInstructions: ["Mix everything", "Fry it"] }, { steps: ["Mix everything", "Fry it"] }],
+  ...[
+    "You can also serve on toast (my favorite!) or rice.",
+    "Serve with the juices or with bread.",
+  ].map((idea) => [
+    { recipeInstructions: `Mix everything. ${idea}` },
+    { steps: [`Mix everything. ${idea}`] },
+  ]),
+  [
+    { recipeInstructions: "Mix everything. Fry in the oil or ghee." },
+    { steps: ["Mix everything. Fry in the oil."] },
+  ],
+  [
+    { recipeInstructions: "Mix everything. Fry in the coconut or olive oil." },
+    { steps: ["Mix everything. Fry in the olive oil."] },
+  ],
+  [
+    { recipeInstructions: "Mix everything. Divide among 4 bowls." },
+    { steps: ["Mix everything. Divide among bowls."] },
+  ],
+  [
+    { description: "No flour here! Plus, they are crisp. See the post above. Children love them." },
+    { description: "Children love them." },
+  ],
+  [
+    { name: "Carrot Gravy", recipeInstructions: "Mix everything. Simmer the gravy." },
+    { makes: ["gravy"] },
+  ],
+  [
+    {
+      recipeIngredient: ["2 carrots", "For the aioli:", "1 egg"],
+      recipeInstructions: "Mix everything. Add the aioli.",
+    },
+    { makes: ["aioli"] },
+  ],
   [{ recipeYield: "2 cups" }, { serves: null }],
   [{ recipeYield: "1 1/2 cups" }, { serves: null }],
   [{ recipeYield: "1 loaf" }, { serves: null }],
@@ -200,6 +245,20 @@ test("each of several sections keeps its name", (t) => {
     "Fry them.",
     "To bake: Bake them.",
   ]);
+});
+
+test("a mixture that a step adds is not taken to be made", (t) => {
+  const { fields, messages } = draftOf(t, {
+    name: "Carrot Pesto",
+    recipeInstructions: "Mix everything. Toss with the pesto.",
+  });
+  assert.equal(fields.makes, undefined);
+  assert.match(messages, /'pesto' usually hides/);
+});
+
+test("a step that points to the rest of the page is reported", (t) => {
+  const { remarks } = draftOf(t, { recipeInstructions: ["Mix everything.", "Fry (see notes)."] });
+  assert.match(remarks.at(-1), /^Step 2 points to .* 'see notes'\.$/);
 });
 
 test("each line that was given 'as needed' is reported", (t) => {

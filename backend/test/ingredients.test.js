@@ -83,7 +83,10 @@ for (const [line, message] of [
   ["2 olive oil", /Give a unit for olive oil/],
   ["2 garlic", /Give a unit for garlic/],
   ["2 cups", /names no food/],
-  ["1 cup almond four", /^Unknown food 'almond four'\. Did you mean almond flour\?$/],
+  [
+    "1 cup almond four",
+    /^Unknown food 'almond four'\. Did you mean almond flour\?\nNo step seems to use this line\..*$/,
+  ],
   ["1 cup almnd flour", /Did you mean almond flour\?/],
   ["1 tbsp mint", /Did you mean fresh mint or dried mint\?/],
   ["2 Sorrento lemons", /If it is lemon, move the other words after a comma/],

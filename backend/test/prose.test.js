@@ -49,7 +49,7 @@ for (const [step, message] of [
   ["Bake at 350°F/120°C.", /'120°C' is metric/],
   ["Add 200 ml water.", /'200 ml' is metric/],
   ["Bake at 200 degrees, turning once.", /'200 degrees' has no scale/],
-  ["Bake each at 350.", /'350' has no scale/],
+  ["Keep each at 250.", /'250' has no scale/],
   ["Cut an inch and a half thick.", /cannot be converted/],
   ["Cut one and a half inches thick.", /cannot be converted/],
   ["Cut three-quarter-inch cubes.", /cannot be converted/],

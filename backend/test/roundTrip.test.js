@@ -28,7 +28,7 @@ test("the importer reads every real recipe back from its page", async (t) => {
       const page = readSavedPage(path.join(desk.outDir, address), []);
       const { prep, cook, wait = 0 } = timesOf(page).fields;
       const { serves } = servingsOf(page).fields;
-      const { courses } = coursesOf(page).fields;
+      const { courses } = coursesOf(page, tables.foods).fields;
       assert.deepEqual(
         [page.title, page.source.url, serves, courses, prep + cook + wait, page.steps],
         [

@@ -57,7 +57,7 @@
 
 - name: ghee
   id: ghee
-  spellings: [clarified butter]
+  spellings: [clarified butter, ghee butter]
   aisle: Eggs & Dairy
   classes: [dairy]
   families: [dairy]
@@ -78,6 +78,7 @@
 
 - name: olive oil spray
   id: olive-oil-spray
+  spellings: [extra-virgin olive oil spray]
   short: [oil, spray]
   aisle: Oils & Vinegars
   classes: none

@@ -31,8 +31,8 @@
 - name: whole chicken leg
   id: whole-chicken-leg
   plural: whole chicken legs
-  spellings: [chicken leg, chicken leg quarter]
-  otherNames: [chicken Maryland, chook]
+  spellings: [chicken leg, chicken leg quarter, chicken Maryland]
+  otherNames: [chook]
   short: [chicken, leg, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -237,7 +237,7 @@
 - name: duck leg
   id: duck-leg
   plural: duck legs
-  otherNames: [duck Maryland]
+  spellings: [duck Maryland]
   short: [duck, leg, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -975,8 +975,8 @@
 - name: pork sausage
   id: pork-sausage
   plural: pork sausages
-  sorts: [pork breakfast sausage, pork sausage meat, sausage meat, sausagemeat, bulk pork sausage]
-  otherNames: [breakfast sausage, sausage, banger, snag, ground sausage]
+  sorts: [pork breakfast sausage, pork sausage meat, sausage meat, sausagemeat, bulk pork sausage, breakfast sausage, breakfast pork sausage]
+  otherNames: [sausage, banger, snag, ground sausage]
   short: [sausage, meat]
   aisle: Meat & Seafood
   forms: [ground, cut]
@@ -1975,7 +1975,7 @@
 - name: lamb shoulder chop
   id: lamb-shoulder-chop
   plural: lamb shoulder chops
-  spellings: [shoulder lamb chop, lamb shoulder steak, lamb shoulder blade chop, lamb blade chop, shoulder-blade lamb chop]
+  spellings: [shoulder lamb chop, lamb shoulder steak, lamb shoulder blade chop, lamb blade chop, shoulder-blade lamb chop, lamb forequarter chop]
   short: [lamb, chop, meat]
   aisle: Meat & Seafood
   forms: [bone-in]
@@ -2132,7 +2132,7 @@
 
 - name: cooked turkey
   id: cooked-turkey
-  spellings: [leftover turkey, leftover roast turkey]
+  spellings: [leftover turkey, leftover roast turkey, leftover sliced turkey]
   short: [turkey, meat]
   aisle: Meat & Seafood
   forms: [precooked]
@@ -2365,7 +2365,7 @@
   plural: chicken sausages
   short: [sausage, meat]
   aisle: Meat & Seafood
-  forms: [ground, cut]
+  forms: [ground, cut, raw, precooked]
   classes: [nightshade, mustard, celery]
   families: [chicken]
   hides: [black pepper, celery, chili, garlic, mustard, onion, paprika, pork]

@@ -496,6 +496,20 @@
   buy: Fermented in brine, with no sugar, vinegar or chili
   buyVital: true
 
+- name: dill pickle brine
+  id: dill-pickle-brine
+  spellings: [pickle brine, pickle juice, dill pickle juice]
+  aisle: Canned & Jarred
+  forms: [pickled]
+  classes: [mustard]
+  families: [cucumber, dill]
+  hides: [garlic, mustard]
+  fodmap: high
+  cup: 240 g
+  liquid: true
+  buy: From pickles fermented in brine, with no sugar, vinegar or chili
+  buyVital: true
+
 - name: artichoke hearts
   id: artichoke-hearts
   plural: artichoke hearts
@@ -2528,6 +2542,20 @@
   each: 4 g
   staple: true
   buy: In brine or olive oil, with no stuffing or marinade
+  buyVital: true
+
+- name: olive brine
+  id: olive-brine
+  spellings: [olive juice]
+  aisle: Canned & Jarred
+  classes: none
+  families: [olive]
+  hides: [vinegar]
+  fodmap: 60 g
+  cup: 240 g
+  liquid: true
+  staple: true
+  buy: From a jar of plain olives
   buyVital: true
 
 - name: pimento-stuffed olive

@@ -203,8 +203,7 @@
 - name: cumin seeds
   id: cumin-seeds
   plural: cumin seeds
-  spellings: [white cumin seeds, cuminseed]
-  otherNames: [jeera]
+  spellings: [white cumin seeds, cuminseed, jeera]
   short: [cumin, seeds]
   aisle: Spices
   classes: none
@@ -634,6 +633,7 @@
 
 - name: pumpkin pie spice
   id: pumpkin-pie-spice
+  spellings: [pumpkin spice]
   aisle: Spices
   forms: [ground]
   classes: none
@@ -663,6 +663,20 @@
   forms: [ground]
   classes: [nightshade, mustard, celery]
   hides: [black pepper, celery, chili, garlic, mustard, onion, oregano, paprika, thyme]
+  fodmap: high
+  cup: 150 g
+  buy: No sugar, flour or starch
+  buyVital: true
+
+- name: steak seasoning
+  id: steak-seasoning
+  spellings: [steak spice]
+  sorts: [Montreal steak seasoning]
+  short: [seasoning]
+  aisle: Spices
+  forms: [ground]
+  classes: [nightshade, mustard, celery]
+  hides: [black pepper, celery, chili, coriander, dill, garlic, mustard, onion, paprika]
   fodmap: high
   cup: 150 g
   buy: No sugar, flour or starch

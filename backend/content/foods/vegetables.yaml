@@ -409,8 +409,9 @@
 - name: sweet potato
   id: sweet-potato
   plural: sweet potatoes
+  spellings: [kumara, orange sweet potato]
   sorts: [garnet yams, jewel yams, red-skinned sweet potatoes]
-  otherNames: [kumara, yam]
+  otherNames: [yam]
   short: [potato, fries]
   aisle: Produce
   classes: none
@@ -426,7 +427,7 @@
   id: russet-potato
   plural: russet potatoes
   spellings: [potato, baking potato, floury potato, Idaho potato, jacket potato, Idaho baking potato, starchy potato, mashing potato, Idaho russet potato, russet baking potato, white russet potato]
-  sorts: [Maris Piper potatoes, King Edward potatoes]
+  sorts: [Maris Piper potatoes, King Edward potatoes, Sebago potatoes]
   otherNames: [spud]
   short: [potato, russet]
   aisle: Produce
@@ -441,7 +442,7 @@
 - name: Yukon Gold potato
   id: yukon-gold-potato
   plural: Yukon Gold potatoes
-  spellings: [yellow potato, gold potato, yellow-fleshed potato, Yukon potato, yellow flesh potato]
+  spellings: [yellow potato, gold potato, yellow-fleshed potato, Yukon potato, yellow flesh potato, golden potato]
   sorts: [boiling potatoes, all-purpose potatoes, Yellow Finn potatoes]
   otherNames: [spud]
   short: [potato]
@@ -457,9 +458,9 @@
 - name: new potato
   id: new-potato
   plural: new potatoes
-  spellings: [baby potato, waxy new potato, baby white potato, petite potato]
+  spellings: [baby potato, waxy new potato, baby white potato, petite potato, chat potato]
   sorts: [Jersey Royal potatoes, salad potatoes, Anya potatoes, Charlotte potatoes, Jersey potatoes, Jersey Royals, Maris Peer potatoes]
-  otherNames: [chat potato, waxy potato, spud]
+  otherNames: [waxy potato, spud]
   short: [potato]
   aisle: Produce
   classes: [nightshade]
@@ -979,7 +980,7 @@
 - name: Thai chili
   id: thai-chili
   plural: Thai chilies
-  spellings: [Thai chile, bird's eye chili, bird chili]
+  spellings: [Thai chile, bird's eye chili, bird chili, birdseye chili]
   sorts: [Thai green chilies, Thai red chilies, green Thai chilies, red Thai chilies, bird's-eye red chilies]
   otherNames: [chilli, chile, bird's eye chilli, hot pepper]
   short: [chili, chile]
@@ -1102,8 +1103,7 @@
 
 - name: napa cabbage
   id: napa-cabbage
-  spellings: [Chinese cabbage, Chinese leaf]
-  otherNames: [wombok]
+  spellings: [Chinese cabbage, Chinese leaf, wombok]
   short: [cabbage]
   aisle: Produce
   classes: none
@@ -1118,8 +1118,7 @@
 
 - name: bok choy
   id: bok-choy
-  spellings: [pak choi, bok choi, pak choy]
-  otherNames: [buk choy]
+  spellings: [pak choi, bok choi, pak choy, buk choy]
   short: [greens]
   aisle: Produce
   classes: none
@@ -1135,7 +1134,7 @@
 - name: baby bok choy
   id: baby-bok-choy
   plural: baby bok choy
-  spellings: [baby pak choi, baby pak choy, baby bok choi]
+  spellings: [baby pak choi, baby pak choy, baby bok choi, baby buk choy]
   sorts: [Shanghai bok choy]
   otherNames: [buk choy]
   short: [bok choy, greens]
@@ -1194,9 +1193,8 @@
 
 - name: Swiss chard
   id: swiss-chard
-  spellings: [chard]
+  spellings: [chard, silverbeet, silver beet]
   sorts: [red chard, rainbow chard]
-  otherNames: [silverbeet]
   short: [greens]
   aisle: Produce
   classes: none
@@ -1387,8 +1385,7 @@
 - name: cremini mushroom
   id: cremini-mushroom
   plural: cremini mushrooms
-  spellings: [mushroom, crimini mushroom, chestnut mushroom, baby bella mushroom, brown mushroom, portabellini mushroom, button chestnut mushroom, brown chestnut mushroom, brown cap mushroom, baby portobello mushroom, portobellini mushroom, baby bella]
-  otherNames: [Swiss brown mushroom]
+  spellings: [mushroom, crimini mushroom, chestnut mushroom, baby bella mushroom, brown mushroom, portabellini mushroom, button chestnut mushroom, brown chestnut mushroom, brown cap mushroom, baby portobello mushroom, portobellini mushroom, baby bella, Swiss brown mushroom]
   short: [mushroom, cremini]
   aisle: Produce
   classes: none
@@ -1614,8 +1611,8 @@
 - name: fingerling potato
   id: fingerling-potato
   plural: fingerling potatoes
-  sorts: [Pink Fir Apple potatoes, Ratte potatoes]
-  otherNames: [kipfler potato, salad potato, spud]
+  sorts: [Pink Fir Apple potatoes, Ratte potatoes, kipfler potatoes]
+  otherNames: [salad potato, spud]
   short: [potato, fingerling]
   aisle: Produce
   classes: [nightshade]

@@ -3,7 +3,7 @@ author: small-forks
 description: Moist, a little dense and smelling of cinnamon, with no ~eggs or nuts~ to keep them out of a classroom. They are stirred together with a spoon, so children can do most of it.
 courses: [breakfast, snack]
 seasons: [autumn, winter]
-tags: eggless muffins, pumpkin spice, baking, cooking with kids, Halloween, fall, lunchbox, school snack, make ahead, kids, kid-friendly, children, toddlers, vegan, vegetarian
+tags: eggless muffins, like pumpkin spice, baking, cooking with kids, Halloween, fall, lunchbox, school snack, make ahead, kids, kid-friendly, children, toddlers, vegan, vegetarian
 prep: 18
 cook: 35
 wait: 45

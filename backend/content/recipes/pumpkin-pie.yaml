@@ -3,7 +3,7 @@ author: honeycomb-bakehouse
 description: A burnished maple filling, smooth as satin, in a short, crimped cassava crust. The pumpkin is cooked with its spices before it is baked. Take it out on the wobble, and it will set as it cools.
 courses: [dessert]
 seasons: [autumn, winter]
-tags: pumpkin tart, pumpkin spice, pastry, pie crust, baking, American, Thanksgiving, Halloween, Christmas, holiday, make ahead, autumn, fall, vegetarian
+tags: pumpkin tart, like pumpkin spice, pastry, pie crust, baking, American, Thanksgiving, Halloween, Christmas, holiday, make ahead, autumn, fall, vegetarian
 prep: 35
 cook: 80
 wait: 260

@@ -3,7 +3,7 @@ author: gentle-plate
 description: Bought ~sausage~ nearly always hides ~onion or garlic~. With these you know everything that went in, which is little more than pork, sage, fennel seeds and pepper.
 courses: [breakfast]
 seasons: [any]
-tags: breakfast sausage, sausage patties, homemade sausages, rissoles, brunch, meal prep, make ahead, cooked breakfast
+tags: like breakfast sausage, sausage patties, homemade sausages, rissoles, brunch, meal prep, make ahead, cooked breakfast
 prep: 12
 cook: 16
 serves: 4

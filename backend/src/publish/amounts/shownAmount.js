@@ -22,7 +22,8 @@ const US_STEPS = [
   ["tsp", 1 / 8, 0],
 ];
 
-const isLoose = ({ plural, aisle }) => !plural || ["Spices", "Nuts & Seeds"].includes(aisle);
+const isLoose = ({ plural, forms, aisle }) =>
+  (!plural && !forms.includes("cured")) || ["Spices", "Nuts & Seeds"].includes(aisle);
 
 /** A US cook spoons or pours what is liquid or slight, even where the author weighed it. */
 function fromMetric({ metric, food }) {

@@ -50,7 +50,7 @@ const SAUCES = [
 ];
 
 const FATS = wordList(
-  "shortening, cooking spray, nonstick spray, baking spray, buttery spread, butter substitute",
+  "shortening, cooking spray, nonstick spray, non-stick spray, baking spray, buttery spread, butter substitute",
 );
 
 const IMITATIONS = pairs(wordList("vegan, plant-based, dairy-free, non-dairy, nondairy"), [

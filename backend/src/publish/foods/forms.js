@@ -117,7 +117,8 @@ const STATES_NO_FORM = [
   ...wordList(`
     salted or unsalted, unsalted or salted, fresh or frozen, fresh or still frozen, frozen or fresh,
     frozen overnight, fresh cracked, whole-grain, in a dry, dried fruit, preserved in oil,
-    preserved in salt, from whole, wash and dry, soaked in vinegar, hard-shelled`),
+    preserved in salt, from whole, wash and dry, soaked in vinegar, hard-shelled,
+    juice-sweetened, fruit-sweetened`),
 ];
 
 export const FORM_NAMES = Object.keys(FORMS);

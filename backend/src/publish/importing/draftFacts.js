@@ -3,6 +3,7 @@ import { unique } from "@arrowroot/recipe-rules/collections";
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { createPhraseFinder } from "@arrowroot/recipe-rules/phrases";
 import { readPart } from "../lines/readPart.js";
+import { both, hasForm, isMeat, not } from "../lines/words/foodTests.js";
 import { hasHeat } from "./draftTimes.js";
 
 const YIELD = /^\D*?(\d{1,3})(?: ?(?:[-–]|to|or) ?(\d+))?(?![\d.,/]| ?[¼-¾])\s*(.*)/;
@@ -12,13 +13,14 @@ const BATCH =
 
 const COURSE_WORDS = {
   breakfast: "breakfast, brunch, pancake, waffle, omelet, omelette, frittata, granola",
-  main: "main, dinner, lunch, entree, supper",
-  side: "side, salad, slaw, coleslaw, bread",
-  soup: "soup, chowder, broth, stock, bisque",
+  main: "main, entree",
+  side: "side, slaw, coleslaw, bread",
+  soup: "soup, chowder, broth, stock, bisque, gazpacho",
   snack: "snack, appetizer, starter, bite, cracker",
   dessert: "dessert, cake, cookie, brownie, pudding, mousse, sorbet, ice cream, treat",
   drink: "drink, beverage, smoothie, cocktail, lemonade, tea, latte",
-  condiment: "condiment, sauce, dressing, vinaigrette, dip, salsa, pesto, seasoning, marinade, jam",
+  condiment:
+    "condiment, sauce, dressing, vinaigrette, dip, salsa, pesto, seasoning, marinade, jam, gravy",
 };
 const findCourses = createPhraseFinder(
   Object.entries(COURSE_WORDS).flatMap(([course, words]) =>
@@ -36,21 +38,35 @@ export function servingsOf({ yields }) {
   return { fields: { serves }, assumed: isGuess && `'${text}' is ${serves} servings` };
 }
 
-export function coursesOf({ categories, title }) {
+// Sites file a side under dinner too, and a salad may be either.
+const MEAL = /\b(dinner|lunch|supper)/i;
+
+const isMainMeat = both(isMeat, not(hasForm("cured")));
+
+const foodsOf = ({ ingredients }, foods) =>
+  ingredients.flatMap((line) => readPart(line, foods).food ?? []);
+
+export function coursesOf(page, foods) {
+  const { categories, title } = page;
   const stated = categories.flatMap(findCourses).map(({ value }) => value);
+  const isMeal = MEAL.test(categories.join()) && !stated.includes("side");
+  const hasMeat = [
+    ...foodsOf(page, foods),
+    ...foods.findIn(title).flatMap((each) => each.foods),
+  ].some(isMainMeat);
   // "Salmon with Dill Sauce" is no sauce.
-  const course = findCourses(title.split(/ (?:with|in|and) /i)[0]).at(-1)?.value ?? "main";
+  const course =
+    findCourses(title.split(/ (?:with|in|and) /i)[0]).at(-1)?.value ?? (hasMeat ? "main" : "side");
   // Sites file a soup under dinner, and a smoothie under breakfast.
   const shown = ["soup", "drink"].filter((each) => each === course);
-  if (stated.length > 0) return { fields: { courses: unique([...stated, ...shown]) } };
+  if (isMeal || stated.length > 0)
+    return { fields: { courses: unique([...(isMeal ? ["main"] : []), ...stated, ...shown]) } };
   return { fields: { courses: [course] }, assumed: `it is a ${course}` };
 }
 
 /** With no heat, eggs and fresh fish are eaten raw. */
 export function cautionsOf(page, foods) {
-  const listed = hasHeat(page)
-    ? []
-    : page.ingredients.flatMap((line) => readPart(line, foods).food ?? []);
+  const listed = hasHeat(page) ? [] : foodsOf(page, foods);
   const isRaw = ({ aisle, forms }) => aisle === "Eggs & Dairy" || forms.includes("fresh");
   return ["egg", "fish"]
     .filter((kind) => listed.some((food) => food.classes.includes(kind) && isRaw(food)))

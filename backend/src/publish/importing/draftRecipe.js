@@ -1,4 +1,5 @@
 // Turns a PageRecipe into the text of a recipe file.
+import { pick } from "@arrowroot/recipe-rules/collections";
 import { Document, isSeq } from "yaml";
 import { readRecipe } from "../recipe/readRecipe.js";
 import { cautionsOf, coursesOf, servingsOf } from "./draftFacts.js";
@@ -6,6 +7,7 @@ import { draftLines, remarksOnLines } from "./draftLines.js";
 import { sizesThatScale } from "./draftSizes.js";
 import { timesOf } from "./draftTimes.js";
 import { mendingsFor } from "./mendings.js";
+import { remarksOnSteps } from "./pageSteps.js";
 import { sentencesOf } from "./pageText.js";
 
 const MOST_SENTENCES = 2;
@@ -15,6 +17,9 @@ const SHORT_LISTS = ["courses", "seasons", "tags", "sizes", "cautions", "makes"]
 // Flags are worked out from the ingredients, and never taken on a page's word.
 const CLAIM =
   /free\b|\b(no|without|low|paleo|keto|aip|fodmap|vegan|vegetarian|healthy|best|recipes?)\b|[:\d]/i;
+
+const UNFIT_SENTENCE = /\b(free|post|above|below|video|click)\b|^notes?:/i;
+const CANNOT_OPEN = /^(plus|and|but|also|or|so)\b|^\S+( \S+)?$/i;
 
 /** A field that is null is left blank, for the editor. */
 function asYaml(fields) {
@@ -38,14 +43,16 @@ function descriptionAndTags(page, recipe, tables) {
   const usual = count({});
   const soundOnes = (texts, name) =>
     texts.slice(0, MOST_TRIED).filter((text) => count({ [name]: text }) === usual);
-  const sentences = sentencesOf(page.description).filter(
-    (each) => !/\bfree\b|^notes?:/i.test(each),
-  );
+  const sentences = sentencesOf(page.description).filter((each) => !UNFIT_SENTENCE.test(each));
   const keywords = new Set(
     page.keywords.map((each) => each.toLowerCase()).filter((each) => !CLAIM.test(each)),
   );
+  const sound = soundOnes(sentences, "description");
+  const first = sound.findIndex(
+    (each) => page.description.startsWith(each) || !CANNOT_OPEN.test(each),
+  );
   return {
-    description: soundOnes(sentences, "description").slice(0, MOST_SENTENCES).join(" "),
+    description: first < 0 ? "" : sound.slice(first, first + MOST_SENTENCES).join(" "),
     tags: unlessEmpty(soundOnes([...keywords], "tags")),
   };
 }
@@ -73,17 +80,21 @@ function mended(first, tables) {
 export function draftRecipe(page, author, tables) {
   const title = page.title || null;
   const ingredients = draftLines(page.ingredients, tables.foods);
-  const [courses, times, servings] = [coursesOf(page), timesOf(page), servingsOf(page)];
+  const [courses, times, servings] = [
+    coursesOf(page, tables.foods),
+    timesOf(page),
+    servingsOf(page),
+  ];
   const { serves = null } = servings.fields;
-  const { description, tags } = descriptionAndTags(page, { title, ingredients }, tables);
+
   const asOnPage = {
     title,
     author: author.id,
     source: page.source,
-    description: description || `A recipe by ${author.name}.`,
+    description: `A recipe by ${author.name}.`,
     ...courses.fields,
     seasons: ["any"],
-    tags,
+    tags: undefined,
     ...{ prep: null, cook: null, ...times.fields },
     serves,
     sizes: serves && sizesThatScale(ingredients, serves, tables.foods),
@@ -96,17 +107,23 @@ export function draftRecipe(page, author, tables) {
   };
 
   const { fields, remarks } = mended(asOnPage, tables);
+  const { description, tags } = descriptionAndTags(
+    page,
+    pick(fields, ["title", "makes", "ingredients"]),
+    tables,
+  );
   const assumed = [
     ...[courses, times, servings].flatMap((facts) => facts.assumed || []),
     "it suits any season, and is neither freezable nor portable",
   ];
   return {
-    text: asYaml(fields),
+    text: asYaml({ ...fields, ...(description && { description }), tags }),
     remarks: [
       ...assumed.map((fact) => `Assumed that ${fact}.`),
       ...remarksOnDescription(description, page),
       ...remarksOnLines(ingredients, page.ingredients),
       ...remarks,
+      ...remarksOnSteps(fields.steps ?? []),
     ],
   };
 }

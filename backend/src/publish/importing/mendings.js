@@ -3,19 +3,19 @@
 import { NUMBER, NUMBER_WORD } from "@arrowroot/recipe-rules/numbers";
 import { readPart } from "../lines/readPart.js";
 import { AUTHOR_USES } from "../lines/words/clauseKinds.js";
-import { classesOf } from "../prose/foodWords.js";
-import { createListedFinder } from "../prose/listedFoods.js";
 import { pattern } from "../text/pattern.js";
+import { madeDishes } from "./madeDishes.js";
+import { stepSubstitutes } from "./stepSubstitutes.js";
 
 /** What a recipe is whole without, by field. The text before a match's `idea` stays. */
 const IDEAS = {
   steps: [
-    /(?<!\bor,? )\b(?:serve|enjoy)(?: (?:it|them|hot|warm|cold|immediately|the \p{L}+))*(?<idea>,? (?:with|over|on|in|alongside|as) [^.!;]*)/giu,
+    /(?<=^|[.!:,;] |\b(?:and|then) )(?<!\bor, )(?:serve|enjoy)(?: (?:it|them|hot|warm|cold|immediately|the \p{L}+))*(?<idea>,? (?:with|over|on|in|alongside|as) (?:[^.!;()]|\([^()]*\))*)(?=[.!;]|$)/giu,
     /(?<=^|[.!] )(?<idea>(?:serves|or,? serve|makes|delicious|great|(?:it )?(?:goes|pairs)) [^.!]*[.!]?)/gi,
   ],
   ingredients: [
     /(?<idea>\([-, ]*(?:or|sub|substitute|can (?:also )?(?:sub|use)|(?:you|vegetarians) (?:can|may)|alternatively)\b[^()]*\))/gi,
-    /(?<idea>, or (?!to taste|as )[^()]*$)/gi,
+    /(?<idea>, or (?!to taste|as )[^()]*)(?=\)*$)/gi,
     /(?<idea>\([-, ]*(?:I|we|such as|like)\b[^()]*\)|, such as [^()]*$)/gi,
   ],
 };
@@ -38,24 +38,21 @@ function canLeaveOut({ groups: { idea }, input }, foods) {
   return STANDS_ALONE.test(idea) || (food && !usedAnother);
 }
 
-/** "With the squash and some rice" would take the recipe's own squash along. */
-function createStepIdeaTest({ ingredients }, foods) {
-  const findListed = createListedFinder(
-    ingredients.map((line) => readPart(line, foods)).filter(({ food }) => food),
-  );
-  return ({ groups: { idea } }) =>
-    !findListed(idea).some(({ start }) => /\bthe (\w+ )?$/i.test(idea.slice(0, start)));
-}
+// "With the pan juices and some rice" would take part of the recipe along.
+const POINTS_BACK = /\bthe (?!side|top\b|table|post|blog|notes?)/i;
+
+// In "(or chives, for garnish)", the last words are said of both.
+const OF_THE_LINE = /(?:, (?:optional|divided|for (?:garnish|serving)))+(?=\)?$)/i;
 
 const without = ({ 0: whole, groups: { idea } }, text) =>
   text
-    .replace(whole, () => whole.slice(0, -idea.length))
+    .replace(whole, () => whole.slice(0, -idea.length) + (idea.match(OF_THE_LINE)?.[0] ?? ""))
     .replace(/\(\)| (?= )/g, "")
     .trim();
 
 function omissions(fields, foods) {
   const mayGo = {
-    steps: createStepIdeaTest(fields, foods),
+    steps: ({ groups: { idea } }) => !POINTS_BACK.test(idea),
     ingredients: (match) => canLeaveOut(match, foods),
   };
   return Object.entries(IDEAS).flatMap(([name, patterns]) =>
@@ -81,23 +78,30 @@ const additions = ({ steps }) =>
     change: ({ ingredients }) => ({ ingredients: [...ingredients, line] }),
   }));
 
-/** A salsa in the title, where the ingredients already have all that any salsa could hide. */
-function madeDishes({ title, ingredients }, foods) {
-  const classes = ingredients
-    .flatMap((line) => readPart(line, foods).food ?? [])
-    .flatMap(classesOf);
-  return foods
-    .findIn(title ?? "")
-    .filter((food) => food.isMade && !food.kind && !food.hides)
-    .filter((food) => food.classes.every((each) => classes.includes(each)))
-    .map(({ words }) => ({
-      said: `Assumed that it makes its own ${words.toLowerCase()}.`,
-      change: ({ makes = [] }) => ({ makes: [...makes, words.toLowerCase()] }),
-    }));
-}
+const making = (dish) => ({
+  said: `Assumed that it makes its own ${dish}.`,
+  change: ({ makes = [] }) => ({ makes: [...makes, dish] }),
+});
+
+const rewording = (words, kept) => ({
+  said: `Wrote '${kept}' for '${words}'.`,
+  change: ({ steps }) => ({ steps: steps.map((step) => step.replaceAll(words, kept)) }),
+});
+
+const PLATES = pattern(
+  String.raw`(?<=\b(?:among|between) )(?:\d+|${NUMBER_WORD}) (?:\w+ )?(?:bowls|plates|glasses)\b`,
+  "gi",
+);
+
+const uncountedPlates = ({ steps }) =>
+  (steps?.join(" ").match(PLATES) ?? []).map((words) =>
+    rewording(words, words.replace(/^\S+ /, "")),
+  );
 
 export const mendingsFor = (fields, foods) => [
-  ...madeDishes(fields, foods),
-  ...additions(fields),
+  ...madeDishes(fields, foods).map(making),
   ...omissions(fields, foods),
+  ...stepSubstitutes(fields, foods).map(({ words, kept }) => rewording(words, kept)),
+  ...uncountedPlates(fields),
+  ...additions(fields),
 ];

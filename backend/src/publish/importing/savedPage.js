@@ -4,6 +4,7 @@ import * as v from "valibot";
 import { atLeast, linesOf, shortText } from "../files/fields.js";
 import { readSource } from "../files/sourceFiles.js";
 import { withPageHeadings } from "./pageHeadings.js";
+import { asSteps } from "./pageSteps.js";
 import { paragraphsOf, textOf } from "./pageText.js";
 
 /**
@@ -23,7 +24,6 @@ const MAX_PAGE_MB = 10;
 const MAX_RECIPE_CHARACTERS = 50_000;
 const MAX_LINE_CHARACTERS = 500;
 
-const STEP_NUMBER = /^(?:step \d+[.:)]?|\d+[.)])(?: |$)/i;
 const TITLE_EXTRAS = /(?: recipe)?(?: \| .*|$)| \([^()]*(free|paleo|keto|whole ?30)[^()]*\)/gi;
 
 const NO_RECIPE =
@@ -86,16 +86,12 @@ const textsIn = (value) =>
 /** Sections may be other ways to the same end ("To grill", "To fry"), so each keeps its name. */
 function stepsIn(instructions) {
   const parts = listOf(instructions);
-  return parts.flatMap((part) => {
-    const heading =
-      parts.length > 1 && part.itemListElement && textOf(part.name).replace(/[ :.]+$/, "");
-    return textsIn(part)
-      .map((step, index) => {
-        const text = step.replace(STEP_NUMBER, "");
-        return heading && index === 0 ? `${heading}: ${text}` : text;
-      })
-      .filter(Boolean);
-  });
+  return asSteps(
+    parts.flatMap((part) => {
+      const heading = parts.length > 1 && part.itemListElement && textOf(part.name);
+      return [...(heading ? [heading.replace(/[ :.]*$/, ":")] : []), ...textsIn(part)];
+    }),
+  );
 }
 
 const phrasesIn = (...values) =>

@@ -1,6 +1,7 @@
 // A line's note: the words around its food's name, and then its clauses.
 import { unique } from "@arrowroot/recipe-rules/collections";
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
+import { nameKey } from "../foods/nameKeys.js";
 import { forEachPiece } from "./amount/pieceNotes.js";
 import { splitName } from "./food/splitName.js";
 import { isHerb, isMeat, isProduce, isSpice } from "./words/foodTests.js";
@@ -10,7 +11,7 @@ const SHAPES = wordList(
   `slice, sprig, stick, strip, piece, chunk, cube, wedge, half, floret, ring, round, segment, steak,
   coin, disc, baton, sliver, shaving, shred, section, lardon`,
 );
-const GOES_WITHOUT_SAYING = /^(lea(f|ves)|piece|chunk|cube|meat)$/;
+const GOES_WITHOUT_SAYING = /^(lea(f|ves)|piece|chunk|cube|meat|bunch)$/;
 
 const IS_TO_TASTE = /salt$|^(black|white) pepper$/;
 const COUNTS = wordList("a, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve");
@@ -60,8 +61,15 @@ function wordsNote({ words, uses, note }, { count, unitWord, food }) {
   );
 }
 
+/** "Coriander (cilantro)" */
+const isOwnName = (clause, food) => nameKey(clause) === nameKey(food.name);
+
 const onlyDescribes = (clause) =>
   takeWords(clause, ({ word, kind }) => kind !== "trace" && word !== "optional").rest === "";
+
+/** "A pinch" says nothing before "a pinch to taste". */
+const withoutRepeats = (parts) =>
+  unique(parts).filter((part, index, all) => !all[index + 1]?.startsWith(`${part} to `));
 
 /** Gives the `note`, and `needsNote` if the line says neither how much it takes nor what for. */
 export function lineNote({ food, fullName, naming, clauses }, { count, amount, restatements }) {
@@ -79,11 +87,11 @@ export function lineNote({ food, fullName, naming, clauses }, { count, amount, r
   const parts = [
     sortNote,
     ...wordsNote({ ...naming, uses }, { count, unitWord: amount.unitWord, food }),
-    ...clauses.map(atEverySize),
+    ...clauses.filter((clause) => !isOwnName(clause, food)).map(atEverySize),
     isToTaste && "to taste",
   ];
   return {
-    note: unique(parts.filter(Boolean)).join(", ") || null,
+    note: withoutRepeats(parts.filter(Boolean)).join(", ") || null,
     needsNote: isBare && !isToTaste,
   };
 }

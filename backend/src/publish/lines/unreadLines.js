@@ -15,5 +15,8 @@ export function createUnreadTest(unread, foods) {
   const isKindOf = (food, each) =>
     each.classes.includes(phraseKey(food.words)) ||
     each.foods.some((one) => food.foods?.includes(one));
-  return (food) => isOnLine(food.words) || likely.some((each) => isKindOf(food, each));
+  // No answer can list Parmesan, but "the flour" may turn out to be almond flour.
+  const canBeListed = ({ kind, foods: namesakes }) => !kind || namesakes.length > 0;
+  return (food) =>
+    canBeListed(food) && (isOnLine(food.words) || likely.some((each) => isKindOf(food, each)));
 }

@@ -22,12 +22,14 @@ const PRONOUN = String.raw`one (?:to|or|by) ${NUMBER}|(?<=\b(?:each|every|this|t
 const FIGURE = String.raw`(?:${BELOW_ZERO}|${NUMBER}|\b(?!${PRONOUN})${NUMBER_WORD}\b)`;
 const FIGURES = new RegExp(FIGURE, "gi");
 const BY = String.raw`(?: ?[x×] ?|-? by |-by-)`;
-const SERIES = `(?<=between )${FIGURE} and ${FIGURE}|${FIGURE}(?:${INCH_MARK}?(?:${BY}|°?${RANGE_JOINER})${FIGURE}){0,2}`;
+const FIRST_SCALE = String.raw`°? ?F(?= ?[-–] ?\d+ ?°? ?F)`;
+const SERIES = `(?<=between )${FIGURE} and ${FIGURE}|${FIGURE}(?:${INCH_MARK}?(?:${BY}|(?:°|${FIRST_SCALE})?${RANGE_JOINER})${FIGURE}){0,2}`;
 const UNIT = Object.entries(KINDS).map(([kind, { spelling }]) => `(?<${kind}>${spelling})`);
 const MEASURE = new RegExp(
   String.raw`(?<!\d/?)(?<series>${SERIES})(?<gap>[-‑– ]?)(?:${UNIT.join("|")})`,
   "giu",
 );
+const INNER_UNITS = new RegExp(String.raw`${INCH_MARK}|°? ?F(?= ?[-–])| (?=-\S)`, "g");
 const EQUAL_ENDS = new RegExp(String.raw`^([\d.]+)°?${RANGE_JOINER}\1$`);
 const MAY_HOLD_MEASURE = /[\d¼-¾⅐-⅞]|inch|ounce|pound|quart|gallon|pint|cup/i;
 
@@ -65,7 +67,7 @@ function asFraction(figure) {
 
 function readFigures(match, text) {
   const { series: typed, gap, ...units } = match.groups;
-  const series = typed.replace(new RegExp(INCH_MARK, "g"), "");
+  const series = typed.replace(INNER_UNITS, "");
   const span = spanOf(match);
   const [before, after] = [text.slice(0, span.start), text.slice(span.end)];
   const values = series.match(FIGURES).map(numberValue);
@@ -85,12 +87,15 @@ function readFigures(match, text) {
 }
 
 /** Takes in the words around the figures that change with them: "an 18 cm", "5 mm thick". */
-function inItsSentence({ kind, start, end, us, metric, isOven, hasOwnMetric }, text) {
+function inItsSentence(
+  { kind, start, end, us, metric, isOven, hasOwnMetric, fan = fanWording(metric) },
+  text,
+) {
   const [article = ""] = text.slice(0, start).match(/\ban? $/i) ?? [];
   const [shape = ""] = (/ [cm]m$/.test(metric) && text.slice(end).match(/^-(?!by-)\p{L}+/u)) || [];
   const withArticle = (figures) =>
     article.replace(/n? /i, /^(8|1[18](?!\d))/.test(figures) ? "n " : " ") + figures;
-  const setting = isOven ? `${metric} (${fanWording(metric)})` : metric;
+  const setting = isOven ? `${metric} (${fan})` : metric;
   const span = { start: start - article.length, end: end + shape.length };
   return {
     ...span,
@@ -99,7 +104,7 @@ function inItsSentence({ kind, start, end, us, metric, isOven, hasOwnMetric }, t
     words: text.slice(span.start, span.end),
     us: (hasOwnMetric ? withArticle(us) : article + us) + shape,
     metric: withArticle(setting) + shape.replace("-", " "),
-    both: `${article}${us}${shape} (${isOven ? `${metric}, ${fanWording(metric)}` : metric})`,
+    both: `${article}${us}${shape} (${isOven ? `${metric}, ${fan}` : metric})`,
     ...(isOven && { oven: { textUS: us, textMetric: setting } }),
   };
 }

@@ -2,7 +2,7 @@
 import { fractionText } from "@arrowroot/recipe-rules/amountText";
 import { numberValue, roundTo } from "@arrowroot/recipe-rules/numbers";
 import { spanOf } from "../text/spans.js";
-import { exactFahrenheit, isOvenSetting } from "./temperatures.js";
+import { exactFahrenheit, isOvenSetting, withoutFan } from "./temperatures.js";
 
 // Further from our own figure than this, one of the author's two is a slip.
 const LEEWAY = { temperature: 0.08, size: 0.3, amount: 0.1 };
@@ -13,10 +13,13 @@ const FIGURE = /(?:\d*[¼-¾]|\d+(?:\.\d+)?)/g;
 const SERIES = String.raw`(?<![\d.,−–-])(?<series>${FIGURE.source}(?:(?:°? ?[x×–-] ?| to | by )${FIGURE.source}){0,2})`;
 const CELSIUS = String.raw`(?:[°º˚]|degrees) ?C(?:elsius)?\b|℃|(?<=\d\d ?)C\b`;
 const OTHER_DIALS = String.raw`(?:(?: ?[/,] ?| or )(?:\d+ ?°?C? fan(?:[- ]forced)?|fan \d+ ?°?C?|gas(?: mark)? \d))*`;
+const FAN = String.raw`fan(?:[- ]forced)?\b`;
+const OWN_FAN = new RegExp(String.raw`^ ?\((?:(\d+) ?[°º˚]?C ${FAN}|fan (\d+) ?[°º˚]?C)\)`, "i");
+const IS_FAN = new RegExp(`^ ${FAN}(?![ -]?(?:oven|assisted|/))`, "i");
 const UNIT = String.raw`[- ]?(?<unit>${CELSIUS}|(?:[cm]m|ml|k?g|L|lit(?:er|re)s?)\b)${OTHER_DIALS}`;
 const METRIC = SERIES + UNIT;
 
-const AFTER = [String.raw`^ ?\((?:about )?${METRIC}\)`, `^(?: ?/ ?| or )${METRIC}`].map(
+const AFTER = [String.raw`^ ?\((?:about |or )?${METRIC}\)`, `^(?: ?/ ?| or )${METRIC}`].map(
   (source) => new RegExp(source, "i"),
 );
 const BEFORE = new RegExp(String.raw`${METRIC}(?: ?/ ?| or |(?<opens> ?\())$`, "i");
@@ -28,6 +31,19 @@ const suffixOf = (unit) =>
 const wordingOf = ({ series, unit }) =>
   series.replace(FIGURE, numberValue).replace(/ ?[x×] ?| by /g, " x ") + suffixOf(unit);
 
+/** An oven's setting, grown to take in the author's "(180°C fan)". */
+function withOwnFan(measure, text) {
+  const [words, ...figures] = text.slice(measure.end).match(OWN_FAN) ?? [];
+  return words
+    ? {
+        ...measure,
+        end: measure.end + words.length,
+        isOven: true,
+        fan: `${figures.join("")}°C fan`,
+      }
+    : measure;
+}
+
 /** A US measure, grown to take in the metric figure beside it if the two agree. */
 export function withOwnMetric(measure, text) {
   const [before, after] = [text.slice(0, measure.start), text.slice(measure.end)];
@@ -36,6 +52,7 @@ export function withOwnMetric(measure, text) {
   if (!match || (match.groups.opens && !after.startsWith(")"))) return measure;
 
   const metric = wordingOf(match.groups);
+  if (metric.endsWith("°C") !== (measure.kind === "temperature")) return measure;
   const [theirs, ours] = [metric, measure.metric].map(
     (each) => parseFloat(each) * (/cm$/.test(each) ? 10 : /(kg|L)$/.test(each) ? 1000 : 1),
   );
@@ -44,11 +61,12 @@ export function withOwnMetric(measure, text) {
   const span = following
     ? { end: measure.end + match[0].length }
     : { start: match.index, end: measure.end + (match.groups.opens ? 1 : 0) };
-  return { ...measure, ...span, metric, hasOwnMetric: true };
+  return withOwnFan({ ...measure, ...span, metric, hasOwnMetric: true }, text);
 }
 
-function inFahrenheit({ series }, before, after) {
-  const isOven = isOvenSetting(exactFahrenheit(parseFloat(series)), before, after);
+function inFahrenheit({ metric, fan }, before, after) {
+  const series = metric.replace("°C", "");
+  const isOven = Boolean(fan) || isOvenSetting(exactFahrenheit(parseFloat(series)), before, after);
   const round = isOven ? (degrees) => roundTo(degrees, 25) : Math.ceil;
   const figures = series.replace(FIGURE, (figure) => round(exactFahrenheit(numberValue(figure))));
   return { kind: "temperature", us: `${figures}°F`, isOven };
@@ -65,13 +83,26 @@ function inInches({ series, unit }, after) {
   return { kind: "size", us: figures + (standsAlone ? word : "-inch") };
 }
 
+/** "200°C fan-forced" is a hotter setting in any other oven. */
+function fromFanSetting(measure, text) {
+  const [words] = (/^\d+°C$/.test(measure.metric) && text.slice(measure.end).match(IS_FAN)) || [];
+  return words
+    ? {
+        ...measure,
+        end: measure.end + words.length,
+        metric: withoutFan(measure.metric),
+        fan: `${measure.metric} fan`,
+      }
+    : measure;
+}
+
 /** Temperatures and lengths in metric only. One beside another figure is left to be refused. */
 export const findLoneMetric = (text) =>
   [...text.matchAll(ALONE)].flatMap((match) => {
-    const span = { ...spanOf(match), metric: wordingOf(match.groups), hasOwnMetric: true };
+    const typed = { ...spanOf(match), metric: wordingOf(match.groups), hasOwnMetric: true };
+    const span = fromFanSetting(withOwnFan(typed, text), text);
     const [before, after] = [text.slice(0, span.start), text.slice(span.end)];
     if (/([/(] ?|\bfan )$/i.test(before) || /^ ?([/(] ?[\d¼-¾]|\(?fan\b)/i.test(after)) return [];
-    if (span.metric.endsWith("°C"))
-      return { ...span, ...inFahrenheit(match.groups, before, after) };
+    if (span.metric.endsWith("°C")) return { ...span, ...inFahrenheit(span, before, after) };
     return /[cm]m$/i.test(span.metric) ? { ...span, ...inInches(match.groups, after) } : [];
   });

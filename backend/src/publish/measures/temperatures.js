@@ -14,7 +14,8 @@ const USES_OVEN = new RegExp(
   `${OVEN}|\\b(p?reheat|bak(e|ing)|roast(ing)?|braise|(minutes|hours?) at)\\b`,
   "i",
 );
-const NAMES_FAN = /\b(convection|fan[- ](oven|forced|assisted))\b/i;
+const NAMES_FAN = /\b(convection|fan[- ](oven|forced|assisted))\b|\(fan\)/i;
+const HEATS_NO_OVEN = /heat (\S+ ){0,3}(grill|barbecue|griddle|smoker|fryer)\b(?!.*\boven\b)/i;
 const CLAUSE_BREAK = /[,;] |\b(?:and|then|while) /i;
 const MEASURES_SOMETHING_ELSE =
   /\b(until|reads?|reach(es)?|registers?|thermometer|boil|fry(er)?|grill|griddle|smoker)\b|\b(oil|fat|lard|tallow|ghee|shortening|syrup)\b.* to( about)? $/i;
@@ -26,6 +27,7 @@ export function isOvenSetting(fahrenheit, before, after) {
   const clause = opening.split(CLAUSE_BREAK).at(-1);
   if (NAMES_FAN.test(sentence)) return false;
   if (/^ oven\b/i.test(after)) return true;
+  if (HEATS_NO_OVEN.test(opening)) return false;
   if (MEASURES_SOMETHING_ELSE.test(clause) || /^ (inside|in the center)/.test(after)) return false;
   if (SETS_OVEN.test(clause) && !WARMS_FOOD_IN_OVEN.test(clause)) return true;
   return fahrenheit >= LOWEST_SETTING_F && USES_OVEN.test(sentence);
@@ -37,7 +39,9 @@ export const dialCelsius = (fahrenheit) => roundTo(exactCelsius(fahrenheit), 10)
 
 /** "180°C" as a fan oven is set: "160°C fan". */
 export const fanWording = (setting) =>
-  `${setting.replace(/\d+/g, (degrees) => degrees - FAN_IS_LOWER_BY)} fan`;
+  `${setting.replace(/\d+/g, (degrees) => roundTo(degrees - FAN_IS_LOWER_BY, 5))} fan`;
+
+export const withoutFan = (setting) => `${parseInt(setting) + FAN_IS_LOWER_BY}°C`;
 
 export const exactFahrenheit = (degrees) => (degrees * 9) / 5 + 32;
 

@@ -69,12 +69,18 @@ function addedFoodProblems(text, reader) {
 
 const OFFERS_ANOTHER = /\b(or|sub\w*|swap|instead|can (also )?use|works?)\b/i;
 
+const MARKED_SUBSTITUTE = /(?<=(?:^|, )(?:or|sub\w*|swap|(?:you )?can)\b[^,~]*)~[^~]+~/gi;
+
 const messageInNote = (text) => (stray) =>
   (OFFERS_ANOTHER.test(text) && !stray.meant ? substituteMessage : strayMessage)(stray);
 
 /** A note may also give examples of its food: "white fish, such as cod". */
 export const noteProblems = (text, reader) => [
-  ...foodProblems(text, watchedStrays(text, reader, isOfListedKind), messageInNote(text)),
+  ...foodProblems(
+    text,
+    watchedStrays(text.replace(MARKED_SUBSTITUTE, withoutMarks), reader, isOfListedKind),
+    messageInNote(text),
+  ),
   ...addedFoodProblems(text, reader),
   ...numberProblems(withoutMarks(text), reader),
 ];

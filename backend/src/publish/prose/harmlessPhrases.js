@@ -15,32 +15,38 @@ const TOOLS = [
     ~pastry~ bag, ~pizza~ stone, ~tortilla~ press, ~waffle~ iron, ~fish~ spatula, ~nut milk~ bag,
     ~apple~ corer, ~melon~ baller, ~pepper~ mill, ~candy~ thermometer, plastic ~wrap~,
     kitchen ~roll~, ~rice~ cooker,
-    ~jelly roll~ pan, ~coffee~ cup, ~coffee~ filter, ~coffee~ grinder`),
+    ~jelly roll~ pan, ~coffee~ cup, ~coffee~ filter, ~coffee~ grinder, ~grapefruit~ spoon,
+    ~sandwich~ bag, ~popsicle~ mold`),
 ];
 
 const FATS = wordList("butter, ghee, fat, lard, coconut oil, refined coconut oil, palm shortening");
 
 const VERBS = [
   ...pairs(marked("roll, squash, toast, wrap"), wordList("the, them, it, each, until")),
-  ...pairs(["~roll~"], wordList("a, 0, out, up, in, into, between")),
+  ...pairs(["~roll~"], wordList("a, 0, out, up, in, into, between, cut")),
   ...pairs(["~cream~ the"], FATS),
   "~toast~, stirring",
-  ...pairs(["~wrap~"], wordList("in, tightly, well")),
+  ...pairs(["~wrap~"], wordList("in, up, tightly, well, and seal")),
   ...wordList(`
     to ~roll~, to ~wrap~, ~toast~ for 0, ~toast~ for about, ~toast~ in a dry, ~fish~ out the,
+    ~fish~ out and, to ~rice~ the, label and ~date~,
     ~sweetened~ with, ~sweetened~ only with, ~sweetened~ by, ~sandwich~ between two sheets`),
 ];
 
 const DESCRIPTIONS = [
   ...pairs(wordList("across the, against the, along the"), ["~grain~"]),
-  ...pairs(marked("pea, walnut"), wordList("size, sized")),
-  ...pairs(wordList("honey, maple, date, fruit"), ["~sweetened~"]),
+  ...pairs(marked("pea, walnut, rice, nugget"), wordList("size, sized")),
+  ...pairs(wordList("honey, maple, date, fruit, juice"), ["~sweetened~"]),
   ...wordList("size of ~peas~, size of a ~pea~, size of a ~walnut~, the ~grain~ runs"),
   ...pairs(marked("roes"), wordList("removed, discarded")),
-  "~wafer~ thin",
+  ...wordList("~wafer~ thin, ~jelly roll~ style, bright ~orange~, deep ~orange~, ~orange~ color"),
+  ...pairs(
+    wordList("size of, texture of, consistency of"),
+    marked("rice, grains of rice, couscous"),
+  ),
   ...wordList("no ~sugar~ added, no added ~sugar~"),
   ...pairs(["not ~pie~", "not pumpkin ~pie~"], ["filling", "mix"]),
-  ...pairs(["~sushi~"], wordList("grade, quality")),
+  ...pairs(marked("sushi, sashimi"), wordList("grade, quality")),
   ...pairs(wordList("fine, coarse"), ["~grain~ salt", "~grain~ sea salt"]),
   ...pairs(wordList("cut into, cut into thick, cut into thin"), marked("chips, fries")),
 ];
@@ -58,11 +64,17 @@ const FREE_OF = /^[-‐‑]free\b(?![ -]range)/i;
 const DIET_FOOD = /^(sugar|dairy|gluten|grain|soy)$/i;
 const OPEN_FREE = /^ free\b(?![ -](of|from|range|with)\b)/i;
 
+// "Toast almonds until brown" gives an order, but "Toast goes well with it" names a food.
+const AN_ORDER =
+  /(?<=^|[.!] )(?:Toast|Wrap) (?!(?:is|goes|makes|works|can|would|and|or|points|with)\b)[a-z]+[^.]* (?:around|in|until|with) /g;
+
 /** Gives a test for the mentions in this text: is it in a harmless phrase, or before "-free"? */
 export function harmlessIn(text) {
   // In the list, 0 stands for any number.
   const phrases = findPhrases(text.replace(/\d+/g, (figures) => "0".padEnd(figures.length)));
+  const orders = [...text.matchAll(AN_ORDER)].map(({ index }) => index);
   return ({ words, start, end }) =>
+    orders.includes(start) ||
     FREE_OF.test(text.slice(end)) ||
     (DIET_FOOD.test(words) && OPEN_FREE.test(text.slice(end))) ||
     phrases.some(

@@ -1,15 +1,20 @@
 // Which lines of a recipe a phrase in its text stands for.
 import { foldText } from "@arrowroot/recipe-rules/foldText";
-import { createPhraseFinder, phraseKey } from "@arrowroot/recipe-rules/phrases";
+import { createPhraseFinder, hasPhrase, phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { lastWordOf } from "@arrowroot/recipe-rules/shopping/product";
-import { nameKey } from "../foods/nameKeys.js";
+import { nameKey, stemsOf } from "../foods/nameKeys.js";
+import { isMeat, isSpice } from "../lines/words/foodTests.js";
+import { takeWords } from "../lines/words/lineWords.js";
 import { groupByPhrase } from "./foodWords.js";
 
 export const OPENS_CLAUSE = /(^|[.,;:!?] |\b(and|or|then|to) )(\w+ly )?$/i;
 
-const PART_OF_FOOD = /\b(juice|zest|peel|yolk|white|fat|dripping|frond|top|green|lea(f|ve))s?$/i;
+const AFTER_SALT = /\bsalt(,? (and|&|\+)|,) $/i;
 
-const WORKED = /^(cooked|roast|roasted|grilled|poached|shredded|leftover) | pieces$/i;
+const ROAST_OR_CUT = /^roast | (pieces|florets|segments|strips|halves)$/i;
+const PART_OF_BIRD = /\b(breast|thigh|leg|wing|drumstick|back|neck)s?$/i;
+
+const PART_OF_FOOD = /\b(juice|zest|peel|yolk|white|fat|dripping|frond|top|green|lea(f|ve))s?$/i;
 
 /** An author who lists a "green chilli" goes on to write "the chilli". */
 function ownShortName({ food, typedName }) {
@@ -21,6 +26,7 @@ const phrasesOf = (line) => [
   ...line.food.names,
   ...line.food.short,
   line.typedName,
+  takeWords(line.typedName, ({ word }) => word === "crushed").rest,
   ...ownShortName(line),
 ];
 const goesBy = (line, key) => phrasesOf(line).some((name) => phraseKey(name) === key);
@@ -35,16 +41,37 @@ export function createListedFinder(lines) {
 
 /** The lines that yield an unlisted food as the cook works: juice from lemons, fat from bacon. */
 export function linesYielding(part, lines) {
-  if (!PART_OF_FOOD.test(part.idWords)) return [];
+  if (!part || !PART_OF_FOOD.test(part.idWords)) return [];
   const whole = phraseKey(part.idWords.replace(PART_OF_FOOD, ""));
 
   return lines.filter((line) => !PART_OF_FOOD.test(line.food.idWords) && goesBy(line, whole));
 }
 
-/** The lines that these words name once they are cooked or cut: "roast beef", "the chicken pieces". */
+const isWork = ({ word, kind }) => kind === "work" || word === "ground" || word === "leftover";
+
+/** The lines that these words name once they are cooked or cut: "roast beef", "the broccoli florets". */
 export function linesWorkedTo(words, lines) {
-  const raw = WORKED.test(words) && phraseKey(words.replace(WORKED, ""));
-  return raw ? lines.filter((line) => goesBy(line, raw)) : [];
+  const raw = phraseKey(takeWords(words.replace(ROAST_OR_CUT, ""), isWork).rest);
+  return raw === phraseKey(words) ? [] : lines.filter((line) => goesBy(line, raw));
+}
+
+/**
+ * The lines that a food in a text is short for: "turkey breast", where a bone-in one is listed. A
+ * whole bird has all of its parts.
+ */
+export function linesShortenedTo({ words, foods }, lines) {
+  const stems = stemsOf(words);
+  const isOfFamily = (food) =>
+    foods.length === 0 ||
+    foods.some(
+      ({ families }) => food.families.includes(families[0]) && !food.hides.includes(families[0]),
+    );
+  const isShortFor = ({ food, typedName }) =>
+    isMeat(food)
+      ? hasPhrase(typedName, words) || (food.short.includes("bird") && PART_OF_BIRD.test(words))
+      : stemsOf(typedName).at(-1) === stems.at(-1) &&
+        stems.every((stem) => stemsOf(typedName).includes(stem));
+  return lines.filter((line) => isOfFamily(line.food) && isShortFor(line));
 }
 
 /** The lines that pass each test in turn. A test that none passes is skipped. */
@@ -52,17 +79,24 @@ export function narrow(lines, ...tests) {
   return tests.reduce((left, test) => (left.some(test) ? left.filter(test) : left), lines);
 }
 
+/** "Salt and pepper" is never a bell pepper. */
+export const possibleLines = (lines, text, { start, end }) =>
+  /^pepper$/i.test(text.slice(start, end)) && AFTER_SALT.test(text.slice(0, start))
+    ? lines.filter(({ food }) => isSpice(food))
+    : lines;
+
 /** Of the lines that share a name ("pepper"), those that this mention most likely means. */
-export function likeliestLines(lines, text, { start, end }) {
-  if (lines.length === 1) return lines;
+export function likeliestLines(named, text, { start, end }) {
   const words = foldText(text.slice(start, end));
+  const lines = possibleLines(named, text, { start, end });
+  if (lines.length <= 1) return lines;
   const isSeveral = ({ food, qty, unit }) => Boolean(food.plural) && (qty > 1 || unit !== null);
   const isBesideSalt = /\bsalt\b[^.;]*$/i.test(text.slice(0, start));
   return narrow(
     lines,
     ({ unit }) => unit && text.startsWith(` ${unit}`, end),
     (line) => (isSeveral(line) || line.food.name.endsWith("s")) === words.endsWith("s"),
-    ({ food }) => isBesideSalt && food.aisle === "Spices",
+    ({ food }) => isBesideSalt && isSpice(food),
     ({ food }) => phraseKey(food.name) === phraseKey(words),
     (line) => purposeOf(line) && foldText(text).includes(purposeOf(line)),
     (line) => purposeOf(line) && purposeOf(line) === purposeOf({ note: text.slice(end) }),

@@ -37,16 +37,21 @@ export function canBeMade({ key, kind, isMade, meant, classes }, ownClasses) {
   return kind ? IMITABLE.has(key) : isMade || classes.every((each) => ownClasses.has(each));
 }
 
-/** "Chia Pudding", and "Cassava Tortillas", which the diet rules accept as a name. */
-function dishOf(title, findFoods) {
+/** The food that a title ends in, before any sides. */
+export function foodsEnding(title, findFoods) {
   const name = title.replace(SIDES, "").trim();
   return findFoods(name).filter(
-    ({ key, start, end }) =>
-      end === name.length &&
-      !LAST_OF_SEVERAL.test(name.slice(0, start)) &&
-      (WHOLE_DISHES.has(key) || (IMITABLE.has(key) && findBannedFoods(name).length === 0)),
+    ({ start, end }) => end === name.length && !LAST_OF_SEVERAL.test(name.slice(0, start)),
   );
 }
+
+/** "Chia Pudding", and "Cassava Tortillas", which the diet rules accept as a name. */
+const dishOf = (title, findFoods) =>
+  foodsEnding(title, findFoods).filter(
+    ({ key, end }) =>
+      WHOLE_DISHES.has(key) ||
+      (IMITABLE.has(key) && findBannedFoods(title.slice(0, end)).length === 0),
+  );
 
 /** The keys of the foods that a recipe makes: its dish, its dough, and what its `makes` names. */
 export function keysMadeHere({ title, makes, lines, ownClasses, findFoods }) {

@@ -1,22 +1,38 @@
 // Finds the foods in a recipe's texts, by their words alone. Each is one of the recipe's own, part of
 // a harmless phrase, marked as not eaten, or else a "stray", which the editor must settle.
+import { unique } from "@arrowroot/recipe-rules/collections";
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { hasPhrase, phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { memoByText } from "../text/memoByText.js";
 import { covers } from "../text/spans.js";
 import { classesOf } from "./foodWords.js";
 import { harmlessIn } from "./harmlessPhrases.js";
-import { createListedFinder, likeliestLines, linesWorkedTo, linesYielding } from "./listedFoods.js";
+import {
+  createListedFinder,
+  likeliestLines,
+  linesShortenedTo,
+  linesWorkedTo,
+  linesYielding,
+  possibleLines,
+} from "./listedFoods.js";
 import { canBeMade, keysMadeHere } from "./madeHere.js";
 import { markedSpans } from "./notEaten.js";
 
 // "The flour" is the recipe's almond flour. "Flour" and "the plain flour" may be wheat.
 const POINTS_BACK = /\b(the|each|every|this|these|remaining|reserved) $/i;
 
+// "Mayonnaise" is the homemade one that is listed. "Garlic mayonnaise" may be another.
+const STANDS_BARE = /(^|[,(] ?|\b(and|add|combine|mix|together|in|with) )$/i;
+
+const IS_AN_IDEA =
+  /\b(serv\w+|enjoy|delicious|great|perfect|pairs|love)\b[^.;]* (with|over|on|in|for|alongside) (?!the )[^.;]*$/i;
+
 // Kitchens have the usual kind of these at hand, even while they make another.
 const STAPLES = new Set(
   wordList("flour, bread, rice, noodle, pasta, milk, cream, cheese, yogurt").map(phraseKey),
 );
+
+const isHomemade = ({ food }) => food.name.startsWith("homemade ");
 
 /** Whether the word only names what a listed food is or is made of: "almond", for almond flour. */
 const describes = ({ key, classes }, food) =>
@@ -37,8 +53,12 @@ export function createMentionReader({ lines, mayBeListed, title = "", makes = []
   const addsNothing = ({ kind, hides, classes }) =>
     !kind && !hides && classes.every((each) => ownClasses.has(each));
   const linesThatYield = (food) =>
-    food.foods.length > 0 && addsNothing(food)
-      ? [...linesYielding(food.foods[0], lines), ...linesWorkedTo(food.words, lines)]
+    addsNothing(food)
+      ? unique([
+          ...linesYielding(food.foods[0], lines),
+          ...linesWorkedTo(food.words, lines),
+          ...linesShortenedTo(food, lines),
+        ])
       : [];
   // "Buttered", where butter is listed.
   const isFormOfListed = (food) =>
@@ -52,9 +72,13 @@ export function createMentionReader({ lines, mayBeListed, title = "", makes = []
 
     // A name that could also be another food, as "potatoes" can, must show that it is ours.
     const pointsBack = POINTS_BACK.test(text.slice(0, food.start));
+    const isBare = STANDS_BARE.test(text.slice(0, food.start));
     const nameBefore = named.find(({ end }) => text.slice(end, food.start) === " ");
     const isListed =
-      name && (pointsBack || nameBefore?.value.some((line) => name.value.includes(line)));
+      name &&
+      (pointsBack ||
+        (isBare && name.value.some(isHomemade)) ||
+        nameBefore?.value.some((line) => name.value.includes(line)));
     const isMadeHere =
       madeKeys.has(food.key) &&
       (!STAPLES.has(food.key) || text === title || pointsBack || nameBefore);
@@ -64,10 +88,14 @@ export function createMentionReader({ lines, mayBeListed, title = "", makes = []
   const isOfListedFamily = ({ families }) =>
     families.length > 0 && lines.some(({ food }) => food.families.join() === families.join());
 
-  const asStray = (food, named) => ({
+  const asStray = (food, named, text) => ({
     ...food,
     canBeMade:
-      canBeMade(food, ownClasses) && (food.kind || food.isMade || hasPhrase(title ?? "", food.key)),
+      canBeMade(food, ownClasses) &&
+      (hasPhrase(title ?? "", food.key) ||
+        ((food.kind || food.isMade) &&
+          !STAPLES.has(food.key) &&
+          !IS_AN_IDEA.test(text.slice(0, food.start)))),
     isAkin: addsNothing(food) && lines.some((line) => describes(food, line.food)),
     isOfListedFamily:
       addsNothing(food) && food.foods.length > 0 && food.foods.every(isOfListedFamily),
@@ -76,23 +104,26 @@ export function createMentionReader({ lines, mayBeListed, title = "", makes = []
   });
 
   function read(text) {
-    const [named, found] = [findListed(text), foods.findIn(text)];
+    const found = foods.findIn(text);
+    const named = findListed(text)
+      .map((name) => ({ ...name, lines: likeliestLines(name.value, text, name) }))
+      .filter((name) => name.lines.length > 0);
     const [listed, strays] = [[], []];
     if (named.length + found.length === 0) return { listed, strays };
     const [marks, isHarmless] = [markedSpans(text), harmlessIn(text)];
     const isEaten = (span) => !marks.some((mark) => covers(mark, span)) && !isHarmless(span);
 
-    for (const { value, start, end } of named) {
+    for (const { lines: meant, start, end } of named) {
       const name = { words: text.slice(start, end), start, end };
       const isPartOfLonger = found.some((food) => covers(food, name) && !covers(name, food));
       if (isPartOfLonger || !isEaten(name)) continue;
-      listed.push({ lines: likeliestLines(value, text, name), ...name });
+      listed.push({ lines: meant, ...name });
     }
     for (const food of found) {
       if ((!food.meant && isOwn(food, named, text)) || !isEaten(food)) continue;
-      const yielding = food.meant ? [] : linesThatYield(food);
+      const yielding = food.meant ? [] : possibleLines(linesThatYield(food), text, food);
       if (yielding.length > 0) listed.push({ ...food, lines: yielding });
-      else if (!mayBeListed(food)) strays.push(asStray(food, named));
+      else if (!mayBeListed(food)) strays.push(asStray(food, named, text));
     }
     return { listed: listed.sort((a, b) => a.start - b.start), strays };
   }

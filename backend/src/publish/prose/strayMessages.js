@@ -22,7 +22,7 @@ function fixIfEaten({ words, meant, mayMean, listedKin, kind, hides, canBeMade }
   const lowerCase = words.toLowerCase();
   if (meant) return "If that is meant, spell it so. Any food that is eaten must be listed.";
   if (mayMean) return `If it is the ${mayMean}, write that, or 'the ${lowerCase}'.`;
-  const listIt = kind || hides ? "list an allowed food in its place" : "list it with an amount";
+  const listIt = `${kind || hides ? "list an allowed food in its place" : "list it with an amount"}, or take it out`;
   if (listedKin) return `If the ${listedKin} is meant, write that; if not, ${listIt}.`;
   return canBeMade
     ? `If this recipe makes it, add 'makes: [${lowerCase}]' and write 'the ${lowerCase}'; if not, ${listIt}.`

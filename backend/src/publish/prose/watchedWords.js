@@ -93,11 +93,11 @@ export const OTHER_FORMS = {
 /** In the singular, these are everyday words: "sprinkle with pepper". */
 export const ONLY_IN_THE_PLURAL = wordList(`
   sprinkles, preserves, conserves, gummies, tarts, pickles, chips, peppers, muscles, ramps,
-  digestives, brazils, fries, florentines, subs, sliders, snickers`);
+  digestives, brazils, fries, florentines, subs, sliders, snickers, chicken backs`);
 
 /** Parts, cuts and by-products, which any recipe may name: "spoon off the fat". */
 export const EVERYDAY_WORDS = wordList(`
-  belly, berry, bird, bone, breast, capsule, chop, clove, crust, crystal, cutlet, dressing, extract,
+  belly, berry, bird, bone, breast,  capsule, chop, clove, crust, crystal, cutlet, dressing, extract,
   fat, feet, fillet, floret, flower, frond, fruit, greens, herb, juice, leaf, leg, loin, meal, meat,
-  paste, pickle, pod, purée, rib, rind, sauce, seasoning, seed, shank, spear, speck, sprout, starch, steak,
+  paste, pickle, pod, purée, rib, rind, sauce, seasoning, seed, shank, spear, speck, spray, sprout, starch, steak,
   strand, thigh, white, wing, yeast, zest`);

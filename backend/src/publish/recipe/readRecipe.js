@@ -10,7 +10,9 @@ import { estimateNutrition } from "../nutrition/estimate.js";
 import { checkLeftBehind } from "../nutrition/leftBehind.js";
 import { createMentionReader } from "../prose/mentions.js";
 import { withoutMarks } from "../prose/notEaten.js";
+import { checkOneMethod } from "../steps/otherMethods.js";
 import { readSteps } from "../steps/readSteps.js";
+import { checkUnreadInSteps } from "../steps/unreadInSteps.js";
 import { checkSwaps, fatsOf } from "../swaps/fats.js";
 import { withStandIns } from "../swaps/standIns.js";
 import { checkSweetener } from "../swaps/sweetenerField.js";
@@ -65,6 +67,8 @@ export function readRecipe(source, { foods, nutrients, authors }, problems) {
   checkTags(typed, { lines, foods, mayBeListed }, place.at("tags"));
   if (hasEveryFood) checkSweetener(typed, lines, place.at("sweetener"));
   if (hasEveryFood) checkLeftBehind(typed, lines, place.at("leftBehind"));
+  if (typed.steps) checkUnreadInSteps(typed.steps, unread, { ...readers, foods });
+  if (typed.steps) checkOneMethod(typed.steps, place.at("steps"));
   const steps = typed.steps && readSteps(typed.steps, readers, place.at("steps"));
 
   if (!hasEveryLine || Object.keys(RECIPE_FIELDS).some((name) => !(name in typed))) return null;

@@ -3,7 +3,9 @@ import { NUMBER, NUMBER_WORD, numberValue } from "@arrowroot/recipe-rules/number
 import { isCounted } from "@arrowroot/recipe-rules/units";
 import { countIn } from "../amounts/metricAmount.js";
 import { unitNamed } from "../amounts/unitWords.js";
+import { takeQuantities } from "../lines/amount/quantities.js";
 import { isPerPiece } from "../measures/scalingAmounts.js";
+import { pattern } from "../text/pattern.js";
 import { inCaseOf } from "../text/spans.js";
 import { isWhole, PART_NAMES, shareInWords } from "./fractions.js";
 
@@ -20,7 +22,7 @@ import { isWhole, PART_NAMES, shareInWords } from "./fractions.js";
 export const DESCRIBED = String.raw`(?:(?:\w+ed|\w+ly|hot|cold|warm|fresh|soft|raw|ground|beaten|frozen|torn|whole|crisp|small|medium|large) ){0,2}`;
 
 const PART = `(?:${Object.values(PART_NAMES).join("|")}|fourth)`;
-const FRACTION = String.raw`\b(?:one[- ])?half|\b(?<count>an?|another|second|\w+est|${NUMBER_WORD})[- ](?<part>${PART})s?|(?<!\d ?)(?<figure>[¼-¾⅐-⅞]|\d+/\d+)`;
+const FRACTION = String.raw`\b(?:one[- ])?half|\b(?<count>an?|another|second|\w+est|${NUMBER_WORD})[- ](?<part>${PART})s?|(?<!\d ?)(?<figure>[¼-¾⅐-⅞]|\d+/\d+)(?:th|rd)?s?`;
 const OF_THE = String.raw`(?:of the |of your |of |the |your )(?<rest>remaining |rest of the )?`;
 const before = (source) => new RegExp(`(?:${source})${DESCRIBED}$`, "i");
 
@@ -28,9 +30,9 @@ const NONE = before(String.raw`\bnone ${OF_THE}`);
 const ALL = before(String.raw`\ball (?:of )?the `);
 const PART_OF = before(`(?<!(?:other|remaining|last|final) )(?:${FRACTION}) ${OF_THE}`);
 const REST = before(
-  String.raw`\b(?:remaining |leftover |(?:rest|last|remainder|(?:other|remaining|last|final) \S+) of the )`,
+  String.raw`\b(?:remaining |(?:rest|last|remainder|(?:other|remaining|last|final) \S+) of the )`,
 );
-const MORE = before(String.raw`\b(?:more|additional|extra) (?:of the )?`);
+const MORE = before(String.raw`\b(?:more|additional|extra|leftover) (?:of the )?`);
 const REPEATS = /\b(repeat|continu)\w*[^.;]*$/i;
 const ROUGH_SHARES = [
   [before(String.raw`\ball but an? (?:\w+ ){1,2}${OF_THE}`), 7 / 8],
@@ -40,9 +42,12 @@ const ROUGH_SHARES = [
   [before(String.raw`\b(?:handful|spoonful|squeeze|splash|drizzle|bit) ${OF_THE}`), 1 / 4],
 ];
 
+// Each stands for a figure of one before a unit: "the remaining tablespoon".
+const ARTICLE = "(?:an?|another|additional|remaining|other|last)";
+const IS_ARTICLE = pattern(`^${ARTICLE}$`);
 const AMOUNT = before(
-  String.raw`(?<lead>\b(?:the )?(?:remaining|other|last) |\b(?:the|another|about) )?(?<![\d/.–-]|\d |\d to |\d or )` +
-    String.raw`(?<figure>${NUMBER}|\b${NUMBER_WORD}|\ban?) (?:(?<unit>[a-z]+)\.? )??(?:\(\d+ ?(?:g|ml)\) )?(?:of )?(?:the )?(?=(?<described>${DESCRIBED})$)`,
+  String.raw`(?:\b(?:the )?(?:remaining|other|last) |\b(?:the|an|another|about) )?(?<![\d/.–-]|\d |\d to |\d or )` +
+    String.raw`(?<figure>${NUMBER}|\b${NUMBER_WORD}|\b${ARTICLE})(?: |(?<=\d)(?=g |ml ))(?:(?<unit>[a-z]+)\.? )??(?:\([^()]*\d ?(?:g|grams|ml)\) )?(?:of )?(?:the )?(?=(?<described>${DESCRIBED})$)`,
 );
 
 function fractionOf({ count, part, figure }) {
@@ -67,11 +72,14 @@ export function claimIn(words) {
 }
 
 function shareOfLine({ figure, unit: typedUnit }, line) {
-  const unit = typedUnit ? unitNamed(typedUnit) : null;
-  const isArticle = /^an?$/i.test(figure);
-  if (!line.qty || (typedUnit ? !unit : isArticle || !isCounted(line.unit))) return null;
-  const qty = isArticle ? 1 : numberValue(figure);
-  if (!unit) return qty / line.qty;
+  const isArticle = IS_ARTICLE.test(figure);
+  const count = isArticle ? 1 : numberValue(figure);
+  if (!line.qty) return null;
+  if (!typedUnit) return !isArticle && isCounted(line.unit) ? count / line.qty : null;
+  const [one] = takeQuantities(`1 ${typedUnit}`).quantities;
+  const [qty, unit] = [count * one.qty, one.unit ?? unitNamed(typedUnit)];
+  if (!unit) return null;
+  if (unit === line.metric?.unit) return qty / line.metric.qty;
   const [larger, smaller] = [countIn(unit, line.unit), countIn(line.unit, unit)];
   return larger || smaller ? (qty * (larger ?? 1 / smaller)) / line.qty : null;
 }
@@ -84,7 +92,7 @@ export function amountBefore({ start, end, lines }, text) {
   const match = lines.length === 1 && text.slice(0, start).match(AMOUNT);
   if (!match || isPerPiece(text.slice(0, match.index), text.slice(end))) return undefined;
   const share = shareOfLine(match.groups, lines[0]);
-  const isRest = /remaining|other|last/i.test(match.groups.lead);
+  const isRest = /\b(remaining|other|last)\b/i.test(match[0]);
   const words = share && (isRest ? "the remaining" : shareInWords(share));
   if (!words) return undefined;
   return {

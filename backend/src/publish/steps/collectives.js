@@ -3,10 +3,14 @@ import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { lastWordOf } from "@arrowroot/recipe-rules/shopping/product";
 import { both, isHerb, isMeat, isProduce, isSpice, not } from "../lines/words/foodTests.js";
 import { purposeOf } from "../prose/listedFoods.js";
-import { spanOf } from "../text/spans.js";
+import { overlaps, spanOf } from "../text/spans.js";
 
 const COLLECTIVE =
-  /\b(?:(?<sort>(?!the |all |remaining |other |of )[\p{L}-]+) )?ingredients(?: for the (?<purpose>[\p{L}-]+))?|(?<=\b(?:add|blend|combine|mix|place|put|stir|toss|whisk) )everything|(?<=\b(?:the|remaining|other|and) )(?<noun>spices|seasonings|herbs|vegetables|veggies)\b/giu;
+  /\b(?:(?<sort>(?!the |all |remaining |other |of )[\p{L}-]+) )?ingredients(?: for the (?<purpose>[\p{L}-]+))?|(?<=\b(?:add|blend|combine|mix|place|put|stir|toss|whisk) )everything|(?<=(?:\b(?:the|remaining|your|other|and|all|add|place|toss)|[+&]) (?:\w+ed |fresh )?)(?<noun>spices|seasonings|herbs|vegetables|veggies)\b/giu;
+const MADE_PART =
+  /(?<=\b(?:make|prepare|mix|whisk|combine|blend|add)(?: together| up)? the )(?:[\p{L}-]+ )??(?:marinade|dressing|sauce|glaze|rub|mix|blend|seasoning|vinaigrette|filling|topping)\b(?! ingredients)/giu;
+const ONLY_GATHERS =
+  /\b(gather|have|(get|set|lay|measure) out)( and \w+)?( all)?( of)?( the| your)? $/i;
 const EXCEPTION = /^[^.;]*?\b(except|but|apart from|other than)\b/i;
 const EXCEPTION_ENDS = /[.;)]| (?:in|into|to|until|then) |$/;
 const FOR_THE_TABLE = /\b(for|to) (serv|garnish|top|finish|dust|greas|fry)/i;
@@ -15,7 +19,8 @@ const isWet = (food) =>
   Boolean(food.liquid) ||
   /Produce|Dairy|Oils|Canned/.test(food.aisle) ||
   /honey|butter/.test(food.idWords);
-const isVegetable = both(isProduce, not(isHerb));
+const isFruit = ({ short, families }) => short.includes("fruit") || families.includes("citrus");
+const isVegetable = both(isProduce, not(isHerb), not(isFruit));
 
 const SORTS = new Map(
   Object.entries({
@@ -53,19 +58,37 @@ function meaningOf({ groups }, opening, lines) {
   return { lines: cooked, isLoose: !isEvery || Boolean(named), isCatchAll: true, unknownPart };
 }
 
+const groupsIn = (text, lines, mentions) =>
+  [...text.matchAll(COLLECTIVE)]
+    .filter(({ index }) => !ONLY_GATHERS.test(text.slice(0, index)))
+    .map((match) => {
+      const span = spanOf(match);
+      const opening = text
+        .slice(0, span.start)
+        .split(/[.!?] /)
+        .at(-1);
+      const meaning = meaningOf(match, opening, lines);
+      const [lead] = text.slice(span.end).match(EXCEPTION) ?? [];
+      const from = lead ? span.end + lead.length : text.length;
+      const to = from + text.slice(from).search(EXCEPTION_ENDS);
+      const exceptions = mentions.filter(({ start }) => from <= start && start < to);
+      const isMeant = (line) => !exceptions.some((each) => each.lines.includes(line));
+      return { ...span, ...meaning, lines: meaning.lines.filter(isMeant), exceptions };
+    });
+
+/** "Whisk the marinade" gathers up the lines under that heading which no step names. */
+const partsIn = (text, lines, mentions) =>
+  [...text.matchAll(MADE_PART)]
+    .map((match) => ({
+      ...spanOf(match),
+      lines: linesOfPart(lastWordOf(match[0]), lines),
+      isLoose: true,
+      exceptions: [],
+    }))
+    .filter((part) => part.lines.length > 0 && !mentions.some((each) => overlaps(each, part)));
+
 /** The collectives of a text, each with its `lines` and the `exceptions` among the mentions. */
 export const findCollectives = (text, lines, mentions) =>
-  [...text.matchAll(COLLECTIVE)].map((match) => {
-    const span = spanOf(match);
-    const opening = text
-      .slice(0, span.start)
-      .split(/[.!?] /)
-      .at(-1);
-    const meaning = meaningOf(match, opening, lines);
-    const [lead] = text.slice(span.end).match(EXCEPTION) ?? [];
-    const from = lead ? span.end + lead.length : text.length;
-    const to = from + text.slice(from).search(EXCEPTION_ENDS);
-    const exceptions = mentions.filter(({ start }) => from <= start && start < to);
-    const isMeant = (line) => !exceptions.some((each) => each.lines.includes(line));
-    return { ...span, ...meaning, lines: meaning.lines.filter(isMeant), exceptions };
-  });
+  [groupsIn, partsIn].flatMap((find) => find(text, lines, mentions));
+
+export const hasCollective = (text) => [COLLECTIVE, MADE_PART].some((each) => text.match(each));

@@ -7,6 +7,7 @@ import { asideProblems } from "./asides.js";
 import { asFraction, isWhole } from "./fractions.js";
 import { readUses } from "./shares.js";
 import { readParts, wordingOf } from "./stepParts.js";
+import { checkUnknownParts } from "./unknownParts.js";
 
 const inBothSystems = ({ parts, fat }) => ({
   textUS: wordingOf(parts, { system: "us", fat }),
@@ -75,6 +76,7 @@ export function readSteps(typedSteps, readers, place) {
     lines,
     steps.flatMap(({ mentions }, step) => mentions.map((mention) => ({ ...mention, step }))),
   );
+  checkUnknownParts(lines, uses);
   const ovenPart = steps.flatMap(({ parts }) => parts).find(({ oven }) => oven);
 
   return steps.map(({ parts, rewordings }, index) => ({

@@ -27,6 +27,22 @@ function withTwinsInOrder(mentions) {
   });
 }
 
+/** If the words around them gave every mention to one of two lines, the other gets its turn. */
+function withNoTwinLeftOut(mentions) {
+  const named = mentions.filter((each) => isActive(each) && each.namesakes);
+  const leftOut = unique(named.flatMap(({ namesakes }) => namesakes)).filter(
+    (line) => !mentions.some((each) => isActive(each) && each.lines.includes(line)),
+  );
+  const turns = new Map(
+    leftOut.map((line) => {
+      const alike = named.filter(({ namesakes, amount }) => namesakes.includes(line) && !amount);
+      const isFirst = alike[0]?.namesakes[0] === line;
+      return [stepsOf(alike).length > 1 && alike.at(isFirst ? 0 : -1), line];
+    }),
+  );
+  return mentions.map((each) => (turns.has(each) ? { ...each, lines: [turns.get(each)] } : each));
+}
+
 /** "The spices" go in before "the remaining ingredients", unless they point back to some that did. */
 function withSortsFirst(mentions) {
   const wentIn = (line, at) =>
@@ -38,4 +54,5 @@ function withSortsFirst(mentions) {
   return mentions.map((mention, at) => ({ ...mention, isBroughtIn: bringsIn(mention, at) }));
 }
 
-export const settleMentions = (mentions) => withSortsFirst(withTwinsInOrder(mentions));
+export const settleMentions = (mentions) =>
+  withSortsFirst(withNoTwinLeftOut(withTwinsInOrder(mentions)));

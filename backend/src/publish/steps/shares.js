@@ -1,6 +1,4 @@
 // Shares each ingredient line out among the steps that name it.
-import { unique } from "@arrowroot/recipe-rules/collections";
-import { quoted } from "../text/suggest.js";
 import { asFraction, isNothing, isWhole } from "./fractions.js";
 import { isActive, settleMentions, stepsOf } from "./settleMentions.js";
 import { isDivided } from "./stepMentions.js";
@@ -25,16 +23,33 @@ function countedAmong(mentions) {
   return isOverruled ? active.slice(first) : active;
 }
 
+/** What is left of a line if these mentions take only stated parts of it. */
+function unclaimedBy(mentions) {
+  const claims = mentions
+    .filter(statesShare)
+    .map(({ claim }) => claim)
+    .filter(({ isIfAny }) => !isIfAny);
+  const isExact =
+    claims.length > 0 && claims.every(({ kind, isOfRest }) => kind === "fraction" && !isOfRest);
+  return isExact
+    ? Math.max(
+        0,
+        claims.reduce((left, { share }) => left - share, 1),
+      )
+    : 0;
+}
+
 function shareOf(mention, { line, left, later }) {
   const { claim, isLoose, isGroup, isCarried } = mention;
   const named = later.filter((each) => outranks(each, mention));
   const givesWay = named.some((each) => statesShare(each) && !each.claim.isIfAny)
     ? isLoose || isGroup || claim.isIfAny
     : isLoose && isWhole(left) && named.some((each) => each.isGroup || !each.claim.isIfAny);
-  if (givesWay && claim.kind !== "fraction") return 0;
+  if (givesWay && claim.kind !== "fraction")
+    return isGroup && isWhole(left) ? unclaimedBy(named) : 0;
 
   const isShared = later.some(statesShare) || (isDivided(line) && later.length > 0);
-  if (claim.kind === "rest") return left;
+  if (claim.kind === "rest") return (isWhole(left) && unclaimedBy(later)) || left;
   if (claim.kind === "some") return isShared ? claim.share * left : left;
   if (claim.kind === "fraction" && (!isCarried || isShared || isDivided(line))) {
     return claim.share * (claim.isOfRest ? left : 1);
@@ -69,8 +84,7 @@ function shareEvenly(line, mentions) {
 function problemWith({ food, ...line }, uses) {
   const taken = uses.filter(({ share }) => share > 0);
   if (taken.length === 0) {
-    const names = [...new Set([food.name, ...food.short])].join("' or '");
-    return `No step uses this line. Name it in a step as '${names}', or remove it.`;
+    return `No step uses this line. Name it in a step as '${food.name}', or remove it.`;
   }
   const asksForMore = uses.some(
     ({ claim, share, isLoose, isCarried }) =>
@@ -93,23 +107,13 @@ function problemWith({ food, ...line }, uses) {
     : `The steps ask for more than all of this line (${reading}). Change a share, or write '[none of] the ${food.name}' where none goes in.`;
 }
 
-/** With no headings, nothing says which lines are "the sauce ingredients" and which the salad's. */
-function partQuestion(uses) {
-  const parts = unique(uses.flatMap(({ unknownPart }) => unknownPart ?? []));
-  const isGuessed = parts.length > 1 && uses.some(({ unknownPart, share }) => unknownPart && share);
-  return (
-    isGuessed &&
-    `${quoted(parts)} are parts of the dish. Put a heading over the lines of each: 'For the ${parts[0]}'.`
-  );
-}
-
 /** The Uses of all lines. `mentions` are the whole recipe's, in order, each with its `step`. */
 export function readUses(lines, mentions) {
   const resolved = settleMentions(mentions);
   return lines.flatMap((line) => {
     const counted = countedAmong(resolved.filter((each) => each.lines.includes(line)));
     const uses = (line.qty === null ? shareEvenly : shareOut)(line, counted);
-    const problem = problemWith(line, uses) ?? partQuestion(uses);
+    const problem = problemWith(line, uses);
     if (problem) line.place.report(problem);
     return uses;
   });

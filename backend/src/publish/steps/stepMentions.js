@@ -1,15 +1,16 @@
 // Each place where a step names its ingredients, with how much of them it asks for.
-import { sortedBy } from "@arrowroot/recipe-rules/collections";
+import { groupBy, sortedBy } from "@arrowroot/recipe-rules/collections";
 import { narrow } from "../prose/listedFoods.js";
 import { byPosition, covers, overlaps, spanOf } from "../text/spans.js";
 import { findAsides, withoutBrackets } from "./asides.js";
 import { amountBefore, claimIn, DESCRIBED } from "./claims.js";
 import { findCollectives } from "./collectives.js";
-import { isLookalike, isRemark, isTheExtra, isVerb } from "./passingMentions.js";
+import { isByEye, isLookalike, isRemark, isTheExtra, isVerb } from "./passingMentions.js";
 
 /**
  * @typedef {object} Mention A span of a step, with its `words`.
  * @property {object[]} lines The ingredient lines that it may mean.
+ * @property {object[]} [namesakes] Those that go by its words, before the text around it is read.
  * @property {import("./claims.js").Claim} claim
  * @property {object} [amount] The amount before it, which `claim` was read from.
  * @property {boolean} [isCarried] Its claim is its list's: "half the garlic and ginger".
@@ -51,28 +52,42 @@ function readClaim(mention, previous, text) {
   return { claim: { kind: !isMarked && isRemark(before, after) ? "passing" : "plain" }, isMarked };
 }
 
-/** Of lines under different headings, a name means the one beside the nearest food that is clear. */
-function underSameHeading(name, names) {
-  const distance = ({ start }) => Math.abs(start - name.start);
-  const [nearest] = sortedBy(
-    names.filter(({ lines }) => lines.length === 1),
-    distance,
+/** Of lines under different headings, a name means the one that the clear foods around it are under. */
+function underSameHeading(name, names, text) {
+  if (name.lines.length === 1) return name;
+  const clear = sortedBy(
+    names.filter(({ lines }) => lines.every(({ group }) => group === lines[0].group)),
+    ({ start }) => Math.abs(start - name.start),
   );
-  const lines = name.lines.filter(({ group }) => nearest && group === nearest.lines[0].group);
-  return lines.length > 0 ? { ...name, lines } : name;
+  const sentenceAt = ({ start }) => text.slice(0, start).split(/[.!?] /).length;
+  const beside = clear.filter((each) => sentenceAt(each) === sentenceAt(name));
+  const voters = beside.length > 0 ? beside : clear.slice(0, 1);
+  const [lines] = sortedBy(
+    [...groupBy(voters, (each) => each.lines[0].group)],
+    ([, votes]) => -votes.length,
+  )
+    .map(([group]) => name.lines.filter((line) => line.group === group))
+    .filter((each) => each.length > 0);
+  return lines ? { ...name, lines } : name;
 }
 
 /** Of two oils, "half the oil" is the one that is divided, and "a splash" the one with no amount. */
-function narrowed(mention) {
+function narrowed(mention, text) {
   const { lines, claim } = mention;
   const isShare = isPartial(mention) || claim.kind === "rest";
-  const isVague = claim.kind === "some" || claim.isIfAny;
+  const isUnmeasured =
+    claim.kind === "plain" && !mention.amount && !mention.isMarked && isByEye(mention, text);
+  const isVague = claim.kind === "some" || claim.isIfAny || isUnmeasured;
   const meant = narrow(
     lines,
     (line) => isShare && isDivided(line),
     ({ qty }) => isVague && qty === null,
   );
-  return { ...mention, lines: meant, isLoose: meant.length > 1 };
+  return {
+    ...mention,
+    lines: meant,
+    isLoose: meant.length > 1 || (isUnmeasured && meant[0].qty !== null),
+  };
 }
 
 const asGroup = ({ claim, ...mention }) => ({
@@ -90,7 +105,10 @@ const unnamedRests = (text, mentions) =>
 
 /** The step's Mentions in order. `names` are those of `lines` that were found in it. */
 export function readMentions(text, names, lines) {
-  const listed = names.map((name) => underSameHeading(name, names));
+  const listed = names.map((name) => ({
+    ...underSameHeading(name, names, text),
+    namesakes: name.lines,
+  }));
   const collectives = findCollectives(text, lines, listed).filter(
     (collective) => !listed.some((each) => covers(each, collective)),
   );
@@ -105,7 +123,7 @@ export function readMentions(text, names, lines) {
       ...(exceptions.includes(found) && { claim: { kind: "passing" } }),
       isVerb: isVerb(text.slice(0, found.start), text.slice(found.end)),
     };
-    if (named.includes(found)) mentions.push(narrowed(mention));
+    if (named.includes(found)) mentions.push(narrowed(mention, text));
     else if (mention.claim.kind !== "passing") mentions.push(asGroup(mention));
   }
   return [...mentions, ...unnamedRests(text, mentions)].sort(byPosition);

@@ -7,7 +7,7 @@ import { isMeat } from "../words/foodTests.js";
 import { LENGTH, LENGTHS, SPOON } from "../words/linePatterns.js";
 import { isPlural, ofKind } from "../words/lineWords.js";
 import { bothSystems } from "./bothSystems.js";
-import { measureQuestion } from "./measureQuestion.js";
+import { HOLD_PIECES, measureQuestion } from "./measureQuestion.js";
 import { measureOf } from "./ownMeasures.js";
 import { pieceSize } from "./pieceSize.js";
 import { eachOrTotalQuestion, isOfOne, statedWeight } from "./pieceWeights.js";
@@ -15,12 +15,13 @@ import { eachOrTotalQuestion, isOfOne, statedWeight } from "./pieceWeights.js";
 const NO_AMOUNT = { qty: null, unit: null };
 const AMOUNT_COMES_FIRST = "Start the line with its amount: '2 large onions'.";
 const LEAST_PIECES_IN_A_PACK = 12;
+const LEAST_GRAMS_WORTH_A_COUNT = 25;
 const KITCHEN_UNITS = ["cup", "tbsp", "tsp"];
 const IS_AN_AMOUNT = pattern(
   `^(?:a )?(?:small |large )?(?:bunch|head)$|^(?:about |approximately |cut into an? )${LENGTHS}(?: cube| piece)?$`,
 );
 const IS_OF_ONE_SHARE =
-  /^(per (?!recipe|package|instructions|directions|your|the|taste)|for (each|every) )/i;
+  /^(per (?!recipe|package|instructions|directions|your|the|taste)|for (each|every) |\w+ and \w+ each$)/i;
 const GIVES_ONE_SHARE = /[\d¼-¾].* (per|for each) /i;
 const ADDS_AN_AMOUNT = pattern(
   String.raw`^plus (?:[\d¼-¾](?!.*\b(?:each|per)\b)|an? (?:extra |small |large )?(?:${LENGTH}|${SPOON}|(?:bunch|head|can)\b))`,
@@ -140,6 +141,11 @@ export function lineAmount(line) {
   const word = first?.unit
     ? { word: "inch", typed: "inch" }
     : (vague ?? ofKind(words, "pack", "piece")[0]);
+  const second = ofKind(words, "piece").find(
+    (each) => each !== word && HOLD_PIECES.includes(each.word),
+  );
+  if (second && word.kind === "piece" && !HOLD_PIECES.includes(word.word))
+    return { problem: `Is it ${word.typed} or ${second.typed}? Count by one of them.` };
   const isTrace = !vague && ofKind(words, "trace").length > 0;
   // "Small bunch of chives" is one bunch, but "coriander leaf" is the herb.
   const isOne = vague || (word && !isPlural(word) && word.word !== "leaf");
@@ -150,7 +156,11 @@ export function lineAmount(line) {
     const isSizedOne =
       food.plural && ofKind(words, "size")[0] && !/s$/i.test(line.typedName) && !word;
     const isInNote = restatements[0] || line.clauses.some((clause) => IS_AN_AMOUNT.test(clause));
-    return isTrace || !(isInNote || isSizedOne) ? NO_AMOUNT : { problem: AMOUNT_COMES_FIRST };
+    const hasAmount = isTrace
+      ? food.each >= LEAST_GRAMS_WORTH_A_COUNT && restatements.some(({ pieces }) => pieces)
+      : isInNote || isSizedOne;
+    return hasAmount ? { problem: AMOUNT_COMES_FIRST } : NO_AMOUNT;
   }
+
   return { ...counted(count, word, { ...line, totals }), unitWord: word };
 }

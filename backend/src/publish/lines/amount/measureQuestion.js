@@ -4,7 +4,7 @@ import { sellingFactsOf } from "../../foods/selling.js";
 import { measureOf } from "./ownMeasures.js";
 import { isFar, usualGrams } from "./pieceWeights.js";
 
-const HOLD_PIECES = ["bunch", "head"];
+export const HOLD_PIECES = ["bunch", "head"];
 
 /** Its cups, or the spears or cloves that it counts in a bunch or head. */
 function statedMeasure({ quantities, pieces }, unit, food) {

@@ -11,7 +11,7 @@ const CUT_INTO = new RegExp(
   String.raw`(?<=${CUT} (?:about )?)(?<least>\d+)(?:${RANGE_JOINER}(?<most>\d+))?(?: (?!(?:inch|in|[cm]m|oz|ounce|g|lb|pound)\b)(?<pieces>${PIECES}))?(?= \p{L}+(?:wise|ways)$|$| about | and )`,
   "iu",
 );
-const WORKED = String.raw`(?=(?:[a-z]+ly )?(?:[a-z]+ed|cut|left|whole)(?:$| (?:in|into|on|for|to|and|whole|\w+wise)\b))`;
+const WORKED = String.raw`(?=(?:[a-z]+ly )?(?:[a-z]+ed|cut|left|whole|for \w+)(?:$| (?:in|into|on|for|to|and|whole|\w+wise)\b))`;
 const SOME_OF_THEM = new RegExp(String.raw`(?<=^| and )\d+ (?:of them )?${WORKED}`, "gi");
 const THINNED = new RegExp(
   `(?:beaten|whisked|mixed) with ${NUMBER} ?t[a-z]+ (?:of )?(?:cold )?water(?= for |$)`,
@@ -19,9 +19,9 @@ const THINNED = new RegExp(
 );
 
 /** "About 6 oz each", or nothing for a piece too small to weigh. */
-export function weightOfEach(grams) {
+export function weightOfEach(grams, leastOunces = LEAST_OUNCES_WORTH_A_NOTE) {
   const ounces = grams / GRAMS_PER_OUNCE;
-  if (!(ounces >= LEAST_OUNCES_WORTH_A_NOTE)) return undefined;
+  if (!(ounces >= leastOunces)) return undefined;
   const size = ounces < 15.5 ? [Math.round(ounces), "oz"] : [roundTo(ounces / 16, 0.25), "lb"];
   return `about ${amountText(...size)} each`;
 }
@@ -56,7 +56,7 @@ export function forEachPiece(clause, line) {
     food.forms.includes("canned") ||
     (food.plural && !food.idWords.endsWith("fillet") && grams > 2 * food.each);
   if (!grams || isOfMany) return clause;
-  const weight = weightOfEach(grams / (most ?? least));
+  const weight = weightOfEach(grams / (most ?? least), 1);
   const small = pieces.includes(" ") ? pieces : `small ${pieces}`;
   return clause.replace(CUT_INTO, weight ? `${pieces} of ${weight}` : small);
 }

@@ -10,9 +10,9 @@ import { isCan, ofKind, takeWords } from "../words/lineWords.js";
 import { takeQuantities } from "./quantities.js";
 
 const LEADING_WORDS = anyOf(String.raw`
-  or, this is, (?:juice|zest) (?:of|from), each, from, for, (?:enough )?to (?:make|give|yield), makes,
+  or, this is, (?:the )?(?:juice|zest) (?:of|from), (?:freshly )?squeezed(?= from), each, from, for, (?:enough )?to (?:make|give|yield), makes,
   yield(?:s|ing), at least, minimum, totall?ing, weigh[a-z]*, total(?: weight)?, about, approximately,
-  approx\.?, around, roughly, (?:an? )?(?:scant|generous|good|heaping)`);
+  approx\.?, around, almost, nearly, roughly, (?:an? )?(?:scant|generous|good|heaping)`);
 export const LEAD = pattern(`^(?:(?:${AUTHOR_USES}|${LEADING_WORDS}) |~ ?)*`);
 const ENDING =
   /(?:^| )(?:each|apiece|per (?:portion|piece|fillet|steak)|(?:in )?(?:total(?: weight)?|weight)|in all|worth)$/i;
@@ -31,7 +31,8 @@ const IN_FIGURES = [
   [/(?<=[\d¼-¾] )(?:heap(?:ed|ing)|scant|packed|a) (?=cup|t[a-z]*sp)/i, ""],
   // A range counts by its upper end.
   [/^[\d.]+ (?:ounces?|oz\.?) to (?=[\d ¼-¾/]+ (?:pound|lb))/i, ""],
-  [/^half an? (?=pound|ounce)/i, "1/2 "],
+  [/^(?:a )?half (?:of )?an? /i, "1/2 "],
+  [/^an? (?:whole|full|entire) /i, "1 "],
   [/^an? (?=pound|ounce|tablespoon|teaspoon|cup)/i, "1 "],
   [pattern(String.raw`^${NUMBER_WORD}\b`), numberValue],
 ];
@@ -92,7 +93,11 @@ export function oneAmountIn(clause, line) {
   const afterWork = takeWords(rest, ({ kind }) => ["work", "manner"].includes(kind)).rest;
   const isBare = ["", "whole"].includes(afterWork);
   const isHowMany =
-    line.unit && !/shrimp|scallop/.test(food.idWords) && ["", "whole"].includes(rest);
+    line.unit &&
+    food.each &&
+    Number.isInteger(first.qty) &&
+    !/shrimp|scallop/.test(food.idWords) &&
+    ["", "whole"].includes(rest);
   if (!first.unit && !lead && isBare && !isHowMany) return null;
   const isOfJuice = /juice|zest/i.test(rest) && Boolean(food.plural);
   const isRough = lead.replace(EACH, "").trim() !== "";

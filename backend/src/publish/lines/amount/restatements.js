@@ -1,9 +1,10 @@
 // Clauses that say a line's amount again. As part of a note, most would be wrong at other sizes.
+import { NUMBER_WORD } from "@arrowroot/recipe-rules/numbers";
 import { hasPhrase } from "@arrowroot/recipe-rules/phrases";
 import { lastWordOf } from "@arrowroot/recipe-rules/shopping/product";
 import { pattern } from "../../text/pattern.js";
 import { AUTHOR_USES } from "../words/clauseKinds.js";
-import { SIZE } from "../words/linePatterns.js";
+import { LENGTHS, SIZE } from "../words/linePatterns.js";
 import { takeQuantities } from "./quantities.js";
 import { LEAD, oneAmountIn } from "./restatedAmount.js";
 
@@ -22,7 +23,11 @@ const BETWEEN_AMOUNTS = pattern(String.raw`(?: or |${RATE.source})(?=(?:~ ?|abou
 const TURNS_TO_ANOTHER = pattern(String.raw`\bor$|^(?:or|${AUTHOR_USES}) .*[\d¼-¾]|^and for `);
 const GOES_ON = /^(?:if|for|depending|[\d¼-¾])/i;
 const PART_OF_A_PACK = pattern(
-  String.raw`^(?:about )?(?:half|[¼-¾⅓⅔]|\d/\d) (?:of )?(?:an? )?${SIZE} (?:can|tin|jar|bag|box|package)$`,
+  String.raw`^(?:(?:about )?(?:half|[¼-¾⅓⅔]|\d/\d)|(?:about|from) (?:an?|${NUMBER_WORD})) (?:of )?(?:an? )?${SIZE} (?:can|tin|jar|bag|box|package|chicken)s?$`,
+);
+
+const PIECE_OF_ROOT = pattern(
+  `^(?:about |from |~ ?)+(?:an? )?${LENGTHS} (?:piece|knob)(?: of ginger)?$`,
 );
 
 /** In "1 lemon yields 2 tbsp", the figures are the line's only if one of them is its own amount. */
@@ -43,12 +48,15 @@ function severalAmountsIn(clause, line) {
   };
 }
 
-const partOfPackIn = (clause) =>
-  PART_OF_A_PACK.test(clause) ? { clause, quantities: [], isEach: false, isTotal: false } : null;
+/** What the amount was taken from. */
+const sourceIn = (clause, { unit }) =>
+  PART_OF_A_PACK.test(clause) || (/^t/.test(unit) && PIECE_OF_ROOT.test(clause))
+    ? { clause, quantities: [], isEach: false, isTotal: false }
+    : null;
 
 /** A clause of a line of `{food, typedName, qty, unit}` as a Restatement, or null. */
 export const restatementIn = (clause, line) =>
-  oneAmountIn(clause, line) ?? severalAmountsIn(clause, line) ?? partOfPackIn(clause);
+  oneAmountIn(clause, line) ?? severalAmountsIn(clause, line) ?? sourceIn(clause, line);
 
 /** Clauses after "or 2 leeks" are about the leeks, and "or 2, if small" runs past a comma. */
 function ownClauses(clauses, { idWords }) {

@@ -4,9 +4,10 @@ import { canHaveForm, COOKS_WORK } from "../../foods/forms.js";
 import { eitherOf } from "../../text/suggest.js";
 import { ofKind, takeWords } from "../words/lineWords.js";
 import { isSortWord, wordFits } from "../words/wordFits.js";
-import { oneFoodQuestion } from "./unknownFood.js";
+import { oneFoodQuestion, ownLinesQuestion } from "./unknownFood.js";
 
-const OFFERS_OTHER = /^(or use|or sub(stitute)?|or|sub(stitute)?) /i;
+const OFFERS_OTHER = /^((or use|or sub(stitute)?|or|sub(stitute)?) |(?=[\d¼-¾]\S* t\w*sp))/i;
+const ADDS_OTHER = /^plus /i;
 
 function clashWith(food, { words, free, note, stated, unit, clauses }) {
   // With no comma, "celery salted" says as much of the food as "salted celery".
@@ -41,8 +42,10 @@ function clashMessage({ words, isSort }, food, choices) {
 export function clashQuestion(food, line, foods) {
   const clash = clashWith(food, line);
   if (!clash) return undefined;
-  const offer = line.clauses.find((each) => OFFERS_OTHER.test(each) && each.includes(clash.words));
-  if (offer) return oneFoodQuestion([food.name, offer.replace(OFFERS_OTHER, "")]);
+  const clause = line.clauses.find((each) => each.includes(clash.words)) ?? "";
+  if (ADDS_OTHER.test(clause)) return ownLinesQuestion([food.name, clause.replace(ADDS_OTHER, "")]);
+  if (OFFERS_OTHER.test(clause))
+    return oneFoodQuestion([food.name, clause.replace(OFFERS_OTHER, "")]);
   const bareName = line.name.replace(/^(fresh|dried|ground) /i, "");
   const choices = foods.goingBy(bareName).filter((each) => !clashWith(each, line));
   return clashMessage(clash, food, choices);

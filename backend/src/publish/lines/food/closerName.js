@@ -25,7 +25,8 @@ const TABLE_WORDS = new Map(
 const OFFERS_CHOICE = /\b(or|such as|like|any|either)\b/i;
 
 // "Frozen if need be", "light or regular", "frozen for a colder drink", "dry stalks removed"
-const IS_NO_REQUEST = /\b(if|will|for)\b|^\S+ or |^(?!.* and ).*\b(removed|trimmed|discarded)\b/i;
+const IS_NO_REQUEST =
+  /\b(if|will|for|too|also)\b|^\S+ or |^(?!.* and ).*\b(removed|trimmed|discarded)\b/i;
 
 // "Tomatoes, crushed" are fresh ones that the cook crushes, although a can has that name.
 const isPreparation = (clause) =>
@@ -34,6 +35,14 @@ const isPreparation = (clause) =>
 const isCooksWork = (clause) => formsIn(clause).some(({ form }) => COOKS_WORK.includes(form));
 
 const isSize = (clause) => /^(about )?[\d¼-¾]/i.test(clause) && formsIn(clause).length === 0;
+
+/** "Vietnamese finely chopped" and "green (spring)" have lost a comma. */
+function sortOpening(clause) {
+  const [sort, next] = takeWords(clause).words;
+  const standsApart =
+    ofKind([next ?? {}], "manner", "work")[0] || clause.startsWith(" (", sort?.typed.length);
+  return standsApart && ofKind([sort ?? {}], "origin", "variety")[0]?.typed;
+}
 
 function qualifiersInNote(clauses) {
   const first = clauses.find((clause) => !isSize(clause)) ?? "";
@@ -46,6 +55,7 @@ function qualifiersInNote(clauses) {
     ...whole,
     ...whole.map((clause) => clause.replace(/^(very|fully) /i, "")),
     opening?.form,
+    !isUnsure && !isList && sortOpening(first),
   ].filter((words) => words && !isPreparation(words));
 }
 

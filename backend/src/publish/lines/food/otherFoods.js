@@ -7,11 +7,11 @@ import { takeQuantities } from "../amount/quantities.js";
 import { restatementIn } from "../amount/restatements.js";
 import { GIVES_EXAMPLE, itemsOf } from "../words/clauseKinds.js";
 import { withoutBrackets } from "../words/clauses.js";
-import { isMixture } from "../words/foodTests.js";
+import { isMixture, isSpice } from "../words/foodTests.js";
 import { takeWords } from "../words/lineWords.js";
 import { findFoodName } from "./foodName.js";
 import { meantFood } from "./meantFood.js";
-import { oneFoodQuestion } from "./unknownFood.js";
+import { oneFoodQuestion, OR, ownLinesQuestion } from "./unknownFood.js";
 
 const ENDS_A_LIST = /(?:^| )(?:and\/)?or (?:[\p{L}-]+ ){1,2}?(\p{L}+)(?: (?:for|to) .*)?$/iu;
 const PART = anyOf(`
@@ -21,6 +21,7 @@ const PART = anyOf(`
 const IS_ABOUT_ITS_PARTS = pattern(String.raw`^${PART}s?\b`);
 const TELLS_OF_WORK =
   /^(\w+ly )?(\w+(?<!e)ed|made|including|remove)\b(?! (black|white|pepper))|(?<!combin|mix)ed$|\b(only|intact|left|aside|cut|removed|reserved|discarded|attached|separate)\b/i;
+const ADDS_ONE = /[,(] ?(and|plus) /i;
 const DRESSES = /\b(?:sauce|dressing|vinaigrette|dip)$/i;
 const RUNS_ON = /,.* (?!(?:for|the|from|with|in|or|of|see|use|a) )\p{Ll}+ ?(\p{Lu}[^,]*)/u;
 
@@ -40,17 +41,32 @@ function foodAfterName({ food, typedName, clauses, text }, foods) {
   const clause = clauses.find((each) => !restatementIn(each, { food, typedName }));
   const second = clause && !/^or /i.test(clause) && foodIn(itemsOf(clause)[0] ?? "", foods);
   const isKin = food.families[0] && `${food.families}` === `${second?.families}`;
-  const isExample = text.includes(`(${clause}`) && (isKin || isMixture(food));
+  // "Red pepper flakes (gochugaru)" names the very jar to buy.
+  const isOtherJar = isSpice(food) && text.includes(`(${clause})`) && itemsOf(clause).length === 1;
+  const isExample = text.includes(`(${clause}`) && ((isKin && !isOtherJar) || isMixture(food));
   return isExample ? [] : [food, second];
 }
 
 /** "Chervil, sorrel and dill", "wings, legs and thighs", "salt, if needed, and pepper". */
-function listOfFoods({ food, clauses, text }, foods) {
+function listOfFoods({ food, qty, clauses, text }, foods) {
   const listed = withoutBrackets(text)
     .split(/, or (?!to taste)/i)[0]
     .split(/;|(?<=, preferably [^,]*), (?=and )/);
   const open = listed.map((part) => part.split(GIVES_EXAMPLE)[0]).join();
   const isOwn = (item) => IS_ABOUT_ITS_PARTS.test(item) || foods.goingBy(item).includes(food);
+  // A list that goes on with "and" may hold foods that the table lacks: "black vinegar".
+  const isJoined = /, [^,]* and /.test(open) && !OR.test(open);
+  const endsInOther = (item) =>
+    foods
+      .findIn(item)
+      .some(
+        (each) =>
+          each.end === item.length &&
+          each.start > 0 &&
+          !each.foods.some(({ families }) => families[0] === food.families[0]),
+      );
+  const namesFood = (item) =>
+    foods.goingBy(item)[0] || (isJoined && qty === undefined && endsInOther(item));
   const others = clauses
     .filter((clause) => open.includes(clause) && !TELLS_OF_WORK.test(clause))
     .map((clause) => clause.replace(/^.*to taste /i, ""))
@@ -60,7 +76,7 @@ function listOfFoods({ food, clauses, text }, foods) {
     .flatMap(itemsOf)
     .map((item) => item.replace(/^(?:juice|zest) of .* /i, ""))
     .filter((item) => !isOwn(item))
-    .map((item) => foodIn(item, foods) ?? (foods.goingBy(item)[0] && { name: item }));
+    .map((item) => foodIn(item, foods) ?? (namesFood(item) && { name: item }));
   return [food, ...others];
 }
 
@@ -130,5 +146,6 @@ export function otherFoodsQuestion(line, foods) {
   ]
     .map((listIn) => unique(listIn(line, foods).filter(Boolean)))
     .find((list) => list.length > 1);
-  return listed && oneFoodQuestion(listed.map(({ name }) => name));
+  const ask = ADDS_ONE.test(line.text) && !OR.test(line.text) ? ownLinesQuestion : oneFoodQuestion;
+  return listed && ask(listed.map(({ name }) => name));
 }

@@ -1,3 +1,4 @@
+import { sortNamed } from "../../foods/nameKeys.js";
 import { doubtAboutName } from "../unclear/unclearNames.js";
 import { splitClauses } from "../words/clauses.js";
 import { findFoodName } from "./foodName.js";
@@ -11,6 +12,7 @@ function sameNaming([first, ...others], foods) {
   const isSame = (other) =>
     other &&
     other.words.length === other.uses.length &&
+    ![first, other].every(({ name }) => sortNamed(name, foods.named(name))) &&
     foods.named(other.name) === foods.named(first.name);
   return first && others.every(isSame) ? first : null;
 }

@@ -29,6 +29,14 @@ export const AMOUNT_REWRITES = [
     pattern(String.raw`(?<= into )(?!one)${NUMBER_WORD}(?= (?:[a-z]+ ){0,2}[a-z]+s\b)`),
     numberValue,
   ],
+  [
+    pattern(String.raw`(?<=[,(] ?)(?:one|two)(?= (?:[a-z]+ed\b(?! [a-z])|for ))`, "gi"),
+    numberValue,
+  ],
+  [
+    /(?<=\b(?:halved|in half)(?: [a-z]+(?:ly|wise))?) to (?:make|form) \w+(?: thin)?(?: (?:fill?et|cutlet|steak|piece)s)?(?=$|[,)]| \()/i,
+    "",
+  ],
   [/^an? (?!few|little|couple)/i, "1 "],
   [pattern(`^(${NUMBER}) (?:a )?dozen`), (_, dozens) => 12 * numberValue(dozens)],
   [pattern(`^(${NUMBER}(?: ${SPOON})?) or more ([^,]+)`), "$1 $2, or more"],

@@ -27,7 +27,7 @@ export const ORDER_REWRITES = [
   // "Optional: chives"
   [/^\(optional\) /i, "optional: "],
   [
-    /^(optional(?: garnish| topping)?|garnish|(?:for|to) \p{L}+)(?:e?s)?: (.+)/iu,
+    /^(optional(?: garnish| topping)?|garnish|(?:optional )?(?:for|to) \p{L}+)(?:e?s)?: (.+)/iu,
     (_, use, rest) => `${rest}, ${use.toLowerCase()}`,
   ],
   [/^accompaniment: (.+)/i, (_, rest) => (/ for /.test(rest) ? rest : `${rest}, for serving`)],
@@ -39,6 +39,7 @@ export const ORDER_REWRITES = [
     "$3 $1 (from $2)",
   ],
   [/(?<=^[^,(]* )(juice|zest) from (?:an? )?fresh (lemon|lime|orange)s?\b/i, "fresh $2 $1"],
+  [/(?<=[,(] ?)juice (?:of|from)(?= ?\)*$)/i, "juiced"],
   // "1 lemon zest and juice"
   [
     /(?<=^\S+ (?:fresh |small |large )?(?:lemon|lime|orange)s?) (?:zest and juice|juice and zest)(?=$|,| \()/i,

@@ -12,13 +12,15 @@ function withPairedBrackets(text) {
 }
 
 export const PASTE_REWRITES = [
-  [/^(?:[▢☐•·]|[-–] |\d+\)) ?|[*†™®\p{Cf}]/gu, ""],
+  [/^(?:[▢☐•·]|[-–] |\d+\)) ?|[*†™®\p{Cf}]|(?<=\p{L})\+{1,3}(?=$|,| \()/gu, ""],
+  [/ [#·]$|(?:(?<=\()[^(),]*)?\([^()]*https?:[^()]*\)/g, ""],
   [/[ﬁﬂ]/g, (ligature) => ligature.normalize("NFKC")],
   [/.+/, withPairedBrackets],
   // "(melted, $0.12)", "($2/lb)"
   [/(?:,? ?|\/)(?:\$\d*\.?\d+|[£€]\d+\.\d+)(?: each|(?:\/| per )[a-z]+)?/g, ""],
   // Recipe cards put brackets around any note: "(, minced)".
   [/\( ?, ?|\( /g, "("],
+  [/\(\(([^()]*\d[^()]*)\) (?=\p{L})(?!each|per |total|in total)/giu, "($1, "],
   [/ (?:amount )?as (?:the )?(?:original )?recipe is written/gi, ""],
   [/ ?\( ?\)/g, ""],
   [/^\(([^()]*)\)$/, "$1"],

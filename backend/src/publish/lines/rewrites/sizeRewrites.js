@@ -1,13 +1,17 @@
 // Authors put the size of a pack or piece in many places. Each is moved into brackets or the note.
+import { anyOf } from "@arrowroot/recipe-rules/diet/wordList";
 import { NUMBER, numberValue } from "@arrowroot/recipe-rules/numbers";
 import { pattern } from "../../text/pattern.js";
 import { FIGURES, LENGTH, LENGTHS, SIZE, SIZES, SPOON } from "../words/linePatterns.js";
+import { WORDS } from "../words/wordTable.js";
 
 const LINK =
   "(?:plus|and|about|around|approx|approximately|roughly|from|with|into|each|make|yield|weighing|least|need|use|sub|substitute|reserve|lbs|pounds?|quarts?)";
 const ACROSS = String.raw`${LENGTH}[- ](?:thick|wide|diameter)`;
 const SIDES = String.raw`(?:${NUMBER}(?:-inch)?-? ?(?:x|×|by)[- ]?)+${LENGTH}`;
 const CUTS = "pieces|cubes|dice|chunks|slices|strips";
+
+const METRIC_WEIGHT = String.raw`\([\d.]+ ?k?g\)(?! ${anyOf(WORDS.pack)}|[^,]*(?:fill?et|steak|chop|breast|thigh|leg))`;
 
 export const SIZE_REWRITES = [
   // "2 cups ½-inch cubes squash"
@@ -57,15 +61,17 @@ export const SIZE_REWRITES = [
   // "1 can 28 oz tomatoes"
   [pattern(String.raw`^1 (can|jar|bag|package) (${SIZE})`), "1 $1 ($2)"],
   // "2 (14-ounce) cans", "2 x 400g tins", "4 6-oz fillets", "1 - 14 oz can".
-  // But "3 (6 ounces) eggs" may weigh that in all.
+  // But "3 (6 ounces) eggs" and "2 (240g) carrots" may weigh that in all.
   [
-    pattern(String.raw`^([\d.]+|[¼-¾⅐-⅞]|\d/\d) ?\((${SIZES})(?<! ounces| pounds| lbs)\)`),
+    pattern(
+      String.raw`^([\d.]+|[¼-¾⅐-⅞]|\d/\d) ?\((${SIZES})(?<! ounces| pounds| lbs)\)(?<!${METRIC_WEIGHT})`,
+    ),
     "$1 ($2 each)",
   ],
   [pattern(String.raw`^(${NUMBER}) ?[x×] ?(${SIZES})`), "$1 ($2 each)"],
   [
     pattern(
-      String.raw`^(\d+|½(?= \d)) (?![¼-¾⅐-⅞]|\d+ ?[/⁄]|\d{3} ?(?:g|ml) (?!can|tin|jar|bottle))(${SIZES})`,
+      String.raw`^(\d+|(?:½|1/2)(?= \d)) (?![¼-¾⅐-⅞]|\d+ ?[/⁄]|\d{3} ?(?:g|ml) (?!can|tin|jar|bottle))(${SIZES})`,
     ),
     "$1 ($2 each)",
   ],

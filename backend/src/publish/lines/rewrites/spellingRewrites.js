@@ -8,6 +8,10 @@ const SIZE_WORDS = { s: "small", m: "medium", l: "large" };
 export const SPELLING_REWRITES = [
   [/\(s\)/gi, "s"],
   [/\btbps\b/i, "tbsp"],
+  [/\bca\. (?=\d)/gi, "about "],
+  [/(?<=\d ?g)\/ml\b/gi, ""],
+  [pattern(`^(${FIGURES} ${SPOON}) (\\d+ ?(?:ml|g)\\b|${NUMBER} sticks?\\b)`), "$1 ($2)"],
+  [pattern(`^(\\d+ ?(?:ml|g)) (${NUMBER} ${SPOON})`), "$1 ($2)"],
   [/\bhoney crisp\b/i, "Honeycrisp"],
   [/\b(cans?) or jars?\b|\bjars? or (cans?)\b/i, "$1$2"],
   [/\b(ounces?), weight\b/i, "$1"],
@@ -33,7 +37,7 @@ export const SPELLING_REWRITES = [
   ],
   [/(?<=^[^,(]* )100% (?:pure )?(?!cac|coc?oa|dark)/i, "pure "],
   [/\b5[- ]spice/i, "five-spice"],
-  [/\bghee butter\b/i, "ghee"],
+
   [/\((\d)-(?:bone|rib)\)/i, "(with $1 ribs each)"],
   // "One 12 oz (350 g) jar", "(1 stick/4 oz)", "½ cup (1 stick) plus 2 tbsp"
   [pattern(String.raw`(?<=[^\d¼-¾⅐-⅞] |^\d |\()(${SIZE}) \((${SIZES})\)`), "$1/$2"],

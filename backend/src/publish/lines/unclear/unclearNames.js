@@ -15,11 +15,9 @@ const isInBulk = ({ qty, unit }) => Boolean(unit) || qty >= MANY;
 /** "3 g peaches", "¾ chopped pecans" and "¼ cilantro leaves" are slips. */
 function isTooLittle({ food, typedName, qty, unit, words }) {
   if (unit) return unit === "g" && qty < 5 && food.each > 50;
-  const countsLeaves = words.length === 1 && words[0].typed === "leaves";
-  const countsBites =
-    food.each < 10 &&
-    /s$/i.test(typedName) &&
-    !words.some((word) => isMeasure(word) || word.kind === "piece");
+  const counted = words.filter((word) => isMeasure(word) || word.kind === "piece");
+  const countsLeaves = counted.length === 1 && counted[0].typed === "leaves";
+  const countsBites = food.each < 20 && /s$/i.test(typedName) && counted.length === 0;
   return (
     (food.aisle === "Nuts & Seeds" && qty <= 1 && !words.some(isMeasure)) ||
     ((countsLeaves || countsBites) && qty < 1)
@@ -153,6 +151,10 @@ const UNCLEAR_NAMES = [
     name: /^(lemon|lime|orange|tangerine)$/i,
     when: (line) => (isSpooned(line) || ["ml", "oz"].includes(line.unit)) && !isCut(line),
     choices: "its juice, its zest, or the fruit, chopped",
+  },
+  {
+    when: ({ words, unit }) => unit && says(words, /^(rehydrated|reconstituted)$/),
+    choices: "that much dry, or once soaked, which must be given as a dry amount",
   },
   {
     name: /^(dry )?sherry$/i,

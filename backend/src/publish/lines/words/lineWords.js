@@ -46,7 +46,10 @@ export const inPhrases = (words) =>
     const before = words[index - 1];
     // "Fresh ground pepper" is freshly ground.
     const isFreshly = before?.word === "fresh" && /^(ground|cracked|squeezed)$/.test(word.word);
+    const isDegree =
+      before?.word === "extra" && /^(ripe|light|fine|thick|firm|dry|hot)$/.test(word.word);
     const goesOn =
-      before && (before.kind === "manner" || /^(and|but)$/.test(word.word) || isFreshly);
+      before &&
+      (before.kind === "manner" || isDegree || /^(and|but)$/.test(word.word) || isFreshly);
     return goesOn ? [...phrases.slice(0, -1), [...phrases.at(-1), word]] : [...phrases, [word]];
   }, []);

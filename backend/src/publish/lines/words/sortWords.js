@@ -96,7 +96,7 @@ export const VARIETIES = [
     roasting, chipping, mealy, main-crop, fluffy, Okinawan, orange-fleshed, tan-skinned`,
     named(/potato$/),
   ],
-  ["vine, vine-ripened, beefsteak", named(/tomato$/)],
+  ["vine, vine-ripened, on-the-vine, truss, beefsteak", named(/tomato$/)],
   ["Sungold, Sun Gold", named(/^cherry tomato$/)],
   ["Meyer, Eureka, Valencia, Key, Cara Cara", named(/^(lemon|orange|lime)\b/)],
   ["Bing, Victoria, freestone", named(/\b(cherries|plum|peach)$/)],

@@ -81,7 +81,10 @@ export const ONLY_OF = [
   ["branch", either(isProduce, isSpice)],
   ["cap", inFamily("mushroom")],
   ["clove", named(/(?<!wild )garlic$|shallot|clove/)],
-  ["thread, strand", either(isProduce, named(/^(saffron|wakame)$/))],
+  [
+    "thread, strand",
+    either(both(isProduce, not(inClass("nightshade"))), named(/^(saffron|wakame)$/)),
+  ],
   ["fillet, filet, steak", both(either(isMeat, inClass("fish")), not(named(/^whole /)))],
   ["block", either(named(/butter$|chocolate|yeast|lard|^frozen /), isMeat)],
 ];

@@ -46,7 +46,7 @@ export const WORDS = {
     no-salt, triple-washed, excellent, artisanal, beautiful, compact, farm-raised, pre-packed,
     well-seasoned, choice, cultured, mild-tasting, well-marbled, nonalcoholic, tail-off,
     paleo-friendly, Whole30, Whole30-compliant, loose-packed, unprocessed, colorful, favorite,
-    homemade or store-bought, store-bought or homemade, runny, drippy, food-grade`,
+    homemade or store-bought, store-bought or homemade, runny, drippy, salt-reduced, food-grade`,
   origin: wordsOf(ORIGINS),
   variety: wordsOf(VARIETIES),
   brand: `
@@ -60,7 +60,7 @@ export const WORDS = {
     crumbled, flaked, peeled, cored, seeded, deseeded, pitted, stoned, hulled, stemmed, trimmed,
     skinned, deveined, cleaned, washed, rinsed, drained, strained, squeezed, picked, sifted, beaten,
     whisked, melted, softened, chilled, cooled, warmed, rendered, toasted, roasted, blanched,
-    soaked, cooked, boiled, steamed, hard-boiled, soft-boiled, hard-cooked, juiced, zested, divided,
+    soaked, cooked, boiled, steamed, hard-boiled, hardboiled, soft-boiled, hard-cooked, juiced, zested, divided,
     cut, browned, boned, broiled, clarified, grilled, de-seeded, de-veined, shucked, scrubbed,
     broken, bruised, separated, sieved, split, filleted, pin-boned, scaled, gutted, butterflied,
     poached, chargrilled, griddled, rough-chopped, hand-torn, scraped, debearded, destemmed,
@@ -69,7 +69,8 @@ export const WORDS = {
     scored, pierced, husked, de-shelled, pre-sliced, julienne, julienne-cut, reconstituted,
     rehydrated, liquefied, topped and tailed, puréed, reduced, simmered, parboiled, pared,
     matchstick-cut, wood-roasted, lengthwise, picked over, pre-shredded, presliced, matchstick,
-    de-stemmed, pulled, fried, scrambled, ready-chopped, petite-cut`,
+    de-stemmed, pulled, fried, scrambled, ready-chopped, petite-cut, fine-cut,
+    French-trimmed`,
   // These are held against the forms that the food is sold in.
   form: `
     fresh, dried, dry, canned, tinned, jarred, bottled, oil-packed, frozen, thawed, pickled, smoked,

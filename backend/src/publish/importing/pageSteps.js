@@ -1,0 +1,44 @@
+// Pages cut their method up in many ways. Each becomes a list of steps that can stand alone.
+
+const STEP_NUMBER = /^(?:step \d+[.:)]?|\(?\d+[.)])(?: |$)/i;
+
+/** "1. Heat the oven.2. Roast." is two steps, if the numbers run on from the first. */
+function splitAtNumbers(text) {
+  const number = parseInt(text.match(/^\d+(?=\. )/));
+  const next = text.search(new RegExp(String.raw`(?<=\D[.!)] ?)${number + 1}\. \p{Lu}`, "u"));
+  return next < 0 ? [text] : [text.slice(0, next).trim(), ...splitAtNumbers(text.slice(next))];
+}
+
+/** "To grill:", or a few words with no stop where the step after has one: "Toast the almonds". */
+const isHeading = (text, next) =>
+  next &&
+  (/^[^.]{1,80}:$/.test(text) || (/^\p{L}+( \p{L}+){0,2}$/u.test(text) && /[.!]$/.test(next)));
+
+/** A heading opens the step after it. */
+const withHeadingsJoined = (texts) =>
+  texts.reduceRight(
+    (steps, text) =>
+      isHeading(text, steps[0])
+        ? steps.with(0, `${text.replace(/:?$/, ":")} ${steps[0]}`)
+        : [text, ...steps],
+    [],
+  );
+
+export const asSteps = (texts) =>
+  withHeadingsJoined(
+    texts
+      .flatMap(splitAtNumbers)
+      .map((text) => text.replace(STEP_NUMBER, ""))
+      .filter(Boolean),
+  );
+
+const POINTER =
+  /\b(?:see (?:the )?(?:recipe )?notes?|notes? (?:above|below|section)|(?:blog|the|this|see) post|recipe card|photos?|video)\b/i;
+
+export const remarksOnSteps = (steps) =>
+  steps.flatMap((step, index) => {
+    const [words] = step.match(POINTER) ?? [];
+    return words
+      ? `Step ${index + 1} points to a part of the page that is not in the draft: '${words}'.`
+      : [];
+  });
