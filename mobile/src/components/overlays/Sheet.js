@@ -37,7 +37,7 @@ export default function Sheet({
     <View style={styles.head}>
       <View style={styles.titles}>
         <Text type="section" heading={1}>
-          {title}
+          {keepAmountsWhole(title)}
         </Text>
         {subtitle ? (
           <Text type="small" tone="quiet">
