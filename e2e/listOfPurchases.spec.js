@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { CHICKEN, PANCAKES, SOUP } from "./support/recipes.js";
+import { editRecipe } from "./support/site.js";
 import { test } from "./support/test.js";
 
 test("three taps put every staple in the pantry, and one that ran out comes back", async ({
@@ -41,6 +42,35 @@ test("a row opens to its meals and days, and takes off what is at home", async (
   await expect(app.listRow("3 eggs")).not.toBeChecked();
   await app.listRow("1 egg").click();
   await expect(app.listRow("4 eggs")).not.toBeChecked();
+});
+
+test("thirds of a cup read as cups in rows, sheets and shared text", async ({ app, site }) => {
+  await site.release(
+    editRecipe(SOUP, ({ ingredients }) => {
+      for (const id of ["coconut-milk", "butter"]) {
+        const line = ingredients.find(({ foodId }) => foodId === id);
+        Object.assign(line, { qty: 64, unitUS: "tsp" });
+      }
+    }),
+  );
+  await app.open();
+  await app.shopFor(SOUP);
+  await expect(app.listRow("1 can coconut milk")).toContainText("1 ⅓ cup");
+
+  await app.press(/staples you may already have/);
+  await expect(app.checkbox(/^Butter\b/)).toContainText("64 tsp (1 ⅓ cup)");
+  await app.choose("Done");
+
+  await app.press("Actions for butter");
+  await expect(app.dialog(/^Butter/).getByRole("listitem")).toContainText("64 tsp1 ⅓ cup");
+  for (let quarters = 0; quarters < 4; quarters += 1) await app.press("More at home");
+  await app.choose("Buy ⅓ cup");
+  await app.sees("⅓ cup left to buy");
+
+  await app.fromMenu("List menu", "Share");
+  const { text } = await app.fileSavedBy(() => app.press(/^Share \d+ items/));
+  expect(text).toContain("• Coconut milk: 1 can (1 ⅓ cup)");
+  expect(text).toContain("• Butter: 16 tsp (⅓ cup)");
 });
 
 test("items go in by Enter, each to its aisle, and are offered again", async ({ app, page }) => {

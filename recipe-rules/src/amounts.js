@@ -5,6 +5,8 @@ import { amountText } from "./amountText.js";
 import { kitchenMeasure } from "./kitchenMeasure.js";
 import { isCounted, placeOfUnit, unitFacts } from "./units.js";
 
+export const US_MARK = "(US)";
+
 const EIGHTH = 0.125;
 const PINCH = "a pinch";
 // JSON cannot hold a third. Cutting the stray digits off lets thirds add up to wholes and ties.
@@ -111,7 +113,9 @@ export function showAmount({ qty, unitUS, qtyMetric, unitMetric }, system) {
   if (qty === null) return { text: "", measure: null, qty: null, unit: null };
   const shown = showIn("us", exact(qty), unitUS);
   const isUSMeasure = !isCounted(unitUS) && shown.text !== PINCH;
-  return system === "metric" && isUSMeasure ? { ...shown, text: `${shown.text} (US)` } : shown;
+  return system === "metric" && isUSMeasure
+    ? { ...shown, text: `${shown.text} ${US_MARK}` }
+    : shown;
 }
 
 /** The food's name as it follows the amount: "1 onion", "1 ½ onions", "1 lb carrots". */

@@ -12,6 +12,10 @@ const POUNDS = { unit: "lb", size: 16, step: 1 / 4, limit: Infinity };
 const OUNCES = { unit: "oz", size: 1, step: 1 / 8, limit: 32 };
 const TOOLS = [CUPS, TABLESPOONS, TEASPOONS, POUNDS, OUNCES];
 const SMALLEST_SPOON = 1 / 8;
+const NEXT_LARGER = {
+  us: { tsp: TABLESPOONS, tbsp: CUPS, oz: POUNDS },
+  metric: { tsp: TABLESPOONS, tbsp: JUG, oz: POUNDS },
+};
 
 const by = (step, tool, limit = tool.limit) => ({ ...tool, step, limit });
 
@@ -55,6 +59,14 @@ function truestParts(ways, whole) {
   const fullestFirst = sortedBy(usable, ({ shortBy }) => shortBy);
   const [{ parts }] = sortedBy(fullestFirst, ({ shortBy }) => Math.abs(shortBy));
   return parts.map(({ qty, unit }) => amountText(qty, unit));
+}
+
+/** The unit in which a kitchen of `system` counts out `qty` of `unit`: cups, for 64 tsp. */
+export function handiestUnit({ qty, unit }, system) {
+  const tool = TOOLS.find((each) => each.unit === unit);
+  if (!tool || qty < tool.limit) return unit;
+  const larger = NEXT_LARGER[system][unit];
+  return handiestUnit({ qty: (qty * tool.size) / larger.size, unit: larger.unit }, system);
 }
 
 const isMeasurable = (qty, tool) =>

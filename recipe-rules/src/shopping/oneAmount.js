@@ -42,7 +42,8 @@ function tidySum(measures, unit, food) {
   const qty = metric
     ? total
     : roundUp(unit === "bunch" ? total * (1 - SLIVER) : total, STEPS.get(unit));
-  return smaller && qty > total * CLOSE ? tidySum(measures, smaller.unit, food) : { qty, unit };
+  if (smaller && qty > total * CLOSE) return tidySum(measures, smaller.unit, food);
+  return { qty, unit, exactQty: total };
 }
 
 /** The totals as one amount, or null. It stays in US units if one of them has no metric value. */
@@ -52,7 +53,7 @@ function joined(totals, food, system) {
   const sum = tidySum(measures, leadingUnit(measures), food);
   if (!sum) return null;
   const [qtyMetric, unitMetric] = shownIn === "metric" ? [sum.qty, sum.unit] : [null, null];
-  return { qty: sum.qty, unitUS: sum.unit, qtyMetric, unitMetric };
+  return { qty: sum.qty, unitUS: sum.unit, qtyMetric, unitMetric, exactQty: sum.exactQty };
 }
 
 /** With a cup weight at hand, spoons are converted by it, not by a line's rounded grams. */
@@ -65,8 +66,9 @@ function totalsOf(lines, food, system) {
 }
 
 /**
- * The sum of a food's lines, as a list of one amount. Equal units are summed as they are. Parts
- * that the food's weights cannot convert stand side by side.
+ * The sum of a food's lines, as a list of one amount. Equal units are summed as they are. A
+ * converted sum is rounded up from its `exactQty`. Parts that the food's weights cannot convert
+ * stand side by side.
  */
 export function sumOf(lines, food, system) {
   const sets = [];

@@ -4,6 +4,7 @@ import { amountText } from "../amountText.js";
 import { groupBy } from "../collections.js";
 import { kindOf, totalIn, withTrimmings } from "../conversion.js";
 import { isCounted, unitFacts } from "../units.js";
+import { kitchenText, tidierMeasure } from "./kitchenText.js";
 import { lastWordOf } from "./product.js";
 import { measureIn, roundUp, sumOf } from "./oneAmount.js";
 import { varietyOf } from "./shopWords.js";
@@ -11,6 +12,7 @@ import { varietyOf } from "./shopWords.js";
 /**
  * @typedef {object} Purchase
  * @property {string} text "2 cans", "1 ¼ lb", "6". Empty when no line has an amount.
+ * @property {string} inline For a sentence, where nothing stands beneath: "1 cup" for "16 tbsp".
  * @property {?string} need What the meals use, or a tidier measure, where that says more.
  * @property {?{qty: number, unit: ?string, used: number}} bought Null if `text` is the need alone.
  */
@@ -114,15 +116,19 @@ export function boughtText({ qty, unit }) {
 const textOf = (amounts, system) =>
   amounts.map((amount) => showAmount(amount, system).text).join(" + ");
 
+const kitchenTextOf = (amounts, system) =>
+  amounts.map((amount) => kitchenText(amount, system)).join(" + ");
+
 /** "6 tbsp juice", "2 yolks". */
 function namedText(amounts, { name, plural }, system) {
-  return `${textOf(amounts, system)} ${lastWordOf(amounts[0].qty > 1 ? (plural ?? name) : name)}`;
+  const noun = lastWordOf(amounts[0].qty > 1 ? (plural ?? name) : name);
+  return `${kitchenTextOf(amounts, system)} ${noun}`;
 }
 
 function needText(needs, bought, system) {
   const [{ product }] = needs;
   const amounts = sumOf(needs.filter(isWhole), product, system);
-  const text = textOf(amounts, system);
+  const text = kitchenTextOf(amounts, system);
   const parts = groupsOf(
     needs.filter((need) => !isWhole(need)),
     ({ foodId }) => foodId,
@@ -134,14 +140,9 @@ function needText(needs, bought, system) {
   const measures = amounts.map((amount) => measureIn(amount, system));
   const isAllOfIt = Math.abs(totalIn(measures, bought.unit, {}) / bought.qty - 1) < 0.001;
   if (isAllOfIt || text === boughtText(bought)) return null;
-  const { unit, measure } = showAmount(amounts[0], system);
-  if (unit === null && bought.unit !== null) return namedText(amounts, product, system);
-  const tidiest = (kindOf(unit) === "weight" && measure) || text;
-  return tidiest === boughtText(bought) ? null : tidiest;
+  const { unit } = showAmount(amounts[0], system);
+  return unit === null && bought.unit !== null ? namedText(amounts, product, system) : text;
 }
-
-// How to measure ⅜ tsp is for the kitchen.
-const isFewTeaspoons = ({ qty, unit }) => unit === "tsp" && qty < 6;
 
 function needAlone(needs, system) {
   const amounts = sumOf(needs, needs[0]?.product, system);
@@ -149,12 +150,13 @@ function needAlone(needs, system) {
     amount.qty !== null && isCounted(amount.unitUS)
       ? { qty: roundUp(amount.qty), unitUS: amount.unitUS, qtyMetric: null }
       : amount;
-  const text = textOf(amounts.map(inWholes), system);
+  const wholes = amounts.map(inWholes);
+  const text = textOf(wholes, system);
   const tidier = amounts
-    .map((amount) => showAmount(amount, system))
-    .map((shown) => (isFewTeaspoons(shown) ? shown.text : (shown.measure ?? shown.text)))
+    .map((amount) => tidierMeasure(amount, system) ?? showAmount(amount, system).text)
     .join(" + ");
-  return { text, need: tidier === text ? null : tidier, bought: null };
+  const need = tidier === text ? null : tidier;
+  return { text, inline: kitchenTextOf(wholes, system), need, bought: null };
 }
 
 /**
@@ -165,5 +167,6 @@ export function purchaseOf(allNeeds, system) {
   const needs = allNeeds.filter(isMeasured);
   const bought = boughtFor(needs, system);
   if (!bought) return needAlone(needs, system);
-  return { text: boughtText(bought), need: needText(needs, bought, system), bought };
+  const text = boughtText(bought);
+  return { text, inline: text, need: needText(needs, bought, system), bought };
 }

@@ -2,7 +2,7 @@
 import { countOf } from "@arrowroot/recipe-rules/wording";
 import { weekdayAndDateText } from "../calendar";
 import { isRowChecked, VIEW_LABELS } from "./groups";
-import { rowText } from "./rowText";
+import { amountWithNeed, rowText } from "./rowText";
 
 const TITLE = "Shopping list";
 
@@ -11,8 +11,8 @@ const LONE_SURROGATES = /\p{Surrogate}/gu;
 
 /** "Garlic: 3 heads (21 cloves) — note" */
 function rowLine(row, units) {
-  const { label, amount, need, notes } = rowText(row, units);
-  const howMuch = amount && need ? `${amount} (${need})` : amount || need;
+  const { label, notes, ...text } = rowText(row, units);
+  const howMuch = amountWithNeed(text);
   return [howMuch ? `${label}: ${howMuch}` : label, ...notes].join(" — ");
 }
 

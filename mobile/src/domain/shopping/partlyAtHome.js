@@ -2,6 +2,7 @@
 import { scaleAmount } from "@arrowroot/recipe-rules/amounts";
 import { groupBy } from "@arrowroot/recipe-rules/collections";
 import { kindOf } from "@arrowroot/recipe-rules/conversion";
+import { handiestUnit } from "@arrowroot/recipe-rules/kitchenMeasure";
 import { measureIn, sumOf } from "@arrowroot/recipe-rules/shopping/oneAmount";
 import { boughtFor, usedIn } from "@arrowroot/recipe-rules/shopping/purchase";
 import { unitFacts } from "@arrowroot/recipe-rules/units";
@@ -20,15 +21,24 @@ const STEPS = { us: [1 / 4, 1 / 2, 1, 2, 4], metric: [10, 25, 50, 100, 250, 500]
 function stepFor(total, unit) {
   if (kindOf(unit) === "piece") return total > 1 ? 1 : 1 / 2;
   const steps = STEPS[unitFacts(unit).metric ? "metric" : "us"];
-  return steps.find((step) => total / step <= MOST_STEPS) ?? steps.at(-1);
+  const finest = steps.find((step) => total / step <= MOST_STEPS) ?? steps.at(-1);
+  // No spoon holds a quarter of a tablespoon.
+  return unit === "tbsp" ? Math.max(finest, 1 / 2) : finest;
+}
+
+function homeUnitOf(items, units) {
+  const wholes = items.filter(({ part }) => !part);
+  const [sum] = sumOf(wholes, items[0].product, units);
+  const needed = sum && measureIn(sum, units);
+  if (needed && kindOf(needed.unit) === "piece") return needed.unit;
+  const bought = boughtFor(items, units);
+  if (bought) return bought.unit;
+  return needed && handiestUnit(needed, sum.qtyMetric === null ? "us" : units);
 }
 
 /** The HomeScale of a row's items, or null if they have no one amount. */
 export function homeScaleOf(items, units) {
-  const wholes = items.filter(({ part }) => !part);
-  const [needed] = sumOf(wholes, items[0].product, units).map((sum) => measureIn(sum, units));
-  const isInPieces = needed && kindOf(needed.unit) === "piece";
-  const { unit } = (isInPieces ? needed : (boughtFor(items, units) ?? needed)) ?? {};
+  const unit = homeUnitOf(items, units);
   const total = usedIn(items, unit, units);
   return total ? { unit, total, step: stepFor(total, unit) } : null;
 }

@@ -50,8 +50,8 @@ function lineNotes(items, amount, units) {
 
   function partOf(request) {
     if (!forSome.includes(request)) return null;
-    const { text, need } = purchaseOf(request.askers, units);
-    if (text !== amount) return text;
+    const { text, inline, need } = purchaseOf(request.askers, units);
+    if (text !== amount) return inline;
     // The row's one avocado can be all ripe, but not all firm too.
     return forSome.length > 1 ? need : null;
   }
@@ -111,6 +111,10 @@ export function rowText({ items: allItems, shows }, units) {
     ].filter(Boolean),
   };
 }
+
+/** A RowText's amount and what stands beneath it, on one line: "3 heads (21 cloves)". */
+export const amountWithNeed = ({ amount, need }) =>
+  amount && need ? `${amount} (${need})` : amount || need;
 
 /** The one recipe that needs a row, or how many do. Any that has been removed is named. */
 export function recipesText({ items }, catalog) {

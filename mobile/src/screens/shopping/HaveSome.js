@@ -23,7 +23,7 @@ export default function HaveSome({ items }) {
   const scale = homeScaleOf(items, units);
   if (!scale) return null;
   const shares = sharesCovered(items, had, scale, units);
-  const rest = purchaseOf(itemsLeft(items, shares), units).text;
+  const rest = purchaseOf(itemsLeft(items, shares), units).inline;
 
   function save() {
     close();

@@ -1,4 +1,5 @@
 import { keepAmountsWhole } from "@arrowroot/recipe-rules/amountText";
+import { tidierMeasure } from "@arrowroot/recipe-rules/shopping/kitchenText";
 import { capitalize } from "@arrowroot/recipe-rules/wording";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
@@ -26,6 +27,22 @@ export default function RowDetails({ items, isPurchase }) {
   const meals = mealsNeeding(items, useSelector(selectQueue));
   const pack = isPurchase && packText(items, units);
 
+  function renderPortion(item) {
+    const measure = tidierMeasure(item, units);
+    return (
+      <View key={item.id}>
+        <Text type="cardTitle" style={styles.amount}>
+          {keepAmountsWhole(portionText(item, units))}
+        </Text>
+        {measure && (
+          <Text type="small" tone="quiet" style={styles.amount}>
+            {keepAmountsWhole(measure)}
+          </Text>
+        )}
+      </View>
+    );
+  }
+
   function renderMeal({ mealId, day, items: own }) {
     const { title, was } = titleOf(own[0], catalog);
     const when = day && capitalize(dayPhrase(day, today));
@@ -44,9 +61,7 @@ export default function RowDetails({ items, isPurchase }) {
             {[was, when, shopWordsFor(own, units).join(", ")].filter(Boolean).join(" · ")}
           </Text>
         </View>
-        <Text type="cardTitle" style={styles.share}>
-          {keepAmountsWhole(own.map((item) => portionText(item, units)).join("\n"))}
-        </Text>
+        <View style={styles.share}>{own.map(renderPortion)}</View>
       </View>
     );
   }
@@ -77,5 +92,6 @@ const styles = StyleSheet.create({
   },
   picture: { width: 42, height: 42, borderRadius: RADIUS.control },
   words: { flex: 1 },
-  share: { maxWidth: "40%", flexShrink: 0, textAlign: "right" },
+  share: { maxWidth: "40%", flexShrink: 0 },
+  amount: { textAlign: "right" },
 });

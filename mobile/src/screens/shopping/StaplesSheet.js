@@ -1,3 +1,4 @@
+import { keepAmountsWhole } from "@arrowroot/recipe-rules/amountText";
 import CheckCheck from "@lucide/icons/icons/check-check";
 import { useDispatch, useSelector } from "react-redux";
 import Button from "../../components/controls/Button";
@@ -7,7 +8,7 @@ import Labeled from "../../components/layout/Labeled";
 import { useClose } from "../../components/overlays/overlayContext";
 import Sheet from "../../components/overlays/Sheet";
 import { keptAs } from "../../domain/shopping/pantry";
-import { rowText } from "../../domain/shopping/rowText";
+import { amountWithNeed, rowText } from "../../domain/shopping/rowText";
 import { keepAtHome, selectPantry, selectUnits } from "../../store/settings";
 import { selectStapleGroups, staplesReviewed } from "../../store/shopping/shopping";
 
@@ -29,13 +30,13 @@ export default function StaplesSheet() {
   }
 
   function renderRow(row) {
-    const { label, amount, need, notes } = rowText(row, units);
+    const { label, notes, ...text } = rowText(row, units);
     const product = productOf(row);
     return (
       <CheckRow
         key={row.key}
         label={label}
-        detail={[amount || need, ...notes].filter(Boolean).join(" · ")}
+        detail={keepAmountsWhole([amountWithNeed(text), ...notes].filter(Boolean).join(" · "))}
         checked={isKept(product)}
         onPress={() => dispatch(keepAtHome([product], !isKept(product)))}
       />
