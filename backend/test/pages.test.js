@@ -156,3 +156,21 @@ test("only a model-written byline is said to be one", async (t) => {
   );
   assert.match(await publishedPage(), /model-written/);
 });
+
+test("a recipe shows the empty plate, on its page and its card, until it has a picture", async (t) => {
+  const desk = createDesk(t);
+  desk.write(
+    "authors.yaml",
+    "- {id: corner-kitchen, name: Corner, introduction: Hi., modelWritten: true}",
+  );
+  const publishedPages = async () => {
+    await desk.publish();
+    return [desk.page("carrot-soup"), String(desk.published(desk.catalog().authors[0].siteUrl))];
+  };
+  for (const page of await publishedPages()) assert.match(page, /class="plate"/);
+  assert.doesNotMatch(desk.page("carrot-soup"), /The picture is/);
+
+  desk.write("pictures/carrot-soup.png", await picture("red").png().toBuffer());
+  for (const page of await publishedPages()) assert.doesNotMatch(page, /class="plate"/);
+  assert.match(desk.page("carrot-soup"), /The picture is an illustration/);
+});

@@ -4,6 +4,7 @@ import { isSwappable } from "@arrowroot/recipe-rules/dish/swaps";
 import { FREE_OF_FLAGS } from "@arrowroot/recipe-rules/vocabulary";
 import { durationText } from "@arrowroot/recipe-rules/wording";
 import { html } from "./html.js";
+import { PLACEHOLDER } from "./placeholder.js";
 
 /** They hold for every fat, since publishing refuses a swap that would cost a flag. */
 function badges(recipe) {
@@ -23,7 +24,7 @@ const sourceCredit = ({ name, url }) =>
 export function overview(recipe, author) {
   const stages = prepAndCookText(recipe);
   return html`<header>
-    ${recipe.imageUrl && html`<img class="picture" src="${recipe.imageUrl}" alt="" />`}
+    ${recipe.imageUrl ? html`<img class="picture" src="${recipe.imageUrl}" alt="" />` : PLACEHOLDER}
     <div class="overview">
       <hgroup>
         <p class="eyebrow">${courseAndSeasonText(recipe)}</p>

@@ -1,14 +1,10 @@
 import { capitalize, durationText } from "@arrowroot/recipe-rules/wording";
-import Soup from "@lucide/icons/icons/soup";
 import { pageAddressOf } from "./addresses.js";
 import { html } from "./html.js";
+import { PLACEHOLDER } from "./placeholder.js";
 
 /** All that a card shows. It has no flags, since it may be older than the recipe's own page. */
 export const CARD_FIELDS = ["id", "title", "courses", "totalMin", "thumbnailUrl"];
-
-const PLACEHOLDER = html`<svg class="picture" viewBox="-36 -24 96 72" aria-hidden="true">
-  ${Soup.node.map(([, { d }]) => html`<path d="${d}" />`)}
-</svg>`;
 
 function recipeCard({ id, title, courses, totalMin, thumbnailUrl }) {
   const picture = thumbnailUrl

@@ -9,7 +9,8 @@ import { viewsOf, viewStyles } from "./views.js";
 
 const STYLES = ["recipe", "ingredients", "largeText", "print"].map(styleSheet);
 const MODEL_WRITTEN =
-  "This recipe and its byline are model-written, and it is not yet kitchen-tested. The picture is an illustration.";
+  "This recipe and its byline are model-written, and it is not yet kitchen-tested.";
+const ILLUSTRATED = "The picture is an illustration.";
 
 /** The page of a completed `recipe`. With no `origin`, its addresses start at the host's root. */
 export function recipePage(completed, { author, sides, origin }) {
@@ -33,7 +34,10 @@ export function recipePage(completed, { author, sides, origin }) {
       <div class="columns">${ingredients(recipe, views)} ${method(recipe, views)}</div>
       ${sidesAndNutrition(recipe, views, sides)}
       <footer class="small">
-        <p>${LABELS_CAVEAT} ${author.modelWritten && MODEL_WRITTEN}</p>
+        <p>
+          ${LABELS_CAVEAT} ${author.modelWritten && MODEL_WRITTEN}
+          ${author.modelWritten && recipe.imageUrl && ILLUSTRATED}
+        </p>
         <p class="address">Arrowroot ${origin && `· ${data.url}`}</p>
       </footer>`,
   });

@@ -120,14 +120,33 @@ a:active {
   width: 100%;
   aspect-ratio: 4 / 3;
   object-fit: cover;
-  background: var(--accent-tint);
+  background: var(--secondary-tint);
 }
 
-svg.picture {
+.placeholder {
+  display: grid;
+  place-items: center;
+  container-type: size;
+}
+
+/* Sized by the frame's shorter side, since a long title can make it taller than wide. */
+.plate {
+  display: grid;
+  place-items: center;
+  width: 66cqmin;
+  aspect-ratio: 1;
+  border: 3px solid var(--hairline);
+  border-radius: 50%;
+  background: var(--card);
+}
+
+.plate svg {
+  width: min(50%, var(--icon-size, 32px));
   fill: none;
-  stroke: var(--quiet);
-  stroke-width: 1.25;
+  stroke: var(--outline);
+  stroke-width: 2.3;
   stroke-linecap: round;
+  stroke-linejoin: round;
 }
 
 .cards {

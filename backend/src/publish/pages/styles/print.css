@@ -22,6 +22,7 @@
 
   nav,
   details:not([open]),
+  .placeholder,
   .cards .picture,
   .cards p {
     display: none;
@@ -35,6 +36,10 @@
   section,
   .overview {
     gap: 0.375rem;
+  }
+
+  header {
+    grid-template-columns: 1fr;
   }
 
   header:has(img) {

@@ -16,10 +16,20 @@ header .picture {
   border-radius: 1.25rem;
 }
 
+/* An empty plate should not push the recipe as far down as a picture does. */
+header .placeholder {
+  --icon-size: 48px;
+  aspect-ratio: 2 / 1;
+}
+
 @media (min-width: 45rem) {
-  header:has(img),
+  header,
   .columns {
     grid-template-columns: 44% 1fr;
+  }
+
+  header .placeholder {
+    aspect-ratio: 3 / 2;
   }
 }
 
