@@ -92,6 +92,26 @@ const [item] = backup.data.shopping;
 const accented = withData({ notes: [{ ...note, text: "Sauté" }] });
 
 test.each([
+  ["CRLF and a byte-order mark", (text) => `\uFEFF${text.replaceAll("\n", "\r\n")}\r\n`],
+  ["CR", (text) => text.replaceAll("\n", "\r")],
+  ["blank lines", (text) => `\n${text.replaceAll("\n", " \t\n\n")}\n\n`],
+])("a backup saved again with %s reads the same", async (_, saveAgain) => {
+  const text = "Sauté.\n\nThen rest.";
+  const clean = withData({ notes: [{ ...note, text }] });
+  const result = await read(saveAgain(JSON.stringify(JSON.parse(clean), null, 2)));
+  expect(result.records.notes).toMatchObject([{ text }]);
+  expect(result).toEqual(await read(clean));
+});
+
+test.each(["2027-01-07T23:30:00+05:30", "2027-01-07T13:00:00-05:00", "2027-01-07 18:00:00Z"])(
+  "%s is restored in UTC, so that it sorts among the app's own times",
+  async (updatedAt) => {
+    const { records } = await read(withData({ notes: [{ ...note, updatedAt }] }));
+    expect(records.notes[0].updatedAt).toBe("2027-01-07T18:00:00.000Z");
+  },
+);
+
+test.each([
   ["an empty file", "not an Arrowroot backup", ""],
   ["a shopping list", "not an Arrowroot backup", "[ ] 2 eggs"],
   ["other JSON", "not an Arrowroot backup", '{"recipes":[]}'],

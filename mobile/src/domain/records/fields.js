@@ -4,7 +4,11 @@ import { isDay, isMoment } from "../calendar";
 
 export const text = v.string();
 export const maybeText = v.nullable(text);
-export const moment = v.custom(isMoment);
+// Moments are sorted as text, so one that another program wrote with an offset is put back in UTC.
+export const moment = v.pipe(
+  v.custom(isMoment),
+  v.transform((value) => new Date(value).toISOString()),
+);
 export const day = v.custom((value) => typeof value === "string" && isDay(value));
 export const servings = v.custom((value) => Number.isInteger(value) && value > 0);
 export const fat = v.nullable(text);
