@@ -87,7 +87,17 @@ for (const [ingredients, reading] of [
   [["1 whole chicken"], { "Pierce the chicken thigh.": "whole-chicken" }],
   [["3 lb corned beef brisket"], { "Rinse the corned beef.": "corned-beef-brisket" }],
   [["2 red capsicums"], { "Add the capsicum.": "red-bell-pepper" }],
-  [["1 tsp crushed red pepper"], { "Add the red pepper.": "red-pepper-flakes" }],
+  [
+    ["2 beets", "1 tsp salt"],
+    { "Sprinkle the beets with salt.": "beet sea-salt", "Rinse off the salt.": "" },
+  ],
+  [
+    ["1 tbsp honey", "1 tbsp mustard"],
+    {
+      "Mix the honey and mustard.": "honey dijon-mustard",
+      "Add the remaining honey mustard mixture.": "",
+    },
+  ],
   [["1 lb chicken breasts"], { "Add the chicken back to the pan.": "chicken-breast" }],
   [["2 beets", "¼ cup mayo"], { "Mix the beets and mayo.": "beet homemade-mayonnaise" }],
   [["1 cup pecans"], { "Toast pecans in a dry pan.": "pecans" }],
@@ -112,6 +122,34 @@ for (const [ingredients, reading] of [
 }
 
 for (const [ingredients, steps, message] of [
+  ...[
+    "Toast fingers go well with the beets.",
+    "Toast two slices until golden.",
+    "Lift the fish out and flake it.",
+    "Roll the wrap up.",
+    "Add to rice the next day.",
+    "Coat the pan with canola spray.",
+    "Serve with mayonnaise from a jar.",
+    "Add the ground ginger.",
+  ].map((step) => [
+    ["2 beets", "¼ cup mayo", "1 tbsp grated ginger"],
+    ["Mix the beets, ginger and mayo.", step],
+    /mark it/,
+  ]),
+  [["2 beets (see note on marinating in yogurt)"], ["Roast the beets."], /'yogurt'/],
+  [["2 beets (soaked in soy sauce, as at https://example.com)"], ["Roast the beets."], /'soy/],
+  [["4 tbsp lard"], ["Melt 2 tbsp (or butter, 30 g) lard."], /'butter'/],
+  [
+    ["2 tbsp lard"],
+    ["Melt the lard.", "Add an additional tablespoon of lard."],
+    /adds more of this line/,
+  ],
+  ...["200°C (or 180°C fan)", "200°C fan off", "200°C (80°C fan)"].map((heat) => [
+    ["2 beets"],
+    [`Bake the beets at ${heat}.`],
+    /is metric/,
+  ]),
+
   [
     ["2 beets", "2 tbsp lard"],
     ["To make the glaze, mix all the ingredients.", "Toss the salad ingredients."],
@@ -242,6 +280,7 @@ for (const [typed, us, metric] of [
   ["Cook to 165°F (or 74°C).", "Cook to 165°F.", "Cook to 74°C."],
   ["Bake at 350°F (177°C).", "Bake at 350°F.", "Bake at 177°C (155°C fan)."],
   ["Bake at 400°F (fan).", "Bake at 400°F (fan).", "Bake at 200°C (fan)."],
+  ["Freeze at 0 to -10°F.", "Freeze at 0 to -10°F.", "Freeze at -18 to -23°C."],
   ["Bake each at 350.", "Bake each at 350°F.", "Bake each at 180°C (160°C fan)."],
   [
     "Use a 9x13 oven-safe dish.",

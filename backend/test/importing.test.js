@@ -124,16 +124,17 @@ for (const [data, expected] of [
     { description: "No flour here! Plus, they are crisp. See the post above. Children love them." },
     { description: "Children love them." },
   ],
-  [
-    { name: "Carrot Gravy", recipeInstructions: "Mix everything. Simmer the gravy." },
-    { makes: ["gravy"] },
-  ],
+  [{ name: "Carrot Gravy" }, { makes: ["gravy"] }],
   [
     {
       recipeIngredient: ["2 carrots", "For the aioli:", "1 egg"],
       recipeInstructions: "Mix everything. Add the aioli.",
     },
     { makes: ["aioli"] },
+  ],
+  [
+    { totalTime: null, recipeInstructions: "Mix everything. Leave in the fridge for 2 days." },
+    { wait: 2880 },
   ],
   [{ recipeYield: "2 cups" }, { serves: null }],
   [{ recipeYield: "1 1/2 cups" }, { serves: null }],
@@ -247,14 +248,23 @@ test("each of several sections keeps its name", (t) => {
   ]);
 });
 
-test("a mixture that a step adds is not taken to be made", (t) => {
-  const { fields, messages } = draftOf(t, {
-    name: "Carrot Pesto",
-    recipeInstructions: "Mix everything. Toss with the pesto.",
+for (const [name, recipeIngredient, step] of [
+  ["Carrot Pesto", ["2 carrots"], "Stir the pesto through."],
+  ["Carrot Hollandaise", ["2 carrots"], "Warm the hollandaise."],
+  ["Carrot Gravy", ["2 carrots"], "Heat the gravy."],
+  ["Carrots", ["2 eggs", "For the carrot mayo:", "2 carrots"], "Stir it into some mayo."],
+  ["Carrots", ["For the mayo:", "2 carrots"], "Chill the mayo."],
+]) {
+  test(`a mixture that may be bought is not taken to be made: ${step}`, (t) => {
+    const { fields, messages } = draftOf(t, {
+      name,
+      recipeIngredient,
+      recipeInstructions: `Mix everything. ${step}`,
+    });
+    assert.equal(fields.makes, undefined);
+    assert.match(messages, /usually hides/);
   });
-  assert.equal(fields.makes, undefined);
-  assert.match(messages, /'pesto' usually hides/);
-});
+}
 
 test("a step that points to the rest of the page is reported", (t) => {
   const { remarks } = draftOf(t, { recipeInstructions: ["Mix everything.", "Fry (see notes)."] });

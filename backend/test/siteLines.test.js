@@ -5,6 +5,7 @@ testKindsOfLine({
   "grams after a count of vegetables may be their total": [
     ["3 (360g) carrots", "3 carrot, about 4 oz each"],
     ["5 (1kg) potatoes", "5 russet potato, about 7 oz each"],
+    ["2 (400g) coconut milk", /two ways/],
     ["2 (400g) cans crushed tomatoes", "1 ¾ lb [800 g] crushed tomatoes"],
   ],
   "a second measure has many forms": [
@@ -12,6 +13,9 @@ testKindsOfLine({
     ["¼ cup (60g/ml) water", "¼ cup [60 g] water"],
     ["¾ cup 185 ml lime juice", "¾ cup [185 ml] lime juice"],
     ["125 ml ½ cup water", "½ cup [125 ml] water"],
+    ["1 cup (1 stick) butter", /not the same amount/],
+    ["3 dried shiitake mushrooms (60g rehydrated)", "3 dried shiitake mushroom"],
+    ["500 ml crushed Roma tomatoes", /two ways/],
     ["1 cup 500 ml water", /not the same amount/],
     ["2 lb beets ((about 6 medium) cut in wedges)", "2 lb [900 g] beet, cut in wedges"],
     ["1/2 14oz. can crushed tomatoes", "7 oz [200 g] crushed tomatoes"],
@@ -24,6 +28,7 @@ testKindsOfLine({
     ["3 chicken breasts (halved to make six cutlets)", "3 chicken breast, halved"],
   ],
   "a scrambled line gets a question": [
+    ["1 ounce jar capers", /or another unit/],
     ["2 leaves bunch kale", /leaves or bunch/],
     ["¼ fresh coriander (cilantro) leaves", /or another unit/],
     ["Squeeze lime (½ a small lime)", /Start the line with its amount/],
@@ -45,7 +50,7 @@ testKindsOfLine({
     ["2 leeks, sliced ·", "2 leek, sliced"],
     ["2 leeks+, sliced", "2 leek, sliced"],
     ["2 leeks (see photos and video)", "2 leek"],
-    ["2 leeks (learn (how to wash them | https://example.com))", "2 leek"],
+    ["2 leeks (washed well | https://example.com)", "2 leek, washed well"],
     ["3 green onions (scallions)", "3 scallion"],
     ["3 limes (juice of)", "3 lime, juiced"],
     ["1 pinch salt (a pinch to taste)", "sea salt, a pinch to taste"],

@@ -40,7 +40,7 @@ const NO_TIMER_AFTER =
 const ACTION =
   /\b(bake|beat|blanch|blend|boil|braise|broil|brown|chill|churn|cook|cool|drain|ferment|freeze|fry|grill|grind|heat|knead|leave|marinate|poach|process|refrigerate|rest|roast|saut[eé]|scramble|sear|settle|simmer|soak|soften|stand|steam|steep|stew|stir-fry|stir|swirl|toast|toss|warm|whisk|wilt)(?![a-zé])/gi;
 const VERB_FOLLOWS = /(^|[,;:] |\b(and|then|or|to|let|let \w+|let the \w+) )(\w+ly )?$/i;
-const IS_A_CUE = /\buntil\b[^,;]*$/i;
+const IS_A_CUE = /\buntil\b((?!\bthen\b)[^,;])*$/i;
 
 function actionIn(opening) {
   if (/\bafter( about)? $/i.test(opening)) return "Check";

@@ -79,7 +79,7 @@
 - name: olive oil spray
   id: olive-oil-spray
   spellings: [extra-virgin olive oil spray]
-  short: [oil, spray]
+  short: [oil, spray, olive oil]
   aisle: Oils & Vinegars
   classes: none
   families: [olive]
@@ -104,7 +104,7 @@
 
 - name: avocado oil
   id: avocado-oil
-  otherNames: [neutral oil, cooking oil]
+  otherNames: [neutral oil, cooking oil, neutral cooking oil]
   short: [oil]
   aisle: Oils & Vinegars
   classes: none
@@ -283,7 +283,7 @@
 - name: light olive oil
   id: light-olive-oil
   spellings: [refined olive oil, extra-light olive oil, light-flavored olive oil, light-tasting olive oil]
-  otherNames: [neutral oil, cooking oil]
+  otherNames: [neutral oil, cooking oil, neutral cooking oil]
   short: [oil, olive oil]
   aisle: Oils & Vinegars
   classes: none
@@ -297,7 +297,7 @@
 - name: sunflower oil
   id: sunflower-oil
   spellings: [sunflower seed oil]
-  otherNames: [neutral oil, cooking oil]
+  otherNames: [neutral oil, cooking oil, neutral cooking oil]
   short: [oil]
   aisle: Oils & Vinegars
   classes: none
@@ -309,7 +309,7 @@
 - name: canola oil
   id: canola-oil
   spellings: [rapeseed oil, rape seed oil]
-  otherNames: [neutral oil, cooking oil]
+  otherNames: [neutral oil, cooking oil, neutral cooking oil]
   short: [oil]
   aisle: Oils & Vinegars
   classes: none

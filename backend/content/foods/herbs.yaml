@@ -191,8 +191,7 @@
 - name: makrut lime leaf
   id: makrut-lime-leaf
   plural: makrut lime leaves
-  spellings: [lime leaf, kaffir lime leaf]
-  otherNames: [Thai lime leaf]
+  spellings: [lime leaf, kaffir lime leaf, Thai lime leaf]
   aisle: Produce
   forms: [dried]
   classes: none

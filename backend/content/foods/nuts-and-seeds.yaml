@@ -301,7 +301,7 @@
 
 - name: chia seeds
   id: chia-seeds
-  spellings: [chia]
+  spellings: [chia, black chia seeds]
   short: [seeds]
   aisle: Nuts & Seeds
   classes: none

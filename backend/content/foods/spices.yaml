@@ -443,7 +443,7 @@
 
 - name: kosher salt
   id: kosher-salt
-  spellings: [coarse kosher salt, kosher sea salt]
+  spellings: [coarse kosher salt, kosher sea salt, cooking salt]
   short: [salt]
   aisle: Spices
   forms: [coarse, fine]
@@ -475,7 +475,7 @@
 - name: chili powder blend
   id: chili-powder-blend
   spellings: [American chili powder, US chili powder, dark chili powder]
-  otherNames: [chili powder, chilli powder]
+  otherNames: [chili powder, chilli powder, ground chili powder]
   short: [chili powder, chilli powder, chile powder]
   aisle: Spices
   classes: [nightshade]
@@ -490,7 +490,7 @@
   id: pure-ground-chili
   spellings: [ground chili, pure chili powder, red chili powder, ground red chili, ground dried chili, ground dried red chili]
   sorts: [hot chili powder, New Mexico chili powder, guajillo chili powder]
-  otherNames: [chili powder, chilli powder]
+  otherNames: [chili powder, chilli powder, ground chili powder]
   short: [chili powder, chilli powder, chile powder, chili]
   aisle: Spices
   classes: [nightshade]

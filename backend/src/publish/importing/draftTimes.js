@@ -1,11 +1,14 @@
 // A draft's times, as `fields`, and what was `assumed`.
 import { findTimes } from "@arrowroot/recipe-rules/stepTimes";
+import { sentencesOf } from "./pageText.js";
 
 const DURATION = /^P(?:0Y)?(?:0M)?(?:(\d+)D)?(?:T(?:([\d.]+)H)?(?:([\d.]+)M)?(?:([\d.]+)S)?)?$/i;
 const HEAT =
   /°|\b(oven|(pre)?heat|bake|roast|cook|boil|simmer|fry|saut[eé]|sear|grill|broil|steam|toast|melt|microwave|smoker?)(?!\p{L})/iu;
 const USUAL_PREP_MINUTES = 15;
-const WAITS = /^(marinate|chill|refrigerate|soak|freeze)/i;
+const WAITS = /\b(marinate|chill|refrigerat\w+|fridge|soak|freeze|set aside|sit|stand|rest)\b/i;
+const IS_NO_PART_OF_IT = /\b(optional|can|may|remove|take|store[ds]?|keeps?|lasts?|leftovers?)\b/i;
+
 const LEAST_WAIT_MINUTES = 30;
 // A wait that is this much of the stated time was counted in it.
 const TELLING_SHARE = 2 / 3;
@@ -37,10 +40,20 @@ function statedTimes(page) {
   };
 }
 
+const waitsIn = (sentence) =>
+  findTimes(sentence).filter(
+    ({ start, seconds, action = "" }) =>
+      WAITS.test(sentence.slice(0, start)) &&
+      !HEAT.test(action) &&
+      seconds >= LEAST_WAIT_MINUTES * 60,
+  );
+
 const minutesOfWaiting = ({ steps }) =>
   steps
-    .flatMap(findTimes)
-    .filter(({ action, seconds }) => WAITS.test(action) && seconds >= LEAST_WAIT_MINUTES * 60)
+    .flatMap(sentencesOf)
+    .filter((sentence) => !IS_NO_PART_OF_IT.test(sentence))
+    .flatMap(waitsIn)
+
     .reduce((sum, { seconds }) => sum + Math.round(seconds / 60), 0);
 
 /** Pages count marinating and chilling as work, or not at all. */

@@ -4,45 +4,34 @@ import { readPart } from "../lines/readPart.js";
 import { isMeat } from "../lines/words/foodTests.js";
 import { classesOf } from "../prose/foodWords.js";
 import { foodsEnding } from "../prose/madeHere.js";
+import { SPEAKS_OF_BOUGHT } from "../prose/watchedWords.js";
 
 const NO_ONE_PART = /\b(serv\w*|with|and|or)\b/i;
-const BRINGS_IN = /\b(add|with|in|and|of|pour|spread|drizzle|spoon),? (\S+ ){0,2}$|, $/i;
 
-/** A salsa in the title, where the ingredients already have all that any salsa could hide. */
-function dishesThatAddNothing(title, listed, foods) {
+/** Their names. Each is assumed only if the lines have every class that it usually has. */
+export function madeDishes({ title, ingredients, steps }, foods) {
+  const method = steps?.join(" ") ?? "";
+  if (!title || SPEAKS_OF_BOUGHT.test(method)) return [];
+  const listed = ingredients.flatMap((line) => readPart(line, foods).food ?? []);
   const classes = listed.flatMap(classesOf);
-  return foods
-    .findIn(title)
-    .filter(
-      (food) => food.isMade && !food.hides && food.classes.every((each) => classes.includes(each)),
-    );
-}
+  const inSteps = foods.findIn(method);
+  const mentionsOf = (dish) => inSteps.filter(({ key }) => key === dish.key);
 
-/** "Mango Salsa" is a salsa, but "Chicken Pesto" is no pesto, nor is a dish to which a step adds some. */
-function dishItself({ title, steps }, listed, foods) {
-  const isBroughtIn = ({ key }, step) =>
-    foods
-      .findIn(step)
-      .some((food) => food.key === key && BRINGS_IN.test(step.slice(0, food.start)));
-  return foodsEnding(title, foods.findIn).filter(
-    (dish) => !listed.some(isMeat) && !steps.some((step) => isBroughtIn(dish, step)),
+  // "Chicken Pesto" is no pesto, and one that a step names may have been left off the list.
+  const itself = foodsEnding(title, foods.findIn).filter(
+    (dish) => !listed.some(isMeat) && (!dish.hides || mentionsOf(dish).length === 0),
   );
-}
-
-/** The lines under "For the pesto" are all that is in it. */
-const dishesInHeadings = (ingredients, foods) =>
-  ingredients
+  const parts = ingredients
     .filter((line) => isHeading(line) && !NO_ONE_PART.test(line))
-    .flatMap((heading) => foodsEnding(heading, foods.findIn));
-
-export function madeDishes(fields, foods) {
-  const [title, steps] = [fields.title ?? "", fields.steps ?? []];
-  const listed = fields.ingredients.flatMap((line) => readPart(line, foods).food ?? []);
+    .flatMap((heading) => foodsEnding(heading, foods.findIn))
+    .filter((dish) =>
+      mentionsOf(dish).every(({ start }) => /\bthe $/i.test(method.slice(0, start))),
+    );
   return [
-    ...dishesThatAddNothing(title, listed, foods),
-    ...dishItself({ title, steps }, listed, foods),
-    ...dishesInHeadings(fields.ingredients, foods),
+    ...foods.findIn(title).filter(({ isMade, hides }) => isMade && !hides),
+    ...itself,
+    ...parts,
   ]
-    .filter(({ kind }) => !kind)
+    .filter((dish) => !dish.kind && dish.classes.every((each) => classes.includes(each)))
     .map(({ words }) => words.toLowerCase());
 }

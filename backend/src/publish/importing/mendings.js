@@ -1,6 +1,7 @@
 // Changes to a draft that spare the editor a question, and cannot make a flag false. Each is only
 // proposed here, as `{said, change(fields)}`, and is made if it does away with a problem.
 import { NUMBER, NUMBER_WORD } from "@arrowroot/recipe-rules/numbers";
+import { hasPhrase } from "@arrowroot/recipe-rules/phrases";
 import { readPart } from "../lines/readPart.js";
 import { AUTHOR_USES } from "../lines/words/clauseKinds.js";
 import { pattern } from "../text/pattern.js";
@@ -23,7 +24,7 @@ const IDEAS = {
 const STANDS_ALONE = pattern(
   String.raw`^[-,( ]*(?:or|sub|substitute|can sub|you can|you may|alternatively) (?:use |about )*(?:[\d¼-¾⅐-⅞]|(?:${NUMBER_WORD}|an?|fresh|dried|frozen|canned|store-bought)\b)`,
 );
-const ADDS_AN_AMOUNT = /\bplus [\d¼-¾]/i;
+const SAYS_MORE = /\bplus [\d¼-¾]|\b(cut into|mixed with)\b/i;
 const SAYS_WHAT_WAS_USED = pattern(`^[-,( ]*${AUTHOR_USES}`);
 
 /**
@@ -31,7 +32,7 @@ const SAYS_WHAT_WAS_USED = pattern(`^[-,( ]*${AUTHOR_USES}`);
  * unless they are a whole alternative: "or 1 tsp dried".
  */
 function canLeaveOut({ groups: { idea }, input }, foods) {
-  if (ADDS_AN_AMOUNT.test(idea)) return false;
+  if (SAYS_MORE.test(idea)) return false;
   const { food } = readPart(input, foods);
   const isOther = (each) => each.foods.length > 0 && !each.foods.includes(food);
   const usedAnother = SAYS_WHAT_WAS_USED.test(idea) && foods.findIn(idea).some(isOther);
@@ -52,7 +53,14 @@ const without = ({ 0: whole, groups: { idea } }, text) =>
 
 function omissions(fields, foods) {
   const mayGo = {
-    steps: ({ groups: { idea } }) => !POINTS_BACK.test(idea),
+    steps: ({ groups: { idea } }) =>
+      !POINTS_BACK.test(idea) &&
+      !foods
+        .findIn(idea)
+        .some(
+          ({ isMade, words }) =>
+            isMade && idea.includes("with") && hasPhrase(fields.title ?? "", words),
+        ),
     ingredients: (match) => canLeaveOut(match, foods),
   };
   return Object.entries(IDEAS).flatMap(([name, patterns]) =>
@@ -69,11 +77,18 @@ function omissions(fields, foods) {
 }
 
 // Authors leave these off their lists.
-const TAKEN_FOR_GRANTED = ["salt, to taste", "black pepper, to taste", "olive oil, as needed"];
+const TAKEN_FOR_GRANTED = [
+  [/\bsalt\b/i, "salt, to taste"],
+  [/\b(black|ground|and|cracked) pepper\b/i, "black pepper, to taste"],
+  [/\boil\b/i, "olive oil, as needed"],
+];
 const WATER = new RegExp(`${NUMBER} [a-z]+ (?:of )?(?:[a-z]+ )?water\\b`, "gi");
 
-const additions = ({ steps }) =>
-  [...TAKEN_FOR_GRANTED, ...(steps?.join(" ").match(WATER) ?? [])].map((line) => ({
+const unlisted = (ingredients) =>
+  TAKEN_FOR_GRANTED.flatMap(([name, line]) => (name.test(ingredients.join()) ? [] : line));
+
+const additions = ({ ingredients, steps }) =>
+  [...unlisted(ingredients), ...(steps?.join(" ").match(WATER) ?? [])].map((line) => ({
     said: `Added '${line}', which a step names.`,
     change: ({ ingredients }) => ({ ingredients: [...ingredients, line] }),
   }));

@@ -12,7 +12,8 @@ function splitAtNumbers(text) {
 /** "To grill:", or a few words with no stop where the step after has one: "Toast the almonds". */
 const isHeading = (text, next) =>
   next &&
-  (/^[^.]{1,80}:$/.test(text) || (/^\p{L}+( \p{L}+){0,2}$/u.test(text) && /[.!]$/.test(next)));
+  (/^[^.]{1,80}:$/.test(text) ||
+    (/^((Make|Prepare) the )?\p{L}+( \p{L}+){0,2}$/u.test(text) && /[.!]$/.test(next)));
 
 /** A heading opens the step after it. */
 const withHeadingsJoined = (texts) =>
@@ -33,7 +34,7 @@ export const asSteps = (texts) =>
   );
 
 const POINTER =
-  /\b(?:see (?:the )?(?:recipe )?notes?|notes? (?:above|below|section)|(?:blog|the|this|see) post|recipe card|photos?|video)\b/i;
+  /\b(?:see (?:the )?(?:recipe )?notes?|notes? (?:above|below|section)|(?:blog|the|this|see) post|recipe card|chart|photos?|video)\b/i;
 
 export const remarksOnSteps = (steps) =>
   steps.flatMap((step, index) => {

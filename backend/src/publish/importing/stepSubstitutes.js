@@ -1,4 +1,5 @@
 // A step may offer a food in place of a listed one: "the oil or ghee", "the avocado or olive oil".
+import { lastWordOf } from "@arrowroot/recipe-rules/shopping/product";
 import { readPart } from "../lines/readPart.js";
 import { createListedFinder } from "../prose/listedFoods.js";
 
@@ -12,6 +13,12 @@ function withSharedNoun(step, lines, foods) {
   });
 }
 
+/** "Chicken or vegetable stock" offers no chicken. */
+function sharesNoun(first, second, foods) {
+  const name = `${first.words} ${lastWordOf(second.words)}`;
+  return second.words.includes(" ") && foods.findIn(name).some(({ words }) => words === name);
+}
+
 function withOwnNames(step, lines, foods) {
   const listed = createListedFinder(lines)(step);
   const isListed = (food) =>
@@ -21,7 +28,10 @@ function withOwnNames(step, lines, foods) {
     const [second, third] = found.slice(index + 1);
     // In "butter or miso butter", the second name goes on.
     const isChoice =
-      second && step.slice(first.end, second.start) === " or " && third?.start !== second.end + 1;
+      second &&
+      step.slice(first.end, second.start) === " or " &&
+      third?.start !== second.end + 1 &&
+      !sharesNoun(first, second, foods);
     const kept = isChoice ? [first, second].filter(isListed) : [];
     return kept.length === 1
       ? { words: step.slice(first.start, second.end), kept: kept[0].words }

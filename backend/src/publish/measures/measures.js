@@ -29,7 +29,7 @@ const MEASURE = new RegExp(
   String.raw`(?<!\d/?)(?<series>${SERIES})(?<gap>[-‑– ]?)(?:${UNIT.join("|")})`,
   "giu",
 );
-const INNER_UNITS = new RegExp(String.raw`${INCH_MARK}|°? ?F(?= ?[-–])| (?=-\S)`, "g");
+const INNER_UNITS = new RegExp(String.raw`${INCH_MARK}|°? ?F(?= ?[-–])|(?<![a-z]) (?=-\S)`, "g");
 const EQUAL_ENDS = new RegExp(String.raw`^([\d.]+)°?${RANGE_JOINER}\1$`);
 const MAY_HOLD_MEASURE = /[\d¼-¾⅐-⅞]|inch|ounce|pound|quart|gallon|pint|cup/i;
 

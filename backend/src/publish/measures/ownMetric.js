@@ -9,13 +9,15 @@ const LEEWAY = { temperature: 0.08, size: 0.3, amount: 0.1 };
 // Knife work is judged by eye: authors give ½ inch as anything from 5 mm to 2 cm.
 const LEEWAY_MM = 10;
 
+const FAN_LOWER_BY = { least: 10, most: 30 };
+
 const FIGURE = /(?:\d*[¼-¾]|\d+(?:\.\d+)?)/g;
 const SERIES = String.raw`(?<![\d.,−–-])(?<series>${FIGURE.source}(?:(?:°? ?[x×–-] ?| to | by )${FIGURE.source}){0,2})`;
 const CELSIUS = String.raw`(?:[°º˚]|degrees) ?C(?:elsius)?\b|℃|(?<=\d\d ?)C\b`;
 const OTHER_DIALS = String.raw`(?:(?: ?[/,] ?| or )(?:\d+ ?°?C? fan(?:[- ]forced)?|fan \d+ ?°?C?|gas(?: mark)? \d))*`;
 const FAN = String.raw`fan(?:[- ]forced)?\b`;
 const OWN_FAN = new RegExp(String.raw`^ ?\((?:(\d+) ?[°º˚]?C ${FAN}|fan (\d+) ?[°º˚]?C)\)`, "i");
-const IS_FAN = new RegExp(`^ ${FAN}(?![ -]?(?:oven|assisted|/))`, "i");
+const IS_FAN = new RegExp(`^ ${FAN}(?=[.,]|$| and )`, "i");
 const UNIT = String.raw`[- ]?(?<unit>${CELSIUS}|(?:[cm]m|ml|k?g|L|lit(?:er|re)s?)\b)${OTHER_DIALS}`;
 const METRIC = SERIES + UNIT;
 
@@ -34,7 +36,8 @@ const wordingOf = ({ series, unit }) =>
 /** An oven's setting, grown to take in the author's "(180°C fan)". */
 function withOwnFan(measure, text) {
   const [words, ...figures] = text.slice(measure.end).match(OWN_FAN) ?? [];
-  return words
+  const lower = parseInt(measure.metric) - figures.join("");
+  return words && lower >= FAN_LOWER_BY.least && lower <= FAN_LOWER_BY.most
     ? {
         ...measure,
         end: measure.end + words.length,
@@ -85,7 +88,11 @@ function inInches({ series, unit }, after) {
 
 /** "200°C fan-forced" is a hotter setting in any other oven. */
 function fromFanSetting(measure, text) {
-  const [words] = (/^\d+°C$/.test(measure.metric) && text.slice(measure.end).match(IS_FAN)) || [];
+  const [words] =
+    (/^\d+°C$/.test(measure.metric) &&
+      !/\d{3}[^.]*$/.test(text.slice(0, measure.start)) &&
+      text.slice(measure.end).match(IS_FAN)) ||
+    [];
   return words
     ? {
         ...measure,

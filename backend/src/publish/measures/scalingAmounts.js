@@ -35,7 +35,7 @@ const FIXED_NUMBER = pattern(FIXED_NUMBERS.join("|"), "gi");
 const PER_PIECE =
   /\b(?:(?:per|each|every)\b(?! side| time| _| few| minute)|apiece|at a time|a serving)/i;
 const CLAUSE_BREAK =
-  /(?<!\b(?:tb?sp|oz|lb))[.;:!?](?: |$)|,? (?:and|then) |, (?=\w+ing\b|plus |or \d+ [a-z]+s\b)/i;
+  /(?<!\b(?:tb?sp|oz|lb))[.;:!?](?: |$)|,? (?:and|then) |, (?=\w+ing\b|plus |or [\d¼-¾/ ]+ [a-z]+s\b|about [\d¼-¾/ ]+ cups\b)/i;
 
 const SCALING = [
   pattern(String.raw`${FIGURES}(?: ?(?!(?:to|for|of|or|on|with)\b)[a-z]+)?`),

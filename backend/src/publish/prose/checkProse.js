@@ -69,7 +69,8 @@ function addedFoodProblems(text, reader) {
 
 const OFFERS_ANOTHER = /\b(or|sub\w*|swap|instead|can (also )?use|works?)\b/i;
 
-const MARKED_SUBSTITUTE = /(?<=(?:^|, )(?:or|sub\w*|swap|(?:you )?can)\b[^,~]*)~[^~]+~/gi;
+const MARKED_SUBSTITUTE =
+  /(?<=(?:^|, )(?:or|sub|substitute|swap|you can|can) (?:(?:also|use|sub|with) )*)~[^~]+~/gi;
 
 const messageInNote = (text) => (stray) =>
   (OFFERS_ANOTHER.test(text) && !stray.meant ? substituteMessage : strayMessage)(stray);

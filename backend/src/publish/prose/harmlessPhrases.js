@@ -26,10 +26,11 @@ const VERBS = [
   ...pairs(["~roll~"], wordList("a, 0, out, up, in, into, between, cut")),
   ...pairs(["~cream~ the"], FATS),
   "~toast~, stirring",
-  ...pairs(["~wrap~"], wordList("in, up, tightly, well, and seal")),
+  ...pairs(["~spray~"], wordList("a, an, the, it, them, each, with, lightly, generously")),
+  ...pairs(["~wrap~"], wordList("in, tightly, well, and seal")),
   ...wordList(`
     to ~roll~, to ~wrap~, ~toast~ for 0, ~toast~ for about, ~toast~ in a dry, ~fish~ out the,
-    ~fish~ out and, to ~rice~ the, label and ~date~,
+    ~fish~ out and discard, to ~rice~ the potatoes, tightly ~wrap~ up, oil ~spray~, label and ~date~,
     ~sweetened~ with, ~sweetened~ only with, ~sweetened~ by, ~sandwich~ between two sheets`),
 ];
 
@@ -39,7 +40,9 @@ const DESCRIPTIONS = [
   ...pairs(wordList("honey, maple, date, fruit, juice"), ["~sweetened~"]),
   ...wordList("size of ~peas~, size of a ~pea~, size of a ~walnut~, the ~grain~ runs"),
   ...pairs(marked("roes"), wordList("removed, discarded")),
-  ...wordList("~wafer~ thin, ~jelly roll~ style, bright ~orange~, deep ~orange~, ~orange~ color"),
+  ...wordList(
+    "~wafer~ thin, shrimp ~scampi~, ~jelly roll~ style, bright ~orange~, deep ~orange~, ~orange~ color",
+  ),
   ...pairs(
     wordList("size of, texture of, consistency of"),
     marked("rice, grains of rice, couscous"),
@@ -64,17 +67,12 @@ const FREE_OF = /^[-‐‑]free\b(?![ -]range)/i;
 const DIET_FOOD = /^(sugar|dairy|gluten|grain|soy)$/i;
 const OPEN_FREE = /^ free\b(?![ -](of|from|range|with)\b)/i;
 
-// "Toast almonds until brown" gives an order, but "Toast goes well with it" names a food.
-const AN_ORDER =
-  /(?<=^|[.!] )(?:Toast|Wrap) (?!(?:is|goes|makes|works|can|would|and|or|points|with)\b)[a-z]+[^.]* (?:around|in|until|with) /g;
-
 /** Gives a test for the mentions in this text: is it in a harmless phrase, or before "-free"? */
 export function harmlessIn(text) {
   // In the list, 0 stands for any number.
   const phrases = findPhrases(text.replace(/\d+/g, (figures) => "0".padEnd(figures.length)));
-  const orders = [...text.matchAll(AN_ORDER)].map(({ index }) => index);
+
   return ({ words, start, end }) =>
-    orders.includes(start) ||
     FREE_OF.test(text.slice(end)) ||
     (DIET_FOOD.test(words) && OPEN_FREE.test(text.slice(end))) ||
     phrases.some(

@@ -26,7 +26,7 @@ const phrasesOf = (line) => [
   ...line.food.names,
   ...line.food.short,
   line.typedName,
-  takeWords(line.typedName, ({ word }) => word === "crushed").rest,
+
   ...ownShortName(line),
 ];
 const goesBy = (line, key) => phrasesOf(line).some((name) => phraseKey(name) === key);
@@ -47,7 +47,7 @@ export function linesYielding(part, lines) {
   return lines.filter((line) => !PART_OF_FOOD.test(line.food.idWords) && goesBy(line, whole));
 }
 
-const isWork = ({ word, kind }) => kind === "work" || word === "ground" || word === "leftover";
+const isWork = ({ word, kind }) => kind === "work" || word === "leftover";
 
 /** The lines that these words name once they are cooked or cut: "roast beef", "the broccoli florets". */
 export function linesWorkedTo(words, lines) {

@@ -17,12 +17,16 @@ import {
 } from "./listedFoods.js";
 import { canBeMade, keysMadeHere } from "./madeHere.js";
 import { markedSpans } from "./notEaten.js";
+import { SPEAKS_OF_BOUGHT } from "./watchedWords.js";
 
 // "The flour" is the recipe's almond flour. "Flour" and "the plain flour" may be wheat.
 const POINTS_BACK = /\b(the|each|every|this|these|remaining|reserved) $/i;
 
 // "Mayonnaise" is the homemade one that is listed. "Garlic mayonnaise" may be another.
 const STANDS_BARE = /(^|[,(] ?|\b(and|add|combine|mix|together|in|with) )$/i;
+
+// Before a listed food, these are verbs: "Toast almonds until brown".
+const ORDER = /(^|[.!] )(Toast|Wrap)$/;
 
 const IS_AN_IDEA =
   /\b(serv\w+|enjoy|delicious|great|perfect|pairs|love)\b[^.;]* (with|over|on|in|for|alongside) (?!the )[^.;]*$/i;
@@ -72,7 +76,7 @@ export function createMentionReader({ lines, mayBeListed, title = "", makes = []
 
     // A name that could also be another food, as "potatoes" can, must show that it is ours.
     const pointsBack = POINTS_BACK.test(text.slice(0, food.start));
-    const isBare = STANDS_BARE.test(text.slice(0, food.start));
+    const isBare = STANDS_BARE.test(text.slice(0, food.start)) && !SPEAKS_OF_BOUGHT.test(text);
     const nameBefore = named.find(({ end }) => text.slice(end, food.start) === " ");
     const isListed =
       name &&
@@ -82,7 +86,10 @@ export function createMentionReader({ lines, mayBeListed, title = "", makes = []
     const isMadeHere =
       madeKeys.has(food.key) &&
       (!STAPLES.has(food.key) || text === title || pointsBack || nameBefore);
-    return isListed || isMadeHere || isFormOfListed(food);
+    const isOrder =
+      ORDER.test(text.slice(0, food.end)) &&
+      named.some(({ start }) => text.slice(food.end, start) === " ");
+    return isListed || isMadeHere || isOrder || isFormOfListed(food);
   }
 
   const isOfListedFamily = ({ families }) =>

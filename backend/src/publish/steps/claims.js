@@ -15,6 +15,7 @@ import { isWhole, PART_NAMES, shareInWords } from "./fractions.js";
  *   "most of the oil", "the remaining oil", "until the oil is hot", "[none of] the oil".
  * @property {number} [share] Of a fraction; for "some", the share that is proposed.
  * @property {boolean} [isOfRest] "Half the remaining oil".
+ * @property {boolean} [isMore] It cannot be of what went in before: "another tablespoon".
  * @property {boolean} [isIfAny] A rest that need not exist: "more oil", "repeat with the rest".
  */
 
@@ -46,8 +47,8 @@ const ROUGH_SHARES = [
 const ARTICLE = "(?:an?|another|additional|remaining|other|last)";
 const IS_ARTICLE = pattern(`^${ARTICLE}$`);
 const AMOUNT = before(
-  String.raw`(?:\b(?:the )?(?:remaining|other|last) |\b(?:the|an|another|about) )?(?<![\d/.–-]|\d |\d to |\d or )` +
-    String.raw`(?<figure>${NUMBER}|\b${NUMBER_WORD}|\b${ARTICLE})(?: |(?<=\d)(?=g |ml ))(?:(?<unit>[a-z]+)\.? )??(?:\([^()]*\d ?(?:g|grams|ml)\) )?(?:of )?(?:the )?(?=(?<described>${DESCRIBED})$)`,
+  String.raw`(?:\b(?:the )?(?:remaining|other|last) |\b(?:the |an )?(?:additional|extra) |\b(?:the|an|another|about) )?(?<![\d/.–-]|\d |\d to |\d or )` +
+    String.raw`(?<figure>${NUMBER}|\b${NUMBER_WORD}|\b${ARTICLE})(?: |(?<=\d)(?=g |ml ))(?:(?<unit>[a-z]+)\.? )??(?:\((?:\d+ tbsp; )?\d+ ?(?:g|grams|ml)\) )?(?:of )?(?:the )?(?=(?<described>${DESCRIBED})$)`,
 );
 
 function fractionOf({ count, part, figure }) {
@@ -99,6 +100,8 @@ export function amountBefore({ start, end, lines }, text) {
     start: match.index,
     end: start - match.groups.described.length,
     wording: `${inCaseOf(match[0], words)} `,
-    claim: isWhole(share) ? { kind: "plain" } : { kind: "fraction", share },
+    claim: isWhole(share)
+      ? { kind: "plain" }
+      : { kind: "fraction", share, isMore: /another|additional|extra/i.test(match[0]) },
   };
 }

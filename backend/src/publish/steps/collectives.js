@@ -8,7 +8,7 @@ import { overlaps, spanOf } from "../text/spans.js";
 const COLLECTIVE =
   /\b(?:(?<sort>(?!the |all |remaining |other |of )[\p{L}-]+) )?ingredients(?: for the (?<purpose>[\p{L}-]+))?|(?<=\b(?:add|blend|combine|mix|place|put|stir|toss|whisk) )everything|(?<=(?:\b(?:the|remaining|your|other|and|all|add|place|toss)|[+&]) (?:\w+ed |fresh )?)(?<noun>spices|seasonings|herbs|vegetables|veggies)\b/giu;
 const MADE_PART =
-  /(?<=\b(?:make|prepare|mix|whisk|combine|blend|add)(?: together| up)? the )(?:[\p{L}-]+ )??(?:marinade|dressing|sauce|glaze|rub|mix|blend|seasoning|vinaigrette|filling|topping)\b(?! ingredients)/giu;
+  /(?<=(?<!not |n['’]t )\b(?:make|prepare|mix|whisk|combine|blend|add)(?: together| up)? the )(?:[\p{L}-]+ )??(?:marinade|dressing|sauce|glaze|rub|mix|blend|seasoning|vinaigrette|filling|topping)\b(?! ingredients)/giu;
 const ONLY_GATHERS =
   /\b(gather|have|(get|set|lay|measure) out)( and \w+)?( all)?( of)?( the| your)? $/i;
 const EXCEPTION = /^[^.;]*?\b(except|but|apart from|other than)\b/i;

@@ -6,6 +6,8 @@ const OBJECT_FOLLOWS = /^ (the|them|it|each|both|an?(?! \w+ at a time)|your|half
 const BY_PRODUCT_BEFORE =
   /\b(its|their|own|pan|(off|skim|trim|discard|(scoop|scrape) out)( (the|any|all|most|some|of|excess|extra))*) $/i;
 
+const NAMES_A_MIXTURE = /^ (?!(to|and|with|in|into|over|on) )((\w+ )?mixture|butter)\b/i;
+
 /** Words that seldom mean a listed food, each with what stands before it when it does not. */
 const LOOKALIKES = [
   [/^water$/i, /\b(of|more|under|in|with) ((hot|cold|warm|tap|ice|soapy),? )*$/i],
@@ -24,7 +26,7 @@ const MAKES_ROOM =
   /\b(holds?|fits?|to (keep|prevent|stop)|(enough|room|ready) for)( all)? (the|each|every) $/i;
 // It is spoken of ("the eggs will set"), or only names a mixture.
 const IS_NO_OBJECT =
-  /^ (is|are|has|have|will|should|can|may|mixture|mix|rub|filling|marinade|dressing|glaze|topping)\b/i;
+  /^ (is|are|has|have|will|should|can|may|mix|rub|filling|marinade|dressing|glaze|topping)\b/i;
 
 /** What cooks add by eye, each with what stands before it when they do. */
 const BY_EYE = [
@@ -41,8 +43,9 @@ const TO_TASTE = /^( (and|&) [\w ]*pepper)?,? (to taste|(if|as) (needed|necessar
 /** Whether the food's name is the verb: "Butter a dish". */
 export const isVerb = (before, after) => OPENS_CLAUSE.test(before) && OBJECT_FOLLOWS.test(after);
 
-/** "A splash of water", "pour off the fat", and the first word of "juice of half the limes". */
+/** "A splash of water", "pour off the fat", "the honey mustard mixture", and the first word of "juice of half the limes". */
 export const isLookalike = (before, words, after) =>
+  NAMES_A_MIXTURE.test(after) ||
   (/^(juice|zest)$/i.test(words) && /^( and \w+)? (of|from) /.test(after)) ||
   LOOKALIKES.some(([name, lead]) => name.test(words) && lead.test(before));
 
@@ -57,6 +60,11 @@ export const isTheExtra = (before, after, lines) =>
   (/\b(greas[^.;,]*|(drizzle|pinch|splash|sprinkle) of )$/i.test(before) ||
     /^ (to|for) greas/i.test(after)) &&
   lines.every(({ note }) => /\bplus\b/i.test(note));
+
+export const isAdded = (before) =>
+  /\b(add|heat|melt|whisk|combine|mix|blend|stir|pour|place|put|toss\b[^.;]* (with|together))\b(?! off)[^.;]*$/i.test(
+    before,
+  );
 
 /** "Sprinkle with salt" and "lemon to taste" need no measure, which another step may have more use for. */
 export const isByEye = ({ words, start, end }, text) =>

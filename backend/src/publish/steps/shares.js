@@ -1,4 +1,5 @@
 // Shares each ingredient line out among the steps that name it.
+import { pick } from "@arrowroot/recipe-rules/collections";
 import { asFraction, isNothing, isWhole } from "./fractions.js";
 import { isActive, settleMentions, stepsOf } from "./settleMentions.js";
 import { isDivided } from "./stepMentions.js";
@@ -10,9 +11,15 @@ import { isDivided } from "./stepMentions.js";
  * @property {number} share Zero for a food that went in earlier.
  */
 
+const TELL_TWINS_APART =
+  "To tell it from the food's other line, give it a note such as 'for the sauce', and repeat that in the step.";
+
 const statesShare = ({ claim }) => ["fraction", "some", "rest"].includes(claim.kind);
 
-const outranks = (later, { isBroughtIn }) => !later.isLoose && !(isBroughtIn && later.isCatchAll);
+const outranks = (later, { isBroughtIn, isUnmeasured }) =>
+  !later.isLoose &&
+  !(isBroughtIn && later.isCatchAll) &&
+  (!isUnmeasured || later.isAdded || statesShare(later));
 
 /** A mark outranks the unmarked names before it, and a remark counts only if nothing else does. */
 function countedAmong(mentions) {
@@ -72,7 +79,7 @@ function shareOut(line, mentions) {
 
 /** What has no amount ("to taste") is listed by each step that names it. */
 function shareEvenly(line, mentions) {
-  const named = mentions.filter((each) => outranks(each, mentions[0]));
+  const named = mentions.filter((each) => outranks(each, pick(mentions[0], ["isBroughtIn"])));
   const counted = named.length > 0 ? named : mentions.slice(0, 1);
   return stepsOf(counted).map((step, _, steps) => ({
     ...counted.find((each) => each.step === step),
@@ -81,17 +88,19 @@ function shareEvenly(line, mentions) {
   }));
 }
 
-function problemWith({ food, ...line }, uses) {
+function problemWith({ food, ...line }, uses, hasTwin) {
   const taken = uses.filter(({ share }) => share > 0);
   if (taken.length === 0) {
-    return `No step uses this line. Name it in a step as '${food.name}', or remove it.`;
+    return `No step uses this line. Name it in a step as '${food.name}', or remove it.${hasTwin ? ` ${TELL_TWINS_APART}` : ""}`;
   }
   const asksForMore = uses.some(
     ({ claim, share, isLoose, isCarried }) =>
       claim.kind === "rest" && share === 0 && !claim.isIfAny && !isLoose && !isCarried,
   );
+  if (uses.some(({ claim, share }) => claim.isMore && share === 0))
+    return "A step adds more of this line once all of it has gone in. Give the earlier step its share, or raise the amount.";
   if (taken.length === 1 && isWhole(taken[0].share)) {
-    const named = uses.filter(({ isLoose, isGroup }) => !isLoose && !isGroup);
+    const named = uses.filter((use) => !use.isGroup && (!use.isLoose || use.isUnmeasured));
     const isUnsaid = stepsOf(named).length > 1 && !named.some(({ claim }) => claim.share);
     return (isDivided(line) || asksForMore) && isUnsaid
       ? `Step ${taken[0].step + 1} takes all of this line, and leaves none for later. Give its share there: 'half the ${food.name}', or unseen, '[half of] the ${food.name}'.`
@@ -113,7 +122,11 @@ export function readUses(lines, mentions) {
   return lines.flatMap((line) => {
     const counted = countedAmong(resolved.filter((each) => each.lines.includes(line)));
     const uses = (line.qty === null ? shareEvenly : shareOut)(line, counted);
-    const problem = problemWith(line, uses);
+    const problem = problemWith(
+      line,
+      uses,
+      lines.some((other) => other !== line && other.food === line.food),
+    );
     if (problem) line.place.report(problem);
     return uses;
   });

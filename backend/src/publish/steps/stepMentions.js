@@ -5,7 +5,7 @@ import { byPosition, covers, overlaps, spanOf } from "../text/spans.js";
 import { findAsides, withoutBrackets } from "./asides.js";
 import { amountBefore, claimIn, DESCRIBED } from "./claims.js";
 import { findCollectives } from "./collectives.js";
-import { isByEye, isLookalike, isRemark, isTheExtra, isVerb } from "./passingMentions.js";
+import { isAdded, isByEye, isLookalike, isRemark, isTheExtra, isVerb } from "./passingMentions.js";
 
 /**
  * @typedef {object} Mention A span of a step, with its `words`.
@@ -16,11 +16,13 @@ import { isByEye, isLookalike, isRemark, isTheExtra, isVerb } from "./passingMen
  * @property {boolean} [isCarried] Its claim is its list's: "half the garlic and ginger".
  * @property {boolean} [isGroup] It names no food: "the dry ingredients".
  * @property {boolean} [isLoose] It takes only what no later words ask for: "the fruit".
+ * @property {boolean} [isUnmeasured] It may be added by eye: "sprinkle with salt".
  * @property {boolean} [isSort] It is a group of one sort: "the spices".
  * @property {boolean} [isCatchAll] It is a group of any sort: "the remaining ingredients".
  * @property {string} [unknownPart] The part of the dish that it is for, which no heading names.
  * @property {boolean} [isAlone] Its claim is not carried to the next in its list.
  * @property {boolean} [isMarked] The editor settled it in square brackets.
+ * @property {boolean} [isAdded] Its sentence puts something into the dish.
  * @property {boolean} [isVerb]
  */
 
@@ -85,6 +87,7 @@ function narrowed(mention, text) {
   );
   return {
     ...mention,
+    isUnmeasured,
     lines: meant,
     isLoose: meant.length > 1 || (isUnmeasured && meant[0].qty !== null),
   };
@@ -121,6 +124,7 @@ export function readMentions(text, names, lines) {
       ...found,
       ...readClaim(found, mentions.at(-1), text),
       ...(exceptions.includes(found) && { claim: { kind: "passing" } }),
+      isAdded: isAdded(text.slice(0, found.start)),
       isVerb: isVerb(text.slice(0, found.start), text.slice(found.end)),
     };
     if (named.includes(found)) mentions.push(narrowed(mention, text));

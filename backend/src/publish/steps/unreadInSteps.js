@@ -1,6 +1,6 @@
 // What the steps will need once a line's food is settled, so that the editor mends both at once.
 import { unique } from "@arrowroot/recipe-rules/collections";
-import { hasPhrase } from "@arrowroot/recipe-rules/phrases";
+import { stemsOf } from "../foods/nameKeys.js";
 import { OR } from "../lines/food/unknownFood.js";
 import { createUnreadTest } from "../lines/unreadLines.js";
 import { takeWords } from "../lines/words/lineWords.js";
@@ -21,9 +21,12 @@ const wordsFor = (phrase, foods) => [
 ];
 
 export function checkUnreadInSteps(steps, unread, { reader, foods }) {
+  if (unread.length === 0) return;
+  const unlisted = steps.flatMap((step) => unlistedIn(step, reader, foods));
+  const stems = new Set(steps.flatMap(stemsOf));
+  const gathersLines = steps.some(hasCollective);
   for (const line of unread) {
-    const names = steps
-      .flatMap((step) => unlistedIn(step, reader, foods))
+    const names = unlisted
       .filter(createUnreadTest([line], foods))
       .map(({ words }) => words.toLowerCase());
     // "The oil" will do for either oil.
@@ -31,9 +34,8 @@ export function checkUnreadInSteps(steps, unread, { reader, foods }) {
     if (telling.length > 0 && OR.test(line.phrase))
       line.place.report(`The steps say ${quoted(telling)}. They may name only what you list.`);
 
-    const words = wordsFor(line.phrase, foods);
-    const mayUseIt = (step) => hasCollective(step) || words.some((word) => hasPhrase(step, word));
-    if (names.length === 0 && !steps.some(mayUseIt))
+    const isNamed = wordsFor(line.phrase, foods).some((word) => stems.has(stemsOf(word).at(-1)));
+    if (names.length === 0 && !isNamed && !gathersLines)
       line.place.report("No step seems to use this line. Name its food in one, or remove it.");
   }
 }

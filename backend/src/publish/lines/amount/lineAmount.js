@@ -40,6 +40,15 @@ function isOfOnePack(restatement, count, ownMeasure) {
   return isOfOne(restatement, count, usual) ?? (isLabelSize || undefined);
 }
 
+/** "1 cup (1 stick) butter" must agree with itself too. */
+const sticksIn = (restatements, food) =>
+  restatements.flatMap(({ pieces }) => {
+    const own = pieces?.word === "stick" && measureOf(food, "stick");
+    return own?.unit === "tbsp"
+      ? { qty: pieces.qty * own.times, unit: own.unit, figures: [pieces.qty], word: "stick" }
+      : [];
+  });
+
 function questionAbout(word, food) {
   if (!word)
     return `Give a unit for ${food.name}. If it is counted, give it a 'plural' in the food table.`;
@@ -52,9 +61,10 @@ function questionAbout(word, food) {
 /** Whether the size is of one of what is counted. Undefined if it can be read two ways. */
 function isSizeOfOne(restatement, count, word, food) {
   if (word?.kind === "pack") return isOfOnePack(restatement, count, measureOf(food, word.word));
-  // With no piece weight to go by, "4 steaks (1 lb)" may be either.
-  const isWeighedMeat = isMeat(food) && isWeight(restatement.quantities[0].unit);
-  return isWeighedMeat ? isOfOne(restatement, count) : restatement.isEach;
+  // With no piece weight to go by, "4 steaks (1 lb)" and "2 (400 g) coconut milk" may be either.
+  const isUnsure =
+    (isMeat(food) || !(word || food.plural)) && isWeight(restatement.quantities[0].unit);
+  return isUnsure ? isOfOne(restatement, count) : restatement.isEach;
 }
 
 /** Cans, handfuls and joints of meat are as much as the size that the line gives for them. */
@@ -84,7 +94,7 @@ function byPiece(amount, line) {
   if (!gramsEach) return { ...sized, problem: sized.problem ?? measureQuestion(sized, line) };
   if (!isFarOff) return { ...amount, gramsEach, note };
   const total = bothSystems(times(isEach ? amount.qty : 1, quantities), food);
-  return { ...total, note: amount.qty > 1 && food.sold?.as === "weight" && note };
+  return { ...total, note: amount.qty > 1 && amount.unit === null && note };
 }
 
 /** "2 (½ pint) raspberries" counts packs that it does not name, but "6 (1 kg) carrots" does not. */
@@ -128,7 +138,10 @@ export function lineAmount(line) {
   if (first?.unit && first.unit !== "inch") {
     const sizes = restatements.filter(({ isEach }) => isEach);
     const { note } = statedWeight(sizes, first, food);
-    return { ...bothSystems([...quantities, ...totals], food), note };
+    return {
+      ...bothSystems([...quantities, ...totals, ...sticksIn(restatements, food)], food),
+      note,
+    };
   }
 
   if (first?.unit && words.some(({ word }) => IS_SLICED.test(word)) && totals.length === 0) {

@@ -8,7 +8,7 @@ const LEAST_OUNCES_WORTH_A_NOTE = 2;
 const CUT = String.raw`\b(?:cut|sliced|chopped|broken|divided|jointed|torn|trimmed)(?: \p{L}+)? in(?:to)?`;
 const PIECES = String.raw`(?:[\p{L}-]+ ){0,2}(?:piece|wedge|slice|chunk|cube|round|ring|strip|stick|chop|medallion|length|portion|section|segment|steak|fillet)s`;
 const CUT_INTO = new RegExp(
-  String.raw`(?<=${CUT} (?:about )?)(?<least>\d+)(?:${RANGE_JOINER}(?<most>\d+))?(?: (?!(?:inch|in|[cm]m|oz|ounce|g|lb|pound)\b)(?<pieces>${PIECES}))?(?= \p{L}+(?:wise|ways)$|$| about | and )`,
+  String.raw`(?<=${CUT} (?:about )?)(?<least>\d+)(?:${RANGE_JOINER}(?<most>\d+))?(?: (?!(?:inch|in|[cm]m|oz|ounce|g|lb|pound|tb?sp|tablespoon)\b)(?<pieces>${PIECES}))?(?= \p{L}+(?:wise|ways)$|$| about | and )`,
   "iu",
 );
 const WORKED = String.raw`(?=(?:[a-z]+ly )?(?:[a-z]+ed|cut|left|whole|for \w+)(?:$| (?:in|into|on|for|to|and|whole|\w+wise)\b))`;

@@ -18,20 +18,21 @@ const ENDING =
   /(?:^| )(?:each|apiece|per (?:portion|piece|fillet|steak)|(?:in )?(?:total(?: weight)?|weight)|in all|worth)$/i;
 const EACH = /\b(each|apiece|per)\b|-(ounce|pound)$/i;
 const TOTAL = /\b(total|in all)\b/i;
+const ONCE_SOAKED = /\b(soaked|rehydrated|reconstituted)\b/i;
 const PARTS = { half: 2, third: 3, quarter: 4, fourth: 4 };
 
 /** "One-half pound", "two and three-quarter pounds" and "a pound", in figures. */
 const IN_FIGURES = [
   [
     pattern(
-      String.raw`\b(${NUMBER_WORD}|a)[- ](half|third|quarter|fourth)s?(?: of an?)?(?= (?:pound|ounce|cup))`,
+      String.raw`\b(${NUMBER_WORD}|a)[- ](half|third|quarter|fourth)s?(?: of an?\b|(?= (?:pound|ounce|cup)))`,
     ),
     (_, some, part) => `${numberValue(some) || 1}/${PARTS[part.toLowerCase()]}`,
   ],
   [/(?<=[\d¼-¾] )(?:heap(?:ed|ing)|scant|packed|a) (?=cup|t[a-z]*sp)/i, ""],
   // A range counts by its upper end.
   [/^[\d.]+ (?:ounces?|oz\.?) to (?=[\d ¼-¾/]+ (?:pound|lb))/i, ""],
-  [/^(?:a )?half (?:of )?an? /i, "1/2 "],
+  [/^(?:a )?half (?:(?:of )?an? |(?=stick))/i, "1/2 "],
   [/^an? (?:whole|full|entire) /i, "1 "],
   [/^an? (?=pound|ounce|tablespoon|teaspoon|cup)/i, "1 "],
   [pattern(String.raw`^${NUMBER_WORD}\b`), numberValue],
@@ -99,12 +100,13 @@ export function oneAmountIn(clause, line) {
     !/shrimp|scallop/.test(food.idWords) &&
     ["", "whole"].includes(rest);
   if (!first.unit && !lead && isBare && !isHowMany) return null;
-  const isOfJuice = /juice|zest/i.test(rest) && Boolean(food.plural);
+  const isOfOtherState =
+    (/juice|zest/i.test(rest) && Boolean(food.plural)) || ONCE_SOAKED.test(rest);
   const isRough = lead.replace(EACH, "").trim() !== "";
   return {
     clause,
     quantities:
-      first.unit && !/from|of/i.test(lead) && !isOfJuice
+      first.unit && !/from|of/i.test(lead) && !isOfOtherState
         ? quantities.map((each) => ({ ...each, isRough }))
         : [],
     pieces: first.unit ? undefined : { qty: first.qty, word: pieceIn(rest) },

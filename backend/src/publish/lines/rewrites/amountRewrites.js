@@ -44,7 +44,10 @@ export const AMOUNT_REWRITES = [
   // "12 little onions" are small, where "a little oil" is no amount.
   [pattern(`^(${NUMBER}(?: [^,]*(?:package|can|pound|cup)s?)?) little (?!gem|neck)`), "$1 small "],
   [/\bfat (?=garlic|clove|leek|pinch)/i, "large "],
-  [/\bfresh (?=black pepper\b|pepper,? to taste)/i, "freshly ground "],
+  [
+    /\bfresh (?=black pepper\b|pepper,? to taste)|(?<=salt and )fresh (?=pepper\b)/i,
+    "freshly ground ",
+  ],
   // "Scant teaspoon", "1 tsp teaspoon"
   [pattern(`^((?:(?:${FULLNESS}) )?(?:cup|tablespoon|teaspoon) )`), "1 $1"],
   [/\b(tsp) teaspoons?\b|\b(tbsp) tablespoons?\b|\b(c) cups?\b/i, "$1$2$3"],

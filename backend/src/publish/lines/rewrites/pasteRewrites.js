@@ -13,7 +13,7 @@ function withPairedBrackets(text) {
 
 export const PASTE_REWRITES = [
   [/^(?:[▢☐•·]|[-–] |\d+\)) ?|[*†™®\p{Cf}]|(?<=\p{L})\+{1,3}(?=$|,| \()/gu, ""],
-  [/ [#·]$|(?:(?<=\()[^(),]*)?\([^()]*https?:[^()]*\)/g, ""],
+  [/ [#·]$|(?: \|)? ?https?:[^\s()]*/g, ""],
   [/[ﬁﬂ]/g, (ligature) => ligature.normalize("NFKC")],
   [/.+/, withPairedBrackets],
   // "(melted, $0.12)", "($2/lb)"

@@ -21,7 +21,10 @@ export const SPELLING_REWRITES = [
   [/\[([^[\]]*\d[^[\]]*)\]/g, "($1)"],
   [/(?<=[\d¼-¾⅐-⅞])(?: -|- |–)(?=ounce|pound|inch)/gi, "-"],
   [/\b(?:sm|md|med|lg|lrg)\b\.?/gi, (short) => SIZE_WORDS[short[0].toLowerCase()]],
-  [/(?<=[\d¼-¾⅐-⅞])(?:in\b|[- ]in\.?(?= ?[(/][\d.]+[- ]?[cm]m| (?:thick|long|wide)\b))/gi, "-inch"],
+  [
+    /(?<=[\d¼-¾⅐-⅞])(?:in\b|[- ]in\.?(?= ?[(/][\d.]+[- ]?[cm]m| (?:thick|long|wide|pieces|cubes)\b))/gi,
+    "-inch",
+  ],
   [
     /(?<=[cm]m ?[(/]\d*[\d¼-¾⅐-⅞])(?: in\b|(?= (?:pieces|cubes|slices|strips|chunks|dice|thick)\b))/gi,
     "-inch",

@@ -14,6 +14,7 @@ const isInBulk = ({ qty, unit }) => Boolean(unit) || qty >= MANY;
 
 /** "3 g peaches", "¾ chopped pecans" and "¼ cilantro leaves" are slips. */
 function isTooLittle({ food, typedName, qty, unit, words }) {
+  if (unit === "oz") return qty === 1 && says(words, /^(can|jar)$/);
   if (unit) return unit === "g" && qty < 5 && food.each > 50;
   const counted = words.filter((word) => isMeasure(word) || word.kind === "piece");
   const countsLeaves = counted.length === 1 && counted[0].typed === "leaves";
@@ -156,6 +157,7 @@ const UNCLEAR_NAMES = [
     when: ({ words, unit }) => unit && says(words, /^(rehydrated|reconstituted)$/),
     choices: "that much dry, or once soaked, which must be given as a dry amount",
   },
+
   {
     name: /^(dry )?sherry$/i,
     when: ({ words }) => says(words, /^medium$/),

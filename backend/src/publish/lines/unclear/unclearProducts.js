@@ -52,11 +52,11 @@ export const UNCLEAR_PRODUCTS = [
     choices: "the fresh fruit, or a can of it",
   },
   {
-    name: /^(plum )?tomato(es)?$/i,
+    name: /^(plum |roma )?tomato(es)?$/i,
     when: ({ unit, words, clauses, food }) =>
       isProduce(food) &&
       !says(words, /^(fresh|ripe)$/) &&
-      (["oz", "g"].includes(unit) || / each$/.test(clauses[0])
+      (["oz", "g", "ml"].includes(unit) || / each$/.test(clauses[0])
         ? says(words, /^(diced|chopped|peeled|whole|crushed|puréed)$/)
         : unit === "cup" && says(words, /^(crushed|puréed|petite|imported|Italian)$/)),
     choices: "fresh tomatoes, canned diced tomatoes or canned whole tomatoes",

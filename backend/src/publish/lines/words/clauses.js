@@ -9,7 +9,7 @@ const BREAK =
 
 // The page that these point to does not come along.
 const REFERENCE =
-  /^\[?(?:affiliate link|(?:see|refer to) (?:the )?(?:recipe |cook['’]s )?(?:(?:foot|head)?note|tip|page|post|below|above)s?|(?:foot)?note|below)(?: #?\d+[a-z]?| below| above)?\]?$|^(?:(?:please )?(?:see|refer)\b.*\b(?:note|tip|photo|video|post)s?\b|(?:subs? )?note \d)/i;
+  /^\[?(?:affiliate link|I use this|(?:please )?(?:see|refer(?: to)?) (?:the )?(?:recipe |blog |cook['’]s |test kitchen )?(?:(?:foot|head)?note|tip|page|post|photo|video|FAQ|below|above)s?|(?:subs? |foot)?note|below)(?: #?\d+[a-z]?| below| above| and video| subs)*\]?$/i;
 
 function split(text) {
   const opened = text.replace(CLOSING_BRACKETS, ", $1, ");
