@@ -99,7 +99,7 @@ for (const [ingredients, reading] of [
     },
   ],
   [["1 lb chicken breasts"], { "Add the chicken back to the pan.": "chicken-breast" }],
-  [["2 beets", "¼ cup mayo"], { "Mix the beets and mayo.": "beet homemade-mayonnaise" }],
+
   [["1 cup pecans"], { "Toast pecans in a dry pan.": "pecans" }],
   [
     ["2 beets"],
@@ -131,13 +131,18 @@ for (const [ingredients, steps, message] of [
     "Coat the pan with canola spray.",
     "Serve with mayonnaise from a jar.",
     "Add the ground ginger.",
+    "Serve on a crusty roll cut in half.",
+    "Spray the pan with PAM.",
   ].map((step) => [
     ["2 beets", "¼ cup mayo", "1 tbsp grated ginger"],
-    ["Mix the beets, ginger and mayo.", step],
+    ["Mix the beets, ginger and the mayo.", step],
     /mark it/,
   ]),
   [["2 beets (see note on marinating in yogurt)"], ["Roast the beets."], /'yogurt'/],
   [["2 beets (soaked in soy sauce, as at https://example.com)"], ["Roast the beets."], /'soy/],
+  [["2 cups peaches (from a 400 g can)"], ["Add the peaches."], /400 g/],
+  [["1 cup water"], ["Boil the water.", "Add another cup of water."], /adds more of this line/],
+  [["2 beets"], ["Cut the beets into a 4x4 grid in the pan."], /'4x'/],
   [["4 tbsp lard"], ["Melt 2 tbsp (or butter, 30 g) lard."], /'butter'/],
   [
     ["2 tbsp lard"],

@@ -53,7 +53,7 @@ testKindsOfLine({
     ["¾ tsp salt for every pound of meat", /whole recipe/],
     ["2 (200 g) cod fillets", "2 cod fillet, about 7 oz each"],
     ["4 (900g) chicken breasts", /very heavy for one chicken breast/],
-    ["9 (1kg) carrots", "9 carrot, about 4 oz each"],
+    ["9 (1kg) carrots", /'each' or 'in total'/],
     ["9 (2 lb) carrots", /very heavy for one carrot/],
     ["3 (½ pint) blackberries", "3 cups [450 g] blackberries"],
     ["1 head red cabbage (3 cups shredded)", /the count or the measure/],

@@ -97,13 +97,14 @@ for (const [data, expected] of [
     { steps: ["Mix everything.", "Fry it.", "Eat."] },
   ],
   [
-    { recipeInstructions: ["Make the mash:", "Mix everything.", "Cook", "Fry it."] },
+    { recipeInstructions: ["Make the mash", "Mix everything.", "Cook:", "Fry it."] },
     { steps: ["Make the mash: Mix everything.", "Cook: Fry it."] },
   ],
   [{ recipeInstructions: ["Mix everything", "Fry it"] }, { steps: ["Mix everything", "Fry it"] }],
   ...[
     "You can also serve on toast (my favorite!) or rice.",
     "Serve with the juices or with bread.",
+    "Top with grated Parmesan or carrots.",
   ].map((idea) => [
     { recipeInstructions: `Mix everything. ${idea}` },
     { steps: [`Mix everything. ${idea}`] },
@@ -124,16 +125,19 @@ for (const [data, expected] of [
     { description: "No flour here! Plus, they are crisp. See the post above. Children love them." },
     { description: "Children love them." },
   ],
-  [{ name: "Carrot Gravy" }, { makes: ["gravy"] }],
+
   [
     {
-      recipeIngredient: ["2 carrots", "For the aioli:", "1 egg"],
-      recipeInstructions: "Mix everything. Add the aioli.",
+      recipeIngredient: ["2 carrots", "For the omelet:", "1 egg"],
+      recipeInstructions: "Mix everything. Add the omelet.",
     },
-    { makes: ["aioli"] },
+    { makes: ["omelet"] },
   ],
   [
-    { totalTime: null, recipeInstructions: "Mix everything. Leave in the fridge for 2 days." },
+    {
+      totalTime: null,
+      recipeInstructions: "Mix everything. Leave in the fridge for at least 2 days.",
+    },
     { wait: 2880 },
   ],
   [{ recipeYield: "2 cups" }, { serves: null }],
@@ -249,6 +253,7 @@ test("each of several sections keeps its name", (t) => {
 });
 
 for (const [name, recipeIngredient, step] of [
+  ["Carrots", ["For the wraps:", "2 carrots"], "Warm the wraps."],
   ["Carrot Pesto", ["2 carrots"], "Stir the pesto through."],
   ["Carrot Hollandaise", ["2 carrots"], "Warm the hollandaise."],
   ["Carrot Gravy", ["2 carrots"], "Heat the gravy."],

@@ -3,8 +3,9 @@ import { testKindsOfLine } from "./support/lines.js";
 
 testKindsOfLine({
   "grams after a count of vegetables may be their total": [
-    ["3 (360g) carrots", "3 carrot, about 4 oz each"],
-    ["5 (1kg) potatoes", "5 russet potato, about 7 oz each"],
+    ["3 (360g) carrots", /'each' or 'in total'/],
+    ["3 (120g each) carrots", "3 carrot, about 4 oz each"],
+    ["5 (1kg in total) potatoes", "5 russet potato, about 7 oz each"],
     ["2 (400g) coconut milk", /two ways/],
     ["2 (400g) cans crushed tomatoes", "1 ¾ lb [800 g] crushed tomatoes"],
   ],
@@ -16,6 +17,7 @@ testKindsOfLine({
     ["1 cup (1 stick) butter", /not the same amount/],
     ["3 dried shiitake mushrooms (60g rehydrated)", "3 dried shiitake mushroom"],
     ["500 ml crushed Roma tomatoes", /two ways/],
+
     ["1 cup 500 ml water", /not the same amount/],
     ["2 lb beets ((about 6 medium) cut in wedges)", "2 lb [900 g] beet, cut in wedges"],
     ["1/2 14oz. can crushed tomatoes", "7 oz [200 g] crushed tomatoes"],

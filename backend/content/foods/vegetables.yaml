@@ -826,7 +826,7 @@
   plural: red bell peppers
   spellings: [bell pepper, red pepper, red capsicum, sweet red pepper]
   otherNames: [capsicum, sweet pepper]
-  short: [pepper, bell pepper, red pepper]
+  short: [pepper, bell pepper, red pepper, capsicum]
   aisle: Produce
   classes: [nightshade]
   families: [bell pepper]
@@ -841,7 +841,7 @@
   id: mixed-bell-pepper
   plural: mixed bell peppers
   spellings: [mixed sweet pepper]
-  short: [pepper, bell pepper]
+  short: [pepper, bell pepper, capsicum]
   aisle: Produce
   classes: [nightshade]
   families: [bell pepper]
@@ -856,7 +856,7 @@
   plural: green bell peppers
   spellings: [green pepper, green capsicum]
   otherNames: [capsicum, sweet pepper]
-  short: [pepper, bell pepper, green pepper]
+  short: [pepper, bell pepper, green pepper, capsicum]
   aisle: Produce
   classes: [nightshade]
   families: [bell pepper]
@@ -872,7 +872,7 @@
   plural: yellow bell peppers
   spellings: [yellow pepper, yellow capsicum]
   otherNames: [capsicum, sweet pepper]
-  short: [pepper, bell pepper, yellow pepper]
+  short: [pepper, bell pepper, yellow pepper, capsicum]
   aisle: Produce
   classes: [nightshade]
   families: [bell pepper]
@@ -1495,7 +1495,7 @@
   plural: orange bell peppers
   spellings: [orange pepper, orange capsicum]
   otherNames: [capsicum, sweet pepper]
-  short: [pepper, bell pepper]
+  short: [pepper, bell pepper, capsicum]
   aisle: Produce
   classes: [nightshade]
   families: [bell pepper]

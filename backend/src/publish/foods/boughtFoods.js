@@ -49,9 +49,9 @@ const SAUCES = [
     fajita seasoning, chili seasoning, seasoned salt, seasoning salt, furikake, wasabi paste`),
 ];
 
-const FATS = wordList(
-  "shortening, cooking spray, nonstick spray, non-stick spray, baking spray, buttery spread, butter substitute",
-);
+export const SPRAYS = wordList("cooking spray, nonstick spray, non-stick spray, baking spray, pam");
+
+const FATS = [...SPRAYS, ...wordList("shortening, buttery spread, butter substitute")];
 
 const IMITATIONS = pairs(wordList("vegan, plant-based, dairy-free, non-dairy, nondairy"), [
   ...MADE_OF_MILK,

@@ -6,8 +6,8 @@ const DURATION = /^P(?:0Y)?(?:0M)?(?:(\d+)D)?(?:T(?:([\d.]+)H)?(?:([\d.]+)M)?(?:
 const HEAT =
   /°|\b(oven|(pre)?heat|bake|roast|cook|boil|simmer|fry|saut[eé]|sear|grill|broil|steam|toast|melt|microwave|smoker?)(?!\p{L})/iu;
 const USUAL_PREP_MINUTES = 15;
-const WAITS = /\b(marinate|chill|refrigerat\w+|fridge|soak|freeze|set aside|sit|stand|rest)\b/i;
-const IS_NO_PART_OF_IT = /\b(optional|can|may|remove|take|store[ds]?|keeps?|lasts?|leftovers?)\b/i;
+const WAITS = /^(marinate|chill|refrigerate|soak|freeze|rest|stand)/i;
+const IS_LEFT = /\b(refrigerator|fridge|aside|sit) for at least $/i;
 
 const LEAST_WAIT_MINUTES = 30;
 // A wait that is this much of the stated time was counted in it.
@@ -43,15 +43,14 @@ function statedTimes(page) {
 const waitsIn = (sentence) =>
   findTimes(sentence).filter(
     ({ start, seconds, action = "" }) =>
-      WAITS.test(sentence.slice(0, start)) &&
-      !HEAT.test(action) &&
+      (WAITS.test(action) || IS_LEFT.test(sentence.slice(0, start))) &&
       seconds >= LEAST_WAIT_MINUTES * 60,
   );
 
 const minutesOfWaiting = ({ steps }) =>
   steps
     .flatMap(sentencesOf)
-    .filter((sentence) => !IS_NO_PART_OF_IT.test(sentence))
+    .filter((sentence) => !/^optional/i.test(sentence))
     .flatMap(waitsIn)
 
     .reduce((sum, { seconds }) => sum + Math.round(seconds / 60), 0);

@@ -9,17 +9,13 @@ function splitAtNumbers(text) {
   return next < 0 ? [text] : [text.slice(0, next).trim(), ...splitAtNumbers(text.slice(next))];
 }
 
-/** "To grill:", or a few words with no stop where the step after has one: "Toast the almonds". */
-const isHeading = (text, next) =>
-  next &&
-  (/^[^.]{1,80}:$/.test(text) ||
-    (/^((Make|Prepare) the )?\p{L}+( \p{L}+){0,2}$/u.test(text) && /[.!]$/.test(next)));
+const HEADING = /^[^.]{1,80}:$|^(Make|Prepare) the \p{L}+( \p{L}+){0,2}$/u;
 
-/** A heading opens the step after it. */
+/** A heading ("To grill:", "Make the sauce") opens the step after it. */
 const withHeadingsJoined = (texts) =>
   texts.reduceRight(
     (steps, text) =>
-      isHeading(text, steps[0])
+      HEADING.test(text) && steps.length > 0
         ? steps.with(0, `${text.replace(/:?$/, ":")} ${steps[0]}`)
         : [text, ...steps],
     [],

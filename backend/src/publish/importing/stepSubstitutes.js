@@ -2,47 +2,26 @@
 import { lastWordOf } from "@arrowroot/recipe-rules/shopping/product";
 import { readPart } from "../lines/readPart.js";
 import { createListedFinder } from "../prose/listedFoods.js";
+import { pattern } from "../text/pattern.js";
 
-const SHARED_NOUN = /(\p{L}+) or (\p{L}+) (\p{L}+)/giu;
-
-function withSharedNoun(step, lines, foods) {
-  return [...step.matchAll(SHARED_NOUN)].flatMap(([words, first, second, noun]) => {
-    const names = [`${first} ${noun}`, `${second} ${noun}`];
-    const listed = names.filter((name) => lines.some(({ food }) => food === foods.named(name)));
-    return names.every(foods.named) && listed.length === 1 ? { words, kept: listed[0] } : [];
-  });
-}
-
-/** "Chicken or vegetable stock" offers no chicken. */
-function sharesNoun(first, second, foods) {
-  const name = `${first.words} ${lastWordOf(second.words)}`;
-  return second.words.includes(" ") && foods.findIn(name).some(({ words }) => words === name);
-}
-
-function withOwnNames(step, lines, foods) {
-  const listed = createListedFinder(lines)(step);
-  const isListed = (food) =>
-    listed.some(({ start, end }) => start === food.start && end === food.end);
-  const found = foods.findIn(step);
-  return found.flatMap((first, index) => {
-    const [second, third] = found.slice(index + 1);
-    // In "butter or miso butter", the second name goes on.
-    const isChoice =
-      second &&
-      step.slice(first.end, second.start) === " or " &&
-      third?.start !== second.end + 1 &&
-      !sharesNoun(first, second, foods);
-    const kept = isChoice ? [first, second].filter(isListed) : [];
-    return kept.length === 1
-      ? { words: step.slice(first.start, second.end), kept: kept[0].words }
-      : [];
-  });
-}
+const LINK = String.raw`(?:the|with|in|into|of|to|and|over|on|until|for|along)\b`;
+const NAME = String.raw`(?!${LINK})\p{L}+(?: (?!${LINK})\p{L}+)?`;
+const OFFER = pattern(
+  String.raw`(?<=(?:\b${LINK}|,) )(${NAME}) or (${NAME})(?=$|[.,;)]| ${LINK})`,
+  "giu",
+);
 
 /** The `words` of each such offer, and those to be `kept`. */
 export function stepSubstitutes({ ingredients, steps }, foods) {
   const lines = ingredients.map((line) => readPart(line, foods)).filter(({ food }) => food);
-  return (steps ?? [])
-    .filter((step) => step.includes(" or "))
-    .flatMap((step) => [withSharedNoun, withOwnNames].flatMap((find) => find(step, lines, foods)));
+  const isAllOf = (find) => (name) =>
+    find(name).some(({ start, end }) => end - start === name.length);
+  const [isFood, isListed] = [foods.findIn, createListedFinder(lines)].map(isAllOf);
+  return [...(steps ?? []).join(" ").matchAll(OFFER)].flatMap(([words, first, second]) => {
+    // "Chicken or vegetable stock" offers no chicken.
+    const withNoun = `${first} ${lastWordOf(second)}`;
+    const names = [second.includes(" ") && !first.includes(" ") ? withNoun : first, second];
+    const kept = names.filter(isListed);
+    return names.every(isFood) && kept.length === 1 ? { words, kept: kept[0] } : [];
+  });
 }

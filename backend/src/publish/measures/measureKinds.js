@@ -9,7 +9,7 @@ export const INCH_MARK = '["”“″]';
 export const DEGREES = "(?:[°º˚]|degrees|degree(?= oven))";
 // Units that authors leave out. No kitchen reaches 300°C, no food 120°C, and no pan is 9 x 13 cm.
 const ONLY_FAHRENHEIT = String.raw`(?<=\b[345]\d\d[- ]?)${DEGREES}(?! ?C(?:elsius)?\b)|(?<=\binternal temp[^.\d]{0,40}1[2-9]\d[- ]?)${DEGREES}(?! ?C(?:elsius)?\b)|(?<=\b(?:oven (?:set |down |up )?to|(?:bake|roast|air.fry) (?:\w+ ){0,5}at) [345]\d\d)(?=[.,;]| (?:for|until|and)\b|$)`;
-const PAN_IN_INCHES = String.raw`(?<=\b(?:[4-9]|1[0-3]) ?[x×] ?(?:[4-9]|1[0-8]))(?=\)? (?!cm|centim|inch|in\b)(?:[a-z-]+ ){0,4}(?:pan|dish|sheet)\b)`;
+const PAN_IN_INCHES = String.raw`(?<=\b(?:[4-9]|1[0-3]) ?[x×] ?(?:[4-9]|1[0-8]))(?=\)? (?!cm|centim|inch|in\b)(?:(?!(?:in|on|into|the) )[a-z-]+ ){0,4}(?:pan|dish|sheet)\b)`;
 
 // Knife work is judged by eye, and metric cookbooks give ¼ inch as 5 mm and ½ inch as 1 cm.
 const millimeters = (inches) =>

@@ -17,7 +17,7 @@ const CELSIUS = String.raw`(?:[°º˚]|degrees) ?C(?:elsius)?\b|℃|(?<=\d\d ?)C
 const OTHER_DIALS = String.raw`(?:(?: ?[/,] ?| or )(?:\d+ ?°?C? fan(?:[- ]forced)?|fan \d+ ?°?C?|gas(?: mark)? \d))*`;
 const FAN = String.raw`fan(?:[- ]forced)?\b`;
 const OWN_FAN = new RegExp(String.raw`^ ?\((?:(\d+) ?[°º˚]?C ${FAN}|fan (\d+) ?[°º˚]?C)\)`, "i");
-const IS_FAN = new RegExp(`^ ${FAN}(?=[.,]|$| and )`, "i");
+const IS_FAN = new RegExp(`^ ${FAN}(?=[.]|$| and [a-z])`, "i");
 const UNIT = String.raw`[- ]?(?<unit>${CELSIUS}|(?:[cm]m|ml|k?g|L|lit(?:er|re)s?)\b)${OTHER_DIALS}`;
 const METRIC = SERIES + UNIT;
 
@@ -90,7 +90,7 @@ function inInches({ series, unit }, after) {
 function fromFanSetting(measure, text) {
   const [words] =
     (/^\d+°C$/.test(measure.metric) &&
-      !/\d{3}[^.]*$/.test(text.slice(0, measure.start)) &&
+      /\boven to $/i.test(text.slice(0, measure.start)) &&
       text.slice(measure.end).match(IS_FAN)) ||
     [];
   return words

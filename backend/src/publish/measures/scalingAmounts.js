@@ -10,8 +10,7 @@ const PORTIONS =
   "(?:(?:meat)?balls|patties|portions|mounds|bars|squares|ramekins|glasses|bowls|plates|jars|molds)";
 const TIME = "(?:sec(?:ond)?|min(?:ute)?|h(?:ou)?r|day|night|week|month|year)s?";
 
-const COOKWARE =
-  "(?:(?:baking |cookie )?sheets|(?:sheet )?pans|trays|skillets|(?:mixing )?bowls|dishes)";
+const COOKWARE = "(?:(?:baking |cookie )?sheets|(?:sheet )?pans|trays|skillets|mixing bowls)";
 
 const FIXED_NUMBERS = [
   String.raw`${FIGURES}[- ]?(?:more |full |additional |extra |further )?(?:${TIME}|times|turns|pulses|strokes)\b`,

@@ -2,7 +2,7 @@
 import { ALLERGEN_WORDS } from "@arrowroot/recipe-rules/diet/allergenWords";
 import { BANNED_FOODS } from "@arrowroot/recipe-rules/diet/bannedFoods";
 import { createPhraseFinder, phraseKey } from "@arrowroot/recipe-rules/phrases";
-import { BOUGHT_FOODS } from "../foods/boughtFoods.js";
+import { BOUGHT_FOODS, SPRAYS } from "../foods/boughtFoods.js";
 import { NIGHTSHADE_WORDS, SWEETENER_WORDS } from "../foods/classWords.js";
 import { findNearMisses } from "./nearMisses.js";
 import { createSpeller } from "./spelling.js";
@@ -16,7 +16,7 @@ import * as watched from "./watchedWords.js";
  * @property {string} [kind] Why the diet rules it out: a key of BANNED_FOODS.
  * @property {string} [hides] What it usually holds that the diet rules out, in words.
  * @property {boolean} [isMade] Whether it is a mixture, which a recipe could make in its own way.
- * @property {boolean} [isBought] Whether its very words say that it comes from elsewhere.
+ * @property {boolean} [isBought] Whether no recipe could make it: "your favorite sauce".
  */
 
 const CLASS_WORDS = {
@@ -73,6 +73,7 @@ function meaningsByKey(table) {
   watched.UNKNOWN_MIXTURES.forEach((phrase) =>
     add(phrase, { hides: "an allergen", isMade: true, isBought: true }),
   );
+  SPRAYS.forEach((phrase) => add(phrase, { isBought: true }));
   addLists(watched.HIDING_FOODS, (name) => ({ classes: [name], isMade: true }));
   addLists(watched.OTHER_FORMS, (word) => meanings.get(phraseKey(word)));
   return meanings;

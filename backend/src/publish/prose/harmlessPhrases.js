@@ -23,14 +23,14 @@ const FATS = wordList("butter, ghee, fat, lard, coconut oil, refined coconut oil
 
 const VERBS = [
   ...pairs(marked("roll, squash, toast, wrap"), wordList("the, them, it, each, until")),
-  ...pairs(["~roll~"], wordList("a, 0, out, up, in, into, between, cut")),
+  ...pairs(["~roll~"], wordList("a, 0, out, up, in, into, between")),
   ...pairs(["~cream~ the"], FATS),
   "~toast~, stirring",
   ...pairs(["~spray~"], wordList("a, an, the, it, them, each, with, lightly, generously")),
-  ...pairs(["~wrap~"], wordList("in, tightly, well, and seal")),
+  ...pairs(["~wrap~"], wordList("in, tightly, well")),
   ...wordList(`
     to ~roll~, to ~wrap~, ~toast~ for 0, ~toast~ for about, ~toast~ in a dry, ~fish~ out the,
-    ~fish~ out and discard, to ~rice~ the potatoes, tightly ~wrap~ up, oil ~spray~, label and ~date~,
+     to ~rice~ the potatoes, tightly ~wrap~ up, oil ~spray~, label and ~date~,
     ~sweetened~ with, ~sweetened~ only with, ~sweetened~ by, ~sandwich~ between two sheets`),
 ];
 

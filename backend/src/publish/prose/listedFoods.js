@@ -2,16 +2,17 @@
 import { foldText } from "@arrowroot/recipe-rules/foldText";
 import { createPhraseFinder, hasPhrase, phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { lastWordOf } from "@arrowroot/recipe-rules/shopping/product";
-import { nameKey, stemsOf } from "../foods/nameKeys.js";
+import { nameKey } from "../foods/nameKeys.js";
 import { isMeat, isSpice } from "../lines/words/foodTests.js";
-import { takeWords } from "../lines/words/lineWords.js";
 import { groupByPhrase } from "./foodWords.js";
 
 export const OPENS_CLAUSE = /(^|[.,;:!?] |\b(and|or|then|to) )(\w+ly )?$/i;
 
 const AFTER_SALT = /\bsalt(,? (and|&|\+)|,) $/i;
 
-const ROAST_OR_CUT = /^roast | (pieces|florets|segments|strips|halves)$/i;
+const WORKED =
+  /^(cooked|roast|roasted|grilled|poached|shredded|riced|leftover) | (pieces|florets|segments)$/i;
+
 const PART_OF_BIRD = /\b(breast|thigh|leg|wing|drumstick|back|neck)s?$/i;
 
 const PART_OF_FOOD = /\b(juice|zest|peel|yolk|white|fat|dripping|frond|top|green|lea(f|ve))s?$/i;
@@ -41,37 +42,27 @@ export function createListedFinder(lines) {
 
 /** The lines that yield an unlisted food as the cook works: juice from lemons, fat from bacon. */
 export function linesYielding(part, lines) {
-  if (!part || !PART_OF_FOOD.test(part.idWords)) return [];
+  if (!PART_OF_FOOD.test(part.idWords)) return [];
   const whole = phraseKey(part.idWords.replace(PART_OF_FOOD, ""));
 
   return lines.filter((line) => !PART_OF_FOOD.test(line.food.idWords) && goesBy(line, whole));
 }
 
-const isWork = ({ word, kind }) => kind === "work" || word === "leftover";
-
 /** The lines that these words name once they are cooked or cut: "roast beef", "the broccoli florets". */
 export function linesWorkedTo(words, lines) {
-  const raw = phraseKey(takeWords(words.replace(ROAST_OR_CUT, ""), isWork).rest);
-  return raw === phraseKey(words) ? [] : lines.filter((line) => goesBy(line, raw));
+  const raw = WORKED.test(words) && phraseKey(words.replace(WORKED, ""));
+  return raw ? lines.filter((line) => goesBy(line, raw)) : [];
 }
 
-/**
- * The lines that a food in a text is short for: "turkey breast", where a bone-in one is listed. A
- * whole bird has all of its parts.
- */
+/** The lines that a food in a text is short for: "turkey breast" for a bone-in one, or of a whole bird. */
 export function linesShortenedTo({ words, foods }, lines) {
-  const stems = stemsOf(words);
-  const isOfFamily = (food) =>
-    foods.length === 0 ||
-    foods.some(
-      ({ families }) => food.families.includes(families[0]) && !food.hides.includes(families[0]),
-    );
-  const isShortFor = ({ food, typedName }) =>
-    isMeat(food)
-      ? hasPhrase(typedName, words) || (food.short.includes("bird") && PART_OF_BIRD.test(words))
-      : stemsOf(typedName).at(-1) === stems.at(-1) &&
-        stems.every((stem) => stemsOf(typedName).includes(stem));
-  return lines.filter((line) => isOfFamily(line.food) && isShortFor(line));
+  const isCutOf = ({ food, typedName }) =>
+    foods.some((each) => isMeat(each) && each.families[0] === food.families[0]) &&
+    (hasPhrase(typedName, words) || (food.short.includes("bird") && PART_OF_BIRD.test(words)));
+  // "Fresh coriander" goes on as "coriander".
+  const isPlainly = ({ typedName }) =>
+    nameKey(typedName.replace(/^fresh /i, "")) === nameKey(words);
+  return lines.filter((line) => (isMeat(line.food) ? isCutOf(line) : isPlainly(line)));
 }
 
 /** The lines that pass each test in turn. A test that none passes is skipped. */

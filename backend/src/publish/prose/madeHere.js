@@ -33,25 +33,20 @@ const MADE_FROM_FLOUR = wordList("dough, batter").map(phraseKey);
 
 /** Whether a recipe whose foods have these classes could make this food. */
 export function canBeMade({ key, kind, isMade, isBought, meant, classes }, ownClasses) {
-  if (meant || isBought || key.endsWith(phraseKey("spray"))) return false;
+  if (meant || isBought) return false;
   return kind ? IMITABLE.has(key) : isMade || classes.every((each) => ownClasses.has(each));
 }
 
-/** The food that a title ends in, before any sides. */
-export function foodsEnding(title, findFoods) {
+/** "Chia Pudding", and "Cassava Tortillas", which the diet rules accept as a name. */
+function dishOf(title, findFoods) {
   const name = title.replace(SIDES, "").trim();
   return findFoods(name).filter(
-    ({ start, end }) => end === name.length && !LAST_OF_SEVERAL.test(name.slice(0, start)),
+    ({ key, start, end }) =>
+      end === name.length &&
+      !LAST_OF_SEVERAL.test(name.slice(0, start)) &&
+      (WHOLE_DISHES.has(key) || (IMITABLE.has(key) && findBannedFoods(name).length === 0)),
   );
 }
-
-/** "Chia Pudding", and "Cassava Tortillas", which the diet rules accept as a name. */
-const dishOf = (title, findFoods) =>
-  foodsEnding(title, findFoods).filter(
-    ({ key, end }) =>
-      WHOLE_DISHES.has(key) ||
-      (IMITABLE.has(key) && findBannedFoods(title.slice(0, end)).length === 0),
-  );
 
 /** The keys of the foods that a recipe makes: its dish, its dough, and what its `makes` names. */
 export function keysMadeHere({ title, makes, lines, ownClasses, findFoods }) {

@@ -17,13 +17,9 @@ import {
 } from "./listedFoods.js";
 import { canBeMade, keysMadeHere } from "./madeHere.js";
 import { markedSpans } from "./notEaten.js";
-import { SPEAKS_OF_BOUGHT } from "./watchedWords.js";
 
 // "The flour" is the recipe's almond flour. "Flour" and "the plain flour" may be wheat.
 const POINTS_BACK = /\b(the|each|every|this|these|remaining|reserved) $/i;
-
-// "Mayonnaise" is the homemade one that is listed. "Garlic mayonnaise" may be another.
-const STANDS_BARE = /(^|[,(] ?|\b(and|add|combine|mix|together|in|with) )$/i;
 
 // Before a listed food, these are verbs: "Toast almonds until brown".
 const ORDER = /(^|[.!] )(Toast|Wrap)$/;
@@ -35,8 +31,6 @@ const IS_AN_IDEA =
 const STAPLES = new Set(
   wordList("flour, bread, rice, noodle, pasta, milk, cream, cheese, yogurt").map(phraseKey),
 );
-
-const isHomemade = ({ food }) => food.name.startsWith("homemade ");
 
 /** Whether the word only names what a listed food is or is made of: "almond", for almond flour. */
 const describes = ({ key, classes }, food) =>
@@ -57,7 +51,7 @@ export function createMentionReader({ lines, mayBeListed, title = "", makes = []
   const addsNothing = ({ kind, hides, classes }) =>
     !kind && !hides && classes.every((each) => ownClasses.has(each));
   const linesThatYield = (food) =>
-    addsNothing(food)
+    food.foods.length > 0 && addsNothing(food)
       ? unique([
           ...linesYielding(food.foods[0], lines),
           ...linesWorkedTo(food.words, lines),
@@ -76,13 +70,10 @@ export function createMentionReader({ lines, mayBeListed, title = "", makes = []
 
     // A name that could also be another food, as "potatoes" can, must show that it is ours.
     const pointsBack = POINTS_BACK.test(text.slice(0, food.start));
-    const isBare = STANDS_BARE.test(text.slice(0, food.start)) && !SPEAKS_OF_BOUGHT.test(text);
+
     const nameBefore = named.find(({ end }) => text.slice(end, food.start) === " ");
     const isListed =
-      name &&
-      (pointsBack ||
-        (isBare && name.value.some(isHomemade)) ||
-        nameBefore?.value.some((line) => name.value.includes(line)));
+      name && (pointsBack || nameBefore?.value.some((line) => name.value.includes(line)));
     const isMadeHere =
       madeKeys.has(food.key) &&
       (!STAPLES.has(food.key) || text === title || pointsBack || nameBefore);

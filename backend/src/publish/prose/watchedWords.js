@@ -1,6 +1,5 @@
 // Words that put a flag in doubt in a recipe's text, beyond those that the diet and the table know.
 import { pairs, wordList } from "@arrowroot/recipe-rules/diet/wordList";
-import { pattern } from "../text/pattern.js";
 
 /** Made foods that the diet allows, by the classes that they usually hide. */
 export const HIDING_FOODS = {
@@ -25,9 +24,9 @@ export const HIDING_FOODS = {
     ...pairs(wordList("cajun, creole, jerk, blackening, steak"), ["seasoning", "spice", "rub"]),
     ...wordList(`
       salsa, pico de gallo, guacamole, chimichurri, harissa, marinara, hot sauce, sambal, kimchi,
-      curry paste, curry powder, berbere, ras el hanout, togarashi, sausage, breakfast sausage, chorizo, salami,
-      pepperoni, nduja, andouille, french fries, hash brown, tater tot, chips, curry, fries,
-      ratatouille, caponata, bolognese, gazpacho, bloody mary`),
+      curry paste, curry powder, berbere, ras el hanout, togarashi, sausage, chorizo, salami,
+      breakfast sausage, pepperoni, nduja, andouille, french fries, hash brown, tater tot, chips,
+      curry, fries, ratatouille, caponata, bolognese, gazpacho, bloody mary`),
   ],
   fodmap: wordList("broth, stock, salsa, guacamole, chimichurri, gremolata, toum, sausage"),
 };
@@ -39,10 +38,6 @@ export const HIGH_FODMAP_WORDS = wordList(`
 
 const BOUGHT = wordList(
   "bought, ready-made, premade, bottled, jarred, jar of, bottle of, packaged, favorite, favourite",
-);
-
-export const SPEAKS_OF_BOUGHT = pattern(
-  `${BOUGHT.join("|")}|from (a|the) (jar|bottle)|such as|brand`,
 );
 
 /** Mixtures of which the text says nothing but that they come from elsewhere. */
@@ -102,7 +97,7 @@ export const ONLY_IN_THE_PLURAL = wordList(`
 
 /** Parts, cuts and by-products, which any recipe may name: "spoon off the fat". */
 export const EVERYDAY_WORDS = wordList(`
-  belly, berry, bird, bone, breast,  capsule, chop, clove, crust, crystal, cutlet, dressing, extract,
+  belly, berry, bird, bone, breast, capsule, chop, clove, crust, crystal, cutlet, dressing, extract,
   fat, feet, fillet, floret, flower, frond, fruit, greens, herb, juice, leaf, leg, loin, meal, meat,
-  paste, pickle, pod, purée, rib, rind, sauce, seasoning, seed, shank, spear, speck,  sprout, starch, steak,
+  paste, pickle, pod, purée, rib, rind, sauce, seasoning, seed, shank, spear, speck, sprout, starch, steak,
   strand, thigh, white, wing, yeast, zest`);

@@ -100,8 +100,9 @@ export function amountBefore({ start, end, lines }, text) {
     start: match.index,
     end: start - match.groups.described.length,
     wording: `${inCaseOf(match[0], words)} `,
-    claim: isWhole(share)
-      ? { kind: "plain" }
-      : { kind: "fraction", share, isMore: /another|additional|extra/i.test(match[0]) },
+    claim: {
+      ...(isWhole(share) ? { kind: "plain" } : { kind: "fraction", share }),
+      isMore: /another|additional|extra/i.test(match[0]),
+    },
   };
 }

@@ -36,14 +36,13 @@ const BY_EYE = [
   ],
   [/\b(salt|pepper)$/i, /\b(taste|adjust)\b[^.;]*$/i],
   [/\boil$/i, /\b(drizzl|brush|spray|greas|rub)\w*[^.;,]* with $/i],
-  [/^water$/i, /\badd $/i],
 ];
 const TO_TASTE = /^( (and|&) [\w ]*pepper)?,? (to taste|(if|as) (needed|necessary|desired))/i;
 
 /** Whether the food's name is the verb: "Butter a dish". */
 export const isVerb = (before, after) => OPENS_CLAUSE.test(before) && OBJECT_FOLLOWS.test(after);
 
-/** "A splash of water", "pour off the fat", "the honey mustard mixture", and the first word of "juice of half the limes". */
+/** "Pour off the fat", "the honey mixture", and the first word of "juice of half the limes". */
 export const isLookalike = (before, words, after) =>
   NAMES_A_MIXTURE.test(after) ||
   (/^(juice|zest)$/i.test(words) && /^( and \w+)? (of|from) /.test(after)) ||
@@ -62,9 +61,7 @@ export const isTheExtra = (before, after, lines) =>
   lines.every(({ note }) => /\bplus\b/i.test(note));
 
 export const isAdded = (before) =>
-  /\b(add|heat|melt|whisk|combine|mix|blend|stir|pour|place|put|toss\b[^.;]* (with|together))\b(?! off)[^.;]*$/i.test(
-    before,
-  );
+  /\b(add|heat|melt|whisk|combine|mix|stir in|toss\b[^.;]* (with|together))\b[^.;]*$/i.test(before);
 
 /** "Sprinkle with salt" and "lemon to taste" need no measure, which another step may have more use for. */
 export const isByEye = ({ words, start, end }, text) =>

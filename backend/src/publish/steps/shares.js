@@ -38,12 +38,8 @@ function unclaimedBy(mentions) {
     .filter(({ isIfAny }) => !isIfAny);
   const isExact =
     claims.length > 0 && claims.every(({ kind, isOfRest }) => kind === "fraction" && !isOfRest);
-  return isExact
-    ? Math.max(
-        0,
-        claims.reduce((left, { share }) => left - share, 1),
-      )
-    : 0;
+  const claimed = claims.reduce((sum, { share }) => sum + share, 0);
+  return isExact ? Math.max(0, 1 - claimed) : 0;
 }
 
 function shareOf(mention, { line, left, later }) {
@@ -122,11 +118,8 @@ export function readUses(lines, mentions) {
   return lines.flatMap((line) => {
     const counted = countedAmong(resolved.filter((each) => each.lines.includes(line)));
     const uses = (line.qty === null ? shareEvenly : shareOut)(line, counted);
-    const problem = problemWith(
-      line,
-      uses,
-      lines.some((other) => other !== line && other.food === line.food),
-    );
+    const hasTwin = lines.some((other) => other !== line && other.food === line.food);
+    const problem = problemWith(line, uses, hasTwin);
     if (problem) line.place.report(problem);
     return uses;
   });

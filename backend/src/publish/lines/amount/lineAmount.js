@@ -61,10 +61,9 @@ function questionAbout(word, food) {
 /** Whether the size is of one of what is counted. Undefined if it can be read two ways. */
 function isSizeOfOne(restatement, count, word, food) {
   if (word?.kind === "pack") return isOfOnePack(restatement, count, measureOf(food, word.word));
-  // With no piece weight to go by, "4 steaks (1 lb)" and "2 (400 g) coconut milk" may be either.
-  const isUnsure =
-    (isMeat(food) || !(word || food.plural)) && isWeight(restatement.quantities[0].unit);
-  return isUnsure ? isOfOne(restatement, count) : restatement.isEach;
+  // With no piece weight to go by, "4 steaks (1 lb)"  may be either.
+  const isWeighedMeat = isMeat(food) && isWeight(restatement.quantities[0].unit);
+  return isWeighedMeat ? isOfOne(restatement, count) : restatement.isEach;
 }
 
 /** Cans, handfuls and joints of meat are as much as the size that the line gives for them. */

@@ -28,6 +28,10 @@ const UNCLEAR_OPENINGS = [
     /^\d+-(?:ounce|oz|pound|lb)(?=\.? [^,(]*\b(?:steak|fillet|chop|can|jar)s\b)/,
     "is the size of one. Say how many: '2 (8 oz) steaks'.",
   ],
+  [
+    /^(?:[2-9]|\d\d) \([\d.]+ ?k?g\)/,
+    "can be read two ways. Add 'each' or 'in total' to the weight.",
+  ],
   // "1 2-pound cauliflower" has lost its space, but a turkey does weigh so much.
   [/^1[1-9]-(?:pound|lb)\b(?!.*\b(?:turkey|ham|goose)\b)/i, COUNT_AND_SIZE],
   // Nobody measures a long piece of ginger to the quarter inch.

@@ -2,6 +2,7 @@
 import { NUMBER_WORD } from "@arrowroot/recipe-rules/numbers";
 import { hasPhrase } from "@arrowroot/recipe-rules/phrases";
 import { lastWordOf } from "@arrowroot/recipe-rules/shopping/product";
+import { canHaveForm } from "../../foods/forms.js";
 import { pattern } from "../../text/pattern.js";
 import { AUTHOR_USES } from "../words/clauseKinds.js";
 import { LENGTHS, SIZE } from "../words/linePatterns.js";
@@ -49,8 +50,10 @@ function severalAmountsIn(clause, line) {
 }
 
 /** What the amount was taken from. */
-const sourceIn = (clause, { unit }) =>
-  PART_OF_A_PACK.test(clause) || (/^t/.test(unit) && PIECE_OF_ROOT.test(clause))
+const sourceIn = (clause, { unit, food }) =>
+  (PART_OF_A_PACK.test(clause) &&
+    (!/(can|tin|jar)s?$/i.test(clause) || canHaveForm(food, "canned"))) ||
+  (/^t/.test(unit) && PIECE_OF_ROOT.test(clause))
     ? { clause, quantities: [], isEach: false, isTotal: false }
     : null;
 
