@@ -174,3 +174,17 @@ test("a recipe shows the empty plate, on its page and its card, until it has a p
   for (const page of await publishedPages()) assert.doesNotMatch(page, /class="plate"/);
   assert.match(desk.page("carrot-soup"), /The picture is an illustration/);
 });
+
+for (const [stepCount, points] of [
+  [5, "10"],
+  [20, "8.5"],
+  [60, "10"],
+]) {
+  test(`a recipe of ${stepCount} more steps prints in ${points} points`, async (t) => {
+    const desk = createDesk(t);
+    const step = "Stir it slowly over a low heat, and scrape the sides of the pan as you go.";
+    desk.writeRecipe("carrot-soup", { steps: ["Mix everything.", ...Array(stepCount).fill(step)] });
+    await desk.publish();
+    assert.equal(desk.page("carrot-soup").match(/font-size: ?([\d.]+)pt/)[1], points);
+  });
+}

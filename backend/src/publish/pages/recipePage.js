@@ -4,6 +4,7 @@ import { html } from "./html.js";
 import { ingredients } from "./ingredients.js";
 import { method, sidesAndNutrition } from "./method.js";
 import { overview } from "./overview.js";
+import { printSize } from "./printSize.js";
 import { recipeData } from "./recipeData.js";
 import { viewsOf, viewStyles } from "./views.js";
 
@@ -22,7 +23,7 @@ export function recipePage(completed, { author, sides, origin }) {
     title: recipe.title,
     description: recipe.description,
     appPath: `recipe/${recipe.id}`,
-    head: html`${STYLES} ${viewStyles(views)}
+    head: html`${STYLES} ${viewStyles(views)} ${printSize(recipe)}
       <link rel="canonical" href="${data.url}" />
       <meta property="og:title" content="${recipe.title}" />
       <meta property="og:description" content="${recipe.description}" />

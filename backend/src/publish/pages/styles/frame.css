@@ -179,3 +179,9 @@ a:active {
   margin-top: 18vh;
   text-align: center;
 }
+
+@media print {
+  nav {
+    display: none;
+  }
+}

@@ -5,7 +5,6 @@
 @media print {
   :root {
     color-scheme: light;
-    font-size: 10pt;
     --page: none;
     --card: none;
     --card-shadow: none;
@@ -20,7 +19,6 @@
     line-height: 1.3;
   }
 
-  nav,
   details:not([open]),
   .placeholder,
   .cards .picture,
