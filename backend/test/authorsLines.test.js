@@ -187,7 +187,7 @@ for (const [typed, question] of [
   ["2 cups cooked spinach", /'cooked' does not fit spinach/],
   ["1 cup ground pistachios", /'ground' does not fit pistachios/],
   ["2 cups beet leaves", /'leaves' does not fit beet/],
-  ["1 cup sweetened shredded coconut", /'sweetened' does not fit/],
+  ["1 cup sweetened shredded coconut", /rules out 'sweetened' shredded coconut/],
   ["2 chicken stock cubes", /'cubes' does not fit/],
   ["1 tsp Tajín", /^Unknown food 'Tajín'\. Add it to the food table\.$/],
   ["2 tbsp macadamia butter", /^Unknown food 'macadamia butter'\. Add it to the food table\.$/],

@@ -143,6 +143,7 @@ for (const [ingredients, steps, message] of [
   [["2 cups peaches (from a 400 g can)"], ["Add the peaches."], /400 g/],
   [["1 cup water"], ["Boil the water.", "Add another cup of water."], /adds more of this line/],
   [["2 beets"], ["Cut the beets into a 4x4 grid in the pan."], /'4x'/],
+  [["2 beets"], ["Boil the beets.", "Slow cooker: Cook them."], /^'Slow cooker' seems/],
   [["4 tbsp lard"], ["Melt 2 tbsp (or butter, 30 g) lard."], /'butter'/],
   [
     ["2 tbsp lard"],
@@ -233,6 +234,25 @@ for (const [ingredients, typed, shown, shares] of [
     ["100g lard"],
     ["Melt 25g of the lard.", "Add the remaining lard."],
     "Melt a quarter of the lard. Add the remaining lard.",
+    "1/4 3/4",
+  ],
+  [["6 slices bacon"], ["Fry 6 strips of bacon."], "Fry the bacon.", "1"],
+  [
+    ["2 mangoes"],
+    ["Blend 2/3 of the mango.", "Add the remaining mango."],
+    "Blend 2/3 of the mango. Add the remaining mango.",
+    "2/3 1/3",
+  ],
+  [
+    ["4 cloves garlic"],
+    ["Add ½ the garlic.", "Add the other 1/2 of the garlic."],
+    "Add ½ the garlic. Add the other 1/2 of the garlic.",
+    "1/2 1/2",
+  ],
+  [
+    ["2 limes"],
+    ["Squeeze in 1/2 lime.", "Add the remaining limes."],
+    "Squeeze in a quarter of the lime. Add the remaining limes.",
     "1/4 3/4",
   ],
   [["3 quarts water"], ["Boil the 3 quarts of water."], "Boil the water.", "1"],

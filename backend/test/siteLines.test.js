@@ -10,6 +10,8 @@ testKindsOfLine({
     ["2 (400g) cans crushed tomatoes", "1 ¾ lb [800 g] crushed tomatoes"],
   ],
   "a second measure has many forms": [
+    ["2 (5 to 7 ounce) cod fillets", "2 cod fillet, 5 to 7 oz each"],
+    ["½ cup lard 100g, soft", "½ cup [100 g] lard, soft"],
     ["1 pear (ca. 170 g)", "1 pear, about 6 oz each"],
     ["¼ cup (60g/ml) water", "¼ cup [60 g] water"],
     ["¾ cup 185 ml lime juice", "¾ cup [185 ml] lime juice"],
@@ -41,6 +43,8 @@ testKindsOfLine({
     ["1 tbsp red pepper flakes (gochugaru)", /Which is it/],
     ["1 cup coconut milk (light coconut milk is good too)", /'light'/],
     ["3 oz rehydrated porcini mushrooms", /dry, or once soaked/],
+    ["¼ cup sesame seeds (both toasted and black sesame seeds)", /Which is it/],
+    ["2 tbsp mustard seeds (half yellow and half brown)", /Which is it/],
     ["1 cup Merlot or Pinot Noir", /Which is it/],
     ["lard, black vinegar and micro basil, to serve", /Which is it|its own line/],
   ],

@@ -268,7 +268,7 @@
 
 - name: swordfish
   id: swordfish
-  plural: swordfish
+  plural: swordfish steaks
   spellings: [swordfish steak]
   otherNames: [fish]
   short: [fish, steak]

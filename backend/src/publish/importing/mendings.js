@@ -15,7 +15,7 @@ const IDEAS = {
     /(?<=^|[.!] )(?<idea>(?:serves|or,? serve|makes|delicious|great|(?:it )?(?:goes|pairs)) [^.!]*[.!]?)/gi,
   ],
   ingredients: [
-    /(?<idea>\([-, ]*(?:or|sub|substitute|can (?:also )?(?:sub|use)|(?:you|vegetarians) (?:can|may)|alternatively)\b[^()]*\))/gi,
+    /(?<idea>\([-, ]*(?:or|sub|substitute|(?:can|may) (?:also )?(?:sub|use)|(?:you|vegetarians) (?:can|may)|alternatively)\b[^()]*\))/gi,
     /(?<idea>, or (?!to taste|as )[^()]*)(?=\)*$)/gi,
     /(?<idea>\([-, ]*(?:I|we|such as|like)\b[^()]*\)|, such as [^()]*$)/gi,
   ],

@@ -1,6 +1,6 @@
 // Pages cut their method up in many ways. Each becomes a list of steps that can stand alone.
 
-const STEP_NUMBER = /^(?:step \d+[.:)]?|\(?\d+[.)])(?: |$)/i;
+const STEP_NUMBER = /^(?:(?:[Ss]tep|STEP) \d+[.:)]?|\(?\d+[.)]|\.\d+(?= \p{Lu}))(?: |$)/u;
 
 /** "1. Heat the oven.2. Roast." is two steps, if the numbers run on from the first. */
 function splitAtNumbers(text) {
@@ -30,7 +30,7 @@ export const asSteps = (texts) =>
   );
 
 const POINTER =
-  /\b(?:see (?:the )?(?:recipe )?notes?|notes? (?:above|below|section)|(?:blog|the|this|see) post|recipe card|chart|photos?|video)\b/i;
+  /\b(?:see (?:the )?(?:recipe )?(?:note|tip)s?|notes? (?:above|below|section)|(?:blog|the|this|see) post|recipe card|chart|photos?|video)\b/i;
 
 export const remarksOnSteps = (steps) =>
   steps.flatMap((step, index) => {

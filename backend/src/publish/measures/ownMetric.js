@@ -21,7 +21,7 @@ const IS_FAN = new RegExp(`^ ${FAN}(?=[.]|$| and [a-z])`, "i");
 const UNIT = String.raw`[- ]?(?<unit>${CELSIUS}|(?:[cm]m|ml|k?g|L|lit(?:er|re)s?)\b)${OTHER_DIALS}`;
 const METRIC = SERIES + UNIT;
 
-const AFTER = [String.raw`^ ?\((?:about |or )?${METRIC}\)`, `^(?: ?/ ?| or )${METRIC}`].map(
+const AFTER = [String.raw`^ ?\( ?(?:about |or )?${METRIC}\)`, `^(?: ?/ ?| or )${METRIC}`].map(
   (source) => new RegExp(source, "i"),
 );
 const BEFORE = new RegExp(String.raw`${METRIC}(?: ?/ ?| or |(?<opens> ?\())$`, "i");

@@ -67,7 +67,8 @@ function addedFoodProblems(text, reader) {
   return reader.read(text).strays.filter(isAdded).map(strayMessage);
 }
 
-const OFFERS_ANOTHER = /\b(or|sub\w*|swap|instead|can (also )?use|works?)\b/i;
+const OFFERS_ANOTHER =
+  /\b((?<!\b(no|without) [^,]*)or|sub\w*|swap|instead|can (also )?use|works?)\b/i;
 
 const MARKED_SUBSTITUTE =
   /(?<=(?:^|, )(?:or|sub|substitute|swap|you can|can) (?:(?:also|use|sub|with) )*)~[^~]+~/gi;

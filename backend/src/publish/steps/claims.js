@@ -3,7 +3,9 @@ import { NUMBER, NUMBER_WORD, numberValue } from "@arrowroot/recipe-rules/number
 import { isCounted } from "@arrowroot/recipe-rules/units";
 import { countIn } from "../amounts/metricAmount.js";
 import { unitNamed } from "../amounts/unitWords.js";
+import { measureOf } from "../lines/amount/ownMeasures.js";
 import { takeQuantities } from "../lines/amount/quantities.js";
+import { takeWords } from "../lines/words/lineWords.js";
 import { isPerPiece } from "../measures/scalingAmounts.js";
 import { pattern } from "../text/pattern.js";
 import { inCaseOf } from "../text/spans.js";
@@ -46,6 +48,7 @@ const ROUGH_SHARES = [
 // Each stands for a figure of one before a unit: "the remaining tablespoon".
 const ARTICLE = "(?:an?|another|additional|remaining|other|last)";
 const IS_ARTICLE = pattern(`^${ARTICLE}$`);
+const IS_A_SHARE = /(?<!\d ?)(?:[¼-¾⅐-⅞]|\b\d+\/\d+) (?:of )?the /;
 const AMOUNT = before(
   String.raw`(?:\b(?:the )?(?:remaining|other|last) |\b(?:the |an )?(?:additional|extra) |\b(?:the|an|another|about) )?(?<![\d/.–-]|\d |\d to |\d or )` +
     String.raw`(?<figure>${NUMBER}|\b${NUMBER_WORD}|\b${ARTICLE})(?: |(?<=\d)(?=g |ml ))(?:(?<unit>[a-z]+)\.? )??(?:\((?:\d+ tbsp; )?\d+ ?(?:g|grams|ml)\) )?(?:of )?(?:the )?(?=(?<described>${DESCRIBED})$)`,
@@ -78,7 +81,12 @@ function shareOfLine({ figure, unit: typedUnit }, line) {
   if (!line.qty) return null;
   if (!typedUnit) return !isArticle && isCounted(line.unit) ? count / line.qty : null;
   const [one] = takeQuantities(`1 ${typedUnit}`).quantities;
-  const [qty, unit] = [count * one.qty, one.unit ?? unitNamed(typedUnit)];
+  const [piece] = takeWords(typedUnit).words;
+  const own = !one.unit && piece && measureOf(line.food, piece.word);
+  const [qty, unit] = [
+    count * (own?.times ?? one.qty),
+    one.unit ?? own?.unit ?? unitNamed(typedUnit),
+  ];
   if (!unit) return null;
   if (unit === line.metric?.unit) return qty / line.metric.qty;
   const [larger, smaller] = [countIn(unit, line.unit), countIn(line.unit, unit)];
@@ -91,7 +99,13 @@ function shareOfLine({ figure, unit: typedUnit }, line) {
  */
 export function amountBefore({ start, end, lines }, text) {
   const match = lines.length === 1 && text.slice(0, start).match(AMOUNT);
-  if (!match || isPerPiece(text.slice(0, match.index), text.slice(end))) return undefined;
+  // "2/3 of the mango" is a share already, however many there are.
+  if (
+    !match ||
+    IS_A_SHARE.test(match[0]) ||
+    isPerPiece(text.slice(0, match.index), text.slice(end))
+  )
+    return undefined;
   const share = shareOfLine(match.groups, lines[0]);
   const isRest = /\b(remaining|other|last)\b/i.test(match[0]);
   const words = share && (isRest ? "the remaining" : shareInWords(share));

@@ -13,13 +13,16 @@ const MAY_NAME_METHOD = pattern(
   String.raw`^(?:(?:for|in|on|using) (?:the|an?) )?${APPLIANCE}(?<!^grill)\b(?! the)|^to ${WAY}\b|\boption$`,
 );
 
+// Alone, these usually carry on from the steps before.
+const MAY_BE_A_STAGE = /^(to |(for the )?oven$)|\boption$/i;
+
 export function checkOneMethod(steps, place) {
   const labeled = steps
     .map((step, index) => ({ label: step.match(LABEL)?.[0] ?? "", index }))
     .filter(({ label }) => NAMES_METHOD.test(label) || MAY_NAME_METHOD.test(label));
   // With one label, the first method is the steps before it.
-  const [{ label: first = "", index: at } = {}, ...others] = labeled;
-  const isSecond = at > 0 && NAMES_METHOD.test(first) && others.length === 0;
+  const [first, ...others] = labeled;
+  const isSecond = first?.index > 0 && others.length === 0 && !MAY_BE_A_STAGE.test(first.label);
   for (const { label, index } of isSecond ? labeled : others) {
     place
       .at(index)

@@ -3,6 +3,7 @@ import { amountText } from "@arrowroot/recipe-rules/amountText";
 import { NUMBER, RANGE_JOINER, roundTo } from "@arrowroot/recipe-rules/numbers";
 import { isCounted } from "@arrowroot/recipe-rules/units";
 import { GRAMS_PER_OUNCE, gramsOf } from "../../amounts/metricAmount.js";
+import { isRange } from "./quantities.js";
 
 const LEAST_OUNCES_WORTH_A_NOTE = 2;
 const CUT = String.raw`\b(?:cut|sliced|chopped|broken|divided|jointed|torn|trimmed)(?: \p{L}+)? in(?:to)?`;
@@ -25,6 +26,12 @@ export function weightOfEach(grams, leastOunces = LEAST_OUNCES_WORTH_A_NOTE) {
   const size = ounces < 15.5 ? [Math.round(ounces), "oz"] : [roundTo(ounces / 16, 0.25), "lb"];
   return `about ${amountText(...size)} each`;
 }
+
+/** "4 to 6 oz each", if the Quantity is such a range. */
+export const rangeOfEach = (size) =>
+  isRange(size) &&
+  ["oz", "lb"].includes(size.unit) &&
+  `${size.figures.join(" to ")} ${size.unit} each`;
 
 /** Of 3 carrots, "2 chopped" are "2/3 of them chopped". */
 function asShare(count, qty) {

@@ -3,7 +3,7 @@ import { convert } from "@arrowroot/recipe-rules/conversion";
 import { baseOf, isWeight } from "../../amounts/metricAmount.js";
 import { sellingFactsOf } from "../../foods/selling.js";
 import { isMeat, isProduce } from "../words/foodTests.js";
-import { weightOfEach } from "./pieceNotes.js";
+import { rangeOfEach, weightOfEach } from "./pieceNotes.js";
 
 const CLEARLY_NEARER = 1.5;
 const FAR_NEARER = 3;
@@ -67,6 +67,7 @@ export function statedWeight(restatements, { qty, unit = null, gramsEach: likely
   if (weighed.isEach && qty > 1 && fitsTotal) {
     return { problem: `'${clause}' is very heavy for one ${food.name}. Give the total weight.` };
   }
-  const note = READY_SIZE_NOTE.test(clause) ? clause : weightOfEach(grams);
+  const range = (isEach || qty === 1) && rangeOfEach(quantities[0]);
+  const note = READY_SIZE_NOTE.test(clause) ? clause : range || weightOfEach(grams);
   return { quantities, isEach, note, gramsEach: grams, isFarOff: isFar(grams, usual, qty) };
 }

@@ -1,4 +1,5 @@
 // What to ask when a word of a line cannot be said of its food: "smoked" of a tomato.
+import { findBannedFoods } from "@arrowroot/recipe-rules/dietRules";
 import { hasPhrase } from "@arrowroot/recipe-rules/phrases";
 import { canHaveForm, COOKS_WORK } from "../../foods/forms.js";
 import { eitherOf } from "../../text/suggest.js";
@@ -29,6 +30,7 @@ function clashMessage({ words, isSort }, food, choices) {
     choices.length > 0
       ? `Did you mean ${eitherOf(choices.map(({ name }) => name))}?`
       : "Name the food that is meant, adding it to the food table if it is new.";
+
   const isWork = [...COOKS_WORK, "cooked"].includes(words.toLowerCase());
   const ifWork = isWork
     ? ` If the cook does this, write 'then ${words.toLowerCase()}' in the note.`
@@ -46,6 +48,8 @@ export function clashQuestion(food, line, foods) {
   if (ADDS_OTHER.test(clause)) return ownLinesQuestion([food.name, clause.replace(ADDS_OTHER, "")]);
   if (OFFERS_OTHER.test(clause))
     return oneFoodQuestion([food.name, clause.replace(OFFERS_OTHER, "")]);
+  if (line.free.some(({ typed }) => typed === clash.words) && findBannedFoods(clash.words)[0])
+    return `The diet rules out '${clash.words}' ${food.name}. Name the plain food.`;
   const bareName = line.name.replace(/^(fresh|dried|ground) /i, "");
   const choices = foods.goingBy(bareName).filter((each) => !clashWith(each, line));
   return clashMessage(clash, food, choices);

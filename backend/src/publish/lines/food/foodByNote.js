@@ -61,7 +61,10 @@ export function foodByNote(line, foods) {
   const coversThem = (sorts.includes(food) && !namesSeveral) || (isMixture(food) && !isNarrower);
   const isPreferred = isNarrower && PREFERS.test(named[0].clause);
   const matters =
-    isPreferred || isTablesChoice(line, sorts) || named.every((each) => isUnlike(each, line));
+    namesSeveral ||
+    isPreferred ||
+    isTablesChoice(line, sorts) ||
+    named.every((each) => isUnlike(each, line));
   const addsToFlags = !isChoice && sorts.some((sort) => isStricter(sort, food));
   if (coversThem ? !addsToFlags : !matters) return { food, isList };
   // A mere example must never win the recipe a flag.

@@ -7,7 +7,7 @@ import { takeQuantities } from "../amount/quantities.js";
 
 const MOST_WORDS_OF_A_SORT = 3;
 const OFFERS_AN_AMOUNT = /^or [\d¼-¾]/i;
-const FIGURE_OR_SIZE = /^(\d+|a|about|small|medium|large)$/;
+const NAMES_NO_SORT = /^(\d+|a|about|both|half|mix|of|small|medium|large)$/;
 
 const isMeasure = (clause) => takeQuantities(clause.replace(/^about /i, "")).quantities[0]?.unit;
 
@@ -27,7 +27,7 @@ function* runsOf(words) {
 function sortIn({ item, isExample }, typedName, foods) {
   const own = stemsOf(typedName);
   const words = stemsOf(item.replace(GIVES_EXAMPLE, "")).filter(
-    (stem) => !own.includes(stem) && !FIGURE_OR_SIZE.test(stem),
+    (stem) => !own.includes(stem) && !NAMES_NO_SORT.test(stem),
   );
   const form = formsIn(typedName)[0]?.words ?? "";
   const whole = words.join(" ");

@@ -54,7 +54,9 @@ export const SIZE_REWRITES = [
   ],
   // "1 stick butter 110 g", "Blackberries 2 cups", "1 (4-ounce can) chilies"
   [
-    pattern(String.raw`(?<=[a-z]{3}\)?)(?<!\b${LINK}) (${SIZE}|${FIGURES} ${SPOON})(?= ?$| \()`),
+    pattern(
+      String.raw`(?<=[a-z]{3}\)?)(?<!\b${LINK}) (${SIZE}|${FIGURES} ${SPOON})(?= ?$| \(|(?<=\dg), )`,
+    ),
     " ($1)",
   ],
   [pattern(String.raw`^(\d+) \((${SIZES}) ([a-z]+)(?<!each|total)\)`), "$1 ($2) $3"],

@@ -12,6 +12,8 @@ export const SPELLING_REWRITES = [
   [/(?<=\d ?g)\/ml\b/gi, ""],
   [pattern(`^(${FIGURES} ${SPOON}) (\\d+ ?(?:ml|g)\\b|${NUMBER} sticks?\\b)`), "$1 ($2)"],
   [pattern(`^(\\d+ ?(?:ml|g)) (${NUMBER} ${SPOON})`), "$1 ($2)"],
+  [/\b(?:stock ?\/ ?broth|broth ?\/ ?stock)\b/i, "broth"],
+  [/(?<=^[^,(]*inch thick) each(?= [a-z])/i, ""],
   [/\bhoney crisp\b/i, "Honeycrisp"],
   [/\b(cans?) or jars?\b|\bjars? or (cans?)\b/i, "$1$2"],
   [/\b(ounces?), weight\b/i, "$1"],

@@ -23,11 +23,11 @@ export const AUTHOR_USES =
 export const GIVES_EXAMPLE = pattern(
   String.raw`\b(?:${AUTHOR_USES}|such as|like|preferably|ideally|e\.?g|i\.?e|also called|also known as)\b`,
 );
-const OPENS_WITH_EXAMPLE = pattern(`^(?:such as|like|${AUTHOR_USES}) `);
+const OPENS_DESCRIPTION = pattern(`^(?:such as|like|both|a mix of|${AUTHOR_USES}) `);
 
 /** Whether a clause says what to buy, as "such as Fuji" and "very small" do. */
 export const isDescription = (clause) =>
-  OPENS_WITH_EXAMPLE.test(clause) || !IS_NO_DESCRIPTION.test(clause);
+  OPENS_DESCRIPTION.test(clause) || !IS_NO_DESCRIPTION.test(clause);
 
 export const itemsOf = (clause) =>
   clause.split(/(?:^| )(?:and\/or|or|and|&) |(?<!\d)\//i).filter(Boolean);

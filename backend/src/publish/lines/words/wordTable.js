@@ -46,7 +46,8 @@ export const WORDS = {
     no-salt, triple-washed, excellent, artisanal, beautiful, compact, farm-raised, pre-packed,
     well-seasoned, choice, cultured, mild-tasting, well-marbled, nonalcoholic, tail-off,
     paleo-friendly, Whole30, Whole30-compliant, loose-packed, unprocessed, colorful, favorite,
-    homemade or store-bought, store-bought or homemade, runny, drippy, salt-reduced, food-grade`,
+    homemade or store-bought, store-bought or homemade, runny, drippy, salt-reduced,
+    dry-packed, food-grade`,
   origin: wordsOf(ORIGINS),
   variety: wordsOf(VARIETIES),
   brand: `
