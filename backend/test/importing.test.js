@@ -195,6 +195,13 @@ for (const [fault, html, message] of [
     /no recipe/,
   ],
   ["an endless recipe", savedPage({ description: "Good. ".repeat(1e4) }), /over 50000 characters/],
+  [
+    "endless numbered steps",
+    savedPage({
+      recipeInstructions: Array.from({ length: 1e5 }, (_, at) => `${at + 1}. Stir.`).join(""),
+    }),
+    /over 50000 characters/,
+  ],
   ["an endless line", savedPage({ recipeIngredient: "1 ".repeat(2e4) }), /short lines/],
   ["over 10 MB", savedPage().padEnd(10_000_001), /over 10 MB/],
 ]) {

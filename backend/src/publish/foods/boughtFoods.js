@@ -19,7 +19,7 @@ const BAKED = wordList(`
 
 const SWEETS = wordList(`
   jam, jelly, marmalade, preserves, conserve, compote, lemon curd, chutney, relish, membrillo,
-  sprinkles, nonpareils,  frosting, icing, ganache, fudge, caramel, chocolate, praline, nougat,
+  sprinkles, nonpareils, frosting, icing, ganache, fudge, caramel, chocolate, praline, nougat,
   gianduja, frangipane, almond paste, halva, halvah, meringue, gummies, licorice, liquorice,
   pudding, custard, mousse, flan, trifle, tiramisu, sorbet, sherbet, popsicle, whipped topping,
   milkshake, eggnog, latte, cappuccino, lemonade, limeade, soda pop, tonic water, cordial, liqueur,

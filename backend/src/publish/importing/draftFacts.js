@@ -43,7 +43,7 @@ const MEAL = /\b(dinner|lunch|supper)/i;
 
 const isMainMeat = both(isMeat, not(hasForm("cured")));
 
-const foodsOf = ({ ingredients }, foods) =>
+export const foodsOf = ({ ingredients }, foods) =>
   ingredients.flatMap((line) => readPart(line, foods).food ?? []);
 
 export function coursesOf(page, foods) {

@@ -86,7 +86,6 @@ export function draftRecipe(page, author, tables) {
     servingsOf(page),
   ];
   const { serves = null } = servings.fields;
-
   const asOnPage = {
     title,
     author: author.id,

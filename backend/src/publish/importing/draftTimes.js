@@ -8,7 +8,6 @@ const HEAT =
 const USUAL_PREP_MINUTES = 15;
 const WAITS = /^(marinate|chill|refrigerate|soak|freeze|rest|stand)/i;
 const IS_LEFT = /\b(refrigerator|fridge|aside|sit) for at least $/i;
-
 const LEAST_WAIT_MINUTES = 30;
 // A wait that is this much of the stated time was counted in it.
 const TELLING_SHARE = 2 / 3;
@@ -52,7 +51,6 @@ const minutesOfWaiting = ({ steps }) =>
     .flatMap(sentencesOf)
     .filter((sentence) => !/^optional/i.test(sentence))
     .flatMap(waitsIn)
-
     .reduce((sum, { seconds }) => sum + Math.round(seconds / 60), 0);
 
 /** Pages count marinating and chilling as work, or not at all. */

@@ -39,8 +39,13 @@ function canLeaveOut({ groups: { idea }, input }, foods) {
   return STANDS_ALONE.test(idea) || (food && !usedAnother);
 }
 
-// "With the pan juices and some rice" would take part of the recipe along.
 const POINTS_BACK = /\bthe (?!side|top\b|table|post|blog|notes?)/i;
+
+/** "With the pan juices and some rice" would take part of the recipe along, as would its title's sauce. */
+function namesPartOfDish(idea, title, foods) {
+  const isInTitle = ({ isMade, words }) => isMade && hasPhrase(title ?? "", words);
+  return POINTS_BACK.test(idea) || (idea.includes("with") && foods.findIn(idea).some(isInTitle));
+}
 
 // In "(or chives, for garnish)", the last words are said of both.
 const OF_THE_LINE = /(?:, (?:optional|divided|for (?:garnish|serving)))+(?=\)?$)/i;
@@ -53,14 +58,7 @@ const without = ({ 0: whole, groups: { idea } }, text) =>
 
 function omissions(fields, foods) {
   const mayGo = {
-    steps: ({ groups: { idea } }) =>
-      !POINTS_BACK.test(idea) &&
-      !foods
-        .findIn(idea)
-        .some(
-          ({ isMade, words }) =>
-            isMade && idea.includes("with") && hasPhrase(fields.title ?? "", words),
-        ),
+    steps: ({ groups: { idea } }) => !namesPartOfDish(idea, fields.title, foods),
     ingredients: (match) => canLeaveOut(match, foods),
   };
   return Object.entries(IDEAS).flatMap(([name, patterns]) =>

@@ -5,6 +5,7 @@ const STEP_NUMBER = /^(?:(?:[Ss]tep|STEP) \d+[.:)]?|\(?\d+[.)]|\.\d+(?= \p{Lu}))
 /** "1. Heat the oven.2. Roast." is two steps, if the numbers run on from the first. */
 function splitAtNumbers(text) {
   const number = parseInt(text.match(/^\d+(?=\. )/));
+  if (!number) return [text];
   const next = text.search(new RegExp(String.raw`(?<=\D[.!)] ?)${number + 1}\. \p{Lu}`, "u"));
   return next < 0 ? [text] : [text.slice(0, next).trim(), ...splitAtNumbers(text.slice(next))];
 }

@@ -86,12 +86,10 @@ const textsIn = (value) =>
 /** Sections may be other ways to the same end ("To grill", "To fry"), so each keeps its name. */
 function stepsIn(instructions) {
   const parts = listOf(instructions);
-  return asSteps(
-    parts.flatMap((part) => {
-      const heading = parts.length > 1 && part.itemListElement && textOf(part.name);
-      return [...(heading ? [heading.replace(/[ :.]*$/, ":")] : []), ...textsIn(part)];
-    }),
-  );
+  return parts.flatMap((part) => {
+    const heading = parts.length > 1 && part.itemListElement && textOf(part.name);
+    return [...(heading ? [heading.replace(/[ :.]*$/, ":")] : []), ...textsIn(part)];
+  });
 }
 
 const phrasesIn = (...values) =>
@@ -152,6 +150,6 @@ export function readSavedPage(file, problems) {
     );
   }
   return v.is(atLeast(1, linesOf(shortText(MAX_LINE_CHARACTERS))), page.ingredients)
-    ? { ...page, ingredients: withPageHeadings(page.ingredients, html) }
+    ? { ...page, ingredients: withPageHeadings(page.ingredients, html), steps: asSteps(page.steps) }
     : refuse(NO_LIST);
 }

@@ -61,7 +61,7 @@ function questionAbout(word, food) {
 /** Whether the size is of one of what is counted. Undefined if it can be read two ways. */
 function isSizeOfOne(restatement, count, word, food) {
   if (word?.kind === "pack") return isOfOnePack(restatement, count, measureOf(food, word.word));
-  // With no piece weight to go by, "4 steaks (1 lb)"  may be either.
+  // With no piece weight to go by, "4 steaks (1 lb)" may be either.
   const isWeighedMeat = isMeat(food) && isWeight(restatement.quantities[0].unit);
   return isWeighedMeat ? isOfOne(restatement, count) : restatement.isEach;
 }
@@ -173,6 +173,5 @@ export function lineAmount(line) {
       : isInNote || isSizedOne;
     return hasAmount ? { problem: AMOUNT_COMES_FIRST } : NO_AMOUNT;
   }
-
   return { ...counted(count, word, { ...line, totals }), unitWord: word };
 }

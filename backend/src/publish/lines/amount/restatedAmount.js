@@ -10,7 +10,8 @@ import { isCan, ofKind, takeWords } from "../words/lineWords.js";
 import { takeQuantities } from "./quantities.js";
 
 const LEADING_WORDS = anyOf(String.raw`
-  or, this is, (?:the )?(?:juice|zest) (?:of|from), (?:freshly )?squeezed(?= from), each, from, for, (?:enough )?to (?:make|give|yield), makes,
+  or, this is, (?:the )?(?:juice|zest) (?:of|from), (?:freshly )?squeezed(?= from), each, from, for,
+  (?:enough )?to (?:make|give|yield), makes,
   yield(?:s|ing), at least, minimum, totall?ing, weigh[a-z]*, total(?: weight)?, about, approximately,
   approx\.?, around, almost, nearly, roughly, (?:an? )?(?:scant|generous|good|heaping)`);
 export const LEAD = pattern(`^(?:(?:${AUTHOR_USES}|${LEADING_WORDS}) |~ ?)*`);

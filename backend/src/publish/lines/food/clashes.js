@@ -30,7 +30,6 @@ function clashMessage({ words, isSort }, food, choices) {
     choices.length > 0
       ? `Did you mean ${eitherOf(choices.map(({ name }) => name))}?`
       : "Name the food that is meant, adding it to the food table if it is new.";
-
   const isWork = [...COOKS_WORK, "cooked"].includes(words.toLowerCase());
   const ifWork = isWork
     ? ` If the cook does this, write 'then ${words.toLowerCase()}' in the note.`
