@@ -1,5 +1,6 @@
 // The times in a step that a cook would set a timer for.
 import { NUMBER, NUMBER_WORD, numberValue, RANGE_JOINER } from "./numbers.js";
+import { lastSentenceOf } from "./wording.js";
 
 /**
  * @typedef {object} StepTime
@@ -69,7 +70,7 @@ export function findTimes(text) {
     const whole = IN_WORDS[figure.toLowerCase()] ?? numberValue(figure);
     const count = whole + (halfBefore || halfAfter ? 0.5 : 0);
     const seconds = Math.round(count * SECONDS_BY_INITIAL[unit[0].toLowerCase()] + minutes * 60);
-    const opening = before.split(/[.!?] /).pop();
+    const opening = lastSentenceOf(before);
     // "Bake for an hour. After an hour, turn it" is one wait.
     const isRepeat = /^after (the )?$/i.test(opening) && times.at(-1)?.seconds === seconds;
     const action = actionIn(opening);

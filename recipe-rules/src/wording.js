@@ -22,3 +22,6 @@ export const shortListOf = (words, most = 4) =>
 
 /** "45 min", "1 h 15 min", and "7 days" for a ferment. */
 export const durationText = (minutes) => secondsText(minutes * 60);
+
+/** All that follows the text's last full stop. */
+export const lastSentenceOf = (text) => text.split(/[.!?] /).at(-1);

@@ -93,7 +93,7 @@ const DAIRY = wordList(`
   grana padano, asiago, mozzarella, bocconcini, burrata, mascarpone, provolone, fontina, taleggio,
   gorgonzola, gruyere, emmental, emmentaler, comte, raclette, brie, camembert, roquefort, chevre,
   boursin, neufchatel, cheddar, stilton, colby, monterey jack, pepper jack, muenster, gouda, edam,
-  havarti, jarlsberg, manchego, cotija, feta, halloumi, haloumi,  paneer, velveeta`);
+  havarti, jarlsberg, manchego, cotija, feta, halloumi, haloumi, paneer, velveeta`);
 
 /** The phrases that the diet rules out, by kind. */
 export const BANNED_FOODS = {

@@ -2,8 +2,8 @@
 import { unique } from "@arrowroot/recipe-rules/collections";
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { createPhraseFinder } from "@arrowroot/recipe-rules/phrases";
-import { readPart } from "../lines/readPart.js";
 import { both, hasForm, isMeat, not } from "../lines/words/foodTests.js";
+import { knownFoods } from "./draftLines.js";
 import { hasHeat } from "./draftTimes.js";
 
 const YIELD = /^\D*?(\d{1,3})(?: ?(?:[-–]|to|or) ?(\d+))?(?![\d.,/]| ?[¼-¾])\s*(.*)/;
@@ -43,15 +43,11 @@ const MEAL = /\b(dinner|lunch|supper)/i;
 
 const isMainMeat = both(isMeat, not(hasForm("cured")));
 
-export const foodsOf = ({ ingredients }, foods) =>
-  ingredients.flatMap((line) => readPart(line, foods).food ?? []);
-
-export function coursesOf(page, foods) {
-  const { categories, title } = page;
+export function coursesOf({ categories, title, ingredients }, foods) {
   const stated = categories.flatMap(findCourses).map(({ value }) => value);
   const isMeal = MEAL.test(categories.join()) && !stated.includes("side");
   const hasMeat = [
-    ...foodsOf(page, foods),
+    ...knownFoods(ingredients, foods),
     ...foods.findIn(title).flatMap((each) => each.foods),
   ].some(isMainMeat);
   // "Salmon with Dill Sauce" is no sauce.
@@ -66,7 +62,7 @@ export function coursesOf(page, foods) {
 
 /** With no heat, eggs and fresh fish are eaten raw. */
 export function cautionsOf(page, foods) {
-  const listed = hasHeat(page) ? [] : foodsOf(page, foods);
+  const listed = hasHeat(page) ? [] : knownFoods(page.ingredients, foods);
   const isRaw = ({ aisle, forms }) => aisle === "Eggs & Dairy" || forms.includes("fresh");
   return ["egg", "fish"]
     .filter((kind) => listed.some((food) => food.classes.includes(kind) && isRaw(food)))

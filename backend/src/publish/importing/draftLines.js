@@ -27,3 +27,10 @@ export function remarksOnLines(drafted, typed) {
     ? [`Found no amount for ${listOf(bare, "or")}, and wrote 'as needed'.`]
     : [];
 }
+
+/** The readings of those lines whose food is known. */
+export const knownLines = (ingredients, foods) =>
+  ingredients.map((line) => readPart(line, foods)).filter(({ food }) => food);
+
+export const knownFoods = (ingredients, foods) =>
+  knownLines(ingredients, foods).map(({ food }) => food);

@@ -1,8 +1,8 @@
 // A step may offer a food in place of a listed one: "the oil or ghee", "the avocado or olive oil".
 import { lastWordOf } from "@arrowroot/recipe-rules/shopping/product";
-import { readPart } from "../lines/readPart.js";
 import { createListedFinder } from "../prose/listedFoods.js";
 import { pattern } from "../text/pattern.js";
+import { knownLines } from "./draftLines.js";
 
 const LINK = String.raw`(?:the|with|in|into|of|to|and|over|on|until|for|along)\b`;
 const NAME = String.raw`(?!${LINK})\p{L}+(?: (?!${LINK})\p{L}+)?`;
@@ -13,7 +13,7 @@ const OFFER = pattern(
 
 /** The `words` of each such offer, and those to be `kept`. */
 export function stepSubstitutes({ ingredients, steps }, foods) {
-  const lines = ingredients.map((line) => readPart(line, foods)).filter(({ food }) => food);
+  const lines = knownLines(ingredients, foods);
   const isAllOf = (find) => (name) =>
     find(name).some(({ start, end }) => end - start === name.length);
   const [isFood, isListed] = [foods.findIn, createListedFinder(lines)].map(isAllOf);

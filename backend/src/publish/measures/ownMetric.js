@@ -36,15 +36,11 @@ const wordingOf = ({ series, unit }) =>
 /** An oven's setting, grown to take in the author's "(180°C fan)". */
 function withOwnFan(measure, text) {
   const [words, ...figures] = text.slice(measure.end).match(OWN_FAN) ?? [];
-  const lower = parseInt(measure.metric) - figures.join("");
-  return words && lower >= FAN_LOWER_BY.least && lower <= FAN_LOWER_BY.most
-    ? {
-        ...measure,
-        end: measure.end + words.length,
-        isOven: true,
-        fan: `${figures.join("")}°C fan`,
-      }
-    : measure;
+  const degrees = figures.join("");
+  const lower = parseInt(measure.metric) - degrees;
+  const agrees = words && lower >= FAN_LOWER_BY.least && lower <= FAN_LOWER_BY.most;
+  if (!agrees) return measure;
+  return { ...measure, end: measure.end + words.length, isOven: true, fan: `${degrees}°C fan` };
 }
 
 /** A US measure, grown to take in the metric figure beside it if the two agree. */
@@ -88,19 +84,11 @@ function inInches({ series, unit }, after) {
 
 /** "200°C fan-forced" is a hotter setting in any other oven. */
 function fromFanSetting(measure, text) {
-  const [words] =
-    (/^\d+°C$/.test(measure.metric) &&
-      /\boven to $/i.test(text.slice(0, measure.start)) &&
-      text.slice(measure.end).match(IS_FAN)) ||
-    [];
-  return words
-    ? {
-        ...measure,
-        end: measure.end + words.length,
-        metric: withoutFan(measure.metric),
-        fan: `${measure.metric} fan`,
-      }
-    : measure;
+  const { start, end, metric } = measure;
+  const [words] = text.slice(end).match(IS_FAN) ?? [];
+  if (!words || !/^\d+°C$/.test(metric) || !/\boven to $/i.test(text.slice(0, start)))
+    return measure;
+  return { ...measure, end: end + words.length, metric: withoutFan(metric), fan: `${metric} fan` };
 }
 
 /** Temperatures and lengths in metric only. One beside another figure is left to be refused. */

@@ -1,5 +1,6 @@
 // What a temperature in a recipe is for, and how a metric cook would write it.
 import { roundTo } from "@arrowroot/recipe-rules/numbers";
+import { lastSentenceOf } from "@arrowroot/recipe-rules/wording";
 
 const FAN_IS_LOWER_BY = 20;
 // Food never reads this high inside, so from here up a figure is a setting, hot fat or syrup.
@@ -22,7 +23,7 @@ const MEASURES_SOMETHING_ELSE =
 
 /** Whether the temperature between the texts `before` and `after` is a conventional oven's. */
 export function isOvenSetting(fahrenheit, before, after) {
-  const opening = before.split(/[.!?] /).at(-1);
+  const opening = lastSentenceOf(before);
   const sentence = opening + after.split(/[.!?] /)[0];
   const clause = opening.split(CLAUSE_BREAK).at(-1);
   if (NAMES_FAN.test(sentence)) return false;

@@ -16,7 +16,7 @@ import * as watched from "./watchedWords.js";
  * @property {string} [kind] Why the diet rules it out: a key of BANNED_FOODS.
  * @property {string} [hides] What it usually holds that the diet rules out, in words.
  * @property {boolean} [isMade] Whether it is a mixture, which a recipe could make in its own way.
- * @property {boolean} [isBought] Whether no recipe could make it: "your favorite sauce".
+ * @property {boolean} [isNeverMade] Whether no recipe could make it: "your favorite sauce".
  */
 
 const CLASS_WORDS = {
@@ -71,9 +71,9 @@ function meaningsByKey(table) {
   addLists(BOUGHT_FOODS, (hides) => ({ hides, isMade: true }));
   watched.EVERYDAY_WORDS.forEach((word) => meanings.delete(phraseKey(word)));
   watched.UNKNOWN_MIXTURES.forEach((phrase) =>
-    add(phrase, { hides: "an allergen", isMade: true, isBought: true }),
+    add(phrase, { hides: "an allergen", isMade: true, isNeverMade: true }),
   );
-  SPRAYS.forEach((phrase) => add(phrase, { isBought: true }));
+  SPRAYS.forEach((phrase) => add(phrase, { isNeverMade: true }));
   addLists(watched.HIDING_FOODS, (name) => ({ classes: [name], isMade: true }));
   addLists(watched.OTHER_FORMS, (word) => meanings.get(phraseKey(word)));
   return meanings;

@@ -30,7 +30,7 @@ const VERBS = [
   ...pairs(["~wrap~"], wordList("in, tightly, well")),
   ...wordList(`
     to ~roll~, to ~wrap~, ~toast~ for 0, ~toast~ for about, ~toast~ in a dry, ~fish~ out the,
-     to ~rice~ the potatoes, tightly ~wrap~ up, oil ~spray~, label and ~date~,
+    to ~rice~ the potatoes, tightly ~wrap~ up, oil ~spray~, label and ~date~,
     ~sweetened~ with, ~sweetened~ only with, ~sweetened~ by, ~sandwich~ between two sheets`),
 ];
 

@@ -78,9 +78,9 @@ export const possibleLines = (lines, text, { start, end }) =>
 
 /** Of the lines that share a name ("pepper"), those that this mention most likely means. */
 export function likeliestLines(named, text, { start, end }) {
-  const words = foldText(text.slice(start, end));
   const lines = possibleLines(named, text, { start, end });
   if (lines.length <= 1) return lines;
+  const words = foldText(text.slice(start, end));
   const isSeveral = ({ food, qty, unit }) => Boolean(food.plural) && (qty > 1 || unit !== null);
   const isBesideSalt = /\bsalt\b[^.;]*$/i.test(text.slice(0, start));
   return narrow(

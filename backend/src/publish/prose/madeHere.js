@@ -32,8 +32,8 @@ const LAST_OF_SEVERAL = /(?:\band|&) $/i;
 const MADE_FROM_FLOUR = wordList("dough, batter").map(phraseKey);
 
 /** Whether a recipe whose foods have these classes could make this food. */
-export function canBeMade({ key, kind, isMade, isBought, meant, classes }, ownClasses) {
-  if (meant || isBought) return false;
+export function canBeMade({ key, kind, isMade, isNeverMade, meant, classes }, ownClasses) {
+  if (meant || isNeverMade) return false;
   return kind ? IMITABLE.has(key) : isMade || classes.every((each) => ownClasses.has(each));
 }
 

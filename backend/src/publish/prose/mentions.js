@@ -86,14 +86,16 @@ export function createMentionReader({ lines, mayBeListed, title = "", makes = []
   const isOfListedFamily = ({ families }) =>
     families.length > 0 && lines.some(({ food }) => food.families.join() === families.join());
 
+  // Told that the recipe might make it, an editor would let "serve over rice" through.
+  const seemsMadeHere = (food, text) =>
+    hasPhrase(title ?? "", food.key) ||
+    ((food.kind || food.isMade) &&
+      !STAPLES.has(food.key) &&
+      !IS_AN_IDEA.test(text.slice(0, food.start)));
+
   const asStray = (food, named, text) => ({
     ...food,
-    canBeMade:
-      canBeMade(food, ownClasses) &&
-      (hasPhrase(title ?? "", food.key) ||
-        ((food.kind || food.isMade) &&
-          !STAPLES.has(food.key) &&
-          !IS_AN_IDEA.test(text.slice(0, food.start)))),
+    canBeMade: canBeMade(food, ownClasses) && seemsMadeHere(food, text),
     isAkin: addsNothing(food) && lines.some((line) => describes(food, line.food)),
     isOfListedFamily:
       addsNothing(food) && food.foods.length > 0 && food.foods.every(isOfListedFamily),

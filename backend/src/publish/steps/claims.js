@@ -75,19 +75,23 @@ export function claimIn(words) {
   return ALL.test(words) ? { kind: "plain" } : undefined;
 }
 
+/** One "quart", or one "stick" of this food, as so many `times` a `unit` that lines have. */
+function measureNamed(word, food) {
+  const [one] = takeQuantities(`1 ${word}`).quantities;
+  if (one.unit) return { times: one.qty, unit: one.unit };
+  const [piece] = takeWords(word).words;
+  const own = piece && measureOf(food, piece.word);
+  return { times: own?.times ?? 1, unit: own?.unit ?? unitNamed(word) };
+}
+
 function shareOfLine({ figure, unit: typedUnit }, line) {
   const isArticle = IS_ARTICLE.test(figure);
   const count = isArticle ? 1 : numberValue(figure);
   if (!line.qty) return null;
   if (!typedUnit) return !isArticle && isCounted(line.unit) ? count / line.qty : null;
-  const [one] = takeQuantities(`1 ${typedUnit}`).quantities;
-  const [piece] = takeWords(typedUnit).words;
-  const own = !one.unit && piece && measureOf(line.food, piece.word);
-  const [qty, unit] = [
-    count * (own?.times ?? one.qty),
-    one.unit ?? own?.unit ?? unitNamed(typedUnit),
-  ];
+  const { times, unit } = measureNamed(typedUnit, line.food);
   if (!unit) return null;
+  const qty = count * times;
   if (unit === line.metric?.unit) return qty / line.metric.qty;
   const [larger, smaller] = [countIn(unit, line.unit), countIn(line.unit, unit)];
   return larger || smaller ? (qty * (larger ?? 1 / smaller)) / line.qty : null;

@@ -1,6 +1,7 @@
 // Words that stand for several lines at once: "all the ingredients", "the spices".
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { lastWordOf } from "@arrowroot/recipe-rules/shopping/product";
+import { lastSentenceOf } from "@arrowroot/recipe-rules/wording";
 import { both, isHerb, isMeat, isProduce, isSpice, not } from "../lines/words/foodTests.js";
 import { purposeOf } from "../prose/listedFoods.js";
 import { overlaps, spanOf } from "../text/spans.js";
@@ -63,10 +64,7 @@ const groupsIn = (text, lines, mentions) =>
     .filter(({ index }) => !ONLY_GATHERS.test(text.slice(0, index)))
     .map((match) => {
       const span = spanOf(match);
-      const opening = text
-        .slice(0, span.start)
-        .split(/[.!?] /)
-        .at(-1);
+      const opening = lastSentenceOf(text.slice(0, span.start));
       const meaning = meaningOf(match, opening, lines);
       const [lead] = text.slice(span.end).match(EXCEPTION) ?? [];
       const from = lead ? span.end + lead.length : text.length;

@@ -1,5 +1,6 @@
 // Each place where a step names its ingredients, with how much of them it asks for.
 import { groupBy, sortedBy } from "@arrowroot/recipe-rules/collections";
+import { lastSentenceOf } from "@arrowroot/recipe-rules/wording";
 import { narrow } from "../prose/listedFoods.js";
 import { byPosition, covers, overlaps, spanOf } from "../text/spans.js";
 import { findAsides, withoutBrackets } from "./asides.js";
@@ -61,8 +62,9 @@ function underSameHeading(name, names, text) {
     names.filter(({ lines }) => lines.every(({ group }) => group === lines[0].group)),
     ({ start }) => Math.abs(start - name.start),
   );
-  const sentenceAt = ({ start }) => text.slice(0, start).split(/[.!?] /).length;
-  const beside = clear.filter((each) => sentenceAt(each) === sentenceAt(name));
+  const sentenceStart = ({ start }) => start - lastSentenceOf(text.slice(0, start)).length;
+  const own = sentenceStart(name);
+  const beside = clear.filter((each) => sentenceStart(each) === own);
   const voters = beside.length > 0 ? beside : clear.slice(0, 1);
   const [lines] = sortedBy(
     [...groupBy(voters, (each) => each.lines[0].group)],

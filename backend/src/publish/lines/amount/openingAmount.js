@@ -1,5 +1,6 @@
 import { NUMBER, UNCLEAR_FRACTION } from "@arrowroot/recipe-rules/numbers";
 import { firstRefusal } from "../../text/firstRefusal.js";
+import { GRAMS_IN_BRACKETS } from "../words/linePatterns.js";
 import { isRange, limitMessage, rangeQuestion, takeQuantities } from "./quantities.js";
 
 const BARE_T = /(?<=^[\d¼-¾⅐-⅞ /.]+)t\b(?![- ]bone)/i;
@@ -29,7 +30,7 @@ const UNCLEAR_OPENINGS = [
     "is the size of one. Say how many: '2 (8 oz) steaks'.",
   ],
   [
-    /^(?:[2-9]|\d\d) \([\d.]+ ?k?g\)/,
+    new RegExp(String.raw`^(?:[2-9]|\d\d) ${GRAMS_IN_BRACKETS}`),
     "can be read two ways. Add 'each' or 'in total' to the weight.",
   ],
   // "1 2-pound cauliflower" has lost its space, but a turkey does weigh so much.

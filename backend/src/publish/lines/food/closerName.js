@@ -39,9 +39,10 @@ const isSize = (clause) => /^(about )?[\d¼-¾]/i.test(clause) && formsIn(clause
 /** "Vietnamese finely chopped" and "green (spring)" have lost a comma. */
 function sortOpening(clause) {
   const [sort, next] = takeWords(clause).words;
+  if (!["origin", "variety"].includes(sort?.kind)) return undefined;
   const standsApart =
-    ofKind([next ?? {}], "manner", "work")[0] || clause.startsWith(" (", sort?.typed.length);
-  return standsApart && ofKind([sort ?? {}], "origin", "variety")[0]?.typed;
+    ["manner", "work"].includes(next?.kind) || clause.startsWith(" (", sort.typed.length);
+  return standsApart ? sort.typed : undefined;
 }
 
 function qualifiersInNote(clauses) {

@@ -2,7 +2,15 @@
 import { anyOf } from "@arrowroot/recipe-rules/diet/wordList";
 import { NUMBER, numberValue } from "@arrowroot/recipe-rules/numbers";
 import { pattern } from "../../text/pattern.js";
-import { FIGURES, LENGTH, LENGTHS, SIZE, SIZES, SPOON } from "../words/linePatterns.js";
+import {
+  FIGURES,
+  GRAMS_IN_BRACKETS,
+  LENGTH,
+  LENGTHS,
+  SIZE,
+  SIZES,
+  SPOON,
+} from "../words/linePatterns.js";
 import { WORDS } from "../words/wordTable.js";
 
 const LINK =
@@ -11,7 +19,7 @@ const ACROSS = String.raw`${LENGTH}[- ](?:thick|wide|diameter)`;
 const SIDES = String.raw`(?:${NUMBER}(?:-inch)?-? ?(?:x|×|by)[- ]?)+${LENGTH}`;
 const CUTS = "pieces|cubes|dice|chunks|slices|strips";
 
-const METRIC_WEIGHT = String.raw`\([\d.]+ ?k?g\)(?! ${anyOf(WORDS.pack)}|[^,]*(?:fill?et|steak|chop|breast|thigh|leg))`;
+const MAY_BE_TOTAL = String.raw`${GRAMS_IN_BRACKETS}(?! ${anyOf(WORDS.pack)}|[^,]*(?:fill?et|steak|chop|breast|thigh|leg))`;
 
 export const SIZE_REWRITES = [
   // "2 cups ½-inch cubes squash"
@@ -66,7 +74,7 @@ export const SIZE_REWRITES = [
   // But "3 (6 ounces) eggs" and "2 (240g) carrots" may weigh that in all.
   [
     pattern(
-      String.raw`^([\d.]+|[¼-¾⅐-⅞]|\d/\d) ?\((${SIZES})(?<! ounces| pounds| lbs)\)(?<!${METRIC_WEIGHT})`,
+      String.raw`^([\d.]+|[¼-¾⅐-⅞]|\d/\d) ?\((${SIZES})(?<! ounces| pounds| lbs)\)(?<!${MAY_BE_TOTAL})`,
     ),
     "$1 ($2 each)",
   ],
