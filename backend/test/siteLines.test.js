@@ -7,6 +7,9 @@ testKindsOfLine({
     ["3 (120g each) carrots", "3 carrot, about 4 oz each"],
     ["5 (1kg in total) potatoes", "5 russet potato, about 7 oz each"],
     ["2 (400g) coconut milk", /two ways/],
+    ["2(400g) crushed tomatoes", /two ways/],
+    ["2 (400G) coconut milk", /two ways/],
+    ["½ (400g) crushed tomatoes", "7 oz [200 g] crushed tomatoes"],
     ["2 (400g) cans crushed tomatoes", "1 ¾ lb [800 g] crushed tomatoes"],
   ],
   "a second measure has many forms": [

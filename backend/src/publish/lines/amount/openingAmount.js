@@ -1,6 +1,7 @@
 import { NUMBER, UNCLEAR_FRACTION } from "@arrowroot/recipe-rules/numbers";
 import { firstRefusal } from "../../text/firstRefusal.js";
-import { GRAMS_IN_BRACKETS } from "../words/linePatterns.js";
+import { pattern } from "../../text/pattern.js";
+import { COUNT_AND_GRAMS } from "../words/linePatterns.js";
 import { isRange, limitMessage, rangeQuestion, takeQuantities } from "./quantities.js";
 
 const BARE_T = /(?<=^[\d¼-¾⅐-⅞ /.]+)t\b(?![- ]bone)/i;
@@ -29,10 +30,7 @@ const UNCLEAR_OPENINGS = [
     /^\d+-(?:ounce|oz|pound|lb)(?=\.? [^,(]*\b(?:steak|fillet|chop|can|jar)s\b)/,
     "is the size of one. Say how many: '2 (8 oz) steaks'.",
   ],
-  [
-    new RegExp(String.raw`^(?:[2-9]|\d\d) ${GRAMS_IN_BRACKETS}`),
-    "can be read two ways. Add 'each' or 'in total' to the weight.",
-  ],
+  [pattern(COUNT_AND_GRAMS), "can be read two ways. Add 'each' or 'in total' to the weight."],
   // "1 2-pound cauliflower" has lost its space, but a turkey does weigh so much.
   [/^1[1-9]-(?:pound|lb)\b(?!.*\b(?:turkey|ham|goose)\b)/i, COUNT_AND_SIZE],
   // Nobody measures a long piece of ginger to the quarter inch.

@@ -3,8 +3,8 @@ import { anyOf } from "@arrowroot/recipe-rules/diet/wordList";
 import { NUMBER, numberValue } from "@arrowroot/recipe-rules/numbers";
 import { pattern } from "../../text/pattern.js";
 import {
+  COUNT_AND_GRAMS,
   FIGURES,
-  GRAMS_IN_BRACKETS,
   LENGTH,
   LENGTHS,
   SIZE,
@@ -19,7 +19,7 @@ const ACROSS = String.raw`${LENGTH}[- ](?:thick|wide|diameter)`;
 const SIDES = String.raw`(?:${NUMBER}(?:-inch)?-? ?(?:x|×|by)[- ]?)+${LENGTH}`;
 const CUTS = "pieces|cubes|dice|chunks|slices|strips";
 
-const MAY_BE_TOTAL = String.raw`${GRAMS_IN_BRACKETS}(?! ${anyOf(WORDS.pack)}|[^,]*(?:fill?et|steak|chop|breast|thigh|leg))`;
+const MAY_BE_TOTAL = String.raw`${COUNT_AND_GRAMS}(?! ${anyOf(WORDS.pack)}|[^,]*(?:fill?et|steak|chop|breast|thigh|leg))`;
 
 export const SIZE_REWRITES = [
   // "2 cups ½-inch cubes squash"

@@ -7,4 +7,4 @@ export const SIZES = `${SIZE}(?:(?: ?[/;,]? ?| or )${SIZE})*`;
 export const LENGTH = String.raw`${FIGURES}[- ]?(?:inch(?:es)?|in\b\.?|cm|["”″])(?:[- ]long)?`;
 export const LENGTHS = String.raw`${LENGTH}(?: ?/ ?${LENGTH}| \(${LENGTH}\))?`;
 export const SPOON = String.raw`(?:cup|c|tablespoon|tbsp?|teaspoon|tsp)s?\b\.?`;
-export const GRAMS_IN_BRACKETS = String.raw`\([\d.]+ ?k?g\)`;
+export const COUNT_AND_GRAMS = String.raw`^(?:[2-9]|\d\d+) ?\([\d.]+ ?k?g\)`;
