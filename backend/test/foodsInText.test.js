@@ -21,13 +21,13 @@ const RICH = {
 
 const withStep = (base, step, fields) => read({ ...base, steps: [...base.steps, step], ...fields });
 const refused = ({ messages }) =>
-  [...messages.matchAll(/mark it: ~(.*)~/g)].map(([, words]) => words);
+  [...messages.matchAll(/^(?:The diet rules out )?'(.*?)'/gm)].map(([, words]) => words);
 
 const TEXTS = {
   title: (words) => ({ title: `Carrots with ${words}` }),
   description: (words) => ({ description: `Best with ${words}.` }),
   note: (words) => ({ ingredients: PLAIN.ingredients.with(1, `1 lb carrots, with ${words}`) }),
-  step: (words) => ({ steps: [...PLAIN.steps, `Serve with ${words}.`] }),
+  step: (words) => ({ steps: [...PLAIN.steps, `Finish with ${words}.`] }),
   serving: (words) => ({ serving: `1 bowl with ${words}` }),
   keeping: (words) => ({ keeping: `Reheat with ${words}.` }),
 };

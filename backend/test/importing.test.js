@@ -90,6 +90,16 @@ for (const [data, expected] of [
     { recipeInstructions: "Mix everything. Serve with the carrots and rice." },
     { steps: ["Mix everything. Serve with the carrots and rice."] },
   ],
+  [{ name: "Carrot Sauce", recipeCategory: "Dinner" }, { courses: ["condiment"] }],
+  [
+    { recipeInstructions: "Mix everything. Refrigerate overnight.", totalTime: null },
+    { wait: 480 },
+  ],
+  [
+    { recipeInstructions: "Mix everything. Chill for 1 hour or overnight.", totalTime: null },
+    { wait: 60 },
+  ],
+  [{ recipeInstructions: ["Mash", "Mix everything."] }, { steps: ["Mash: Mix everything."] }],
   [{ recipeCategory: "Dinner, Side Dish" }, { courses: ["side"] }],
   [{ recipeCategory: null, name: "Roast Carrots" }, { courses: ["side"] }],
   [

@@ -78,7 +78,7 @@ for (const [line, message] of [
   ["¼ cup to ½ cup water", /two amounts/],
   ["1 can coconut milk", /'can' comes in many sizes/],
   ["1 T butter", /teaspoon or a tablespoon/],
-  ["carrots 2", /in figures/],
+  ["carrots 2 peeled", /in figures/],
   ["olive oil", /Give an amount, or a note/],
   ["2 olive oil", /Give a unit for olive oil/],
   ["2 garlic", /Give a unit for garlic/],

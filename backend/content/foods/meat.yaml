@@ -712,7 +712,7 @@
 - name: whole turkey
   id: whole-turkey
   plural: whole turkeys
-  short: [turkey, bird, breast, thigh, meat]
+  short: [turkey, bird, breast, thigh, drumstick, meat]
   aisle: Meat & Seafood
   forms: [bone-in, kosher]
   classes: none

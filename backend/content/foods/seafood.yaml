@@ -359,7 +359,7 @@
   plural: mahi-mahi fillets
   spellings: [mahi-mahi, mahimahi fillet]
   otherNames: [white fish, fish]
-  short: [fish, fillet]
+  short: [fish, fillet, mahi]
   aisle: Meat & Seafood
   forms: [boneless]
   classes: [fish]

@@ -2,6 +2,7 @@
 import { sortedBy } from "@arrowroot/recipe-rules/collections";
 import { roundTo } from "@arrowroot/recipe-rules/numbers";
 import { unitFacts } from "@arrowroot/recipe-rules/units";
+import { both, either, isHerb, isLeafy, isProduce, named, not } from "../lines/words/foodTests.js";
 import { amountOf, BASE_SIZES, isWeight, ML_PER_CUP } from "./metricAmount.js";
 import { faultAtSize, isNear, MOST_ROUNDING_ERROR } from "./sizeFaults.js";
 
@@ -22,8 +23,12 @@ const US_STEPS = [
   ["tsp", 1 / 8, 0],
 ];
 
-const isLoose = ({ plural, forms, aisle }) =>
-  (!plural && !forms.includes("cured")) || ["Spices", "Nuts & Seeds"].includes(aisle);
+const isBulky = either(both(isProduce, isLeafy, not(isHerb)), named(/mushrooms?$|^dried .*chili$/));
+
+const isLoose = (food) =>
+  !isBulky(food) &&
+  ((!food.plural && !food.forms.includes("cured")) ||
+    ["Spices", "Nuts & Seeds"].includes(food.aisle));
 
 /** A US cook spoons or pours what is liquid or slight, even where the author weighed it. */
 function fromMetric({ metric, food }) {

@@ -28,7 +28,7 @@ const SWEETS = wordList(`
   trail mix, coconut milk powder, protein powder, protein bar, energy bar, sweet pickle,
   bread and butter pickle, pickled ginger, nougatine, torrone, turron, dacquoise, chantilly, froyo,
   soft serve, apple butter, mincemeat, fruit cocktail, juice cocktail, imitation vanilla, coke,
-  sprite, reese's, snickers, m&m, m&ms`);
+  sprite, reese's, snickers, m&m, m&ms, food coloring, food colouring, food dye`);
 
 const SAUCES = [
   ...pairs(

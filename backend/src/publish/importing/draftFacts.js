@@ -55,7 +55,10 @@ export function coursesOf({ categories, title, ingredients }, foods) {
     findCourses(title.split(/ (?:with|in|and) /i)[0]).at(-1)?.value ?? (hasMeat ? "main" : "side");
   // Sites file a soup under dinner, and a smoothie under breakfast.
   const shown = ["soup", "drink"].filter((each) => each === course);
-  if (isMeal || stated.length > 0)
+  // And a sauce under the meal that it goes with.
+  const isMisfiled =
+    course === "condiment" && !hasMeat && !stated.some((each) => /condiment|snack/.test(each));
+  if ((isMeal || stated.length > 0) && !isMisfiled)
     return { fields: { courses: unique([...(isMeal ? ["main"] : []), ...stated, ...shown]) } };
   return { fields: { courses: [course] }, assumed: `it is a ${course}` };
 }

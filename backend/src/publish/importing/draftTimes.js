@@ -9,6 +9,10 @@ const USUAL_PREP_MINUTES = 15;
 const WAITS = /^(marinate|chill|refrigerate|soak|freeze|rest|stand)/i;
 const IS_LEFT = /\b(refrigerator|fridge|aside|sit) for at least $/i;
 const LEAST_WAIT_MINUTES = 30;
+const OVERNIGHT =
+  /\b(marinate|chill|refrigerate|soak|freeze|rest|stand|sit|fridge|refrigerator)\b.*\bovernight/i;
+const IS_ONLY_OFFERED = /\b(can|may|or|if|up to|even|preferably|ideally)\b/i;
+const OVERNIGHT_SECONDS = 8 * 3600;
 // A wait that is this much of the stated time was counted in it.
 const TELLING_SHARE = 2 / 3;
 
@@ -39,12 +43,16 @@ function statedTimes(page) {
   };
 }
 
-const waitsIn = (sentence) =>
-  findTimes(sentence).filter(
+function waitsIn(sentence) {
+  const times = findTimes(sentence);
+  if (times.length === 0 && OVERNIGHT.test(sentence) && !IS_ONLY_OFFERED.test(sentence))
+    return [{ seconds: OVERNIGHT_SECONDS }];
+  return times.filter(
     ({ start, seconds, action = "" }) =>
       (WAITS.test(action) || IS_LEFT.test(sentence.slice(0, start))) &&
       seconds >= LEAST_WAIT_MINUTES * 60,
   );
+}
 
 const minutesOfWaiting = ({ steps }) =>
   steps

@@ -12,11 +12,16 @@ function splitAtNumbers(text) {
 
 const HEADING = /^[^.]{1,80}:$|^(Make|Prepare) the \p{L}+( \p{L}+){0,2}$/u;
 
-/** A heading ("To grill:", "Make the sauce") opens the step after it. */
+const FEW_WORDS = /^\p{Lu}\p{L}+( [\p{L}&]+){0,2}$/u;
+
+const isHeading = (text, next) =>
+  HEADING.test(text) || (FEW_WORDS.test(text) && /[.!]$/.test(next));
+
+/** A heading ("To grill:", "Make the sauce", "Season") opens the step after it. */
 const withHeadingsJoined = (texts) =>
   texts.reduceRight(
     (steps, text) =>
-      HEADING.test(text) && steps.length > 0
+      steps.length > 0 && isHeading(text, steps[0])
         ? steps.with(0, `${text.replace(/:?$/, ":")} ${steps[0]}`)
         : [text, ...steps],
     [],

@@ -1,5 +1,5 @@
 // A line's note: the words around its food's name, and then its clauses.
-import { unique } from "@arrowroot/recipe-rules/collections";
+import { sortedBy, unique } from "@arrowroot/recipe-rules/collections";
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { nameKey } from "../foods/nameKeys.js";
 import { forEachPiece } from "./amount/pieceNotes.js";
@@ -71,6 +71,13 @@ const onlyDescribes = (clause) =>
 const withoutRepeats = (parts) =>
   unique(parts).filter((part, index, all) => !all[index + 1]?.startsWith(`${part} to `));
 
+/** After "cut into strips", the weight of a piece would seem to be that of a strip. */
+function withSizeBeforeCutting(clauses, isSize) {
+  const cut = clauses.findIndex((clause) => /\binto\b/i.test(clause));
+  const goesLast = (clause) => cut >= 0 && clauses.indexOf(clause) >= cut && !isSize(clause);
+  return sortedBy(clauses, (clause) => Number(goesLast(clause)));
+}
+
 /** Gives the `note`, and `needsNote` if the line says neither how much it takes nor what for. */
 export function lineNote({ food, fullName, naming, clauses }, { count, amount, restatements }) {
   const isRestatement = (clause) => restatements.some((each) => each.clause === clause);
@@ -87,7 +94,9 @@ export function lineNote({ food, fullName, naming, clauses }, { count, amount, r
   const parts = [
     sortNote,
     ...wordsNote({ ...naming, uses }, { count, unitWord: amount.unitWord, food }),
-    ...clauses.filter((clause) => !isOwnName(clause, food)).map(atEverySize),
+    ...withSizeBeforeCutting(clauses, isRestatement)
+      .filter((clause) => !isOwnName(clause, food))
+      .map(atEverySize),
     isToTaste && "to taste",
   ];
   return {

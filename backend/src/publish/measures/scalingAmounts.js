@@ -31,8 +31,11 @@ const FIXED_NUMBERS = [
   String.raw`(?:${FIGURES} more|\b(?:another|up to) ${FIGURES})(?=[.,;](?!\d)| (?:until|if|for|in)\b)(?<=\b${TIME}\b.*)`,
 ];
 const FIXED_NUMBER = pattern(FIXED_NUMBERS.join("|"), "gi");
-const PER_PIECE =
-  /\b(?:(?:per|each|every)\b(?! side| time| _| few| minute)|apiece|at a time|a serving)/i;
+// In "1 tsp each cumin and salt", it is each food that takes so much.
+const EACH_FOOD = String.raw`(?<=${MEASURE}\.? )each (?!(?:on|in|into|onto|over|to|at|and|or|if|for|with|when|\w+(?:ed|wise|ways)|one|half|piece|portion|serving)\b)[a-z]`;
+const PER_PIECE = pattern(
+  String.raw`\b(?:(?!${EACH_FOOD})(?:per|each|every)\b(?! side| time| _| few| minute)|apiece|at a time|a serving)`,
+);
 const CLAUSE_BREAK =
   /(?<!\b(?:tb?sp|oz|lb))[.;:!?](?: |$)|,? (?:and|then) |, (?=\w+ing\b|plus |or [\d¼-¾/ ]+ [a-z]+s\b|about [\d¼-¾/ ]+ cups\b)/i;
 

@@ -3,6 +3,7 @@ import { unclearMeasures } from "../measures/unclearMeasures.js";
 import { isWatched } from "./foodWords.js";
 import { hasBrokenMark, withoutMarks } from "./notEaten.js";
 import { strayMessage, substituteMessage } from "./strayMessages.js";
+import { unnamedFoodProblems } from "./unnamedFoods.js";
 
 const BROKEN_MARK = "Put a ~ on each side of a few words that are not eaten: 'like ~wet sugar~'.";
 const WATCHED_EMOJI = /[🥜🌰🥚🍳🧀🥛🧈🥥🐟🦐🍤🦀🦞🦪🦑🍞🥖🍚🍝🌽🍅🌶🥔🍆🍯🧄🧅]/u;
@@ -11,19 +12,6 @@ function foodProblems(text, strays, messageFor = strayMessage) {
   if (hasBrokenMark(text)) return [BROKEN_MARK];
   const [emoji] = text.match(WATCHED_EMOJI) ?? [];
   return [...strays.map(messageFor), ...(emoji ? [`Write ${emoji} in words.`] : [])];
-}
-
-// "With the sauce" is the recipe's own. Nothing says what is in "with a poke sauce".
-const SERVED_MIXTURE =
-  /\bserve\b[^.;]*\bwith ((?:(?!(?:the|its|their|this|more|extra|remaining|pan|and|of|little)\b)[\p{L}-]+ ){1,4}(sauce|dressing|dip|relish)s?)\b/iu;
-
-function unknownMixtures(text, reader) {
-  const [, words, mixture] = text.match(SERVED_MIXTURE) ?? [];
-  const { listed, strays } = reader.read(words ?? "");
-  if (!words || listed.length + strays.length > 0) return [];
-  return [
-    `'${words}' could hide an allergen. If this recipe makes it, write 'the ${mixture}'. If not, list it.`,
-  ];
 }
 
 function numberProblems(text, reader) {
@@ -46,7 +34,7 @@ export const titleProblems = (text, reader) =>
 /** For a description, and for how a dish is served or kept. */
 export const adviceProblems = (text, reader) => [
   ...titleProblems(text, reader),
-  ...unknownMixtures(text, reader),
+  ...unnamedFoodProblems(text, reader),
   ...unclearMeasures(withoutMarks(text)),
 ];
 
@@ -84,11 +72,12 @@ export const noteProblems = (text, reader) => [
     messageInNote(text),
   ),
   ...addedFoodProblems(text, reader),
+  ...unnamedFoodProblems(text, reader),
   ...numberProblems(withoutMarks(text), reader),
 ];
 
 export const stepProblems = (text, reader) => [
-  ...unknownMixtures(text, reader),
+  ...unnamedFoodProblems(text, reader),
   ...foodProblems(text, reader.read(text).strays.filter(isBought)),
   ...numberProblems(withoutMarks(text), reader),
 ];

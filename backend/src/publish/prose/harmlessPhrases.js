@@ -29,7 +29,7 @@ const VERBS = [
   ...pairs(["~spray~"], wordList("a, an, the, it, them, each, with, lightly, generously")),
   ...pairs(["~wrap~"], wordList("in, tightly, well")),
   ...wordList(`
-    to ~roll~, to ~wrap~, ~toast~ for 0, ~toast~ for about, ~toast~ in a dry, ~fish~ out the,
+    to ~roll~, to ~wrap~, ~toast~ for 0, ~toast~ for about, ~toast~ about 0, ~toast~ in a dry, ~fish~ out the,
     to ~rice~ the potatoes, tightly ~wrap~ up, oil ~spray~, label and ~date~,
     ~sweetened~ with, ~sweetened~ only with, ~sweetened~ by, ~sandwich~ between two sheets`),
 ];
@@ -39,7 +39,10 @@ const DESCRIPTIONS = [
   ...pairs(marked("pea, walnut, rice, nugget"), wordList("size, sized")),
   ...pairs(wordList("honey, maple, date, fruit, juice"), ["~sweetened~"]),
   ...wordList("size of ~peas~, size of a ~pea~, size of a ~walnut~, the ~grain~ runs"),
-  ...pairs(marked("roes"), wordList("removed, discarded")),
+  ...pairs(marked("roes, giblets"), wordList("removed, discarded")),
+  ...pairs(wordList("remove, remove the, remove any, discard the, remove the neck and"), [
+    "~giblets~",
+  ]),
   ...wordList(
     "~wafer~ thin, shrimp ~scampi~, ~jelly roll~ style, bright ~orange~, deep ~orange~, ~orange~ color",
   ),

@@ -16,7 +16,7 @@ import {
   possibleLines,
 } from "./listedFoods.js";
 import { canBeMade, keysMadeHere } from "./madeHere.js";
-import { markedSpans } from "./notEaten.js";
+import { isServed, markedSpans } from "./notEaten.js";
 
 // "The flour" is the recipe's almond flour. "Flour" and "the plain flour" may be wheat.
 const POINTS_BACK = /\b(the|each|every|this|these|remaining|reserved) $/i;
@@ -96,6 +96,7 @@ export function createMentionReader({ lines, mayBeListed, title = "", makes = []
   const asStray = (food, named, text) => ({
     ...food,
     canBeMade: canBeMade(food, ownClasses) && seemsMadeHere(food, text),
+    isServed: isServed(food, text),
     isAkin: addsNothing(food) && lines.some((line) => describes(food, line.food)),
     isOfListedFamily:
       addsNothing(food) && food.foods.length > 0 && food.foods.every(isOfListedFamily),
@@ -110,7 +111,8 @@ export function createMentionReader({ lines, mayBeListed, title = "", makes = []
       .filter((name) => name.lines.length > 0);
     const [listed, strays] = [[], []];
     if (named.length + found.length === 0) return { listed, strays };
-    const [marks, isHarmless] = [markedSpans(text), harmlessIn(text)];
+    const marks = markedSpans(text).filter((mark) => !isServed(mark, text));
+    const isHarmless = harmlessIn(text);
     const isEaten = (span) => !marks.some((mark) => covers(mark, span)) && !isHarmless(span);
 
     for (const { lines: meant, start, end } of named) {

@@ -6,6 +6,11 @@ const TILDE_OF_MARK = /~(?=\p{L})|(?<=\p{L})~/gu;
 // Before a figure, a tilde means "about".
 const STRAY_TILDE = /~(?! ?[\d¼-¾⅐-⅞])/;
 
+const SERVED_BEFORE =
+  /\b(?:serve|top|sprinkle|garnish)\b(?:(?!\b(?:as|like|not|instead|place)\b)[^.;])* (?:with|over|alongside) (?:(?!the )[^ .;]+ ){0,4}~?$/i;
+// In "with a ~pie~ server", the name goes on.
+const NAME_ENDS = /^~?(?:$|[.,;!)]| (?:or|and|for|if|on|to)\b)/i;
+
 /** A text, or a record with all of its texts, as it is published. */
 export function withoutMarks(value) {
   if (typeof value === "string") return value.replace(TILDE_OF_MARK, "");
@@ -22,3 +27,7 @@ export const markedSpans = (text) =>
     start: index,
     end: index + mark.length,
   }));
+
+/** What a dish is served with is eaten, whether or not it has a mark. */
+export const isServed = ({ start, end }, text) =>
+  NAME_ENDS.test(text.slice(end)) && SERVED_BEFORE.test(text.slice(0, start));

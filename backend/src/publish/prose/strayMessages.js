@@ -29,8 +29,10 @@ function fixIfEaten({ words, meant, mayMean, listedKin, kind, hides, canBeMade }
     : `If it is eaten, ${listIt}.`;
 }
 
-export const strayMessage = (stray) =>
-  `${faultOf(stray)} ${fixIfEaten(stray)} If it is not eaten, mark it: ~${stray.words}~.`;
+export function strayMessage(stray) {
+  const ifNotEaten = stray.isServed ? "" : ` If it is not eaten, mark it: ~${stray.words}~.`;
+  return `${faultOf(stray)} ${fixIfEaten(stray)}${ifNotEaten}`;
+}
 
 /** A mark would hide a substitute from the flags, although the cook is told to eat it. */
 export const substituteMessage = (stray) =>

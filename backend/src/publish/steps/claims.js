@@ -35,7 +35,9 @@ const PART_OF = before(`(?<!(?:other|remaining|last|final) )(?:${FRACTION}) ${OF
 const REST = before(
   String.raw`\b(?:remaining |(?:rest|last|remainder|(?:other|remaining|last|final) \S+) of the )`,
 );
-const MORE = before(String.raw`\b(?:more|additional|extra|leftover) (?:of the )?`);
+const MORE = before(
+  String.raw`\b(?:(?:more|additional|extra|leftover) (?:of the )?|(?<=\b(?:garnish|serve)\b[^.;]*)a (?:slice|wedge|sprig) of )`,
+);
 const REPEATS = /\b(repeat|continu)\w*[^.;]*$/i;
 const ROUGH_SHARES = [
   [before(String.raw`\ball but an? (?:\w+ ){1,2}${OF_THE}`), 7 / 8],

@@ -2,7 +2,15 @@
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { lastWordOf } from "@arrowroot/recipe-rules/shopping/product";
 import { lastSentenceOf } from "@arrowroot/recipe-rules/wording";
-import { both, isHerb, isMeat, isProduce, isSpice, not } from "../lines/words/foodTests.js";
+import {
+  both,
+  isHerb,
+  isMeat,
+  isProduce,
+  isRawMeat,
+  isSpice,
+  not,
+} from "../lines/words/foodTests.js";
 import { purposeOf } from "../prose/listedFoods.js";
 import { overlaps, spanOf } from "../text/spans.js";
 
@@ -14,6 +22,8 @@ const ONLY_GATHERS =
   /\b(gather|have|(get|set|lay|measure) out)( and \w+)?( all)?( of)?( the| your)? $/i;
 const EXCEPTION = /^[^.;]*?\b(except|but|apart from|other than)\b/i;
 const EXCEPTION_ENDS = /[.;)]| (?:in|into|to|until|then) |$/;
+const ONLY_STIRS = /\b(stir|mix|toss)(ing)?( together)? all( of)?( the)? $/i;
+const MAKES_A_SAUCE = /\b(whisk|blend(er)?|processor|jar|small bowl)\b/i;
 const FOR_THE_TABLE = /\b(for|to) (serv|garnish|top|finish|dust|greas|fry)/i;
 
 const isWet = (food) =>
@@ -46,7 +56,7 @@ const linesOfPart = (words, lines) =>
   });
 
 /** `isLoose` where the words only gather up the lines that no later step names. */
-function meaningOf({ groups }, opening, lines) {
+function meaningOf({ groups, index, input }, opening, lines) {
   const sort = SORTS.get((groups.noun ?? groups.sort)?.toLowerCase());
   if (sort) return { lines: lines.filter(({ food }) => sort(food)), isLoose: true, isSort: true };
   const named = groups.purpose ?? groups.sort;
@@ -56,7 +66,15 @@ function meaningOf({ groups }, opening, lines) {
   const isEvery = /\b(all|remaining|other|rest of)( of)?( the)? $/i.test(opening);
   const unknownPart = lastWordOf(named ?? lead).toLowerCase() || undefined;
   const cooked = lines.filter(({ note }) => !FOR_THE_TABLE.test(note));
-  return { lines: cooked, isLoose: !isEvery || Boolean(named), isCatchAll: true, unknownPart };
+  const isSauce = MAKES_A_SAUCE.test(opening + input.slice(index).split(/[.;]/)[0]);
+  return {
+    lines: cooked,
+    isLoose: !isEvery || Boolean(named),
+    looseLines: isSauce ? cooked.filter(({ food }) => isRawMeat(food)) : [],
+    onlyStirs: ONLY_STIRS.test(opening),
+    isCatchAll: true,
+    unknownPart,
+  };
 }
 
 const groupsIn = (text, lines, mentions) =>

@@ -17,6 +17,8 @@ import { isAdded, isByEye, isLookalike, isRemark, isTheExtra, isVerb } from "./p
  * @property {boolean} [isCarried] Its claim is its list's: "half the garlic and ginger".
  * @property {boolean} [isGroup] It names no food: "the dry ingredients".
  * @property {boolean} [isLoose] It takes only what no later words ask for: "the fruit".
+ * @property {object[]} [looseLines] It is loose for these: a steak, in "blend all the ingredients".
+ * @property {boolean} [onlyStirs] It may mean only what is in the pan: "stir all the ingredients".
  * @property {boolean} [isUnmeasured] It may be added by eye: "sprinkle with salt".
  * @property {boolean} [isSort] It is a group of one sort: "the spices".
  * @property {boolean} [isCatchAll] It is a group of any sort: "the remaining ingredients".

@@ -1,5 +1,5 @@
 // How much of its food a line asks for, from its figures, its words and what restates them.
-import { roundTo } from "@arrowroot/recipe-rules/numbers";
+import { NUMBER_WORD, roundTo } from "@arrowroot/recipe-rules/numbers";
 import { isCounted } from "@arrowroot/recipe-rules/units";
 import { baseOf, isWeight } from "../../amounts/metricAmount.js";
 import { pattern } from "../../text/pattern.js";
@@ -18,7 +18,7 @@ const LEAST_PIECES_IN_A_PACK = 12;
 const LEAST_GRAMS_WORTH_A_COUNT = 25;
 const KITCHEN_UNITS = ["cup", "tbsp", "tsp"];
 const IS_AN_AMOUNT = pattern(
-  `^(?:a )?(?:small |large )?(?:bunch|head)$|^(?:about |approximately |cut into an? )${LENGTHS}(?: cube| piece)?$`,
+  `^(?:(?:half|quarter|${NUMBER_WORD}|of|an?|small|large) )*(?:bunch|head|cup|pound)(?:e?s)?$|^(?:about |approximately |cut into an? )${LENGTHS}(?: cube| piece)?$`,
 );
 const IS_OF_ONE_SHARE =
   /^(per (?!recipe|package|instructions|directions|your|the|taste)|for (each|every) |\w+ and \w+ each$)/i;
@@ -29,6 +29,10 @@ const ADDS_AN_AMOUNT = pattern(
 const IS_SLICED = /^(thick|slice|round|coin|disc)$/;
 
 const isOtherPackSize = ({ word }) => /^(small|mini|miniature|tiny|large|big)$/.test(word);
+
+const twoAmounts = (clause) => ({
+  problem: `'${clause}' makes two amounts. Give their total, or a line for each.`,
+});
 
 const times = (count, quantities) => quantities.map((each) => ({ ...each, qty: each.qty * count }));
 
@@ -108,6 +112,10 @@ function counted(count, word, line) {
   const hasOwnSize = word
     ? word.kind === "pack" && (restatements.length > 0 || line.words.some(isOtherPackSize))
     : restatements.some((each) => isOfPack(each, count, food));
+  const rival = restatements.find(
+    ({ pieces }) => pieces?.isPlain && pieces.word === word?.word && pieces.qty !== count,
+  );
+  if (rival) return twoAmounts(rival.clause);
   // An inch is only a rough guide to an amount that the author also gives.
   if (word?.word === "inch" && totals.length > 0) return bothSystems(totals, food);
   if (!measure || hasOwnSize) return bySize(count, word, restatements, food);
@@ -130,8 +138,7 @@ export function lineAmount(line) {
   );
   if (share) return { problem: `This amount is '${share}'. Give the amount for the whole recipe.` };
   const added = line.clauses.find((clause) => ADDS_AN_AMOUNT.test(clause));
-  if (added)
-    return { problem: `'${added}' makes two amounts. Give their total, or a line for each.` };
+  if (added) return twoAmounts(added);
 
   const totals = restatements.filter(({ isEach }) => !isEach).flatMap((each) => each.quantities);
   if (first?.unit && first.unit !== "inch") {

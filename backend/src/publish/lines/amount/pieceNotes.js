@@ -6,6 +6,7 @@ import { GRAMS_PER_OUNCE, gramsOf } from "../../amounts/metricAmount.js";
 import { isRange } from "./quantities.js";
 
 const LEAST_OUNCES_WORTH_A_NOTE = 2;
+const MOST_FROM_ONE = 12;
 const CUT = String.raw`\b(?:cut|sliced|chopped|broken|divided|jointed|torn|trimmed)(?: \p{L}+)? in(?:to)?`;
 const PIECES = String.raw`(?:[\p{L}-]+ ){0,2}(?:piece|wedge|slice|chunk|cube|round|ring|strip|stick|chop|medallion|length|portion|section|segment|steak|fillet)s`;
 const CUT_INTO = new RegExp(
@@ -53,7 +54,8 @@ export function forEachPiece(clause, line) {
   if (!least) return clause;
   if (isCounted(unit)) {
     // "2 breasts, cut into 8 pieces" may be 8 in all.
-    const mayBeInAll = qty !== 1 && (most ?? least) > qty && (most || least % qty === 0);
+    const mayBeInAll =
+      qty !== 1 && (most ?? least) > qty && (most || least % qty === 0 || least > MOST_FROM_ONE);
     if (qty === 0.5) return clause.replace(CUT_INTO, "$& per half");
     return mayBeInAll || qty < 1 ? clause : clause.replace(CUT_INTO, "$& each");
   }

@@ -13,7 +13,7 @@ const LEADING_WORDS = anyOf(String.raw`
   or, this is, (?:the )?(?:juice|zest) (?:of|from), (?:freshly )?squeezed(?= from), each, from, for,
   (?:enough )?to (?:make|give|yield), makes,
   yield(?:s|ing), at least, minimum, totall?ing, weigh[a-z]*, total(?: weight)?, about, approximately,
-  approx\.?, around, almost, nearly, roughly, (?:an? )?(?:scant|generous|good|heaping)`);
+  approx\.?, around, almost, nearly, just (?:over|under), roughly, (?:an? )?(?:scant|generous|good|heaping)`);
 export const LEAD = pattern(`^(?:(?:${AUTHOR_USES}|${LEADING_WORDS}) |~ ?)*`);
 const ENDING =
   /(?:^| )(?:each|apiece|per (?:portion|piece|fillet|steak)|(?:in )?(?:total(?: weight)?|weight)|in all|worth)$/i;
@@ -35,7 +35,7 @@ const IN_FIGURES = [
   [/^[\d.]+ (?:ounces?|oz\.?) to (?=[\d ¼-¾/]+ (?:pound|lb))/i, ""],
   [/^(?:a )?half (?:(?:of )?an? |(?=stick))/i, "1/2 "],
   [/^an? (?:whole|full|entire) /i, "1 "],
-  [/^an? (?=pound|ounce|tablespoon|teaspoon|cup)/i, "1 "],
+  [/^an? (?=pound|ounce|tablespoon|teaspoon|cup|stick)/i, "1 "],
   [pattern(String.raw`^${NUMBER_WORD}\b`), numberValue],
 ];
 
@@ -69,8 +69,23 @@ function isChoice({ unit }, text, line) {
 const isSomeOfThem = ({ qty, unit }, text, line) =>
   !unit && !line.unit && qty < line.qty && /(\w\wed|yolks?|whites?)$/i.test(text);
 
-/** What is counted in "large cloves" or "garlic cloves". */
-const pieceIn = (text) => ofKind(takeWords(lastWordOf(text)).words, "piece")[0]?.word;
+const isNamedAlike = (text, { typedName }) =>
+  phraseKey(takeWords(text, ({ kind }) => kind === "piece").rest) === phraseKey(typedName);
+
+/** "Tomato purée (2 tomatoes)" is not the table's can. */
+const isMadeFromFresh = ({ unit }, text, { forms, plural, idWords }) =>
+  !unit &&
+  !plural &&
+  forms.includes("canned") &&
+  /(puree|sauce|paste)$/.test(idWords) &&
+  phraseKey(takeWords(text).rest) === phraseKey(idWords.split(" ")[0]);
+
+/** What is counted in "large cloves", "garlic cloves" or "cloves garlic". */
+const pieceIn = (text) =>
+  ofKind(
+    [lastWordOf(text), text].flatMap((each) => takeWords(each).words),
+    "piece",
+  )[0]?.word;
 
 /** The clause as a Restatement, or null if it says more than an amount of the line's food. */
 export function oneAmountIn(clause, line) {
@@ -88,6 +103,7 @@ export function oneAmountIn(clause, line) {
     !quantities.every(({ qty }) => qty > 0) ||
     !isAbout(food, rest) ||
     (/^or /i.test(lead) && isChoice(first, rest, line)) ||
+    isMadeFromFresh(first, rest, food) ||
     (!lead && isSomeOfThem(first, rest, line))
   )
     return null;
@@ -110,7 +126,13 @@ export function oneAmountIn(clause, line) {
       first.unit && !/from|of/i.test(lead) && !isOfOtherState
         ? quantities.map((each) => ({ ...each, isRough }))
         : [],
-    pieces: first.unit ? undefined : { qty: first.qty, word: pieceIn(rest) },
+    pieces: first.unit
+      ? undefined
+      : {
+          qty: first.qty,
+          word: pieceIn(rest),
+          isPlain: !lead && !EACH.test(clause) && isNamedAlike(rest, line),
+        },
     isEach: EACH.test(clause),
     isTotal: TOTAL.test(clause),
   };

@@ -13,6 +13,7 @@ const SAME_AS = {
   sliced: "shaved, slice, pre-sliced, presliced",
   blanched: "skinless, skinned",
   green: "unripe",
+  red: "red-skinned",
   hot: "spicy, strong",
   mixed: "assorted, multicolored, multicolor, tri-color, colorful",
   toasted: "roasted",

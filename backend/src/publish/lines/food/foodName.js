@@ -6,7 +6,7 @@ import { shorterName } from "./longerNames.js";
 const MOST_WORDS_BEFORE = 8;
 
 const OPENS_NOTE =
-  /^(?:$|(?:for|per|to|as|if|at|in|into|with|without|from|on the|of (?:your )?choice|together|mixed with [^,]*water|including|weighing|(?:cross|length)(?:wise|ways)|diagonally|plus|about|such as|like|preferably|ideally|only|garnish|or (?:more|less|to|as)|\+ (?:more|extra))\b)/i;
+  /^(?:$|(?:for|per|to|as|if|at|in|into|with|without|from|on the|of (?:your )?choice|together|mixed with [^,]*water|including|weighing|(?:cross|length)(?:wise|ways)|diagonally|plus|about|such as|like|preferably|ideally|only|garnish|or (?:more|less|to|as)|\+ (?:more|extra)|more (?:to|as|if))\b)/i;
 
 /** "Finely chopped" and "for serving" are notes, but "short ribs" after "chuck" is another cut. */
 function isNote(text) {

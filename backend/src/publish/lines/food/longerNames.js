@@ -18,7 +18,8 @@ const ADDED_WORDS = [
   [/ melons?$/i, named(/cantaloupe/)],
   [/ squash(es)?$/i, named(/^(chayote|zucchini)$/)],
   [/ roots?$/i, named(/^(galangal|daikon|jicama|parsnip)$/)],
-  [/ (salad|lettuce|cabbage|greens)$/i, named(/arugula|cress$|kale$|lambs|radicchio|bok choy/)],
+  [/ salad$/i, named(/arugula|cress$/)],
+  [/ (lettuce|cabbage|greens)$/i, named(/arugula|cress$|kale$|lambs|radicchio|bok choy/)],
   [/ mushrooms?$/i, named(/porcini|morels/)],
   [
     / ((chil(e|l?i) )?peppers?|chil(e|l?ie?)s?)$/i,

@@ -1,12 +1,16 @@
 // Finds the foods that a note names as sorts of its line's: "cabbage, preferably napa or savoy".
 import { formsIn } from "../../foods/forms.js";
 import { stemsOf } from "../../foods/nameKeys.js";
-import { GIVES_EXAMPLE, isDescription, itemsOf } from "../words/clauseKinds.js";
-import { shorterName } from "./longerNames.js";
+import { pattern } from "../../text/pattern.js";
 import { takeQuantities } from "../amount/quantities.js";
+import { AUTHOR_USES, GIVES_EXAMPLE, isDescription, itemsOf } from "../words/clauseKinds.js";
+import { shorterName } from "./longerNames.js";
 
 const MOST_WORDS_OF_A_SORT = 3;
 const OFFERS_AN_AMOUNT = /^or [\d¼-¾]/i;
+const RUNS_INTO_EXAMPLE = pattern(String.raw`^(?!or ).+ (?=${AUTHOR_USES}\b)`);
+const PRAISES =
+  /^(.+) (?:(?:is|are) (?:my |the )?|works? )(?:favou?rite|best|ideal|preferred)\b.*/i;
 const NAMES_NO_SORT = /^(\d+|a|about|both|half|mix|of|small|medium|large)$/;
 
 const isMeasure = (clause) => takeQuantities(clause.replace(/^about /i, "")).quantities[0]?.unit;
@@ -41,11 +45,15 @@ function sortIn({ item, isExample }, typedName, foods) {
   return {};
 }
 
+/** "Sliced I prefer Persian" has lost a comma, and "Yukon Golds are best" is an example too. */
+const fromItsExample = (clause) =>
+  clause.replace(RUNS_INTO_EXAMPLE, "").replace(PRAISES, "preferably $1");
+
 /** The items of the clauses that describe the food. A list of examples runs on past its commas. */
 function describingItems(clauses) {
   const items = [];
   let isExample = false;
-  for (const clause of clauses.filter((each) => !OFFERS_AN_AMOUNT.test(each))) {
+  for (const clause of clauses.filter((each) => !OFFERS_AN_AMOUNT.test(each)).map(fromItsExample)) {
     const text = clause.replace(/^or /i, "");
     const offersOtherFood = text !== clause && items.length === 0;
     if (offersOtherFood) break;

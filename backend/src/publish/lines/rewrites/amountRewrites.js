@@ -12,7 +12,7 @@ export const AMOUNT_REWRITES = [
   [/(?<=^\d+)-?(?:ish|or-so)\b/i, ""],
   [/^up to ([^,(]*[^,( ])/i, "$1, at most"],
   [/^(?:a )?half (?!and |&)(?:a (?=teaspoon|tablespoon|cup|pound)|of (?:1|one) (?=[a-z]))?/i, "½ "],
-  [/^(?:(?:a|one)[ -])?quarter (?:of |(?=head|bunch))/i, "¼ "],
+  [/^(?:(?:a|one)[ -])?quarter (?:of |(?=head|bunch|cup|t[a-z]*sp))/i, "¼ "],
   [/(?<=[¼⅛]|\b1\/[48])th\b/g, ""],
   [pattern(`^an? (?=(?:${FULLNESS}) ${NUMBER})`), ""],
   [/^a (?=(?:[¼-¾]|\d\/\d) (?!inch|pound|ounce))/i, ""],
@@ -26,7 +26,7 @@ export const AMOUNT_REWRITES = [
   [pattern(`^(${NUMBER}) (?:of )?an? (${SIZES})`), "$1 ($2)"],
   [pattern(`^${NUMBER_WORD}(?= (?!spice))`), numberValue],
   [
-    pattern(String.raw`(?<= into )(?!one)${NUMBER_WORD}(?= (?:[a-z]+ ){0,2}[a-z]+s\b)`),
+    pattern(String.raw`(?<= into )(?!one)${NUMBER_WORD}(?= (?:[a-z]+ |\d-ounce ){0,2}[a-z]+s\b)`),
     numberValue,
   ],
   [
@@ -50,7 +50,7 @@ export const AMOUNT_REWRITES = [
   ],
   // "Scant teaspoon", "1 tsp teaspoon"
   [pattern(`^((?:(?:${FULLNESS}) )?(?:cup|tablespoon|teaspoon) )`), "1 $1"],
-  [/\b(tsp) teaspoons?\b|\b(tbsp) tablespoons?\b|\b(c) cups?\b/i, "$1$2$3"],
+  [/\b(tsp) teaspoons?\b|\b(tbsp) tablespoons?\b|\b(c)(?:ups?)? cups?\b/i, "$1$2$3"],
   // "Scant 1 cup", "1 heaped tbsp", "1 (240 ml) cup"
   [pattern(`^(${FULLNESS}) (${FIGURES} ?${SPOON}|${NUMBER} (?:pound|lb|ounce|oz)s?\\b)`), "$2 $1"],
   [pattern(String.raw`^(${FIGURES}) (${FULLNESS}|\(${SIZE}\)) (${SPOON})`), "$1 $3 $2"],

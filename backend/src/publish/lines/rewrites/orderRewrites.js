@@ -3,23 +3,31 @@ import { pattern } from "../../text/pattern.js";
 import { FIGURES, SIZE, SPOON } from "../words/linePatterns.js";
 
 const CUT = "(?:(?:fine|fresh)ly )?(?:grated |squeezed |fresh |pared |strained )?";
+const COUNTED = "(?:small|medium|large|bunch|pinch|slice|clove|sprig)(?:e?s)?";
 const CITRUS_PART = `${CUT}(juice|zest|rind)s?`;
 
-function asWholeFruit(_, firstPart, secondPart, fruit) {
-  const parts = [firstPart, secondPart].filter(Boolean);
-  const work = parts.map((part) => (/juice/i.test(part) ? "juiced" : "zested"));
-  return `${fruit.trim()}, ${work.sort().reverse().join(" and ")} `;
-}
+const workFor = (...parts) =>
+  parts
+    .filter(Boolean)
+    .map((part) => (/juice/i.test(part) ? "juiced" : "zested"))
+    .sort()
+    .reverse()
+    .join(" and ");
+
+const asWholeFruit = (_, first, second, fruit) => `${fruit.trim()}, ${workFor(first, second)} `;
 
 export const ORDER_REWRITES = [
   // "Salt – ½ tsp", "2 tbsp, plus ¼ cup oil"
   [pattern(String.raw`^([\p{L} -]+?)(?: [-–]|:) (${FIGURES} ?${SPOON}|${SIZE})$`, "iu"), "$2 $1"],
   [pattern(`^(${FIGURES} ${SPOON}),(?= plus )`), "$1"],
-  // "Egg yolks 5 (90 g)"
-  [/^((?:whole )?eggs?(?: yolks?| whites?)?(?: \([a-z]+\))?),? (\d+)(?= \(|$)/i, "$2 $1"],
+  // "Egg yolks 5 (90 g)", "Onion 1 large (chopped)"
+  [
+    pattern(String.raw`^([a-z -]+?(?: \([a-z]+\))?),? (${FIGURES}(?: ${COUNTED})?)(?= \(|$)`),
+    "$2 $1",
+  ],
   // Before a name, these can only be notes: "grated or chopped garlic", "egg-sized beets".
   [/(?<=\b[a-z]{3,}ed) ?\/ ?(?=[a-z]{3,}ed\b)/i, " or "],
-  [/(?<=^[^,(]* )(?:un)?([a-z]{3,}ed) or (?:un)?\1(?= [a-z])/i, "($&)"],
+  [/(?<=^[^,(]* )(?:un([a-z]{3,}ed) or \1|([a-z]{3,}ed) or un\2)(?= [a-z])/i, "($&)"],
   [/(?<=^[^,(]* (?:[a-z]{3,}ed, )?[a-z]{3,}ed )or (?:[a-z]+ly )?[a-z]{3,}ed(?= [a-z])/i, "($&)"],
   [/(?<=^[^,(]* )(?!thumb-|medium|bite)[a-z]+-sized?(?= [a-z])/i, "($&)"],
   [/(?<=[,(] ?)(bone-in|skin-on) (?:and|&) (bone-in|skin-on)/i, "$1, $2"],
@@ -39,7 +47,10 @@ export const ORDER_REWRITES = [
     "$3 $1 (from $2)",
   ],
   [/(?<=^[^,(]* )(juice|zest) from (?:an? )?fresh (lemon|lime|orange)s?\b/i, "fresh $2 $1"],
-  [/(?<=[,(] ?)juice (?:of|from)(?= ?\)*$)/i, "juiced"],
+  [
+    pattern(String.raw`(?<=[,(] ?)${CITRUS_PART}(?: and ${CITRUS_PART})? (?:of|from)(?= ?\)*$)`),
+    (_, first, second) => workFor(first, second),
+  ],
   // "1 lemon zest and juice"
   [
     /(?<=^\S+ (?:fresh |small |large )?(?:lemon|lime|orange)s?) (?:zest and juice|juice and zest)(?=$|,| \()/i,
@@ -52,7 +63,7 @@ export const ORDER_REWRITES = [
   // "Juice of 3 limes"
   [
     pattern(
-      `^(?:the )?${CITRUS_PART}(?: (?:and|[&+]) ${CITRUS_PART})? (?:of |from |(?=[\\d¼-¾]))([^,(]+)`,
+      `^(?:the )?${CITRUS_PART}(?: (?:and|[&+]) ${CITRUS_PART})? (?:of |from |(?=[\\d¼-¾]|one ))([^,(]+)`,
     ),
     asWholeFruit,
   ],

@@ -12,8 +12,11 @@ function withPairedBrackets(text) {
 }
 
 export const PASTE_REWRITES = [
-  [/^(?:[▢☐•·]|[-–] |\d+\)) ?|[*†™®\p{Cf}]|(?<=\p{L})\+{1,3}(?=$|,| \()/gu, ""],
+  [/^(?:[▢☐•·]|[-–] |\d+\)) ?|[*†™®\p{Cf}]|(?<=\p{L})[+§]{1,3}(?=$|,| \()/gu, ""],
   [/ [#·]$|(?: \|)? ?https?:[^\s()]*/g, ""],
+  [/≈ ?/g, "about "],
+  [/,? \|+ |\. (?=see notes?\b)/gi, ", "],
+  [/(?<=\bnotes? \d)(?:, | and | & )\d(?=\))/gi, ""],
   [/[ﬁﬂ]/g, (ligature) => ligature.normalize("NFKC")],
   [/.+/, withPairedBrackets],
   // "(melted, $0.12)", "($2/lb)"

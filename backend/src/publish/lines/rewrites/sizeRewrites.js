@@ -14,7 +14,7 @@ import {
 import { WORDS } from "../words/wordTable.js";
 
 const LINK =
-  "(?:plus|and|about|around|approx|approximately|roughly|from|with|into|each|make|yield|weighing|least|need|use|sub|substitute|reserve|lbs|pounds?|quarts?)";
+  "(?:plus|and|about|around|approx|approximately|roughly|from|with|into|each|make|yield|weighing|least|equal|than|over|under|need|use|sub|substitute|reserve|lbs|pounds?|quarts?)";
 const ACROSS = String.raw`${LENGTH}[- ](?:thick|wide|diameter)`;
 const SIDES = String.raw`(?:${NUMBER}(?:-inch)?-? ?(?:x|×|by)[- ]?)+${LENGTH}`;
 const CUTS = "pieces|cubes|dice|chunks|slices|strips";
@@ -63,7 +63,7 @@ export const SIZE_REWRITES = [
   // "1 stick butter 110 g", "Blackberries 2 cups", "1 (4-ounce can) chilies"
   [
     pattern(
-      String.raw`(?<=[a-z]{3}\)?)(?<!\b${LINK}) (${SIZE}|${FIGURES} ${SPOON})(?= ?$| \(|(?<=\dg), )`,
+      String.raw`(?<=[a-z]{3}\)?)(?<!\b${LINK}) (${SIZE}|${FIGURES} ?${SPOON})(?= ?$| \(|(?<=\dg), )`,
     ),
     " ($1)",
   ],

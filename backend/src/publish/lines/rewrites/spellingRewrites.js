@@ -7,7 +7,9 @@ const SIZE_WORDS = { s: "small", m: "medium", l: "large" };
 
 export const SPELLING_REWRITES = [
   [/\(s\)/gi, "s"],
-  [/\btbps\b/i, "tbsp"],
+  [/\b(?:tbps|tblspn?|table spoon)s?\b/gi, "tbsp"],
+  [/\b(?:teasp|tspn|tea spoon)s?\b/gi, "tsp"],
+  [/(?<=^\d+) ?pcs?\b\.?/i, ""],
   [/\bca\. (?=\d)/gi, "about "],
   [/(?<=\d ?g)\/ml\b/gi, ""],
   [pattern(`^(${FIGURES} ${SPOON}) (\\d+ ?(?:ml|g)\\b|${NUMBER} sticks?\\b)`), "$1 ($2)"],
@@ -16,7 +18,7 @@ export const SPELLING_REWRITES = [
   [/(?<=^[^,(]*inch thick) each(?= [a-z])/i, ""],
   [/\bhoney crisp\b/i, "Honeycrisp"],
   [/\b(cans?) or jars?\b|\bjars? or (cans?)\b/i, "$1$2"],
-  [/\b(ounces?), weight\b/i, "$1"],
+  [/\b(ounces?|oz),? (?:by )?weight\b/i, "$1"],
   [/\b(ounces?), fluid\b/i, "fluid $1"],
   [/^more (?=\p{L})/iu, "extra "],
   [/^a bit of /i, "a little "],

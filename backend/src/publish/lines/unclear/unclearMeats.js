@@ -1,7 +1,8 @@
 // Names of meat and seafood that mean another food to some authors.
+import { isWeight } from "../../amounts/metricAmount.js";
 import { isMeat, isPrecooked, isRawMeat } from "../words/foodTests.js";
-import { isByCupOrSpoon, mentions, namesPack, says } from "./lineTests.js";
 import { ofKind } from "../words/lineWords.js";
+import { isByCupOrSpoon, isCut, mentions, namesPack, says } from "./lineTests.js";
 
 const isBareCount = (line) =>
   line.unit === null &&
@@ -32,8 +33,8 @@ export const UNCLEAR_MEATS = [
     choices: "that many anchovy fillets, or twice as many, since a fish has two",
   },
   {
-    name: /^pork rind$/i,
-    when: () => true,
+    name: /^pork rinds?$/i,
+    when: (line) => !/s$/i.test(line.fullName) || line.unit === "lb" || isCut(line),
     choices: "pork skin, or the fried snack, pork rinds",
   },
   {
@@ -107,7 +108,9 @@ export const UNCLEAR_MEATS = [
   {
     name: /bacon$/i,
     when: (line) =>
-      line.food.id === "bacon" && mentions(line, /^chunk$|\bin (one|the|a|a single) piece\b/i),
+      line.food.id === "bacon" &&
+      (mentions(line, /^chunk$|\bin (one|the|a|a single) piece\b/i) ||
+        (isWeight(line.unit) && line.words.some(({ typed }) => typed === "piece"))),
     choices: "slab bacon, or sliced bacon",
   },
   {

@@ -107,7 +107,9 @@ const UNCLEAR_NAMES = [
   {
     name: /^(white )?potato(es)?$/i,
     when: (line) =>
-      says(line.words, /^(small|round|firm)$/) && (isInBulk(line) || says(line.words, /^bag$/)),
+      says(line.words, /^(small|round|firm)$/) &&
+      /s$/i.test(line.fullName) &&
+      (isInBulk(line) || says(line.words, /^bag$/)),
     choices: "new potatoes, waxy potatoes, white potatoes or russet potatoes",
   },
   {
@@ -158,6 +160,17 @@ const UNCLEAR_NAMES = [
     choices: "that much dry, or once soaked, which must be given as a dry amount",
   },
 
+  {
+    name: /chil|mushroom|shiitake|fig|apricot/i,
+    when: (line) =>
+      isProduce(line.food) && !says(line.words, /^fresh$/) && mentions(line, /^(pre-?)?soak/i),
+    choices: "fresh ones or dried ones",
+  },
+  {
+    name: /^shallots?$/i,
+    when: (line) => mentions(line, /\b(diagonal\w*|shredded|stems?|(white|green) parts?)\b/i),
+    choices: "shallots, or scallions, as in Australia",
+  },
   {
     name: /^(dry )?sherry$/i,
     when: ({ words }) => says(words, /^medium$/),

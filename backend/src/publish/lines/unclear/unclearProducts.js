@@ -62,6 +62,19 @@ export const UNCLEAR_PRODUCTS = [
     choices: "fresh tomatoes, canned diced tomatoes or canned whole tomatoes",
   },
   {
+    name: /^(canned|tinned) tomato(es)?$/i,
+    when: ({ clauses: [first = ""] }) =>
+      /^(crushed|diced|chopped) or (crushed|diced|chopped)$/i.test(first),
+    choices: "crushed tomatoes, canned diced tomatoes or canned whole tomatoes",
+  },
+  {
+    name: /coconut milk$/i,
+    when: (line) =>
+      mentions(line, /\b(almond|cashew|oat|nut) milk|beverage|drink\b/i) &&
+      !/\bcan|full.fat/i.test(line.text),
+    choices: "canned coconut milk, or the thin drink from a carton, which the food table must have",
+  },
+  {
     name: /^mandarin orange|^(banana|cherry) pepper/i,
     when: (line) => Boolean(line.unit) && !mentions(line, /\b(fresh|peeled|seeded)\b/i),
     choices: "the fresh food, or one from a can or jar",

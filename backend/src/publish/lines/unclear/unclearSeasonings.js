@@ -1,13 +1,28 @@
 // Names of spices, herbs and chilies that mean another food to some authors.
-import { isProduce, isSpice } from "../words/foodTests.js";
+import { formsIn } from "../../foods/forms.js";
+import { isHerb, isProduce, isSpice } from "../words/foodTests.js";
+import { ofKind, takeWords } from "../words/lineWords.js";
 import { isByCupOrPound, isCut, isSeasoning, isSpooned, mentions, says } from "./lineTests.js";
-import { ofKind } from "../words/lineWords.js";
 
 const OF_PEPPERCORNS = /^(cracked|crushed|milled|extra|optional|scant|level|heap\w+)$/;
 
 const isTakenAsDried = ({ food, words }) => isSpice(food) && ofKind(words, "form").length === 0;
 
 const isByTheSpoon = (line) => isSpooned(line) || isSeasoning(line);
+
+const SUITS_ANY_FORM =
+  /^(optional|divided|if|or|plus|more|sub|to taste|as needed|at most|for (the|dusting|sprinkling)|prefer\w*|crumbled|rubbed)\b/i;
+
+/** A closed list, since any other words may speak of the fresh herb or the whole spice. */
+function suitsTheJar(clause, food) {
+  const { words, rest } = takeWords(clause);
+  const isWorked = ofKind(words, "work").some(({ word }) => word !== "crushed" || !isHerb(food));
+  return (
+    SUITS_ANY_FORM.test(clause) ||
+    formsIn(clause).some(({ form }) => food.forms.includes(form)) ||
+    (rest === "" && !isWorked)
+  );
+}
 
 export const UNCLEAR_SEASONINGS = [
   {
@@ -154,5 +169,13 @@ export const UNCLEAR_SEASONINGS = [
     name: /^(red|green|yellow|orange) peppers?$/i,
     when: ({ words }) => says(words, /^(hot|long|Thai)$/),
     choices: "red chili, green chili or bell pepper",
+  },
+  {
+    name: /^(allspice|cardamom|cumin|coriander|basil|dill|marjoram|mint|oregano|rosemary|sage|tarragon|thyme)$/i,
+    when: (line) =>
+      isTakenAsDried(line) &&
+      ofKind(line.words, "origin", "brand").length === 0 &&
+      line.clauses.some((each) => !/[\d¼-¾]/.test(each) && !suitsTheJar(each, line.food)),
+    choices: "it dried or ground, or else fresh or whole",
   },
 ];

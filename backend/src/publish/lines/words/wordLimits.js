@@ -66,6 +66,10 @@ export const ONLY_OF = [
       named(/berries|salmon|tuna|sardines|mushroom|porcini|arugula|oregano|thyme|honey|flower/),
     ),
   ],
+  [
+    "low-fat, nonfat",
+    either(isMeat, hasForm("low-fat"), named(/(broth|stock|cocoa powder)$|^homemade /)),
+  ],
   ["live", either(isRawMeat, named(/crab$/))],
   ["creamy", named(/butter$|tahini|honey|coconut/)],
   ["crispy", either(isLeafy, named(/bacon|pancetta|prosciutto|apple/))],
@@ -110,6 +114,8 @@ export const NEVER_OF = [
     both(isRawMeat, not(named(/bones$|suet$|carcass$/))),
   ],
   ["reduced", isLiquid],
+  // It is a slip for "pickled".
+  ["picked", named(/carrot|daikon|radish|onion|ginger|beet$|jalapeno|cucumber|cabbage/)],
   ["boiled", named(/juice$/)],
   ["crunchy", named(/onion|shallot|garlic|sea salt/)],
 

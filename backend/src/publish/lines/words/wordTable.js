@@ -39,7 +39,7 @@ export const WORDS = {
     unseasoned, decaffeinated, all-natural, no-sugar-added, lower-sodium, lower-salt, less-sodium,
     reduced-salt, defatted, nitrate-free, nitrite-free, sashimi-grade, sashimi-quality,
     sushi-quality, hand-dived, diver-caught, sustainable, dolphin-friendly, headless, head-on,
-    firm-fleshed, thin-skinned, stoneless, no-soak, centre-cut, middle-cut, dry-aged, solid-pack,
+    firm-fleshed, thin-skinned, red-skinned, vine-ripe, stoneless, no-soak, centre-cut, middle-cut, dry-aged, solid-pack,
     packaged, bagged, loose, bulk, clear, untoasted, uncured, ready-to-use, farmhouse, good-tasting,
     locally grown, double-strength, purchased, nonfat, distilled, brewed, brined, rare,
     Grade A, Grade B, flat-cut, first-cut, cross-cut, crosscut, mild-flavored, alcohol-free, unhusked,
@@ -54,7 +54,7 @@ export const WORDS = {
     brand, Diamond Crystal, Morton, McCormick, Spice Islands, Simply Organic, O Organics,
     Bob's Red Mill, Bragg, Spectrum, Nutiva, Bertolli, Filippo Berio, Colavita, Kerrygold,
     Land O Lakes, Eggland's Best, Planters, Sun-Maid, Dole, Knox, Valrhona, Fleischmann's,
-    Blue Diamond, Fisher, DeLallo, Simply Nature, Stonemill, Sunkist, Cabot`,
+    Blue Diamond, Fisher, DeLallo, Simply Nature, Stonemill, Sunkist, Cabot, Red Gold, King Arthur, Otto's`,
   work: `
     chopped, minced, diced, sliced, grated, shredded, crushed, cubed, halved, quartered, slivered,
     torn, snipped, shaved, julienned, spiralized, riced, mashed, smashed, pressed, cracked, milled,
@@ -70,7 +70,7 @@ export const WORDS = {
     scored, pierced, husked, de-shelled, pre-sliced, julienne, julienne-cut, reconstituted,
     rehydrated, liquefied, topped and tailed, puréed, reduced, simmered, parboiled, pared,
     matchstick-cut, wood-roasted, lengthwise, picked over, pre-shredded, presliced, matchstick,
-    de-stemmed, pulled, fried, scrambled, ready-chopped, petite-cut, fine-cut,
+    de-stemmed, pulled, fried, scrambled, ready-chopped, petite-cut, fine-cut, small-diced, medium-diced, large-diced,
     French-trimmed`,
   // These are held against the forms that the food is sold in.
   form: `

@@ -1,0 +1,39 @@
+// A text may put a food on the plate without saying which. No flag can cover that.
+import { anyOf } from "@arrowroot/recipe-rules/diet/wordList";
+import { pattern } from "../text/pattern.js";
+import { isWatched } from "./foodWords.js";
+
+const SORT = anyOf(
+  "neutral, mild, light, cooking, frying, high, heat, temperature, smoke, point, tasting, flavou?red",
+);
+// "Pour off any oil" and "the other oil" are of the recipe's own.
+const ANY = String.raw`(?:(?:any|(?<!the )other|another) (?:${SORT}[ -])+|(?<=\b(?:or|use) )(?:any other|any|other|another) |(?:whatever|favou?rite|preferred) (?:${SORT}[ -])*)`;
+const OPEN_KIND = "(?:oil|sauce|dressing|dip|spread)s?";
+
+const nameIt = () => "Name a listed food in its place, or take it out.";
+
+/** Each as `[a pattern that finds the words, the advice]`. */
+const UNNAMED_FOODS = [
+  // "With the sauce" is the recipe's own. Nothing says what is in "with a poke sauce".
+  [
+    /\bserve\b[^.;]*\bwith (?<words>(?:(?!(?:the|its|their|this|more|extra|remaining|pan|and|of|little)\b)[\p{L}-]+ ){1,4}(?<noun>sauce|dressing|dip|relish)s?)\b/iu,
+    (noun) => `If this recipe makes it, write 'the ${noun}'. If not, list it.`,
+  ],
+  [pattern(String.raw`\b(?<words>${ANY}${OPEN_KIND}|${OPEN_KIND} of (?:your )?choice)\b`), nameIt],
+  [
+    /\b(?:(?:sprinkle|top|garnish)\b[^.;]* with(?:[^.;]* (?:and|or))?|use) (?:some |a few |mixed |toasted )*(?<words>seeds)\b(?! from)/i,
+    nameIt,
+  ],
+];
+
+export function unnamedFoodProblems(text, reader) {
+  return UNNAMED_FOODS.flatMap(([unnamed, adviceFor]) => {
+    const { words, noun } = text.match(unnamed)?.groups ?? {};
+    if (!words) return [];
+    const { listed, strays } = reader.read(words);
+    const isNamed = listed.some((name) => noun || name.words === words);
+    return isNamed || strays.some((stray) => noun || isWatched(stray))
+      ? []
+      : `'${words}' could hide an allergen. ${adviceFor(noun)}`;
+  });
+}
