@@ -173,6 +173,7 @@ for (const [ingredients, steps, message] of [
   [["1 tsp cumin", "1 tsp salt"], ["Add 1 tsp each cumin and salt."], /^'1 tsp' would be wrong/],
   [["3 beets, cut into 20 slices"], ["Add the beets."], /^'20 slices' would be wrong/],
   [["1 cup tomato puree (4 tomatoes)"], ["Add the purée."], /^'4 tomatoes'/],
+  [["2 beets, sliced, with a squeeze of lime"], ["Add the beets."], /^'lime' is not among/],
   [["2 beets"], ["Dot the beets with food coloring."], /^'food coloring' usually hides/],
   [["2 beets"], ["Roast the beets. Serve over ~rice~."], /^The diet rules out(?!.*mark it)/],
   [["2 beets"], ["Top the beets with chopped ~walnuts~, if you like."], /^'walnuts' is not among/],

@@ -66,6 +66,8 @@ testKindsOfLine({
   ],
   "a scrambled line gets a question": [
     ["2 sprigs dill, 3 sprigs dill", /two amounts/],
+    ["6 ounce lobster tails (4)", /the count or the measure/],
+    ["1 lb carrots (about 6 medium)", "1 lb [450 g] carrot"],
     ["1 cup picked radishes", /'picked'/],
     ["4 tbsp low-fat butter", /'low-fat'/],
     ["Kale Salad", /Unknown food/],
@@ -78,6 +80,12 @@ testKindsOfLine({
   "a word in the note changes the food": [
     ["2 tbsp basil, Thai finely chopped", "2 tbsp Thai basil, Thai finely chopped"],
     ["1 tbsp red pepper flakes (gochugaru)", /Which is it/],
+    ["2 tbsp olive oil (use the light kind)", /olive oil or light olive oil/],
+    ["1 cup walnuts (glazed)", /'glazed'/],
+    ["1 lb chicken breast (cooked weight)", /'cooked weight'/],
+    ["3 eggs plus a yolk", /two amounts/],
+    ["1 lb shrimp (buy cooked)", /shrimp or cooked shrimp/],
+    ["1 onion (white, yellow)", "1 yellow onion, white, yellow"],
     ["1 cup coconut milk (light coconut milk is good too)", /'light'/],
     ["3 oz rehydrated porcini mushrooms", /dry, or once soaked/],
     ["¼ cup sesame seeds (both toasted and black sesame seeds)", /Which is it/],

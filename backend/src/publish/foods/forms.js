@@ -21,7 +21,7 @@ const FORMS = {
     isDistinct: true,
   },
   canned: {
-    words: `tinned, jarred, bottled, from a can, from a tin, from a jar, from can, from jar, in jar,
+    words: `tinned, jarred, bottled, from a can, from the can, from a tin, from a jar, from can, from jar, in jar,
       in brine, in syrup, in juice, oil-packed,
       packed in oil, packed in olive oil, packed in water, marinated in oil, stored in, drained of oil,
       1 can, oz can, ounce can`,
@@ -33,13 +33,14 @@ const FORMS = {
   smoked: { isDistinct: true },
   unsmoked: { never: ["smoked"] },
   cured: { words: "dry-cured, corned", isDistinct: true },
-  sweetened: { words: "candied, crystallized, crystallised, glacé", isDistinct: true },
+  sweetened: { words: "candied, glazed, crystallized, crystallised, glacé", isDistinct: true },
   seasoned: {
-    words: "flavored, flavoured, any flavor, in sauce, in light sauce, with sauce",
+    words: "flavored, flavoured, pre-marinated, any flavor, in sauce, in light sauce, with sauce",
     isDistinct: true,
   },
   precooked: {
-    words: "pre-cooked, ready-cooked, bought cooked, rotisserie",
+    words:
+      "pre-cooked, ready-cooked, bought cooked, cooked weight, measured after cooking, rotisserie",
     isDistinct: true,
   },
   raw: { words: "uncooked", never: ["precooked", "canned"] },
@@ -65,6 +66,7 @@ const FORMS = {
   coarse: { never: ["fine"] },
   flaky: { never: ["fine"] },
   kosher: { isDistinct: true },
+  imitation: { isDistinct: true },
   // The white of a scallion or leek is high in FODMAPs, and its top is not.
   tops: {},
   bulb: { words: "white", never: ["tops"] },

@@ -32,7 +32,7 @@ const FIXED_NUMBERS = [
 ];
 const FIXED_NUMBER = pattern(FIXED_NUMBERS.join("|"), "gi");
 // In "1 tsp each cumin and salt", it is each food that takes so much.
-const EACH_FOOD = String.raw`(?<=${MEASURE}\.? )each (?!(?:on|in|into|onto|over|to|at|and|or|if|for|with|when|\w+(?:ed|wise|ways)|one|half|piece|portion|serving)\b)[a-z]`;
+const EACH_FOOD = String.raw`(?<=${MEASURE}\.? )each (?!(?:on|in|into|onto|over|to|at|and|or|if|for|with|when|before|after|about|\w+(?:ed|wise|ways)|one|half|piece|portion|serving)\b)[a-z]`;
 const PER_PIECE = pattern(
   String.raw`\b(?:(?!${EACH_FOOD})(?:per|each|every)\b(?! side| time| _| few| minute)|apiece|at a time|a serving)`,
 );

@@ -1,5 +1,6 @@
 import { scalingAmounts } from "../measures/scalingAmounts.js";
 import { unclearMeasures } from "../measures/unclearMeasures.js";
+import { pattern } from "../text/pattern.js";
 import { isWatched } from "./foodWords.js";
 import { hasBrokenMark, withoutMarks } from "./notEaten.js";
 import { strayMessage, substituteMessage } from "./strayMessages.js";
@@ -43,8 +44,11 @@ const isOfListedKind = ({ isAkin, isOfListedFamily }) => isAkin || isOfListedFam
 const isBought = ({ foods }) => !foods.some((food) => food.neverBought);
 
 // "Studded with 3 cloves" and "soaked in wine" use a food, but "packed in oil" comes so.
-const ADDS_A_FOOD =
-  /(?:\b(?!packed|canned|tinned|stored|preserved|cured|flavou?red)(?:\w{2,}ed|stuck|beaten)(?: \w+){0,3} (?:with|in)|\bplus) (?:(?!(?:for|to|on|the|or) )[^ ,]+ ){0,4}$/i;
+const WORKED_WITH = String.raw`\b(?!packed|canned|tinned|stored|preserved|cured|flavou?red)(?:\w{2,}ed|stuck|beaten)(?: \w+){0,3} (?:with|in)`;
+const AND_ALSO = String.raw`\b(?:plus|along with|as well as|with (?:some|a little|a \w+ of))|(?:^|\w{2}ed,? |\bfor \w+ )(?:and|&)|(?:^|, )half`;
+const ADDS_A_FOOD = pattern(
+  String.raw`(?:${WORKED_WITH}|${AND_ALSO}) (?:(?!(?:for|to|on|the|or|in|into|its|their) )[^ ,]+ ){0,4}$`,
+);
 
 function addedFoodProblems(text, reader) {
   const isAdded = (stray) =>

@@ -7,7 +7,7 @@ import { isMeat } from "../words/foodTests.js";
 import { LENGTH, LENGTHS, SPOON } from "../words/linePatterns.js";
 import { isPlural, ofKind } from "../words/lineWords.js";
 import { bothSystems } from "./bothSystems.js";
-import { HOLD_PIECES, measureQuestion } from "./measureQuestion.js";
+import { countQuestion, HOLD_PIECES, measureQuestion } from "./measureQuestion.js";
 import { measureOf } from "./ownMeasures.js";
 import { pieceSize } from "./pieceSize.js";
 import { eachOrTotalQuestion, isOfOne, statedWeight } from "./pieceWeights.js";
@@ -18,13 +18,13 @@ const LEAST_PIECES_IN_A_PACK = 12;
 const LEAST_GRAMS_WORTH_A_COUNT = 25;
 const KITCHEN_UNITS = ["cup", "tbsp", "tsp"];
 const IS_AN_AMOUNT = pattern(
-  `^(?:(?:half|quarter|${NUMBER_WORD}|of|an?|small|large) )*(?:bunch|head|cup|pound)(?:e?s)?$|^(?:about |approximately |cut into an? )${LENGTHS}(?: cube| piece)?$`,
+  `^(?:(?:half|quarter|${NUMBER_WORD}|of|an?|small|large) )*(?:bunch|head|cup|pound)(?:e?s)?(?: or so)?$|^${NUMBER_WORD}(?: or \\w+)?$|^(?:about |approximately |cut into an? )${LENGTHS}(?: cube| piece)?$`,
 );
 const IS_OF_ONE_SHARE =
   /^(per (?!recipe|package|instructions|directions|your|the|taste)|for (each|every) |\w+ and \w+ each$)/i;
 const GIVES_ONE_SHARE = /[\d¼-¾].* (per|for each) /i;
 const ADDS_AN_AMOUNT = pattern(
-  String.raw`^plus (?:[\d¼-¾](?!.*\b(?:each|per)\b)|an? (?:extra |small |large )?(?:${LENGTH}|${SPOON}|(?:bunch|head|can)\b))`,
+  String.raw`^(?:plus|minus) (?:half an|[\d¼-¾](?!.*\b(?:each|per)\b)|an? (?:extra |small |large )?(?:${LENGTH}|${SPOON}|(?:bunch|head|can|yolk|white)\b))`,
 );
 const IS_SLICED = /^(thick|slice|round|coin|disc)$/;
 
@@ -113,7 +113,7 @@ function counted(count, word, line) {
     ? word.kind === "pack" && (restatements.length > 0 || line.words.some(isOtherPackSize))
     : restatements.some((each) => isOfPack(each, count, food));
   const rival = restatements.find(
-    ({ pieces }) => pieces?.isPlain && pieces.word === word?.word && pieces.qty !== count,
+    ({ pieces }) => pieces?.isLine && pieces.word === word?.word && pieces.qty !== count,
   );
   if (rival) return twoAmounts(rival.clause);
   // An inch is only a rough guide to an amount that the author also gives.
@@ -142,6 +142,8 @@ export function lineAmount(line) {
 
   const totals = restatements.filter(({ isEach }) => !isEach).flatMap((each) => each.quantities);
   if (first?.unit && first.unit !== "inch") {
+    const problem = countQuestion(first, line);
+    if (problem) return { problem };
     const sizes = restatements.filter(({ isEach }) => isEach);
     const { note } = statedWeight(sizes, first, food);
     return {

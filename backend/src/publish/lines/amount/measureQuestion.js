@@ -1,10 +1,13 @@
 // "1 head cabbage (3 cups)": a cook who took a usual head would have four times too much.
 import { convert } from "@arrowroot/recipe-rules/conversion";
 import { sellingFactsOf } from "../../foods/selling.js";
+import { isMeat } from "../words/foodTests.js";
 import { measureOf } from "./ownMeasures.js";
-import { isFar, usualGrams } from "./pieceWeights.js";
+import { isFar, ratioOf, usualGrams } from "./pieceWeights.js";
 
 export const HOLD_PIECES = ["bunch", "head"];
+// Pieces vary, and some are only partly used.
+const MOST_COUNT_RATIO = 3.5;
 
 /** Its cups, or the spears or cloves that it counts in a bunch or head. */
 function statedMeasure({ quantities, pieces }, unit, food) {
@@ -14,6 +17,9 @@ function statedMeasure({ quantities, pieces }, unit, food) {
     : quantities[0];
 }
 
+const whichIsRight = ({ clause }, food) =>
+  `'${clause}' is far from the line's amount of ${food.name}. Which is right: the count or the measure? Keep that one.`;
+
 export function measureQuestion({ qty, unit, gramsEach }, { restatements, food }) {
   const grams = gramsEach ?? usualGrams(unit, food);
   const far = restatements.find((each) => {
@@ -21,8 +27,19 @@ export function measureQuestion({ qty, unit, gramsEach }, { restatements, food }
     const stated = measure && convert(measure, "g", sellingFactsOf(food));
     return stated && isFar(stated / (each.isEach ? 1 : qty), grams, qty);
   });
-  return (
-    far &&
-    `'${far.clause}' is far from what this count of ${food.name} gives. Which is right: the count or the measure? Keep that one.`
-  );
+  return far && whichIsRight(far, food);
+}
+
+/** "4 oz lobster tails (6)" gives the size of one, and "2 lb eggplants (about 12)" are no usual ones. */
+export function countQuestion(measure, { restatements, food }) {
+  const grams = convert(measure, "g", sellingFactsOf(food));
+  const one = measureOf(food) && usualGrams(measureOf(food).unit, food);
+  const mayBeOfOne = (all) => isMeat(food) && ratioOf(one, grams) < ratioOf(all, grams);
+  const disagrees = (all) =>
+    mayBeOfOne(all) || (isFar(all, grams, 1) && ratioOf(all, grams) > MOST_COUNT_RATIO);
+  const far =
+    grams &&
+    one &&
+    restatements.find(({ pieces }) => pieces?.isUnnamed && disagrees(pieces.qty * one));
+  return far ? whichIsRight(far, food) : undefined;
 }

@@ -17,7 +17,7 @@ const shareUsed = (unit, food) => (unit === "leaf" && food.sold?.as === "head" ?
 export const usualGrams = (unit, food) =>
   convert({ qty: shareUsed(unit, food), unit }, "g", sellingFactsOf(food)) ?? undefined;
 
-const ratioOf = (a, b) => Math.max(a / b, b / a);
+export const ratioOf = (a, b) => Math.max(a / b, b / a);
 
 export const isFarApart = (a, b) => ratioOf(a, b) > FAR_OFF.ratio;
 

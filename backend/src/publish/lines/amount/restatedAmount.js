@@ -87,6 +87,13 @@ const pieceIn = (text) =>
     "piece",
   )[0]?.word;
 
+const piecesIn = ({ qty }, { clause, lead, rest }, line) => ({
+  qty,
+  word: pieceIn(rest),
+  isLine: !lead && !EACH.test(clause) && isNamedAlike(rest, line),
+  isUnnamed: !/from|of/i.test(lead) && takeWords(rest, ({ kind }) => kind === "size").rest === "",
+});
+
 /** The clause as a Restatement, or null if it says more than an amount of the line's food. */
 export function oneAmountIn(clause, line) {
   const { food } = line;
@@ -126,13 +133,7 @@ export function oneAmountIn(clause, line) {
       first.unit && !/from|of/i.test(lead) && !isOfOtherState
         ? quantities.map((each) => ({ ...each, isRough }))
         : [],
-    pieces: first.unit
-      ? undefined
-      : {
-          qty: first.qty,
-          word: pieceIn(rest),
-          isPlain: !lead && !EACH.test(clause) && isNamedAlike(rest, line),
-        },
+    pieces: first.unit ? undefined : piecesIn(first, { clause, lead, rest }, line),
     isEach: EACH.test(clause),
     isTotal: TOTAL.test(clause),
   };

@@ -13,8 +13,9 @@ import { LEAD, oneAmountIn } from "./restatedAmount.js";
  * @typedef {object} Restatement
  * @property {string} clause
  * @property {import("./quantities.js").Quantity[]} quantities Only weights and volumes of the food.
- * @property {{qty: number, word?: string, isPlain: boolean}} [pieces] What it counts instead: "10
- *   spears". It `isPlain` if it could be a line of the same food.
+ * @property {{qty: number, word?: string}} [pieces] What it counts instead: "10 spears".
+ * @property {boolean} [pieces.isLine] It could be another line of the same food.
+ * @property {boolean} [pieces.isUnnamed] It does not say what it counts: "about 6 large".
  * @property {boolean} isEach It says that it is of one piece.
  * @property {boolean} isTotal It says that it is of all of them.
  * @property {boolean} [isYield] It is what is left once they are trimmed.

@@ -3,6 +3,7 @@ import { kindOf } from "@arrowroot/recipe-rules/conversion";
 import { wordList } from "@arrowroot/recipe-rules/diet/wordList";
 import { COOKS_WORK, formsIn } from "../../foods/forms.js";
 import { isByCupOrPound, mentions } from "../unclear/lineTests.js";
+import { isPreparation } from "../words/clauseKinds.js";
 import { isSpice } from "../words/foodTests.js";
 import { ofKind, takeWords } from "../words/lineWords.js";
 
@@ -28,10 +29,6 @@ const OFFERS_CHOICE = /\b(or|such as|like|any|either)\b/i;
 // "Frozen if need be", "light or regular", "frozen for a colder drink", "dry stalks removed"
 const IS_NO_REQUEST =
   /\b(if|will|for|too|also)\b|^\S+ or |^(?!.* and ).*\b(removed|trimmed|discarded)\b/i;
-
-// "Tomatoes, crushed" are fresh ones that the cook crushes, although a can has that name.
-const isPreparation = (clause) =>
-  takeWords(clause.replace(/["“”]/g, ""), ({ kind }) => kind === "work").rest === "";
 
 const isCooksWork = (clause) => formsIn(clause).some(({ form }) => COOKS_WORK.includes(form));
 

@@ -11,6 +11,7 @@ import { isMixture, isSpice } from "../words/foodTests.js";
 import { takeWords } from "../words/lineWords.js";
 import { findFoodName } from "./foodName.js";
 import { meantFood } from "./meantFood.js";
+import { foodSpelledInNote } from "./nameInNote.js";
 import { oneFoodQuestion, OR, ownLinesQuestion } from "./unknownFood.js";
 
 const ENDS_A_LIST = /(?:^| )(?:and\/)?or (?:[\p{L}-]+ ){1,2}?(\p{L}+)(?: (?:for|to) .*)?$/iu;
@@ -143,6 +144,7 @@ export function otherFoodsQuestion(line, foods) {
     foodWithAnother,
     foodAfterPlus,
     runOnFood,
+    foodSpelledInNote,
   ]
     .map((listIn) => unique(listIn(line, foods).filter(Boolean)))
     .find((list) => list.length > 1);

@@ -9,6 +9,7 @@ import { shorterName } from "./longerNames.js";
 const MOST_WORDS_OF_A_SORT = 3;
 const OFFERS_AN_AMOUNT = /^or [\d¼-¾]/i;
 const RUNS_INTO_EXAMPLE = pattern(String.raw`^(?!or ).+ (?=${AUTHOR_USES}\b)`);
+const CHOICE_IN_BRACKETS = /^(?!or ).*\((?:[^()]*, )?([^(),]* or [^()]*)\)/i;
 const PRAISES =
   /^(.+) (?:(?:is|are) (?:my |the )?|works? )(?:favou?rite|best|ideal|preferred)\b.*/i;
 const NAMES_NO_SORT = /^(\d+|a|about|both|half|mix|of|small|medium|large)$/;
@@ -45,15 +46,18 @@ function sortIn({ item, isExample }, typedName, foods) {
   return {};
 }
 
-/** "Sliced I prefer Persian" has lost a comma, and "Yukon Golds are best" is an example too. */
-const fromItsExample = (clause) =>
+/** Each of these gives examples: "sliced I prefer Persian", "Roma are best", "cubed (red or gold) small". */
+const partThatDescribes = (clause) =>
+  clause.match(CHOICE_IN_BRACKETS)?.[1] ??
   clause.replace(RUNS_INTO_EXAMPLE, "").replace(PRAISES, "preferably $1");
 
 /** The items of the clauses that describe the food. A list of examples runs on past its commas. */
 function describingItems(clauses) {
   const items = [];
   let isExample = false;
-  for (const clause of clauses.filter((each) => !OFFERS_AN_AMOUNT.test(each)).map(fromItsExample)) {
+  for (const clause of clauses
+    .filter((each) => !OFFERS_AN_AMOUNT.test(each))
+    .map(partThatDescribes)) {
     const text = clause.replace(/^or /i, "");
     const offersOtherFood = text !== clause && items.length === 0;
     if (offersOtherFood) break;

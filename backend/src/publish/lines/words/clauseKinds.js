@@ -1,6 +1,7 @@
 // Tells the clauses of a note that say what to buy from those that say what to do with it.
 import { anyOf } from "@arrowroot/recipe-rules/diet/wordList";
 import { pattern } from "../../text/pattern.js";
+import { takeWords } from "./lineWords.js";
 
 const OTHER_MATTER = anyOf(`
   or, for, to, as, plus, not, no, with, without, in, into, on, at, see, but, although, then, each,
@@ -31,3 +32,7 @@ export const isDescription = (clause) =>
 
 export const itemsOf = (clause) =>
   clause.split(/(?:^| )(?:and\/or|or|and|&) |(?<!\d)\//i).filter(Boolean);
+
+/** "Tomatoes, crushed" are fresh ones that the cook crushes, although a can has that name. */
+export const isPreparation = (clause) =>
+  takeWords(clause.replace(/["“”]/g, ""), ({ kind }) => kind === "work").rest === "";
