@@ -99,6 +99,18 @@ for (const [data, expected] of [
     { recipeInstructions: "Mix everything. Chill for 1 hour or overnight.", totalTime: null },
     { wait: 60 },
   ],
+  [
+    { recipeInstructions: ["1 Mix everything.", "2 Fry it."] },
+    { steps: ["Mix everything.", "Fry it."] },
+  ],
+  [
+    { recipeInstructions: ["Mix everything, and", "fry it."] },
+    { steps: ["Mix everything, and fry it."] },
+  ],
+  [
+    { recipeInstructions: "Mix everything. Serve plain or over rice." },
+    { steps: ["Mix everything. Serve."] },
+  ],
   [{ recipeInstructions: ["Mash", "Mix everything."] }, { steps: ["Mash: Mix everything."] }],
   [{ recipeCategory: "Dinner, Side Dish" }, { courses: ["side"] }],
   [{ recipeCategory: null, name: "Roast Carrots" }, { courses: ["side"] }],

@@ -52,6 +52,11 @@ testKindsOfLine({
     ["6 red chilies, soaked in warm water", /fresh ones or dried/],
     ["2 shallots, sliced diagonally", /scallions/],
     ["1 lb pork rinds, cut small", /pork skin/],
+    ["1 bok choy, for garnish", /baby bok choy/],
+    ["3 green shallots", /scallions/],
+    ["1 cup raw mango", /green mango/],
+    ["8 oz smoked turkey (or pork sausage)", /the plain meat/],
+    ["3 cucumbers (Persian not English)", "3 Persian cucumber, Persian not English"],
     ["6 oz piece bacon, cubed", /slab bacon/],
     ["1 cup coconut milk (or oat milk)", /carton/],
     [
@@ -66,6 +71,9 @@ testKindsOfLine({
   ],
   "a scrambled line gets a question": [
     ["2 sprigs dill, 3 sprigs dill", /two amounts/],
+    ["1 lemon, 1 lime", /its own line/],
+    ["beets, a couple of small ones", /Start the line with its amount/],
+    ["a pinch of ground ginger and ground cloves", /its own line/],
     ["6 ounce lobster tails (4)", /the count or the measure/],
     ["1 lb carrots (about 6 medium)", "1 lb [450 g] carrot"],
     ["1 cup picked radishes", /'picked'/],

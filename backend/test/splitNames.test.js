@@ -24,3 +24,19 @@ for (const form of ["A (B)", "A, B only", "A (just the B)", "A (use A B)"]) {
     assert.deepEqual(misread, []);
   });
 }
+
+test("a second food is never taken for the first one's amount", () => {
+  const counted = realFoods.all.filter(({ plural }) => plural);
+  const nounOf = ({ name }) => name.split(" ").at(-1);
+  const lines = counted.flatMap((first) =>
+    counted
+      .filter((second) => second !== first && nounOf(second) === nounOf(first))
+      .map((second) => `1 ${first.name}, 1 ${second.name}`),
+  );
+
+  assert.ok(lines.length > 100);
+  assert.deepEqual(
+    lines.filter((typed) => readRealLine(typed).line),
+    [],
+  );
+});

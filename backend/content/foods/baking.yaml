@@ -1,6 +1,6 @@
 - name: almond flour
   id: almond-flour
-  spellings: [blanched almond flour, ground almonds, ground blanched almonds]
+  spellings: [blanched almond flour, ground almonds, ground blanched almonds, blanched almond meal]
   otherNames: [almond meal]
   short: [flour]
   aisle: Baking

@@ -16,7 +16,7 @@
 
 - name: cilantro
   id: cilantro
-  spellings: [fresh cilantro, fresh coriander, Chinese parsley]
+  spellings: [fresh cilantro, fresh coriander, Chinese parsley, green coriander]
   otherNames: [coriander, coriander leaves]
   short: [herbs]
   aisle: Produce
@@ -407,7 +407,7 @@
 
 - name: Italian seasoning
   id: italian-seasoning
-  spellings: [Italian herbs, Italian herb seasoning]
+  spellings: [Italian herbs, Italian herb seasoning, Italian mixed herbs, dried Italian mixed herbs]
   short: [seasoning, herbs]
   aisle: Spices
   classes: none

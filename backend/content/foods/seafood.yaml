@@ -209,7 +209,8 @@
 
 - name: canned tuna
   id: canned-tuna
-  spellings: [tuna in olive oil, canned tuna steak]
+  spellings: [canned tuna steak]
+  sorts: [tuna in olive oil]
   otherNames: [tinned tuna, tuna fish, fish]
   short: [tuna, fish]
   aisle: Canned & Jarred

@@ -11,7 +11,7 @@ import { stepSubstitutes } from "./stepSubstitutes.js";
 /** What a recipe is whole without, by field. The text before a match's `idea` stays. */
 const IDEAS = {
   steps: [
-    /(?<=^|[.!:,;] |\b(?:and|then) )(?<!\bor, )(?:serve|enjoy)(?: (?:it|them|hot|warm|cold|immediately|the \p{L}+))*(?<idea>,? (?:with|over|on|in|alongside|as) (?:[^.!;()]|\([^()]*\))*)(?=[.!;]|$)/giu,
+    /(?<=^|[.!:,;] |\b(?:and|then) )(?<!\bor, )(?:serve|enjoy)(?: (?:it|them|hot|warm|cold|immediately|the \p{L}+))*(?<idea>(?: (?:alone|plain|as is),? or)?,? (?:with|over|on|in|alongside|as) (?:[^.!;()]|\([^()]*\))*)(?=[.!;]|$)/giu,
     /(?<=^|[.!] )(?<idea>(?:serves|or,? serve|makes|delicious|great|(?:it )?(?:goes|pairs)) [^.!]*[.!]?)/gi,
   ],
   ingredients: [
@@ -102,7 +102,7 @@ const rewording = (words, kept) => ({
 });
 
 const PLATES = pattern(
-  String.raw`(?<=\b(?:among|between) )(?:\d+|${NUMBER_WORD}) (?:\w+ )?(?:bowls|plates|glasses)\b`,
+  String.raw`(?<=\b(?:among|between) )(?:\d+|${NUMBER_WORD}) (?:\w+ )?(?:bowls|plates|dishes|glasses)\b`,
   "gi",
 );
 

@@ -27,13 +27,29 @@ const withHeadingsJoined = (texts) =>
     [],
   );
 
-export const asSteps = (texts) =>
-  withHeadingsJoined(
-    texts
-      .flatMap(splitAtNumbers)
-      .map((text) => text.replace(STEP_NUMBER, ""))
-      .filter(Boolean),
+/** "2 Stir well" is the second step, but only if every step opens with its number. */
+const withoutBareNumbers = (texts) =>
+  texts.length > 1 && texts.every((text, index) => text.startsWith(`${index + 1} `))
+    ? texts.map((text) => text.replace(/^\d+ /, ""))
+    : texts;
+
+/** Text that was wrapped by hand breaks in the middle of a sentence. */
+const withSentencesJoined = (texts) =>
+  texts.reduce(
+    (steps, text) =>
+      /^\p{Lu}.*[\p{L}\d,]$/u.test(steps.at(-1) ?? "") && /^\p{Ll}/u.test(text)
+        ? steps.with(-1, `${steps.at(-1)} ${text}`)
+        : [...steps, text],
+    [],
   );
+
+export function asSteps(texts) {
+  const steps = withoutBareNumbers(texts)
+    .flatMap(splitAtNumbers)
+    .map((text) => text.replace(STEP_NUMBER, ""))
+    .filter(Boolean);
+  return withHeadingsJoined(withSentencesJoined(steps));
+}
 
 const POINTER =
   /\b(?:see (?:the )?(?:recipe )?(?:note|tip)s?|notes? (?:above|below|section)|(?:blog|the|this|see) post|recipe card|chart|photos?|video)\b/i;

@@ -48,7 +48,7 @@ const SCALING = [
     String.raw`\bplus (?:the \w+ of )?(?:${NUMBER_WORD}|a second|another|an additional)\b(?: [a-z]+)?`,
   ),
   pattern(
-    String.raw`(?<=^|, )or (?:(?:juice|zest) of ${NUMBER_WORD}|${NUMBER_WORD} (?:small|medium))\b(?! ${COOKWARE})`,
+    String.raw`(?<=^|, )or (?:(?:juice|zest) of ${NUMBER_WORD}|${NUMBER_WORD} (?:small|medium|large)|(?:use )?half an?)\b(?! ${COOKWARE})`,
   ),
   pattern(String.raw`\b(?:into|among|between|make|form|shape) ${MANY} (?:\w+ )?${PORTIONS}\b`),
 ];

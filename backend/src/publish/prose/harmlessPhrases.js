@@ -27,7 +27,7 @@ const VERBS = [
   ...pairs(["~cream~ the"], FATS),
   "~toast~, stirring",
   ...pairs(["~spray~"], wordList("a, an, the, it, them, each, with, lightly, generously")),
-  ...pairs(["~wrap~"], wordList("in, tightly, well")),
+  ...pairs(["~wrap~"], wordList("in, tightly, well, to keep")),
   ...wordList(`
     to ~roll~, to ~wrap~, ~toast~ for 0, ~toast~ for about, ~toast~ about 0, ~toast~ in a dry, ~fish~ out the,
     to ~rice~ the potatoes, tightly ~wrap~ up, oil ~spray~, label and ~date~,
@@ -44,7 +44,7 @@ const DESCRIPTIONS = [
     "~giblets~",
   ]),
   ...wordList(
-    "~wafer~ thin, shrimp ~scampi~, ~jelly roll~ style, bright ~orange~, deep ~orange~, ~orange~ color",
+    "~bon~ appetit, ~wafer~ thin, shrimp ~scampi~, ~jelly roll~ style, bright ~orange~, deep ~orange~, ~orange~ color",
   ),
   ...pairs(
     wordList("size of, texture of, consistency of"),

@@ -18,7 +18,7 @@ const LEAST_PIECES_IN_A_PACK = 12;
 const LEAST_GRAMS_WORTH_A_COUNT = 25;
 const KITCHEN_UNITS = ["cup", "tbsp", "tsp"];
 const IS_AN_AMOUNT = pattern(
-  `^(?:(?:half|quarter|${NUMBER_WORD}|of|an?|small|large) )*(?:bunch|head|cup|pound)(?:e?s)?(?: or so)?$|^${NUMBER_WORD}(?: or \\w+)?$|^(?:about |approximately |cut into an? )${LENGTHS}(?: cube| piece)?$`,
+  `^(?:(?:half|quarter|${NUMBER_WORD}|of|an?|small|large) )*(?:bunch|head|cup|pound)(?:e?s)?(?: or so)?$|^${NUMBER_WORD}(?: or \\w+)?$|^(?:a couple of|a|${NUMBER_WORD}) (?:\\w+ )?ones?$|^(?:about |approximately |cut into an? )${LENGTHS}(?: cube| piece)?$`,
 );
 const IS_OF_ONE_SHARE =
   /^(per (?!recipe|package|instructions|directions|your|the|taste)|for (each|every) |\w+ and \w+ each$)/i;

@@ -30,7 +30,7 @@ const PART_OF_A_PACK = pattern(
 );
 
 const PIECE_OF_ROOT = pattern(
-  `^(?:about |from |~ ?)+(?:an? )?${LENGTHS} (?:piece|knob)(?: of ginger)?$`,
+  `^(?:about |from |~ ?)*(?:an? )?${LENGTHS} (?:piece|knob|nub)(?: of ginger)?$`,
 );
 
 /** In "1 lemon yields 2 tbsp", the figures are the line's only if one of them is its own amount. */
@@ -55,7 +55,7 @@ function severalAmountsIn(clause, line) {
 const sourceIn = (clause, { unit, food }) =>
   (PART_OF_A_PACK.test(clause) &&
     (!/(can|tin|jar)s?$/i.test(clause) || canHaveForm(food, "canned"))) ||
-  (/^t/.test(unit) && PIECE_OF_ROOT.test(clause))
+  (/^(t|g$)/.test(unit) && PIECE_OF_ROOT.test(clause))
     ? { clause, quantities: [], isEach: false, isTotal: false }
     : null;
 

@@ -5,6 +5,9 @@ import { shorterName } from "./longerNames.js";
 
 const MOST_WORDS_BEFORE = 8;
 
+const PART_OF_IT =
+  /^(leaf|stem|stalk|sprig|frond|rib|bulb|head|floret|flesh|pulp|piece|wedge|slice|segment)$/;
+
 const OPENS_NOTE =
   /^(?:$|(?:for|per|to|as|if|at|in|into|with|without|from|on the|of (?:your )?choice|together|mixed with [^,]*water|including|weighing|(?:cross|length)(?:wise|ways)|diagonally|plus|about|such as|like|preferably|ideally|only|garnish|or (?:more|less|to|as)|\+ (?:more|extra)|more (?:to|as|if))\b)/i;
 
@@ -46,7 +49,7 @@ function* cutsOf(phrase) {
     // "Celery and leaves" is one food, but "salt and freshly ground" has lost its second.
     if (
       /^and\b/i.test(after.rest) &&
-      !ofKind([...after.words, ...takeWords(after.rest).words], "piece")[0]
+      ![...after.words, ...takeWords(after.rest).words].some(({ word }) => PART_OF_IT.test(word))
     )
       continue;
     const note = /^(and|only)\b/i.test(after.rest) ? parts.slice(end).join(" ") : after.rest;

@@ -22,9 +22,10 @@ const PART = anyOf(`
 const IS_ABOUT_ITS_PARTS = pattern(String.raw`^${PART}s?\b`);
 const TELLS_OF_WORK =
   /^(\w+ly )?(\w+(?<!e)ed|made|including|remove)\b(?! (black|white|pepper))|(?<!combin|mix)ed$|\b(only|intact|left|aside|cut|removed|reserved|discarded|attached|separate)\b/i;
-const ADDS_ONE = /[,(] ?(and|plus) /i;
+const ADDS_ONE = /[,(] ?(and|plus) |^[^,(]*, \d/i;
 const DRESSES = /\b(?:sauce|dressing|vinaigrette|dip)$/i;
-const RUNS_ON = /,.* (?!(?:for|the|from|with|in|or|of|see|use|a) )\p{Ll}+ ?(\p{Lu}[^,]*)/u;
+const RUNS_ON =
+  /,.* (?!(?:for|the|from|with|in|or|of|see|use|a) )\p{Ll}+ ?(\p{Lu}[^,]*)|^[^,]*, (\d[^,]*)/u;
 
 const opensWith = (text, ...kinds) => kinds.includes(takeWords(text).words[0]?.kind);
 
@@ -95,10 +96,11 @@ function foodAfterPlus({ food, clauses, typedName }, foods) {
   return [food, ...added.filter((other) => !other?.neverBought)];
 }
 
-/** Two lines that ran together: "soda water, to top Mint sprig". */
-function runOnFood({ food, text }, foods) {
-  const [, second] = beforeExamples(text).match(RUNS_ON) ?? [];
-  return [food, second && foodIn(itemsOf(second)[0], foods)];
+/** Two lines that ran together: "soda water, to top Mint sprig", "1 red pepper, 1 green pepper". */
+function runOnFood({ name, text }, foods) {
+  const [, capitalized, counted] = beforeExamples(text).match(RUNS_ON) ?? [];
+  const second = capitalized ?? (counted && takeQuantities(counted).rest);
+  return [foods.named(name), second && foodIn(itemsOf(second)[0], foods)];
 }
 
 /** "Tomato sauce with garlic" is another product, but "tomatoes with juice" are only tomatoes. */
@@ -132,7 +134,7 @@ function listWithOneAdjective({ food, clauses: [first = ""], typedName }, foods)
 }
 
 /**
- * A question about a line of `{food, clauses, typedName, text}`, if it lists several foods.
+ * A question about a line of `{food, name, typedName, clauses, text}`, if it lists several foods.
  * `clauses` lack any that went into the food's name.
  */
 export function otherFoodsQuestion(line, foods) {

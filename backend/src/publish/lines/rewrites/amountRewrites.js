@@ -13,6 +13,7 @@ export const AMOUNT_REWRITES = [
   [/^up to ([^,(]*[^,( ])/i, "$1, at most"],
   [/^(?:a )?half (?!and |&)(?:a (?=teaspoon|tablespoon|cup|pound)|of (?:1|one) (?=[a-z]))?/i, "½ "],
   [/^(?:(?:a|one)[ -])?quarter (?:of |(?=head|bunch|cup|t[a-z]*sp))/i, "¼ "],
+  [/^(?:a|one)[ -]third (?:of )?(?:an? )?/i, "⅓ "],
   [/(?<=[¼⅛]|\b1\/[48])th\b/g, ""],
   [pattern(`^an? (?=(?:${FULLNESS}) ${NUMBER})`), ""],
   [/^a (?=(?:[¼-¾]|\d\/\d) (?!inch|pound|ounce))/i, ""],

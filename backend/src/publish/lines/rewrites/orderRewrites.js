@@ -1,9 +1,11 @@
 // A line may open with its food, its purpose or a part of the food. These move to their usual places.
+import { NUMBER_WORD } from "@arrowroot/recipe-rules/numbers";
 import { pattern } from "../../text/pattern.js";
 import { FIGURES, SIZE, SPOON } from "../words/linePatterns.js";
 
 const CUT = "(?:(?:fine|fresh)ly )?(?:grated |squeezed |fresh |pared |strained )?";
-const COUNTED = "(?:small|medium|large|bunch|pinch|slice|clove|sprig)(?:e?s)?";
+const NAME = String.raw`(?!(?:an?|half|${NUMBER_WORD}) )[\p{L} -]*?\p{L}(?<!\b(?:about|plus|and|of|to|or|optional))(?: \([a-z]+\))?`;
+const COUNTED = "(?:whole|small|medium|large|bunch|pinch|slice|clove|sprig)(?:e?s)?";
 const CITRUS_PART = `${CUT}(juice|zest|rind)s?`;
 
 const workFor = (...parts) =>
@@ -17,18 +19,16 @@ const workFor = (...parts) =>
 const asWholeFruit = (_, first, second, fruit) => `${fruit.trim()}, ${workFor(first, second)} `;
 
 export const ORDER_REWRITES = [
-  // "Salt – ½ tsp", "2 tbsp, plus ¼ cup oil"
-  [pattern(String.raw`^([\p{L} -]+?)(?: [-–]|:) (${FIGURES} ?${SPOON}|${SIZE})$`, "iu"), "$2 $1"],
+  // "2 tbsp, plus ¼ cup oil"
   [pattern(`^(${FIGURES} ${SPOON}),(?= plus )`), "$1"],
-  // "Egg yolks 5 (90 g)", "Onion 1 large (chopped)"
-  [
-    pattern(String.raw`^([a-z -]+?(?: \([a-z]+\))?),? (${FIGURES}(?: ${COUNTED})?)(?= \(|$)`),
-    "$2 $1",
-  ],
   // Before a name, these can only be notes: "grated or chopped garlic", "egg-sized beets".
   [/(?<=\b[a-z]{3,}ed) ?\/ ?(?=[a-z]{3,}ed\b)/i, " or "],
   [/(?<=^[^,(]* )(?:un([a-z]{3,}ed) or \1|([a-z]{3,}ed) or un\2)(?= [a-z])/i, "($&)"],
   [/(?<=^[^,(]* (?:[a-z]{3,}ed, )?[a-z]{3,}ed )or (?:[a-z]+ly )?[a-z]{3,}ed(?= [a-z])/i, "($&)"],
+  [
+    /(?<=^[^,(]*[a-z])(?<!ly|ed|and)(?= (?:[a-z]+ly )?[a-z]{3,}ed or (?:[a-z]+ly )?[a-z]{3,}ed$)/i,
+    ",",
+  ],
   [/(?<=^[^,(]* )(?!thumb-|medium|bite)[a-z]+-sized?(?= [a-z])/i, "($&)"],
   [/(?<=[,(] ?)(bone-in|skin-on) (?:and|&) (bone-in|skin-on)/i, "$1, $2"],
 
@@ -39,6 +39,14 @@ export const ORDER_REWRITES = [
     (_, use, rest) => `${rest}, ${use.toLowerCase()}`,
   ],
   [/^accompaniment: (.+)/i, (_, rest) => (/ for /.test(rest) ? rest : `${rest}, for serving`)],
+  // "Salt – ½ tsp", "Egg yolks 5 (90 g)", "Onion 1 large (chopped)"
+  [
+    pattern(
+      String.raw`^(${NAME})(?:,|:| [-–])? (${FIGURES} ?${SPOON}|${SIZE}|${FIGURES}(?: ${COUNTED})?)(?= \(|$)`,
+      "iu",
+    ),
+    "$2 $1",
+  ],
   // "2 oz fresh juice from 2 limes"
   [
     pattern(

@@ -16,6 +16,7 @@ export const SPELLING_REWRITES = [
   [pattern(`^(\\d+ ?(?:ml|g)) (${NUMBER} ${SPOON})`), "$1 ($2)"],
   [/\b(?:stock ?\/ ?broth|broth ?\/ ?stock)\b/i, "broth"],
   [/(?<=^[^,(]*inch thick) each(?= [a-z])/i, ""],
+  [/\bx-large\b/i, "extra-large"],
   [/\bhoney crisp\b/i, "Honeycrisp"],
   [/\b(cans?) or jars?\b|\bjars? or (cans?)\b/i, "$1$2"],
   [/\b(ounces?|oz),? (?:by )?weight\b/i, "$1"],

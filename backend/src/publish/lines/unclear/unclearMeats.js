@@ -190,6 +190,12 @@ export const UNCLEAR_MEATS = [
     choices: "a bird, or its meat, as in '1 lb cooked chicken'",
   },
   {
+    name: /(turkey|chicken|beef|pork)$/i,
+    when: ({ clauses }) =>
+      /^or (turkey|chicken|beef|pork) (sausage|bacon|ham)s?$/i.test(clauses[0]),
+    choices: "the plain meat, or the same product as in its note",
+  },
+  {
     name: /^brown shrimp$/i,
     when: ({ words }) => ofKind(words, "size", "origin").some(({ word }) => word !== "small"),
     choices: "shrimp, or the tiny cooked British kind",

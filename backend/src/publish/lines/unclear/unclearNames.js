@@ -55,7 +55,7 @@ const UNCLEAR_NAMES = [
     name: /^bok choy$/i,
     when: (line) =>
       line.unit === null &&
-      line.qty > 1 &&
+      (line.qty > 1 || !says(line.words, /^(head|bunch)$/)) &&
       !mentions(line, /\b(large|full-grown|leaf|stalk)\b|\d ?(lb|pound|oz|ounce|k?g)/i),
     choices: "baby bok choy, or full-grown heads of about 2 lb",
   },
@@ -163,12 +163,20 @@ const UNCLEAR_NAMES = [
   {
     name: /chil|mushroom|shiitake|fig|apricot/i,
     when: (line) =>
-      isProduce(line.food) && !says(line.words, /^fresh$/) && mentions(line, /^(pre-?)?soak/i),
+      isProduce(line.food) &&
+      !says(line.words, /^fresh$/) &&
+      mentions(line, /^(pre-?)?soak|^round$/i),
     choices: "fresh ones or dried ones",
   },
   {
+    name: /^pomegranate seeds$/i,
+    when: (line) => mentions(line, /\b(roasted|toasted|crushed|pounded)\b/i),
+    choices: "fresh ones, or the dried spice, which the food table must have",
+  },
+  {
     name: /^shallots?$/i,
-    when: (line) => mentions(line, /\b(diagonal\w*|shredded|stems?|(white|green) parts?)\b/i),
+    when: (line) =>
+      mentions(line, /^green$|\b(diagonal\w*|shredded|stems?|(white|green) parts?)\b/i),
     choices: "shallots, or scallions, as in Australia",
   },
   {

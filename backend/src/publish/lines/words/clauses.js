@@ -9,7 +9,7 @@ const BREAK =
 
 // The page that these point to does not come along.
 const REFERENCE =
-  /^\[?(?:affiliate link|I use this|(?:please )?(?:see|read|refer(?: to)?) (?:the )?(?:recipe |blog |cook['’]s |test kitchen )?(?:(?:foot|head)?note|tip|page|post|photo|video|FAQ|below|above)s?|(?:subs? |foot)?notes?|below|above)(?: #?\d+[a-z]?| below| above| and video| (?:for )?sub\w*)*\]?$/i;
+  /^\[?(?:affiliate link|I use this|(?:please )?(?:see|read|refer(?: to)?) (?:the )?(?:recipe |blog |cook['’]s |test kitchen )?(?:(?:foot|head)?note|tip|page|post|photo|video|FAQ|below|above)s?|(?:subs? |foot)?notes?|below|above)(?: #?\d+[a-z]?| below| above| and video| (?:for )?sub\w*| for (?:others|more|tips|details))*\]?$/i;
 
 function split(text) {
   const opened = text.replace(CLOSING_BRACKETS, ", $1, ");

@@ -140,6 +140,7 @@ export const NEVER_OF = [
   // Another plant, or another part or form of it.
   ["ripe, heirloom, heritage", named(/^green tomato$/)],
   ["stem", named(/lettuce$/)],
+  ["raw", named(/^(papaya|mango|banana)$/)],
   ["meat", both(isProduce, not(inClass("coconut")))],
   ["baby, young", isSpice],
   ["long", both(named(/pepper(corns)?$/), not(isProduce))],
