@@ -104,15 +104,21 @@ for (const [ingredients, reading] of [
   [["1 whole chicken"], { "Remove the giblets.": "", "Roast the chicken.": "whole-chicken" }],
   [["2 tbsp olive oil"], { "Heat the oil. Later, pour off any oil.": "olive-oil" }],
   [["2 beets"], { "Roast the beets, and serve.": "beet", "To reheat, bake for 5 minutes.": "" }],
-  [
-    ["2 leeks", "2 beets"],
-    { "Add the leeks.": "leek", "Stir all the ingredients.": "", "Add the beets.": "beet" },
-  ],
   [["2 leeks", "2 beets"], { "Stir all the ingredients.": "leek beet", "Mash the beets.": "" }],
   [
-    ["1 cup parsley", "1 lb flank steak"],
-    { "Put all the ingredients in a blender.": "parsley", "Grill the steak.": "flank-steak" },
+    ["1 cup parsley", "1 lb cod"],
+    {
+      "Put all the ingredients [the cod fillet] in a blender.": "parsley cod-fillet",
+      "Fry the cod.": "",
+    },
   ],
+  [
+    ["2 beets", "1 lb ground beef"],
+    {
+      "Shape the beef and beets into patties of 4 oz each so they cook evenly.": "beet ground-beef",
+    },
+  ],
+  [["2 beets"], { "Serve with beets instead of ~rice~.": "beet" }],
   [
     ["1 cup parsley", "1 lb flank steak"],
     { "Put all the ingredients in a pot.": "parsley flank-steak", "Shred the steak.": "" },
@@ -147,6 +153,8 @@ for (const [ingredients, steps, message] of [
     "Toast two slices until golden.",
     "Lift the fish out and flake it.",
     "Roll the wrap up.",
+    "Serve in a wrap to keep your hands clean.",
+    "Spoon onto toast about 1 inch thick.",
     "Add to rice the next day.",
     "Coat the pan with canola spray.",
     "Serve with mayonnaise from a jar.",
@@ -174,6 +182,16 @@ for (const [ingredients, steps, message] of [
   [["3 beets, cut into 20 slices"], ["Add the beets."], /^'20 slices' would be wrong/],
   [["1 cup tomato puree (4 tomatoes)"], ["Add the purée."], /^'4 tomatoes'/],
   [["2 beets, sliced, with a squeeze of lime"], ["Add the beets."], /^'lime' is not among/],
+  [
+    ["2 leeks", "2 beets"],
+    ["Add the leeks.", "Stir all the ingredients.", "Add the beets."],
+    /^Do 'the ingredients' include the beet/,
+  ],
+  [
+    ["1 cup parsley", "1 lb flank steak"],
+    ["Put all the ingredients in a blender.", "Grill the steak."],
+    /^Do 'the ingredients' include the flank steak/,
+  ],
   [["2 beets"], ["Dot the beets with food coloring."], /^'food coloring' usually hides/],
   [["2 beets"], ["Roast the beets. Serve over ~rice~."], /^The diet rules out(?!.*mark it)/],
   [["2 beets"], ["Top the beets with chopped ~walnuts~, if you like."], /^'walnuts' is not among/],

@@ -112,6 +112,11 @@ for (const [data, expected] of [
     { steps: ["Mix everything. Serve."] },
   ],
   [{ recipeInstructions: ["Mash", "Mix everything."] }, { steps: ["Mash: Mix everything."] }],
+  [
+    { recipeInstructions: ["Heat oven", "Mix everything."] },
+    { steps: ["Heat oven", "Mix everything."] },
+  ],
+  [{ name: "Salsa Eggs", recipeCategory: "Dinner" }, { courses: ["main"] }],
   [{ recipeCategory: "Dinner, Side Dish" }, { courses: ["side"] }],
   [{ recipeCategory: null, name: "Roast Carrots" }, { courses: ["side"] }],
   [

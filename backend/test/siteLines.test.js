@@ -39,6 +39,9 @@ testKindsOfLine({
     ["Garlic 4 cloves", "4 cloves garlic"],
     ["Paprika 2 tea spoons", "2 tsp paprika"],
     ["Bay leaves 2-3", /is a range/],
+    ["Onion cut into 8", "yellow onion, cut into 8"],
+    ["Lard for frying at 180C", "lard, for frying at 180C"],
+    ["6 pcs broccoli", /cannot be scaled/],
     ["Dill, half a bunch, chopped", /Start the line with its amount/],
   ],
   "a bare herb or spice is from a jar only if its note suits one": [
@@ -56,7 +59,8 @@ testKindsOfLine({
     ["3 green shallots", /scallions/],
     ["1 cup raw mango", /green mango/],
     ["8 oz smoked turkey (or pork sausage)", /the plain meat/],
-    ["3 cucumbers (Persian not English)", "3 Persian cucumber, Persian not English"],
+    ["3 cucumbers (Persian not English)", /Which is it/],
+    ["1 lb potatoes (sweet not suitable)", /Which is it/],
     ["6 oz piece bacon, cubed", /slab bacon/],
     ["1 cup coconut milk (or oat milk)", /carton/],
     [
@@ -66,6 +70,10 @@ testKindsOfLine({
   ],
   "a weight stays with what it weighs": [
     ["4 carrots, cut into sticks (1 lb)", "4 carrot, about 4 oz each, cut into sticks"],
+    [
+      "2 chicken breasts, cut into cutlets (4 oz each)",
+      "2 chicken breast, cut into cutlets, 4 oz each",
+    ],
     ["20 g cabbage", "¾ oz [20 g] green cabbage"],
     ["1 small potato (about 4 oz)", "4 oz [110 g] russet potato, small"],
   ],

@@ -51,13 +51,17 @@ export function coursesOf({ categories, title, ingredients }, foods) {
     ...foods.findIn(title).flatMap((each) => each.foods),
   ].some(isMainMeat);
   // "Salmon with Dill Sauce" is no sauce.
-  const course =
-    findCourses(title.split(/ (?:with|in|and) /i)[0]).at(-1)?.value ?? (hasMeat ? "main" : "side");
+  const [dish] = title.split(/ (?:with|in|and) /i);
+  const named = findCourses(dish).at(-1);
+  const course = named?.value ?? (hasMeat ? "main" : "side");
   // Sites file a soup under dinner, and a smoothie under breakfast.
   const shown = ["soup", "drink"].filter((each) => each === course);
   // And a sauce under the meal that it goes with.
   const isMisfiled =
-    course === "condiment" && !hasMeat && !stated.some((each) => /condiment|snack/.test(each));
+    course === "condiment" &&
+    named.end === dish.length &&
+    !hasMeat &&
+    !stated.some((each) => /condiment|snack/.test(each));
   if ((isMeal || stated.length > 0) && !isMisfiled)
     return { fields: { courses: unique([...(isMeal ? ["main"] : []), ...stated, ...shown]) } };
   return { fields: { courses: [course] }, assumed: `it is a ${course}` };

@@ -12,10 +12,9 @@ function splitAtNumbers(text) {
 
 const HEADING = /^[^.]{1,80}:$|^(Make|Prepare) the \p{L}+( \p{L}+){0,2}$/u;
 
-const FEW_WORDS = /^\p{Lu}\p{L}+( [\p{L}&]+){0,2}$/u;
+const TITLE = /^\p{Lu}\p{L}+( \p{Lu}\p{L}+)?$/u;
 
-const isHeading = (text, next) =>
-  HEADING.test(text) || (FEW_WORDS.test(text) && /[.!]$/.test(next));
+const isHeading = (text, next) => HEADING.test(text) || (TITLE.test(text) && /[.!]$/.test(next));
 
 /** A heading ("To grill:", "Make the sauce", "Season") opens the step after it. */
 const withHeadingsJoined = (texts) =>
@@ -29,7 +28,8 @@ const withHeadingsJoined = (texts) =>
 
 /** "2 Stir well" is the second step, but only if every step opens with its number. */
 const withoutBareNumbers = (texts) =>
-  texts.length > 1 && texts.every((text, index) => text.startsWith(`${index + 1} `))
+  texts.length > 1 &&
+  texts.every((text, index) => text.match(/^\d+(?= \p{Lu})/u)?.[0] === `${index + 1}`)
     ? texts.map((text) => text.replace(/^\d+ /, ""))
     : texts;
 

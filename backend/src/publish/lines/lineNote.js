@@ -81,6 +81,7 @@ function withSizeBeforeCutting(clauses, isSize) {
 /** Gives the `note`, and `needsNote` if the line says neither how much it takes nor what for. */
 export function lineNote({ food, fullName, naming, clauses }, { count, amount, restatements }) {
   const isRestatement = (clause) => restatements.some((each) => each.clause === clause);
+  const isTotal = (clause) => restatements.some((each) => each.clause === clause && !each.isEach);
   const atEverySize = (clause) =>
     isRestatement(clause) ? amount.note : forEachPiece(clause, { ...amount, food });
 
@@ -94,7 +95,7 @@ export function lineNote({ food, fullName, naming, clauses }, { count, amount, r
   const parts = [
     sortNote,
     ...wordsNote({ ...naming, uses }, { count, unitWord: amount.unitWord, food }),
-    ...withSizeBeforeCutting(clauses, isRestatement)
+    ...withSizeBeforeCutting(clauses, isTotal)
       .filter((clause) => !isOwnName(clause, food))
       .map(atEverySize),
     isToTaste && "to taste",

@@ -31,11 +31,9 @@ const FIXED_NUMBERS = [
   String.raw`(?:${FIGURES} more|\b(?:another|up to) ${FIGURES})(?=[.,;](?!\d)| (?:until|if|for|in)\b)(?<=\b${TIME}\b.*)`,
 ];
 const FIXED_NUMBER = pattern(FIXED_NUMBERS.join("|"), "gi");
-// In "1 tsp each cumin and salt", it is each food that takes so much.
-const EACH_FOOD = String.raw`(?<=${MEASURE}\.? )each (?!(?:on|in|into|onto|over|to|at|and|or|if|for|with|when|before|after|about|\w+(?:ed|wise|ways)|one|half|piece|portion|serving)\b)[a-z]`;
-const PER_PIECE = pattern(
-  String.raw`\b(?:(?!${EACH_FOOD})(?:per|each|every)\b(?! side| time| _| few| minute)|apiece|at a time|a serving)`,
-);
+const PER_PIECE =
+  /\b(?:(?:per|each|every)\b(?! side| time| _| few| minute)|apiece|at a time|a serving)/i;
+const EACH_AFTER_MEASURE = pattern(String.raw`(?<=${MEASURE}\.?) each (of (?:the )?)?`, "gi");
 const CLAUSE_BREAK =
   /(?<!\b(?:tb?sp|oz|lb))[.;:!?](?: |$)|,? (?:and|then) |, (?=\w+ing\b|plus |or [\d¼-¾/ ]+ [a-z]+s\b|about [\d¼-¾/ ]+ cups\b)/i;
 
@@ -74,9 +72,15 @@ export const isPerPiece = (before, after) =>
     ),
   );
 
+/** In "1 tsp each cumin and salt", it is each food that takes so much, and no piece. */
+const withoutEachFood = (text, findFoods) =>
+  text.replace(EACH_AFTER_MEASURE, (words, of, at) =>
+    of || findFoods(text.slice(at + words.length))[0]?.start === 0 ? " " : words,
+  );
+
 /** Problems with amounts that would be wrong at another size. `findFoods` finds listed foods. */
 export function scalingAmounts(text, findFoods) {
-  return withoutSizes(text)
+  return withoutSizes(withoutEachFood(text, findFoods))
     .replace(FIXED_NUMBER, "_")
     .split(CLAUSE_BREAK)
     .filter((clause) => !PER_PIECE.test(clause))

@@ -7,7 +7,7 @@ const SORT = anyOf(
   "neutral, mild, light, cooking, frying, high, heat, temperature, smoke, point, tasting, flavou?red",
 );
 // "Pour off any oil" and "the other oil" are of the recipe's own.
-const ANY = String.raw`(?:(?:any|(?<!the )other|another) (?:${SORT}[ -])+|(?<=\b(?:or|use) )(?:any other|any|other|another) |(?:whatever|favou?rite|preferred) (?:${SORT}[ -])*)`;
+const ANY = String.raw`(?:(?:any|(?<!the )other|another) (?:${SORT}[ -])+|(?<=\b(?:or|use) )(?:any other|any|other|another|whatever) |(?:favou?rite|preferred) (?:${SORT}[ -])*)`;
 const OPEN_KIND = "(?:oil|sauce|dressing|dip|spread)s?";
 
 const nameIt = () => "Name a listed food in its place, or take it out.";

@@ -2,15 +2,7 @@
 import { phraseKey } from "@arrowroot/recipe-rules/phrases";
 import { lastWordOf } from "@arrowroot/recipe-rules/shopping/product";
 import { lastSentenceOf } from "@arrowroot/recipe-rules/wording";
-import {
-  both,
-  isHerb,
-  isMeat,
-  isProduce,
-  isRawMeat,
-  isSpice,
-  not,
-} from "../lines/words/foodTests.js";
+import { both, isHerb, isMeat, isProduce, isSpice, not } from "../lines/words/foodTests.js";
 import { purposeOf } from "../prose/listedFoods.js";
 import { overlaps, spanOf } from "../text/spans.js";
 
@@ -23,7 +15,7 @@ const ONLY_GATHERS =
 const EXCEPTION = /^[^.;]*?\b(except|but|apart from|other than)\b/i;
 const EXCEPTION_ENDS = /[.;)]| (?:in|into|to|until|then) |$/;
 const ONLY_STIRS = /\b(stir|mix|toss)(ing)?( together)? all( of)?( the)? $/i;
-const MAKES_A_SAUCE = /\b(whisk|blend(er)?|processor|jar|small bowl)\b/i;
+const INTO_A_BLENDER = /^[^.;]* (in|into|to) [^.;,]*\b(blender|processor|jar)\b/i;
 const FOR_THE_TABLE = /\b(for|to) (serv|garnish|top|finish|dust|greas|fry)/i;
 
 const isWet = (food) =>
@@ -56,7 +48,7 @@ const linesOfPart = (words, lines) =>
   });
 
 /** `isLoose` where the words only gather up the lines that no later step names. */
-function meaningOf({ groups, index, input }, opening, lines) {
+function meaningOf({ groups }, opening, lines) {
   const sort = SORTS.get((groups.noun ?? groups.sort)?.toLowerCase());
   if (sort) return { lines: lines.filter(({ food }) => sort(food)), isLoose: true, isSort: true };
   const named = groups.purpose ?? groups.sort;
@@ -66,15 +58,7 @@ function meaningOf({ groups, index, input }, opening, lines) {
   const isEvery = /\b(all|remaining|other|rest of)( of)?( the)? $/i.test(opening);
   const unknownPart = lastWordOf(named ?? lead).toLowerCase() || undefined;
   const cooked = lines.filter(({ note }) => !FOR_THE_TABLE.test(note));
-  const isSauce = MAKES_A_SAUCE.test(opening + input.slice(index).split(/[.;]/)[0]);
-  return {
-    lines: cooked,
-    isLoose: !isEvery || Boolean(named),
-    looseLines: isSauce ? cooked.filter(({ food }) => isRawMeat(food)) : [],
-    onlyStirs: ONLY_STIRS.test(opening),
-    isCatchAll: true,
-    unknownPart,
-  };
+  return { lines: cooked, isLoose: !isEvery || Boolean(named), isCatchAll: true, unknownPart };
 }
 
 const groupsIn = (text, lines, mentions) =>
@@ -89,7 +73,14 @@ const groupsIn = (text, lines, mentions) =>
       const to = from + text.slice(from).search(EXCEPTION_ENDS);
       const exceptions = mentions.filter(({ start }) => from <= start && start < to);
       const isMeant = (line) => !exceptions.some((each) => each.lines.includes(line));
-      return { ...span, ...meaning, lines: meaning.lines.filter(isMeant), exceptions };
+      return {
+        ...span,
+        ...meaning,
+        lines: meaning.lines.filter(isMeant),
+        exceptions,
+        onlyStirs: ONLY_STIRS.test(opening),
+        blends: INTO_A_BLENDER.test(text.slice(span.end)),
+      };
     });
 
 /** "Whisk the marinade" gathers up the lines under that heading which no step names. */

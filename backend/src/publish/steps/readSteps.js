@@ -4,6 +4,7 @@ import { chooseWording, hasBrokenChoice, unusedWordings } from "../swaps/choices
 import { awkwardWordings } from "../swaps/swapWording.js";
 import { byPosition } from "../text/spans.js";
 import { asideProblems } from "./asides.js";
+import { checkCatchAlls } from "./catchAlls.js";
 import { asFraction, isWhole } from "./fractions.js";
 import { readUses } from "./shares.js";
 import { readParts, wordingOf } from "./stepParts.js";
@@ -77,6 +78,7 @@ export function readSteps(typedSteps, readers, place) {
     steps.flatMap(({ mentions }, step) => mentions.map((mention) => ({ ...mention, step }))),
   );
   checkUnknownParts(lines, uses);
+  checkCatchAlls(uses, place);
   const ovenPart = steps.flatMap(({ parts }) => parts).find(({ oven }) => oven);
 
   return steps.map(({ parts, rewordings }, index) => ({

@@ -54,13 +54,5 @@ function withSortsFirst(mentions) {
   return mentions.map((mention, at) => ({ ...mention, isBroughtIn: bringsIn(mention, at) }));
 }
 
-/** Once food is in the pan, "stir all the ingredients" leaves out what a later step names. */
-const withStirringLoose = (mentions) =>
-  mentions.map((mention, at) =>
-    mention.onlyStirs && mentions.slice(0, at).some((each) => isActive(each) && each.isAdded)
-      ? { ...mention, isLoose: true }
-      : mention,
-  );
-
 export const settleMentions = (mentions) =>
-  withStirringLoose(withSortsFirst(withNoTwinLeftOut(withTwinsInOrder(mentions))));
+  withSortsFirst(withNoTwinLeftOut(withTwinsInOrder(mentions)));

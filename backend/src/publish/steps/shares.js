@@ -116,11 +116,7 @@ function problemWith({ food, ...line }, uses, hasTwin) {
 export function readUses(lines, mentions) {
   const resolved = settleMentions(mentions);
   return lines.flatMap((line) => {
-    const counted = countedAmong(
-      resolved
-        .filter((each) => each.lines.includes(line))
-        .map((each) => (each.looseLines?.includes(line) ? { ...each, isLoose: true } : each)),
-    );
+    const counted = countedAmong(resolved.filter((each) => each.lines.includes(line)));
     const uses = (line.qty === null ? shareEvenly : shareOut)(line, counted);
     const hasTwin = lines.some((other) => other !== line && other.food === line.food);
     const problem = problemWith(line, uses, hasTwin);

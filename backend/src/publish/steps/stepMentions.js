@@ -17,11 +17,11 @@ import { isAdded, isByEye, isLookalike, isRemark, isTheExtra, isVerb } from "./p
  * @property {boolean} [isCarried] Its claim is its list's: "half the garlic and ginger".
  * @property {boolean} [isGroup] It names no food: "the dry ingredients".
  * @property {boolean} [isLoose] It takes only what no later words ask for: "the fruit".
- * @property {object[]} [looseLines] It is loose for these: a steak, in "blend all the ingredients".
- * @property {boolean} [onlyStirs] It may mean only what is in the pan: "stir all the ingredients".
  * @property {boolean} [isUnmeasured] It may be added by eye: "sprinkle with salt".
  * @property {boolean} [isSort] It is a group of one sort: "the spices".
  * @property {boolean} [isCatchAll] It is a group of any sort: "the remaining ingredients".
+ * @property {boolean} [onlyStirs] It may mean only what is in the pan: "stir all the ingredients".
+ * @property {boolean} [blends] It goes into a blender or jar.
  * @property {string} [unknownPart] The part of the dish that it is for, which no heading names.
  * @property {boolean} [isAlone] Its claim is not carried to the next in its list.
  * @property {boolean} [isMarked] The editor settled it in square brackets.

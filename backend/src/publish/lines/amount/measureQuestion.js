@@ -34,12 +34,13 @@ export function measureQuestion({ qty, unit, gramsEach }, { restatements, food }
 export function countQuestion(measure, { restatements, food }) {
   const grams = convert(measure, "g", sellingFactsOf(food));
   const one = measureOf(food) && usualGrams(measureOf(food).unit, food);
-  const mayBeOfOne = (all) => isMeat(food) && ratioOf(one, grams) < ratioOf(all, grams);
-  const disagrees = (all) =>
-    mayBeOfOne(all) || (isFar(all, grams, 1) && ratioOf(all, grams) > MOST_COUNT_RATIO);
+  function disagrees({ pieces, clause }) {
+    const all = pieces.qty * one;
+    const mayBeOfOne =
+      isMeat(food) && /^\d/.test(clause) && ratioOf(one, grams) < ratioOf(all, grams);
+    return mayBeOfOne || (isFar(all, grams, 1) && ratioOf(all, grams) > MOST_COUNT_RATIO);
+  }
   const far =
-    grams &&
-    one &&
-    restatements.find(({ pieces }) => pieces?.isUnnamed && disagrees(pieces.qty * one));
+    grams && one && restatements.filter(({ pieces }) => pieces?.isUnnamed).find(disagrees);
   return far ? whichIsRight(far, food) : undefined;
 }

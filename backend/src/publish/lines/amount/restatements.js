@@ -6,6 +6,7 @@ import { canHaveForm } from "../../foods/forms.js";
 import { pattern } from "../../text/pattern.js";
 import { AUTHOR_USES } from "../words/clauseKinds.js";
 import { LENGTHS, SIZE } from "../words/linePatterns.js";
+import { measureOf } from "./ownMeasures.js";
 import { takeQuantities } from "./quantities.js";
 import { LEAD, oneAmountIn } from "./restatedAmount.js";
 
@@ -55,7 +56,7 @@ function severalAmountsIn(clause, line) {
 const sourceIn = (clause, { unit, food }) =>
   (PART_OF_A_PACK.test(clause) &&
     (!/(can|tin|jar)s?$/i.test(clause) || canHaveForm(food, "canned"))) ||
-  (/^(t|g$)/.test(unit) && PIECE_OF_ROOT.test(clause))
+  (unit && measureOf(food, "inch") && PIECE_OF_ROOT.test(clause))
     ? { clause, quantities: [], isEach: false, isTotal: false }
     : null;
 

@@ -52,7 +52,7 @@ function qualifiersInNote(clauses) {
   const whole = clauses.filter((clause, index) => index === 0 || !(isList || isCooksWork(clause)));
   return [
     ...whole,
-    ...whole.map((clause) => clause.replace(/^(very|fully) | not .*/gi, "")),
+    ...whole.map((clause) => clause.replace(/^(very|fully) /i, "")),
     opening?.form,
     !isUnsure && !isList && sortOpening(first),
   ].filter((words) => words && !isPreparation(words));

@@ -17,15 +17,16 @@ const IS_A_SHAPE = /^(florets?|half|halves|slivers?)$/i;
 const IS_A_LIST = /\b(and|or) (?!to|more|less|as|\w{2,}(ed|ly)\b|cut)/i;
 
 /** The cook makes "almonds, ground" from the line's own food, but not "almonds (buy ground)". */
-const isCooksWork = (clause) => COOKS_WORK.includes(clause.toLowerCase()) || isPreparation(clause);
+const isOnlyWork = (clause) => COOKS_WORK.includes(clause.toLowerCase()) || isPreparation(clause);
 
 const isShape = (words, food) =>
   IS_A_SHAPE.test(words) || (/^lea(f|ves)$/i.test(words) && isLeafy(food));
 
 function foodSpelledBy(clause, { food, typedName, unit }, foods) {
-  if (IS_OF_ANOTHER_MATTER.test(clause) || isCooksWork(clause)) return undefined;
+  if (IS_OF_ANOTHER_MATTER.test(clause) || isOnlyWork(clause)) return undefined;
   const skipped = [...FRAMING, ...stemsOf(typedName)];
   const words = clause
+    .replace(/ not .*/i, "")
     .split(" ")
     .filter((word) => !stemsOf(word).every((stem) => skipped.includes(stem)))
     .join(" ");

@@ -1,10 +1,15 @@
 // A line may open with its food, its purpose or a part of the food. These move to their usual places.
+import { anyOf } from "@arrowroot/recipe-rules/diet/wordList";
 import { NUMBER_WORD } from "@arrowroot/recipe-rules/numbers";
 import { pattern } from "../../text/pattern.js";
 import { FIGURES, SIZE, SPOON } from "../words/linePatterns.js";
 
 const CUT = "(?:(?:fine|fresh)ly )?(?:grated |squeezed |fresh |pared |strained )?";
-const NAME = String.raw`(?!(?:an?|half|${NUMBER_WORD}) )[\p{L} -]*?\p{L}(?<!\b(?:about|plus|and|of|to|or|optional))(?: \([a-z]+\))?`;
+// After any of these words, a figure is not the line's amount: "onion, cut into 8".
+const NO_NAME = anyOf(`
+  an?, half, ${NUMBER_WORD}, about, plus, and, or, of, to, at, in, into, on, by, for, from, with, per,
+  notes?, step, page, size, number, no, optional`);
+const NAME = String.raw`(?![^\d(]*\b${NO_NAME}\b(?!-))[\p{L} -]*?\p{L}(?: \([a-z]+\))?`;
 const COUNTED = "(?:whole|small|medium|large|bunch|pinch|slice|clove|sprig)(?:e?s)?";
 const CITRUS_PART = `${CUT}(juice|zest|rind)s?`;
 
@@ -71,7 +76,7 @@ export const ORDER_REWRITES = [
   // "Juice of 3 limes"
   [
     pattern(
-      `^(?:the )?${CITRUS_PART}(?: (?:and|[&+]) ${CITRUS_PART})? (?:of |from |(?=[\\d¼-¾]|one ))([^,(]+)`,
+      `^(?:the )?${CITRUS_PART}(?: (?:and|[&+]) ${CITRUS_PART})? (?:of |from |(?=[\\d¼-¾]|one (?!and)))([^,(]+)`,
     ),
     asWholeFruit,
   ],

@@ -63,7 +63,7 @@ export const SIZE_REWRITES = [
   // "1 stick butter 110 g", "Blackberries 2 cups", "1 (4-ounce can) chilies"
   [
     pattern(
-      String.raw`(?<=[a-z]{3}\)?)(?<!\b${LINK}) (${SIZE}|${FIGURES} ?${SPOON})(?= ?$| \(|(?<=\dg), )`,
+      String.raw`(?<=[a-z]{3}\)?)(?<!\b${LINK}) (${SIZE}|${FIGURES} ${SPOON})(?= ?$| \(|(?<=\dg), )`,
     ),
     " ($1)",
   ],

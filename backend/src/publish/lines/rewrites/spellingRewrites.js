@@ -9,7 +9,7 @@ export const SPELLING_REWRITES = [
   [/\(s\)/gi, "s"],
   [/\b(?:tbps|tblspn?|table spoon)s?\b/gi, "tbsp"],
   [/\b(?:teasp|tspn|tea spoon)s?\b/gi, "tsp"],
-  [/(?<=^\d+) ?pcs?\b\.?/i, ""],
+  [/(?<=^\d+) ?pc(s?)\b\.?/i, " piece$1"],
   [/\bca\. (?=\d)/gi, "about "],
   [/(?<=\d ?g)\/ml\b/gi, ""],
   [pattern(`^(${FIGURES} ${SPOON}) (\\d+ ?(?:ml|g)\\b|${NUMBER} sticks?\\b)`), "$1 ($2)"],

@@ -170,7 +170,7 @@ const UNCLEAR_NAMES = [
   },
   {
     name: /^pomegranate seeds$/i,
-    when: (line) => mentions(line, /\b(roasted|toasted|crushed|pounded)\b/i),
+    when: (line) => mentions(line, /\b(roasted|toasted)\b/i) && !says(line.words, /^fresh$/),
     choices: "fresh ones, or the dried spice, which the food table must have",
   },
   {
