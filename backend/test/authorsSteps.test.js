@@ -101,6 +101,14 @@ for (const [ingredients, reading] of [
   [["1 lb chicken breasts"], { "Add the chicken back to the pan.": "chicken-breast" }],
 
   [["1 cup pecans"], { "Toast pecans in a dry pan.": "pecans" }],
+  [
+    ["1 tbsp lard, for the pan", "6 tbsp lard"],
+    { "Beat 6 tbsp of lard.": "lard-2", "Melt one tablespoon of lard.": "lard" },
+  ],
+  [
+    ["salt, as needed", "salt, to taste"],
+    { "Add salt.": "sea-salt", "Then add salt.": "sea-salt-2", "Last, add salt.": "sea-salt-2" },
+  ],
   [["1 whole chicken"], { "Remove the giblets.": "", "Roast the chicken.": "whole-chicken" }],
   [["2 tbsp olive oil"], { "Heat the oil. Later, pour off any oil.": "olive-oil" }],
   [["2 beets"], { "Roast the beets, and serve.": "beet", "To reheat, bake for 5 minutes.": "" }],
@@ -377,4 +385,12 @@ for (const [typed, us, metric] of [
 test("every size that a line fails at is named at once", () => {
   const fields = { ingredients: ["1 egg"], steps: ["Boil the egg."], sizes: [2, 3, 4, 6] };
   assert.match(readWithRealTables(fields).messages, /^Size 2 .* It also fails at 3 and 6\.$/);
+});
+
+test("a second amount that is not published still counts toward a FODMAP cap", () => {
+  const isLow = (line) => read([line], ["Roast the sweet potato."]).recipe.freeOf.fodmap;
+  assert.deepEqual(["2 sweet potatoes", "2 sweet potatoes (about 3 cups)"].map(isLow), [
+    true,
+    false,
+  ]);
 });

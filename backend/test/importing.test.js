@@ -351,7 +351,7 @@ for (const [shown, ...headed] of [
     "1/4 cup olive oil",
   ],
   [
-    "<h4>Ingredients</h4><li>2 carrots<h4>To fry</h4><li>2 eggs<div>Sponsored</div><li>¼ cup olive oil",
+    "<h4>Ingredients</h4><li>2 carrots<h4>To fry</h4><li>2 eggs<div>Sponsored</div><li>¼ c. olive oil",
     "2 carrots",
     "To fry:",
     "2 eggs",

@@ -21,7 +21,9 @@ function edibleGramsOf({ qty, unit, metric, food }, gramsEach) {
  */
 export function eatenGramsOf(line) {
   const usual = edibleGramsOf(line);
-  return usual === null ? null : Math.max(usual, edibleGramsOf(line, line.gramsEach));
+  return usual === null
+    ? null
+    : Math.max(usual, edibleGramsOf(line, line.gramsEach), line.secondGrams ?? 0);
 }
 
 /** The likeliest weight eaten: a weighed line loses its bone or peel too, unless its note says not. */

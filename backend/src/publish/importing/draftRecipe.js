@@ -16,7 +16,7 @@ const MOST_MENDINGS = 16;
 const SHORT_LISTS = ["courses", "seasons", "tags", "sizes", "cautions", "makes"];
 // Flags are worked out from the ingredients, and never taken on a page's word.
 const CLAIM =
-  /free\b|\b(no|without|low|paleo|keto|aip|fodmap|vegan|vegetarian|healthy|best|recipes?)\b|[:\d]/i;
+  /free\b|freez|\b(no|without|low|paleo|keto|aip|fodmap|vegan|vegetarian|healthy|best|recipes?)\b|[:\d]/i;
 
 const UNFIT_SENTENCE = /\b(free|post|above|below|video|click)\b|^notes?:/i;
 const CANNOT_OPEN = /^(plus|and|but|also|or|so)\b|^\S+( \S+)?$/i;

@@ -1,4 +1,5 @@
 // Recipe data has no place for "For the sauce", so headings are looked for where the page shows the list.
+import { standardUnit } from "@arrowroot/recipe-rules/units";
 import { textOf } from "./pageText.js";
 
 const BLOCK = /(?=<(?:p|li|div|h\d|script|style)[\s>])/i;
@@ -6,7 +7,8 @@ const MAY_BE_HEADING = /^(?!.*(ingredient|metric|advert|screen|shop))\p{L}[^:\d]
 const MOST_BLOCKS = 20_000;
 const MOST_BLOCK_CHARACTERS = 5000;
 
-const keyOf = (text) => text.toLowerCase().replace(/\P{L}/gu, "");
+// A page may show "teaspoons" where its data has "tsp".
+const keyOf = (text) => (text.toLowerCase().match(/\p{L}+/gu) ?? []).map(standardUnit).join("");
 
 const blocksOf = (html) =>
   html

@@ -9,6 +9,7 @@ import { splitByFood, splitQuestion } from "./twoFoods.js";
  * @property {string|null} unit
  * @property {{qty: number, unit: string}} [metric] Where it does not follow from those two.
  * @property {number} [gramsEach] Of one counted piece as bought, where the line tells its size.
+ * @property {number} secondGrams Of a second amount that is not published: "2 yams (4 cups)".
  * @property {import("../foods/foodEntry.js").TableFood} food
  * @property {string} typedName What its author calls the food, as their steps will too.
  * @property {string|null} note

@@ -4,7 +4,7 @@ import { isCounted } from "@arrowroot/recipe-rules/units";
 import { memoByText } from "../text/memoByText.js";
 import { lineAmount } from "./amount/lineAmount.js";
 import { takeOpeningAmount } from "./amount/openingAmount.js";
-import { restatementsIn } from "./amount/restatements.js";
+import { restatedGrams, restatementsIn } from "./amount/restatements.js";
 import { readFood } from "./food/readFood.js";
 import { lineNote } from "./lineNote.js";
 import { plainLine } from "./rewrites/plainLine.js";
@@ -43,7 +43,8 @@ function readAfresh(typed, foods) {
     amount.problem ?? doubtByNote(found, quantities, amount),
     needsNote && `Give an amount, or a note in its place: '${food.name}, to taste'.`,
   ].filter(Boolean);
-  return { qty, unit, metric, gramsEach, food, typedName, note, needsNote, problems };
+  const secondGrams = restatedGrams(restatements, { unit, metric, food });
+  return { qty, unit, metric, gramsEach, secondGrams, food, typedName, note, needsNote, problems };
 }
 
 // Recipes repeat one another's lines: "1 tsp sea salt".

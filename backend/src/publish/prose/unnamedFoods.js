@@ -10,29 +10,29 @@ const SORT = anyOf(
 const ANY = String.raw`(?:(?:any|(?<!the )other|another) (?:${SORT}[ -])+|(?<=\b(?:or|use) )(?:any other|any|other|another|whatever) |(?:favou?rite|preferred) (?:${SORT}[ -])*)`;
 const OPEN_KIND = "(?:oil|sauce|dressing|dip|spread)s?";
 
-const nameIt = () => "Name a listed food in its place, or take it out.";
-
-/** Each as `[a pattern that finds the words, the advice]`. */
-const UNNAMED_FOODS = [
-  // "With the sauce" is the recipe's own. Nothing says what is in "with a poke sauce".
-  [
+// "With the sauce" is the recipe's own. Nothing says what is in "with a poke sauce".
+const SERVED_MIXTURE = {
+  unnamed:
     /\bserve\b[^.;]*\bwith (?<words>(?:(?!(?:the|its|their|this|more|extra|remaining|pan|and|of|little)\b)[\p{L}-]+ ){1,4}(?<noun>sauce|dressing|dip|relish)s?)\b/iu,
-    (noun) => `If this recipe makes it, write 'the ${noun}'. If not, list it.`,
-  ],
-  [pattern(String.raw`\b(?<words>${ANY}${OPEN_KIND}|${OPEN_KIND} of (?:your )?choice)\b`), nameIt],
-  [
-    /\b(?:(?:sprinkle|top|garnish)\b[^.;]* with(?:[^.;]* (?:and|or))?|use) (?:some |a few |mixed |toasted )*(?<words>seeds)\b(?! from)/i,
-    nameIt,
-  ],
-];
+  isNamed: ({ listed, strays }) => listed.length + strays.length > 0,
+  adviceFor: (noun) => `If this recipe makes it, write 'the ${noun}'. If not, list it.`,
+};
+
+const LEFT_TO_THE_COOK = [
+  pattern(String.raw`\b(?<words>${ANY}${OPEN_KIND}|${OPEN_KIND} of (?:your )?choice)\b`),
+  /\b(?:(?:sprinkle|top|garnish)\b[^.;]* with(?:[^.;]* (?:and|or))?|use) (?:some |a few |mixed |toasted )*(?<words>seeds)\b(?! from)/i,
+].map((unnamed) => ({
+  unnamed,
+  isNamed: ({ listed, strays }, words) =>
+    listed.some((name) => name.words === words) || strays.some(isWatched),
+  adviceFor: () => "Name a listed food in its place, or take it out.",
+}));
 
 export function unnamedFoodProblems(text, reader) {
-  return UNNAMED_FOODS.flatMap(([unnamed, adviceFor]) => {
+  return [SERVED_MIXTURE, ...LEFT_TO_THE_COOK].flatMap(({ unnamed, isNamed, adviceFor }) => {
     const { words, noun } = text.match(unnamed)?.groups ?? {};
     if (!words) return [];
-    const { listed, strays } = reader.read(words);
-    const isNamed = listed.some((name) => noun || name.words === words);
-    return isNamed || strays.some((stray) => noun || isWatched(stray))
+    return isNamed(reader.read(words), words)
       ? []
       : `'${words}' could hide an allergen. ${adviceFor(noun)}`;
   });

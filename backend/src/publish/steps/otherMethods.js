@@ -16,7 +16,7 @@ const MAY_NAME_METHOD = pattern(
 // Alone, these usually carry on from the steps before.
 const MAY_BE_A_STAGE = /^(to |(for the )?oven$)|\boption$/i;
 
-const ENDS_BY_SERVING = /(?:^|[.!,] |\b(?:and|then) )serve\b[^.!]*[.!]$/i;
+const ENDS_BY_SERVING = /(?:^|[.!,] |\b(?:and|then) )serve\b[^.!]*[.!](?: enjoy[.!])?$/i;
 const COOKS_FOR_A_TIME = pattern(String.raw`\b(?:${WAY}|cook|simmer)\b[^.]*\d ?(?:min|hour|hr)`);
 const IS_FOR_LATER = /\b(re-?heat|leftover|frozen|freez|thaw|stor[ei]|ahead|remaining|rest of)/i;
 

@@ -21,9 +21,12 @@ function withTwinsInOrder(mentions) {
     // With a step for each line, a step that names the food twice means the same line.
     const [turns, own] =
       stepsOf(alike).length >= open.length ? [stepsOf(alike), mention.step] : [alike, mention];
-    const turn = turns.indexOf(own);
+    // What has no amount can go in at any number of steps.
+    const lastTurn = open.at(-1)?.qty === null ? open.length - 1 : Infinity;
+    const turn = Math.min(turns.indexOf(own), lastTurn);
     const lines = open.slice(turn, own === turns.at(-1) ? undefined : turn + 1);
-    return lines.length > 0 ? { ...mention, lines } : mention;
+    const isLoose = mention.isLoose && turn !== lastTurn;
+    return lines.length > 0 ? { ...mention, lines, isLoose } : mention;
   });
 }
 

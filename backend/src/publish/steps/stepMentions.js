@@ -77,6 +77,14 @@ function underSameHeading(name, names, text) {
   return lines ? { ...name, lines } : name;
 }
 
+/** Of a food's two lines, "1 tbsp of the butter" is the one that has just so much. */
+function withSameAmount(name, text) {
+  const isAllOf = (line) => amountBefore({ ...name, lines: [line] }, text)?.claim.kind === "plain";
+  return name.lines.length === 1 || name.lines.some(isDivided)
+    ? name
+    : { ...name, lines: narrow(name.lines, isAllOf) };
+}
+
 /** Of two oils, "half the oil" is the one that is divided, and "a splash" the one with no amount. */
 function narrowed(mention, text) {
   const { lines, claim } = mention;
@@ -113,7 +121,7 @@ const unnamedRests = (text, mentions) =>
 /** The step's Mentions in order. `names` are those of `lines` that were found in it. */
 export function readMentions(text, names, lines) {
   const listed = names.map((name) => ({
-    ...underSameHeading(name, names, text),
+    ...withSameAmount(underSameHeading(name, names, text), text),
     namesakes: name.lines,
   }));
   const collectives = findCollectives(text, lines, listed).filter(

@@ -17,6 +17,7 @@ const AMOUNT_COMES_FIRST = "Start the line with its amount: '2 large onions'.";
 const LEAST_PIECES_IN_A_PACK = 12;
 const LEAST_GRAMS_WORTH_A_COUNT = 25;
 const KITCHEN_UNITS = ["cup", "tbsp", "tsp"];
+// "Half a bunch", "two or three", "a large one", "about 2 inches"
 const IS_AN_AMOUNT = pattern(
   `^(?:(?:half|quarter|${NUMBER_WORD}|of|an?|small|large) )*(?:bunch|head|cup|pound)(?:e?s)?(?: or so)?$|^${NUMBER_WORD}(?: or \\w+)?$|^(?:a couple of|a|${NUMBER_WORD}) (?:\\w+ )?ones?$|^(?:about |approximately |cut into an? )${LENGTHS}(?: cube| piece)?$`,
 );

@@ -1,8 +1,10 @@
 // Clauses that say a line's amount again. As part of a note, most would be wrong at other sizes.
+import { convert, kindOf } from "@arrowroot/recipe-rules/conversion";
 import { NUMBER_WORD } from "@arrowroot/recipe-rules/numbers";
 import { hasPhrase } from "@arrowroot/recipe-rules/phrases";
 import { lastWordOf } from "@arrowroot/recipe-rules/shopping/product";
 import { canHaveForm } from "../../foods/forms.js";
+import { sellingFactsOf } from "../../foods/selling.js";
 import { pattern } from "../../text/pattern.js";
 import { AUTHOR_USES } from "../words/clauseKinds.js";
 import { LENGTHS, SIZE } from "../words/linePatterns.js";
@@ -81,4 +83,15 @@ export function restatementsIn(clauses, line) {
       .slice(0, clauses.indexOf(each.clause))
       .some((clause) => /^(juiced|zested|seeds only|reserve)\b/.test(clause));
   return found.map((each) => (isOfPart(each) ? { ...each, quantities: [] } : each));
+}
+
+/** The grams of the author's second amount, if it is of a kind that the line does not keep. */
+export function restatedGrams(restatements, { unit, metric, food }) {
+  if (kindOf(unit) === "weight" || metric?.unit === "g") return 0;
+  const grams = restatements
+    .filter(({ isEach }) => !isEach)
+    .flatMap(({ quantities }) => quantities)
+    .filter((each) => (kindOf(each.unit) === "volume") !== (kindOf(unit) === "volume"))
+    .map((each) => convert(each, "g", sellingFactsOf(food)) ?? 0);
+  return Math.max(0, ...grams);
 }

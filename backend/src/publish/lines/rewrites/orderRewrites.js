@@ -30,6 +30,7 @@ export const ORDER_REWRITES = [
   [/(?<=\b[a-z]{3,}ed) ?\/ ?(?=[a-z]{3,}ed\b)/i, " or "],
   [/(?<=^[^,(]* )(?:un([a-z]{3,}ed) or \1|([a-z]{3,}ed) or un\2)(?= [a-z])/i, "($&)"],
   [/(?<=^[^,(]* (?:[a-z]{3,}ed, )?[a-z]{3,}ed )or (?:[a-z]+ly )?[a-z]{3,}ed(?= [a-z])/i, "($&)"],
+  // "Garlic grated or minced"
   [
     /(?<=^[^,(]*[a-z])(?<!ly|ed|and)(?= (?:[a-z]+ly )?[a-z]{3,}ed or (?:[a-z]+ly )?[a-z]{3,}ed$)/i,
     ",",
