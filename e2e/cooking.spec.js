@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { MASH, PICCATA } from "./support/recipes.js";
+import { CHICKEN, LOAF, MASH, PANCAKES, PICCATA } from "./support/recipes.js";
 import { editRecipe, removeRecipe } from "./support/site.js";
 import { test } from "./support/test.js";
 
@@ -134,4 +134,13 @@ test("Start cooking on today opens all of its dishes, the longest first", async 
   await app.choose("Save");
   await app.choose("Yes");
   await expect(app.heading(SIDE.title)).toBeVisible();
+});
+
+test("with many dishes, the current one's tab is in view", async ({ app }) => {
+  for (const recipe of [CHICKEN, PANCAKES, PICCATA, LOAF, MASH]) {
+    await app.visit(recipe);
+    await app.press("Start cooking");
+    await app.press("Next step");
+  }
+  await expect(app.radio(new RegExp(`^${MASH.title}`))).toBeInViewport({ ratio: 0.95 });
 });

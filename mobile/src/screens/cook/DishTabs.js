@@ -1,3 +1,4 @@
+import { useEffect, useRef, useState } from "react";
 import { ScrollView } from "react-native";
 import Touchable from "../../components/controls/Touchable";
 import { useBreakpoints } from "../../components/layout/useBreakpoints";
@@ -8,15 +9,25 @@ import { themedStyles } from "../../theme/appearance";
 import { CENTERED, RADIUS, SPACE, TOUCH_TARGET } from "../../theme/metrics";
 import { useOpenDish } from "../shared/cooking/useOpenDish";
 
+/** They scroll sideways to keep the current dish in view. */
 export default function DishTabs({ dishes, currentId }) {
   const styles = useStyles();
   const openDish = useOpenDish();
   const { isCramped, isWide } = useBreakpoints();
   const titles = dishes.map(({ recipe }) => recipe.title);
   const separator = isCramped || (dishes.length > 2 && !isWide) ? "\n" : " · ";
+  const strip = useRef(null);
+  const [starts, setStarts] = useState({});
+  const currentStart = starts[currentId] ?? 0;
+  const measureTab = (recipeId, { x }) => setStarts((known) => ({ ...known, [recipeId]: x }));
+
+  useEffect(() => {
+    strip.current.scrollTo({ x: Math.max(0, currentStart - TOUCH_TARGET), animated: false });
+  }, [currentStart]);
 
   return (
     <ScrollView
+      ref={strip}
       horizontal
       role="radiogroup"
       aria-label="Dishes"
@@ -28,20 +39,25 @@ export default function DishTabs({ dishes, currentId }) {
         const { recipeId, recipe, step } = dish;
         const isCurrent = recipeId === currentId;
         return (
-          <Touchable
+          <View
             key={recipeId}
-            role="radio"
-            label={`${recipe.title}, ${placeText(dish)}`}
-            checked={isCurrent}
-            onPress={() => openDish(recipeId)}
-            style={styles.tab}
+            onLayout={({ nativeEvent }) => measureTab(recipeId, nativeEvent.layout)}
+            style={styles.slot}
           >
-            <View style={[styles.pill, isCurrent && styles.current]}>
-              <Text type="smallBold" tone={isCurrent ? "text" : "quiet"} centered>
-                {`${shortName(recipe.title, titles)}${separator}${step}/${recipe.steps.length}`}
-              </Text>
-            </View>
-          </Touchable>
+            <Touchable
+              role="radio"
+              label={`${recipe.title}, ${placeText(dish)}`}
+              checked={isCurrent}
+              onPress={() => openDish(recipeId)}
+              style={styles.tab}
+            >
+              <View style={[styles.pill, isCurrent && styles.current]}>
+                <Text type="smallBold" tone={isCurrent ? "text" : "quiet"} centered>
+                  {`${shortName(recipe.title, titles)}${separator}${step}/${recipe.steps.length}`}
+                </Text>
+              </View>
+            </Touchable>
+          </View>
         );
       })}
     </ScrollView>
@@ -51,6 +67,7 @@ export default function DishTabs({ dishes, currentId }) {
 const useStyles = themedStyles((palette) => ({
   track: { borderRadius: RADIUS.dialog, backgroundColor: palette.accentTint },
   tabs: { flexGrow: 1 },
+  slot: { flexGrow: 1 },
   tab: { flexGrow: 1, minHeight: TOUCH_TARGET, padding: 3, borderRadius: RADIUS.dialog },
   pill: {
     ...CENTERED,
