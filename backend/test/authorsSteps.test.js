@@ -109,7 +109,6 @@ for (const [ingredients, reading] of [
     ["salt, as needed", "salt, to taste"],
     { "Add salt.": "sea-salt", "Then add salt.": "sea-salt-2", "Last, add salt.": "sea-salt-2" },
   ],
-  [["1 whole chicken"], { "Remove the giblets.": "", "Roast the chicken.": "whole-chicken" }],
   [["2 tbsp olive oil"], { "Heat the oil. Later, pour off any oil.": "olive-oil" }],
   [["2 beets"], { "Roast the beets, and serve.": "beet", "To reheat, bake for 5 minutes.": "" }],
   [["2 leeks", "2 beets"], { "Stir all the ingredients.": "leek beet", "Mash the beets.": "" }],
@@ -126,6 +125,7 @@ for (const [ingredients, reading] of [
       "Shape the beef and beets into patties of 4 oz each so they cook evenly.": "beet ground-beef",
     },
   ],
+  [["2 beets"], { "Lay paper on top and fill with ~baking beans~. Add the beets.": "beet" }],
   [["2 beets"], { "Serve with beets instead of ~rice~.": "beet" }],
   [
     ["1 cup parsley", "1 lb flank steak"],
@@ -199,6 +199,17 @@ for (const [ingredients, steps, message] of [
     ["1 cup parsley", "1 lb flank steak"],
     ["Put all the ingredients in a blender.", "Grill the steak."],
     /^Do 'the ingredients' include the flank steak/,
+  ],
+  [
+    ["2 tbsp avocado oil", "1 tbsp sesame oil"],
+    ["Heat 1 tbsp of the oil.", "Add the rest of the oil, and the sesame oil."],
+    /^'1 tbsp' would be wrong/,
+  ],
+  [["1 duck breast, seared in its fat and lard"], ["Add the duck."], /^'lard' is not among/],
+  [
+    ["1 cup parsley", "1 lb flank steak"],
+    ["Blend all the ingredients.", "Pour over the steak."],
+    /^Do 'the ingredients'/,
   ],
   [["2 beets"], ["Dot the beets with food coloring."], /^'food coloring' usually hides/],
   [["2 beets"], ["Roast the beets. Serve over ~rice~."], /^The diet rules out(?!.*mark it)/],

@@ -76,7 +76,7 @@ const FORMS = {
 
 /** What a cook can do to a food, said so that it cannot be taken for the form to buy. */
 export const COOKS_WORK = wordList(
-  "dried, frozen, ground, pickled, salted, smoked, cured, seasoned",
+  "dried, frozen, ground, pickled, salted, smoked, cured, seasoned, glazed",
 );
 
 const WASHED = [

@@ -51,7 +51,7 @@ export function coursesOf({ categories, title, ingredients }, foods) {
     ...foods.findIn(title).flatMap((each) => each.foods),
   ].some(isMainMeat);
   // "Salmon with Dill Sauce" is no sauce.
-  const [dish] = title.split(/ (?:with|in|and) /i);
+  const [dish] = title.split(/ (?:with|in|and|&) /i);
   const named = findCourses(dish).at(-1);
   const course = named?.value ?? (hasMeat ? "main" : "side");
   // Sites file a soup under dinner, and a smoothie under breakfast.

@@ -11,7 +11,8 @@ const IS_LEFT = /\b(refrigerator|fridge|aside|sit) for at least $/i;
 const LEAST_WAIT_MINUTES = 30;
 const OVERNIGHT =
   /\b(marinate|chill|refrigerate|soak|freeze|rest|stand|sit|fridge|refrigerator)\b.*\bovernight/i;
-const IS_NO_ORDER = /\b(can|may|or|if|up to|even|preferably|ideally|not|never|no)\b|n['’]t\b/i;
+const IS_NO_ORDER =
+  /\b(can|may|or|if|up to|even|preferably|ideally|not|never|no|leftovers?|thaw|store|keeps?|ahead)\b|n['’]t\b/i;
 const OVERNIGHT_SECONDS = 8 * 3600;
 // A wait that is this much of the stated time was counted in it.
 const TELLING_SHARE = 2 / 3;

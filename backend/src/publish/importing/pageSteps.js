@@ -33,22 +33,12 @@ const withoutBareNumbers = (texts) =>
     ? texts.map((text) => text.replace(/^\d+ /, ""))
     : texts;
 
-/** Text that was wrapped by hand breaks in the middle of a sentence. */
-const withSentencesJoined = (texts) =>
-  texts.reduce(
-    (steps, text) =>
-      /^\p{Lu}.*[\p{L}\d,]$/u.test(steps.at(-1) ?? "") && /^\p{Ll}/u.test(text)
-        ? steps.with(-1, `${steps.at(-1)} ${text}`)
-        : [...steps, text],
-    [],
-  );
-
 export function asSteps(texts) {
   const steps = withoutBareNumbers(texts)
     .flatMap(splitAtNumbers)
     .map((text) => text.replace(STEP_NUMBER, ""))
     .filter(Boolean);
-  return withHeadingsJoined(withSentencesJoined(steps));
+  return withHeadingsJoined(steps);
 }
 
 const POINTER =

@@ -33,7 +33,10 @@ const FIXED_NUMBERS = [
 const FIXED_NUMBER = pattern(FIXED_NUMBERS.join("|"), "gi");
 const PER_PIECE =
   /\b(?:(?:per|each|every)\b(?! side| time| _| few| minute)|apiece|at a time|a serving)/i;
-const EACH_AFTER_MEASURE = pattern(String.raw`(?<=${MEASURE}\.?) each (of (?:the )?)?`, "gi");
+const EACH_AFTER_MEASURE = pattern(
+  String.raw`(?<=${MEASURE}\.?) each (of (?:the )?)?(?=[\w -]+(?:,| and | & ))`,
+  "gi",
+);
 const CLAUSE_BREAK =
   /(?<!\b(?:tb?sp|oz|lb))[.;:!?](?: |$)|,? (?:and|then) |, (?=\w+ing\b|plus |or [\d¼-¾/ ]+ [a-z]+s\b|about [\d¼-¾/ ]+ cups\b)/i;
 

@@ -47,7 +47,7 @@ const isBought = ({ foods }) => !foods.some((food) => food.neverBought);
 const WORKED_WITH = String.raw`\b(?!packed|canned|tinned|stored|preserved|cured|flavou?red)(?:\w{2,}ed|stuck|beaten)(?: \w+){0,3} (?:with|in)`;
 const AND_ALSO = String.raw`\b(?:plus|along with|as well as|with (?:some|a little|a \w+ of))|(?:^|\w{2}ed,? |\bfor \w+ )(?:and|&)|(?:^|, )half`;
 const ADDS_A_FOOD = pattern(
-  String.raw`(?:${WORKED_WITH}|${AND_ALSO}) (?:(?!(?:for|to|on|the|or|in|into|its|their) )[^ ,]+ ){0,4}$`,
+  String.raw`(?:${WORKED_WITH}|${AND_ALSO}) (?:(?!(?:for|to|on|the|or|in|into) )[^ ,]+ ){0,4}(?<!\b(?:its|their) )$`,
 );
 
 function addedFoodProblems(text, reader) {

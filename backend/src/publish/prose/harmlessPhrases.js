@@ -40,9 +40,6 @@ const DESCRIPTIONS = [
   ...pairs(wordList("honey, maple, date, fruit, juice"), ["~sweetened~"]),
   ...wordList("size of ~peas~, size of a ~pea~, size of a ~walnut~, the ~grain~ runs"),
   ...pairs(marked("roes, giblets"), wordList("removed, discarded")),
-  ...pairs(wordList("remove, remove the, remove any, discard the, remove the neck and"), [
-    "~giblets~",
-  ]),
   ...wordList(
     "~bon~ appetit, ~wafer~ thin, shrimp ~scampi~, ~jelly roll~ style, bright ~orange~, deep ~orange~, ~orange~ color",
   ),

@@ -7,9 +7,9 @@ const TILDE_OF_MARK = /~(?=\p{L})|(?<=\p{L})~/gu;
 const STRAY_TILDE = /~(?! ?[\d¼-¾⅐-⅞])/;
 
 const SERVED_BEFORE =
-  /\b(?:serve|top|sprinkle|garnish)\b(?:(?!\b(?:as|like|not|instead|place)\b)[^.;])* (?:with|over|alongside) (?:(?!(?:the|instead|place|not|like) )[^ .;]+ ){0,4}~?$/i;
+  /(?<!\b(?:on|the|a) )\b(?:serve|top|sprinkle|garnish)\b(?:(?!\b(?:as|like|not|instead|place)\b)[^.;])* (?:with|over|alongside) (?:(?!(?:the|instead|place|rather|not|like) )[^ .;]+ ){0,4}~?$/i;
 // In "with a ~pie~ server", the name goes on.
-const NAME_ENDS = /^~?(?:$|[.,;!)]| (?:or|and|for|if|on|to|as|\w+ed)\b)/i;
+const NAME_ENDS = /^~?(?:$|[.,;!)]| \(| (?:or|and|for|if|on|to|as|\w+ed)\b)/i;
 
 /** A text, or a record with all of its texts, as it is published. */
 export function withoutMarks(value) {

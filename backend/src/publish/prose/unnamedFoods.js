@@ -19,7 +19,9 @@ const SERVED_MIXTURE = {
 };
 
 const LEFT_TO_THE_COOK = [
-  pattern(String.raw`\b(?<words>${ANY}${OPEN_KIND}|${OPEN_KIND} of (?:your )?choice)\b`),
+  pattern(
+    String.raw`\b(?<words>${ANY}${OPEN_KIND}|${OPEN_KIND} (?:of (?:your )?choice|you (?:like|prefer)))\b`,
+  ),
   /\b(?:(?:sprinkle|top|garnish)\b[^.;]* with(?:[^.;]* (?:and|or))?|use) (?:some |a few |mixed |toasted )*(?<words>seeds)\b(?! from)/i,
 ].map((unnamed) => ({
   unnamed,

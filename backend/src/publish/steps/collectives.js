@@ -15,6 +15,7 @@ const ONLY_GATHERS =
 const EXCEPTION = /^[^.;]*?\b(except|but|apart from|other than)\b/i;
 const EXCEPTION_ENDS = /[.;)]| (?:in|into|to|until|then) |$/;
 const ONLY_STIRS = /\b(stir|mix|toss)(ing)?( together)? all( of)?( the)? $/i;
+const BLENDS = /\b(blend|pur[ée]e|process)( together)?( all)?( of)?( the)? $/i;
 const INTO_A_BLENDER = /^[^.;]* (in|into|to) [^.;,]*\b(blender|processor|jar)\b/i;
 const FOR_THE_TABLE = /\b(for|to) (serv|garnish|top|finish|dust|greas|fry)/i;
 
@@ -79,7 +80,7 @@ const groupsIn = (text, lines, mentions) =>
         lines: meaning.lines.filter(isMeant),
         exceptions,
         onlyStirs: ONLY_STIRS.test(opening),
-        blends: INTO_A_BLENDER.test(text.slice(span.end)),
+        blends: BLENDS.test(opening) || INTO_A_BLENDER.test(text.slice(span.end)),
       };
     });
 

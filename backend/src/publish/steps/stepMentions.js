@@ -77,12 +77,16 @@ function underSameHeading(name, names, text) {
   return lines ? { ...name, lines } : name;
 }
 
-/** Of a food's two lines, "1 tbsp of the butter" is the one that has just so much. */
+/** Of a food's two lines, "1 tbsp butter" is the one that has just so much. "Of the" may be a share. */
 function withSameAmount(name, text) {
+  const { lines, start } = name;
+  const areTwins = lines.every(
+    (line) => line.food === lines[0].food && line.qty && !isDivided(line),
+  );
+  if (lines.length === 1 || !areTwins || /\bof the (\S+ )?$/i.test(text.slice(0, start)))
+    return name;
   const isAllOf = (line) => amountBefore({ ...name, lines: [line] }, text)?.claim.kind === "plain";
-  return name.lines.length === 1 || name.lines.some(isDivided)
-    ? name
-    : { ...name, lines: narrow(name.lines, isAllOf) };
+  return { ...name, lines: narrow(lines, isAllOf) };
 }
 
 /** Of two oils, "half the oil" is the one that is divided, and "a splash" the one with no amount. */

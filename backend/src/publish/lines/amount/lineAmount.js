@@ -17,10 +17,14 @@ const AMOUNT_COMES_FIRST = "Start the line with its amount: '2 large onions'.";
 const LEAST_PIECES_IN_A_PACK = 12;
 const LEAST_GRAMS_WORTH_A_COUNT = 25;
 const KITCHEN_UNITS = ["cup", "tbsp", "tsp"];
-// "Half a bunch", "two or three", "a large one", "about 2 inches"
-const IS_AN_AMOUNT = pattern(
-  `^(?:(?:half|quarter|${NUMBER_WORD}|of|an?|small|large) )*(?:bunch|head|cup|pound)(?:e?s)?(?: or so)?$|^${NUMBER_WORD}(?: or \\w+)?$|^(?:a couple of|a|${NUMBER_WORD}) (?:\\w+ )?ones?$|^(?:about |approximately |cut into an? )${LENGTHS}(?: cube| piece)?$`,
-);
+const AMOUNTS_IN_WORDS = [
+  // "Half a bunch", "two or three", "a large one", "about 2 inches"
+  `(?:(?:half|quarter|${NUMBER_WORD}|of|an?|small|large) )*(?:bunch|head|cup|pound)(?:e?s)?(?: or so)?`,
+  String.raw`${NUMBER_WORD}(?: or \w+)?`,
+  String.raw`(?:a couple of|a|${NUMBER_WORD}) (?:\w+ )?ones?`,
+  `(?:about |approximately |cut into an? )${LENGTHS}(?: cube| piece)?`,
+];
+const IS_AN_AMOUNT = pattern(`^(?:${AMOUNTS_IN_WORDS.join("|")})$`);
 const IS_OF_ONE_SHARE =
   /^(per (?!recipe|package|instructions|directions|your|the|taste)|for (each|every) |\w+ and \w+ each$)/i;
 const GIVES_ONE_SHARE = /[\d¼-¾].* (per|for each) /i;

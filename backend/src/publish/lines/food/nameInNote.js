@@ -6,11 +6,10 @@ import { stemsOf } from "../../foods/nameKeys.js";
 import { GIVES_EXAMPLE, isPreparation } from "../words/clauseKinds.js";
 import { isLeafy, isProduce } from "../words/foodTests.js";
 
-const FRAMING = wordList(`
-  use, buy, get, look, must, should, needs, make, sure, to, for, be, it, it's, is, they, are, just, only, the,
-  a, an, its, their, kind, sort, type, variety, style, ones, form, in, as, please`).flatMap(
-  stemsOf,
-);
+const FRAMING_WORDS = wordList(`
+  use, buy, get, look, must, should, needs, make, sure, to, for, be, it, it's, is, they, are, just,
+  only, the, a, an, its, their, kind, sort, type, variety, style, ones, form, in, as, please`);
+const FRAMING = FRAMING_WORDS.flatMap(stemsOf);
 
 const IS_OF_ANOTHER_MATTER = /^(for|to|in) (?!\w+ form$)/i;
 const IS_A_SHAPE = /^(florets?|half|halves|slivers?)$/i;

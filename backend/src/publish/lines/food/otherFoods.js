@@ -98,8 +98,9 @@ function foodAfterPlus({ food, clauses, typedName }, foods) {
 
 /** Two lines that ran together: "soda water, to top Mint sprig", "1 red pepper, 1 green pepper". */
 function runOnFood({ name, unit, text }, foods) {
-  const [, capitalized, counted] = beforeExamples(text).match(RUNS_ON) ?? [];
-  const second = capitalized ?? (counted && !unit && takeQuantities(counted).rest);
+  const [, capitalized, counted = ""] = beforeExamples(text).match(RUNS_ON) ?? [];
+  const { quantities, rest } = takeQuantities(counted);
+  const second = capitalized ?? (!unit && !quantities[0]?.unit && rest);
   return [foods.named(name), second && foodIn(itemsOf(second)[0], foods)];
 }
 

@@ -8,10 +8,10 @@ import { shorterName } from "./longerNames.js";
 
 const MOST_WORDS_OF_A_SORT = 3;
 const OFFERS_AN_AMOUNT = /^or [\d¼-¾]/i;
-const RUNS_INTO_EXAMPLE = pattern(String.raw`^(?!or ).+ (?=${AUTHOR_USES}\b)`);
+const RUNS_INTO_EXAMPLE = pattern(String.raw`^(?!or )(?:.*\w{2}ed|but) (?=${AUTHOR_USES}\b)`);
 const CHOICE_IN_BRACKETS = /^(?!or ).*\((?:[^()]*, )?([^(),]* or [^()]*)\)/i;
 const PRAISES =
-  /^(.+) (?:(?:is|are) (?:my |the )?|works? )(?:favou?rite|best|ideal|preferred)\b.*/i;
+  /^(.+) (?:(?:is|are) (?:my |the )?|works? )(?:favou?rite|best|ideal|preferred)(?: here| for this)?!?$/i;
 const NAMES_NO_SORT = /^(\d+|a|about|both|half|mix|of|small|medium|large)$/;
 
 const isMeasure = (clause) => takeQuantities(clause.replace(/^about /i, "")).quantities[0]?.unit;
@@ -55,9 +55,8 @@ const partThatDescribes = (clause) =>
 function describingItems(clauses) {
   const items = [];
   let isExample = false;
-  for (const clause of clauses
-    .filter((each) => !OFFERS_AN_AMOUNT.test(each))
-    .map(partThatDescribes)) {
+  const parts = clauses.filter((each) => !OFFERS_AN_AMOUNT.test(each)).map(partThatDescribes);
+  for (const clause of parts) {
     const text = clause.replace(/^or /i, "");
     const offersOtherFood = text !== clause && items.length === 0;
     if (offersOtherFood) break;

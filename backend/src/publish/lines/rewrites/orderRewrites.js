@@ -45,10 +45,12 @@ export const ORDER_REWRITES = [
     (_, use, rest) => `${rest}, ${use.toLowerCase()}`,
   ],
   [/^accompaniment: (.+)/i, (_, rest) => (/ for /.test(rest) ? rest : `${rest}, for serving`)],
-  // "Salt – ½ tsp", "Egg yolks 5 (90 g)", "Onion 1 large (chopped)"
+  // "Salt – ½ tsp", "Paprika 1 tsp", "Egg yolks 5 (90 g)", "Onion 1 large (chopped)"
+  [pattern(String.raw`^([\p{L} -]+?)(?: [-–]|:) (${FIGURES} ?${SPOON}|${SIZE})$`, "iu"), "$2 $1"],
+  [pattern(String.raw`^(${NAME}),? (${FIGURES} ?(?!c\b)${SPOON}|${SIZE})(?= \(|$)`, "iu"), "$2 $1"],
   [
     pattern(
-      String.raw`^(${NAME})(?:,|:| [-–])? (${FIGURES} ?${SPOON}|${SIZE}|${FIGURES}(?: ${COUNTED})?)(?= \(|$)`,
+      String.raw`^(${NAME}),? (${FIGURES}(?: ${COUNTED})?)(?= \((?:\d|about |cut |\w+(?:ed|ly)\b)|$)`,
       "iu",
     ),
     "$2 $1",
@@ -62,7 +64,9 @@ export const ORDER_REWRITES = [
   ],
   [/(?<=^[^,(]* )(juice|zest) from (?:an? )?fresh (lemon|lime|orange)s?\b/i, "fresh $2 $1"],
   [
-    pattern(String.raw`(?<=[,(] ?)${CITRUS_PART}(?: and ${CITRUS_PART})? (?:of|from)(?= ?\)*$)`),
+    pattern(
+      String.raw`(?<=[,(] ?)(?!.*rind)${CITRUS_PART}(?: and ${CITRUS_PART})? (?:of|from)(?= ?\)*$)`,
+    ),
     (_, first, second) => workFor(first, second),
   ],
   // "1 lemon zest and juice"

@@ -107,9 +107,7 @@ const UNCLEAR_NAMES = [
   {
     name: /^(white )?potato(es)?$/i,
     when: (line) =>
-      says(line.words, /^(small|round|firm)$/) &&
-      /s$/i.test(line.fullName) &&
-      (isInBulk(line) || says(line.words, /^bag$/)),
+      says(line.words, /^(small|round|firm)$/) && (isInBulk(line) || says(line.words, /^bag$/)),
     choices: "new potatoes, waxy potatoes, white potatoes or russet potatoes",
   },
   {

@@ -71,7 +71,7 @@ export const UNCLEAR_PRODUCTS = [
     name: /coconut milk$/i,
     when: (line) =>
       mentions(line, /\b(almond|cashew|oat|nut) milk|beverage|drink\b/i) &&
-      !/(?<!you )\bcan|full.fat/i.test(line.text),
+      !/(?<!you )\b(can|tin)|full.fat|\bnot\b/i.test(line.text),
     choices: "canned coconut milk, or the thin drink from a carton, which the food table must have",
   },
   {

@@ -54,7 +54,7 @@ export const WORDS = {
     brand, Diamond Crystal, Morton, McCormick, Spice Islands, Simply Organic, O Organics,
     Bob's Red Mill, Bragg, Spectrum, Nutiva, Bertolli, Filippo Berio, Colavita, Kerrygold,
     Land O Lakes, Eggland's Best, Planters, Sun-Maid, Dole, Knox, Valrhona, Fleischmann's,
-    Blue Diamond, Fisher, DeLallo, Simply Nature, Stonemill, Sunkist, Cabot, Red Gold, King Arthur, Otto's`,
+    Blue Diamond, Fisher, DeLallo, Simply Nature, Stonemill, Sunkist, Cabot, King Arthur, Otto's`,
   work: `
     chopped, minced, diced, sliced, grated, shredded, crushed, cubed, halved, quartered, slivered,
     torn, snipped, shaved, julienned, spiralized, riced, mashed, smashed, pressed, cracked, milled,
