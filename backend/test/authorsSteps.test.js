@@ -172,7 +172,7 @@ for (const [ingredients, steps, message] of [
   ].map((step) => [
     ["2 beets", "¼ cup mayo", "1 tbsp grated ginger"],
     ["Mix the beets, ginger and the mayo.", step],
-    /If it is (not )?eaten|If this recipe makes|If it is the/,
+    /mark it/,
   ]),
   [["2 beets (see note on marinating in yogurt)"], ["Roast the beets."], /'yogurt'/],
   [["2 beets (soaked in soy sauce, as at https://example.com)"], ["Roast the beets."], /'soy/],

@@ -29,7 +29,7 @@ const VERBS = [
   ...pairs(["~spray~"], wordList("a, an, the, it, them, each, with, lightly, generously")),
   ...pairs(["~wrap~"], wordList("in, tightly, well")),
   ...wordList(`
-    to ~roll~, to ~wrap~, ~toast~ for 0, ~toast~ for about,  ~toast~ in a dry, ~fish~ out the,
+    to ~roll~, to ~wrap~, ~toast~ for 0, ~toast~ for about, ~toast~ in a dry, ~fish~ out the,
     to ~rice~ the potatoes, tightly ~wrap~ up, oil ~spray~, label and ~date~,
     ~sweetened~ with, ~sweetened~ only with, ~sweetened~ by, ~sandwich~ between two sheets`),
 ];

@@ -27,7 +27,6 @@ const phrasesOf = (line) => [
   ...line.food.names,
   ...line.food.short,
   line.typedName,
-
   ...ownShortName(line),
 ];
 const goesBy = (line, key) => phrasesOf(line).some((name) => phraseKey(name) === key);

@@ -36,10 +36,11 @@ function labeledMethods(steps) {
 
 function methodAfterServing(steps) {
   const served = steps.findIndex((step) => ENDS_BY_SERVING.test(step));
+  if (served < 0) return [];
   const index = steps.findIndex(
     (step, at) => at > served && COOKS_FOR_A_TIME.test(step) && !IS_FOR_LATER.test(step),
   );
-  return served < 0 || index < 0
+  return index < 0
     ? []
     : [{ index, sign: `Step ${served + 1} served the dish, so this`, fix: "serve it last" }];
 }

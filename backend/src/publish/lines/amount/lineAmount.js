@@ -11,6 +11,7 @@ import { countQuestion, HOLD_PIECES, measureQuestion } from "./measureQuestion.j
 import { measureOf } from "./ownMeasures.js";
 import { pieceSize } from "./pieceSize.js";
 import { eachOrTotalQuestion, isOfOne, statedWeight } from "./pieceWeights.js";
+import { totalsIn } from "./restatements.js";
 
 const NO_AMOUNT = { qty: null, unit: null };
 const AMOUNT_COMES_FIRST = "Start the line with its amount: '2 large onions'.";
@@ -145,7 +146,7 @@ export function lineAmount(line) {
   const added = line.clauses.find((clause) => ADDS_AN_AMOUNT.test(clause));
   if (added) return twoAmounts(added);
 
-  const totals = restatements.filter(({ isEach }) => !isEach).flatMap((each) => each.quantities);
+  const totals = totalsIn(restatements);
   if (first?.unit && first.unit !== "inch") {
     const problem = countQuestion(first, line);
     if (problem) return { problem };

@@ -32,15 +32,17 @@ export function measureQuestion({ qty, unit, gramsEach }, { restatements, food }
 
 /** "4 oz lobster tails (6)" gives the size of one, and "2 lb eggplants (about 12)" are no usual ones. */
 export function countQuestion(measure, { restatements, food }) {
+  const counts = restatements.filter(({ pieces }) => pieces?.isUnnamed);
+  const piece = counts.length > 0 && measureOf(food);
+  if (!piece) return undefined;
   const grams = convert(measure, "g", sellingFactsOf(food));
-  const one = measureOf(food) && usualGrams(measureOf(food).unit, food);
+  const one = usualGrams(piece.unit, food);
   function disagrees({ pieces, clause }) {
     const all = pieces.qty * one;
     const mayBeOfOne =
       isMeat(food) && /^\d/.test(clause) && ratioOf(one, grams) < ratioOf(all, grams);
     return mayBeOfOne || (isFar(all, grams, 1) && ratioOf(all, grams) > MOST_COUNT_RATIO);
   }
-  const far =
-    grams && one && restatements.filter(({ pieces }) => pieces?.isUnnamed).find(disagrees);
+  const far = grams && one && counts.find(disagrees);
   return far ? whichIsRight(far, food) : undefined;
 }

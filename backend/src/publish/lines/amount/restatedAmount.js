@@ -19,6 +19,7 @@ const ENDING =
   /(?:^| )(?:each|apiece|per (?:portion|piece|fillet|steak)|(?:in )?(?:total(?: weight)?|weight)|in all|worth)$/i;
 const EACH = /\b(each|apiece|per)\b|-(ounce|pound)$/i;
 const TOTAL = /\b(total|in all)\b/i;
+const NAMES_A_SOURCE = /from|of/i;
 const ONCE_SOAKED = /\b(soaked|rehydrated|reconstituted)\b/i;
 const PARTS = { half: 2, third: 3, quarter: 4, fourth: 4 };
 
@@ -91,7 +92,8 @@ const piecesIn = ({ qty }, { clause, lead, rest }, line) => ({
   qty,
   word: pieceIn(rest),
   isLine: !lead && !EACH.test(clause) && isNamedAlike(rest, line),
-  isUnnamed: !/from|of/i.test(lead) && takeWords(rest, ({ kind }) => kind === "size").rest === "",
+  isUnnamed:
+    !NAMES_A_SOURCE.test(lead) && takeWords(rest, ({ kind }) => kind === "size").rest === "",
 });
 
 /** The clause as a Restatement, or null if it says more than an amount of the line's food. */
@@ -130,7 +132,7 @@ export function oneAmountIn(clause, line) {
   return {
     clause,
     quantities:
-      first.unit && !/from|of/i.test(lead) && !isOfOtherState
+      first.unit && !NAMES_A_SOURCE.test(lead) && !isOfOtherState
         ? quantities.map((each) => ({ ...each, isRough }))
         : [],
     pieces: first.unit ? undefined : piecesIn(first, { clause, lead, rest }, line),

@@ -85,12 +85,14 @@ export function restatementsIn(clauses, line) {
   return found.map((each) => (isOfPart(each) ? { ...each, quantities: [] } : each));
 }
 
+/** The Quantities that are of the whole line, and not of one piece. */
+export const totalsIn = (restatements) =>
+  restatements.filter(({ isEach }) => !isEach).flatMap(({ quantities }) => quantities);
+
 /** The grams of the author's second amount, if it is of a kind that the line does not keep. */
 export function restatedGrams(restatements, { unit, metric, food }) {
   if (kindOf(unit) === "weight" || metric?.unit === "g") return 0;
-  const grams = restatements
-    .filter(({ isEach }) => !isEach)
-    .flatMap(({ quantities }) => quantities)
+  const grams = totalsIn(restatements)
     .filter((each) => (kindOf(each.unit) === "volume") !== (kindOf(unit) === "volume"))
     .map((each) => convert(each, "g", sellingFactsOf(food)) ?? 0);
   return Math.max(0, ...grams);

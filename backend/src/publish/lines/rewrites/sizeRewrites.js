@@ -60,7 +60,7 @@ export const SIZE_REWRITES = [
     ),
     "$2 $1",
   ],
-  // "1 stick butter 110 g", "Blackberries 2 cups", "1 (4-ounce can) chilies"
+  // "1 stick butter 110 g", "1 onion 2 cups", "1 (4-ounce can) chilies"
   [
     pattern(
       String.raw`(?<=[a-z]{3}\)?)(?<!\b${LINK}) (${SIZE}|${FIGURES} ${SPOON})(?= ?$| \(|(?<=\dg), )`,

@@ -45,7 +45,6 @@ export const SPELLING_REWRITES = [
   ],
   [/(?<=^[^,(]* )100% (?:pure )?(?!cac|coc?oa|dark)/i, "pure "],
   [/\b5[- ]spice/i, "five-spice"],
-
   [/\((\d)-(?:bone|rib)\)/i, "(with $1 ribs each)"],
   // "One 12 oz (350 g) jar", "(1 stick/4 oz)", "½ cup (1 stick) plus 2 tbsp"
   [pattern(String.raw`(?<=[^\d¼-¾⅐-⅞] |^\d |\()(${SIZE}) \((${SIZES})\)`), "$1/$2"],

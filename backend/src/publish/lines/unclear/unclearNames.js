@@ -157,7 +157,6 @@ const UNCLEAR_NAMES = [
     when: ({ words, unit }) => unit && says(words, /^(rehydrated|reconstituted)$/),
     choices: "that much dry, or once soaked, which must be given as a dry amount",
   },
-
   {
     name: /chil|mushroom|shiitake|fig|apricot/i,
     when: (line) =>
