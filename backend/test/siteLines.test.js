@@ -82,6 +82,7 @@ testKindsOfLine({
   "a scrambled line gets a question": [
     ["2 sprigs dill, 3 sprigs dill", /two amounts/],
     ["1 lemon, 1 lime", /its own line/],
+    ["1 cup soda water, 240 ml, to top Mint sprig", /sparkling water.*fresh mint/],
     ["beets, a couple of small ones", /Start the line with its amount/],
     ["a pinch of ground ginger and ground cloves", /its own line/],
     ["6 ounce lobster tails (4)", /the count or the measure/],

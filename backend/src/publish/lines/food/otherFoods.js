@@ -24,8 +24,8 @@ const TELLS_OF_WORK =
   /^(\w+ly )?(\w+(?<!e)ed|made|including|remove)\b(?! (black|white|pepper))|(?<!combin|mix)ed$|\b(only|intact|left|aside|cut|removed|reserved|discarded|attached|separate)\b/i;
 const ADDS_ONE = /[,(] ?(and|plus) |^[^,(]*, \d/i;
 const DRESSES = /\b(?:sauce|dressing|vinaigrette|dip)$/i;
-const RUNS_ON =
-  /,.* (?!(?:for|the|from|with|in|or|of|see|use|a) )\p{Ll}+ ?(\p{Lu}[^,]*)|^[^,]*, (\d[^,]*)/u;
+const RUNS_ON = /,.* (?!(?:for|the|from|with|in|or|of|see|use|a) )\p{Ll}+ ?(\p{Lu}[^,]*)/u;
+const FIGURE_AFTER_NAME = /^[^,]*, (\d[^,]*)/;
 
 const opensWith = (text, ...kinds) => kinds.includes(takeWords(text).words[0]?.kind);
 
@@ -96,12 +96,18 @@ function foodAfterPlus({ food, clauses, typedName }, foods) {
   return [food, ...added.filter((other) => !other?.neverBought)];
 }
 
-/** Two lines that ran together: "soda water, to top Mint sprig", "1 red pepper, 1 green pepper". */
-function runOnFood({ name, unit, text }, foods) {
-  const [, capitalized, counted = ""] = beforeExamples(text).match(RUNS_ON) ?? [];
-  const { quantities, rest } = takeQuantities(counted);
-  const second = capitalized ?? (!unit && !quantities[0]?.unit && rest);
-  return [foods.named(name), second && foodIn(itemsOf(second)[0], foods)];
+/** Two lines that ran together: "soda water, to top Mint sprig". */
+function runOnFood({ food, text }, foods) {
+  const [, second] = beforeExamples(text).match(RUNS_ON) ?? [];
+  return [food, second && foodIn(itemsOf(second)[0], foods)];
+}
+
+/** "1 egg, 1 quail egg". The first goes by its `name`, since the note may have changed the food. */
+function secondCountedFood({ name, unit, text }, foods) {
+  const [, clause] = beforeExamples(text).match(FIGURE_AFTER_NAME) ?? [];
+  if (unit || !clause) return [];
+  const { quantities, rest } = takeQuantities(clause);
+  return quantities[0]?.unit || !rest ? [] : [foods.named(name), foodIn(itemsOf(rest)[0], foods)];
 }
 
 /** "Tomato sauce with garlic" is another product, but "tomatoes with juice" are only tomatoes. */
@@ -147,6 +153,7 @@ export function otherFoodsQuestion(line, foods) {
     foodWithAnother,
     foodAfterPlus,
     runOnFood,
+    secondCountedFood,
     foodSpelledInNote,
   ]
     .map((listIn) => unique(listIn(line, foods).filter(Boolean)))
